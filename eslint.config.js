@@ -1,0 +1,75 @@
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig } from "eslint/config";
+import globals from "globals";
+
+// Each layer may import only from the layers after it.
+const APP_LAYERS = [
+  ["./navigation"],
+  ["./src/screens"],
+  ["./src/features"],
+  ["./src/components", "./src/hooks", "./src/lib"],
+  ["./src/theme", "./src/utils"],
+];
+const APP = ["./src", "./navigation", "./App.js", "./index.js"];
+
+const importZones = [
+  ...APP_LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: APP_LAYERS.slice(0, index + 1).flat(),
+    message: "Imports run one way: navigation, screens, features, shared parts, theme.",
+  })),
+  {
+    target: APP_LAYERS.flat(),
+    from: "./src/services",
+    message: "An entry point hands services in.",
+  },
+  {
+    target: APP,
+    from: "./functions",
+    except: ["./domain"],
+    message: "The app shares only domain/.",
+  },
+  { target: [...APP, "./functions", "./scripts"], from: "./dev", message: "dev/ never ships." },
+  { target: "./functions", from: APP, message: "Firebase deploys functions/ alone." },
+  {
+    target: "./functions/domain",
+    from: "./functions",
+    except: ["./domain"],
+    message: "domain/ is pure.",
+  },
+];
+
+function forbidPackages(files, regex, message) {
+  return {
+    files,
+    rules: { "no-restricted-imports": ["error", { patterns: [{ regex, message }] }] },
+  };
+}
+
+export default defineConfig([
+  { ignores: ["**/.expo/", "**/dist/", ".firebase/", "test-results/"] },
+  expoConfig,
+  {
+    // Firebase's exports differ by platform, and ESLint sees only the browser's.
+    settings: { "import/ignore": ["node_modules"] },
+    languageOptions: { ecmaVersion: "latest", globals: globals.node },
+    rules: {
+      eqeqeq: "error",
+      "prefer-const": "error",
+      "no-nested-ternary": "error",
+      "max-statements-per-line": "error",
+      "max-lines": ["error", 300],
+      // ESLint's resolver cannot follow a package's "exports"; the bundlers and tests check those.
+      "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
+
+      "import/namespace": "off",
+    },
+  },
+  {
+    ignores: ["**/*.test.js"],
+    rules: { "import/no-restricted-paths": ["error", { zones: importZones }] },
+  },
+  forbidPackages(["src/screens/**"], "^firebase", "Screens get their data from features."),
+  forbidPackages(["functions/domain/**"], "^(firebase|react|node:)", "domain/ is pure."),
+  { files: ["**/*.test.js", "tests/**"], languageOptions: { globals: globals.jest } },
+]);
