@@ -1,0 +1,70 @@
+import { notFound } from "../refusal.js";
+import { playerIdsNamedBy } from "./commandSchema.js";
+import { addEvent, editEvent, removeEvent } from "./eventCommands.js";
+import { overrideMinutes, setLineup, setReferee } from "./lineupCommands.js";
+import {
+  award,
+  close,
+  postpone,
+  recordResult,
+  reopen,
+  reschedule,
+  takeBack,
+} from "./resultCommands.js";
+import { recount, withSheet } from "./sheet.js";
+import {
+  endFirstHalf,
+  finish,
+  resume,
+  setClock,
+  start,
+  startSecondHalf,
+  suspend,
+} from "./whistleCommands.js";
+
+const REMEMBERED_COMMANDS = 2000;
+
+const COMMANDS = {
+  start,
+  endFirstHalf,
+  startSecondHalf,
+  finish,
+  setClock,
+  suspend,
+  resume,
+  addEvent,
+  editEvent,
+  removeEvent,
+  recordResult,
+  award,
+  reopen,
+  close,
+  takeBack,
+  postpone,
+  reschedule,
+  setLineup,
+  setReferee,
+  overrideMinutes,
+};
+
+/**
+ * The `{ match, sheet }` that follows from a command which `commandSchema` has parsed, or a
+ * Refusal. The server, the Console and the demo data all move a match through here. A command that
+ * was handled before gives back the same state. `people` has a summary of each player whom the
+ * sheet does not know yet.
+ */
+export function applyCommand(state, command, { editorId, now, people = {} }) {
+  if (state.sheet.handledIds.includes(command.id)) return state;
+
+  const knownPeople = { ...state.sheet.people, ...people };
+  if (playerIdsNamedBy(command).some((playerId) => !knownPeople[playerId])) {
+    throw notFound("Uno dei giocatori indicati non esiste più.");
+  }
+  // A phone whose clock runs ahead must not start a period in the future.
+  const at = Math.min(command.at ?? now, now);
+  const stampedCommand = { ...command, at, editorId, receivedAt: now };
+  const changed = COMMANDS[command.type](withSheet(state, { people: knownPeople }), stampedCommand);
+
+  const handledIds = [...changed.sheet.handledIds, command.id].slice(-REMEMBERED_COMMANDS);
+  return recount(withSheet(changed, { handledIds }));
+}

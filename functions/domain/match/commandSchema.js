@@ -1,0 +1,122 @@
+import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
+import { MOST_ADDED_TIME } from "./clock.js";
+import { GOAL_TYPES, PLAY_TYPES } from "./events.js";
+import { daySchema, timeSchema } from "./fixture.js";
+import { SIDES } from "./sides.js";
+
+export const MOST_GOALS = 50;
+export const MOST_STARTERS = 11;
+export const MOST_LISTED_PLAYERS = 30;
+
+const optionalId = idSchema.nullable().default(null);
+const hasNoRepeats = (values) => new Set(values).size === values.length;
+
+export const minuteSchema = wholeNumber("Minuto", 0, 130);
+export const scoreSchema = wholeNumber("Gol", 0, MOST_GOALS);
+export const minutesPlayedSchema = wholeNumber("Minuti giocati", 0, 120);
+
+export const eventSchema = z
+  .object({
+    type: z.enum(PLAY_TYPES, "Tipo di evento non riconosciuto."),
+    teamId: z.string("Scegli la squadra.").pipe(idSchema),
+    minute: minuteSchema.nullable().default(null),
+    addedTime: wholeNumber("Recupero", 0, MOST_ADDED_TIME)
+      .nullish()
+      .transform((addedTime) => addedTime ?? 0),
+    playerId: optionalId,
+    playerOutId: optionalId,
+  })
+  .superRefine((event, { addIssue }) => {
+    if (event.type !== "substitution") return;
+    const refuse = (field, message) => addIssue({ code: "custom", path: [field], message });
+    if (event.minute === null) refuse("minute", "Indica il minuto della sostituzione.");
+    if (event.playerOutId === null) refuse("playerOutId", "Indica chi esce.");
+    if (event.playerId === null) refuse("playerId", "Indica chi entra.");
+    else if (event.playerId === event.playerOutId) {
+      refuse("playerId", "Chi entra non può essere chi esce.");
+    }
+  })
+  .transform((event) => (event.type === "substitution" ? event : { ...event, playerOutId: null }));
+
+const listedPlayerSchema = z.object({
+  playerId: idSchema,
+  shirtNumber: wholeNumber("Numero di maglia", 1, 99).nullable().default(null),
+  starter: z.boolean("Indica se il giocatore è titolare."),
+});
+
+export const lineupSchema = z.object({
+  coach: optionalText("Allenatore", 80),
+  players: z
+    .array(listedPlayerSchema)
+    .max(MOST_LISTED_PLAYERS, `Una distinta ha al massimo ${MOST_LISTED_PLAYERS} giocatori.`)
+    .refine(
+      (players) => hasNoRepeats(players.map(({ playerId }) => playerId)),
+      "Un giocatore compare due volte in distinta.",
+    )
+    .refine(
+      (players) => hasNoRepeats(players.map(({ shirtNumber }) => shirtNumber).filter(Boolean)),
+      "Due giocatori hanno lo stesso numero di maglia.",
+    )
+    .refine(
+      (players) => players.filter(({ starter }) => starter).length <= MOST_STARTERS,
+      `I titolari sono al massimo ${MOST_STARTERS}.`,
+    ),
+});
+
+export const refereeSchema = optionalText("Arbitro", 80);
+
+// With `bothLose`, each side concedes the higher of the two scores and scores the lower.
+export const awardSchema = z
+  .object({ homeScore: scoreSchema, awayScore: scoreSchema, bothLose: z.boolean().default(false) })
+  .refine(({ homeScore, awayScore, bothLose }) => !bothLose || homeScore !== awayScore, {
+    path: ["awayScore"],
+    error: "Una sconfitta per entrambe non può essere un pareggio.",
+  });
+
+const scorersSchema = z
+  .array(z.object({ type: z.enum(GOAL_TYPES).default("goal"), playerId: optionalId }))
+  .max(MOST_GOALS, "Troppi marcatori.");
+
+// `id` is made by the phone, and `at` is the instant of the tap.
+function command(type, fields = {}) {
+  const at = z.int("Orario non valido.").positive("Orario non valido.").nullish();
+  return z.object({ type: z.literal(type), id: idSchema.max(64), at, ...fields });
+}
+
+export const commandSchema = z.discriminatedUnion(
+  "type",
+  [
+    command("start"),
+    command("endFirstHalf"),
+    command("startSecondHalf"),
+    command("finish"),
+    command("setClock", { minute: minuteSchema }),
+    command("suspend"),
+    command("resume"),
+    command("addEvent", { event: eventSchema }),
+    command("editEvent", { eventId: idSchema, event: eventSchema }),
+    command("removeEvent", { eventId: idSchema }),
+    command("recordResult", {
+      homeScore: scoreSchema,
+      awayScore: scoreSchema,
+      scorers: z.object({ home: scorersSchema, away: scorersSchema }).nullish(),
+    }),
+    command("award", { awarded: awardSchema.nullable() }),
+    command("reopen"),
+    command("close"),
+    command("takeBack"),
+    command("postpone"),
+    command("reschedule", { day: daySchema, time: timeSchema }),
+    command("setLineup", { side: z.enum(SIDES), lineup: lineupSchema }),
+    command("setReferee", { referee: refereeSchema }),
+    command("overrideMinutes", { playerId: idSchema, minutes: minutesPlayedSchema.nullable() }),
+  ],
+  "Operazione non riconosciuta.",
+);
+
+/** The players whose summaries a command needs. */
+export function playerIdsNamedBy({ event, lineup, scorers }) {
+  const entries = [...(lineup?.players ?? []), ...(scorers?.home ?? []), ...(scorers?.away ?? [])];
+  const ids = [event?.playerId, event?.playerOutId, ...entries.map(({ playerId }) => playerId)];
+  return ids.filter(Boolean);
+}

@@ -1,0 +1,87 @@
+import { competitionSummaryOf } from "../competition.js";
+import { invalidInput } from "../refusal.js";
+import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
+import { kickoffOf } from "../time.js";
+import { FIRST_VERSION } from "../versioning.js";
+
+const DAY_MESSAGE = "Scegli una data valida.";
+const TIME_MESSAGE = "Scrivi l'orario come 15:30.";
+
+export const daySchema = z.iso.date(DAY_MESSAGE).regex(/^(19|20)/, DAY_MESSAGE);
+export const timeSchema = z
+  .string(TIME_MESSAGE)
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE)
+  .nullable()
+  .default(null);
+export const matchdaySchema = wholeNumber("Giornata", 1, 80);
+
+export const fixtureSchema = z
+  .object({
+    competitionId: z.string("Scegli una competizione.").pipe(idSchema),
+    matchday: matchdaySchema,
+    day: daySchema,
+    time: timeSchema,
+    homeTeamId: z.string("Scegli la squadra di casa.").pipe(idSchema),
+    awayTeamId: z.string("Scegli la squadra ospite.").pipe(idSchema),
+    venue: optionalText("Campo", 120),
+  })
+  .refine((fixture) => fixture.homeTeamId !== fixture.awayTeamId, {
+    path: ["awayTeamId"],
+    error: "Una squadra non può giocare contro sé stessa.",
+  });
+
+export const NOT_PLAYED = {
+  status: "scheduled",
+  homeScore: null,
+  awayScore: null,
+  awarded: null,
+  clock: null,
+  reopened: false,
+  latestEvents: [],
+};
+
+/** A match's three owners, and `editorIds`, by which each editor lists the matches they work on. */
+export function matchOwnersOf(competitionOwnerId, { ownerId, reportOwnerId, mediaOwnerId } = {}) {
+  const owners = {
+    ownerId: ownerId ?? competitionOwnerId,
+    reportOwnerId: reportOwnerId ?? competitionOwnerId,
+    mediaOwnerId: mediaOwnerId ?? competitionOwnerId,
+  };
+  return { ...owners, editorIds: [...new Set([competitionOwnerId, ...Object.values(owners)])] };
+}
+
+/** What a new match holds besides its fixture. */
+export function newMatch(id, competition) {
+  return {
+    id,
+    ...NOT_PLAYED,
+    ...matchOwnersOf(competition.ownerId),
+    ...FIRST_VERSION,
+    isRecovery: false,
+    hasLineups: false,
+    hasRatings: false,
+    reportPublishedAt: null,
+  };
+}
+
+/** `time` is null while the kick-off has only a day. */
+export function kickoffFieldsOf({ day, time }) {
+  return { day, time, kickoff: kickoffOf(day, time) };
+}
+
+export function matchWith(match, fixture, competition) {
+  for (const field of ["homeTeamId", "awayTeamId"]) {
+    if (!competition.teamIds.includes(fixture[field])) {
+      throw invalidInput("La squadra non è iscritta a questa competizione.", field);
+    }
+  }
+  return {
+    ...match,
+    ...fixture,
+    ...kickoffFieldsOf(fixture),
+    competition: competitionSummaryOf(competition),
+    teamIds: [fixture.homeTeamId, fixture.awayTeamId],
+    homeTeam: competition.teams[fixture.homeTeamId],
+    awayTeam: competition.teams[fixture.awayTeamId],
+  };
+}

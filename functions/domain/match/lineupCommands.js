@@ -1,0 +1,30 @@
+import { invalidInput } from "../refusal.js";
+import { appearancesOf } from "./pitch.js";
+import { withSheet } from "./sheet.js";
+import { otherSide } from "./sides.js";
+import { requireStatus } from "./status.js";
+
+export function setLineup(state, { side, lineup }) {
+  const { lineups, people } = state.sheet;
+  const opponentIds = (lineups[otherSide(side)]?.players ?? []).map(({ playerId }) => playerId);
+  const onBothSides = lineup.players.find(({ playerId }) => opponentIds.includes(playerId));
+  if (onBothSides) {
+    throw invalidInput(`${people[onBothSides.playerId].name} è già nella distinta avversaria.`);
+  }
+  return withSheet(state, { lineups: { ...lineups, [side]: lineup } });
+}
+
+export function setReferee(state, { referee }) {
+  return withSheet(state, { referee });
+}
+
+/** Null minutes give the player back the minutes that the events work out to. */
+export function overrideMinutes(state, { playerId, minutes }) {
+  requireStatus(state.match, ["finished"], "correggere i minuti giocati");
+  if (!appearancesOf(state).some((appearance) => appearance.playerId === playerId)) {
+    throw invalidInput("Il giocatore non è sceso in campo in questa partita.", "playerId");
+  }
+  const minutesOverrides = { ...state.sheet.minutesOverrides, [playerId]: minutes };
+  if (minutes === null) delete minutesOverrides[playerId];
+  return withSheet(state, { minutesOverrides });
+}

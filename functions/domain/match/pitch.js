@@ -1,0 +1,81 @@
+import { invalidInput } from "../refusal.js";
+import { formatMinute } from "./clock.js";
+import { isSendingOff, timelineOf } from "./events.js";
+import { SIDES, teamIdOn } from "./sides.js";
+
+function substitutionFault(event, { spells, onPitch, sentOff }) {
+  if (!onPitch.has(event.playerOutId)) return `${event.playerOutName} non è in campo`;
+  if (!spells.has(event.playerId)) return `${event.playerName} non è in distinta`;
+  if (onPitch.has(event.playerId)) return `${event.playerName} è già in campo`;
+  if (sentOff.has(event.playerId)) return `${event.playerName} è stato espulso`;
+  return null;
+}
+
+/**
+ * Follows a side's line-up through the events. Gives who is `onPitch` and who was `sentOff` at the
+ * end, and each listed player's `spells` as `{ from, to }`. Refuses an impossible substitution.
+ */
+export function followLineup({ match, sheet }, side) {
+  const { matchLength } = match.competition;
+  const listed = sheet.lineups[side]?.players ?? [];
+  const pitch = {
+    spells: new Map(listed.map(({ playerId }) => [playerId, []])),
+    onPitch: new Set(),
+    sentOff: new Set(),
+  };
+
+  function enter(playerId, minute) {
+    pitch.onPitch.add(playerId);
+    pitch.spells.get(playerId).push({ from: minute, to: matchLength });
+  }
+
+  function leave(playerId, minute) {
+    if (pitch.onPitch.delete(playerId)) pitch.spells.get(playerId).at(-1).to = minute;
+  }
+
+  for (const { playerId } of listed.filter((player) => player.starter)) enter(playerId, 0);
+
+  const teamId = teamIdOn(match, side);
+  for (const event of timelineOf(sheet).filter((candidate) => candidate.teamId === teamId)) {
+    // Stoppage adds no minutes, and a card with no minute takes none away.
+    const minute = Math.min(event.minute ?? matchLength, matchLength);
+    if (isSendingOff(event)) {
+      pitch.sentOff.add(event.playerId);
+      leave(event.playerId, minute);
+    }
+    if (event.type === "substitution" && listed.length > 0) {
+      const fault = substitutionFault(event, pitch);
+      if (fault) throw invalidInput(`Sostituzione al ${formatMinute(event)}: ${fault}.`);
+      leave(event.playerOutId, minute);
+      enter(event.playerId, minute);
+    }
+  }
+  return pitch;
+}
+
+function appearancesOn(state, side) {
+  const { match, sheet } = state;
+  const { spells } = followLineup(state, side);
+  return (sheet.lineups[side]?.players ?? [])
+    .filter(({ playerId }) => spells.get(playerId).length > 0)
+    .map(({ playerId, shirtNumber, starter }) => {
+      const played = spells.get(playerId).reduce((sum, { from, to }) => sum + to - from, 0);
+      const computedMinutes = Math.max(1, played);
+      return {
+        matchId: match.id,
+        teamId: teamIdOn(match, side),
+        playerId,
+        name: sheet.people[playerId].name,
+        shirtNumber,
+        starter,
+        computedMinutes,
+        minutesPlayed: sheet.minutesOverrides[playerId] ?? computedMinutes,
+        rating: sheet.ratings[playerId] ?? null,
+      };
+    });
+}
+
+/** An Appearance for each player who took the pitch, home side first. */
+export function appearancesOf(state) {
+  return SIDES.flatMap((side) => appearancesOn(state, side));
+}

@@ -1,0 +1,92 @@
+import { invalidInput, notPossibleNow } from "../refusal.js";
+import { goalsOf, isGoal, newEvent } from "./events.js";
+import { kickoffFieldsOf, NOT_PLAYED } from "./fixture.js";
+import { withMatch, withSheet } from "./sheet.js";
+import { otherSide, SIDES, teamIdOn, teamOn } from "./sides.js";
+import { requireOpenEvents, requireStatus, UNDER_WAY_STATUSES } from "./status.js";
+
+const isUntimedGoal = (event) => isGoal(event) && event.minute === null;
+const saysWhoOrHow = (goal) => goal.playerId !== null || goal.type !== "goal";
+
+/** The goals with no minute that bring a side up to its score. What is known of them is kept. */
+function untimedGoalsFor(side, { match, sheet }, command) {
+  const scoreField = `${side}Score`;
+  const team = teamOn(match, side);
+  const stored = goalsOf(team.id, sheet.events, match);
+  const timedCount = stored.filter((goal) => !isUntimedGoal(goal)).length;
+  const known = (command.scorers?.[side] ?? stored.filter(isUntimedGoal)).filter(saysWhoOrHow);
+
+  const detailedCount = timedCount + known.length;
+  if (detailedCount > command[scoreField]) {
+    const message = `${team.name} ha ${detailedCount} gol con minuto o marcatore, più del risultato.`;
+    throw invalidInput(message, scoreField);
+  }
+  return Array.from({ length: command[scoreField] - timedCount }, (_, index) => {
+    const { type, playerId } = known[index] ?? { type: "goal", playerId: null };
+    const teamId = teamIdOn(match, type === "ownGoal" ? otherSide(side) : side);
+    return newEvent(command, { id: `${command.id}-${side}-${index}`, type, playerId, teamId });
+  });
+}
+
+export function recordResult(state, command) {
+  const { match, sheet } = state;
+  requireStatus(match, ["scheduled", ...UNDER_WAY_STATUSES, "finished"], "inserire il risultato");
+  if (match.awarded && match.awarded.statusBefore !== "finished") {
+    throw notPossibleNow("La partita è stata decisa a tavolino: togli prima quella decisione.");
+  }
+  const wasCoveredLive = match.clock !== null;
+  if (wasCoveredLive) requireOpenEvents(match);
+
+  const events = [
+    ...sheet.events.filter((event) => !isUntimedGoal(event)),
+    ...SIDES.flatMap((side) => untimedGoalsFor(side, state, command)),
+  ];
+  const { homeScore, awayScore } = command;
+  return withMatch(withSheet(state, { events }), { status: "finished", homeScore, awayScore });
+}
+
+export function award(state, { awarded }) {
+  const { match } = state;
+  requireStatus(match, ["scheduled", "postponed", "suspended", "finished"], "deciderla a tavolino");
+  if (awarded) {
+    // `statusBefore` is where the match returns if the decision is overturned.
+    const statusBefore = match.awarded?.statusBefore ?? match.status;
+    return withMatch(state, { status: "finished", awarded: { ...awarded, statusBefore } });
+  }
+  const status = match.awarded?.statusBefore ?? match.status;
+  return withMatch(state, { status, awarded: null, reopened: false });
+}
+
+export function reopen(state) {
+  requireStatus(state.match, ["finished"], "riaprirla");
+  if (state.match.homeScore === null) {
+    throw notPossibleNow("La partita è stata decisa a tavolino senza essere giocata.");
+  }
+  return withMatch(state, { reopened: true });
+}
+
+export function close(state) {
+  requireStatus(state.match, ["finished"], "chiudere le correzioni");
+  return withMatch(state, { reopened: false });
+}
+
+function cleared(state) {
+  return withMatch(withSheet(state, { events: [], minutesOverrides: {}, ratings: {} }), NOT_PLAYED);
+}
+
+export function takeBack(state) {
+  requireStatus(state.match, [...UNDER_WAY_STATUSES, "finished"], "azzerarla");
+  return cleared(state);
+}
+
+export function postpone(state) {
+  requireStatus(state.match, ["scheduled"], "rinviarla");
+  return withMatch(state, { status: "postponed" });
+}
+
+export function reschedule(state, command) {
+  requireStatus(state.match, ["postponed", "suspended"], "fissarne il recupero");
+  const version = state.match.version + 1;
+  const changes = { ...kickoffFieldsOf(command), isRecovery: true, version, formId: null };
+  return withMatch(cleared(state), changes);
+}

@@ -1,0 +1,74 @@
+import { goalsOf, isWhistle, publicTimelineOf } from "./events.js";
+import { appearancesOf } from "./pitch.js";
+import { SIDES } from "./sides.js";
+
+const LATEST_EVENT_COUNT = 3;
+
+/**
+ * A sheet is all that was entered for a match; only the server reads it. Events are in the order
+ * of entry. `people` holds a summary of each player named, and `handledIds` the commands that must
+ * not take effect again. `revision` counts the changes, so a phone can tell the newer of two.
+ */
+export const EMPTY_SHEET = {
+  events: [],
+  lineups: { home: null, away: null },
+  referee: null,
+  minutesOverrides: {},
+  ratings: {},
+  people: {},
+  playerIds: [],
+  handledIds: [],
+  revision: 0,
+};
+
+function namedPlayerIds({ events, lineups }) {
+  const inEvents = events.flatMap((event) => [event.playerId, event.playerOutId]);
+  const listed = SIDES.flatMap((side) => lineups[side]?.players ?? []);
+  return [...new Set([...inEvents, ...listed.map(({ playerId }) => playerId)])].filter(Boolean);
+}
+
+function scoreOf(match, events) {
+  if (match.homeScore === null) return {};
+  return {
+    homeScore: goalsOf(match.homeTeamId, events, match).length,
+    awayScore: goalsOf(match.awayTeamId, events, match).length,
+  };
+}
+
+function latestEventsOf(sheet) {
+  return publicTimelineOf(sheet)
+    .filter((event) => !isWhistle(event) && event.minute !== null)
+    .slice(-LATEST_EVENT_COUNT)
+    .map(({ id, type, minute, addedTime, teamId, playerId, playerName, secondYellow }) => {
+      return { id, type, minute, addedTime, teamId, playerId, playerName, secondYellow };
+    });
+}
+
+/** Works out again all that follows from a sheet, so that nothing is ever counted up or down. */
+export function recount({ match, sheet }) {
+  const playerIds = namedPlayerIds(sheet);
+  const people = Object.fromEntries(playerIds.map((id) => [id, sheet.people[id]]));
+  const appearances = appearancesOf({ match, sheet });
+  return {
+    sheet: { ...sheet, playerIds, people },
+    match: {
+      ...match,
+      ...scoreOf(match, sheet.events),
+      latestEvents: latestEventsOf(sheet),
+      hasLineups: appearances.length > 0,
+      hasRatings: appearances.some(({ rating }) => rating !== null),
+    },
+  };
+}
+
+export function withMatch(state, changes) {
+  return { ...state, match: { ...state.match, ...changes } };
+}
+
+export function withSheet(state, changes) {
+  return { ...state, sheet: { ...state.sheet, ...changes } };
+}
+
+export function withEvent(state, event) {
+  return withSheet(state, { events: [...state.sheet.events, event] });
+}

@@ -1,0 +1,51 @@
+import * as z from "zod";
+import { Refusal } from "./refusal.js";
+
+function defaultMessage(issue) {
+  const isMissing = issue.input === undefined || issue.input === null || issue.input === "";
+  return isMissing ? "Manca un dato obbligatorio." : "Un dato ha un valore non valido.";
+}
+
+z.config({ customError: defaultMessage });
+
+export { z };
+
+// Ids become parts of Firestore paths and map keys, which reserve slashes, dots and `__name__`.
+export const idSchema = z
+  .string("Manca un identificativo.")
+  .regex(/^[A-Za-z0-9][\w-]{0,127}$/, "Identificativo non valido.")
+  .refine((id) => !(id in Object.prototype), "Identificativo non valido.");
+
+export function requiredText(label, maxLength) {
+  return z
+    .string(`${label}: campo obbligatorio.`)
+    .trim()
+    .min(1, `${label}: campo obbligatorio.`)
+    .max(maxLength, `${label}: al massimo ${maxLength} caratteri.`);
+}
+
+/** Text that may be left out or blank; either way it is stored as null. */
+export function optionalText(label, maxLength) {
+  return z
+    .string(`${label}: serve un testo.`)
+    .trim()
+    .max(maxLength, `${label}: al massimo ${maxLength} caratteri.`)
+    .nullish()
+    .transform((text) => text || null);
+}
+
+export function wholeNumber(label, minimum, maximum) {
+  const message = `${label}: serve un numero intero da ${minimum} a ${maximum}.`;
+  return z.int(message).min(minimum, message).max(maximum, message);
+}
+
+export function parseInput(schema, input) {
+  const outcome = schema.safeParse(input);
+  if (outcome.success) return outcome.data;
+
+  const fields = {};
+  for (const issue of outcome.error.issues.slice(0, 50)) {
+    fields[issue.path.join(".")] ??= issue.message;
+  }
+  throw new Refusal("invalid-argument", outcome.error.issues[0].message, fields);
+}

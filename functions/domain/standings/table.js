@@ -1,0 +1,89 @@
+import { SIDES, teamIdOn } from "../match/sides.js";
+import { compareNames } from "../search.js";
+import { resultFor } from "./result.js";
+
+const POINTS = { won: 3, drawn: 1, lost: 0 };
+const FORM_LENGTH = 5;
+
+/** The part of a competition that its table depends on. */
+export function tableRulesOf({ teams, tieBreak, penalties, exclusions }) {
+  return { teams, tieBreak, penalties, exclusions };
+}
+
+function emptyRow(teamId) {
+  return { teamId, played: 0, won: 0, drawn: 0, lost: 0, gf: 0, ga: 0, points: 0, form: [] };
+}
+
+/** A row for each team, by id, from the results among those teams alone. */
+function tally(teamIds, results, sides) {
+  const rows = new Map(teamIds.map((teamId) => [teamId, emptyRow(teamId)]));
+  const counted = results.filter(
+    (result) => rows.has(result.homeTeamId) && rows.has(result.awayTeamId),
+  );
+  for (const result of counted) {
+    for (const side of sides) {
+      const row = rows.get(teamIdOn(result, side));
+      const { gf, ga, outcome } = resultFor(side, result);
+      row.played += 1;
+      row[outcome] += 1;
+      row.gf += gf;
+      row.ga += ga;
+      row.points += POINTS[outcome];
+      row.form = [...row.form, outcome].slice(-FORM_LENGTH);
+    }
+  }
+  return rows;
+}
+
+const byPoints = (first, second) => second.points - first.points;
+const byGoalDifference = (first, second) => second.gf - second.ga - (first.gf - first.ga);
+
+/** The "classifica avulsa": teams level on points are ranked by their matches with each other. */
+function headToHeadOrder(rows, results) {
+  const miniTables = new Map();
+  for (const points of new Set(rows.map((row) => row.points))) {
+    const tiedIds = rows.filter((row) => row.points === points).map(({ teamId }) => teamId);
+    miniTables.set(points, tally(tiedIds, results, SIDES));
+  }
+  const miniRow = (row) => miniTables.get(row.points).get(row.teamId);
+  return (first, second) =>
+    byPoints(miniRow(first), miniRow(second)) || byGoalDifference(miniRow(first), miniRow(second));
+}
+
+/**
+ * The rows of a table in order, with `form` oldest first. `rules` is a competition or its
+ * `tableRulesOf`. `matchday` stops the table there. `side` counts only home or only away matches;
+ * penalties and the head-to-head tie-break belong to the whole table and are left out of those.
+ * Excluded teams come last, with a null position.
+ */
+export function computeTable(rules, results, { matchday = Infinity, side = null } = {}) {
+  const excludedIds = rules.exclusions.map(({ teamId }) => teamId);
+  const teamIds = Object.keys(rules.teams);
+  const rankedIds = teamIds.filter((teamId) => !excludedIds.includes(teamId));
+  const counted = results
+    .filter((result) => result.matchday <= matchday)
+    .sort((first, second) => first.kickoff - second.kickoff || first.matchday - second.matchday);
+
+  const rowsById = tally(rankedIds, counted, side ? [side] : SIDES);
+  for (const { teamId, points } of side ? [] : rules.penalties) {
+    if (rowsById.has(teamId)) rowsById.get(teamId).points -= points;
+  }
+
+  const rows = [...rowsById.values()];
+  const usesHeadToHead = rules.tieBreak === "headToHead" && !side;
+  const byHeadToHead = usesHeadToHead ? headToHeadOrder(rows, counted) : () => 0;
+  rows.sort(
+    (first, second) =>
+      byPoints(first, second) ||
+      byHeadToHead(first, second) ||
+      byGoalDifference(first, second) ||
+      second.gf - first.gf ||
+      compareNames(rules.teams[first.teamId].name, rules.teams[second.teamId].name),
+  );
+
+  const unranked = teamIds.filter((teamId) => excludedIds.includes(teamId)).sort();
+  return [
+    ...rows.map((row, index) => ({ ...row, position: index + 1 })),
+    ...unranked.map((teamId) => ({ ...emptyRow(teamId), position: null })),
+  ];
+}

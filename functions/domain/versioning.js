@@ -1,0 +1,31 @@
+import { Refusal } from "./refusal.js";
+import { idSchema, wholeNumber, z } from "./schema.js";
+
+/**
+ * What a form sends. The phone makes `id`, so saving twice makes one entity. `version` is the one
+ * that the form was opened on, 0 for a new entity, and `formId` names that opening of the form.
+ */
+export function saveSchemaOf(fieldsSchema) {
+  return z.object({
+    id: idSchema,
+    version: wholeNumber("Versione", 0, 1_000_000),
+    formId: idSchema,
+    fields: fieldsSchema,
+  });
+}
+
+/** The version fields to store. A form may save over its own save, whose reply may have been lost. */
+export function nextVersion(stored, { version, formId }) {
+  if (!stored && version > 0) {
+    throw new Refusal("not-found", "Nel frattempo questa scheda è stata eliminata.");
+  }
+  if (stored && stored.version !== version && stored.formId !== formId) {
+    throw new Refusal(
+      "aborted",
+      "Nel frattempo è stata salvata una versione più recente. Riapri la scheda per vederla.",
+    );
+  }
+  return { version: (stored?.version ?? 0) + 1, formId };
+}
+
+export const FIRST_VERSION = { version: 1, formId: null };

@@ -1,0 +1,40 @@
+import { randomUUID } from "node:crypto";
+import { notAllowed } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { requireUser } from "../../lib/guards.js";
+import { eraseAccount, moveAccount } from "./accountData.js";
+
+const passSchema = z.object({ guestId: idSchema, secret: idSchema });
+
+function isGuest(request) {
+  const { firebase, email } = request.auth.token;
+  return firebase?.sign_in_provider === "anonymous" && !email;
+}
+
+/**
+ * A guest who is about to sign in loses the guest's login, and with it any way to prove who they
+ * were. The pass is that proof. It does not expire, so a move that was cut off can finish later.
+ */
+export async function issueGuestPass({ db }, request) {
+  const guestId = requireUser(request);
+  if (!isGuest(request)) throw notAllowed("Questo account è già registrato.");
+
+  const secret = randomUUID();
+  await db.collection("guestPasses").doc(guestId).set({ secret });
+  return { guestId, secret };
+}
+
+/** Brings a guest's follows and purchases into the caller's account, then deletes the guest. */
+export async function adoptGuest(context, request) {
+  const userId = requireUser(request);
+  const { guestId, secret } = parseInput(passSchema, request.data);
+
+  const pass = await context.db.collection("guestPasses").doc(guestId).get();
+  const { users } = await context.auth.getUsers([{ uid: guestId }]);
+  const hasRegistered = users.some(({ email }) => email);
+  if (pass.get("secret") !== secret || guestId === userId || hasRegistered) {
+    throw notAllowed("I dati usati senza account non sono più disponibili.");
+  }
+  await moveAccount(context, guestId, userId);
+  await eraseAccount(context, guestId);
+}

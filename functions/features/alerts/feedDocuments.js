@@ -1,0 +1,4 @@
+/** The feed items that follow from a match's `{ match, sheet }`, by path. */
+export function feedDocumentsOf() {
+  return {};
+}

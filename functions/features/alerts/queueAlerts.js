@@ -1,0 +1,2 @@
+/** Queues the alerts that a change of a match raises, in the transaction that stores it. */
+export function queueAlerts() {}

@@ -1,0 +1,3 @@
+export async function moveAccountData() {}
+
+export async function eraseAccountData() {}

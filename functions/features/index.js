@@ -1,0 +1,23 @@
+import { accounts } from "./accounts/index.js";
+import { alerts } from "./alerts/index.js";
+import { billing } from "./billing/index.js";
+import { columns } from "./columns/index.js";
+import { imports } from "./imports/index.js";
+import { matches } from "./matches/index.js";
+import { media } from "./media/index.js";
+import { newsroom } from "./newsroom/index.js";
+import { reports } from "./reports/index.js";
+import { stats } from "./stats/index.js";
+
+export const features = {
+  accounts,
+  alerts,
+  billing,
+  columns,
+  imports,
+  matches,
+  media,
+  newsroom,
+  reports,
+  stats,
+};

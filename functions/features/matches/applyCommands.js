@@ -1,0 +1,42 @@
+import { applyCommand } from "../../domain/match/applyCommand.js";
+import { commandSchema, playerIdsNamedBy } from "../../domain/match/commandSchema.js";
+import { playerSummaryOf } from "../../domain/player.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
+import { changeMatch } from "./changeMatch.js";
+
+const MOST_COMMANDS = 100;
+
+const inputSchema = z.object({
+  matchId: idSchema,
+  commands: z
+    .array(commandSchema)
+    .min(1, "Non c'è niente da salvare.")
+    .max(MOST_COMMANDS, `Al massimo ${MOST_COMMANDS} operazioni alla volta.`),
+});
+
+function peopleFrom(playerSnapshots) {
+  const found = playerSnapshots.filter((snapshot) => snapshot.exists);
+  return Object.fromEntries(
+    found.map((snapshot) => [snapshot.id, playerSummaryOf(snapshot.data())]),
+  );
+}
+
+/** Applies all of the commands or none, and replies with the new `{ match, sheet }`. */
+export async function applyCommands(context, request) {
+  const { db, now } = context;
+  const editorId = requireEditorClaim(request);
+  const { matchId, commands } = parseInput(inputSchema, request.data);
+  const playerIds = [...new Set(commands.flatMap(playerIdsNamedBy))];
+  const playerRefs = playerIds.map((playerId) => db.collection("playerDetails").doc(playerId));
+
+  function change(state, { snapshots: [roleSnapshot, ...playerSnapshots] }) {
+    requireEditorRole(roleSnapshot.data());
+    requireOwner(state.match.ownerId, editorId);
+    const circumstances = { editorId, now: now(), people: peopleFrom(playerSnapshots) };
+    return commands.reduce((next, command) => applyCommand(next, command, circumstances), state);
+  }
+
+  // The role record is read with the match: a goal costs one read trip and one write trip.
+  return changeMatch(context, matchId, change, [roleRef(db, editorId), ...playerRefs]);
+}

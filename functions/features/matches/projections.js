@@ -1,0 +1,33 @@
+import { publicTimelineOf } from "../../domain/match/events.js";
+import { scheduleEntryOf } from "../../domain/schedule.js";
+import { ledgerEntryOf } from "../../domain/standings/result.js";
+import { mondayOf } from "../../domain/time.js";
+import { feedDocumentsOf } from "../alerts/feedDocuments.js";
+import { statsEntriesOf } from "../stats/statsEntries.js";
+
+/** The documents that belong to one match and follow from its state, by path. */
+export function documentsOf(state) {
+  const { match, sheet } = state;
+  const documents = { [`matches/${match.id}`]: match, ...feedDocumentsOf(state) };
+  if (sheet.revision > 0) documents[`matchSheets/${match.id}`] = sheet;
+  for (const event of publicTimelineOf(sheet)) {
+    documents[`matches/${match.id}/events/${event.id}`] = { ...event, matchId: match.id };
+  }
+  return documents;
+}
+
+/**
+ * A match's entries in documents that many matches share, by the document's path. Each is stored
+ * under `matches.<matchId>`, so a correction replaces it and nothing is counted up or down.
+ */
+export function entriesOf(state) {
+  const { match } = state;
+  const entries = {
+    [`schedules/${match.competitionId}`]: scheduleEntryOf(match),
+    [`calendarWeeks/${mondayOf(match.day)}`]: match.day,
+    ...statsEntriesOf(state),
+  };
+  const ledgerEntry = ledgerEntryOf(state);
+  if (ledgerEntry) entries[`ledgers/${match.competitionId}`] = ledgerEntry;
+  return entries;
+}

@@ -1,0 +1,54 @@
+import { onDocumentCreated, onDocumentWritten } from "firebase-functions/firestore";
+import { HttpsError, onCall, onRequest } from "firebase-functions/https";
+import * as logger from "firebase-functions/logger";
+import { onSchedule } from "firebase-functions/scheduler";
+import { REGION } from "../domain/region.js";
+import { Refusal } from "../domain/refusal.js";
+import { ITALY } from "../domain/time.js";
+import { runAction } from "./runAction.js";
+
+const DEFAULT_OPTIONS = { region: REGION, memory: "512MiB", maxInstances: 20 };
+const TRIGGER_KINDS = { created: onDocumentCreated, written: onDocumentWritten };
+const SERVER_FAULT = new Refusal("internal", "Il server ha avuto un problema. Riprova tra poco.");
+
+// The client library appends the HTTP status to `message`, so the text travels in `details`.
+function toHttpsError({ code, message, fields }) {
+  return new HttpsError(code, message, { message, fields });
+}
+
+function callableOf(feature, context, options) {
+  return onCall(options, async (request) => {
+    try {
+      return await runAction(feature, context, request);
+    } catch (error) {
+      if (error instanceof Refusal) throw toHttpsError(error);
+      logger.error("An action failed", error);
+      throw toHttpsError(SERVER_FAULT);
+    }
+  });
+}
+
+/**
+ * The Cloud Functions of one feature. Its actions share one callable, so that an instance which
+ * is warm for one of them is warm for all.
+ */
+export function cloudFunctionsOf(featureName, feature, context, deployOptions) {
+  const options = { ...DEFAULT_OPTIONS, ...feature.options, ...deployOptions };
+  const functions = {};
+
+  if (feature.actions) functions[featureName] = callableOf(feature, context, options);
+
+  for (const [name, { on, document, handler }] of Object.entries(feature.triggers ?? {})) {
+    const triggerOptions = { ...options, document, retry: true };
+    functions[name] = TRIGGER_KINDS[on](triggerOptions, (event) => handler(context, event));
+  }
+  for (const [name, handler] of Object.entries(feature.endpoints ?? {})) {
+    functions[name] = onRequest(options, (request, response) =>
+      handler(context, request, response),
+    );
+  }
+  for (const [name, { schedule, handler }] of Object.entries(feature.schedules ?? {})) {
+    functions[name] = onSchedule({ ...options, schedule, timeZone: ITALY }, () => handler(context));
+  }
+  return functions;
+}

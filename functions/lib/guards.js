@@ -1,0 +1,46 @@
+import { isEntitled } from "../domain/entitlement.js";
+import { notAllowed, Refusal } from "../domain/refusal.js";
+import { entitlementRef } from "./entitlements.js";
+
+export function requireUser(request) {
+  if (!request.auth) throw new Refusal("unauthenticated", "Accedi per continuare.");
+  return request.auth.uid;
+}
+
+export function roleRef(db, userId) {
+  return db.collection("roles").doc(userId);
+}
+
+/** Half of `requireEditor`, for a handler that reads the role record with its other documents. */
+export function requireEditorClaim(request) {
+  const userId = requireUser(request);
+  requireEditorRole(request.auth.token);
+  return userId;
+}
+
+export function requireEditorRole(record) {
+  if (record?.role !== "editor") throw notAllowed("Questa funzione è riservata alla redazione.");
+}
+
+/** A removed claim lives on in its token for up to an hour, so the role record is checked too. */
+export async function requireEditor({ db }, request) {
+  const editorId = requireEditorClaim(request);
+  const roleSnapshot = await roleRef(db, editorId).get();
+  requireEditorRole(roleSnapshot.data());
+  return editorId;
+}
+
+export function requireOwner(ownerId, editorId) {
+  if (ownerId !== editorId) {
+    throw notAllowed("Solo il redattore che ne è responsabile può fare questa modifica.");
+  }
+}
+
+export async function requireEntitlement({ db, now }, request) {
+  const userId = requireUser(request);
+  const snapshot = await entitlementRef(db, userId).get();
+  if (!isEntitled(snapshot.data(), now())) {
+    throw notAllowed("Questo contenuto è riservato agli abbonati.");
+  }
+  return userId;
+}
