@@ -1,0 +1,59 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Navigator } from "./navigation/Navigator.js";
+import { ErrorBoundary } from "./src/components/ErrorBoundary.js";
+import { ToastProvider } from "./src/components/Toast.js";
+import { AccountProvider } from "./src/features/account/AccountProvider.js";
+import { AlertsProvider } from "./src/features/alerts/AlertsProvider.js";
+import { BillingProvider } from "./src/features/billing/BillingProvider.js";
+import { OutboxProvider } from "./src/features/outbox/OutboxProvider.js";
+import { ServicesContext } from "./src/hooks/useServices.js";
+import { QueryProvider } from "./src/lib/QueryProvider.js";
+import { FONT_FILES } from "./src/theme/fontFiles.js";
+import { colors } from "./src/theme/tokens.js";
+
+function DataProviders({ services, children }) {
+  return (
+    <ServicesContext value={services}>
+      <QueryProvider>
+        <AccountProvider>
+          <BillingProvider>
+            <OutboxProvider>
+              <AlertsProvider>{children}</AlertsProvider>
+            </OutboxProvider>
+          </BillingProvider>
+        </AccountProvider>
+      </QueryProvider>
+    </ServicesContext>
+  );
+}
+
+export default function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        <ErrorBoundary>
+          <ToastProvider>
+            <DataProviders services={services}>
+              <BottomSheetModalProvider>
+                <Navigator />
+              </BottomSheetModalProvider>
+            </DataProviders>
+          </ToastProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page },
+});

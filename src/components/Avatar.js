@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { colors, tint } from "../theme/tokens.js";
+import { Text } from "./Text.js";
+
+function initialsOf(name) {
+  const [first, ...others] = name.trim().split(/\s+/);
+  return [first, ...others.slice(-1)]
+    .map(([initial]) => initial)
+    .join("")
+    .toUpperCase();
+}
+
+/** A person's photo, or their initials when there is none or it does not load. */
+export function Avatar({ name, photoUrl, size = 40 }) {
+  const [brokenUrl, setBrokenUrl] = useState(null);
+  const circle = { width: size, height: size, borderRadius: size / 2 };
+  return (
+    <View aria-hidden style={[styles.avatar, circle]}>
+      {photoUrl && photoUrl !== brokenUrl ? (
+        <Image source={{ uri: photoUrl }} onError={() => setBrokenUrl(photoUrl)} style={circle} />
+      ) : (
+        <Text
+          variant="figure"
+          color={colors.cyan}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.42, lineHeight: size * 0.55 }}
+        >
+          {initialsOf(name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderWidth: 1,
+    borderColor: tint(colors.cyan, 0.3),
+    backgroundColor: tint(colors.cyan, 0.1),
+  },
+});

@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { StyleSheet, TextInput } from "react-native";
+import { colors, fonts, radius, space, tint } from "../theme/tokens.js";
+import { LARGEST_TEXT_SCALE } from "./Text.js";
+
+export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  function focus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function blur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.hint}
+      selectionColor={colors.cyan}
+      keyboardAppearance="dark"
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      onFocus={focus}
+      onBlur={blur}
+      style={[
+        styles.input,
+        props.multiline && styles.multiline,
+        isFocused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export const inputFrame = {
+  minHeight: 48,
+  paddingHorizontal: space.medium,
+  borderRadius: radius.control,
+  borderWidth: 1,
+  borderColor: tint(colors.cyan, 0.5),
+  backgroundColor: colors.page,
+};
+
+const styles = StyleSheet.create({
+  input: {
+    ...inputFrame,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  multiline: { minHeight: 160, paddingVertical: space.medium, textAlignVertical: "top" },
+  focused: { borderColor: colors.cyan },
+  invalid: { borderColor: colors.red },
+});

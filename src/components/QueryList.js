@@ -1,0 +1,60 @@
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
+import { colors, space } from "../theme/tokens.js";
+import { EmptyState } from "./EmptyState.js";
+import { Divider, Stack } from "./Layout.js";
+import { QueryPlaceholder } from "./QueryState.js";
+import { useScrollProps } from "./scrolling.js";
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+/**
+ * A virtualised list of a query's data, or of `items` made from it, in all of its states. It pulls
+ * to refresh, and reads the next page of a paged query near its end. `empty` is the props of an
+ * EmptyState. Rows are cards with a gap between them, or plain rows when `divided`.
+ */
+export function QueryList({
+  query,
+  items = query.data,
+  empty,
+  header,
+  footer,
+  divided,
+  onRefresh,
+  ...props
+}) {
+  const scrollProps = useScrollProps(onRefresh ?? query.refetch);
+
+  function readNextPage() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      {...scrollProps}
+      data={items}
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={divided ? Divider : Gap}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListEmptyComponent={
+        query.data === undefined ? <QueryPlaceholder query={query} /> : <EmptyState {...empty} />
+      }
+      ListFooterComponent={
+        <Stack style={styles.footer}>
+          {query.isFetchingNextPage && <ActivityIndicator color={colors.cyan} />}
+          {footer}
+        </Stack>
+      }
+      onEndReached={readNextPage}
+      onEndReachedThreshold={0.5}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.medium },
+  header: { paddingBottom: space.medium },
+  footer: { paddingTop: space.medium },
+});

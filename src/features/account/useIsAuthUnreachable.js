@@ -1,0 +1,22 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { validatePassword } from "firebase/auth";
+import { useServices } from "../../hooks/useServices.js";
+import { Unreachable } from "../../lib/errors.js";
+import { askAuth } from "./authErrors.js";
+
+// Asking for the password rules is the one call to Auth that needs no user and changes nothing.
+async function contactAuth(auth) {
+  await askAuth(auth.currentUser ? auth.currentUser.reload() : validatePassword(auth, ""));
+  return true;
+}
+
+export function useIsAuthUnreachable() {
+  const { auth } = useServices().firebase;
+  const { error } = useQuery({
+    queryKey: ["authContact"],
+    queryFn: () => contactAuth(auth),
+    enabled: useIsFocused(),
+  });
+  return error instanceof Unreachable;
+}

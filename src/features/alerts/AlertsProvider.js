@@ -1,0 +1,3 @@
+export function AlertsProvider({ children }) {
+  return children;
+}

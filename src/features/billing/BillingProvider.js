@@ -1,0 +1,3 @@
+export function BillingProvider({ children }) {
+  return children;
+}

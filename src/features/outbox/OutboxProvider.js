@@ -1,0 +1,3 @@
+export function OutboxProvider({ children }) {
+  return children;
+}

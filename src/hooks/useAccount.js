@@ -1,0 +1,16 @@
+import { createContext, useContext } from "react";
+
+export const SIGNED_OUT = {
+  userId: null,
+  email: null,
+  displayName: null,
+  isGuest: false,
+  isEditor: false,
+};
+
+export const AccountContext = createContext(SIGNED_OUT);
+
+/** Who is using the app. A guest has an anonymous account, and so a `userId` but no email. */
+export function useAccount() {
+  return useContext(AccountContext);
+}

@@ -1,0 +1,28 @@
+import { Refusal } from "../../functions/domain/refusal.js";
+
+/** No answer came. The server may have acted all the same, so whatever is sent again must be safe. */
+export class Unreachable extends Error {
+  constructor(cause) {
+    super("Il server non risponde. Controlla la connessione e riprova.", { cause });
+    this.name = "Unreachable";
+  }
+}
+
+/** The Italian sentence to show for any error. A library's own text is never shown. */
+export function messageOf(error) {
+  const isOurs = error instanceof Refusal || error instanceof Unreachable;
+  return isOurs ? error.message : "Qualcosa non ha funzionato. Riprova.";
+}
+
+/** A connection can be up and dead, and then nothing fails by itself. */
+export async function withDeadline(promise, milliseconds) {
+  let timer;
+  const deadline = new Promise((resolve, reject) => {
+    timer = setTimeout(() => reject(new Unreachable()), milliseconds);
+  });
+  try {
+    return await Promise.race([promise, deadline]);
+  } finally {
+    clearTimeout(timer);
+  }
+}

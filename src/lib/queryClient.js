@@ -1,0 +1,37 @@
+import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { DAY, SECOND } from "../../functions/domain/time.js";
+import { Unreachable } from "./errors.js";
+
+const RECOVERY_INTERVAL = 15 * SECOND;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 30 * SECOND,
+        gcTime: 14 * DAY,
+        retry: false,
+        // NetInfo says nothing when a dead connection comes back to life, so keep trying.
+        refetchInterval: ({ state }) => state.error instanceof Unreachable && RECOVERY_INTERVAL,
+      },
+      // A save made offline fails at once, and the form keeps what was typed.
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** Tells React Query when the phone has signal and the app is in front. Returns how to stop. */
+export function followPhoneState(network) {
+  // NetInfo starts with null, which is not offline.
+  const stopNetwork = network.addEventListener(({ isConnected }) => {
+    onlineManager.setOnline(isConnected !== false);
+  });
+  const appState = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state !== "background");
+  });
+  return () => {
+    stopNetwork();
+    appState.remove();
+  };
+}

@@ -1,0 +1,39 @@
+import Constants from "expo-constants";
+import { Card } from "../components/Card.js";
+import { Divider } from "../components/Layout.js";
+import { LegalLinks } from "../components/LegalLinks.js";
+import { ListRow } from "../components/ListRow.js";
+import { ScrollPage } from "../components/Page.js";
+import { Text } from "../components/Text.js";
+import { AccountCard } from "../features/account/AccountCard.js";
+import { LeaveCard } from "../features/account/LeaveCard.js";
+import { NotificationSettingsCard } from "../features/alerts/NotificationSettingsCard.js";
+import { SubscriptionCard } from "../features/billing/SubscriptionCard.js";
+
+export default function ProfileScreen({ navigation }) {
+  return (
+    <ScrollPage title="Profilo">
+      <AccountCard />
+      <SubscriptionCard />
+      <Card list>
+        <ListRow
+          icon="star-outline"
+          title="Chi seguo"
+          onPress={() => navigation.navigate("MyFollows")}
+        />
+        <Divider />
+        <ListRow
+          icon="images-outline"
+          title="I miei acquisti"
+          onPress={() => navigation.navigate("MyMedia")}
+        />
+      </Card>
+      <NotificationSettingsCard />
+      <LeaveCard />
+      <LegalLinks />
+      <Text variant="meta" align="center">
+        Tribunetta {Constants.expoConfig?.version}
+      </Text>
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,29 @@
+import { Button } from "../components/Button.js";
+import { FormPage } from "../components/forms/FormPage.js";
+import { TextField } from "../components/forms/TextField.js";
+import { useSchemaForm } from "../components/forms/useSchemaForm.js";
+import { LegalLinks } from "../components/LegalLinks.js";
+import { EmailField, Masthead, PasswordField } from "../features/account/LoginFields.js";
+import { registrationSchema } from "../features/account/schemas.js";
+import { useAccountActions } from "../features/account/useAccountActions.js";
+
+export default function RegisterScreen({ navigation }) {
+  const form = useSchemaForm(registrationSchema, { displayName: "", email: "", password: "" });
+  const { register } = useAccountActions();
+
+  return (
+    <FormPage title="Crea un account" form={form} saveLabel="Registrati" onSave={register}>
+      <Masthead />
+      <TextField name="displayName" label="Nome" autoComplete="name" autoCapitalize="words" />
+      <EmailField />
+      <PasswordField autoComplete="new-password" hint="Almeno 8 caratteri." />
+      <Button
+        variant="plain"
+        compact
+        label="Hai già un account? Accedi"
+        onPress={() => navigation.replace("SignIn")}
+      />
+      <LegalLinks />
+    </FormPage>
+  );
+}

@@ -1,0 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { dialogs } from "./dialogs.js";
+import { files } from "./files.js";
+import { PhoneDateTimePicker } from "./PhoneDateTimePicker.js";
+import { sheetPicker } from "./sheetPicker.js";
+
+/** What any phone provides, with no account or key. */
+export const phoneServices = {
+  storage: AsyncStorage,
+  network: NetInfo,
+  dialogs,
+  DateTimePicker: PhoneDateTimePicker,
+  files,
+  sheetPicker,
+};
