@@ -1,0 +1,46 @@
+import { execFileSync } from "node:child_process";
+import { readdirSync } from "node:fs";
+import { fillWithDemoData } from "../demo/index.js";
+import { requireProgram } from "../emulators/prerequisites.js";
+import { ROOT, runCommand, SetupProblem, startTool } from "../emulators/processes.js";
+import { startEmulators } from "../emulators/startEmulators.js";
+import { startExpo } from "../emulators/startExpo.js";
+import { TEST_SUITE } from "../emulators/suites.js";
+
+const patterns = process.argv.slice(2);
+
+function jestFiles() {
+  const parameters = ["--listTests", "--json", ...patterns];
+  return JSON.parse(execFileSync(`${ROOT}node_modules/.bin/jest`, parameters, { cwd: ROOT }));
+}
+
+function browserFiles() {
+  const isWanted = (file) => patterns.some((pattern) => new RegExp(pattern, "i").test(file));
+  return readdirSync(`${ROOT}tests/browser`)
+    .filter((name) => name.endsWith(".spec.js"))
+    .map((name) => `tests/browser/${name}`)
+    .filter((file) => patterns.length === 0 || isWanted(file));
+}
+
+async function runBrowserTests(files, chromiumPath) {
+  await Promise.all([startExpo(TEST_SUITE), fillWithDemoData(TEST_SUITE)]);
+  return startTool("playwright", ["test", ...files], { env: { CHROMIUM_PATH: chromiumPath } })
+    .exited;
+}
+
+await runCommand(async () => {
+  const forJest = jestFiles();
+  const forBrowser = browserFiles();
+  if (forJest.length + forBrowser.length === 0) {
+    throw new SetupProblem(`No test file matches ${patterns.join(" or ")}.`);
+  }
+  const needsBrowser = forBrowser.length > 0;
+  const chromiumPath = needsBrowser && (process.env.CHROMIUM_PATH ?? requireProgram("chromium"));
+  if (needsBrowser || forJest.some((file) => file.startsWith(`${ROOT}tests/`))) {
+    await startEmulators(TEST_SUITE);
+  }
+
+  const jestExitCode = forJest.length > 0 ? await startTool("jest", patterns).exited : 0;
+  const browserExitCode = needsBrowser ? await runBrowserTests(forBrowser, chromiumPath) : 0;
+  return jestExitCode || browserExitCode;
+});

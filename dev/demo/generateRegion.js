@@ -1,0 +1,135 @@
+import {
+  competitionSchema,
+  competitionWith,
+  newCompetition,
+} from "../../functions/domain/competition.js";
+import { matchWith, newMatch } from "../../functions/domain/match/fixture.js";
+import { newPlayer, playerWith } from "../../functions/domain/player.js";
+import { newTeam, teamWith } from "../../functions/domain/team.js";
+import {
+  addDays,
+  dayOf,
+  MINUTE,
+  mondayOf,
+  seasonOf,
+  seasonStartingIn,
+  timeOf,
+} from "../../functions/domain/time.js";
+import { clubNumber, FIRST_NAMES, LAST_NAMES, somePersonName } from "./names.js";
+import { playMatch } from "./playMatch.js";
+import { createRandom } from "./random.js";
+import { doubleRoundRobin } from "./roundRobin.js";
+
+const POSITION_BY_SHIRT = "GK DF DF DF DF MF MF MF FW FW FW GK DF DF MF MF FW FW".split(" ");
+const AGE_BY_CATEGORY = { u14: 13, u15: 14, u16: 15, u17: 16, u19: 17 };
+const STRENGTHS = {
+  GK: ["Riflessi", "Uscite alte", "Gioco con i piedi", "Para i rigori"],
+  DF: ["Anticipo", "Colpo di testa", "Marcatura", "Impostazione"],
+  MF: ["Visione di gioco", "Inserimenti", "Resistenza", "Tiro da fuori"],
+  FW: ["Fiuto del gol", "Dribbling", "Velocità", "Protezione della palla"],
+};
+// Today's matches kicked off this many minutes ago: two are live, one is over and one is to come.
+const MINUTES_SINCE_KICKOFF = [72, 25, 170, -120];
+const SHARE_OF_SEASON_PLAYED = 0.65;
+
+function kickoffOfFixture({ league, seasonsAgo, round, roundCount, slot, now }) {
+  const currentRound = Math.floor(roundCount * SHARE_OF_SEASON_PLAYED);
+  if (seasonsAgo === 0 && round === currentRound && league.liveCovered) {
+    const kickoff = now - MINUTES_SINCE_KICKOFF[slot % MINUTES_SINCE_KICKOFF.length] * MINUTE;
+    return { day: dayOf(kickoff), time: timeOf(kickoff) };
+  }
+  const lastSunday = addDays(mondayOf(dayOf(now)), -1);
+  const weeksFromLastSunday = round - currentRound + 1 - 52 * seasonsAgo;
+  const time = league.category in AGE_BY_CATEGORY ? "10:30" : "14:30";
+  return { day: addDays(lastSunday, 7 * weeksFromLastSunday), time };
+}
+
+/**
+ * An invented region, made by the same domain functions as a real one. Each league is
+ * `{ id, name, category, liveCovered, teamCount, firstClub }`, with any other field of a
+ * competition; leagues with the same `firstClub` are sides of the same clubs, and their boys move
+ * up a category each season. Matches are `{ match, sheet }`.
+ */
+export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squadSize = 18 }) {
+  const random = createRandom(seed);
+  const teams = new Map();
+  const squads = new Map();
+  const competitions = [];
+  const matches = [];
+
+  function teamOf(club, category) {
+    const id = `club-${club}-${category}`;
+    const { name, town } = clubNumber(club);
+    if (!teams.has(id))
+      teams.set(id, teamWith(newTeam(id, ownerId), { name, shortName: town, category }));
+    return teams.get(id);
+  }
+
+  function somePlayer({ id, shirtIndex, team, birthYear, archived }) {
+    const position = POSITION_BY_SHIRT[shirtIndex % POSITION_BY_SHIRT.length];
+    const strengths = [...new Set([1, 2, 3].map(() => random.pick(STRENGTHS[position])))];
+    const name = { firstName: random.pick(FIRST_NAMES), lastName: random.pick(LAST_NAMES) };
+    const fields = { ...name, birthYear, position, strengths, teamId: team.id };
+    return playerWith({ ...newPlayer(id, ownerId), archived }, fields, team);
+  }
+
+  // Seasons are made from the newest back, so a player is stored with their latest team.
+  function squadOf(club, team, { year, seasonsAgo }) {
+    const age = AGE_BY_CATEGORY[team.category];
+    const key = `club-${club}-${age ? year - age : team.category}`;
+    if (!squads.has(key)) {
+      const players = Array.from({ length: squadSize }, (_, shirtIndex) => {
+        const birthYear = year - (age ?? random.between(19, 33));
+        const id = `${key}-shirt-${shirtIndex + 1}`;
+        return somePlayer({ id, shirtIndex, team, birthYear, archived: seasonsAgo > 0 });
+      });
+      squads.set(key, { players, coach: somePersonName(random) });
+    }
+    return squads.get(key);
+  }
+
+  function addSeason(league, seasonsAgo) {
+    const year = parseInt(seasonOf(now), 10) - seasonsAgo;
+    const id = `${league.id}-${year}`;
+    const entrants = Array.from({ length: league.teamCount }, (_, index) => {
+      const team = teamOf(league.firstClub + index, league.category);
+      team.competitionIds.unshift(id);
+      return { team, squad: squadOf(league.firstClub + index, team, { year, seasonsAgo }) };
+    });
+    const entrantTeams = entrants.map(({ team }) => team);
+    const teamIds = entrantTeams.map((team) => team.id);
+    const fields = competitionSchema.parse({ ...league, season: seasonStartingIn(year), teamIds });
+    const competition = competitionWith(
+      { ...newCompetition(id, ownerId), seriesId: league.id },
+      fields,
+      entrantTeams,
+    );
+    competitions.push(competition);
+
+    const rounds = doubleRoundRobin(entrants);
+    for (const [round, pairs] of rounds.entries()) {
+      for (const [slot, [home, away]] of pairs.entries()) {
+        const fixture = {
+          competitionId: id,
+          matchday: round + 1,
+          homeTeamId: home.team.id,
+          awayTeamId: away.team.id,
+          venue: `Comunale di ${home.team.shortName}`,
+          ...kickoffOfFixture({ league, seasonsAgo, round, roundCount: rounds.length, slot, now }),
+        };
+        const match = matchWith(
+          newMatch(`${id}-${round + 1}-${slot + 1}`, competition),
+          fixture,
+          competition,
+        );
+        matches.push(playMatch(match, { home: home.squad, away: away.squad }, { random, now }));
+      }
+    }
+  }
+
+  for (let seasonsAgo = 0; seasonsAgo < seasonCount; seasonsAgo += 1) {
+    for (const league of leagues) addSeason(league, seasonsAgo);
+  }
+  const players = [...squads.values()].flatMap((squad) => squad.players);
+  return { competitions, teams: [...teams.values()], players, matches };
+}

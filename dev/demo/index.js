@@ -1,0 +1,87 @@
+import { setRole, syncRoleClaim } from "../../functions/features/accounts/roles.js";
+import { adminContextOf } from "../emulators/adminContext.js";
+import { withoutTriggers } from "../emulators/triggers.js";
+import { localCaller } from "../localCaller.js";
+import { LOGINS } from "../logins.js";
+import { addDemoCoverage } from "./coverage.js";
+import { addDemoFollows } from "./follows.js";
+import { generateRegion } from "./generateRegion.js";
+import { addDemoMedia } from "./media.js";
+import { addDemoPress } from "./press.js";
+import { storeRegion } from "./storeRegion.js";
+import { addDemoSubscription } from "./subscription.js";
+
+const LEAGUES = [
+  {
+    id: "eccellenza",
+    name: "Eccellenza Girone A",
+    category: "eccellenza",
+    liveCovered: true,
+    teamCount: 12,
+    firstClub: 0,
+    tieBreak: "headToHead",
+    penalties: [{ teamId: "club-7-eccellenza", points: 1, reason: "Tesseramento irregolare" }],
+    zones: [
+      { kind: "promotion", from: 1, to: 1 },
+      { kind: "playoff", from: 2, to: 4 },
+      { kind: "playout", from: 10, to: 11 },
+      { kind: "relegation", from: 12, to: 12 },
+    ],
+  },
+  {
+    id: "promozione",
+    name: "Promozione Girone B",
+    category: "promozione",
+    liveCovered: false,
+    teamCount: 9,
+    firstClub: 12,
+  },
+  youthLeague("u19", "Juniores Under 19", false),
+  youthLeague("u17", "Under 17 Élite", true),
+  youthLeague("u16", "Under 16 Regionali", false),
+  youthLeague("u15", "Under 15 Élite", true),
+  youthLeague("u14", "Under 14 Regionali", false),
+];
+
+function youthLeague(category, name, liveCovered) {
+  return { id: category, name, category, liveCovered, teamCount: 6, firstClub: 0 };
+}
+
+async function createUser(context, login, role) {
+  const { uid, email, displayName } = login;
+  await context.auth.createUser(login);
+  if (role === "editor") {
+    await setRole(context, uid, role);
+    await syncRoleClaim(context, { params: { userId: uid } });
+  }
+  return { id: uid, displayName, call: localCaller(context, { uid, token: { email, role } }) };
+}
+
+export async function fillWithDemoData(suite) {
+  const context = adminContextOf(suite);
+  await withoutTriggers(suite, async () => {
+    const users = {
+      desk: await createUser(context, LOGINS.desk, "editor"),
+      reporter: await createUser(context, LOGINS.reporter, "editor"),
+      subscriber: await createUser(context, LOGINS.subscriber, "reader"),
+      reader: await createUser(context, LOGINS.reader, "reader"),
+    };
+    const region = generateRegion({
+      seed: 1921,
+      now: context.now(),
+      ownerId: users.desk.id,
+      leagues: LEAGUES,
+      seasonCount: 3,
+    });
+    await storeRegion(context.db, region);
+
+    const steps = [
+      addDemoPress,
+      addDemoMedia,
+      addDemoSubscription,
+      addDemoFollows,
+      addDemoCoverage,
+    ];
+    for (const step of steps) await step({ suite, context, region, users });
+  });
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from "node:crypto";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
+import { setTimeout as sleep } from "node:timers/promises";
+import { Refusal } from "../../functions/domain/refusal.js";
+import { setRole } from "../../functions/features/accounts/roles.js";
+import { roleRef } from "../../functions/lib/guards.js";
+import { functionUrlOf, LOOPBACK } from "./suites.js";
+
+const PASSWORD = "una-password-lunga";
+const CLAIM_CHECKS = 600;
+
+// The phone presets replace the global fetch, so this uses Node's own client.
+function postJson(url, body, headers = {}) {
+  return new Promise((resolve, reject) => {
+    const options = { method: "POST", headers: { "content-type": "application/json", ...headers } };
+    request(url, options, (response) => resolve(json(response)))
+      .on("error", reject)
+      .end(JSON.stringify(body));
+  });
+}
+
+/** Calls "feature.action" on the Functions emulator over HTTP, as the app does. */
+export function remoteCaller(suite, idToken) {
+  const headers = idToken ? { authorization: `Bearer ${idToken}` } : {};
+  return async function call(name, input) {
+    const [feature, action] = name.split(".");
+    const body = { data: { action, input } };
+    const { result, error } = await postJson(functionUrlOf(suite, feature), body, headers);
+    if (!error) return result;
+    const code = error.status.toLowerCase().replaceAll("_", "-");
+    throw new Refusal(code, error.message, error.details?.fields);
+  };
+}
+
+export async function signInRemotely(suite, { email, password }) {
+  const origin = `http://${LOOPBACK}:${suite.ports.auth}`;
+  const url = `${origin}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=demo`;
+  const { localId, idToken } = await postJson(url, { email, password, returnSecureToken: true });
+  return { id: localId, email, password, idToken, call: remoteCaller(suite, idToken) };
+}
+
+async function createLogin({ auth }, displayName) {
+  const login = { email: `${randomUUID()}@tribunetta.test`, password: PASSWORD };
+  const { uid } = await auth.createUser({ ...login, displayName });
+  return { ...login, uid };
+}
+
+export async function createRemoteReader(suite, context, displayName = "Lia Lettrice") {
+  return signInRemotely(suite, await createLogin(context, displayName));
+}
+
+export async function createRemoteEditor(suite, context, displayName = "Rita Redattrice") {
+  const login = await createLogin(context, displayName);
+  await setRole(context, login.uid, "editor");
+  for (let check = 0; check < CLAIM_CHECKS; check += 1) {
+    const record = await roleRef(context.db, login.uid).get();
+    if (record.get("claimedRole") === "editor") return signInRemotely(suite, login);
+    await sleep(100);
+  }
+  throw new Error("The syncRoleClaim trigger did not set the editor's claim.");
+}

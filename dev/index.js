@@ -1,0 +1,40 @@
+import { registerRootComponent } from "expo";
+import * as firebaseAuth from "firebase/auth";
+import { Platform } from "react-native";
+import App from "../App.js";
+import { phoneServices } from "../src/services/phoneServices.js";
+import { BillingPanel } from "./BillingPanel.js";
+import { createEmulatedFirebase } from "./emulatedFirebase.js";
+import { standInsUrlOf, suiteOfProject } from "./emulators/suites.js";
+import { createFakeBilling } from "./fakeBilling.js";
+import { createFakePush } from "./fakePush.js";
+import { previewServices } from "./preview/previewServices.js";
+
+const isPreview = Platform.OS === "web";
+const suite = suiteOfProject(process.env.EXPO_PUBLIC_EMULATOR_PROJECT);
+const host = process.env.EXPO_PUBLIC_EMULATOR_HOST;
+const standInsUrl = standInsUrlOf(suite, host);
+const { storage } = phoneServices;
+const persistence = isPreview
+  ? firebaseAuth.browserLocalPersistence
+  : firebaseAuth.getReactNativePersistence(storage);
+
+const services = {
+  ...phoneServices,
+  ...(isPreview && previewServices),
+  firebase: createEmulatedFirebase({ ...suite, host, persistence }),
+  billing: createFakeBilling({ url: `${standInsUrl}/store`, storage }),
+  push: createFakePush({ url: `${standInsUrl}/push`, storage }),
+  legalLinks: { terms: `${standInsUrl}/store/terms`, privacy: `${standInsUrl}/store/privacy` },
+};
+
+function DevApp() {
+  return (
+    <>
+      <App services={services} />
+      <BillingPanel billing={services.billing} />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,18 @@
+import { randomUUID } from "node:crypto";
+
+export function randomId() {
+  return randomUUID().replaceAll("-", "").slice(0, 24);
+}
+
+/** Creates a "Competition", "Team", "Player" or "Match" as its form does, and gives its id. */
+export async function create(editor, kind, fields) {
+  const id = randomId();
+  await editor.call(`newsroom.save${kind}`, { id, version: 0, formId: randomId(), fields });
+  return id;
+}
+
+/** Sends commands to a match in one call, and gives its new `{ match, sheet }`. */
+export function send(editor, matchId, ...commands) {
+  const withIds = commands.map((command) => ({ id: randomId(), ...command }));
+  return editor.call("matches.applyCommands", { matchId, commands: withIds });
+}

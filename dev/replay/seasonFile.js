@@ -1,0 +1,43 @@
+import { readFile } from "node:fs/promises";
+import { addDays, mondayOf } from "../../functions/domain/time.js";
+import { SetupProblem } from "../emulators/processes.js";
+
+export async function readSeasonFile(path) {
+  try {
+    return JSON.parse(await readFile(path, "utf8"));
+  } catch (error) {
+    throw new SetupProblem(`Cannot read the season in ${path}: ${error.message}`);
+  }
+}
+
+/** A match with no date is played on a Sunday, one a matchday from September. */
+export function dayOfMatch(season, { date, matchday }) {
+  const firstMonday = mondayOf(`${parseInt(season.season, 10)}-09-01`);
+  return date ?? addDays(firstMonday, 7 * matchday - 1);
+}
+
+/** Each `{ team, player, position }` that the season names. A player is known by team and name. */
+export function playersOf(season) {
+  const players = new Map();
+
+  function add(team, player, position = null) {
+    const key = playerKey(team, player);
+    if (player)
+      players.set(key, { team, player, position: players.get(key)?.position ?? position });
+  }
+
+  for (const match of season.matches) {
+    for (const [side, lineup] of Object.entries(match.lineups ?? {})) {
+      for (const { player, position } of lineup) add(match[side], player, position);
+    }
+    for (const { side, player, playerOut } of match.events ?? []) {
+      add(match[side], player);
+      add(match[side], playerOut);
+    }
+  }
+  return [...players.values()];
+}
+
+export function playerKey(team, player) {
+  return JSON.stringify([team, player]);
+}

@@ -1,0 +1,54 @@
+// Packages that ship ES modules or React Native sources, which Jest has to compile.
+const ES_MODULE_PACKAGES = "firebase/|@firebase/|jose/|p-map/|uuid/";
+const PHONE_PACKAGES =
+  "(jest-)?(react-native|expo)|@react-native|@expo|@react-navigation|@gorhom|standard-navigation";
+
+const onNode = {
+  testEnvironment: "node",
+  transform: { "\\.m?js$": "babel-jest" },
+  transformIgnorePatterns: ["/node_modules/(?!jose/|p-map/|uuid/)"],
+};
+
+function onPhone(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/tests/acceptance/**/*.test.js", "<rootDir>/src/**/*.phone.test.js"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${PHONE_PACKAGES})`],
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup.js",
+      "<rootDir>/tests/support/phoneGlobals.js",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.js"],
+  };
+}
+
+// Expo's own fetch is native code. React Native's runs on XMLHttpRequest, which the tests provide.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+// Far from Italy, so that a date which leans on the machine's zone fails.
+process.env.TZ = "America/Los_Angeles";
+
+export default {
+  testTimeout: 120_000,
+  // Firebase's idle connections would keep Jest alive for 45 seconds.
+  forceExit: true,
+  maxWorkers: "100%",
+  workerIdleMemoryLimit: "1500MB",
+  projects: [
+    {
+      ...onNode,
+      displayName: "unit",
+      testMatch: ["<rootDir>/**/*.test.js"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/tests/", "\\.phone\\.test\\.js$"],
+    },
+    {
+      ...onNode,
+      displayName: "server",
+      testMatch: ["<rootDir>/tests/{rules,functions}/**/*.test.js"],
+    },
+    onPhone("ios"),
+    onPhone("android"),
+  ],
+};

@@ -1,0 +1,111 @@
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { deleteApp } from "firebase/app";
+import { getReactNativePersistence, signInWithEmailAndPassword } from "firebase/auth";
+import { Linking } from "react-native";
+import App from "../../App.js";
+import { createEmulatedFirebase } from "../../dev/emulatedFirebase.js";
+import { LOOPBACK, standInsUrlOf, TEST_SUITE } from "../../dev/emulators/suites.js";
+import { createFakeBilling } from "../../dev/fakeBilling.js";
+import { createFakePush } from "../../dev/fakePush.js";
+import { phoneServices } from "../../src/services/phoneServices.js";
+import { anAntenna } from "./antenna.js";
+import { randomId } from "./league.js";
+import { aStorage } from "./storage.js";
+
+const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
+const phones = [];
+
+afterEach(async () => {
+  for (const phone of phones.splice(0)) await phone.throwAway();
+});
+
+/**
+ * A phone with the whole app open on it. `user` is signed in first, `link` is the address that
+ * starts the app, and `services` replaces some of what is handed to the app. Dialogs are agreed to
+ * unless a test says otherwise through `phone.services.dialogs.confirm`.
+ */
+export async function aPhone({ user, link, services: replacements } = {}) {
+  const antenna = await anAntenna(TEST_SUITE.ports);
+  const storage = aStorage();
+  const dialogs = { confirm: jest.fn(async () => true), shareText: jest.fn(async () => {}) };
+  const appName = randomId();
+  const persistence = getReactNativePersistence(storage);
+  let view = null;
+
+  function createServices() {
+    const connection = { projectId: TEST_SUITE.projectId, host: LOOPBACK, ports: antenna.ports };
+    return {
+      ...phoneServices,
+      storage,
+      dialogs,
+      network: antenna.network,
+      firebase: createEmulatedFirebase({ ...connection, persistence, appName }),
+      billing: createFakeBilling({ url: `${STAND_INS_URL}/store`, storage }),
+      push: createFakePush({ url: `${STAND_INS_URL}/push`, storage }),
+      legalLinks: { terms: `${STAND_INS_URL}/terms`, privacy: `${STAND_INS_URL}/privacy` },
+      ...replacements,
+    };
+  }
+
+  const phone = {
+    storage,
+    services: null,
+    setSignal: (signal) => act(async () => antenna.setSignal(signal)),
+
+    async openApp(start = {}) {
+      phone.services = createServices();
+      const { auth } = phone.services.firebase;
+      if (start.user) await signInWithEmailAndPassword(auth, start.user.email, start.user.password);
+      Linking.getInitialURL.mockResolvedValue(start.link ?? null);
+      view = render(<App services={phone.services} />);
+      await screen.findByTestId("tab-Profilo", { includeHiddenElements: true });
+    },
+
+    async killApp() {
+      if (!view) return;
+      view.unmount();
+      view = null;
+      await deleteApp(phone.services.firebase.auth.app);
+    },
+
+    async restartApp(start) {
+      await phone.killApp();
+      await phone.openApp(start);
+    },
+
+    async throwAway() {
+      await phone.killApp();
+      antenna.close();
+    },
+  };
+
+  phones.push(phone);
+  await phone.openApp({ user, link });
+  return phone;
+}
+
+/** Waits for a control with this label or text to be usable, then presses it. */
+export async function tap(name, role = "button") {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+export async function openTab(label) {
+  const tab = await screen.findByTestId(`tab-${label}`);
+  await act(async () => {
+    fireEvent.press(tab);
+  });
+}
+
+export async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => {
+    fireEvent.changeText(input, text);
+  });
+}
+
+export async function untilGone(text) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}

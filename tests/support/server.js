@@ -1,0 +1,61 @@
+import { adminContextOf } from "../../dev/emulators/adminContext.js";
+import { TEST_SUITE } from "../../dev/emulators/suites.js";
+import { localCaller } from "../../dev/localCaller.js";
+import { setRole } from "../../functions/features/accounts/roles.js";
+import { dumpDatabase, subscribe } from "./database.js";
+import { randomId } from "./league.js";
+
+/**
+ * The server's handlers, run in this process on an empty project of the emulators. Calls can run
+ * side by side, as they do in production. No trigger fires: a test calls a trigger's handler itself.
+ * `services` replaces parts of the handlers' context.
+ */
+export function aServer(services = {}) {
+  let timeAhead = 0;
+  const context = {
+    ...adminContextOf({ ...TEST_SUITE, projectId: `demo-${randomId()}` }),
+    now: () => Date.now() + timeAhead,
+    ...services,
+  };
+
+  async function aUser(login, token) {
+    const { uid } = await context.auth.createUser(login);
+    return {
+      id: uid,
+      ...login,
+      call: localCaller(context, { uid, token: { ...login, ...token } }),
+    };
+  }
+
+  function aReader(displayName = "Lia Lettrice", claims = {}) {
+    const login = { email: `${randomId()}@tribunetta.test`, displayName };
+    return aUser(login, { firebase: { sign_in_provider: "password" }, ...claims });
+  }
+
+  async function aSubscriber() {
+    const reader = await aReader();
+    await subscribe(context, reader.id);
+    return reader;
+  }
+
+  async function anEditor(displayName = "Rita Redattrice") {
+    const editor = await aReader(displayName, { role: "editor" });
+    await setRole(context, editor.id, "editor");
+    return editor;
+  }
+
+  return {
+    context,
+    db: context.db,
+    stranger: { call: localCaller(context, undefined) },
+    aGuest: () => aUser({}, { firebase: { sign_in_provider: "anonymous" } }),
+    aReader,
+    aSubscriber,
+    anEditor,
+    read: async (path) => (await context.db.doc(path).get()).data(),
+    dump: () => dumpDatabase(context.db),
+    letTimePass(milliseconds) {
+      timeAhead += milliseconds;
+    },
+  };
+}

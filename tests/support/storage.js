@@ -1,0 +1,15 @@
+/** A phone's storage, with AsyncStorage's methods. `entries` is what it holds. */
+export function aStorage() {
+  const entries = new Map();
+  return {
+    entries,
+    getItem: async (key) => entries.get(key) ?? null,
+    getAllKeys: async () => [...entries.keys()],
+    async setItem(key, value) {
+      entries.set(key, value);
+    },
+    async removeItem(key) {
+      entries.delete(key);
+    },
+  };
+}
