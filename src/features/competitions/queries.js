@@ -1,0 +1,41 @@
+import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
+
+function documentSource(collectionName, id) {
+  return {
+    key: [collectionName, id],
+    target: (db) => doc(db, collectionName, id),
+    keepOffline: true,
+  };
+}
+
+export function competitionSource(competitionId) {
+  return documentSource("competitions", competitionId);
+}
+
+/** `{ matchday, table, scorers, results }` */
+export function standingsSource(competitionId) {
+  return documentSource("standings", competitionId);
+}
+
+/** `{ matches }`, which holds a `scheduleEntryOf` by match id; null until there is a match. */
+export function scheduleSource(competitionId) {
+  return documentSource("schedules", competitionId);
+}
+
+/** A season's competitions in no order, archived ones too: their tables are the archive. */
+export function seasonCompetitionsSource(season) {
+  return {
+    key: ["seasonCompetitions", season],
+    target: (db) => query(collection(db, "competitions"), where("season", "==", season)),
+    keepOffline: true,
+  };
+}
+
+/** One competition of the first ("asc") or the last ("desc") season that has any. */
+export function outermostSeasonSource(direction) {
+  return {
+    key: ["outermostSeason", direction],
+    target: (db) => query(collection(db, "competitions"), orderBy("season", direction), limit(1)),
+    keepOffline: true,
+  };
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
+import { resultFor, resultOf } from "../../../functions/domain/standings/result.js";
+import { Card } from "../../components/Card.js";
+import { Icon } from "../../components/Icon.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { LARGEST_TEXT_SCALE, Text } from "../../components/Text.js";
+import { colors, space } from "../../theme/tokens.js";
+import { capitalize, formatShortDay } from "../../utils/dates.js";
+import { Crest } from "../teams/Crest.js";
+import { scorelineOf } from "./labels.js";
+import { LatestEvents } from "./LatestEvents.js";
+import { ScoreOrTime } from "./ScoreOrTime.js";
+import { useStatusLabel } from "./useStatusLabel.js";
+
+const SCORE_WIDTH = 96;
+
+function Side({ match, side }) {
+  const team = teamOn(match, side);
+  const result = resultOf(match);
+  const hasLost = result !== null && resultFor(side, result).outcome === "lost";
+  return (
+    <Row>
+      <Crest team={team} size={26} />
+      <Text
+        variant="strong"
+        color={hasLost ? colors.secondary : colors.text}
+        numberOfLines={2}
+        style={styles.name}
+      >
+        {team.name}
+      </Text>
+    </Row>
+  );
+}
+
+function captionOf(match, { showCompetition, showDay }) {
+  const parts = [
+    showDay && capitalize(formatShortDay(match.day)),
+    match.isRecovery && "Recupero",
+    showCompetition && match.competition.name,
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+function spokenLabelOf(match, statusLabel, caption) {
+  const parts = [
+    scorelineOf(match),
+    match.status === "scheduled" && match.time,
+    statusLabel,
+    caption,
+    match.reportPublishedAt && "con cronaca",
+  ];
+  return parts.filter(Boolean).join(", ");
+}
+
+/** A match in a list. `onPress(match)` replaces opening it. */
+export const MatchRow = memo(function MatchRow({ match, showEvents, onPress, ...shown }) {
+  const navigation = useNavigation();
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const statusLabel = useStatusLabel(match);
+  const caption = captionOf(match, shown);
+  const press = onPress ?? (() => navigation.navigate("Match", { matchId: match.id }));
+
+  return (
+    <Card
+      label={spokenLabelOf(match, statusLabel, caption)}
+      onPress={() => press(match)}
+      style={styles.card}
+    >
+      {caption ? (
+        <Text variant="meta" numberOfLines={1}>
+          {caption}
+        </Text>
+      ) : null}
+      <Row>
+        <Stack grow gap={6}>
+          {SIDES.map((side) => (
+            <Side key={side} match={match} side={side} />
+          ))}
+        </Stack>
+        {match.reportPublishedAt ? <Icon name="newspaper-outline" size={16} /> : null}
+        <ScoreOrTime
+          match={match}
+          statusLabel={statusLabel}
+          variant={match.status === "scheduled" ? "smallFigure" : "figure"}
+          style={[styles.score, { width: SCORE_WIDTH * textScale }]}
+        />
+      </Row>
+      {showEvents && <LatestEvents match={match} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: space.medium, gap: space.small },
+  name: { flex: 1 },
+  score: {
+    alignSelf: "stretch",
+    paddingLeft: space.medium,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.hairline,
+  },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { teamOn } from "../../../functions/domain/match/sides.js";
+import { Card } from "../../components/Card.js";
+import { Row } from "../../components/Layout.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { space } from "../../theme/tokens.js";
+import { Crest } from "../teams/Crest.js";
+import { ScoreOrTime } from "./ScoreOrTime.js";
+import { useStatusLabel } from "./useStatusLabel.js";
+
+function TeamLink({ team }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      role="link"
+      label={team.name}
+      onPress={() => navigation.navigate("Team", { teamId: team.id })}
+      style={styles.team}
+    >
+      <Crest team={team} size={56} />
+      <Text variant="strong" align="center">
+        {team.name}
+      </Text>
+    </Touchable>
+  );
+}
+
+function CompactTeam({ team }) {
+  return (
+    <View style={[styles.team, styles.compactTeam]}>
+      <Crest team={team} size={32} />
+      <Text variant="pill" align="center" numberOfLines={2}>
+        {team.shortName}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * The two sides around the score and the clock, with `children` under them. A `compact` one heads
+ * a working screen, so its teams are no links that a stray thumb could open.
+ */
+export function Scoreboard({ match, compact, children }) {
+  const statusLabel = useStatusLabel(match);
+  const Team = compact ? CompactTeam : TeamLink;
+  return (
+    <Card style={compact && styles.compactCard}>
+      <Row gap={space.tiny} style={styles.sides}>
+        <Team team={teamOn(match, "home")} />
+        <ScoreOrTime
+          match={match}
+          statusLabel={statusLabel}
+          variant={compact || match.status === "scheduled" ? "figure" : "score"}
+          style={styles.score}
+        />
+        <Team team={teamOn(match, "away")} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactCard: { padding: space.small },
+  sides: { alignItems: "flex-start" },
+  team: { flex: 1, alignItems: "center", gap: space.small },
+  compactTeam: { gap: space.tiny, paddingTop: space.tiny },
+  score: { minWidth: 80, maxWidth: "40%", minHeight: 56 },
+});

@@ -1,0 +1,75 @@
+import { formatMinute, minuteAt } from "../../../functions/domain/match/clock.js";
+import { HOUR } from "../../../functions/domain/time.js";
+import { capitalize, formatShortDay } from "../../utils/dates.js";
+
+export const TIME_UNKNOWN = "Orario da definire";
+
+// Until then a match that nobody covers is simply being played.
+const RESULT_DUE_AFTER = 2 * HOUR;
+
+export const EVENT_LABELS = {
+  goal: "Gol",
+  penaltyGoal: "Gol su rigore",
+  ownGoal: "Autogol",
+  penaltyMiss: "Rigore sbagliato",
+  yellow: "Ammonizione",
+  red: "Espulsione",
+  substitution: "Sostituzione",
+  periodStart: "Inizio tempo",
+  periodEnd: "Fine primo tempo",
+  final: "Fischio finale",
+};
+
+const STATUS_LABELS = {
+  halftime: "Intervallo",
+  suspended: "Sospesa",
+  postponed: "Rinviata",
+  finished: "Finale",
+};
+
+/** Like `EVENT_LABELS`, but it tells the two kick-offs apart, and a second yellow from a first. */
+export function eventLabelOf(event) {
+  if (event.secondYellow) return "Doppia ammonizione";
+  if (event.type !== "periodStart") return EVENT_LABELS[event.type];
+  return event.period === 1 ? "Calcio d'inizio" : "Inizio secondo tempo";
+}
+
+/** "15ª giornata" */
+export function formatMatchday(matchday) {
+  return `${matchday}ª giornata`;
+}
+
+/** "Aurora – Borgo" */
+export function matchTitleOf(match) {
+  return `${match.homeTeam.name} – ${match.awayTeam.name}`;
+}
+
+/** "Dom 18 ott · 15:30", or "Domani · Orario da definire" */
+export function formatKickoff({ day, time }) {
+  return `${capitalize(formatShortDay(day))} · ${time ?? TIME_UNKNOWN}`;
+}
+
+/** "2–1" */
+export function formatScore({ homeScore, awayScore }) {
+  return `${homeScore}–${awayScore}`;
+}
+
+/** The score that counts, which is the awarded one if there is one; null before kick-off. */
+export function scoreLabelOf(match) {
+  const score = match.awarded ?? match;
+  return score.homeScore === null ? null : formatScore(score);
+}
+
+/** "Aurora 2–1 Borgo", or the title of a match with no score. */
+export function scorelineOf(match) {
+  return `${match.homeTeam.name} ${scoreLabelOf(match) ?? "–"} ${match.awayTeam.name}`;
+}
+
+/** "67'", "Intervallo", "Finale" and so on; null while the kick-off time says it all. */
+export function statusLabelOf(match, now) {
+  if (match.awarded) return "A tavolino";
+  if (match.status === "live") return formatMinute(minuteAt(match, now));
+  if (match.status !== "scheduled") return STATUS_LABELS[match.status];
+  if (now >= match.kickoff + RESULT_DUE_AFTER) return "Risultato in attesa";
+  return match.time === null ? TIME_UNKNOWN : null;
+}

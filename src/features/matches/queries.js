@@ -1,0 +1,42 @@
+import { collection, doc, query, where } from "firebase/firestore";
+import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
+
+export function matchSource(matchId) {
+  return {
+    key: ["match", matchId],
+    target: (db) => doc(db, "matches", matchId),
+    keepOffline: true,
+  };
+}
+
+/** A match's public events, in no order. */
+export function matchEventsSource(matchId) {
+  return {
+    key: ["matchEvents", matchId],
+    target: (db) => collection(db, "matches", matchId, "events"),
+    keepOffline: true,
+  };
+}
+
+/** The matches being played or at half-time, in no order. */
+export function liveMatchesSource() {
+  return {
+    key: ["liveMatches"],
+    target: (db) => query(collection(db, "matches"), where("status", "in", LIVE_STATUSES)),
+    keepOffline: true,
+  };
+}
+
+/** The matches of one matchday, in no order. */
+export function matchdaySource(competitionId, matchday) {
+  return {
+    key: ["matchday", competitionId, matchday],
+    target: (db) =>
+      query(
+        collection(db, "matches"),
+        where("competitionId", "==", competitionId),
+        where("matchday", "==", matchday),
+      ),
+    keepOffline: true,
+  };
+}
