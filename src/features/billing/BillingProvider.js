@@ -1,3 +1,6 @@
+import { EntitlementContext } from "./useEntitlement.js";
+import { useLiveEntitlement } from "./useLiveEntitlement.js";
+
 export function BillingProvider({ children }) {
-  return children;
+  return <EntitlementContext value={useLiveEntitlement()}>{children}</EntitlementContext>;
 }
