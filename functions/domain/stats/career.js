@@ -1,0 +1,36 @@
+import { sumOf } from "./arithmetic.js";
+import { groupsOf } from "./entries.js";
+import { figuresOf } from "./tally.js";
+
+export function figuresOfMatches(matches) {
+  return figuresOf(matches.map(({ tally }) => tally));
+}
+
+function spellsOf(matches) {
+  return groupsOf(matches, ({ team, competition }) => `${team.id} ${competition.id}`).map(
+    (spellMatches) => {
+      const { team, competition } = spellMatches.at(-1);
+      return { team, competition, figures: figuresOfMatches(spellMatches) };
+    },
+  );
+}
+
+/** A player's seasons, oldest first. Each has a spell for every team and competition played for. */
+export function seasonsOf(matches) {
+  return groupsOf(matches, ({ competition }) => competition.season)
+    .map((seasonMatches) => ({
+      season: seasonMatches[0].competition.season,
+      figures: figuresOfMatches(seasonMatches),
+      spells: spellsOf(seasonMatches),
+    }))
+    .sort((first, second) => parseInt(first.season, 10) - parseInt(second.season, 10));
+}
+
+/** The competition in which a player spent the most minutes, or null with no match. */
+export function mainCompetitionOf(matches) {
+  const minutesIn = (group) => sumOf(group, ({ tally }) => tally.minutes ?? 0);
+  const [busiest] = groupsOf(matches, ({ competition }) => competition.id).sort(
+    (first, second) => minutesIn(second) - minutesIn(first),
+  );
+  return busiest?.at(-1).competition ?? null;
+}

@@ -1,0 +1,50 @@
+import { averageRating } from "../rating.js";
+import { percentOf, ratioOf, sumOf } from "./arithmetic.js";
+
+// A tally is what a player did in one match or in many: these counts, and `ratings`.
+// Those after `appearances` come only from matches whose line-up puts the player on the pitch.
+const COUNTS = [
+  "goals",
+  "penalties",
+  "missedPenalties",
+  "ownGoals",
+  "yellows",
+  "reds",
+  "matchesWithoutLineup",
+  "appearances",
+  "starts",
+  "minutes",
+  "goalsInAppearances",
+  "wins",
+  "cleanSheets",
+  "appearancesWithCard",
+];
+
+/** Most counts are zero, and a season's documents hold thousands of tallies. */
+export function withoutZeros(tally) {
+  return Object.fromEntries(Object.entries(tally).filter(([, value]) => value !== 0));
+}
+
+export function sumTallies(tallies) {
+  const counts = COUNTS.map((name) => [name, sumOf(tallies, (tally) => tally[name] ?? 0)]);
+  return { ...Object.fromEntries(counts), ratings: tallies.flatMap(({ ratings }) => ratings) };
+}
+
+/** The totals and ratios of some tallies, as readers see them. What is unknown is null, not zero. */
+export function figuresOf(tallies) {
+  const { ratings, goalsInAppearances, wins, appearancesWithCard, ...totals } = sumTallies(tallies);
+  const { appearances, starts, minutes, cleanSheets, matchesWithoutLineup } = totals;
+  const isTimeUnknown = appearances === 0 && matchesWithoutLineup > 0;
+  return {
+    ...totals,
+    ...(isTimeUnknown && { appearances: null, starts: null, minutes: null, cleanSheets: null }),
+    ratedMatches: ratings.length,
+    averageRating: averageRating(ratings),
+    goalsPerMatch: ratioOf(goalsInAppearances, appearances),
+    goalsPer90: ratioOf(90 * goalsInAppearances, minutes),
+    startShare: percentOf(starts, appearances),
+    winShare: percentOf(wins, appearances),
+    cleanSheetShare: percentOf(cleanSheets, starts),
+    fairPlayShare: percentOf(appearances - appearancesWithCard, appearances),
+  };
+}

@@ -1,0 +1,43 @@
+import { goalsOf, timelineOf } from "../match/events.js";
+import { otherSide, teamIdOn, teamOn } from "../match/sides.js";
+import { isLive } from "../match/status.js";
+import { resultFor, resultOf } from "../standings/result.js";
+import { cardsIn, matchTalliesOf } from "./matchTallies.js";
+
+/** A match as one side lists it. Nothing in it changes between kick-off and the final whistle. */
+export function teamMatchOf(match, side) {
+  const { competitionId, competition, matchday, day, time, kickoff, isRecovery } = match;
+  const { id, name, crestUrl } = teamOn(match, otherSide(side));
+  const result = resultOf(match);
+  return {
+    competition: { id: competitionId, name: competition.name, season: competition.season },
+    matchday,
+    day,
+    time,
+    kickoff,
+    isRecovery,
+    side,
+    opponent: { id, name, crestUrl },
+    status: isLive(match) ? "live" : match.status,
+    result: result && { ...resultFor(side, result), isAwarded: match.awarded !== null },
+  };
+}
+
+/** What one side did on the pitch in a finished match. A goal's minute may be null. */
+export function teamPerformanceOf(state, side) {
+  const { match, sheet } = state;
+  const teamId = teamIdOn(match, side);
+  const goalMinutesOf = (id) => goalsOf(id, sheet.events, match).map(({ minute }) => minute);
+  const players = Object.entries(matchTalliesOf(state, side)).map(([playerId, tally]) => {
+    return { playerId, ...sheet.people[playerId], tally };
+  });
+  return {
+    kickoff: match.kickoff,
+    matchday: match.matchday,
+    scoredAt: goalMinutesOf(teamId),
+    concededAt: goalMinutesOf(teamIdOn(match, otherSide(side))),
+    ...cardsIn(timelineOf(sheet).filter((event) => event.teamId === teamId)),
+    hasLineup: players.some(({ tally }) => tally.appearances === 1),
+    players,
+  };
+}

@@ -1,0 +1,95 @@
+import { compareNames } from "../search.js";
+import { computeTable } from "../standings/table.js";
+import { groupsOf } from "./entries.js";
+import { goalBandsOf } from "./goalBands.js";
+import { playersOfSquads, squadOf } from "./squads.js";
+import { teamRecordOf } from "./teamRecord.js";
+
+const RECENT_MATCHES = 5;
+
+/** The competitions of a team's matches: the newest season first, and in it the longest first. */
+export function competitionsOf(matches) {
+  const startYearOf = ([match]) => parseInt(match.competition.season, 10);
+  return groupsOf(matches, ({ competition }) => competition.id)
+    .sort(
+      (first, second) => startYearOf(second) - startYearOf(first) || second.length - first.length,
+    )
+    .map((group) => group.at(-1).competition);
+}
+
+function scorersOf(teamId, teamStats) {
+  return playersOfSquads({ [teamId]: squadOf(teamStats) })
+    .map(({ playerId, name, figures: { goals, penalties } }) => {
+      return { playerId, name, goals, penalties };
+    })
+    .filter(({ goals }) => goals > 0)
+    .sort(
+      (first, second) =>
+        second.goals - first.goals ||
+        first.penalties - second.penalties ||
+        compareNames(first.name, second.name),
+    );
+}
+
+// An awarded result has no minutes, and the goals that it replaced no longer count for the team.
+function goalTimingOf(matches) {
+  const performances = matches
+    .filter(({ result }) => !result.isAwarded)
+    .map(({ performance }) => performance);
+  return {
+    scored: goalBandsOf(performances.flatMap(({ scoredAt }) => scoredAt)),
+    conceded: goalBandsOf(performances.flatMap(({ concededAt }) => concededAt)),
+    awardedMatches: matches.length - performances.length,
+  };
+}
+
+function matchdaysWith(results) {
+  const matchdays = new Set(results.map(({ matchday }) => matchday));
+  return [...matchdays].sort((first, second) => first - second);
+}
+
+/**
+ * A team's season in one competition. `matches` are its matches there, oldest first, `ledger` is
+ * the competition's, and `teamStats` has the team's performance in each finished match. The team's
+ * figures follow the table; its scorers keep what they did on the pitch.
+ */
+export function teamSeasonOf(teamId, { matches, ledger, teamStats }) {
+  const { rules } = ledger;
+  const allResults = Object.values(ledger.matches ?? {}).map(({ result }) => result);
+  const exclusionOf = (id) => rules.exclusions.find((exclusion) => exclusion.teamId === id);
+  const isVoid = ({ opponent }) => Boolean(exclusionOf(teamId) ?? exclusionOf(opponent.id));
+
+  const listed = matches.map((match) => ({ ...match, isVoid: isVoid(match) }));
+  const results = listed.filter(({ result }) => result !== null);
+  const counted = results.filter((match) => !match.isVoid);
+  const detailed = counted.map((match) => {
+    return { ...match, performance: teamStats.matches[match.matchId] };
+  });
+
+  function rowOf(tableOptions) {
+    return computeTable(rules, allResults, tableOptions).find((row) => row.teamId === teamId);
+  }
+
+  function recordOn(side) {
+    const sideMatches = detailed.filter((match) => side === null || match.side === side);
+    return teamRecordOf(rowOf({ side }), sideMatches);
+  }
+
+  function standingAt(matchday) {
+    const { position, points } = rowOf({ matchday });
+    return { matchday, position, points };
+  }
+
+  return {
+    teamCount: Object.keys(rules.teams).filter((id) => !exclusionOf(id)).length,
+    exclusion: exclusionOf(teamId)?.reason ?? null,
+    penalties: rules.penalties.filter((penalty) => penalty.teamId === teamId),
+    records: { overall: recordOn(null), home: recordOn("home"), away: recordOn("away") },
+    positions: exclusionOf(teamId) ? [] : matchdaysWith(allResults).map(standingAt),
+    goalTiming: goalTimingOf(detailed),
+    scorers: scorersOf(teamId, teamStats),
+    lastFive: counted.slice(-RECENT_MATCHES),
+    results,
+    fixtures: listed.filter(({ result }) => result === null),
+  };
+}

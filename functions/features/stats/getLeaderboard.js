@@ -1,0 +1,33 @@
+import { idSchema, parseInput } from "../../domain/schema.js";
+import {
+  birthYearsOf,
+  leaderboardFiltersSchema,
+  leaderboardOf,
+} from "../../domain/stats/leaderboard.js";
+import { playersOfSquads } from "../../domain/stats/squads.js";
+import { requireData } from "../../lib/documents.js";
+import { requireEntitlement } from "../../lib/guards.js";
+import { competitionStatsPath } from "./paths.js";
+
+const inputSchema = leaderboardFiltersSchema.extend({ competitionId: idSchema });
+
+export async function getLeaderboard(context, request) {
+  const { db } = context;
+  await requireEntitlement(context, request);
+  const { competitionId, ...filters } = parseInput(inputSchema, request.data);
+
+  const [competitionSnapshot, statsSnapshot] = await db.getAll(
+    db.collection("competitions").doc(competitionId),
+    db.doc(competitionStatsPath(competitionId)),
+  );
+  const { teams } = requireData(competitionSnapshot, "Questa competizione non esiste più.");
+  const players = playersOfSquads(statsSnapshot.get("squads"));
+  const { rows, qualifiedCount } = leaderboardOf(players, filters);
+
+  return {
+    metric: filters.metric,
+    rows: rows.map((row) => ({ ...row, team: teams[row.teamId] })),
+    qualifiedCount,
+    birthYears: birthYearsOf(players),
+  };
+}

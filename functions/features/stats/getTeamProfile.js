@@ -1,0 +1,43 @@
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { entriesInOrder } from "../../domain/stats/entries.js";
+import { competitionsOf, teamSeasonOf } from "../../domain/stats/teamSeason.js";
+import { readAll, requireData } from "../../lib/documents.js";
+import { requireEntitlement } from "../../lib/guards.js";
+import { readPublishedAnalysis } from "../reports/teamAnalysis.js";
+import { teamMatchesPath, teamStatsPath } from "./paths.js";
+
+const inputSchema = z.object({ teamId: idSchema, competitionId: idSchema.nullish() });
+
+async function readCompetitions(db, reader, { teamId, competitionId }) {
+  const matchesSnapshot = await reader.get(db.doc(teamMatchesPath(teamId)));
+  const allMatches = entriesInOrder(matchesSnapshot.data());
+  if (allMatches.length === 0) {
+    const teamSnapshot = await reader.get(db.collection("teams").doc(teamId));
+    requireData(teamSnapshot, "Questa squadra non esiste più.");
+    return { competitions: [], competition: null, season: null };
+  }
+
+  const competitions = competitionsOf(allMatches);
+  const competition = competitions.find(({ id }) => id === competitionId) ?? competitions[0];
+  const matches = allMatches.filter((match) => match.competition.id === competition.id);
+  const [ledger, teamStats] = await readAll(reader, [
+    db.collection("ledgers").doc(competition.id),
+    db.doc(teamStatsPath(competition.id, teamId)),
+  ]);
+  const season = teamSeasonOf(teamId, { matches, ledger, teamStats });
+  return { competitions, competition, season };
+}
+
+/** A team's analysis, and its season in `competitionId` or else in its latest competition. */
+export async function getTeamProfile(context, request) {
+  const { db } = context;
+  await requireEntitlement(context, request);
+  const input = parseInput(inputSchema, request.data);
+
+  // A read-only transaction takes no lock, and sees its documents as of one instant.
+  const [profile, analysis] = await Promise.all([
+    db.runTransaction((reader) => readCompetitions(db, reader, input), { readOnly: true }),
+    readPublishedAnalysis(db, input.teamId),
+  ]);
+  return { ...profile, analysis };
+}
