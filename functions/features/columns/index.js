@@ -1,1 +1,5 @@
-export const columns = { actions: {} };
+import { columnActions, remove } from "./columnDrafts.js";
+import { listMine } from "./listMine.js";
+import { suggestPlayers } from "./suggestPlayers.js";
+
+export const columns = { actions: { ...columnActions, remove, listMine, suggestPlayers } };

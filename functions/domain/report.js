@@ -1,0 +1,14 @@
+import { optionalText, requiredText, z } from "./schema.js";
+
+const LONGEST_ANALYSIS = 8000;
+
+export const titleSchema = requiredText("Titolo", 120);
+export const bodySchema = requiredText("Testo", 15000);
+
+export const reportSchema = z.object({
+  title: titleSchema,
+  body: bodySchema,
+  analysis: optionalText("Analisi", LONGEST_ANALYSIS),
+});
+
+export const teamAnalysisSchema = z.object({ body: requiredText("Analisi", LONGEST_ANALYSIS) });

@@ -1,0 +1,26 @@
+import { performancesOf, ratingsSchema, withRatings } from "../../domain/rating.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { requireEditor, requireEntitlement, requireOwner } from "../../lib/guards.js";
+import { changeMatch, readMatchState } from "../matches/changeMatch.js";
+
+const getSchema = z.object({ matchId: idSchema });
+const saveSchema = z.object({ matchId: idSchema, ratings: ratingsSchema });
+
+/** Everyone who played, home side first, with their rating or null. */
+export async function getRatings(context, request) {
+  await requireEntitlement(context, request);
+  const { matchId } = parseInput(getSchema, request.data);
+
+  return performancesOf(await readMatchState(context.db, matchId));
+}
+
+/** Changes only the players named, so an old form cannot undo ratings that it never touched. */
+export async function saveRatings(context, request) {
+  const editorId = await requireEditor(context, request);
+  const { matchId, ratings } = parseInput(saveSchema, request.data);
+
+  await changeMatch(context, matchId, (state) => {
+    requireOwner(state.match.reportOwnerId, editorId);
+    return withRatings(state, ratings);
+  });
+}

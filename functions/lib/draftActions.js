@@ -1,0 +1,55 @@
+import { draftForOwner, publishedDraft, savedDraft, withdrawnDraft } from "../domain/draft.js";
+import { notFound } from "../domain/refusal.js";
+import { idSchema, parseInput, z } from "../domain/schema.js";
+import { saveSchemaOf } from "../domain/versioning.js";
+import { requireEditor } from "./guards.js";
+
+const idInputSchema = z.object({ id: idSchema });
+
+/**
+ * The four actions of a kind of text that is drafted and then published. Each replies with the
+ * draft. `readDraft(context, { id, editorId })` and `changeDraft(context, { id, editorId }, change)`
+ * know where that kind is stored, and refuse whoever does not own it.
+ */
+export function draftActionsOf({ fieldsSchema, readDraft, changeDraft }) {
+  const formInputSchema = saveSchemaOf(fieldsSchema);
+
+  async function getDraft(context, request) {
+    const editorId = await requireEditor(context, request);
+    const { id } = parseInput(idInputSchema, request.data);
+
+    const draft = await readDraft(context, { id, editorId });
+    return draft && draftForOwner(draft);
+  }
+
+  async function save(context, request) {
+    const editorId = await requireEditor(context, request);
+    const { id, ...form } = parseInput(formInputSchema, request.data);
+
+    const change = (stored) => savedDraft(stored, form, context.now());
+    return draftForOwner(await changeDraft(context, { id, editorId }, change));
+  }
+
+  async function publish(context, request) {
+    const editorId = await requireEditor(context, request);
+    const { id, ...form } = parseInput(formInputSchema, request.data);
+    const { displayName = null } = await context.auth.getUser(editorId);
+
+    const now = context.now();
+    const change = (stored) => publishedDraft(savedDraft(stored, form, now), displayName, now);
+    return draftForOwner(await changeDraft(context, { id, editorId }, change));
+  }
+
+  async function withdraw(context, request) {
+    const editorId = await requireEditor(context, request);
+    const { id } = parseInput(idInputSchema, request.data);
+
+    function change(stored) {
+      if (!stored) throw notFound("Non c'è nessun testo da ritirare.");
+      return withdrawnDraft(stored);
+    }
+    return draftForOwner(await changeDraft(context, { id, editorId }, change));
+  }
+
+  return { getDraft, save, publish, withdraw };
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { COLUMN_LABELS } from "../../../functions/domain/column.js";
+import { Icon } from "../../components/Icon.js";
+import { Text } from "../../components/Text.js";
+import { colors, radius, sizes, tint } from "../../theme/tokens.js";
+
+export const COLUMN_COLORS = { top5plus1: colors.cyan, gemme: colors.green };
+
+export function ColumnBadge({ kind }) {
+  const color = COLUMN_COLORS[kind];
+  const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
+  return (
+    <View role="img" aria-label={COLUMN_LABELS[kind]} style={[styles.badge, hue]}>
+      {kind === "gemme" ? (
+        <Icon name="diamond-outline" color={color} size={22} />
+      ) : (
+        <Text variant="smallFigure" color={color} allowFontScaling={false}>
+          5+1
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,76 @@
+import { collection, doc, documentId, limit, orderBy, query, where } from "firebase/firestore";
+
+const PAGE_SIZE = 10;
+const MOST_MENTIONS = 10;
+
+export function columnSource(columnId) {
+  return {
+    key: ["column", columnId],
+    target: (db) => doc(db, "columns", columnId),
+    keepOffline: true,
+  };
+}
+
+/** The entries of a column, newest first. */
+export function latestColumnsSource(kind) {
+  return {
+    key: ["columns", kind],
+    target: (db) =>
+      query(
+        collection(db, "columns"),
+        where("kind", "==", kind),
+        orderBy("publishedAt", "desc"),
+        orderBy(documentId(), "desc"),
+      ),
+    pageSize: PAGE_SIZE,
+    cursorOf: (column) => [column.publishedAt, column.id],
+    keepOffline: true,
+  };
+}
+
+/** A category's Top 5+1, from its latest matchday back. */
+export function categoryTopsSource(category) {
+  return {
+    key: ["columns", "top5plus1", category],
+    target: (db) =>
+      query(
+        collection(db, "columns"),
+        where("kind", "==", "top5plus1"),
+        where("category", "==", category),
+        orderBy("season", "desc"),
+        orderBy("matchday", "desc"),
+        orderBy(documentId(), "desc"),
+      ),
+    pageSize: PAGE_SIZE,
+    cursorOf: (column) => [column.season, column.matchday, column.id],
+    keepOffline: true,
+  };
+}
+
+/** The latest entries that name a player. */
+export function playerColumnsSource(playerId) {
+  return {
+    key: ["playerColumns", playerId],
+    target: (db) =>
+      query(
+        collection(db, "columns"),
+        where("playerIds", "array-contains", playerId),
+        orderBy("publishedAt", "desc"),
+        limit(MOST_MENTIONS),
+      ),
+  };
+}
+
+/** An entry holds only its players' ids, so one who is renamed or hidden is shown as they are now. */
+export function columnPlayersSource(playerIds) {
+  return {
+    key: ["columnPlayers", [...playerIds].sort()],
+    target: (db) =>
+      query(
+        collection(db, "players"),
+        where(documentId(), "in", playerIds),
+        limit(playerIds.length),
+      ),
+    keepOffline: true,
+  };
+}

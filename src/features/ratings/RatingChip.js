@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "../../components/Text.js";
+import { radius, space, tint } from "../../theme/tokens.js";
+import { colorOfRating, formatRating, spokenRating } from "./ratingLook.js";
+
+export function RatingChip({ rating, style }) {
+  const color = colorOfRating(rating);
+  const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
+  return (
+    <View accessible aria-label={spokenRating(rating)} style={[styles.chip, hue, style]}>
+      <Text variant="smallFigure" color={color} numberOfLines={1}>
+        {formatRating(rating)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minWidth: 40,
+    minHeight: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.tiny,
+    borderRadius: radius.small,
+    borderWidth: 1,
+  },
+});
