@@ -1,3 +1,13 @@
-export async function moveAccountData() {}
+import { writeInBatches } from "../../lib/documents.js";
 
-export async function eraseAccountData() {}
+export async function moveAccountData({ db }, fromUserId, toUserId) {
+  for (const collection of ["mediaOrders", "purchases"]) {
+    const { docs } = await db.collection(collection).where("userId", "==", fromUserId).get();
+    await writeInBatches(db, docs, (batch, { ref }) => batch.update(ref, { userId: toUserId }));
+  }
+}
+
+/** The records stay, as the stores' receipts need them, but belong to nobody. */
+export function eraseAccountData(context, userId) {
+  return moveAccountData(context, userId, null);
+}

@@ -1,0 +1,50 @@
+import { notPossibleNow, Refusal } from "../../domain/refusal.js";
+import { requireData } from "../../lib/documents.js";
+import { requireOwner } from "../../lib/guards.js";
+import { changePlayer, changeTeam } from "../newsroom/changeEntities.js";
+import { developEmblem } from "./images.js";
+import { deletePicture, publishPicture } from "./pictures.js";
+import { incomingKeyOf, uploadRef } from "./references.js";
+
+// An emblem is the small public picture that stands for a team or a player.
+const EMBLEMS = {
+  crest: { collection: "teams", field: "crestUrl", change: changeTeam },
+  playerPhoto: { collection: "playerDetails", field: "photoUrl", change: changePlayer },
+};
+
+function requireShown(entity) {
+  if (entity.hidden) throw notPossibleNow("Un giocatore nascosto non può avere una foto.");
+}
+
+export async function requireEmblemTarget(db, { kind, targetId, ownerId }) {
+  const snapshot = await db.collection(EMBLEMS[kind].collection).doc(targetId).get();
+  const entity = requireData(snapshot, "Questa scheda non esiste più.");
+  requireOwner(entity.ownerId, ownerId);
+  requireShown(entity);
+}
+
+/** Sets an emblem's address, or clears it with null, and takes the picture before it down. */
+export async function replaceEmblem(context, { kind, targetId, ownerId }, url) {
+  const { field, change } = EMBLEMS[kind];
+  let oldUrl = null;
+  await change(context, targetId, (entity) => {
+    requireOwner(entity.ownerId, ownerId);
+    if (url) requireShown(entity);
+    oldUrl = entity[field];
+    return { ...entity, [field]: url };
+  });
+  await deletePicture(context, oldUrl);
+}
+
+export async function showEmblem(context, upload) {
+  const wholeFile = { start: 0, length: upload.size };
+  const bytes = await context.fileStore.read(incomingKeyOf(upload.id), wholeFile);
+  const url = await publishPicture(context, await developEmblem(bytes, upload.kind));
+  try {
+    await replaceEmblem(context, upload, url);
+  } catch (error) {
+    if (error instanceof Refusal) await deletePicture(context, url);
+    throw error;
+  }
+  await uploadRef(context.db, upload.id).update({ isFinished: true });
+}

@@ -1,0 +1,23 @@
+import { ADDRESS_LIFETIMES } from "../../domain/media.js";
+import { notAllowed } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { requireData } from "../../lib/documents.js";
+import { requireUser } from "../../lib/guards.js";
+import { ownsAnyOf } from "./ownership.js";
+import { originalRef } from "./references.js";
+
+const inputSchema = z.object({ mediaId: idSchema });
+
+/** The one way to an original: a short-lived address, for whoever bought it. */
+export async function getOriginal({ db, fileStore, now }, request) {
+  const userId = requireUser(request);
+  const { mediaId } = parseInput(inputSchema, request.data);
+
+  if (!(await ownsAnyOf(db, userId, [mediaId]))) {
+    throw notAllowed("Questo contenuto non è tra i tuoi acquisti.");
+  }
+  const snapshot = await originalRef(db, mediaId).get();
+  const { key, kind } = requireData(snapshot, "Questo contenuto non è più disponibile.");
+  const validity = { issuedAt: now(), lifetime: ADDRESS_LIFETIMES[kind] };
+  return { url: await fileStore.signDownload(key, validity) };
+}

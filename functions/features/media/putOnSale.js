@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+import { MATCH_VIDEO, PHOTO_PACKS } from "../../domain/products.js";
+import { developPhoto } from "./images.js";
+import { deletePicture, publishPicture } from "./pictures.js";
+import { incomingKeyOf, itemRef, originalRef, uploadRef } from "./references.js";
+import { inspectVideo } from "./videos.js";
+
+async function storeItem(context, upload, key, details) {
+  const { db } = context;
+  const { id, mediaId, kind, targetId: matchId, ownerId, createdAt } = upload;
+  const consent = { confirmedBy: ownerId, confirmedAt: createdAt };
+
+  const isStored = await db.runTransaction(async (transaction) => {
+    const current = await transaction.get(uploadRef(db, id));
+    if (current.get("isFinished")) return false;
+    transaction.update(current.ref, { isFinished: true });
+    transaction.create(itemRef(db, mediaId), { id: mediaId, matchId, kind, createdAt, ...details });
+    transaction.create(originalRef(db, mediaId), { matchId, kind, key, consent, isOrdered: false });
+    return true;
+  });
+  if (isStored) return;
+
+  // A repeat of this call got there first, with files of its own.
+  await context.fileStore.remove(key);
+  await deletePicture(context, details.previewUrl);
+  await deletePicture(context, details.thumbnailUrl);
+}
+
+export async function putPhotoOnSale(context, upload) {
+  const { fileStore } = context;
+  const bytes = await fileStore.read(incomingKeyOf(upload.id), { start: 0, length: upload.size });
+  const { original, width, height, preview, thumbnail } = await developPhoto(bytes);
+
+  const key = `originals/${randomUUID()}.jpg`;
+  await fileStore.write(key, original, "image/jpeg");
+  await storeItem(context, upload, key, {
+    productId: PHOTO_PACKS[0].id,
+    previewUrl: await publishPicture(context, preview),
+    thumbnailUrl: await publishPicture(context, thumbnail),
+    size: original.length,
+    width,
+    height,
+  });
+}
+
+/** The upload address may still work, so the store copies the video first and the copy is checked. */
+export async function putVideoOnSale(context, upload) {
+  const { fileStore } = context;
+  const key = `originals/${randomUUID()}.mp4`;
+  await fileStore.copy(incomingKeyOf(upload.id), key, "video/mp4");
+
+  let video;
+  try {
+    video = await inspectVideo((range) => fileStore.read(key, range), upload.size);
+  } catch (error) {
+    await fileStore.remove(key);
+    throw error;
+  }
+  await storeItem(context, upload, key, {
+    productId: MATCH_VIDEO.id,
+    previewUrl: null,
+    thumbnailUrl: null,
+    size: upload.size,
+    duration: video.duration,
+  });
+}

@@ -1,0 +1,90 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Icon } from "../../components/Icon.js";
+import { Pill } from "../../components/Pill.js";
+import { QueryList } from "../../components/QueryList.js";
+import { Touchable } from "../../components/Touchable.js";
+import { colors, radius, space } from "../../theme/tokens.js";
+import { Thumbnail } from "./Thumbnail.js";
+
+const COLUMNS = 3;
+const GAP = space.tiny;
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+function Tick({ isChosen }) {
+  return (
+    <>
+      {isChosen && <View style={[StyleSheet.absoluteFill, styles.chosenFrame]} />}
+      <View style={[styles.tick, isChosen && styles.chosenTick]}>
+        {isChosen && <Icon name="checkmark" color={colors.page} size={16} />}
+      </View>
+    </>
+  );
+}
+
+function Tile({ photo, number, size, isOwned, isChosen, onPress }) {
+  const isChoosing = isChosen !== undefined;
+  return (
+    <Touchable
+      role={isChoosing ? "checkbox" : "button"}
+      label={isOwned ? `Foto ${number}, acquistata` : `Foto ${number}`}
+      aria-checked={isChosen}
+      disabled={isChoosing && isOwned}
+      onPress={() => onPress(photo)}
+    >
+      <Thumbnail url={photo.thumbnailUrl} size={size} />
+      {isOwned && <Pill label="Tua" icon="checkmark" color={colors.green} style={styles.owned} />}
+      {isChoosing && !isOwned && <Tick isChosen={isChosen} />}
+    </Touchable>
+  );
+}
+
+/** A QueryList of photos, three across. With `chosenIds` each photo is a checkbox. */
+export function PhotoGrid({ ownedIds, chosenIds, onPress, ...list }) {
+  const { width } = useWindowDimensions();
+  const size = (width - 2 * space.gutter - (COLUMNS - 1) * GAP) / COLUMNS;
+  return (
+    <QueryList
+      numColumns={COLUMNS}
+      columnWrapperStyle={styles.row}
+      ItemSeparatorComponent={RowGap}
+      // Each row that is rendered downloads its pictures, so few are kept beyond the screen.
+      initialNumToRender={3}
+      windowSize={1.5}
+      renderItem={({ item, index }) => (
+        <Tile
+          photo={item}
+          number={index + 1}
+          size={size}
+          isOwned={ownedIds?.has(item.id) ?? false}
+          isChosen={chosenIds?.includes(item.id)}
+          onPress={onPress}
+        />
+      )}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: GAP },
+  rowGap: { height: GAP },
+  owned: { position: "absolute", top: 6, right: 6, backgroundColor: colors.page },
+  chosenFrame: { borderWidth: 3, borderColor: colors.cyan, borderRadius: radius.small },
+  tick: {
+    position: "absolute",
+    top: space.small,
+    right: space.small,
+    width: 24,
+    height: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: colors.text,
+    backgroundColor: colors.backdrop,
+  },
+  chosenTick: { borderColor: colors.cyan, backgroundColor: colors.cyan },
+});

@@ -1,0 +1,50 @@
+import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
+
+function itemsOf(db, matchId, kind) {
+  return query(collection(db, "media"), where("matchId", "==", matchId), where("kind", "==", kind));
+}
+
+function purchasesOf(db, userId) {
+  return query(collection(db, "purchases"), where("userId", "==", userId));
+}
+
+const cursorOf = ({ createdAt, id }) => [createdAt, id];
+
+export function matchPhotosSource(matchId) {
+  return {
+    key: ["media", matchId, "photos"],
+    target: (db) =>
+      query(itemsOf(db, matchId, "photo"), orderBy("createdAt"), orderBy(documentId())),
+    pageSize: 24,
+    cursorOf,
+    keepOffline: true,
+  };
+}
+
+/** A list that holds the match's video, if there is one on sale. */
+export function matchVideoSource(matchId) {
+  return {
+    key: ["media", matchId, "video"],
+    target: (db) => query(itemsOf(db, matchId, "video"), limit(1)),
+    keepOffline: true,
+  };
+}
+
+export function matchPurchasesSource(userId, matchId) {
+  return {
+    key: ["user", userId, "matchPurchases", matchId],
+    target: (db) => query(purchasesOf(db, userId), where("matchId", "==", matchId)),
+    keepOffline: true,
+  };
+}
+
+export function purchasesSource(userId) {
+  return {
+    key: ["user", userId, "purchases"],
+    target: (db) =>
+      query(purchasesOf(db, userId), orderBy("createdAt", "desc"), orderBy(documentId(), "desc")),
+    pageSize: 20,
+    cursorOf,
+    keepOffline: true,
+  };
+}

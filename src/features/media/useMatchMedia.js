@@ -1,0 +1,32 @@
+import { useMemo } from "react";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useFirestoreQuery, useLiveQuery, usePagedQuery } from "../../hooks/useFirestore.js";
+import { ownedItemsOf } from "./purchases.js";
+import { matchPhotosSource, matchPurchasesSource, matchVideoSource } from "./queries.js";
+
+const firstOrNull = ([first]) => first ?? null;
+
+export function useMatchPhotos(matchId, options) {
+  return usePagedQuery(matchPhotosSource(matchId), options);
+}
+
+export function useMatchVideo(matchId) {
+  return useFirestoreQuery(matchVideoSource(matchId), { select: firstOrNull });
+}
+
+/** What the reader owns of a match, as `{ items, ids }`. */
+export function useOwnedMedia(matchId) {
+  const { userId } = useAccount();
+  const source = matchPurchasesSource(userId, matchId);
+  const { data: purchases } = useLiveQuery(source, { enabled: userId !== null });
+  return useMemo(() => {
+    const items = ownedItemsOf(purchases ?? []);
+    return { items, ids: new Set(items.map((item) => item.id)) };
+  }, [purchases]);
+}
+
+/** How many photos are left to buy. Pages that have not been read may hold any number. */
+export function countLeftToBuy(photos, owned) {
+  if (photos.hasNextPage) return Infinity;
+  return (photos.data ?? []).filter((photo) => !owned.ids.has(photo.id)).length;
+}
