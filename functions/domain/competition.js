@@ -1,12 +1,13 @@
 import { CATEGORY_LABELS, categorySchema, defaultMatchLength } from "./categories.js";
 import { idSchema, requiredText, wholeNumber, z } from "./schema.js";
 import { searchTermsOf, wordsOf } from "./search.js";
-import { teamSummaryOf } from "./team.js";
+import { chosenTeamSchema, teamSummaryOf } from "./team.js";
 import { seasonStartingIn } from "./time.js";
-import { FIRST_VERSION } from "./versioning.js";
+import { FIRST_VERSION, versionAfter } from "./versioning.js";
 
 export const MOST_TEAMS = 40;
 
+const NOT_LISTED_MESSAGE = "La squadra non è iscritta a questa competizione.";
 const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
 
 export const seasonSchema = z
@@ -16,13 +17,13 @@ export const seasonSchema = z
   .refine((season) => season === seasonStartingIn(parseInt(season, 10)), SEASON_MESSAGE);
 
 const penaltySchema = z.object({
-  teamId: idSchema,
+  teamId: chosenTeamSchema,
   points: wholeNumber("Punti di penalizzazione", 1, 99),
   reason: requiredText("Motivo", 200),
 });
 
 const exclusionSchema = z.object({
-  teamId: idSchema,
+  teamId: chosenTeamSchema,
   reason: z.enum(["withdrawn", "outOfRanking"], "Scegli tra ritirata e fuori classifica."),
 });
 
@@ -37,7 +38,27 @@ const zoneSchema = z
     error: "L'ultima posizione della zona viene prima della prima.",
   });
 
-export const competitionSchema = z.object({
+function checkTableRules({ teamIds, penalties, exclusions, zones }, { addIssue }) {
+  const refuse = (path, message) => addIssue({ code: "custom", path, message });
+
+  for (const [list, rules] of Object.entries({ penalties, exclusions })) {
+    for (const [index, { teamId }] of rules.entries()) {
+      if (!teamIds.includes(teamId)) refuse([list, index, "teamId"], NOT_LISTED_MESSAGE);
+    }
+  }
+  for (const [index, { teamId }] of exclusions.entries()) {
+    if (exclusions.slice(0, index).some((earlier) => earlier.teamId === teamId)) {
+      refuse(["exclusions", index, "teamId"], "Questa squadra è già esclusa dalla classifica.");
+    }
+  }
+  for (const [index, { from, to }] of zones.entries()) {
+    if (zones.slice(0, index).some((earlier) => from <= earlier.to && earlier.from <= to)) {
+      refuse(["zones", index, "from"], "Questa zona si sovrappone a un'altra.");
+    }
+  }
+}
+
+const fieldsSchema = z.object({
   name: requiredText("Nome", 80),
   category: categorySchema,
   season: seasonSchema,
@@ -59,9 +80,11 @@ export const competitionSchema = z.object({
   zones: z.array(zoneSchema).max(8, "Al massimo 8 zone.").default([]),
 });
 
+export const competitionSchema = fieldsSchema.superRefine(checkTableRules);
+
 /** What a new competition holds besides its fields. `seriesId` stays the same across seasons. */
 export function newCompetition(id, ownerId) {
-  return { id, ownerId, seriesId: id, archived: false, ...FIRST_VERSION };
+  return { id, ownerId, seriesId: id, teamIds: [], archived: false, ...FIRST_VERSION };
 }
 
 /** A competition with its fields set. `teams` are the teams that `fields.teamIds` lists. */
@@ -73,6 +96,22 @@ export function competitionWith(competition, fields, teams) {
     sortName: wordsOf(fields.name).join(" "),
     searchTerms: searchTermsOf(competitionSearchText(fields)),
   };
+}
+
+/** The lists of a competition, or of its form, without what they say about one team. */
+export function listsWithoutTeam({ teamIds, penalties, exclusions }, teamId) {
+  const isAboutAnother = (rule) => rule.teamId !== teamId;
+  return {
+    teamIds: teamIds.filter((id) => id !== teamId),
+    penalties: penalties.filter(isAboutAnother),
+    exclusions: exclusions.filter(isAboutAnother),
+  };
+}
+
+export function withoutTeam(competition, teamId) {
+  const { [teamId]: removed, ...teams } = competition.teams;
+  const lists = listsWithoutTeam(competition, teamId);
+  return { ...competition, ...lists, teams, ...versionAfter(competition) };
 }
 
 export function competitionSearchText({ name, category }) {

@@ -1,5 +1,6 @@
-import { idSchema, optionalText, requiredText, wholeNumber, z } from "./schema.js";
+import { optionalText, requiredText, wholeNumber, z } from "./schema.js";
 import { searchTermsOf, wordsOf } from "./search.js";
+import { chosenTeamSchema } from "./team.js";
 import { FIRST_VERSION } from "./versioning.js";
 
 export const POSITION_LABELS = {
@@ -18,7 +19,7 @@ export const playerSchema = z.object({
   firstName: optionalText("Nome", 60),
   lastName: requiredText("Cognome", 60),
   birthYear: birthYearSchema.nullable().default(null),
-  teamId: z.string("Scegli una squadra.").pipe(idSchema),
+  teamId: chosenTeamSchema,
   position: positionSchema.nullable().default(null),
   strengths: z
     .array(requiredText("Punto di forza", 60))
@@ -31,13 +32,16 @@ export function newPlayer(id, ownerId) {
   return { id, ownerId, photoUrl: null, hidden: false, archived: false, ...FIRST_VERSION };
 }
 
+/** A player as a member of a team. */
+export function playerIn(player, team) {
+  return { ...player, teamId: team.id, teamName: team.name, category: team.category };
+}
+
 /** A player's private details with their fields set. `team` is the team that `fields` names. */
 export function playerWith(player, fields, team) {
   return {
-    ...player,
+    ...playerIn(player, team),
     ...fields,
-    teamName: team.name,
-    category: team.category,
     sortName: wordsOf(`${fields.lastName} ${fields.firstName ?? ""}`).join(" "),
     searchTerms: searchTermsOf(fullNameOf(fields)),
   };

@@ -1,7 +1,9 @@
 import { CATEGORY_LABELS, categorySchema } from "./categories.js";
-import { optionalText, requiredText, z } from "./schema.js";
+import { idSchema, optionalText, requiredText, z } from "./schema.js";
 import { searchTermsOf, wordsOf } from "./search.js";
 import { FIRST_VERSION } from "./versioning.js";
+
+export const chosenTeamSchema = z.string("Scegli una squadra.").pipe(idSchema);
 
 // A team is one side of a club, so it has a category: a club fields many sides under one name.
 export const teamSchema = z.object({

@@ -28,4 +28,9 @@ export function nextVersion(stored, { version, formId }) {
   return { version: (stored?.version ?? 0) + 1, formId };
 }
 
+/** The version fields after a change made outside the form, which an open form must not undo. */
+export function versionAfter(stored) {
+  return { version: stored.version + 1, formId: null };
+}
+
 export const FIRST_VERSION = { version: 1, formId: null };

@@ -4,29 +4,45 @@ import { parseInput } from "../../domain/schema.js";
 import { nextVersion, saveSchemaOf } from "../../domain/versioning.js";
 import { readAll } from "../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
-import { refreshSummaries } from "../matches/summaries.js";
-import { storeCompetition } from "./storeEntities.js";
+import { commitEntity } from "./changeEntities.js";
+import { entityRef, readPlayingTeamIds, requirePickable } from "./references.js";
 
 const inputSchema = saveSchemaOf(competitionSchema);
+
+async function requirePlayingTeamsStay(source, competition, teamIds) {
+  const leavingIds = competition.teamIds.filter((teamId) => !teamIds.includes(teamId));
+  if (leavingIds.length === 0) return;
+
+  const playingIds = await readPlayingTeamIds(source, competition.id);
+  const playingId = leavingIds.find((teamId) => playingIds.has(teamId));
+  if (playingId) {
+    const { name } = competition.teams[playingId];
+    const message = `«${name}» ha già delle partite: non puoi toglierla, ma puoi segnarla come ritirata.`;
+    throw invalidInput(message, "teamIds");
+  }
+}
 
 export async function saveCompetition(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id, fields, ...form } = parseInput(inputSchema, request.data);
 
-  const stalePaths = await db.runTransaction(async (writer) => {
-    const teamRefs = fields.teamIds.map((teamId) => db.collection("teams").doc(teamId));
-    const [stored, ...teams] = await readAll(writer, [
-      db.collection("competitions").doc(id),
+  await commitEntity(context, "competition", async (reader) => {
+    const teamRefs = fields.teamIds.map((teamId) => entityRef(db, "team", teamId));
+    const [before, ...teams] = await readAll(reader, [
+      entityRef(db, "competition", id),
       ...teamRefs,
     ]);
-    const base = stored ?? newCompetition(id, editorId);
+    const base = before ?? newCompetition(id, editorId);
     requireOwner(base.ownerId, editorId);
-    if (teams.includes(null)) throw invalidInput("Una delle squadre non esiste più.", "teamIds");
+    const version = nextVersion(before, form);
 
-    const competition = { ...competitionWith(base, fields, teams), ...nextVersion(stored, form) };
-    return storeCompetition({ db, writer }, stored, competition);
+    for (const team of teams) {
+      if (!team) throw invalidInput("Una delle squadre non esiste più.", "teamIds");
+      if (!base.teamIds.includes(team.id)) requirePickable(team, "teamIds");
+    }
+    await requirePlayingTeamsStay({ db, reader }, base, fields.teamIds);
+    return { before, after: { ...competitionWith(base, fields, teams), ...version } };
   });
-  await refreshSummaries(context, stalePaths);
   return { id };
 }

@@ -1,37 +1,78 @@
 import { fixtureSchema, matchWith, newMatch } from "../../domain/match/fixture.js";
-import { EMPTY_SHEET } from "../../domain/match/sheet.js";
+import { EMPTY_SHEET, withMatch } from "../../domain/match/sheet.js";
+import { invalidInput } from "../../domain/refusal.js";
 import { parseInput } from "../../domain/schema.js";
+import { isUnplayed } from "../../domain/resultEntry.js";
 import { nextVersion, saveSchemaOf } from "../../domain/versioning.js";
-import { requireData } from "../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
-import { matchRefs, stateFrom } from "../matches/changeMatch.js";
+import { changeMatch } from "../matches/changeMatch.js";
 import { storeMatch } from "../matches/storeMatch.js";
 import { refreshSummaries } from "../matches/summaries.js";
+import { entityRef, readEntity, readOwned, requirePickable } from "./references.js";
 
 const inputSchema = saveSchemaOf(fixtureSchema);
+const TEAM_FIELDS = ["homeTeamId", "awayTeamId"];
+
+async function withFixture(source, match, fixture, competition) {
+  const changed = matchWith(match, fixture, competition);
+  if (competition.id !== match.competitionId) requirePickable(competition, "competitionId");
+  for (const field of TEAM_FIELDS) {
+    if (match.teamIds?.includes(fixture[field])) continue;
+    requirePickable(await readEntity(source, "team", fixture[field]), field);
+  }
+  return changed;
+}
+
+function requireSamePairingOncePlayed({ match, sheet }, fixture) {
+  const field = ["competitionId", ...TEAM_FIELDS].find((name) => fixture[name] !== match[name]);
+  if (field && (!isUnplayed(match) || sheet.playerIds.length > 0)) {
+    const message =
+      "La partita ha già un risultato o le distinte: non puoi cambiarne le squadre o la competizione.";
+    throw invalidInput(message, field);
+  }
+}
+
+/** Says whether it made the match, which it does only if there is none with that id. */
+async function createMatch(context, editorId, { id, fields, ...form }) {
+  const { db } = context;
+  const stalePaths = await db.runTransaction(async (transaction) => {
+    if ((await transaction.get(entityRef(db, "match", id))).exists) return null;
+
+    const source = { db, reader: transaction };
+    const competition = await readOwned(source, "competition", fields.competitionId, editorId);
+    const base = { ...newMatch(id, competition), ...nextVersion(null, form) };
+    const match = await withFixture(source, base, fields, competition);
+    return storeMatch({ db, writer: transaction }, null, { match, sheet: EMPTY_SHEET });
+  });
+  if (stalePaths) await refreshSummaries(context, stalePaths);
+  return stalePaths !== null;
+}
+
+function editMatch(context, editorId, { id, fields, ...form }) {
+  return changeMatch(context, id, async (state, { transaction }) => {
+    const { match } = state;
+    const source = { db: context.db, reader: transaction };
+    requireOwner(match.ownerId, editorId);
+    const version = nextVersion(match, form);
+    requireSamePairingOncePlayed(state, fields);
+
+    const competition = await readEntity(source, "competition", fields.competitionId);
+    if (competition.id !== match.competitionId) {
+      requireOwner(competition.ownerId, editorId);
+      await readOwned(source, "competition", match.competitionId, editorId);
+    }
+    return withMatch(
+      state,
+      await withFixture(source, { ...match, ...version }, fields, competition),
+    );
+  });
+}
 
 export async function saveMatch(context, request) {
-  const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id, fields, ...form } = parseInput(inputSchema, request.data);
+  const input = parseInput(inputSchema, request.data);
 
-  const stalePaths = await db.runTransaction(async (writer) => {
-    const competitionRef = db.collection("competitions").doc(fields.competitionId);
-    const [competitionSnapshot, matchSnapshot, sheetSnapshot] = await writer.getAll(
-      competitionRef,
-      ...matchRefs(db, id),
-    );
-    const competition = requireData(competitionSnapshot, "La competizione non esiste più.");
-    const before = matchSnapshot.exists ? stateFrom(matchSnapshot, sheetSnapshot) : null;
-    const base = before ?? { match: newMatch(id, competition), sheet: EMPTY_SHEET };
-    requireOwner(base.match.ownerId, editorId);
-
-    const match = {
-      ...matchWith(base.match, fields, competition),
-      ...nextVersion(before?.match, form),
-    };
-    return storeMatch({ db, writer }, before, { match, sheet: base.sheet });
-  });
-  await refreshSummaries(context, stalePaths);
-  return { id };
+  const wasCreated = await createMatch(context, editorId, input);
+  if (!wasCreated) await editMatch(context, editorId, input);
+  return { id: input.id };
 }

@@ -4,7 +4,8 @@ import { parseInput } from "../../domain/schema.js";
 import { nextVersion, saveSchemaOf } from "../../domain/versioning.js";
 import { readAll } from "../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
-import { storePlayer } from "./storeEntities.js";
+import { commitEntity } from "./changeEntities.js";
+import { entityRef, requirePickable } from "./references.js";
 
 const inputSchema = saveSchemaOf(playerSchema);
 
@@ -13,19 +14,16 @@ export async function savePlayer(context, request) {
   const editorId = await requireEditor(context, request);
   const { id, fields, ...form } = parseInput(inputSchema, request.data);
 
-  await db.runTransaction(async (writer) => {
-    const references = [
-      db.collection("playerDetails").doc(id),
-      db.collection("teams").doc(fields.teamId),
-    ];
-    const [stored, team] = await readAll(writer, references);
-    const base = stored ?? newPlayer(id, editorId);
+  await commitEntity(context, "player", async (reader) => {
+    const references = [entityRef(db, "player", id), entityRef(db, "team", fields.teamId)];
+    const [before, team] = await readAll(reader, references);
+    const base = before ?? newPlayer(id, editorId);
     requireOwner(base.ownerId, editorId);
+    const version = nextVersion(before, form);
+
     if (!team) throw invalidInput("La squadra non esiste più.", "teamId");
-    storePlayer(
-      { db, writer },
-      { ...playerWith(base, fields, team), ...nextVersion(stored, form) },
-    );
+    if (team.id !== base.teamId) requirePickable(team, "teamId");
+    return { before, after: { ...playerWith(base, fields, team), ...version } };
   });
   return { id };
 }

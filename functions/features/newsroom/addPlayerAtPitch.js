@@ -1,0 +1,33 @@
+import { newPlayer, playerSchema, playerWith, publicPlayerOf } from "../../domain/player.js";
+import { invalidInput } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { readAll } from "../../lib/documents.js";
+import { requireEditor } from "../../lib/guards.js";
+import { entityRef, readOwned } from "./references.js";
+import { storePlayer } from "./storeEntities.js";
+
+const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSchema });
+
+/** A reporter adds a player whom the roster lacks. Replies with the player's public document. */
+export async function addPlayerAtPitch(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { id, matchId, fields } = parseInput(inputSchema, request.data);
+
+  return db.runTransaction(async (writer) => {
+    const match = await readOwned({ db, reader: writer }, "match", matchId, editorId);
+    if (!match.teamIds.includes(fields.teamId)) {
+      throw invalidInput("La squadra non gioca questa partita.", "teamId");
+    }
+    const [stored, team] = await readAll(writer, [
+      entityRef(db, "player", id),
+      entityRef(db, "team", fields.teamId),
+    ]);
+    // Sent again, it must not undo a correction that the team's owner has made meanwhile.
+    if (stored) return publicPlayerOf(stored);
+
+    const player = playerWith(newPlayer(id, team.ownerId), fields, team);
+    storePlayer({ db, writer }, player);
+    return publicPlayerOf(player);
+  });
+}

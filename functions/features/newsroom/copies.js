@@ -1,0 +1,99 @@
+import { isDeepStrictEqual } from "node:util";
+import { competitionSummaryOf } from "../../domain/competition.js";
+import { competitionOwnerIdOf } from "../../domain/coverage.js";
+import { matchOwnersOf } from "../../domain/match/fixture.js";
+import { withMatch } from "../../domain/match/sheet.js";
+import { playerIn } from "../../domain/player.js";
+import { teamSummaryOf } from "../../domain/team.js";
+import { readAll, readQuery } from "../../lib/documents.js";
+import { refreshPlayerInFollows } from "../alerts/playerFollows.js";
+import { changeMatch } from "../matches/changeMatch.js";
+import { refreshPlayerInMatches } from "../matches/refreshPlayer.js";
+import { refreshSummaries } from "../matches/summaries.js";
+import { coverageRef, entityRef } from "./references.js";
+import { sideBySide } from "./sideBySide.js";
+import { storeCompetition, storePlayer } from "./storeEntities.js";
+
+// Each copy is written in a transaction that reads its source, so an older value never wins.
+
+function copiedInto(match, competition) {
+  return {
+    competition: competitionSummaryOf(competition),
+    homeTeam: competition.teams[match.homeTeamId],
+    awayTeam: competition.teams[match.awayTeamId],
+  };
+}
+
+function isUpToDate(match, competition) {
+  return (
+    competitionOwnerIdOf(match) === competition.ownerId &&
+    isDeepStrictEqual(match, { ...match, ...copiedInto(match, competition) })
+  );
+}
+
+function copyIntoMatch(context, matchId) {
+  const { db } = context;
+  return changeMatch(context, matchId, async (state, { transaction }) => {
+    const [competition, coverage] = await readAll(transaction, [
+      entityRef(db, "competition", state.match.competitionId),
+      coverageRef(db, matchId),
+    ]);
+    const owners = matchOwnersOf(competition.ownerId, coverage?.assignees);
+    return withMatch(state, { ...copiedInto(state.match, competition), ...owners });
+  });
+}
+
+/** Carries a competition's summary, teams and owner into its matches. */
+export async function copyCompetition(context, competitionId) {
+  const { db } = context;
+  const [competition] = await readAll(db, [entityRef(db, "competition", competitionId)]);
+  const matches = db.collection("matches").where("competitionId", "==", competitionId);
+  const outdated = (await readQuery(matches)).filter((match) => !isUpToDate(match, competition));
+  await sideBySide(outdated, (match) => copyIntoMatch(context, match.id));
+}
+
+async function copyIntoCompetition(context, teamId, competitionId) {
+  const { db } = context;
+  const stalePaths = await db.runTransaction(async (writer) => {
+    const [team, competition] = await readAll(writer, [
+      entityRef(db, "team", teamId),
+      entityRef(db, "competition", competitionId),
+    ]);
+    if (!competition?.teamIds.includes(teamId)) return [];
+    const teams = { ...competition.teams, [teamId]: teamSummaryOf(team) };
+    return storeCompetition({ db, writer }, competition, { ...competition, teams });
+  });
+  await refreshSummaries(context, stalePaths);
+}
+
+function copyIntoPlayer({ db }, teamId, playerId) {
+  return db.runTransaction(async (writer) => {
+    const [team, player] = await readAll(writer, [
+      entityRef(db, "team", teamId),
+      entityRef(db, "player", playerId),
+    ]);
+    if (player?.teamId === teamId) storePlayer({ db, writer }, playerIn(player, team));
+  });
+}
+
+/** Carries a team's names, crest and category into its competitions, matches and players. */
+export async function copyTeam(context, teamId) {
+  const { db } = context;
+  const listing = (collection) =>
+    readQuery(db.collection(collection).where("teamIds", "array-contains", teamId).select());
+  const roster = db.collection("playerDetails").where("teamId", "==", teamId).select();
+
+  // Matches take their copy from the competition, so that goes first.
+  const competitions = await listing("competitions");
+  await sideBySide(competitions, ({ id }) => copyIntoCompetition(context, teamId, id));
+  await sideBySide(await listing("matches"), ({ id }) => copyIntoMatch(context, id));
+  await sideBySide(await readQuery(roster), ({ id }) => copyIntoPlayer(context, teamId, id));
+}
+
+/** Carries a player's summary into their matches, and their team into their followers' lists. */
+export async function copyPlayer(context, playerId) {
+  const [player] = await readAll(context.db, [entityRef(context.db, "player", playerId)]);
+  if (!player) return;
+  await refreshPlayerInMatches(context, playerId);
+  await refreshPlayerInFollows(context, player);
+}

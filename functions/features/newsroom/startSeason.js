@@ -1,0 +1,66 @@
+import { competitionSchema, competitionWith, newCompetition } from "../../domain/competition.js";
+import { notPossibleNow } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { seasonAfter } from "../../domain/season.js";
+import { readAll, readQuery } from "../../lib/documents.js";
+import { requireEditor } from "../../lib/guards.js";
+import { commitEntity } from "./changeEntities.js";
+import { moveSquadUp } from "./moveSquadUp.js";
+import { derivedId, entityRef, readOwned } from "./references.js";
+
+const inputSchema = z.object({ competitionId: idSchema, moveSquadsUp: z.boolean().default(false) });
+
+async function readActiveTeams({ db, reader = db }, competition) {
+  const references = competition.teamIds.map((teamId) => entityRef(db, "team", teamId));
+  return (await readAll(reader, references)).filter((team) => team && !team.archived);
+}
+
+function storeNextSeason(context, previous, id, fields) {
+  const { db } = context;
+  return commitEntity(context, "competition", async (reader) => {
+    const [before] = await readAll(reader, [entityRef(db, "competition", id)]);
+    const teams = await readActiveTeams({ db, reader }, previous);
+    const teamIds = teams.map((team) => team.id);
+    const base = { ...newCompetition(id, previous.ownerId), seriesId: previous.seriesId };
+    return { before, after: before ?? competitionWith(base, { ...fields, teamIds }, teams) };
+  });
+}
+
+/**
+ * Starts the season after a competition's, with its teams and rules but no penalties, exclusions
+ * or matches. Once that season exists, this only replies with its id.
+ */
+export async function startSeason(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { competitionId, moveSquadsUp } = parseInput(inputSchema, request.data);
+  const previous = await readOwned(context, "competition", competitionId, editorId);
+  const { seriesId } = previous;
+  const season = seasonAfter(previous.season);
+
+  const series = await readQuery(db.collection("competitions").where("seriesId", "==", seriesId));
+  const started = series.find((competition) => competition.season === season);
+  if (started) return { id: started.id };
+
+  const id = derivedId(seriesId, season);
+  if (series.some((competition) => competition.id === id)) {
+    throw notPossibleNow(
+      `La stagione ${season} era già stata creata, e poi le è stato cambiato l'anno.`,
+    );
+  }
+  const fields = parseInput(competitionSchema, {
+    ...previous,
+    season,
+    penalties: [],
+    exclusions: [],
+  });
+
+  // The competition is stored last, so a call that was cut off is finished by calling again.
+  if (moveSquadsUp) {
+    for (const team of await readActiveTeams(context, previous)) {
+      await moveSquadUp(context, team, { season, editorId });
+    }
+  }
+  await storeNextSeason(context, previous, id, fields);
+  return { id };
+}

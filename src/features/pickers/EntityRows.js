@@ -1,0 +1,44 @@
+import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { Avatar } from "../../components/Avatar.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Crest } from "../teams/Crest.js";
+
+const PICTURE_SIZE = 36;
+
+export function CompetitionRow({ entity, ...row }) {
+  const subtitle = `${CATEGORY_LABELS[entity.category]} · ${entity.season}`;
+  return <ListRow icon="trophy-outline" title={entity.name} subtitle={subtitle} {...row} />;
+}
+
+export function TeamRow({ entity, ...row }) {
+  return (
+    <ListRow
+      leading={<Crest team={entity} size={PICTURE_SIZE} />}
+      title={entity.name}
+      subtitle={CATEGORY_LABELS[entity.category]}
+      {...row}
+    />
+  );
+}
+
+export function PlayerRow({ entity, ...row }) {
+  return (
+    <ListRow
+      leading={<Avatar name={entity.name} photoUrl={entity.photoUrl} size={PICTURE_SIZE} />}
+      title={entity.name}
+      subtitle={`${entity.teamName} · ${CATEGORY_LABELS[entity.category]}`}
+      {...row}
+    />
+  );
+}
+
+export function ColleagueRow({ entity, ...row }) {
+  return (
+    <ListRow
+      leading={<Avatar name={entity.displayName} size={PICTURE_SIZE} />}
+      title={entity.displayName}
+      subtitle={entity.email}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+import { QueryList } from "../../components/QueryList.js";
+import { SearchBox } from "../../components/SearchBox.js";
+import { Sheet } from "../../components/Sheet.js";
+import { space } from "../../theme/tokens.js";
+
+const NOTHING_FOUND = {
+  icon: "search-outline",
+  title: "Nessun risultato",
+  sentence: "Prova con un altro nome, o con meno lettere.",
+};
+
+/** A search over a list, from which one entity is picked. `search` is `{ typed, type, query }`. */
+export function PickerSheet({ search, searchLabel, EntityRow, onPick, empty, children, ...sheet }) {
+  return (
+    <Sheet tall {...sheet}>
+      <SearchBox label={searchLabel} value={search.typed} onChange={search.type} />
+      <QueryList
+        divided
+        query={search.query}
+        empty={empty ?? NOTHING_FOUND}
+        renderItem={({ item }) => <EntityRow entity={item} onPress={() => onPick(item)} />}
+        style={styles.list}
+      />
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -space.gutter },
+});
