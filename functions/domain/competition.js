@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, categorySchema, defaultMatchLength } from "./categories.js";
+import { CATEGORIES, CATEGORY_LABELS, categorySchema, defaultMatchLength } from "./categories.js";
 import { idSchema, requiredText, wholeNumber, z } from "./schema.js";
 import { searchTermsOf, wordsOf } from "./search.js";
 import { chosenTeamSchema, teamSummaryOf } from "./team.js";
@@ -118,9 +118,10 @@ export function competitionSearchText({ name, category }) {
   return `${name} ${CATEGORY_LABELS[category]}`;
 }
 
-/** The part of a competition that each of its matches carries. */
+/** The part of a competition that each of its matches carries. The Calendar sorts by `listOrder`. */
 export function competitionSummaryOf(competition) {
   const { name, category, season, seriesId, liveCovered } = competition;
   const matchLength = competition.matchLength ?? defaultMatchLength(category);
-  return { name, category, season, seriesId, liveCovered, matchLength };
+  const listOrder = `${CATEGORIES.indexOf(category)} ${wordsOf(name).join(" ")}`;
+  return { name, category, season, seriesId, liveCovered, matchLength, listOrder };
 }
