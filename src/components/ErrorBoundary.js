@@ -9,6 +9,10 @@ export class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  componentDidCatch() {
+    this.props.onError?.();
+  }
+
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (

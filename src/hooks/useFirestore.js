@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
-import { listenToServer, pageOf, readFromServer } from "../lib/firestore.js";
-import { useIsAppInFront, useIsOffline } from "./useConnection.js";
+import { pageOf, readFromServer } from "../lib/firestore.js";
+import { useListeners } from "./useListeners.js";
 import { useServices } from "./useServices.js";
 
 // These hooks take a source, as each feature's queries.js makes them:
@@ -19,25 +18,6 @@ function useRead(source, options) {
   return useQuery({ ...optionsOf(source), queryFn, ...options });
 }
 
-// Each reconnection bills a listener's whole query, so none is held while nobody is looking.
-function useListener(source, isWanted) {
-  const { db } = useServices().firebase;
-  const queryClient = useQueryClient();
-  const isAppInFront = useIsAppInFront();
-  const isListening = !useIsOffline() && isAppInFront && isWanted;
-  const keyHash = hashKey(source.key);
-
-  const listen = useEffectEvent(() => {
-    const queryKey = source.key;
-    return listenToServer(
-      source.target(db),
-      (data) => queryClient.setQueryData(queryKey, data),
-      () => queryClient.invalidateQueries({ queryKey }),
-    );
-  });
-  useEffect(() => (isListening ? listen() : undefined), [isListening, keyHash]);
-}
-
 /** Reads a source, and again when its screen comes back to the front and the data is old. */
 export function useFirestoreQuery(source, { enabled = true, ...options } = {}) {
   return useRead(source, { ...options, enabled: useIsFocused() && enabled });
@@ -45,7 +25,14 @@ export function useFirestoreQuery(source, { enabled = true, ...options } = {}) {
 
 /** Keeps a source up to date for as long as the caller is mounted. It needs no screen. */
 export function useAppWideLiveQuery(source, { enabled = true, ...options } = {}) {
-  useListener(source, enabled);
+  const queryClient = useQueryClient();
+  const watch = {
+    key: source.key,
+    target: source.target,
+    onData: (data) => queryClient.setQueryData(source.key, data),
+    onError: () => queryClient.invalidateQueries({ queryKey: source.key }),
+  };
+  useListeners(enabled ? [watch] : []);
   return useRead(source, { ...options, enabled });
 }
 
@@ -69,4 +56,35 @@ export function usePagedQuery(source, { enabled = true, ...options } = {}) {
     enabled: useIsFocused() && enabled,
     ...options,
   });
+}
+
+function pageWatchOf(queryClient, source, cursor) {
+  const readAgain = () => queryClient.invalidateQueries({ queryKey: source.key });
+
+  function onData(page) {
+    const stored = queryClient.getQueryData(source.key);
+    const index = stored?.pageParams.findIndex((other) => hashKey([other]) === hashKey([cursor]));
+    if (!stored || index === -1) return;
+
+    // The next page starts after this one's last item, so a new last item moves every later page.
+    const isLastPage = index === stored.pages.length - 1;
+    if (!isLastPage && page.at(-1)?.id !== stored.pages[index].at(-1).id) {
+      readAgain();
+      return;
+    }
+    const pages = stored.pages.map((other, position) => (position === index ? page : other));
+    queryClient.setQueryData(source.key, { ...stored, pages });
+  }
+
+  const target = (db) => pageOf(db, source, cursor);
+  return { key: [source.key, cursor], target, onData, onError: readAgain };
+}
+
+/** A paged query whose pages are kept up to date while `isLive` and its screen is in front. */
+export function useLivePagedQuery(source, { isLive, enabled = true }) {
+  const queryClient = useQueryClient();
+  const isWanted = useIsFocused() && enabled && isLive;
+  const cursors = queryClient.getQueryData(source.key)?.pageParams ?? [null];
+  useListeners(isWanted ? cursors.map((cursor) => pageWatchOf(queryClient, source, cursor)) : []);
+  return usePagedQuery(source, { enabled });
 }

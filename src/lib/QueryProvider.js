@@ -1,6 +1,7 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState } from "react";
+import { ErrorBoundary } from "../components/ErrorBoundary.js";
 import { useServices } from "../hooks/useServices.js";
 import { offlineCacheOptions } from "./offlineCache.js";
 import { createQueryClient, followPhoneState } from "./queryClient.js";
@@ -10,14 +11,22 @@ function OnceRestored({ children }) {
 }
 
 export function QueryProvider({ children }) {
-  const { storage, network } = useServices();
+  const { storage, network, firebase } = useServices();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => offlineCacheOptions(storage));
-  useEffect(() => followPhoneState(network), [network]);
+  useEffect(() => followPhoneState(network, firebase.db), [network, firebase]);
+
+  // Saved data of the wrong shape would break the same screen at every launch.
+  function forgetSavedData() {
+    queryClient.clear();
+    persistOptions.persister.removeClient();
+  }
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <OnceRestored>{children}</OnceRestored>
+      <ErrorBoundary onError={forgetSavedData}>
+        <OnceRestored>{children}</OnceRestored>
+      </ErrorBoundary>
     </PersistQueryClientProvider>
   );
 }

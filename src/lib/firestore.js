@@ -1,4 +1,6 @@
 import {
+  disableNetwork,
+  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -44,4 +46,19 @@ export function listenToServer(target, onData, onError) {
 export function pageOf(db, source, cursor) {
   const start = cursor ? [startAfter(...cursor)] : [];
   return query(source.target(db), ...start, limit(source.pageSize));
+}
+
+/**
+ * A function that tells Firestore whether the phone has signal. It cannot see that by itself, and
+ * would wait up to a minute to reconnect.
+ */
+export function networkSwitchOf(db) {
+  let isEnabled = true;
+  return (isOnline) => {
+    // Enabling the network twice opens a second stream beside the first.
+    if (isOnline === isEnabled) return;
+    isEnabled = isOnline;
+    if (isOnline) enableNetwork(db);
+    else disableNetwork(db);
+  };
 }

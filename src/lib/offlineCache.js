@@ -5,6 +5,7 @@ export const OFFLINE_CACHE_KEY = "offlineCache";
 
 // Android's storage takes about 2 MB an entry and 6 MB in all, shared with drafts and the outbox.
 export const MOST_CACHED_CHARACTERS = 1_200_000;
+const MOST_CACHED_PAGES = 5;
 
 // Change it when the shape of a cached document changes: phones then drop what they saved.
 const CACHE_FORMAT = "1";
@@ -15,24 +16,37 @@ function asSucceeded({ promise, ...query }) {
   return { ...query, state: { ...query.state, ...settled } };
 }
 
-function newestThatFit(queries) {
+// One Sunday scrolled to its end would push all else out, and be read again whole at each launch.
+function withFirstPages(query) {
+  const { pages, pageParams } = query.state.data ?? {};
+  if (!pageParams) return query;
+  const data = {
+    pages: pages.slice(0, MOST_CACHED_PAGES),
+    pageParams: pageParams.slice(0, MOST_CACHED_PAGES),
+  };
+  return { ...query, state: { ...query.state, data } };
+}
+
+function newestThatFit(queries, room) {
   const newestFirst = [...queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
   const kept = [];
-  let room = MOST_CACHED_CHARACTERS;
+  let taken = 0;
   for (const query of newestFirst) {
-    const size = JSON.stringify(query).length;
-    if (size > room) continue;
+    const sizeWithComma = JSON.stringify(query).length + 1;
+    if (taken + sizeWithComma > room) continue;
     kept.push(query);
-    room -= size;
+    taken += sizeWithComma;
   }
   return kept;
 }
 
 function serialize(client) {
-  const queries = newestThatFit(client.clientState.queries.map(asSucceeded));
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const holding = (queries) =>
+    JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const queries = client.clientState.queries.map(asSucceeded).map(withFirstPages);
+  return holding(newestThatFit(queries, MOST_CACHED_CHARACTERS - holding([]).length));
 }
 
 /**

@@ -2,6 +2,7 @@ import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query"
 import { AppState } from "react-native";
 import { DAY, SECOND } from "../../functions/domain/time.js";
 import { Unreachable } from "./errors.js";
+import { networkSwitchOf } from "./firestore.js";
 
 const RECOVERY_INTERVAL = 15 * SECOND;
 
@@ -22,10 +23,13 @@ export function createQueryClient() {
 }
 
 /** Tells React Query when the phone has signal and the app is in front. Returns how to stop. */
-export function followPhoneState(network) {
-  // NetInfo starts with null, which is not offline.
+export function followPhoneState(network, db) {
+  const switchFirestore = networkSwitchOf(db);
   const stopNetwork = network.addEventListener(({ isConnected }) => {
-    onlineManager.setOnline(isConnected !== false);
+    // NetInfo starts with null, which is not offline.
+    const isOnline = isConnected !== false;
+    switchFirestore(isOnline);
+    onlineManager.setOnline(isOnline);
   });
   const appState = AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state !== "background");
