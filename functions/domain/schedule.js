@@ -29,3 +29,27 @@ export function restingTeamId(entries, teamIds, matchday) {
   const idleIds = teamIds.filter((teamId) => !playingIds.includes(teamId));
   return idleIds.length === 1 ? idleIds[0] : null;
 }
+
+/** The entries of a stored schedule, or the days of a calendar week; either may not exist. */
+export function entriesIn(document) {
+  return Object.values(document?.matches ?? {});
+}
+
+/** Of `days`, the last before `day` and the first after it; null where there is none. */
+export function daysAround(days, day) {
+  const inOrder = [...days].sort();
+  return {
+    previous: inOrder.filter((other) => other < day).at(-1) ?? null,
+    next: inOrder.find((other) => other > day) ?? null,
+  };
+}
+
+/** Of `days`, the closest to `day`, looking ahead in a tie; `day` itself when there are none. */
+export function nearestDay(days, day) {
+  if (days.includes(day)) return day;
+  const { previous, next } = daysAround(days, day);
+  if (!previous || !next) return previous ?? next ?? day;
+
+  const distanceTo = (other) => Math.abs(Date.parse(other) - Date.parse(day));
+  return distanceTo(previous) < distanceTo(next) ? previous : next;
+}

@@ -3,7 +3,7 @@ import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { colors, radius, space, tint } from "../../theme/tokens.js";
 
-const OUTCOMES = {
+export const OUTCOMES = {
   won: { letter: "V", word: "vinta", color: colors.green },
   drawn: { letter: "N", word: "pareggiata", color: colors.secondary },
   lost: { letter: "P", word: "persa", color: colors.red },

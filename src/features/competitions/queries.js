@@ -1,6 +1,7 @@
 import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
 
-function documentSource(collectionName, id) {
+/** One public document, kept for offline use. */
+export function documentSource(collectionName, id) {
   return {
     key: [collectionName, id],
     target: (db) => doc(db, collectionName, id),

@@ -1,6 +1,6 @@
 import { formatMinute, minuteAt } from "../../../functions/domain/match/clock.js";
 import { HOUR } from "../../../functions/domain/time.js";
-import { capitalize, formatShortDay } from "../../utils/dates.js";
+import { capitalize, formatLongDay, formatShortDay } from "../../utils/dates.js";
 
 export const TIME_UNKNOWN = "Orario da definire";
 
@@ -72,4 +72,27 @@ export function statusLabelOf(match, now) {
   if (match.status !== "scheduled") return STATUS_LABELS[match.status];
   if (now >= match.kickoff + RESULT_DUE_AFTER) return "Risultato in attesa";
   return match.time === null ? TIME_UNKNOWN : null;
+}
+
+/** What an awarded score leaves unsaid, or "". */
+export function awardNoteOf(match) {
+  if (!match.awarded) return "";
+  const notes = [
+    match.awarded.bothLose && "Sconfitta per entrambe",
+    match.homeScore !== null && `Sul campo: ${formatScore(match)}`,
+  ];
+  return notes.filter(Boolean).join(" · ");
+}
+
+/** A message that makes sense in a chat, also to whoever cannot open its link. */
+export function shareTextOf(match, now = Date.now()) {
+  const status =
+    match.status === "scheduled"
+      ? `${formatLongDay(match.day)}, ${match.time ?? TIME_UNKNOWN.toLowerCase()}`
+      : statusLabelOf(match, now);
+  return [
+    `${scorelineOf(match)} (${status})`,
+    `${match.competition.name}, ${formatMatchday(match.matchday)}`,
+    `tribunetta://partita/${match.id}`,
+  ].join("\n");
 }

@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { addDays, dayOf, kickoffOf } from "../../../functions/domain/time.js";
+import { IconButton } from "../../components/Button.js";
+import { Chip } from "../../components/Chips.js";
+import { Row } from "../../components/Layout.js";
+import { useServices } from "../../hooks/useServices.js";
+import { space } from "../../theme/tokens.js";
+import { CompetitionFilterSheet } from "./CompetitionFilterSheet.js";
+import { DayStrip } from "./DayStrip.js";
+
+function CompetitionFilter({ calendar }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { isFiltered, competition, chooseCompetition } = calendar;
+  const label = isFiltered ? (competition?.name ?? "Competizione") : "Tutte le partite";
+
+  function choose(competitionId) {
+    setIsOpen(false);
+    chooseCompetition(competitionId);
+  }
+
+  return (
+    <Row grow>
+      <Chip
+        label={label}
+        aria-label={`Filtra per competizione: ${label}`}
+        icon="chevron-down"
+        selected={isFiltered}
+        onPress={() => setIsOpen(true)}
+        style={styles.filter}
+      />
+      {isOpen && (
+        <CompetitionFilterSheet
+          isFiltered={isFiltered}
+          onChoose={choose}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+function DayPickerButton({ day, onChange }) {
+  const { DateTimePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function pick(instant) {
+    setIsOpen(false);
+    onChange(dayOf(instant));
+  }
+
+  return (
+    <>
+      <IconButton icon="calendar-outline" label="Vai a una data" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DateTimePicker
+          title="Vai a una data"
+          mode="date"
+          instant={kickoffOf(day, "12:00")}
+          onPick={pick}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CalendarToolbar({ calendar }) {
+  const { day, today, daysWithMatches, chooseDay } = calendar;
+  const moveBy = (days) => () => chooseDay(addDays(day, days));
+  return (
+    <>
+      <Row gap={0} style={styles.controls}>
+        <CompetitionFilter calendar={calendar} />
+        <IconButton icon="chevron-back" label="Settimana precedente" onPress={moveBy(-7)} />
+        <DayPickerButton day={day} onChange={chooseDay} />
+        <IconButton icon="chevron-forward" label="Settimana successiva" onPress={moveBy(7)} />
+      </Row>
+      <DayStrip day={day} today={today} daysWithMatches={daysWithMatches} onChange={chooseDay} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { marginRight: -space.small },
+  filter: { flexShrink: 1 },
+});

@@ -1,0 +1,63 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { daysAround, entriesIn, nearestDay } from "../../../functions/domain/schedule.js";
+import { addDays, dayOf, MINUTE, mondayOf } from "../../../functions/domain/time.js";
+import { useFirestoreQuery, useLivePagedQuery } from "../../hooks/useFirestore.js";
+import { useNow } from "../../hooks/useNow.js";
+import { competitionSource, scheduleSource } from "../competitions/queries.js";
+import { calendarDaySource, calendarWeekSource, neighbouringDaySource } from "./queries.js";
+import { useCompetitionFilter } from "./useCompetitionFilter.js";
+
+// A week's days say nothing of the weeks around it, so the server is asked for what they lack.
+function useDaysAround(days, day, { looksBeyondWeek }) {
+  const known = daysAround(days, day);
+  const monday = mondayOf(day);
+  const before = useFirestoreQuery(neighbouringDaySource(monday, "previous"), {
+    enabled: looksBeyondWeek && !known.previous,
+  });
+  const after = useFirestoreQuery(neighbouringDaySource(addDays(monday, 6), "next"), {
+    enabled: looksBeyondWeek && !known.next,
+  });
+  if (!looksBeyondWeek) return known;
+  return {
+    previous: known.previous ?? before.data?.[0]?.day,
+    next: known.next ?? after.data?.[0]?.day,
+  };
+}
+
+/** All that the Calendar shows. Until a day is chosen, a competition opens on its nearest one. */
+export function useCalendar() {
+  const navigation = useNavigation();
+  const chosenDay = useRoute().params?.day;
+  const today = dayOf(useNow(MINUTE));
+  const { competitionId, chooseCompetition } = useCompetitionFilter();
+  const isFiltered = Boolean(competitionId);
+  const showsAll = competitionId === null;
+
+  const competition = useFirestoreQuery(competitionSource(competitionId), { enabled: isFiltered });
+  const schedule = useFirestoreQuery(scheduleSource(competitionId), { enabled: isFiltered });
+  const scheduledDays = entriesIn(schedule.data).map((entry) => entry.day);
+  const day = chosenDay ?? nearestDay(scheduledDays, today);
+  const isReady = showsAll || schedule.data !== undefined;
+
+  const week = useFirestoreQuery(calendarWeekSource(mondayOf(day)), { enabled: showsAll });
+  const daysWithMatches = showsAll ? entriesIn(week.data) : scheduledDays;
+  const matches = useLivePagedQuery(calendarDaySource(day, competitionId), {
+    enabled: isReady,
+    isLive: day === today,
+  });
+  const looksBeyondWeek = showsAll && matches.data?.length === 0;
+
+  return {
+    day,
+    today,
+    chooseDay: (chosen) => navigation.setParams({ day: chosen }),
+    daysWithMatches,
+    daysAround: useDaysAround(daysWithMatches, day, { looksBeyondWeek }),
+    isFiltered,
+    competition: competition.data,
+    schedule: schedule.data,
+    chooseCompetition,
+    // The schedule decides which day to read, so until it comes the list shows its state.
+    query: isReady ? matches : schedule,
+  };
+}

@@ -1,0 +1,67 @@
+import { Fragment } from "react";
+import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { Card } from "../../components/Card.js";
+import { Chips } from "../../components/Chips.js";
+import { Divider, Stack } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { QueryList } from "../../components/QueryList.js";
+import { SearchBox } from "../../components/SearchBox.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { space } from "../../theme/tokens.js";
+import { countOf } from "../../utils/numbers.js";
+
+function subtitleOf({ teamIds, liveCovered }) {
+  const teams = countOf(teamIds.length, "squadra", "squadre");
+  return liveCovered ? `${teams} · con diretta` : teams;
+}
+
+function Category({ group, onPress }) {
+  return (
+    <Stack gap={space.small}>
+      <SectionLabel>{CATEGORY_LABELS[group.id]}</SectionLabel>
+      <Card list>
+        {group.competitions.map((competition, index) => (
+          <Fragment key={competition.id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon="trophy-outline"
+              title={competition.name}
+              subtitle={subtitleOf(competition)}
+              onPress={() => onPress(competition)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </Stack>
+  );
+}
+
+/** The search box and the seasons of a `useCompetitionBrowser`. */
+export function CompetitionFinder({ browser }) {
+  const { seasons, season, chooseSeason, typed, setTyped } = browser;
+  const options = seasons.map((value) => ({ value, label: value }));
+  return (
+    <>
+      <SearchBox label="Cerca una competizione" value={typed} onChange={setTyped} />
+      {seasons.length > 1 && (
+        <Chips label="Stagione" options={options} value={season} onChange={chooseSeason} />
+      )}
+    </>
+  );
+}
+
+/** What a `useCompetitionBrowser` found. */
+export function CompetitionList({ browser, onPress }) {
+  const { query, groups, season, typed } = browser;
+  const sentence = typed
+    ? "Prova con un altro nome o con un'altra stagione."
+    : `La stagione ${season} non ha ancora competizioni.`;
+  return (
+    <QueryList
+      query={query}
+      items={groups}
+      renderItem={({ item }) => <Category group={item} onPress={onPress} />}
+      empty={{ icon: "trophy-outline", title: "Nessuna competizione", sentence }}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { currentMatchday, entriesIn, matchdaysOf } from "../../../functions/domain/schedule.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { ScrollArea } from "../../components/Page.js";
+import { QueryList } from "../../components/QueryList.js";
+import { QueryState } from "../../components/QueryState.js";
+import { useFirestoreQuery, useLiveQuery } from "../../hooks/useFirestore.js";
+import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
+import { today } from "../../utils/dates.js";
+import { MatchRow } from "../matches/MatchRow.js";
+import { inListOrder } from "../matches/matchSections.js";
+import { matchdaySource } from "../matches/queries.js";
+import { CompetitionLinks } from "./CompetitionLinks.js";
+import { MatchdayStepper } from "./MatchdayStepper.js";
+import { scheduleSource } from "./queries.js";
+import { RestingTeam } from "./RestingTeam.js";
+
+const NO_MATCHES = {
+  icon: "calendar-clear-outline",
+  title: "Nessuna partita",
+  sentence: "Il calendario non è ancora stato pubblicato.",
+};
+
+function Matchday({ competition, schedule, onRefresh }) {
+  const entries = entriesIn(schedule);
+  const [matchday, setMatchday] = useState(() => currentMatchday(entries, today()));
+  const matchdays = matchdaysOf(entries).map((entry) => entry.matchday);
+  const matches = useLiveQuery(matchdaySource(competition.id, matchday), { select: inListOrder });
+
+  return (
+    <QueryList
+      query={matches}
+      onRefresh={onRefresh}
+      header={<MatchdayStepper matchdays={matchdays} value={matchday} onChange={setMatchday} />}
+      renderItem={({ item }) => <MatchRow match={item} showDay />}
+      empty={NO_MATCHES}
+      footer={
+        <>
+          <RestingTeam competition={competition} schedule={schedule} matchday={matchday} />
+          <CompetitionLinks competitionId={competition.id} toCalendar />
+        </>
+      }
+    />
+  );
+}
+
+/** One whole matchday at a time, over however many days it is played. */
+export function MatchdaysTab({ competition }) {
+  const refresh = useRefreshScreen();
+  const schedule = useFirestoreQuery(scheduleSource(competition.id));
+  if (entriesIn(schedule.data).length > 0) {
+    return <Matchday competition={competition} schedule={schedule.data} onRefresh={refresh} />;
+  }
+  return (
+    <ScrollArea onRefresh={refresh}>
+      <QueryState query={schedule}>{() => <EmptyState {...NO_MATCHES} />}</QueryState>
+    </ScrollArea>
+  );
+}

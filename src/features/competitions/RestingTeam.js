@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { entriesIn, restingTeamId } from "../../../functions/domain/schedule.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { colors } from "../../theme/tokens.js";
+
+/** Shows nothing when every team plays. */
+export function RestingTeam({ competition, schedule, matchday }) {
+  const navigation = useNavigation();
+  const teamId = restingTeamId(entriesIn(schedule), competition.teamIds, matchday);
+  if (!teamId) return null;
+  return (
+    <Touchable role="link" onPress={() => navigation.navigate("Team", { teamId })}>
+      <Text color={colors.secondary} align="center">
+        Riposa: <Text variant="strong">{competition.teams[teamId].name}</Text>
+      </Text>
+    </Touchable>
+  );
+}

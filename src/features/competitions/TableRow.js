@@ -1,0 +1,144 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Row } from "../../components/Layout.js";
+import { LARGEST_TEXT_SCALE, Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { colors, space } from "../../theme/tokens.js";
+import { countOf, UNKNOWN } from "../../utils/numbers.js";
+import { Crest } from "../teams/Crest.js";
+import { FormChips, spokenFormOf } from "./FormChips.js";
+
+const NARROWEST_FULL_TABLE = 350;
+
+const withSign = (number) => (number > 0 ? `+${number}` : String(number).replace("-", "−"));
+
+function Points({ row }) {
+  return (
+    <Text variant="smallFigure" color={colors.cyan}>
+      {row.points}
+    </Text>
+  );
+}
+
+function Count({ row, field }) {
+  return (
+    <Text variant="cell" color={colors.secondary}>
+      {row[field]}
+    </Text>
+  );
+}
+
+function Goals({ row: { gf, ga } }) {
+  return (
+    <>
+      <Text variant="cell">{withSign(gf - ga)}</Text>
+      <Text variant="tab" color={colors.secondary} numberOfLines={1}>{`${gf}:${ga}`}</Text>
+    </>
+  );
+}
+
+function Form({ row }) {
+  return <FormChips form={row.form} />;
+}
+
+const POINTS = { title: "Pt", width: 30, Cell: Points };
+const PLAYED = { title: "G", width: 24, Cell: Count, field: "played" };
+const OUTCOMES = [
+  { title: "V", width: 22, Cell: Count, field: "won" },
+  { title: "N", width: 22, Cell: Count, field: "drawn" },
+  { title: "P", width: 22, Cell: Count, field: "lost" },
+];
+const GOALS = { title: "Reti", width: 40, Cell: Goals };
+const FORM = { title: "Ultime 5", width: 130, Cell: Form };
+
+/** The columns after the team. With large text, wins, draws and losses give way to its name. */
+export function useTableColumns(showsForm) {
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const scaled = (column) => ({ ...column, width: column.width * textScale });
+  if (showsForm) return [scaled(POINTS), FORM];
+
+  const outcomes = width / textScale >= NARROWEST_FULL_TABLE ? OUTCOMES : [];
+  return [POINTS, PLAYED, ...outcomes, GOALS].map(scaled);
+}
+
+function spokenRowOf(row, team, zone) {
+  if (row.position === null) return `${team.name}, esclusa dalla classifica`;
+  const figures = [
+    `${row.position}° ${team.name}`,
+    countOf(row.points, "punto", "punti"),
+    `giocate ${row.played}, vinte ${row.won}, pareggiate ${row.drawn}, perse ${row.lost}`,
+    `gol fatti ${row.gf}, subiti ${row.ga}`,
+    zone && `zona ${zone.label}`,
+  ];
+  return `${figures.filter(Boolean).join(", ")}. ${spokenFormOf(row.form)}`;
+}
+
+export function TableHeadings({ columns }) {
+  return (
+    <Row aria-hidden gap={0} style={styles.headings}>
+      <Text variant="label" style={styles.name}>
+        Squadra
+      </Text>
+      {columns.map(({ title, width }) => (
+        <Text key={title} variant="label" align="center" style={{ width }}>
+          {title}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+export function TableRow({ row, team, zone, isPenalised, columns }) {
+  const navigation = useNavigation();
+  const isRanked = row.position !== null;
+  return (
+    <Touchable
+      role="link"
+      label={spokenRowOf(row, team, zone)}
+      onPress={() => navigation.navigate("Team", { teamId: row.teamId })}
+      style={styles.row}
+    >
+      {zone && <View style={[styles.zone, { backgroundColor: zone.color }]} />}
+      <Text
+        variant="keyCell"
+        color={zone?.color ?? colors.secondary}
+        maxFontSizeMultiplier={1.3}
+        style={styles.position}
+      >
+        {row.position ?? UNKNOWN}
+      </Text>
+      <Crest team={team} size={22} />
+      <Text
+        variant="cell"
+        color={isRanked ? colors.text : colors.secondary}
+        numberOfLines={2}
+        style={styles.name}
+      >
+        {isPenalised ? `${team.shortName}*` : team.shortName}
+      </Text>
+      {isRanked &&
+        columns.map(({ title, width, Cell, field }) => (
+          <View key={title} style={[styles.cell, { width }]}>
+            <Cell row={row} field={field} />
+          </View>
+        ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { paddingHorizontal: 6, paddingBottom: space.small },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 6,
+    paddingVertical: space.tiny,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  zone: { position: "absolute", left: 0, top: 6, bottom: 6, width: 3, borderRadius: 2 },
+  position: { width: 24, textAlign: "center" },
+  name: { flex: 1, marginLeft: 6 },
+  cell: { alignItems: "center" },
+});

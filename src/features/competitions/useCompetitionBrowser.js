@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { CATEGORIES } from "../../../functions/domain/categories.js";
+import { competitionSearchText } from "../../../functions/domain/competition.js";
+import { compareNames, matchesSearch } from "../../../functions/domain/search.js";
+import { HOUR, seasonOf, seasonStartingIn } from "../../../functions/domain/time.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { useNow } from "../../hooks/useNow.js";
+import { outermostSeasonSource, seasonCompetitionsSource } from "./queries.js";
+
+/** Every season from the last with a competition back to the first. */
+function useSeasons() {
+  const [first] = useFirestoreQuery(outermostSeasonSource("asc")).data ?? [];
+  const [last] = useFirestoreQuery(outermostSeasonSource("desc")).data ?? [];
+  if (!first || !last) return [];
+
+  const lastYear = parseInt(last.season, 10);
+  const length = lastYear - parseInt(first.season, 10) + 1;
+  return Array.from({ length }, (_, yearsBack) => seasonStartingIn(lastYear - yearsBack));
+}
+
+function groupsOf(competitions, typed) {
+  const found = competitions
+    .filter((competition) => matchesSearch(competitionSearchText(competition), typed))
+    .sort((first, second) => compareNames(first.name, second.name));
+  return CATEGORIES.map((category) => ({
+    id: category,
+    competitions: found.filter((competition) => competition.category === category),
+  })).filter((group) => group.competitions.length > 0);
+}
+
+/** A season's competitions by category, narrowed by what is typed. */
+export function useCompetitionBrowser() {
+  const [typed, setTyped] = useState("");
+  const [chosenSeason, chooseSeason] = useState(null);
+  const seasons = useSeasons();
+  const currentSeason = seasonOf(useNow(HOUR));
+
+  // In summer the current season may have no competitions yet.
+  const latestBegun = seasons.find((other) => other <= currentSeason) ?? seasons.at(-1);
+  const season = chosenSeason ?? latestBegun ?? currentSeason;
+  const query = useFirestoreQuery(seasonCompetitionsSource(season));
+  const groups = groupsOf(query.data ?? [], typed);
+  return { query, groups, seasons, season, chooseSeason, typed, setTyped };
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "../../components/Icon.js";
+import { QueryList } from "../../components/QueryList.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { colors, space } from "../../theme/tokens.js";
+import { formatMatchday } from "./labels.js";
+import { MatchRow } from "./MatchRow.js";
+import { sectionedItemsOf } from "./matchSections.js";
+
+// Headings are short, so a tall phone shows more items than a list draws at first by default.
+const FIRST_ITEM_COUNT = 16;
+
+const Heading = memo(function Heading({ competitionId, name, matchday }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      role="link"
+      label={`${name}, ${formatMatchday(matchday)}`}
+      onPress={() => navigation.navigate("Competition", { competitionId })}
+      style={styles.heading}
+    >
+      <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="meta">{formatMatchday(matchday)}</Text>
+      <Icon name="chevron-forward" color={colors.secondary} size={14} />
+    </Touchable>
+  );
+});
+
+/** A QueryList of `matches`, grouped by competition and matchday in the order given. */
+export function MatchList({ query, matches = query.data ?? [], showEvents, ...list }) {
+  function renderItem({ item: { isHeading, match } }) {
+    if (!isHeading) return <MatchRow match={match} showEvents={showEvents} />;
+    const { competitionId, competition, matchday } = match;
+    return <Heading competitionId={competitionId} name={competition.name} matchday={matchday} />;
+  }
+
+  return (
+    <QueryList
+      query={query}
+      items={sectionedItemsOf(matches)}
+      renderItem={renderItem}
+      initialNumToRender={FIRST_ITEM_COUNT}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.tiny,
+    paddingHorizontal: space.tiny,
+    marginBottom: -space.medium,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { ScrollArea } from "../../components/Page.js";
+import { Segments } from "../../components/Segments.js";
+import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
+import { BoxScoreTab } from "../boxScore/BoxScoreTab.js";
+import { MediaTab } from "../media/MediaTab.js";
+import { RatingsTab } from "../ratings/RatingsTab.js";
+import { ReportTab } from "../reports/ReportTab.js";
+import { MatchHeader } from "./MatchHeader.js";
+import { TimelineTab } from "./TimelineTab.js";
+import { useMatchEvents } from "./useMatch.js";
+
+const TABS = [
+  { value: "timeline", label: "Eventi" },
+  { value: "report", label: "Cronaca" },
+  { value: "boxScore", label: "Tabellino" },
+  { value: "ratings", label: "Pagelle" },
+  { value: "media", label: "Media" },
+];
+
+export function MatchTabs({ match, tab, onChange }) {
+  const refresh = useRefreshScreen();
+  // Held here, so that coming back from another tab does not read every event again.
+  const events = useMatchEvents(match);
+  const header = (
+    <>
+      <MatchHeader match={match} />
+      <Segments options={TABS} value={tab} onChange={onChange} />
+    </>
+  );
+
+  // Hundreds of photos need a virtualised list, which cannot sit inside a scroll area.
+  if (tab === "media") return <MediaTab match={match} header={header} />;
+  return (
+    <ScrollArea onRefresh={refresh}>
+      {header}
+      {tab === "timeline" && <TimelineTab match={match} events={events} />}
+      {tab === "report" && <ReportTab match={match} />}
+      {tab === "boxScore" && <BoxScoreTab match={match} />}
+      {tab === "ratings" && <RatingsTab match={match} />}
+    </ScrollArea>
+  );
+}

@@ -1,0 +1,43 @@
+import { EmptyState } from "../../components/EmptyState.js";
+import { QueryState } from "../../components/QueryState.js";
+import { MatchPreview } from "./MatchPreview.js";
+import { Timeline } from "./Timeline.js";
+
+function whyNothingHappened(match) {
+  if (match.awarded) {
+    const sentence = "Il risultato è stato deciso dal giudice sportivo.";
+    return { icon: "document-text-outline", title: "Partita non disputata", sentence };
+  }
+  if (match.status === "postponed") {
+    const sentence = "La data del recupero comparirà qui appena sarà fissata.";
+    return { icon: "calendar-outline", title: "Partita rinviata", sentence };
+  }
+  const sentence = match.competition.liveCovered
+    ? "Gol e cartellini compariranno qui appena comincia la diretta."
+    : "Questa competizione non ha la diretta: il risultato arriva a fine partita.";
+  return { icon: "time-outline", title: "Ancora nessun evento", sentence };
+}
+
+/** `events` is the query of the match's events. */
+export function TimelineTab({ match, events }) {
+  if (match.homeScore === null) {
+    return (
+      <>
+        {!match.awarded && <MatchPreview match={match} />}
+        <EmptyState {...whyNothingHappened(match)} />
+      </>
+    );
+  }
+  if (events.data?.length === 0) {
+    return (
+      <EmptyState
+        icon="football-outline"
+        title="Nessun evento"
+        sentence="Per questa partita non risultano gol né cartellini."
+      />
+    );
+  }
+  return (
+    <QueryState query={events}>{(data) => <Timeline match={match} events={data} />}</QueryState>
+  );
+}

@@ -1,0 +1,26 @@
+import { CATEGORIES } from "../../../functions/domain/categories.js";
+import { compareNames } from "../../../functions/domain/search.js";
+
+const categoryRankOf = (match) => CATEGORIES.indexOf(match.competition.category);
+
+/** By competition from the top category down, then by matchday and kick-off. */
+export function inListOrder(matches) {
+  return [...matches].sort(
+    (first, second) =>
+      categoryRankOf(first) - categoryRankOf(second) ||
+      compareNames(first.competition.name, second.competition.name) ||
+      first.matchday - second.matchday ||
+      first.kickoff - second.kickoff,
+  );
+}
+
+/** The items of a list: for each competition's matchday a heading, and then its matches. */
+export function sectionedItemsOf(matches) {
+  const sections = new Map();
+  for (const match of matches) {
+    const id = `${match.competitionId}/${match.matchday}`;
+    if (!sections.has(id)) sections.set(id, [{ id, isHeading: true, match }]);
+    sections.get(id).push({ id: match.id, isHeading: false, match });
+  }
+  return [...sections.values()].flat();
+}

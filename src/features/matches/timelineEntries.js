@@ -1,0 +1,35 @@
+import {
+  goalsOf,
+  inMatchOrder,
+  isGoal,
+  isWhistle,
+  scoringTeamId,
+} from "../../../functions/domain/match/events.js";
+import { sideOf } from "../../../functions/domain/match/sides.js";
+import { eventLabelOf, formatScore } from "./labels.js";
+
+function scoreAfter(events, match) {
+  return formatScore({
+    homeScore: goalsOf(match.homeTeamId, events, match).length,
+    awayScore: goalsOf(match.awayTeamId, events, match).length,
+  });
+}
+
+/**
+ * A match's events in order, each as `{ event, side, caption }`. A whistle has no side, and an own
+ * goal stands on the side that it counts for.
+ */
+export function timelineEntriesOf(match, events) {
+  // One goal with no minute makes every score along the way a guess.
+  const isSequenceKnown = events.filter(isGoal).every((goal) => goal.minute !== null);
+
+  return inMatchOrder(events).map((event, index, inOrder) => {
+    const label = eventLabelOf(event);
+    const showsScore = isSequenceKnown && (isGoal(event) || event.type === "periodEnd");
+    return {
+      event,
+      side: isWhistle(event) ? null : sideOf(match, scoringTeamId(event, match)),
+      caption: showsScore ? `${label} · ${scoreAfter(inOrder.slice(0, index + 1), match)}` : label,
+    };
+  });
+}

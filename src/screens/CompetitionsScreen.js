@@ -1,0 +1,20 @@
+import { Page } from "../components/Page.js";
+import { CompetitionFinder, CompetitionList } from "../features/competitions/CompetitionList.js";
+import { useCompetitionBrowser } from "../features/competitions/useCompetitionBrowser.js";
+
+export default function CompetitionsScreen({ navigation }) {
+  const browser = useCompetitionBrowser();
+  const open = (competition) =>
+    navigation.navigate("Competition", { competitionId: competition.id });
+
+  return (
+    <Page
+      title="Competizioni"
+      subtitle="Classifiche, risultati e marcatori"
+      query={browser.query}
+      toolbar={<CompetitionFinder browser={browser} />}
+    >
+      <CompetitionList browser={browser} onPress={open} />
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { IconButton } from "../components/Button.js";
+import { Page, ScrollPage } from "../components/Page.js";
+import { QueryState } from "../components/QueryState.js";
+import { formatKickoff, formatMatchday, shareTextOf } from "../features/matches/labels.js";
+import { MatchTabs } from "../features/matches/MatchTabs.js";
+import { useMatch } from "../features/matches/useMatch.js";
+import { useAccount } from "../hooks/useAccount.js";
+import { useServices } from "../hooks/useServices.js";
+
+const MISSING = {
+  icon: "football-outline",
+  title: "Partita non trovata",
+  sentence: "Potrebbe essere stata tolta dal calendario.",
+};
+
+export default function MatchScreen({ navigation, route }) {
+  const { matchId, tab = "timeline" } = route.params;
+  const { dialogs } = useServices();
+  const { userId, isEditor } = useAccount();
+  const query = useMatch(matchId);
+  const match = query.data;
+
+  if (!match) {
+    return (
+      <ScrollPage title="Partita" query={query}>
+        <QueryState query={query} missing={MISSING} />
+      </ScrollPage>
+    );
+  }
+
+  const openDesk = () => navigation.navigate("MatchDesk", { matchId });
+  const share = () => dialogs.shareText(shareTextOf(match));
+  const actions = (
+    <>
+      {isEditor && match.editorIds.includes(userId) && (
+        <IconButton icon="create-outline" label="Gestisci la partita" onPress={openDesk} />
+      )}
+      <IconButton icon="share-outline" label="Condividi" onPress={share} />
+    </>
+  );
+  const matchday = formatMatchday(match.matchday);
+
+  return (
+    <Page
+      title={match.isRecovery ? `Recupero ${matchday}` : matchday}
+      subtitle={formatKickoff(match)}
+      actions={actions}
+      query={query}
+    >
+      <MatchTabs
+        key={matchId}
+        match={match}
+        tab={tab}
+        onChange={(chosen) => navigation.setParams({ tab: chosen })}
+      />
+    </Page>
+  );
+}
