@@ -49,5 +49,61 @@ service cloud.firestore {
       allow create: if isUser(userId) && isProfile();
       allow update: if isUser(userId) && isProfile() && keeps('createdAt');
     }
+
+    match /follows/{followId} {
+      function isId(value) {
+        return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+      }
+
+      function isSwitches(notify) {
+        return notify.keys().hasOnly(['start', 'goal', 'final', 'report'])
+          && notify.start is bool
+          && notify.goal is bool
+          && notify.final is bool
+          && notify.report is bool;
+      }
+
+      // A follow has its target's topic, and a player's has that of their squad too.
+      function hasItsTopics(follow) {
+        let topic = follow.targetType + ':' + follow.targetId;
+        return follow.targetType == 'player'
+          ? follow.topics == [topic, follow.topics[1]]
+            && follow.topics[1].matches('squad:[A-Za-z0-9_-]{1,128}')
+          : follow.topics == [topic];
+      }
+
+      function isFollow(follow) {
+        return hasExactly(['userId', 'targetType', 'targetId', 'topics', 'notify', 'createdAt'])
+          && follow.targetType in ['competition', 'team', 'player']
+          && isId(follow.targetId)
+          && followId == follow.userId + ':' + follow.targetType + ':' + follow.targetId
+          && hasItsTopics(follow)
+          && isSwitches(follow.notify)
+          && follow.createdAt is int;
+      }
+
+      // The id starts with its owner's, so this also holds for a follow that is already gone.
+      function isOwn() {
+        return isUser(followId.split(':')[0]);
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if isOwn() && isUser(request.resource.data.userId)
+        && isFollow(request.resource.data);
+      allow delete: if isOwn();
+    }
+
+    match /pushTokens/{token} {
+      function isOwnPhone(phone) {
+        return hasExactly(['userId', 'platform'])
+          && isUser(phone.userId)
+          && phone.platform in ['android', 'ios']
+          && token.matches('[A-Za-z0-9_:.-]{16,1000}');
+      }
+
+      allow get, delete: if isUser(resource.data.userId);
+      allow create: if isOwnPhone(request.resource.data);
+      allow update: if isUser(resource.data.userId) && isOwnPhone(request.resource.data);
+    }
   }
 }

@@ -1,0 +1,9 @@
+import { followIdOf, newFollow } from "../functions/domain/follow.js";
+
+/** Stores a follow as the reader's phone would. `targetId` is the id of the target's document. */
+export async function storeFollow({ db, now }, { userId, targetType, targetId, notify }) {
+  const target = (await db.doc(`${targetType}s/${targetId}`).get()).data();
+  const follow = newFollow({ userId, targetType, target, now: now() });
+  const switches = { ...follow.notify, ...notify };
+  await db.doc(`follows/${followIdOf(follow)}`).set({ ...follow, notify: switches });
+}

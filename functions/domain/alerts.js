@@ -1,0 +1,91 @@
+import { fixtureTopicsOf, matchTopicsOf } from "./feed.js";
+import { topicOf } from "./follow.js";
+import { isGoal, isPlayerGoal } from "./match/events.js";
+import { UNDER_WAY_STATUSES } from "./match/status.js";
+import { DAY, HOUR, MINUTE } from "./time.js";
+
+// A reporter who gets signal back sends half a match at once, and the desk fills in old matchdays.
+// Neither should wake anyone's phone.
+const LIVE_NEWS_LASTS = 5 * MINUTE;
+const RESULT_NEWS_LASTS = 12 * HOUR;
+const REPORT_NEWS_LASTS = 7 * DAY;
+
+function isUnderWay({ match }) {
+  return UNDER_WAY_STATUSES.includes(match.status);
+}
+
+function eventsOnlyIn(state, other, isWanted) {
+  const otherIds = other.sheet.events.filter(isWanted).map(({ id }) => id);
+  return state.sheet.events.filter((event) => isWanted(event) && !otherIds.includes(event.id));
+}
+
+function hasJustHappened(event, now) {
+  return now - event.happenedAt <= LIVE_NEWS_LASTS;
+}
+
+function scorerTopicsOf(goal) {
+  return isPlayerGoal(goal) && goal.playerId ? [topicOf("player", goal.playerId)] : [];
+}
+
+function goalAlert(type, goal, match) {
+  return { type, eventId: goal.id, topics: [...fixtureTopicsOf(match), ...scorerTopicsOf(goal)] };
+}
+
+function startAlerts(before, after, now) {
+  const isKickoff = (event) => event.type === "periodStart" && event.period === 1;
+  return eventsOnlyIn(after, before, isKickoff)
+    .filter((kickoff) => isUnderWay(after) && hasJustHappened(kickoff, now))
+    .map((kickoff) => ({ type: "start", eventId: kickoff.id, topics: matchTopicsOf(after) }));
+}
+
+function goalAlerts(before, after, now) {
+  if (!isUnderWay(after)) return [];
+  const undone = eventsOnlyIn(before, after, isGoal);
+  const scored = eventsOnlyIn(after, before, isGoal).filter((goal) => hasJustHappened(goal, now));
+  return [
+    ...undone.map((goal) => goalAlert("goalUndone", goal, after.match)),
+    ...scored.map((goal) => goalAlert("goal", goal, after.match)),
+  ];
+}
+
+// A goal is often sent at the tap and named a moment later. Whoever follows only the scorer has
+// heard nothing until then, and everyone else has had their alert.
+function scorerAlerts(before, after, now) {
+  if (!isUnderWay(after)) return [];
+  const wasUnnamed = (goal) =>
+    before.sheet.events.some((event) => event.id === goal.id && isGoal(event) && !event.playerId);
+  return after.sheet.events
+    .filter((event) => scorerTopicsOf(event).length > 0)
+    .filter((goal) => wasUnnamed(goal) && hasJustHappened(goal, now))
+    .map((goal) => ({
+      type: "scorer",
+      eventId: goal.id,
+      topics: scorerTopicsOf(goal),
+      exceptTopics: fixtureTopicsOf(after.match),
+    }));
+}
+
+function finalAlerts(before, after, now) {
+  const { match, sheet } = after;
+  if (before.match.status === "finished" || match.status !== "finished") return [];
+
+  const whistle = sheet.events.find(({ type }) => type === "final");
+  if (now - (whistle?.happenedAt ?? match.kickoff) > RESULT_NEWS_LASTS) return [];
+  const eventId = whistle?.id ?? `result-${sheet.revision}`;
+  return [{ type: "final", eventId, topics: matchTopicsOf(after) }];
+}
+
+function reportAlerts(before, after, now) {
+  const isPublished = !before.match.reportPublishedAt && after.match.reportPublishedAt;
+  if (!isPublished || now - after.match.kickoff > REPORT_NEWS_LASTS) return [];
+  return [{ type: "report", eventId: "report", topics: matchTopicsOf(after) }];
+}
+
+/**
+ * What followers should hear of a change in a match's `{ match, sheet }`, in order. An alert is
+ * `{ type, eventId, topics }`, and leaves out whoever hears of it through `exceptTopics`.
+ */
+export function alertsRaisedBy(before, after, now) {
+  const rules = [startAlerts, goalAlerts, scorerAlerts, finalAlerts, reportAlerts];
+  return rules.flatMap((rule) => rule(before, after, now));
+}

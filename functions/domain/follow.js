@@ -1,0 +1,52 @@
+export const MOST_FOLLOWS = 200;
+
+export const ALERT_KINDS = ["start", "goal", "final", "report"];
+
+const EVERY_ALERT = { start: true, goal: true, final: true, report: true };
+
+// A league has dozens of kick-offs and goals in one afternoon.
+const RESULTS_ONLY = { start: false, goal: false, final: true, report: false };
+
+/**
+ * Follows, feed items and alerts meet by topic. Its subject is a "competition", a "team", a
+ * "player", or a "squad": the team of a followed player.
+ */
+export function topicOf(subject, id) {
+  return `${subject}:${id}`;
+}
+
+/** The ids that the topics hold for any of these subjects, each once. */
+export function idsIn(topics, subjects) {
+  const pairs = topics.map((topic) => topic.split(":"));
+  return [...new Set(pairs.filter(([subject]) => subjects.includes(subject)).map(([, id]) => id))];
+}
+
+export function playerTopicsOf(player) {
+  return [topicOf("player", player.id), topicOf("squad", player.teamId)];
+}
+
+/** A competition is followed by its series, so the follow carries over into each new season. */
+export function targetIdOf(targetType, target) {
+  return targetType === "competition" ? target.seriesId : target.id;
+}
+
+export function followIdOf({ userId, targetType, targetId }) {
+  return `${userId}:${targetType}:${targetId}`;
+}
+
+/** `target` is the public document. No name is copied, since a player may be hidden later. */
+export function newFollow({ userId, targetType, target, now }) {
+  const targetId = targetIdOf(targetType, target);
+  return {
+    userId,
+    targetType,
+    targetId,
+    topics: targetType === "player" ? playerTopicsOf(target) : [topicOf(targetType, targetId)],
+    notify: targetType === "competition" ? RESULTS_ONLY : EVERY_ALERT,
+    createdAt: now,
+  };
+}
+
+export function topicsOfFollows(follows) {
+  return [...new Set(follows.flatMap(({ topics }) => topics))].sort();
+}

@@ -1,0 +1,45 @@
+import { createHash } from "node:crypto";
+import apn from "@parse/node-apn";
+import { SECOND } from "../../domain/time.js";
+import { outcomeOf, SECONDS_TO_DELIVER } from "./failures.js";
+
+export const APNS_SERVERS = {
+  production: { address: "api.push.apple.com", port: 443 },
+  sandbox: { address: "api.sandbox.push.apple.com", port: 443 },
+};
+
+const GONE = 410;
+
+function notificationOf({ id, tag, kind, matchId, title, body }, bundleId) {
+  return new apn.Notification({
+    topic: bundleId,
+    pushType: "alert",
+    expiry: Math.floor(Date.now() / SECOND) + SECONDS_TO_DELIVER,
+    // APNs takes 64 bytes here, and a tag can be longer.
+    collapseId: createHash("sha256").update(tag).digest("base64url"),
+    threadId: matchId,
+    alert: { title, body },
+    sound: "default",
+    // expo-notifications hands the app only what is under "body".
+    payload: { body: { id, kind, matchId } },
+  });
+}
+
+function failureOf({ device, status, response, error }) {
+  const reason = response?.reason ?? error?.message;
+  return { token: device, status, reason, isDead: status === GONE };
+}
+
+/** Sends to iPhones. `server` is one of `APNS_SERVERS`, and `privateKey` the text of a .p8 file. */
+export function createApnsSender({ server, bundleId, teamId, keyId, privateKey }) {
+  if (!server?.address) throw new Error("The APNs sender needs its server's address.");
+  const token = { key: Buffer.from(privateKey), keyId, teamId };
+  const provider = new apn.Provider({ ...server, token });
+
+  async function send(message, tokens) {
+    const { failed } = await provider.send(notificationOf(message, bundleId), tokens);
+    return outcomeOf("APNs", failed.map(failureOf));
+  }
+
+  return { send, close: () => provider.shutdown() };
+}

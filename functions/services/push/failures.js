@@ -1,0 +1,26 @@
+import * as logger from "firebase-functions/logger";
+
+/** A phone that is off for longer gets nothing: by then the score is old news. */
+export const SECONDS_TO_DELIVER = 2 * 60 * 60;
+
+function isPassing({ status }) {
+  return !Number.isInteger(status) || status === 429 || status >= 500;
+}
+
+/**
+ * A sender's answer from its failures, each `{ token, isDead, status, reason }`, where `status` is
+ * the HTTP status if there was a reply. What is refused for good is only logged: a wrong key or
+ * payload of ours must not cost anyone their token.
+ */
+export function outcomeOf(serviceName, failures) {
+  const tokensOf = (some) => some.map(({ token }) => token);
+  const troubles = failures.filter(({ isDead }) => !isDead);
+  if (troubles.length > 0) {
+    const reasons = [...new Set(troubles.map(({ reason }) => reason))];
+    logger.warn(`${serviceName} did not take ${troubles.length} alerts`, { reasons });
+  }
+  return {
+    deadTokens: tokensOf(failures.filter(({ isDead }) => isDead)),
+    failedTokens: tokensOf(troubles.filter(isPassing)),
+  };
+}
