@@ -1,3 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Divider } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { SwitchRow } from "../../components/SwitchRow.js";
+import { Text } from "../../components/Text.js";
+import { colors } from "../../theme/tokens.js";
+import {
+  useAlertSettings,
+  useAskPermission,
+  useOpenPhoneSettings,
+  useTurnAlerts,
+} from "./useAlertSettings.js";
+
+function Invitation({ sentence, label, icon, change }) {
+  return (
+    <Card title="Notifiche">
+      <Text color={colors.secondary}>{sentence}</Text>
+      <ErrorNotice error={change.error} />
+      <Button variant="secondary" label={label} icon={icon} onPress={() => change.mutate()} />
+    </Card>
+  );
+}
+
+function NotAsked() {
+  return (
+    <Invitation
+      sentence="Ricevi calcio d'inizio, gol, risultato e cronaca di chi segui."
+      label="Attiva le notifiche"
+      icon="notifications-outline"
+      change={useAskPermission()}
+    />
+  );
+}
+
+function Denied() {
+  return (
+    <Invitation
+      sentence="Le notifiche sono bloccate. Per riceverle apri le impostazioni del telefono, tocca «Notifiche» e consentile a Tribunetta."
+      label="Apri le impostazioni"
+      icon="settings-outline"
+      change={useOpenPhoneSettings()}
+    />
+  );
+}
+
+function Granted({ isOn }) {
+  const navigation = useNavigation();
+  const turnAlerts = useTurnAlerts();
+  return (
+    <Card list title="Notifiche">
+      <SwitchRow label="Notifiche su questo telefono" value={isOn} onChange={turnAlerts.mutate} />
+      <Divider />
+      <ListRow
+        title="Scegli quali ricevere"
+        subtitle="Per ogni competizione, squadra e giocatore"
+        onPress={() => navigation.navigate("MyFollows")}
+      />
+    </Card>
+  );
+}
+
+const CARDS = { undetermined: NotAsked, denied: Denied, granted: Granted };
+
 export function NotificationSettingsCard() {
-  return null;
+  const settings = useAlertSettings();
+  if (!settings) return null;
+
+  const SettingsCard = CARDS[settings.permission];
+  return <SettingsCard isOn={settings.isOn} />;
 }

@@ -1,0 +1,19 @@
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+
+export function followsSource(userId) {
+  return {
+    key: ["user", userId, "follows"],
+    target: (db) => query(collection(db, "follows"), where("userId", "==", userId)),
+    keepOffline: true,
+  };
+}
+
+/** A list that holds the newest season of a competition. */
+export function latestSeasonSource(seriesId) {
+  const constraints = [where("seriesId", "==", seriesId), orderBy("season", "desc"), limit(1)];
+  return {
+    key: ["latestSeason", seriesId],
+    target: (db) => query(collection(db, "competitions"), ...constraints),
+    keepOffline: true,
+  };
+}

@@ -1,0 +1,44 @@
+import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { playerSource } from "../players/queries.js";
+import { teamSource } from "../teams/queries.js";
+import { latestSeasonSource } from "./queries.js";
+
+/** What can be followed, by a follow's `targetType`, in the order in which lists show them. */
+export const TARGETS = {
+  competition: {
+    collectionName: "competitions",
+    heading: "Competizioni",
+    goneTitle: "Competizione non più disponibile",
+    sourceOf: latestSeasonSource,
+    select: ([latestSeason]) => latestSeason ?? null,
+    subtitleOf: ({ category, season }) => `${CATEGORY_LABELS[category]} · ${season}`,
+    routeOf: ({ id }) => ["Competition", { competitionId: id }],
+  },
+  team: {
+    collectionName: "teams",
+    heading: "Squadre",
+    goneTitle: "Squadra non più disponibile",
+    sourceOf: teamSource,
+    subtitleOf: ({ category }) => CATEGORY_LABELS[category],
+    routeOf: ({ id }) => ["Team", { teamId: id }],
+  },
+  player: {
+    collectionName: "players",
+    heading: "Giocatori",
+    goneTitle: "Giocatore non più disponibile",
+    sourceOf: playerSource,
+    subtitleOf: ({ teamName, category }) => `${teamName} · ${CATEGORY_LABELS[category]}`,
+    routeOf: ({ id }) => ["Player", { playerId: id }],
+  },
+};
+
+export const TARGET_TYPES = Object.keys(TARGETS);
+
+/** Rows that each have a `targetType`, grouped by it. The first of a group gets its `heading`. */
+export function underHeadings(rows) {
+  return TARGET_TYPES.flatMap((targetType) =>
+    rows
+      .filter((row) => row.targetType === targetType)
+      .map((row, index) => (index === 0 ? { ...row, heading: TARGETS[targetType].heading } : row)),
+  );
+}

@@ -1,0 +1,64 @@
+import { onlineManager, useMutation, useQueryClient } from "@tanstack/react-query";
+import { deleteDoc, doc, setDoc, updateDoc } from "firebase/firestore";
+import { followIdOf, MOST_FOLLOWS, newFollow } from "../../../functions/domain/follow.js";
+import { notPossibleNow } from "../../../functions/domain/refusal.js";
+import { SECOND } from "../../../functions/domain/time.js";
+import { useToast } from "../../components/Toast.js";
+import { useServices } from "../../hooks/useServices.js";
+import { messageOf, withDeadline } from "../../lib/errors.js";
+import { ensureUserId } from "../account/ensureUser.js";
+import { followsSource } from "./queries.js";
+
+const WRITE_DEADLINE = 15 * SECOND;
+
+// The follows' listener shows a write at once, and takes it back if the server refuses it.
+function useFollowsWrite(write) {
+  const toast = useToast();
+
+  function writeIfOnline(input) {
+    if (!onlineManager.isOnline()) {
+      throw notPossibleNow("Sei offline: potrai cambiare chi segui quando torna il segnale.");
+    }
+    return withDeadline(write(input), WRITE_DEADLINE);
+  }
+
+  return useMutation({
+    mutationFn: writeIfOnline,
+    onError: (error) => toast(messageOf(error), "error"),
+  });
+}
+
+function followRef({ db }, follow) {
+  return doc(db, "follows", followIdOf(follow));
+}
+
+/** A mutation that takes `{ targetType, target }`. */
+export function useStartFollowing() {
+  const { firebase } = useServices();
+  const queryClient = useQueryClient();
+
+  return useFollowsWrite(async ({ targetType, target }) => {
+    const userId = await ensureUserId(firebase);
+    if (queryClient.getQueryData(followsSource(userId).key)?.length >= MOST_FOLLOWS) {
+      throw notPossibleNow(
+        `Puoi seguire al massimo ${MOST_FOLLOWS} tra competizioni, squadre e giocatori.`,
+      );
+    }
+    const follow = newFollow({ userId, targetType, target, now: Date.now() });
+    await setDoc(followRef(firebase, follow), follow);
+  });
+}
+
+/** A mutation that takes a follow. */
+export function useStopFollowing() {
+  const { firebase } = useServices();
+  return useFollowsWrite((follow) => deleteDoc(followRef(firebase, follow)));
+}
+
+/** A mutation that takes `{ follow, kind, isOn }`. */
+export function useSwitchAlert() {
+  const { firebase } = useServices();
+  return useFollowsWrite(({ follow, kind, isOn }) =>
+    updateDoc(followRef(firebase, follow), { [`notify.${kind}`]: isOn }),
+  );
+}

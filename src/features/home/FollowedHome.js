@@ -1,0 +1,40 @@
+import { QueryList } from "../../components/QueryList.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { FeedItem } from "./FeedItem.js";
+import { FollowShortcuts } from "./FollowShortcuts.js";
+import { LiveNow, NextMatches } from "./HomeMatches.js";
+import { HomePage } from "./HomePage.js";
+import { useHome } from "./useHome.js";
+
+const NO_NEWS = {
+  icon: "newspaper-outline",
+  title: "Ancora nessuna notizia",
+  sentence: "Risultati, cronache e rubriche di chi segui compariranno qui.",
+};
+
+function renderItem({ item }) {
+  return <FeedItem item={item} />;
+}
+
+export function FollowedHome({ follows }) {
+  const { liveMatches, nextMatches, feed, everything } = useHome(follows);
+  const header = (
+    <>
+      <FollowShortcuts follows={follows} />
+      <LiveNow matches={liveMatches} />
+      <NextMatches matches={nextMatches} />
+      <SectionLabel>Ultime notizie</SectionLabel>
+    </>
+  );
+  return (
+    <HomePage query={everything}>
+      <QueryList
+        query={feed}
+        header={header}
+        empty={NO_NEWS}
+        renderItem={renderItem}
+        onRefresh={everything.refetch}
+      />
+    </HomePage>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button.js";
+import { Row } from "../../components/Layout.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { space } from "../../theme/tokens.js";
+import { MatchRow } from "../matches/MatchRow.js";
+
+const NEXT_MATCHES_SHOWN = 3;
+
+function Heading({ title, action }) {
+  return (
+    <Row style={[styles.heading, action && styles.headingWithAction]}>
+      <SectionLabel>{title}</SectionLabel>
+      {action && <Button compact variant="plain" style={styles.action} {...action} />}
+    </Row>
+  );
+}
+
+export function LiveNow({ matches }) {
+  const navigation = useNavigation();
+  if (matches.length === 0) return null;
+
+  const action = { label: "Tutte le dirette", onPress: () => navigation.navigate("Live") };
+  return (
+    <>
+      <Heading title="In campo ora" action={action} />
+      {matches.map((match) => (
+        <MatchRow key={match.id} match={match} showCompetition showEvents={matches.length <= 2} />
+      ))}
+    </>
+  );
+}
+
+export function NextMatches({ matches }) {
+  const [areAllShown, setAreAllShown] = useState(false);
+  if (matches.length === 0) return null;
+
+  const shown = areAllShown ? matches : matches.slice(0, NEXT_MATCHES_SHOWN);
+  const action = matches.length > NEXT_MATCHES_SHOWN && {
+    label: areAllShown ? "Mostra meno" : `Mostra tutte (${matches.length})`,
+    onPress: () => setAreAllShown(!areAllShown),
+  };
+  return (
+    <>
+      <Heading title="Prossime partite" action={action} />
+      {shown.map((match) => (
+        <MatchRow key={match.id} match={match} showCompetition showDay />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: "space-between" },
+  // The button is taller than the label, and uses the gaps above and below it.
+  headingWithAction: { marginVertical: -space.medium },
+  action: { marginTop: space.small, paddingHorizontal: 0 },
+});

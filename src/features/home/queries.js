@@ -1,0 +1,90 @@
+import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
+import { chunksOf, MOST_QUERY_VALUES } from "../../../functions/domain/chunks.js";
+import { idsIn } from "../../../functions/domain/follow.js";
+import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
+import { HOUR } from "../../../functions/domain/time.js";
+
+// Home's sources take `topics`, the `topicsOfFollows` of the reader's follows.
+
+/** How many follows Home names, at one read each. */
+export const SHORTCUT_COUNT = 4;
+
+const MOST_LIVE_OF_COMPETITIONS = 4;
+const FEED_PAGE_SIZE = 10;
+// A match that nobody covers stays "scheduled" while it is played and until its result is in.
+const STAYS_NEXT_FOR = 6 * HOUR;
+
+const teamIdsIn = (topics) => idsIn(topics, ["team", "squad"]);
+const seriesIdsIn = (topics) => idsIn(topics, ["competition"]);
+
+/** The start of the keys of what a final whistle or a report puts out of date. */
+export function newsKey(userId) {
+  return ["user", userId, "news"];
+}
+
+function matchesSource(key, constraintsAt) {
+  return {
+    key,
+    target: (db) => query(collection(db, "matches"), ...constraintsAt(Date.now())),
+    keepOffline: true,
+  };
+}
+
+/** Every live match of a followed team or player, and the first few of followed competitions. */
+export function liveSources(userId, topics) {
+  const idsPerQuery = MOST_QUERY_VALUES / LIVE_STATUSES.length;
+  const isLive = where("status", "in", LIVE_STATUSES);
+  const ofTeams = chunksOf(teamIdsIn(topics), idsPerQuery).map((ids) =>
+    matchesSource(["user", userId, "liveOfTeams", ids], () => [
+      where("teamIds", "array-contains-any", ids),
+      isLive,
+    ]),
+  );
+  const ofCompetitions = chunksOf(seriesIdsIn(topics), idsPerQuery).map((ids) =>
+    matchesSource(["user", userId, "liveOfCompetitions", ids], () => [
+      where("competition.seriesId", "in", ids),
+      isLive,
+      limit(MOST_LIVE_OF_COMPETITIONS),
+    ]),
+  );
+  return [...ofTeams, ...ofCompetitions];
+}
+
+function nextMatchSource(userId, field, operator, id) {
+  return matchesSource([...newsKey(userId), "nextMatch", field, id], (now) => [
+    where(field, operator, id),
+    where("status", "==", "scheduled"),
+    where("kickoff", ">=", now - STAYS_NEXT_FOR),
+    orderBy("kickoff"),
+    limit(1),
+  ]);
+}
+
+/** A list of one match for each follow, except those that are playing in `liveMatches`. */
+export function nextMatchSources(userId, topics, liveMatches) {
+  const ofTeams = teamIdsIn(topics)
+    .filter((id) => !liveMatches.some(({ teamIds }) => teamIds.includes(id)))
+    .map((id) => nextMatchSource(userId, "teamIds", "array-contains", id));
+  const ofCompetitions = seriesIdsIn(topics)
+    .filter((id) => !liveMatches.some(({ competition }) => competition.seriesId === id))
+    .map((id) => nextMatchSource(userId, "competition.seriesId", "==", id));
+  return [...ofTeams, ...ofCompetitions];
+}
+
+/** Paged sources that together hold the feed, newest first. Several of them read shorter pages. */
+export function feedSources(userId, topics) {
+  const chunks = chunksOf(topics, MOST_QUERY_VALUES);
+  return chunks.map((chunk) => ({
+    key: [...newsKey(userId), "feed"],
+    target: (db) =>
+      query(
+        collection(db, "feed"),
+        where("topics", "array-contains-any", chunk),
+        orderBy("at", "desc"),
+        orderBy(documentId(), "desc"),
+      ),
+    pageSize: chunks.length === 1 ? FEED_PAGE_SIZE : FEED_PAGE_SIZE / 2,
+    cursorOf: (item) => [item.at, item.id],
+    keepOffline: true,
+  }));
+}

@@ -1,0 +1,44 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
+import { topicsOfFollows } from "../../../functions/domain/follow.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useFirestoreQueries, useLiveQueries } from "../../hooks/useFirestoreQueries.js";
+import { joinQueries } from "../../lib/joinQueries.js";
+import { mergeMatches } from "./merging.js";
+import { liveSources, newsKey, nextMatchSources } from "./queries.js";
+import { useFeed } from "./useFeed.js";
+
+function matchesOf(queries) {
+  return mergeMatches(queries.map(({ data }) => data ?? []));
+}
+
+// A match that stops being live has just put its result in the feed.
+function useNewsOfEndedMatches(userId, liveMatches) {
+  const queryClient = useQueryClient();
+  const wereLive = useRef(liveMatches);
+
+  useEffect(() => {
+    const isStillLive = ({ id }) => liveMatches.some((match) => match.id === id);
+    const hasOneEnded = !wereLive.current.every(isStillLive);
+    wereLive.current = liveMatches;
+    if (hasOneEnded) queryClient.invalidateQueries({ queryKey: newsKey(userId) });
+  }, [queryClient, userId, liveMatches]);
+}
+
+/** What Home shows for one or more follows. `everything` is all of its queries as one. */
+export function useHome(follows) {
+  const { userId } = useAccount();
+  const topics = topicsOfFollows(follows);
+  const feed = useFeed(userId, topics);
+
+  const liveQueries = useLiveQueries(liveSources(userId, topics));
+  const liveMatches = matchesOf(liveQueries);
+  useNewsOfEndedMatches(userId, liveMatches);
+
+  const isLiveKnown = !liveQueries.some(({ isLoading, isFetched }) => isLoading && !isFetched);
+  const nextSources = isLiveKnown ? nextMatchSources(userId, topics, liveMatches) : [];
+  const nextQueries = useFirestoreQueries(nextSources);
+
+  const everything = joinQueries([feed, ...liveQueries, ...nextQueries]);
+  return { liveMatches, nextMatches: matchesOf(nextQueries), feed, everything };
+}

@@ -1,0 +1,26 @@
+import { competitionSearchText } from "../../../functions/domain/competition.js";
+import { matchesSearch } from "../../../functions/domain/search.js";
+import { teamSearchText } from "../../../functions/domain/team.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { useSettledValue } from "../../hooks/useSettledValue.js";
+import { searchSource } from "./queries.js";
+
+const SEARCH_TEXTS = {
+  competitions: competitionSearchText,
+  teams: teamSearchText,
+  players: (player) => player.name,
+};
+
+/** The server matches only the start of two of the typed words. This checks all of them. */
+export function narrowResults(collectionName, found, typed) {
+  return found.filter((document) => matchesSearch(SEARCH_TEXTS[collectionName](document), typed));
+}
+
+/** A query of the public documents that match what is being typed, read at each pause. */
+export function useSearch(collectionName, typed, { mostResults, ...options } = {}) {
+  const text = useSettledValue(typed);
+  return useFirestoreQuery(searchSource(collectionName, text, mostResults), {
+    select: (found) => narrowResults(collectionName, found, text),
+    ...options,
+  });
+}
