@@ -1,9 +1,10 @@
 import { applyCommands } from "./applyCommands.js";
+import { getLastLineup } from "./getLastLineup.js";
 import { getSheet } from "./getSheet.js";
 import { refreshStaleSummaries } from "./summaries.js";
 
 export const matches = {
-  actions: { applyCommands, getSheet },
+  actions: { applyCommands, getLastLineup, getSheet },
   schedules: {
     refreshStaleSummaries: { schedule: "every 5 minutes", handler: refreshStaleSummaries },
   },

@@ -1,3 +1,63 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo, useRef } from "react";
+import { useToast } from "../../components/Toast.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useIsAppInFront, useIsOffline } from "../../hooks/useConnection.js";
+import { useCall } from "../../hooks/useServer.js";
+import { useServices } from "../../hooks/useServices.js";
+import { createOutbox } from "./outbox.js";
+import { storeMatchStates } from "./outboxStorage.js";
+import { OutboxContext } from "./useOutbox.js";
+
+function useOutboxOf(userId) {
+  const { storage } = useServices();
+  const queryClient = useQueryClient();
+  const call = useCall();
+  const toast = useToast();
+
+  return useMemo(() => {
+    // Screens read again when they next come to the front. Only a roster cannot wait for that.
+    function onSent([{ newPlayer }]) {
+      queryClient.invalidateQueries({ refetchType: newPlayer ? "active" : "none" });
+    }
+
+    function onRefused({ label }) {
+      toast(`Il server ha rifiutato «${label}».`, "error");
+    }
+
+    return createOutbox({ storage, userId, call, onSent, onRefused });
+  }, [storage, userId, call, queryClient, toast]);
+}
+
+// Line-ups are paid content, so they leave the phone with their editor. Unsent taps wait for them.
+function useForgetMatchesOnLeaving(editorId) {
+  const { storage } = useServices();
+  const lastEditorId = useRef(null);
+
+  useEffect(() => {
+    const hasLeft = lastEditorId.current !== null && lastEditorId.current !== editorId;
+    if (hasLeft) storeMatchStates(storage, lastEditorId.current, []);
+    lastEditorId.current = editorId;
+  }, [storage, editorId]);
+}
+
+/** Sends the editor's waiting taps from any screen. */
 export function OutboxProvider({ children }) {
-  return children;
+  const { userId, isEditor } = useAccount();
+  const editorId = isEditor ? userId : null;
+  const outbox = useOutboxOf(editorId);
+  const isOffline = useIsOffline();
+  const isAppInFront = useIsAppInFront();
+  useForgetMatchesOnLeaving(editorId);
+
+  useEffect(() => {
+    if (editorId) outbox.start();
+    return outbox.stop;
+  }, [outbox, editorId]);
+
+  useEffect(() => {
+    if (!isOffline && isAppInFront) outbox.sendWaiting();
+  }, [outbox, isOffline, isAppInFront]);
+
+  return <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { areEventsOpen } from "../../../functions/domain/match/status.js";
+import { Button } from "../../components/Button.js";
+import { Text } from "../../components/Text.js";
+import { useAttempt } from "./useAttempt.js";
+import { useCoveredMatch } from "./useCoveredMatch.js";
+
+export function CorrectionControls() {
+  const { match } = useCoveredMatch();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+
+  if (!areEventsOpen(match)) {
+    return (
+      <>
+        <Text variant="meta" align="center">
+          La partita non torna in diretta e non parte nessun avviso.
+        </Text>
+        <Button
+          icon="create-outline"
+          label="Riapri per correggere"
+          onPress={() => attempt({ type: "reopen" })}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {match.reopened && (
+        <Button
+          compact
+          variant="secondary"
+          icon="checkmark"
+          label="Chiudi le correzioni"
+          onPress={() => attempt({ type: "close" })}
+        />
+      )}
+      <Button
+        icon="add"
+        label="Aggiungi un evento"
+        onPress={() => navigation.navigate("EventForm", { matchId: match.id })}
+      />
+    </>
+  );
+}

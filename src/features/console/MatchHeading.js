@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+import { Row } from "../../components/Layout.js";
+import { sizes, space } from "../../theme/tokens.js";
+import { Scoreboard } from "../matches/Scoreboard.js";
+import { OutboxStatus } from "../outbox/OutboxStatus.js";
+import { ClockButton } from "./ClockButton.js";
+import { OutboxTroubles } from "./OutboxTroubles.js";
+import { useCoveredMatch } from "./useCoveredMatch.js";
+
+/** The score as the reporter has it, and how much of it has reached the server. */
+export function MatchHeading() {
+  const { match, entries } = useCoveredMatch();
+  return (
+    <>
+      <OutboxTroubles entries={entries} />
+      <Scoreboard compact match={match} />
+      <Row style={styles.status}>
+        <OutboxStatus entries={entries} />
+        {match.status === "live" && <ClockButton />}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    justifyContent: "space-between",
+    minHeight: sizes.target,
+    marginVertical: -space.small,
+    marginRight: -space.medium,
+  },
+});

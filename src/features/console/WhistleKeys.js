@@ -1,0 +1,37 @@
+import { SECOND } from "../../../functions/domain/time.js";
+import { useToast } from "../../components/Toast.js";
+import { useNow } from "../../hooks/useNow.js";
+import { colors } from "../../theme/tokens.js";
+import { describeEvent } from "./describe.js";
+import { TextKey } from "./PadKeys.js";
+import { nextWhistleOf, UNDO_START_QUESTION } from "./questions.js";
+import { useAttempt } from "./useAttempt.js";
+import { useCoveredMatch } from "./useCoveredMatch.js";
+
+/** Removes the event that was entered last, whatever its minute. */
+export function UndoKey() {
+  const { sheet } = useCoveredMatch();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const event = sheet.events.at(-1);
+
+  async function undo() {
+    const isKickOff = event.type === "periodStart" && event.period === 1;
+    const isUndone = await attempt(
+      { type: "removeEvent", eventId: event.id },
+      isKickOff ? UNDO_START_QUESTION : null,
+    );
+    if (isUndone) toast(`Annullato: ${describeEvent(event)}`, "info");
+  }
+
+  return (
+    <TextKey title="Annulla" detail={describeEvent(event)} color={colors.amber} onPress={undo} />
+  );
+}
+
+export function WhistleKey() {
+  const { match } = useCoveredMatch();
+  const attempt = useAttempt();
+  const { type, label, question } = nextWhistleOf(match, useNow(5 * SECOND));
+  return <TextKey title={label} color={colors.cyan} onPress={() => attempt({ type }, question)} />;
+}

@@ -1,0 +1,60 @@
+import { commandSchema } from "../../../functions/domain/match/commandSchema.js";
+import { fullNameOf } from "../../../functions/domain/player.js";
+import { parseInput } from "../../../functions/domain/schema.js";
+import { newId } from "../../lib/newId.js";
+import { matchTitleOf } from "../matches/labels.js";
+import { applyEntry, withWaitingEntries } from "../outbox/entries.js";
+import { matchStateIn } from "../outbox/outboxStore.js";
+import { describeCommand } from "./describe.js";
+
+export function entriesOfMatch({ entries }, matchId) {
+  return entries.filter((entry) => entry.matchId === matchId);
+}
+
+/**
+ * Turns a reporter's acts on one match into entries of the outbox. A command is checked by the
+ * server's own rules first, so a Refusal is thrown at the tap, with or without signal. `players`
+ * are the `{ id, name }` of those whom the commands name.
+ */
+export function createRecorder(outbox, matchId) {
+  const serverState = () => matchStateIn(outbox.getSnapshot(), matchId);
+
+  function newEntry(fields) {
+    return { matchId, matchTitle: matchTitleOf(serverState().match), refusal: null, ...fields };
+  }
+
+  function check(state, input, players) {
+    const command = parseInput(commandSchema, { id: newId(), at: Date.now(), ...input });
+    const people = Object.fromEntries(players.map(({ id, name }) => [id, { name }]));
+    const nextState = applyEntry(state, { command, people });
+    const label = describeCommand(command, state);
+    return { nextState, entry: newEntry({ id: command.id, label, command, people }) };
+  }
+
+  /** Records all of the commands or none. */
+  function record(commands, players = []) {
+    let state = withWaitingEntries(serverState(), entriesOfMatch(outbox.getSnapshot(), matchId));
+    const entries = [];
+    for (const command of commands) {
+      const { entry, nextState } = check(state, command, players);
+      entries.push(entry);
+      state = nextState;
+    }
+    outbox.add(entries);
+  }
+
+  /** A refused entry is the first of its match, so nothing waits before it. */
+  function mend(refusedEntry, changes, players) {
+    outbox.replace(check(serverState(), { ...refusedEntry.command, ...changes }, players).entry);
+  }
+
+  function addPlayer(fields) {
+    const player = { id: newId(), name: fullNameOf(fields) };
+    outbox.add([
+      newEntry({ id: player.id, label: `Nuovo giocatore ${player.name}`, newPlayer: fields }),
+    ]);
+    return player;
+  }
+
+  return { record, mend, addPlayer };
+}

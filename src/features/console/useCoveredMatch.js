@@ -1,0 +1,11 @@
+import { createContext, useContext } from "react";
+
+export const CoveredMatchContext = createContext(null);
+
+/**
+ * Inside a CoveredMatch: its `match` and `sheet` with the waiting taps applied, its outbox
+ * `entries`, each side's `rosters`, and the recorder's `record`, `mend` and `addPlayer`.
+ */
+export function useCoveredMatch() {
+  return useContext(CoveredMatchContext);
+}

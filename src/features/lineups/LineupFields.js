@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { useController, useFormContext } from "react-hook-form";
+import { Button } from "../../components/Button.js";
+import { TextField } from "../../components/forms/TextField.js";
+import { Stack } from "../../components/Layout.js";
+import { Sheet } from "../../components/Sheet.js";
+import { Text } from "../../components/Text.js";
+import { colors } from "../../theme/tokens.js";
+import { byShirtNumber, withoutRepeats } from "../console/candidates.js";
+import { useCoveredMatch } from "../console/useCoveredMatch.js";
+import { LastLineupButton } from "./LastLineupButton.js";
+import { withChangedPlayer, withPlayer, withToggledPlace } from "./lineupDraft.js";
+import { LineupRow } from "./LineupRow.js";
+import { PlayerFinder } from "./PlayerFinder.js";
+
+function rowsOf(players) {
+  return [...players].sort(byShirtNumber).map(({ playerId, name }) => ({ id: playerId, name }));
+}
+
+function hasWrongShirt(listed, players) {
+  if (!listed || listed.shirtNumber === null) return false;
+  return (
+    listed.shirtNumber === 0 ||
+    players.some((other) => other !== listed && other.shirtNumber === listed.shirtNumber)
+  );
+}
+
+/** One side's part of the line-ups form. */
+export function LineupFields({ side }) {
+  const { rosters } = useCoveredMatch();
+  const { setValue } = useFormContext();
+  const { value: players, onChange } = useController({ name: `${side}.players` }).field;
+  // The rows keep their order while the line-up changes, so none moves from under the thumb.
+  const [topRows, setTopRows] = useState(() => rowsOf(players));
+  const [isFinding, setIsFinding] = useState(false);
+  const rows = withoutRepeats([...topRows, ...rosters[side], ...rowsOf(players)]);
+
+  function copy(lineup) {
+    onChange(lineup.players);
+    if (lineup.coach) setValue(`${side}.coach`, lineup.coach, { shouldDirty: true });
+    setTopRows(rowsOf(lineup.players));
+  }
+
+  function list(player) {
+    onChange(withPlayer(players, player));
+    setIsFinding(false);
+  }
+
+  return (
+    <>
+      {topRows.length === 0 && <LastLineupButton side={side} onCopy={copy} />}
+      <Stack gap={0}>
+        {rows.length === 0 && (
+          <Text color={colors.secondary}>
+            Nessun giocatore in rosa: cercali o aggiungili qui sotto.
+          </Text>
+        )}
+        {rows.map((row) => {
+          const listed = players.find(({ playerId }) => playerId === row.id);
+          return (
+            <LineupRow
+              key={row.id}
+              name={row.name}
+              listed={listed}
+              hasWrongShirt={hasWrongShirt(listed, players)}
+              onPlace={(starter) => onChange(withToggledPlace(players, row, starter))}
+              onShirt={(shirtNumber) =>
+                onChange(withChangedPlayer(players, row.id, { shirtNumber }))
+              }
+            />
+          );
+        })}
+      </Stack>
+      <Button
+        variant="secondary"
+        icon="search-outline"
+        label="Altro giocatore"
+        onPress={() => setIsFinding(true)}
+      />
+      <TextField
+        name={`${side}.coach`}
+        label="Allenatore"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {isFinding && (
+        <Sheet tall title="Altro giocatore" onClose={() => setIsFinding(false)}>
+          <PlayerFinder side={side} onPick={list} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { lineupSchema, refereeSchema } from "../../../functions/domain/match/commandSchema.js";
+import { namedLineupOf } from "../../../functions/domain/match/namedLineup.js";
+import { SIDES } from "../../../functions/domain/match/sides.js";
+import { z } from "../../../functions/domain/schema.js";
+import { useCoveredMatch } from "../console/useCoveredMatch.js";
+import { commandsForChanges } from "./lineupDraft.js";
+import { useSheetForm } from "./useSheetForm.js";
+
+const formSchema = z.object({ home: lineupSchema, away: lineupSchema, referee: refereeSchema });
+
+function valuesOf({ lineups, people, referee }, refused) {
+  const values = {
+    home: namedLineupOf(lineups.home, people),
+    away: namedLineupOf(lineups.away, people),
+    referee,
+  };
+  if (refused) values[refused.command.side] = namedLineupOf(refused.command.lineup, refused.people);
+  return values;
+}
+
+/** Both line-ups and the referee as one form. `refused` is the outbox entry of a line-up to mend. */
+export function useLineupsForm(refused) {
+  const { sheet, record, mend } = useCoveredMatch();
+  const form = useSheetForm(formSchema, valuesOf(sheet, refused));
+  const { defaultValues } = form.formState;
+
+  function save(values) {
+    const players = SIDES.flatMap((side) => form.getValues(`${side}.players`)).map(
+      ({ playerId, name }) => ({ id: playerId, name }),
+    );
+    const mendedSide = refused?.command.side ?? null;
+    if (refused) mend(refused, { lineup: values[mendedSide] }, players);
+    const commands = commandsForChanges(defaultValues, values).filter(
+      ({ side }) => side !== mendedSide,
+    );
+    record(commands, players);
+  }
+
+  return { form, save };
+}

@@ -1,0 +1,31 @@
+import { minutesPlayedSchema } from "../../../functions/domain/match/commandSchema.js";
+import { appearancesOf } from "../../../functions/domain/match/pitch.js";
+import { z } from "../../../functions/domain/schema.js";
+import { byShirtNumber } from "../console/candidates.js";
+import { useCoveredMatch } from "../console/useCoveredMatch.js";
+import { useSheetForm } from "./useSheetForm.js";
+
+const formSchema = z.object({
+  rows: z.array(z.object({ playerId: z.string(), minutes: minutesPlayedSchema.nullable() })),
+});
+
+/** `rows` are the appearances, each with its overridden `minutes`, or null for the computed ones. */
+export function useMinutesForm() {
+  const { match, sheet, record } = useCoveredMatch();
+  const form = useSheetForm(formSchema, {
+    rows: appearancesOf({ match, sheet })
+      .sort(byShirtNumber)
+      .map((appearance) => ({
+        ...appearance,
+        minutes: sheet.minutesOverrides[appearance.playerId] ?? null,
+      })),
+  });
+  const { rows } = form.formState.defaultValues;
+
+  function save(values) {
+    const changedRows = values.rows.filter(({ minutes }, index) => minutes !== rows[index].minutes);
+    record(changedRows.map((row) => ({ type: "overrideMinutes", ...row })));
+  }
+
+  return { form, rows, save };
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import { Card } from "../../components/Card.js";
+import { Icon } from "../../components/Icon.js";
+import { ListRow } from "../../components/ListRow.js";
+import { statusOf } from "./OutboxStatus.js";
+import { StorageFaultNotice } from "./StorageFaultNotice.js";
+import { useOutboxSnapshot } from "./useOutbox.js";
+
+function WaitingMatch({ entries }) {
+  const navigation = useNavigation();
+  const [{ matchId, matchTitle }] = entries;
+  const { icon, color, label } = statusOf(entries);
+  return (
+    <ListRow
+      leading={<Icon name={icon} color={color} size={22} />}
+      title={matchTitle}
+      subtitle={label}
+      onPress={() => navigation.navigate("Console", { matchId })}
+    />
+  );
+}
+
+/** Lists the matches with taps that are still on the phone, if there are any. */
+export function OutboxNotice() {
+  const { entries } = useOutboxSnapshot();
+  if (entries.length === 0) return null;
+
+  const matchIds = [...new Set(entries.map(({ matchId }) => matchId))];
+  return (
+    <>
+      <StorageFaultNotice />
+      <Card list title="Ancora sul telefono">
+        {matchIds.map((id) => (
+          <WaitingMatch key={id} entries={entries.filter(({ matchId }) => matchId === id)} />
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { applyCommand } from "../../../functions/domain/match/applyCommand.js";
+import { Refusal } from "../../../functions/domain/refusal.js";
+
+// An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with either a `command`
+// and the `people` whom it names, or the fields of a `newPlayer`, who takes the entry's id.
+// `refusal` is the server's reason, or null.
+
+const MOST_COMMANDS_A_CALL = 50;
+
+/**
+ * What one call can carry next. A new player goes first, since any command may name them. A refused
+ * entry holds back the commands of its match, and of no other.
+ */
+export function nextBatch(entries) {
+  const newPlayerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
+  if (newPlayerEntry) return [newPlayerEntry];
+
+  const heldMatchIds = entries.filter(({ refusal }) => refusal).map(({ matchId }) => matchId);
+  const ready = entries.filter(({ matchId }) => !heldMatchIds.includes(matchId));
+  return ready.filter(({ matchId }) => matchId === ready[0].matchId).slice(0, MOST_COMMANDS_A_CALL);
+}
+
+/** The `{ match, sheet }` that the server will make of an entry's command, or its Refusal. */
+export function applyEntry(state, { command, people }) {
+  // Events of one minute are ordered by arrival, and this one arrives after all that are stored.
+  const now = Math.max(command.at, ...state.sheet.events.map(({ createdAt }) => createdAt));
+  return applyCommand(state, command, { editorId: state.match.ownerId, now, people });
+}
+
+function applyIfPossible(state, entry) {
+  try {
+    return applyEntry(state, entry);
+  } catch (error) {
+    if (error instanceof Refusal) return state;
+    throw error;
+  }
+}
+
+/** The server's state with what is still waiting on top of it. */
+export function withWaitingEntries(state, entries) {
+  return entries
+    .filter(({ command, refusal }) => command && !refusal)
+    .reduce(applyIfPossible, state);
+}

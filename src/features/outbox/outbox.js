@@ -1,0 +1,121 @@
+import { notPossibleNow, Refusal } from "../../../functions/domain/refusal.js";
+import { SECOND } from "../../../functions/domain/time.js";
+import { nextBatch } from "./entries.js";
+import { createOutboxStore, matchStateIn } from "./outboxStore.js";
+
+export const MOST_ENTRIES = 1000;
+export const RETRY_DELAY = 5 * SECOND;
+
+// These say nothing about what was sent: the same call can work later.
+const PASSING_FAULTS = ["internal", "unauthenticated"];
+
+export function isFinalAnswer(error) {
+  return error instanceof Refusal && !PASSING_FAULTS.includes(error.code);
+}
+
+/**
+ * Keeps one account's taps on the phone and sends them in order, between `start` and `stop`.
+ * `onSent` is told of each batch that the server took, and `onRefused` of each entry that it did not.
+ */
+export function createOutbox({ storage, userId, call, onSent, onRefused }) {
+  const store = createOutboxStore(storage, userId);
+  const entries = () => store.getSnapshot().entries;
+  const callAsOwner = (name, input) => call(name, input, { asUserId: userId });
+  let isRunning = false;
+  let isSending = false;
+  let retryTimer;
+
+  // Replies can cross: of two that were under way together, the higher revision is kept.
+  async function callForState(name, input) {
+    const keptBefore = matchStateIn(store.getSnapshot(), input.matchId);
+    const state = await callAsOwner(name, input);
+    const kept = matchStateIn(store.getSnapshot(), input.matchId);
+    if (kept !== keptBefore && kept?.sheet.revision > state.sheet.revision) return kept;
+    if (isRunning) store.keepMatchState(state);
+    return state;
+  }
+
+  function deliver(batch) {
+    const [{ id, matchId, newPlayer }] = batch;
+    if (newPlayer)
+      return callAsOwner("newsroom.addPlayerAtPitch", { id, matchId, fields: newPlayer });
+    const commands = batch.map(({ command }) => command);
+    return callForState("matches.applyCommands", { matchId, commands });
+  }
+
+  async function send(batch) {
+    try {
+      await deliver(batch);
+      if (!isRunning) return;
+      setEntries(entries().filter((entry) => !batch.includes(entry)));
+      onSent(batch);
+    } catch (error) {
+      if (!isRunning || !isFinalAnswer(error)) throw error;
+      // The server takes all of a call or none, so halving it leads to the entry that it refuses.
+      if (batch.length > 1) return send(batch.slice(0, Math.ceil(batch.length / 2)));
+      replace({ ...batch[0], refusal: error.message });
+      onRefused(batch[0]);
+    }
+  }
+
+  async function sendWaiting() {
+    if (isSending) return;
+    isSending = true;
+    clearTimeout(retryTimer);
+    try {
+      while (isRunning && nextBatch(entries()).length > 0) {
+        const saved = entries();
+        await store.untilSaved();
+        if (isRunning && saved === entries()) await send(nextBatch(saved));
+      }
+    } catch {
+      if (isRunning) retryTimer = setTimeout(sendWaiting, RETRY_DELAY);
+    } finally {
+      isSending = false;
+    }
+  }
+
+  function setEntries(newEntries) {
+    store.update({ entries: newEntries });
+    sendWaiting();
+  }
+
+  function add(newEntries) {
+    if (entries().length + newEntries.length > MOST_ENTRIES) {
+      throw notPossibleNow(
+        `Ci sono già ${MOST_ENTRIES} operazioni in attesa: cerca il segnale per inviarle.`,
+      );
+    }
+    setEntries([...entries(), ...newEntries]);
+  }
+
+  /** Puts an entry in the place of the one that has its id. */
+  function replace(newEntry) {
+    setEntries(entries().map((entry) => (entry.id === newEntry.id ? newEntry : entry)));
+  }
+
+  /** The corrections of a dropped event go with it. */
+  function drop(ids) {
+    const isDropped = ({ id, command }) => ids.includes(id) || ids.includes(command?.eventId);
+    setEntries(entries().filter((entry) => !isDropped(entry)));
+  }
+
+  async function readMatchState(matchId) {
+    await store.untilSaved();
+    return callForState("matches.getSheet", { matchId });
+  }
+
+  async function start() {
+    isRunning = true;
+    await store.update({});
+    await sendWaiting();
+  }
+
+  function stop() {
+    isRunning = false;
+    clearTimeout(retryTimer);
+  }
+
+  const { subscribe, getSnapshot } = store;
+  return { subscribe, getSnapshot, start, stop, sendWaiting, add, replace, drop, readMatchState };
+}

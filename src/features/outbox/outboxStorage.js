@@ -1,0 +1,33 @@
+import { readStoredJson, storeJson } from "../../lib/storedJson.js";
+
+const entriesKey = (userId) => `outbox:${userId}`;
+const statesKey = (userId) => `matchStates:${userId}`;
+const listFrom = (stored) => (Array.isArray(stored) ? stored : []);
+
+/** Rejects when the storage does not answer, so that what it holds is not taken for nothing. */
+export async function readEntries(storage, userId) {
+  const text = await storage.getItem(entriesKey(userId));
+  try {
+    return listFrom(JSON.parse(text));
+  } catch {
+    return [];
+  }
+}
+
+export function storeEntries(storage, userId, entries) {
+  return storeJson(storage, entriesKey(userId), entries.length > 0 ? entries : null);
+}
+
+export async function readMatchStates(storage, userId) {
+  return listFrom(await readStoredJson(storage, statesKey(userId)));
+}
+
+// The Console needs no rating, and of a player only the name.
+function storedPartOf({ match, sheet }) {
+  const names = Object.entries(sheet.people).map(([playerId, { name }]) => [playerId, { name }]);
+  return { match, sheet: { ...sheet, ratings: {}, people: Object.fromEntries(names) } };
+}
+
+export function storeMatchStates(storage, userId, states) {
+  return storeJson(storage, statesKey(userId), states.length > 0 ? states.map(storedPartOf) : null);
+}

@@ -1,0 +1,82 @@
+import { readEntries, readMatchStates, storeEntries, storeMatchStates } from "./outboxStorage.js";
+
+export const MOST_KEPT_MATCHES = 8;
+
+export function matchStateIn({ matchStates }, matchId) {
+  return matchStates.find(({ match }) => match.id === matchId);
+}
+
+/**
+ * What one account's outbox holds, in memory and on the phone: its `entries`, and in `matchStates`
+ * the server's last `{ match, sheet }` of the matches used last.
+ */
+export function createOutboxStore(storage, userId) {
+  const listeners = new Set();
+  let snapshot = { entries: [], matchStates: [], hasStorageFault: false };
+  let isRestored = false;
+  let storedStates = null;
+  let saving = Promise.resolve();
+
+  function publish(changes) {
+    snapshot = { ...snapshot, ...changes };
+    for (const listener of listeners) listener();
+  }
+
+  async function restore() {
+    const entries = await readEntries(storage, userId);
+    const states = await readMatchStates(storage, userId);
+    const unseenStates = states.filter(({ match }) => !matchStateIn(snapshot, match.id));
+    isRestored = true;
+    publish({
+      entries: [...entries, ...snapshot.entries],
+      matchStates: [...snapshot.matchStates, ...unseenStates],
+    });
+  }
+
+  // A sent entry leaves the phone after the state that includes it is there, so a restart between
+  // the two writes shows it still. The entries are written even if that state cannot be.
+  async function write() {
+    if (!isRestored) await restore();
+    const { entries, matchStates } = snapshot;
+    try {
+      if (matchStates !== storedStates) await storeMatchStates(storage, userId, matchStates);
+      storedStates = matchStates;
+    } finally {
+      await storeEntries(storage, userId, entries);
+    }
+  }
+
+  function reportStorage(hasStorageFault) {
+    if (hasStorageFault !== snapshot.hasStorageFault) publish({ hasStorageFault });
+  }
+
+  /** Shows a change at once, and writes it after the changes before it. It never rejects. */
+  function update(changes) {
+    publish(changes);
+    saving = saving.then(write).then(
+      () => reportStorage(false),
+      () => reportStorage(true),
+    );
+    return saving;
+  }
+
+  function keepMatchState(state) {
+    const others = snapshot.matchStates.filter(({ match }) => match.id !== state.match.id);
+    const isWaitedFor = ({ match }) => snapshot.entries.some(({ matchId }) => matchId === match.id);
+    const byNeed = new Set([state, ...others.filter(isWaitedFor), ...others]);
+    return update({ matchStates: [...byNeed].slice(0, MOST_KEPT_MATCHES) });
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return {
+    subscribe,
+    getSnapshot: () => snapshot,
+    update,
+    keepMatchState,
+    untilSaved: () => saving,
+  };
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { Button } from "../../components/Button.js";
+import { FormPage } from "../../components/forms/FormPage.js";
+import { ErrorNotice, Notice } from "../../components/Notice.js";
+import { CoveredMatch } from "../../features/console/CoveredMatch.js";
+import { EventFields } from "../../features/console/EventFields.js";
+import { REMOVE_EVENT_QUESTION } from "../../features/console/questions.js";
+import { useModalSave } from "../../features/console/useAttempt.js";
+import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
+import { useEventForm } from "../../features/console/useEventForm.js";
+import { useServices } from "../../hooks/useServices.js";
+
+function RemoveButton({ eventId, onRemoved }) {
+  const { dialogs } = useServices();
+  const { save, error } = useModalSave(onRemoved);
+
+  async function remove() {
+    if (await dialogs.confirm(REMOVE_EVENT_QUESTION)) save({ type: "removeEvent", eventId });
+  }
+
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Button variant="destructive" icon="trash-outline" label="Togli l'evento" onPress={remove} />
+    </>
+  );
+}
+
+function EventForm({ title, eventId, refusedId }) {
+  const navigation = useNavigation();
+  const refused = useCoveredMatch().entries.find(({ id, refusal }) => id === refusedId && refusal);
+  const { form, save, nameOf, rememberPlayer } = useEventForm({ eventId, refused });
+  const [isRemoved, setIsRemoved] = useState(false);
+
+  useEffect(() => {
+    if (isRemoved) navigation.goBack();
+  }, [isRemoved, navigation]);
+
+  return (
+    <FormPage title={title} form={form} guarded={!isRemoved} onSave={save}>
+      {refused && <Notice tone="warning">{refused.refusal}</Notice>}
+      <EventFields eventId={eventId} nameOf={nameOf} onPickPlayer={rememberPlayer} />
+      {eventId && <RemoveButton eventId={eventId} onRemoved={() => setIsRemoved(true)} />}
+    </FormPage>
+  );
+}
+
+export default function EventFormScreen({ route }) {
+  const { matchId, eventId, refusedId } = route.params;
+  const title = eventId || refusedId ? "Correggi l'evento" : "Nuovo evento";
+  return (
+    <CoveredMatch matchId={matchId} title={title} closeLabel="Annulla">
+      <EventForm title={title} eventId={eventId} refusedId={refusedId} />
+    </CoveredMatch>
+  );
+}

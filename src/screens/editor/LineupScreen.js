@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { FormPage } from "../../components/forms/FormPage.js";
+import { TextField } from "../../components/forms/TextField.js";
+import { Notice } from "../../components/Notice.js";
+import { CoveredMatch } from "../../features/console/CoveredMatch.js";
+import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
+import { LineupFields } from "../../features/lineups/LineupFields.js";
+import { LineupToolbar } from "../../features/lineups/LineupToolbar.js";
+import { useLineupsForm } from "../../features/lineups/useLineupsForm.js";
+
+const TITLE = "Distinte";
+
+function LineupsForm({ firstSide = "home", refusedId }) {
+  const refused = useCoveredMatch().entries.find(({ id, refusal }) => id === refusedId && refusal);
+  const { form, save } = useLineupsForm(refused);
+  const [side, setSide] = useState(refused?.command.side ?? firstSide);
+
+  return (
+    <FormPage
+      title={TITLE}
+      toolbar={<LineupToolbar side={side} onChangeSide={setSide} />}
+      form={form}
+      saveLabel="Salva le distinte"
+      onSave={save}
+    >
+      {refused && <Notice tone="warning">{refused.refusal}</Notice>}
+      <LineupFields key={side} side={side} />
+      <TextField name="referee" label="Arbitro" autoCapitalize="words" autoCorrect={false} />
+    </FormPage>
+  );
+}
+
+export default function LineupScreen({ route }) {
+  const { matchId, side, refusedId } = route.params;
+  return (
+    <CoveredMatch matchId={matchId} title={TITLE} closeLabel="Annulla">
+      <LineupsForm firstSide={side} refusedId={refusedId} />
+    </CoveredMatch>
+  );
+}

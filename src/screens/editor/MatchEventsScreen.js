@@ -1,0 +1,41 @@
+import { isGoal, timelineOf } from "../../../functions/domain/match/events.js";
+import { Notice } from "../../components/Notice.js";
+import { ScrollPage } from "../../components/Page.js";
+import { CorrectionControls } from "../../features/console/CorrectionControls.js";
+import { CoveredMatch } from "../../features/console/CoveredMatch.js";
+import { EventList } from "../../features/console/EventList.js";
+import { MatchHeading } from "../../features/console/MatchHeading.js";
+import { ResultCard } from "../../features/console/ResultCard.js";
+import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
+import { LineupsCard } from "../../features/lineups/LineupsCard.js";
+
+const TITLE = "Eventi e correzioni";
+
+function MatchEvents() {
+  const { match, sheet, refresh } = useCoveredMatch();
+  const hasBlankGoals = sheet.events.some((event) => isGoal(event) && event.playerId === null);
+
+  return (
+    <ScrollPage
+      title={TITLE}
+      footer={match.homeScore !== null && <CorrectionControls />}
+      onRefresh={refresh}
+    >
+      <MatchHeading />
+      {match.status === "scheduled" && <ResultCard />}
+      {match.reopened && hasBlankGoals && (
+        <Notice>Tocca un gol per indicare marcatore e minuto.</Notice>
+      )}
+      <EventList events={timelineOf(sheet)} />
+      <LineupsCard />
+    </ScrollPage>
+  );
+}
+
+export default function MatchEventsScreen({ route }) {
+  return (
+    <CoveredMatch matchId={route.params.matchId} title={TITLE}>
+      <MatchEvents />
+    </CoveredMatch>
+  );
+}
