@@ -6,16 +6,19 @@ export function figuresOfMatches(matches) {
   return figuresOf(matches.map(({ tally }) => tally));
 }
 
-function spellsOf(matches) {
-  return groupsOf(matches, ({ team, competition }) => `${team.id} ${competition.id}`).map(
-    (spellMatches) => {
-      const { team, competition } = spellMatches.at(-1);
-      return { team, competition, figures: figuresOfMatches(spellMatches) };
-    },
-  );
+/** A spell is a player's matches for one team in one competition. */
+export function matchesBySpell(matches) {
+  return groupsOf(matches, ({ team, competition }) => `${team.id} ${competition.id}`);
 }
 
-/** A player's seasons, oldest first. Each has a spell for every team and competition played for. */
+function spellsOf(matches) {
+  return matchesBySpell(matches).map((spellMatches) => {
+    const { team, competition } = spellMatches.at(-1);
+    return { team, competition, figures: figuresOfMatches(spellMatches) };
+  });
+}
+
+/** A player's seasons, oldest first. */
 export function seasonsOf(matches) {
   return groupsOf(matches, ({ competition }) => competition.season)
     .map((seasonMatches) => ({

@@ -32,9 +32,9 @@ export function sumTallies(tallies) {
 
 /** The totals and ratios of some tallies, as readers see them. What is unknown is null, not zero. */
 export function figuresOf(tallies) {
-  const { ratings, goalsInAppearances, wins, appearancesWithCard, ...totals } = sumTallies(tallies);
-  const { appearances, starts, minutes, cleanSheets, matchesWithoutLineup } = totals;
-  const isTimeUnknown = appearances === 0 && matchesWithoutLineup > 0;
+  const { ratings, wins, appearancesWithCard, ...totals } = sumTallies(tallies);
+  const { appearances, starts, minutes, goalsInAppearances, cleanSheets } = totals;
+  const isTimeUnknown = appearances === 0 && totals.matchesWithoutLineup > 0;
   return {
     ...totals,
     ...(isTimeUnknown && { appearances: null, starts: null, minutes: null, cleanSheets: null }),

@@ -25,7 +25,6 @@ export async function getLeaderboard(context, request) {
   const { rows, qualifiedCount } = leaderboardOf(players, filters);
 
   return {
-    metric: filters.metric,
     rows: rows.map((row) => ({ ...row, team: teams[row.teamId] })),
     qualifiedCount,
     birthYears: birthYearsOf(players),

@@ -1,13 +1,10 @@
-import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { documentSource } from "../competitions/queries.js";
 
 const LONGEST_ROSTER = 200;
 
 export function playerSource(playerId) {
-  return {
-    key: ["player", playerId],
-    target: (db) => doc(db, "players", playerId),
-    keepOffline: true,
-  };
+  return documentSource("players", playerId);
 }
 
 /** A team's current players, by surname. */

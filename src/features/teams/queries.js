@@ -1,5 +1,5 @@
-import { doc } from "firebase/firestore";
+import { documentSource } from "../competitions/queries.js";
 
 export function teamSource(teamId) {
-  return { key: ["team", teamId], target: (db) => doc(db, "teams", teamId), keepOffline: true };
+  return documentSource("teams", teamId);
 }

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { Avatar } from "../../components/Avatar.js";
+import { Button, IconButton } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { colors, space } from "../../theme/tokens.js";
+import { roleAndYearOf } from "../players/metrics.js";
+
+/** One of the two players, edged with their colour in the charts; or the place for one. */
+export function ContenderCard({ player, color, onChange }) {
+  const navigation = useNavigation();
+  const cardStyle = [styles.card, { borderTopColor: color }];
+  if (!player) {
+    return (
+      <Card style={cardStyle}>
+        <Button variant="plain" icon="add" label="Scegli" onPress={onChange} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={cardStyle}>
+      <Touchable
+        onPress={() => navigation.navigate("Player", { playerId: player.id })}
+        style={styles.player}
+      >
+        <Avatar name={player.name} photoUrl={player.photoUrl} size={48} />
+        <Text variant="cardTitle" align="center">
+          {player.name}
+        </Text>
+        <Text variant="meta" align="center">
+          {[player.teamName, roleAndYearOf(player)].filter(Boolean).join("\n")}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="swap-horizontal"
+        label={`Cambia ${player.name}`}
+        color={colors.secondary}
+        onPress={onChange}
+        style={styles.change}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    paddingHorizontal: space.small,
+    paddingVertical: space.medium,
+  },
+  player: { flexGrow: 1, alignItems: "center", justifyContent: "flex-start", gap: space.tiny },
+  change: { position: "absolute", top: 0, right: 0 },
+});

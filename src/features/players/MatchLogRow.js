@@ -1,0 +1,55 @@
+import { Row } from "../../components/Layout.js";
+import { Text } from "../../components/Text.js";
+import { colors, space } from "../../theme/tokens.js";
+import { countOf } from "../../utils/numbers.js";
+import { EventIcon } from "../matches/EventIcon.js";
+import { EVENT_LABELS } from "../matches/labels.js";
+import { RatingChip } from "../ratings/RatingChip.js";
+import { spokenRating } from "../ratings/ratingLook.js";
+import { TeamMatchRow } from "../teams/TeamMatchRow.js";
+
+const EVENT_TYPE_BY_COUNT = {
+  goals: "goal",
+  ownGoals: "ownGoal",
+  missedPenalties: "penaltyMiss",
+  yellows: "yellow",
+  reds: "red",
+};
+
+function deedsOf(tally) {
+  return Object.entries(EVENT_TYPE_BY_COUNT)
+    .filter(([name]) => tally[name] > 0)
+    .map(([name, type]) => ({ type, count: tally[name] }));
+}
+
+function timeOf({ appearances, minutes = 0, matchesWithoutLineup }) {
+  if (appearances) return countOf(minutes, "minuto", "minuti");
+  return matchesWithoutLineup ? "Minuti non noti" : "In panchina";
+}
+
+export function MatchLogRow({ match, showsRating }) {
+  const deeds = deedsOf(match.tally);
+  const time = timeOf(match.tally);
+  const rating = match.tally.ratings[0] ?? null;
+  const spokenDeeds = deeds.map(({ type, count }) => `${count} ${EVENT_LABELS[type]}`);
+
+  return (
+    <TeamMatchRow
+      match={match}
+      spokenDetails={[time, ...spokenDeeds, spokenRating(rating)]}
+      trailing={showsRating && <RatingChip rating={rating} />}
+    >
+      <Row wrap gap={space.tiny}>
+        <Text variant="pill" color={colors.text}>
+          {time}
+        </Text>
+        {deeds.map(({ type, count }) => (
+          <Row key={type} gap={0}>
+            <EventIcon event={{ type }} />
+            {count > 1 && <Text variant="pill">{`×${count}`}</Text>}
+          </Row>
+        ))}
+      </Row>
+    </TeamMatchRow>
+  );
+}

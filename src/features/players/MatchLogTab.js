@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { matchesBySpell } from "../../../functions/domain/stats/career.js";
+import { ListCard } from "../../components/ListCard.js";
+import { ListRow } from "../../components/ListRow.js";
+import { MatchLogRow } from "./MatchLogRow.js";
+import { matchChartsOf } from "./trends.js";
+import { TrendsCard } from "./TrendsCard.js";
+
+function SpellLog({ matches }) {
+  const navigation = useNavigation();
+  const [{ competition, team }] = matches;
+  const isRated = matches.some(({ tally }) => tally.ratings.length > 0);
+  return (
+    <ListCard>
+      <ListRow
+        icon="trophy-outline"
+        title={competition.name}
+        subtitle={team.name}
+        onPress={() => navigation.navigate("Competition", { competitionId: competition.id })}
+      />
+      {matches.map((match) => (
+        <MatchLogRow key={match.matchId} match={match} showsRating={isRated} />
+      ))}
+    </ListCard>
+  );
+}
+
+export function MatchLogTab({ profile: { season, matches } }) {
+  const newestFirst = [...matches].reverse();
+  return (
+    <>
+      <TrendsCard key={season} title="Partita per partita" charts={matchChartsOf(matches)} />
+      {matchesBySpell(newestFirst).map((spellMatches) => (
+        <SpellLog key={spellMatches[0].matchId} matches={spellMatches} />
+      ))}
+    </>
+  );
+}

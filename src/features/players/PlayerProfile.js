@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button } from "../../components/Button.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { Row } from "../../components/Layout.js";
+import { QueryPlaceholder, QueryState } from "../../components/QueryState.js";
+import { Text } from "../../components/Text.js";
+import { countOf } from "../../utils/numbers.js";
+import { Locked } from "../billing/Locked.js";
+import { CareerTab } from "./CareerTab.js";
+import { MatchLogTab } from "./MatchLogTab.js";
+import { SeasonPicker } from "./SeasonPicker.js";
+import { SeasonTab } from "./SeasonTab.js";
+import { StrengthsCard } from "./StrengthsCard.js";
+
+const TAB_CONTENTS = { season: SeasonTab, matches: MatchLogTab, career: CareerTab };
+
+function NoMatchesYet({ player }) {
+  return (
+    <>
+      <StrengthsCard strengths={player.strengths} />
+      <EmptyState
+        icon="stats-chart-outline"
+        title="Ancora nessuna partita"
+        sentence="I numeri compaiono dopo il primo tabellino con il suo nome."
+      />
+    </>
+  );
+}
+
+function Figures({ query, tab, season, onChooseSeason }) {
+  const navigation = useNavigation();
+  const profile = query.data;
+  const seasons = profile.seasons.map((one) => one.season);
+  const Content = TAB_CONTENTS[tab];
+  return (
+    <>
+      <Row>
+        <Row grow>
+          {tab === "career" ? (
+            <Text variant="label">{countOf(seasons.length, "stagione", "stagioni")}</Text>
+          ) : (
+            <SeasonPicker
+              seasons={seasons}
+              season={season ?? profile.season}
+              onChange={onChooseSeason}
+            />
+          )}
+        </Row>
+        <Button
+          compact
+          variant="secondary"
+          icon="git-compare-outline"
+          label="Confronta"
+          onPress={() => navigation.navigate("Compare", { playerId: profile.player.id })}
+        />
+      </Row>
+      {query.isPlaceholderData ? <QueryPlaceholder query={query} /> : <Content profile={profile} />}
+    </>
+  );
+}
+
+/** The locked tabs of a player's page: "season", "matches" or "career". */
+export function PlayerProfile(props) {
+  return (
+    <Locked
+      title="La scheda è per gli abbonati"
+      sentence="Presenze, minuti, voti, punti di forza e il confronto con gli altri, stagione per stagione."
+    >
+      <QueryState query={props.query}>
+        {({ player, season }) =>
+          season ? <Figures {...props} /> : <NoMatchesYet player={player} />
+        }
+      </QueryState>
+    </Locked>
+  );
+}

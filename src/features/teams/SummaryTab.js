@@ -1,0 +1,55 @@
+import { ListCard } from "../../components/ListCard.js";
+import { Notice } from "../../components/Notice.js";
+import { StatTiles } from "../../components/StatTiles.js";
+import { today } from "../../utils/dates.js";
+import { countOf } from "../../utils/numbers.js";
+import { AnalysisCard } from "./AnalysisCard.js";
+import { formatPosition } from "./labels.js";
+import { LastFiveCard } from "./LastFiveCard.js";
+import { PositionCard } from "./PositionCard.js";
+import { TeamMatchRow } from "./TeamMatchRow.js";
+
+function tilesOf({ position, points, played, won, drawn, lost, gf, ga }) {
+  return [
+    { label: "Posizione", value: formatPosition(position) },
+    { label: "Punti", value: points },
+    { label: "Giocate", value: played },
+    { label: "V · N · P", value: `${won}·${drawn}·${lost}` },
+    { label: "Gol fatti", value: gf },
+    { label: "Gol subiti", value: ga },
+  ];
+}
+
+function Standing({ season }) {
+  return (
+    <>
+      <StatTiles tiles={tilesOf(season.records.overall)} />
+      {season.penalties.map(({ points, reason }, index) => (
+        <Notice key={index} tone="warning">
+          {`${countOf(points, "punto", "punti")} di penalizzazione: ${reason}`}
+        </Notice>
+      ))}
+      <LastFiveCard matches={season.lastFive} />
+      <PositionCard positions={season.positions} teamCount={season.teamCount} />
+    </>
+  );
+}
+
+function isAhead({ status, day }) {
+  return status === "live" || (status === "scheduled" && day >= today());
+}
+
+export function SummaryTab({ profile: { season, analysis } }) {
+  const nextMatch = season.fixtures.find(isAhead);
+  return (
+    <>
+      {!season.exclusion && <Standing season={season} />}
+      {nextMatch && (
+        <ListCard title={nextMatch.status === "live" ? "In campo adesso" : "Prossima partita"}>
+          <TeamMatchRow match={nextMatch} />
+        </ListCard>
+      )}
+      <AnalysisCard analysis={analysis} />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { MINUTE } from "../../../functions/domain/time.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { Pill } from "../../components/Pill.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { useNow } from "../../hooks/useNow.js";
+import { colors, space } from "../../theme/tokens.js";
+import { capitalize, formatShortDay } from "../../utils/dates.js";
+import { OUTCOMES } from "../competitions/FormChips.js";
+import { formatMatchday, statusLabelOf } from "../matches/labels.js";
+import { Crest } from "./Crest.js";
+import { formatResult, VENUE_LABELS } from "./labels.js";
+import { ResultChip } from "./ResultChip.js";
+
+function captionOf({ day, side, matchday, isRecovery, isVoid, result }) {
+  const parts = [
+    capitalize(formatShortDay(day)),
+    VENUE_LABELS[side],
+    isRecovery && `Recupero ${formatMatchday(matchday)}`,
+    result?.isAwarded && "A tavolino",
+    isVoid && "Non vale per la classifica",
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** "Borgo, vinta 2–1, Dom 18 ott · Casa" */
+export function spokenResultOf(match) {
+  const { opponent, side, result } = match;
+  const outcome = `${OUTCOMES[result.outcome].word} ${formatResult(side, result)}`;
+  return `${opponent.name}, ${outcome}, ${captionOf(match)}`;
+}
+
+function TimeOrStatus({ match }) {
+  const now = useNow(MINUTE);
+  if (match.status === "live") return <Pill label="In corso" color={colors.red} pulsing />;
+
+  const status = statusLabelOf(match, now);
+  if (!status) return <Text variant="smallFigure">{match.time}</Text>;
+  return (
+    <Text variant="pill" color={colors.amber} align="right" style={styles.status}>
+      {status}
+    </Text>
+  );
+}
+
+/**
+ * A match as one side lists it. The crest opens the opponent, and the rest opens the match.
+ * `spokenDetails` say what the children and `trailing` show.
+ */
+export function TeamMatchRow({ match, spokenDetails = [], trailing, children }) {
+  const navigation = useNavigation();
+  const { matchId, opponent, result } = match;
+  return (
+    <Row gap={0}>
+      <Touchable
+        label={`Pagina di ${opponent.name}`}
+        onPress={() => navigation.push("Team", { teamId: opponent.id })}
+        style={styles.crest}
+      >
+        <Crest team={opponent} />
+      </Touchable>
+      <Touchable
+        label={result ? [spokenResultOf(match), ...spokenDetails].join(", ") : undefined}
+        onPress={() => navigation.navigate("Match", { matchId })}
+        style={styles.match}
+      >
+        <Stack grow gap={2}>
+          <Text variant="strong" numberOfLines={2}>
+            {opponent.name}
+          </Text>
+          <Text variant="meta">{captionOf(match)}</Text>
+          {children}
+        </Stack>
+        {result ? <ResultChip match={match} /> : <TimeOrStatus match={match} />}
+        {trailing}
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  crest: { alignItems: "center", marginLeft: -space.small },
+  match: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.small,
+    paddingVertical: space.small,
+  },
+  status: { maxWidth: 96 },
+});

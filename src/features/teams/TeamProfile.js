@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { EmptyState } from "../../components/EmptyState.js";
+import { Icon } from "../../components/Icon.js";
+import { Row } from "../../components/Layout.js";
+import { Notice } from "../../components/Notice.js";
+import { PickerChip } from "../../components/PickerChip.js";
+import { QueryPlaceholder, QueryState } from "../../components/QueryState.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { colors, space } from "../../theme/tokens.js";
+import { Locked } from "../billing/Locked.js";
+import { AnalysisCard } from "./AnalysisCard.js";
+import { MatchesTab } from "./MatchesTab.js";
+import { StatisticsTab } from "./StatisticsTab.js";
+import { SummaryTab } from "./SummaryTab.js";
+
+const TAB_CONTENTS = { summary: SummaryTab, matches: MatchesTab, statistics: StatisticsTab };
+
+const EXCLUSIONS = {
+  withdrawn: "La squadra si è ritirata: le sue partite non valgono per la classifica.",
+  outOfRanking: "La squadra gioca fuori classifica: le sue partite non danno punti a nessuno.",
+};
+
+function NoMatchesYet({ analysis }) {
+  return (
+    <>
+      <EmptyState
+        icon="calendar-outline"
+        title="Ancora nessuna partita"
+        sentence="Risultati e statistiche compaiono quando esce il calendario."
+      />
+      <AnalysisCard analysis={analysis} />
+    </>
+  );
+}
+
+function CompetitionBar({ competitions, chosen, onChoose }) {
+  const navigation = useNavigation();
+  const options = competitions.map(({ id, name, season }) => {
+    return { value: id, label: season, detail: name };
+  });
+  return (
+    <Row gap={space.medium}>
+      <Touchable
+        onPress={() => navigation.navigate("Competition", { competitionId: chosen.id })}
+        style={styles.competition}
+      >
+        <Icon name="trophy-outline" />
+        <Text variant="strong" color={colors.cyan} numberOfLines={2} style={styles.name}>
+          {chosen.name}
+        </Text>
+      </Touchable>
+      <PickerChip
+        title="Stagione"
+        label={chosen.season}
+        options={options}
+        value={chosen.id}
+        onChange={onChoose}
+      />
+    </Row>
+  );
+}
+
+function Season({ profile, tab }) {
+  const Content = TAB_CONTENTS[tab];
+  const { exclusion } = profile.season;
+  return (
+    <>
+      {exclusion && <Notice>{EXCLUSIONS[exclusion]}</Notice>}
+      <Content key={profile.competition.id} profile={profile} />
+    </>
+  );
+}
+
+function Figures({ query, tab, competitionId, onChooseCompetition }) {
+  const { competitions, competition, analysis } = query.data;
+  if (!competition) return <NoMatchesYet analysis={analysis} />;
+
+  const chosen = competitions.find(({ id }) => id === competitionId) ?? competition;
+  return (
+    <>
+      <CompetitionBar competitions={competitions} chosen={chosen} onChoose={onChooseCompetition} />
+      {query.isPlaceholderData ? (
+        <QueryPlaceholder query={query} />
+      ) : (
+        <Season profile={query.data} tab={tab} />
+      )}
+    </>
+  );
+}
+
+/** The locked tabs of a team's page: "summary", "matches" or "statistics". */
+export function TeamProfile(props) {
+  return (
+    <Locked
+      title="La scheda è per gli abbonati"
+      sentence="Risultati, andamento in classifica, marcatori, minuti dei gol e l'analisi della redazione."
+    >
+      <QueryState query={props.query}>{() => <Figures {...props} />}</QueryState>
+    </Locked>
+  );
+}
+
+const styles = StyleSheet.create({
+  competition: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.small },
+  name: { flex: 1 },
+});

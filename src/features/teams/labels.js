@@ -1,0 +1,21 @@
+import { partsOfDay } from "../../utils/dates.js";
+import { formatScore } from "../matches/labels.js";
+
+export const VENUE_LABELS = { home: "Casa", away: "Trasferta" };
+
+/** One side's result with the home score first, as Italians write it. */
+export function formatResult(side, { gf, ga }) {
+  const [homeScore, awayScore] = side === "home" ? [gf, ga] : [ga, gf];
+  return formatScore({ homeScore, awayScore });
+}
+
+/** "3ª", as a team's place is said. */
+export function formatPosition(position) {
+  return `${position}ª`;
+}
+
+/** "18 ott" */
+export function formatDayAndMonth(isoDay) {
+  const { day, month } = partsOfDay(isoDay);
+  return `${day} ${month.slice(0, 3)}`;
+}

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { Page, ScrollArea } from "../components/Page.js";
+import { Locked } from "../features/billing/Locked.js";
+import { Duel } from "../features/compare/Duel.js";
+import { PlayerSearchSheet } from "../features/compare/PlayerSearchSheet.js";
+import { usePlayerProfile } from "../features/players/usePlayerProfile.js";
+import { refetchEnabled } from "../lib/refetchEnabled.js";
+
+export default function CompareScreen({ route, navigation }) {
+  const { playerId, otherPlayerId } = route.params;
+  const [placeToFill, setPlaceToFill] = useState(null);
+  const first = usePlayerProfile(playerId, null);
+  const second = usePlayerProfile(otherPlayerId, null, { enabled: Boolean(otherPlayerId) });
+
+  function pick(pickedId) {
+    navigation.setParams(placeToFill === 0 ? { playerId: pickedId } : { otherPlayerId: pickedId });
+    setPlaceToFill(null);
+  }
+
+  return (
+    <Page title="Confronto" query={first}>
+      <ScrollArea onRefresh={() => refetchEnabled([first, second])}>
+        <Locked
+          title="Il confronto è per gli abbonati"
+          sentence="Due giocatori fianco a fianco, stagione per stagione, con il radar."
+        >
+          <Duel queries={otherPlayerId ? [first, second] : [first]} onChange={setPlaceToFill} />
+        </Locked>
+      </ScrollArea>
+      {placeToFill !== null && (
+        <PlayerSearchSheet
+          takenId={placeToFill === 0 ? otherPlayerId : playerId}
+          onPick={pick}
+          onClose={() => setPlaceToFill(null)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import { useState } from "react";
+import { ScrollPage } from "../components/Page.js";
+import { QueryState } from "../components/QueryState.js";
+import { Segments } from "../components/Segments.js";
+import { playerColumnsSource } from "../features/columns/queries.js";
+import { FollowButton } from "../features/follows/FollowButton.js";
+import { MentionsTab } from "../features/players/MentionsTab.js";
+import { PlayerHeading } from "../features/players/PlayerHeading.js";
+import { PlayerProfile } from "../features/players/PlayerProfile.js";
+import { playerSource } from "../features/players/queries.js";
+import { usePlayerProfile } from "../features/players/usePlayerProfile.js";
+import { useFirestoreQuery } from "../hooks/useFirestore.js";
+import { refetchEnabled } from "../lib/refetchEnabled.js";
+
+const TABS = [
+  { value: "season", label: "Scheda" },
+  { value: "matches", label: "Partite" },
+  { value: "career", label: "Carriera" },
+  { value: "mentions", label: "Citazioni" },
+];
+
+const MISSING = {
+  icon: "person-outline",
+  title: "Giocatore non trovato",
+  sentence: "La redazione potrebbe averlo rimosso.",
+};
+
+export default function PlayerScreen({ route }) {
+  const { playerId } = route.params;
+  const [tab, setTab] = useState("season");
+  const [season, setSeason] = useState(null);
+  const player = useFirestoreQuery(playerSource(playerId));
+  const profile = usePlayerProfile(playerId, season, { placeholderData: keepPreviousData });
+  const mentions = useFirestoreQuery(playerColumnsSource(playerId), {
+    enabled: tab === "mentions",
+  });
+
+  return (
+    <ScrollPage
+      title="Giocatore"
+      query={player}
+      onRefresh={() => refetchEnabled([player, profile, mentions])}
+      actions={player.data && <FollowButton targetType="player" target={player.data} />}
+    >
+      <QueryState query={player} missing={MISSING}>
+        {(publicPlayer) => (
+          <>
+            <PlayerHeading player={publicPlayer} biography={profile.data?.player} />
+            <Segments options={TABS} value={tab} onChange={setTab} />
+            {tab === "mentions" ? (
+              <MentionsTab query={mentions} />
+            ) : (
+              <PlayerProfile query={profile} tab={tab} season={season} onChooseSeason={setSeason} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { ScrollPage } from "../components/Page.js";
+import { QueryState } from "../components/QueryState.js";
+import { Segments } from "../components/Segments.js";
+import { FollowButton } from "../features/follows/FollowButton.js";
+import { rosterSource } from "../features/players/queries.js";
+import { teamSource } from "../features/teams/queries.js";
+import { SquadTab } from "../features/teams/SquadTab.js";
+import { TeamHeading } from "../features/teams/TeamHeading.js";
+import { TeamProfile } from "../features/teams/TeamProfile.js";
+import { useTeamProfile } from "../features/teams/useTeamProfile.js";
+import { useFirestoreQuery } from "../hooks/useFirestore.js";
+import { refetchEnabled } from "../lib/refetchEnabled.js";
+
+const TABS = [
+  { value: "summary", label: "Scheda" },
+  { value: "matches", label: "Partite" },
+  { value: "statistics", label: "Statistiche" },
+  { value: "squad", label: "Rosa" },
+];
+
+const MISSING = {
+  icon: "shield-outline",
+  title: "Squadra non trovata",
+  sentence: "La redazione potrebbe averla rimossa.",
+};
+
+export default function TeamScreen({ route, navigation }) {
+  const { teamId, competitionId = null } = route.params;
+  const [tab, setTab] = useState("summary");
+  const team = useFirestoreQuery(teamSource(teamId));
+  const profile = useTeamProfile(teamId, competitionId);
+  const squad = useFirestoreQuery(rosterSource(teamId), { enabled: tab === "squad" });
+
+  return (
+    <ScrollPage
+      title="Squadra"
+      query={team}
+      onRefresh={() => refetchEnabled([team, profile, squad])}
+      actions={team.data && <FollowButton targetType="team" target={team.data} />}
+    >
+      <QueryState query={team} missing={MISSING}>
+        {(publicTeam) => (
+          <>
+            <TeamHeading team={publicTeam} />
+            <Segments options={TABS} value={tab} onChange={setTab} />
+            {tab === "squad" ? (
+              <SquadTab query={squad} />
+            ) : (
+              <TeamProfile
+                query={profile}
+                tab={tab}
+                competitionId={competitionId}
+                onChooseCompetition={(id) => navigation.setParams({ competitionId: id })}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </ScrollPage>
+  );
+}
