@@ -5,12 +5,16 @@ function endOf(grant) {
   return grant.expiresAt ?? Number.MAX_SAFE_INTEGER;
 }
 
+function longestOf(grants) {
+  return Object.values(grants).sort((first, second) => endOf(second) - endOf(first))[0];
+}
+
 /**
  * A user's Entitlement from their grants: one for each store subscription, and one for staff.
  * A grant is `{ planId, expiresAt }`, where a null `expiresAt` never ends. The longest one counts.
  */
 export function entitlementFrom(userId, grants, now) {
-  const [longest] = Object.values(grants).sort((first, second) => endOf(second) - endOf(first));
+  const longest = longestOf(grants);
   return {
     userId,
     grants,
@@ -23,4 +27,24 @@ export function entitlementFrom(userId, grants, now) {
 /** `active` was true when it was written, so the date is checked too. */
 export function isEntitled(entitlement, now) {
   return Boolean(entitlement?.active) && endOf(entitlement) > now;
+}
+
+/** While the store retries a failed payment, "grace" keeps access and "hold" does not. */
+export function givesAccess(state) {
+  return state === "active" || state === "grace";
+}
+
+/** A store subscription's grant. One that has ended is kept, so that the Profile can say why. */
+export function grantOf({ store, productId, state, expiresAt, willRenew }, now) {
+  const wasNeverPaid = state === "pending" || expiresAt === null;
+  if (wasNeverPaid) return null;
+
+  const end = givesAccess(state) ? expiresAt : Math.min(expiresAt, now);
+  return { planId: productId, expiresAt: end, store, state, willRenew };
+}
+
+/** The store subscription that ends last, or null for someone who has never had one. */
+export function storeGrantOf(entitlement) {
+  const { [STAFF_GRANT_ID]: staffGrant, ...storeGrants } = entitlement?.grants ?? {};
+  return longestOf(storeGrants) ?? null;
 }

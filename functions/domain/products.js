@@ -25,3 +25,7 @@ export function planOf(productId) {
 export function isPlan(productId) {
   return planOf(productId) !== null;
 }
+
+export function purchaseKindOf(productId) {
+  return isPlan(productId) ? "subscription" : "consumable";
+}

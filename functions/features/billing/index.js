@@ -1,1 +1,14 @@
-export const billing = { actions: {} };
+import { confirmPurchase, restoreSubscription } from "./confirmPurchase.js";
+import { openCheckout } from "./openCheckout.js";
+import { recheckRefunds, recheckSubscriptions, refreshEntitlement } from "./rechecks.js";
+import { storeNotifications } from "./storeNotifications.js";
+
+export const billing = {
+  actions: { openCheckout, confirmPurchase, restoreSubscription, refreshEntitlement },
+  endpoints: { storeNotifications },
+  schedules: {
+    recheckSubscriptions: { schedule: "every 60 minutes", handler: recheckSubscriptions },
+    recheckRefunds: { schedule: "every day 04:30", handler: recheckRefunds },
+  },
+  options: { timeoutSeconds: 300 },
+};

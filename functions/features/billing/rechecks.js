@@ -1,0 +1,57 @@
+import pMap from "p-map";
+import { isEntitled } from "../../domain/entitlement.js";
+import { DAY, HOUR } from "../../domain/time.js";
+import { readQuery } from "../../lib/documents.js";
+import { entitlementRef } from "../../lib/entitlements.js";
+import { requireUser } from "../../lib/guards.js";
+import { receiptsOf } from "./records.js";
+import { followHint } from "./syncPurchase.js";
+
+// A store's notification can be late or lost. These ask without waiting for one.
+
+const RECEIPTS_PER_RUN = 300;
+const SIDE_BY_SIDE = { concurrency: 5, stopOnError: false };
+
+function recheck(context, { store, purchaseId }) {
+  return followHint(context, store, { kind: "subscription", transactionId: purchaseId });
+}
+
+function markIfLapsed({ db, now }, userId) {
+  return db.runTransaction(async (transaction) => {
+    const entitlement = await transaction.get(entitlementRef(db, userId));
+    const hasLapsed = entitlement.get("active") && !isEntitled(entitlement.data(), now());
+    if (hasLapsed) transaction.update(entitlement.ref, { active: false });
+  });
+}
+
+/** The app calls this when a subscription's date has passed, since the store may have renewed it. */
+export async function refreshEntitlement(context, request) {
+  const userId = requireUser(request);
+  const receipts = await readQuery(receiptsOf(context.db).where("userId", "==", userId));
+  const due = receipts.filter(({ recheckAt }) => recheckAt !== null && recheckAt <= context.now());
+
+  for (const receipt of due) await recheck(context, receipt);
+  await markIfLapsed(context, userId);
+}
+
+export async function recheckSubscriptions(context) {
+  const receipts = receiptsOf(context.db);
+  const due = receipts.where("recheckAt", "<=", context.now()).orderBy("recheckAt");
+
+  // Put off first, so that receipts which always fail cannot keep the others waiting.
+  async function putOffAndRecheck(receipt) {
+    await receipts.doc(receipt.id).update({ recheckAt: context.now() + HOUR / 2 });
+    await recheck(context, receipt);
+  }
+  await pMap(await readQuery(due.limit(RECEIPTS_PER_RUN)), putOffAndRecheck, SIDE_BY_SIDE);
+}
+
+export async function recheckRefunds(context) {
+  const stores = Object.entries(context.stores ?? {}).filter(([, store]) => store);
+
+  async function recheckStore([storeName, store]) {
+    const hints = await store.listRefunds({ from: context.now() - 7 * DAY, to: context.now() });
+    await pMap(hints, (hint) => followHint(context, storeName, hint), SIDE_BY_SIDE);
+  }
+  await pMap(stores, recheckStore, SIDE_BY_SIDE);
+}

@@ -1,0 +1,15 @@
+import { createHash } from "node:crypto";
+
+export function checkoutsOf(db) {
+  return db.collection("checkouts");
+}
+
+export function receiptsOf(db) {
+  return db.collection("receipts");
+}
+
+/** Readers can see a receipt's id. Google's own id is a secret, and too long for a path. */
+export function receiptRef(db, storeName, purchaseId) {
+  const id = createHash("sha256").update(`${storeName}:${purchaseId}`).digest("hex");
+  return receiptsOf(db).doc(id);
+}

@@ -1,0 +1,51 @@
+import { givesAccess } from "../../domain/entitlement.js";
+import { PRODUCT_IDS, purchaseKindOf } from "../../domain/products.js";
+import { notAllowed, notFound, Refusal } from "../../domain/refusal.js";
+import { recordPurchase } from "./recordPurchase.js";
+import { requireStore, storeReply } from "./stores.js";
+
+async function requirePurchase(store, kind, transactionId) {
+  const purchase = await storeReply(store.readPurchase({ kind, transactionId }));
+  if (!PRODUCT_IDS.includes(purchase?.productId) || purchaseKindOf(purchase.productId) !== kind) {
+    throw notFound("Lo store non conosce questo acquisto.");
+  }
+  return purchase;
+}
+
+async function requireProof(store, purchase, proof) {
+  if (!proof || !(await storeReply(store.isProofOf(purchase, proof)))) {
+    throw notAllowed("Lo store non conferma che questo abbonamento sia tuo.");
+  }
+}
+
+/**
+ * Asks a store about a purchase and records the answer. Whether it comes from a phone or from the
+ * store, a `hint` only says what to ask about. A `claim` is a restore: `{ userId, proof }`.
+ */
+export async function syncPurchase(context, storeName, hint, claim) {
+  const { kind, transactionId, isVoided = false } = hint;
+  const store = requireStore(context, storeName);
+  const checkedAt = context.now();
+  const { needsAcknowledging, ...purchase } = await requirePurchase(store, kind, transactionId);
+  if (claim) await requireProof(store, purchase, claim.proof);
+
+  const answer = { ...purchase, store: storeName, isVoided, checkedAt };
+  const receipt = await recordPurchase(context, answer, claim?.userId);
+
+  // Google refunds after three days, and a buyer who paid at a shop may not open the app by then.
+  if (needsAcknowledging && receipt.userId && givesAccess(receipt.state)) {
+    await storeReply(store.acknowledge(purchase));
+  }
+  return receipt;
+}
+
+/** For a hint that nobody waits on. Resolves to false when it is worth trying again. */
+export async function followHint(context, storeName, hint) {
+  try {
+    await syncPurchase(context, storeName, hint);
+    return true;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return error.code !== "unavailable";
+  }
+}
