@@ -1,1 +1,3 @@
-export const billingRoutes = [];
+import PaywallScreen from "../../src/screens/PaywallScreen.js";
+
+export const billingRoutes = [{ name: "Paywall", component: PaywallScreen, modal: true }];

@@ -1,17 +1,48 @@
 import { useNavigation } from "@react-navigation/native";
-import { EmptyState } from "../../components/EmptyState.js";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Glyph } from "../../components/EmptyState.js";
+import { Stack } from "../../components/Layout.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
+import { Text } from "../../components/Text.js";
+import { colors, space } from "../../theme/tokens.js";
+import { formatPlanPrice } from "./planLabels.js";
 import { useEntitlement } from "./useEntitlement.js";
+import { useStorePlans } from "./useStorePrices.js";
+
+function Teaser({ title, sentence }) {
+  const navigation = useNavigation();
+  const shortestPlan = useStorePlans().data?.[0];
+
+  return (
+    <Card>
+      <Stack gap={space.small} style={styles.pitch}>
+        <Glyph icon="lock-closed-outline" />
+        <Text variant="heading" role="heading" align="center" style={styles.title}>
+          {title}
+        </Text>
+        <Text color={colors.secondary} align="center">
+          {sentence}
+        </Text>
+      </Stack>
+      <Button label="Abbonati" onPress={() => navigation.navigate("Paywall")} />
+      <Text variant="meta" align="center">
+        {shortestPlan ? `${formatPlanPrice(shortestPlan)} · ` : ""}Disdici quando vuoi
+      </Text>
+    </Card>
+  );
+}
 
 /** Its children for a subscriber. Anyone else sees `title`, `sentence` and the way to the Paywall. */
 export function Locked({ title, sentence, children }) {
-  const navigation = useNavigation();
   const { isSubscribed, pendingQuery } = useEntitlement();
   if (isSubscribed) return children;
   if (pendingQuery) return <QueryPlaceholder query={pendingQuery} />;
-
-  const action = { label: "Abbonati", onPress: () => navigation.navigate("Paywall") };
-  return (
-    <EmptyState icon="lock-closed-outline" title={title} sentence={sentence} action={action} />
-  );
+  return <Teaser title={title} sentence={sentence} />;
 }
+
+const styles = StyleSheet.create({
+  pitch: { alignItems: "center", paddingVertical: space.small },
+  title: { marginTop: space.small },
+});

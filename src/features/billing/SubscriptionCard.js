@@ -1,3 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { Pill } from "../../components/Pill.js";
+import { Text } from "../../components/Text.js";
+import { useToast } from "../../components/Toast.js";
+import { colors, space } from "../../theme/tokens.js";
+import { ManageButton } from "./ManageButton.js";
+import { RestoreButton } from "./RestoreButton.js";
+import { useEntitlement } from "./useEntitlement.js";
+import { useRestore } from "./usePurchase.js";
+import { useSubscriptionStatus } from "./useSubscriptionStatus.js";
+
+function Offer() {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const restore = useRestore();
+  const onSuccess = () => toast("Acquisti ripristinati.");
+
+  return (
+    <Stack gap={space.tiny}>
+      <Button
+        label="Scopri i piani"
+        variant="secondary"
+        onPress={() => navigation.navigate("Paywall")}
+      />
+      <RestoreButton
+        busy={restore.isPending}
+        onPress={() => restore.mutate(undefined, { onSuccess })}
+      />
+      <ErrorNotice error={restore.error} />
+    </Stack>
+  );
+}
+
+function UnknownStatus({ query }) {
+  return (
+    <Card title="Abbonamento">
+      <Text color={colors.secondary}>
+        {query.isFetching ? "Controllo in corso…" : "Lo controlliamo appena torna la connessione."}
+      </Text>
+    </Card>
+  );
+}
+
 export function SubscriptionCard() {
-  return null;
+  const { pendingQuery } = useEntitlement();
+  const { plan, label, color, sentence, canManage, canSubscribe } = useSubscriptionStatus();
+  if (pendingQuery) return <UnknownStatus query={pendingQuery} />;
+
+  return (
+    <Card>
+      <Row>
+        <Stack grow>
+          <Text variant="cardTitle" role="heading">
+            {plan ? `Abbonamento ${plan.name.toLowerCase()}` : "Abbonamento"}
+          </Text>
+        </Stack>
+        {label && <Pill label={label} color={color} />}
+      </Row>
+      <Text color={colors.secondary}>{sentence}</Text>
+      {canManage && <ManageButton />}
+      {canSubscribe && <Offer />}
+    </Card>
+  );
 }

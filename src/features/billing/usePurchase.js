@@ -1,24 +1,24 @@
-import { useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useServices } from "../../hooks/useServices.js";
-import { callServer } from "../../lib/callServer.js";
-import { ensureUserId } from "../account/ensureUser.js";
-import { confirmTransaction } from "./confirmTransaction.js";
-import { askStore } from "./storeErrors.js";
+import { buyProduct, restorePurchases } from "./purchases.js";
+import { UNFINISHED_KEY } from "./useUnfinishedPurchases.js";
 
-/** `purchase({ productId, orderId })` resolves to "granted", "pending" or "cancelled". */
+function useReadAgain() {
+  const queryClient = useQueryClient();
+  return function readAgain() {
+    queryClient.invalidateQueries({ queryKey: ["user"] });
+    queryClient.invalidateQueries({ queryKey: UNFINISHED_KEY });
+  };
+}
+
+/** `purchase({ productId, orderId })`, as `buyProduct` describes it. */
 export function usePurchase() {
   const services = useServices();
-  const queryClient = useQueryClient();
-  const { firebase, billing } = services;
+  const readAgain = useReadAgain();
+  return (choice) => buyProduct(services, choice).finally(readAgain);
+}
 
-  return async function purchase({ productId, orderId = null }) {
-    await ensureUserId(firebase);
-    const checkout = await callServer(firebase, "billing.openCheckout", { productId, orderId });
-    const { status, transaction } = await askStore(billing.purchase(productId, checkout));
-    if (status !== "purchased") return status;
-
-    const outcome = await confirmTransaction(services, transaction);
-    queryClient.invalidateQueries({ queryKey: ["user"] });
-    return outcome;
-  };
+export function useRestore() {
+  const services = useServices();
+  return useMutation({ mutationFn: () => restorePurchases(services), onSettled: useReadAgain() });
 }

@@ -1,18 +1,26 @@
 import { useQuery } from "@tanstack/react-query";
 import { CONSUMABLES } from "../../../functions/domain/products.js";
-import { MINUTE, SECOND } from "../../../functions/domain/time.js";
+import { SECOND } from "../../../functions/domain/time.js";
 import { useServices } from "../../hooks/useServices.js";
-import { withDeadline } from "../../lib/errors.js";
-import { askStore } from "./storeErrors.js";
+import { billingError } from "../../lib/billingError.js";
+import { Unreachable, withDeadline } from "../../lib/errors.js";
 
 const CONSUMABLE_IDS = CONSUMABLES.map((product) => product.id);
+
+async function withStoreDeadline(promise) {
+  try {
+    return await withDeadline(promise, 20 * SECOND);
+  } catch (error) {
+    throw error instanceof Unreachable ? billingError("unreachable") : error;
+  }
+}
 
 function useStoreQuery(name, read) {
   const { billing } = useServices();
   return useQuery({
     queryKey: ["store", name],
-    queryFn: () => askStore(withDeadline(read(billing), 20 * SECOND)),
-    staleTime: 5 * MINUTE,
+    queryFn: () => withStoreDeadline(read(billing)),
+    staleTime: 0,
     meta: { keepOffline: true },
   });
 }

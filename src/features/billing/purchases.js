@@ -1,0 +1,91 @@
+import { Refusal, notPossibleNow } from "../../../functions/domain/refusal.js";
+import { billingError } from "../../lib/billingError.js";
+import { callServer } from "../../lib/callServer.js";
+import { Unreachable } from "../../lib/errors.js";
+import { ensureUserId } from "../account/ensureUser.js";
+
+const UNCONFIRMED =
+  "Il pagamento è riuscito, ma manca ancora la nostra conferma. Riproviamo da soli: non pagare di nuovo.";
+const ENDED = "Per lo store questo acquisto è scaduto o è stato rimborsato. Riprova.";
+const NOT_YOURS = "Questo abbonamento è di un altro account Tribunetta. Accedi con quell'account.";
+const NOTHING_TO_RESTORE = "Nessun abbonamento attivo su questo account dello store.";
+
+const storesAtCheckout = new WeakSet();
+
+function mayPassLater(error) {
+  return error instanceof Unreachable || ["unavailable", "internal"].includes(error.code);
+}
+
+// The store hands a transaction back until it is finished, so that waits for the server's word.
+async function report({ firebase, billing }, action, transaction) {
+  const { store, transactionId, productId, proof } = transaction;
+  const { outcome } = await callServer(firebase, action, {
+    store,
+    transactionId,
+    productId,
+    proof,
+  });
+
+  // The reader has what they paid for even if this fails, and the next launch finishes it.
+  if (outcome !== "pending") await billing.finish(transaction).catch(() => {});
+  return outcome;
+}
+
+async function payAndConfirm(services, productId, checkout) {
+  const { status, transaction } = await services.billing.purchase(productId, checkout);
+  if (status !== "purchased") return status;
+  try {
+    return await report(services, "billing.confirmPurchase", transaction);
+  } catch (error) {
+    throw mayPassLater(error) ? new Refusal("unconfirmed", UNCONFIRMED) : error;
+  }
+}
+
+/** Resolves to "granted", "pending" or "cancelled". `orderId` is for photos and video. */
+export async function buyProduct(services, { productId, orderId = null }) {
+  const { firebase, billing } = services;
+  await ensureUserId(firebase);
+  const choice = { store: billing.store, productId, orderId };
+  const checkout = await callServer(firebase, "billing.openCheckout", choice);
+
+  storesAtCheckout.add(billing);
+  const outcome = await payAndConfirm(services, productId, checkout).finally(() =>
+    storesAtCheckout.delete(billing),
+  );
+  if (outcome === "notYours") throw billingError("alreadyOwned");
+  if (outcome === "ended") throw notPossibleNow(ENDED);
+  return outcome;
+}
+
+/** Reports each payment that is still unfinished. One that fails does not hold up the others. */
+export async function confirmUnfinished(services) {
+  const result = { isAnyGranted: false, isAnyWaiting: false };
+  // Leaving the store's sheet brings the app to the front, and that payment reports itself.
+  if (storesAtCheckout.has(services.billing)) return result;
+
+  const unfinished = await services.billing.getTransactions();
+  for (const transaction of unfinished.filter(({ isPending }) => !isPending)) {
+    try {
+      const outcome = await report(services, "billing.confirmPurchase", transaction);
+      result.isAnyGranted ||= outcome === "granted";
+    } catch (error) {
+      result.isAnyWaiting ||= mayPassLater(error);
+    }
+  }
+  return result;
+}
+
+/** Brings the store account's subscription to this account, or throws the reason why not. */
+export async function restorePurchases(services) {
+  const subscriptions = await services.billing.restore();
+  if (subscriptions.length > 0) await ensureUserId(services.firebase);
+
+  const outcomes = [];
+  for (const transaction of subscriptions) {
+    outcomes.push(await report(services, "billing.restoreSubscription", transaction));
+  }
+  const { isAnyGranted } = await confirmUnfinished(services);
+  if (!isAnyGranted && !outcomes.includes("granted")) {
+    throw notPossibleNow(outcomes.includes("notYours") ? NOT_YOURS : NOTHING_TO_RESTORE);
+  }
+}

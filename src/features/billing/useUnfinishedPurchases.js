@@ -1,0 +1,42 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { SECOND } from "../../../functions/domain/time.js";
+import { useToast } from "../../components/Toast.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useServices } from "../../hooks/useServices.js";
+import { confirmUnfinished } from "./purchases.js";
+
+export const UNFINISHED_KEY = ["store", "unfinished"];
+
+/**
+ * Confirms payments that were cut off or approved later. As a query, it runs at launch, when the
+ * app returns to the front and when the signal comes back.
+ */
+export function useUnfinishedPurchases() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const toast = useToast();
+  const { userId } = useAccount();
+
+  async function confirmAndTell() {
+    const result = await confirmUnfinished(services);
+    if (result.isAnyGranted) {
+      toast("Pagamento confermato.");
+      queryClient.invalidateQueries({ queryKey: ["user"] });
+    }
+    return result;
+  }
+
+  useQuery({
+    queryKey: [...UNFINISHED_KEY, userId],
+    queryFn: confirmAndTell,
+    enabled: userId !== null,
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data?.isAnyWaiting ? 15 * SECOND : false),
+  });
+
+  useEffect(() => {
+    const checkAgain = () => queryClient.invalidateQueries({ queryKey: UNFINISHED_KEY });
+    return services.billing.onTransaction(checkAgain);
+  }, [services, queryClient]);
+}
