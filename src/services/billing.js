@@ -1,0 +1,146 @@
+import {
+  deepLinkToSubscriptions,
+  ErrorCode,
+  fetchProducts,
+  finishTransaction,
+  getAvailablePurchases,
+  getPendingTransactionsIOS,
+  initConnection,
+  purchaseUpdatedListener,
+  restorePurchases,
+} from "expo-iap";
+import { Platform } from "react-native";
+import { isPlan, PLANS } from "../../functions/domain/products.js";
+import { Refusal } from "../../functions/domain/refusal.js";
+import { billingError } from "../lib/billingError.js";
+import { basePlanOf, checkoutIdOf, payInStore } from "./storeCheckout.js";
+
+const STORE = Platform.OS === "ios" ? "apple" : "google";
+
+const FAILURES = {
+  [ErrorCode.NetworkError]: "unreachable",
+  [ErrorCode.ServiceError]: "unreachable",
+  [ErrorCode.ServiceDisconnected]: "unreachable",
+  [ErrorCode.ServiceTimeout]: "unreachable",
+  [ErrorCode.BillingUnavailable]: "unsupported",
+  [ErrorCode.IapNotAvailable]: "unsupported",
+  [ErrorCode.ItemUnavailable]: "notOnSale",
+  [ErrorCode.SkuNotFound]: "notOnSale",
+  [ErrorCode.AlreadyOwned]: "alreadyOwned",
+};
+
+// expo-iap reports these as errors, though nothing went wrong.
+const STATUSES = {
+  [ErrorCode.UserCancelled]: "cancelled",
+  [ErrorCode.DeferredPayment]: "pending",
+  [ErrorCode.Pending]: "pending",
+};
+
+// Connecting costs nothing when already connected, and mends a connection that was lost.
+function connected(operation) {
+  return async (...parameters) => {
+    try {
+      if (!(await initConnection())) throw billingError("unsupported");
+      return await operation(...parameters);
+    } catch (error) {
+      throw error instanceof Refusal ? error : billingError(FAILURES[error.code] ?? "unreachable");
+    }
+  };
+}
+
+// `purchaseToken` is the signed transaction on iOS, and Google's token on Android.
+function transactionOf(purchase) {
+  return {
+    store: STORE,
+    transactionId: STORE === "apple" ? purchase.transactionId : purchase.purchaseToken,
+    productId: purchase.productId,
+    proof: purchase.purchaseToken,
+    isPending: purchase.purchaseState === "pending",
+    purchase,
+  };
+}
+
+// Android also lists the products that it could not find, with no price.
+async function productsOnSale(productIds) {
+  const type = productIds.every(isPlan) ? "subs" : "in-app";
+  const products = await fetchProducts({ skus: productIds, type });
+  return products.filter((product) => product.displayPrice);
+}
+
+async function getPlans() {
+  const products = await productsOnSale(PLANS.map((plan) => plan.id));
+  return PLANS.flatMap((plan) => {
+    const product = products.find(({ id }) => id === plan.id);
+    if (!product) return [];
+    const { displayPrice, price } = basePlanOf(product) ?? product;
+    return [{ ...plan, price: displayPrice, amount: price }];
+  });
+}
+
+async function getPrices(productIds) {
+  const products = await productsOnSale(productIds);
+  return Object.fromEntries(products.map(({ id, displayPrice }) => [id, displayPrice]));
+}
+
+function resultOf(bought, checkoutId) {
+  if (bought.purchaseState === "pending") return { status: "pending" };
+  // In place of charging again, iOS can hand back an earlier payment that is still unfinished.
+  const isEarlierPayment = !isPlan(bought.productId) && checkoutIdOf(bought) !== checkoutId;
+  if (isEarlierPayment) throw billingError("alreadyOwned");
+  return { status: "purchased", transaction: transactionOf(bought) };
+}
+
+function resultOfError({ code }) {
+  if (!STATUSES[code]) throw billingError(FAILURES[code] ?? "failed");
+  return { status: STATUSES[code] };
+}
+
+async function purchase(productId, { checkoutId } = {}) {
+  const [product] = await productsOnSale([productId]);
+  if (!product) throw billingError("notOnSale");
+  const payment = payInStore(product, checkoutId);
+  return payment.then((bought) => resultOf(bought, checkoutId), resultOfError);
+}
+
+async function restore() {
+  await restorePurchases();
+  const transactions = (await getAvailablePurchases()).map(transactionOf);
+  return transactions.filter(({ productId, isPending }) => isPlan(productId) && !isPending);
+}
+
+// Google lists a consumable until it is consumed, and a subscription for as long as it runs.
+async function getTransactions() {
+  if (STORE === "apple") return (await getPendingTransactionsIOS()).map(transactionOf);
+  const owned = await getAvailablePurchases();
+  const isFinished = (bought) => isPlan(bought.productId) && bought.isAcknowledgedAndroid;
+  return owned.filter((bought) => !isFinished(bought)).map(transactionOf);
+}
+
+function finish(transaction) {
+  const isConsumable = !isPlan(transaction.productId);
+  return finishTransaction({ purchase: transaction.purchase, isConsumable });
+}
+
+function onTransaction(listener) {
+  const subscription = purchaseUpdatedListener(() => listener());
+  return () => subscription.remove();
+}
+
+/** Billing on the App Store and Google Play, as docs/billing.md describes it. */
+export function createBilling({ packageName }) {
+  function manageSubscription(planId) {
+    return deepLinkToSubscriptions({ skuAndroid: planId, packageNameAndroid: packageName });
+  }
+
+  return {
+    store: STORE,
+    getPlans: connected(getPlans),
+    getPrices: connected(getPrices),
+    purchase: connected(purchase),
+    restore: connected(restore),
+    getTransactions: connected(getTransactions),
+    finish: connected(finish),
+    manageSubscription: connected(manageSubscription),
+    onTransaction,
+  };
+}
