@@ -12,10 +12,23 @@ function optionsOf(source) {
   return { queryKey: source.key, meta: { keepOffline: source.keepOffline } };
 }
 
+export function readOptionsOf(db, source) {
+  return { ...optionsOf(source), queryFn: () => readFromServer(source.target(db)) };
+}
+
+/** What `useListeners` needs to keep a source's query up to date. */
+export function watchOf(queryClient, source) {
+  return {
+    key: source.key,
+    target: source.target,
+    onData: (data) => queryClient.setQueryData(source.key, data),
+    onError: () => queryClient.invalidateQueries({ queryKey: source.key }),
+  };
+}
+
 function useRead(source, options) {
   const { db } = useServices().firebase;
-  const queryFn = () => readFromServer(source.target(db));
-  return useQuery({ ...optionsOf(source), queryFn, ...options });
+  return useQuery({ ...readOptionsOf(db, source), ...options });
 }
 
 /** Reads a source, and again when its screen comes back to the front and the data is old. */
@@ -26,13 +39,7 @@ export function useFirestoreQuery(source, { enabled = true, ...options } = {}) {
 /** Keeps a source up to date for as long as the caller is mounted. It needs no screen. */
 export function useAppWideLiveQuery(source, { enabled = true, ...options } = {}) {
   const queryClient = useQueryClient();
-  const watch = {
-    key: source.key,
-    target: source.target,
-    onData: (data) => queryClient.setQueryData(source.key, data),
-    onError: () => queryClient.invalidateQueries({ queryKey: source.key }),
-  };
-  useListeners(enabled ? [watch] : []);
+  useListeners(enabled ? [watchOf(queryClient, source)] : []);
   return useRead(source, { ...options, enabled });
 }
 
