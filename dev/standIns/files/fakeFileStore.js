@@ -1,7 +1,6 @@
-import { once } from "node:events";
-import { request } from "node:http";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { LOOPBACK } from "../../emulators/suites.js";
+import { httpBytes } from "../../httpBytes.js";
 import { signatureOf } from "./signature.js";
 
 /** The file store on the stand-in at `url`, with the methods of functions/services/s3FileStore.js. */
@@ -14,15 +13,11 @@ export function createFakeFileStore(url) {
     return `/${file}?${new URLSearchParams({ expiresAt, signature, ...(source && { source }) })}`;
   }
 
-  // node:http, since the phone presets of Jest replace fetch with one that cannot carry bytes.
   async function send(method, file, { bytes, source, headers } = {}) {
     const address = url + signedPath(method, file, { size: bytes?.length, source });
-    const outgoing = request(address, { method, headers, agent: false }).end(bytes);
-    const [response] = await once(outgoing, "response");
-    const body = Buffer.concat(await response.toArray());
-    const status = response.statusCode;
+    const { status, ...reply } = await httpBytes(address, { method, headers, bytes });
     if (status >= 300) throw Object.assign(new Error(`${method} ${file}: ${status}`), { status });
-    return { headers: response.headers, body };
+    return reply;
   }
 
   async function put(file, contentType, { bytes = Buffer.alloc(0), source }) {

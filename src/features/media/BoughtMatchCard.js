@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { Fragment } from "react";
+import { Card } from "../../components/Card.js";
+import { Divider } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { formatShortDay } from "../../utils/dates.js";
+import { matchTitleOf } from "../matches/labels.js";
+import { BoughtPhotoRow } from "./BoughtPhoto.js";
+import { VideoRow, WatchButton } from "./VideoRow.js";
+
+/** All that the reader owns of one match, as `groupByMatch` gives it. */
+export function BoughtMatchCard({ group }) {
+  const navigation = useNavigation();
+  const { id: matchId, match, photos, videos } = group;
+
+  function openPhoto(photo) {
+    navigation.navigate("PhotoViewer", { matchId, mediaId: photo.id, boughtPhotos: photos });
+  }
+
+  return (
+    <Card list>
+      <ListRow
+        title={matchTitleOf(match)}
+        subtitle={`${match.competition.name} · ${formatShortDay(match.day)}`}
+        onPress={() => navigation.navigate("Match", { matchId, tab: "media" })}
+      />
+      {videos.map((video) => (
+        <Fragment key={video.id}>
+          <Divider />
+          <VideoRow video={video}>
+            <WatchButton video={video} match={match} />
+          </VideoRow>
+        </Fragment>
+      ))}
+      {photos.map((photo, index) => (
+        <Fragment key={photo.id}>
+          <Divider />
+          <BoughtPhotoRow photo={photo} number={index + 1} onOpen={() => openPhoto(photo)} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

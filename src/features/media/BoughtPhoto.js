@@ -1,0 +1,102 @@
+import { useMutation } from "@tanstack/react-query";
+import { StyleSheet } from "react-native";
+import { Button, IconButton } from "../../components/Button.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
+import { ProgressBar } from "../../components/ProgressBar.js";
+import { useToast } from "../../components/Toast.js";
+import { useServices } from "../../hooks/useServices.js";
+import { messageOf } from "../../lib/errors.js";
+import { describeItem } from "./labels.js";
+import { Thumbnail } from "./Thumbnail.js";
+import { useOriginalPhoto } from "./useOriginalPhoto.js";
+
+function useHandOver(original) {
+  const { files } = useServices();
+  const toast = useToast();
+  const handOver = useMutation({
+    async mutationFn(give) {
+      const uri = await original.download();
+      if (uri) await give(uri);
+    },
+    onError: (error) => toast(messageOf(error), "error"),
+  });
+
+  async function save(uri) {
+    if (await files.savePhoto(uri)) toast("Foto salvata.");
+  }
+
+  return {
+    isBusy: handOver.isPending,
+    share: () => handOver.mutate(files.sharePhoto),
+    save: () => handOver.mutate(save),
+  };
+}
+
+export function BoughtPhotoRow({ photo, number, onOpen }) {
+  const original = useOriginalPhoto(photo);
+  const { isBusy, share, save } = useHandOver(original);
+  const name = `la foto ${number}`;
+
+  const actions = original.isDownloading ? (
+    <IconButton icon="close" label="Annulla il download" onPress={original.cancel} />
+  ) : (
+    <Row gap={0}>
+      <IconButton
+        icon="download-outline"
+        label={`Salva ${name}`}
+        disabled={isBusy}
+        onPress={save}
+      />
+      <IconButton
+        icon="share-outline"
+        label={`Condividi ${name}`}
+        disabled={isBusy}
+        onPress={share}
+      />
+    </Row>
+  );
+  return (
+    <>
+      <ListRow
+        title={`Foto ${number}`}
+        subtitle={describeItem(photo)}
+        leading={<Thumbnail url={photo.thumbnailUrl} />}
+        trailing={actions}
+        onPress={onOpen}
+      />
+      {original.isDownloading && <ProgressBar label="Download" progress={original.progress} />}
+    </>
+  );
+}
+
+/** The viewer's buttons for a bought photo. They start its download, so that it shows unmarked. */
+export function BoughtPhotoActions({ photo }) {
+  const original = useOriginalPhoto(photo, { enabled: true });
+  const { isBusy, share, save } = useHandOver(original);
+  return (
+    <Row>
+      {original.isDownloading && (
+        <Stack style={styles.floatingBar}>
+          <ProgressBar label="Download" progress={original.progress} />
+        </Stack>
+      )}
+      <Stack grow>
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label="Salva"
+          disabled={isBusy}
+          onPress={save}
+        />
+      </Stack>
+      <Stack grow>
+        <Button icon="share-outline" label="Condividi" disabled={isBusy} onPress={share} />
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  floatingBar: { position: "absolute", top: -16, left: 0, right: 0 },
+});

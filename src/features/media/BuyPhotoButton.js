@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { PHOTO_PACKS } from "../../../functions/domain/products.js";
+import { Button } from "../../components/Button.js";
+import { useOffer } from "./Offers.js";
+
+const [SINGLE_PHOTO] = PHOTO_PACKS;
+
+export function BuyPhotoButton({ photo }) {
+  const navigation = useNavigation();
+  const { price, canBuy } = useOffer(SINGLE_PHOTO);
+  const choice = { matchId: photo.matchId, productId: SINGLE_PHOTO.id, photos: [photo] };
+  return (
+    <Button
+      label={price ? `Acquista questa foto · ${price}` : "Acquista questa foto"}
+      disabled={!canBuy}
+      onPress={() => navigation.navigate("Purchase", choice)}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { useRef, useState } from "react";
+import { FlatList, Image, StyleSheet, useWindowDimensions, View } from "react-native";
+import { IconButton } from "../../components/Button.js";
+import { colors, sizes, space } from "../../theme/tokens.js";
+import { PinchToZoom } from "./PinchToZoom.js";
+import { useOriginalPhoto } from "./useOriginalPhoto.js";
+
+// Each sharper picture covers the one before as it arrives.
+function Photo({ photo, number, width, height }) {
+  const original = useOriginalPhoto(photo);
+  const layers = [photo.thumbnailUrl, photo.previewUrl, original.uri].filter(Boolean);
+  return (
+    <View accessible role="img" aria-label={`Foto ${number}`} style={styles.photo}>
+      <PinchToZoom width={width} height={height}>
+        {layers.map((uri) => (
+          <Image
+            key={uri}
+            source={{ uri }}
+            resizeMode="contain"
+            resizeMethod="resize"
+            resizeMultiplier={2}
+            style={StyleSheet.absoluteFill}
+          />
+        ))}
+      </PinchToZoom>
+    </View>
+  );
+}
+
+/** Photos one to a screen, turned by a swipe or by the arrows. */
+export function PhotoPager({ photos, index, onTurn, onEndReached }) {
+  const list = useRef(null);
+  const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+  const [firstIndex] = useState(index);
+
+  function followScroll({ nativeEvent }) {
+    const shown = photos[Math.round(nativeEvent.contentOffset.x / width)];
+    if (shown) onTurn(shown);
+  }
+
+  function turnTo(newIndex) {
+    list.current.scrollToIndex({ index: newIndex, animated: false });
+    onTurn(photos[newIndex]);
+  }
+
+  return (
+    <View style={styles.pager} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <FlatList
+        ref={list}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={photos}
+        initialScrollIndex={firstIndex}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(data, position) => ({
+          length: width,
+          offset: width * position,
+          index: position,
+        })}
+        renderItem={({ item, index: position }) => (
+          <Photo photo={item} number={position + 1} width={width} height={height} />
+        )}
+        onScroll={followScroll}
+        onEndReached={onEndReached}
+      />
+      {index > 0 && (
+        <IconButton
+          icon="chevron-back"
+          label="Foto precedente"
+          color={colors.text}
+          onPress={() => turnTo(index - 1)}
+          style={[styles.arrow, styles.previous]}
+        />
+      )}
+      {index < photos.length - 1 && (
+        <IconButton
+          icon="chevron-forward"
+          label="Foto successiva"
+          color={colors.text}
+          onPress={() => turnTo(index + 1)}
+          style={[styles.arrow, styles.next]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+  photo: { overflow: "hidden" },
+  arrow: {
+    position: "absolute",
+    bottom: space.gutter,
+    borderRadius: sizes.target / 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  previous: { left: space.gutter },
+  next: { right: space.gutter },
+});

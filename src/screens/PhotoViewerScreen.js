@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { Page } from "../components/Page.js";
+import { QueryState } from "../components/QueryState.js";
+import { EmptyState } from "../components/EmptyState.js";
+import { BoughtPhotoActions } from "../features/media/BoughtPhoto.js";
+import { BuyPhotoButton } from "../features/media/BuyPhotoButton.js";
+import { describeItem } from "../features/media/labels.js";
+import { PhotoPager } from "../features/media/PhotoPager.js";
+import { useMatchPhotos, useOwnedMedia } from "../features/media/useMatchMedia.js";
+
+/** Shows a match's gallery, or only the `boughtPhotos` that My Media hands over. */
+export default function PhotoViewerScreen({ route }) {
+  const { matchId, mediaId, boughtPhotos } = route.params;
+  const gallery = useMatchPhotos(matchId, { enabled: !boughtPhotos });
+  const owned = useOwnedMedia(matchId);
+  const [shownId, setShownId] = useState(mediaId);
+
+  const photos = boughtPhotos ?? gallery.data ?? [];
+  const photo = photos.find(({ id }) => id === shownId) ?? photos[0];
+  if (!photo) {
+    return (
+      <Page title="Foto">
+        <QueryState query={gallery}>
+          {() => <EmptyState icon="images-outline" title="Queste foto non sono più in vendita" />}
+        </QueryState>
+      </Page>
+    );
+  }
+
+  function readNextPage() {
+    if (!boughtPhotos && gallery.hasNextPage && !gallery.isFetching) gallery.fetchNextPage();
+  }
+
+  const index = photos.indexOf(photo);
+  const Actions = boughtPhotos || owned.ids.has(photo.id) ? BoughtPhotoActions : BuyPhotoButton;
+  return (
+    <Page
+      title={`Foto ${index + 1}`}
+      subtitle={`Originale ${describeItem(photo)}`}
+      footer={<Actions key={photo.id} photo={photo} />}
+    >
+      <PhotoPager
+        photos={photos}
+        index={index}
+        onTurn={({ id }) => setShownId(id)}
+        onEndReached={readNextPage}
+      />
+    </Page>
+  );
+}

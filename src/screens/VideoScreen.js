@@ -1,0 +1,30 @@
+import { VideoView } from "expo-video";
+import { StyleSheet } from "react-native";
+import { Button } from "../components/Button.js";
+import { ErrorNotice } from "../components/Notice.js";
+import { Page } from "../components/Page.js";
+import { VIDEO_TITLE } from "../features/media/labels.js";
+import { useBoughtVideo } from "../features/media/useBoughtVideo.js";
+
+const FULL_SCREEN = { enable: true, orientation: "landscape" };
+
+export default function VideoScreen({ route }) {
+  const { mediaId, title } = route.params;
+  const { player, error, retry } = useBoughtVideo(mediaId);
+
+  const footer = error && (
+    <>
+      <ErrorNotice error={error} />
+      <Button variant="secondary" label="Riprova" onPress={retry} />
+    </>
+  );
+  return (
+    <Page title={VIDEO_TITLE} subtitle={title} footer={footer}>
+      <VideoView player={player} fullscreenOptions={FULL_SCREEN} style={styles.video} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { width: "100%", height: "100%" },
+});

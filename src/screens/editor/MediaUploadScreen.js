@@ -1,0 +1,78 @@
+import { Button, IconButton } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Page } from "../../components/Page.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { matchTitleOf } from "../../features/matches/labels.js";
+import { matchSource } from "../../features/matches/queries.js";
+import { AddMediaCard } from "../../features/media/AddMediaCard.js";
+import { PhotoGrid } from "../../features/media/PhotoGrid.js";
+import { isUnderWay } from "../../features/media/uploadQueue.js";
+import { UploadsCard } from "../../features/media/UploadsCard.js";
+import { useMatchPhotos, useMatchVideo } from "../../features/media/useMatchMedia.js";
+import { useMatchUploads } from "../../features/media/useMatchUploads.js";
+import { useWithdrawal } from "../../features/media/useWithdrawal.js";
+import { VideoRow } from "../../features/media/VideoRow.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { colors } from "../../theme/tokens.js";
+
+const NO_PHOTOS = {
+  icon: "camera-outline",
+  title: "Nessuna foto in vendita",
+  sentence: "Conferma le liberatorie e carica le foto: alla filigrana pensiamo noi.",
+};
+
+export default function MediaUploadScreen({ route }) {
+  const { matchId } = route.params;
+  const { data: match } = useFirestoreQuery(matchSource(matchId));
+  const { data: video } = useMatchVideo(matchId);
+  const photos = useMatchPhotos(matchId);
+  const { uploads, queue, picking } = useMatchUploads(matchId);
+  const { chosenIds, toggle, withdraw, isBusy } = useWithdrawal(matchId);
+  const isSendingVideo = uploads.some((upload) => upload.kind === "video" && isUnderWay(upload));
+
+  const header = (
+    <>
+      <AddMediaCard picking={picking} hasVideo={Boolean(video) || isSendingVideo} />
+      {uploads.length > 0 && <UploadsCard uploads={uploads} queue={queue} />}
+      {(video || photos.data?.length > 0) && <SectionLabel>In vendita</SectionLabel>}
+      {video && (
+        <Card list>
+          <VideoRow video={video}>
+            <IconButton
+              icon="trash-outline"
+              color={colors.red}
+              label="Togli il video dalla vendita"
+              disabled={isBusy}
+              onPress={() => withdraw([video.id])}
+            />
+          </VideoRow>
+        </Card>
+      )}
+    </>
+  );
+  const footer = chosenIds.length > 0 && (
+    <Button
+      variant="destructive"
+      label={`Togli ${chosenIds.length} foto dalla vendita`}
+      busy={isBusy}
+      onPress={() => withdraw(chosenIds)}
+    />
+  );
+
+  return (
+    <Page
+      title="Foto e video"
+      subtitle={match && matchTitleOf(match)}
+      query={photos}
+      footer={footer}
+    >
+      <PhotoGrid
+        query={photos}
+        chosenIds={chosenIds}
+        onPress={toggle}
+        header={header}
+        empty={NO_PHOTOS}
+      />
+    </Page>
+  );
+}
