@@ -8,11 +8,16 @@ export function savedDraft(stored, { fields, ...form }, now) {
   return { published: null, ...stored, fields, savedAt: now, ...nextVersion(stored, form) };
 }
 
+/** Whether `other` has the same value for each of `fields`. */
+export function isSameText(fields, other) {
+  const isSame = (name) => JSON.stringify(fields[name]) === JSON.stringify(other[name]);
+  return Object.keys(fields).every(isSame);
+}
+
 /** "draft", "published", or "changed" when readers still see an earlier text. */
 export function draftStatusOf({ fields, published }) {
   if (!published) return "draft";
-  const isSame = (name) => JSON.stringify(fields[name]) === JSON.stringify(published[name]);
-  return Object.keys(fields).every(isSame) ? "published" : "changed";
+  return isSameText(fields, published) ? "published" : "changed";
 }
 
 /** A correction keeps the byline and the date, and notes when it was made. */

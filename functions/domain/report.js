@@ -12,3 +12,8 @@ export const reportSchema = z.object({
 });
 
 export const teamAnalysisSchema = z.object({ body: requiredText("Analisi", LONGEST_ANALYSIS) });
+
+/** The players whose names are links in a match's report. */
+export function playersNamedIn(sheet) {
+  return sheet.playerIds.map((id) => ({ id, name: sheet.people[id].name }));
+}

@@ -1,4 +1,5 @@
 import { notFound } from "../../domain/refusal.js";
+import { playersNamedIn } from "../../domain/report.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEntitlement } from "../../lib/guards.js";
 import { readReport } from "./reportDrafts.js";
@@ -13,6 +14,5 @@ export async function getReport(context, request) {
   const { sheet, draft } = await readReport(context.db, matchId);
   if (!draft?.published) throw notFound("La cronaca di questa partita non è pubblicata.");
 
-  const players = sheet.playerIds.map((id) => ({ id, name: sheet.people[id].name }));
-  return { ...draft.published, players };
+  return { ...draft.published, players: playersNamedIn(sheet) };
 }

@@ -2,28 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { dayOf } from "../../../functions/domain/time.js";
 import { Card } from "../../components/Card.js";
-import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
-import { colors, space } from "../../theme/tokens.js";
+import { colors } from "../../theme/tokens.js";
 import { formatShortDay } from "../../utils/dates.js";
 import { bylineOf } from "../articles/ArticleHeading.js";
-import { COLUMN_COLORS, ColumnBadge } from "./ColumnBadge.js";
-import { filingLabelOf } from "./labels.js";
+import { ColumnTitle } from "./ColumnTitle.js";
 
 /** A published entry, which opens its article. It needs no `body`, as feed items carry none. */
 export const ColumnCard = memo(function ColumnCard({ column }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate("Column", { columnId: column.id })}>
-      <Row gap={space.medium}>
-        <ColumnBadge kind={column.kind} />
-        <Stack grow gap={2}>
-          <Text variant="label" color={COLUMN_COLORS[column.kind]}>
-            {filingLabelOf(column)}
-          </Text>
-          <Text variant="cardTitle">{column.title}</Text>
-        </Stack>
-      </Row>
+      <ColumnTitle column={column} />
       <Text color={colors.secondary} numberOfLines={2}>
         {column.excerpt}
       </Text>

@@ -7,3 +7,9 @@ export function filingLabelOf({ kind, category, matchday }) {
   const parts = [CATEGORY_LABELS[category], matchday && formatMatchday(matchday)].filter(Boolean);
   return parts.length > 0 ? parts.join(" · ") : COLUMN_LABELS[kind];
 }
+
+/** A message that makes sense in a chat, also to whoever cannot open its link. */
+export function columnShareTextOf(column) {
+  const labels = new Set([COLUMN_LABELS[column.kind], filingLabelOf(column)]);
+  return [column.title, [...labels].join(" · "), `tribunetta://rubrica/${column.id}`].join("\n");
+}

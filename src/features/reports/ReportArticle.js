@@ -4,16 +4,16 @@ import { space } from "../../theme/tokens.js";
 import { ArticleBody } from "../articles/ArticleBody.js";
 import { ArticleHeading } from "../articles/ArticleHeading.js";
 
-export function ReportArticle({ report, onOpenPlayer }) {
-  const links = { players: report.players, onOpenPlayer };
+export function ReportArticle({ article, onOpenPlayer }) {
+  const links = { players: article.players, onOpenPlayer };
   return (
     <Stack gap={space.gutter}>
-      <ArticleHeading kicker="La cronaca" article={report} />
+      <ArticleHeading kicker="La cronaca" article={article} />
       <Divider />
-      <ArticleBody text={report.body} {...links} />
-      {report.analysis ? (
+      <ArticleBody text={article.body} {...links} />
+      {article.analysis ? (
         <Card title="L'analisi">
-          <ArticleBody text={report.analysis} {...links} />
+          <ArticleBody text={article.analysis} {...links} />
         </Card>
       ) : null}
     </Stack>

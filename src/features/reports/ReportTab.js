@@ -21,7 +21,7 @@ function PublishedReport({ match }) {
   if (report.error?.code === "not-found") return <NoReport match={match} />;
   return (
     <QueryState query={report}>
-      {(published) => <ReportArticle report={published} onOpenPlayer={openPlayer} />}
+      {(published) => <ReportArticle article={published} onOpenPlayer={openPlayer} />}
     </QueryState>
   );
 }

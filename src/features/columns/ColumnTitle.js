@@ -1,12 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { COLUMN_LABELS } from "../../../functions/domain/column.js";
 import { Icon } from "../../components/Icon.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
-import { colors, radius, sizes, tint } from "../../theme/tokens.js";
+import { colors, radius, sizes, space, tint } from "../../theme/tokens.js";
+import { filingLabelOf } from "./labels.js";
 
-export const COLUMN_COLORS = { top5plus1: colors.cyan, gemme: colors.green };
+const COLUMN_COLORS = { top5plus1: colors.cyan, gemme: colors.green };
 
-export function ColumnBadge({ kind }) {
+function ColumnBadge({ kind }) {
   const color = COLUMN_COLORS[kind];
   const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
   return (
@@ -19,6 +21,20 @@ export function ColumnBadge({ kind }) {
         </Text>
       )}
     </View>
+  );
+}
+
+export function ColumnTitle({ column }) {
+  return (
+    <Row gap={space.medium}>
+      <ColumnBadge kind={column.kind} />
+      <Stack grow gap={2}>
+        <Text variant="label" color={COLUMN_COLORS[column.kind]}>
+          {filingLabelOf(column)}
+        </Text>
+        <Text variant="cardTitle">{column.title || "Senza titolo"}</Text>
+      </Stack>
+    </Row>
   );
 }
 

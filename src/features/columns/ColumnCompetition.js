@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import { Card } from "../../components/Card.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { competitionSource } from "../competitions/queries.js";
+import { CompetitionRow } from "../pickers/EntityRows.js";
+
+export function ColumnCompetition({ competitionId }) {
+  const navigation = useNavigation();
+  const { data: competition } = useFirestoreQuery(competitionSource(competitionId));
+  if (!competition) return null;
+
+  return (
+    <>
+      <SectionLabel>Classifica e marcatori</SectionLabel>
+      <Card list>
+        <CompetitionRow
+          entity={competition}
+          onPress={() => navigation.navigate("Competition", { competitionId })}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { columnSource } from "./queries.js";
+
+function listedColumn(queryClient, columnId) {
+  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: ["columns"] })) {
+    const column = state.data?.pages.flat().find(({ id }) => id === columnId);
+    if (column) return { initialData: column, initialDataUpdatedAt: state.dataUpdatedAt };
+  }
+  return {};
+}
+
+/** A published entry. One that a list has read already opens at once, and with no signal too. */
+export function useColumn(columnId) {
+  const queryClient = useQueryClient();
+  return useFirestoreQuery(columnSource(columnId), listedColumn(queryClient, columnId));
+}

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { useServerMutation } from "../../hooks/useServer.js";
+
+/**
+ * Rates the `stored` performances one after the other. `kept` holds the ratings that differ from
+ * the stored ones; those of a player who has since left the line-up are not sent.
+ */
+export function useRatingsForm(matchId, stored, kept) {
+  const saveRatings = useServerMutation("reports.saveRatings");
+  const [turn, setTurn] = useState({ playerId: null, isTapped: false });
+  const changes = kept.value ?? {};
+  const isChanged = ({ playerId }) => playerId in changes;
+
+  const performances = stored.map((performance) =>
+    isChanged(performance)
+      ? { ...performance, rating: changes[performance.playerId] }
+      : performance,
+  );
+  const chosen =
+    performances.find(({ playerId }) => playerId === turn.playerId) ??
+    performances.find(({ rating }) => rating === null) ??
+    performances[0];
+
+  function rate(rating) {
+    if (saveRatings.isPending) return;
+
+    const index = performances.indexOf(chosen);
+    const nextChanges = { ...changes, [chosen.playerId]: rating };
+    if (rating === stored[index].rating) delete nextChanges[chosen.playerId];
+    kept.keep(Object.keys(nextChanges).length > 0 ? nextChanges : null);
+
+    const next = performances[index + 1] ?? chosen;
+    setTurn({ playerId: next.playerId, isTapped: false });
+  }
+
+  function save(callbacks) {
+    const changed = performances.filter(isChanged);
+    const ratings = Object.fromEntries(changed.map(({ playerId, rating }) => [playerId, rating]));
+    saveRatings.mutate({ matchId, ratings }, callbacks);
+  }
+
+  return {
+    performances,
+    chosen,
+    reachedId: turn.isTapped ? null : turn.playerId,
+    choose: (playerId) => setTurn({ playerId, isTapped: true }),
+    rate,
+    save,
+    isSaving: saveRatings.isPending,
+    error: saveRatings.error,
+  };
+}

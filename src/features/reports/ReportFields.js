@@ -1,0 +1,48 @@
+import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { isWhistle, publicTimelineOf } from "../../../functions/domain/match/events.js";
+import { sideOf, teamOn } from "../../../functions/domain/match/sides.js";
+import { playersNamedIn } from "../../../functions/domain/report.js";
+import { ListRow } from "../../components/ListRow.js";
+import { ArticleFields, ProseField } from "../articles/ArticleFields.js";
+import { useMatchSheet } from "../console/useMatchSheet.js";
+import { Menu } from "../desk/Menu.js";
+import { EventIcon } from "../matches/EventIcon.js";
+import { eventLabelOf } from "../matches/labels.js";
+import { ReportArticle } from "./ReportArticle.js";
+
+/** Goals and cards, so that the writer need not leave the text to check a name or a minute. */
+function Notebook({ match, sheet }) {
+  const events = publicTimelineOf(sheet).filter((event) => !isWhistle(event));
+  return (
+    <Menu label="Il taccuino">
+      {events.map((event) => (
+        <ListRow
+          key={event.id}
+          leading={<EventIcon event={event} />}
+          title={`${formatMinute(event)} ${event.playerName ?? "Giocatore non indicato"}`.trim()}
+          subtitle={`${eventLabelOf(event)} · ${teamOn(match, sideOf(match, event.teamId)).name}`}
+        />
+      ))}
+    </Menu>
+  );
+}
+
+export function ReportFields({ id: matchId }) {
+  const { data: state } = useMatchSheet(matchId);
+  return (
+    <>
+      <ArticleFields />
+      <ProseField
+        name="analysis"
+        label="Analisi"
+        hint="Facoltativa: moduli, mosse e chiavi della partita."
+      />
+      {state && <Notebook {...state} />}
+    </>
+  );
+}
+
+export function ReportPreview({ id: matchId, article }) {
+  const { data: state } = useMatchSheet(matchId);
+  return <ReportArticle article={{ ...article, players: state && playersNamedIn(state.sheet) }} />;
+}

@@ -1,0 +1,43 @@
+import { COLUMN_LABELS } from "../../functions/domain/column.js";
+import { IconButton } from "../components/Button.js";
+import { ScrollPage } from "../components/Page.js";
+import { QueryState } from "../components/QueryState.js";
+import { ColumnArticle } from "../features/columns/ColumnArticle.js";
+import { ColumnCompetition } from "../features/columns/ColumnCompetition.js";
+import { columnShareTextOf } from "../features/columns/labels.js";
+import { useColumn } from "../features/columns/useColumn.js";
+import { useServices } from "../hooks/useServices.js";
+
+export default function ColumnScreen({ navigation, route }) {
+  const { dialogs } = useServices();
+  const query = useColumn(route.params.columnId);
+  const openPlayer = (playerId) => navigation.navigate("Player", { playerId });
+  const openColumns = () => navigation.popTo("Tabs", { screen: "Columns" });
+
+  const missing = {
+    icon: "newspaper-outline",
+    title: "Articolo non disponibile",
+    sentence: "La redazione lo ha ritirato, o il collegamento non è corretto.",
+    action: { label: "Vai alle rubriche", variant: "secondary", onPress: openColumns },
+  };
+  const share = query.data && (
+    <IconButton
+      icon="share-outline"
+      label="Condividi"
+      onPress={() => dialogs.shareText(columnShareTextOf(query.data))}
+    />
+  );
+
+  return (
+    <ScrollPage title={COLUMN_LABELS[query.data?.kind] ?? "Rubrica"} query={query} actions={share}>
+      <QueryState query={query} missing={missing}>
+        {(column) => (
+          <>
+            <ColumnArticle article={column} onOpenPlayer={openPlayer} />
+            {column.competitionId && <ColumnCompetition competitionId={column.competitionId} />}
+          </>
+        )}
+      </QueryState>
+    </ScrollPage>
+  );
+}

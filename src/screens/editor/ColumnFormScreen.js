@@ -1,0 +1,48 @@
+import { COLUMN_LABELS } from "../../../functions/domain/column.js";
+import { ColumnArticle } from "../../features/columns/ColumnArticle.js";
+import { blankColumn, ColumnFields } from "../../features/columns/ColumnFields.js";
+import { HandOverRow } from "../../features/desk/HandOverRow.js";
+import { TaskRow } from "../../features/desk/Menu.js";
+import { DraftPage } from "../../features/drafts/DraftPage.js";
+import { COLUMN_DRAFT } from "../../features/drafts/draftKinds.js";
+import { useServerMutation } from "../../hooks/useServer.js";
+import { colors } from "../../theme/tokens.js";
+
+const DELETE_QUESTION = {
+  title: "Eliminare l'articolo?",
+  message: "Sparisce per te e per i lettori, e non si può recuperare.",
+  confirmLabel: "Elimina",
+  destructive: true,
+};
+
+/** A new entry is opened with a fresh `columnId` and its `kind`. */
+export default function ColumnFormScreen({ route }) {
+  const { columnId, kind } = route.params;
+  const remove = useServerMutation("columns.remove");
+
+  const menuRows = (close) => [
+    <HandOverRow key="handOver" kind="column" id={columnId} onDone={close} />,
+    <TaskRow
+      key="remove"
+      icon="trash-outline"
+      title="Elimina l'articolo"
+      color={colors.red}
+      question={DELETE_QUESTION}
+      run={() => remove.mutateAsync({ id: columnId })}
+      done="Articolo eliminato."
+      onDone={close}
+    />,
+  ];
+
+  return (
+    <DraftPage
+      id={columnId}
+      kind={COLUMN_DRAFT}
+      title={COLUMN_LABELS[kind] ?? "Rubrica"}
+      blank={blankColumn(kind ?? "gemme")}
+      Fields={ColumnFields}
+      Preview={ColumnArticle}
+      menuRows={menuRows}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { performancesOf, ratingsSchema } from "../../../functions/domain/rating.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { ScrollPage } from "../../components/Page.js";
+import { QueryPlaceholder } from "../../components/QueryState.js";
+import { useMatchSheet } from "../../features/console/useMatchSheet.js";
+import { scorelineOf } from "../../features/matches/labels.js";
+import { RatingsForm } from "../../features/ratings/RatingsForm.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useKeptOnPhone } from "../../hooks/useKeptOnPhone.js";
+
+const KEPT_RATINGS = { name: "ratings", schema: ratingsSchema };
+
+function NobodyToRate({ match, navigation }) {
+  const { userId } = useAccount();
+  if (match.status !== "finished") {
+    return (
+      <EmptyState
+        icon="time-outline"
+        title="Partita non terminata"
+        sentence="I voti si danno dopo il fischio finale."
+      />
+    );
+  }
+  const openLineup = () => navigation.navigate("Lineup", { matchId: match.id });
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="Mancano le distinte"
+      sentence="Può avere un voto solo chi è sceso in campo."
+      action={match.ownerId === userId && { label: "Compila le distinte", onPress: openLineup }}
+    />
+  );
+}
+
+export default function RatingsFormScreen({ navigation, route }) {
+  const { matchId } = route.params;
+  const matchSheet = useMatchSheet(matchId);
+  const kept = useKeptOnPhone(KEPT_RATINGS, matchId);
+  const state = kept.value === undefined ? undefined : matchSheet.data;
+  const stored = state ? performancesOf(state) : [];
+  const page = {
+    title: "Pagelle",
+    subtitle: state && scorelineOf(state.match),
+    closeLabel: "Chiudi",
+  };
+
+  if (stored.length === 0) {
+    return (
+      <ScrollPage {...page}>
+        {state ? (
+          <NobodyToRate match={state.match} navigation={navigation} />
+        ) : (
+          <QueryPlaceholder query={matchSheet} />
+        )}
+      </ScrollPage>
+    );
+  }
+  return (
+    <RatingsForm
+      match={state.match}
+      stored={stored}
+      kept={kept}
+      onRefused={() => matchSheet.refetch()}
+      {...page}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { DraftPage } from "../../features/drafts/DraftPage.js";
+import { ANALYSIS_DRAFT } from "../../features/drafts/draftKinds.js";
+import { TeamAnalysisFields, TeamAnalysisPreview } from "../../features/reports/TeamAnalysis.js";
+import { teamSource } from "../../features/teams/queries.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+
+const BLANK_ANALYSIS = { body: "" };
+
+export default function TeamAnalysisFormScreen({ route }) {
+  const { teamId } = route.params;
+  const { data: team } = useFirestoreQuery(teamSource(teamId));
+
+  return (
+    <DraftPage
+      id={teamId}
+      kind={ANALYSIS_DRAFT}
+      title="Analisi della squadra"
+      subtitle={team && `${team.name} · ${CATEGORY_LABELS[team.category]}`}
+      blank={BLANK_ANALYSIS}
+      Fields={TeamAnalysisFields}
+      Preview={TeamAnalysisPreview}
+    />
+  );
+}
