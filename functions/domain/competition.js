@@ -1,11 +1,13 @@
 import { CATEGORIES, CATEGORY_LABELS, categorySchema, defaultMatchLength } from "./categories.js";
 import { idSchema, requiredText, wholeNumber, z } from "./schema.js";
-import { searchTermsOf, wordsOf } from "./search.js";
+import { compareNames, searchTermsOf, wordsOf } from "./search.js";
 import { chosenTeamSchema, teamSummaryOf } from "./team.js";
 import { seasonStartingIn } from "./time.js";
 import { FIRST_VERSION, versionAfter } from "./versioning.js";
 
 export const MOST_TEAMS = 40;
+export const MOST_PENALTIES = 100;
+export const MOST_ZONES = 8;
 
 const NOT_LISTED_MESSAGE = "La squadra non è iscritta a questa competizione.";
 const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
@@ -75,9 +77,12 @@ const fieldsSchema = z.object({
   tieBreak: z
     .enum(["goalDifference", "headToHead"], "Scegli il criterio di parità.")
     .default("goalDifference"),
-  penalties: z.array(penaltySchema).max(100, "Al massimo 100 penalizzazioni.").default([]),
+  penalties: z
+    .array(penaltySchema)
+    .max(MOST_PENALTIES, `Al massimo ${MOST_PENALTIES} penalizzazioni.`)
+    .default([]),
   exclusions: z.array(exclusionSchema).max(MOST_TEAMS, "Troppe squadre escluse.").default([]),
-  zones: z.array(zoneSchema).max(8, "Al massimo 8 zone.").default([]),
+  zones: z.array(zoneSchema).max(MOST_ZONES, `Al massimo ${MOST_ZONES} zone.`).default([]),
 });
 
 export const competitionSchema = fieldsSchema.superRefine(checkTableRules);
@@ -98,20 +103,27 @@ export function competitionWith(competition, fields, teams) {
   };
 }
 
-/** The lists of a competition, or of its form, without what they say about one team. */
-export function listsWithoutTeam({ teamIds, penalties, exclusions }, teamId) {
-  const isAboutAnother = (rule) => rule.teamId !== teamId;
+/** A competition's teams by name, each with its id. */
+export function entrantsOf({ teams }) {
+  return Object.entries(teams)
+    .map(([id, team]) => ({ ...team, id }))
+    .sort((first, second) => compareNames(first.name, second.name));
+}
+
+/** A competition, or its fields, without the penalties and exclusions of teams that have left. */
+export function withoutRulesOfLeavers(competition) {
+  const isOfEntrant = ({ teamId }) => competition.teamIds.includes(teamId);
   return {
-    teamIds: teamIds.filter((id) => id !== teamId),
-    penalties: penalties.filter(isAboutAnother),
-    exclusions: exclusions.filter(isAboutAnother),
+    ...competition,
+    penalties: competition.penalties.filter(isOfEntrant),
+    exclusions: competition.exclusions.filter(isOfEntrant),
   };
 }
 
 export function withoutTeam(competition, teamId) {
-  const { [teamId]: removed, ...teams } = competition.teams;
-  const lists = listsWithoutTeam(competition, teamId);
-  return { ...competition, ...lists, teams, ...versionAfter(competition) };
+  const { [teamId]: leaver, ...teams } = competition.teams;
+  const teamIds = competition.teamIds.filter((id) => id !== teamId);
+  return withoutRulesOfLeavers({ ...competition, teamIds, teams, ...versionAfter(competition) });
 }
 
 export function competitionSearchText({ name, category }) {

@@ -2,8 +2,8 @@ import { idSchema, z } from "./schema.js";
 
 /** The three parts of a match, by the field that names the owner of each. */
 export const PART_LABELS = {
-  ownerId: "Cronaca e risultato",
-  reportOwnerId: "Articolo e pagelle",
+  ownerId: "Diretta e risultato",
+  reportOwnerId: "Cronaca e pagelle",
   mediaOwnerId: "Foto e video",
 };
 

@@ -1,10 +1,16 @@
+import { idSchema, z } from "./schema.js";
 import { seasonStartingIn } from "./time.js";
 
 // Under 19 has no next step: which of its players reach the first team is the club's choice.
 const NEXT_CATEGORIES = { u14: "u15", u15: "u16", u16: "u17", u17: "u19" };
 const AGE_LIMITS = { u14: 14, u15: 15, u16: 16, u17: 17 };
 
-export function firstYearOf(season) {
+export const newSeasonSchema = z.object({
+  competitionId: idSchema,
+  moveSquadsUp: z.boolean().default(false),
+});
+
+function firstYearOf(season) {
   return parseInt(season, 10);
 }
 

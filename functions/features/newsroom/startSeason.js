@@ -1,14 +1,12 @@
 import { competitionSchema, competitionWith, newCompetition } from "../../domain/competition.js";
 import { notPossibleNow } from "../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../domain/schema.js";
-import { seasonAfter } from "../../domain/season.js";
+import { parseInput } from "../../domain/schema.js";
+import { newSeasonSchema, seasonAfter } from "../../domain/season.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 import { commitEntity } from "./changeEntities.js";
 import { moveSquadUp } from "./moveSquadUp.js";
 import { derivedId, entityRef, readOwned } from "./references.js";
-
-const inputSchema = z.object({ competitionId: idSchema, moveSquadsUp: z.boolean().default(false) });
 
 async function readActiveTeams({ db, reader = db }, competition) {
   const references = competition.teamIds.map((teamId) => entityRef(db, "team", teamId));
@@ -33,7 +31,7 @@ function storeNextSeason(context, previous, id, fields) {
 export async function startSeason(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { competitionId, moveSquadsUp } = parseInput(inputSchema, request.data);
+  const { competitionId, moveSquadsUp } = parseInput(newSeasonSchema, request.data);
   const previous = await readOwned(context, "competition", competitionId, editorId);
   const { seriesId } = previous;
   const season = seasonAfter(previous.season);

@@ -4,14 +4,23 @@ import { SearchBox } from "../../components/SearchBox.js";
 import { Sheet } from "../../components/Sheet.js";
 import { space } from "../../theme/tokens.js";
 
-const NOTHING_FOUND = {
+export const NOTHING_FOUND = {
   icon: "search-outline",
   title: "Nessun risultato",
   sentence: "Prova con un altro nome, o con meno lettere.",
 };
 
 /** A search over a list, from which one entity is picked. `search` is `{ typed, type, query }`. */
-export function PickerSheet({ search, searchLabel, EntityRow, onPick, empty, children, ...sheet }) {
+export function PickerSheet({
+  search,
+  searchLabel,
+  EntityRow,
+  rowPropsOf,
+  onPick,
+  empty,
+  children,
+  ...sheet
+}) {
   return (
     <Sheet tall {...sheet}>
       <SearchBox label={searchLabel} value={search.typed} onChange={search.type} />
@@ -19,7 +28,9 @@ export function PickerSheet({ search, searchLabel, EntityRow, onPick, empty, chi
         divided
         query={search.query}
         empty={empty ?? NOTHING_FOUND}
-        renderItem={({ item }) => <EntityRow entity={item} onPress={() => onPick(item)} />}
+        renderItem={({ item }) => (
+          <EntityRow entity={item} onPress={() => onPick(item)} {...rowPropsOf?.(item)} />
+        )}
         style={styles.list}
       />
       {children}

@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { nameKey } from "../../../../functions/domain/search.js";
+import { Button } from "../../../components/Button.js";
+import { Icon } from "../../../components/Icon.js";
+import { ErrorNotice } from "../../../components/Notice.js";
+import { newId } from "../../../lib/newId.js";
+import { colors } from "../../../theme/tokens.js";
+import { countOf } from "../../../utils/numbers.js";
+import { TeamRow } from "../../pickers/EntityRows.js";
+import { PickerSheet } from "../../pickers/PickerSheet.js";
+import { usePickerSearch } from "../../pickers/usePickerSearch.js";
+import { teamTitleOf } from "../labels.js";
+import { useDeskMutation } from "../useDeskMutation.js";
+
+function NewTeamButton({ fields, onCreated }) {
+  const saveTeam = useDeskMutation("saveTeam");
+  const [id] = useState(newId);
+
+  function create() {
+    const onSuccess = () => onCreated({ ...fields, id });
+    saveTeam.mutate({ id, version: 0, formId: id, fields }, { onSuccess });
+  }
+
+  return (
+    <>
+      <ErrorNotice error={saveTeam.error} />
+      <Button
+        variant="secondary"
+        label={`Crea «${teamTitleOf(fields)}»`}
+        busy={saveTeam.isPending}
+        onPress={create}
+      />
+    </>
+  );
+}
+
+/** Ticks many teams in a row, and makes one of the competition's `category` that does not exist. */
+export function EntrantsSheet({ category, teamIds, onAdd, onRemove, onClose }) {
+  const search = usePickerSearch("teams");
+  const name = search.typed.trim();
+  const isTheTypedTeam = (team) =>
+    team.category === category && nameKey(team.name) === nameKey(name);
+  const isUnknown =
+    name !== "" && search.isSettled && search.query.data?.some(isTheTypedTeam) === false;
+
+  function rowPropsOf(team) {
+    const isListed = teamIds.includes(team.id);
+    return {
+      role: "checkbox",
+      "aria-checked": isListed,
+      leading: (
+        <Icon
+          name={isListed ? "checkbox" : "square-outline"}
+          color={isListed ? colors.cyan : colors.secondary}
+          size={24}
+        />
+      ),
+    };
+  }
+
+  function addNew(team) {
+    onAdd(team);
+    search.type("");
+  }
+
+  return (
+    <PickerSheet
+      title="Squadre"
+      subtitle={countOf(teamIds.length, "iscritta", "iscritte")}
+      search={search}
+      searchLabel={category ? "Cerca o crea una squadra" : "Cerca una squadra"}
+      EntityRow={TeamRow}
+      rowPropsOf={rowPropsOf}
+      onPick={(team) => (teamIds.includes(team.id) ? onRemove(team) : onAdd(team))}
+      onClose={onClose}
+    >
+      {category && isUnknown ? (
+        <NewTeamButton key={name} fields={{ name, category }} onCreated={addNew} />
+      ) : (
+        <Button label="Fatto" onPress={onClose} />
+      )}
+    </PickerSheet>
+  );
+}

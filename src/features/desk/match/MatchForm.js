@@ -1,0 +1,59 @@
+import { useWatch } from "react-hook-form";
+import { fixtureSchema } from "../../../../functions/domain/match/fixture.js";
+import { isUnplayed } from "../../../../functions/domain/resultEntry.js";
+import { FormPage } from "../../../components/forms/FormPage.js";
+import { NumberField, TextField } from "../../../components/forms/TextField.js";
+import { useFirestoreQuery } from "../../../hooks/useFirestore.js";
+import { competitionSource } from "../../competitions/queries.js";
+import { CompetitionPickerSheet } from "../../pickers/CompetitionPickerSheet.js";
+import { EntrantField } from "../forms/EntrantField.js";
+import { PickerField } from "../forms/PickerField.js";
+import { useEntityForm } from "../forms/useEntityForm.js";
+import { KickoffFields } from "./KickoffFields.js";
+
+const BLANK = {
+  competitionId: null,
+  matchday: null,
+  day: null,
+  time: null,
+  homeTeamId: null,
+  awayTeamId: null,
+  venue: null,
+};
+
+/** `preset` holds the fields that a new match starts with. */
+export function MatchForm({ title, match, preset }) {
+  const { form, save } = useEntityForm("saveMatch", fixtureSchema, { ...BLANK, ...preset }, match);
+  const competitionId = useWatch({ control: form.control, name: "competitionId" });
+  const { data: competition } = useFirestoreQuery(competitionSource(competitionId), {
+    enabled: competitionId !== null,
+  });
+  const isPlayed = match !== null && !isUnplayed(match);
+  const teamField = { competition, disabled: isPlayed || !competition };
+
+  function clearTeams(picked) {
+    for (const name of ["homeTeamId", "awayTeamId"]) {
+      if (!picked.teamIds.includes(form.getValues(name))) form.setValue(name, null);
+    }
+  }
+
+  return (
+    <FormPage title={title} form={form} onSave={save}>
+      <PickerField
+        name="competitionId"
+        label="Competizione"
+        placeholder="Scegli la competizione"
+        hint={isPlayed ? "Una partita giocata non cambia più competizione né squadre." : null}
+        Picker={CompetitionPickerSheet}
+        textOf={() => (competition ? `${competition.name} · ${competition.season}` : "…")}
+        onPicked={clearTeams}
+        disabled={isPlayed}
+      />
+      <EntrantField name="homeTeamId" label="Squadra di casa" {...teamField} />
+      <EntrantField name="awayTeamId" label="Squadra ospite" {...teamField} />
+      <NumberField name="matchday" label="Giornata" maxLength={2} />
+      <KickoffFields />
+      <TextField name="venue" label="Campo" placeholder="Facoltativo" />
+    </FormPage>
+  );
+}

@@ -1,0 +1,65 @@
+import { collection, documentId, orderBy, query, where } from "firebase/firestore";
+import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
+import { searchTermFor } from "../../../functions/domain/search.js";
+import { addDays, kickoffOf } from "../../../functions/domain/time.js";
+
+// The agenda opens three lists of matches at once.
+const MATCHES_PER_PAGE = 20;
+const ENTITIES_PER_PAGE = 40;
+
+function matchConstraintsOf(list, day) {
+  const dayStart = kickoffOf(day, "00:00");
+  const dayEnd = kickoffOf(addDays(day, 1), "00:00");
+  const hasNoResult = where("status", "in", ["scheduled", ...UNDER_WAY_STATUSES]);
+  const earliestFirst = [orderBy("kickoff"), orderBy(documentId())];
+  const latestFirst = [orderBy("kickoff", "desc"), orderBy(documentId(), "desc")];
+  const lists = {
+    today: [where("kickoff", ">=", dayStart), where("kickoff", "<", dayEnd), ...earliestFirst],
+    overdue: [hasNoResult, where("kickoff", "<", dayStart), ...latestFirst],
+    upcoming: [where("kickoff", ">=", dayEnd), ...earliestFirst],
+    withoutResult: [hasNoResult, where("kickoff", "<", dayEnd), ...latestFirst],
+    postponed: [where("status", "==", "postponed"), ...latestFirst],
+    played: [where("status", "==", "finished"), ...latestFirst],
+  };
+  return lists[list];
+}
+
+/**
+ * One `list` of the matches that an editor works on or, with `teamId`, of all of a team's matches.
+ * The key leaves the day out, so that what was read on Saturday is still there offline on Sunday.
+ */
+export function editorMatchesSource(userId, { list, day, teamId = null }) {
+  const scope = teamId
+    ? where("teamIds", "array-contains", teamId)
+    : where("editorIds", "array-contains", userId);
+  return {
+    key: ["user", userId, "editorMatches", list, teamId],
+    target: (db) => query(collection(db, "matches"), scope, ...matchConstraintsOf(list, day)),
+    pageSize: MATCHES_PER_PAGE,
+    cursorOf: (match) => [match.kickoff, match.id],
+    keepOffline: true,
+  };
+}
+
+/** An editor's "competitions", "teams" or "players". `shelf` is active, archived or hidden. */
+export function ownedSource(userId, collectionName, { typed = "", shelf = "active" } = {}) {
+  const term = searchTermFor(typed);
+  const isBySeason = collectionName === "competitions";
+  const constraints = [
+    where("ownerId", "==", userId),
+    shelf === "hidden"
+      ? where("hidden", "==", true)
+      : where("archived", "==", shelf === "archived"),
+    term && where("searchTerms", "array-contains", term),
+    isBySeason && orderBy("season", "desc"),
+    orderBy("sortName"),
+    orderBy(documentId()),
+  ].filter(Boolean);
+  return {
+    key: ["user", userId, "owned", collectionName, shelf, term],
+    target: (db) => query(collection(db, collectionName), ...constraints),
+    pageSize: ENTITIES_PER_PAGE,
+    cursorOf: ({ season, sortName, id }) => (isBySeason ? [season, sortName, id] : [sortName, id]),
+    keepOffline: term === null,
+  };
+}

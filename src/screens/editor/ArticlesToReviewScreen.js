@@ -1,0 +1,10 @@
+import { Page } from "../../components/Page.js";
+import { ArticlesToReview } from "../../features/desk/player/ArticlesToReview.js";
+
+export default function ArticlesToReviewScreen({ route }) {
+  return (
+    <Page title="Articoli da rivedere">
+      <ArticlesToReview playerId={route.params.playerId} />
+    </Page>
+  );
+}

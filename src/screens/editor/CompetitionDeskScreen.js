@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { Page, ScrollPage } from "../../components/Page.js";
+import { QueryState } from "../../components/QueryState.js";
+import { Segments } from "../../components/Segments.js";
+import { competitionSource } from "../../features/competitions/queries.js";
+import { CompetitionMatches } from "../../features/desk/competition/CompetitionMatches.js";
+import { CompetitionSettings } from "../../features/desk/competition/CompetitionSettings.js";
+import { CompetitionTeams } from "../../features/desk/competition/CompetitionTeams.js";
+import { DELETED, subtitleOf } from "../../features/desk/labels.js";
+import { OwnerNotice } from "../../features/desk/OwnerNotice.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useLiveQuery } from "../../hooks/useFirestore.js";
+
+const SECTIONS = [
+  { value: "matches", label: "Partite", Content: CompetitionMatches },
+  { value: "teams", label: "Squadre", Content: CompetitionTeams },
+  { value: "settings", label: "Gestione", Content: CompetitionSettings },
+];
+
+export default function CompetitionDeskScreen({ route }) {
+  const { userId } = useAccount();
+  const query = useLiveQuery(competitionSource(route.params.competitionId));
+  const [section, setSection] = useState("matches");
+  const competition = query.data;
+
+  if (!competition || competition.ownerId !== userId) {
+    return (
+      <ScrollPage title={competition?.name ?? "Competizione"} query={query}>
+        <QueryState query={query} missing={DELETED}>
+          {({ ownerId }) => <OwnerNotice ownerId={ownerId} />}
+        </QueryState>
+      </ScrollPage>
+    );
+  }
+
+  const { Content } = SECTIONS.find(({ value }) => value === section);
+  return (
+    <Page
+      title={competition.name}
+      subtitle={subtitleOf(competition, CATEGORY_LABELS[competition.category], competition.season)}
+      query={query}
+      toolbar={<Segments options={SECTIONS} value={section} onChange={setSection} />}
+    >
+      <Content competition={competition} />
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { Button, IconButton } from "../../components/Button.js";
+import { optionsOf } from "../../components/forms/ChoiceField.js";
+import { Page } from "../../components/Page.js";
+import { Segments } from "../../components/Segments.js";
+import { EditorMatches } from "../../features/desk/home/EditorMatches.js";
+import { OWNED_KINDS } from "../../features/desk/home/ownedKinds.js";
+import { OwnedList } from "../../features/desk/home/OwnedList.js";
+import { OutboxNotice } from "../../features/outbox/OutboxNotice.js";
+
+const SECTIONS = optionsOf({
+  matches: "Partite",
+  competitions: "Competizioni",
+  teams: "Squadre",
+  players: "Giocatori",
+});
+const MATCH_FORM = { route: "MatchForm", label: "Nuova partita" };
+
+export default function EditorScreen({ navigation }) {
+  const [section, setSection] = useState("matches");
+  const form = OWNED_KINDS[section]?.form ?? MATCH_FORM;
+
+  const actions = (
+    <>
+      <Button
+        variant="plain"
+        compact
+        label="Le mie rubriche"
+        onPress={() => navigation.navigate("MyColumns")}
+      />
+      <IconButton
+        icon="add-circle"
+        label={form.label}
+        onPress={() => navigation.navigate(form.route, {})}
+      />
+    </>
+  );
+  const toolbar = (
+    <>
+      <OutboxNotice />
+      <Segments options={SECTIONS} value={section} onChange={setSection} />
+    </>
+  );
+
+  return (
+    <Page title="Redazione" actions={actions} toolbar={toolbar}>
+      {section === "matches" ? (
+        <EditorMatches />
+      ) : (
+        <OwnedList key={section} collectionName={section} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,35 @@
+import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { fullNameOf } from "../../../functions/domain/player.js";
+import { ScrollPage } from "../../components/Page.js";
+import { QueryState } from "../../components/QueryState.js";
+import { DELETED, subtitleOf } from "../../features/desk/labels.js";
+import { OwnerNotice } from "../../features/desk/OwnerNotice.js";
+import { PlayerDesk } from "../../features/desk/player/PlayerDesk.js";
+import { usePlayerDetails } from "../../features/desk/player/usePlayerDetails.js";
+import { playerSource } from "../../features/players/queries.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useLiveQuery } from "../../hooks/useFirestore.js";
+
+export default function PlayerDeskScreen({ route }) {
+  const { playerId } = route.params;
+  const query = useLiveQuery(playerSource(playerId));
+  const player = query.data;
+  const isOwner = player?.ownerId === useAccount().userId;
+  const isNameSecret = isOwner && player.hidden;
+  const { data: details } = usePlayerDetails(playerId, { enabled: isNameSecret });
+  const name = isNameSecret && details ? fullNameOf(details) : player?.name;
+
+  return (
+    <ScrollPage
+      title={name ?? "Giocatore"}
+      subtitle={player && subtitleOf(player, player.teamName, CATEGORY_LABELS[player.category])}
+      query={query}
+    >
+      <QueryState query={query} missing={DELETED}>
+        {() =>
+          isOwner ? <PlayerDesk player={player} /> : <OwnerNotice ownerId={player.ownerId} />
+        }
+      </QueryState>
+    </ScrollPage>
+  );
+}

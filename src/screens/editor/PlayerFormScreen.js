@@ -1,0 +1,19 @@
+import { FormLoader } from "../../features/desk/forms/FormLoader.js";
+import { PlayerForm } from "../../features/desk/player/PlayerForm.js";
+import { usePlayerDetails } from "../../features/desk/player/usePlayerDetails.js";
+
+export default function PlayerFormScreen({ route }) {
+  const { playerId, preset } = route.params;
+  const isNew = !playerId;
+  const query = usePlayerDetails(playerId, { enabled: !isNew });
+
+  return (
+    <FormLoader
+      title={isNew ? "Nuovo giocatore" : "Modifica il giocatore"}
+      query={query}
+      isNew={isNew}
+    >
+      {(player, title) => <PlayerForm title={title} player={player} preset={preset} />}
+    </FormLoader>
+  );
+}
