@@ -1,4 +1,5 @@
-import { Button } from "../components/Button.js";
+import { useWindowDimensions } from "react-native";
+import { Button, IconButton } from "../components/Button.js";
 import { Page } from "../components/Page.js";
 import { CalendarList } from "../features/calendar/CalendarList.js";
 import { CalendarToolbar } from "../features/calendar/CalendarToolbar.js";
@@ -9,18 +10,19 @@ export default function CalendarScreen({ navigation }) {
   const calendar = useCalendar();
   const { day, today, competition, chooseDay } = calendar;
   const { month, year } = partsOfDay(day);
+  const isTextLarge = useWindowDimensions().fontScale > 1.15;
+  const toTables = { label: "Classifiche", onPress: () => navigation.navigate("Competitions") };
 
   const actions = (
     <>
       {day !== today && (
         <Button compact variant="plain" label="Oggi" onPress={() => chooseDay(today)} />
       )}
-      <Button
-        compact
-        variant="plain"
-        label="Classifiche"
-        onPress={() => navigation.navigate("Competitions")}
-      />
+      {isTextLarge ? (
+        <IconButton icon="trophy-outline" {...toTables} />
+      ) : (
+        <Button compact variant="plain" {...toTables} />
+      )}
     </>
   );
 

@@ -1,12 +1,15 @@
 import { useState } from "react";
 import { currentMatchday, entriesIn, matchdaysOf } from "../../../functions/domain/schedule.js";
 import { EmptyState } from "../../components/EmptyState.js";
+import { Stack } from "../../components/Layout.js";
 import { ScrollArea } from "../../components/Page.js";
 import { QueryList } from "../../components/QueryList.js";
 import { QueryState } from "../../components/QueryState.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
 import { useFirestoreQuery, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
-import { today } from "../../utils/dates.js";
+import { space } from "../../theme/tokens.js";
+import { formatLongDay, today } from "../../utils/dates.js";
 import { MatchRow } from "../matches/MatchRow.js";
 import { inListOrder } from "../matches/matchSections.js";
 import { matchdaySource } from "../matches/queries.js";
@@ -27,12 +30,22 @@ function Matchday({ competition, schedule, onRefresh }) {
   const matchdays = matchdaysOf(entries).map((entry) => entry.matchday);
   const matches = useLiveQuery(matchdaySource(competition.id, matchday), { select: inListOrder });
 
+  function renderMatch({ item: match, index }) {
+    const opensADay = match.day !== matches.data[index - 1]?.day;
+    return (
+      <Stack gap={space.small}>
+        {opensADay && <SectionLabel>{formatLongDay(match.day)}</SectionLabel>}
+        <MatchRow match={match} />
+      </Stack>
+    );
+  }
+
   return (
     <QueryList
       query={matches}
       onRefresh={onRefresh}
       header={<MatchdayStepper matchdays={matchdays} value={matchday} onChange={setMatchday} />}
-      renderItem={({ item }) => <MatchRow match={item} showDay />}
+      renderItem={renderMatch}
       empty={NO_MATCHES}
       footer={
         <>

@@ -57,6 +57,7 @@ export function ScorersTab({ competition, standings }) {
   const positionOf = (scorer) => scorers.findIndex(({ goals }) => goals === scorer.goals) + 1;
   return (
     <QueryList
+      divided
       query={standings}
       items={scorers}
       keyExtractor={(scorer) => scorer.playerId}

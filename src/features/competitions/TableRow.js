@@ -41,7 +41,7 @@ function Form({ row }) {
   return <FormChips form={row.form} />;
 }
 
-const POINTS = { title: "Pt", width: 30, Cell: Points };
+const POINTS = { title: "Pt", width: 34, Cell: Points };
 const PLAYED = { title: "G", width: 24, Cell: Count, field: "played" };
 const OUTCOMES = [
   { title: "V", width: 22, Cell: Count, field: "won" },

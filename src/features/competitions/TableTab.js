@@ -25,9 +25,9 @@ const VIEWS = [
 function Legend({ zones }) {
   if (zones.length === 0) return null;
   return (
-    <Row wrap style={styles.legend}>
+    <Row wrap gap={space.tiny}>
       {legendOf(zones).map(({ label, color }, index) => (
-        <Row key={index} gap={6}>
+        <Row key={index} gap={6} style={styles.legendEntry}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
           <Text variant="meta">{label}</Text>
         </Row>
@@ -103,6 +103,6 @@ export function TableTab({ competition, standings }) {
 const styles = StyleSheet.create({
   table: { padding: 0, paddingVertical: space.tiny, gap: 0, overflow: "hidden" },
   withoutStepper: { paddingTop: space.medium },
-  legend: { columnGap: space.gutter },
+  legendEntry: { marginRight: space.medium },
   swatch: { width: 8, height: 8, borderRadius: 4 },
 });

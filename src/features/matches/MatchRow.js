@@ -24,14 +24,30 @@ function Side({ match, side }) {
   return (
     <Row>
       <Crest team={team} size={26} />
-      <Text
-        variant="strong"
-        color={hasLost ? colors.secondary : colors.text}
-        numberOfLines={2}
-        style={styles.name}
-      >
+      <Text variant="strong" color={hasLost ? colors.secondary : colors.text} style={styles.grow}>
         {team.name}
       </Text>
+    </Row>
+  );
+}
+
+function Caption({ text, hasReport }) {
+  if (!text && !hasReport) return null;
+  return (
+    <Row gap={space.tiny}>
+      {text ? (
+        <Text variant="meta" numberOfLines={1} style={styles.grow}>
+          {text}
+        </Text>
+      ) : null}
+      {hasReport && (
+        <>
+          <Icon name="newspaper-outline" size={13} />
+          <Text variant="pill" color={colors.cyan}>
+            Cronaca
+          </Text>
+        </>
+      )}
     </Row>
   );
 }
@@ -70,18 +86,13 @@ export const MatchRow = memo(function MatchRow({ match, showEvents, onPress, ...
       onPress={() => press(match)}
       style={styles.card}
     >
-      {caption ? (
-        <Text variant="meta" numberOfLines={1}>
-          {caption}
-        </Text>
-      ) : null}
+      <Caption text={caption} hasReport={Boolean(match.reportPublishedAt)} />
       <Row>
         <Stack grow gap={6}>
           {SIDES.map((side) => (
             <Side key={side} match={match} side={side} />
           ))}
         </Stack>
-        {match.reportPublishedAt ? <Icon name="newspaper-outline" size={16} /> : null}
         <ScoreOrTime
           match={match}
           statusLabel={statusLabel}
@@ -96,7 +107,7 @@ export const MatchRow = memo(function MatchRow({ match, showEvents, onPress, ...
 
 const styles = StyleSheet.create({
   card: { padding: space.medium, gap: space.small },
-  name: { flex: 1 },
+  grow: { flex: 1 },
   score: {
     alignSelf: "stretch",
     paddingLeft: space.medium,

@@ -32,7 +32,11 @@ export function ScoreOrTime({ match, statusLabel, variant, style }) {
   return (
     <Stack gap={0} style={[styles.column, style]}>
       {figure && (
-        <Text variant={variant} color={isScheduled ? colors.cyan : colors.text}>
+        <Text
+          variant={variant}
+          maxFontSizeMultiplier={1.15}
+          color={isScheduled ? colors.cyan : colors.text}
+        >
           {figure}
         </Text>
       )}

@@ -10,6 +10,8 @@ import { Crest } from "../teams/Crest.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
 import { useStatusLabel } from "./useStatusLabel.js";
 
+const CREST_BAND_HEIGHT = 84;
+
 function TeamLink({ team }) {
   const navigation = useNavigation();
   return (
@@ -19,7 +21,9 @@ function TeamLink({ team }) {
       onPress={() => navigation.navigate("Team", { teamId: team.id })}
       style={styles.team}
     >
-      <Crest team={team} size={56} />
+      <View style={styles.crestBand}>
+        <Crest team={team} size={56} />
+      </View>
       <Text variant="strong" align="center">
         {team.name}
       </Text>
@@ -46,14 +50,14 @@ export function Scoreboard({ match, compact, children }) {
   const statusLabel = useStatusLabel(match);
   const Team = compact ? CompactTeam : TeamLink;
   return (
-    <Card style={compact && styles.compactCard}>
-      <Row gap={space.tiny} style={styles.sides}>
+    <Card style={compact ? styles.compactCard : styles.card}>
+      <Row style={[styles.sides, !compact && styles.wideSides]}>
         <Team team={teamOn(match, "home")} />
         <ScoreOrTime
           match={match}
           statusLabel={statusLabel}
           variant={compact || match.status === "scheduled" ? "figure" : "score"}
-          style={styles.score}
+          style={compact ? styles.compactScore : styles.score}
         />
         <Team team={teamOn(match, "away")} />
       </Row>
@@ -63,9 +67,14 @@ export function Scoreboard({ match, compact, children }) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: space.small },
   compactCard: { padding: space.small },
   sides: { alignItems: "flex-start" },
-  team: { flex: 1, alignItems: "center", gap: space.small },
-  compactTeam: { gap: space.tiny, paddingTop: space.tiny },
-  score: { minWidth: 80, maxWidth: "40%", minHeight: 56 },
+  wideSides: { marginHorizontal: -space.medium, gap: space.gutter },
+  team: { flex: 1, alignItems: "center", gap: space.tiny },
+  compactTeam: { paddingTop: space.tiny },
+  crestBand: { height: CREST_BAND_HEIGHT, justifyContent: "center" },
+  // It floats between the crests, so that each name below has half the card.
+  score: { position: "absolute", left: "33%", right: "33%", height: CREST_BAND_HEIGHT, zIndex: 1 },
+  compactScore: { minWidth: 80, maxWidth: "40%", minHeight: 56 },
 });

@@ -13,7 +13,7 @@ function whyNothingHappened(match) {
     return { icon: "calendar-outline", title: "Partita rinviata", sentence };
   }
   const sentence = match.competition.liveCovered
-    ? "Gol e cartellini compariranno qui appena comincia la diretta."
+    ? "Gol e cartellini compariranno qui appena arrivano dal campo."
     : "Questa competizione non ha la diretta: il risultato arriva a fine partita.";
   return { icon: "time-outline", title: "Ancora nessun evento", sentence };
 }

@@ -1,15 +1,17 @@
+import { wordsOf } from "../../../functions/domain/search.js";
 import { colors } from "../../theme/tokens.js";
 
 const SHIELD_COLORS = [colors.cyan, colors.green, colors.amber, colors.red, colors.blue];
 
-// "A.S.D." or a founding year is shared by many clubs, so it tells none of them apart.
-const COMMON_WORD = /\.|^\d+$|^(ASD|SSD|USD|AC|AS|FC|SS|US)$/;
+// A legal form, a founding year or a preposition tells no club from another.
+const COMMON_WORD =
+  /^(.|\d+|asd|ssd|usd|ac|as|fc|ss|us|unione|societa|associazione|sportiva|di|del|dei|della)$/;
 
+/** "A.S.D. Città di Portalba" gives "CP", and "Rivabella 1921" gives "RI". */
 export function shieldInitialsOf(name) {
-  const words = name.trim().toUpperCase().split(/\s+/);
-  const tellingWords = words.filter((word) => !COMMON_WORD.test(word));
-  const [first, second] = (tellingWords.length > 0 ? tellingWords : words).map((word) => [...word]);
-  return second ? first[0] + second[0] : first.slice(0, 2).join("");
+  const words = wordsOf(name);
+  const [first = words.join(""), second] = words.filter((word) => !COMMON_WORD.test(word));
+  return (second ? first[0] + second[0] : first.slice(0, 2)).toUpperCase();
 }
 
 /** All the sides of a club share its name, and so its colour. */
