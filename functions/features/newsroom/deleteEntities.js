@@ -4,6 +4,7 @@ import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor } from "../../lib/guards.js";
 import { refreshSummaries } from "../matches/summaries.js";
+import { teamStatsPath } from "../stats/paths.js";
 import { entityRef, hasAny, readEntity, readOwned, readPlayingTeamIds } from "./references.js";
 import { refreshCopies } from "./refreshCopies.js";
 import { markCopiesStale } from "./staleCopies.js";
@@ -12,9 +13,15 @@ import { storeCompetition } from "./storeEntities.js";
 const inputSchema = z.object({ id: idSchema });
 
 // The collections in which an entity has a document under its own id.
-const COMPETITION_COLLECTIONS = ["competitions", "ledgers", "standings", "schedules"];
-const TEAM_COLLECTIONS = ["teams", "teamAnalyses"];
-const PLAYER_COLLECTIONS = ["playerDetails", "players"];
+const COMPETITION_COLLECTIONS = [
+  "competitions",
+  "ledgers",
+  "standings",
+  "schedules",
+  "competitionStats",
+];
+const TEAM_COLLECTIONS = ["teams", "teamAnalyses", "teamMatches"];
+const PLAYER_COLLECTIONS = ["playerDetails", "players", "playerStats"];
 
 function deleteDocuments({ db, writer }, collections, id) {
   for (const collection of collections) writer.delete(db.collection(collection).doc(id));
@@ -37,6 +44,7 @@ export async function deleteCompetition(context, request) {
 
     for (const teamId of competition.teamIds) {
       writer.update(entityRef(db, "team", teamId), { competitionIds: FieldValue.arrayRemove(id) });
+      writer.delete(db.doc(teamStatsPath(id, teamId)));
     }
     deleteDocuments({ db, writer }, COMPETITION_COLLECTIONS, id);
   });

@@ -15,7 +15,7 @@ function requireDeletable(match, hasMedia) {
     throw notPossibleNow("La partita ha un risultato: azzerala prima di eliminarla.");
   }
   if (match.reportPublishedAt) {
-    throw notPossibleNow("La partita ha un articolo pubblicato: ritiralo prima di eliminarla.");
+    throw notPossibleNow("La partita ha una cronaca pubblicata: ritirala prima di eliminarla.");
   }
   if (hasMedia) throw notPossibleNow("La partita ha foto o video: non si può eliminare.");
 }

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { invalidInput } from "../../domain/refusal.js";
+import { entriesIn } from "../../domain/schedule.js";
 import { requireData } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
 
@@ -39,7 +40,7 @@ export function coverageRef(db, matchId) {
 /** The teams that have a match in a competition. A transaction can read this, unlike a query. */
 export async function readPlayingTeamIds({ db, reader }, competitionId) {
   const schedule = await reader.get(db.collection("schedules").doc(competitionId));
-  const entries = Object.values(schedule.get("matches") ?? {});
+  const entries = entriesIn(schedule.data());
   return new Set(entries.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]));
 }
 

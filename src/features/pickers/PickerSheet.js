@@ -1,8 +1,6 @@
-import { StyleSheet } from "react-native";
-import { QueryList } from "../../components/QueryList.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { Sheet } from "../../components/Sheet.js";
-import { space } from "../../theme/tokens.js";
+import { SheetList } from "./SheetList.js";
 
 export const NOTHING_FOUND = {
   icon: "search-outline",
@@ -24,20 +22,14 @@ export function PickerSheet({
   return (
     <Sheet tall {...sheet}>
       <SearchBox label={searchLabel} value={search.typed} onChange={search.type} />
-      <QueryList
-        divided
+      <SheetList
         query={search.query}
         empty={empty ?? NOTHING_FOUND}
         renderItem={({ item }) => (
           <EntityRow entity={item} onPress={() => onPick(item)} {...rowPropsOf?.(item)} />
         )}
-        style={styles.list}
       />
       {children}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -space.gutter },
-});

@@ -7,13 +7,14 @@ import { useAccount } from "../../../hooks/useAccount.js";
 import { useRefreshScreen } from "../../../hooks/useRefreshScreen.js";
 import { today } from "../../../utils/dates.js";
 import { KeepForPitch } from "../../console/KeepForPitch.js";
-import { agendaRowsOf } from "./agenda.js";
+import { agendaRowsOf, isSettled } from "./agenda.js";
 import { EditorMatchCard } from "./EditorMatchCard.js";
 import { useEditorMatches } from "./useEditorMatches.js";
 
 function isAssignedTo(editorId, match) {
-  const isOpen = match.status !== "finished" && match.status !== "postponed";
-  return isOpen && match.ownerId === editorId && competitionOwnerIdOf(match) !== editorId;
+  return (
+    !isSettled(match) && match.ownerId === editorId && competitionOwnerIdOf(match) !== editorId
+  );
 }
 
 /** Today's matches, then missing results, then what is to come. */

@@ -62,7 +62,6 @@ export function EditorMatches() {
       <PickerButton
         label="Cerca per squadra"
         placeholder="Cerca per squadra"
-        icon="search-outline"
         text={team ? teamTitleOf(team) : null}
         onPress={() => setIsPicking(true)}
         onClear={() => setTeam(null)}

@@ -1,13 +1,27 @@
-export const AGENDA_TITLES = {
+const AGENDA_TITLES = {
   today: "Oggi",
   overdue: "Risultati mancanti",
   upcoming: "Prossime partite",
 };
 
+/** Whether a match needs no result, at least for now. */
+export function isSettled(match) {
+  return match.status === "finished" || match.status === "postponed";
+}
+
+const earliestFirst = (first, second) => first.kickoff - second.kickoff;
+const settledLast = (first, second) => Number(isSettled(first)) - Number(isSettled(second));
+
+const ORDERS = {
+  today: (first, second) => settledLast(first, second) || earliestFirst(first, second),
+  overdue: (first, second) => earliestFirst(second, first),
+  upcoming: earliestFirst,
+};
+
 function sectionOf(match, day) {
   if (match.day === day) return "today";
   if (match.day > day) return "upcoming";
-  return ["finished", "postponed"].includes(match.status) ? null : "overdue";
+  return isSettled(match) ? null : "overdue";
 }
 
 /**
@@ -23,10 +37,9 @@ export function agendaRowsOf(lists, day) {
   const matches = [...new Map(copies.map((match) => [match.id, match])).values()];
 
   return Object.entries(AGENDA_TITLES).flatMap(([section, title]) => {
-    const direction = section === "overdue" ? -1 : 1;
     const rows = matches
       .filter((match) => sectionOf(match, day) === section)
-      .sort((first, second) => direction * (first.kickoff - second.kickoff))
+      .sort(ORDERS[section])
       .map((match) => ({ id: match.id, match }));
     if (lists[section].hasNextPage) rows.push({ id: `more ${section}`, moreOf: section });
     return rows.length === 0 ? [] : [{ id: `title ${section}`, title }, ...rows];

@@ -9,6 +9,7 @@ import { Text } from "../../../components/Text.js";
 import { countOf } from "../../../utils/numbers.js";
 import { Menu } from "../Menu.js";
 import { useTask } from "../useTask.js";
+import { doubleCheckOf } from "./entries.js";
 import { ColumnHeadings, ResultRow } from "./ResultRow.js";
 import { ScorersSheet } from "./ScorersSheet.js";
 import { useResultRows } from "./useResultRows.js";
@@ -17,23 +18,28 @@ import { useScoreBoxes } from "./useScoreBoxes.js";
 /** The results of a matchday, or of one match, with one save. */
 export function ResultsForm({ matches, ...page }) {
   const navigation = useNavigation();
-  const { rows, changedCount, change, save } = useResultRows(matches);
+  const { rows, changedRows, change, save } = useResultRows(matches);
   const boxPropsOf = useScoreBoxes(rows, change);
   const saving = useTask();
   const [isSaved, setIsSaved] = useState(false);
   const [scorersMatchId, setScorersMatchId] = useState(null);
   const scorersRow = rows.find(({ match }) => match.id === scorersMatchId);
 
-  useLeaveGuard(changedCount > 0);
+  useLeaveGuard(changedRows.length > 0);
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
   function startSaving() {
-    const done = `${countOf(changedCount, "risultato salvato", "risultati salvati")}.`;
+    const done = `${countOf(changedRows.length, "risultato salvato", "risultati salvati")}.`;
     setIsSaved(false);
-    saving.start({ run: save, done, onDone: () => setIsSaved(true) });
+    saving.start({
+      question: doubleCheckOf(changedRows),
+      run: save,
+      done,
+      onDone: () => setIsSaved(true),
+    });
   }
 
   function openScorers(match) {
@@ -47,7 +53,7 @@ export function ResultsForm({ matches, ...page }) {
       <Button
         label="Salva"
         busy={saving.isBusy}
-        disabled={changedCount === 0}
+        disabled={changedRows.length === 0}
         onPress={startSaving}
       />
     </>

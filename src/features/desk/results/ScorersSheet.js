@@ -1,19 +1,18 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { otherSide, SIDES, teamIdOn, teamOn } from "../../../../functions/domain/match/sides.js";
 import { Button } from "../../../components/Button.js";
 import { Chip, Chips } from "../../../components/Chips.js";
 import { optionsOf } from "../../../components/forms/ChoiceField.js";
 import { Row } from "../../../components/Layout.js";
 import { ListRow } from "../../../components/ListRow.js";
-import { QueryList } from "../../../components/QueryList.js";
 import { QueryState } from "../../../components/QueryState.js";
 import { Segments } from "../../../components/Segments.js";
 import { Sheet } from "../../../components/Sheet.js";
 import { useFirestoreQuery } from "../../../hooks/useFirestore.js";
-import { space } from "../../../theme/tokens.js";
+import { SheetList } from "../../pickers/SheetList.js";
 import { useMatchSheet } from "../../console/useMatchSheet.js";
 import { rosterSource } from "../../players/queries.js";
+import { scorelineOfRow } from "./entries.js";
 import { nameableCountOf, storedScorersOf } from "./scorers.js";
 
 const GOAL_KINDS = optionsOf({ goal: "Gol", penaltyGoal: "Rigore", ownGoal: "Autogol" });
@@ -77,9 +76,8 @@ function ScorersEditor({ state, entry, onChange }) {
   return (
     <>
       <Segments options={SIDES.map(optionOf)} value={side} onChange={setSide} />
-      <QueryList
+      <SheetList
         key={side}
-        divided
         query={roster}
         header={header}
         empty={NO_ROSTER}
@@ -92,7 +90,6 @@ function ScorersEditor({ state, entry, onChange }) {
             onPress={() => add(item)}
           />
         )}
-        style={styles.list}
       />
     </>
   );
@@ -101,9 +98,8 @@ function ScorersEditor({ state, entry, onChange }) {
 /** Names the scorers of a row. They are stored with its result, when the grid is saved. */
 export function ScorersSheet({ match, entry, onChange, onClose }) {
   const matchState = useMatchSheet(match.id);
-  const subtitle = `${match.homeTeam.shortName} ${entry.home}–${entry.away} ${match.awayTeam.shortName}`;
   return (
-    <Sheet tall title="Marcatori" subtitle={subtitle} onClose={onClose}>
+    <Sheet tall title="Marcatori" subtitle={scorelineOfRow({ match, entry })} onClose={onClose}>
       <QueryState query={matchState}>
         {(state) => <ScorersEditor state={state} entry={entry} onChange={onChange} />}
       </QueryState>
@@ -111,7 +107,3 @@ export function ScorersSheet({ match, entry, onChange, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -space.gutter },
-});

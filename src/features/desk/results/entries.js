@@ -39,6 +39,23 @@ export function commandOf({ home, away, scorers }) {
   return { type: "recordResult", homeScore: Number(home), awayScore: Number(away), scorers };
 }
 
+/** A digit meant to replace another makes a two-digit score, so those are asked about; else null. */
+export function doubleCheckOf(rows) {
+  const scorelines = rows
+    .filter(({ entry }) => SIDES.some((side) => entry[side].length > 1))
+    .map(scorelineOfRow);
+  if (scorelines.length === 0) return null;
+  return {
+    title: "Confermi il risultato a due cifre?",
+    message: scorelines.join("\n"),
+    confirmLabel: "Confermo",
+  };
+}
+
+export function scorelineOfRow({ match, entry }) {
+  return `${match.homeTeam.shortName} ${entry.home}–${entry.away} ${match.awayTeam.shortName}`;
+}
+
 /** The boxes that can be typed in, in reading order, as `{ key, text }`. */
 export function boxesOf(rows) {
   return rows

@@ -58,5 +58,5 @@ export function useResultRows(matches) {
     if (refusedCount > 0) throw refusedRowsError(refusedCount, changedRows.length);
   }
 
-  return { rows, changedCount: changedRows.length, change, save };
+  return { rows, changedRows, change, save };
 }
