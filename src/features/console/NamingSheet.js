@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { isGoal } from "../../../functions/domain/match/events.js";
-import { Button } from "../../components/Button.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { EVENT_LABELS, formatScore } from "../matches/labels.js";
 import { shortNameOf } from "./describe.js";
@@ -38,11 +37,11 @@ export function NamingSheet({ event, onClose }) {
       event={{ ...event, ...moment }}
       subtitle={summary.filter(Boolean).join(" · ")}
       onPick={(player) => correct(player.id, [player])}
+      skip={{ label: "Lo indico dopo", onPress: leaveUnnamed }}
       onClose={leaveUnnamed}
     >
       <ErrorNotice error={error} />
       <MinuteStepper moment={moment} onChange={setMoment} />
-      <Button compact variant="secondary" label="Lo indico dopo" onPress={leaveUnnamed} />
     </PlayerSheet>
   );
 }

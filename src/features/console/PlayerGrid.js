@@ -1,39 +1,38 @@
-import { StyleSheet, View } from "react-native";
-import { Icon } from "../../components/Icon.js";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors, radius, space, tint } from "../../theme/tokens.js";
 
-/** A shirt is found by its number, so it is narrow; a player with no number needs room for the name. */
-export function PlayerTile({ player: { name, shirtNumber }, icon, onPress }) {
+function PlayerTile({ player: { name, shirtNumber }, onPress }) {
   return (
-    <View style={[styles.cell, !shirtNumber && !icon && styles.wideCell]}>
-      <Touchable
-        label={shirtNumber ? `${shirtNumber} ${name}` : name}
-        onPress={onPress}
-        style={styles.tile}
-      >
-        {icon && <Icon name={icon} size={24} />}
-        {shirtNumber ? (
-          <Text variant="figure" color={colors.cyan} style={styles.number}>
-            {shirtNumber}
-          </Text>
-        ) : null}
-        <Text variant="pill" align="center" numberOfLines={3}>
-          {name}
+    <Touchable
+      label={shirtNumber ? `${shirtNumber} ${name}` : name}
+      onPress={onPress}
+      style={[styles.tile, shirtNumber && styles.shirt]}
+    >
+      {shirtNumber ? (
+        <Text variant="figure" color={colors.cyan} style={styles.number}>
+          {shirtNumber}
         </Text>
-      </Touchable>
-    </View>
+      ) : null}
+      <Text variant="pill" align="center" numberOfLines={3}>
+        {name}
+      </Text>
+    </Touchable>
   );
 }
 
-export function PlayerGrid({ players, onPick, children }) {
+/** Shirts are found by number, four to a row. Bare names and large text need more room. */
+export function PlayerGrid({ players, onPick }) {
+  const { fontScale } = useWindowDimensions();
+  const isWide = fontScale > 1 || players.every(({ shirtNumber }) => !shirtNumber);
   return (
     <View style={styles.grid}>
       {players.map((player) => (
-        <PlayerTile key={player.id} player={player} onPress={() => onPick(player)} />
+        <View key={player.id} style={[styles.cell, isWide && styles.wideCell]}>
+          <PlayerTile player={player} onPress={() => onPick(player)} />
+        </View>
       ))}
-      {children}
     </View>
   );
 }
@@ -53,5 +52,6 @@ const styles = StyleSheet.create({
     borderColor: colors.edge,
     backgroundColor: tint(colors.cyan, 0.08),
   },
+  shirt: { justifyContent: "flex-start" },
   number: { marginBottom: -space.tiny },
 });

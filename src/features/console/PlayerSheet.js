@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { sideOf } from "../../../functions/domain/match/sides.js";
 import { Button } from "../../components/Button.js";
-import { Stack } from "../../components/Layout.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 import { PlayerFinder } from "../lineups/PlayerFinder.js";
 import { candidatesFor } from "./candidates.js";
-import { PlayerGrid, PlayerTile } from "./PlayerGrid.js";
+import { PlayerGrid } from "./PlayerGrid.js";
 import { useCoveredMatch } from "./useCoveredMatch.js";
 
 const QUESTIONS = {
@@ -20,15 +20,11 @@ const QUESTIONS = {
   red: "Chi è stato espulso?",
   substitution: "Chi entra?",
 };
-const SOMEONE_ELSE = "Altro giocatore";
 
-function Candidates({ groups, onPick, onFind }) {
+function Candidates({ groups, onPick }) {
   if (groups.length === 0) {
     return (
-      <>
-        <Text color={colors.secondary}>Nessun giocatore da proporre: cercalo o aggiungilo.</Text>
-        <Button variant="secondary" icon="search-outline" label={SOMEONE_ELSE} onPress={onFind} />
-      </>
+      <Text color={colors.secondary}>Nessun giocatore da proporre: cercalo o aggiungilo.</Text>
     );
   }
   return (
@@ -37,15 +33,7 @@ function Candidates({ groups, onPick, onFind }) {
         {groups.map(({ title, players }, index) => (
           <Stack key={title} gap={space.small}>
             <Text variant="label">{title}</Text>
-            <PlayerGrid players={players} onPick={onPick}>
-              {index === 0 && (
-                <PlayerTile
-                  player={{ name: SOMEONE_ELSE }}
-                  icon="search-outline"
-                  onPress={onFind}
-                />
-              )}
-            </PlayerGrid>
+            <PlayerGrid players={players} onPick={onPick} />
           </Stack>
         ))}
       </Stack>
@@ -53,8 +41,16 @@ function Candidates({ groups, onPick, onFind }) {
   );
 }
 
-/** Asks who an event's `field` is. `children` stand under the players. */
-export function PlayerSheet({ event, field = "playerId", subtitle, onPick, onClose, children }) {
+/** Asks who an event's `field` is. `children` follow the players; `skip` is the props of a Button. */
+export function PlayerSheet({
+  event,
+  field = "playerId",
+  subtitle,
+  skip,
+  onPick,
+  onClose,
+  children,
+}) {
   const { match, sheet, rosters } = useCoveredMatch();
   const [isFinding, setIsFinding] = useState(false);
   const title = field === "playerOutId" ? "Chi esce?" : QUESTIONS[event.type];
@@ -74,12 +70,22 @@ export function PlayerSheet({ event, field = "playerId", subtitle, onPick, onClo
   }
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
-      <Candidates
-        groups={candidatesFor({ match, sheet }, event, field, rosters)}
-        onPick={onPick}
-        onFind={() => setIsFinding(true)}
-      />
+      <Candidates groups={candidatesFor({ match, sheet }, event, field, rosters)} onPick={onPick} />
       {children}
+      <Row>
+        <Button
+          compact
+          variant="secondary"
+          label="Altro giocatore"
+          onPress={() => setIsFinding(true)}
+          style={styles.half}
+        />
+        {skip && <Button compact variant="secondary" {...skip} style={styles.half} />}
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  half: { flex: 1, alignSelf: "stretch" },
+});

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { Button } from "../../components/Button.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { shortNameOf } from "./describe.js";
 import { MinuteStepper } from "./MinuteStepper.js";
@@ -26,16 +25,15 @@ export function SubstitutionSheet({ event: tapped, onClose }) {
       field={playerOut ? "playerId" : "playerOutId"}
       subtitle={`${playerOut ? `Esce ${playerOut.name}` : "Sostituzione"} · ${shortNameOf(match, event.teamId)}`}
       onPick={playerOut ? bringOn : setPlayerOut}
+      skip={
+        playerOut
+          ? { label: "Cambia chi esce", onPress: () => setPlayerOut(null) }
+          : { label: "Nessun cambio", onPress: onClose }
+      }
       onClose={onClose}
     >
       <ErrorNotice error={error} />
       <MinuteStepper moment={moment} onChange={setMoment} />
-      <Button
-        compact
-        variant="secondary"
-        label={playerOut ? "Cambia chi esce" : "Nessuna sostituzione"}
-        onPress={playerOut ? () => setPlayerOut(null) : onClose}
-      />
     </PlayerSheet>
   );
 }

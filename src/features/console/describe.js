@@ -27,13 +27,13 @@ export function describeEvent(event) {
   return hasMinute ? `${eventLabelOf(event)} ${formatMinute(event)}` : eventLabelOf(event);
 }
 
-/** What the outbox calls a command. `state` is the one that the command applies to. */
-export function describeCommand(command, { match, sheet }) {
+/** What the outbox calls a command. It takes the state before the command, and the `people` after. */
+export function describeCommand(command, { match, sheet }, people) {
   switch (command.type) {
     case "addEvent":
       return `${describeEvent(command.event)} · ${shortNameOf(match, command.event.teamId)}`;
     case "editEvent":
-      return `Modifica di ${describeEvent(command.event)}`;
+      return `${describeEvent(command.event)} · ${people[command.event.playerId]?.name ?? "correzione"}`;
     case "removeEvent": {
       const removed = sheet.events.find(({ id }) => id === command.eventId);
       return removed ? `Annullamento di ${describeEvent(removed)}` : "Annullamento";

@@ -18,6 +18,7 @@ export function entriesOfMatch({ entries }, matchId) {
  */
 export function createRecorder(outbox, matchId) {
   const serverState = () => matchStateIn(outbox.getSnapshot(), matchId);
+  const waiting = () => entriesOfMatch(outbox.getSnapshot(), matchId);
 
   function newEntry(fields) {
     return { matchId, matchTitle: matchTitleOf(serverState().match), refusal: null, ...fields };
@@ -27,25 +28,32 @@ export function createRecorder(outbox, matchId) {
     const command = parseInput(commandSchema, { id: newId(), at: Date.now(), ...input });
     const people = Object.fromEntries(players.map(({ id, name }) => [id, { name }]));
     const nextState = applyEntry(state, { command, people });
-    const label = describeCommand(command, state);
+    const label = describeCommand(command, state, nextState.sheet.people);
     return { nextState, entry: newEntry({ id: command.id, label, command, people }) };
+  }
+
+  // An event refused because the match was finished elsewhere can pass only after the reopening.
+  function entryOvertakenBy([command]) {
+    const reopensOnServer = command?.type === "reopen" && serverState().match.status === "finished";
+    return reopensOnServer ? waiting().find(({ refusal }) => refusal) : undefined;
   }
 
   /** Records all of the commands or none. */
   function record(commands, players = []) {
-    let state = withWaitingEntries(serverState(), entriesOfMatch(outbox.getSnapshot(), matchId));
+    let state = withWaitingEntries(serverState(), waiting());
     const entries = [];
     for (const command of commands) {
       const { entry, nextState } = check(state, command, players);
       entries.push(entry);
       state = nextState;
     }
-    outbox.add(entries);
+    outbox.add(entries, entryOvertakenBy(commands));
   }
 
-  /** A refused entry is the first of its match, so nothing waits before it. */
   function mend(refusedEntry, changes, players) {
-    outbox.replace(check(serverState(), { ...refusedEntry.command, ...changes }, players).entry);
+    const earlierEntries = waiting().slice(0, waiting().indexOf(refusedEntry));
+    const state = withWaitingEntries(serverState(), earlierEntries);
+    outbox.replace(check(state, { ...refusedEntry.command, ...changes }, players).entry);
   }
 
   function addPlayer(fields) {

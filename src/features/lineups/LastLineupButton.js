@@ -11,7 +11,14 @@ export function LastLineupButton({ side, onCopy }) {
     matchId: match.id,
     side,
   });
-  if (!last && !isLoading) return null;
+  if (last === null) return null;
+  if (!last && !isLoading) {
+    return (
+      <Text variant="meta" align="center">
+        {"Per partire dall'ultima distinta serve il segnale."}
+      </Text>
+    );
+  }
 
   return (
     <>

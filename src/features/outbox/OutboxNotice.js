@@ -6,6 +6,8 @@ import { statusOf } from "./OutboxStatus.js";
 import { StorageFaultNotice } from "./StorageFaultNotice.js";
 import { useOutboxSnapshot } from "./useOutbox.js";
 
+const MOST_SHOWN = 3;
+
 function WaitingMatch({ entries }) {
   const navigation = useNavigation();
   const [{ matchId, matchTitle }] = entries;
@@ -20,12 +22,12 @@ function WaitingMatch({ entries }) {
   );
 }
 
-/** Lists the matches with taps that are still on the phone, if there are any. */
+/** Lists the first matches with taps that are still on the phone, if there are any. */
 export function OutboxNotice() {
   const { entries } = useOutboxSnapshot();
   if (entries.length === 0) return null;
 
-  const matchIds = [...new Set(entries.map(({ matchId }) => matchId))];
+  const matchIds = [...new Set(entries.map(({ matchId }) => matchId))].slice(0, MOST_SHOWN);
   return (
     <>
       <StorageFaultNotice />

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef } from "react";
 import { useToast } from "../../components/Toast.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useIsAppInFront, useIsOffline } from "../../hooks/useConnection.js";
-import { useCall } from "../../hooks/useServer.js";
+import { serverQueryKey, useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { createOutbox } from "./outbox.js";
 import { storeMatchStates } from "./outboxStorage.js";
@@ -21,7 +21,11 @@ function useOutboxOf(userId) {
       queryClient.invalidateQueries({ refetchType: newPlayer ? "active" : "none" });
     }
 
-    function onRefused({ label }) {
+    // The phone had accepted the entry, so its copy of the match is out of date.
+    function onRefused({ label, matchId }) {
+      queryClient.invalidateQueries({
+        queryKey: serverQueryKey(userId, "matches.getSheet", { matchId }),
+      });
       toast(`Il server ha rifiutato «${label}».`, "error");
     }
 

@@ -9,14 +9,18 @@ const MOST_COMMANDS_A_CALL = 50;
 
 /**
  * What one call can carry next. A new player goes first, since any command may name them. A refused
- * entry holds back the commands of its match, and of no other.
+ * entry holds back the later commands of its match, and of no other.
  */
 export function nextBatch(entries) {
   const newPlayerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
   if (newPlayerEntry) return [newPlayerEntry];
 
-  const heldMatchIds = entries.filter(({ refusal }) => refusal).map(({ matchId }) => matchId);
-  const ready = entries.filter(({ matchId }) => !heldMatchIds.includes(matchId));
+  const heldMatchIds = new Set();
+  const ready = [];
+  for (const entry of entries) {
+    if (entry.refusal) heldMatchIds.add(entry.matchId);
+    if (!heldMatchIds.has(entry.matchId)) ready.push(entry);
+  }
   return ready.filter(({ matchId }) => matchId === ready[0].matchId).slice(0, MOST_COMMANDS_A_CALL);
 }
 

@@ -64,6 +64,7 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     clearTimeout(retryTimer);
     try {
       while (isRunning && nextBatch(entries()).length > 0) {
+        // A tap made during this wait is not stored yet, so the loop goes round again.
         const saved = entries();
         await store.untilSaved();
         if (isRunning && saved === entries()) await send(nextBatch(saved));
@@ -80,13 +81,15 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     sendWaiting();
   }
 
-  function add(newEntries) {
+  /** Adds entries after all the others, or just before the one given. */
+  function add(newEntries, nextEntry) {
     if (entries().length + newEntries.length > MOST_ENTRIES) {
       throw notPossibleNow(
         `Ci sono già ${MOST_ENTRIES} operazioni in attesa: cerca il segnale per inviarle.`,
       );
     }
-    setEntries([...entries(), ...newEntries]);
+    const place = nextEntry ? entries().indexOf(nextEntry) : entries().length;
+    setEntries([...entries().slice(0, place), ...newEntries, ...entries().slice(place)]);
   }
 
   /** Puts an entry in the place of the one that has its id. */

@@ -1,0 +1,36 @@
+import { MINUTE, SECOND } from "../../../functions/domain/time.js";
+import { nextWhistleOf } from "./questions.js";
+
+function aFirstHalf(status, stoppedAt = null) {
+  return {
+    status,
+    competition: { matchLength: 90 },
+    clock: { period: 1, startedAt: 0, stoppedAt },
+  };
+}
+
+test("the first half ends with no question once its time is up", () => {
+  expect(nextWhistleOf(aFirstHalf("live"), 46 * MINUTE)).toMatchObject({
+    type: "endFirstHalf",
+    question: null,
+  });
+});
+
+test("ending the first half early is asked about, with the clock's minute", () => {
+  expect(nextWhistleOf(aFirstHalf("live"), SECOND).question.message).toBe(
+    "Il cronometro segna 1'.",
+  );
+});
+
+test("the second half starts with no question after a real interval", () => {
+  expect(nextWhistleOf(aFirstHalf("halftime", 46 * MINUTE), 60 * MINUTE)).toMatchObject({
+    type: "startSecondHalf",
+    question: null,
+  });
+});
+
+test("a double tap does not start the second half unasked", () => {
+  const { question } = nextWhistleOf(aFirstHalf("halftime", 46 * MINUTE), 46 * MINUTE + SECOND);
+
+  expect(question.title).toBe("Iniziare già il secondo tempo?");
+});

@@ -1,0 +1,56 @@
+import { aLeague, aLineup, aPlayer, send } from "../support/league.js";
+import { aServer } from "../support/server.js";
+
+const server = aServer();
+let editor, rossi, firstMatchId, nextMatchId;
+
+function lastLineup(user, matchId, side = "home") {
+  return user.call("matches.getLastLineup", { matchId, side });
+}
+
+beforeAll(async () => {
+  editor = await server.anEditor();
+  const { teams, aMatch } = await aLeague(editor);
+  rossi = await aPlayer(editor, teams.Aurora);
+  const neri = await aPlayer(editor, teams.Aurora, { lastName: "Neri" });
+  const verdi = await aPlayer(editor, teams.Colle, { lastName: "Verdi" });
+
+  firstMatchId = await aMatch("Aurora", "Colle", { matchday: 1, day: "2026-10-04" });
+  await send(editor, firstMatchId, aLineup("home", [neri]));
+  const awayMatchId = await aMatch("Borgo", "Aurora", { matchday: 2, day: "2026-10-11" });
+  await send(editor, awayMatchId, aLineup("away", [rossi]));
+  const unlistedMatchId = await aMatch("Colle", "Aurora", { matchday: 3, day: "2026-10-18" });
+  await send(editor, unlistedMatchId, aLineup("home", [verdi]));
+  nextMatchId = await aMatch("Aurora", "Borgo", { matchday: 4, day: "2026-10-25" });
+});
+
+test("the last line-up is that of the team's latest match in which it has one", async () => {
+  expect(await lastLineup(editor, nextMatchId)).toEqual({
+    day: "2026-10-11",
+    opponentName: "Borgo",
+    lineup: {
+      coach: null,
+      players: [{ playerId: rossi, name: "Mario Rossi", shirtNumber: 1, starter: true }],
+    },
+  });
+});
+
+test("a team that never had a line-up has no last one", async () => {
+  expect(await lastLineup(editor, nextMatchId, "away")).toBeNull();
+});
+
+test("neither the match itself nor a later one gives the last line-up", async () => {
+  expect(await lastLineup(editor, firstMatchId)).toBeNull();
+});
+
+test.each([
+  ["a stranger", () => server.stranger, "unauthenticated"],
+  ["a subscriber", server.aSubscriber, "permission-denied"],
+  ["another editor", server.anEditor, "permission-denied"],
+])("%s is not given the last line-up", async (_, aUser, code) => {
+  await expect(lastLineup(await aUser(), nextMatchId)).rejects.toMatchObject({ code });
+});
+
+test("an unknown side is refused", async () => {
+  await expect(lastLineup(editor, nextMatchId, "left")).rejects.toThrow("Scegli la squadra.");
+});
