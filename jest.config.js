@@ -1,12 +1,12 @@
 // Packages that ship ES modules or React Native sources, which Jest has to compile.
-const ES_MODULE_PACKAGES = "firebase/|@firebase/|jose/|p-map/|uuid/";
+const ES_MODULE_PACKAGES = "iconv-lite/|jose/|p-map/|uuid/";
 const PHONE_PACKAGES =
-  "(jest-)?(react-native|expo)|@react-native|@expo|@react-navigation|@gorhom|standard-navigation";
+  "@?firebase/|(jest-)?(react-native|expo)|@react-native|@expo|@react-navigation|@gorhom|standard-navigation";
 
 const onNode = {
   testEnvironment: "node",
   transform: { "\\.m?js$": "babel-jest" },
-  transformIgnorePatterns: ["/node_modules/(?!jose/|p-map/|uuid/)"],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
 function onPhone(platform) {

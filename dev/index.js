@@ -9,6 +9,7 @@ import { standInsUrlOf, suiteOfProject } from "./emulators/suites.js";
 import { createFakeBilling } from "./fakeBilling.js";
 import { createFakePush } from "./fakePush.js";
 import { previewServices } from "./preview/previewServices.js";
+import { PushBanner } from "./PushBanner.js";
 
 const isPreview = Platform.OS === "web";
 const suite = suiteOfProject(process.env.EXPO_PUBLIC_EMULATOR_PROJECT);
@@ -32,6 +33,7 @@ function DevApp() {
   return (
     <>
       <App services={services} />
+      <PushBanner push={services.push} />
       <BillingPanel billing={services.billing} />
     </>
   );

@@ -2,12 +2,18 @@ import { isDeepStrictEqual } from "node:util";
 import { FieldPath, FieldValue } from "firebase-admin/firestore";
 
 /**
- * Replaces one entry of a document's map, or removes it when `value` is null, and sets the fields
- * in `alsoSet`. The document is not read, so many transactions can do this to it side by side.
+ * Replaces some `entries` of a document's map, removes those that are null, and sets the fields in
+ * `alsoSet`. The document is not read, so many transactions can do this to it side by side.
  */
-export function writeMapEntry(writer, reference, { map, key, value, alsoSet = {} }) {
-  const data = { [map]: { [key]: value ?? FieldValue.delete() }, ...alsoSet };
-  writer.set(reference, data, { mergeFields: [new FieldPath(map, key), ...Object.keys(alsoSet)] });
+export function writeMapEntries(writer, reference, { map, entries, alsoSet = {} }) {
+  const keys = Object.keys(entries);
+  const values = Object.fromEntries(keys.map((key) => [key, entries[key] ?? FieldValue.delete()]));
+  const mergeFields = [...keys.map((key) => new FieldPath(map, key)), ...Object.keys(alsoSet)];
+  writer.set(reference, { [map]: values, ...alsoSet }, { mergeFields });
+}
+
+export function writeMapEntry(writer, reference, { map, key, value }) {
+  writeMapEntries(writer, reference, { map, entries: { [key]: value } });
 }
 
 /** The `[key, value]` pairs in which two objects differ. A key that is gone has a null value. */

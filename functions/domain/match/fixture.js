@@ -38,6 +38,7 @@ export const NOT_PLAYED = {
   clock: null,
   reopened: false,
   latestEvents: [],
+  reportPublishedAt: null,
 };
 
 /** A match's three owners, and `editorIds`, by which each editor lists the matches they work on. */
@@ -60,7 +61,7 @@ export function newMatch(id, competition) {
     isRecovery: false,
     hasLineups: false,
     hasRatings: false,
-    reportPublishedAt: null,
+    lineupTeamIds: [],
   };
 }
 

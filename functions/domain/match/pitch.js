@@ -1,5 +1,5 @@
 import { invalidInput } from "../refusal.js";
-import { formatMinute } from "./clock.js";
+import { formatMinute, minuteAt } from "./clock.js";
 import { isSendingOff, timelineOf } from "./events.js";
 import { SIDES, teamIdOn } from "./sides.js";
 
@@ -11,12 +11,20 @@ function substitutionFault(event, { spells, onPitch, sentOff }) {
   return null;
 }
 
+/** A match that was abandoned and then awarded lasted only until its clock stopped. */
+function playedLengthOf(match) {
+  const wasAbandoned = match.awarded?.statusBefore === "suspended";
+  return wasAbandoned
+    ? minuteAt(match, match.clock.stoppedAt).minute
+    : match.competition.matchLength;
+}
+
 /**
  * Follows a side's line-up through the events. Gives who is `onPitch` and who was `sentOff` at the
  * end, and each listed player's `spells` as `{ from, to }`. Refuses an impossible substitution.
  */
 export function followLineup({ match, sheet }, side) {
-  const { matchLength } = match.competition;
+  const matchLength = playedLengthOf(match);
   const listed = sheet.lineups[side]?.players ?? [];
   const pitch = {
     spells: new Map(listed.map(({ playerId }) => [playerId, []])),
@@ -77,5 +85,7 @@ function appearancesOn(state, side) {
 
 /** An Appearance for each player who took the pitch, home side first. */
 export function appearancesOf(state) {
+  const wasAwardedUnplayed = state.match.awarded && state.match.homeScore === null;
+  if (wasAwardedUnplayed) return [];
   return SIDES.flatMap((side) => appearancesOn(state, side));
 }

@@ -1,4 +1,5 @@
 import { invalidInput, notPossibleNow } from "../refusal.js";
+import { versionAfter } from "../versioning.js";
 import { goalsOf, isGoal, newEvent } from "./events.js";
 import { kickoffFieldsOf, NOT_PLAYED } from "./fixture.js";
 import { withMatch, withSheet } from "./sheet.js";
@@ -86,7 +87,6 @@ export function postpone(state) {
 
 export function reschedule(state, command) {
   requireStatus(state.match, ["postponed", "suspended"], "fissarne il recupero");
-  const version = state.match.version + 1;
-  const changes = { ...kickoffFieldsOf(command), isRecovery: true, version, formId: null };
+  const changes = { ...kickoffFieldsOf(command), isRecovery: true, ...versionAfter(state.match) };
   return withMatch(cleared(state), changes);
 }

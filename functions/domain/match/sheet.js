@@ -1,6 +1,7 @@
+import { invalidInput } from "../refusal.js";
 import { goalsOf, isWhistle, publicTimelineOf } from "./events.js";
 import { appearancesOf } from "./pitch.js";
-import { SIDES } from "./sides.js";
+import { otherSide, sideOf, SIDES } from "./sides.js";
 
 const LATEST_EVENT_COUNT = 3;
 
@@ -27,6 +28,19 @@ function namedPlayerIds({ events, lineups }) {
   return [...new Set([...inEvents, ...listed.map(({ playerId }) => playerId)])].filter(Boolean);
 }
 
+function requirePlayersOnTheirSides({ match, sheet }) {
+  for (const { teamId, playerId } of sheet.events) {
+    const opponents = sheet.lineups[otherSide(sideOf(match, teamId))]?.players ?? [];
+    if (opponents.some((opponent) => opponent.playerId === playerId)) {
+      const { name } = sheet.people[playerId];
+      throw invalidInput(
+        `${name} è in distinta con una squadra e ha un evento con l'altra.`,
+        "playerId",
+      );
+    }
+  }
+}
+
 function scoreOf(match, events) {
   if (match.homeScore === null) return {};
   return {
@@ -46,6 +60,7 @@ function latestEventsOf(sheet) {
 
 /** Works out again all that follows from a sheet, so that nothing is ever counted up or down. */
 export function recount({ match, sheet }) {
+  requirePlayersOnTheirSides({ match, sheet });
   const playerIds = namedPlayerIds(sheet);
   const people = Object.fromEntries(playerIds.map((id) => [id, sheet.people[id]]));
   const appearances = appearancesOf({ match, sheet });
@@ -56,6 +71,7 @@ export function recount({ match, sheet }) {
       ...scoreOf(match, sheet.events),
       latestEvents: latestEventsOf(sheet),
       hasLineups: appearances.length > 0,
+      lineupTeamIds: [...new Set(appearances.map(({ teamId }) => teamId))],
       hasRatings: appearances.some(({ rating }) => rating !== null),
     },
   };

@@ -1,28 +1,40 @@
-import { changedEntries, writeMapEntry } from "../../lib/mapEntries.js";
+import { changedEntries, writeMapEntries } from "../../lib/mapEntries.js";
 import { documentsOf, entriesOf } from "./projections.js";
 import { hasSummary } from "./summaries.js";
 
-function changesIn(project, before, after) {
+function changesIn(project, { before, after }) {
   return changedEntries(before ? project(before) : {}, after ? project(after) : {});
 }
 
-/**
- * Writes all that differs between two states of a match; null is a match that does not exist.
- * `writer` is a transaction or a batch. Returns the paths to pass to `refreshSummaries`.
- */
-export function storeMatch({ db, writer }, before, after) {
-  for (const [path, data] of changesIn(documentsOf, before, after)) {
-    if (data) writer.set(db.doc(path), data);
-    else writer.delete(db.doc(path));
+/** Writes matches' entries to shared documents. Returns the paths to pass to `refreshSummaries`. */
+export function storeEntries({ db, writer }, entriesByPath) {
+  for (const [path, entries] of Object.entries(entriesByPath)) {
+    const alsoSet = hasSummary(db.doc(path)) ? { stale: true } : {};
+    writeMapEntries(writer, db.doc(path), { map: "matches", entries, alsoSet });
   }
+  return Object.keys(entriesByPath).filter((path) => hasSummary(db.doc(path)));
+}
 
-  const stalePaths = [];
-  const key = (after ?? before).match.id;
-  for (const [path, value] of changesIn(entriesOf, before, after)) {
-    const reference = db.doc(path);
-    const alsoSet = hasSummary(reference) ? { stale: true } : {};
-    writeMapEntry(writer, reference, { map: "matches", key, value, alsoSet });
-    if (alsoSet.stale) stalePaths.push(path);
+/**
+ * Writes all that differs between `before` and `after` in each change of a match; null is a match
+ * that does not exist. `writer` is a transaction or a batch. Returns what `storeEntries` does.
+ */
+export function storeMatches({ db, writer }, changes) {
+  const entriesByPath = {};
+  for (const change of changes) {
+    for (const [path, data] of changesIn(documentsOf, change)) {
+      if (data) writer.set(db.doc(path), data);
+      else writer.delete(db.doc(path));
+    }
+    const { match } = change.after ?? change.before;
+    for (const [path, entry] of changesIn(entriesOf, change)) {
+      entriesByPath[path] ??= {};
+      entriesByPath[path][match.id] = entry;
+    }
   }
-  return stalePaths;
+  return storeEntries({ db, writer }, entriesByPath);
+}
+
+export function storeMatch(store, before, after) {
+  return storeMatches(store, [{ before, after }]);
 }

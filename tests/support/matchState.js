@@ -1,0 +1,75 @@
+import {
+  competitionSchema,
+  competitionWith,
+  newCompetition,
+} from "../../functions/domain/competition.js";
+import { applyCommand } from "../../functions/domain/match/applyCommand.js";
+import { commandSchema, playerIdsNamedBy } from "../../functions/domain/match/commandSchema.js";
+import { matchWith, newMatch } from "../../functions/domain/match/fixture.js";
+import { EMPTY_SHEET } from "../../functions/domain/match/sheet.js";
+import { parseInput } from "../../functions/domain/schema.js";
+import { DAY, kickoffOf, MINUTE } from "../../functions/domain/time.js";
+import { randomId } from "./league.js";
+
+const KICKOFF = { day: "2026-10-18", time: "15:00" };
+
+/** The instant so many minutes after kick-off. */
+export function afterMinutes(minutes) {
+  return kickoffOf(KICKOFF.day, KICKOFF.time) + minutes * MINUTE;
+}
+
+/** A state after more commands, with no server. Each player's name is their id. */
+export function play(state, ...commands) {
+  return commands.reduce((next, given) => {
+    const command = parseInput(commandSchema, { id: randomId(), at: afterMinutes(0), ...given });
+    const people = playerIdsNamedBy(command).map((id) => [
+      id,
+      { name: id, birthYear: null, position: null },
+    ]);
+    return applyCommand(next, command, {
+      editorId: "rita",
+      now: afterMinutes(0) + DAY,
+      people: Object.fromEntries(people),
+    });
+  }, state);
+}
+
+/** The `{ match, sheet }` of "aurora" at home to "borgo". */
+export function aScheduledMatch(competitionFields = {}) {
+  const teams = [
+    { id: "aurora", name: "Aurora", crestUrl: null },
+    { id: "borgo", name: "Borgo", crestUrl: null },
+  ];
+  const defaults = {
+    name: "Girone A",
+    category: "eccellenza",
+    season: "2026/27",
+    liveCovered: true,
+  };
+  const fields = competitionSchema.parse({
+    ...defaults,
+    teamIds: ["aurora", "borgo"],
+    ...competitionFields,
+  });
+  const competition = competitionWith(newCompetition("league", "rita"), fields, teams);
+  const fixture = {
+    competitionId: "league",
+    matchday: 1,
+    homeTeamId: "aurora",
+    awayTeamId: "borgo",
+    venue: null,
+    ...KICKOFF,
+  };
+  return {
+    match: matchWith(newMatch("match", competition), fixture, competition),
+    sheet: EMPTY_SHEET,
+  };
+}
+
+export function aLiveMatch(...commands) {
+  return play(aScheduledMatch(), { id: "kickoff", type: "start" }, ...commands);
+}
+
+export function aFinishedMatch(...commands) {
+  return aLiveMatch(...commands, { id: "final", type: "finish", at: afterMinutes(110) });
+}
