@@ -1,0 +1,28 @@
+import { invalidInput } from "../refusal.js";
+
+const LONGEST_QUOTE = 40;
+
+/** Cells that people fill in to say that there is nothing to say. */
+export function isBlank(text) {
+  return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (definire|destinar(e|si))|tbd)$/i.test(text);
+}
+
+export function wrongCell(label, text, cause) {
+  return invalidInput(`${label} «${text.slice(0, LONGEST_QUOTE)}»: ${cause}.`);
+}
+
+export function requireFilled(text, what) {
+  if (isBlank(text)) throw invalidInput(`Manca ${what}.`);
+}
+
+/** One line of plain text, without what spreadsheets add to keep a value from being converted. */
+export function cleanCell(text) {
+  return text
+    .normalize("NFC")
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, "")
+    .replace(/[’‘`´]/g, "'")
+    .replace(/\s+/g, " ")
+    .trim()
+    .replace(/^=?"([^"]*)"$/, "$1")
+    .replace(/^'(?=\d)/, "");
+}

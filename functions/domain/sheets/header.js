@@ -1,0 +1,45 @@
+import { invalidInput } from "../refusal.js";
+import { nameKey } from "../search.js";
+
+const MOST_TITLE_ROWS = 50;
+const MOST_COLUMNS = 200;
+
+export function columnsOf(sheet) {
+  return { ...sheet.requiredColumns, ...sheet.optionalColumns };
+}
+
+/** The field that each cell of a row would head, or undefined. */
+export function fieldsHeadedBy(cells, sheet) {
+  const columns = Object.entries(columnsOf(sheet));
+  return cells.slice(0, MOST_COLUMNS).map((cell) => {
+    const key = nameKey(cell);
+    return columns.find(([, headings]) => headings.includes(key))?.[0];
+  });
+}
+
+/** The row that comes closest to a header: its `index`, its `fields`, and the `missing` ones. */
+export function findHeader(table, sheet) {
+  const required = Object.keys(sheet.requiredColumns);
+  const candidates = table.slice(0, MOST_TITLE_ROWS).map((cells, index) => {
+    const fields = fieldsHeadedBy(cells, sheet);
+    return { index, fields, missing: required.filter((field) => !fields.includes(field)) };
+  });
+  const [closest] = candidates.sort(
+    (first, second) => first.missing.length - second.missing.length,
+  );
+  return closest ?? { index: 0, fields: [], missing: required };
+}
+
+export function requireWholeHeader({ fields, missing }, headings, sheet) {
+  if (missing.length > 0) {
+    const names = missing.map((field) => `«${sheet.requiredColumns[field][0]}»`).join(", ");
+    throw invalidInput(`Nella riga con i nomi delle colonne non trovo: ${names}.`);
+  }
+  const repeated = fields.findIndex((field, index) => field && fields.indexOf(field) < index);
+  if (repeated >= 0) {
+    const first = headings[fields.indexOf(fields[repeated])];
+    throw invalidInput(
+      `Le colonne «${first}» e «${headings[repeated]}» dicono la stessa cosa: tienine una.`,
+    );
+  }
+}

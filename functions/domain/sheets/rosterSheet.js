@@ -1,0 +1,75 @@
+import { birthYearSchema, fullNameOf, playerSchema } from "../player.js";
+import { parseInput } from "../schema.js";
+import { nameKey, wordsOf } from "../search.js";
+import { isBlank, requireFilled, wrongCell } from "./cells.js";
+import { readClub } from "./clubs.js";
+import { readDate } from "./dateCells.js";
+import { tidyPersonName } from "./nameCells.js";
+
+const POSITION_WORDS = {
+  GK: ["p", "por", "portiere", "gk"],
+  DF: ["d", "dif", "difensore", "terzino", "df"],
+  MF: ["c", "cc", "cen", "centrocampista", "mediano", "mezzala", "regista", "mf"],
+  FW: ["a", "att", "attaccante", "punta", "centravanti", "fw"],
+};
+
+// A year that a spreadsheet took for a quantity reads 2.012 or 2012,00.
+const YEAR = /^([12])[.,' ]?(\d{3})(?:[.,]0+)?$/;
+
+function readBirthYear(text) {
+  if (isBlank(text)) return null;
+  if (/^\d{1,3}$/.test(text))
+    throw wrongCell("Anno", text, "scrivilo con quattro cifre, come 2012");
+  const year = YEAR.test(text) ? text.replace(YEAR, "$1$2") : readDate(text, "Nascita").day;
+  return parseInput(birthYearSchema, parseInt(year, 10));
+}
+
+function readPosition(text) {
+  if (isBlank(text)) return null;
+  const [firstWord] = wordsOf(text);
+  const position = Object.keys(POSITION_WORDS).find((key) =>
+    POSITION_WORDS[key].includes(firstWord),
+  );
+  if (!position)
+    throw wrongCell("Ruolo", text, "usa Portiere, Difensore, Centrocampista o Attaccante");
+  return position;
+}
+
+function readName(text, field) {
+  return isBlank(text) ? null : parseInput(playerSchema.shape[field], tidyPersonName(text));
+}
+
+function readRow(cells) {
+  const team = readClub(cells.team, "la squadra");
+  requireFilled(cells.lastName, "il cognome");
+  return {
+    team,
+    lastName: readName(cells.lastName, "lastName"),
+    firstName: readName(cells.firstName, "firstName"),
+    birthYear: readBirthYear(cells.birthYear) ?? readBirthYear(cells.birthDate),
+    position: readPosition(cells.position),
+  };
+}
+
+export function personKeyOf({ lastName, firstName }) {
+  return `${nameKey(lastName) || lastName} ${nameKey(firstName ?? "")}`;
+}
+
+/** Described as `calendarSheet` is. */
+export const rosterSheet = {
+  requiredColumns: { team: ["squadra", "societa", "club"], lastName: ["cognome"] },
+  optionalColumns: {
+    firstName: ["nome"],
+    birthYear: ["anno", "annodinascita", "annonascita", "classe", "annata"],
+    birthDate: ["datadinascita", "datanascita", "nascita", "natoil", "nato"],
+    position: ["ruolo", "posizione"],
+  },
+  clubFields: ["team"],
+  readRow,
+  claimsOf: (row) => [
+    {
+      key: `${nameKey(row.team)} ${personKeyOf(row)} ${row.birthYear}`,
+      clash: `${fullNameOf(row)} compare già con la stessa squadra e lo stesso anno`,
+    },
+  ],
+};

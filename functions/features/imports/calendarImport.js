@@ -1,0 +1,57 @@
+import { EMPTY_SHEET, withSheet } from "../../domain/match/sheet.js";
+import { compareWithMatch, planCalendar, stateAfter } from "../../domain/sheets/planCalendar.js";
+import { readAll, readQuery } from "../../lib/documents.js";
+import { changeMatch } from "../matches/changeMatch.js";
+import { storeMatches } from "../matches/storeMatch.js";
+import { refreshSummaries } from "../matches/summaries.js";
+import { derivedId } from "../newsroom/references.js";
+import { sideBySide } from "../newsroom/sideBySide.js";
+import { createMissing } from "./createMissing.js";
+
+async function readStates(db, competitionId) {
+  const matches = await readQuery(
+    db.collection("matches").where("competitionId", "==", competitionId),
+  );
+  const sheets = await readAll(
+    db,
+    matches.map(({ id }) => db.collection("matchSheets").doc(id)),
+  );
+  return matches.map((match, index) => ({ match, sheet: sheets[index] ?? EMPTY_SHEET }));
+}
+
+async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
+  const rowsWithIds = rows.map((row) => {
+    const homeTeamId = teamIdByName.get(row.home);
+    const awayTeamId = teamIdByName.get(row.away);
+    const id = derivedId(competition.id, "match", row.matchday, homeTeamId, awayTeamId);
+    return { ...row, id, homeTeamId, awayTeamId };
+  });
+  return planCalendar(rowsWithIds, await readStates(db, competition.id), { competition, editorId });
+}
+
+async function carryOut(context, { newSteps, changedSteps }, { competition, editorId }) {
+  const circumstances = { competition, editorId, now: context.now() };
+
+  function create(store, steps) {
+    const states = steps.map((step) =>
+      withSheet(stateAfter(step, null, circumstances), { revision: 1 }),
+    );
+    return storeMatches(
+      store,
+      states.map((after) => ({ before: null, after })),
+    );
+  }
+
+  const stalePaths = await createMissing(context.db, "matches", newSteps, create);
+  await refreshSummaries(context, [`ledgers/${competition.id}`, ...stalePaths.flat()]);
+
+  // A reporter may have started a match since it was planned, so each one is judged again.
+  await sideBySide(changedSteps, (step) =>
+    changeMatch(context, step.id, (state) => {
+      const { outcome } = compareWithMatch(step, state, editorId);
+      return outcome === "changed" ? stateAfter(step, state, circumstances) : state;
+    }),
+  );
+}
+
+export const calendarImport = { plan, carryOut };

@@ -1,0 +1,66 @@
+import { competitionWith, MOST_TEAMS } from "../../domain/competition.js";
+import { invalidInput } from "../../domain/refusal.js";
+import { matchClubs } from "../../domain/sheets/matchClubs.js";
+import { newTeam, teamWith } from "../../domain/team.js";
+import { versionAfter } from "../../domain/versioning.js";
+import { readAll, readQuery } from "../../lib/documents.js";
+import { requireOwner } from "../../lib/guards.js";
+import { changeEntity } from "../newsroom/changeEntities.js";
+import { derivedId } from "../newsroom/references.js";
+import { storeTeam } from "../newsroom/storeEntities.js";
+
+// A first team goes up and down between these, and stays the same team.
+const SENIOR_CATEGORIES = ["eccellenza", "promozione"];
+const MOST_SPELLINGS = 3 * MOST_TEAMS;
+
+function tooManyTeams(count) {
+  return invalidInput(
+    `Con questo foglio le squadre sarebbero ${count}: una competizione ne ha al massimo ${MOST_TEAMS}.`,
+  );
+}
+
+export async function planClubs({ db }, names, { competition, answers }) {
+  if (names.length > MOST_SPELLINGS) throw tooManyTeams(names.length);
+
+  const { category } = competition;
+  const categories = SENIOR_CATEGORIES.includes(category) ? SENIOR_CATEGORIES : [category];
+  const teams = db
+    .collection("teams")
+    .where("category", "in", categories)
+    .where("archived", "==", false);
+  const knownTeams = await readQuery(teams.select("name", "category"));
+  const idFor = (description) => derivedId(competition.id, description);
+  const clubs = matchClubs(names, { competition, knownTeams, answers, idFor });
+
+  const teamCount = new Set([...competition.teamIds, ...clubs.teamIdByName.values()]).size;
+  const undecidedCount = clubs.questions.filter(({ answer }) => answer === null).length;
+  if (teamCount - undecidedCount > MOST_TEAMS) throw tooManyTeams(teamCount);
+  return clubs;
+}
+
+/** Creates the sheet's new teams and lists all of its teams in the competition, which it returns. */
+export async function enterClubs(context, { competition, editorId, teamIdByName, newTeams }) {
+  const { db } = context;
+  const sheetTeamIds = [...teamIdByName.values()];
+  if (sheetTeamIds.every((teamId) => competition.teamIds.includes(teamId))) return competition;
+
+  return changeEntity(context, "competition", competition.id, async (stored, writer) => {
+    requireOwner(stored.ownerId, editorId);
+    const teamIds = [...new Set([...stored.teamIds, ...sheetTeamIds])];
+    const found = (
+      await readAll(
+        writer,
+        teamIds.map((id) => db.collection("teams").doc(id)),
+      )
+    ).filter(Boolean);
+    const created = newTeams
+      .filter(({ id }) => !found.some((team) => team.id === id))
+      .map(({ id, name }) =>
+        teamWith(newTeam(id, editorId), { name, shortName: null, category: stored.category }),
+      );
+    for (const team of created) storeTeam({ db, writer }, team);
+
+    const fields = { ...stored, teamIds, ...versionAfter(stored) };
+    return competitionWith(stored, fields, [...found, ...created]);
+  });
+}

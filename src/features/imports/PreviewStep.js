@@ -1,0 +1,108 @@
+import { useState } from "react";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Chips } from "../../components/Chips.js";
+import { ListRow } from "../../components/ListRow.js";
+import { ErrorNotice, Notice } from "../../components/Notice.js";
+import { Page } from "../../components/Page.js";
+import { Pill } from "../../components/Pill.js";
+import { QueryList } from "../../components/QueryList.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { Text } from "../../components/Text.js";
+import { colors } from "../../theme/tokens.js";
+import { countOf } from "../../utils/numbers.js";
+import { ClubQuestion } from "./ClubQuestion.js";
+import { OUTCOMES } from "./importTexts.js";
+
+function rowsThatAre(outcome, { rows }) {
+  return rows.filter((row) => row.outcome === outcome);
+}
+
+function outcomeOptionsOf(preview) {
+  return Object.entries(OUTCOMES)
+    .map(([value, words]) => ({ value, words, count: rowsThatAre(value, preview).length }))
+    .filter(({ count }) => count > 0)
+    .map(({ value, words, count }) => ({
+      value,
+      label: countOf(count, words.singular, words.plural),
+    }));
+}
+
+function obstacleTo(preview, workCount) {
+  if (rowsThatAre("wrong", preview).length > 0) {
+    return {
+      tone: "error",
+      text: "Correggi le righe errate nel foglio: finché ce n'è una non si salva niente.",
+    };
+  }
+  if (preview.questions.some(({ answer }) => answer === null)) {
+    return { tone: "warning", text: "Alcuni nomi somigliano ad altre squadre: indica quali sono." };
+  }
+  return workCount === 0
+    ? { tone: "info", text: "In questo foglio non c'è niente di nuovo da salvare." }
+    : null;
+}
+
+function renderRow({ item: { row, outcome, title, detail } }) {
+  const number = <Pill label={`Riga ${row}`} color={OUTCOMES[outcome].color} />;
+  return <ListRow leading={number} title={title ?? detail} subtitle={title && detail} />;
+}
+
+export function PreviewStep({ page, sheetImport }) {
+  const { preview, error, isBusy, answer, save, startOver } = sheetImport;
+  const [chosen, setChosen] = useState(null);
+  const options = outcomeOptionsOf(preview);
+  const { value: shown } = options.find(({ value }) => value === chosen) ?? options[0];
+  const workCount = rowsThatAre("new", preview).length + rowsThatAre("changed", preview).length;
+  const obstacle = obstacleTo(preview, workCount);
+
+  const header = (
+    <>
+      {obstacle && <Notice tone={obstacle.tone}>{obstacle.text}</Notice>}
+      {preview.skippedColumns.length > 0 && (
+        <Notice>{`Colonne ignorate: ${preview.skippedColumns.join(", ")}.`}</Notice>
+      )}
+      {preview.questions.map((question) => (
+        <ClubQuestion key={question.key} question={question} disabled={isBusy} onAnswer={answer} />
+      ))}
+      {preview.newTeamNames.length > 0 && (
+        <Card title={countOf(preview.newTeamNames.length, "squadra nuova", "squadre nuove")}>
+          <Text color={colors.secondary}>{preview.newTeamNames.join(" · ")}</Text>
+        </Card>
+      )}
+      <SectionLabel>Righe del foglio</SectionLabel>
+      <Chips label="Righe del foglio" options={options} value={shown} onChange={setChosen} />
+    </>
+  );
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      {!obstacle && (
+        <Button
+          label={`Importa ${countOf(workCount, "riga", "righe")}`}
+          busy={isBusy}
+          onPress={save}
+        />
+      )}
+      <Button
+        label="Cambia foglio"
+        variant={obstacle ? "secondary" : "plain"}
+        compact
+        disabled={isBusy}
+        onPress={startOver}
+      />
+    </>
+  );
+
+  return (
+    <Page {...page} footer={footer}>
+      <QueryList
+        divided
+        query={{ data: rowsThatAre(shown, preview) }}
+        keyExtractor={({ row }) => String(row)}
+        header={header}
+        renderItem={renderRow}
+      />
+    </Page>
+  );
+}
