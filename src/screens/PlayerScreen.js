@@ -26,10 +26,9 @@ const MISSING = {
   sentence: "La redazione potrebbe averlo rimosso.",
 };
 
-export default function PlayerScreen({ route }) {
-  const { playerId } = route.params;
+export default function PlayerScreen({ route, navigation }) {
+  const { playerId, season = null } = route.params;
   const [tab, setTab] = useState("season");
-  const [season, setSeason] = useState(null);
   const player = useFirestoreQuery(playerSource(playerId));
   const profile = usePlayerProfile(playerId, season, { placeholderData: keepPreviousData });
   const mentions = useFirestoreQuery(playerColumnsSource(playerId), {
@@ -51,7 +50,12 @@ export default function PlayerScreen({ route }) {
             {tab === "mentions" ? (
               <MentionsTab query={mentions} />
             ) : (
-              <PlayerProfile query={profile} tab={tab} season={season} onChooseSeason={setSeason} />
+              <PlayerProfile
+                query={profile}
+                tab={tab}
+                season={season}
+                onChooseSeason={(chosen) => navigation.setParams({ season: chosen })}
+              />
             )}
           </>
         )}

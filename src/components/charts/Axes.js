@@ -37,7 +37,7 @@ export function Grid({ plot, ticks, formatTick = String }) {
 
 export function SlotLabel({ plot, index, children }) {
   return (
-    <ChartText x={plot.xOf(index)} y={plot.bottom + 20}>
+    <ChartText x={plot.labelXOf(index, children)} y={plot.bottom + 20}>
       {children}
     </ChartText>
   );

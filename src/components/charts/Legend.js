@@ -8,7 +8,7 @@ export const SERIES_COLORS = [colors.cyan, colors.amber];
 
 export function Legend({ names }) {
   return (
-    <Row aria-hidden wrap style={styles.legend}>
+    <Row aria-hidden wrap gap={space.gutter} style={styles.legend}>
       {names.map((name, index) => (
         <Row key={index} gap={6} style={styles.entry}>
           <View style={[styles.swatch, index === 0 ? styles.solid : styles.hollow]} />
@@ -22,7 +22,7 @@ export function Legend({ names }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: "center", columnGap: space.gutter },
+  legend: { justifyContent: "center" },
   entry: { flexShrink: 1 },
   swatch: { width: 12, height: 12, borderRadius: 6 },
   solid: { backgroundColor: SERIES_COLORS[0] },

@@ -8,7 +8,7 @@ import { useChartWidth } from "./useChartWidth.js";
 
 const RINGS = [0.25, 0.5, 0.75, 1];
 const LARGEST_RADIUS = 120;
-const LABEL_ROOM = { beside: 58, above: 28 };
+const LABEL_ROOM = { beside: 54, above: 32 };
 const WEB_COLOR = tint(colors.text, 0.12);
 const OUTLINES = [
   { fill: tint(SERIES_COLORS[0], 0.18) },
@@ -19,7 +19,7 @@ function AxisLabel({ centre, tip, children }) {
   const across = Math.sign(Math.round(tip.x - centre.x));
   const down = Math.sign(Math.round(tip.y - centre.y));
   const anchor = ["end", "middle", "start"][across + 1];
-  const y = tip.y + 4 + down * (across === 0 ? 13 : 4);
+  const y = tip.y + 4 + down * (across === 0 ? 15 : 4);
   return (
     <ChartText x={tip.x + 8 * across} y={y} anchor={anchor} isStrong>
       {children}

@@ -25,7 +25,6 @@ export function TrendChart({
   points,
   ticks,
   formatValue,
-  formatTick = formatValue,
   emptySentence,
 }) {
   const { width, onLayout } = useChartWidth();
@@ -37,7 +36,7 @@ export function TrendChart({
   const chosenIndex = points[touchedIndex] ? touchedIndex : latestIndex;
   const chosen = points[chosenIndex];
   const labels = points.map(({ label }) => label);
-  const plot = plotOf({ width, count: points.length, ticks });
+  const plot = plotOf({ width, count: points.length, ticks, formatTick: formatValue });
   const choose = ({ nativeEvent }) => setTouchedIndex(plot.indexAt(nativeEvent.locationX));
   const Marks = MARKS[mark];
 
@@ -65,7 +64,7 @@ export function TrendChart({
         style={styles.canvas}
       >
         <Svg width={width} height={CHART_HEIGHT}>
-          <Grid plot={plot} ticks={ticks} formatTick={formatTick} />
+          <Grid plot={plot} ticks={ticks} formatTick={formatValue} />
           <Cursor plot={plot} index={chosenIndex} />
           <Marks plot={plot} values={values} chosenIndex={chosenIndex} />
           {labelledIndexes(labels, plot.slotWidth).map((index) => (

@@ -1,9 +1,10 @@
 export const CHART_HEIGHT = 192;
 
-const MARGIN = { top: 20, right: 8, bottom: 28, left: 34 };
+const MARGIN = { top: 20, right: 8, bottom: 28 };
 const MOST_STEPS = 4;
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 10;
+const TICK_GAP = 6;
 
 function roundStep(roughStep) {
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
@@ -32,28 +33,34 @@ export function rankTicksFor(lastPlace) {
   return [foot, ...between.filter((place) => place > 1 && foot - place > step / 2), 1];
 }
 
+function roomFor(labels) {
+  return Math.max(...labels.map((label) => label.length)) * LABEL_CHARACTER_WIDTH;
+}
+
 /** Where things go in a chart of `count` equal slots, with `ticks` from the foot to the top. */
-export function plotOf({ width, count, ticks }) {
-  const { top, left } = MARGIN;
+export function plotOf({ width, count, ticks, formatTick = String }) {
+  const { top } = MARGIN;
+  const left = roomFor(ticks.map((tick) => formatTick(tick))) + TICK_GAP;
   const right = width - MARGIN.right;
   const bottom = CHART_HEIGHT - MARGIN.bottom;
   const slotWidth = (right - left) / count;
+  const xOf = (index) => left + (index + 0.5) * slotWidth;
   return {
     top,
     right,
     bottom,
     left,
     slotWidth,
-    xOf: (index) => left + (index + 0.5) * slotWidth,
+    xOf,
     yOf: (value) => bottom - ((value - ticks[0]) / (ticks.at(-1) - ticks[0])) * (bottom - top),
+    labelXOf: (index, label) => Math.min(xOf(index), width - roomFor([label]) / 2),
     indexAt: (x) => Math.min(Math.max(Math.floor((x - left) / slotWidth), 0), count - 1),
   };
 }
 
 /** The indexes of the labels that have room, evenly spaced and ending with the last. */
 export function labelledIndexes(labels, slotWidth) {
-  const longest = Math.max(...labels.map((label) => label.length));
-  const stride = Math.ceil((longest * LABEL_CHARACTER_WIDTH + LABEL_GAP) / slotWidth);
+  const stride = Math.ceil((roomFor(labels) + LABEL_GAP) / slotWidth);
   return [...labels.keys()].filter((index) => (labels.length - 1 - index) % stride === 0);
 }
 

@@ -1,10 +1,15 @@
+import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card.js";
 import { NoChart } from "../../components/charts/NoChart.js";
 import { RadarChart } from "../../components/charts/RadarChart.js";
 import { DataTable } from "../../components/DataTable.js";
 import { Text } from "../../components/Text.js";
+import { space } from "../../theme/tokens.js";
 import { METRICS } from "../players/metrics.js";
 import { radarOf, spokenRadarOf } from "./radar.js";
+
+const SCALE_SENTENCE =
+  "Più un vertice è vicino al bordo, meglio è. Per i minuti il bordo è chi dei due ha giocato di più. Dove un dato manca, il vertice non c'è.";
 
 const SCALE_COLUMNS = [
   { heading: "Centro", width: 56 },
@@ -30,17 +35,24 @@ export function RadarCard({ contenders }) {
 }
 
 export function RadarScaleCard({ contenders }) {
-  const rows = radarOf(contenders).axes.map(({ metric, from, to }) => {
+  const rows = radarOf(contenders).axes.map(({ metric, label: axisLabel, from, to }) => {
     const { label, format } = METRICS[metric];
-    return { title: label, cells: [format(from), format(to)] };
+    const leading = (
+      <View style={styles.axis}>
+        <Text variant="keyCell">{axisLabel}</Text>
+        {label !== axisLabel && <Text variant="meta">{label}</Text>}
+      </View>
+    );
+    return { title: axisLabel, leading, cells: [format(from), format(to)] };
   });
   return (
     <Card title="Come si legge il radar">
-      <Text variant="meta">
-        Più un vertice è vicino al bordo, meglio è. Gli assi sono elencati dall’alto, in senso
-        orario. Dove un dato manca, il vertice non c’è.
-      </Text>
+      <Text variant="meta">{SCALE_SENTENCE}</Text>
       <DataTable heading="Asse" columns={SCALE_COLUMNS} rows={rows} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  axis: { paddingVertical: space.tiny },
+});

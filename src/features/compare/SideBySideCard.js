@@ -26,7 +26,7 @@ function MetricRow({ metric, contenders }) {
       text: format(value),
       textColor: leads ? SERIES_COLORS[index] : colors.text,
       share: value ? value / Math.max(...values) : 0,
-      barColor: tint(SERIES_COLORS[index], leads ? 1 : 0.45),
+      barColor: leads ? SERIES_COLORS[index] : tint(colors.text, 0.3),
     };
   });
 

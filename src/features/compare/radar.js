@@ -18,8 +18,8 @@ function stretchedToFit(axis, allFigures) {
 }
 
 /**
- * The radar of some `contenders`, each `{ player, figures }`. The scales are fixed, so a shape means
- * the same in every comparison; one stretches only to take a value that lies beyond it.
+ * The radar of some `contenders`, each `{ player, figures }`. A scale stretches to take a value that
+ * lies beyond it, so the minutes' rim is whoever played more.
  */
 export function radarOf(contenders) {
   const allFigures = contenders.map(({ figures }) => figures);

@@ -10,7 +10,10 @@ import { roleAndYearOf } from "./metrics.js";
 /** `player` is the public document. `biography` is there only for a subscriber. */
 export function PlayerHeading({ player, biography }) {
   const navigation = useNavigation();
-  const details = [CATEGORY_LABELS[player.category], biography && roleAndYearOf(biography)];
+  const details = [
+    CATEGORY_LABELS[player.category],
+    biography?.id === player.id && roleAndYearOf(biography),
+  ];
   return (
     <Row gap={space.gutter}>
       <Avatar name={player.name} photoUrl={player.photoUrl} size={72} />

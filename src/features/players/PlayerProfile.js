@@ -14,7 +14,7 @@ import { StrengthsCard } from "./StrengthsCard.js";
 
 const TAB_CONTENTS = { season: SeasonTab, matches: MatchLogTab, career: CareerTab };
 
-function NoMatchesYet({ player }) {
+function NoMatchesYet({ profile: { player } }) {
   return (
     <>
       <StrengthsCard strengths={player.strengths} />
@@ -31,12 +31,12 @@ function Figures({ query, tab, season, onChooseSeason }) {
   const navigation = useNavigation();
   const profile = query.data;
   const seasons = profile.seasons.map((one) => one.season);
-  const Content = TAB_CONTENTS[tab];
+  const Content = seasons.length > 0 ? TAB_CONTENTS[tab] : NoMatchesYet;
   return (
     <>
       <Row>
         <Row grow>
-          {tab === "career" ? (
+          {tab === "career" || seasons.length === 0 ? (
             <Text variant="label">{countOf(seasons.length, "stagione", "stagioni")}</Text>
           ) : (
             <SeasonPicker
@@ -66,11 +66,7 @@ export function PlayerProfile(props) {
       title="La scheda è per gli abbonati"
       sentence="Presenze, minuti, voti, punti di forza e il confronto con gli altri, stagione per stagione."
     >
-      <QueryState query={props.query}>
-        {({ player, season }) =>
-          season ? <Figures {...props} /> : <NoMatchesYet player={player} />
-        }
-      </QueryState>
+      <QueryState query={props.query}>{() => <Figures {...props} />}</QueryState>
     </Locked>
   );
 }

@@ -1,5 +1,4 @@
 import { POSITION_LABELS } from "../../../functions/domain/player.js";
-import { capitalize } from "../../utils/dates.js";
 import { countOf, formatDecimal, UNKNOWN } from "../../utils/numbers.js";
 
 export const formatCount = (count) => formatDecimal(count, 0);
@@ -44,8 +43,8 @@ export function basisOf({ appearances, matchesWithoutLineup }) {
   return `${basis} Gol e cartellini contano anche ${others} senza formazione.`;
 }
 
-/** "Attaccante · classe 2008", leaving out what is unknown. */
+/** "Attaccante · 2008", leaving out what is unknown. */
 export function roleAndYearOf({ position, birthYear }) {
-  const parts = [POSITION_LABELS[position], birthYear && `classe ${birthYear}`];
-  return capitalize(parts.filter(Boolean).join(" · "));
+  const parts = [POSITION_LABELS[position], birthYear];
+  return parts.filter(Boolean).join(" · ");
 }

@@ -9,7 +9,7 @@ import { formatResult } from "./labels.js";
 export function ResultChip({ match: { side, result } }) {
   const { letter, color } = OUTCOMES[result.outcome];
   return (
-    <Row wrap gap={0} style={[styles.chip, { backgroundColor: tint(color, 0.14) }]}>
+    <Row wrap gap={space.tiny} style={[styles.chip, { backgroundColor: tint(color, 0.14) }]}>
       <Text variant="pill" color={color}>
         {letter}
       </Text>
@@ -20,9 +20,8 @@ export function ResultChip({ match: { side, result } }) {
 
 const styles = StyleSheet.create({
   chip: {
-    minWidth: 50,
+    minWidth: 52,
     justifyContent: "center",
-    columnGap: space.tiny,
     paddingHorizontal: space.tiny,
     paddingVertical: 6,
     borderRadius: radius.small,

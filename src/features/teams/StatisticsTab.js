@@ -1,17 +1,24 @@
+import { StatTiles } from "../../components/StatTiles.js";
 import { GoalBandsCard } from "./GoalBandsCard.js";
 import { HomeAndAwayCard } from "./HomeAndAwayCard.js";
 import { ScorersCard } from "./ScorersCard.js";
 
+function tilesOf({ gf, ga }) {
+  return [
+    { label: "Gol fatti", value: gf },
+    { label: "Gol subiti", value: ga },
+    { label: "Differenza", value: gf > ga ? `+${gf - ga}` : gf - ga },
+  ];
+}
+
 export function StatisticsTab({ profile: { season } }) {
+  if (season.exclusion) return <ScorersCard scorers={season.scorers} />;
   return (
     <>
+      <StatTiles tiles={tilesOf(season.records.overall)} />
+      <GoalBandsCard timing={season.goalTiming} />
       <ScorersCard scorers={season.scorers} />
-      {!season.exclusion && (
-        <>
-          <GoalBandsCard timing={season.goalTiming} />
-          <HomeAndAwayCard records={season.records} isPenalised={season.penalties.length > 0} />
-        </>
-      )}
+      <HomeAndAwayCard records={season.records} isPenalised={season.penalties.length > 0} />
     </>
   );
 }

@@ -9,14 +9,14 @@ import { LastFiveCard } from "./LastFiveCard.js";
 import { PositionCard } from "./PositionCard.js";
 import { TeamMatchRow } from "./TeamMatchRow.js";
 
-function tilesOf({ position, points, played, won, drawn, lost, gf, ga }) {
+function tilesOf({ position, points, played, won, drawn, lost }) {
   return [
     { label: "Posizione", value: formatPosition(position) },
     { label: "Punti", value: points },
     { label: "Giocate", value: played },
-    { label: "V · N · P", value: `${won}·${drawn}·${lost}` },
-    { label: "Gol fatti", value: gf },
-    { label: "Gol subiti", value: ga },
+    { label: "Vittorie", value: won },
+    { label: "Pareggi", value: drawn },
+    { label: "Sconfitte", value: lost },
   ];
 }
 
