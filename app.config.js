@@ -1,10 +1,80 @@
+const NAVY = "#0A0F1E";
+const CYAN = "#00D4FF";
+
+// The store build's settings come from .env, which .env.example describes.
+const APP_ID = process.env.APP_ID ?? "it.tribunetta.app";
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? "1";
+
+/** What the store build and the dev entry point share. `assets` is the path to that folder. */
+export function sharedConfig(assets) {
+  const photosPermission =
+    "Tribunetta apre le tue foto e i tuoi video solo per caricare quelli che scegli.";
+  return {
+    name: "Tribunetta",
+    slug: "tribunetta",
+    scheme: "tribunetta",
+    version: "1.0.0",
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "dark",
+    backgroundColor: NAVY,
+    primaryColor: CYAN,
+    icon: `${assets}/icon.png`,
+    ios: {
+      bundleIdentifier: APP_ID,
+      buildNumber: BUILD_NUMBER,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        CFBundleDevelopmentRegion: "it",
+        NSPhotoLibraryAddUsageDescription:
+          "Tribunetta salva nella tua libreria le foto che hai acquistato.",
+      },
+    },
+    android: {
+      package: APP_ID,
+      versionCode: Number(BUILD_NUMBER),
+      // A backup would carry one phone's login, outbox and push token to another.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assets}/icon-foreground.png`,
+        monochromeImage: `${assets}/icon-foreground.png`,
+        backgroundColor: NAVY,
+      },
+      // Libraries ask for these; the system's pickers and share sheet need none of them.
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
+    },
+    plugins: [
+      [
+        "expo-splash-screen",
+        { image: `${assets}/splash.png`, imageWidth: 200, backgroundColor: NAVY },
+      ],
+      ["expo-notifications", { icon: `${assets}/notification-icon.png`, color: CYAN }],
+      [
+        "expo-image-picker",
+        { photosPermission, cameraPermission: false, microphonePermission: false },
+      ],
+      "expo-iap",
+    ],
+  };
+}
+
+const shared = sharedConfig("./assets");
+
 export default {
-  name: "Tribunetta",
-  slug: "tribunetta",
-  scheme: "tribunetta",
-  version: "1.0.0",
-  orientation: "portrait",
-  userInterfaceStyle: "dark",
-  backgroundColor: "#0A0F1E",
-  platforms: ["ios", "android"],
+  ...shared,
+  ios: { ...shared.ios, googleServicesFile: process.env.GOOGLE_SERVICES_PLIST },
+  android: { ...shared.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
+  plugins: [...shared.plugins, "./plugins/withCrashlytics.cjs"],
+  extra: {
+    APP_ID,
+    FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
+    FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
+    FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+    TERMS_URL: process.env.TERMS_URL,
+    PRIVACY_URL: process.env.PRIVACY_URL,
+  },
 };

@@ -1,11 +1,13 @@
 // Packages that ship ES modules or React Native sources, which Jest has to compile.
-const ES_MODULE_PACKAGES = "iconv-lite/|jose/|p-map/|uuid/";
+const ES_MODULE_PACKAGES = "@aws/lambda-invoke-store/|iconv-lite/|jose/|p-map/|uuid/";
 const PHONE_PACKAGES =
   "@?firebase/|(jest-)?(react-native|expo)|@react-native|@expo|@react-navigation|@gorhom|standard-navigation";
 
 const onNode = {
   testEnvironment: "node",
-  transform: { "\\.m?js$": "babel-jest" },
+  transform: {
+    "\\.m?js$": ["babel-jest", { plugins: ["@babel/plugin-transform-dynamic-import"] }],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 

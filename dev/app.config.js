@@ -1,3 +1,9 @@
-import storeConfig from "../app.config.js";
+import path from "node:path";
+import { sharedConfig } from "../app.config.js";
 
-export default { ...storeConfig, platforms: ["ios", "android", "web"] };
+export default function devConfig({ projectRoot }) {
+  return {
+    ...sharedConfig(path.join(projectRoot, "../assets")),
+    platforms: ["ios", "android", "web"],
+  };
+}

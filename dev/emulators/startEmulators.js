@@ -6,8 +6,8 @@ import { requireFreePort, requireProgram } from "./prerequisites.js";
 import { onExit, ROOT, SetupProblem, startProgram } from "./processes.js";
 import { LOOPBACK } from "./suites.js";
 
-// The Firebase CLI takes the folder of its config file for the project, so the file is in the root.
-async function writeConfig({ projectId, ports }, host, source) {
+// The Firebase CLI takes the folder of its config file for the project, so the file goes there.
+async function writeConfig({ projectId, ports }, { host, source, projectFolder }) {
   const storeConfig = JSON.parse(await readFile(path.join(ROOT, "firebase.json"), "utf8"));
   const config = {
     ...storeConfig,
@@ -24,7 +24,7 @@ async function writeConfig({ projectId, ports }, host, source) {
       singleProjectMode: false,
     },
   };
-  const file = path.join(ROOT, `.firebase.${projectId}.json`);
+  const file = path.join(projectFolder, `.firebase.${projectId}.json`);
   await writeFile(file, JSON.stringify(config));
   onExit(() => rm(file, { force: true }));
   return file;
@@ -48,7 +48,7 @@ async function untilItPrints(readyText, { child, exited }, logFile) {
 /** Starts the Auth, Firestore and Functions emulators, and the server of the stand-ins. */
 export async function startEmulators(
   suite,
-  { host = LOOPBACK, source = "dev/functions", env } = {},
+  { host = LOOPBACK, source = "dev/functions", projectFolder = ROOT, env } = {},
 ) {
   requireProgram("java");
   const firebase = requireProgram("firebase");
@@ -56,7 +56,7 @@ export async function startEmulators(
 
   const folder = path.join(ROOT, ".firebase", suite.projectId);
   await mkdir(folder, { recursive: true });
-  const configFile = await writeConfig(suite, host, source);
+  const configFile = await writeConfig(suite, { host, source, projectFolder });
   const options = {
     cwd: folder,
     stdio: ["ignore", "pipe", "pipe"],

@@ -7,5 +7,5 @@ const standInsUrl = standInsUrlOf(suiteOfProject(process.env.GCLOUD_PROJECT));
 
 export const tribunetta = createFunctions({
   app: initializeApp(),
-  services: createServerStandIns(standInsUrl),
+  createServices: () => createServerStandIns(standInsUrl),
 });

@@ -1,0 +1,50 @@
+import { generateKeyPairSync } from "node:crypto";
+import * as logger from "firebase-functions/logger";
+import { REQUIRED_SERVER_SETTINGS } from "../../dev/release/serverSettings.js";
+import { createServices } from "./createServices.js";
+
+jest.mock("firebase-functions/logger");
+
+const APP = { options: { projectId: "demo-settings" } };
+const PRIVATE_KEY = generateKeyPairSync("ec", { namedCurve: "P-256" }).privateKey.export({
+  type: "pkcs8",
+  format: "pem",
+});
+const WITH_BOTH_STORES = {
+  ...REQUIRED_SERVER_SETTINGS,
+  APP_STORE_ISSUER_ID: "issuer",
+  APP_STORE_KEY_ID: "key",
+  APP_STORE_PRIVATE_KEY: PRIVATE_KEY,
+  PLAY_SERVICE_ACCOUNT: JSON.stringify({
+    client_email: "play@tribunetta.test",
+    private_key: PRIVATE_KEY,
+  }),
+};
+
+function openStoresWith(changes) {
+  const { stores } = createServices(APP, { ...WITH_BOTH_STORES, ...changes });
+  return Object.keys(stores).filter((name) => stores[name]);
+}
+
+test("each missing setting is named", () => {
+  expect(() => openStoresWith({ APP_ID: undefined, S3_REGION: " " })).toThrow(
+    "Missing server settings: APP_ID, S3_REGION.",
+  );
+});
+
+test.each([
+  [{}, ["apple", "google"]],
+  [{ APP_STORE_PRIVATE_KEY: "none" }, ["google"]],
+  [{ PLAY_SERVICE_ACCOUNT: undefined }, ["apple"]],
+  [{ PLAY_SERVICE_ACCOUNT: "{ cut off" }, ["apple"]],
+])("with %j the open stores are %j", (changes, names) => {
+  expect(openStoresWith(changes)).toEqual(names);
+});
+
+test("the log names what a closed store lacks", () => {
+  openStoresWith({ APP_STORE_KEY_ID: "" });
+
+  expect(logger.warn).toHaveBeenCalledWith(
+    "App Store purchases are off. Missing or unreadable: APP_STORE_KEY_ID.",
+  );
+});
