@@ -2,7 +2,9 @@ import { optionalText, requiredText, z } from "./schema.js";
 
 const LONGEST_ANALYSIS = 8000;
 
-export const titleSchema = requiredText("Titolo", 120);
+export const titleSchema = requiredText("Titolo", 120).overwrite((title) =>
+  title.replace(/\s+/g, " "),
+);
 export const bodySchema = requiredText("Testo", 15000);
 
 export const reportSchema = z.object({

@@ -20,12 +20,11 @@ function effectOf(team, goalsFor, goalsAgainst) {
   return goalsFor === 2 ? "trova il raddoppio" : `allunga per ${theTeam(team)}`;
 }
 
-function goalSentence({ type, minute, playerName }, effect) {
+function goalSentence({ type, minute, playerName }, effect, finish) {
   if (type === "ownGoal")
     return `${atMinute(minute)} una sfortunata autorete di ${playerName} ${effect}`;
-  const finish =
-    type === "penaltyGoal" ? "su calcio di rigore" : FINISHES[minute % FINISHES.length];
-  return `${atMinute(minute)} ${playerName} ${effect} ${finish}`;
+  const manner = type === "penaltyGoal" ? "su calcio di rigore" : finish;
+  return `${atMinute(minute)} ${playerName} ${effect} ${manner}`;
 }
 
 /** A `{ minute, sentence }` for each goal, missed penalty and sending-off, with the running score. */
@@ -44,7 +43,8 @@ export function momentsOf({ match, sheet }) {
     const side = sideOf(match, scoringTeamId(event, match));
     score[side] += 1;
     const effect = effectOf(teamOn(match, side), score[side], score[otherSide(side)]);
-    return `${goalSentence(event, effect)}: ${score.home}-${score.away}.`;
+    const finish = FINISHES[(sheet.events.length + score.home + score.away) % FINISHES.length];
+    return `${goalSentence(event, effect, finish)}: ${score.home}-${score.away}.`;
   }
 
   return timelineOf(sheet)

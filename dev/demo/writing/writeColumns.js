@@ -1,8 +1,8 @@
-import { POSITION_LABELS, publicNameOf } from "../../../functions/domain/player.js";
-import { formatRating } from "../../../src/features/ratings/ratingLook.js";
+import { publicNameOf } from "../../../functions/domain/player.js";
 import { countOf } from "../../../src/utils/numbers.js";
 import { textOf, theTeam } from "./grammar.js";
 
+// Anyone reads a column, so these texts give away no rating, strength or birth year.
 const PRAISES = [
   "Ogni pallone che passa dalle sue parti diventa una buona notizia.",
   "Non sbaglia una scelta, nemmeno quando la partita si fa sporca.",
@@ -19,11 +19,10 @@ const PLACES = [
   "Chiude la cinquina",
   "Il nostro +1 è",
 ];
-const GOAL_WORDS = [null, "un gol", "una doppietta", "una tripletta"];
+const GOAL_WORDS = ["una prova senza sbavature", "un gol", "una doppietta", "una tripletta"];
 
-function meritsOf({ goals, rating }) {
-  const scored = goals < GOAL_WORDS.length ? GOAL_WORDS[goals] : `${goals} gol`;
-  return [scored, rating && `un ${formatRating(rating)} in pagella`].filter(Boolean).join(" e ");
+function meritsOf({ goals }) {
+  return GOAL_WORDS[goals] ?? `${goals} gol`;
 }
 
 /** `players` are six of the matchday's suggested players. */
@@ -59,7 +58,7 @@ export function writeGem({ player, team, scorer, competition }, index) {
   const name = publicNameOf(player);
   const body = textOf(
     [
-      `${POSITION_LABELS[player.position]} classe ${player.birthYear}, ${name} è il motivo per cui la tribunetta ${theTeam(team, "di")} si riempie già al riscaldamento.`,
+      `${name} è il motivo per cui la tribunetta ${theTeam(team, "di")} si riempie già al riscaldamento.`,
     ],
     [
       `I numeri dicono ${scorer.goals} gol nel campionato ${competition.name}: nessuno ha fatto meglio.`,
@@ -68,7 +67,7 @@ export function writeGem({ player, team, scorer, competition }, index) {
         : `Nel conto anche ${countOf(scorer.penalties, "rigore", "rigori")}.`,
     ],
     [
-      `Sul taccuino di chi lo ha visto tornano sempre le stesse parole: ${player.strengths.join(", ").toLowerCase()}.`,
+      "Chi lo ha visto giocare, però, parla poco dei gol.",
       "Colpisce soprattutto quello che fa prima di ricevere: uno sguardo alle spalle, mezzo passo per staccarsi, e la giocata è già decisa.",
     ],
     [

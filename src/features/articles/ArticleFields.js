@@ -1,4 +1,31 @@
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { Field } from "../../components/forms/Field.js";
 import { TextField } from "../../components/forms/TextField.js";
+import { Input, inputFrame } from "../../components/Input.js";
+
+/** A title is one line of text, which wraps so that all of it can be read. */
+function TitleField() {
+  const { field, fieldState } = useController({ name: "title" });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <Field label="Titolo" error={fieldState.error?.message}>
+      <Input
+        ref={ref}
+        label="Titolo"
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        invalid={fieldState.invalid}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        style={styles.title}
+      />
+    </Field>
+  );
+}
 
 /** A long text. It grows with what is typed, so that only the page scrolls. */
 export function ProseField(props) {
@@ -8,7 +35,7 @@ export function ProseField(props) {
 export function ArticleFields() {
   return (
     <>
-      <TextField name="title" label="Titolo" />
+      <TitleField />
       <ProseField
         name="body"
         label="Testo"
@@ -17,3 +44,7 @@ export function ArticleFields() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { minHeight: inputFrame.minHeight },
+});

@@ -1,7 +1,7 @@
 import { columnSchema } from "../../../functions/domain/column.js";
 import { reportSchema, teamAnalysisSchema } from "../../../functions/domain/report.js";
-import { saveSchemaOf } from "../../../functions/domain/versioning.js";
 import { z } from "../../../functions/domain/schema.js";
+import { saveSchemaOf } from "../../../functions/domain/versioning.js";
 
 // The phone keeps what the form would send, with its fields as typed: they need not be valid yet.
 const keptSchema = saveSchemaOf(z.looseObject({ body: z.string() }));

@@ -1,6 +1,5 @@
-import { Card } from "../../components/Card.js";
-import { ArticleBody } from "../articles/ArticleBody.js";
 import { ProseField } from "../articles/ArticleFields.js";
+import { AnalysisCard } from "../teams/AnalysisCard.js";
 
 export function TeamAnalysisFields() {
   return (
@@ -13,9 +12,5 @@ export function TeamAnalysisFields() {
 }
 
 export function TeamAnalysisPreview({ article }) {
-  return (
-    <Card title="L'analisi">
-      <ArticleBody text={article.body} />
-    </Card>
-  );
+  return <AnalysisCard analysis={article.body.trim() || "Senza testo"} />;
 }

@@ -1,0 +1,74 @@
+import { screen } from "@testing-library/react-native";
+import { backend } from "../support/backend.js";
+import { aLineup, send } from "../support/league.js";
+import { openMatchDesk } from "../support/newsroom.js";
+import { aPhone, tap, untilGone } from "../support/phone.js";
+import { aMatchToWriteAbout } from "../support/press.js";
+
+let editor, matchId, rossi, bianchi, neri;
+
+beforeEach(async () => {
+  editor = await backend.anEditor();
+  ({ matchId, rossi, bianchi, neri } = await aMatchToWriteAbout(editor));
+});
+
+async function openRatingsForm() {
+  await openMatchDesk("Aurora", "Giocate");
+  await tap("Pagelle");
+}
+
+async function saveAndReadRatings() {
+  await tap("Salva le pagelle");
+  await screen.findByText("Pagelle salvate.");
+  return (await backend.read(`matchSheets/${matchId}`)).ratings;
+}
+
+test("one tap a player rates both teams in order", async () => {
+  await aPhone({ user: editor });
+  await openRatingsForm();
+
+  await tap("Voto 7,5", "radio");
+  await tap("Senza voto", "radio");
+  await tap("Voto 5", "radio");
+
+  expect(await saveAndReadRatings()).toEqual({ [rossi]: 7.5, [neri]: 5 });
+});
+
+test("a rating given in two taps outlasts a killed app", async () => {
+  const phone = await aPhone({ user: editor });
+  await openRatingsForm();
+  await tap("Mario Neri, senza voto");
+  await tap("Voto 6,5", "radio");
+
+  await phone.restartApp();
+  await openRatingsForm();
+
+  expect(await saveAndReadRatings()).toEqual({ [neri]: 6.5 });
+});
+
+test("a rating for a player who turns out unused is refused, and the others are kept", async () => {
+  await aPhone({ user: editor });
+  await openRatingsForm();
+  await tap("Voto 7", "radio");
+  await tap("Voto 6", "radio");
+  await send(editor, matchId, aLineup("home", [rossi], [bianchi]));
+
+  await tap("Salva le pagelle");
+
+  expect(
+    await screen.findByText("Mario Bianchi non è sceso in campo: non può avere un voto."),
+  ).toBeOnTheScreen();
+  await untilGone("Mario Bianchi");
+  expect(await saveAndReadRatings()).toEqual({ [rossi]: 7 });
+});
+
+test("a subscriber reads the ratings with commas, s.v. and the best player", async () => {
+  await editor.call("reports.saveRatings", { matchId, ratings: { [rossi]: 6.5, [neri]: 8 } });
+  await aPhone({ user: await backend.aSubscriber(), link: `tribunetta://partita/${matchId}` });
+
+  await tap("Pagelle", "tab");
+
+  await screen.findByText("Migliore in campo");
+  const chips = screen.getAllByText(/^(6,5|8|s\.v\.)$/).map(({ props }) => props.children);
+  expect(chips).toEqual(["8", "6,5", "s.v.", "8"]);
+});
