@@ -62,8 +62,9 @@ export function createS3FileStore({
       return sign("PutObjectCommand", { Key: key, ContentLength: size }, validity);
     },
 
-    signDownload(key, validity) {
-      return sign("GetObjectCommand", { Key: key }, validity);
+    // The address names the type, since some servers keep the uploader's on a copy.
+    signDownload(key, { contentType, ...validity }) {
+      return sign("GetObjectCommand", { Key: key, ResponseContentType: contentType }, validity);
     },
 
     async sizeOf(key) {
@@ -82,17 +83,12 @@ export function createS3FileStore({
       return Buffer.concat(await Body.toArray());
     },
 
-    async write(key, bytes, contentType) {
-      await send("PutObjectCommand", { Key: key, Body: bytes, ContentType: contentType });
+    async write(key, bytes) {
+      await send("PutObjectCommand", { Key: key, Body: bytes });
     },
 
-    async copy(fromKey, toKey, contentType) {
-      await send("CopyObjectCommand", {
-        CopySource: `${privateBucket}/${fromKey}`,
-        Key: toKey,
-        ContentType: contentType,
-        MetadataDirective: "REPLACE",
-      });
+    async copy(fromKey, toKey) {
+      await send("CopyObjectCommand", { CopySource: `${privateBucket}/${fromKey}`, Key: toKey });
     },
 
     async remove(key) {

@@ -1,3 +1,4 @@
+import { Button } from "../components/Button.js";
 import { Page } from "../components/Page.js";
 import { QueryList } from "../components/QueryList.js";
 import { BoughtMatchCard } from "../features/media/BoughtMatchCard.js";
@@ -7,7 +8,7 @@ import { useAccount } from "../hooks/useAccount.js";
 
 export default function MyMediaScreen({ navigation }) {
   const myMedia = useMyMedia();
-  const { isGuest } = useAccount();
+  const { isGuest, userId } = useAccount();
   const openCalendar = () => navigation.popTo("Tabs", { screen: "Calendar" });
 
   return (
@@ -17,6 +18,16 @@ export default function MyMediaScreen({ navigation }) {
         header={isGuest && myMedia.data?.length > 0 && <GuestNotice />}
         renderItem={({ item }) => <BoughtMatchCard group={item} />}
         initialNumToRender={3}
+        footer={
+          userId === null && (
+            <Button
+              variant="plain"
+              compact
+              label="Hai già acquistato? Accedi"
+              onPress={() => navigation.navigate("SignIn")}
+            />
+          )
+        }
         empty={{
           icon: "images-outline",
           title: "Nessun acquisto",

@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { EmptyState } from "../components/EmptyState.js";
 import { Page } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
-import { EmptyState } from "../components/EmptyState.js";
 import { BoughtPhotoActions } from "../features/media/BoughtPhoto.js";
 import { BuyPhotoButton } from "../features/media/BuyPhotoButton.js";
 import { describeItem } from "../features/media/labels.js";

@@ -5,6 +5,7 @@ import { ErrorNotice } from "../components/Notice.js";
 import { Page } from "../components/Page.js";
 import { VIDEO_TITLE } from "../features/media/labels.js";
 import { useBoughtVideo } from "../features/media/useBoughtVideo.js";
+import { VideoSpinner } from "../features/media/VideoSpinner.js";
 
 const FULL_SCREEN = { enable: true, orientation: "landscape" };
 
@@ -21,6 +22,7 @@ export default function VideoScreen({ route }) {
   return (
     <Page title={VIDEO_TITLE} subtitle={title} footer={footer}>
       <VideoView player={player} fullscreenOptions={FULL_SCREEN} style={styles.video} />
+      {!error && <VideoSpinner player={player} />}
     </Page>
   );
 }

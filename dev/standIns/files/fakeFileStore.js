@@ -7,29 +7,24 @@ import { signatureOf } from "./signature.js";
 export function createFakeFileStore(url) {
   const urlForApp = url.replace(LOOPBACK, process.env.STAND_INS_PUBLIC_HOST ?? LOOPBACK);
 
-  function signedPath(method, file, { issuedAt = Date.now(), lifetime = MINUTE, size, source }) {
+  function signedPath(method, file, { issuedAt = Date.now(), lifetime = MINUTE, size, ...others }) {
     const expiresAt = issuedAt + lifetime;
-    const signature = signatureOf({ method, file, expiresAt, size, source });
-    return `/${file}?${new URLSearchParams({ expiresAt, signature, ...(source && { source }) })}`;
+    const signature = signatureOf({ method, file, expiresAt, size, source: others.source });
+    return `/${file}?${new URLSearchParams({ expiresAt, signature, ...others })}`;
   }
 
-  async function send(method, file, { bytes, source, headers } = {}) {
-    const address = url + signedPath(method, file, { size: bytes?.length, source });
+  async function send(method, file, { bytes, headers, ...terms } = {}) {
+    const address = url + signedPath(method, file, { size: bytes?.length, ...terms });
     const { status, ...reply } = await httpBytes(address, { method, headers, bytes });
     if (status >= 300) throw Object.assign(new Error(`${method} ${file}: ${status}`), { status });
     return reply;
   }
 
-  async function put(file, contentType, { bytes = Buffer.alloc(0), source }) {
-    const headers = { "content-type": contentType, "content-length": bytes.length };
-    await send("PUT", file, { bytes, source, headers });
-  }
-
   return {
     signUpload: async (key, terms) => urlForApp + signedPath("PUT", `private/${key}`, terms),
     signDownload: async (key, terms) => urlForApp + signedPath("GET", `private/${key}`, terms),
-    write: (key, bytes, contentType) => put(`private/${key}`, contentType, { bytes }),
-    copy: (source, key, contentType) => put(`private/${key}`, contentType, { source }),
+    write: (key, bytes) => send("PUT", `private/${key}`, { bytes }),
+    copy: (source, key) => send("PUT", `private/${key}`, { source, bytes: Buffer.alloc(0) }),
 
     async sizeOf(key) {
       try {
@@ -51,8 +46,8 @@ export function createFakeFileStore(url) {
       await send("DELETE", `private/${key}`);
     },
 
-    async publish(name, bytes, contentType) {
-      await put(`public/${name}`, contentType, { bytes });
+    async publish(name, bytes) {
+      await send("PUT", `public/${name}`, { bytes });
       return `${urlForApp}/public/${name}`;
     },
 

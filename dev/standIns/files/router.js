@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { randomUUID } from "node:crypto";
 import { createReadStream, createWriteStream, existsSync, mkdirSync } from "node:fs";
-import { readFile, rename, rm, writeFile } from "node:fs/promises";
+import { rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { signatureOf } from "./signature.js";
@@ -27,26 +27,24 @@ export function createFilesRouter(folder = path.resolve("files")) {
 
   function admit(request, response, next) {
     if (!isAllowed(request)) return response.sendStatus(403);
-    const filePath = pathOf(request.params.bucket, request.params.key.join("/"));
-    Object.assign(response.locals, { filePath, typePath: `${filePath}#type` });
+    response.locals.filePath = pathOf(request.params.bucket, request.params.key.join("/"));
     return next();
   }
 
-  async function serve(request, response) {
-    const { filePath, typePath } = response.locals;
+  function serve(request, response) {
+    const { filePath } = response.locals;
     if (!existsSync(filePath)) return response.sendStatus(404);
-    response.type(await readFile(typePath, "utf8"));
+    if (request.query.contentType) response.type(request.query.contentType);
     return response.sendFile(filePath, { dotfiles: "allow" });
   }
 
   async function store(request, response) {
-    const { filePath, typePath } = response.locals;
+    const { filePath } = response.locals;
     const { source } = request.query;
     const content = source ? createReadStream(pathOf(request.params.bucket, source)) : request;
     const partPath = path.join(folder, randomUUID());
     try {
       await pipeline(content, createWriteStream(partPath));
-      await writeFile(typePath, request.get("content-type") ?? "application/octet-stream");
       await rename(partPath, filePath);
     } finally {
       await rm(partPath, { force: true });
@@ -56,7 +54,6 @@ export function createFilesRouter(folder = path.resolve("files")) {
 
   async function remove(request, response) {
     await rm(response.locals.filePath, { force: true });
-    await rm(response.locals.typePath, { force: true });
     response.sendStatus(204);
   }
 

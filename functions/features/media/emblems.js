@@ -23,17 +23,14 @@ export async function requireEmblemTarget(db, { kind, targetId, ownerId }) {
   requireShown(entity);
 }
 
-/** Sets an emblem's address, or clears it with null, and takes the picture before it down. */
+/** Sets an emblem's address, or clears it with null. The change takes the old picture down. */
 export async function replaceEmblem(context, { kind, targetId, ownerId }, url) {
   const { field, change } = EMBLEMS[kind];
-  let oldUrl = null;
   await change(context, targetId, (entity) => {
     requireOwner(entity.ownerId, ownerId);
     if (url) requireShown(entity);
-    oldUrl = entity[field];
     return { ...entity, [field]: url };
   });
-  await deletePicture(context, oldUrl);
 }
 
 export async function showEmblem(context, upload) {

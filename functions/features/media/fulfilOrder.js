@@ -7,7 +7,7 @@ import { orderRef, purchaseRef } from "./references.js";
  */
 export async function fulfilOrder({ db, transaction, now }, payment) {
   const { orderId, userId, productId, transactionId } = payment;
-  const order = orderId ? (await transaction.get(orderRef(db, orderId))).data() : null;
+  const order = (await transaction.get(orderRef(db, orderId))).data();
   if (order?.userId !== userId) throw notFound("Non troviamo l'ordine di questo pagamento.");
   if (order.productId !== productId) throw notAllowed("Il pagamento non corrisponde all'ordine.");
 

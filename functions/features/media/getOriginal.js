@@ -6,6 +6,8 @@ import { requireUser } from "../../lib/guards.js";
 import { ownsAnyOf } from "./ownership.js";
 import { originalRef } from "./references.js";
 
+const CONTENT_TYPES = { photo: "image/jpeg", video: "video/mp4" };
+
 const inputSchema = z.object({ mediaId: idSchema });
 
 /** The one way to an original: a short-lived address, for whoever bought it. */
@@ -18,6 +20,10 @@ export async function getOriginal({ db, fileStore, now }, request) {
   }
   const snapshot = await originalRef(db, mediaId).get();
   const { key, kind } = requireData(snapshot, "Questo contenuto non è più disponibile.");
-  const validity = { issuedAt: now(), lifetime: ADDRESS_LIFETIMES[kind] };
-  return { url: await fileStore.signDownload(key, validity) };
+  const terms = {
+    contentType: CONTENT_TYPES[kind],
+    issuedAt: now(),
+    lifetime: ADDRESS_LIFETIMES[kind],
+  };
+  return { url: await fileStore.signDownload(key, terms) };
 }

@@ -32,7 +32,7 @@ export async function putPhotoOnSale(context, upload) {
   const { original, width, height, preview, thumbnail } = await developPhoto(bytes);
 
   const key = `originals/${randomUUID()}.jpg`;
-  await fileStore.write(key, original, "image/jpeg");
+  await fileStore.write(key, original);
   await storeItem(context, upload, key, {
     productId: PHOTO_PACKS[0].id,
     previewUrl: await publishPicture(context, preview),
@@ -47,7 +47,7 @@ export async function putPhotoOnSale(context, upload) {
 export async function putVideoOnSale(context, upload) {
   const { fileStore } = context;
   const key = `originals/${randomUUID()}.mp4`;
-  await fileStore.copy(incomingKeyOf(upload.id), key, "video/mp4");
+  await fileStore.copy(incomingKeyOf(upload.id), key);
 
   let video;
   try {

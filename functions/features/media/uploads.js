@@ -33,7 +33,11 @@ function requireSameUpload(stored, asked) {
   }
 }
 
-/** Gives the address to send a file to, or a null `url` when an earlier try already finished. */
+async function hasArrived(fileStore, { id, size }) {
+  return (await fileStore.sizeOf(incomingKeyOf(id))) === size;
+}
+
+/** Gives the address to send a file to, or a null `url` when an earlier try already sent it. */
 export async function startUpload(context, request) {
   const { db, fileStore, now } = context;
   const ownerId = await requireEditor(context, request);
@@ -44,6 +48,7 @@ export async function startUpload(context, request) {
   if (stored) requireSameUpload(stored, upload);
   if (stored?.isFinished) return { url: null };
   await requireTarget(db, upload);
+  if (stored && (await hasArrived(fileStore, stored))) return { url: null };
 
   if (!stored) {
     const record = { ...upload, mediaId: randomUUID(), createdAt: now(), isFinished: false };
@@ -63,7 +68,7 @@ export async function finishUpload(context, request) {
   requireOwner(upload.ownerId, editorId);
   if (upload.isFinished) return { mediaId: upload.mediaId };
   await requireTarget(db, upload);
-  if ((await fileStore.sizeOf(incomingKeyOf(id))) !== upload.size) {
+  if (!(await hasArrived(fileStore, upload))) {
     throw notPossibleNow("Il caricamento si è interrotto prima della fine. Riprova.");
   }
 

@@ -29,7 +29,7 @@ export function PhotoCheckout({ matchId, firstPack, firstPhotos = [], buying }) 
   const owned = useOwnedMedia(matchId);
   const [pack, setPack] = useState(firstPack);
   const [picked, setPicked] = useState(firstPhotos);
-  const chosen = picked.slice(0, pack.count);
+  const chosen = picked.filter((photo) => !owned.ids.has(photo.id)).slice(0, pack.count);
   const chosenIds = chosen.map((photo) => photo.id);
 
   function toggle(photo) {

@@ -11,9 +11,10 @@ import { Thumbnail } from "./Thumbnail.js";
 import { canBeRetried, isUnderWay } from "./uploadQueue.js";
 
 const MOST_WAITING_ROWS = 3;
+const FAILURES = ["failed", "refused"];
 
 function statusOf({ status, progress, error, file }) {
-  if (status === "failed") return messageOf(error);
+  if (FAILURES.includes(status)) return messageOf(error);
   if (status === "cancelled") return "Annullato";
   if (status === "waiting") return "In coda";
   if (progress >= 1) return "Verifica in corso…";
@@ -29,17 +30,18 @@ function UploadRow({ upload, queue }) {
         <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
           {file.name}
         </Text>
-        <Text variant="meta" color={status === "failed" ? colors.red : undefined}>
+        <Text variant="meta" color={FAILURES.includes(status) ? colors.red : undefined}>
           {statusOf(upload)}
         </Text>
       </Stack>
-      {canBeRetried(upload) ? (
+      {canBeRetried(upload) && (
         <IconButton
           icon="refresh"
           label={`Riprova ${file.name}`}
           onPress={() => queue.retry([id])}
         />
-      ) : (
+      )}
+      {isUnderWay(upload) && (
         <IconButton
           icon="close"
           color={colors.secondary}
@@ -55,7 +57,7 @@ function UploadRow({ upload, queue }) {
 // A phone that locks suspends the app, and with it the queue.
 function OverallProgress({ uploads }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const counted = uploads.filter((upload) => !canBeRetried(upload));
+  const counted = uploads.filter((upload) => isUnderWay(upload) || upload.status === "done");
   const total = counted.reduce((sum, { file }) => sum + file.size, 0);
   const sent = counted.reduce((sum, { file, progress }) => sum + file.size * progress, 0);
   return <ProgressBar label="Invio dei file" progress={total > 0 ? sent / total : 0} />;
@@ -67,7 +69,7 @@ export function UploadsCard({ uploads, queue }) {
   const others = withStatus("waiting", "cancelled");
   const rows = [
     ...withStatus("sending"),
-    ...withStatus("failed"),
+    ...withStatus(...FAILURES),
     ...others.slice(0, MOST_WAITING_ROWS),
   ];
   const isSending = uploads.some(isUnderWay);

@@ -8,15 +8,13 @@ function purchasesOf(db, userId) {
   return query(collection(db, "purchases"), where("userId", "==", userId));
 }
 
-const cursorOf = ({ createdAt, id }) => [createdAt, id];
-
 export function matchPhotosSource(matchId) {
   return {
     key: ["media", matchId, "photos"],
     target: (db) =>
       query(itemsOf(db, matchId, "photo"), orderBy("createdAt"), orderBy(documentId())),
     pageSize: 24,
-    cursorOf,
+    cursorOf: ({ createdAt, id }) => [createdAt, id],
     keepOffline: true,
   };
 }
@@ -40,11 +38,8 @@ export function matchPurchasesSource(userId, matchId) {
 
 export function purchasesSource(userId) {
   return {
-    key: ["user", userId, "purchases"],
-    target: (db) =>
-      query(purchasesOf(db, userId), orderBy("createdAt", "desc"), orderBy(documentId(), "desc")),
-    pageSize: 20,
-    cursorOf,
+    key: ["user", userId, "allPurchases"],
+    target: (db) => query(purchasesOf(db, userId), orderBy("createdAt", "desc")),
     keepOffline: true,
   };
 }

@@ -32,8 +32,7 @@ export async function sendFile({ call, files }, upload, pickedFile, options) {
   const input = parseInput(uploadSchema, { ...upload, size: file.size });
 
   const { url } = await call("media.startUpload", input);
-  if (url === null) return;
-  await transfer(files, file, url, options);
+  if (url) await transfer(files, file, url, options);
 
   const timeout = isVideo ? FINISH_TIMEOUTS.video : FINISH_TIMEOUTS.picture;
   await call("media.finishUpload", { id: upload.id }, { timeout });

@@ -8,9 +8,15 @@ export function canBeRetried(upload) {
   return upload.status === "failed" || upload.status === "cancelled";
 }
 
+// A file that is refused for what it is would be refused again.
+function statusAfter(error, signal) {
+  if (signal.aborted) return "cancelled";
+  return error.code === "invalid-argument" ? "refused" : "failed";
+}
+
 /**
  * Sends uploads a few at a time through `send(upload, { onProgress, signal })`. Each has its own
- * `status` (waiting, sending, done, failed or cancelled), so one failure costs no other.
+ * `status` (waiting, sending, done, failed, refused or cancelled), so a failure costs no other.
  */
 export function createUploadQueue({ send, onIdle }) {
   let uploads = [];
@@ -36,7 +42,7 @@ export function createUploadQueue({ send, onIdle }) {
       await send(upload, { signal, onProgress: (progress) => set({ progress }) });
       set({ status: "done", progress: 1 });
     } catch (error) {
-      set({ status: signal.aborted ? "cancelled" : "failed", progress: 0, error });
+      set({ status: statusAfter(error, signal), progress: 0, error });
     }
     controllers.delete(upload.id);
     startWaiting();
