@@ -1,1 +1,29 @@
-export async function addDemoMedia() {}
+import { readFile } from "node:fs/promises";
+import pMap from "p-map";
+import sharp from "sharp";
+import { seasonOf } from "../../functions/domain/time.js";
+import { upload } from "../mediaCalls.js";
+import { drawScene } from "./drawScene.js";
+
+const PHOTO_COUNT = 12;
+const PHOTO_WIDTH = 1800;
+const CLIP = new URL("clip.mp4", import.meta.url);
+
+/** The first match of Eccellenza's 14th matchday, which the demo data has always played. */
+export function demoMediaMatchId(now) {
+  return `eccellenza-${parseInt(seasonOf(now), 10)}-14-1`;
+}
+
+export async function addDemoMedia({ context, users }) {
+  const matchId = demoMediaMatchId(context.now());
+
+  async function addPhoto(seed) {
+    const photo = await sharp(Buffer.from(drawScene(seed, PHOTO_WIDTH)))
+      .jpeg()
+      .toBuffer();
+    await upload(users.desk, "photo", matchId, photo);
+  }
+
+  await pMap(Array(PHOTO_COUNT).keys(), addPhoto, { concurrency: 4 });
+  await upload(users.desk, "video", matchId, await readFile(CLIP));
+}
