@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { SECOND } from "../../functions/domain/time.js";
 import { pageOf, readFromServer } from "../lib/firestore.js";
 import { useListeners } from "./useListeners.js";
 import { useServices } from "./useServices.js";
@@ -7,6 +8,9 @@ import { useServices } from "./useServices.js";
 // These hooks take a source, as each feature's queries.js makes them:
 // `{ key, target(db), keepOffline }`, and for a paged one `pageSize` and `cursorOf(item)`.
 // The key of what belongs to one account starts with "user" and that account's id.
+
+/** Options for a net under a listener. Asking for the very query that it holds bills nothing. */
+export const SAFETY_REFETCH = { refetchInterval: 30 * SECOND };
 
 function optionsOf(source) {
   return { queryKey: source.key, meta: { keepOffline: source.keepOffline } };
@@ -93,5 +97,5 @@ export function useLivePagedQuery(source, { isLive, enabled = true }) {
   const isWanted = useIsFocused() && enabled && isLive;
   const cursors = queryClient.getQueryData(source.key)?.pageParams ?? [null];
   useListeners(isWanted ? cursors.map((cursor) => pageWatchOf(queryClient, source, cursor)) : []);
-  return usePagedQuery(source, { enabled });
+  return usePagedQuery(source, { enabled, ...(isLive && SAFETY_REFETCH) });
 }
