@@ -13,7 +13,7 @@ const COLUMNS = [
   { metric: "appearances", heading: "Pr", width: 28 },
   { metric: "goals", heading: "Gol", width: 32, isKey: true },
   { metric: "penalties", heading: "Rig", width: 29 },
-  { metric: "minutes", heading: "Min", width: 46 },
+  { metric: "minutes", heading: "Min", width: 50 },
   { metric: "averageRating", heading: "MV", width: 39 },
 ].map((column) => ({ ...column, spoken: METRICS[column.metric].label }));
 

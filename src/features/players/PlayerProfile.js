@@ -31,19 +31,20 @@ function Figures({ query, tab, season, onChooseSeason }) {
   const navigation = useNavigation();
   const profile = query.data;
   const seasons = profile.seasons.map((one) => one.season);
-  const Content = seasons.length > 0 ? TAB_CONTENTS[tab] : NoMatchesYet;
+  const Content = profile.season ? TAB_CONTENTS[tab] : NoMatchesYet;
   return (
     <>
       <Row>
         <Row grow>
-          {tab === "career" || seasons.length === 0 ? (
-            <Text variant="label">{countOf(seasons.length, "stagione", "stagioni")}</Text>
-          ) : (
+          {profile.season && tab !== "career" && (
             <SeasonPicker
               seasons={seasons}
               season={season ?? profile.season}
               onChange={onChooseSeason}
             />
+          )}
+          {profile.season && tab === "career" && (
+            <Text variant="label">{countOf(seasons.length, "stagione", "stagioni")}</Text>
           )}
         </Row>
         <Button

@@ -1,8 +1,7 @@
 import { ticksFor } from "../../components/charts/geometry.js";
-import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { countOf } from "../../utils/numbers.js";
 import { formatRating } from "../ratings/ratingLook.js";
-import { formatDayAndMonth, formatResult, VENUE_LABELS } from "../teams/labels.js";
+import { formatDayAndMonth, formatDayAndVenue, formatResult } from "../teams/labels.js";
 import { formatCount, METRICS } from "./metrics.js";
 
 const NO_LINEUPS = "Serve almeno una partita con la formazione.";
@@ -66,7 +65,7 @@ function matchPointOf({ day, opponent, side, result }) {
   return {
     label: formatDayAndMonth(day),
     name: opponent.name,
-    detail: `${capitalize(formatShortDay(day))} · ${VENUE_LABELS[side]} · ${formatResult(side, result)}`,
+    detail: `${formatDayAndVenue({ day, side })} · ${formatResult(side, result)}`,
   };
 }
 

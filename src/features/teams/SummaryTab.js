@@ -2,16 +2,18 @@ import { ListCard } from "../../components/ListCard.js";
 import { Notice } from "../../components/Notice.js";
 import { StatTiles } from "../../components/StatTiles.js";
 import { today } from "../../utils/dates.js";
-import { countOf } from "../../utils/numbers.js";
+import { countOf, UNKNOWN } from "../../utils/numbers.js";
 import { AnalysisCard } from "./AnalysisCard.js";
 import { formatPosition } from "./labels.js";
 import { LastFiveCard } from "./LastFiveCard.js";
 import { PositionCard } from "./PositionCard.js";
 import { TeamMatchRow } from "./TeamMatchRow.js";
 
-function tilesOf({ position, points, played, won, drawn, lost }) {
+function tilesOf({ records, positions }) {
+  const { position, points, played, won, drawn, lost } = records.overall;
+  const hasSeasonStarted = positions.length > 0;
   return [
-    { label: "Posizione", value: formatPosition(position) },
+    { label: "Posizione", value: hasSeasonStarted ? formatPosition(position) : UNKNOWN },
     { label: "Punti", value: points },
     { label: "Giocate", value: played },
     { label: "Vittorie", value: won },
@@ -23,7 +25,7 @@ function tilesOf({ position, points, played, won, drawn, lost }) {
 function Standing({ season }) {
   return (
     <>
-      <StatTiles tiles={tilesOf(season.records.overall)} />
+      <StatTiles tiles={tilesOf(season)} />
       {season.penalties.map(({ points, reason }, index) => (
         <Notice key={index} tone="warning">
           {`${countOf(points, "punto", "punti")} di penalizzazione: ${reason}`}
@@ -49,7 +51,7 @@ export function SummaryTab({ profile: { season, analysis } }) {
           <TeamMatchRow match={nextMatch} />
         </ListCard>
       )}
-      <AnalysisCard analysis={analysis} />
+      <AnalysisCard analysis={analysis} scorers={season.scorers} />
     </>
   );
 }

@@ -7,29 +7,26 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useNow } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
-import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { OUTCOMES } from "../competitions/FormChips.js";
 import { formatMatchday, statusLabelOf } from "../matches/labels.js";
 import { Crest } from "./Crest.js";
-import { formatResult, VENUE_LABELS } from "./labels.js";
+import { formatDayAndVenue, formatResult } from "./labels.js";
 import { ResultChip } from "./ResultChip.js";
 
-function captionOf({ day, side, matchday, isRecovery, isVoid, result }) {
-  const parts = [
-    capitalize(formatShortDay(day)),
-    VENUE_LABELS[side],
+function remarksOn({ matchday, isRecovery, isVoid, result }) {
+  const remarks = [
     isRecovery && `Recupero ${formatMatchday(matchday)}`,
     result?.isAwarded && "A tavolino",
     isVoid && "Non vale per la classifica",
   ];
-  return parts.filter(Boolean).join(" · ");
+  return remarks.filter(Boolean);
 }
 
 /** "Borgo, vinta 2–1, Dom 18 ott · Casa" */
 export function spokenResultOf(match) {
   const { opponent, side, result } = match;
   const outcome = `${OUTCOMES[result.outcome].word} ${formatResult(side, result)}`;
-  return `${opponent.name}, ${outcome}, ${captionOf(match)}`;
+  return [opponent.name, outcome, formatDayAndVenue(match), ...remarksOn(match)].join(", ");
 }
 
 function TimeOrStatus({ match }) {
@@ -67,10 +64,13 @@ export function TeamMatchRow({ match, spokenDetails = [], trailing, children }) 
         style={styles.match}
       >
         <Stack grow gap={2}>
-          <Text variant="strong" numberOfLines={2}>
-            {opponent.name}
-          </Text>
-          <Text variant="meta">{captionOf(match)}</Text>
+          <Text variant="strong">{opponent.name}</Text>
+          <Text variant="meta">{formatDayAndVenue(match)}</Text>
+          {remarksOn(match).map((remark) => (
+            <Text key={remark} variant="meta" color={colors.amber}>
+              {remark}
+            </Text>
+          ))}
           {children}
         </Stack>
         {result ? <ResultChip match={match} /> : <TimeOrStatus match={match} />}

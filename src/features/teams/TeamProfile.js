@@ -47,7 +47,7 @@ function CompetitionBar({ competitions, chosen, onChoose }) {
         style={styles.competition}
       >
         <Icon name="trophy-outline" />
-        <Text variant="strong" color={colors.cyan} numberOfLines={2} style={styles.name}>
+        <Text variant="strong" color={colors.cyan} style={styles.name}>
           {chosen.name}
         </Text>
       </Touchable>

@@ -1,7 +1,7 @@
-import { partsOfDay } from "../../utils/dates.js";
+import { capitalize, formatShortDay, partsOfDay } from "../../utils/dates.js";
 import { formatScore } from "../matches/labels.js";
 
-export const VENUE_LABELS = { home: "Casa", away: "Trasferta" };
+const VENUE_LABELS = { home: "Casa", away: "Trasferta" };
 
 /** One side's result with the home score first, as Italians write it. */
 export function formatResult(side, { gf, ga }) {
@@ -18,4 +18,9 @@ export function formatPosition(position) {
 export function formatDayAndMonth(isoDay) {
   const { day, month } = partsOfDay(isoDay);
   return `${day} ${month.slice(0, 3)}`;
+}
+
+/** "Dom 18 ott · Casa" */
+export function formatDayAndVenue({ day, side }) {
+  return `${capitalize(formatShortDay(day))} · ${VENUE_LABELS[side]}`;
 }

@@ -1,0 +1,127 @@
+import { screen } from "@testing-library/react-native";
+import { aUniqueWord, backend } from "../support/backend.js";
+import { aLeague, aLineup, anEvent, aPlayer, send } from "../support/league.js";
+import { aPhone, tap, type } from "../support/phone.js";
+import { aHomeWinBy, playThrough } from "../support/playedMatches.js";
+
+const RESERVE_NAME = aUniqueWord();
+let subscriber, strikerId;
+
+beforeAll(async () => {
+  const editor = await backend.anEditor();
+  subscriber = await backend.aSubscriber();
+  const league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
+  const teamId = league.teams.Aurora;
+  strikerId = await aPlayer(editor, teamId, {
+    birthYear: 2001,
+    position: "FW",
+    strengths: ["Dribbling"],
+  });
+  const reserveId = await aPlayer(editor, teamId, {
+    firstName: null,
+    lastName: RESERVE_NAME,
+    birthYear: 2008,
+  });
+  const lineup = aLineup("home", [strikerId], [reserveId]);
+
+  await playThrough(
+    editor,
+    await league.aMatch(),
+    lineup,
+    anEvent("goal", teamId, { playerId: strikerId }),
+    anEvent("substitution", teamId, { minute: 70, playerOutId: strikerId, playerId: reserveId }),
+  );
+  await playThrough(
+    editor,
+    await league.aMatch("Aurora", "Borgo", { matchday: 2, day: "2026-10-25" }),
+    lineup,
+    anEvent("penaltyGoal", teamId, { playerId: strikerId }),
+  );
+
+  const lastYear = await aLeague(editor, { teamNames: ["Colle", "Dora"], season: "2025/26" });
+  await send(
+    editor,
+    await lastYear.aMatch("Colle", "Dora", { day: "2025-10-19" }),
+    aHomeWinBy(strikerId, 3),
+  );
+});
+
+function openStriker(user) {
+  return aPhone({ user, link: `tribunetta://giocatore/${strikerId}` });
+}
+
+test("a goal, a penalty and 70+90 minutes show as 2 goals, 1 penalty and 160 minutes", async () => {
+  await openStriker(subscriber);
+
+  expect(await screen.findByLabelText("Gol: 2")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Rigori: 1")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Minuti: 160")).toBeOnTheScreen();
+});
+
+test("a reader sees the name and can follow, but gets no figure or strength", async () => {
+  await openStriker();
+
+  expect(await screen.findByText("La scheda è per gli abbonati")).toBeOnTheScreen();
+  expect(screen.getByText("Mario Rossi")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Segui/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/160|2001|Dribbling/)).toBeNull();
+});
+
+test("a season of results alone shows its goals, and minutes as unknown", async () => {
+  await openStriker(subscriber);
+
+  await tap("Stagione: 2026/27");
+  await tap("2025/26", "radio");
+
+  expect(await screen.findByLabelText("Gol: 3")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Minuti: —")).toBeOnTheScreen();
+  expect(screen.getByText(/1 partita senza formazione/)).toBeOnTheScreen();
+});
+
+test("the career has a row for each season and team, and a total", async () => {
+  await openStriker(subscriber);
+
+  await tap("Carriera", "tab");
+
+  expect(await screen.findByLabelText(/^2026\/27, Aurora: Presenze 2, Gol 2,/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^2025\/26, Colle: Presenze —, Gol 3,/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Carriera: Presenze 2, Gol 5,/)).toBeOnTheScreen();
+});
+
+test("the match log tells each match's minutes, and opens it", async () => {
+  await openStriker(subscriber);
+
+  await tap("Partite", "tab");
+  await tap(/^Borgo, vinta 1–0, .*70 minuti/);
+
+  expect(await screen.findByRole("tab", { name: "Tabellino" })).toBeOnTheScreen();
+});
+
+test("a second player, found by search, is compared side by side and on the radar", async () => {
+  await openStriker(subscriber);
+
+  await tap("Confronta");
+  await tap("Scegli un giocatore");
+  await type("Cerca un giocatore", RESERVE_NAME);
+  await tap(RESERVE_NAME);
+
+  expect(await screen.findByLabelText("Minuti: 160 contro 20")).toBeOnTheScreen();
+  expect(
+    screen.getByRole("img", { name: /^Radar\. Mario Rossi: Gol ogni 90' 1,13/ }),
+  ).toBeOnTheScreen();
+});
+
+test("a scout narrows the minutes leaderboard to one birth year", async () => {
+  await openStriker(subscriber);
+  await tap("Classifiche giocatori");
+  await tap("Togli i filtri");
+  await tap("Minuti", "tab");
+  await screen.findByRole("button", { name: `2. ${RESERVE_NAME}, Aurora. Minuti: 20, 1 presenza` });
+
+  await tap("Anno di nascita");
+  await tap("2008", "radio");
+
+  const leader = `1. ${RESERVE_NAME}, Aurora. Minuti: 20, 1 presenza`;
+  expect(await screen.findByRole("button", { name: leader })).toBeOnTheScreen();
+  expect(screen.queryByText("Mario Rossi")).toBeNull();
+});

@@ -1,0 +1,86 @@
+import { screen } from "@testing-library/react-native";
+import { backend } from "../support/backend.js";
+import { aLeague, aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
+import { aPhone, tap } from "../support/phone.js";
+import { playThrough } from "../support/playedMatches.js";
+
+let subscriber, teamId;
+
+beforeAll(async () => {
+  const editor = await backend.anEditor();
+  subscriber = await backend.aSubscriber();
+  const league = await aLeague(editor);
+  teamId = league.teams.Aurora;
+  const rossi = await aPlayer(editor, teamId);
+  const verdi = await aPlayer(editor, teamId, { firstName: "Luca", lastName: "Verdi" });
+
+  await playThrough(
+    editor,
+    await league.aMatch("Aurora", "Borgo", { matchday: 2, day: "2026-10-25" }),
+    aLineup("home", [rossi], [verdi]),
+    { type: "setReferee", referee: "Neri di Lodi" },
+    anEvent("goal", teamId, { playerId: rossi, minute: 45, addedTime: 2 }),
+    anEvent("substitution", teamId, { minute: 60, playerOutId: rossi, playerId: verdi }),
+  );
+  const recovery = [{ type: "postpone" }, { type: "reschedule", day: "2026-10-28" }, aResult(2, 2)];
+  await send(editor, await league.aMatch("Colle", "Aurora"), ...recovery);
+  await league.aMatch("Aurora", "Colle", { matchday: 3, day: "2099-11-01", time: null });
+});
+
+function openTeam(user) {
+  return aPhone({ user, link: `tribunetta://squadra/${teamId}` });
+}
+
+test("a team's page opens on its points and its position by matchday", async () => {
+  await openTeam(subscriber);
+
+  expect(await screen.findByLabelText("Punti: 4")).toBeOnTheScreen();
+  expect(
+    screen.getByRole("img", { name: "Posizione in classifica. 2 dati, tutti uguali a 1ª." }),
+  ).toBeOnTheScreen();
+});
+
+test("the goal bands say how many goals have no minute", async () => {
+  await openTeam(subscriber);
+
+  await tap("Statistiche", "tab");
+
+  expect(await screen.findByRole("img", { name: /^Fatti: .* 1 \(31–45\+\)/ })).toBeOnTheScreen();
+  expect(
+    screen.getByText("Fuori dal grafico: 2 gol fatti senza minuto, 2 gol subiti senza minuto."),
+  ).toBeOnTheScreen();
+});
+
+test("the matches tell a recovery, and a kick-off with no time yet", async () => {
+  await openTeam(subscriber);
+
+  await tap("Partite", "tab");
+
+  expect(await screen.findByText(/Recupero 1ª giornata/)).toBeOnTheScreen();
+  expect(screen.getByText("Orario da definire")).toBeOnTheScreen();
+});
+
+test("a result leads to its box score, with changes, minutes and referee", async () => {
+  await openTeam(subscriber);
+
+  await tap(/^Borgo, vinta 1–0/);
+  await tap("Tabellino", "tab");
+
+  expect(
+    await screen.findByLabelText("Mario Rossi, numero 1, 45+2' Gol, 60' esce, 60 minuti"),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText("Luca Verdi, numero 2, 60' per Mario Rossi, 30 minuti"),
+  ).toBeOnTheScreen();
+  expect(screen.getByText("Neri di Lodi")).toBeOnTheScreen();
+});
+
+test("without a subscription the figures are locked, and the squad still leads to its players", async () => {
+  await openTeam();
+  await screen.findByText("La scheda è per gli abbonati");
+
+  await tap("Rosa", "tab");
+  await tap("Luca Verdi");
+
+  expect(await screen.findByRole("heading", { name: "Luca Verdi" })).toBeOnTheScreen();
+});
