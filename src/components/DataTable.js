@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, space } from "../theme/tokens.js";
 import { Row } from "./Layout.js";
-import { LARGEST_TEXT_SCALE, Text } from "./Text.js";
+import { Text } from "./Text.js";
+import { useTextScale } from "./useTextScale.js";
 
 function spokenCellsOf(columns, { title, cells }) {
   const parts = columns.map(({ heading, spoken = heading }, index) => `${spoken} ${cells[index]}`);
@@ -13,7 +14,7 @@ function spokenCellsOf(columns, { title, cells }) {
  * its `leading` element stands in for the title, and an `isStrong` row is bold throughout.
  */
 export function DataTable({ heading, columns, rows }) {
-  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const textScale = useTextScale();
   const widthOf = (column) => ({ width: column.width * textScale });
 
   return (

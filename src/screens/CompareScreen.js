@@ -4,13 +4,14 @@ import { Locked } from "../features/billing/Locked.js";
 import { Duel } from "../features/compare/Duel.js";
 import { PlayerSearchSheet } from "../features/compare/PlayerSearchSheet.js";
 import { usePlayerProfile } from "../features/players/usePlayerProfile.js";
-import { refetchEnabled } from "../lib/refetchEnabled.js";
+import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
 
 export default function CompareScreen({ route, navigation }) {
   const { playerId, otherPlayerId } = route.params;
   const [placeToFill, setPlaceToFill] = useState(null);
   const first = usePlayerProfile(playerId, null);
   const second = usePlayerProfile(otherPlayerId, null, { enabled: Boolean(otherPlayerId) });
+  const refresh = useRefreshScreen();
 
   function pick(pickedId) {
     navigation.setParams(placeToFill === 0 ? { playerId: pickedId } : { otherPlayerId: pickedId });
@@ -19,7 +20,7 @@ export default function CompareScreen({ route, navigation }) {
 
   return (
     <Page title="Confronto" query={first}>
-      <ScrollArea onRefresh={() => refetchEnabled([first, second])}>
+      <ScrollArea onRefresh={refresh}>
         <Locked
           title="Il confronto è per gli abbonati"
           sentence="Due giocatori fianco a fianco, stagione per stagione, con il radar."

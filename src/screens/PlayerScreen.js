@@ -11,7 +11,7 @@ import { PlayerProfile } from "../features/players/PlayerProfile.js";
 import { playerSource } from "../features/players/queries.js";
 import { usePlayerProfile } from "../features/players/usePlayerProfile.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
-import { refetchEnabled } from "../lib/refetchEnabled.js";
+import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
 
 const TABS = [
   { value: "season", label: "Scheda" },
@@ -34,12 +34,13 @@ export default function PlayerScreen({ route, navigation }) {
   const mentions = useFirestoreQuery(playerColumnsSource(playerId), {
     enabled: tab === "mentions",
   });
+  const refresh = useRefreshScreen();
 
   return (
     <ScrollPage
       title="Giocatore"
       query={player}
-      onRefresh={() => refetchEnabled([player, profile, mentions])}
+      onRefresh={refresh}
       actions={player.data && <FollowButton targetType="player" target={player.data} />}
     >
       <QueryState query={player} missing={MISSING}>

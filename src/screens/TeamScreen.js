@@ -10,7 +10,7 @@ import { TeamHeading } from "../features/teams/TeamHeading.js";
 import { TeamProfile } from "../features/teams/TeamProfile.js";
 import { useTeamProfile } from "../features/teams/useTeamProfile.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
-import { refetchEnabled } from "../lib/refetchEnabled.js";
+import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
 
 const TABS = [
   { value: "summary", label: "Scheda" },
@@ -31,12 +31,13 @@ export default function TeamScreen({ route, navigation }) {
   const team = useFirestoreQuery(teamSource(teamId));
   const profile = useTeamProfile(teamId, competitionId);
   const squad = useFirestoreQuery(rosterSource(teamId), { enabled: tab === "squad" });
+  const refresh = useRefreshScreen();
 
   return (
     <ScrollPage
       title="Squadra"
       query={team}
-      onRefresh={() => refetchEnabled([team, profile, squad])}
+      onRefresh={refresh}
       actions={team.data && <FollowButton targetType="team" target={team.data} />}
     >
       <QueryState query={team} missing={MISSING}>

@@ -29,7 +29,12 @@ function BoxScore({ match, boxScore }) {
       <EventsCard title="Marcatori" match={match} events={boxScore.goals} />
       <EventsCard title="Rigori sbagliati" match={match} events={boxScore.missedPenalties} />
       {SIDES.map((side) => (
-        <LineupCard key={side} team={teamOn(match, side)} lineup={boxScore[side]} />
+        <LineupCard
+          key={side}
+          team={teamOn(match, side)}
+          competitionId={match.competitionId}
+          lineup={boxScore[side]}
+        />
       ))}
       <EventsCard title="Cartellini" match={match} events={boxScore.cards} />
       {boxScore.referee && (

@@ -26,7 +26,7 @@ function Group({ title, lines }) {
   );
 }
 
-export function LineupCard({ team, lineup }) {
+export function LineupCard({ team, competitionId, lineup }) {
   const navigation = useNavigation();
   const { starters, bench, coach, substitutions } = lineup;
   const hasPlayers = starters.length + bench.length > 0;
@@ -37,7 +37,7 @@ export function LineupCard({ team, lineup }) {
         leading={<Crest team={team} />}
         title={team.name}
         subtitle={!hasPlayers && "Formazione non comunicata"}
-        onPress={() => navigation.navigate("Team", { teamId: team.id })}
+        onPress={() => navigation.navigate("Team", { teamId: team.id, competitionId })}
       />
       <Group title="Titolari" lines={starters} />
       <Group title="Panchina" lines={bench} />

@@ -48,12 +48,14 @@ function TimeOrStatus({ match }) {
  */
 export function TeamMatchRow({ match, spokenDetails = [], trailing, children }) {
   const navigation = useNavigation();
-  const { matchId, opponent, result } = match;
+  const { matchId, competition, opponent, result } = match;
   return (
     <Row gap={0}>
       <Touchable
         label={`Pagina di ${opponent.name}`}
-        onPress={() => navigation.push("Team", { teamId: opponent.id })}
+        onPress={() =>
+          navigation.push("Team", { teamId: opponent.id, competitionId: competition.id })
+        }
         style={styles.crest}
       >
         <Crest team={opponent} />
