@@ -1,5 +1,5 @@
-import { HOUR, MINUTE, seasonOf } from "../../functions/domain/time.js";
 import { MOST_COLUMN_PLAYERS } from "../../functions/domain/column.js";
+import { HOUR, MINUTE, seasonOf } from "../../functions/domain/time.js";
 import { localCaller } from "../localCaller.js";
 import { createRandom } from "./random.js";
 import { writeGem, writeTop } from "./writing/writeColumns.js";

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Avatar } from "../../components/Avatar.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
@@ -15,7 +16,7 @@ export function ArticleHeading({ kicker, article }) {
   const date = publishedAt ? capitalize(formatAge(publishedAt)) : "Anteprima";
 
   return (
-    <Stack>
+    <Stack style={styles.heading}>
       <Stack gap={space.tiny}>
         <Text variant="label" color={colors.cyan}>
           {kicker}
@@ -37,3 +38,7 @@ export function ArticleHeading({ kicker, article }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.small },
+});

@@ -14,6 +14,7 @@ import { PlayerPickerSheet } from "../pickers/PlayerPickerSheet.js";
 import { playerSource } from "../players/queries.js";
 import { Place } from "./Place.js";
 
+const HEIGHT_SHOWN_WITH_ERROR = 220;
 const DELETED_PLAYER = { name: "Giocatore eliminato" };
 
 function ChosenPlayer({ playerId, leading, onMoveUp, onRemove }) {
@@ -49,12 +50,12 @@ export function PlayersField({ ranked, hint, scrollTo }) {
   const { field, fieldState } = useController({ name: "playerIds" });
   const { value: playerIds, onChange, ref } = field;
   const [isPicking, setIsPicking] = useState(false);
-  const middle = useRef(0);
+  const errorOffset = useRef(0);
   // The form focuses its first wrong field. This one has no keyboard, so it scrolls into view.
-  useImperativeHandle(ref, () => ({ focus: () => scrollTo(middle.current) }));
+  useImperativeHandle(ref, () => ({ focus: () => scrollTo(errorOffset.current) }));
 
   function measure({ nativeEvent: { layout } }) {
-    middle.current = layout.y + layout.height / 2;
+    errorOffset.current = layout.y + Math.max(0, layout.height - HEIGHT_SHOWN_WITH_ERROR);
   }
 
   function add({ id }) {
