@@ -38,7 +38,7 @@ export function NamingSheet({ event, onClose }) {
       subtitle={summary.filter(Boolean).join(" · ")}
       onPick={(player) => correct(player.id, [player])}
       skip={{ label: "Lo indico dopo", onPress: leaveUnnamed }}
-      onClose={leaveUnnamed}
+      onClose={error ? onClose : leaveUnnamed}
     >
       <ErrorNotice error={error} />
       <MinuteStepper moment={moment} onChange={setMoment} />

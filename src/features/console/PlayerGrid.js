@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 56,
     alignItems: "center",
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     paddingVertical: space.tiny,
     borderRadius: radius.control,
     borderWidth: 1,

@@ -30,7 +30,7 @@ function Candidates({ groups, onPick }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Stack>
-        {groups.map(({ title, players }, index) => (
+        {groups.map(({ title, players }) => (
           <Stack key={title} gap={space.small}>
             <Text variant="label">{title}</Text>
             <PlayerGrid players={players} onPick={onPick} />

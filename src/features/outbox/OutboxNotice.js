@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
@@ -22,9 +24,21 @@ function WaitingMatch({ entries }) {
   );
 }
 
+// What was sent from a pocket changes the matches that are listed under this notice.
+function useRefreshOnceSent(isAllSent) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    if (!isAllSent || !navigation.isFocused()) return;
+    queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+  }, [isAllSent, navigation, queryClient]);
+}
+
 /** Lists the first matches with taps that are still on the phone, if there are any. */
 export function OutboxNotice() {
   const { entries } = useOutboxSnapshot();
+  useRefreshOnceSent(entries.length === 0);
   if (entries.length === 0) return null;
 
   const matchIds = [...new Set(entries.map(({ matchId }) => matchId))].slice(0, MOST_SHOWN);

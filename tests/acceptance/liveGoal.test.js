@@ -1,0 +1,22 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { aPhone, openTab, tap } from "../support/phone.js";
+import { aGameToday, openFromEditorTab, tapGoalAt } from "../support/pitch.js";
+
+test("a goal entered at minute 23 shows in Live as 1–0, with an entry at 23'", async () => {
+  const game = await aGameToday({ lastNames: ["Rossi"] });
+  await aPhone({ user: game.editor });
+
+  await openFromEditorTab(game, "Console diretta");
+  await tap("Calcio d'inizio");
+  await tapGoalAt(game.home, 23);
+  await tap("Rossi");
+  await tap("Indietro");
+  await tap("Indietro");
+  await openTab("Diretta");
+
+  const scoreline = new RegExp(`^${game.home} 1–0 ${game.away}`);
+  const row = await screen.findByRole("button", { name: scoreline });
+  await waitFor(() => expect(row).toHaveTextContent(/23'.*Rossi/));
+  await tap(scoreline);
+  expect(await screen.findByLabelText(/^23', Gol.*Rossi/)).toBeOnTheScreen();
+});

@@ -1,0 +1,62 @@
+import { screen } from "@testing-library/react-native";
+import { isLive } from "../../functions/domain/match/status.js";
+import { today } from "../../src/utils/dates.js";
+import { aUniqueWord, backend } from "./backend.js";
+import { aLeague, aPlayer, send } from "./league.js";
+import { openMatchDesk } from "./newsroom.js";
+import { tap, type } from "./phone.js";
+
+const games = [];
+
+// Every phone's Live tab would show a match that a test left running.
+afterEach(async () => {
+  for (const game of games.splice(0)) {
+    if (isLive(await game.readMatch())) await game.send({ type: "takeBack" });
+  }
+});
+
+/**
+ * A new editor's match of today, between the clubs named `home` and `away`. The home side has a
+ * player for each of `lastNames`, and `players` gives their ids.
+ */
+export async function aGameToday({ lastNames = [], ...competition } = {}) {
+  const editor = await backend.anEditor();
+  const [home, away] = [aUniqueWord(), aUniqueWord()];
+  const league = await aLeague(editor, { teamNames: [home, away], ...competition });
+  const matchId = await league.aMatch(home, away, { matchday: 2, day: today() });
+  const players = {};
+  for (const lastName of lastNames) {
+    players[lastName] = await aPlayer(editor, league.teams[home], { firstName: null, lastName });
+  }
+
+  const game = {
+    editor,
+    league,
+    home,
+    away,
+    homeId: league.teams[home],
+    awayId: league.teams[away],
+    players,
+    matchId,
+    send: (...commands) => send(editor, matchId, ...commands),
+    readMatch: () => backend.read(`matches/${matchId}`),
+    readSheet: () => backend.read(`matchSheets/${matchId}`),
+  };
+  games.push(game);
+  return game;
+}
+
+/** Goes from the Editor tab to one of the match's screens, such as "Console diretta". */
+export async function openFromEditorTab({ home }, screenName) {
+  await openMatchDesk(home);
+  await tap(screenName);
+}
+
+export async function tapGoalAt(teamName, minute) {
+  await tap(`Gol ${teamName}`);
+  await type("Minuto", String(minute));
+}
+
+export async function untilAllIsSent() {
+  await screen.findByText("Tutto inviato");
+}
