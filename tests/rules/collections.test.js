@@ -1,0 +1,105 @@
+import { EVERYONE, withRules } from "../support/rules.js";
+
+const { store, whoMay } = withRules();
+
+const PUBLIC = [
+  "calendarWeeks",
+  "columns",
+  "competitions",
+  "feed",
+  "matches",
+  "matches/derby/events",
+  "media",
+  "players",
+  "schedules",
+  "standings",
+  "teams",
+];
+const GRANTED = ["entitlements", "purchases", "roles"];
+const SERVER_ONLY = [
+  "alertJobs",
+  "alertLogs",
+  "checkouts",
+  "columnDrafts",
+  "competitionStats",
+  "coverages",
+  "guestPasses",
+  "ledgers",
+  "matchSheets",
+  "mediaOrders",
+  "mediaOriginals",
+  "mediaUploads",
+  "playerDetails",
+  "playerStats",
+  "receipts",
+  "reports",
+  "staleCopies",
+  "teamAnalyses",
+  "teamMatches",
+  "teamStats",
+  "users/owner/anythingElse",
+  "anythingElse",
+];
+
+// Its id and fields name the owner in every way that a rule could look for.
+const OWNED = { ownerId: "owner", userId: "owner" };
+
+beforeEach(async () => {
+  await store("entitlements/subscriber", { userId: "subscriber", active: true });
+});
+
+describe.each(PUBLIC)("%s", (collection) => {
+  test("can be read by anyone", async () => {
+    expect(await whoMay((db) => db.doc(`${collection}/owner`).get())).toEqual(EVERYONE);
+    expect(await whoMay((db) => db.collection(collection).get())).toEqual(EVERYONE);
+  });
+});
+
+describe.each(GRANTED)("%s", (collection) => {
+  test("can be read only by their own user", async () => {
+    await store(`${collection}/guest`, { userId: "guest" });
+
+    expect(await whoMay((db) => db.doc(`${collection}/guest`).get())).toEqual(["guest"]);
+    expect(await whoMay((db) => db.collection(collection).get())).toEqual([]);
+  });
+});
+
+describe.each(SERVER_ONLY)("%s", (collection) => {
+  test("can be read only by the server", async () => {
+    await store(`${collection}/owner`, OWNED);
+
+    expect(await whoMay((db) => db.doc(`${collection}/owner`).get())).toEqual([]);
+    expect(await whoMay((db) => db.collection(collection).get())).toEqual([]);
+  });
+});
+
+describe.each([...PUBLIC, ...GRANTED, ...SERVER_ONLY])("%s", (collection) => {
+  test("can be written only by the server", async () => {
+    const path = `${collection}/owner`;
+    expect(await whoMay((db) => db.doc(path).set(OWNED))).toEqual([]);
+
+    await store(path, OWNED);
+
+    expect(await whoMay((db) => db.doc(path).update({ name: "Aurora" }))).toEqual([]);
+    expect(await whoMay((db) => db.doc(path).delete())).toEqual([]);
+  });
+});
+
+test("only their buyer can list an account's purchases", async () => {
+  const list = (db) => db.collection("purchases").where("userId", "==", "guest").get();
+
+  expect(await whoMay(list)).toEqual(["guest"]);
+});
+
+test("nobody can make themselves an editor", async () => {
+  expect(await whoMay((db, userId) => db.doc(`roles/${userId}`).set({ role: "editor" }))).toEqual(
+    [],
+  );
+});
+
+test("nobody can make themselves a subscriber, or stay one for longer", async () => {
+  const entitle = (db, userId) =>
+    db.doc(`entitlements/${userId}`).set({ userId, active: true, expiresAt: 4e12 });
+
+  expect(await whoMay(entitle)).toEqual([]);
+});

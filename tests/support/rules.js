@@ -1,0 +1,64 @@
+import { readFile } from "node:fs/promises";
+import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
+import { setLogLevel } from "firebase/firestore";
+import { LOOPBACK, TEST_SUITE } from "../../dev/emulators/suites.js";
+import { randomId } from "./league.js";
+
+const CLAIMS = {
+  guest: { firebase: { sign_in_provider: "anonymous" } },
+  reader: { email: "reader@tribunetta.test" },
+  subscriber: { email: "subscriber@tribunetta.test" },
+  owner: { email: "owner@tribunetta.test", role: "editor" },
+  otherEditor: { email: "editor@tribunetta.test", role: "editor" },
+};
+
+export const EVERYONE = ["stranger", ...Object.keys(CLAIMS)];
+
+// The library logs each refusal, and these tests ask for hundreds.
+setLogLevel("silent");
+
+/**
+ * The real rules on an empty project, for the tests of one file. Each actor's name is their user
+ * id, and `as[name]` is the database as they reach it.
+ */
+export function withRules() {
+  let environment;
+  const as = {};
+
+  function store(path, data) {
+    return environment.withSecurityRulesDisabled((server) =>
+      server.firestore().doc(path).set(data),
+    );
+  }
+
+  /** The names of the actors for whom `attempt(db, name)` is allowed. */
+  async function whoMay(attempt) {
+    const allowed = [];
+    for (const name of EVERYONE) {
+      try {
+        await attempt(as[name], name);
+        allowed.push(name);
+      } catch (error) {
+        if (error.code !== "permission-denied") throw error;
+      }
+    }
+    return allowed;
+  }
+
+  beforeAll(async () => {
+    const rules = await readFile("firestore.rules", "utf8");
+    environment = await initializeTestEnvironment({
+      projectId: `demo-${randomId()}`,
+      firestore: { host: LOOPBACK, port: TEST_SUITE.ports.firestore, rules },
+    });
+    as.stranger = environment.unauthenticatedContext().firestore();
+    for (const [name, claims] of Object.entries(CLAIMS)) {
+      as[name] = environment.authenticatedContext(name, claims).firestore();
+    }
+  });
+
+  beforeEach(() => environment.clearFirestore());
+  afterAll(() => environment.cleanup());
+
+  return { as, store, whoMay };
+}
