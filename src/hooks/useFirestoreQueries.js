@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQueries, useQueryClient } from "@tanstack/react-query";
-import { readFromServer } from "../lib/firestore.js";
+import { readOptionsOf, watchOf } from "./useFirestore.js";
 import { useListeners } from "./useListeners.js";
 import { useServices } from "./useServices.js";
 
@@ -8,25 +8,13 @@ import { useServices } from "./useServices.js";
 export function useFirestoreQueries(sources) {
   const { db } = useServices().firebase;
   const enabled = useIsFocused();
-  return useQueries({
-    queries: sources.map(({ key, target, keepOffline }) => ({
-      queryKey: key,
-      queryFn: () => readFromServer(target(db)),
-      meta: { keepOffline },
-      enabled,
-    })),
-  });
+  const queries = sources.map((source) => ({ ...readOptionsOf(db, source), enabled }));
+  return useQueries({ queries });
 }
 
 /** Like `useLiveQuery`, for a list of sources whose length may change. */
 export function useLiveQueries(sources) {
   const queryClient = useQueryClient();
-  const watches = sources.map(({ key, target }) => ({
-    key,
-    target,
-    onData: (data) => queryClient.setQueryData(key, data),
-    onError: () => queryClient.invalidateQueries({ queryKey: key }),
-  }));
-  useListeners(useIsFocused() ? watches : []);
+  useListeners(useIsFocused() ? sources.map((source) => watchOf(queryClient, source)) : []);
   return useFirestoreQueries(sources);
 }

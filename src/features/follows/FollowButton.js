@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../components/Button.js";
 import { Row } from "../../components/Layout.js";
 import { colors, space } from "../../theme/tokens.js";
-import { useOfferAlerts } from "../alerts/useOfferAlerts.js";
 import { FollowAlertsSheet } from "./FollowAlertsSheet.js";
 import { useStartFollowing, useStopFollowing } from "./useFollowActions.js";
 import { findFollow, useFollows } from "./useFollows.js";
@@ -37,7 +36,6 @@ export function FollowControls({ follow, name }) {
 export function FollowButton({ targetType, target }) {
   const follow = findFollow(useFollows().data, targetType, target);
   const start = useStartFollowing();
-  const offerAlerts = useOfferAlerts();
   if (follow) return <FollowControls follow={follow} name={target.name} />;
 
   return (
@@ -47,7 +45,7 @@ export function FollowButton({ targetType, target }) {
       label="Segui"
       aria-label={`Segui ${target.name}`}
       busy={start.isPending}
-      onPress={() => start.mutate({ targetType, target }, { onSuccess: offerAlerts })}
+      onPress={() => start.mutate({ targetType, target })}
       style={styles.button}
     />
   );

@@ -7,12 +7,13 @@ import { useToast } from "../../components/Toast.js";
 import { useServices } from "../../hooks/useServices.js";
 import { messageOf, withDeadline } from "../../lib/errors.js";
 import { ensureUserId } from "../account/ensureUser.js";
+import { useOfferAlerts } from "../alerts/useOfferAlerts.js";
 import { followsSource } from "./queries.js";
 
 const WRITE_DEADLINE = 15 * SECOND;
 
 // The follows' listener shows a write at once, and takes it back if the server refuses it.
-function useFollowsWrite(write) {
+function useFollowsWrite(write, onSuccess) {
   const toast = useToast();
 
   function writeIfOnline(input) {
@@ -24,6 +25,7 @@ function useFollowsWrite(write) {
 
   return useMutation({
     mutationFn: writeIfOnline,
+    onSuccess,
     onError: (error) => toast(messageOf(error), "error"),
   });
 }
@@ -37,7 +39,7 @@ export function useStartFollowing() {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
 
-  return useFollowsWrite(async ({ targetType, target }) => {
+  async function startFollowing({ targetType, target }) {
     const userId = await ensureUserId(firebase);
     if (queryClient.getQueryData(followsSource(userId).key)?.length >= MOST_FOLLOWS) {
       throw notPossibleNow(
@@ -46,7 +48,9 @@ export function useStartFollowing() {
     }
     const follow = newFollow({ userId, targetType, target, now: Date.now() });
     await setDoc(followRef(firebase, follow), follow);
-  });
+  }
+
+  return useFollowsWrite(startFollowing, useOfferAlerts());
 }
 
 /** A mutation that takes a follow. */

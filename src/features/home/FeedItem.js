@@ -23,7 +23,7 @@ function ReportCard({ match }) {
           <Text variant="label" color={colors.cyan}>
             Cronaca
           </Text>
-          <Text variant="cardTitle">{scorelineOf(match)}</Text>
+          <Text variant="cardTitle">{`Com'è andata ${match.homeTeam.shortName} – ${match.awayTeam.shortName}`}</Text>
           <Text variant="meta">{`${match.competition.name} · ${formatMatchday(match.matchday)}`}</Text>
         </Stack>
         <Icon name="chevron-forward" color={colors.secondary} size={16} />

@@ -39,6 +39,6 @@ export function useHome(follows) {
   const nextSources = isLiveKnown ? nextMatchSources(userId, topics, liveMatches) : [];
   const nextQueries = useFirestoreQueries(nextSources);
 
-  const everything = joinQueries([feed, ...liveQueries, ...nextQueries]);
+  const everything = { ...joinQueries([feed, ...liveQueries, ...nextQueries]), data: feed.data };
   return { liveMatches, nextMatches: matchesOf(nextQueries), feed, everything };
 }

@@ -16,11 +16,15 @@ export function narrowResults(collectionName, found, typed) {
   return found.filter((document) => matchesSearch(SEARCH_TEXTS[collectionName](document), typed));
 }
 
-/** A query of the public documents that match what is being typed, read at each pause. */
-export function useSearch(collectionName, typed, { mostResults, ...options } = {}) {
-  const text = useSettledValue(typed);
+/** Like `useSearch`, for a text that has already stopped changing. */
+export function useSettledSearch(collectionName, text, { mostResults, ...options } = {}) {
   return useFirestoreQuery(searchSource(collectionName, text, mostResults), {
     select: (found) => narrowResults(collectionName, found, text),
     ...options,
   });
+}
+
+/** A query of the public documents that match what is being typed, read at each pause. */
+export function useSearch(collectionName, typed, options) {
+  return useSettledSearch(collectionName, useSettledValue(typed), options);
 }

@@ -1,0 +1,97 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { backend } from "../support/backend.js";
+import { aClub, aFollowerOf, followFirst, untilAttachedPhones } from "../support/club.js";
+import { aResult, send } from "../support/league.js";
+import { aPhone, openTab, tap } from "../support/phone.js";
+
+let editor;
+let club;
+
+beforeAll(async () => {
+  editor = await backend.anEditor();
+  club = await aClub(editor);
+});
+
+async function turnOnAlerts(reader) {
+  await openTab("Profilo");
+  await tap("Attiva le notifiche");
+  await untilAttachedPhones(reader.id, 1);
+}
+
+async function aPhoneWithAlerts() {
+  const reader = await aFollowerOf(club);
+  const phone = await aPhone({ user: reader });
+  await turnOnAlerts(reader);
+  return { reader, phone };
+}
+
+test("the first follow explains alerts before the phone asks", async () => {
+  const reader = await backend.aReader();
+  const phone = await aPhone({ user: reader });
+
+  await followFirst(club);
+
+  await screen.findByText("Non perderti un gol");
+  expect(await phone.services.push.getPermission()).toBe("undetermined");
+  await tap("Attiva le notifiche");
+  await untilAttachedPhones(reader.id, 1);
+});
+
+test("with the permission denied, Home works and Profile says how to turn alerts on", async () => {
+  const phone = await aPhone();
+  await phone.services.push.person.willAnswer("denied");
+
+  await followFirst(club);
+  await tap("Attiva le notifiche");
+  await tap("Indietro");
+
+  expect(await screen.findByRole("button", club.nextMatchRow)).toBeOnTheScreen();
+  await openTab("Profilo");
+  expect(await screen.findByText(/apri le impostazioni del telefono/)).toBeOnTheScreen();
+});
+
+test("an alert tapped while the app is closed opens its match", async () => {
+  const { phone } = await aPhoneWithAlerts();
+  const { person } = phone.services.push;
+  await phone.killApp();
+  await send(editor, await club.aMatchIn(0), aResult(4, 2));
+  await waitFor(async () => expect(await person.readTray()).toHaveLength(1));
+
+  const [alert] = await person.readTray();
+  await person.tap(alert);
+  await phone.openApp();
+
+  expect(await screen.findByRole("tab", { name: "Tabellino" })).toBeOnTheScreen();
+  expect(screen.getByText("4–2")).toBeOnTheScreen();
+});
+
+test("the switch in Profile stops this phone's alerts", async () => {
+  const { reader } = await aPhoneWithAlerts();
+
+  await tap("Notifiche su questo telefono", "switch");
+
+  await untilAttachedPhones(reader.id, 0);
+});
+
+test("a sign-out with no signal detaches the phone once it has signal, after a restart too", async () => {
+  const { reader, phone } = await aPhoneWithAlerts();
+  await phone.setSignal("none");
+  await tap("Esci");
+  await screen.findByRole("button", { name: "Accedi" });
+
+  await phone.restartApp();
+  await phone.setSignal("good");
+
+  await untilAttachedPhones(reader.id, 0);
+});
+
+test("a token left by an earlier install passes to whoever uses the phone", async () => {
+  const reader = await backend.aReader();
+  const phone = await aPhone({ user: reader });
+  const path = `pushTokens/${await phone.services.push.getToken()}`;
+  await backend.db.doc(path).set({ userId: "earlier-owner", platform: "android" });
+
+  await turnOnAlerts(reader);
+
+  expect(await backend.read(path)).toEqual({ userId: reader.id, platform: "android" });
+});

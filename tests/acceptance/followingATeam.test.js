@@ -1,0 +1,123 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { followIdOf, newFollow } from "../../functions/domain/follow.js";
+import { DAY } from "../../functions/domain/time.js";
+import { writeInBatches } from "../../functions/lib/documents.js";
+import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
+import { backend } from "../support/backend.js";
+import { aClub, aFollowerOf, followFirst, search } from "../support/club.js";
+import { follow } from "../support/follows.js";
+import { anEvent, aResult, randomId, send } from "../support/league.js";
+import { aPhone, tap } from "../support/phone.js";
+
+// The sheet is animated by native code, so its library provides a mock for Jest.
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+
+let editor;
+let club;
+let resultCard;
+
+beforeAll(async () => {
+  editor = await backend.anEditor();
+  club = await aClub(editor);
+  await send(editor, await club.aMatchIn(-3 * DAY), aResult(2, 1));
+  resultCard = { name: new RegExp(`^Risultato: ${club.name} 2–1 Borgo`) };
+});
+
+test("a reader follows a team, and its next match appears on Home", async () => {
+  await aPhone();
+
+  await followFirst(club);
+  await tap("Non ora");
+  await tap("Indietro");
+
+  expect(await screen.findByRole("button", club.nextMatchRow)).toBeOnTheScreen();
+});
+
+test("one more follow brings its past results to Home at once", async () => {
+  await aPhone({ user: await aFollowerOf(await aClub(editor)) });
+  await screen.findByText("Ancora nessuna notizia");
+
+  await tap("Cerca");
+  await search(club.name);
+  await tap(`Segui Coppa ${club.name}`);
+  await tap("Non ora");
+  await tap("Indietro");
+
+  expect(await screen.findByRole("button", resultCard)).toBeOnTheScreen();
+});
+
+test("among a hundred follows, a result that several share is shown once", async () => {
+  const reader = await aFollowerOf(club);
+  await follow(backend, reader, "competition", club.league.id);
+  await writeInBatches(backend.db, Array.from({ length: 98 }), (batch) => {
+    const target = { id: randomId(), teamId: club.id };
+    const stored = newFollow({ userId: reader.id, targetType: "player", target, now: Date.now() });
+    batch.set(backend.db.doc(`follows/${followIdOf(stored)}`), stored);
+  });
+
+  await aPhone({ user: reader });
+
+  expect(await screen.findAllByRole("button", resultCard)).toHaveLength(1);
+});
+
+test("a live match on Home becomes a result at the final whistle", async () => {
+  const playing = await aClub(editor);
+  const matchId = await playing.aMatchIn(0);
+  await send(editor, matchId, { type: "start" });
+  await aPhone({ user: await aFollowerOf(playing) });
+  await screen.findByText("0–0");
+
+  await send(editor, matchId, anEvent("goal", playing.id), { type: "finish" });
+
+  expect(await screen.findByRole("button", { name: /^Risultato: .* 1–0 Borgo/ })).toBeOnTheScreen();
+  expect(screen.queryByText("In campo ora")).toBeNull();
+});
+
+test("a follow's switch is stored", async () => {
+  const reader = await aFollowerOf(club);
+  await aPhone({ user: reader });
+
+  await tap(/^Chi seguo/);
+  await tap(`Notifiche di ${club.name}`);
+  await tap("Gol", "switch");
+
+  await waitFor(async () => {
+    const { notify } = await backend.read(`follows/${reader.id}:team:${club.id}`);
+    expect(notify).toEqual({ start: true, goal: false, final: true, report: true });
+  });
+});
+
+test("ending the last follow brings the prompt back", async () => {
+  await aPhone({ user: await aFollowerOf(club) });
+
+  await tap(/^Chi seguo/);
+  await tap(`Non seguire più ${club.name}`);
+  await tap("Indietro");
+
+  expect(await screen.findByText("Per chi fai il tifo?")).toBeOnTheScreen();
+});
+
+test("followed items open under the offline banner after a restart with no signal", async () => {
+  const phone = await aPhone({ user: await aFollowerOf(club) });
+  for (const saved of ['"kind":"result"', '"status":"scheduled"']) {
+    await waitFor(() => expect(phone.storage.entries.get(OFFLINE_CACHE_KEY)).toContain(saved));
+  }
+
+  await phone.setSignal("none");
+  await phone.restartApp();
+
+  expect(await screen.findByRole("button", resultCard)).toBeOnTheScreen();
+  expect(screen.getByRole("button", club.nextMatchRow)).toBeOnTheScreen();
+  expect(screen.getByText("Sei offline · dati aggiornati poco fa")).toBeOnTheScreen();
+});
+
+test("offline, follows are read-only", async () => {
+  const phone = await aPhone({ user: await aFollowerOf(club) });
+  await tap(/^Chi seguo/);
+  await screen.findByLabelText(`Non seguire più ${club.name}`);
+  await phone.setSignal("none");
+
+  await tap(`Non seguire più ${club.name}`);
+
+  expect(await screen.findByText(/potrai cambiare chi segui/)).toBeOnTheScreen();
+});
