@@ -31,18 +31,21 @@ export async function syncPurchase(context, storeName, hint, claim) {
 
   const answer = { ...purchase, store: storeName, isVoided, checkedAt };
   const receipt = await recordPurchase(context, answer, claim?.userId);
+  return { ...receipt, needsAcknowledging };
+}
 
-  // Google refunds after three days, and a buyer who paid at a shop may not open the app by then.
-  if (needsAcknowledging && receipt.userId && givesAccess(receipt.state)) {
-    await storeReply(store.acknowledge(purchase));
+// Google refunds after three days, and a buyer who paid at a shop may not open the app by then.
+async function acknowledgeIfDelivered(context, receipt) {
+  if (receipt.needsAcknowledging && receipt.userId && givesAccess(receipt.state)) {
+    await storeReply(requireStore(context, receipt.store).acknowledge(receipt));
   }
-  return receipt;
 }
 
 /** For a hint that nobody waits on. Resolves to false when it is worth trying again. */
 export async function followHint(context, storeName, hint) {
   try {
-    await syncPurchase(context, storeName, hint);
+    const receipt = await syncPurchase(context, storeName, hint);
+    await acknowledgeIfDelivered(context, receipt);
     return true;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

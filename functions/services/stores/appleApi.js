@@ -27,8 +27,11 @@ export function createAppleApi({ bundleId, issuerId, keyId, privateKey, urls }) 
   /** Null for an unknown transaction. App Review and TestFlight buy in the sandbox. */
   async function lookUp(resource, transactionId) {
     const path = `/inApps/v1/${resource}/${encodeURIComponent(transactionId)}`;
-    let reply = await send(urls.production + path);
-    if (isUnknown(reply) || mayBeUnreleased(reply)) reply = await send(urls.sandbox + path);
+    const production = await send(urls.production + path);
+    const mayBeInSandbox = isUnknown(production) || mayBeUnreleased(production);
+    const sandbox = mayBeInSandbox ? await send(urls.sandbox + path) : null;
+
+    const reply = sandbox && !isUnknown(sandbox) ? sandbox : production;
     return isUnknown(reply) ? null : requireSuccess(LABEL, reply);
   }
 

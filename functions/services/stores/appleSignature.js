@@ -7,7 +7,7 @@ const SIGNER_MARK = Buffer.from("060a2a864886f76364060b01", "hex");
 const INTERMEDIATE_MARK = Buffer.from("060a2a864886f76364060201", "hex");
 
 function isIssuedBy(certificate, issuer) {
-  return issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
+  return certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
 }
 
 function isValidAt({ validFrom, validTo }, instant) {
@@ -20,6 +20,7 @@ export function isAppStoreChain(chain, { rootFingerprint, signedDate }) {
     chain.length === 3 &&
     root.fingerprint256 === rootFingerprint &&
     isIssuedBy(intermediate, root) &&
+    intermediate.ca &&
     isIssuedBy(signer, intermediate) &&
     intermediate.raw.includes(INTERMEDIATE_MARK) &&
     signer.raw.includes(SIGNER_MARK) &&
