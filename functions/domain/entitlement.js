@@ -36,7 +36,7 @@ export function givesAccess(state) {
 
 /** A store subscription's grant. One that has ended is kept, so that the Profile can say why. */
 export function grantOf({ store, productId, state, expiresAt, willRenew }, now) {
-  const wasNeverPaid = state === "pending" || expiresAt === null;
+  const wasNeverPaid = state === "pending" || !expiresAt;
   if (wasNeverPaid) return null;
 
   const end = givesAccess(state) ? expiresAt : Math.min(expiresAt, now);

@@ -1,0 +1,167 @@
+import { setRole } from "../../functions/features/accounts/roles.js";
+import { features } from "../../functions/features/index.js";
+import { shopper } from "../support/billing.js";
+import { aLeague, aLineup, anEvent, aPlayer, aResult, randomId, send } from "../support/league.js";
+import { withRules } from "../support/rules.js";
+import { aServer } from "../support/server.js";
+
+const LOCKED_ACTIONS = [
+  ["reports.getRatings", "rating"],
+  ["reports.getReport", "reportBody"],
+  ["stats.getBoxScore", "minutesPlayed"],
+  ["stats.getPlayerProfile", "strength"],
+  ["stats.getTeamProfile", "teamAnalysis"],
+  ["stats.getLeaderboard", "birthYear"],
+];
+
+// Each value is one that nothing else in the database has.
+const SECRETS = {
+  rating: 8.5,
+  minutesPlayed: 67,
+  birthYear: 1987,
+  strength: "Tiro a giro",
+  reportTitle: "Un derby senza reti",
+  reportBody: "Il palo salva gli ospiti",
+  reportAnalysis: "Pressing alto",
+  teamAnalysis: "Difesa a tre",
+};
+
+const FOR_SUBSCRIBERS = {
+  code: "permission-denied",
+  message: "Questo contenuto è riservato agli abbonati.",
+};
+
+const server = aServer();
+const rules = withRules();
+const users = {};
+let ids;
+
+function valuesIn(data) {
+  return data && typeof data === "object" ? Object.values(data).flatMap(valuesIn) : [data];
+}
+
+function secretsIn(data) {
+  const values = valuesIn(data);
+  const text = values.join("\n");
+  const isFound = (secret) => (typeof secret === "number" ? values : text).includes(secret);
+  return Object.keys(SECRETS).filter((name) => isFound(SECRETS[name]));
+}
+
+async function aCoveredMatch(editor) {
+  const league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
+  const teamId = league.teams.Aurora;
+  const biography = { birthYear: SECRETS.birthYear, strengths: [SECRETS.strength] };
+  const playerId = await aPlayer(editor, teamId, biography);
+  const substituteId = await aPlayer(editor, teamId, { lastName: "Bianchi" });
+  const matchId = await league.aMatch();
+  const change = { minute: SECRETS.minutesPlayed, playerOutId: playerId, playerId: substituteId };
+
+  await send(editor, matchId, aLineup("home", [playerId], [substituteId]), aResult(0, 0));
+  await send(
+    editor,
+    matchId,
+    { type: "reopen" },
+    anEvent("goal", teamId, { playerId }),
+    anEvent("substitution", teamId, change),
+    { type: "close" },
+  );
+  return { competitionId: league.id, teamId, playerId, matchId };
+}
+
+async function writeAbout(editor, { matchId, teamId, playerId }) {
+  const publish = (action, id, fields) =>
+    editor.call(action, { id, version: 0, formId: randomId(), fields });
+  const { reportTitle: title, reportBody: body, reportAnalysis: analysis } = SECRETS;
+
+  await editor.call("reports.saveRatings", { matchId, ratings: { [playerId]: SECRETS.rating } });
+  await publish("reports.publishReport", matchId, { title, body, analysis });
+  await publish("reports.publishAnalysis", teamId, { body: SECRETS.teamAnalysis });
+}
+
+async function aBuyer(laterEvent) {
+  const user = await server.aReader();
+  const transaction = await shopper.buy(user, "monthly");
+  if (laterEvent) await shopper.change(server.context, transaction, laterEvent);
+  return user;
+}
+
+beforeAll(async () => {
+  users.editor = await server.anEditor();
+  users.reader = await server.aReader();
+  users.guest = await server.aGuest();
+  users.subscribed = await aBuyer();
+  users.expired = await aBuyer("expire");
+  users.refunded = await aBuyer("refund");
+  ids = await aCoveredMatch(users.editor);
+  await writeAbout(users.editor, ids);
+});
+
+describe.each(LOCKED_ACTIONS)("%s", (action, secret) => {
+  test("is refused signed out", async () => {
+    await expect(server.stranger.call(action, ids)).rejects.toMatchObject({
+      code: "unauthenticated",
+    });
+  });
+
+  test.each(["guest", "reader", "expired", "refunded"])("is refused: %s", async (who) => {
+    await expect(users[who].call(action, ids)).rejects.toMatchObject(FOR_SUBSCRIBERS);
+  });
+
+  test.each(["subscribed", "editor"])("is answered: %s", async (who) => {
+    expect(secretsIn(await users[who].call(action, ids))).toContain(secret);
+  });
+});
+
+test("an editor loses the ratings with the role", async () => {
+  const editor = await server.anEditor();
+
+  await setRole(server.context, editor.id, "reader");
+
+  await expect(editor.call("reports.getRatings", ids)).rejects.toMatchObject(FOR_SUBSCRIBERS);
+});
+
+test("an editor who also pays keeps the ratings without the role", async () => {
+  const editor = await server.anEditor();
+  await shopper.buy(editor, "monthly");
+
+  await setRole(server.context, editor.id, "reader");
+
+  expect(secretsIn(await editor.call("reports.getRatings", ids))).toContain("rating");
+});
+
+describe("everything within reach", () => {
+  async function readableDocuments() {
+    const documents = Object.entries(await server.dump());
+    const readable = documents.map(async ([path, data]) => {
+      // The emulator's client takes only objects that were made in this test's realm.
+      await rules.store(path, JSON.parse(JSON.stringify(data)));
+      const snapshot = await rules.as.reader.doc(path).get().catch(ignoreRefusal);
+      return snapshot?.data();
+    });
+    return (await Promise.all(readable)).filter(Boolean);
+  }
+
+  function ignoreRefusal(error) {
+    if (error.name !== "Refusal" && error.code !== "permission-denied") throw error;
+  }
+
+  async function repliesOfEveryAction(user) {
+    const actions = Object.entries(features).flatMap(([name, feature]) =>
+      Object.keys(feature.actions).map((action) => `${name}.${action}`),
+    );
+    const inputs = Object.values(ids).map((id) => ({ ...ids, id }));
+    const calls = actions.flatMap((action) => inputs.map((input) => user.call(action, input)));
+    return Promise.all(calls.map((call) => call.catch(ignoreRefusal)));
+  }
+
+  test("of a non-subscriber holds no rating, report, minutes, strength or analysis", async () => {
+    const reached = [await readableDocuments(), await repliesOfEveryAction(users.reader)];
+
+    expect(valuesIn(reached)).toContain("Mario Rossi");
+    expect(secretsIn(reached)).toEqual([]);
+  });
+
+  test("of a subscriber holds all of them", async () => {
+    expect(secretsIn(await repliesOfEveryAction(users.subscribed))).toEqual(Object.keys(SECRETS));
+  });
+});
