@@ -103,7 +103,10 @@ async function purchase(productId, { checkoutId } = {}) {
 }
 
 async function restore() {
-  await restorePurchases();
+  // iOS asks for the store's password here. Without it, what the phone already knows still counts.
+  await restorePurchases().catch((error) => {
+    if (error.code !== ErrorCode.UserCancelled) throw error;
+  });
   const transactions = (await getAvailablePurchases()).map(transactionOf);
   return transactions.filter(({ productId, isPending }) => isPlan(productId) && !isPending);
 }

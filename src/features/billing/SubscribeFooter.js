@@ -10,16 +10,17 @@ const PENDING = "Pagamento in attesa. L'abbonamento si attiva appena lo store lo
 export function SubscribeFooter({ plan, purchase, restore, onSubscribe }) {
   const isOffline = useIsOffline();
   const isUnconfirmed = purchase.error?.code === "unconfirmed";
+  const awaitsApproval = purchase.data === "pending";
 
   return (
     <>
       {isUnconfirmed && <Notice tone="warning">{purchase.error.message}</Notice>}
       {!isUnconfirmed && <ErrorNotice error={purchase.error ?? restore.error} />}
-      {purchase.data === "pending" && <Notice icon="time-outline">{PENDING}</Notice>}
+      {awaitsApproval && <Notice icon="time-outline">{PENDING}</Notice>}
       <Button
         label="Attiva l'abbonamento"
         busy={purchase.isPending || purchase.data === "granted"}
-        disabled={!plan || isOffline || isUnconfirmed || restore.isPending}
+        disabled={!plan || isOffline || isUnconfirmed || awaitsApproval || restore.isPending}
         onPress={onSubscribe}
       />
       {plan && (

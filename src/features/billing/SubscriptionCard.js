@@ -13,10 +13,9 @@ import { useEntitlement } from "./useEntitlement.js";
 import { useRestore } from "./usePurchase.js";
 import { useSubscriptionStatus } from "./useSubscriptionStatus.js";
 
-function Offer() {
+function Offer({ restore }) {
   const navigation = useNavigation();
   const toast = useToast();
-  const restore = useRestore();
   const onSuccess = () => toast("Acquisti ripristinati.");
 
   return (
@@ -48,6 +47,8 @@ function UnknownStatus({ query }) {
 export function SubscriptionCard() {
   const { pendingQuery } = useEntitlement();
   const { plan, label, color, sentence, canManage, canSubscribe } = useSubscriptionStatus();
+  // Held here, since a restore can make a guest, whose status is unknown for a moment.
+  const restore = useRestore();
   if (pendingQuery) return <UnknownStatus query={pendingQuery} />;
 
   return (
@@ -62,7 +63,7 @@ export function SubscriptionCard() {
       </Row>
       <Text color={colors.secondary}>{sentence}</Text>
       {canManage && <ManageButton />}
-      {canSubscribe && <Offer />}
+      {canSubscribe && <Offer restore={restore} />}
     </Card>
   );
 }

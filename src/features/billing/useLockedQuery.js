@@ -1,3 +1,4 @@
+import { skipToken } from "@tanstack/react-query";
 import { useServerQuery } from "../../hooks/useServer.js";
 import { useEntitlement } from "./useEntitlement.js";
 
@@ -9,6 +10,6 @@ export function isLockedQuery(query) {
 export function useLockedQuery(name, input, options) {
   const { isSubscribed } = useEntitlement();
   const asSubscriber = { ...options, meta: { locked: true } };
-  const asReader = { queryKey: ["locked"], enabled: false };
+  const asReader = { queryKey: ["locked"], queryFn: skipToken, enabled: false };
   return useServerQuery(name, input, isSubscribed ? asSubscriber : asReader);
 }
