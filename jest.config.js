@@ -49,6 +49,8 @@ export default {
       ...onNode,
       displayName: "server",
       testMatch: ["<rootDir>/tests/{rules,functions}/**/*.test.js"],
+      setupFiles: ["<rootDir>/tests/support/serverGlobals.cjs"],
+      setupFilesAfterEnv: ["<rootDir>/tests/support/serverSetup.js"],
     },
     onPhone("ios"),
     onPhone("android"),

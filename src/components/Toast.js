@@ -18,11 +18,11 @@ export function ToastProvider({ children }) {
 
   const toast = useCallback((message, tone = "success") => {
     setShown({ message, tone });
-    AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   useEffect(() => {
     if (!shown) return undefined;
+    AccessibilityInfo.announceForAccessibility(shown.message);
     const timer = setTimeout(() => setShown(null), SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [shown]);

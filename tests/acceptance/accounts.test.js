@@ -2,14 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/backend.js";
 import { randomId } from "../support/league.js";
 import { aPhone, openTab, tap, type } from "../support/phone.js";
-
-async function signIn({ email, password }) {
-  await openTab("Profilo");
-  await tap("Accedi");
-  await type("Email", email);
-  await type("Password", password);
-  await tap("Accedi");
-}
+import { signIn } from "../support/signIn.js";
 
 test("registering signs the reader in and stores their profile", async () => {
   const email = `${randomId()}@tribunetta.test`;

@@ -12,6 +12,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-linking", () => ({ createURL: (path) => `tribunetta://${path}` }));
 jest.mock("expo-video", () => require("./expoVideoMock.js"));

@@ -13,7 +13,10 @@ import { randomId } from "./league.js";
 export function aServer(services = {}) {
   let timeAhead = 0;
   const context = {
-    ...adminContextOf({ ...TEST_SUITE, projectId: `demo-${randomId()}` }),
+    ...adminContextOf({
+      ...(global.firestoreMeter?.suite ?? TEST_SUITE),
+      projectId: `demo-${randomId()}`,
+    }),
     now: () => Date.now() + timeAhead,
     ...services,
   };

@@ -1,0 +1,110 @@
+import { getProtoPath } from "google-proto-files";
+import protobuf from "protobufjs";
+import { startGrpcRelay } from "./grpcRelay.js";
+
+const protocol = new protobuf.Root();
+protocol.resolvePath = (origin, target) => getProtoPath("..", target);
+protocol.loadSync("google/firestore/v1/firestore.proto");
+
+function decode(typeName, bytes) {
+  return protocol.lookupType(`google.firestore.v1.${typeName}`).decode(bytes);
+}
+
+// Firestore bills each document that a query gives, and one read for a query that gives none.
+function watchQuery(totals) {
+  let documentCount = 0;
+  return {
+    onRequest(bytes) {
+      totals.queries.push(decode("RunQueryRequest", bytes).structuredQuery.toJSON());
+      totals.reads += 1;
+    },
+    onReply(bytes) {
+      if (!decode("RunQueryResponse", bytes).document) return;
+      documentCount += 1;
+      if (documentCount > 1) totals.reads += 1;
+    },
+  };
+}
+
+// The app's SDK reads through listeners. The emulator sends a listener's whole result again at each
+// change, where Firestore bills only what changed; so a document counts once for each update time.
+function watchListeners(totals) {
+  const seenByTarget = new Map();
+  return {
+    onRequest(bytes) {
+      const { addTarget } = decode("ListenRequest", bytes);
+      if (!addTarget) return;
+      if (addTarget.query) totals.queries.push(addTarget.query.structuredQuery.toJSON());
+      seenByTarget.set(addTarget.targetId, new Set());
+      totals.reads += 1;
+    },
+    onReply(bytes) {
+      const { document, targetIds = [] } = decode("ListenResponse", bytes).documentChange ?? {};
+      for (const seen of targetIds.map((targetId) => seenByTarget.get(targetId))) {
+        const version = `${document.name} ${JSON.stringify(document.updateTime)}`;
+        if (seen.size > 0 && !seen.has(version)) totals.reads += 1;
+        seen.add(version);
+      }
+    },
+  };
+}
+
+function watchLookup(totals) {
+  return {
+    onRequest(bytes) {
+      const { documents, newTransaction } = decode("BatchGetDocumentsRequest", bytes);
+      totals.reads += documents.length;
+      if (newTransaction?.readWrite?.retryTransaction.length > 0) totals.retries += 1;
+    },
+  };
+}
+
+function watchCommit(totals) {
+  return {
+    onReply(bytes) {
+      totals.writes += decode("CommitResponse", bytes).writeResults.length;
+    },
+  };
+}
+
+// A count is billed as one read for each thousand index entries.
+function watchCount(totals) {
+  return {
+    onRequest() {
+      totals.reads += 1;
+    },
+  };
+}
+
+const WATCHERS = {
+  RunQuery: watchQuery,
+  RunAggregationQuery: watchCount,
+  Listen: watchListeners,
+  BatchGetDocuments: watchLookup,
+  Commit: watchCommit,
+};
+
+/**
+ * Stands between Firestore's Node clients and a suite's emulator. `suite` is the one to connect to
+ * instead, and `take()` gives what passed since the last time: modelled billed `reads`, `writes`,
+ * transaction `retries`, and the `queries`. It cannot see reads that security rules make.
+ */
+export async function startFirestoreMeter({ projectId, ports }) {
+  const nothingYet = () => ({ reads: 0, writes: 0, retries: 0, queries: [] });
+  const totals = nothingYet();
+  const relay = await startGrpcRelay(ports.firestore, (method) => {
+    return { onRequest() {}, onReply() {}, ...WATCHERS[method]?.(totals) };
+  });
+
+  function take() {
+    const taken = { ...totals };
+    Object.assign(totals, nothingYet());
+    return taken;
+  }
+
+  return {
+    suite: { projectId, ports: { ...ports, firestore: relay.port } },
+    take,
+    stop: relay.stop,
+  };
+}

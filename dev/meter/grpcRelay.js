@@ -1,0 +1,63 @@
+import { once } from "node:events";
+import { connect, createServer } from "node:http2";
+import { LOOPBACK } from "../emulators/suites.js";
+
+// A gRPC message follows one byte of flags and four of length.
+const PREFIX_LENGTH = 5;
+const SESSION_OPTIONS = { maxSessionMemory: 1000 };
+
+function onMessages(stream, listener) {
+  let pending = Buffer.alloc(0);
+  stream.on("data", (chunk) => {
+    pending = Buffer.concat([pending, chunk]);
+    while (pending.length >= PREFIX_LENGTH) {
+      const end = PREFIX_LENGTH + pending.readUInt32BE(1);
+      if (pending.length < end) return;
+      listener(pending.subarray(PREFIX_LENGTH, end));
+      pending = pending.subarray(end);
+    }
+  });
+}
+
+function relayCall(client, server) {
+  let trailers = {};
+  server.on("response", (headers) => {
+    if (client.destroyed) return;
+    const isWholeReply = "grpc-status" in headers;
+    client.respond(headers, { endStream: isWholeReply, waitForTrailers: !isWholeReply });
+    if (!isWholeReply) server.pipe(client);
+  });
+  server.on("trailers", (received) => {
+    trailers = received;
+  });
+  client.on("wantTrailers", () => client.sendTrailers(trailers));
+  client.on("close", () => server.destroy());
+  client.on("error", () => server.destroy());
+  server.on("error", () => client.destroy());
+  client.pipe(server);
+}
+
+/**
+ * Passes gRPC calls on to a port on loopback, unchanged. `watchCall(method)` gives
+ * `{ onRequest, onReply }`, which see the bytes of each message of that call.
+ */
+export async function startGrpcRelay(targetPort, watchCall) {
+  const upstream = connect(`http://${LOOPBACK}:${targetPort}`, SESSION_OPTIONS);
+  const relay = createServer(SESSION_OPTIONS).listen(0, LOOPBACK);
+
+  relay.on("stream", (client, headers) => {
+    const server = upstream.request(headers);
+    const { onRequest, onReply } = watchCall(headers[":path"].split("/").at(-1));
+    onMessages(client, onRequest);
+    onMessages(server, onReply);
+    relayCall(client, server);
+  });
+  await once(relay, "listening");
+
+  function stop() {
+    relay.close();
+    upstream.destroy();
+  }
+
+  return { port: relay.address().port, stop };
+}

@@ -1,0 +1,82 @@
+import { existsSync, readdirSync } from "node:fs";
+import { deleteApp, initializeApp } from "firebase/app";
+import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
+import { LOOPBACK } from "../../dev/emulators/suites.js";
+import { readFromServer } from "../../src/lib/firestore.js";
+import { missingIndexOf } from "../support/indexes.js";
+
+const DAY = "2026-10-18";
+const TOPICS = ["team:aurora", "competition:eccellenza"];
+const COLLECTIONS = ["competitions", "teams", "players"];
+const MATCH_LISTS = ["today", "overdue", "upcoming", "withoutResult", "postponed", "played"];
+
+// The parameters that give each shape of a source's query. The others take plain ids.
+const SHAPES = {
+  calendarDaySource: [[DAY], [DAY, "eccellenza"]],
+  neighbouringDaySource: [
+    [DAY, "next"],
+    [DAY, "previous"],
+  ],
+  columnPlayersSource: [[["riva"]]],
+  outermostSeasonSource: [["asc"], ["desc"]],
+  editorMatchesSource: MATCH_LISTS.flatMap((list) =>
+    [null, "aurora"].map((teamId) => ["me", { list, day: DAY, teamId }]),
+  ),
+  ownedSource: [
+    ...COLLECTIONS.flatMap((name) => ["", "aur"].map((typed) => ["me", name, { typed }])),
+    ["me", "players", { shelf: "hidden" }],
+  ],
+  liveSources: [["me", TOPICS]],
+  nextMatchSources: [["me", TOPICS, []]],
+  feedSources: [["me", TOPICS]],
+  searchSource: COLLECTIONS.flatMap((name) => [
+    [name, ""],
+    [name, "aur"],
+  ]),
+  suggestionsSource: [
+    ["competitions", "u15", 5],
+    ["teams", "u15", 5],
+  ],
+};
+
+const sourceMakers = readdirSync("src/features")
+  .filter((feature) => existsSync(`src/features/${feature}/queries.js`))
+  .flatMap((feature) => Object.entries(require(`../../src/features/${feature}/queries.js`)))
+  .filter(([name]) => /Sources?$/.test(name) && name !== "documentSource");
+
+const meter = global.firestoreMeter;
+let db;
+
+beforeAll(() => {
+  db = getFirestore(initializeApp({ projectId: "demo-app-queries" }));
+  connectFirestoreEmulator(db, LOOPBACK, meter.suite.ports.firestore, {
+    mockUserToken: { sub: "me" },
+  });
+});
+
+afterAll(async () => {
+  await deleteApp(db.app);
+});
+
+test.each(sourceMakers)("%s has the indexes that it needs", async (name, makeSources) => {
+  const sources = (SHAPES[name] ?? [["me", "id"]]).flatMap((parameters) =>
+    makeSources(...parameters),
+  );
+  const targets = sources.map((source) => source.target(db));
+
+  for (const target of targets) await readFromServer(target);
+
+  const queryTargets = targets.filter(({ type }) => type !== "document");
+  expect(meter.take().queries.map(missingIndexOf)).toEqual(queryTargets.map(() => null));
+});
+
+test("a query with no index is noticed", () => {
+  const orderBy = ["venue", "day"].map((fieldPath) => ({
+    field: { fieldPath },
+    direction: "ASCENDING",
+  }));
+
+  expect(missingIndexOf({ from: [{ collectionId: "matches" }], orderBy })).toBe(
+    "matches: venue ASCENDING, day ASCENDING",
+  );
+});

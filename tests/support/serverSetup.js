@@ -1,0 +1,10 @@
+import { missingIndexOf } from "./indexes.js";
+
+// Every query that a test makes the server run is held against firestore.indexes.json.
+afterEach(() => {
+  const { queries } = global.firestoreMeter.take();
+  const missingIndexes = [...new Set(queries.map(missingIndexOf).filter(Boolean))];
+  expect({ missingIndexes }).toEqual({ missingIndexes: [] });
+});
+
+afterAll(() => global.firestoreMeter.stop());
