@@ -5,6 +5,16 @@ import { mondayOf } from "../../domain/time.js";
 import { feedDocumentsOf } from "../alerts/feedDocuments.js";
 import { statsEntriesOf } from "../stats/statsEntries.js";
 
+/** Every collection that `entriesOf` writes to. */
+export const SHARED_COLLECTIONS = [
+  "schedules",
+  "calendarWeeks",
+  "ledgers",
+  "teamMatches",
+  "teamStats",
+  "playerStats",
+];
+
 /** The documents that belong to one match and follow from its state, by path. */
 export function documentsOf(state) {
   const { match, sheet } = state;

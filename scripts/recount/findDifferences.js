@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from "node:util";
+import pMap from "p-map";
+import { recount } from "../../functions/domain/match/sheet.js";
+import { readMatchState } from "../../functions/features/matches/changeMatch.js";
+import {
+  documentsOf,
+  entriesOf,
+  SHARED_COLLECTIONS,
+} from "../../functions/features/matches/projections.js";
+import { SUMMARIES } from "../../functions/features/matches/summaries.js";
+import { changedEntries } from "../../functions/lib/mapEntries.js";
+
+const SIDE_BY_SIDE = { concurrency: 10 };
+
+/** The stored documents of a match by path: those that it should have, and any that are left over. */
+async function readDocuments(db, matchId, expectedPaths) {
+  const [expected, events, feed] = await Promise.all([
+    db.getAll(...expectedPaths.map((path) => db.doc(path))),
+    db.collection(`matches/${matchId}/events`).get(),
+    db.getAll(db.doc(`feed/result-${matchId}`), db.doc(`feed/report-${matchId}`)),
+  ]);
+  const found = [...expected, ...events.docs, ...feed].filter(({ exists }) => exists);
+  return Object.fromEntries(found.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
+}
+
+// A summary is either a whole document, or entries merged into the maps of one.
+function isAlreadyWritten(stored, data, isMerged) {
+  if (!isMerged) return isDeepStrictEqual(stored, data);
+  return Object.keys(data).every((map) =>
+    isDeepStrictEqual(stored?.[map], { ...stored?.[map], ...data[map] }),
+  );
+}
+
+async function wrongSummariesOf(db, reference, expectedData) {
+  const writes = [];
+  const writer = { set: (...write) => writes.push(write) };
+  SUMMARIES[reference.parent.id]?.({ db, writer }, reference.id, expectedData);
+
+  const wrong = [];
+  for (const [target, data, options] of writes) {
+    const stored = (await target.get()).data();
+    if (!isAlreadyWritten(stored, data, Boolean(options)))
+      wrong.push({ path: target.path, sourcePath: reference.path });
+  }
+  return wrong;
+}
+
+/**
+ * Counts every match again from its events, and holds the database against the outcome. A
+ * difference is a `path`, with the `matchId` that it is wrong about, or the `sourcePath` that it
+ * sums up wrongly.
+ */
+export async function findDifferences(db) {
+  const expectedEntries = new Map();
+
+  async function checkMatch({ id: matchId }) {
+    const state = recount(await readMatchState(db, matchId));
+    for (const [path, entry] of Object.entries(entriesOf(state))) {
+      if (!expectedEntries.has(path)) expectedEntries.set(path, {});
+      expectedEntries.get(path)[matchId] = entry;
+    }
+    const expected = documentsOf(state);
+    const stored = await readDocuments(db, matchId, Object.keys(expected));
+    return changedEntries(stored, expected).map(([path]) => ({ path, matchId }));
+  }
+
+  async function checkSharedDocument(path) {
+    const stored = (await db.doc(path).get()).data();
+    const matches = expectedEntries.get(path) ?? {};
+    const wrongEntries = changedEntries(stored?.matches ?? {}, matches).map(([matchId]) => ({
+      path,
+      matchId,
+    }));
+    const wrongSummaries = stored
+      ? await wrongSummariesOf(db, db.doc(path), { ...stored, matches })
+      : [];
+    return [...wrongEntries, ...wrongSummaries];
+  }
+
+  const matches = await db.collection("matches").select().get();
+  const inMatches = await pMap(matches.docs, checkMatch, SIDE_BY_SIDE);
+
+  const storedShared = await pMap(SHARED_COLLECTIONS, (name) =>
+    db.collection(name).listDocuments(),
+  );
+  const sharedPaths = new Set([
+    ...expectedEntries.keys(),
+    ...storedShared.flat().map(({ path }) => path),
+  ]);
+  const inShared = await pMap(sharedPaths, checkSharedDocument, SIDE_BY_SIDE);
+  return [...inMatches, ...inShared].flat();
+}

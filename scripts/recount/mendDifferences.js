@@ -1,0 +1,44 @@
+import { EMPTY_SHEET, recount } from "../../functions/domain/match/sheet.js";
+import { matchRefs } from "../../functions/features/matches/changeMatch.js";
+import {
+  documentsOf,
+  entriesOf,
+  SHARED_COLLECTIONS,
+} from "../../functions/features/matches/projections.js";
+import { storeEntries } from "../../functions/features/matches/storeMatch.js";
+import { refreshSummaries } from "../../functions/features/matches/summaries.js";
+
+// The match is read again in the transaction, so this is safe while reporters are at work.
+function mendMatch(db, { matchId, path }) {
+  return db.runTransaction(async (writer) => {
+    const [match, sheet] = await writer.getAll(...matchRefs(db, matchId));
+    const state = match.exists
+      ? recount({ match: match.data(), sheet: sheet.data() ?? EMPTY_SHEET })
+      : null;
+    const reference = db.doc(path);
+
+    if (SHARED_COLLECTIONS.includes(reference.parent.id)) {
+      const entry = state && entriesOf(state)[path];
+      return storeEntries({ db, writer }, { [path]: { [matchId]: entry } });
+    }
+    const data = state && documentsOf(state)[path];
+    if (data) writer.set(reference, data);
+    else writer.delete(reference);
+    return [];
+  });
+}
+
+async function markStale(db, { sourcePath }) {
+  await db.doc(sourcePath).update({ stale: true });
+  return [sourcePath];
+}
+
+/** Mends what `findDifferences` found. It sends no alert. */
+export async function mendDifferences(db, differences) {
+  const stalePaths = [];
+  for (const difference of differences) {
+    const mend = difference.matchId ? mendMatch : markStale;
+    stalePaths.push(...(await mend(db, difference)));
+  }
+  await refreshSummaries({ db }, stalePaths);
+}

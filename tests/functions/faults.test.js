@@ -1,0 +1,126 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import pMap from "p-map";
+import { createRandom } from "../../dev/demo/random.js";
+import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
+import { refreshStaleSummaries } from "../../functions/features/matches/summaries.js";
+import { findDifferences } from "../../scripts/recount/findDifferences.js";
+import { mendDifferences } from "../../scripts/recount/mendDifferences.js";
+import { aLeague, aLineup, anEvent, aPlayer, randomId, send } from "../support/league.js";
+import { aServer } from "../support/server.js";
+
+const FINISH = { id: "final", type: "finish" };
+
+/** A league whose Aurora hosts Borgo so many times, with the taps that lead each match to 2–1. */
+async function aSunday(matchCount) {
+  const server = aServer();
+  const editor = await server.anEditor();
+  const league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
+  const { Aurora, Borgo } = league.teams;
+  const playerId = await aPlayer(editor, Aurora);
+  const matchdays = Array.from({ length: matchCount }, (_, index) => index + 1);
+  const matchIds = await pMap(
+    matchdays,
+    (matchday) => league.aMatch("Aurora", "Borgo", { matchday }),
+    { concurrency: 4 },
+  );
+  const mistake = anEvent("goal", Borgo);
+  const taps = [
+    aLineup("home", [playerId]),
+    { type: "start" },
+    anEvent("goal", Aurora, { playerId }),
+    mistake,
+    { type: "removeEvent", eventId: mistake.id },
+    anEvent("ownGoal", Borgo),
+    anEvent("goal", Borgo),
+  ].map((command) => ({ id: randomId(), ...command }));
+
+  async function expectEveryMatchCountedOnce() {
+    const { table, scorers } = await server.read(`standings/${league.id}`);
+    expect(table[0]).toMatchObject({ won: matchCount, gf: 2 * matchCount, ga: matchCount });
+    expect(scorers).toMatchObject([{ playerId, goals: matchCount }]);
+    expect(await findDifferences(server.db)).toEqual([]);
+  }
+
+  return { server, editor, league, playerId, matchIds, taps, expectEveryMatchCountedOnce };
+}
+
+test("forty consoles with lost replies, late repeats and disordered triggers count each tap once", async () => {
+  const { server, editor, matchIds, taps, expectEveryMatchCountedOnce } = await aSunday(40);
+
+  async function runTriggersBackwardsTwice(matchId) {
+    const { docs } = await server.db.collection("alertJobs").where("matchId", "==", matchId).get();
+    for (const data of [...docs.toReversed(), ...docs])
+      await sendQueuedAlerts(server.context, { data });
+  }
+
+  async function cover(matchId, index) {
+    const random = createRandom(1921 + index);
+    const sent = [];
+    for (const tap of [...taps, FINISH]) {
+      sent.push(tap);
+      await send(editor, matchId, tap);
+      const wasReplyLost = random.chance(0.3);
+      if (wasReplyLost) await send(editor, matchId, tap);
+      if (random.chance(0.2)) await send(editor, matchId, random.pick(sent));
+    }
+    if (index % 10 === 0) await runTriggersBackwardsTwice(matchId);
+  }
+
+  await Promise.all(matchIds.map(cover));
+
+  await expectEveryMatchCountedOnce();
+});
+
+test("after a server is killed during final whistles, resends and the schedule finish its work", async () => {
+  const { server, editor, matchIds, taps, expectEveryMatchCountedOnce } = await aSunday(3);
+  for (const matchId of matchIds) await send(editor, matchId, ...taps);
+  const { projectId } = server.context.auth.app.options;
+  const doomed = spawn(process.execPath, [
+    "tests/support/doomedServer.js",
+    projectId,
+    editor.id,
+    ...matchIds,
+  ]);
+  expect(await once(doomed, "exit")).toEqual([null, "SIGKILL"]);
+  expect(await findDifferences(server.db)).not.toEqual([]);
+
+  for (const matchId of matchIds) await send(editor, matchId, FINISH);
+  await refreshStaleSummaries(server.context);
+
+  await expectEveryMatchCountedOnce();
+});
+
+describe("the recount", () => {
+  async function aDamagedDatabase() {
+    const { server, editor, league, playerId, matchIds, taps } = await aSunday(1);
+    const [matchId] = matchIds;
+    await send(editor, matchId, ...taps, FINISH);
+    const intact = await server.dump();
+    const damage = {
+      [`matches/${matchId}`]: { homeScore: 7 },
+      [`matches/${matchId}/events/stray`]: { type: "goal" },
+      [`playerStats/${playerId}`]: { matches: { gone: { goals: 1 } } },
+      [`standings/${league.id}`]: { scorers: [] },
+    };
+    for (const [path, fields] of Object.entries(damage))
+      await server.db.doc(path).set(fields, { merge: true });
+    return { server, intact, damagedPaths: Object.keys(damage) };
+  }
+
+  test("names each damaged document", async () => {
+    const { server, damagedPaths } = await aDamagedDatabase();
+
+    const differences = await findDifferences(server.db);
+
+    expect(differences.map(({ path }) => path).sort()).toEqual(damagedPaths);
+  });
+
+  test("mends the database to what it was", async () => {
+    const { server, intact } = await aDamagedDatabase();
+
+    await mendDifferences(server.db, await findDifferences(server.db));
+
+    expect(await server.dump()).toEqual(intact);
+  });
+});
