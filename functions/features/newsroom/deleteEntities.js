@@ -4,7 +4,7 @@ import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor } from "../../lib/guards.js";
 import { refreshSummaries } from "../matches/summaries.js";
-import { teamStatsPath } from "../stats/paths.js";
+import { competitionStatsPath, teamStatsPath } from "../stats/paths.js";
 import { entityRef, hasAny, readEntity, readOwned, readPlayingTeamIds } from "./references.js";
 import { refreshCopies } from "./refreshCopies.js";
 import { markCopiesStale } from "./staleCopies.js";
@@ -42,9 +42,13 @@ export async function deleteCompetition(context, request) {
     if (isInColumn)
       throw notPossibleNow("Una rubrica cita la competizione: puoi solo archiviarla.");
 
+    // Results that were taken back leave empty statistics, also of teams that have since left.
+    const statistics = await writer.get(db.doc(competitionStatsPath(id)));
+    for (const teamId of Object.keys(statistics.get("squads") ?? {})) {
+      writer.delete(db.doc(teamStatsPath(id, teamId)));
+    }
     for (const teamId of competition.teamIds) {
       writer.update(entityRef(db, "team", teamId), { competitionIds: FieldValue.arrayRemove(id) });
-      writer.delete(db.doc(teamStatsPath(id, teamId)));
     }
     deleteDocuments({ db, writer }, COMPETITION_COLLECTIONS, id);
   });

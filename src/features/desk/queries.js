@@ -63,3 +63,15 @@ export function ownedSource(userId, collectionName, { typed = "", shelf = "activ
     keepOffline: term === null,
   };
 }
+
+export function archivedEntrantsSource(competitionId) {
+  return {
+    key: ["archivedEntrants", competitionId],
+    target: (db) =>
+      query(
+        collection(db, "teams"),
+        where("competitionIds", "array-contains", competitionId),
+        where("archived", "==", true),
+      ),
+  };
+}

@@ -10,9 +10,11 @@ const NO_ENTRANT = {
   sentence: "Qui ci sono solo le squadre iscritte alla competizione.",
 };
 
-export function EntrantPickerSheet({ competition, ...sheet }) {
+export function EntrantPickerSheet({ competition, omitted = [], ...sheet }) {
   const [typed, type] = useState("");
-  const data = entrantsOf(competition).filter((team) => matchesSearch(team.name, typed));
+  const data = entrantsOf(competition)
+    .filter((team) => !omitted.some(({ id }) => id === team.id))
+    .filter((team) => matchesSearch(team.name, typed));
   return (
     <PickerSheet
       search={{ typed, type, query: { data } }}

@@ -12,6 +12,7 @@ export const NOTHING_FOUND = {
 export function PickerSheet({
   search,
   searchLabel,
+  items,
   EntityRow,
   rowPropsOf,
   onPick,
@@ -24,6 +25,7 @@ export function PickerSheet({
       <SearchBox label={searchLabel} value={search.typed} onChange={search.type} />
       <SheetList
         query={search.query}
+        items={items}
         empty={empty ?? NOTHING_FOUND}
         renderItem={({ item }) => (
           <EntityRow entity={item} onPress={() => onPick(item)} {...rowPropsOf?.(item)} />

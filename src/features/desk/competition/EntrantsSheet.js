@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { nameKey } from "../../../../functions/domain/search.js";
 import { Button } from "../../../components/Button.js";
 import { Icon } from "../../../components/Icon.js";
 import { ErrorNotice } from "../../../components/Notice.js";
@@ -38,15 +37,16 @@ function NewTeamButton({ fields, onCreated }) {
 export function EntrantsSheet({ category, teamIds, onAdd, onRemove, onClose }) {
   const search = usePickerSearch("teams");
   const name = search.typed.trim();
-  const isTheTypedTeam = (team) =>
-    team.category === category && nameKey(team.name) === nameKey(name);
-  const isUnknown =
-    name !== "" && search.isSettled && search.query.data?.some(isTheTypedTeam) === false;
+  const found = search.query.data;
+  const ofCategory = found?.filter((team) => team.category === category);
+  const categoryFirst = found && [...new Set([...ofCategory, ...found])];
+  const isUnknown = name !== "" && search.isSettled && ofCategory?.length === 0;
 
   function rowPropsOf(team) {
     const isListed = teamIds.includes(team.id);
     return {
       role: "checkbox",
+      trailing: null,
       "aria-checked": isListed,
       leading: (
         <Icon
@@ -68,6 +68,7 @@ export function EntrantsSheet({ category, teamIds, onAdd, onRemove, onClose }) {
       title="Squadre"
       subtitle={countOf(teamIds.length, "iscritta", "iscritte")}
       search={search}
+      items={categoryFirst}
       searchLabel={category ? "Cerca o crea una squadra" : "Cerca una squadra"}
       EntityRow={TeamRow}
       rowPropsOf={rowPropsOf}

@@ -1,13 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { Button } from "../../../components/Button.js";
 import { Chips } from "../../../components/Chips.js";
 import { optionsOf } from "../../../components/forms/ChoiceField.js";
-import { PickerButton } from "../../../components/forms/Field.js";
 import { QueryList } from "../../../components/QueryList.js";
+import { SectionLabel } from "../../../components/SectionLabel.js";
+import { useRefreshScreen } from "../../../hooks/useRefreshScreen.js";
 import { today } from "../../../utils/dates.js";
-import { TeamPickerSheet } from "../../pickers/TeamPickerSheet.js";
-import { teamTitleOf } from "../labels.js";
-import { AgendaList } from "./AgendaList.js";
+import { KeepForPitch } from "../../console/KeepForPitch.js";
+import { rowOf } from "./agenda.js";
 import { EditorMatchCard } from "./EditorMatchCard.js";
+import { TeamFilter } from "./TeamFilter.js";
+import { useAgenda } from "./useAgenda.js";
 import { useEditorMatches } from "./useEditorMatches.js";
 
 const LISTS = optionsOf({
@@ -18,6 +22,11 @@ const LISTS = optionsOf({
 });
 
 const EMPTY_STATES = {
+  agenda: {
+    icon: "calendar-clear-outline",
+    title: "Nessuna partita in agenda",
+    sentence: "Qui trovi le partite delle tue competizioni e quelle che ti vengono affidate.",
+  },
   withoutResult: {
     icon: "checkmark-done-outline",
     title: "Non manca nessun risultato",
@@ -35,51 +44,52 @@ const EMPTY_STATES = {
   },
 };
 
-function SingleList({ list, team, header }) {
-  const matches = useEditorMatches(list, team);
+function ListItem({ row: { title, match, moreOf }, day }) {
+  if (title) return <SectionLabel>{title}</SectionLabel>;
+  if (match) return <EditorMatchCard match={match} day={day} />;
   return (
-    <QueryList
-      query={matches}
-      header={header}
-      renderItem={({ item }) => <EditorMatchCard match={item} day={today()} />}
-      empty={EMPTY_STATES[list]}
+    <Button
+      variant="secondary"
+      compact
+      label="Mostra altre"
+      busy={moreOf.isFetchingNextPage}
+      onPress={() => moreOf.fetchNextPage()}
     />
   );
 }
 
 export function EditorMatches() {
+  const navigation = useNavigation();
+  const refresh = useRefreshScreen();
   const [list, setList] = useState("agenda");
   const [team, setTeam] = useState(null);
-  const [isPicking, setIsPicking] = useState(false);
+  const day = today();
+  const isAgenda = list === "agenda";
+  const agenda = useAgenda({ day, teamId: team?.id, enabled: isAgenda });
+  const singleList = useEditorMatches(list, { day, teamId: team?.id, enabled: !isAgenda });
 
-  function pick(picked) {
-    setIsPicking(false);
-    setTeam(picked);
-  }
-
+  const firstStep = {
+    label: "Crea una competizione",
+    onPress: () => navigation.navigate("CompetitionForm", {}),
+  };
   const header = (
     <>
-      <PickerButton
-        label="Cerca per squadra"
-        placeholder="Cerca per squadra"
-        text={team ? teamTitleOf(team) : null}
-        onPress={() => setIsPicking(true)}
-        onClear={() => setTeam(null)}
-      />
+      <TeamFilter team={team} onChange={setTeam} />
       <Chips label="Quali partite" options={LISTS} value={list} onChange={setList} />
     </>
   );
 
   return (
     <>
-      {list === "agenda" ? (
-        <AgendaList team={team} header={header} />
-      ) : (
-        <SingleList key={list} list={list} team={team} header={header} />
-      )}
-      {isPicking && (
-        <TeamPickerSheet title="Le partite di" onPick={pick} onClose={() => setIsPicking(false)} />
-      )}
+      {agenda.nextAssignment && <KeepForPitch match={agenda.nextAssignment} />}
+      <QueryList
+        query={isAgenda ? agenda.query : singleList}
+        items={isAgenda ? agenda.rows : (singleList.data ?? []).map(rowOf)}
+        header={header}
+        renderItem={({ item }) => <ListItem row={item} day={day} />}
+        onRefresh={refresh}
+        empty={{ ...EMPTY_STATES[list], action: isAgenda && !team ? firstStep : null }}
+      />
     </>
   );
 }

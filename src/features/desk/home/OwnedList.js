@@ -1,15 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { matchesSearch } from "../../../../functions/domain/search.js";
 import { Chips } from "../../../components/Chips.js";
 import { optionsOf } from "../../../components/forms/ChoiceField.js";
 import { QueryList } from "../../../components/QueryList.js";
 import { SearchBox } from "../../../components/SearchBox.js";
-import { useAccount } from "../../../hooks/useAccount.js";
-import { usePagedQuery } from "../../../hooks/useFirestore.js";
 import { useSettledValue } from "../../../hooks/useSettledValue.js";
 import { NOTHING_FOUND } from "../../pickers/PickerSheet.js";
-import { ownedSource } from "../queries.js";
+import { useOwned } from "../useOwned.js";
 import { OWNED_KINDS } from "./ownedKinds.js";
 
 const EMPTY_SHELVES = {
@@ -35,9 +32,7 @@ export function OwnedList({ collectionName }) {
   const isSearchable = shelf !== "hidden";
   const text = isSearchable ? settled : "";
 
-  const source = ownedSource(useAccount().userId, collectionName, { typed: text, shelf });
-  const isMatch = (entity) => matchesSearch(kind.searchTextOf(entity), text);
-  const entities = usePagedQuery(source, { select: ({ pages }) => pages.flat().filter(isMatch) });
+  const entities = useOwned(collectionName, { typed: text, shelf });
 
   const action = { label: form.label, onPress: () => navigation.navigate(form.route, {}) };
   const header = (

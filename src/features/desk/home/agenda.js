@@ -24,8 +24,12 @@ function sectionOf(match, day) {
   return isSettled(match) ? null : "overdue";
 }
 
+export function rowOf(match) {
+  return { id: match.id, match };
+}
+
 /**
- * The agenda's rows: `{ id, title }`, `{ id, match }`, and `{ id, moreOf }` where a section has
+ * The agenda's rows: `{ id, title }`, `{ id, match }`, and `{ id, moreOf }` where a list has
  * more to read. `lists` holds a `{ data, hasNextPage, dataUpdatedAt }` for each section. They may
  * have been read on an earlier day, so a match goes where it belongs on this one.
  */
@@ -40,8 +44,8 @@ export function agendaRowsOf(lists, day) {
     const rows = matches
       .filter((match) => sectionOf(match, day) === section)
       .sort(ORDERS[section])
-      .map((match) => ({ id: match.id, match }));
-    if (lists[section].hasNextPage) rows.push({ id: `more ${section}`, moreOf: section });
+      .map(rowOf);
+    if (lists[section].hasNextPage) rows.push({ id: `more ${section}`, moreOf: lists[section] });
     return rows.length === 0 ? [] : [{ id: `title ${section}`, title }, ...rows];
   });
 }

@@ -1,12 +1,10 @@
 import { useAccount } from "../../../hooks/useAccount.js";
 import { usePagedQuery } from "../../../hooks/useFirestore.js";
-import { today } from "../../../utils/dates.js";
 import { editorMatchesSource } from "../queries.js";
 
-export function useEditorMatches(list, team) {
+export function useEditorMatches(list, { day, teamId, enabled }) {
   const { userId } = useAccount();
-  const source = editorMatchesSource(userId, { list, day: today(), teamId: team?.id });
   // Firestore filters on one array only, so a team's matches are narrowed to the editor's here.
   const select = ({ pages }) => pages.flat().filter((match) => match.editorIds.includes(userId));
-  return usePagedQuery(source, { select });
+  return usePagedQuery(editorMatchesSource(userId, { list, day, teamId }), { select, enabled });
 }

@@ -5,11 +5,12 @@ import { FormPage } from "../../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../../components/forms/TextField.js";
 import { useFirestoreQuery } from "../../../hooks/useFirestore.js";
 import { competitionSource } from "../../competitions/queries.js";
-import { CompetitionPickerSheet } from "../../pickers/CompetitionPickerSheet.js";
 import { EntrantField } from "../forms/EntrantField.js";
 import { PickerField } from "../forms/PickerField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
+import { archivedEntrantsSource } from "../queries.js";
 import { KickoffFields } from "./KickoffFields.js";
+import { OwnCompetitionPickerSheet } from "./OwnCompetitionPickerSheet.js";
 
 const BLANK = {
   competitionId: null,
@@ -25,11 +26,11 @@ const BLANK = {
 export function MatchForm({ title, match, preset }) {
   const { form, save } = useEntityForm("saveMatch", fixtureSchema, { ...BLANK, ...preset }, match);
   const competitionId = useWatch({ control: form.control, name: "competitionId" });
-  const { data: competition } = useFirestoreQuery(competitionSource(competitionId), {
-    enabled: competitionId !== null,
-  });
+  const onceChosen = { enabled: competitionId !== null };
+  const { data: competition } = useFirestoreQuery(competitionSource(competitionId), onceChosen);
+  const { data: archived } = useFirestoreQuery(archivedEntrantsSource(competitionId), onceChosen);
   const isPlayed = match !== null && !isUnplayed(match);
-  const teamField = { competition, disabled: isPlayed || !competition };
+  const teamField = { competition, omitted: archived, disabled: isPlayed || !competition };
 
   function clearTeams(picked) {
     for (const name of ["homeTeamId", "awayTeamId"]) {
@@ -44,7 +45,7 @@ export function MatchForm({ title, match, preset }) {
         label="Competizione"
         placeholder="Scegli la competizione"
         hint={isPlayed ? "Una partita giocata non cambia più competizione né squadre." : null}
-        Picker={CompetitionPickerSheet}
+        Picker={OwnCompetitionPickerSheet}
         textOf={() => (competition ? `${competition.name} · ${competition.season}` : "…")}
         onPicked={clearTeams}
         disabled={isPlayed}

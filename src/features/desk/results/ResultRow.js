@@ -52,7 +52,7 @@ function ScoreBox({ editable, value, ...input }) {
 
 export function ResultRow({ row, boxPropsOf, onScorers }) {
   const { match, entry, error, isOpen } = row;
-  const hasGoals = faultOf(entry) === null && Number(entry.home) + Number(entry.away) > 0;
+  const takesScorers = isOpen && faultOf(entry) === null;
 
   return (
     <Stack gap={space.tiny} style={styles.row}>
@@ -76,8 +76,8 @@ export function ResultRow({ row, boxPropsOf, onScorers }) {
         <IconButton
           icon={entry.scorers ? "football" : "football-outline"}
           label={`Marcatori di ${matchTitleOf(match)}`}
-          color={isOpen && hasGoals ? colors.cyan : colors.secondary}
-          disabled={!isOpen || !hasGoals}
+          color={takesScorers ? colors.cyan : colors.secondary}
+          disabled={!takesScorers}
           onPress={onScorers}
           style={styles.scorers}
         />

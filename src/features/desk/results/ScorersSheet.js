@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { otherSide, SIDES, teamIdOn, teamOn } from "../../../../functions/domain/match/sides.js";
 import { Button } from "../../../components/Button.js";
 import { Chip, Chips } from "../../../components/Chips.js";
@@ -24,24 +25,27 @@ const NO_ROSTER = {
   sentence: "Salva pure il risultato: i marcatori si possono aggiungere dopo.",
 };
 
+// They stand under the roster, latest first: above it they would push its rows from under the thumb.
 function NamedScorers({ scorers, onChange }) {
+  function chipOf(scorer, index) {
+    const label = `${scorer.playerName ?? "Senza nome"}${SUFFIXES[scorer.type]}`;
+    const remove = () => onChange(scorers.filter((other) => other !== scorer));
+    return (
+      <Chip
+        key={index}
+        selected
+        icon="close"
+        label={label}
+        aria-label={`Togli ${label}`}
+        onPress={remove}
+      />
+    );
+  }
+
   return (
-    <Row wrap>
-      {scorers.map((scorer, index) => {
-        const label = `${scorer.playerName ?? "Senza nome"}${SUFFIXES[scorer.type]}`;
-        const remove = () => onChange(scorers.filter((other) => other !== scorer));
-        return (
-          <Chip
-            key={index}
-            selected
-            icon="close"
-            label={label}
-            aria-label={`Togli ${label}`}
-            onPress={remove}
-          />
-        );
-      })}
-    </Row>
+    <ScrollView horizontal style={styles.named}>
+      <Row>{scorers.map(chipOf).reverse()}</Row>
+    </ScrollView>
   );
 }
 
@@ -66,20 +70,13 @@ function ScorersEditor({ state, entry, onChange }) {
     return { value, label: `${teamOn(match, value).shortName} ${progress}` };
   }
 
-  const header = (
-    <>
-      <Chips label="Tipo di gol" options={GOAL_KINDS} value={type} onChange={setType} wrap />
-      {scorers[side].length > 0 && <NamedScorers scorers={scorers[side]} onChange={setScorers} />}
-    </>
-  );
-
   return (
     <>
       <Segments options={SIDES.map(optionOf)} value={side} onChange={setSide} />
+      <Chips label="Tipo di gol" options={GOAL_KINDS} value={type} onChange={setType} />
       <SheetList
         key={side}
         query={roster}
-        header={header}
         empty={NO_ROSTER}
         renderItem={({ item }) => (
           <ListRow
@@ -91,6 +88,7 @@ function ScorersEditor({ state, entry, onChange }) {
           />
         )}
       />
+      <NamedScorers scorers={scorers[side]} onChange={setScorers} />
     </>
   );
 }
@@ -107,3 +105,7 @@ export function ScorersSheet({ match, entry, onChange, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  named: { flexGrow: 0, flexShrink: 0 },
+});

@@ -1,0 +1,25 @@
+import { useState } from "react";
+import { useSettledValue } from "../../../hooks/useSettledValue.js";
+import { CompetitionRow } from "../../pickers/EntityRows.js";
+import { PickerSheet } from "../../pickers/PickerSheet.js";
+import { useOwned } from "../useOwned.js";
+
+const NONE = {
+  icon: "trophy-outline",
+  title: "Nessuna competizione trovata",
+  sentence: "Puoi aggiungere partite solo alle tue competizioni.",
+};
+
+export function OwnCompetitionPickerSheet(sheet) {
+  const [typed, type] = useState("");
+  const query = useOwned("competitions", { typed: useSettledValue(typed) });
+  return (
+    <PickerSheet
+      search={{ typed, type, query }}
+      searchLabel="Cerca tra le tue competizioni"
+      EntityRow={CompetitionRow}
+      empty={NONE}
+      {...sheet}
+    />
+  );
+}

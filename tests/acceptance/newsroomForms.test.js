@@ -1,0 +1,197 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { readQuery } from "../../functions/lib/documents.js";
+import { aUniqueWord, backend } from "../support/backend.js";
+import { aGemAbout, edit } from "../support/forms.js";
+import { aLeague, aPlayer, aTeam } from "../support/league.js";
+import { openDesk, openMatchDesk, typeResult } from "../support/newsroom.js";
+import { aPhone, openTab, tap, type, untilGone } from "../support/phone.js";
+
+// The phone's date picker is native code.
+jest.mock("@react-native-community/datetimepicker", () => require("react-native").View);
+
+let desk;
+
+beforeEach(async () => {
+  desk = await backend.anEditor();
+});
+
+const storedIn = (collection) =>
+  readQuery(backend.db.collection(collection).where("ownerId", "==", desk.id));
+
+async function pickInstant(label, instant) {
+  await tap(label);
+  fireEvent(screen.getByTestId("phonePicker"), "valueChange", {}, new Date(instant));
+  if (Platform.OS === "ios") await tap("Conferma");
+}
+
+async function save() {
+  await tap("Salva");
+  await untilGone("Salva");
+}
+
+test("a new editor makes a competition, its teams and a match through the forms", async () => {
+  const [home, away] = [aUniqueWord(), aUniqueWord()];
+  await aPhone({ user: desk });
+  await openTab("Redazione");
+
+  await tap("Crea una competizione");
+  await type("Nome", "Girone C");
+  await tap("Under 15", "radio");
+  await tap("Aggiungi squadre");
+  for (const name of [home, away]) {
+    await type("Cerca o crea una squadra", name);
+    await tap(`Crea «${name} · Under 15»`);
+    await screen.findByText("Fatto");
+  }
+  await tap("Fatto");
+  await save();
+
+  await tap("Nuova partita");
+  await tap("Squadra di casa");
+  await tap(home);
+  await tap("Squadra ospite");
+  await tap(away);
+  await pickInstant("Giorno", "2026-10-25T12:00Z");
+  await pickInstant("Orario", "2026-10-25T10:00Z");
+  await save();
+
+  expect(await screen.findByLabelText(new RegExp(`^${home} – ${away}`))).toBeOnTheScreen();
+  expect(await storedIn("matches")).toMatchObject([
+    { day: "2026-10-25", time: "11:00", matchday: 1 },
+  ]);
+});
+
+test("a save whose reply is lost keeps what was typed, and saving again makes one player", async () => {
+  await aTeam(desk);
+  const phone = await aPhone({ user: desk });
+  await openDesk("Squadre", "Aurora");
+  await tap("Nuovo giocatore");
+  await type("Cognome", "Neri");
+  await type("Punti di forza", "Dribbling, colpo di testa,");
+
+  await phone.setSignal("oneWay");
+  await tap("Salva");
+  await screen.findByText(/Il server non risponde/);
+  await phone.setSignal("good");
+  await save();
+
+  expect(await storedIn("playerDetails")).toMatchObject([
+    { lastName: "Neri", strengths: ["Dribbling", "colpo di testa"] },
+  ]);
+});
+
+test("a form saved over a newer version says so", async () => {
+  const teamId = await aTeam(desk);
+  await aPhone({ user: desk });
+  await openDesk("Squadre", "Aurora");
+  await tap("Modifica");
+  await type("Nome", "Alba");
+  await edit(backend, desk, "Team", teamId, { name: "Tramonto" });
+
+  await tap("Salva");
+
+  expect(await screen.findByText(/versione più recente/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Nome")).toHaveDisplayValue("Alba");
+});
+
+test("a match is postponed and given a new day, with its time still to be set", async () => {
+  await (await aLeague(desk)).aMatch();
+  await aPhone({ user: desk });
+  await openMatchDesk("Aurora");
+
+  await tap("Rinvia");
+  await tap("Fissa il recupero");
+  await pickInstant("Giorno", "2026-11-04T12:00Z");
+  await save();
+
+  expect(await storedIn("matches")).toMatchObject([
+    { status: "scheduled", day: "2026-11-04", time: null, isRecovery: true },
+  ]);
+});
+
+test("a result is awarded against both sides", async () => {
+  await (await aLeague(desk)).aMatch();
+  await aPhone({ user: desk });
+  await openMatchDesk("Aurora");
+
+  await tap("Risultato a tavolino");
+  await typeResult("Aurora", 0, "Borgo", 3);
+  await tap("Perdono entrambe", "switch");
+  await save();
+
+  expect(await storedIn("matches")).toMatchObject([
+    { awarded: { homeScore: 0, awayScore: 3, bothLose: true } },
+  ]);
+});
+
+test("the table's exceptions are set in one form", async () => {
+  const league = await aLeague(desk);
+  await aPhone({ user: desk });
+  await openDesk("Competizioni", league.fields.name);
+  await tap("Gestione", "tab");
+  await tap("Regole della classifica");
+
+  await tap("Classifica avulsa", "radio");
+  await type("Durata in minuti", "70");
+  await tap("Aggiungi penalizzazione");
+  await tap("Squadra penalizzata");
+  await tap("Borgo");
+  await type("Punti tolti", "2");
+  await type("Motivo", "Rinuncia");
+  await tap("Aggiungi esclusione");
+  await tap("Squadra esclusa");
+  await tap("Colle");
+  await tap("Aggiungi zona");
+  await tap("Play-off", "radio");
+  await type("Dal posto", "1");
+  await type("Al posto", "2");
+  await save();
+
+  expect(await backend.read(`competitions/${league.id}`)).toMatchObject({
+    tieBreak: "headToHead",
+    matchLength: 70,
+    penalties: [{ teamId: league.teams.Borgo, points: 2, reason: "Rinuncia" }],
+    exclusions: [{ teamId: league.teams.Colle, reason: "withdrawn" }],
+    zones: [{ kind: "playoff", from: 1, to: 2 }],
+  });
+});
+
+test("Nuova stagione opens next season's competition", async () => {
+  const league = await aLeague(desk);
+  await aPhone({ user: desk });
+  await openDesk("Competizioni", league.fields.name);
+  await tap("Gestione", "tab");
+
+  await tap("Nuova stagione");
+  await tap("Crea la stagione 2027/28");
+
+  expect(await screen.findByText("Eccellenza · 2027/28")).toBeOnTheScreen();
+});
+
+test("a player is transferred to a team found by search", async () => {
+  const name = aUniqueWord();
+  await aPlayer(desk, await aTeam(desk));
+  await aTeam(desk, { name, category: "u19" });
+  await aPhone({ user: desk });
+  await openDesk("Giocatori", "Mario Rossi");
+
+  await tap("Trasferisci");
+  await type("Cerca una squadra", name);
+  await tap(name);
+
+  await screen.findByText("Trasferimento registrato.");
+  expect(await screen.findByText(`${name} · Under 19`)).toBeOnTheScreen();
+});
+
+test("hiding a player shows the articles to review", async () => {
+  const playerId = await aPlayer(desk, await aTeam(desk));
+  await aGemAbout(desk, playerId, { title: "Rossi, che talento" });
+  await aPhone({ user: desk });
+  await openDesk("Giocatori", "Mario Rossi");
+
+  await tap("Nascondi il giocatore");
+
+  expect(await screen.findByText("Rossi, che talento")).toBeOnTheScreen();
+  expect((await backend.read(`players/${playerId}`)).name).toBe("M. R.");
+});

@@ -1,0 +1,142 @@
+import { upload } from "../../dev/mediaCalls.js";
+import { refreshStaleCopies } from "../../functions/features/newsroom/refreshCopies.js";
+import { aGemAbout, edit, publish } from "../support/forms.js";
+import { aLeague, aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
+import { aJpeg, statusOf } from "../support/media.js";
+import { playThrough } from "../support/playedMatches.js";
+import { aServer } from "../support/server.js";
+
+const NAME = /tancredi|angiolillo/i;
+
+let server;
+let owner;
+let league;
+let playerId;
+let matchId;
+
+beforeEach(async () => {
+  server = aServer();
+  owner = await server.anEditor();
+  league = await aLeague(owner, { category: "u15", teamNames: ["Aurora", "Borgo"] });
+  playerId = await aPlayer(owner, league.teams.Aurora, {
+    firstName: "Tancredi",
+    lastName: "Angiolillo",
+  });
+  const goal = anEvent("goal", league.teams.Aurora, { playerId });
+  matchId = await playThrough(owner, await league.aMatch(), aLineup("home", [playerId]), goal);
+});
+
+const setHidden = (hidden) => owner.call("newsroom.setPlayerHidden", { playerId, hidden });
+
+async function pathsWithTheName() {
+  const documents = Object.entries(await server.dump());
+  return documents.filter(([, data]) => NAME.test(JSON.stringify(data))).map(([path]) => path);
+}
+
+async function aPhotoUrl() {
+  await upload(owner, "playerPhoto", playerId, await aJpeg());
+  return (await server.read(`players/${playerId}`)).photoUrl;
+}
+
+test("only the owner's private record holds a hidden player's name", async () => {
+  await aGemAbout(owner, playerId);
+
+  await setHidden(true);
+
+  expect(await pathsWithTheName()).toEqual([`playerDetails/${playerId}`]);
+});
+
+test("a hidden player has initials and no search terms, also after their form is saved", async () => {
+  await setHidden(true);
+
+  await edit(server, owner, "Player", playerId, { birthYear: 2012 });
+
+  expect(await server.read(`players/${playerId}`)).toMatchObject({
+    name: "T. A.",
+    searchTerms: [],
+  });
+});
+
+test("replies to a colleague give a hidden player's initials only", async () => {
+  const colleague = await server.anEditor();
+  await owner.call("newsroom.assignMatch", { matchId, assignees: { ownerId: colleague.id } });
+  await setHidden(true);
+  const calls = {
+    "matches.getSheet": { matchId },
+    "reports.getRatings": { matchId },
+    "stats.getBoxScore": { matchId },
+    "stats.getPlayerProfile": { playerId },
+    "stats.getTeamProfile": { teamId: league.teams.Aurora },
+    "stats.getLeaderboard": { competitionId: league.id, minimumMinutes: 0 },
+    "columns.suggestPlayers": { category: "u15", season: "2026/27", matchday: 1 },
+  };
+
+  for (const [action, input] of Object.entries(calls)) {
+    const reply = `${action} ${JSON.stringify(await colleague.call(action, input))}`;
+    expect(reply).toContain("T. A.");
+    expect(reply).not.toMatch(NAME);
+  }
+});
+
+test("hiding takes the photo down", async () => {
+  const photoUrl = await aPhotoUrl();
+
+  await setHidden(true);
+
+  expect(await statusOf(photoUrl)).toBe(404);
+});
+
+test("the schedule takes the photo down if the file store did not answer", async () => {
+  const photoUrl = await aPhotoUrl();
+  jest.spyOn(server.context.fileStore, "unpublish").mockRejectedValueOnce(new Error("No answer."));
+  await expect(setHidden(true)).rejects.toThrow("No answer.");
+
+  await refreshStaleCopies(server.context);
+
+  expect(await statusOf(photoUrl)).toBe(404);
+});
+
+test("showing a player again brings the name back", async () => {
+  await setHidden(true);
+
+  await setHidden(false);
+
+  expect((await server.read(`standings/${league.id}`)).scorers[0].name).toBe("Tancredi Angiolillo");
+});
+
+describe("the articles to review", () => {
+  const articles = () => owner.call("newsroom.listArticlesToReview", { playerId });
+  const aReportOn = (id, body) =>
+    publish(owner, "reports.publishReport", { title: "Tre punti", body }, id);
+
+  test("are the columns about the player, and the reports and analyses with the surname", async () => {
+    const columnId = await aGemAbout(owner, playerId, { title: "Un talento" });
+    await aReportOn(matchId, "Decide ANGIOLILLO, di testa.");
+    await publish(
+      owner,
+      "reports.publishAnalysis",
+      { body: "Tutto passa da Angiolillo." },
+      league.teams.Aurora,
+    );
+
+    expect(await articles()).toEqual([
+      { kind: "column", id: columnId, title: "Un talento", ownerId: owner.id },
+      { kind: "report", id: matchId, title: "Aurora – Borgo", ownerId: owner.id },
+      { kind: "analysis", id: league.teams.Aurora, title: "Aurora", ownerId: owner.id },
+    ]);
+  });
+
+  test("include the report of a match of their team that has only a result", async () => {
+    const resultOnlyId = await league.aMatch("Borgo", "Aurora");
+    await send(owner, resultOnlyId, aResult(0, 1));
+    await aReportOn(resultOnlyId, "Segna Angiolillo.");
+
+    expect(await articles()).toMatchObject([{ kind: "report", id: resultOnlyId }]);
+  });
+
+  test("leave out a report that does not name the player", async () => {
+    await aReportOn(matchId, "Decide un colpo di testa.");
+
+    expect(await articles()).toEqual([]);
+  });
+});

@@ -1,0 +1,121 @@
+import { setRole } from "../../functions/features/accounts/roles.js";
+import { newsroom } from "../../functions/features/newsroom/index.js";
+import { aLeague, aPlayer, aResult, aTeam, randomId } from "../support/league.js";
+import { aServer } from "../support/server.js";
+
+const server = aServer();
+let owner;
+let otherEditor;
+let reader;
+let formerEditor;
+
+beforeAll(async () => {
+  owner = await server.anEditor();
+  otherEditor = await server.anEditor("Ugo Altro");
+  reader = await server.aReader();
+  formerEditor = await server.anEditor();
+  await setRole(server.context, formerEditor.id, "reader");
+});
+
+const aSmallLeague = () => aLeague(owner, { teamNames: ["Aurora", "Borgo"] });
+const anOwnedMatch = async () => (await aSmallLeague()).aMatch();
+const anOwnedPlayer = async () => aPlayer(owner, await aTeam(owner));
+const saving = (id, fields) => ({ id, version: 1, formId: randomId(), fields });
+
+// For each action on a document, an input that its owner may send.
+const OWNER_INPUTS = {
+  async saveCompetition() {
+    const { id, fields } = await aSmallLeague();
+    return saving(id, fields);
+  },
+  saveTeam: async () => saving(await aTeam(owner), { name: "Alba", category: "u15" }),
+  savePlayer: async () =>
+    saving(await anOwnedPlayer(), { lastName: "Neri", teamId: await aTeam(owner) }),
+  async saveMatch() {
+    const id = await anOwnedMatch();
+    return saving(id, await server.read(`matches/${id}`));
+  },
+  deleteCompetition: async () => ({ id: (await aSmallLeague()).id }),
+  deleteTeam: async () => ({ id: await aTeam(owner) }),
+  deletePlayer: async () => ({ id: await anOwnedPlayer() }),
+  deleteMatch: async () => ({ id: await anOwnedMatch() }),
+  setArchived: async () => ({ kind: "team", id: await aTeam(owner), archived: true }),
+  handOver: async () => ({ kind: "team", id: await aTeam(owner), toEditorId: otherEditor.id }),
+  assignMatch: async () => ({
+    matchId: await anOwnedMatch(),
+    assignees: { ownerId: otherEditor.id },
+  }),
+  async assignMatchday() {
+    const league = await aSmallLeague();
+    await league.aMatch();
+    return { competitionId: league.id, matchday: 1, assignees: { ownerId: otherEditor.id } };
+  },
+  async addPlayerAtPitch() {
+    const league = await aSmallLeague();
+    const fields = { lastName: "Neri", teamId: league.teams.Aurora };
+    return { id: randomId(), matchId: await league.aMatch(), fields };
+  },
+  getPlayer: async () => ({ playerId: await anOwnedPlayer() }),
+  transferPlayer: async () => ({ playerId: await anOwnedPlayer(), teamId: await aTeam(owner) }),
+  setPlayerHidden: async () => ({ playerId: await anOwnedPlayer(), hidden: true }),
+  listArticlesToReview: async () => ({ playerId: await anOwnedPlayer() }),
+  startSeason: async () => ({ competitionId: (await aSmallLeague()).id }),
+};
+
+function outcomeOf(call) {
+  return call.then(
+    () => "accepted",
+    (refusal) => refusal.code,
+  );
+}
+
+test("every action is tested here for who may call it", () => {
+  const tested = [...Object.keys(OWNER_INPUTS), "listStaff", "saveResults"];
+
+  expect(tested.sort()).toEqual(Object.keys(newsroom.actions).sort());
+});
+
+test.each(Object.keys(newsroom.actions))("%s is for editors alone", async (action) => {
+  const callAs = (user) => outcomeOf(user.call(`newsroom.${action}`, {}));
+
+  expect(await callAs(server.stranger)).toBe("unauthenticated");
+  expect(await callAs(reader)).toBe("permission-denied");
+  expect(await callAs(formerEditor)).toBe("permission-denied");
+});
+
+test.each(Object.keys(newsroom.actions))(
+  "%s refuses an input that is no object",
+  async (action) => {
+    expect(await outcomeOf(owner.call(`newsroom.${action}`, "tutto"))).toBe("invalid-argument");
+  },
+);
+
+test.each(Object.keys(OWNER_INPUTS))(
+  "%s is for the owner, not for another editor",
+  async (action) => {
+    const input = await OWNER_INPUTS[action]();
+    const callAs = (user) => outcomeOf(user.call(`newsroom.${action}`, input));
+
+    expect(await callAs(otherEditor)).toBe("permission-denied");
+    expect(await callAs(owner)).toBe("accepted");
+  },
+);
+
+test("saveResults refuses the row of another editor's match", async () => {
+  const matchId = await anOwnedMatch();
+  const rows = [{ matchId, command: { id: randomId(), ...aResult(1, 0) } }];
+
+  const { refusals } = await otherEditor.call("newsroom.saveResults", { rows });
+
+  expect(refusals[matchId]).toBe(
+    "Solo il redattore che ne è responsabile può fare questa modifica.",
+  );
+  expect((await server.read(`matches/${matchId}`)).status).toBe("scheduled");
+});
+
+test("listStaff names the current editors in alphabetical order", async () => {
+  expect(await otherEditor.call("newsroom.listStaff", {})).toEqual([
+    { id: owner.id, displayName: "Rita Redattrice", email: owner.email },
+    { id: otherEditor.id, displayName: "Ugo Altro", email: otherEditor.email },
+  ]);
+});
