@@ -48,7 +48,8 @@ function kickoffOfFixture({ league, seasonsAgo, round, roundCount, slot, now }) 
  * An invented region, made by the same domain functions as a real one. Each league is
  * `{ id, name, category, liveCovered, teamCount, firstClub }`, with any other field of a
  * competition; leagues with the same `firstClub` are sides of the same clubs, and their boys move
- * up a category each season. Matches are `{ match, sheet }`.
+ * up a category each season. One that is `resultsOnly` has scorers but no line-ups.
+ * Matches are `{ match, sheet }`.
  */
 export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squadSize = 18 }) {
   const random = createRandom(seed);
@@ -122,7 +123,13 @@ export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squad
           fixture,
           competition,
         );
-        matches.push(playMatch(match, { home: home.squad, away: away.squad }, { random, now }));
+        matches.push(
+          playMatch(
+            match,
+            { home: home.squad, away: away.squad },
+            { random, now, resultsOnly: league.resultsOnly },
+          ),
+        );
       }
     }
   }

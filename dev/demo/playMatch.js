@@ -99,8 +99,33 @@ function withRatings(state, random) {
   return recount(withSheet(state, { ratings: Object.fromEntries(ratings) }));
 }
 
-/** A match as far as it has got by `now`, played through the commands that a reporter sends. */
-export function playMatch(match, squads, { random, now }) {
+function coveredCommands(match, plans, { squads, random }) {
+  const events = plans.flatMap((plan) => plan.events);
+  return [
+    ...plans.map(({ side, players }) => ({
+      type: "setLineup",
+      side,
+      lineup: { players, coach: squads[side].coach },
+    })),
+    { type: "setReferee", referee: somePersonName(random) },
+    ...(match.competition.liveCovered ? liveCommands : afterTheFactCommands)(match, events),
+  ];
+}
+
+function resultCommands(match, plans) {
+  const [home, away] = plans.map(({ events }) => events.filter(isPlayerGoal));
+  return [
+    {
+      type: "recordResult",
+      homeScore: home.length,
+      awayScore: away.length,
+      scorers: { home, away },
+    },
+  ];
+}
+
+/** A match as far as it has got by `now`, played through the commands that an editor sends. */
+export function playMatch(match, squads, { random, now, resultsOnly }) {
   let state = { match, sheet: EMPTY_SHEET };
   if (match.kickoff > now) return state;
 
@@ -109,28 +134,19 @@ export function playMatch(match, squads, { random, now }) {
     side,
     ...planSide(squads[side].players, teamIdOn(match, side), matchLength, random),
   }));
-  const events = plans.flatMap((plan) => plan.events);
-  const commands = [
-    ...plans.map(({ side, players }) => ({
-      type: "setLineup",
-      side,
-      lineup: { players, coach: squads[side].coach },
-    })),
-    { type: "setReferee", referee: somePersonName(random) },
-    ...(liveCovered ? liveCommands : afterTheFactCommands)(match, events).filter(
-      ({ at }) => at <= now,
-    ),
-  ];
+  const commands = (resultsOnly ? resultCommands : coveredCommands)(match, plans, {
+    squads,
+    random,
+  })
+    .map((command, index) =>
+      commandSchema.parse({ id: `command-${index}`, at: match.kickoff, ...command }),
+    )
+    .filter(({ at }) => at <= now);
 
   const everyone = SIDES.flatMap((side) => squads[side].players);
   const people = Object.fromEntries(everyone.map((player) => [player.id, playerSummaryOf(player)]));
-  for (const [index, command] of commands.entries()) {
-    const parsed = commandSchema.parse({ ...command, id: `command-${index}` });
-    state = applyCommand(state, parsed, {
-      editorId: match.ownerId,
-      now: command.at ?? match.kickoff,
-      people,
-    });
+  for (const command of commands) {
+    state = applyCommand(state, command, { editorId: match.ownerId, now: command.at, people });
   }
   const isRated = liveCovered && state.match.status === "finished";
   return withSheet(isRated ? withRatings(state, random) : state, { revision: 1 });

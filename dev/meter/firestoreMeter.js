@@ -104,6 +104,7 @@ export async function startFirestoreMeter({ projectId, ports }) {
 
   return {
     suite: { projectId, ports: { ...ports, firestore: relay.port } },
+    totals,
     take,
     stop: relay.stop,
   };

@@ -16,20 +16,25 @@ export const idSchema = z
   .regex(/^[A-Za-z0-9][\w-]{0,127}$/, "Identificativo non valido.")
   .refine((id) => !(id in Object.prototype), "Identificativo non valido.");
 
-export function requiredText(label, maxLength) {
+// Firestore cannot store half of an emoji, which a text that was cut short can end with.
+const hasWholeCharacters = (text) => !/[\ud800-\udfff]/u.test(text);
+
+function textOf(label, maxLength, notTextMessage) {
   return z
-    .string(`${label}: campo obbligatorio.`)
+    .string(notTextMessage)
     .trim()
-    .min(1, `${label}: campo obbligatorio.`)
-    .max(maxLength, `${label}: al massimo ${maxLength} caratteri.`);
+    .max(maxLength, `${label}: al massimo ${maxLength} caratteri.`)
+    .refine(hasWholeCharacters, `${label}: c'è un carattere illeggibile.`);
+}
+
+export function requiredText(label, maxLength) {
+  const missingMessage = `${label}: campo obbligatorio.`;
+  return textOf(label, maxLength, missingMessage).min(1, missingMessage);
 }
 
 /** Text that may be left out or blank; either way it is stored as null. */
 export function optionalText(label, maxLength) {
-  return z
-    .string(`${label}: serve un testo.`)
-    .trim()
-    .max(maxLength, `${label}: al massimo ${maxLength} caratteri.`)
+  return textOf(label, maxLength, `${label}: serve un testo.`)
     .nullish()
     .transform((text) => text || null);
 }

@@ -75,7 +75,7 @@ test("forty consoles with lost replies, late repeats and disordered triggers cou
 test("after a server is killed during final whistles, resends and the schedule finish its work", async () => {
   const { server, editor, matchIds, taps, expectEveryMatchCountedOnce } = await aSunday(3);
   for (const matchId of matchIds) await send(editor, matchId, ...taps);
-  const { projectId } = server.context.auth.app.options;
+  const { projectId } = server.suite;
   const doomed = spawn(process.execPath, [
     "tests/support/doomedServer.js",
     projectId,

@@ -10,13 +10,11 @@ import { randomId } from "./league.js";
  * side by side, as they do in production. No trigger fires: a test calls a trigger's handler itself.
  * `services` replaces parts of the handlers' context.
  */
-export function aServer(services = {}) {
+export function aServer(services = {}, { ports } = global.firestoreMeter?.suite ?? TEST_SUITE) {
+  const suite = { projectId: `demo-${randomId()}`, ports };
   let timeAhead = 0;
   const context = {
-    ...adminContextOf({
-      ...(global.firestoreMeter?.suite ?? TEST_SUITE),
-      projectId: `demo-${randomId()}`,
-    }),
+    ...adminContextOf(suite),
     now: () => Date.now() + timeAhead,
     ...services,
   };
@@ -48,6 +46,7 @@ export function aServer(services = {}) {
   }
 
   return {
+    suite,
     context,
     db: context.db,
     stranger: { call: localCaller(context, undefined) },

@@ -1,0 +1,19 @@
+import { tourAccounts } from "./accounts.js";
+import { tourMatch } from "./match.js";
+import { tourNewsroom } from "./newsroom.js";
+import { tourShop } from "./shop.js";
+import { tourWriting } from "./writing.js";
+
+/**
+ * Makes a valid call to every action of the server, on the first league of a stored `region`. The
+ * benchmark times these calls, and the bad-input test spoils them. `users` are `desk`, who owns
+ * the region, a `colleague`, a `reader` and a `guest`.
+ */
+export async function tourEveryAction({ region, users, standInsUrl }) {
+  const [competition] = region.competitions;
+  const played = region.matches.find(({ match }) => match.status === "finished");
+  const scene = { ...users, competition, ...played, standInsUrl };
+
+  for (const tour of [tourShop, tourWriting, tourMatch, tourNewsroom, tourAccounts])
+    await tour(scene);
+}

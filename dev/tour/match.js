@@ -1,0 +1,20 @@
+import { send } from "../newsroomCalls.js";
+
+export async function tourMatch({ desk, reader, competition, match, sheet }) {
+  const { id: matchId, homeTeamId: teamId } = match;
+  const [{ playerId }] = sheet.lineups.home.players;
+
+  await desk.call("matches.getSheet", { matchId });
+  await desk.call("matches.getLastLineup", { matchId, side: "home" });
+  const missedGoal = { type: "addEvent", event: { type: "goal", teamId, playerId, minute: 30 } };
+  await send(desk, matchId, { type: "reopen" }, missedGoal, { type: "close" });
+
+  await reader.call("stats.getBoxScore", { matchId });
+  await reader.call("stats.getPlayerProfile", { playerId, season: competition.season });
+  await reader.call("stats.getTeamProfile", { teamId, competitionId: competition.id });
+  await reader.call("stats.getLeaderboard", {
+    competitionId: competition.id,
+    metric: "minutes",
+    minimumMinutes: 90,
+  });
+}

@@ -1,0 +1,56 @@
+import { create, randomId, send } from "../newsroomCalls.js";
+
+const SPARE_MATCHDAY = 80;
+
+async function tourPlayers({ desk, competition, match, sheet }) {
+  const fields = { firstName: "Ugo", lastName: "Nuovi", birthYear: 2004, teamId: match.homeTeamId };
+  const playerId = await create(desk, "Player", fields);
+  await desk.call("newsroom.getPlayer", { playerId });
+  await desk.call("newsroom.transferPlayer", { playerId, teamId: match.awayTeamId });
+  await desk.call("newsroom.setArchived", { kind: "player", id: playerId, archived: true });
+  await desk.call("newsroom.deletePlayer", { id: playerId });
+  await desk.call("newsroom.addPlayerAtPitch", { id: randomId(), matchId: match.id, fields });
+
+  const regular = { playerId: sheet.lineups.away.players[0].playerId };
+  await desk.call("newsroom.setPlayerHidden", { ...regular, hidden: true });
+  await desk.call("newsroom.listArticlesToReview", regular);
+
+  const text = `Squadra;Cognome\n${match.homeTeam.name};Importato`;
+  const roster = { competitionId: competition.id, kind: "roster", source: { text } };
+  await desk.call("imports.previewSheet", roster);
+  await desk.call("imports.importSheet", roster);
+}
+
+async function tourFixtures({ desk, colleague, competition, match }) {
+  const { day, time, homeTeamId, awayTeamId } = match;
+  const matchday = { competitionId: competition.id, matchday: SPARE_MATCHDAY };
+  const matchId = await create(desk, "Match", { ...matchday, day, time, homeTeamId, awayTeamId });
+  await desk.call("newsroom.assignMatchday", { ...matchday, assignees: { ownerId: colleague.id } });
+  await desk.call("newsroom.assignMatch", { matchId, assignees: { ownerId: desk.id } });
+
+  const command = { id: randomId(), type: "recordResult", homeScore: 2, awayScore: 1 };
+  await desk.call("newsroom.saveResults", { rows: [{ matchId, command }] });
+  await send(desk, matchId, { type: "takeBack" });
+  await desk.call("newsroom.deleteMatch", { id: matchId });
+}
+
+async function tourClubs({ desk, colleague, competition }) {
+  const { category, season } = competition;
+  const teamId = await create(desk, "Team", { name: "Nuova Società", category });
+  const id = await create(desk, "Competition", {
+    name: "Coppa",
+    category,
+    season,
+    liveCovered: false,
+    teamIds: [teamId],
+  });
+  await desk.call("newsroom.deleteCompetition", { id });
+  await desk.call("newsroom.listStaff", {});
+  await desk.call("newsroom.handOver", { kind: "team", id: teamId, toEditorId: colleague.id });
+  await colleague.call("newsroom.deleteTeam", { id: teamId });
+  await desk.call("newsroom.startSeason", { competitionId: competition.id, moveSquadsUp: false });
+}
+
+export async function tourNewsroom(scene) {
+  for (const tour of [tourPlayers, tourFixtures, tourClubs]) await tour(scene);
+}
