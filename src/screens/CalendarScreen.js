@@ -1,6 +1,6 @@
-import { useWindowDimensions } from "react-native";
 import { Button, IconButton } from "../components/Button.js";
 import { Page } from "../components/Page.js";
+import { useTextScale } from "../components/useTextScale.js";
 import { CalendarList } from "../features/calendar/CalendarList.js";
 import { CalendarToolbar } from "../features/calendar/CalendarToolbar.js";
 import { useCalendar } from "../features/calendar/useCalendar.js";
@@ -10,7 +10,7 @@ export default function CalendarScreen({ navigation }) {
   const calendar = useCalendar();
   const { day, today, competition, chooseDay } = calendar;
   const { month, year } = partsOfDay(day);
-  const isTextLarge = useWindowDimensions().fontScale > 1.15;
+  const isTextLarge = useTextScale() > 1.15;
   const toTables = { label: "Classifiche", onPress: () => navigation.navigate("Competitions") };
 
   const actions = (

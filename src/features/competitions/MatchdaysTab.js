@@ -26,8 +26,9 @@ const NO_MATCHES = {
 
 function Matchday({ competition, schedule, onRefresh }) {
   const entries = entriesIn(schedule);
-  const [matchday, setMatchday] = useState(() => currentMatchday(entries, today()));
+  const [chosen, setMatchday] = useState(null);
   const matchdays = matchdaysOf(entries).map((entry) => entry.matchday);
+  const matchday = matchdays.includes(chosen) ? chosen : currentMatchday(entries, today());
   const matches = useLiveQuery(matchdaySource(competition.id, matchday), { select: inListOrder });
 
   function renderMatch({ item: match, index }) {

@@ -10,7 +10,10 @@ export function RestingTeam({ competition, schedule, matchday }) {
   const teamId = restingTeamId(entriesIn(schedule), competition.teamIds, matchday);
   if (!teamId) return null;
   return (
-    <Touchable role="link" onPress={() => navigation.navigate("Team", { teamId })}>
+    <Touchable
+      role="link"
+      onPress={() => navigation.navigate("Team", { teamId, competitionId: competition.id })}
+    >
       <Text color={colors.secondary} align="center">
         Riposa: <Text variant="strong">{competition.teams[teamId].name}</Text>
       </Text>

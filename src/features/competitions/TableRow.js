@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Row } from "../../components/Layout.js";
-import { LARGEST_TEXT_SCALE, Text } from "../../components/Text.js";
+import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { useTextScale } from "../../components/useTextScale.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf, UNKNOWN } from "../../utils/numbers.js";
 import { Crest } from "../teams/Crest.js";
@@ -53,8 +54,8 @@ const FORM = { title: "Ultime 5", width: 130, Cell: Form };
 
 /** The columns after the team. With large text, wins, draws and losses give way to its name. */
 export function useTableColumns(showsForm) {
-  const { width, fontScale } = useWindowDimensions();
-  const textScale = Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const scaled = (column) => ({ ...column, width: column.width * textScale });
   if (showsForm) return [scaled(POINTS), FORM];
 
@@ -89,14 +90,17 @@ export function TableHeadings({ columns }) {
   );
 }
 
-export function TableRow({ row, team, zone, isPenalised, columns }) {
+export function TableRow({ competition, row, zone, isPenalised, columns }) {
   const navigation = useNavigation();
+  const team = competition.teams[row.teamId];
   const isRanked = row.position !== null;
   return (
     <Touchable
       role="link"
       label={spokenRowOf(row, team, zone)}
-      onPress={() => navigation.navigate("Team", { teamId: row.teamId })}
+      onPress={() =>
+        navigation.navigate("Team", { teamId: row.teamId, competitionId: competition.id })
+      }
       style={styles.row}
     >
       {zone && <View style={[styles.zone, { backgroundColor: zone.color }]} />}

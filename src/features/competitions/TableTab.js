@@ -59,7 +59,7 @@ function Table({ competition, results }) {
           <TableRow
             key={row.teamId}
             row={row}
-            team={competition.teams[row.teamId]}
+            competition={competition}
             zone={zoneAt(zones, row.position)}
             isPenalised={penalties.some(({ teamId }) => teamId === row.teamId)}
             columns={columns}

@@ -11,7 +11,8 @@ import { Crest } from "../teams/Crest.js";
 /** Where the two sides stand and their last results, once both have played. */
 export function MatchPreview({ match }) {
   const navigation = useNavigation();
-  const table = useFirestoreQuery(standingsSource(match.competitionId)).data?.table ?? [];
+  const { competitionId } = match;
+  const table = useFirestoreQuery(standingsSource(competitionId)).data?.table ?? [];
   const sides = SIDES.map((side) => {
     const team = teamOn(match, side);
     return { team, row: table.find(({ teamId }) => teamId === team.id) };
@@ -28,7 +29,7 @@ export function MatchPreview({ match }) {
           title={team.shortName}
           subtitle={`${row.position}° · ${countOf(row.points, "punto", "punti")}`}
           trailing={<FormChips form={row.form} />}
-          onPress={() => navigation.navigate("Team", { teamId: team.id })}
+          onPress={() => navigation.navigate("Team", { teamId: team.id, competitionId })}
         />
       ))}
     </Card>

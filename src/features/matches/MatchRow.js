@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { resultFor, resultOf } from "../../../functions/domain/standings/result.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
-import { LARGEST_TEXT_SCALE, Text } from "../../components/Text.js";
+import { Text } from "../../components/Text.js";
+import { useTextScale } from "../../components/useTextScale.js";
 import { colors, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { Crest } from "../teams/Crest.js";
@@ -75,7 +76,7 @@ function spokenLabelOf(match, statusLabel, caption) {
 /** A match in a list. `onPress(match)` replaces opening it. */
 export const MatchRow = memo(function MatchRow({ match, showEvents, onPress, ...shown }) {
   const navigation = useNavigation();
-  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const textScale = useTextScale();
   const statusLabel = useStatusLabel(match);
   const caption = captionOf(match, shown);
   const press = onPress ?? (() => navigation.navigate("Match", { matchId: match.id }));

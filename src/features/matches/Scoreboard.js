@@ -12,13 +12,13 @@ import { useStatusLabel } from "./useStatusLabel.js";
 
 const CREST_BAND_HEIGHT = 84;
 
-function TeamLink({ team }) {
+function TeamLink({ team, competitionId }) {
   const navigation = useNavigation();
   return (
     <Touchable
       role="link"
       label={team.name}
-      onPress={() => navigation.navigate("Team", { teamId: team.id })}
+      onPress={() => navigation.navigate("Team", { teamId: team.id, competitionId })}
       style={styles.team}
     >
       <View style={styles.crestBand}>
@@ -52,14 +52,14 @@ export function Scoreboard({ match, compact, children }) {
   return (
     <Card style={compact ? styles.compactCard : styles.card}>
       <Row style={[styles.sides, !compact && styles.wideSides]}>
-        <Team team={teamOn(match, "home")} />
+        <Team team={teamOn(match, "home")} competitionId={match.competitionId} />
         <ScoreOrTime
           match={match}
           statusLabel={statusLabel}
           variant={compact || match.status === "scheduled" ? "figure" : "score"}
           style={compact ? styles.compactScore : styles.score}
         />
-        <Team team={teamOn(match, "away")} />
+        <Team team={teamOn(match, "away")} competitionId={match.competitionId} />
       </Row>
       {children}
     </Card>

@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { matchEventsSource, matchSource } from "./queries.js";
 
@@ -22,6 +22,15 @@ function newestListedCopy(queryClient, matchId) {
 export function useMatch(matchId) {
   const queryClient = useQueryClient();
   const copy = useMemo(() => newestListedCopy(queryClient, matchId), [queryClient, matchId]);
+
+  // `initialData` does nothing for a match that was opened before the list was read.
+  useEffect(() => {
+    const { key } = matchSource(matchId);
+    if (copy && copy.at > queryClient.getQueryState(key)?.dataUpdatedAt) {
+      queryClient.setQueryData(key, copy.match, { updatedAt: copy.at });
+    }
+  }, [queryClient, matchId, copy]);
+
   return useLiveQuery(matchSource(matchId), {
     initialData: copy?.match,
     initialDataUpdatedAt: copy?.at,
