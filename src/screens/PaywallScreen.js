@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "../components/Button.js";
 import { Row, Stack } from "../components/Layout.js";
 import { LegalLinks } from "../components/LegalLinks.js";
-import { Notice } from "../components/Notice.js";
+import { ErrorNotice, Notice } from "../components/Notice.js";
 import { ScrollPage } from "../components/Page.js";
 import { Text } from "../components/Text.js";
 import { Wordmark } from "../components/Wordmark.js";
@@ -17,7 +17,7 @@ import { useAccount } from "../hooks/useAccount.js";
 import { space } from "../theme/tokens.js";
 
 const RENEWAL_TERMS =
-  "Paghi con l'account dello store. L'abbonamento si rinnova da solo, a meno che tu non lo disdica nello store almeno 24 ore prima della scadenza. Foto e video si acquistano a parte.";
+  "Paghi con l'account dello store. L'abbonamento si rinnova da solo, se non lo disdici nello store almeno 24 ore prima della scadenza. Foto e video sono a parte.";
 
 export default function PaywallScreen({ navigation }) {
   const { plansQuery, plan, choose, purchase, subscribe, restore, startRestore } = usePaywall();
@@ -26,7 +26,10 @@ export default function PaywallScreen({ navigation }) {
 
   // The store still tries to charge a suspended subscription, so a second one would cost twice.
   const footer = status.isOnHold ? (
-    <ManageButton />
+    <>
+      <ErrorNotice error={restore.error} />
+      <ManageButton />
+    </>
   ) : (
     <SubscribeFooter plan={plan} purchase={purchase} restore={restore} onSubscribe={subscribe} />
   );

@@ -155,6 +155,18 @@ test("a guest who restores on a new phone is subscribed there, and only there", 
   expect(await hasAccess(backend.context, oldGuest)).toBe(false);
 });
 
+test("a restore that finds nothing says so until the reader moves on", async () => {
+  await aPhone();
+  await openTab("Profilo");
+  await tap("Ripristina acquisti");
+  await screen.findByText(/Nessun abbonamento attivo/);
+
+  await tap("Scopri i piani");
+  await tap("Chiudi");
+
+  expect(screen.queryByText(/Nessun abbonamento attivo/)).toBeNull();
+});
+
 test("restoring a registered account's subscription asks to sign in to it", async () => {
   const oldPhone = await aPhoneAtThePaywall();
   await tap(SUBSCRIBE);

@@ -1,4 +1,6 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
 import { useServices } from "../../hooks/useServices.js";
 import { buyProduct, restorePurchases } from "./purchases.js";
 import { UNFINISHED_KEY } from "./useUnfinishedPurchases.js";
@@ -20,5 +22,14 @@ export function usePurchase() {
 
 export function useRestore() {
   const services = useServices();
-  return useMutation({ mutationFn: () => restorePurchases(services), onSettled: useReadAgain() });
+  const readAgain = useReadAgain();
+  const restore = useMutation({
+    mutationFn: () => restorePurchases(services),
+    onSettled: readAgain,
+  });
+  const { reset } = restore;
+
+  // A tab stays mounted, and would show this try's error long after it stopped being true.
+  useFocusEffect(useCallback(() => reset, [reset]));
+  return restore;
 }
