@@ -14,6 +14,7 @@ export function ChosenPhotos({ photos, count, onRemove }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={styles.strip}
         contentContainerStyle={styles.places}
       >
         {photos.map((photo, index) => (
@@ -38,6 +39,7 @@ export function ChosenPhotos({ photos, count, onRemove }) {
 }
 
 const styles = StyleSheet.create({
+  strip: { flex: 1 },
   places: { gap: space.small },
   cross: {
     position: "absolute",

@@ -51,7 +51,7 @@ export function PhotoGrid({ ownedIds, chosenIds, onPress, ...list }) {
       columnWrapperStyle={styles.row}
       ItemSeparatorComponent={RowGap}
       // Each row that is rendered downloads its pictures, so few are kept beyond the screen.
-      initialNumToRender={3}
+      initialNumToRender={2}
       windowSize={1.5}
       renderItem={({ item, index }) => (
         <Tile
