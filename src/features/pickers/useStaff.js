@@ -5,11 +5,11 @@ export function useStaff(options) {
   return useServerQuery("newsroom.listStaff", {}, options);
 }
 
-/** `nameOf(editorId)`, which is a placeholder until the staff has been read. */
+/** `nameOf(editorId)`, for the middle of a sentence. Offline, no name is known. */
 export function useStaffNames() {
   const { data: staff } = useStaff();
   return function nameOf(editorId) {
-    if (!staff) return "…";
-    return staff.find(({ id }) => id === editorId)?.displayName ?? "Ex redattore";
+    if (!staff) return "un collega";
+    return staff.find(({ id }) => id === editorId)?.displayName ?? "un ex redattore";
   };
 }

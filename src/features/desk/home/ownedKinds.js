@@ -1,5 +1,3 @@
-import { competitionSearchText } from "../../../../functions/domain/competition.js";
-import { teamSearchText } from "../../../../functions/domain/team.js";
 import { CompetitionRow, PlayerRow, TeamRow } from "../../pickers/EntityRows.js";
 
 /** How the Editor tab lists each collection. */
@@ -7,7 +5,6 @@ export const OWNED_KINDS = {
   competitions: {
     EntityRow: CompetitionRow,
     searchLabel: "Cerca tra le tue competizioni",
-    searchTextOf: competitionSearchText,
     shelves: { active: "In uso", archived: "In archivio" },
     routeOf: ({ id }) => ["CompetitionDesk", { competitionId: id }],
     form: { route: "CompetitionForm", label: "Nuova competizione" },
@@ -20,7 +17,6 @@ export const OWNED_KINDS = {
   teams: {
     EntityRow: TeamRow,
     searchLabel: "Cerca tra le tue squadre",
-    searchTextOf: teamSearchText,
     shelves: { active: "In uso", archived: "In archivio" },
     routeOf: ({ id }) => ["TeamDesk", { teamId: id }],
     form: { route: "TeamForm", label: "Nuova squadra" },
@@ -33,7 +29,6 @@ export const OWNED_KINDS = {
   players: {
     EntityRow: PlayerRow,
     searchLabel: "Cerca tra i tuoi giocatori",
-    searchTextOf: (player) => player.name,
     shelves: { active: "In uso", archived: "In archivio", hidden: "Nascosti" },
     routeOf: ({ id }) => ["PlayerDesk", { playerId: id }],
     form: { route: "PlayerForm", label: "Nuovo giocatore" },

@@ -4,6 +4,7 @@ import { FormPage } from "../../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../../components/forms/useSchemaForm.js";
 import { Notice } from "../../../components/Notice.js";
 import { useAccount } from "../../../hooks/useAccount.js";
+import { capitalize } from "../../../utils/dates.js";
 import { ColleaguePickerSheet } from "../../pickers/ColleaguePickerSheet.js";
 import { useStaffNames } from "../../pickers/useStaff.js";
 import { PickerField } from "../forms/PickerField.js";
@@ -43,7 +44,7 @@ export function CoverageForm({ matches, onAssign, ...page }) {
           placeholder="Resta a te"
           Picker={ColleaguePickerSheet}
           textOf={(editorId) =>
-            editorId === VARIOUS ? "Cambia da partita a partita" : nameOf(editorId)
+            editorId === VARIOUS ? "Cambia da partita a partita" : capitalize(nameOf(editorId))
           }
           optional
         />

@@ -1,5 +1,6 @@
 import { competitionOwnerIdOf, PART_LABELS, PARTS } from "../../../../functions/domain/coverage.js";
 import { ListRow } from "../../../components/ListRow.js";
+import { capitalize } from "../../../utils/dates.js";
 import { useStaffNames } from "../../pickers/useStaff.js";
 import { LinkRow, Menu, TaskRow } from "../Menu.js";
 import { useDeskMutation } from "../useDeskMutation.js";
@@ -25,7 +26,7 @@ export function CoverageMenu({ match, editorId }) {
         <ListRow
           key={part}
           icon="person-outline"
-          title={nameOf(match[part])}
+          title={capitalize(nameOf(match[part]))}
           subtitle={PART_LABELS[part]}
         />
       ))}
