@@ -4,7 +4,12 @@ import { DAY, SECOND } from "../../functions/domain/time.js";
 import { Unreachable } from "./errors.js";
 import { networkSwitchOf } from "./firestore.js";
 
-const RECOVERY_INTERVAL = 15 * SECOND;
+// NetInfo says nothing when a dead connection comes back to life, so keep trying. Firestore paces
+// its own connections and can be asked again sooner: its first try as the signal returns may fail.
+function recoveryIntervalOf({ state: { error } }) {
+  if (!(error instanceof Unreachable)) return false;
+  return error.cause?.code === "unavailable" ? 3 * SECOND : 15 * SECOND;
+}
 
 export function createQueryClient() {
   return new QueryClient({
@@ -13,8 +18,7 @@ export function createQueryClient() {
         staleTime: 30 * SECOND,
         gcTime: 14 * DAY,
         retry: false,
-        // NetInfo says nothing when a dead connection comes back to life, so keep trying.
-        refetchInterval: ({ state }) => state.error instanceof Unreachable && RECOVERY_INTERVAL,
+        refetchInterval: recoveryIntervalOf,
       },
       // A save made offline fails at once, and the form keeps what was typed.
       mutations: { networkMode: "always" },

@@ -1,0 +1,166 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { MINUTE } from "../../functions/domain/time.js";
+import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
+import { backend } from "../support/backend.js";
+import { aFindableLeague, openCalendarOf } from "../support/calendar.js";
+import { aResult, send } from "../support/league.js";
+import { aPhotoOnSale } from "../support/media.js";
+import { aPhone, openTab, tap, untilGone } from "../support/phone.js";
+
+const ROW = "Aurora 2–1 Borgo, Finale";
+let editor;
+let league;
+
+async function aLeagueWithAResult() {
+  const created = await aFindableLeague(editor);
+  const matchId = await created.aMatch("Aurora", "Borgo", { day: "2024-10-06" });
+  await send(editor, matchId, aResult(2, 1));
+  return { ...created, matchId };
+}
+
+async function aPhoneThatSaved({ name, matchId }) {
+  const phone = await aPhone();
+  await openCalendarOf(name);
+  await screen.findByLabelText(ROW);
+  await waitFor(() =>
+    expect(phone.storage.entries.get(OFFLINE_CACHE_KEY)).toContain(`"id":"${matchId}"`),
+  );
+  return phone;
+}
+
+/** Opens the Calendar in a new run of the app. `alter` gives what became of the saved text. */
+async function reopenCalendar(phone, { signal = "good", alter = (saved) => saved }) {
+  await phone.killApp();
+  await phone.setSignal(signal);
+  // Altered as it is read: under Jest, the killed app's last delayed save still lands.
+  const { getItem } = phone.storage;
+  phone.storage.getItem = (key) =>
+    key === OFFLINE_CACHE_KEY ? getItem(key).then(alter) : getItem(key);
+  await phone.openApp();
+  await openTab("Calendario");
+}
+
+function withEvery(field, replacement) {
+  return (saved) =>
+    JSON.stringify(JSON.parse(saved), (key, value) => (key === field ? replacement : value));
+}
+
+const savedTenMinutesAgo = (saved) => withEvery("dataUpdatedAt", Date.now() - 10 * MINUTE)(saved);
+
+beforeAll(async () => {
+  editor = await backend.anEditor();
+  league = await aLeagueWithAResult();
+  await aPhotoOnSale(editor, league.matchId);
+});
+
+describe("in airplane mode", () => {
+  test("the Calendar reopens with its matches under the offline banner", async () => {
+    const phone = await aPhoneThatSaved(league);
+    await openTab("Profilo");
+
+    await phone.setSignal("none");
+    await openTab("Calendario");
+
+    expect(screen.getByLabelText(ROW)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sei offline/)).toBeOnTheScreen();
+  });
+
+  test("purchase buttons are disabled", async () => {
+    const phone = await aPhone({ link: `tribunetta://partita/${league.matchId}` });
+    await tap("Media", "tab");
+    await screen.findByRole("button", { name: /^Acquista/, disabled: false });
+
+    await phone.setSignal("none");
+
+    expect(screen.getByRole("button", { name: /^Acquista/ })).toBeDisabled();
+  });
+
+  test("after a restart, the Calendar shows its matches and their age", async () => {
+    const phone = await aPhoneThatSaved(league);
+
+    await reopenCalendar(phone, { signal: "none", alter: savedTenMinutesAgo });
+
+    expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
+    expect(screen.getByText("Sei offline · dati aggiornati 10 minuti fa")).toBeOnTheScreen();
+  });
+
+  test("after a restart, a match that was only listed opens with its score", async () => {
+    await reopenCalendar(await aPhoneThatSaved(league), { signal: "none" });
+
+    await tap(ROW);
+
+    expect(await screen.findByRole("tab", { name: "Eventi" })).toBeOnTheScreen();
+    expect(screen.getByText("2–1")).toBeOnTheScreen();
+  });
+
+  test("a match opened earlier is never behind the list that leads to it", async () => {
+    const ownLeague = await aLeagueWithAResult();
+    const phone = await aPhone({ link: `tribunetta://partita/${ownLeague.matchId}` });
+    await screen.findByText("2–1");
+    await tap("Indietro");
+    await send(editor, ownLeague.matchId, aResult(2, 2));
+    await openCalendarOf(ownLeague.name);
+    await screen.findByText("2–2");
+    await phone.setSignal("none");
+
+    await tap("Aurora 2–2 Borgo, Finale");
+
+    await screen.findByRole("tab", { name: "Eventi" });
+    expect(await screen.findByText("2–2")).toBeOnTheScreen();
+  });
+
+  test("a day never read says that it needs the connection, and loads when that returns", async () => {
+    const phone = await aPhoneThatSaved(league);
+    await phone.setSignal("none");
+    await tap("Settimana successiva");
+    await screen.findByText("Serve la connessione");
+
+    await phone.setSignal("good");
+
+    expect(await screen.findByText("Nessuna partita")).toBeOnTheScreen();
+  });
+});
+
+describe("on a connection that is up but dead", () => {
+  test("saved matches stay under the banner until it comes back to life and renews them", async () => {
+    const ownLeague = await aLeagueWithAResult();
+    const phone = await aPhoneThatSaved(ownLeague);
+    await reopenCalendar(phone, { signal: "dead", alter: savedTenMinutesAgo });
+    await send(editor, ownLeague.matchId, aResult(2, 2));
+
+    await screen.findByText(/^Sei offline/);
+    expect(screen.getByLabelText(ROW)).toBeOnTheScreen();
+
+    await phone.setSignal("good");
+    expect(await screen.findByLabelText("Aurora 2–2 Borgo, Finale")).toBeOnTheScreen();
+    await untilGone(/^Sei offline/);
+  });
+});
+
+describe("a damaged cache", () => {
+  // React and React Query log the very failures that these tests cause.
+  beforeEach(() => {
+    jest.spyOn(console, "error").mockImplementation(() => {});
+    jest.spyOn(console, "warn").mockImplementation(() => {});
+  });
+
+  afterEach(() => {
+    console.error.mockRestore();
+    console.warn.mockRestore();
+  });
+
+  test("that was cut short is dropped, and the app starts", async () => {
+    await reopenCalendar(await aPhoneThatSaved(league), { alter: (saved) => saved.slice(0, 500) });
+
+    expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
+  });
+
+  test("that holds matches of the wrong shape breaks the screen only once", async () => {
+    await reopenCalendar(await aPhoneThatSaved(league), { alter: withEvery("homeTeam", null) });
+
+    await tap("Ricomincia");
+    await openTab("Calendario");
+
+    expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
+  });
+});
