@@ -15,7 +15,9 @@ export function areNamesNear(first, second) {
   if (fewer.length === 0) return nameKey(first) === nameKey(second);
 
   const allowedTypos = Math.min(2, Math.floor(fewer.join("").length / 5));
-  const isAbbreviation = fewer.every((word) => more.some((other) => other.startsWith(word)));
+  const isAbbreviation = fewer.every((word) =>
+    more.some((other) => other.startsWith(word) || word.startsWith(other)),
+  );
   return isAbbreviation || distance(fewer.join(""), more.join("")) <= allowedTypos;
 }
 
