@@ -13,6 +13,8 @@ import { randomId } from "./league.js";
 import { aStorage } from "./storage.js";
 
 const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
+// Unlike a phone's, the XMLHttpRequest of the tests gives a response only once it has ended.
+const firestoreSettings = { experimentalForceLongPolling: true };
 const phones = [];
 
 afterEach(async () => {
@@ -39,7 +41,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
       storage,
       dialogs,
       network: antenna.network,
-      firebase: createEmulatedFirebase({ ...connection, persistence, appName }),
+      firebase: createEmulatedFirebase({ ...connection, persistence, appName, firestoreSettings }),
       billing: createFakeBilling({ url: `${STAND_INS_URL}/store`, storage }),
       push: createFakePush({ url: `${STAND_INS_URL}/push`, storage }),
       legalLinks: { terms: `${STAND_INS_URL}/terms`, privacy: `${STAND_INS_URL}/privacy` },
