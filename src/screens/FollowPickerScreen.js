@@ -9,8 +9,9 @@ import { Text } from "../components/Text.js";
 import { TargetRow } from "../features/follows/TargetRow.js";
 import { TARGET_TYPES, TARGETS } from "../features/follows/targets.js";
 import { useCandidates } from "../features/follows/useCandidates.js";
+import { optionsOf } from "../components/forms/ChoiceField.js";
 
-const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
+const CATEGORY_OPTIONS = optionsOf(CATEGORY_LABELS);
 const TYPE_OPTIONS = [
   { value: null, label: "Tutto" },
   ...TARGET_TYPES.map((value) => ({ value, label: TARGETS[value].heading })),

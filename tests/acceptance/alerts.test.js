@@ -1,8 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { createPush } from "../../src/services/push.js";
 import { backend } from "../support/backend.js";
 import { aClub, aFollowerOf, followFirst, untilAttachedPhones } from "../support/club.js";
+import { aNewSystem } from "../support/expoNotificationsMock.js";
 import { aResult, send } from "../support/league.js";
 import { aPhone, openTab, tap } from "../support/phone.js";
+
+jest.mock("expo-notifications", () => require("../support/expoNotificationsMock.js"));
 
 let editor;
 let club;
@@ -63,6 +67,16 @@ test("an alert tapped while the app is closed opens its match", async () => {
 
   expect(await screen.findByRole("tab", { name: "Tabellino" })).toBeOnTheScreen();
   expect(screen.getByText("4–2")).toBeOnTheScreen();
+});
+
+test("with the real Push, a report's alert starts the app on that report", async () => {
+  const matchId = await club.aMatchIn(0);
+  await send(editor, matchId, aResult(1, 1));
+  aNewSystem().tap({ id: "report", kind: "report", matchId });
+
+  await aPhone({ services: { push: createPush() } });
+
+  expect(await screen.findByRole("tab", { name: "Cronaca", selected: true })).toBeOnTheScreen();
 });
 
 test("the switch in Profile stops this phone's alerts", async () => {
