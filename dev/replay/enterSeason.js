@@ -8,14 +8,35 @@ import { dayOfMatch, playerKey, playersOf } from "./seasonFile.js";
 
 const SIDE_BY_SIDE = { concurrency: 4 };
 
+async function createNamed(editor, kind, name, fields) {
+  try {
+    return await create(editor, kind, fields);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new SetupProblem(`${kind} "${name}" was refused: ${error.message}`);
+  }
+}
+
+// Published line-ups and events hold the odd contradiction, which should not cost a whole season.
+async function sendOrWarn(editor, matchId, title, command) {
+  try {
+    await send(editor, matchId, command);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const isDetail = command.type === "setLineup" || command.type === "addEvent";
+    if (!isDetail) throw new SetupProblem(`The result of ${title} was refused: ${error.message}`);
+    console.warn(`Left out of ${title}: ${error.message}`);
+  }
+}
+
 async function enterClubs(editor, season) {
   const teamIds = new Map();
   for (const name of season.teams) {
-    teamIds.set(name, await create(editor, "Team", { name, category: season.category }));
+    teamIds.set(name, await createNamed(editor, "Team", name, { name, category: season.category }));
   }
 
   async function enterPlayer({ team, player, position }) {
-    const id = await create(editor, "Player", {
+    const id = await createNamed(editor, "Player", player, {
       lastName: player,
       teamId: teamIds.get(team),
       position,
@@ -27,7 +48,7 @@ async function enterClubs(editor, season) {
 }
 
 function enterCompetition(editor, season, teamIds) {
-  return create(editor, "Competition", {
+  return createNamed(editor, "Competition", season.name, {
     name: season.name,
     season: season.season,
     category: season.category,
@@ -51,7 +72,8 @@ export async function enterSeason(editor, season) {
       team: (side) => teamIds.get(match[side]),
       player: (side, name) => playerIds.get(playerKey(match[side], name)) ?? null,
     };
-    const matchId = await create(editor, "Match", {
+    const title = `${match.home} – ${match.away}`;
+    const matchId = await createNamed(editor, "Match", title, {
       competitionId,
       matchday: match.matchday,
       day: dayOfMatch(season, match),
@@ -60,19 +82,10 @@ export async function enterSeason(editor, season) {
       awayTeamId: ids.team("away"),
     });
     for (const command of commandsOfMatch(match, defaultMatchLength(season.category) / 2, ids)) {
-      await send(editor, matchId, command);
+      await sendOrWarn(editor, matchId, title, command);
     }
   }
 
-  async function enterOrExplain(match) {
-    try {
-      await enterMatch(match);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      throw new SetupProblem(`${match.home} – ${match.away} was refused: ${error.message}`);
-    }
-  }
-
-  await pMap(season.matches, enterOrExplain, SIDE_BY_SIDE);
+  await pMap(season.matches, enterMatch, SIDE_BY_SIDE);
   return { competitionId, players };
 }

@@ -1,3 +1,10 @@
+import { isGoal } from "../../functions/domain/match/events.js";
+import { otherSide } from "../../functions/domain/match/sides.js";
+import { inPlayingOrder } from "./eventOrder.js";
+
+const isAwarded = (match) => Boolean(match.awarded || match.bothLose);
+const hasScore = (match) => Number.isInteger(match.homeScore);
+
 function eventCommand(event, earlierEvents, ids) {
   const { side, player, minute, addedTime } = event;
   const wasBooked = earlierEvents.some(
@@ -15,25 +22,40 @@ function eventCommand(event, earlierEvents, ids) {
   };
 }
 
-function liveCommands({ events }, halfLength, ids) {
-  const inOrder = events.toSorted(
-    (first, second) =>
-      first.minute - second.minute || (first.addedTime ?? 0) - (second.addedTime ?? 0),
-  );
-  const commands = inOrder.map((event, index) => eventCommand(event, inOrder.slice(0, index), ids));
+function resultCommand({ homeScore, awayScore }) {
+  return { type: "recordResult", homeScore, awayScore };
+}
+
+function tellsEveryGoal({ events, homeScore, awayScore }) {
+  const scoringSides = events
+    .filter(isGoal)
+    .map(({ type, side }) => (type === "ownGoal" ? otherSide(side) : side));
+  const goalsFor = (side) => scoringSides.filter((scoring) => scoring === side).length;
+  return goalsFor("home") === homeScore && goalsFor("away") === awayScore;
+}
+
+function closingCommand(match) {
+  if (isAwarded(match) || tellsEveryGoal(match)) return { type: "finish" };
+  return hasScore(match) ? resultCommand(match) : { type: "suspend" };
+}
+
+function liveCommands(match, halfLength, ids) {
+  const events = inPlayingOrder(match.events);
+  const commands = events.map((event, index) => eventCommand(event, events.slice(0, index), ids));
+  const isInSecondHalf = ({ event }) => event.minute > halfLength;
   return [
     { type: "start" },
-    ...commands.filter(({ event }) => event.minute <= halfLength),
+    ...commands.filter((command) => !isInSecondHalf(command)),
     { type: "endFirstHalf" },
     { type: "startSecondHalf" },
-    ...commands.filter(({ event }) => event.minute > halfLength),
-    { type: "finish" },
+    ...commands.filter(isInSecondHalf),
+    closingCommand(match),
   ];
 }
 
 function lineupCommands({ lineups }, ids) {
   return Object.entries(lineups ?? {}).map(([side, lineup]) => {
-    const players = lineup.map(({ player, starter }) => ({
+    const players = (lineup ?? []).map(({ player, starter }) => ({
       playerId: ids.player(side, player),
       starter,
     }));
@@ -49,15 +71,13 @@ function awardOf({ homeScore, awayScore, bothLose }) {
 
 /** What an editor would send for one match of a season file, in order. */
 export function commandsOfMatch(match, halfLength, ids) {
-  const { homeScore, awayScore } = match;
-  const isAwarded = Boolean(match.awarded || match.bothLose);
   const commands = lineupCommands(match, ids);
 
   if (match.events?.length > 0) {
     commands.push(...liveCommands(match, halfLength, ids));
-  } else if (!isAwarded && Number.isInteger(homeScore)) {
-    commands.push({ type: "recordResult", homeScore, awayScore });
+  } else if (!isAwarded(match) && hasScore(match)) {
+    commands.push(resultCommand(match));
   }
-  if (isAwarded) commands.push({ type: "award", awarded: awardOf(match) });
+  if (isAwarded(match)) commands.push({ type: "award", awarded: awardOf(match) });
   return commands;
 }

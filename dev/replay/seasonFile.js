@@ -4,7 +4,10 @@ import { SetupProblem } from "../emulators/processes.js";
 
 export async function readSeasonFile(path) {
   try {
-    return JSON.parse(await readFile(path, "utf8"));
+    const season = JSON.parse(await readFile(path, "utf8"));
+    if (!Array.isArray(season?.teams)) throw new Error("it has no list of teams.");
+    if (!Array.isArray(season.matches)) throw new Error("it has no list of matches.");
+    return season;
   } catch (error) {
     throw new SetupProblem(`Cannot read the season in ${path}: ${error.message}`);
   }
@@ -21,14 +24,14 @@ export function playersOf(season) {
   const players = new Map();
 
   function add(team, player, position = null) {
+    if (!player) return;
     const key = playerKey(team, player);
-    if (player)
-      players.set(key, { team, player, position: players.get(key)?.position ?? position });
+    players.set(key, { team, player, position: players.get(key)?.position ?? position });
   }
 
   for (const match of season.matches) {
     for (const [side, lineup] of Object.entries(match.lineups ?? {})) {
-      for (const { player, position } of lineup) add(match[side], player, position);
+      for (const { player, position } of lineup ?? []) add(match[side], player, position);
     }
     for (const { side, player, playerOut } of match.events ?? []) {
       add(match[side], player);
