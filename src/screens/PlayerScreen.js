@@ -3,7 +3,6 @@ import { useState } from "react";
 import { ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { Segments } from "../components/Segments.js";
-import { playerColumnsSource } from "../features/columns/queries.js";
 import { FollowButton } from "../features/follows/FollowButton.js";
 import { MentionsTab } from "../features/players/MentionsTab.js";
 import { PlayerHeading } from "../features/players/PlayerHeading.js";
@@ -31,9 +30,6 @@ export default function PlayerScreen({ route, navigation }) {
   const [tab, setTab] = useState("season");
   const player = useFirestoreQuery(playerSource(playerId));
   const profile = usePlayerProfile(playerId, season, { placeholderData: keepPreviousData });
-  const mentions = useFirestoreQuery(playerColumnsSource(playerId), {
-    enabled: tab === "mentions",
-  });
   const refresh = useRefreshScreen();
 
   return (
@@ -49,7 +45,7 @@ export default function PlayerScreen({ route, navigation }) {
             <PlayerHeading player={publicPlayer} biography={profile.data?.player} />
             <Segments options={TABS} value={tab} onChange={setTab} />
             {tab === "mentions" ? (
-              <MentionsTab query={mentions} />
+              <MentionsTab playerId={playerId} />
             ) : (
               <PlayerProfile
                 query={profile}

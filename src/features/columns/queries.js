@@ -1,7 +1,6 @@
 import { collection, doc, documentId, limit, orderBy, query, where } from "firebase/firestore";
 
 const PAGE_SIZE = 10;
-const MOST_MENTIONS = 10;
 
 export function columnSource(columnId) {
   return {
@@ -47,7 +46,7 @@ export function categoryTopsSource(category) {
   };
 }
 
-/** The latest entries that name a player. */
+/** The entries that name a player, newest first. */
 export function playerColumnsSource(playerId) {
   return {
     key: ["playerColumns", playerId],
@@ -56,8 +55,10 @@ export function playerColumnsSource(playerId) {
         collection(db, "columns"),
         where("playerIds", "array-contains", playerId),
         orderBy("publishedAt", "desc"),
-        limit(MOST_MENTIONS),
+        orderBy(documentId(), "desc"),
       ),
+    pageSize: PAGE_SIZE,
+    cursorOf: (column) => [column.publishedAt, column.id],
   };
 }
 
