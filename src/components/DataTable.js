@@ -4,14 +4,15 @@ import { Row } from "./Layout.js";
 import { Text } from "./Text.js";
 import { useTextScale } from "./useTextScale.js";
 
-function spokenCellsOf(columns, { title, cells }) {
+function spokenCellsOf(columns, { title, spokenTitle = title, cells }) {
   const parts = columns.map(({ heading, spoken = heading }, index) => `${spoken} ${cells[index]}`);
-  return `${title}: ${parts.join(", ")}`;
+  return `${spokenTitle}: ${parts.join(", ")}`;
 }
 
 /**
- * Figures in columns, each `{ heading, spoken, width, isKey }`. A row is `{ key, title, cells }`;
- * its `leading` element stands in for the title, and an `isStrong` row is bold throughout.
+ * Figures in columns, each `{ heading, spoken, width, isKey }`. A row is
+ * `{ key, title, spokenTitle, cells }`. Its `leading` element stands in for the title, its `above`
+ * element has a line to itself, and an `isStrong` row is bold throughout.
  */
 export function DataTable({ heading, columns, rows }) {
   const textScale = useTextScale();
@@ -35,27 +36,30 @@ export function DataTable({ heading, columns, rows }) {
         ))}
       </Row>
       {rows.map((row) => (
-        <Row key={row.key ?? row.title} gap={0} style={styles.row}>
-          <View style={styles.title}>
-            {row.leading ?? (
-              <Text aria-hidden variant={row.isStrong ? "keyCell" : "cell"}>
-                {row.title}
-              </Text>
-            )}
-          </View>
-          <Row accessible aria-label={spokenCellsOf(columns, row)} gap={0}>
-            {columns.map((column, index) => (
-              <Text
-                key={column.heading}
-                variant={column.isKey || row.isStrong ? "keyCell" : "cell"}
-                align="right"
-                style={widthOf(column)}
-              >
-                {row.cells[index]}
-              </Text>
-            ))}
+        <View key={row.key ?? row.title} style={styles.row}>
+          {row.above}
+          <Row gap={0} style={row.above ? styles.secondLine : styles.line}>
+            <View style={styles.title}>
+              {row.leading ?? (
+                <Text aria-hidden variant={row.isStrong ? "keyCell" : "cell"}>
+                  {row.title}
+                </Text>
+              )}
+            </View>
+            <Row accessible aria-label={spokenCellsOf(columns, row)} gap={0}>
+              {columns.map((column, index) => (
+                <Text
+                  key={column.heading}
+                  variant={column.isKey || row.isStrong ? "keyCell" : "cell"}
+                  align="right"
+                  style={widthOf(column)}
+                >
+                  {row.cells[index]}
+                </Text>
+              ))}
+            </Row>
           </Row>
-        </Row>
+        </View>
       ))}
     </View>
   );
@@ -64,6 +68,8 @@ export function DataTable({ heading, columns, rows }) {
 const styles = StyleSheet.create({
   headings: { paddingBottom: space.small },
   heading: { letterSpacing: 0.3 },
-  row: { minHeight: 38, borderTopWidth: 1, borderTopColor: colors.hairline },
+  row: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  line: { minHeight: 38 },
+  secondLine: { paddingBottom: space.medium },
   title: { flex: 1, minWidth: 0 },
 });

@@ -2,6 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../theme/tokens.js";
 import { Text } from "./Text.js";
 
+// Any larger, and a word as long as "Differenza" would break in a third of a small phone.
+const LARGEST_LABEL_SCALE = 1.3;
+
 /** Big figures, three across. Each of `tiles` is `{ label, value }`, with the value as it reads. */
 export function StatTiles({ tiles }) {
   return (
@@ -12,8 +15,8 @@ export function StatTiles({ tiles }) {
           <Text
             variant="label"
             color={colors.cyan}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            align="center"
+            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
             style={styles.label}
           >
             {label}

@@ -1,23 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import { matchesBySpell } from "../../../functions/domain/stats/career.js";
 import { ListCard } from "../../components/ListCard.js";
-import { ListRow } from "../../components/ListRow.js";
 import { MatchLogRow } from "./MatchLogRow.js";
+import { SpellLinks } from "./SpellLinks.js";
 import { matchChartsOf } from "./trends.js";
 import { TrendsCard } from "./TrendsCard.js";
 
 function SpellLog({ matches }) {
-  const navigation = useNavigation();
   const [{ competition, team }] = matches;
   const isRated = matches.some(({ tally }) => tally.ratings.length > 0);
   return (
     <ListCard>
-      <ListRow
-        icon="trophy-outline"
-        title={competition.name}
-        subtitle={team.name}
-        onPress={() => navigation.navigate("Competition", { competitionId: competition.id })}
-      />
+      <SpellLinks team={team} competition={competition} />
       {matches.map((match) => (
         <MatchLogRow key={match.matchId} match={match} showsRating={isRated} />
       ))}
