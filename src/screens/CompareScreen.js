@@ -7,7 +7,7 @@ import { usePlayerProfile } from "../features/players/usePlayerProfile.js";
 import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
 
 export default function CompareScreen({ route, navigation }) {
-  const { playerId, otherPlayerId } = route.params;
+  const { playerId, otherPlayerId, season } = route.params;
   const [placeToFill, setPlaceToFill] = useState(null);
   const first = usePlayerProfile(playerId, null);
   const second = usePlayerProfile(otherPlayerId, null, { enabled: Boolean(otherPlayerId) });
@@ -25,7 +25,11 @@ export default function CompareScreen({ route, navigation }) {
           title="Il confronto è per gli abbonati"
           sentence="Due giocatori fianco a fianco, stagione per stagione, con il radar."
         >
-          <Duel queries={otherPlayerId ? [first, second] : [first]} onChange={setPlaceToFill} />
+          <Duel
+            queries={otherPlayerId ? [first, second] : [first]}
+            firstSeason={season}
+            onChange={setPlaceToFill}
+          />
         </Locked>
       </ScrollArea>
       {placeToFill !== null && (

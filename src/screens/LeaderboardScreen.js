@@ -1,3 +1,4 @@
+import { IconButton } from "../components/Button.js";
 import { Page, ScrollArea } from "../components/Page.js";
 import { Locked } from "../features/billing/Locked.js";
 import { useEntitlement } from "../features/billing/useEntitlement.js";
@@ -7,7 +8,7 @@ import { LeaderboardFilters } from "../features/leaderboards/LeaderboardFilters.
 import { useLeaderboard } from "../features/leaderboards/useLeaderboard.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
 
-export default function LeaderboardScreen({ route }) {
+export default function LeaderboardScreen({ route, navigation }) {
   const { competitionId } = route.params;
   const { isSubscribed } = useEntitlement();
   const competition = useFirestoreQuery(competitionSource(competitionId)).data;
@@ -19,6 +20,13 @@ export default function LeaderboardScreen({ route }) {
       title="Classifiche giocatori"
       subtitle={competition && `${competition.name} · ${competition.season}`}
       query={query}
+      actions={
+        <IconButton
+          icon="trophy-outline"
+          label="Apri la competizione"
+          onPress={() => navigation.navigate("Competition", { competitionId })}
+        />
+      }
       toolbar={
         isSubscribed && (
           <LeaderboardFilters filters={filters} birthYears={birthYears} onChange={changeFilters} />

@@ -3,7 +3,6 @@ import { ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { Segments } from "../components/Segments.js";
 import { FollowButton } from "../features/follows/FollowButton.js";
-import { rosterSource } from "../features/players/queries.js";
 import { teamSource } from "../features/teams/queries.js";
 import { SquadTab } from "../features/teams/SquadTab.js";
 import { TeamHeading } from "../features/teams/TeamHeading.js";
@@ -30,7 +29,6 @@ export default function TeamScreen({ route, navigation }) {
   const [tab, setTab] = useState("summary");
   const team = useFirestoreQuery(teamSource(teamId));
   const profile = useTeamProfile(teamId, competitionId);
-  const squad = useFirestoreQuery(rosterSource(teamId), { enabled: tab === "squad" });
   const refresh = useRefreshScreen();
 
   return (
@@ -46,7 +44,7 @@ export default function TeamScreen({ route, navigation }) {
             <TeamHeading team={publicTeam} />
             <Segments options={TABS} value={tab} onChange={setTab} />
             {tab === "squad" ? (
-              <SquadTab query={squad} />
+              <SquadTab teamId={teamId} />
             ) : (
               <TeamProfile
                 query={profile}

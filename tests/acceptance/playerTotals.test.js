@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { aUniqueWord, backend } from "../support/backend.js";
-import { aLeague, aLineup, anEvent, aPlayer, send } from "../support/league.js";
+import { aLeague, aLineup, anEvent, aPlayer, create, send } from "../support/league.js";
 import { aPhone, tap, type } from "../support/phone.js";
 import { aHomeWinBy, playThrough } from "../support/playedMatches.js";
 
 const RESERVE_NAME = aUniqueWord();
-let subscriber, strikerId;
+let subscriber, strikerId, lastYear;
 
 beforeAll(async () => {
   const editor = await backend.anEditor();
@@ -38,12 +38,18 @@ beforeAll(async () => {
     anEvent("penaltyGoal", teamId, { playerId: strikerId }),
   );
 
-  const lastYear = await aLeague(editor, { teamNames: ["Colle", "Dora"], season: "2025/26" });
+  lastYear = await aLeague(editor, {
+    teamNames: ["Colle", "Dora"],
+    name: "Girone Z",
+    season: "2025/26",
+  });
   await send(
     editor,
     await lastYear.aMatch("Colle", "Dora", { day: "2025-10-19" }),
     aHomeWinBy(strikerId, 3),
   );
+  const sequelId = await create(editor, "Competition", { ...lastYear.fields, season: "2026/27" });
+  await lastYear.aMatch("Colle", "Dora", { competitionId: sequelId });
 });
 
 function openStriker(user) {
@@ -86,6 +92,26 @@ test("the career has a row for each season and team, and a total", async () => {
   expect(await screen.findByLabelText(/^2026\/27, Aurora: Presenze 2, Gol 2,/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^2025\/26, Colle: Presenze —, Gol 3,/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Carriera: Presenze 2, Gol 5,/)).toBeOnTheScreen();
+});
+
+test("a past season's table opens the team's page on that season", async () => {
+  await openStriker(subscriber);
+  await tap("Carriera", "tab");
+
+  await tap("Girone Z");
+  await tap(/^1° Colle/, "link");
+
+  expect(await screen.findByRole("button", { name: "Stagione: 2025/26" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Punti: 3")).toBeOnTheScreen();
+});
+
+test("a past season's scorer opens on that season", async () => {
+  await aPhone({ user: subscriber, link: `tribunetta://competizione/${lastYear.id}` });
+
+  await tap("Marcatori", "tab");
+  await tap(/^1° Mario Rossi/, "link");
+
+  expect(await screen.findByLabelText("Gol: 3")).toBeOnTheScreen();
 });
 
 test("the match log tells each match's minutes, and opens it", async () => {

@@ -83,6 +83,13 @@ test("home and away are counted apart", async () => {
   });
 });
 
+test("whoever played is named for the analysis to link, scorer or not", async () => {
+  const rossi = await aPlayer(editor, aurora);
+  await playThrough(editor, await aMatchOn(1), aLineup("home", [rossi], []));
+
+  expect((await readSeason()).players).toEqual([{ id: rossi, name: "Mario Rossi" }]);
+});
+
 test("cards are unknown where there is only a result", async () => {
   const playerId = await aPlayer(editor, aurora);
   const booking = anEvent("yellow", aurora, { playerId });

@@ -17,8 +17,8 @@ export function competitionsOf(matches) {
     .map((group) => group.at(-1).competition);
 }
 
-function scorersOf(teamId, teamStats) {
-  return playersOfSquads({ [teamId]: squadOf(teamStats) })
+function scorersAmong(players) {
+  return players
     .map(({ playerId, name, figures: { goals, penalties } }) => {
       return { playerId, name, goals, penalties };
     })
@@ -65,6 +65,7 @@ export function teamSeasonOf(teamId, { matches, ledger, teamStats }) {
   const detailed = counted.map((match) => {
     return { ...match, performance: teamStats.matches[match.matchId] };
   });
+  const players = playersOfSquads({ [teamId]: squadOf(teamStats) });
 
   function rowOf(tableOptions) {
     return computeTable(rules, allResults, tableOptions).find((row) => row.teamId === teamId);
@@ -87,7 +88,8 @@ export function teamSeasonOf(teamId, { matches, ledger, teamStats }) {
     records: { overall: recordOn(null), home: recordOn("home"), away: recordOn("away") },
     positions: exclusionOf(teamId) ? [] : matchdaysWith(allResults).map(standingAt),
     goalTiming: goalTimingOf(detailed),
-    scorers: scorersOf(teamId, teamStats),
+    players: players.map(({ playerId, name }) => ({ id: playerId, name })),
+    scorers: scorersAmong(players),
     lastFive: counted.slice(-RECENT_MATCHES),
     results,
     fixtures: listed.filter(({ result }) => result === null),

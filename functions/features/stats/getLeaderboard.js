@@ -20,12 +20,13 @@ export async function getLeaderboard(context, request) {
     db.collection("competitions").doc(competitionId),
     db.doc(competitionStatsPath(competitionId)),
   );
-  const { teams } = requireData(competitionSnapshot, "Questa competizione non esiste più.");
+  const { teams, season } = requireData(competitionSnapshot, "Questa competizione non esiste più.");
   const players = playersOfSquads(statsSnapshot.get("squads"));
   const { rows, qualifiedCount } = leaderboardOf(players, filters);
 
   return {
-    rows: rows.map((row) => ({ ...row, team: teams[row.teamId] })),
+    competition: { id: competitionId, season },
+    rows: rows.map((row) => ({ ...row, team: { id: row.teamId, ...teams[row.teamId] } })),
     qualifiedCount,
     birthYears: birthYearsOf(players),
   };

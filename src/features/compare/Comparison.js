@@ -14,8 +14,8 @@ const NOTHING_TO_COMPARE = {
   sentence: "Nessuno dei due compare ancora in un tabellino.",
 };
 
-export function Comparison({ profiles }) {
-  const [chosenSeason, setChosenSeason] = useState(null);
+export function Comparison({ profiles, firstSeason }) {
+  const [chosenSeason, setChosenSeason] = useState(firstSeason);
   const seasons = profiles.flatMap(seasonsPlayedBy);
   const season = seasons.includes(chosenSeason) ? chosenSeason : defaultSeasonOf(profiles);
   if (!season) return <EmptyState {...NOTHING_TO_COMPARE} />;

@@ -31,7 +31,12 @@ export function ContenderCard({ player, color, onChange }) {
           {player.name}
         </Text>
         <Text variant="meta" align="center">
-          {[player.teamName, roleAndYearOf(player)].filter(Boolean).join("\n")}
+          {roleAndYearOf(player)}
+        </Text>
+      </Touchable>
+      <Touchable onPress={() => navigation.navigate("Team", { teamId: player.teamId })}>
+        <Text variant="pill" color={color} align="center">
+          {player.teamName}
         </Text>
       </Touchable>
       <IconButton
@@ -51,7 +56,9 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     justifyContent: "center",
     paddingHorizontal: space.small,
-    paddingVertical: space.medium,
+    paddingTop: space.medium,
+    paddingBottom: space.small,
+    gap: 0,
   },
   player: { flexGrow: 1, alignItems: "center", justifyContent: "flex-start", gap: space.tiny },
   change: { position: "absolute", top: 0, right: 0 },

@@ -6,7 +6,7 @@ import { Comparison } from "./Comparison.js";
 import { ContenderCard } from "./ContenderCard.js";
 
 /** `queries` are the profiles of the one or two players chosen. `onChange` takes a place, 0 or 1. */
-export function Duel({ queries, onChange }) {
+export function Duel({ queries, firstSeason, onChange }) {
   const pending = queries.find((query) => query.data === undefined);
   if (pending) return <QueryPlaceholder query={pending} />;
 
@@ -24,7 +24,7 @@ export function Duel({ queries, onChange }) {
         ))}
       </Row>
       {profiles.length === 2 ? (
-        <Comparison profiles={profiles} />
+        <Comparison profiles={profiles} firstSeason={firstSeason} />
       ) : (
         <EmptyState
           icon="git-compare-outline"

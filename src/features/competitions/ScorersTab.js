@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { Row } from "../../components/Layout.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryList } from "../../components/QueryList.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { Crest } from "../teams/Crest.js";
+import { CrestLink } from "../teams/CrestLink.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
 
 const NO_SCORERS = {
@@ -15,39 +15,46 @@ const NO_SCORERS = {
   sentence: "I marcatori compaiono qui alla fine di ogni partita.",
 };
 
-// `team` is missing while a saved competition is older than its standings.
-function ScorerRow({ scorer, position, team }) {
+function ScorerRow({ scorer, position, competition }) {
   const navigation = useNavigation();
-  const { playerId, name, goals, penalties } = scorer;
+  const { playerId, teamId, name, goals, penalties } = scorer;
+  // It is missing while a saved competition is older than its standings.
+  const team = competition.teams[teamId];
   const details = [team?.name, penalties > 0 && countOf(penalties, "rigore", "rigori")].filter(
     Boolean,
   );
   return (
-    <ListRow
-      role="link"
-      label={[`${position}° ${name}`, `${goals} gol`, ...details].join(", ")}
-      leading={
-        <Row>
-          <Text variant="keyCell" color={colors.secondary} align="center" style={styles.position}>
-            {position}
-          </Text>
-          {team && <Crest team={team} />}
-        </Row>
-      }
-      title={name}
-      subtitle={details.join(" · ")}
-      trailing={
-        <Text
-          aria-hidden
-          variant="figure"
-          color={position === 1 ? colors.cyan : colors.text}
-          style={styles.goals}
-        >
-          {goals}
-        </Text>
-      }
-      onPress={() => navigation.navigate("Player", { playerId })}
-    />
+    <Row gap={0}>
+      <Text
+        aria-hidden
+        variant="keyCell"
+        color={colors.secondary}
+        align="center"
+        style={styles.position}
+      >
+        {position}
+      </Text>
+      {team && <CrestLink team={{ id: teamId, ...team }} competitionId={competition.id} />}
+      <Stack grow>
+        <ListRow
+          role="link"
+          label={[`${position}° ${name}`, `${goals} gol`, ...details].join(", ")}
+          title={name}
+          subtitle={details.join(" · ")}
+          trailing={
+            <Text
+              aria-hidden
+              variant="figure"
+              color={position === 1 ? colors.cyan : colors.text}
+              style={styles.goals}
+            >
+              {goals}
+            </Text>
+          }
+          onPress={() => navigation.navigate("Player", { playerId, season: competition.season })}
+        />
+      </Stack>
+    </Row>
   );
 }
 
@@ -63,11 +70,7 @@ export function ScorersTab({ competition, standings }) {
       keyExtractor={(scorer) => scorer.playerId}
       header={<CompetitionLinks competitionId={competition.id} toLeaderboard />}
       renderItem={({ item }) => (
-        <ScorerRow
-          scorer={item}
-          position={positionOf(item)}
-          team={competition.teams[item.teamId]}
-        />
+        <ScorerRow scorer={item} position={positionOf(item)} competition={competition} />
       )}
       empty={NO_SCORERS}
     />

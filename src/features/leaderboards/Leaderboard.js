@@ -37,14 +37,16 @@ export function Leaderboard({ query, filters, changeFilters }) {
     );
   }
 
-  const { rows } = query.data;
+  const { rows, competition } = query.data;
   return (
     <QueryList
       divided
       query={query}
       items={rows}
       keyExtractor={(row) => row.playerId}
-      renderItem={({ item }) => <LeaderboardRow row={item} metric={filters.metric} />}
+      renderItem={({ item }) => (
+        <LeaderboardRow row={item} metric={filters.metric} competition={competition} />
+      )}
       empty={emptyStateOf(filters, changeFilters)}
       footer={
         rows.length > 0 && <Text variant="meta">{footnoteOf(query.data, filters.metric)}</Text>

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { Stack } from "../../components/Layout.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 import { readingOf, roleAndYearOf } from "../players/metrics.js";
-import { Crest } from "../teams/Crest.js";
+import { CrestLink } from "../teams/CrestLink.js";
 
 const PODIUM = 3;
 
@@ -16,7 +16,7 @@ const EVIDENCE = {
   minutes: ({ appearances }) => countOf(appearances, "presenza", "presenze"),
 };
 
-export function LeaderboardRow({ row, metric }) {
+export function LeaderboardRow({ row, metric, competition }) {
   const navigation = useNavigation();
   const { playerId, rank, name, team, figures } = row;
   const { label, value } = readingOf(figures, metric);
@@ -24,12 +24,9 @@ export function LeaderboardRow({ row, metric }) {
   const isOnPodium = rank <= PODIUM;
 
   return (
-    <Touchable
-      label={`${rank}. ${name}, ${team.name}. ${label}: ${value}, ${evidence}`}
-      onPress={() => navigation.navigate("Player", { playerId })}
-      style={styles.row}
-    >
+    <Row gap={0}>
       <Text
+        aria-hidden
         variant="smallFigure"
         color={isOnPodium ? colors.cyan : colors.secondary}
         align="center"
@@ -37,23 +34,35 @@ export function LeaderboardRow({ row, metric }) {
       >
         {rank}
       </Text>
-      <Crest team={team} size={32} />
-      <Stack grow gap={0}>
-        <Text variant="strong">{name}</Text>
-        <Text variant="meta">{[team.name, roleAndYearOf(row)].filter(Boolean).join("\n")}</Text>
-      </Stack>
-      <Stack gap={0} style={styles.figure}>
-        <Text variant="figure" color={isOnPodium ? colors.cyan : colors.text}>
-          {value}
-        </Text>
-        <Text variant="meta">{evidence}</Text>
-      </Stack>
-    </Touchable>
+      <CrestLink team={team} competitionId={competition.id} />
+      <Touchable
+        label={`${rank}. ${name}, ${team.name}. ${label}: ${value}, ${evidence}`}
+        onPress={() => navigation.navigate("Player", { playerId, season: competition.season })}
+        style={styles.player}
+      >
+        <Stack grow gap={0}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="meta">{[team.name, roleAndYearOf(row)].filter(Boolean).join("\n")}</Text>
+        </Stack>
+        <Stack gap={0} style={styles.figure}>
+          <Text variant="figure" color={isOnPodium ? colors.cyan : colors.text}>
+            {value}
+          </Text>
+          <Text variant="meta">{evidence}</Text>
+        </Stack>
+      </Touchable>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: space.small },
+  player: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.small,
+    paddingVertical: space.small,
+  },
   rank: { minWidth: 22 },
   figure: { alignItems: "flex-end" },
 });

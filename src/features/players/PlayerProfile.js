@@ -52,7 +52,7 @@ function Figures({ query, tab, season, onChooseSeason }) {
           variant="secondary"
           icon="git-compare-outline"
           label="Confronta"
-          onPress={() => navigation.navigate("Compare", { playerId: profile.player.id })}
+          onPress={() => navigation.navigate("Compare", { playerId: profile.player.id, season })}
         />
       </Row>
       {query.isPlaceholderData ? <QueryPlaceholder query={query} /> : <Content profile={profile} />}

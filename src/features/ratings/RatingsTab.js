@@ -54,7 +54,7 @@ function BestPlayer({ match, performance }) {
   );
 }
 
-function TeamRatings({ team, performances }) {
+function TeamRatings({ team, competitionId, performances }) {
   const navigation = useNavigation();
   const ofTeam = performances.filter(({ teamId }) => teamId === team.id);
   const average = averageRating(ofTeam.map(({ rating }) => rating));
@@ -66,7 +66,7 @@ function TeamRatings({ team, performances }) {
           ofTeam.length > 0 ? `Media voto ${formatDecimal(average, 2)}` : "Distinta non disponibile"
         }
         leading={<Crest team={team} size={CREST_SIZE} />}
-        onPress={() => navigation.navigate("Team", { teamId: team.id })}
+        onPress={() => navigation.navigate("Team", { teamId: team.id, competitionId })}
       />
       {ofTeam.map((performance) => (
         <Stack key={performance.playerId} gap={0}>
@@ -96,7 +96,12 @@ function Ratings({ match }) {
         <Stack>
           <BestPlayer match={match} performance={bestFirst(performances)[0]} />
           {SIDES.map((side) => (
-            <TeamRatings key={side} team={teamOn(match, side)} performances={performances} />
+            <TeamRatings
+              key={side}
+              team={teamOn(match, side)}
+              competitionId={match.competitionId}
+              performances={performances}
+            />
           ))}
         </Stack>
       )}

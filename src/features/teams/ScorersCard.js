@@ -7,13 +7,13 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { space } from "../../theme/tokens.js";
 
-function ScorerRow({ scorer: { playerId, name, goals, penalties }, mostGoals }) {
+function ScorerRow({ scorer: { playerId, name, goals, penalties }, mostGoals, season }) {
   const navigation = useNavigation();
   const penaltyNote = penalties > 0 ? ` (${penalties} su rigore)` : "";
   return (
     <Touchable
       label={`${name}: ${goals} gol${penaltyNote}`}
-      onPress={() => navigation.navigate("Player", { playerId })}
+      onPress={() => navigation.navigate("Player", { playerId, season })}
       style={styles.row}
     >
       <Stack grow gap={6}>
@@ -30,11 +30,16 @@ function ScorerRow({ scorer: { playerId, name, goals, penalties }, mostGoals }) 
   );
 }
 
-export function ScorersCard({ scorers }) {
+export function ScorersCard({ scorers, season }) {
   return (
     <ListCard title="Marcatori" foldAfter={5}>
       {scorers.map((scorer) => (
-        <ScorerRow key={scorer.playerId} scorer={scorer} mostGoals={scorers[0].goals} />
+        <ScorerRow
+          key={scorer.playerId}
+          scorer={scorer}
+          mostGoals={scorers[0].goals}
+          season={season}
+        />
       ))}
     </ListCard>
   );

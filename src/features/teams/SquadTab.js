@@ -4,7 +4,9 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { countOf } from "../../utils/numbers.js";
+import { rosterSource } from "../players/queries.js";
 
 const NO_SQUAD = {
   icon: "people-outline",
@@ -12,13 +14,14 @@ const NO_SQUAD = {
   sentence: "I giocatori compaiono qui appena la redazione li inserisce.",
 };
 
-export function SquadTab({ query }) {
+export function SquadTab({ teamId }) {
+  const query = useFirestoreQuery(rosterSource(teamId));
   const navigation = useNavigation();
   if (query.data?.length === 0) return <EmptyState {...NO_SQUAD} />;
   return (
     <QueryState query={query}>
       {(players) => (
-        <ListCard title={countOf(players.length, "giocatore", "giocatori")}>
+        <ListCard title={`Rosa attuale · ${countOf(players.length, "giocatore", "giocatori")}`}>
           {players.map(({ id, name, photoUrl }) => (
             <ListRow
               key={id}

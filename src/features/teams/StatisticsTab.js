@@ -11,13 +11,14 @@ function tilesOf({ gf, ga }) {
   ];
 }
 
-export function StatisticsTab({ profile: { season } }) {
-  if (season.exclusion) return <ScorersCard scorers={season.scorers} />;
+export function StatisticsTab({ profile: { competition, season } }) {
+  const scorersCard = <ScorersCard scorers={season.scorers} season={competition.season} />;
+  if (season.exclusion) return scorersCard;
   return (
     <>
       <StatTiles tiles={tilesOf(season.records.overall)} />
       <GoalBandsCard timing={season.goalTiming} />
-      <ScorersCard scorers={season.scorers} />
+      {scorersCard}
       <HomeAndAwayCard records={season.records} isPenalised={season.penalties.length > 0} />
     </>
   );

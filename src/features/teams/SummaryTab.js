@@ -51,7 +51,7 @@ export function SummaryTab({ profile: { season, analysis } }) {
           <TeamMatchRow match={nextMatch} />
         </ListCard>
       )}
-      <AnalysisCard analysis={analysis} scorers={season.scorers} />
+      <AnalysisCard analysis={analysis} players={season.players} />
     </>
   );
 }

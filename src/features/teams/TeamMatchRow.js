@@ -9,7 +9,7 @@ import { useNow } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { OUTCOMES } from "../competitions/FormChips.js";
 import { formatMatchday, statusLabelOf } from "../matches/labels.js";
-import { Crest } from "./Crest.js";
+import { CrestLink } from "./CrestLink.js";
 import { formatDayAndVenue, formatResult } from "./labels.js";
 import { ResultChip } from "./ResultChip.js";
 
@@ -42,24 +42,13 @@ function TimeOrStatus({ match }) {
   );
 }
 
-/**
- * A match as one side lists it. The crest opens the opponent, and the rest opens the match.
- * `spokenDetails` say what the children and `trailing` show.
- */
+/** A match as one side lists it. `spokenDetails` say what the children and `trailing` show. */
 export function TeamMatchRow({ match, spokenDetails = [], trailing, children }) {
   const navigation = useNavigation();
   const { matchId, competition, opponent, result } = match;
   return (
-    <Row gap={0}>
-      <Touchable
-        label={`Pagina di ${opponent.name}`}
-        onPress={() =>
-          navigation.push("Team", { teamId: opponent.id, competitionId: competition.id })
-        }
-        style={styles.crest}
-      >
-        <Crest team={opponent} />
-      </Touchable>
+    <Row gap={0} style={styles.row}>
+      <CrestLink team={opponent} competitionId={competition.id} />
       <Touchable
         label={result ? [spokenResultOf(match), ...spokenDetails].join(", ") : undefined}
         onPress={() => navigation.navigate("Match", { matchId })}
@@ -83,7 +72,7 @@ export function TeamMatchRow({ match, spokenDetails = [], trailing, children }) 
 }
 
 const styles = StyleSheet.create({
-  crest: { alignItems: "center", marginLeft: -space.small },
+  row: { marginLeft: -space.small },
   match: {
     flex: 1,
     flexDirection: "row",
