@@ -2,8 +2,33 @@ const NAVY = "#0A0F1E";
 const CYAN = "#00D4FF";
 
 // The store build's settings come from .env, which .env.example describes.
-const APP_ID = process.env.APP_ID ?? "it.tribunetta.app";
-const BUILD_NUMBER = process.env.BUILD_NUMBER ?? "1";
+const APP_ID = process.env.APP_ID || "it.tribunetta.app";
+const BUILD_NUMBER = process.env.BUILD_NUMBER || "1";
+
+// Libraries ask for these, and the app uses none.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // The rest are expo-notifications', for scheduled reminders and a count on the app's icon.
+  "android.permission.RECEIVE_BOOT_COMPLETED",
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
 
 /** What the store build and the dev entry point share. `assets` is the path to that folder. */
 export function sharedConfig(assets) {
@@ -40,12 +65,7 @@ export function sharedConfig(assets) {
         monochromeImage: `${assets}/icon-foreground.png`,
         backgroundColor: NAVY,
       },
-      // Libraries ask for these; the system's pickers and share sheet need none of them.
-      blockedPermissions: [
-        "android.permission.READ_EXTERNAL_STORAGE",
-        "android.permission.WRITE_EXTERNAL_STORAGE",
-        "android.permission.SYSTEM_ALERT_WINDOW",
-      ],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
       [
@@ -58,6 +78,8 @@ export function sharedConfig(assets) {
         { photosPermission, cameraPermission: false, microphonePermission: false },
       ],
       "expo-iap",
+      // Built with Xcode 27, an app without scenes is ended at launch. Expo 58 has them by default.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ],
   };
 }
@@ -68,7 +90,7 @@ export default {
   ...shared,
   ios: { ...shared.ios, googleServicesFile: process.env.GOOGLE_SERVICES_PLIST },
   android: { ...shared.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
-  plugins: [...shared.plugins, "./plugins/withCrashlytics.cjs"],
+  plugins: [...shared.plugins, "./plugins/withCrashlytics.cjs", "./plugins/withSourceMaps.cjs"],
   extra: {
     APP_ID,
     FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,

@@ -13,7 +13,9 @@ const GRADLE_PLUGIN = "com.google.firebase:firebase-crashlytics-gradle:3.0.8";
 const FIREBASE_BOM = "com.google.firebase:firebase-bom:34.2.0";
 const COLLECTION_FLAG = "firebase_crashlytics_collection_enabled";
 
+// Crashlytics must follow google-services, which Expo applies only on the file's last line.
 const APP_GRADLE_LINES = `
+apply plugin: "com.google.gms.google-services"
 apply plugin: "com.google.firebase.crashlytics"
 
 android.buildTypes.configureEach { buildType ->
@@ -48,8 +50,9 @@ function addAfter(withFile, anchor, lines) {
   return (config) =>
     withFile(config, (fileConfig) => {
       const file = fileConfig.modResults;
-      if (!anchor.test(file.contents))
+      if (!anchor.test(file.contents)) {
         throw new Error(`Crashlytics: no ${anchor} in ${file.path}.`);
+      }
       if (!file.contents.includes(lines)) {
         file.contents = file.contents.replace(anchor, (found) => found + lines);
       }
@@ -72,10 +75,12 @@ function withCollectionFlag(config) {
 /** Adds Firebase Crashlytics to both native projects. Only release builds report crashes. */
 module.exports = function withCrashlytics(config) {
   const consequence = "is not set in .env, and the project will not build without that file.";
-  if (!config.android.googleServicesFile)
+  if (!config.android.googleServicesFile) {
     WarningAggregator.addWarningAndroid("GOOGLE_SERVICES_JSON", consequence);
-  if (!config.ios.googleServicesFile)
+  }
+  if (!config.ios.googleServicesFile) {
     WarningAggregator.addWarningIOS("GOOGLE_SERVICES_PLIST", consequence);
+  }
 
   return withPlugins(config, [
     addAfter(withProjectBuildGradle, /dependencies \{/, `\n    classpath("${GRADLE_PLUGIN}")`),

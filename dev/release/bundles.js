@@ -45,6 +45,11 @@ export async function checkBundles() {
       sources.filter((source) => MUST_NOT_SHIP.test(source)),
       [],
     );
+    assert.equal(
+      sources.filter((source) => source.includes("/@firebase/app/")).length,
+      1,
+      "With two copies of @firebase/app, Auth registers with one and the app asks the other.",
+    );
 
     const bytecode = await read(bundle);
     assert.deepEqual(

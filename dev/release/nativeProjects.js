@@ -12,6 +12,7 @@ const PREBUILD_INPUTS = [
   "dev/package.json",
   "dev/app.config.js",
 ];
+const CRASHLYTICS = /crashlytics|FirebaseApp\.configure/i;
 const CRASHLYTICS_FILES = [
   "android/build.gradle",
   "android/app/build.gradle",
@@ -19,25 +20,33 @@ const CRASHLYTICS_FILES = [
   "ios/Podfile",
   "ios/Tribunetta/AppDelegate.swift",
 ];
+const RELEASE_SETTINGS = {
+  "android/app/build.gradle": /gms\.google-services.*firebase\.crashlytics/s,
+  "ios/Tribunetta/Info.plist": /UIApplicationSceneManifest/,
+  "ios/Tribunetta.xcodeproj/project.pbxproj": /SOURCEMAP_FILE/,
+};
 
-async function filesWithCrashlytics(projectFolder) {
-  await runExpo(["prebuild", projectFolder, "--no-install"]);
-  const texts = await Promise.all(
-    CRASHLYTICS_FILES.map((file) => readFile(path.join(projectFolder, file), "utf8")),
-  );
-  return CRASHLYTICS_FILES.filter((file, index) =>
-    /crashlytics|FirebaseApp\.configure/i.test(texts[index]),
-  );
-}
-
-export async function checkNativeProjects() {
+async function copyProject() {
   const folder = await scratchFolder();
   for (const input of PREBUILD_INPUTS) {
     await cp(path.join(ROOT, input), path.join(folder, input), { recursive: true });
   }
   await symlink(path.join(ROOT, "node_modules"), path.join(folder, "node_modules"));
+  return folder;
+}
 
-  assert.deepEqual(await filesWithCrashlytics(folder), CRASHLYTICS_FILES);
-  assert.deepEqual(await filesWithCrashlytics(path.join(folder, "dev")), []);
-  return "Crashlytics is in both native projects, and not in the dev entry point's";
+export async function checkNativeProjects() {
+  const folder = await copyProject();
+  const read = (file) => readFile(path.join(folder, file), "utf8");
+  await runExpo(["prebuild", folder, "--no-install"]);
+  await runExpo(["prebuild", path.join(folder, "dev"), "--no-install"]);
+
+  for (const file of CRASHLYTICS_FILES) {
+    assert.match(await read(file), CRASHLYTICS, `${file} lacks Crashlytics.`);
+    assert.doesNotMatch(await read(`dev/${file}`), CRASHLYTICS, `dev/${file} has Crashlytics.`);
+  }
+  for (const [file, setting] of Object.entries(RELEASE_SETTINGS)) {
+    assert.match(await read(file), setting, `${file} lacks ${setting}.`);
+  }
+  return "Both native projects are set for release, and the dev entry point's have no Crashlytics";
 }
