@@ -38,7 +38,7 @@ const FORMATS = {
 };
 
 function isUsable(name, value) {
-  if (!value?.trim() || value.trim() === NO_VALUE) return false;
+  if (!value || value === NO_VALUE) return false;
   try {
     FORMATS[name]?.(value);
     return true;
@@ -47,13 +47,21 @@ function isUsable(name, value) {
   }
 }
 
-/** Throws if a required setting is missing. Gives what each service that is off lacks, by name. */
-export function checkSettings(environment) {
-  const missingOf = (names) => names.filter((name) => !isUsable(name, environment[name]));
+// A secret that was set from a file keeps the file's last line break.
+function trimmed(environment) {
+  return Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim()]),
+  );
+}
+
+/** Throws if a required setting is missing. `lacksByService` has each service that is off. */
+export function readSettings(environment) {
+  const settings = trimmed(environment);
+  const missingOf = (names) => names.filter((name) => !isUsable(name, settings[name]));
 
   const missing = missingOf(REQUIRED);
   if (missing.length > 0) throw new Error(`Missing server settings: ${missing.join(", ")}.`);
 
   const lacks = Object.entries(OPTIONAL).map(([service, names]) => [service, missingOf(names)]);
-  return new Map(lacks.filter(([, names]) => names.length > 0));
+  return { settings, lacksByService: new Map(lacks.filter(([, names]) => names.length > 0)) };
 }

@@ -7,7 +7,8 @@ import { Refusal } from "../domain/refusal.js";
 import { ITALY } from "../domain/time.js";
 import { runAction } from "./runAction.js";
 
-const DEFAULT_OPTIONS = { region: REGION, memory: "512MiB", maxInstances: 20 };
+// A new project's quota can refuse a function that may grow past 10 instances.
+const DEFAULT_OPTIONS = { region: REGION, memory: "512MiB", maxInstances: 10 };
 const TRIGGER_KINDS = { created: onDocumentCreated, written: onDocumentWritten };
 const SERVER_FAULT = new Refusal("internal", "Il server ha avuto un problema. Riprova tra poco.");
 

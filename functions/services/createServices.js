@@ -1,5 +1,5 @@
 import * as logger from "firebase-functions/logger";
-import { checkSettings } from "../settings.js";
+import { readSettings } from "../settings.js";
 import { APNS_SERVERS, createApnsSender } from "./push/apnsSender.js";
 import { createFcmSender, FCM_URL } from "./push/fcmSender.js";
 import { createPushSender } from "./push/pushSender.js";
@@ -45,8 +45,8 @@ function apnsSenderFrom(settings) {
 }
 
 /** The real file store, stores and push senders. `app` is the firebase-admin app. */
-export function createServices(app, settings) {
-  const lacksByService = checkSettings(settings);
+export function createServices(app, environment) {
+  const { settings, lacksByService } = readSettings(environment);
   for (const [service, names] of lacksByService) {
     logger.warn(`${service} are off. Missing or unreadable: ${names.join(", ")}.`);
   }

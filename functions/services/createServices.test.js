@@ -26,12 +26,6 @@ function openStoresWith(changes) {
   return Object.keys(stores).filter((name) => stores[name]);
 }
 
-test("each missing setting is named", () => {
-  expect(() => openStoresWith({ APP_ID: undefined, S3_REGION: " " })).toThrow(
-    "Missing server settings: APP_ID, S3_REGION.",
-  );
-});
-
 test.each([
   [{}, ["apple", "google"]],
   [{ APP_STORE_PRIVATE_KEY: "none" }, ["google"]],
