@@ -95,9 +95,17 @@ function resultOfError({ code }) {
   return { status: STATUSES[code] };
 }
 
+// Apple's plans share a group and replace each other. Google would charge for both.
+async function refuseSecondPlan(productId) {
+  if (STORE === "apple" || !isPlan(productId)) return;
+  const owned = await getAvailablePurchases({ includeSuspendedAndroid: true });
+  if (owned.some((bought) => isPlan(bought.productId))) throw billingError("alreadyOwned");
+}
+
 async function purchase(productId, { checkoutId } = {}) {
   const [product] = await productsOnSale([productId]);
   if (!product) throw billingError("notOnSale");
+  await refuseSecondPlan(productId);
   const payment = payInStore(product, checkoutId);
   return payment.then((bought) => resultOf(bought, checkoutId), resultOfError);
 }

@@ -171,6 +171,14 @@ describe("Billing on this phone's store", () => {
     );
   });
 
+  test("asks for a second plan only where it replaces the first", async () => {
+    await billing.finish((await buy("monthly")).transaction);
+
+    expect(await buy("yearly").catch((error) => error)).toMatchObject(
+      Platform.select({ ios: { status: "purchased" }, android: { code: "alreadyOwned" } }),
+    );
+  });
+
   test("restores though the reader does not give the store's password", async () => {
     await buy("monthly");
     store.setOutcome("cancel");
