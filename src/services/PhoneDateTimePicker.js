@@ -7,17 +7,19 @@ import { Sheet } from "../components/Sheet.js";
 import { colors } from "../theme/tokens.js";
 
 function AndroidDialog({ mode, instant, onPick, onClose }) {
-  // A new `value` opens the dialog again, so the first one is kept.
-  const [value] = useState(new Date(instant));
+  // A change in any of these puts the open dialog back to `value`, so the first ones are kept.
+  const [firstProps] = useState({
+    value: new Date(instant),
+    onValueChange: (event, date) => onPick(date.getTime()),
+    onDismiss: onClose,
+  });
   return (
     <DateTimePicker
       testID="phonePicker"
       mode={mode}
-      value={value}
       timeZoneName={ITALY}
       is24Hour
-      onValueChange={(event, date) => onPick(date.getTime())}
-      onDismiss={onClose}
+      {...firstProps}
     />
   );
 }
