@@ -1,14 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
-import { setTimeout as sleep } from "node:timers/promises";
 import { Refusal } from "../../functions/domain/refusal.js";
-import { setRole } from "../../functions/features/accounts/roles.js";
-import { roleRef } from "../../functions/lib/guards.js";
+import { setRole, syncRoleClaim } from "../../functions/features/accounts/roles.js";
 import { functionUrlOf, LOOPBACK } from "./suites.js";
 
 const PASSWORD = "una-password-lunga";
-const CLAIM_CHECKS = 600;
 
 // The phone presets replace the global fetch, so this uses Node's own client.
 function postJson(url, body, headers = {}) {
@@ -53,10 +50,7 @@ export async function createRemoteReader(suite, context, displayName = "Lia Lett
 export async function createRemoteEditor(suite, context, displayName = "Rita Redattrice") {
   const login = await createLogin(context, displayName);
   await setRole(context, login.uid, "editor");
-  for (let check = 0; check < CLAIM_CHECKS; check += 1) {
-    const record = await roleRef(context.db, login.uid).get();
-    if (record.get("claimedRole") === "editor") return signInRemotely(suite, login);
-    await sleep(100);
-  }
-  throw new Error("The syncRoleClaim trigger did not set the editor's claim.");
+  // The emulator would run the trigger too, but only after every trigger queued before it.
+  await syncRoleClaim(context, { params: { userId: login.uid } });
+  return signInRemotely(suite, login);
 }

@@ -19,6 +19,9 @@ jest.mock("expo-video", () => require("./expoVideoMock.js"));
 
 configure({ asyncUtilTimeout: 40_000 });
 
+// React captures a stack for each element that it creates, and Jest asks for 100 frames of each.
+Error.stackTraceLimit = 10;
+
 // Tests cut the signal on purpose, and Firestore would log each retry.
 setLogLevel("silent");
 
