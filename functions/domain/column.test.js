@@ -59,6 +59,10 @@ test("a long excerpt ends after a whole word", () => {
   );
 });
 
+test("an excerpt never ends in half an emoji, which Firestore cannot store", () => {
+  expect(excerptOf(`a${"🔥".repeat(200)}`)).toBe(`a${"🔥".repeat(179)}…`);
+});
+
 test("the best rated are suggested first, then the scorers of matches with no ratings", () => {
   const played = aFinishedMatch(aLineup("home", ["Rossi", "Bianchi", "Neri"]));
   const rated = withRatings(played, { Rossi: 6, Bianchi: 8 });
