@@ -1,6 +1,7 @@
 import { invalidInput } from "../refusal.js";
 import { formatMinute, minuteAt } from "./clock.js";
 import { isSendingOff, timelineOf } from "./events.js";
+import { byShirtNumber } from "./shirts.js";
 import { SIDES, teamIdOn } from "./sides.js";
 
 function substitutionFault(event, { spells, onPitch, sentOff }) {
@@ -61,11 +62,16 @@ export function followLineup({ match, sheet }, side) {
   return pitch;
 }
 
+function startersFirst(first, second) {
+  return Number(second.starter) - Number(first.starter) || byShirtNumber(first, second);
+}
+
 function appearancesOn(state, side) {
   const { match, sheet } = state;
   const { spells } = followLineup(state, side);
   return (sheet.lineups[side]?.players ?? [])
     .filter(({ playerId }) => spells.get(playerId).length > 0)
+    .sort(startersFirst)
     .map(({ playerId, shirtNumber, starter }) => {
       const played = spells.get(playerId).reduce((sum, { from, to }) => sum + to - from, 0);
       const computedMinutes = Math.max(1, played);
@@ -83,7 +89,7 @@ function appearancesOn(state, side) {
     });
 }
 
-/** An Appearance for each player who took the pitch, home side first. */
+/** An Appearance for each player who took the pitch: by side, starters first, then by shirt. */
 export function appearancesOf(state) {
   const wasAwardedUnplayed = state.match.awarded && state.match.homeScore === null;
   if (wasAwardedUnplayed) return [];

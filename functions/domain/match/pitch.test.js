@@ -144,3 +144,16 @@ test("reopening a match keeps its ratings", () => {
 
   expect(appearancesOf(corrected)[0]).toMatchObject({ playerId: "neri", rating: 7 });
 });
+
+test("Appearances list the starters by shirt and then who came on, however they were entered", () => {
+  const players = [
+    { playerId: "riva", shirtNumber: 2, starter: false },
+    { playerId: "neri", shirtNumber: 9, starter: true },
+    { playerId: "sala", shirtNumber: 1, starter: true },
+  ];
+  const lineup = { type: "setLineup", side: "home", lineup: { players } };
+
+  const appearances = appearancesOf(aFinishedMatch(lineup, change("neri", "riva", 60)));
+
+  expect(appearances.map(({ playerId }) => playerId)).toEqual(["sala", "neri", "riva"]);
+});

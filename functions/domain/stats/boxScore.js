@@ -1,5 +1,6 @@
 import { CARD_TYPES, isGoal, scoringTeamId, timelineOf } from "../match/events.js";
 import { appearancesOf } from "../match/pitch.js";
+import { byShirtNumber } from "../match/shirts.js";
 import { sideOf, SIDES, teamIdOn } from "../match/sides.js";
 
 // Who entered an event, and when, is the newsroom's business.
@@ -9,10 +10,6 @@ function printedEventOf(event, match) {
   const people = { playerId, playerName, playerOutId, playerOutName };
   const side = sideOf(match, scoringTeamId(event, match));
   return { id, type, minute, addedTime, secondYellow, side, ...people };
-}
-
-function byShirtNumber(first, second) {
-  return (first.shirtNumber ?? 100) - (second.shirtNumber ?? 100);
 }
 
 function sideSheetOf(state, side) {

@@ -1,14 +1,9 @@
 import { CARD_TYPES, inMatchOrder } from "../../../functions/domain/match/events.js";
 import { followLineup } from "../../../functions/domain/match/pitch.js";
 import { withSheet } from "../../../functions/domain/match/sheet.js";
+import { byShirtNumber } from "../../../functions/domain/match/shirts.js";
 import { sideOf } from "../../../functions/domain/match/sides.js";
 import { Refusal } from "../../../functions/domain/refusal.js";
-
-const AFTER_EVERY_SHIRT = 100;
-
-export function byShirtNumber(first, second) {
-  return (first.shirtNumber ?? AFTER_EVERY_SHIRT) - (second.shirtNumber ?? AFTER_EVERY_SHIRT);
-}
 
 export function withoutRepeats(players) {
   return players.filter(

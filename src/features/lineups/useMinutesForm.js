@@ -1,7 +1,6 @@
 import { minutesPlayedSchema } from "../../../functions/domain/match/commandSchema.js";
 import { appearancesOf } from "../../../functions/domain/match/pitch.js";
 import { z } from "../../../functions/domain/schema.js";
-import { byShirtNumber } from "../console/candidates.js";
 import { useCoveredMatch } from "../console/useCoveredMatch.js";
 import { useSheetForm } from "./useSheetForm.js";
 
@@ -13,12 +12,10 @@ const formSchema = z.object({
 export function useMinutesForm() {
   const { match, sheet, record } = useCoveredMatch();
   const form = useSheetForm(formSchema, {
-    rows: appearancesOf({ match, sheet })
-      .sort(byShirtNumber)
-      .map((appearance) => ({
-        ...appearance,
-        minutes: sheet.minutesOverrides[appearance.playerId] ?? null,
-      })),
+    rows: appearancesOf({ match, sheet }).map((appearance) => ({
+      ...appearance,
+      minutes: sheet.minutesOverrides[appearance.playerId] ?? null,
+    })),
   });
   const { rows } = form.formState.defaultValues;
 
