@@ -27,7 +27,7 @@ test("with the signal cut, restarts and lost replies, each tap is stored once", 
   await game.send(aLineup("home", [game.players.Rossi], [game.players.Neri]));
   const phone = await aPhone({ user: game.editor });
   await openFromEditorTab(game, "Console diretta");
-  await untilAllIsSent();
+  await screen.findByText("1 titolare · 1 in panchina");
 
   await phone.setSignal("none");
   await tap("Calcio d'inizio");
@@ -52,6 +52,7 @@ test("with the signal cut, restarts and lost replies, each tap is stored once", 
   await tapEach("2 Neri", "Fischio finale");
   await waitFor(async () => expect((await game.readMatch()).status).toBe("finished"));
   expect(screen.getByText("9 da inviare")).toBeOnTheScreen();
+  expect(await screen.findByText(/Parte solo con l'app aperta/)).toBeOnTheScreen();
   await phone.killApp();
   await phone.setSignal("good");
   await phone.openApp();
@@ -69,6 +70,22 @@ test("with the signal cut, restarts and lost replies, each tap is stored once", 
     [80, "ownGoal", "Neri"],
     [90, "final", null],
   ]);
+});
+
+test("a match that was only listed can be covered with no signal", async () => {
+  const game = await aGameToday();
+  const phone = await aPhone({ user: game.editor });
+  await openTab("Redazione");
+  await screen.findByText("Apri la console");
+  await phone.setSignal("none");
+
+  await tapEach("Apri la console", "Calcio d'inizio", `Gol ${game.home}`);
+
+  expect(screen.getByText(/^La rosa arriva appena c'è segnale/)).toBeOnTheScreen();
+  await tap("Lo indico dopo");
+  await phone.setSignal("good");
+  await untilAllIsSent();
+  expect(await game.readMatch()).toMatchObject({ status: "live", homeScore: 1, awayScore: 0 });
 });
 
 test("an account's matches and waiting taps never pass to the next account", async () => {

@@ -34,15 +34,18 @@ test("one tap a player rates both teams in order", async () => {
   expect(await saveAndReadRatings()).toEqual({ [rossi]: 7.5, [neri]: 5 });
 });
 
-test("a rating given in two taps outlasts a killed app", async () => {
+test("a rating given in two taps outlasts a killed app, which reopens it with no signal", async () => {
   const phone = await aPhone({ user: editor });
   await openRatingsForm();
   await tap("Mario Neri, senza voto");
   await tap("Voto 6,5", "radio");
 
+  await phone.setSignal("none");
   await phone.restartApp();
   await openRatingsForm();
 
+  expect(await screen.findByLabelText("Mario Neri, voto 6,5")).toBeOnTheScreen();
+  await phone.setSignal("good");
   expect(await saveAndReadRatings()).toEqual({ [neri]: 6.5 });
 });
 

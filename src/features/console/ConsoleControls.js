@@ -4,6 +4,7 @@ import { isLive } from "../../../functions/domain/match/status.js";
 import { Button } from "../../components/Button.js";
 import { Notice } from "../../components/Notice.js";
 import { sizes } from "../../theme/tokens.js";
+import { KeepOpenNotice } from "../outbox/KeepOpenNotice.js";
 import { EventPad } from "./EventPad.js";
 import { UNDO_FINAL_QUESTION } from "./questions.js";
 import { useAttempt } from "./useAttempt.js";
@@ -31,7 +32,7 @@ function ScheduledControls() {
 }
 
 function FinishedControls() {
-  const { match, sheet } = useCoveredMatch();
+  const { match, sheet, entries } = useCoveredMatch();
   const navigation = useNavigation();
   const attempt = useAttempt();
   const finalWhistle = sheet.events.find(({ type }) => type === "final");
@@ -43,9 +44,11 @@ function FinishedControls() {
 
   return (
     <>
+      <KeepOpenNotice entries={entries} />
       {finalWhistle && (
         <Button
-          variant="secondary"
+          compact
+          variant="plain"
           icon="arrow-undo-outline"
           label="Annulla il fischio finale"
           onPress={() =>
@@ -54,6 +57,7 @@ function FinishedControls() {
         />
       )}
       <Button
+        variant="secondary"
         icon="create-outline"
         label={match.reopened ? "Continua le correzioni" : "Riapri per correggere"}
         onPress={correct}

@@ -14,7 +14,7 @@ export function CorrectionControls() {
     return (
       <>
         <Text variant="meta" align="center">
-          La partita non torna in diretta e non parte nessun avviso.
+          Riaprirla non la rimette in diretta e non invia avvisi.
         </Text>
         <Button
           icon="create-outline"

@@ -1,33 +1,39 @@
+import { useEffect } from "react";
 import { EmptyState } from "../../components/EmptyState.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { withWaitingEntries } from "../outbox/entries.js";
+import { useMatch } from "../matches/useMatch.js";
 import { isFinalAnswer } from "../outbox/outbox.js";
-import { matchStateIn } from "../outbox/outboxStore.js";
-import { useOutbox, useOutboxSnapshot } from "../outbox/useOutbox.js";
+import { useOutbox } from "../outbox/useOutbox.js";
 import { OutboxTroubles } from "./OutboxTroubles.js";
-import { createRecorder, entriesOfMatch } from "./recorder.js";
+import { createRecorder } from "./recorder.js";
 import { CoveredMatchContext } from "./useCoveredMatch.js";
-import { useMatchSheet } from "./useMatchSheet.js";
+import { useKeptMatch } from "./useKeptMatch.js";
 import { useRosters } from "./useRosters.js";
 
-function Provider({ serverState, entries, refresh, children }) {
-  const recorder = createRecorder(useOutbox(), serverState.match.id);
-  const rosters = useRosters(serverState.match, entries);
-  const covered = {
-    ...withWaitingEntries(serverState, entries),
-    ...recorder,
-    entries,
-    rosters,
-    refresh,
-  };
+function Provider({ state, entries, refresh, children }) {
+  const recorder = createRecorder(useOutbox(), state.match.id);
+  const { rosters, hasRosters } = useRosters(state.match, entries);
+  const covered = { ...state, ...recorder, entries, rosters, hasRosters, refresh };
   return <CoveredMatchContext value={covered}>{children}</CoveredMatchContext>;
 }
 
-function whyClosed(query, serverState, userId) {
+// The server may never answer at a ground, but the list that led here has the fixture.
+function AwaitedMatch({ matchId, query }) {
+  const outbox = useOutbox();
+  const { data: match } = useMatch(matchId);
+
+  useEffect(() => {
+    if (match?.status === "scheduled") outbox.startFromFixture(match);
+  }, [outbox, match]);
+
+  return <QueryPlaceholder query={query} />;
+}
+
+function whyClosed(query, state, userId) {
   if (isFinalAnswer(query.error)) return query.error.message;
-  const hasOtherOwner = serverState && serverState.match.ownerId !== userId;
+  const hasOtherOwner = state && state.match.ownerId !== userId;
   return hasOtherOwner ? "Diretta ed eventi sono affidati a un altro redattore." : null;
 }
 
@@ -37,16 +43,12 @@ function whyClosed(query, serverState, userId) {
  */
 export function CoveredMatch({ matchId, children, ...page }) {
   const { userId } = useAccount();
-  const snapshot = useOutboxSnapshot();
-  const serverState = matchStateIn(snapshot, matchId);
-  const entries = entriesOfMatch(snapshot, matchId);
-  // A match that the phone has let go of is read again, however recent its query is.
-  const query = useMatchSheet(matchId, serverState ? {} : { staleTime: 0 });
-  const reason = whyClosed(query, serverState, userId);
+  const { query, state, entries } = useKeptMatch(matchId);
+  const reason = whyClosed(query, state, userId);
 
-  if (serverState && !reason) {
+  if (state && !reason) {
     return (
-      <Provider serverState={serverState} entries={entries} refresh={query.refetch}>
+      <Provider state={state} entries={entries} refresh={query.refetch}>
         {children}
       </Provider>
     );
@@ -57,7 +59,7 @@ export function CoveredMatch({ matchId, children, ...page }) {
       {reason ? (
         <EmptyState icon="lock-closed-outline" title="Partita non disponibile" sentence={reason} />
       ) : (
-        <QueryPlaceholder query={query} />
+        <AwaitedMatch matchId={matchId} query={query} />
       )}
     </ScrollPage>
   );

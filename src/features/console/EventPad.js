@@ -52,9 +52,10 @@ export function EventPad() {
   async function tapTeam(side) {
     const event = eventTappedNow(match, type, side);
     setType("goal");
-    const waitsForPlayers = type === "substitution";
-    if (waitsForPlayers || (await attempt({ id: event.id, type: "addEvent", event })))
-      setTapped(event);
+    // A substitution is recorded only once both its players are known.
+    const isAccepted =
+      type === "substitution" || (await attempt({ id: event.id, type: "addEvent", event }));
+    if (isAccepted) setTapped(event);
   }
 
   return (

@@ -5,7 +5,8 @@ import { Button } from "../../components/Button.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
-import { colors, space } from "../../theme/tokens.js";
+import { space } from "../../theme/tokens.js";
+import { NoPlayers } from "../lineups/NoPlayers.js";
 import { PlayerFinder } from "../lineups/PlayerFinder.js";
 import { candidatesFor } from "./candidates.js";
 import { PlayerGrid } from "./PlayerGrid.js";
@@ -22,11 +23,7 @@ const QUESTIONS = {
 };
 
 function Candidates({ groups, onPick }) {
-  if (groups.length === 0) {
-    return (
-      <Text color={colors.secondary}>Nessun giocatore da proporre: cercalo o aggiungilo.</Text>
-    );
-  }
+  if (groups.length === 0) return <NoPlayers />;
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Stack>

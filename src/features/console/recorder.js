@@ -1,14 +1,21 @@
-import { commandSchema } from "../../../functions/domain/match/commandSchema.js";
+import { commandSchema, playerIdsNamedBy } from "../../../functions/domain/match/commandSchema.js";
 import { fullNameOf } from "../../../functions/domain/player.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { newId } from "../../lib/newId.js";
+import { commandsToListSubstitute } from "../lineups/lineupDraft.js";
 import { matchTitleOf } from "../matches/labels.js";
 import { applyEntry, withWaitingEntries } from "../outbox/entries.js";
-import { matchStateIn } from "../outbox/outboxStore.js";
+import { entriesOfMatch, matchStateIn } from "../outbox/outboxStore.js";
 import { describeCommand } from "./describe.js";
 
-export function entriesOfMatch({ entries }, matchId) {
-  return entries.filter((entry) => entry.matchId === matchId);
+// An entry carries its players' names: the sheet may have lost them by the time it is mended.
+function peopleNamedBy(command, players, sheet) {
+  const people = {};
+  for (const playerId of playerIdsNamedBy(command)) {
+    const player = players.find(({ id }) => id === playerId) ?? sheet.people[playerId];
+    if (player) people[playerId] = { name: player.name };
+  }
+  return people;
 }
 
 /**
@@ -26,7 +33,7 @@ export function createRecorder(outbox, matchId) {
 
   function check(state, input, players) {
     const command = parseInput(commandSchema, { id: newId(), at: Date.now(), ...input });
-    const people = Object.fromEntries(players.map(({ id, name }) => [id, { name }]));
+    const people = peopleNamedBy(command, players, state.sheet);
     const nextState = applyEntry(state, { command, people });
     const label = describeCommand(command, state, nextState.sheet.people);
     return { nextState, entry: newEntry({ id: command.id, label, command, people }) };
@@ -41,8 +48,9 @@ export function createRecorder(outbox, matchId) {
   /** Records all of the commands or none. */
   function record(commands, players = []) {
     let state = withWaitingEntries(serverState(), waiting());
+    const listings = commands.flatMap(({ event }) => commandsToListSubstitute(state, event));
     const entries = [];
-    for (const command of commands) {
+    for (const command of [...listings, ...commands]) {
       const { entry, nextState } = check(state, command, players);
       entries.push(entry);
       state = nextState;

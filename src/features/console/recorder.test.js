@@ -1,7 +1,6 @@
-import { applyCommand } from "../../../functions/domain/match/applyCommand.js";
-import { NOT_PLAYED } from "../../../functions/domain/match/fixture.js";
-import { EMPTY_SHEET } from "../../../functions/domain/match/sheet.js";
 import { MINUTE } from "../../../functions/domain/time.js";
+import { aLineup, anEvent } from "../../../tests/support/league.js";
+import { aLiveMatch, aScheduledMatch, play } from "../../../tests/support/matchState.js";
 import { aStorage } from "../../../tests/support/storage.js";
 import { Unreachable } from "../../lib/errors.js";
 import { createOutbox, RETRY_DELAY } from "../outbox/outbox.js";
@@ -11,28 +10,18 @@ jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID 
 
 const KICK_OFF = Date.UTC(2026, 9, 18, 13, 30);
 const GOAL = { type: "addEvent", event: { type: "goal", teamId: "aurora", minute: 23 } };
-const MATCH = {
-  ...NOT_PLAYED,
-  id: "derby",
-  competition: { liveCovered: true, matchLength: 90 },
-  teamIds: ["aurora", "borgo"],
-  homeTeamId: "aurora",
-  awayTeamId: "borgo",
-  homeTeam: { name: "Aurora", shortName: "Aurora" },
-  awayTeam: { name: "Borgo", shortName: "Borgo" },
-};
 
 beforeEach(() => jest.useFakeTimers({ now: KICK_OFF }));
 afterEach(() => jest.clearAllTimers());
 
 const untilSent = () => jest.advanceTimersByTimeAsync(RETRY_DELAY);
 
-async function aCoveredMatch() {
+async function aCoveredMatch(state = aScheduledMatch()) {
   const server = {
-    state: { match: MATCH, sheet: EMPTY_SHEET },
+    state,
     isReachable: true,
     apply(command) {
-      server.state = applyCommand(server.state, command, { editorId: "rita", now: Date.now() });
+      server.state = play(server.state, command);
     },
   };
   async function call(name, { commands = [] }) {
@@ -48,8 +37,8 @@ async function aCoveredMatch() {
     onRefused() {},
   });
   await outbox.start();
-  await outbox.readMatchState("derby");
-  return { server, outbox, ...createRecorder(outbox, "derby") };
+  await outbox.readMatchState("match");
+  return { server, outbox, ...createRecorder(outbox, "match") };
 }
 
 test("a kick-off that is sent late starts the clock at the tap", async () => {
@@ -88,11 +77,42 @@ test("a goal refused after a final from another phone passes once the match is r
   record([GOAL]);
   await untilSent();
   const [refused] = outbox.getSnapshot().entries;
-  await outbox.readMatchState("derby");
+  await outbox.readMatchState("match");
 
   record([{ type: "reopen" }]);
   outbox.replace({ ...refused, refusal: null });
   await untilSent();
 
   expect(server.state.match).toMatchObject({ status: "finished", homeScore: 1 });
+});
+
+describe("a substitute whom nobody listed", () => {
+  const change = anEvent("substitution", "aurora", { playerOutId: "neri", playerId: "riva" });
+  const players = [
+    { id: "neri", name: "Neri" },
+    { id: "riva", name: "Riva" },
+  ];
+
+  test("joins the bench and comes on", async () => {
+    const { server, record } = await aCoveredMatch(aLiveMatch(aLineup("home", ["neri"])));
+
+    record([change], players);
+    await untilSent();
+
+    expect(server.state.sheet.events.at(-1).playerId).toBe("riva");
+    expect(server.state.sheet.lineups.home.players).toEqual([
+      { playerId: "neri", shirtNumber: 1, starter: true },
+      { playerId: "riva", shirtNumber: null, starter: false },
+    ]);
+  });
+
+  test("starts no line-up for a side that has none", async () => {
+    const { server, record } = await aCoveredMatch(aLiveMatch());
+
+    record([change], players);
+    await untilSent();
+
+    expect(server.state.sheet.events.at(-1).playerId).toBe("riva");
+    expect(server.state.sheet.lineups.home).toBeNull();
+  });
 });

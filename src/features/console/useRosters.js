@@ -4,14 +4,22 @@ import { rosterSource } from "../players/queries.js";
 import { withoutRepeats } from "./candidates.js";
 
 function useRoster(teamId, entries) {
-  const { data: stored = [] } = useFirestoreQuery(rosterSource(teamId));
+  const { data: stored } = useFirestoreQuery(rosterSource(teamId));
   const waiting = entries
     .filter(({ newPlayer }) => newPlayer?.teamId === teamId)
     .map(({ id, newPlayer }) => ({ id, name: fullNameOf(newPlayer) }));
-  return withoutRepeats([...stored, ...waiting]);
+  return { isRead: Boolean(stored), players: withoutRepeats([...(stored ?? []), ...waiting]) };
 }
 
-/** Each side's players, with those added at the pitch that are among the outbox's `entries`. */
+/**
+ * `rosters` has each side's players, with those added at the pitch that are among the outbox's
+ * `entries`. `hasRosters` is false until the phone has read both.
+ */
 export function useRosters(match, entries) {
-  return { home: useRoster(match.homeTeamId, entries), away: useRoster(match.awayTeamId, entries) };
+  const home = useRoster(match.homeTeamId, entries);
+  const away = useRoster(match.awayTeamId, entries);
+  return {
+    rosters: { home: home.players, away: away.players },
+    hasRosters: home.isRead && away.isRead,
+  };
 }

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { useController, useFormContext } from "react-hook-form";
+import { byShirtNumber } from "../../../functions/domain/match/shirts.js";
 import { Button } from "../../components/Button.js";
 import { TextField } from "../../components/forms/TextField.js";
 import { Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
-import { Text } from "../../components/Text.js";
-import { colors } from "../../theme/tokens.js";
-import { byShirtNumber, withoutRepeats } from "../console/candidates.js";
+import { withoutRepeats } from "../console/candidates.js";
 import { useCoveredMatch } from "../console/useCoveredMatch.js";
 import { LastLineupButton } from "./LastLineupButton.js";
 import { withChangedPlayer, withPlayer, withToggledPlace } from "./lineupDraft.js";
 import { LineupRow } from "./LineupRow.js";
+import { NoPlayers } from "./NoPlayers.js";
 import { PlayerFinder } from "./PlayerFinder.js";
 
 function rowsOf(players) {
@@ -50,11 +50,7 @@ export function LineupFields({ side }) {
     <>
       {topRows.length === 0 && <LastLineupButton side={side} onCopy={copy} />}
       <Stack gap={0}>
-        {rows.length === 0 && (
-          <Text color={colors.secondary}>
-            Nessun giocatore in rosa: cercali o aggiungili qui sotto.
-          </Text>
-        )}
+        {rows.length === 0 && <NoPlayers />}
         {rows.map((row) => {
           const listed = players.find(({ playerId }) => playerId === row.id);
           return (

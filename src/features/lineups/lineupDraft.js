@@ -1,5 +1,5 @@
 import { MOST_STARTERS } from "../../../functions/domain/match/commandSchema.js";
-import { SIDES } from "../../../functions/domain/match/sides.js";
+import { sideOf, SIDES } from "../../../functions/domain/match/sides.js";
 
 // Amateur sides number their starters from 1 and their bench from 12.
 function firstFreeShirt(players, starter) {
@@ -35,6 +35,18 @@ export function withPlayer(players, player) {
   return withToggledPlace(players, player, hasRoom);
 }
 
+/** A substitute whom the side's line-up lacks is put on its bench before coming on. */
+export function commandsToListSubstitute({ match, sheet }, event) {
+  if (event?.type !== "substitution" || !event.playerId) return [];
+  const side = sideOf(match, event.teamId);
+  const { coach, players = [] } = sheet.lineups[side] ?? {};
+  const isListed = players.some(({ playerId }) => playerId === event.playerId);
+  if (players.length === 0 || isListed) return [];
+
+  const substitute = { playerId: event.playerId, starter: false };
+  return [{ type: "setLineup", side, lineup: { coach, players: [...players, substitute] } }];
+}
+
 function contentOf({ coach, players }) {
   return JSON.stringify([
     coach,
@@ -44,14 +56,9 @@ function contentOf({ coach, players }) {
 
 /** Only what the reporter changed is sent, so an untouched side is never overwritten. */
 export function commandsForChanges(before, after) {
-  const commands = SIDES.filter((side) => contentOf(before[side]) !== contentOf(after[side])).map(
-    (side) => ({
-      type: "setLineup",
-      side,
-      lineup: after[side],
-    }),
-  );
-  if (before.referee !== after.referee)
-    commands.push({ type: "setReferee", referee: after.referee });
+  const changedSides = SIDES.filter((side) => contentOf(before[side]) !== contentOf(after[side]));
+  const commands = changedSides.map((side) => ({ type: "setLineup", side, lineup: after[side] }));
+  const { referee } = after;
+  if (referee !== before.referee) commands.push({ type: "setReferee", referee });
   return commands;
 }

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
+import { Text } from "../../components/Text.js";
 import { statusOf } from "./OutboxStatus.js";
 import { StorageFaultNotice } from "./StorageFaultNotice.js";
 import { useOutboxSnapshot } from "./useOutbox.js";
@@ -24,7 +25,7 @@ function WaitingMatch({ entries }) {
   );
 }
 
-// What was sent from a pocket changes the matches that are listed under this notice.
+// What was just sent changes the matches that are listed under this notice.
 function useRefreshOnceSent(isAllSent) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -46,6 +47,7 @@ export function OutboxNotice() {
     <>
       <StorageFaultNotice />
       <Card list title="Ancora sul telefono">
+        <Text variant="meta">{"Tieni l'app aperta finché non è tutto inviato."}</Text>
         {matchIds.map((id) => (
           <WaitingMatch key={id} entries={entries.filter(({ matchId }) => matchId === id)} />
         ))}

@@ -32,7 +32,7 @@ function WaitingEntries({ entries }) {
       {isOpen && (
         <Sheet
           title="Da inviare"
-          subtitle="Partono in quest'ordine appena l'app trova il segnale."
+          subtitle="Partono in quest'ordine appena c'è segnale, ma solo con l'app aperta."
           onClose={() => setIsOpen(false)}
         >
           <ScrollView>

@@ -1,11 +1,13 @@
 import { applyCommand } from "../../../functions/domain/match/applyCommand.js";
 import { Refusal } from "../../../functions/domain/refusal.js";
+import { SECOND } from "../../../functions/domain/time.js";
 
 // An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with either a `command`
 // and the `people` whom it names, or the fields of a `newPlayer`, who takes the entry's id.
 // `refusal` is the server's reason, or null.
 
 const MOST_COMMANDS_A_CALL = 50;
+const USUAL_SENDING_TIME = 3 * SECOND;
 
 /**
  * What one call can carry next. A new player goes first, since any command may name them. A refused
@@ -22,6 +24,12 @@ export function nextBatch(entries) {
     if (!heldMatchIds.has(entry.matchId)) ready.push(entry);
   }
   return ready.filter(({ matchId }) => matchId === ready[0].matchId).slice(0, MOST_COMMANDS_A_CALL);
+}
+
+/** Whether a tap has waited longer than a call takes, with no refusal to hold it back. */
+export function isWaitingForSignal(entries, now) {
+  const isLate = ({ command }) => command && now - command.at > USUAL_SENDING_TIME;
+  return entries.some(isLate) && !entries.some(({ refusal }) => refusal);
 }
 
 /** The `{ match, sheet }` that the server will make of an entry's command, or its Refusal. */

@@ -1,3 +1,4 @@
+import { EMPTY_SHEET } from "../../../functions/domain/match/sheet.js";
 import { notPossibleNow, Refusal } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { nextBatch } from "./entries.js";
@@ -37,8 +38,9 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
 
   function deliver(batch) {
     const [{ id, matchId, newPlayer }] = batch;
-    if (newPlayer)
+    if (newPlayer) {
       return callAsOwner("newsroom.addPlayerAtPitch", { id, matchId, fields: newPlayer });
+    }
     const commands = batch.map(({ command }) => command);
     return callForState("matches.applyCommands", { matchId, commands });
   }
@@ -108,6 +110,13 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     return callForState("matches.getSheet", { matchId });
   }
 
+  /** A match that has not started has no events, so it can be covered before its sheet is read. */
+  async function startFromFixture(match) {
+    await store.untilSaved();
+    const isKept = matchStateIn(store.getSnapshot(), match.id);
+    if (isRunning && !isKept) await store.keepMatchState({ match, sheet: EMPTY_SHEET });
+  }
+
   async function start() {
     isRunning = true;
     await store.update({});
@@ -120,5 +129,16 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
   }
 
   const { subscribe, getSnapshot } = store;
-  return { subscribe, getSnapshot, start, stop, sendWaiting, add, replace, drop, readMatchState };
+  return {
+    subscribe,
+    getSnapshot,
+    start,
+    stop,
+    sendWaiting,
+    add,
+    replace,
+    drop,
+    readMatchState,
+    startFromFixture,
+  };
 }

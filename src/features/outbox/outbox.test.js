@@ -234,10 +234,10 @@ describe("the phone's storage", () => {
     });
   });
 
-  test("a match is kept over a restart without its ratings or its players' details", async () => {
+  test("a match is kept over a restart without its players' details", async () => {
     const [server, storage] = [aServer(), aStorage()];
     const people = { rossi: { name: "Rossi", birthYear: 2010 } };
-    server.call.mockResolvedValue(aState("derby", { people, ratings: { rossi: 7.5 } }));
+    server.call.mockResolvedValue(aState("derby", { people }));
     await (await anOutbox({ server, storage })).readMatchState("derby");
     await settle();
 
@@ -246,6 +246,18 @@ describe("the phone's storage", () => {
     expect(restarted.getSnapshot().matchStates).toEqual([
       aState("derby", { people: { rossi: { name: "Rossi" } } }),
     ]);
+  });
+
+  test("a bare fixture never replaces a sheet that the phone has kept", async () => {
+    const [server, storage] = [aServer(), aStorage()];
+    server.call.mockResolvedValue(aState("derby", { referee: "Gialli" }));
+    await (await anOutbox({ server, storage })).readMatchState("derby");
+    await settle();
+    const restarted = await anOutbox({ storage });
+
+    await restarted.startFromFixture({ id: "derby" });
+
+    expect(restarted.getSnapshot().matchStates[0].sheet.referee).toBe("Gialli");
   });
 
   test("eight matches are kept: those with waiting taps, then the last used", async () => {

@@ -22,10 +22,10 @@ export async function readMatchStates(storage, userId) {
   return listFrom(await readStoredJson(storage, statesKey(userId)));
 }
 
-// The Console needs no rating, and of a player only the name.
+// Most players are minors, and the pitch needs only their names.
 function storedPartOf({ match, sheet }) {
   const names = Object.entries(sheet.people).map(([playerId, { name }]) => [playerId, { name }]);
-  return { match, sheet: { ...sheet, ratings: {}, people: Object.fromEntries(names) } };
+  return { match, sheet: { ...sheet, people: Object.fromEntries(names) } };
 }
 
 export function storeMatchStates(storage, userId, states) {

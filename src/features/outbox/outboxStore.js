@@ -1,9 +1,13 @@
 import { readEntries, readMatchStates, storeEntries, storeMatchStates } from "./outboxStorage.js";
 
-export const MOST_KEPT_MATCHES = 8;
+const MOST_KEPT_MATCHES = 8;
 
 export function matchStateIn({ matchStates }, matchId) {
   return matchStates.find(({ match }) => match.id === matchId);
+}
+
+export function entriesOfMatch({ entries }, matchId) {
+  return entries.filter((entry) => entry.matchId === matchId);
 }
 
 /**

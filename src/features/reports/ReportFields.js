@@ -4,7 +4,7 @@ import { sideOf, teamOn } from "../../../functions/domain/match/sides.js";
 import { playersNamedIn } from "../../../functions/domain/report.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ArticleFields, ProseField } from "../articles/ArticleFields.js";
-import { useMatchSheet } from "../console/useMatchSheet.js";
+import { useKeptMatch } from "../console/useKeptMatch.js";
 import { Menu } from "../desk/Menu.js";
 import { EventIcon } from "../matches/EventIcon.js";
 import { eventLabelOf } from "../matches/labels.js";
@@ -28,7 +28,7 @@ function Notebook({ match, sheet }) {
 }
 
 export function ReportFields({ id: matchId }) {
-  const { data: state } = useMatchSheet(matchId);
+  const { state } = useKeptMatch(matchId);
   return (
     <>
       <ArticleFields />
@@ -43,6 +43,7 @@ export function ReportFields({ id: matchId }) {
 }
 
 export function ReportPreview({ id: matchId, article }) {
-  const { data: state } = useMatchSheet(matchId);
-  return <ReportArticle article={{ ...article, players: state && playersNamedIn(state.sheet) }} />;
+  const { state } = useKeptMatch(matchId);
+  const players = state ? playersNamedIn(state.sheet) : [];
+  return <ReportArticle article={{ ...article, players }} />;
 }

@@ -14,6 +14,8 @@ function LineupsForm({ firstSide = "home", refusedId }) {
   const refused = useCoveredMatch().entries.find(({ id, refusal }) => id === refusedId && refusal);
   const { form, save } = useLineupsForm(refused);
   const [side, setSide] = useState(refused?.command.side ?? firstSide);
+  // The rows are ordered afresh when the server's line-up arrives after the form has opened.
+  const rowsKey = `${side} ${form.formState.defaultValues[side].players.length}`;
 
   return (
     <FormPage
@@ -24,7 +26,7 @@ function LineupsForm({ firstSide = "home", refusedId }) {
       onSave={save}
     >
       {refused && <Notice tone="warning">{refused.refusal}</Notice>}
-      <LineupFields key={side} side={side} />
+      <LineupFields key={rowsKey} side={side} />
       <TextField name="referee" label="Arbitro" autoCapitalize="words" autoCorrect={false} />
     </FormPage>
   );

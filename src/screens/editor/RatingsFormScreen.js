@@ -2,7 +2,7 @@ import { performancesOf, ratingsSchema } from "../../../functions/domain/rating.
 import { EmptyState } from "../../components/EmptyState.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
-import { useMatchSheet } from "../../features/console/useMatchSheet.js";
+import { useKeptMatch } from "../../features/console/useKeptMatch.js";
 import { scorelineOf } from "../../features/matches/labels.js";
 import { RatingsForm } from "../../features/ratings/RatingsForm.js";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -34,10 +34,10 @@ function NobodyToRate({ match, navigation }) {
 
 export default function RatingsFormScreen({ navigation, route }) {
   const { matchId } = route.params;
-  const matchSheet = useMatchSheet(matchId);
+  const { query, state } = useKeptMatch(matchId);
   const kept = useKeptOnPhone(KEPT_RATINGS, matchId);
-  const state = kept.value === undefined ? undefined : matchSheet.data;
-  const stored = state ? performancesOf(state) : [];
+  const isRead = state !== null && kept.value !== undefined;
+  const stored = isRead ? performancesOf(state) : [];
   const page = {
     title: "Pagelle",
     subtitle: state && scorelineOf(state.match),
@@ -47,10 +47,10 @@ export default function RatingsFormScreen({ navigation, route }) {
   if (stored.length === 0) {
     return (
       <ScrollPage {...page}>
-        {state ? (
+        {isRead ? (
           <NobodyToRate match={state.match} navigation={navigation} />
         ) : (
-          <QueryPlaceholder query={matchSheet} />
+          <QueryPlaceholder query={query} />
         )}
       </ScrollPage>
     );
@@ -60,7 +60,7 @@ export default function RatingsFormScreen({ navigation, route }) {
       match={state.match}
       stored={stored}
       kept={kept}
-      onRefused={() => matchSheet.refetch()}
+      onRefused={() => query.refetch()}
       {...page}
     />
   );
