@@ -81,7 +81,9 @@ export function EditorMatches() {
 
   return (
     <>
-      {agenda.nextAssignment && <KeepForPitch match={agenda.nextAssignment} />}
+      {agenda.nextAssignments.map((match) => (
+        <KeepForPitch key={match.id} match={match} />
+      ))}
       <QueryList
         query={isAgenda ? agenda.query : singleList}
         items={isAgenda ? agenda.rows : (singleList.data ?? []).map(rowOf)}

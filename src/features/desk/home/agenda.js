@@ -1,3 +1,7 @@
+import { competitionOwnerIdOf } from "../../../../functions/domain/coverage.js";
+
+const ASSIGNMENTS_A_WEEKEND = 4;
+
 const AGENDA_TITLES = {
   today: "Oggi",
   overdue: "Risultati mancanti",
@@ -48,4 +52,18 @@ export function agendaRowsOf(lists, day) {
     if (lists[section].hasNextPage) rows.push({ id: `more ${section}`, moreOf: lists[section] });
     return rows.length === 0 ? [] : [{ id: `title ${section}`, title }, ...rows];
   });
+}
+
+function isAssignedTo(editorId, match) {
+  return (
+    !isSettled(match) && match.ownerId === editorId && competitionOwnerIdOf(match) !== editorId
+  );
+}
+
+/** Of an agenda's rows, the next matches that a desk has given this editor to cover. */
+export function nextAssignmentsOf(rows, editorId, day) {
+  return rows
+    .map(({ match }) => match)
+    .filter((match) => match?.day >= day && isAssignedTo(editorId, match))
+    .slice(0, ASSIGNMENTS_A_WEEKEND);
 }

@@ -1,5 +1,5 @@
 import { kickoffOf } from "../../../../functions/domain/time.js";
-import { agendaRowsOf } from "./agenda.js";
+import { agendaRowsOf, nextAssignmentsOf, rowOf } from "./agenda.js";
 
 const SATURDAY = "2026-10-17";
 const SUNDAY = "2026-10-18";
@@ -65,4 +65,20 @@ test("a section with another page ends with a row that reads it", () => {
   const today = aList([aMatch("now", SUNDAY)], { hasNextPage: true });
 
   expect(sundayAgendaOf({ today })).toEqual(["Oggi", "now", "more today"]);
+});
+
+test("a reporter's next assignments are all those still to play, not only the first", () => {
+  const matches = [
+    aMatch("played", SUNDAY, { status: "finished" }),
+    aMatch("afternoon", SUNDAY),
+    aMatch("tomorrow", MONDAY),
+  ];
+  const rows = matches.map((match) =>
+    rowOf({ ...match, ownerId: "rita", editorIds: ["desk", "rita"] }),
+  );
+
+  expect(nextAssignmentsOf(rows, "rita", SUNDAY).map(({ id }) => id)).toEqual([
+    "afternoon",
+    "tomorrow",
+  ]);
 });
