@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Button, IconButton } from "../../components/Button.js";
+import { IconButton } from "../../components/Button.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { Page } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
@@ -22,9 +22,8 @@ export default function EditorScreen({ navigation }) {
 
   const actions = (
     <>
-      <Button
-        variant="plain"
-        compact
+      <IconButton
+        icon="newspaper-outline"
         label="Le mie rubriche"
         onPress={() => navigation.navigate("MyColumns")}
       />
