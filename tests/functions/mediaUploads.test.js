@@ -59,6 +59,17 @@ test("the server reads only the headers of a video", async () => {
   expect(read.mock.calls.map(([, range]) => range.length)).toEqual([64, 64, 64, 64]);
 });
 
+test("a video is refused if another goes on sale while it is being copied", async () => {
+  const slow = await aSentFile("video", CLIP);
+  const { copy } = fileStore;
+  jest.spyOn(fileStore, "copy").mockImplementationOnce(async (fromKey, toKey) => {
+    await aVideoOnSale(editor, matchId);
+    await copy(fromKey, toKey);
+  });
+
+  await expect(finish(slow)).rejects.toThrow("La partita ha già un video");
+});
+
 test("a match has one video", async () => {
   await aVideoOnSale(editor, matchId);
 

@@ -2,10 +2,10 @@ import { notPossibleNow } from "../../domain/refusal.js";
 import { requireData } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
 
-export async function requireNoVideo(db, matchId) {
+export async function requireNoOtherVideo(db, { targetId: matchId, mediaId }) {
   const items = db.collection("media").where("matchId", "==", matchId);
   const videos = await items.where("kind", "==", "video").limit(1).get();
-  if (!videos.empty) {
+  if (videos.docs.some((video) => video.id !== mediaId)) {
     throw notPossibleNow("La partita ha già un video: toglilo dalla vendita per sostituirlo.");
   }
 }

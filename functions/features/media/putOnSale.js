@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { MATCH_VIDEO, PHOTO_PACKS } from "../../domain/products.js";
 import { developPhoto } from "./images.js";
+import { requireNoOtherVideo } from "./matchMedia.js";
 import { deletePicture, publishPicture } from "./pictures.js";
 import { incomingKeyOf, itemRef, originalRef, uploadRef } from "./references.js";
 import { inspectVideo } from "./videos.js";
@@ -52,6 +53,8 @@ export async function putVideoOnSale(context, upload) {
   let video;
   try {
     video = await inspectVideo((range) => fileStore.read(key, range), upload.size);
+    // The copy can take minutes.
+    await requireNoOtherVideo(context.db, upload);
   } catch (error) {
     await fileStore.remove(key);
     throw error;

@@ -7,7 +7,7 @@ import { DAY } from "../../domain/time.js";
 import { dataOf, requireData } from "../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { requireEmblemTarget, showEmblem } from "./emblems.js";
-import { requireMediaOwner, requireNoVideo } from "./matchMedia.js";
+import { requireMediaOwner, requireNoOtherVideo } from "./matchMedia.js";
 import { putPhotoOnSale, putVideoOnSale } from "./putOnSale.js";
 import { incomingKeyOf, uploadRef } from "./references.js";
 
@@ -24,7 +24,7 @@ async function requireTarget(db, upload) {
   const { kind, targetId, ownerId } = upload;
   if (kind === "photo" || kind === "video") await requireMediaOwner(db, targetId, ownerId);
   else await requireEmblemTarget(db, upload);
-  if (kind === "video") await requireNoVideo(db, targetId);
+  if (kind === "video") await requireNoOtherVideo(db, upload);
 }
 
 function requireSameUpload(stored, asked) {
