@@ -41,6 +41,7 @@ export const previewFiles = {
   pickVideo: () => pick("video/*", false),
   convertPhoto: async (file) => file,
   upload: (file, url, options) => transfer("PUT", url, file.blob, options),
+  discard: (file) => URL.revokeObjectURL(file.uri),
   findDownload: (name) => downloads.get(name) ?? null,
   async download(url, name, options) {
     downloads.set(name, URL.createObjectURL(await transfer("GET", url, null, options)));

@@ -53,6 +53,12 @@ async function upload(file, url, { onProgress, signal } = {}) {
   if (status >= 300) throw new Error(`The file store answered ${status}.`);
 }
 
+/** Picking and converting leave copies in the app's cache, and a match's come to gigabytes. */
+function discard({ uri }) {
+  const copy = new File(uri);
+  if (copy.exists) copy.delete();
+}
+
 /** The address on this phone of a file that was downloaded before, or null. */
 function findDownload(name) {
   const file = new File(Paths.cache, name);
@@ -98,6 +104,7 @@ export const files = {
   pickVideo,
   convertPhoto,
   upload,
+  discard,
   findDownload,
   download,
   sharePhoto,

@@ -30,6 +30,7 @@ export function somePhoneFiles(library = {}) {
     pickVideo: pick,
     convertPhoto: async (file) => file,
     upload: (file, url) => transfer(url, { method: "PUT", bytes: library[file.name] }),
+    discard() {},
     findDownload: (name) => (downloads.has(name) ? name : null),
     async download(url, name) {
       downloads.set(name, await transfer(url));

@@ -33,7 +33,10 @@ export async function sendFile({ call, files }, upload, pickedFile, options) {
 
   const { url } = await call("media.startUpload", input);
   if (url) await transfer(files, file, url, options);
+  if (options?.signal.aborted) throw notPossibleNow("Il caricamento è stato annullato.");
 
   const timeout = isVideo ? FINISH_TIMEOUTS.video : FINISH_TIMEOUTS.picture;
   await call("media.finishUpload", { id: upload.id }, { timeout });
+  files.discard(pickedFile);
+  files.discard(file);
 }
