@@ -35,7 +35,7 @@ test("a file that is not a picture is named, and the others go on sale", async (
   await confirmConsentAndTap("Carica foto");
 
   await screen.findByRole("checkbox", { name: "Foto 2" });
-  expect(screen.getByText("File caricati: 2 di 3")).toBeOnTheScreen();
+  expect(screen.getByText("Caricati 2 di 3")).toBeOnTheScreen();
   expect(screen.getByText("distinta.jpg")).toBeOnTheScreen();
   expect(screen.getByText("Il file non è una foto JPEG, PNG o WebP.")).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test("a video whose upload was cut off goes on sale at the retry", async () => {
   const { home, files } = await anEditorsPhoneWith({ "partita.mp4": CLIP });
   jest.spyOn(files, "upload").mockRejectedValueOnce(new Error("The connection was lost."));
   await openUploads(home);
-  await confirmConsentAndTap("Carica il video");
+  await confirmConsentAndTap("Carica video");
   await screen.findByText(/^Il caricamento si è interrotto/);
 
   await tap("Riprova partita.mp4");

@@ -35,11 +35,14 @@ export function AddMediaCard({ picking, hasVideo }) {
         </Stack>
         {!hasVideo && (
           <Stack grow>
-            <Button variant="secondary" label="Carica il video" {...pickButtonProps("video")} />
+            <Button variant="secondary" label="Carica video" {...pickButtonProps("video")} />
           </Stack>
         )}
       </Row>
-      <Text variant="meta">Vanno subito in vendita. Foto fino a 50 MB, un video fino a 5 GB.</Text>
+      <Text variant="meta">
+        Vanno subito in vendita. Foto fino a 50 MB, video fino a 5 GB. Togliamo la posizione GPS
+        dalle foto, ma non dal video.
+      </Text>
       <ErrorNotice error={picking.error} />
     </Card>
   );

@@ -79,7 +79,7 @@ export function UploadsCard({ uploads, queue }) {
       <Row>
         <Stack grow>
           <Text variant="cardTitle" role="heading">
-            {`File caricati: ${withStatus("done").length} di ${uploads.length}`}
+            {`Caricati ${withStatus("done").length} di ${uploads.length}`}
           </Text>
         </Stack>
         {isSending ? (
