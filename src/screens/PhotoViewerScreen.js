@@ -10,13 +10,15 @@ import { useMatchPhotos, useOwnedMedia } from "../features/media/useMatchMedia.j
 
 /** Shows a match's gallery, or only the `boughtPhotos` that My Media hands over. */
 export default function PhotoViewerScreen({ route }) {
-  const { matchId, mediaId, boughtPhotos } = route.params;
+  const { matchId, firstIndex, boughtPhotos } = route.params;
   const gallery = useMatchPhotos(matchId, { enabled: !boughtPhotos });
   const owned = useOwnedMedia(matchId);
-  const [shownId, setShownId] = useState(mediaId);
+  // The pager keeps its place when the gallery changes, so the buttons go by place too.
+  const [turnedTo, setTurnedTo] = useState(firstIndex);
 
   const photos = boughtPhotos ?? gallery.data ?? [];
-  const photo = photos.find(({ id }) => id === shownId) ?? photos[0];
+  const index = Math.min(turnedTo, photos.length - 1);
+  const photo = photos[index];
   if (!photo) {
     return (
       <Page title="Foto">
@@ -31,7 +33,6 @@ export default function PhotoViewerScreen({ route }) {
     if (!boughtPhotos && gallery.hasNextPage && !gallery.isFetching) gallery.fetchNextPage();
   }
 
-  const index = photos.indexOf(photo);
   const Actions = boughtPhotos || owned.ids.has(photo.id) ? BoughtPhotoActions : BuyPhotoButton;
   return (
     <Page
@@ -39,12 +40,7 @@ export default function PhotoViewerScreen({ route }) {
       subtitle={`Originale ${describeItem(photo)}`}
       footer={<Actions key={photo.id} photo={photo} />}
     >
-      <PhotoPager
-        photos={photos}
-        index={index}
-        onTurn={({ id }) => setShownId(id)}
-        onEndReached={readNextPage}
-      />
+      <PhotoPager photos={photos} index={index} onTurn={setTurnedTo} onEndReached={readNextPage} />
     </Page>
   );
 }

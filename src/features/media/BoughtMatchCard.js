@@ -13,8 +13,8 @@ export function BoughtMatchCard({ group }) {
   const navigation = useNavigation();
   const { id: matchId, match, photos, videos } = group;
 
-  function openPhoto(photo) {
-    navigation.navigate("PhotoViewer", { matchId, mediaId: photo.id, boughtPhotos: photos });
+  function openPhoto(index) {
+    navigation.navigate("PhotoViewer", { matchId, firstIndex: index, boughtPhotos: photos });
   }
 
   return (
@@ -35,7 +35,7 @@ export function BoughtMatchCard({ group }) {
       {photos.map((photo, index) => (
         <Fragment key={photo.id}>
           <Divider />
-          <BoughtPhotoRow photo={photo} number={index + 1} onOpen={() => openPhoto(photo)} />
+          <BoughtPhotoRow photo={photo} number={index + 1} onOpen={() => openPhoto(index)} />
         </Fragment>
       ))}
     </Card>

@@ -8,7 +8,7 @@ const [SINGLE_PHOTO] = PHOTO_PACKS;
 export function BuyPhotoButton({ photo }) {
   const navigation = useNavigation();
   const { price, canBuy } = useOffer(SINGLE_PHOTO);
-  const choice = { matchId: photo.matchId, productId: SINGLE_PHOTO.id, photos: [photo] };
+  const choice = { matchId: photo.matchId, productId: SINGLE_PHOTO.id, mediaIds: [photo.id] };
   return (
     <Button
       label={price ? `Acquista questa foto · ${price}` : "Acquista questa foto"}

@@ -14,11 +14,12 @@ export function MediaTab({ match, header }) {
   const photos = useMatchPhotos(match.id);
   const videoOnSale = useMatchVideo(match.id);
   const owned = useOwnedMedia(match.id);
-  const video = videoOnSale.data ?? owned.items.find((item) => item.kind === "video");
+  // Whoever bought the video is not asked to pay again when the editor replaces it.
+  const video = owned.items.find((item) => item.kind === "video") ?? videoOnSale.data;
   const hasOffers = Boolean(videoOnSale.data) || photos.data?.length > 0;
 
-  function openPhoto(photo) {
-    navigation.navigate("PhotoViewer", { matchId: match.id, mediaId: photo.id });
+  function openPhoto(photo, index) {
+    navigation.navigate("PhotoViewer", { matchId: match.id, firstIndex: index });
   }
 
   return (

@@ -11,7 +11,7 @@ import { useIsOffline } from "../../hooks/useConnection.js";
 import { colors, radius, space, tint } from "../../theme/tokens.js";
 import { UNKNOWN } from "../../utils/numbers.js";
 import { useStorePrices } from "../billing/useStorePrices.js";
-import { productLabelOf } from "./labels.js";
+import { packLabelOf } from "./labels.js";
 import { VideoRow, WatchButton } from "./VideoRow.js";
 
 /** A product's store price, and whether it can be bought at this moment. */
@@ -42,7 +42,7 @@ function OfferButton({ matchId, product }) {
   const navigation = useNavigation();
   const { price, canBuy } = useOffer(product);
   const isPack = product.kind === "photo";
-  const action = isPack ? `Acquista ${productLabelOf(product)}` : "Acquista il video";
+  const action = isPack ? `Acquista ${packLabelOf(product)}` : "Acquista il video";
   return (
     <Touchable
       label={price ? `${action} a ${price}` : action}
@@ -50,7 +50,7 @@ function OfferButton({ matchId, product }) {
       onPress={() => navigation.navigate("Purchase", { matchId, productId: product.id })}
       style={[styles.offer, isPack && styles.pack]}
     >
-      {isPack && <Text variant="strong">{productLabelOf(product)}</Text>}
+      {isPack && <Text variant="strong">{packLabelOf(product)}</Text>}
       <Text variant="smallFigure" color={colors.cyan}>
         {price ?? UNKNOWN}
       </Text>

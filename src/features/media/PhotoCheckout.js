@@ -6,37 +6,39 @@ import { Segments } from "../../components/Segments.js";
 import { useToast } from "../../components/Toast.js";
 import { useStorePrices } from "../billing/useStorePrices.js";
 import { ChosenPhotos } from "./ChosenPhotos.js";
-import { productLabelOf } from "./labels.js";
+import { packLabelOf } from "./labels.js";
 import { PayButton } from "./PayButton.js";
 import { PhotoGrid } from "./PhotoGrid.js";
-import { countLeftToBuy, useMatchPhotos, useOwnedMedia } from "./useMatchMedia.js";
+import { countLeftToBuy, useMatchPhotos } from "./useMatchMedia.js";
 
 function PackSegments({ pack, countLeft, onChange }) {
   const { data: prices } = useStorePrices();
   const packs = PHOTO_PACKS.filter((option) => option === pack || option.count <= countLeft);
   const options = packs.map((option) => ({
     value: option.id,
-    label: [productLabelOf(option), prices?.[option.id]].filter(Boolean).join(" · "),
+    label: [packLabelOf(option), prices?.[option.id]].filter(Boolean).join(" · "),
   }));
   return (
     <Segments options={options} value={pack.id} onChange={(id) => onChange(consumableOf(id))} />
   );
 }
 
-export function PhotoCheckout({ matchId, firstPack, firstPhotos = [], buying }) {
+export function PhotoCheckout({ matchId, firstPack, firstIds = [], owned, buying }) {
   const toast = useToast();
   const photos = useMatchPhotos(matchId);
-  const owned = useOwnedMedia(matchId);
   const [pack, setPack] = useState(firstPack);
-  const [picked, setPicked] = useState(firstPhotos);
-  const chosen = picked.filter((photo) => !owned.ids.has(photo.id)).slice(0, pack.count);
+  const [pickedIds, setPickedIds] = useState(firstIds);
+  const chosen = pickedIds
+    .map((id) => photos.data?.find((photo) => photo.id === id))
+    .filter((photo) => photo && !owned.ids.has(photo.id))
+    .slice(0, pack.count);
   const chosenIds = chosen.map((photo) => photo.id);
 
-  function toggle(photo) {
+  function toggle({ id }) {
     if (buying.isPending) return;
-    if (chosenIds.includes(photo.id)) setPicked(chosen.filter(({ id }) => id !== photo.id));
-    else if (chosen.length < pack.count) setPicked([...chosen, photo]);
-    else if (pack.count === 1) setPicked([photo]);
+    if (chosenIds.includes(id)) setPickedIds(chosenIds.filter((other) => other !== id));
+    else if (chosen.length < pack.count) setPickedIds([...chosenIds, id]);
+    else if (pack.count === 1) setPickedIds([id]);
     else toast(`Hai già scelto ${pack.count} foto: togline una per cambiarla.`, "info");
   }
 

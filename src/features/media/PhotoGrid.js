@@ -1,3 +1,4 @@
+import { useCallback, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "../../components/Icon.js";
 import { Pill } from "../../components/Pill.js";
@@ -24,7 +25,7 @@ function Tick({ isChosen }) {
   );
 }
 
-function Tile({ photo, number, size, isOwned, isChosen, onPress }) {
+function Tile({ url, number, size, isOwned, isChosen, onPress }) {
   const isChoosing = isChosen !== undefined;
   return (
     <Touchable
@@ -32,35 +33,48 @@ function Tile({ photo, number, size, isOwned, isChosen, onPress }) {
       label={isOwned ? `Foto ${number}, acquistata` : `Foto ${number}`}
       aria-checked={isChosen}
       disabled={isChoosing && isOwned}
-      onPress={() => onPress(photo)}
+      onPress={onPress}
     >
-      <Thumbnail url={photo.thumbnailUrl} size={size} />
+      <Thumbnail url={url} size={size} />
       {isOwned && <Pill label="Tua" icon="checkmark" color={colors.green} style={styles.owned} />}
       {isChoosing && !isOwned && <Tick isChosen={isChosen} />}
     </Touchable>
   );
 }
 
-/** A QueryList of photos, three across. With `chosenIds` each photo is a checkbox. */
-export function PhotoGrid({ ownedIds, chosenIds, onPress, ...list }) {
+// Tiles are drawn ahead of the screen, so that a flick runs on, but download nothing until seen.
+function useSeenIds() {
+  const [seenIds, setSeenIds] = useState(new Set());
+  const noteSeen = useCallback(({ viewableItems }) => {
+    setSeenIds((ids) => new Set([...ids, ...viewableItems.map(({ item }) => item.id)]));
+  }, []);
+  return { seenIds, noteSeen };
+}
+
+/**
+ * A QueryList of photos, three across, which calls `onPress(photo, index)`. With `chosenIds` each
+ * photo is a checkbox. `loadsAhead` also downloads the next screenful, for whoever checks them all.
+ */
+export function PhotoGrid({ ownedIds, chosenIds, loadsAhead, onPress, ...list }) {
   const { width } = useWindowDimensions();
+  const { seenIds, noteSeen } = useSeenIds();
   const size = (width - 2 * space.gutter - (COLUMNS - 1) * GAP) / COLUMNS;
   return (
     <QueryList
       numColumns={COLUMNS}
       columnWrapperStyle={styles.row}
       ItemSeparatorComponent={RowGap}
-      // Each row that is rendered downloads its pictures, so few are kept beyond the screen.
-      initialNumToRender={2}
-      windowSize={1.5}
+      initialNumToRender={4}
+      windowSize={3}
+      onViewableItemsChanged={noteSeen}
       renderItem={({ item, index }) => (
         <Tile
-          photo={item}
+          url={loadsAhead || seenIds.has(item.id) ? item.thumbnailUrl : null}
           number={index + 1}
           size={size}
           isOwned={ownedIds?.has(item.id) ?? false}
           isChosen={chosenIds?.includes(item.id)}
-          onPress={onPress}
+          onPress={() => onPress(item, index)}
         />
       )}
       {...list}

@@ -34,14 +34,14 @@ export function PhotoPager({ photos, index, onTurn, onEndReached }) {
   const [height, setHeight] = useState(0);
   const [firstIndex] = useState(index);
 
-  function followScroll({ nativeEvent }) {
-    const shown = photos[Math.round(nativeEvent.contentOffset.x / width)];
-    if (shown) onTurn(shown);
+  function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    const shownIndex = Math.round(contentOffset.x / layoutMeasurement.width);
+    if (photos[shownIndex]) onTurn(shownIndex);
   }
 
   function turnTo(newIndex) {
     list.current.scrollToIndex({ index: newIndex, animated: false });
-    onTurn(photos[newIndex]);
+    onTurn(newIndex);
   }
 
   return (

@@ -31,7 +31,7 @@ export function VideoCheckout({ matchId, buying }) {
             <ListRow
               icon="play-forward-outline"
               title="Vai dritto all'azione"
-              subtitle="Avanti e indietro, anche a schermo intero"
+              subtitle="In streaming, anche a schermo intero"
             />
             <Divider />
             <ListRow

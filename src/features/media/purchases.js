@@ -7,7 +7,13 @@ export function ownedItemsOf(purchases) {
   return [...itemsById.values()].sort((first, second) => first.createdAt - second.createdAt);
 }
 
-export function isPhoto(item) {
+/** Whether the mutation of `useBuyMedia` got its items, at once or by a later confirmation. */
+export function isDelivered({ data, error, variables }, ownedIds) {
+  const wasLeftOpen = data === "pending" || error?.code === "unconfirmed";
+  return wasLeftOpen ? variables.mediaIds.every((id) => ownedIds.has(id)) : data === "granted";
+}
+
+function isPhoto(item) {
   return item.kind === "photo";
 }
 

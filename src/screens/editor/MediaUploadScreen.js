@@ -69,6 +69,7 @@ export default function MediaUploadScreen({ route }) {
       <PhotoGrid
         query={photos}
         chosenIds={chosenIds}
+        loadsAhead
         onPress={toggle}
         header={header}
         empty={NO_PHOTOS}
