@@ -28,18 +28,23 @@ function printWelcome({ previewUrl, phoneHost, logFile }) {
   }
 }
 
+async function startFilledEmulators(host) {
+  const emulators = await startEmulators(DEV_SUITE, { host });
+  console.log("Filling the emulators with demo data…");
+  await fillWithDemoData(DEV_SUITE);
+  return emulators;
+}
+
 await runCommand(async () => {
   const { values } = parseArgs({ options: { phone: { type: "boolean" } } });
   const phoneHost = values.phone ? networkAddress() : undefined;
   // The file stand-in signs addresses that the phone must be able to reach.
   process.env.STAND_INS_PUBLIC_HOST = phoneHost ?? LOOPBACK;
 
-  console.log("Starting the emulators…");
-  const emulators = await startEmulators(DEV_SUITE, { host: phoneHost ? "0.0.0.0" : LOOPBACK });
-  console.log("Filling them with demo data, and starting Expo…");
-  const [expo] = await Promise.all([
+  console.log("Starting the emulators and Expo…");
+  const [emulators, expo] = await Promise.all([
+    startFilledEmulators(phoneHost ? "0.0.0.0" : LOOPBACK),
     startExpo(DEV_SUITE, { phoneHost }),
-    fillWithDemoData(DEV_SUITE),
   ]);
   reloadFunctionsOnChange();
   printWelcome({ previewUrl: expo.previewUrl, phoneHost, logFile: emulators.logFile });

@@ -1,17 +1,13 @@
-import { dayOf } from "../../functions/domain/time.js";
-
-/** The reporter gets the last of today's matches, and the next Under 17 one. */
-export async function addDemoCoverage({ context, region, users: { desk, reporter } }) {
-  const day = dayOf(context.now());
-  const matches = region.matches
+/** The reporter gets the next match to kick off, and the next Under 17 one. */
+export async function addDemoCoverage({ region, users: { desk, reporter } }) {
+  const upcoming = region.matches
     .map(({ match }) => match)
-    .filter((match) => match.competition.liveCovered)
+    .filter((match) => match.competition.liveCovered && match.status === "scheduled")
     .sort((first, second) => first.kickoff - second.kickoff);
-  const latest = matches.findLast((match) => match.day <= day);
-  const next = matches.find((match) => match.day > day && match.competition.category === "u17");
+  const nextUnder17 = upcoming.find((match) => match.competition.category === "u17");
 
   const assignees = { ownerId: reporter.id, reportOwnerId: reporter.id };
-  for (const match of [latest, next]) {
+  for (const match of [upcoming[0], nextUnder17]) {
     await desk.call("newsroom.assignMatch", { matchId: match.id, assignees });
   }
 }

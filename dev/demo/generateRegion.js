@@ -6,15 +6,8 @@ import {
 import { matchWith, newMatch } from "../../functions/domain/match/fixture.js";
 import { newPlayer, playerWith } from "../../functions/domain/player.js";
 import { newTeam, teamWith } from "../../functions/domain/team.js";
-import {
-  addDays,
-  dayOf,
-  MINUTE,
-  mondayOf,
-  seasonOf,
-  seasonStartingIn,
-  timeOf,
-} from "../../functions/domain/time.js";
+import { seasonStartingIn } from "../../functions/domain/time.js";
+import { firstYearOfSeasonAt, kickoffOfFixture } from "./kickoffs.js";
 import { clubNumber, FIRST_NAMES, LAST_NAMES, somePersonName } from "./names.js";
 import { playMatch } from "./playMatch.js";
 import { createRandom } from "./random.js";
@@ -28,30 +21,23 @@ const STRENGTHS = {
   MF: ["Visione di gioco", "Inserimenti", "Resistenza", "Tiro da fuori"],
   FW: ["Fiuto del gol", "Dribbling", "Velocità", "Protezione della palla"],
 };
-// Today's matches kicked off this many minutes ago: two are live, one is over and one is to come.
-const MINUTES_SINCE_KICKOFF = [72, 25, 170, -120];
-const SHARE_OF_SEASON_PLAYED = 0.65;
-
-function kickoffOfFixture({ league, seasonsAgo, round, roundCount, slot, now }) {
-  const currentRound = Math.floor(roundCount * SHARE_OF_SEASON_PLAYED);
-  if (seasonsAgo === 0 && round === currentRound && league.liveCovered) {
-    const kickoff = now - MINUTES_SINCE_KICKOFF[slot % MINUTES_SINCE_KICKOFF.length] * MINUTE;
-    return { day: dayOf(kickoff), time: timeOf(kickoff) };
-  }
-  const lastSunday = addDays(mondayOf(dayOf(now)), -1);
-  const weeksFromLastSunday = round - currentRound + 1 - 52 * seasonsAgo;
-  const time = league.category in AGE_BY_CATEGORY ? "10:30" : "14:30";
-  return { day: addDays(lastSunday, 7 * weeksFromLastSunday), time };
-}
 
 /**
  * An invented region, made by the same domain functions as a real one. Each league is
  * `{ id, name, category, liveCovered, teamCount, firstClub }`, with any other field of a
  * competition; leagues with the same `firstClub` are sides of the same clubs, and their boys move
- * up a category each season. One that is `resultsOnly` has scorers but no line-ups.
- * Matches are `{ match, sheet }`.
+ * up a category each season. One that is `resultsOnly` has scorers but no line-ups; past seasons
+ * have line-ups on one matchday in `pastLineupsEvery`. Matches are `{ match, sheet }`.
  */
-export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squadSize = 18 }) {
+export function generateRegion({
+  seed,
+  now,
+  ownerId,
+  leagues,
+  seasonCount,
+  squadSize = 18,
+  pastLineupsEvery = 1,
+}) {
   const random = createRandom(seed);
   const teams = new Map();
   const squads = new Map();
@@ -90,7 +76,7 @@ export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squad
   }
 
   function addSeason(league, seasonsAgo) {
-    const year = parseInt(seasonOf(now), 10) - seasonsAgo;
+    const year = firstYearOfSeasonAt(now) - seasonsAgo;
     const id = `${league.id}-${year}`;
     const entrants = Array.from({ length: league.teamCount }, (_, index) => {
       const team = teamOf(league.firstClub + index, league.category);
@@ -99,7 +85,9 @@ export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squad
     });
     const entrantTeams = entrants.map(({ team }) => team);
     const teamIds = entrantTeams.map((team) => team.id);
-    const fields = competitionSchema.parse({ ...league, season: seasonStartingIn(year), teamIds });
+    const penalties = seasonsAgo === 0 ? league.penalties : [];
+    const season = seasonStartingIn(year);
+    const fields = competitionSchema.parse({ ...league, season, teamIds, penalties });
     const competition = competitionWith(
       { ...newCompetition(id, ownerId), seriesId: league.id },
       fields,
@@ -107,8 +95,11 @@ export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squad
     );
     competitions.push(competition);
 
+    // Leagues that kick off together would all show the same minute.
+    const minutesLate = leagues.indexOf(league) % 10;
     const rounds = doubleRoundRobin(entrants);
     for (const [round, pairs] of rounds.entries()) {
+      const resultsOnly = league.resultsOnly || (seasonsAgo > 0 && round % pastLineupsEvery > 0);
       for (const [slot, [home, away]] of pairs.entries()) {
         const fixture = {
           competitionId: id,
@@ -123,13 +114,8 @@ export function generateRegion({ seed, now, ownerId, leagues, seasonCount, squad
           fixture,
           competition,
         );
-        matches.push(
-          playMatch(
-            match,
-            { home: home.squad, away: away.squad },
-            { random, now, resultsOnly: league.resultsOnly },
-          ),
-        );
+        const playing = { home: home.squad, away: away.squad };
+        matches.push(playMatch(match, playing, { random, now, resultsOnly, minutesLate }));
       }
     }
   }

@@ -72,6 +72,8 @@ export async function fillWithDemoData(suite) {
       ownerId: users.desk.id,
       leagues: LEAGUES,
       seasonCount: 3,
+      // Line-ups are most of the time that a start takes.
+      pastLineupsEvery: 3,
     });
     await storeRegion(context.db, region);
 

@@ -9,6 +9,7 @@ import { MINUTE } from "../../functions/domain/time.js";
 import { somePersonName } from "./names.js";
 
 const INTERVAL = 15;
+const RESULT_COMES_AFTER = 150 * MINUTE;
 // Shirt numbers, each as often as its wearer scores.
 const SCORING_SHIRTS = [9, 9, 9, 9, 11, 11, 11, 10, 10, 7, 7, 8, 6, 5];
 
@@ -61,11 +62,11 @@ function planSide(squad, teamId, matchLength, random) {
   return { players, events: events.map((event) => ({ ...event, teamId })) };
 }
 
-function liveCommands({ kickoff, competition }, events) {
+function liveCommands({ kickoff, competition }, events, minutesLate) {
   const half = competition.matchLength / 2;
-  const after = (minutes) => kickoff + minutes * MINUTE;
+  const after = (minutes) => kickoff + (minutesLate + minutes) * MINUTE;
   const commands = [
-    { type: "start", at: kickoff },
+    { type: "start", at: after(0) },
     { type: "endFirstHalf", at: after(half + 1) },
     { type: "startSecondHalf", at: after(half + INTERVAL) },
     { type: "finish", at: after(2 * half + INTERVAL + 4) },
@@ -84,7 +85,7 @@ function afterTheFactCommands({ kickoff }, events) {
     ...events.map((event) => ({ type: "addEvent", event })),
     { type: "close" },
   ];
-  return commands.map((command) => ({ ...command, at: kickoff + 150 * MINUTE }));
+  return commands.map((command) => ({ ...command, at: kickoff + RESULT_COMES_AFTER }));
 }
 
 function withRatings(state, random) {
@@ -99,7 +100,7 @@ function withRatings(state, random) {
   return recount(withSheet(state, { ratings: Object.fromEntries(ratings) }));
 }
 
-function coveredCommands(match, plans, { squads, random }) {
+function coveredCommands(match, plans, { squads, random, minutesLate }) {
   const events = plans.flatMap((plan) => plan.events);
   return [
     ...plans.map(({ side, players }) => ({
@@ -108,7 +109,9 @@ function coveredCommands(match, plans, { squads, random }) {
       lineup: { players, coach: squads[side].coach },
     })),
     { type: "setReferee", referee: somePersonName(random) },
-    ...(match.competition.liveCovered ? liveCommands : afterTheFactCommands)(match, events),
+    ...(match.competition.liveCovered
+      ? liveCommands(match, events, minutesLate)
+      : afterTheFactCommands(match, events)),
   ];
 }
 
@@ -120,12 +123,13 @@ function resultCommands(match, plans) {
       homeScore: home.length,
       awayScore: away.length,
       scorers: { home, away },
+      at: match.kickoff + RESULT_COMES_AFTER,
     },
   ];
 }
 
 /** A match as far as it has got by `now`, played through the commands that an editor sends. */
-export function playMatch(match, squads, { random, now, resultsOnly }) {
+export function playMatch(match, squads, { random, now, resultsOnly, minutesLate }) {
   let state = { match, sheet: EMPTY_SHEET };
   if (match.kickoff > now) return state;
 
@@ -134,10 +138,10 @@ export function playMatch(match, squads, { random, now, resultsOnly }) {
     side,
     ...planSide(squads[side].players, teamIdOn(match, side), matchLength, random),
   }));
-  const commands = (resultsOnly ? resultCommands : coveredCommands)(match, plans, {
-    squads,
-    random,
-  })
+  const planned = resultsOnly
+    ? resultCommands(match, plans)
+    : coveredCommands(match, plans, { squads, random, minutesLate });
+  const commands = planned
     .map((command, index) =>
       commandSchema.parse({ id: `command-${index}`, at: match.kickoff, ...command }),
     )
