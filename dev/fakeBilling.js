@@ -8,6 +8,7 @@ import { STORE_NAME, storeClientOf, transactionOf } from "./standIns/store/store
 const SHOPPER_KEY = "standInShopper";
 
 const formatPrice = (amount) => `${formatDecimal(amount, 2)} €`;
+const areAlike = (first, second) => first === second || (isPlan(first) && isPlan(second));
 const isRunningPlan = ({ productId, state }) => isPlan(productId) && givesAccess(state);
 const isUnfinished = ({ isFinished, state }) =>
   !isFinished && (state === "pending" || givesAccess(state));
@@ -52,7 +53,9 @@ export function createFakeBilling({ url, storage }) {
     const [prices, purchases] = await Promise.all([ask("/prices"), listPurchases()]);
     const held = purchases.filter((bought) => isRunningPlan(bought) || isUnfinished(bought));
     if (!prices[productId]) throw billingError("notOnSale");
-    if (held.some((bought) => bought.productId === productId)) throw billingError("alreadyOwned");
+    if (held.some((bought) => areAlike(bought.productId, productId))) {
+      throw billingError("alreadyOwned");
+    }
   }
 
   const billing = {
