@@ -123,6 +123,22 @@ test("the match log tells each match's minutes, and opens it", async () => {
   expect(await screen.findByRole("tab", { name: "Tabellino" })).toBeOnTheScreen();
 });
 
+test("a player's mentions go on past the latest ten", async () => {
+  for (let number = 1; number <= 11; number += 1) {
+    const id = `${strikerId}-${number}`;
+    const article = { kind: "gemme", title: `Ritratto ${number}`, excerpt: "Un talento." };
+    await backend.db
+      .doc(`columns/${id}`)
+      .set({ id, ...article, playerIds: [strikerId], publishedAt: number });
+  }
+  await openStriker();
+
+  await tap("Citazioni", "tab");
+  await tap("Mostra altre");
+
+  expect(await screen.findByText("Ritratto 1")).toBeOnTheScreen();
+});
+
 test("a second player, found by search, is compared side by side and on the radar", async () => {
   await openStriker(subscriber);
 
