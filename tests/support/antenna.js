@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
+import { trackListeners } from "./leftListeners.js";
 
 /**
  * Relays a phone's connections to the emulators, so that a test can really cut them. The signal is
@@ -12,6 +13,7 @@ export async function anAntenna(emulatorPorts) {
   const sockets = new Set();
   const listeners = new Set();
   const servers = [];
+  const firestoreListeners = trackListeners();
 
   function keep(socket) {
     sockets.add(socket);
@@ -25,6 +27,7 @@ export async function anAntenna(emulatorPorts) {
 
     const serverSide = keep(connect(port, LOOPBACK));
     phoneSide.on("close", () => serverSide.destroy()).pipe(serverSide);
+    phoneSide.on("data", firestoreListeners.note);
     const losesReply = signal === "oneWay" && port === emulatorPorts.functions;
     if (losesReply) serverSide.once("data", () => phoneSide.destroy());
     else serverSide.pipe(phoneSide);
@@ -55,5 +58,11 @@ export async function anAntenna(emulatorPorts) {
     for (const socket of sockets) socket.destroy();
   }
 
-  return { ports, network: { addEventListener }, setSignal, close };
+  return {
+    ports,
+    network: { addEventListener },
+    setSignal,
+    close,
+    removeListeners: firestoreListeners.removeAll,
+  };
 }
