@@ -101,9 +101,27 @@ service cloud.firestore {
           && token.matches('[A-Za-z0-9_:.-]{16,1000}');
       }
 
-      allow get, delete: if isUser(resource.data.userId);
+      // The server deletes a token, together with its place in its account's list.
+      allow get: if isUser(resource.data.userId);
       allow create: if isOwnPhone(request.resource.data);
-      allow update: if isUser(resource.data.userId) && isOwnPhone(request.resource.data);
+      allow update: if isOwnPhone(request.resource.data) && keeps('userId') && keeps('platform');
+    }
+
+    match /phoneLists/{userId} {
+      function holdsToken(phone) {
+        let held = getAfter(/databases/$(database)/documents/pushTokens/$(phone.token)).data;
+        return held.userId == userId && phone == { 'token': phone.token, 'platform': held.platform };
+      }
+
+      function addsOnlyOwnPhone(phones) {
+        let listed = resource == null ? [] : resource.data.phones;
+        let last = phones[phones.size() - 1];
+        return phones == listed || (phones == listed.concat([last]) && holdsToken(last));
+      }
+
+      allow create, update: if isUser(userId) && hasExactly(['phones'])
+        && request.resource.data.phones.size() <= 50
+        && addsOnlyOwnPhone(request.resource.data.phones);
     }
   }
 }

@@ -1,3 +1,4 @@
+import { FieldValue } from "firebase-admin/firestore";
 import { followIdOf, newFollow } from "../functions/domain/follow.js";
 
 /** Stores a follow as the reader's phone would. `targetId` is the id of the target's document. */
@@ -6,4 +7,12 @@ export async function storeFollow({ db, now }, { userId, targetType, targetId, n
   const follow = newFollow({ userId, targetType, target, now: now() });
   const switches = { ...follow.notify, ...notify };
   await db.doc(`follows/${followIdOf(follow)}`).set({ ...follow, notify: switches });
+}
+
+/** Adds to a batch what a phone writes to attach itself to an account, and gives the batch. */
+export function writePhone(db, batch, { userId, token, platform = "android" }) {
+  const phones = FieldValue.arrayUnion({ token, platform });
+  return batch
+    .set(db.doc(`pushTokens/${token}`), { userId, platform })
+    .set(db.doc(`phoneLists/${userId}`), { phones }, { merge: true });
 }

@@ -3,6 +3,7 @@ import { FOLLOWS_PER_PAGE } from "../../functions/features/alerts/audience.js";
 import { resumeAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { takeTurn } from "../../functions/features/alerts/turns.js";
 import { aMatchDay } from "../support/alerts.js";
+import { attachPhone } from "../support/follows.js";
 import { anEvent } from "../support/league.js";
 
 // With two follows each, one fan's follows fall on both sides of the first page's end.
@@ -102,11 +103,24 @@ test("an alert that has waited for hours is dropped", async () => {
   expect(await day.readEvents()).toEqual([]);
 });
 
-test("a dead token is forgotten", async () => {
-  const { token } = await day.aFan(["team", day.Aurora]);
-  day.pushSender.dead.add(token);
+test("each phone of a follower is reached", async () => {
+  const fan = await day.aFan(["team", day.Aurora]);
+  await attachPhone(day.server, fan, "tablet");
 
   await day.fire(goalEvent);
 
-  expect(await day.server.read(`pushTokens/${token}`)).toBeUndefined();
+  expect(reachedTokens()).toEqual([fan.token, "tablet"]);
+});
+
+test("a dead token is forgotten, and its account's other phone is kept", async () => {
+  const fan = await day.aFan(["team", day.Aurora]);
+  await attachPhone(day.server, fan, "tablet");
+  day.pushSender.dead.add(fan.token);
+
+  await day.fire(goalEvent);
+
+  expect(await day.server.read(`pushTokens/${fan.token}`)).toBeUndefined();
+  expect(await day.server.read(`phoneLists/${fan.id}`)).toEqual({
+    phones: [{ token: "tablet", platform: "android" }],
+  });
 });

@@ -2,7 +2,7 @@ import { standInsUrlOf, TEST_SUITE } from "../../dev/emulators/suites.js";
 import { aShopper } from "../../dev/standIns/store/shopper.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { aMatchDay } from "../support/alerts.js";
-import { follow, publishColumn, publishReport } from "../support/follows.js";
+import { attachPhone, follow, publishColumn, publishReport } from "../support/follows.js";
 import { aLineup, anEvent } from "../support/league.js";
 import { aPhotoOnSale } from "../support/media.js";
 
@@ -30,7 +30,8 @@ async function followAndBuy(user) {
   await shopper.buy(user, "photos_1", orderId);
   await shopper.buy(user, "monthly");
   await follow(server, user, "team", day.Aurora);
-  await server.db.doc("pushTokens/phone").set({ userId: user.id, platform: "ios" });
+  await attachPhone(server, user, "phone");
+  await attachPhone(server, user, "tablet");
 }
 
 async function adopt(guest, reader) {

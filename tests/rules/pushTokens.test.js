@@ -1,9 +1,10 @@
-import { assertFails } from "@firebase/rules-unit-testing";
+import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { EVERYONE, withRules } from "../support/rules.js";
 
 const { as, store, whoMay } = withRules();
 
-const PATH = "pushTokens/installation:APA91-token_of_a_phone";
+const TOKEN = "installation:APA91-token_of_a_phone";
+const PATH = `pushTokens/${TOKEN}`;
 const PHONE = { userId: "reader", platform: "android" };
 
 test("any account can attach a phone", async () => {
@@ -19,11 +20,16 @@ test("nobody can attach a phone to another's account", async () => {
 test.each([
   ["read", (db) => db.doc(PATH).get()],
   ["claim", (db, userId) => db.doc(PATH).set({ ...PHONE, userId })],
-  ["delete", (db) => store(PATH, PHONE).then(() => db.doc(PATH).delete())],
 ])("only its owner can %s a token", async (_, attempt) => {
   await store(PATH, PHONE);
 
   expect(await whoMay(attempt)).toEqual(["reader"]);
+});
+
+test("only the server can delete a token", async () => {
+  await store(PATH, PHONE);
+
+  expect(await whoMay((db) => db.doc(PATH).delete())).toEqual([]);
 });
 
 test("nobody can list tokens", async () => {
@@ -53,5 +59,53 @@ describe.each([
     await store(PATH, PHONE);
 
     await assertFails(as.reader.doc(PATH).update(fields));
+  });
+});
+
+describe("an account's list of phones", () => {
+  const LIST_PATH = "phoneLists/reader";
+  const LISTED = { token: TOKEN, platform: "android" };
+  const TABLET = { token: "tablet", platform: "ios" };
+  const writeList = (db, phones) => db.doc(LIST_PATH).set({ phones });
+
+  beforeEach(() => store(PATH, PHONE));
+
+  test("can be written only by its owner", async () => {
+    expect(await whoMay((db) => writeList(db, [LISTED]))).toEqual(["reader"]);
+  });
+
+  test("can be read only by the server", async () => {
+    await store(LIST_PATH, { phones: [LISTED] });
+
+    expect(await whoMay((db) => db.doc(LIST_PATH).get())).toEqual([]);
+  });
+
+  test("takes a second phone", async () => {
+    await store(LIST_PATH, { phones: [TABLET] });
+
+    await assertSucceeds(writeList(as.reader, [TABLET, LISTED]));
+  });
+
+  test("takes no token that another account holds", async () => {
+    await store(PATH, { ...PHONE, userId: "guest" });
+
+    await assertFails(writeList(as.reader, [LISTED]));
+  });
+
+  test("takes no 51st phone", async () => {
+    const phones = Array(50).fill(TABLET);
+    await store(LIST_PATH, { phones });
+
+    await assertFails(writeList(as.reader, [...phones, LISTED]));
+  });
+
+  test.each([
+    ["a token that nobody holds", { phones: [TABLET] }],
+    ["another token before its own", { phones: [TABLET, LISTED] }],
+    ["another platform than its token's", { phones: [{ ...LISTED, platform: "ios" }] }],
+    ["an extra field on a phone", { phones: [{ ...LISTED, model: "Pixel" }] }],
+    ["an extra field", { phones: [LISTED], name: "Lia" }],
+  ])("is refused with %s", async (_, list) => {
+    await assertFails(as.reader.doc(LIST_PATH).set(list));
   });
 });

@@ -1,7 +1,8 @@
+import { writePhone } from "../../dev/follows.js";
 import { followIdOf, newFollow } from "../../functions/domain/follow.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { writeInBatches } from "../../functions/lib/documents.js";
-import { follow, kickoffIn } from "./follows.js";
+import { attachPhone, follow, kickoffIn } from "./follows.js";
 import { aLeague, aPlayer, randomId, send } from "./league.js";
 import { aServer } from "./server.js";
 
@@ -38,7 +39,7 @@ export async function aMatchDay() {
   async function aFan(...follows) {
     const id = randomId();
     const token = `phone-of-${id}`;
-    await db.doc(`pushTokens/${token}`).set({ userId: id, platform: "android" });
+    await attachPhone(server, { id }, token);
     for (const target of follows) await follow(server, { id }, ...target);
     const alerts = () => pushSender.deliveries.filter((delivery) => delivery.token === token);
     return { id, token, alerts, titles: () => alerts().map(({ title }) => title) };
@@ -50,7 +51,7 @@ export async function aMatchDay() {
     const { Aurora, Borgo } = league.teams;
 
     function storeFan(batch, userId) {
-      batch.set(db.doc(`pushTokens/${userId}`), { userId, platform: "ios" });
+      writePhone(db, batch, { userId, token: userId });
       for (const id of userId === userIds[0] ? [Aurora] : [Aurora, Borgo]) {
         const stored = newFollow({ userId, targetType: "team", target: { id }, now: 1 });
         batch.set(db.doc(`follows/${followIdOf(stored)}`), stored);

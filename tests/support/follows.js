@@ -1,10 +1,14 @@
-import { storeFollow } from "../../dev/follows.js";
+import { storeFollow, writePhone } from "../../dev/follows.js";
 import { dayOf, timeOf } from "../../functions/domain/time.js";
 import { randomId } from "./league.js";
 
 /** `project` is `aServer()` or `backend`. `notify` changes some of the default switches. */
 export function follow(project, user, targetType, targetId, notify) {
   return storeFollow(project.context, { userId: user.id, targetType, targetId, notify });
+}
+
+export function attachPhone({ db }, user, token) {
+  return writePhone(db, db.batch(), { userId: user.id, token }).commit();
 }
 
 /** The day and time of a fixture that starts so many milliseconds from now. */

@@ -1,5 +1,6 @@
 import { followIdOf } from "../../domain/follow.js";
 import { writeInBatches } from "../../lib/documents.js";
+import { forgetPhone } from "./phones.js";
 
 const MOVES_PER_BATCH = 200;
 
@@ -30,10 +31,7 @@ export async function eraseAccountData({ db }, userId) {
   await writeInBatches(db, follows, (batch, follow) => batch.delete(follow.ref));
 
   // A guest is erased while their phone attaches itself to the account that adopted them.
-  for (const { ref } of await readOwned(db, "pushTokens", userId)) {
-    await db.runTransaction(async (transaction) => {
-      const phone = await transaction.get(ref);
-      if (phone.get("userId") === userId) transaction.delete(ref);
-    });
+  for (const { id: token } of await readOwned(db, "pushTokens", userId)) {
+    await forgetPhone(db, token, { onlyOfUserId: userId });
   }
 }

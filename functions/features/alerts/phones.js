@@ -1,4 +1,5 @@
 import { parseInput, z } from "../../domain/schema.js";
+import { readAll } from "../../lib/documents.js";
 
 const TOKEN_MESSAGE = "Il codice di questo telefono non è valido.";
 
@@ -7,8 +8,40 @@ const inputSchema = z.object({
 });
 
 /** The token is the document's id, so it belongs to one account at a time. */
-export function phoneRef(db, token) {
+function tokenRef(db, token) {
   return db.collection("pushTokens").doc(token);
+}
+
+/** An account's phones once more, where they can be read by its id. */
+function phoneListRef(db, userId) {
+  return db.collection("phoneLists").doc(userId);
+}
+
+/** The `{ token, platform }` of every phone of these accounts, in one round trip. */
+export async function readPhonesOf(db, userIds) {
+  const references = userIds.map((userId) => phoneListRef(db, userId));
+  return (await readAll(db, references)).flatMap((list) => list?.phones ?? []);
+}
+
+/** Those of the phones that are still attached to an account. */
+export async function readAttachedPhones(db, tokens) {
+  const references = tokens.map((token) => tokenRef(db, token));
+  const attached = (await readAll(db, references)).filter(Boolean);
+  return attached.map(({ id, platform }) => ({ token: id, platform }));
+}
+
+/** Takes a phone from its account; with `onlyOfUserId`, from no other account than that. */
+export function forgetPhone(db, token, { onlyOfUserId } = {}) {
+  return db.runTransaction(async (transaction) => {
+    const userId = (await transaction.get(tokenRef(db, token))).get("userId");
+    if (!userId || (onlyOfUserId && onlyOfUserId !== userId)) return;
+
+    const list = await transaction.get(phoneListRef(db, userId));
+    const phones = (list.get("phones") ?? []).filter((phone) => phone.token !== token);
+    if (phones.length > 0) transaction.set(list.ref, { phones });
+    else transaction.delete(list.ref);
+    transaction.delete(tokenRef(db, token));
+  });
 }
 
 /**
@@ -17,5 +50,5 @@ export function phoneRef(db, token) {
  */
 export async function detachPhone({ db }, request) {
   const { token } = parseInput(inputSchema, request.data);
-  await phoneRef(db, token).delete();
+  await forgetPhone(db, token);
 }

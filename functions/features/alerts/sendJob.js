@@ -1,10 +1,12 @@
+import pMap from "p-map";
 import { alertIdOf, isWorthStarting, messageOfAlert } from "../../domain/alertMessages.js";
 import { HOUR } from "../../domain/time.js";
 import { matchRefs, stateFrom } from "../matches/changeMatch.js";
-import { readAudiencePage, readPhones } from "./audience.js";
-import { phoneRef } from "./phones.js";
+import { readAudiencePage } from "./audience.js";
+import { forgetPhone, readAttachedPhones } from "./phones.js";
 
 const JOB_LASTS = HOUR;
+const PHONES_FORGOTTEN_AT_ONCE = 20;
 
 async function readMessage({ db, now }, { matchId, alert, queuedAt }) {
   if (now() - queuedAt > JOB_LASTS) return null;
@@ -12,14 +14,13 @@ async function readMessage({ db, now }, { matchId, alert, queuedAt }) {
   return match.exists ? messageOfAlert(alert, stateFrom(match, sheet)) : null;
 }
 
-/** Gives the tokens to try again, and a batch that forgets the phones which are gone. */
-async function sendToPhones({ db, pushSender }, message, phones) {
-  const batch = db.batch();
-  if (phones.length === 0) return { batch, failedTokens: [] };
+async function sendToPhones({ pushSender }, message, phones) {
+  if (phones.length === 0) return { deadTokens: [], failedTokens: [] };
+  return pushSender.send(message, phones);
+}
 
-  const { deadTokens, failedTokens } = await pushSender.send(message, phones);
-  for (const token of deadTokens) batch.delete(phoneRef(db, token));
-  return { batch, failedTokens };
+function forgetPhones({ db }, tokens) {
+  return pMap(tokens, (token) => forgetPhone(db, token), { concurrency: PHONES_FORGOTTEN_AT_ONCE });
 }
 
 // Phones that failed get a job of their own, so one service's trouble does not hold up the other.
@@ -28,23 +29,27 @@ async function sendToFollowers(context, turn, job, message) {
   let cursor = afterUserId;
   while (cursor !== null) {
     const { phones, lastUserId } = await readAudiencePage(context.db, fields.alert, cursor);
-    const { batch, failedTokens } = await sendToPhones(context, message, phones);
+    const { deadTokens, failedTokens } = await sendToPhones(context, message, phones);
+    const batch = context.db.batch();
     if (failedTokens.length > 0) {
       batch.create(job.ref.parent.doc(), { ...fields, isStarted: true, failedTokens });
     }
     if (lastUserId === null) batch.delete(job.ref);
     else batch.update(job.ref, { afterUserId: lastUserId });
     await turn.save(batch);
+    await forgetPhones(context, deadTokens);
     cursor = lastUserId;
   }
 }
 
 async function sendAgain(context, turn, job, message) {
-  const phones = await readPhones(context.db, job.get("failedTokens"));
-  const { batch, failedTokens } = await sendToPhones(context, message, phones);
+  const phones = await readAttachedPhones(context.db, job.get("failedTokens"));
+  const { deadTokens, failedTokens } = await sendToPhones(context, message, phones);
+  const batch = context.db.batch();
   if (failedTokens.length === 0) batch.delete(job.ref);
   else batch.update(job.ref, { failedTokens });
   await turn.save(batch);
+  await forgetPhones(context, deadTokens);
 }
 
 /** Sends what is left of a job, given as its snapshot. A job is deleted once it is done. */

@@ -1,4 +1,4 @@
-import { doc, setDoc } from "firebase/firestore";
+import { arrayUnion, doc, writeBatch } from "firebase/firestore";
 import { SECOND } from "../../../functions/domain/time.js";
 import { callServer } from "../../lib/callServer.js";
 import { withDeadline } from "../../lib/errors.js";
@@ -19,8 +19,13 @@ export function createPhoneLink({ firebase, push, storage }) {
   }
 
   function claim(token, userId) {
-    const phone = { userId, platform: push.platform };
-    return withDeadline(setDoc(doc(firebase.db, "pushTokens", token), phone), STEP_DEADLINE);
+    const { db } = firebase;
+    const { platform } = push;
+    const phones = arrayUnion({ token, platform });
+    const batch = writeBatch(db)
+      .set(doc(db, "pushTokens", token), { userId, platform })
+      .set(doc(db, "phoneLists", userId), { phones }, { merge: true });
+    return withDeadline(batch.commit(), STEP_DEADLINE);
   }
 
   async function detachUnless(isStillRight) {
