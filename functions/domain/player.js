@@ -43,7 +43,6 @@ export function playerWith(player, fields, team) {
     ...playerIn(player, team),
     ...fields,
     sortName: wordsOf(`${fields.lastName} ${fields.firstName ?? ""}`).join(" "),
-    searchTerms: searchTermsOf(fullNameOf(fields)),
   };
 }
 
@@ -69,7 +68,7 @@ export function publicPlayerOf(player) {
   const name = publicNameOf(player);
   const identity = hidden
     ? { photoUrl: null, sortName: name.toLowerCase(), searchTerms: [] }
-    : { photoUrl: player.photoUrl, sortName: player.sortName, searchTerms: player.searchTerms };
+    : { photoUrl: player.photoUrl, sortName: player.sortName, searchTerms: searchTermsOf(name) };
   return { id, name, teamId, teamName, category, ownerId, archived, hidden, ...identity };
 }
 

@@ -15,8 +15,7 @@ export async function getPlayer(context, request) {
   const editorId = await requireEditor(context, request);
   const { playerId } = parseInput(playerInputSchema, request.data);
 
-  const { searchTerms, ...player } = await readOwned(context, "player", playerId, editorId);
-  return player;
+  return readOwned(context, "player", playerId, editorId);
 }
 
 export async function transferPlayer(context, request) {
