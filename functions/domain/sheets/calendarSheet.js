@@ -9,7 +9,8 @@ import { readDate, readTime } from "./dateCells.js";
 import { tidyPlaceName } from "./nameCells.js";
 
 const MATCHDAY = /^(?:giornata |g\.? ?)?(\d+)(?:[.,]0+| ?[ªa°º^.])?(?: giornata)?$/i;
-const RESULT = /^(0|[1-9]\d?) ?(?:[-–—−:]|a) ?(0|[1-9]\d?)$/i;
+const RESULT = /^(0|[1-9]\d?) ?(?:[-–—−a]|:(?!\d\d)) ?(0|[1-9]\d?)$/i;
+const KICKOFF_TIME = /^\d\d?[:.][0-5][05](:00)?$/;
 const DATE_OR_TIME = /^(\d\d?[-/ ][a-z]{3}|[a-z]{3}[-/ ]\d|\d+[-/.]\d+[-/.]\d|\d+:\d\d|\d{5})/i;
 
 function readMatchday(text) {
@@ -18,9 +19,24 @@ function readMatchday(text) {
   return parseInput(matchdaySchema, Number(text.match(MATCHDAY)[1]));
 }
 
-function readResult({ result, homeGoals, awayGoals }) {
-  const hasGoalColumns = !isBlank(homeGoals) || !isBlank(awayGoals);
-  const text = isBlank(result) && hasGoalColumns ? `${homeGoals}-${awayGoals}` : result;
+function readVenue(text) {
+  if (isBlank(text)) return null;
+  if (RESULT.test(text))
+    throw wrongCell("Campo", text, "sembra un risultato, forse manca una cella");
+  return parseInput(fixtureSchema.shape.venue, tidyPlaceName(text));
+}
+
+function resultTextOf({ result, homeGoals, awayGoals }) {
+  if (isBlank(homeGoals) && isBlank(awayGoals)) return result;
+  const goals = `${homeGoals}-${awayGoals}`;
+  if (!isBlank(result) && result.replace(RESULT, "$1-$2") !== goals) {
+    throw wrongCell("Risultato", result, "le colonne dei gol ne danno un altro");
+  }
+  return goals;
+}
+
+function readResult(cells) {
+  const text = resultTextOf(cells);
   if (isBlank(text)) return { homeScore: null, awayScore: null };
 
   if (!RESULT.test(text)) {
@@ -44,16 +60,13 @@ function readRow(cells) {
   if (nameKey(home) === nameKey(away))
     throw invalidInput(`${home} non può giocare contro sé stessa.`);
 
-  const venue = isBlank(cells.venue)
-    ? null
-    : parseInput(fixtureSchema.shape.venue, tidyPlaceName(cells.venue));
   return {
     matchday,
     day,
     time: readTime(cells.time) ?? time,
     home,
     away,
-    venue,
+    venue: readVenue(cells.venue),
     ...readResult(cells),
   };
 }
@@ -61,7 +74,7 @@ function readRow(cells) {
 /** Each column's headings are written as `nameKey` gives them; the first is the one to suggest. */
 export const calendarSheet = {
   requiredColumns: {
-    matchday: ["giornata", "gg", "g", "turno", "ngiornata"],
+    matchday: ["giornata", "giorn", "gg", "g", "turno", "ngiornata"],
     day: ["data", "datagara", "datapartita", "dataeora", "dataora"],
     home: [
       "casa",
@@ -76,12 +89,21 @@ export const calendarSheet = {
     away: ["ospite", "ospiti", "squadraospite", "trasferta", "fuoricasa", "squadra2"],
   },
   optionalColumns: {
-    time: ["ora", "orario", "ore", "orainizio"],
-    venue: ["campo", "campodigioco", "impianto", "stadio", "luogo"],
-    result: ["risultato", "risultati", "ris", "punteggio", "risultatofinale"],
+    time: ["ora", "orario", "ore", "orainizio", "oragara", "orariogara", "inizio"],
+    venue: ["campo", "campodigioco", "camposportivo", "impianto", "stadio", "luogo", "sede"],
+    result: ["risultato", "risultati", "ris", "punteggio", "risultatofinale", "esito"],
     homeGoals: ["golcasa", "reticasa"],
     awayGoals: ["golospite", "golospiti", "retiospite", "retiospiti", "goltrasferta"],
   },
+  // How the cells of an optional column are recognised under a heading that is not listed.
+  lookalikes: [
+    {
+      heading: "Risultato",
+      readFrom: ["result", "homeGoals"],
+      isLike: (text) => RESULT.test(text),
+    },
+    { heading: "Ora", readFrom: ["time"], isLike: (text) => KICKOFF_TIME.test(text) },
+  ],
   clubFields: ["home", "away"],
   readRow,
   // What no two rows may share, and how to say that two do.

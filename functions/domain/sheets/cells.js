@@ -4,7 +4,7 @@ const LONGEST_QUOTE = 40;
 
 /** Cells that people fill in to say that there is nothing to say. */
 export function isBlank(text) {
-  return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (definire|destinar(e|si))|tbd)$/i.test(text);
+  return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (definire|destinar(e|si))|tbd|null)$/i.test(text);
 }
 
 export function wrongCell(label, text, cause) {
@@ -13,6 +13,11 @@ export function wrongCell(label, text, cause) {
 
 export function requireFilled(text, what) {
   if (isBlank(text)) throw invalidInput(`Manca ${what}.`);
+}
+
+/** A number here has slipped from another column, and "#RIF!" is a formula that failed. */
+export function requireName(label, text) {
+  if (!/\p{L}/u.test(text) || text.startsWith("#")) throw wrongCell(label, text, "non è un nome");
 }
 
 /** One line of plain text, without what spreadsheets add to keep a value from being converted. */

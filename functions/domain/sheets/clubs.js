@@ -1,13 +1,12 @@
 import { parseInput } from "../schema.js";
 import { nameKey } from "../search.js";
 import { teamSchema } from "../team.js";
-import { requireFilled, wrongCell } from "./cells.js";
+import { requireFilled, requireName } from "./cells.js";
 import { hasMixedCase, tidyPlaceName } from "./nameCells.js";
 
 export function readClub(text, what) {
   requireFilled(text, what);
-  if (!/[a-z]/.test(nameKey(text)) || text.startsWith("#"))
-    throw wrongCell("Squadra", text, "non è un nome");
+  requireName("Squadra", text);
   return parseInput(teamSchema.shape.name, text);
 }
 

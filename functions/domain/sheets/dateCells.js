@@ -17,7 +17,8 @@ const MONTH_STARTS = [
   "dic|dec",
 ].map((starts) => new RegExp(`^(${starts})`));
 
-const WEEKDAY = /^(lun|mar|mer|gio|ven|sab|dom)[a-zì']*[.,]* (?=\d+\D+\w+\D+\d)/;
+const WEEKDAY =
+  /^(lun|mar|mer|gio|ven|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-zì']*[.,]* (?=\d+\D+\w+\D+\d)/;
 const TIME_AFTER_DATE =
   /^(.*\d{2})(?:t|,? (?:- |ore )?)(\d{1,2}[:.]\d\d(?:[:.]\d\d)?(?: ?[ap]m)?)$/;
 const YEAR_FIRST = /^(?<year>\d{4})(?:[-/.](?<month>\d\d?)[-/.](?<day>\d\d?))$/;

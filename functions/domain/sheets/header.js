@@ -1,5 +1,6 @@
 import { invalidInput } from "../refusal.js";
 import { nameKey } from "../search.js";
+import { cleanCell } from "./cells.js";
 
 const MOST_TITLE_ROWS = 50;
 const MOST_COLUMNS = 200;
@@ -9,28 +10,30 @@ export function columnsOf(sheet) {
 }
 
 /** The field that each cell of a row would head, or undefined. */
-export function fieldsHeadedBy(cells, sheet) {
+function fieldsHeadedBy(headings, sheet) {
   const columns = Object.entries(columnsOf(sheet));
-  return cells.slice(0, MOST_COLUMNS).map((cell) => {
-    const key = nameKey(cell);
-    return columns.find(([, headings]) => headings.includes(key))?.[0];
+  return headings.map((heading) => {
+    const key = nameKey(heading);
+    return columns.find(([, keys]) => keys.includes(key))?.[0];
   });
 }
 
-/** The row that comes closest to a header: its `index`, its `fields`, and the `missing` ones. */
+/** The row that comes closest to a header: its `row`, `headings`, `fields` and `missing` ones. */
 export function findHeader(table, sheet) {
   const required = Object.keys(sheet.requiredColumns);
   const candidates = table.slice(0, MOST_TITLE_ROWS).map((cells, index) => {
-    const fields = fieldsHeadedBy(cells, sheet);
-    return { index, fields, missing: required.filter((field) => !fields.includes(field)) };
+    const headings = cells.slice(0, MOST_COLUMNS).map(cleanCell);
+    const fields = fieldsHeadedBy(headings, sheet);
+    const missing = required.filter((field) => !fields.includes(field));
+    return { row: index + 1, headings, fields, missing };
   });
   const [closest] = candidates.sort(
     (first, second) => first.missing.length - second.missing.length,
   );
-  return closest ?? { index: 0, fields: [], missing: required };
+  return closest ?? { row: 1, headings: [], fields: [], missing: required };
 }
 
-export function requireWholeHeader({ fields, missing }, headings, sheet) {
+export function requireWholeHeader({ headings, fields, missing }, sheet) {
   if (missing.length > 0) {
     const names = missing.map((field) => `«${sheet.requiredColumns[field][0]}»`).join(", ");
     throw invalidInput(`Nella riga con i nomi delle colonne non trovo: ${names}.`);

@@ -2,9 +2,12 @@ const GRAVE_VOWELS = { a: "à", e: "è", i: "ì", o: "ò", u: "ù" };
 const LINKING_WORDS = /^(di|del|della|delle|dei|degli|sul|sulla|al|in|e)$/;
 const CLUB_INITIALS = /^((\p{L}\.)+\p{L}?|[^aeiouy]+|ac|acd|as|asd|us|usd|ii|iii)$/u;
 
-/** A name typed with capitals and small letters is kept as it is: its author meant it so. */
+/**
+ * A name typed with capitals and small letters is kept as it is: its author meant it so. CITTà is
+ * not one, since Caps Lock leaves an Italian keyboard's accented letters small.
+ */
 export function hasMixedCase(name) {
-  return name !== name.toUpperCase() && name !== name.toLowerCase();
+  return /[a-z]/.test(name) && name !== name.toLowerCase();
 }
 
 // Federation lists are in capitals, with an apostrophe for a final accent: CITTA', NICOLO'.

@@ -1,3 +1,4 @@
+import { DateTime } from "luxon";
 import { applyCommand } from "../match/applyCommand.js";
 import { matchWith, newMatch } from "../match/fixture.js";
 import { EMPTY_SHEET } from "../match/sheet.js";
@@ -5,9 +6,14 @@ import { versionAfter } from "../versioning.js";
 
 const FIELD_LABELS = { day: "Data", time: "Ora", venue: "Campo", result: "Risultato" };
 
+// In words, so that a day and a month that the sheet has the other way round are noticed.
+function spelledOut(day) {
+  return DateTime.fromISO(day, { zone: "utc", locale: "it" }).toFormat("ccc d LLL yyyy");
+}
+
 function shownFieldsOf({ day, time, venue, homeScore, awayScore }) {
   const result = homeScore === null ? null : `${homeScore}–${awayScore}`;
-  return { day: day.split("-").reverse().join("/"), time, venue, result };
+  return { day: spelledOut(day), time, venue, result };
 }
 
 /** A blank cell never erases what is stored. */
@@ -77,7 +83,7 @@ export function planCalendar(rows, stored, { competition, editorId }) {
     if (!isInSeason(row.day, competition.season)) {
       return {
         outcome: "wrong",
-        detail: `Il ${shownFieldsOf(row).day} è fuori dalla stagione ${competition.season}.`,
+        detail: `La data (${spelledOut(row.day)}) è fuori dalla stagione ${competition.season}.`,
       };
     }
     if (state?.match.homeTeamId === row.homeTeamId && state.match.awayTeamId === row.awayTeamId) {

@@ -1,38 +1,22 @@
 import { invalidInput, Refusal } from "../refusal.js";
 import { nameKey } from "../search.js";
-import { cleanCell, isBlank } from "./cells.js";
+import { cleanCell } from "./cells.js";
 import { bestSpellings } from "./clubs.js";
-import { columnsOf, findHeader, requireWholeHeader } from "./header.js";
+import { findHeader, requireWholeHeader } from "./header.js";
 import { MOST_SHEET_ROWS, TOO_MANY_ROWS } from "./limits.js";
+import { isCaption, isMostlyFilled, readLine } from "./lines.js";
+import { skipUnknownColumns } from "./unknownColumns.js";
 
-const CAPTION_WORDS = /^(ripos[ao]\b|total[ei]?:?$)/i;
-const DAMAGED_TEXT = /\ufffd|[ÃÂ][\u0080-\u00bf]|â€/;
+const LONGEST_CAPTION = 80;
 
-// Titles such as "Girone di ritorno", totals, who rests, and the header again on each page.
-function isCaption(cells, headings, fields) {
-  const filled = cells.filter((cell) => !isBlank(cell));
-  const isLoneCell = filled.length === 1 && fields[cells.indexOf(filled[0])] !== "lastName";
-  const isHeaderAgain = filled.every((cell) => headings.includes(cell));
-  const hasCaptionWord = cells.some(
-    (cell, index) => fields[index] !== "lastName" && CAPTION_WORDS.test(cell),
-  );
-  return isLoneCell || isHeaderAgain || hasCaptionWord;
-}
-
-function readRow({ rawCells, cells }, { headings, fields }, sheet) {
-  if (rawCells.some((cell) => DAMAGED_TEXT.test(cell))) {
-    throw invalidInput("Ci sono lettere illeggibili: riscrivile e salva il file come CSV UTF-8.");
+function linesOf(table, firstRow) {
+  const lines = [];
+  for (const [index, rawCells] of table.entries()) {
+    if (rawCells.some((cell) => cell.trim() !== ""))
+      lines.push({ row: firstRow + index, rawCells });
+    if (lines.length > MOST_SHEET_ROWS) throw invalidInput(TOO_MANY_ROWS);
   }
-  if (cells.slice(headings.length).some((cell) => cell !== "")) {
-    throw invalidInput(
-      "La riga ha più celle dei nomi di colonna: forse un nome contiene il separatore.",
-    );
-  }
-  const byField = Object.keys(columnsOf(sheet)).map((field) => [
-    field,
-    cells[fields.indexOf(field)] ?? "",
-  ]);
-  return sheet.readRow(Object.fromEntries(byField));
+  return lines.map((line) => ({ ...line, cells: line.rawCells.map(cleanCell) }));
 }
 
 function claim(claims, rowByClaim, row) {
@@ -49,33 +33,19 @@ function withOneSpellingPerClub(rows, { clubFields }) {
   });
 }
 
-/**
- * Understands a table of texts as a `calendarSheet` or a `rosterSheet`. Gives the `rows` that it
- * understood, the `errors`, and what it passed over; `row` counts as a spreadsheet does.
- */
-export function readTable(table, sheet) {
-  const header = findHeader(table, sheet);
-  const headings = (table[header.index] ?? []).map(cleanCell);
-  requireWholeHeader(header, headings, sheet);
-
-  const lines = table
-    .map((rawCells, index) => ({ row: index + 1, rawCells }))
-    .slice(header.index + 1)
-    .filter(({ rawCells }) => rawCells.some((cell) => cell.trim() !== ""));
-  if (lines.length > MOST_SHEET_ROWS) throw invalidInput(TOO_MANY_ROWS);
-
+function readLines(lines, header, sheet) {
   const rows = [];
   const errors = [];
   const skippedRows = [];
   const rowByClaim = new Map();
-  for (const { row, rawCells } of lines) {
-    const cells = rawCells.map(cleanCell);
-    if (isCaption(cells, headings, header.fields)) {
-      skippedRows.push({ row, text: cells.join(" ").trim().slice(0, 80) });
+  for (const line of lines) {
+    const { row, cells } = line;
+    if (isCaption(line, header, sheet)) {
+      skippedRows.push({ row, text: cells.join(" ").trim().slice(0, LONGEST_CAPTION) });
       continue;
     }
     try {
-      const understood = readRow({ rawCells, cells }, { headings, fields: header.fields }, sheet);
+      const understood = readLine(line, header, sheet);
       claim(sheet.claimsOf(understood), rowByClaim, row);
       rows.push({ row, ...understood });
     } catch (error) {
@@ -83,11 +53,34 @@ export function readTable(table, sheet) {
       errors.push({ row, message: error.message });
     }
   }
-  if (rows.length + errors.length === 0)
-    throw invalidInput("Sotto i nomi delle colonne non c'è nessuna riga da importare.");
+  return { rows: withOneSpellingPerClub(rows, sheet), errors, skippedRows };
+}
 
-  const skippedColumns = headings.filter(
-    (heading, index) => heading !== "" && !header.fields[index],
-  );
-  return { rows: withOneSpellingPerClub(rows, sheet), errors, skippedRows, skippedColumns };
+// Sorting a sheet with its header leaves rows above it, which must not pass for titles.
+function requireOnlyTitles(lines, header, sheet) {
+  const filledLines = lines.filter((line) => isMostlyFilled(line, header));
+  const [stray] = readLines(filledLines, header, sheet).rows;
+  if (stray) {
+    throw invalidInput(
+      `Riga ${stray.row}: sta sopra i nomi delle colonne. Spostala sotto o toglila.`,
+    );
+  }
+}
+
+/**
+ * Understands a table of texts as a `calendarSheet` or a `rosterSheet`. Gives the `rows` that it
+ * understood, the `errors`, and what it passed over; `row` counts as a spreadsheet does.
+ */
+export function readTable(table, sheet) {
+  const header = findHeader(table, sheet);
+  requireWholeHeader(header, sheet);
+  requireOnlyTitles(linesOf(table.slice(0, header.row - 1), 1), header, sheet);
+
+  const lines = linesOf(table.slice(header.row), header.row + 1);
+  const skippedColumns = skipUnknownColumns(lines, header, sheet);
+  const { rows, errors, skippedRows } = readLines(lines, header, sheet);
+  if (rows.length + errors.length === 0) {
+    throw invalidInput("Sotto i nomi delle colonne non c'è nessuna riga da importare.");
+  }
+  return { rows, errors, skippedRows, skippedColumns };
 }

@@ -1,16 +1,16 @@
 import { birthYearSchema, fullNameOf, playerSchema } from "../player.js";
 import { parseInput } from "../schema.js";
 import { nameKey, wordsOf } from "../search.js";
-import { isBlank, requireFilled, wrongCell } from "./cells.js";
+import { isBlank, requireFilled, requireName, wrongCell } from "./cells.js";
 import { readClub } from "./clubs.js";
 import { readDate } from "./dateCells.js";
 import { tidyPersonName } from "./nameCells.js";
 
 const POSITION_WORDS = {
-  GK: ["p", "por", "portiere", "gk"],
-  DF: ["d", "dif", "difensore", "terzino", "df"],
-  MF: ["c", "cc", "cen", "centrocampista", "mediano", "mezzala", "regista", "mf"],
-  FW: ["a", "att", "attaccante", "punta", "centravanti", "fw"],
+  GK: ["p", "por", "portiere", "portieri", "gk"],
+  DF: ["d", "dif", "difensore", "difensori", "terzino", "df"],
+  MF: ["c", "cc", "cen", "centrocampista", "centrocampisti", "mediano", "mezzala", "regista", "mf"],
+  FW: ["a", "att", "attaccante", "attaccanti", "punta", "centravanti", "fw"],
 };
 
 // A year that a spreadsheet took for a quantity reads 2.012 or 2012,00.
@@ -24,19 +24,23 @@ function readBirthYear(text) {
   return parseInput(birthYearSchema, parseInt(year, 10));
 }
 
+function positionOf(text) {
+  const [firstWord] = wordsOf(text);
+  return Object.keys(POSITION_WORDS).find((key) => POSITION_WORDS[key].includes(firstWord));
+}
+
 function readPosition(text) {
   if (isBlank(text)) return null;
-  const [firstWord] = wordsOf(text);
-  const position = Object.keys(POSITION_WORDS).find((key) =>
-    POSITION_WORDS[key].includes(firstWord),
-  );
+  const position = positionOf(text);
   if (!position)
     throw wrongCell("Ruolo", text, "usa Portiere, Difensore, Centrocampista o Attaccante");
   return position;
 }
 
-function readName(text, field) {
-  return isBlank(text) ? null : parseInput(playerSchema.shape[field], tidyPersonName(text));
+function readName(text, field, label) {
+  if (isBlank(text)) return null;
+  requireName(label, text);
+  return parseInput(playerSchema.shape[field], tidyPersonName(text));
 }
 
 function readRow(cells) {
@@ -44,8 +48,8 @@ function readRow(cells) {
   requireFilled(cells.lastName, "il cognome");
   return {
     team,
-    lastName: readName(cells.lastName, "lastName"),
-    firstName: readName(cells.firstName, "firstName"),
+    lastName: readName(cells.lastName, "lastName", "Cognome"),
+    firstName: readName(cells.firstName, "firstName", "Nome"),
     birthYear: readBirthYear(cells.birthYear) ?? readBirthYear(cells.birthDate),
     position: readPosition(cells.position),
   };
@@ -59,11 +63,23 @@ export function personKeyOf({ lastName, firstName }) {
 export const rosterSheet = {
   requiredColumns: { team: ["squadra", "societa", "club"], lastName: ["cognome"] },
   optionalColumns: {
-    firstName: ["nome"],
-    birthYear: ["anno", "annodinascita", "annonascita", "classe", "annata"],
+    firstName: ["nome", "nomeatleta", "nomegiocatore"],
+    birthYear: ["anno", "annodinascita", "annonascita", "annonasc", "classe", "annata", "leva"],
     birthDate: ["datadinascita", "datanascita", "nascita", "natoil", "nato"],
-    position: ["ruolo", "posizione"],
+    position: ["ruolo", "posizione", "pos"],
   },
+  lookalikes: [
+    {
+      heading: "Anno",
+      readFrom: ["birthYear", "birthDate"],
+      isLike: (text) => /^(19|20)\d\d$/.test(text),
+    },
+    {
+      heading: "Ruolo",
+      readFrom: ["position"],
+      isLike: (text) => text.length > 1 && Boolean(positionOf(text)),
+    },
+  ],
   clubFields: ["team"],
   readRow,
   claimsOf: (row) => [

@@ -8,11 +8,15 @@ import { tableOfWorkbook } from "./workbookTable.js";
 
 export const SHEETS = { calendar: calendarSheet, roster: rosterSheet };
 
+const ZIP_SIGNATURE = "504b0304";
+
 async function tableOfFile({ name, bytes }, sheet) {
-  if (/\.xls[xm]$/i.test(name)) return tableOfWorkbook(bytes, sheet);
   if (/\.(xls|ods|numbers|pdf|docx?|zip)$/i.test(name)) {
     throw invalidInput("Questo tipo di file non si può leggere: salvalo come CSV o XLSX.");
   }
+  // A file that came through a chat or a cloud drive may have lost its extension.
+  const isZip = bytes.toString("hex", 0, 4) === ZIP_SIGNATURE;
+  if (isZip || /\.xls[xm]$/i.test(name)) return tableOfWorkbook(bytes, sheet);
   return tableOfText(decodeText(bytes), sheet);
 }
 

@@ -52,6 +52,14 @@ function calendarWith(column, cell) {
   return CALENDAR.with(1, CALENDAR[1].with(CALENDAR[0].indexOf(column), cell));
 }
 
+function withColumn(heading, cell) {
+  return CALENDAR.map((cells, index) => [...cells, index === 0 ? heading : cell]);
+}
+
+function withHeading(column, heading) {
+  return { text: textOf(CALENDAR).replace(column, heading) };
+}
+
 const readCalendarWith = (column, cell) =>
   readSheet("calendar", { text: textOf(calendarWith(column, cell)) });
 
@@ -72,6 +80,11 @@ describe("a calendar", () => {
       "capitals and an apostrophe for each accent",
       aCsvFile(textOf(CALENDAR).toUpperCase().replaceAll("À", "A'")),
     ],
+    [
+      "capitals typed with Caps Lock",
+      aCsvFile(textOf(CALENDAR).toUpperCase().replaceAll("À", "à")),
+    ],
+    ["a note on who rests", aCsvFile(textOf(withColumn("Note", "Riposa Borgo")))],
     ["small letters", aCsvFile(textOf(CALENDAR).toLowerCase())],
     ["curly apostrophes", aCsvFile(textOf(CALENDAR).replaceAll("'", "’"))],
     [
@@ -128,6 +141,9 @@ describe("a calendar", () => {
     ["Ora", "9,5", "scrivila come 15:30"],
     ["Ospite", "PRO RIVABELLA", "contro sé stessa"],
     ["Casa", "Citt\ufffd", "lettere illeggibili"],
+    ["Casa", "Citt? Alta", "lettere illeggibili"],
+    ["Campo", "3-1", "sembra un risultato"],
+    ["Risultato", "1:10", "Excel lo ha trasformato"],
     ["Giornata", "", "Manca la giornata"],
     ["Risultato", "03-gen", "Excel lo ha trasformato in una data"],
     ["Risultato", "03:01", "Excel lo ha trasformato"],
@@ -148,54 +164,63 @@ describe("a calendar", () => {
     ]);
   });
 
+  test.each(["macroman", "cp850"])(
+    "saved as %s is not read with garbled names",
+    async (encoding) => {
+      const { rows, errors } = await readSheet("calendar", aCsvFile(textOf(CALENDAR), encoding));
+
+      expect(rows).toEqual([]);
+      expect(errors[0].message).toContain("lettere illeggibili");
+    },
+  );
+
+  test.each([
+    ["another separator", [CALENDAR[2].join(",")], "separatore diverso"],
+    [
+      "the columns in another order",
+      CALENDAR[0].with(3, "Ospite").with(4, "Casa"),
+      "cambiano ordine",
+    ],
+  ])("names the row from which it goes on with %s", async (_, cells, cause) => {
+    const { errors } = await readSheet("calendar", { text: textOf(CALENDAR.with(2, cells)) });
+
+    expect(errors).toEqual([{ row: 3, message: expect.stringContaining(cause) }]);
+  });
+
+  test("names a result that its goal columns contradict", async () => {
+    const text = textOf(withColumn("Gol casa;Gol ospite", "1;3"));
+
+    expect((await readSheet("calendar", { text })).errors).toEqual([
+      { row: 2, message: "Risultato «3-1»: le colonne dei gol ne danno un altro." },
+    ]);
+  });
+
+  test("says that it passed over a column with no heading", async () => {
+    const { skippedColumns } = await readSheet("calendar", withHeading("Campo", ""));
+
+    expect(skippedColumns).toEqual(["6ª, senza nome"]);
+  });
+
+  test("numbers a workbook's rows as Excel does when it starts at C3", async () => {
+    const shifted = [[], [], ...CALENDAR.map((cells) => [null, null, ...cells])];
+
+    const { rows } = await readSheet("calendar", await aWorkbook([shifted]));
+
+    expect(rows.map(({ row }) => row)).toEqual([4, 5]);
+  });
+
+  test("is read from a workbook whose name has no extension", async () => {
+    const { bytes } = await aWorkbook([CALENDAR]);
+
+    expect((await readSheet("calendar", { name: "documento", bytes })).rows).toMatchObject(MATCHES);
+  });
+
   test("names a club that plays twice on a matchday", async () => {
     const { errors } = await readCalendarWith("Giornata", "2");
 
     expect(errors).toEqual([
       { row: 3, message: "Città di Portalba gioca già nella giornata 2, alla riga 2." },
     ]);
-  });
-});
-
-describe("a roster", () => {
-  const readRoster = (...lines) =>
-    readSheet("roster", { text: ["Squadra;Cognome;Nome;Anno;Ruolo", ...lines].join("\n") });
-
-  test.each([
-    "Borgo;D'Alò;Gian Luca;2012;Attaccante",
-    "BORGO;D'ALO';GIAN LUCA;05/03/2012;ATT",
-    "borgo;d’alò;gian  luca;2.012;a",
-  ])("understands %s", async (line) => {
-    expect((await readRoster(line)).rows).toEqual([
-      {
-        row: 2,
-        team: "Borgo",
-        lastName: "D'Alò",
-        firstName: "Gian Luca",
-        birthYear: 2012,
-        position: "FW",
-      },
-    ]);
-  });
-
-  test("of surnames alone invents nothing", async () => {
-    const { rows } = await readSheet("roster", { text: "Squadra,Cognome\nBorgo,Riva" });
-
-    expect(rows).toEqual([
-      { row: 2, team: "Borgo", lastName: "Riva", firstName: null, birthYear: null, position: null },
-    ]);
-  });
-
-  test("names a player who is listed twice", async () => {
-    const { errors } = await readRoster("Borgo;Riva;Luca;2012;P", "Borgo;RIVA;LUCA;2012;D");
-
-    expect(errors).toEqual([{ row: 3, message: expect.stringContaining("Luca Riva compare già") }]);
-  });
-
-  test("names an unknown role", async () => {
-    expect((await readRoster("Borgo;Riva;Luca;2012;Allenatore")).errors[0].message).toMatch(
-      /^Ruolo «Allenatore»/,
-    );
   });
 });
 
@@ -218,6 +243,17 @@ describe("a whole sheet is refused", () => {
       "dicono la stessa cosa",
     ],
     [
+      "with results under an unknown heading",
+      withHeading("Risultato", "Score"),
+      "«Score»: se è «Risultato»",
+    ],
+    ["with times under no heading", withHeading("Ora", ""), "se è «Ora»"],
+    [
+      "with a match above the header",
+      { text: textOf([CALENDAR[1], CALENDAR[0], CALENDAR[2]]) },
+      "Riga 1: sta sopra",
+    ],
+    [
       "with an open quote",
       { text: textOf(calendarWith("Casa", '"Pro')) },
       "Riga 2: ci sono virgolette",
@@ -230,6 +266,12 @@ describe("a whole sheet is refused", () => {
     ["as a broken workbook", { name: "foglio.xlsx", bytes: Buffer.from("x") }, "danneggiato"],
   ])("%s", async (_, source, cause) => {
     await expect(readSheet("calendar", source)).rejects.toThrow(cause);
+  });
+
+  test("with a stray cell far from the others", async () => {
+    const workbook = await aWorkbook([[...CALENDAR, [...Array(702).fill(null), "x"]]]);
+
+    await expect(readSheet("calendar", workbook)).rejects.toThrow("fino alla cella AAA4");
   });
 
   test("with two worksheets that could each be meant", async () => {

@@ -7,6 +7,7 @@ import { findHeader } from "../../domain/sheets/header.js";
 const detectEncodings = ["UTF-8", "windows-1252", "UTF-16LE", "UTF-16BE"];
 const DELIMITERS = [",", ";", "\t", "|"];
 const PREVIEW_ROWS = 50;
+const EMPTY_ROW = [];
 
 export function decodeText(bytes) {
   try {
@@ -14,6 +15,21 @@ export function decodeText(bytes) {
   } catch {
     throw invalidInput("Il file non è un testo leggibile: salvalo come CSV UTF-8 o XLSX.");
   }
+}
+
+// Excel can save a million empty rows under a sheet, so they all share one array.
+function rowsOf(text, delimiter) {
+  const rows = [];
+  Papa.parse(text, {
+    delimiter,
+    step({ data: cells, errors }) {
+      if (errors.length > 0) {
+        throw invalidInput(`Riga ${rows.length + 1}: ci sono virgolette fuori posto o non chiuse.`);
+      }
+      rows.push(cells.some(Boolean) ? cells : EMPTY_ROW);
+    },
+  });
+  return rows;
 }
 
 /** The separator is the one under which the column names appear; a title would mislead a guess. */
@@ -25,9 +41,5 @@ export function tableOfText(text, sheet) {
   };
   const counts = DELIMITERS.map(missingCount);
   const delimiter = DELIMITERS[counts.indexOf(Math.min(...counts))];
-
-  const { data, errors } = Papa.parse(lines, { delimiter });
-  if (errors.length > 0)
-    throw invalidInput(`Riga ${errors[0].row + 1}: ci sono virgolette fuori posto o non chiuse.`);
-  return data;
+  return rowsOf(lines, delimiter);
 }

@@ -1,4 +1,4 @@
-import { unzipSync } from "fflate";
+import { strFromU8, unzipSync } from "fflate";
 import { DateTime } from "luxon";
 import readWorkbook from "read-excel-file/node";
 import { invalidInput, Refusal } from "../../domain/refusal.js";
@@ -8,6 +8,8 @@ import { MINUTE } from "../../domain/time.js";
 
 // A workbook is a zip, so a small file can hold a huge sheet. 20,000 wide rows stay under this.
 const MOST_UNZIPPED_BYTES = 25 * 1024 * 1024;
+// A filled cell right of column CZ or below row 99,999.
+const FARAWAY_CELL = /<c r="((?:[D-Z][A-Z]|[A-Z]{3})\d+|[A-Z]+\d{6,})"[^<>/]*>/;
 
 function unzippedSizeOf(bytes) {
   let size = 0;
@@ -18,6 +20,15 @@ function unzippedSizeOf(bytes) {
     },
   });
   return size;
+}
+
+// The reader makes every cell up to the farthest filled one, so one stray value exhausts the memory.
+function requireNoFarawayCell(bytes) {
+  const worksheets = unzipSync(bytes, { filter: ({ name }) => name.startsWith("xl/worksheets/") });
+  for (const worksheet of Object.values(worksheets)) {
+    const [, cell] = strFromU8(worksheet).match(FARAWAY_CELL) ?? [];
+    if (cell) throw invalidInput(`Il foglio è troppo grande: arriva fino alla cella ${cell}.`);
+  }
 }
 
 // Excel keeps a time as a fraction of a day in 1899 (1904 on old Macs), a hair off its minute.
@@ -31,6 +42,7 @@ function textOfCell(cell) {
 async function worksheetsOf(bytes) {
   try {
     if (unzippedSizeOf(bytes) > MOST_UNZIPPED_BYTES) throw invalidInput(TOO_MANY_ROWS);
+    requireNoFarawayCell(bytes);
     const worksheets = await readWorkbook(bytes);
     return worksheets.map(({ sheet, data }) => ({
       name: sheet,
