@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 import { colors, radius, space } from "../theme/tokens.js";
 import { Notice } from "./Notice.js";
 
@@ -10,6 +11,16 @@ const ToastContext = createContext(null);
 /** `toast(message, tone)` shows a passing Notice; the tone is "success" unless given. */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+// iOS presents a modal screen over the app's own views, where it would hide a toast.
+function OverModals({ children }) {
+  if (Platform.OS !== "ios") return children;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
 }
 
 export function ToastProvider({ children }) {
@@ -31,9 +42,11 @@ export function ToastProvider({ children }) {
     <ToastContext value={toast}>
       {children}
       {shown && (
-        <View style={[styles.toast, { top: top + space.small }]}>
-          <Notice tone={shown.tone}>{shown.message}</Notice>
-        </View>
+        <OverModals>
+          <View style={[styles.toast, { top: top + space.small }]}>
+            <Notice tone={shown.tone}>{shown.message}</Notice>
+          </View>
+        </OverModals>
       )}
     </ToastContext>
   );

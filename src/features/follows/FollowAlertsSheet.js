@@ -1,7 +1,9 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect, useRef } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 import { ALERT_KINDS } from "../../../functions/domain/follow.js";
 import { Button } from "../../components/Button.js";
 import { Stack } from "../../components/Layout.js";
@@ -18,6 +20,9 @@ const SCOPES = {
   team: "Per tutte le partite della squadra.",
   player: "Per le sue partite e, tra i gol, solo per i suoi.",
 };
+
+// iOS presents a modal screen, and any pushed after it, over the view that would hold the sheet.
+const Container = Platform.OS === "ios" ? FullWindowOverlay : undefined;
 
 // The library's own backdrop, handle and background speak English to a screen reader.
 function Backdrop(props) {
@@ -57,21 +62,26 @@ function Switches({ follow }) {
   );
 }
 
-/** A follow's four switches. The sheet opens when it is rendered. */
+/** A follow's four switches. The sheet opens when it is rendered, and closes with its screen. */
 export function FollowAlertsSheet({ follow, name, onClose }) {
   const sheet = useRef(null);
   const { top, bottom } = useSafeAreaInsets();
   const settings = useAlertSettings();
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    sheet.current.present();
-    const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
-      sheet.current.dismiss();
-      return true;
-    });
-    return () => backButton.remove();
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      Keyboard.dismiss();
+      sheet.current.present();
+      const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
+        sheet.current.dismiss();
+        return true;
+      });
+      return () => {
+        backButton.remove();
+        sheet.current?.dismiss();
+      };
+    }, []),
+  );
 
   return (
     <BottomSheetModal
@@ -80,6 +90,7 @@ export function FollowAlertsSheet({ follow, name, onClose }) {
       accessibilityLabel={null}
       accessibilityRole={null}
       topInset={top + space.large}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
