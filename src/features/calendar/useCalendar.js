@@ -1,8 +1,9 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { daysAround, entriesIn, nearestDay } from "../../../functions/domain/schedule.js";
 import { addDays, dayOf, MINUTE, mondayOf } from "../../../functions/domain/time.js";
-import { useFirestoreQuery, useLivePagedQuery } from "../../hooks/useFirestore.js";
+import { useFirestoreQuery, useLivePagedQuery, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useNow } from "../../hooks/useNow.js";
+import { joinQueries } from "../../lib/joinQueries.js";
 import { competitionSource, scheduleSource } from "../competitions/queries.js";
 import { calendarDaySource, calendarWeekSource, neighbouringDaySource } from "./queries.js";
 import { useCompetitionFilter } from "./useCompetitionFilter.js";
@@ -34,18 +35,20 @@ export function useCalendar() {
   const showsAll = competitionId === null;
 
   const competition = useFirestoreQuery(competitionSource(competitionId), { enabled: isFiltered });
-  const schedule = useFirestoreQuery(scheduleSource(competitionId), { enabled: isFiltered });
+  const schedule = useLiveQuery(scheduleSource(competitionId), { enabled: isFiltered });
   const scheduledDays = entriesIn(schedule.data).map((entry) => entry.day);
   const day = chosenDay ?? nearestDay(scheduledDays, today);
-  const isReady = showsAll || schedule.data !== undefined;
+  const week = useLiveQuery(calendarWeekSource(mondayOf(day)), { enabled: showsAll });
 
-  const week = useFirestoreQuery(calendarWeekSource(mondayOf(day)), { enabled: showsAll });
+  // The week or the schedule says which days have matches, so an empty day is never read.
+  const days = showsAll ? week : schedule;
   const daysWithMatches = showsAll ? entriesIn(week.data) : scheduledDays;
+  const hasMatches = daysWithMatches.includes(day);
   const matches = useLivePagedQuery(calendarDaySource(day, competitionId), {
-    enabled: isReady,
+    enabled: hasMatches,
     isLive: day === today,
   });
-  const looksBeyondWeek = showsAll && matches.data?.length === 0;
+  const looksBeyondWeek = showsAll && week.data !== undefined && !hasMatches;
 
   return {
     day,
@@ -57,7 +60,6 @@ export function useCalendar() {
     competition: competition.data,
     schedule: schedule.data,
     chooseCompetition,
-    // The schedule decides which day to read, so until it comes the list shows its state.
-    query: isReady ? matches : schedule,
+    query: hasMatches ? matches : joinQueries([days], () => []),
   };
 }
