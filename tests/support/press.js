@@ -29,8 +29,11 @@ export function aForm(id, fields, version = 0) {
 }
 
 /** A player of the team for each surname. They are all called Mario. */
-export function somePlayers(editor, teamId, lastNames) {
-  return Promise.all(lastNames.map((lastName) => aPlayer(editor, teamId, { lastName })));
+export async function somePlayers(editor, teamId, lastNames) {
+  const playerIds = [];
+  // One at a time: the emulator starts a process for each call that overlaps another.
+  for (const lastName of lastNames) playerIds.push(await aPlayer(editor, teamId, { lastName }));
+  return playerIds;
 }
 
 /** A finished 1–0. Rossi, the scorer, and Bianchi play Borgo's Neri, while Verdi stays on the bench. */

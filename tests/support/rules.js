@@ -17,6 +17,16 @@ export const EVERYONE = ["stranger", ...Object.keys(CLAIMS)];
 // The library logs each refusal, and these tests ask for hundreds.
 setLogLevel("silent");
 
+async function isAllowed(request) {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    if (error.code !== "permission-denied") throw error;
+    return false;
+  }
+}
+
 /**
  * The real rules on an empty project, for the tests of one file. Each actor's name is their user
  * id, and `as[name]` is the database as they reach it.
@@ -33,16 +43,8 @@ export function withRules() {
 
   /** The names of the actors for whom `attempt(db, name)` is allowed. */
   async function whoMay(attempt) {
-    const allowed = [];
-    for (const name of EVERYONE) {
-      try {
-        await attempt(as[name], name);
-        allowed.push(name);
-      } catch (error) {
-        if (error.code !== "permission-denied") throw error;
-      }
-    }
-    return allowed;
+    const verdicts = await Promise.all(EVERYONE.map((name) => isAllowed(attempt(as[name], name))));
+    return EVERYONE.filter((_, index) => verdicts[index]);
   }
 
   beforeAll(async () => {
