@@ -20,7 +20,12 @@ function Header({ title, subtitle, actions, closeLabel, isTab }) {
         <IconButton icon="chevron-back" label="Indietro" onPress={leave} style={styles.back} />
       )}
       <Stack grow gap={0}>
-        <Text variant={isTab ? "title" : "heading"} role="heading" numberOfLines={2}>
+        <Text
+          variant={isTab ? "title" : "heading"}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.15}
+        >
           {title}
         </Text>
         {subtitle ? (

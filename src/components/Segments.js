@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     alignItems: "center",
-    paddingHorizontal: space.small,
+    paddingHorizontal: space.tiny,
     borderRadius: radius.control,
   },
   chosen: { backgroundColor: colors.cyan },

@@ -3,7 +3,7 @@ import { FormPage } from "../components/forms/FormPage.js";
 import { TextField } from "../components/forms/TextField.js";
 import { useSchemaForm } from "../components/forms/useSchemaForm.js";
 import { LegalLinks } from "../components/LegalLinks.js";
-import { EmailField, Masthead, PasswordField } from "../features/account/LoginFields.js";
+import { EmailField, PasswordField } from "../features/account/LoginFields.js";
 import { registrationSchema } from "../features/account/schemas.js";
 import { useAccountActions } from "../features/account/useAccountActions.js";
 
@@ -13,7 +13,6 @@ export default function RegisterScreen({ navigation }) {
 
   return (
     <FormPage title="Crea un account" form={form} saveLabel="Registrati" onSave={register}>
-      <Masthead />
       <TextField name="displayName" label="Nome" autoComplete="name" autoCapitalize="words" />
       <EmailField />
       <PasswordField autoComplete="new-password" hint="Almeno 8 caratteri." />

@@ -1,15 +1,28 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { sizes } from "../../theme/tokens.js";
 import { parseTypedNumber } from "../../utils/numbers.js";
 import { Input } from "../Input.js";
 import { Field } from "./Field.js";
 
-function InputField({ controller, label, hint, style, ...input }) {
+/** `button` is an IconButton that sits at the end of the input. */
+function InputField({ controller, label, hint, button, style, ...input }) {
   const { ref, onBlur } = controller.field;
   const { error, invalid } = controller.fieldState;
   return (
     <Field label={label} hint={hint} error={error?.message} style={style}>
-      <Input ref={ref} label={label} invalid={invalid} onBlur={onBlur} {...input} />
+      <View>
+        <Input
+          ref={ref}
+          label={label}
+          invalid={invalid}
+          onBlur={onBlur}
+          style={button && styles.besideButton}
+          {...input}
+        />
+        {button && <View style={styles.button}>{button}</View>}
+      </View>
     </Field>
   );
 }
@@ -46,3 +59,8 @@ export function NumberField({ name, ...props }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  besideButton: { paddingRight: sizes.target },
+  button: { position: "absolute", top: 0, bottom: 0, right: 0, justifyContent: "center" },
+});

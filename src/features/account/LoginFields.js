@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/Button.js";
 import { TextField } from "../../components/forms/TextField.js";
 import { Stack } from "../../components/Layout.js";
@@ -31,28 +31,27 @@ export function EmailField() {
 
 export function PasswordField(props) {
   const [isShown, setIsShown] = useState(false);
+  const eye = (
+    <IconButton
+      icon={isShown ? "eye-off-outline" : "eye-outline"}
+      label={isShown ? "Nascondi i caratteri" : "Mostra i caratteri"}
+      color={colors.secondary}
+      onPress={() => setIsShown(!isShown)}
+    />
+  );
   return (
-    <View>
-      <TextField
-        name="password"
-        label="Password"
-        secureTextEntry={!isShown}
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...props}
-      />
-      <IconButton
-        icon={isShown ? "eye-off-outline" : "eye-outline"}
-        label={isShown ? "Nascondi i caratteri" : "Mostra i caratteri"}
-        color={colors.secondary}
-        onPress={() => setIsShown(!isShown)}
-        style={styles.eye}
-      />
-    </View>
+    <TextField
+      name="password"
+      label="Password"
+      secureTextEntry={!isShown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      button={eye}
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   masthead: { alignItems: "center", paddingVertical: space.large },
-  eye: { position: "absolute", top: 28, right: 2 },
 });

@@ -29,11 +29,10 @@ export function FollowedHome({ follows }) {
   return (
     <HomePage query={everything}>
       <QueryList
-        query={feed}
+        query={{ ...feed, refetch: everything.refetch }}
         header={header}
         empty={NO_NEWS}
         renderItem={renderItem}
-        onRefresh={everything.refetch}
       />
     </HomePage>
   );

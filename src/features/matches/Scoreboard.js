@@ -7,6 +7,7 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { space } from "../../theme/tokens.js";
 import { Crest } from "../teams/Crest.js";
+import { scoreLabelOf } from "./labels.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
 import { useStatusLabel } from "./useStatusLabel.js";
 
@@ -48,6 +49,8 @@ function CompactTeam({ team }) {
  */
 export function Scoreboard({ match, compact, children }) {
   const statusLabel = useStatusLabel(match);
+  // Only one digit a side fits large between the crests.
+  const isScoreLarge = !compact && scoreLabelOf(match)?.length === 3;
   const Team = compact ? CompactTeam : TeamLink;
   return (
     <Card style={compact ? styles.compactCard : styles.card}>
@@ -56,7 +59,7 @@ export function Scoreboard({ match, compact, children }) {
         <ScoreOrTime
           match={match}
           statusLabel={statusLabel}
-          variant={compact || match.status === "scheduled" ? "figure" : "score"}
+          variant={isScoreLarge ? "score" : "figure"}
           style={compact ? styles.compactScore : styles.score}
         />
         <Team team={teamOn(match, "away")} competitionId={match.competitionId} />

@@ -39,7 +39,9 @@ function Play({ match, event, side, caption }) {
   const { playerId, playerName } = event;
   const minute = formatMinute(event);
   const label = [minute, caption, playerName, teamOn(match, side).name].filter(Boolean).join(", ");
-  const openPlayer = () => navigation.navigate("Player", { playerId });
+  // Until the match is over, the player may have no figures in its season.
+  const season = match.status === "finished" ? match.competition.season : null;
+  const openPlayer = () => navigation.navigate("Player", { playerId, season });
 
   const line = (
     <Row style={[styles.play, side === "away" && styles.mirrored]}>

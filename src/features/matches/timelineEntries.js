@@ -24,7 +24,8 @@ export function timelineEntriesOf(match, events) {
   const isSequenceKnown = events.filter(isGoal).every((goal) => goal.minute !== null);
 
   return inMatchOrder(events).map((event, index, inOrder) => {
-    const label = eventLabelOf(event);
+    // The full label would push the score onto two lines.
+    const label = event.type === "penaltyGoal" && isSequenceKnown ? "Rigore" : eventLabelOf(event);
     const showsScore = isSequenceKnown && (isGoal(event) || event.type === "periodEnd");
     return {
       event,

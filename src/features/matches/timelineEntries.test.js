@@ -15,7 +15,7 @@ test("each goal shows the score at its minute, whatever the order of entry", () 
   const late = anEvent("goal", "aurora", { minute: 40 });
   const early = anEvent("penaltyGoal", "borgo", { minute: 5 });
 
-  expect(captionsAfter(late, early)).toEqual(["Gol su rigore · 0–1", "Gol · 1–1"]);
+  expect(captionsAfter(late, early)).toEqual(["Rigore · 0–1", "Gol · 1–1"]);
 });
 
 test("a goal at 45+2' counts in the half-time score, and one at 46' does not", () => {
