@@ -1,4 +1,12 @@
-import { addDays, dayOf, MINUTE, mondayOf, seasonOf, timeOf } from "../../functions/domain/time.js";
+import {
+  addDays,
+  dayOf,
+  firstYearOf,
+  MINUTE,
+  mondayOf,
+  seasonOf,
+  timeOf,
+} from "../../functions/domain/time.js";
 
 const SHARE_OF_SEASON_PLAYED = 0.65;
 const QUARTER_HOUR = 15 * MINUTE;
@@ -10,7 +18,7 @@ const laterOf = (...days) => days.sort()[1];
 const sundayOf = (day, weeksLater) => addDays(mondayOf(day), 6 + 7 * weeksLater);
 
 export function firstYearOfSeasonAt(now) {
-  return parseInt(seasonOf(now), 10);
+  return firstYearOf(seasonOf(now));
 }
 
 // In summer there are too few Sundays between today and the season's edge, so matchdays close up

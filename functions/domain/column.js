@@ -5,7 +5,7 @@ import { matchdaySchema } from "./match/fixture.js";
 import { sideOf, teamOn } from "./match/sides.js";
 import { bestFirst, performancesOf } from "./rating.js";
 import { bodySchema, titleSchema } from "./report.js";
-import { idSchema, z } from "./schema.js";
+import { hasNoRepeats, idSchema, z } from "./schema.js";
 
 export const COLUMN_LABELS = { top5plus1: "Top 5+1", gemme: "Gemme" };
 
@@ -16,8 +16,6 @@ const SIX_PLAYERS = "6 giocatori richiesti";
 const LONGEST_EXCERPT = 180;
 const SUGGESTED_BY_RATING = 12;
 const SUGGESTED_BY_GOALS = 8;
-
-const areDifferent = (ids) => new Set(ids).size === ids.length;
 
 const competitionIdSchema = idSchema.nullable().default(null);
 
@@ -33,7 +31,7 @@ const top5plus1Schema = filingSchema.extend({
   kind: z.literal("top5plus1"),
   playerIds: z
     .array(idSchema, SIX_PLAYERS)
-    .refine((ids) => ids.length === MOST_COLUMN_PLAYERS && areDifferent(ids), SIX_PLAYERS),
+    .refine((ids) => ids.length === MOST_COLUMN_PLAYERS && hasNoRepeats(ids), SIX_PLAYERS),
   title: titleSchema,
   body: bodySchema,
 });
@@ -48,7 +46,7 @@ const gemmeSchema = z.object({
     .array(idSchema, "Scegli almeno un giocatore.")
     .min(1, "Scegli almeno un giocatore.")
     .max(MOST_COLUMN_PLAYERS, `Al massimo ${MOST_COLUMN_PLAYERS} giocatori.`)
-    .refine(areDifferent, "Un giocatore è elencato due volte."),
+    .refine(hasNoRepeats, "Un giocatore è elencato due volte."),
   title: titleSchema,
   body: bodySchema,
 });

@@ -1,8 +1,8 @@
 import { CATEGORIES, CATEGORY_LABELS, categorySchema, defaultMatchLength } from "./categories.js";
-import { idSchema, requiredText, wholeNumber, z } from "./schema.js";
+import { hasNoRepeats, idSchema, requiredText, wholeNumber, z } from "./schema.js";
 import { compareNames, searchTermsOf, wordsOf } from "./search.js";
 import { chosenTeamSchema, teamSummaryOf } from "./team.js";
-import { seasonStartingIn } from "./time.js";
+import { firstYearOf, seasonStartingIn } from "./time.js";
 import { FIRST_VERSION, versionAfter } from "./versioning.js";
 
 export const MOST_TEAMS = 40;
@@ -16,7 +16,7 @@ export const seasonSchema = z
   .string(SEASON_MESSAGE)
   .trim()
   .regex(/^(19|20)\d\d\/\d\d$/, SEASON_MESSAGE)
-  .refine((season) => season === seasonStartingIn(parseInt(season, 10)), SEASON_MESSAGE);
+  .refine((season) => season === seasonStartingIn(firstYearOf(season)), SEASON_MESSAGE);
 
 const penaltySchema = z.object({
   teamId: chosenTeamSchema,
@@ -68,7 +68,7 @@ const fieldsSchema = z.object({
   teamIds: z
     .array(idSchema)
     .max(MOST_TEAMS, `Una competizione ha al massimo ${MOST_TEAMS} squadre.`)
-    .refine((ids) => new Set(ids).size === ids.length, "Una squadra è elencata due volte.")
+    .refine(hasNoRepeats, "Una squadra è elencata due volte.")
     .default([]),
   matchLength: wholeNumber("Durata", 20, 120)
     .multipleOf(2, "La durata è la somma di due tempi uguali: serve un numero pari.")

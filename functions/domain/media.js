@@ -1,5 +1,5 @@
 import { CONSUMABLES } from "./products.js";
-import { idSchema, z } from "./schema.js";
+import { hasNoRepeats, idSchema, z } from "./schema.js";
 import { HOUR, MINUTE } from "./time.js";
 
 export const MEGABYTE = 1000 * 1000;
@@ -34,7 +34,7 @@ export const mediaIdsSchema = z
   .array(idSchema, "Scegli almeno una foto o un video.")
   .min(1, "Scegli almeno una foto o un video.")
   .max(MOST_ITEMS_AT_ONCE, `Al massimo ${MOST_ITEMS_AT_ONCE} foto alla volta.`)
-  .refine((ids) => new Set(ids).size === ids.length, "Hai scelto due volte la stessa foto.");
+  .refine(hasNoRepeats, "Hai scelto due volte la stessa foto.");
 
 export function consumableOf(productId) {
   return CONSUMABLES.find((product) => product.id === productId) ?? null;

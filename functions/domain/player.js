@@ -10,7 +10,7 @@ export const POSITION_LABELS = {
   FW: "Attaccante",
 };
 
-export const POSITIONS = Object.keys(POSITION_LABELS);
+const POSITIONS = Object.keys(POSITION_LABELS);
 
 export const birthYearSchema = wholeNumber("Anno di nascita", 1940, 2100);
 export const positionSchema = z.enum(POSITIONS, "Ruolo non riconosciuto.");

@@ -44,6 +44,10 @@ export function wholeNumber(label, minimum, maximum) {
   return z.int(message).min(minimum, message).max(maximum, message);
 }
 
+export function hasNoRepeats(values) {
+  return new Set(values).size === values.length;
+}
+
 export function parseInput(schema, input) {
   const outcome = schema.safeParse(input);
   if (outcome.success) return outcome.data;

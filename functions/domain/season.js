@@ -1,5 +1,5 @@
 import { idSchema, z } from "./schema.js";
-import { seasonStartingIn } from "./time.js";
+import { firstYearOf, seasonStartingIn } from "./time.js";
 
 // Under 19 has no next step: which of its players reach the first team is the club's choice.
 const NEXT_CATEGORIES = { u14: "u15", u15: "u16", u16: "u17", u17: "u19" };
@@ -9,10 +9,6 @@ export const newSeasonSchema = z.object({
   competitionId: idSchema,
   moveSquadsUp: z.boolean().default(false),
 });
-
-function firstYearOf(season) {
-  return parseInt(season, 10);
-}
 
 export function seasonAfter(season) {
   return seasonStartingIn(firstYearOf(season) + 1);

@@ -38,6 +38,11 @@ export function seasonStartingIn(year) {
   return `${year}/${String(year + 1).slice(2)}`;
 }
 
+/** 2026 for "2026/27". */
+export function firstYearOf(season) {
+  return parseInt(season, 10);
+}
+
 /** The federation's season runs from 1 July to 30 June. */
 export function seasonOf(instant) {
   const { year, month } = inItaly(instant);

@@ -1,17 +1,16 @@
-import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
+import { hasNoRepeats, idSchema, optionalText, wholeNumber, z } from "../schema.js";
 import { MOST_ADDED_TIME } from "./clock.js";
 import { GOAL_TYPES, PLAY_TYPES } from "./events.js";
 import { daySchema, timeSchema } from "./fixture.js";
 import { SIDES } from "./sides.js";
 
-export const MOST_GOALS = 50;
+const MOST_GOALS = 50;
 export const MOST_STARTERS = 11;
-export const MOST_LISTED_PLAYERS = 30;
+const MOST_LISTED_PLAYERS = 30;
 
 const optionalId = idSchema.nullable().default(null);
-const hasNoRepeats = (values) => new Set(values).size === values.length;
 
-export const minuteSchema = wholeNumber("Minuto", 0, 130);
+const minuteSchema = wholeNumber("Minuto", 0, 130);
 export const scoreSchema = wholeNumber("Gol", 0, MOST_GOALS);
 export const minutesPlayedSchema = wholeNumber("Minuti giocati", 0, 120);
 

@@ -1,6 +1,6 @@
 import { invalidInput } from "../refusal.js";
 
-export const MOST_SHEET_BYTES = 5 * 1024 * 1024;
+const MOST_SHEET_BYTES = 5 * 1024 * 1024;
 export const MOST_SHEET_ROWS = 20_000;
 export const IMPORT_SECONDS = 540;
 

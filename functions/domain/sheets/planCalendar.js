@@ -2,6 +2,7 @@ import { DateTime } from "luxon";
 import { applyCommand } from "../match/applyCommand.js";
 import { matchWith, newMatch } from "../match/fixture.js";
 import { EMPTY_SHEET } from "../match/sheet.js";
+import { firstYearOf } from "../time.js";
 import { versionAfter } from "../versioning.js";
 
 const FIELD_LABELS = { day: "Data", time: "Ora", venue: "Campo", result: "Risultato" };
@@ -52,7 +53,7 @@ export function compareWithMatch(row, state, editorId) {
 }
 
 function isInSeason(day, season) {
-  const year = parseInt(season, 10);
+  const year = firstYearOf(season);
   return day >= `${year}-07-01` && day <= `${year + 1}-08-31`;
 }
 

@@ -1,6 +1,15 @@
 import { compareNames } from "../search.js";
 import { computeTable } from "./table.js";
 
+/** Of two scorers level on goals, the one with fewer penalties comes first. */
+export function topScorerFirst(first, second) {
+  return (
+    second.goals - first.goals ||
+    first.penalties - second.penalties ||
+    compareNames(first.name, second.name)
+  );
+}
+
 /** A player who changed club is listed once, under the team of their latest goal. */
 function scorersOf(entries) {
   const scorers = new Map();
@@ -14,12 +23,7 @@ function scorersOf(entries) {
       penalties: isPenalty ? penalties + 1 : penalties,
     });
   }
-  return [...scorers.values()].sort(
-    (first, second) =>
-      second.goals - first.goals ||
-      first.penalties - second.penalties ||
-      compareNames(first.name, second.name),
-  );
+  return [...scorers.values()].sort(topScorerFirst);
 }
 
 /**

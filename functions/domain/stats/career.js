@@ -1,3 +1,4 @@
+import { firstYearOf } from "../time.js";
 import { sumOf } from "./arithmetic.js";
 import { groupsOf } from "./entries.js";
 import { figuresOf } from "./tally.js";
@@ -26,7 +27,7 @@ export function seasonsOf(matches) {
       figures: figuresOfMatches(seasonMatches),
       spells: spellsOf(seasonMatches),
     }))
-    .sort((first, second) => parseInt(first.season, 10) - parseInt(second.season, 10));
+    .sort((first, second) => firstYearOf(first.season) - firstYearOf(second.season));
 }
 
 /** The competition in which a player spent the most minutes, or null with no match. */

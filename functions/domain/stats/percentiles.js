@@ -1,7 +1,7 @@
 import { percentOf } from "./arithmetic.js";
 
 export const PEER_MINUTES = 270;
-export const FEWEST_PEERS = 4;
+const FEWEST_PEERS = 4;
 
 const SHARED_METRICS = ["averageRating", "minutes", "winShare", "fairPlayShare"];
 const GOALKEEPER_METRICS = ["cleanSheetShare", ...SHARED_METRICS];

@@ -1,5 +1,6 @@
-import { compareNames } from "../search.js";
+import { topScorerFirst } from "../standings/standings.js";
 import { computeTable } from "../standings/table.js";
+import { firstYearOf } from "../time.js";
 import { groupsOf } from "./entries.js";
 import { goalBandsOf } from "./goalBands.js";
 import { playersOfSquads, squadOf } from "./squads.js";
@@ -9,7 +10,7 @@ const RECENT_MATCHES = 5;
 
 /** The competitions of a team's matches: the newest season first, and in it the longest first. */
 export function competitionsOf(matches) {
-  const startYearOf = ([match]) => parseInt(match.competition.season, 10);
+  const startYearOf = ([match]) => firstYearOf(match.competition.season);
   return groupsOf(matches, ({ competition }) => competition.id)
     .sort(
       (first, second) => startYearOf(second) - startYearOf(first) || second.length - first.length,
@@ -23,12 +24,7 @@ function scorersAmong(players) {
       return { playerId, name, goals, penalties };
     })
     .filter(({ goals }) => goals > 0)
-    .sort(
-      (first, second) =>
-        second.goals - first.goals ||
-        first.penalties - second.penalties ||
-        compareNames(first.name, second.name),
-    );
+    .sort(topScorerFirst);
 }
 
 // An awarded result has no minutes, and the goals that it replaced no longer count for the team.

@@ -14,7 +14,7 @@ function isValidAt({ validFrom, validTo }, instant) {
   return Date.parse(validFrom) <= instant && instant <= Date.parse(validTo);
 }
 
-export function isAppStoreChain(chain, { rootFingerprint, signedDate }) {
+function isAppStoreChain(chain, { rootFingerprint, signedDate }) {
   const [signer, intermediate, root] = chain;
   return (
     chain.length === 3 &&

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { CATEGORIES } from "../../../functions/domain/categories.js";
 import { competitionSearchText } from "../../../functions/domain/competition.js";
 import { compareNames, matchesSearch } from "../../../functions/domain/search.js";
-import { HOUR, seasonOf, seasonStartingIn } from "../../../functions/domain/time.js";
+import { firstYearOf, HOUR, seasonOf, seasonStartingIn } from "../../../functions/domain/time.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { useNow } from "../../hooks/useNow.js";
 import { outermostSeasonSource, seasonCompetitionsSource } from "./queries.js";
@@ -13,8 +13,8 @@ function useSeasons() {
   const [last] = useFirestoreQuery(outermostSeasonSource("desc")).data ?? [];
   if (!first || !last) return [];
 
-  const lastYear = parseInt(last.season, 10);
-  const length = lastYear - parseInt(first.season, 10) + 1;
+  const lastYear = firstYearOf(last.season);
+  const length = lastYear - firstYearOf(first.season) + 1;
   return Array.from({ length }, (_, yearsBack) => seasonStartingIn(lastYear - yearsBack));
 }
 
