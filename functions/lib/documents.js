@@ -1,3 +1,4 @@
+import { chunksOf } from "../domain/chunks.js";
 import { notFound } from "../domain/refusal.js";
 
 const WRITES_PER_BATCH = 400;
@@ -24,11 +25,16 @@ export async function readQuery(query) {
   return snapshot.docs.map(dataOf);
 }
 
+export async function hasAny(query) {
+  const found = await query.select().limit(1).get();
+  return !found.empty;
+}
+
 /** Calls `write(batch, item)` for each item. The writes of one item always share a batch. */
 export async function writeInBatches(db, items, write, itemsPerBatch = WRITES_PER_BATCH) {
-  for (let start = 0; start < items.length; start += itemsPerBatch) {
+  for (const chunk of chunksOf(items, itemsPerBatch)) {
     const batch = db.batch();
-    for (const item of items.slice(start, start + itemsPerBatch)) write(batch, item);
+    for (const item of chunk) write(batch, item);
     await batch.commit();
   }
 }

@@ -1,10 +1,10 @@
 import { EMPTY_SHEET, withSheet } from "../../domain/match/sheet.js";
 import { compareWithMatch, planCalendar, stateAfter } from "../../domain/sheets/planCalendar.js";
+import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { changeMatch } from "../matches/changeMatch.js";
 import { storeMatches } from "../matches/storeMatch.js";
 import { refreshSummaries } from "../matches/summaries.js";
-import { derivedId } from "../newsroom/references.js";
 import { sideBySide } from "../newsroom/sideBySide.js";
 import { createMissing } from "./createMissing.js";
 

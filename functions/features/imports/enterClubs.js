@@ -3,10 +3,10 @@ import { invalidInput } from "../../domain/refusal.js";
 import { matchClubs } from "../../domain/sheets/matchClubs.js";
 import { newTeam, teamWith } from "../../domain/team.js";
 import { versionAfter } from "../../domain/versioning.js";
+import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changeEntity } from "../newsroom/changeEntities.js";
-import { derivedId } from "../newsroom/references.js";
 import { storeTeam } from "../newsroom/storeEntities.js";
 
 // A first team goes up and down between these, and stays the same team.

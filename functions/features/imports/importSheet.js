@@ -1,7 +1,7 @@
 import { invalidInput, notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, requiredText, z } from "../../domain/schema.js";
+import { readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
-import { readOwned } from "../newsroom/references.js";
 import { calendarImport } from "./calendarImport.js";
 import { enterClubs, planClubs } from "./enterClubs.js";
 import { readSheet, SHEETS } from "./readSheet.js";

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { EMPTY_SHEET, recount, withSheet } from "../../domain/match/sheet.js";
-import { requireData } from "../../lib/documents.js";
+import { requireEntity } from "../../lib/entities.js";
 import { queueAlerts } from "../alerts/queueAlerts.js";
 import { storeMatch } from "./storeMatch.js";
 import { refreshSummaries } from "./summaries.js";
@@ -10,7 +10,7 @@ export function matchRefs(db, matchId) {
 }
 
 export function stateFrom(matchSnapshot, sheetSnapshot) {
-  const match = requireData(matchSnapshot, "Questa partita non esiste più.");
+  const match = requireEntity("match", matchSnapshot);
   return { match, sheet: sheetSnapshot.data() ?? EMPTY_SHEET };
 }
 

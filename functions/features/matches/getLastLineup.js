@@ -2,8 +2,8 @@ import { namedLineupOf } from "../../domain/match/namedLineup.js";
 import { otherSide, SIDES, sideOf, teamIdOn, teamOn } from "../../domain/match/sides.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
+import { readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
-import { readOwned } from "../newsroom/references.js";
 
 const inputSchema = z.object({ matchId: idSchema, side: z.enum(SIDES, "Scegli la squadra.") });
 

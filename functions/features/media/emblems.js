@@ -1,5 +1,5 @@
 import { notPossibleNow, Refusal } from "../../domain/refusal.js";
-import { requireData } from "../../lib/documents.js";
+import { readOwned } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changePlayer, changeTeam } from "../newsroom/changeEntities.js";
 import { developEmblem } from "./images.js";
@@ -8,8 +8,8 @@ import { incomingKeyOf, uploadRef } from "./references.js";
 
 // An emblem is the small public picture that stands for a team or a player.
 const EMBLEMS = {
-  crest: { collection: "teams", field: "crestUrl", change: changeTeam },
-  playerPhoto: { collection: "playerDetails", field: "photoUrl", change: changePlayer },
+  crest: { entityKind: "team", field: "crestUrl", change: changeTeam },
+  playerPhoto: { entityKind: "player", field: "photoUrl", change: changePlayer },
 };
 
 function requireShown(entity) {
@@ -17,10 +17,7 @@ function requireShown(entity) {
 }
 
 export async function requireEmblemTarget(db, { kind, targetId, ownerId }) {
-  const snapshot = await db.collection(EMBLEMS[kind].collection).doc(targetId).get();
-  const entity = requireData(snapshot, "Questa scheda non esiste più.");
-  requireOwner(entity.ownerId, ownerId);
-  requireShown(entity);
+  requireShown(await readOwned({ db }, EMBLEMS[kind].entityKind, targetId, ownerId));
 }
 
 /** Sets an emblem's address, or clears it with null. The change takes the old picture down. */

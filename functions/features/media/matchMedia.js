@@ -1,5 +1,5 @@
 import { notPossibleNow } from "../../domain/refusal.js";
-import { requireData } from "../../lib/documents.js";
+import { readEntity } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
 
 export async function requireNoOtherVideo(db, { targetId: matchId, mediaId }) {
@@ -11,6 +11,6 @@ export async function requireNoOtherVideo(db, { targetId: matchId, mediaId }) {
 }
 
 export async function requireMediaOwner(db, matchId, editorId) {
-  const snapshot = await db.collection("matches").doc(matchId).get();
-  requireOwner(requireData(snapshot, "Questa partita non esiste più.").mediaOwnerId, editorId);
+  const match = await readEntity({ db }, "match", matchId);
+  requireOwner(match.mediaOwnerId, editorId);
 }

@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { consumableOf, orderSchema } from "../../domain/media.js";
 import { invalidInput, notFound, notPossibleNow } from "../../domain/refusal.js";
 import { parseInput } from "../../domain/schema.js";
-import { readAll, requireData } from "../../lib/documents.js";
+import { readAll } from "../../lib/documents.js";
+import { readEntity } from "../../lib/entities.js";
 import { requireUser } from "../../lib/guards.js";
 import { isPayingForAnyOf, ownsAnyOf } from "./ownership.js";
 import { itemRef, orderRef, originalRef } from "./references.js";
@@ -18,8 +19,7 @@ async function requireNotBought(db, userId, { mediaIds, unsettledProductIds }) {
 
 // A Purchase carries its match's heading, so My Media needs no other read.
 async function readMatchHeading(db, matchId) {
-  const snapshot = await db.collection("matches").doc(matchId).get();
-  const match = requireData(snapshot, "Questa partita non esiste più.");
+  const match = await readEntity({ db }, "match", matchId);
   return {
     day: match.day,
     competition: { name: match.competition.name },

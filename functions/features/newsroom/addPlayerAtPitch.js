@@ -2,8 +2,8 @@ import { newPlayer, playerSchema, playerWith, publicPlayerOf } from "../../domai
 import { invalidInput } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readAll } from "../../lib/documents.js";
+import { entityRef, readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
-import { entityRef, readOwned } from "./references.js";
 import { storePlayer } from "./storeEntities.js";
 
 const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSchema });

@@ -2,8 +2,8 @@ import { fullNameOf } from "../../domain/player.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { wordsOf } from "../../domain/search.js";
 import { readAll, readQuery } from "../../lib/documents.js";
+import { readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
-import { readOwned } from "./references.js";
 
 const inputSchema = z.object({ playerId: idSchema });
 

@@ -6,11 +6,12 @@ import { withMatch } from "../../domain/match/sheet.js";
 import { playerIn } from "../../domain/player.js";
 import { teamSummaryOf } from "../../domain/team.js";
 import { readAll, readQuery } from "../../lib/documents.js";
+import { entityRef } from "../../lib/entities.js";
 import { refreshPlayerInFollows } from "../alerts/playerFollows.js";
 import { changeMatch } from "../matches/changeMatch.js";
 import { refreshPlayerInMatches } from "../matches/refreshPlayer.js";
 import { refreshSummaries } from "../matches/summaries.js";
-import { coverageRef, entityRef } from "./references.js";
+import { coverageRef } from "./references.js";
 import { sideBySide } from "./sideBySide.js";
 import { storeCompetition, storePlayer } from "./storeEntities.js";
 

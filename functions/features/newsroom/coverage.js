@@ -4,9 +4,10 @@ import { withMatch } from "../../domain/match/sheet.js";
 import { notFound } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
+import { readEntity, readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { changeMatch } from "../matches/changeMatch.js";
-import { coverageRef, readEntity, readOwned } from "./references.js";
+import { coverageRef } from "./references.js";
 import { sideBySide } from "./sideBySide.js";
 import { requireColleagues } from "./staff.js";
 

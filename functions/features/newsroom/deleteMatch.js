@@ -2,11 +2,13 @@ import { PARTS } from "../../domain/coverage.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { isUnplayed } from "../../domain/resultEntry.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { hasAny } from "../../lib/documents.js";
+import { readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { readMatchState } from "../matches/changeMatch.js";
 import { storeMatch } from "../matches/storeMatch.js";
 import { refreshSummaries } from "../matches/summaries.js";
-import { coverageRef, hasAny, readOwned } from "./references.js";
+import { coverageRef } from "./references.js";
 
 const inputSchema = z.object({ id: idSchema });
 

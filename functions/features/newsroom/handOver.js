@@ -2,10 +2,10 @@ import { partsOwnedBy } from "../../domain/coverage.js";
 import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
+import { collectionOf, entityRef, readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { changeEntity } from "./changeEntities.js";
 import { changeCoverage } from "./coverage.js";
-import { collectionOf, entityRef, readOwned } from "./references.js";
 import { sideBySide } from "./sideBySide.js";
 import { requireColleagues } from "./staff.js";
 

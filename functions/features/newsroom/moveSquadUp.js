@@ -2,9 +2,10 @@ import { playerIn } from "../../domain/player.js";
 import { hasOutgrown, nextCategoryOf } from "../../domain/season.js";
 import { newTeam, teamWith } from "../../domain/team.js";
 import { versionAfter } from "../../domain/versioning.js";
+import { derivedId } from "../../lib/derivedId.js";
 import { dataOf, readQuery } from "../../lib/documents.js";
+import { entityRef, readEntity } from "../../lib/entities.js";
 import { changePlayer } from "./changeEntities.js";
-import { derivedId, entityRef, readEntity } from "./references.js";
 import { sideBySide } from "./sideBySide.js";
 import { storeTeam } from "./storeEntities.js";
 

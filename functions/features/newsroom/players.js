@@ -2,9 +2,10 @@ import { playerIn } from "../../domain/player.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { chosenTeamSchema } from "../../domain/team.js";
 import { versionAfter } from "../../domain/versioning.js";
+import { readEntity, readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { changePlayer } from "./changeEntities.js";
-import { readEntity, readOwned, requirePickable } from "./references.js";
+import { requirePickable } from "./references.js";
 
 const playerInputSchema = z.object({ playerId: idSchema });
 const transferSchema = playerInputSchema.extend({ teamId: chosenTeamSchema });

@@ -4,11 +4,12 @@ import { invalidInput } from "../../domain/refusal.js";
 import { parseInput } from "../../domain/schema.js";
 import { isUnplayed } from "../../domain/resultEntry.js";
 import { nextVersion, saveSchemaOf } from "../../domain/versioning.js";
+import { entityRef, readEntity, readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { changeMatch } from "../matches/changeMatch.js";
 import { storeMatch } from "../matches/storeMatch.js";
 import { refreshSummaries } from "../matches/summaries.js";
-import { entityRef, readEntity, readOwned, requirePickable } from "./references.js";
+import { requirePickable } from "./references.js";
 
 const inputSchema = saveSchemaOf(fixtureSchema);
 const TEAM_FIELDS = ["homeTeamId", "awayTeamId"];

@@ -3,9 +3,10 @@ import { invalidInput } from "../../domain/refusal.js";
 import { parseInput } from "../../domain/schema.js";
 import { nextVersion, saveSchemaOf } from "../../domain/versioning.js";
 import { readAll } from "../../lib/documents.js";
+import { entityRef } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { commitEntity } from "./changeEntities.js";
-import { entityRef, requirePickable } from "./references.js";
+import { requirePickable } from "./references.js";
 
 const inputSchema = saveSchemaOf(playerSchema);
 

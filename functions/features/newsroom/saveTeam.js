@@ -2,9 +2,9 @@ import { parseInput } from "../../domain/schema.js";
 import { newTeam, teamSchema, teamWith } from "../../domain/team.js";
 import { nextVersion, saveSchemaOf } from "../../domain/versioning.js";
 import { dataOf } from "../../lib/documents.js";
+import { entityRef } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { commitEntity } from "./changeEntities.js";
-import { entityRef } from "./references.js";
 
 const inputSchema = saveSchemaOf(teamSchema);
 

@@ -2,11 +2,12 @@ import { competitionSchema, competitionWith, newCompetition } from "../../domain
 import { notPossibleNow } from "../../domain/refusal.js";
 import { parseInput } from "../../domain/schema.js";
 import { newSeasonSchema, seasonAfter } from "../../domain/season.js";
+import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
+import { entityRef, readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
 import { commitEntity } from "./changeEntities.js";
 import { moveSquadUp } from "./moveSquadUp.js";
-import { derivedId, entityRef, readOwned } from "./references.js";
 
 async function readActiveTeams({ db, reader = db }, competition) {
   const references = competition.teamIds.map((teamId) => entityRef(db, "team", teamId));

@@ -7,7 +7,7 @@ import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changeMatch, matchRefs, stateFrom } from "../matches/changeMatch.js";
 
-export function reportRef(db, matchId) {
+function reportRef(db, matchId) {
   return db.collection("reports").doc(matchId);
 }
 

@@ -1,9 +1,10 @@
 import { teamAnalysisSchema } from "../../domain/report.js";
-import { dataOf, requireData } from "../../lib/documents.js";
+import { dataOf } from "../../lib/documents.js";
 import { draftActionsOf } from "../../lib/draftActions.js";
+import { requireEntity } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
 
-export function teamAnalysisRef(db, teamId) {
+function teamAnalysisRef(db, teamId) {
   return db.collection("teamAnalyses").doc(teamId);
 }
 
@@ -16,7 +17,7 @@ export async function readPublishedAnalysis(db, teamId) {
 async function readDraft({ db }, { id, editorId }, reader = db) {
   const teamRef = db.collection("teams").doc(id);
   const [teamSnapshot, draftSnapshot] = await reader.getAll(teamRef, teamAnalysisRef(db, id));
-  const team = requireData(teamSnapshot, "Questa squadra non esiste più.");
+  const team = requireEntity("team", teamSnapshot);
   requireOwner(team.ownerId, editorId);
   return dataOf(draftSnapshot);
 }

@@ -5,7 +5,7 @@ import {
   leaderboardOf,
 } from "../../domain/stats/leaderboard.js";
 import { playersOfSquads } from "../../domain/stats/squads.js";
-import { requireData } from "../../lib/documents.js";
+import { requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
 import { competitionStatsPath } from "./paths.js";
 
@@ -20,7 +20,7 @@ export async function getLeaderboard(context, request) {
     db.collection("competitions").doc(competitionId),
     db.doc(competitionStatsPath(competitionId)),
   );
-  const { teams, season } = requireData(competitionSnapshot, "Questa competizione non esiste più.");
+  const { teams, season } = requireEntity("competition", competitionSnapshot);
   const players = playersOfSquads(statsSnapshot.get("squads"));
   const { rows, qualifiedCount } = leaderboardOf(players, filters);
 

@@ -5,7 +5,7 @@ import { figuresOfMatches, mainCompetitionOf, seasonsOf } from "../../domain/sta
 import { entriesInOrder } from "../../domain/stats/entries.js";
 import { rankAmongPeers } from "../../domain/stats/percentiles.js";
 import { playersOfSquads } from "../../domain/stats/squads.js";
-import { requireData } from "../../lib/documents.js";
+import { requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
 import { competitionStatsPath, playerStatsPath } from "./paths.js";
 
@@ -32,7 +32,7 @@ export async function getPlayerProfile(context, request) {
     db.collection("playerDetails").doc(input.playerId),
     db.doc(playerStatsPath(input.playerId)),
   );
-  const player = biographyOf(requireData(detailsSnapshot, "Questo giocatore non esiste più."));
+  const player = biographyOf(requireEntity("player", detailsSnapshot));
   const allMatches = entriesInOrder(statsSnapshot.data());
   const seasons = seasonsOf(allMatches);
   const shown = seasons.find(({ season }) => season === input.season) ?? seasons.at(-1);

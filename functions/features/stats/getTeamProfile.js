@@ -1,7 +1,8 @@
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { entriesInOrder } from "../../domain/stats/entries.js";
 import { competitionsOf, teamSeasonOf } from "../../domain/stats/teamSeason.js";
-import { readAll, requireData } from "../../lib/documents.js";
+import { readAll } from "../../lib/documents.js";
+import { entityRef, requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
 import { readPublishedAnalysis } from "../reports/teamAnalysis.js";
 import { teamMatchesPath, teamStatsPath } from "./paths.js";
@@ -12,8 +13,7 @@ async function readCompetitions(db, reader, { teamId, competitionId }) {
   const matchesSnapshot = await reader.get(db.doc(teamMatchesPath(teamId)));
   const allMatches = entriesInOrder(matchesSnapshot.data());
   if (allMatches.length === 0) {
-    const teamSnapshot = await reader.get(db.collection("teams").doc(teamId));
-    requireData(teamSnapshot, "Questa squadra non esiste più.");
+    requireEntity("team", await reader.get(entityRef(db, "team", teamId)));
     return { competitions: [], competition: null, season: null };
   }
 
