@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
@@ -8,9 +7,4 @@ export function useIsOffline() {
 
 export function useIsAppInFront() {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-}
-
-export function useIsScreenInFront() {
-  const isAppInFront = useIsAppInFront();
-  return useIsFocused() && isAppInFront;
 }

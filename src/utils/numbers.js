@@ -10,6 +10,11 @@ export function formatDecimal(value, decimals) {
   return value === null ? UNKNOWN : value.toFixed(decimals).replace(".", ",");
 }
 
+/** "+3", "0", "−3" */
+export function formatSigned(number) {
+  return number > 0 ? `+${number}` : String(number).replace("-", "−");
+}
+
 /** A number typed with a comma or a point; null when blank, and NaN when it is no number. */
 export function parseTypedNumber(typed) {
   const text = typed.trim().replace(",", ".");

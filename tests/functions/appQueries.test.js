@@ -42,7 +42,7 @@ const SHAPES = {
 const sourceMakers = readdirSync("src/features")
   .filter((feature) => existsSync(`src/features/${feature}/queries.js`))
   .flatMap((feature) => Object.entries(require(`../../src/features/${feature}/queries.js`)))
-  .filter(([name]) => /Sources?$/.test(name) && name !== "documentSource");
+  .filter(([name]) => /Sources?$/.test(name));
 
 const meter = global.firestoreMeter;
 let db;

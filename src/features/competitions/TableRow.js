@@ -5,13 +5,11 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useTextScale } from "../../components/useTextScale.js";
 import { colors, space } from "../../theme/tokens.js";
-import { countOf, UNKNOWN } from "../../utils/numbers.js";
+import { countOf, formatSigned, UNKNOWN } from "../../utils/numbers.js";
 import { Crest } from "../teams/Crest.js";
 import { FormChips, spokenFormOf } from "./FormChips.js";
 
 const NARROWEST_FULL_TABLE = 350;
-
-const withSign = (number) => (number > 0 ? `+${number}` : String(number).replace("-", "−"));
 
 function Points({ row }) {
   return (
@@ -32,7 +30,7 @@ function Count({ row, field }) {
 function Goals({ row: { gf, ga } }) {
   return (
     <>
-      <Text variant="cell">{withSign(gf - ga)}</Text>
+      <Text variant="cell">{formatSigned(gf - ga)}</Text>
       <Text variant="tab" color={colors.secondary} numberOfLines={1}>{`${gf}:${ga}`}</Text>
     </>
   );

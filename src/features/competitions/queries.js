@@ -1,13 +1,5 @@
-import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
-
-/** One public document, kept for offline use. */
-export function documentSource(collectionName, id) {
-  return {
-    key: [collectionName, id],
-    target: (db) => doc(db, collectionName, id),
-    keepOffline: true,
-  };
-}
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { documentSource } from "../../lib/documentSource.js";
 
 export function competitionSource(competitionId) {
   return documentSource("competitions", competitionId);

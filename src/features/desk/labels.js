@@ -1,10 +1,3 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
-
-/** "Aurora · Under 15": a club fields many sides under one name. */
-export function teamTitleOf({ name, category }) {
-  return `${name} · ${CATEGORY_LABELS[category]}`;
-}
-
 export const DELETED = {
   icon: "trash-outline",
   title: "Scheda non trovata",

@@ -1,4 +1,5 @@
 import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { categoryAndSeasonOf, teamTitleOfPlayer } from "../pickers/labels.js";
 import { playerSource } from "../players/queries.js";
 import { teamSource } from "../teams/queries.js";
 import { latestSeasonSource } from "./queries.js";
@@ -11,7 +12,7 @@ export const TARGETS = {
     goneTitle: "Competizione non più disponibile",
     sourceOf: latestSeasonSource,
     select: ([latestSeason]) => latestSeason ?? null,
-    subtitleOf: ({ category, season }) => `${CATEGORY_LABELS[category]} · ${season}`,
+    subtitleOf: categoryAndSeasonOf,
     routeOf: ({ id }) => ["Competition", { competitionId: id }],
   },
   team: {
@@ -27,7 +28,7 @@ export const TARGETS = {
     heading: "Giocatori",
     goneTitle: "Giocatore non più disponibile",
     sourceOf: playerSource,
-    subtitleOf: ({ teamName, category }) => `${teamName} · ${CATEGORY_LABELS[category]}`,
+    subtitleOf: teamTitleOfPlayer,
     routeOf: ({ id }) => ["Player", { playerId: id }],
   },
 };

@@ -2,11 +2,12 @@ import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
 import { Avatar } from "../../components/Avatar.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Crest } from "../teams/Crest.js";
+import { categoryAndSeasonOf, teamTitleOfPlayer } from "./labels.js";
 
 const PICTURE_SIZE = 36;
 
 export function CompetitionRow({ entity, ...row }) {
-  const subtitle = `${CATEGORY_LABELS[entity.category]} · ${entity.season}`;
+  const subtitle = categoryAndSeasonOf(entity);
   return <ListRow icon="trophy-outline" title={entity.name} subtitle={subtitle} {...row} />;
 }
 
@@ -26,7 +27,7 @@ export function PlayerRow({ entity, ...row }) {
     <ListRow
       leading={<Avatar name={entity.name} photoUrl={entity.photoUrl} size={PICTURE_SIZE} />}
       title={entity.name}
-      subtitle={`${entity.teamName} · ${CATEGORY_LABELS[entity.category]}`}
+      subtitle={teamTitleOfPlayer(entity)}
       {...row}
     />
   );

@@ -1,5 +1,5 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
-import { documentSource } from "../competitions/queries.js";
+import { documentSource } from "../../lib/documentSource.js";
 
 const LONGEST_ROSTER = 200;
 

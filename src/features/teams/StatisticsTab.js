@@ -1,4 +1,5 @@
 import { StatTiles } from "../../components/StatTiles.js";
+import { formatSigned } from "../../utils/numbers.js";
 import { GoalBandsCard } from "./GoalBandsCard.js";
 import { HomeAndAwayCard } from "./HomeAndAwayCard.js";
 import { ScorersCard } from "./ScorersCard.js";
@@ -7,7 +8,7 @@ function tilesOf({ gf, ga }) {
   return [
     { label: "Gol fatti", value: gf },
     { label: "Gol subiti", value: ga },
-    { label: "Differenza", value: gf > ga ? `+${gf - ga}` : gf - ga },
+    { label: "Differenza", value: formatSigned(gf - ga) },
   ];
 }
 

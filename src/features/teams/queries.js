@@ -1,4 +1,4 @@
-import { documentSource } from "../competitions/queries.js";
+import { documentSource } from "../../lib/documentSource.js";
 
 export function teamSource(teamId) {
   return documentSource("teams", teamId);

@@ -1,6 +1,6 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
 import { DraftPage } from "../../features/drafts/DraftPage.js";
 import { ANALYSIS_DRAFT } from "../../features/drafts/draftKinds.js";
+import { teamTitleOf } from "../../features/pickers/labels.js";
 import { TeamAnalysisFields, TeamAnalysisPreview } from "../../features/reports/TeamAnalysis.js";
 import { teamSource } from "../../features/teams/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
@@ -16,7 +16,7 @@ export default function TeamAnalysisFormScreen({ route }) {
       id={teamId}
       kind={ANALYSIS_DRAFT}
       title="Analisi della squadra"
-      subtitle={team && `${team.name} · ${CATEGORY_LABELS[team.category]}`}
+      subtitle={team && teamTitleOf(team)}
       blank={BLANK_ANALYSIS}
       Fields={TeamAnalysisFields}
       Preview={TeamAnalysisPreview}

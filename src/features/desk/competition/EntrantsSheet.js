@@ -6,9 +6,9 @@ import { newId } from "../../../lib/newId.js";
 import { colors } from "../../../theme/tokens.js";
 import { countOf } from "../../../utils/numbers.js";
 import { TeamRow } from "../../pickers/EntityRows.js";
+import { teamTitleOf } from "../../pickers/labels.js";
 import { PickerSheet } from "../../pickers/PickerSheet.js";
 import { usePickerSearch } from "../../pickers/usePickerSearch.js";
-import { teamTitleOf } from "../labels.js";
 import { useDeskMutation } from "../useDeskMutation.js";
 
 function NewTeamButton({ fields, onCreated }) {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { PickerButton } from "../../../components/forms/Field.js";
+import { teamTitleOf } from "../../pickers/labels.js";
 import { TeamPickerSheet } from "../../pickers/TeamPickerSheet.js";
-import { teamTitleOf } from "../labels.js";
 
 const LABEL = "Cerca per squadra";
 

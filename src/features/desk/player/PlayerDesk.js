@@ -1,7 +1,7 @@
 import { Notice } from "../../../components/Notice.js";
 import { PictureEditor } from "../../media/PictureEditor.js";
+import { teamTitleOf } from "../../pickers/labels.js";
 import { TeamPickerSheet } from "../../pickers/TeamPickerSheet.js";
-import { teamTitleOf } from "../labels.js";
 import { LifecycleMenu } from "../LifecycleMenu.js";
 import { LinkRow, Menu } from "../Menu.js";
 import { PickerTaskRow } from "../PickerTaskRow.js";

@@ -4,11 +4,11 @@ import { ChoiceField, optionsOf } from "../../../components/forms/ChoiceField.js
 import { FormPage } from "../../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../../components/forms/TextField.js";
 import { useFirestoreQuery } from "../../../hooks/useFirestore.js";
+import { teamTitleOf } from "../../pickers/labels.js";
 import { TeamPickerSheet } from "../../pickers/TeamPickerSheet.js";
 import { teamSource } from "../../teams/queries.js";
 import { PickerField } from "../forms/PickerField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
-import { teamTitleOf } from "../labels.js";
 import { StrengthsField } from "./StrengthsField.js";
 
 const BLANK = {
