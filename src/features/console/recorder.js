@@ -4,7 +4,7 @@ import { parseInput } from "../../../functions/domain/schema.js";
 import { newId } from "../../lib/newId.js";
 import { commandsToListSubstitute } from "../lineups/lineupDraft.js";
 import { matchTitleOf } from "../matches/labels.js";
-import { applyEntry, withWaitingEntries } from "../outbox/entries.js";
+import { applyEntry, correctionsOf, withWaitingEntries } from "../outbox/entries.js";
 import { entriesOfMatch, matchStateIn } from "../outbox/outboxStore.js";
 import { describeCommand } from "./describe.js";
 
@@ -45,9 +45,8 @@ export function createRecorder(outbox, matchId) {
     return reopensOnServer ? waiting().find(({ refusal }) => refusal) : undefined;
   }
 
-  /** Records all of the commands or none. */
-  function record(commands, players = []) {
-    let state = withWaitingEntries(serverState(), waiting());
+  function entriesFor(commands, players, earlierEntries) {
+    let state = withWaitingEntries(serverState(), earlierEntries);
     const listings = commands.flatMap(({ event }) => commandsToListSubstitute(state, event));
     const entries = [];
     for (const command of [...listings, ...commands]) {
@@ -55,13 +54,21 @@ export function createRecorder(outbox, matchId) {
       entries.push(entry);
       state = nextState;
     }
-    outbox.add(entries, entryOvertakenBy(commands));
+    return entries;
   }
 
+  /** Records all of the commands or none. */
+  function record(commands, players = []) {
+    outbox.add(entriesFor(commands, players, waiting()), entryOvertakenBy(commands));
+  }
+
+  /** The corrections that wait behind a mended event are dropped, or they would undo the mending. */
   function mend(refusedEntry, changes, players) {
     const earlierEntries = waiting().slice(0, waiting().indexOf(refusedEntry));
-    const state = withWaitingEntries(serverState(), earlierEntries);
-    outbox.replace(check(state, { ...refusedEntry.command, ...changes }, players).entry);
+    const entries = entriesFor([{ ...refusedEntry.command, ...changes }], players, earlierEntries);
+    outbox.add(entries.slice(0, -1), refusedEntry);
+    outbox.drop(correctionsOf(refusedEntry, waiting()).map(({ id }) => id));
+    outbox.replace(entries.at(-1));
   }
 
   function addPlayer(fields) {

@@ -86,6 +86,21 @@ test("a goal refused after a final from another phone passes once the match is r
   expect(server.state.match).toMatchObject({ status: "finished", homeScore: 1 });
 });
 
+test("a mended goal is not undone by the naming that waited behind it", async () => {
+  const { server, outbox, record, mend } = await aCoveredMatch(aLiveMatch());
+  server.apply({ type: "finish" });
+  const naming = { type: "editEvent", eventId: "goal", event: { ...GOAL.event, playerId: "neri" } };
+  const players = [{ id: "neri", name: "Neri" }];
+  record([{ id: "goal", ...GOAL }, naming], players);
+  await untilSent();
+  server.apply({ type: "reopen" });
+
+  mend(outbox.getSnapshot().entries[0], { event: { ...naming.event, minute: 30 } }, players);
+  await untilSent();
+
+  expect(server.state.sheet.events.at(-1)).toMatchObject({ minute: 30, playerId: "neri" });
+});
+
 describe("a substitute whom nobody listed", () => {
   const change = anEvent("substitution", "aurora", { playerOutId: "neri", playerId: "riva" });
   const players = [
@@ -104,6 +119,19 @@ describe("a substitute whom nobody listed", () => {
       { playerId: "neri", shirtNumber: 1, starter: true },
       { playerId: "riva", shirtNumber: null, starter: false },
     ]);
+  });
+
+  test("is mended onto the bench of a line-up that the phone had not seen", async () => {
+    const { server, outbox, record, mend } = await aCoveredMatch(aLiveMatch());
+    server.apply(aLineup("home", ["neri"]));
+    record([change], players);
+    await untilSent();
+    await outbox.readMatchState("match");
+
+    mend(outbox.getSnapshot().entries[0], {}, players);
+    await untilSent();
+
+    expect(server.state.sheet.events.at(-1).playerId).toBe("riva");
   });
 
   test("starts no line-up for a side that has none", async () => {

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { eventSchema } from "../../../functions/domain/match/commandSchema.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { newId } from "../../lib/newId.js";
+import { correctionsOf } from "../outbox/entries.js";
 import { useCoveredMatch } from "./useCoveredMatch.js";
 
 function valuesOf({
@@ -21,11 +22,12 @@ function playersOf(people = {}) {
 
 /** The form of a new event, of the stored one with `eventId`, or of a `refused` outbox entry. */
 export function useEventForm({ eventId, refused }) {
-  const { sheet, record, mend } = useCoveredMatch();
-  const event = refused?.command.event ?? sheet.events.find(({ id }) => id === eventId);
+  const { sheet, entries, record, mend } = useCoveredMatch();
+  const lastEntry = refused && (correctionsOf(refused, entries).at(-1) ?? refused);
+  const event = lastEntry?.command.event ?? sheet.events.find(({ id }) => id === eventId);
   const form = useSchemaForm(eventSchema, valuesOf(event));
   const [newEventId] = useState(newId);
-  const [players, setPlayers] = useState(() => playersOf(refused?.people));
+  const [players, setPlayers] = useState(() => playersOf(lastEntry?.people));
 
   function save(values) {
     if (refused) mend(refused, { event: values }, players);

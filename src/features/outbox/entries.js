@@ -32,6 +32,14 @@ export function isWaitingForSignal(entries, now) {
   return entries.some(isLate) && !entries.some(({ refusal }) => refusal);
 }
 
+/** The entries after one that correct the same event, such as the naming of its scorer. */
+export function correctionsOf(entry, entries) {
+  const eventId = entry.command.eventId ?? entry.id;
+  return entries
+    .slice(entries.indexOf(entry) + 1)
+    .filter(({ command }) => command?.type === "editEvent" && command.eventId === eventId);
+}
+
 /** The `{ match, sheet }` that the server will make of an entry's command, or its Refusal. */
 export function applyEntry(state, { command, people }) {
   // Events of one minute are ordered by arrival, and this one arrives after all that are stored.
