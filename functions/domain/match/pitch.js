@@ -12,6 +12,16 @@ function substitutionFault(event, { spells, onPitch, sentOff }) {
   return null;
 }
 
+/** With no line-up the changes still tell: whoever goes off before coming on had started. */
+function playersImpliedBy(events) {
+  const hasStarted = new Map();
+  for (const { playerOutId, playerId } of events.filter(({ type }) => type === "substitution")) {
+    if (!hasStarted.has(playerOutId)) hasStarted.set(playerOutId, true);
+    if (!hasStarted.has(playerId)) hasStarted.set(playerId, false);
+  }
+  return [...hasStarted].map(([playerId, starter]) => ({ playerId, starter }));
+}
+
 /** A match that was abandoned and then awarded lasted only until its clock stopped. */
 function playedLengthOf(match) {
   const wasAbandoned = match.awarded?.statusBefore === "suspended";
@@ -26,9 +36,11 @@ function playedLengthOf(match) {
  */
 export function followLineup({ match, sheet }, side) {
   const matchLength = playedLengthOf(match);
+  const events = timelineOf(sheet).filter(({ teamId }) => teamId === teamIdOn(match, side));
   const listed = sheet.lineups[side]?.players ?? [];
+  const players = listed.length > 0 ? listed : playersImpliedBy(events);
   const pitch = {
-    spells: new Map(listed.map(({ playerId }) => [playerId, []])),
+    spells: new Map(players.map(({ playerId }) => [playerId, []])),
     onPitch: new Set(),
     sentOff: new Set(),
   };
@@ -42,17 +54,16 @@ export function followLineup({ match, sheet }, side) {
     if (pitch.onPitch.delete(playerId)) pitch.spells.get(playerId).at(-1).to = minute;
   }
 
-  for (const { playerId } of listed.filter((player) => player.starter)) enter(playerId, 0);
+  for (const { playerId } of players.filter((player) => player.starter)) enter(playerId, 0);
 
-  const teamId = teamIdOn(match, side);
-  for (const event of timelineOf(sheet).filter((candidate) => candidate.teamId === teamId)) {
+  for (const event of events) {
     // Stoppage adds no minutes, and a card with no minute takes none away.
     const minute = Math.min(event.minute ?? matchLength, matchLength);
     if (isSendingOff(event)) {
       pitch.sentOff.add(event.playerId);
       leave(event.playerId, minute);
     }
-    if (event.type === "substitution" && listed.length > 0) {
+    if (event.type === "substitution") {
       const fault = substitutionFault(event, pitch);
       if (fault) throw invalidInput(`Sostituzione al ${formatMinute(event)}: ${fault}.`);
       leave(event.playerOutId, minute);

@@ -73,6 +73,14 @@ test.each([
   expect(() => aLiveMatch(LINEUP, ...events)).toThrow(`Sostituzione al 60': ${cause}.`);
 });
 
+test.each([
+  ["neri non è in campo", [change("neri", "riva", 30), change("neri", "testa", 60)]],
+  ["riva è già in campo", [change("neri", "riva", 30), change("sala", "riva", 60)]],
+  ["sala non è in campo", [card("red", "sala", 30), change("sala", "riva", 60)]],
+])("with no line-up, a substitution is still refused when %s", (cause, events) => {
+  expect(() => aLiveMatch(...events)).toThrow(`Sostituzione al 60': ${cause}.`);
+});
+
 test("a line-up can follow the substitutions that it explains", () => {
   expect(minutesIn(aFinishedMatch(change("neri", "riva", 60), LINEUP)).riva).toBe(30);
 });
