@@ -2,6 +2,7 @@ import { formatMinute } from "./match/clock.js";
 import { goalsOf, isGoal, scoringTeamId } from "./match/events.js";
 import { sideOf, teamOn } from "./match/sides.js";
 import { isLive } from "./match/status.js";
+import { HOUR, MINUTE } from "./time.js";
 
 /** The Android channel that the app makes and the server names. */
 export const ALERT_CHANNEL_ID = "matches";
@@ -63,12 +64,12 @@ function reportText({ match }) {
 
 // `kind` is the switch of a follow that lets the alert through.
 const ALERT_TYPES = {
-  start: { kind: "start", textOf: startText },
-  goal: { kind: "goal", textOf: goalText },
-  scorer: { kind: "goal", textOf: goalText },
-  goalUndone: { kind: "goal", textOf: goalUndoneText },
-  final: { kind: "final", textOf: finalText },
-  report: { kind: "report", textOf: reportText },
+  start: { kind: "start", textOf: startText, longestWait: 10 * MINUTE },
+  goal: { kind: "goal", textOf: goalText, longestWait: 10 * MINUTE },
+  scorer: { kind: "goal", textOf: goalText, longestWait: 10 * MINUTE },
+  goalUndone: { kind: "goal", textOf: goalUndoneText, longestWait: HOUR },
+  final: { kind: "final", textOf: finalText, longestWait: HOUR },
+  report: { kind: "report", textOf: reportText, longestWait: HOUR },
 };
 
 export function kindOf(alert) {
@@ -76,8 +77,13 @@ export function kindOf(alert) {
 }
 
 /** It tells an alert from the others of its match. */
-export function alertIdOf({ type, eventId }) {
-  return `${type}:${eventId}`;
+export function alertIdOf({ type, eventId, playerId }) {
+  return [type, eventId, playerId].filter(Boolean).join(":");
+}
+
+/** How long an alert may wait to be sent. The end of an outage must not bring a burst of goals. */
+export function longestWaitOf(alert) {
+  return ALERT_TYPES[alert.type].longestWait;
 }
 
 /** Nothing is announced twice, and a goal that nobody heard of is not taken back. */

@@ -14,6 +14,12 @@ function isUnderWay({ match }) {
   return UNDER_WAY_STATUSES.includes(match.status);
 }
 
+// With poor signal, the last taps of a match arrive together with its final whistle.
+function isLiveCoverage(before, after) {
+  const endsWithWhistle = after.sheet.events.at(-1)?.type === "final";
+  return isUnderWay(after) || (isUnderWay(before) && endsWithWhistle && !after.match.reopened);
+}
+
 function eventsOnlyIn(state, other, isWanted) {
   const otherIds = other.sheet.events.filter(isWanted).map(({ id }) => id);
   return state.sheet.events.filter((event) => isWanted(event) && !otherIds.includes(event.id));
@@ -27,8 +33,12 @@ function scorerTopicsOf(goal) {
   return isPlayerGoal(goal) && goal.playerId ? [topicOf("player", goal.playerId)] : [];
 }
 
+function goalTopicsOf(goal, match) {
+  return [...fixtureTopicsOf(match), ...scorerTopicsOf(goal)];
+}
+
 function goalAlert(type, goal, match) {
-  return { type, eventId: goal.id, topics: [...fixtureTopicsOf(match), ...scorerTopicsOf(goal)] };
+  return { type, eventId: goal.id, topics: goalTopicsOf(goal, match) };
 }
 
 function startAlerts(before, after, now) {
@@ -39,7 +49,7 @@ function startAlerts(before, after, now) {
 }
 
 function goalAlerts(before, after, now) {
-  if (!isUnderWay(after)) return [];
+  if (!isLiveCoverage(before, after)) return [];
   const undone = eventsOnlyIn(before, after, isGoal);
   const scored = eventsOnlyIn(after, before, isGoal).filter((goal) => hasJustHappened(goal, now));
   return [
@@ -48,21 +58,19 @@ function goalAlerts(before, after, now) {
   ];
 }
 
-// A goal is often sent at the tap and named a moment later. Whoever follows only the scorer has
-// heard nothing until then, and everyone else has had their alert.
+// A goal is often sent at the tap, and its scorer named or corrected a moment later. Whoever follows
+// only that scorer has heard nothing until then, and everyone else has had their alert.
 function scorerAlerts(before, after, now) {
-  if (!isUnderWay(after)) return [];
-  const wasUnnamed = (goal) =>
-    before.sheet.events.some((event) => event.id === goal.id && isGoal(event) && !event.playerId);
-  return after.sheet.events
-    .filter((event) => scorerTopicsOf(event).length > 0)
-    .filter((goal) => wasUnnamed(goal) && hasJustHappened(goal, now))
-    .map((goal) => ({
-      type: "scorer",
-      eventId: goal.id,
-      topics: scorerTopicsOf(goal),
-      exceptTopics: fixtureTopicsOf(after.match),
-    }));
+  if (!isLiveCoverage(before, after)) return [];
+  return after.sheet.events.flatMap((goal) => {
+    const asEntered = before.sheet.events.find((event) => event.id === goal.id && isGoal(event));
+    if (!asEntered || !hasJustHappened(goal, now)) return [];
+
+    const exceptTopics = goalTopicsOf(asEntered, after.match);
+    const topics = scorerTopicsOf(goal).filter((topic) => !exceptTopics.includes(topic));
+    if (topics.length === 0) return [];
+    return [{ type: "scorer", eventId: goal.id, playerId: goal.playerId, topics, exceptTopics }];
+  });
 }
 
 function finalAlerts(before, after, now) {

@@ -93,8 +93,19 @@ test("the work of a function that died is taken over", async () => {
   expect(fan.titles()).toEqual(["Gol Aurora!"]);
 });
 
+test("after an outage of half an hour the result is sent, and the goals are not", async () => {
+  const fan = await day.aFan(["team", day.Aurora]);
+  await day.enter({ type: "finish" });
+
+  day.server.letTimePass(30 * MINUTE);
+  await day.fire(goalEvent);
+
+  expect(fan.titles()).toEqual(["Risultato finale"]);
+});
+
 test("an alert that has waited for hours is dropped", async () => {
   const fan = await day.aFan(["team", day.Aurora]);
+  await day.enter({ type: "finish" });
 
   day.server.letTimePass(2 * HOUR);
   await day.fire(goalEvent);

@@ -1,11 +1,15 @@
 import { aMatchDay } from "../support/alerts.js";
 import { publishReport } from "../support/follows.js";
-import { anEvent, aPlayer } from "../support/league.js";
+import { aLineup, anEvent, aPlayer } from "../support/league.js";
 
 const START = { type: "start" };
 const FINISH = { type: "finish" };
 
 let day;
+
+function naming(goal, playerId) {
+  return { type: "editEvent", eventId: goal.id, event: { ...goal.event, playerId } };
+}
 
 beforeEach(async () => {
   day = await aMatchDay();
@@ -68,16 +72,30 @@ test("a scorer named after the tap leaves every follower with one alert for the 
   const parent = await day.aFan(["player", day.rossi]);
   const fan = await day.aFan(["team", day.Aurora], ["player", day.rossi]);
   const goal = anEvent("goal", day.Aurora);
-  const naming = {
-    type: "editEvent",
-    eventId: goal.id,
-    event: { ...goal.event, playerId: day.rossi },
-  };
 
-  await day.play(START, goal, naming);
+  await day.play(START, goal, naming(goal, day.rossi));
 
   expect(fan.titles()).toEqual(["Si comincia", "Gol Aurora!"]);
   expect(parent.titles()).toEqual(["Si comincia", "Gol Aurora!"]);
+});
+
+test("a scorer named at the second try still reaches their followers", async () => {
+  const verdi = await aPlayer(day.editor, day.Aurora, { lastName: "Verdi" });
+  const parent = await day.aFan(["player", day.rossi, { start: false }]);
+  const goal = anEvent("goal", day.Aurora);
+
+  await day.play(START, goal, naming(goal, verdi), naming(goal, day.rossi));
+
+  expect(parent.titles()).toEqual(["Gol Aurora!"]);
+});
+
+test("the follower of a youngster who plays up hears of that match's start and result", async () => {
+  const playerId = await aPlayer(day.editor, day.Colle, { lastName: "Neri" });
+  const parent = await day.aFan(["player", playerId]);
+
+  await day.play(aLineup("home", [playerId]), START, anEvent("goal", day.Aurora), FINISH);
+
+  expect(parent.titles()).toEqual(["Si comincia", "Risultato finale"]);
 });
 
 test("a player's followers move with a transfer", async () => {

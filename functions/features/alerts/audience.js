@@ -1,11 +1,22 @@
 import { kindOf } from "../../domain/alertMessages.js";
 import { MOST_QUERY_VALUES } from "../../domain/chunks.js";
+import { topicOf } from "../../domain/follow.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { readPhonesOf } from "./phones.js";
 
 export const FOLLOWS_PER_PAGE = 480;
 
-// Named players come last among the topics, and nearly all of them are in the two squads anyway.
+/** The alert, also for followers of those who play the match for a team that is not their own. */
+export async function withBorrowedPlayers(db, alert, { match, sheet }) {
+  if (kindOf(alert) === "goal") return alert;
+  const references = sheet.playerIds.map((playerId) => db.collection("players").doc(playerId));
+  const borrowedTopics = (await readAll(db, references))
+    .filter((player) => player && !match.teamIds.includes(player.teamId))
+    .map((player) => topicOf("player", player.id));
+  return { ...alert, topics: [...new Set([...alert.topics, ...borrowedTopics])] };
+}
+
+// Single players come last among the topics, so the league, the teams and their squads always fit.
 function followsHearing(db, alert) {
   return db
     .collection("follows")

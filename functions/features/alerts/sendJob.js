@@ -1,17 +1,19 @@
 import pMap from "p-map";
-import { alertIdOf, isWorthStarting, messageOfAlert } from "../../domain/alertMessages.js";
-import { HOUR } from "../../domain/time.js";
+import {
+  alertIdOf,
+  isWorthStarting,
+  longestWaitOf,
+  messageOfAlert,
+} from "../../domain/alertMessages.js";
 import { matchRefs, stateFrom } from "../matches/changeMatch.js";
-import { readAudiencePage } from "./audience.js";
+import { readAudiencePage, withBorrowedPlayers } from "./audience.js";
 import { forgetPhone, readAttachedPhones } from "./phones.js";
 
-const JOB_LASTS = HOUR;
 const PHONES_FORGOTTEN_AT_ONCE = 20;
 
-async function readMessage({ db, now }, { matchId, alert, queuedAt }) {
-  if (now() - queuedAt > JOB_LASTS) return null;
+async function readState(db, matchId) {
   const [match, sheet] = await db.getAll(...matchRefs(db, matchId));
-  return match.exists ? messageOfAlert(alert, stateFrom(match, sheet)) : null;
+  return match.exists ? stateFrom(match, sheet) : null;
 }
 
 async function sendToPhones({ pushSender }, message, phones) {
@@ -24,11 +26,12 @@ function forgetPhones({ db }, tokens) {
 }
 
 // Phones that failed get a job of their own, so one service's trouble does not hold up the other.
-async function sendToFollowers(context, turn, job, message) {
+async function sendToFollowers(context, turn, job, { message, state }) {
   const { afterUserId, ...fields } = job.data();
+  const alert = await withBorrowedPlayers(context.db, fields.alert, state);
   let cursor = afterUserId;
   while (cursor !== null) {
-    const { phones, lastUserId } = await readAudiencePage(context.db, fields.alert, cursor);
+    const { phones, lastUserId } = await readAudiencePage(context.db, alert, cursor);
     const { deadTokens, failedTokens } = await sendToPhones(context, message, phones);
     const batch = context.db.batch();
     if (failedTokens.length > 0) {
@@ -54,10 +57,12 @@ async function sendAgain(context, turn, job, message) {
 
 /** Sends what is left of a job, given as its snapshot. A job is deleted once it is done. */
 export async function sendJob(context, turn, job) {
-  const { db } = context;
-  const { alert, isStarted, failedTokens } = job.data();
+  const { db, now } = context;
+  const { matchId, alert, queuedAt, isStarted, failedTokens } = job.data();
+  const isInTime = now() - queuedAt <= longestWaitOf(alert);
   const isWanted = isStarted || isWorthStarting(alert, turn.startedIds);
-  const message = isWanted ? await readMessage(context, job.data()) : null;
+  const state = isInTime && isWanted ? await readState(db, matchId) : null;
+  const message = state && messageOfAlert(alert, state);
   if (!message) {
     await turn.save(db.batch().delete(job.ref));
     return;
@@ -67,6 +72,6 @@ export async function sendJob(context, turn, job) {
     turn.startedIds.push(alertIdOf(alert));
     await turn.save(db.batch().update(job.ref, { isStarted: true }));
   }
-  const send = failedTokens ? sendAgain : sendToFollowers;
-  await send(context, turn, job, message);
+  if (failedTokens) await sendAgain(context, turn, job, message);
+  else await sendToFollowers(context, turn, job, { message, state });
 }
