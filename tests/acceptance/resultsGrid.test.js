@@ -67,7 +67,7 @@ test("a two-digit score is saved after a question", async () => {
 
   await screen.findByText("1 risultato salvato.");
   expect(phone.services.dialogs.confirm).toHaveBeenCalledWith(
-    expect.objectContaining({ message: "Aurora 0–25 Borgo" }),
+    expect.objectContaining({ message: "Aurora 0–25 Borgo: è un risultato a due cifre." }),
   );
   expect(await storedScoresOf(matchday)).toEqual(["0-25"]);
 });

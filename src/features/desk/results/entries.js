@@ -1,5 +1,6 @@
 import { scoreSchema } from "../../../../functions/domain/match/commandSchema.js";
 import { SIDES } from "../../../../functions/domain/match/sides.js";
+import { UNDER_WAY_STATUSES } from "../../../../functions/domain/match/status.js";
 import { resultLockOf } from "../../../../functions/domain/resultEntry.js";
 
 // An entry is one row of the grid: `{ home, away }` as typed, and `scorers` once they are edited.
@@ -39,15 +40,23 @@ export function commandOf({ home, away, scorers }) {
   return { type: "recordResult", homeScore: Number(home), awayScore: Number(away), scorers };
 }
 
-/** A digit meant to replace another makes a two-digit score, so those are asked about; else null. */
+function doubtAbout(row) {
+  const scoreline = scorelineOfRow(row);
+  if (UNDER_WAY_STATUSES.includes(row.match.status)) {
+    return `${scoreline}: la partita non è finita, e viene chiusa.`;
+  }
+  // A digit meant to replace another makes a two-digit score.
+  const hasTwoDigits = SIDES.some((side) => row.entry[side].length > 1);
+  return hasTwoDigits ? `${scoreline}: è un risultato a due cifre.` : null;
+}
+
+/** The question to ask before saving rows that may be a slip of the thumb, or null. */
 export function doubleCheckOf(rows) {
-  const scorelines = rows
-    .filter(({ entry }) => SIDES.some((side) => entry[side].length > 1))
-    .map(scorelineOfRow);
-  if (scorelines.length === 0) return null;
+  const doubts = rows.map(doubtAbout).filter(Boolean);
+  if (doubts.length === 0) return null;
   return {
-    title: "Confermi il risultato a due cifre?",
-    message: scorelines.join("\n"),
+    title: doubts.length === 1 ? "Confermi questo risultato?" : "Confermi questi risultati?",
+    message: doubts.join("\n"),
     confirmLabel: "Confermo",
   };
 }

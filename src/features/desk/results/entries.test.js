@@ -1,8 +1,18 @@
-import { boxesOf, canEnterResult, faultOf, isChanged, nextEmptyBox, withTyped } from "./entries.js";
+import {
+  boxesOf,
+  canEnterResult,
+  doubleCheckOf,
+  faultOf,
+  isChanged,
+  nextEmptyBox,
+  withTyped,
+} from "./entries.js";
 
 const anEntry = (home, away, scorers = null) => ({ home, away, scorers });
 const aMatch = (fields) => ({
   ownerId: "desk",
+  homeTeam: { shortName: "Aurora" },
+  awayTeam: { shortName: "Borgo" },
   status: "scheduled",
   awarded: null,
   clock: null,
@@ -65,4 +75,16 @@ test.each([
   ["a reporter's", { ownerId: "reporter" }],
 ])("a match that is %s takes no typed result", (_, fields) => {
   expect(canEnterResult("desk", aMatch(fields))).toBe(false);
+});
+
+test("an ordinary result is saved with no question", () => {
+  expect(doubleCheckOf([{ match: aMatch(), entry: anEntry("2", "1") }])).toBeNull();
+});
+
+test("a result that would end a live match is asked about", () => {
+  const row = { match: aMatch({ status: "live" }), entry: anEntry("2", "1") };
+
+  expect(doubleCheckOf([row]).message).toBe(
+    "Aurora 2–1 Borgo: la partita non è finita, e viene chiusa.",
+  );
 });
