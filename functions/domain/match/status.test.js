@@ -54,6 +54,10 @@ test("only a live-covered competition can go live", () => {
   );
 });
 
+test("a match that nobody has started is not in Live", () => {
+  expect(isLive(IN_STATUS.scheduled().match)).toBe(false);
+});
+
 test("a match at half-time stays in Live", () => {
   expect(isLive(IN_STATUS.halftime().match)).toBe(true);
 });

@@ -19,6 +19,19 @@ test("a box score lists starters and bench with shirt numbers and minutes", () =
   });
 });
 
+test("a box score names the coach and the referee", () => {
+  const coached = { ...LINEUP, lineup: { ...LINEUP.lineup, coach: "Blu" } };
+  const match = aFinishedMatch(coached, { type: "setReferee", referee: "Gialli di Lodi" });
+
+  expect(boxScoreOf(match)).toMatchObject({ home: { coach: "Blu" }, referee: "Gialli di Lodi" });
+});
+
+test("a box score lists a card, also one shown to the bench", () => {
+  const match = aFinishedMatch(LINEUP, anEvent("red", "aurora", { playerId: "neri", minute: 62 }));
+
+  expect(boxScoreOf(match).cards).toMatchObject([{ type: "red", playerName: "neri", minute: 62 }]);
+});
+
 test("a change is shown on both of its players", () => {
   const { starters, bench } = boxScoreOf(aFinishedMatch(LINEUP, CHANGE)).home;
 
