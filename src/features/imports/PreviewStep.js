@@ -29,14 +29,15 @@ function outcomeOptionsOf(preview) {
 }
 
 function obstacleTo(preview, workCount) {
+  // Questions come first: until a club is recognised, its matches clash with the stored ones.
+  if (preview.questions.some(({ answer }) => answer === null)) {
+    return { tone: "warning", text: "Alcuni nomi somigliano ad altre squadre: indica quali sono." };
+  }
   if (rowsThatAre("wrong", preview).length > 0) {
     return {
       tone: "error",
       text: "Correggi le righe errate nel foglio: finché ce n'è una non si salva niente.",
     };
-  }
-  if (preview.questions.some(({ answer }) => answer === null)) {
-    return { tone: "warning", text: "Alcuni nomi somigliano ad altre squadre: indica quali sono." };
   }
   return workCount === 0
     ? { tone: "info", text: "In questo foglio non c'è niente di nuovo da salvare." }

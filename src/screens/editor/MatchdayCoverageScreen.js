@@ -3,7 +3,6 @@ import { FormLoader } from "../../features/desk/forms/FormLoader.js";
 import { CoverageForm } from "../../features/desk/match/CoverageForm.js";
 import { useDeskMutation } from "../../features/desk/useDeskMutation.js";
 import { formatMatchday } from "../../features/matches/labels.js";
-import { countOf } from "../../utils/numbers.js";
 
 export default function MatchdayCoverageScreen({ route }) {
   const { competitionId, matchday } = route.params;
@@ -18,7 +17,7 @@ export default function MatchdayCoverageScreen({ route }) {
       {(matches, title) => (
         <CoverageForm
           title={title}
-          subtitle={countOf(matches.length, "partita", "partite")}
+          subtitle={matches[0]?.competition.name}
           matches={matches}
           onAssign={assign}
         />
