@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   field: { marginTop: space.tiny },
   picker: { ...inputFrame, flex: 1, flexDirection: "row", alignItems: "center", gap: space.small },
   invalid: { borderColor: colors.red },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: space.small },
 });

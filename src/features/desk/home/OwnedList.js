@@ -38,7 +38,7 @@ export function OwnedList({ collectionName }) {
   const header = (
     <>
       <SearchBox
-        label={isSearchable ? kind.searchLabel : "Sono elencati per iniziali"}
+        label={isSearchable ? kind.searchLabel : "Elencati per iniziali"}
         editable={isSearchable}
         value={isSearchable ? typed : ""}
         onChange={setTyped}

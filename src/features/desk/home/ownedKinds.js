@@ -4,7 +4,7 @@ import { CompetitionRow, PlayerRow, TeamRow } from "../../pickers/EntityRows.js"
 export const OWNED_KINDS = {
   competitions: {
     EntityRow: CompetitionRow,
-    searchLabel: "Cerca tra le tue competizioni",
+    searchLabel: "Cerca per nome",
     shelves: { active: "In uso", archived: "In archivio" },
     routeOf: ({ id }) => ["CompetitionDesk", { competitionId: id }],
     form: { route: "CompetitionForm", label: "Nuova competizione" },

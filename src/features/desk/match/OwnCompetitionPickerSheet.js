@@ -16,7 +16,7 @@ export function OwnCompetitionPickerSheet(sheet) {
   return (
     <PickerSheet
       search={{ typed, type, query }}
-      searchLabel="Cerca tra le tue competizioni"
+      searchLabel="Cerca per nome"
       EntityRow={CompetitionRow}
       empty={NONE}
       {...sheet}
