@@ -5,6 +5,7 @@ import { aPhone, tap, type } from "../support/phone.js";
 import { aHomeWinBy, playThrough } from "../support/playedMatches.js";
 
 const RESERVE_NAME = aUniqueWord();
+const RIVAL_NAME = aUniqueWord();
 let subscriber, strikerId, lastYear;
 
 beforeAll(async () => {
@@ -22,6 +23,7 @@ beforeAll(async () => {
     lastName: RESERVE_NAME,
     birthYear: 2008,
   });
+  await aPlayer(editor, league.teams.Borgo, { firstName: null, lastName: RIVAL_NAME });
   const lineup = aLineup("home", [strikerId], [reserveId]);
 
   await playThrough(
@@ -139,18 +141,28 @@ test("a player's mentions go on past the latest ten", async () => {
   expect(await screen.findByText("Ritratto 1")).toBeOnTheScreen();
 });
 
-test("a second player, found by search, is compared side by side and on the radar", async () => {
+test("a team-mate is compared side by side and on the radar", async () => {
   await openStriker(subscriber);
 
   await tap("Confronta");
-  await tap("Scegli un giocatore");
-  await type("Cerca un giocatore", RESERVE_NAME);
   await tap(RESERVE_NAME);
 
   expect(await screen.findByLabelText("Minuti: 160 contro 20")).toBeOnTheScreen();
   expect(
     screen.getByRole("img", { name: /^Radar\. Mario Rossi: Gol ogni 90' 1,13/ }),
   ).toBeOnTheScreen();
+});
+
+test("a player found by search takes a place in the comparison", async () => {
+  await openStriker(subscriber);
+  await tap("Confronta");
+  await tap(RESERVE_NAME);
+
+  await tap(`Cambia ${RESERVE_NAME}`);
+  await type("Cerca un giocatore", RIVAL_NAME);
+  await tap(RIVAL_NAME);
+
+  expect(await screen.findByText(`${RIVAL_NAME} non ha partite nel 2026/27.`)).toBeOnTheScreen();
 });
 
 test("a scout narrows the minutes leaderboard to one birth year", async () => {

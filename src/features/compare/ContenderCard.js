@@ -1,27 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Avatar } from "../../components/Avatar.js";
-import { Button, IconButton } from "../../components/Button.js";
+import { IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors, space } from "../../theme/tokens.js";
 import { roleAndYearOf } from "../players/metrics.js";
 
-/** One of the two players, edged with their colour in the charts; or the place for one. */
+/** One of the two players, edged with their colour in the charts. */
 export function ContenderCard({ player, color, onChange }) {
   const navigation = useNavigation();
-  const cardStyle = [styles.card, { borderTopColor: color }];
-  if (!player) {
-    return (
-      <Card style={cardStyle}>
-        <Button variant="plain" icon="add" label="Scegli" onPress={onChange} />
-      </Card>
-    );
-  }
-
   return (
-    <Card style={cardStyle}>
+    <Card style={[styles.card, { borderTopColor: color }]}>
       <Touchable
         onPress={() => navigation.navigate("Player", { playerId: player.id })}
         style={styles.player}

@@ -1,14 +1,21 @@
+import { useState } from "react";
 import { SERIES_COLORS } from "../../components/charts/Legend.js";
-import { EmptyState } from "../../components/EmptyState.js";
 import { Row } from "../../components/Layout.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
 import { Comparison } from "./Comparison.js";
 import { ContenderCard } from "./ContenderCard.js";
+import { RivalPickerSheet } from "./RivalPickerSheet.js";
 
-/** `queries` are the profiles of the one or two players chosen. `onChange` takes a place, 0 or 1. */
-export function Duel({ queries, firstSeason, onChange }) {
+/** `queries` are the two players' profiles. `onReplace` takes a place, 0 or 1, and a player's id. */
+export function Duel({ queries, firstSeason, onReplace }) {
+  const [placeToFill, setPlaceToFill] = useState(null);
   const pending = queries.find((query) => query.data === undefined);
   if (pending) return <QueryPlaceholder query={pending} />;
+
+  function fillPlace({ id }) {
+    onReplace(placeToFill, id);
+    setPlaceToFill(null);
+  }
 
   const profiles = queries.map((query) => query.data);
   return (
@@ -17,20 +24,18 @@ export function Duel({ queries, firstSeason, onChange }) {
         {SERIES_COLORS.map((color, place) => (
           <ContenderCard
             key={color}
-            player={profiles[place]?.player}
+            player={profiles[place].player}
             color={color}
-            onChange={() => onChange(place)}
+            onChange={() => setPlaceToFill(place)}
           />
         ))}
       </Row>
-      {profiles.length === 2 ? (
-        <Comparison profiles={profiles} firstSeason={firstSeason} />
-      ) : (
-        <EmptyState
-          icon="git-compare-outline"
-          title="Con chi lo confronti?"
-          sentence="Un compagno, un avversario o un giocatore di un'altra categoria."
-          action={{ label: "Scegli un giocatore", onPress: () => onChange(1) }}
+      <Comparison profiles={profiles} firstSeason={firstSeason} />
+      {placeToFill !== null && (
+        <RivalPickerSheet
+          player={profiles[1 - placeToFill].player}
+          onPick={fillPlace}
+          onClose={() => setPlaceToFill(null)}
         />
       )}
     </>

@@ -12,6 +12,7 @@ export const NOTHING_FOUND = {
 export function PickerSheet({
   search,
   searchLabel,
+  autoFocus,
   items,
   EntityRow,
   rowPropsOf,
@@ -22,7 +23,12 @@ export function PickerSheet({
 }) {
   return (
     <Sheet tall {...sheet}>
-      <SearchBox label={searchLabel} value={search.typed} onChange={search.type} />
+      <SearchBox
+        autoFocus={autoFocus}
+        label={searchLabel}
+        value={search.typed}
+        onChange={search.type}
+      />
       <SheetList
         query={search.query}
         items={items}

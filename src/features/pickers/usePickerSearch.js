@@ -4,10 +4,17 @@ import { useSettledSearch } from "../search/useSearch.js";
 
 const MOST_RESULTS = 30;
 
-/** What a PickerSheet searches with. The query is for what is `typed` only once that `isSettled`. */
-export function usePickerSearch(collectionName) {
+/**
+ * What a PickerSheet searches with. The query is for what is `typed` only once that `isSettled`.
+ * With nothing typed it lists the first by name, unless it `waitsForText`.
+ */
+export function usePickerSearch(collectionName, { waitsForText = false } = {}) {
   const [typed, type] = useState("");
   const settled = useSettledValue(typed);
-  const query = useSettledSearch(collectionName, settled, { mostResults: MOST_RESULTS });
-  return { typed, type, query, isSettled: settled === typed };
+  const hasText = settled.trim() !== "";
+  const query = useSettledSearch(collectionName, settled, {
+    mostResults: MOST_RESULTS,
+    enabled: hasText || !waitsForText,
+  });
+  return { typed, type, query, hasText, isSettled: settled === typed };
 }

@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
-import { Button } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Row } from "../../components/Layout.js";
 import { QueryPlaceholder, QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { countOf } from "../../utils/numbers.js";
 import { Locked } from "../billing/Locked.js";
+import { CompareButton } from "../compare/CompareButton.js";
 import { CareerTab } from "./CareerTab.js";
 import { MatchLogTab } from "./MatchLogTab.js";
 import { SeasonPicker } from "./SeasonPicker.js";
@@ -28,7 +27,6 @@ function NoMatchesYet({ profile: { player } }) {
 }
 
 function Figures({ query, tab, season, onChooseSeason }) {
-  const navigation = useNavigation();
   const profile = query.data;
   const seasons = profile.seasons.map((one) => one.season);
   const Content = profile.season ? TAB_CONTENTS[tab] : NoMatchesYet;
@@ -47,13 +45,7 @@ function Figures({ query, tab, season, onChooseSeason }) {
             <Text variant="label">{countOf(seasons.length, "stagione", "stagioni")}</Text>
           )}
         </Row>
-        <Button
-          compact
-          variant="secondary"
-          icon="git-compare-outline"
-          label="Confronta"
-          onPress={() => navigation.navigate("Compare", { playerId: profile.player.id, season })}
-        />
+        <CompareButton player={profile.player} season={season} />
       </Row>
       {query.isPlaceholderData ? <QueryPlaceholder query={query} /> : <Content profile={profile} />}
     </>

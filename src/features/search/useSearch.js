@@ -2,7 +2,6 @@ import { competitionSearchText } from "../../../functions/domain/competition.js"
 import { matchesSearch } from "../../../functions/domain/search.js";
 import { teamSearchText } from "../../../functions/domain/team.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { searchSource } from "./queries.js";
 
 const SEARCH_TEXTS = {
@@ -16,15 +15,10 @@ export function narrowResults(collectionName, found, typed) {
   return found.filter((document) => matchesSearch(SEARCH_TEXTS[collectionName](document), typed));
 }
 
-/** Like `useSearch`, for a text that has already stopped changing. */
+/** A query of the public documents that match a text which has stopped changing. */
 export function useSettledSearch(collectionName, text, { mostResults, ...options } = {}) {
   return useFirestoreQuery(searchSource(collectionName, text, mostResults), {
     select: (found) => narrowResults(collectionName, found, text),
     ...options,
   });
-}
-
-/** A query of the public documents that match what is being typed, read at each pause. */
-export function useSearch(collectionName, typed, options) {
-  return useSettledSearch(collectionName, useSettledValue(typed), options);
 }

@@ -1,0 +1,25 @@
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { PlayerRow } from "../pickers/EntityRows.js";
+import { PickerSheet } from "../pickers/PickerSheet.js";
+import { usePickerSearch } from "../pickers/usePickerSearch.js";
+import { rosterSource } from "../players/queries.js";
+
+/** Picks whom to compare `player` with: a team-mate, until a name is typed. */
+export function RivalPickerSheet({ player, ...sheet }) {
+  const search = usePickerSearch("players", { waitsForText: true });
+  const teamMates = useFirestoreQuery(rosterSource(player.teamId));
+  const query = search.hasText ? search.query : teamMates;
+
+  return (
+    <PickerSheet
+      autoFocus
+      title="Con chi lo confronti?"
+      subtitle={player.name}
+      search={{ ...search, query }}
+      searchLabel="Cerca un giocatore"
+      items={query.data?.filter(({ id }) => id !== player.id)}
+      EntityRow={PlayerRow}
+      {...sheet}
+    />
+  );
+}
