@@ -44,9 +44,10 @@ export default function TeamScreen({ route, navigation }) {
             <TeamHeading team={publicTeam} />
             <Segments options={TABS} value={tab} onChange={setTab} />
             {tab === "squad" ? (
-              <SquadTab teamId={teamId} />
+              <SquadTab teamId={teamId} profile={profile.data} />
             ) : (
               <TeamProfile
+                teamId={teamId}
                 query={profile}
                 tab={tab}
                 competitionId={competitionId}

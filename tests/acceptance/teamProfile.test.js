@@ -84,3 +84,11 @@ test("without a subscription the figures are locked, and the squad still leads t
 
   expect(await screen.findByRole("heading", { name: "Luca Verdi" })).toBeOnTheScreen();
 });
+
+test("without a subscription a team's page leads to its free table", async () => {
+  await openTeam();
+
+  await tap(/Classifica e risultati 2026\/27, gratis/);
+
+  expect(await screen.findByRole("tab", { name: "Marcatori" })).toBeOnTheScreen();
+});

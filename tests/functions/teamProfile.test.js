@@ -83,11 +83,13 @@ test("home and away are counted apart", async () => {
   });
 });
 
-test("whoever played is named for the analysis to link, scorer or not", async () => {
-  const rossi = await aPlayer(editor, aurora);
+test("whoever played is listed with position and birth year, scorer or not", async () => {
+  const rossi = await aPlayer(editor, aurora, { position: "DF", birthYear: 2008 });
   await playThrough(editor, await aMatchOn(1), aLineup("home", [rossi], []));
 
-  expect((await readSeason()).players).toEqual([{ id: rossi, name: "Mario Rossi" }]);
+  expect((await readSeason()).players).toEqual([
+    { id: rossi, name: "Mario Rossi", position: "DF", birthYear: 2008 },
+  ]);
 });
 
 test("cards are unknown where there is only a result", async () => {

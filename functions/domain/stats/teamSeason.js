@@ -84,7 +84,9 @@ export function teamSeasonOf(teamId, { matches, ledger, teamStats }) {
     records: { overall: recordOn(null), home: recordOn("home"), away: recordOn("away") },
     positions: exclusionOf(teamId) ? [] : matchdaysWith(allResults).map(standingAt),
     goalTiming: goalTimingOf(detailed),
-    players: players.map(({ playerId, name }) => ({ id: playerId, name })),
+    players: players.map(({ playerId, name, position, birthYear }) => {
+      return { id: playerId, name, position, birthYear };
+    }),
     scorers: scorersAmong(players),
     lastFive: counted.slice(-RECENT_MATCHES),
     results,

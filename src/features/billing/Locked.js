@@ -34,12 +34,20 @@ function Teaser({ title, sentence }) {
   );
 }
 
-/** Its children for a subscriber. Anyone else sees `title`, `sentence` and the way to the Paywall. */
-export function Locked({ title, sentence, children }) {
+/**
+ * Its children for a subscriber. Anyone else sees `title`, `sentence` and the way to the Paywall,
+ * and under them the `freeAlternative` if there is one.
+ */
+export function Locked({ title, sentence, freeAlternative, children }) {
   const { isSubscribed, pendingQuery } = useEntitlement();
   if (isSubscribed) return children;
   if (pendingQuery) return <QueryPlaceholder query={pendingQuery} />;
-  return <Teaser title={title} sentence={sentence} />;
+  return (
+    <>
+      <Teaser title={title} sentence={sentence} />
+      {freeAlternative}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

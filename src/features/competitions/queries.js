@@ -32,3 +32,18 @@ export function outermostSeasonSource(direction) {
     keepOffline: true,
   };
 }
+
+/** A team's newest competitions: enough for one season's league and cups. */
+export function teamCompetitionsSource(teamId) {
+  return {
+    key: ["teamCompetitions", teamId],
+    target: (db) =>
+      query(
+        collection(db, "competitions"),
+        where("teamIds", "array-contains", teamId),
+        orderBy("season", "desc"),
+        limit(3),
+      ),
+    keepOffline: true,
+  };
+}

@@ -6,6 +6,7 @@ import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { countOf } from "../../utils/numbers.js";
+import { roleAndYearOf } from "../players/metrics.js";
 import { rosterSource } from "../players/queries.js";
 
 const NO_SQUAD = {
@@ -14,7 +15,13 @@ const NO_SQUAD = {
   sentence: "I giocatori compaiono qui appena la redazione li inserisce.",
 };
 
-export function SquadTab({ teamId }) {
+function roleAndYearIn(profile, playerId) {
+  const player = profile?.season?.players.find(({ id }) => id === playerId);
+  return player && roleAndYearOf(player);
+}
+
+/** A subscriber's `profile` adds the position and birth year of those who have played. */
+export function SquadTab({ teamId, profile }) {
   const query = useFirestoreQuery(rosterSource(teamId));
   const navigation = useNavigation();
   if (query.data?.length === 0) return <EmptyState {...NO_SQUAD} />;
@@ -25,9 +32,9 @@ export function SquadTab({ teamId }) {
           {players.map(({ id, name, photoUrl }) => (
             <ListRow
               key={id}
-              label={name}
               leading={<Avatar name={name} photoUrl={photoUrl} size={36} />}
               title={name}
+              subtitle={roleAndYearIn(profile, id)}
               onPress={() => navigation.navigate("Player", { playerId: id })}
             />
           ))}

@@ -45,12 +45,12 @@ export function SummaryTab({ profile: { season, analysis } }) {
   const nextMatch = season.fixtures.find(isAhead);
   return (
     <>
-      {!season.exclusion && <Standing season={season} />}
       {nextMatch && (
         <ListCard title={nextMatch.status === "live" ? "In campo adesso" : "Prossima partita"}>
           <TeamMatchRow match={nextMatch} />
         </ListCard>
       )}
+      {!season.exclusion && <Standing season={season} />}
       <AnalysisCard analysis={analysis} players={season.players} />
     </>
   );

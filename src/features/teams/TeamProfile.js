@@ -11,6 +11,7 @@ import { Touchable } from "../../components/Touchable.js";
 import { colors, space } from "../../theme/tokens.js";
 import { Locked } from "../billing/Locked.js";
 import { AnalysisCard } from "./AnalysisCard.js";
+import { CompetitionsCard } from "./CompetitionsCard.js";
 import { MatchesTab } from "./MatchesTab.js";
 import { StatisticsTab } from "./StatisticsTab.js";
 import { SummaryTab } from "./SummaryTab.js";
@@ -96,6 +97,7 @@ export function TeamProfile(props) {
     <Locked
       title="La scheda è per gli abbonati"
       sentence="Risultati, andamento in classifica, marcatori, minuti dei gol e l'analisi della redazione."
+      freeAlternative={<CompetitionsCard teamId={props.teamId} />}
     >
       <QueryState query={props.query}>{() => <Figures {...props} />}</QueryState>
     </Locked>
