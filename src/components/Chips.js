@@ -4,6 +4,7 @@ import { Icon } from "./Icon.js";
 import { Row } from "./Layout.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
+import { useChoiceStrip } from "./useChoiceStrip.js";
 
 /** A small choice or filter. `icon` follows the label, as a chevron or a cross does. */
 export function Chip({ label, icon, selected, style, ...props }) {
@@ -20,6 +21,7 @@ export function Chip({ label, icon, selected, style, ...props }) {
 
 /** One choice among `options`, each `{ value, label }`. They scroll sideways unless they `wrap`. */
 export function Chips({ label, options, value, onChange, wrap }) {
+  const { stripProps, measure } = useChoiceStrip(value);
   const chips = (
     <Row wrap={wrap} role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -29,6 +31,7 @@ export function Chips({ label, options, value, onChange, wrap }) {
           label={option.label}
           aria-checked={option.value === value}
           selected={option.value === value}
+          onLayout={measure(option.value)}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -36,13 +39,7 @@ export function Chips({ label, options, value, onChange, wrap }) {
   );
   if (wrap) return chips;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
+    <ScrollView {...stripProps} style={styles.strip} contentContainerStyle={styles.stripContent}>
       {chips}
     </ScrollView>
   );

@@ -2,15 +2,15 @@ import { ScrollView, StyleSheet } from "react-native";
 import { colors, radius, space } from "../theme/tokens.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
+import { useChoiceStrip } from "./useChoiceStrip.js";
 
 /** The tabs within a screen. `options` are `{ value, label }`; they scroll if they do not fit. */
 export function Segments({ options, value, onChange }) {
+  const { stripProps, measure } = useChoiceStrip(value);
   return (
     <ScrollView
-      horizontal
+      {...stripProps}
       role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
       style={styles.track}
       contentContainerStyle={styles.segments}
     >
@@ -22,6 +22,7 @@ export function Segments({ options, value, onChange }) {
             role="tab"
             label={option.label}
             aria-selected={isChosen}
+            onLayout={measure(option.value)}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isChosen && styles.chosen]}
           >
