@@ -1,5 +1,8 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { colors, space } from "../theme/tokens.js";
+import { Button } from "./Button.js";
 import { EmptyState } from "./EmptyState.js";
 import { Divider, Stack } from "./Layout.js";
 import { QueryPlaceholder } from "./QueryState.js";
@@ -7,6 +10,12 @@ import { useScrollProps } from "./scrolling.js";
 
 function Gap() {
   return <View style={styles.gap} />;
+}
+
+// A list reports its end only once, so a read that was skipped or failed needs a button.
+function NextPage({ query }) {
+  if (query.isFetching) return <ActivityIndicator color={colors.cyan} />;
+  return <Button variant="plain" label="Mostra altro" onPress={() => query.fetchNextPage()} />;
 }
 
 /**
@@ -25,6 +34,8 @@ export function QueryList({
   ...props
 }) {
   const scrollProps = useScrollProps(onRefresh ?? query.refetch);
+  const list = useRef(null);
+  useScrollToTop(list);
 
   function readNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -32,6 +43,7 @@ export function QueryList({
 
   return (
     <FlatList
+      ref={list}
       {...scrollProps}
       data={items}
       keyExtractor={(item) => item.id}
@@ -42,7 +54,7 @@ export function QueryList({
       }
       ListFooterComponent={
         <Stack style={styles.footer}>
-          {query.isFetchingNextPage && <ActivityIndicator color={colors.cyan} />}
+          {query.hasNextPage && <NextPage query={query} />}
           {footer}
         </Stack>
       }
