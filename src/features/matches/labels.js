@@ -6,6 +6,8 @@ export const TIME_UNKNOWN = "Orario da definire";
 
 // Until then a match that nobody covers is simply being played.
 const RESULT_DUE_AFTER = 2 * HOUR;
+// Beyond it, the whistle was forgotten or is waiting for signal, and the clock means nothing.
+const LONGEST_LIKELY_STOPPAGE = 20;
 
 export const EVENT_LABELS = {
   goal: "Gol",
@@ -65,10 +67,15 @@ export function scorelineOf(match) {
   return `${match.homeTeam.name} ${scoreLabelOf(match) ?? "–"} ${match.awayTeam.name}`;
 }
 
+function clockLabelOf(match, now) {
+  const moment = minuteAt(match, now);
+  return moment.addedTime > LONGEST_LIKELY_STOPPAGE ? "In corso" : formatMinute(moment);
+}
+
 /** "67'", "Intervallo", "Finale" and so on; null while the kick-off time says it all. */
 export function statusLabelOf(match, now) {
   if (match.awarded) return "A tavolino";
-  if (match.status === "live") return formatMinute(minuteAt(match, now));
+  if (match.status === "live") return clockLabelOf(match, now);
   if (match.status !== "scheduled") return STATUS_LABELS[match.status];
   if (now >= match.kickoff + RESULT_DUE_AFTER) return "Risultato in attesa";
   return match.time === null ? TIME_UNKNOWN : null;

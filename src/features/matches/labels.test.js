@@ -56,6 +56,11 @@ describe("a match under way", () => {
     expect(statusLabelOf(aLiveMatch().match, afterMinutes(46))).toBe("45+2'");
   });
 
+  test("shows no minute once its whistle is more than 20 minutes late", () => {
+    expect(statusLabelOf(aLiveMatch().match, afterMinutes(64))).toBe("45+20'");
+    expect(statusLabelOf(aLiveMatch().match, afterMinutes(65))).toBe("In corso");
+  });
+
   test("shows the minute to which the reporter set the clock", () => {
     const { match } = aLiveMatch({ type: "setClock", minute: 7 });
 
