@@ -88,9 +88,22 @@ describe("one competition's calendar", () => {
   });
 });
 
-test("a result of today reaches an open calendar by itself", async () => {
+test("the calendar of a competition with no matches leads back to all of them", async () => {
   const league = await aFindableLeague(editor);
-  const matchId = await league.aMatch("Aurora", "Borgo", { day: today() });
+  await aPhone({ link: `tribunetta://competizione/${league.id}` });
+  await tap("Apri nel calendario");
+
+  await tap("Mostra tutte le partite");
+
+  expect(await findRow("Filtra per competizione: Tutte le partite")).toBeOnTheScreen();
+});
+
+test.each([
+  ["today", today()],
+  ["yesterday", addDays(today(), -1)],
+])("a result of %s reaches an open calendar by itself", async (_, day) => {
+  const league = await aFindableLeague(editor);
+  const matchId = await league.aMatch("Aurora", "Borgo", { day });
   await aPhone();
   await openCalendarOf(league.name);
   await findRow(/^Aurora – Borgo/);

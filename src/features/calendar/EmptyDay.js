@@ -24,9 +24,23 @@ function DayOffer({ title, day, onChoose }) {
   );
 }
 
+function NoSchedule({ onShowAll }) {
+  return (
+    <EmptyState
+      icon="calendar-clear-outline"
+      title="Nessuna partita"
+      sentence="Questa competizione non ha partite in calendario."
+      action={{ label: "Mostra tutte le partite", variant: "secondary", onPress: onShowAll }}
+    />
+  );
+}
+
 /** A day with no matches leads to the nearest ones that have some. */
 export function EmptyDay({ calendar }) {
-  const { isFiltered, daysAround, chooseDay } = calendar;
+  const { isFiltered, daysWithMatches, daysAround, chooseDay, chooseCompetition } = calendar;
+  if (isFiltered && daysWithMatches.length === 0) {
+    return <NoSchedule onShowAll={() => chooseCompetition(null)} />;
+  }
   const sentence = isFiltered
     ? "In questa data la competizione è ferma."
     : "In questa data non si gioca.";

@@ -46,7 +46,8 @@ export function useCalendar() {
   const hasMatches = daysWithMatches.includes(day);
   const matches = useLivePagedQuery(calendarDaySource(day, competitionId), {
     enabled: hasMatches,
-    isLive: day === today,
+    // Yesterday's results are still coming in, and a late match runs past midnight.
+    isLive: day === today || day === addDays(today, -1),
   });
   const looksBeyondWeek = showsAll && week.data !== undefined && !hasMatches;
 

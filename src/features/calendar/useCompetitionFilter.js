@@ -1,14 +1,16 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { idSchema } from "../../../functions/domain/schema.js";
+import { seasonOf } from "../../../functions/domain/time.js";
 import { useServices } from "../../hooks/useServices.js";
 import { readStoredJson, storeJson } from "../../lib/storedJson.js";
 
-const FILTER_KEY = "calendarCompetition";
+// A competition ends with its season, and would hold the Calendar on its last day for ever.
+const filterKey = () => `calendarCompetition:${seasonOf(Date.now())}`;
 
 /**
  * The Calendar's `competitionId`: null for all, undefined while the phone recalls it. What the
- * reader chooses is remembered; what another screen asks for is only shown.
+ * reader chooses is remembered for the season; what another screen asks for is only shown.
  */
 export function useCompetitionFilter() {
   const navigation = useNavigation();
@@ -17,7 +19,7 @@ export function useCompetitionFilter() {
   const competitionId = useRoute().params?.competitionId ?? rememberedId;
 
   useEffect(() => {
-    readStoredJson(storage, FILTER_KEY).then((stored) => {
+    readStoredJson(storage, filterKey()).then((stored) => {
       setRememberedId(idSchema.safeParse(stored).data ?? null);
     });
   }, [storage]);
@@ -25,7 +27,7 @@ export function useCompetitionFilter() {
   function chooseCompetition(chosenId) {
     setRememberedId(chosenId);
     navigation.setParams({ competitionId: undefined });
-    storeJson(storage, FILTER_KEY, chosenId);
+    storeJson(storage, filterKey(), chosenId);
   }
 
   return { competitionId, chooseCompetition };
