@@ -7,20 +7,27 @@ import { EmailField, PasswordField } from "../features/account/LoginFields.js";
 import { registrationSchema } from "../features/account/schemas.js";
 import { useAccountActions } from "../features/account/useAccountActions.js";
 
-export default function RegisterScreen({ navigation }) {
-  const form = useSchemaForm(registrationSchema, { displayName: "", email: "", password: "" });
+export default function RegisterScreen({ navigation, route }) {
+  const email = route.params?.email ?? "";
+  const form = useSchemaForm(registrationSchema, { displayName: "", email, password: "" });
   const { register } = useAccountActions();
 
   return (
     <FormPage title="Crea un account" form={form} saveLabel="Registrati" onSave={register}>
-      <TextField name="displayName" label="Nome" autoComplete="name" autoCapitalize="words" />
-      <EmailField />
+      <TextField
+        name="displayName"
+        label="Nome"
+        autoComplete="name"
+        autoCapitalize="words"
+        next="email"
+      />
+      <EmailField next="password" />
       <PasswordField autoComplete="new-password" hint="Almeno 8 caratteri." />
       <Button
         variant="plain"
         compact
         label="Hai già un account? Accedi"
-        onPress={() => navigation.replace("SignIn")}
+        onPress={() => navigation.replace("SignIn", { email: form.getValues("email") })}
       />
       <LegalLinks />
     </FormPage>

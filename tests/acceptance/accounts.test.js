@@ -30,6 +30,18 @@ test("a wrong password is refused inline, and the email stays", async () => {
   expect(screen.getByLabelText("Email")).toHaveDisplayValue(email);
 });
 
+test("the email typed to sign in is kept for registering instead", async () => {
+  await aPhone();
+  await openTab("Profilo");
+  await tap("Accedi");
+  await type("Email", "anna@tribunetta.test");
+
+  await tap("Non hai un account? Registrati");
+
+  await screen.findByLabelText("Nome");
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("anna@tribunetta.test");
+});
+
 test("a reader stays signed in after a restart", async () => {
   const reader = await backend.aReader("Anna Verdi");
   const phone = await aPhone();

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { sizes } from "../../theme/tokens.js";
 import { parseTypedNumber } from "../../utils/numbers.js";
@@ -27,11 +27,24 @@ function InputField({ controller, label, hint, button, style, ...input }) {
   );
 }
 
-export function TextField({ name, ...props }) {
+/** `next` names the field to which the keyboard's return key moves. */
+export function TextField({ name, next, ...props }) {
+  const form = useFormContext();
   const controller = useController({ name });
   const { value, onChange } = controller.field;
+  const returnKey = next && {
+    returnKeyType: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: () => form.setFocus(next),
+  };
   return (
-    <InputField controller={controller} value={value ?? ""} onChangeText={onChange} {...props} />
+    <InputField
+      controller={controller}
+      value={value ?? ""}
+      onChangeText={onChange}
+      {...returnKey}
+      {...props}
+    />
   );
 }
 

@@ -16,7 +16,7 @@ export function Masthead() {
   );
 }
 
-export function EmailField() {
+export function EmailField(props) {
   return (
     <TextField
       name="email"
@@ -25,6 +25,7 @@ export function EmailField() {
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
+      {...props}
     />
   );
 }
