@@ -185,7 +185,7 @@ test("a player is transferred to a team found by search", async () => {
 });
 
 test("hiding a player shows the articles to review", async () => {
-  const playerId = await aPlayer(desk, await aTeam(desk));
+  const playerId = await aPlayer(desk, await aTeam(desk, { name: aUniqueWord() }));
   await aGemAbout(desk, playerId, { title: "Rossi, che talento" });
   await aPhone({ user: desk });
   await openDesk("Giocatori", "Mario Rossi");

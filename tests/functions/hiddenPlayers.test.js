@@ -1,7 +1,7 @@
 import { upload } from "../../dev/mediaCalls.js";
 import { refreshStaleCopies } from "../../functions/features/newsroom/refreshCopies.js";
 import { aGemAbout, edit, publish } from "../support/forms.js";
-import { aLeague, aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
+import { aLeague, aLineup, anEvent, aPlayer, aResult, randomId, send } from "../support/league.js";
 import { aJpeg, statusOf } from "../support/media.js";
 import { playThrough } from "../support/playedMatches.js";
 import { aServer } from "../support/server.js";
@@ -102,6 +102,45 @@ test("showing a player again brings the name back", async () => {
   await setHidden(false);
 
   expect((await server.read(`standings/${league.id}`)).scorers[0].name).toBe("Tancredi Angiolillo");
+});
+
+describe("a hidden player who is entered again has initials only", () => {
+  const fields = { firstName: "Tancredi", lastName: "Angiolillo" };
+
+  async function publicNames() {
+    const players = await server.db.collection("players").get();
+    return players.docs.map((player) => player.get("name"));
+  }
+
+  beforeEach(() => setHidden(true));
+
+  test("when a reporter copies him from a team sheet", async () => {
+    await owner.call("newsroom.addPlayerAtPitch", {
+      id: randomId(),
+      matchId,
+      fields: { ...fields, teamId: league.teams.Aurora },
+    });
+
+    expect(await publicNames()).toEqual(["T. A.", "T. A."]);
+  });
+
+  test("when a colleague fills in a form", async () => {
+    await aPlayer(await server.anEditor(), league.teams.Aurora, fields);
+
+    expect(await publicNames()).toEqual(["T. A.", "T. A."]);
+  });
+
+  test("when the roster of his club's next side is imported", async () => {
+    const under16 = await aLeague(owner, { category: "u16", teamNames: [] });
+
+    await owner.call("imports.importSheet", {
+      competitionId: under16.id,
+      kind: "roster",
+      source: { text: "Squadra;Cognome;Nome\nAurora;Angiolillo;Tancredi" },
+    });
+
+    expect(await publicNames()).toEqual(["T. A.", "T. A."]);
+  });
 });
 
 describe("the articles to review", () => {

@@ -6,11 +6,21 @@ import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changePlayer } from "../newsroom/changeEntities.js";
+import { readHiddenCheck } from "../newsroom/hiddenPlayers.js";
 import { sideBySide } from "../newsroom/sideBySide.js";
 import { storePlayer } from "../newsroom/storeEntities.js";
 import { createMissing } from "./createMissing.js";
 
 const COMPARED_FIELDS = ["teamId", "firstName", "lastName", "birthYear", "position", "ownerId"];
+
+async function withHiddenKeptHidden(db, steps) {
+  const mayBeHidden = await readHiddenCheck(db);
+  return steps.map((step) => {
+    const hidden = step.outcome === "new" && mayBeHidden({ ...step, teamName: step.team });
+    const detail = hidden ? `${step.detail} · Nascosto, come un suo omonimo` : step.detail;
+    return { ...step, hidden, detail };
+  });
+}
 
 async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
   const rowsWithIds = rows.map((row) => {
@@ -25,7 +35,8 @@ async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
   );
   const imported = await readQuery(players.where("importedInto", "==", competition.id));
   const transferred = imported.filter(({ teamId }) => !teamIds.includes(teamId));
-  return planRoster(rowsWithIds, [...squads.flat(), ...transferred], { editorId });
+  const steps = planRoster(rowsWithIds, [...squads.flat(), ...transferred], { editorId });
+  return withHiddenKeptHidden(db, steps);
 }
 
 async function carryOut(context, { newSteps, changedSteps }, { competition, editorId }) {
@@ -36,9 +47,9 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
   );
 
   await createMissing(db, "playerDetails", newSteps, (store, steps) => {
-    for (const { id, teamId, firstName, lastName, birthYear, position } of steps) {
+    for (const { id, teamId, firstName, lastName, birthYear, position, hidden } of steps) {
       const fields = { teamId, firstName, lastName, birthYear, position, strengths: [] };
-      const player = { ...newPlayer(id, editorId), importedInto: competition.id };
+      const player = { ...newPlayer(id, editorId), hidden, importedInto: competition.id };
       storePlayer(
         store,
         playerWith(

@@ -4,6 +4,7 @@ import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readAll } from "../../lib/documents.js";
 import { entityRef, readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
+import { readHiddenCheck } from "./hiddenPlayers.js";
 import { storePlayer } from "./storeEntities.js";
 
 const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSchema });
@@ -13,6 +14,7 @@ export async function addPlayerAtPitch(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id, matchId, fields } = parseInput(inputSchema, request.data);
+  const mayBeHidden = await readHiddenCheck(db);
 
   return db.runTransaction(async (writer) => {
     const match = await readOwned({ db, reader: writer }, "match", matchId, editorId);
@@ -26,7 +28,8 @@ export async function addPlayerAtPitch(context, request) {
     // Sent again, it must not undo a correction that the team's owner has made meanwhile.
     if (stored) return publicPlayerOf(stored);
 
-    const player = playerWith(newPlayer(id, team.ownerId), fields, team);
+    const entered = playerWith(newPlayer(id, team.ownerId), fields, team);
+    const player = { ...entered, hidden: mayBeHidden(entered) };
     storePlayer({ db, writer }, player);
     return publicPlayerOf(player);
   });

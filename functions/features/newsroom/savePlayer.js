@@ -6,6 +6,7 @@ import { readAll } from "../../lib/documents.js";
 import { entityRef } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { commitEntity } from "./changeEntities.js";
+import { readHiddenCheck } from "./hiddenPlayers.js";
 import { requirePickable } from "./references.js";
 
 const inputSchema = saveSchemaOf(playerSchema);
@@ -14,6 +15,7 @@ export async function savePlayer(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id, fields, ...form } = parseInput(inputSchema, request.data);
+  const mayBeHidden = await readHiddenCheck(db);
 
   await commitEntity(context, "player", async (reader) => {
     const references = [entityRef(db, "player", id), entityRef(db, "team", fields.teamId)];
@@ -24,7 +26,9 @@ export async function savePlayer(context, request) {
 
     if (!team) throw invalidInput("La squadra non esiste più.", "teamId");
     if (team.id !== base.teamId) requirePickable(team, "teamId");
-    return { before, after: { ...playerWith(base, fields, team), ...version } };
+    const entered = playerWith(base, fields, team);
+    const hidden = before ? before.hidden : mayBeHidden(entered);
+    return { before, after: { ...entered, ...version, hidden } };
   });
   return { id };
 }
