@@ -139,6 +139,29 @@ describe("youth squads that move up", () => {
     expect(await teamIdOf(playerId)).toBe(under15.teams.Aurora);
   });
 
+  test("can follow a season that was prepared without them", async () => {
+    const under14 = await aYouthLeague("u14");
+    const under15 = await aYouthLeague("u15");
+    const playerId = await aPlayer(editor, under14.teams.Aurora);
+    await startSeason(under14);
+
+    await moveUp(under14);
+
+    expect(await teamIdOf(playerId)).toBe(under15.teams.Aurora);
+  });
+
+  test("leave behind those who were imported into the new season", async () => {
+    const under14 = await aYouthLeague("u14");
+    const { id: competitionId } = await startSeason(under14);
+    const source = { text: "Squadra;Cognome\nAurora;Nuovi" };
+    await editor.call("imports.importSheet", { competitionId, kind: "roster", source });
+
+    await moveUp(under14);
+
+    const [imported] = (await server.db.collection("players").get()).docs;
+    expect(imported.get("teamId")).toBe(under14.teams.Aurora);
+  });
+
   test("leave the past season's table and scorers as they were", async () => {
     const under15 = await aYouthLeague("u15");
     const playerId = await aPlayer(editor, under15.teams.Aurora);

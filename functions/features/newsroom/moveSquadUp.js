@@ -26,9 +26,10 @@ async function sideIdFor(db, team, category, { season, editorId }) {
 
 /**
  * Moves an editor's players who have outgrown a youth team to the club's next side. Each notes the
- * season, so nobody climbs twice, in whichever order the categories start theirs.
+ * season, so nobody climbs twice, in whichever order the categories start theirs. Those who were
+ * imported into the new season, `competitionId`, are already where they belong.
  */
-export async function moveSquadUp(context, team, { season, editorId }) {
+export async function moveSquadUp(context, team, { competitionId, season, editorId }) {
   const { db } = context;
   const category = nextCategoryOf(team.category);
   if (!category) return;
@@ -37,6 +38,7 @@ export async function moveSquadUp(context, team, { season, editorId }) {
     player.ownerId === editorId &&
     !player.archived &&
     player.movedUpFor !== season &&
+    player.importedInto !== competitionId &&
     hasOutgrown(player, team.category, season);
   const roster = await readQuery(db.collection("playerDetails").where("teamId", "==", team.id));
   const movers = roster.filter(mustMove);

@@ -25,21 +25,12 @@ function storeNextSeason(context, previous, id, fields) {
   });
 }
 
-/**
- * Starts the season after a competition's, with its teams and rules but no penalties, exclusions
- * or matches. Once that season exists, this only replies with its id.
- */
-export async function startSeason(context, request) {
-  const { db } = context;
-  const editorId = await requireEditor(context, request);
-  const { competitionId, moveSquadsUp } = parseInput(newSeasonSchema, request.data);
-  const previous = await readOwned(context, "competition", competitionId, editorId);
+async function findOrStoreSeason(context, previous, season) {
   const { seriesId } = previous;
-  const season = seasonAfter(previous.season);
-
-  const series = await readQuery(db.collection("competitions").where("seriesId", "==", seriesId));
+  const competitions = context.db.collection("competitions");
+  const series = await readQuery(competitions.where("seriesId", "==", seriesId));
   const started = series.find((competition) => competition.season === season);
-  if (started) return { id: started.id };
+  if (started) return started.id;
 
   const id = derivedId(seriesId, season);
   if (series.some((competition) => competition.id === id)) {
@@ -53,13 +44,26 @@ export async function startSeason(context, request) {
     penalties: [],
     exclusions: [],
   });
+  await storeNextSeason(context, previous, id, fields);
+  return id;
+}
 
-  // The competition is stored last, so a call that was cut off is finished by calling again.
+/**
+ * Starts the season after a competition's, with its teams and rules but no penalties, exclusions
+ * or matches. A season that exists stays as it is, so calling again finishes a call that was cut
+ * off, or moves up the squads of a season that was prepared early.
+ */
+export async function startSeason(context, request) {
+  const editorId = await requireEditor(context, request);
+  const { competitionId, moveSquadsUp } = parseInput(newSeasonSchema, request.data);
+  const previous = await readOwned(context, "competition", competitionId, editorId);
+  const season = seasonAfter(previous.season);
+
+  const id = await findOrStoreSeason(context, previous, season);
   if (moveSquadsUp) {
     for (const team of await readActiveTeams(context, previous)) {
-      await moveSquadUp(context, team, { season, editorId });
+      await moveSquadUp(context, team, { competitionId: id, season, editorId });
     }
   }
-  await storeNextSeason(context, previous, id, fields);
   return { id };
 }
