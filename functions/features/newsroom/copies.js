@@ -95,6 +95,6 @@ export async function copyTeam(context, teamId) {
 export async function copyPlayer(context, playerId) {
   const [player] = await readAll(context.db, [entityRef(context.db, "player", playerId)]);
   if (!player) return;
-  await refreshPlayerInMatches(context, playerId);
+  await refreshPlayerInMatches(context, player);
   await refreshPlayerInFollows(context, player);
 }
