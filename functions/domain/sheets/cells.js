@@ -26,7 +26,7 @@ export function cleanCell(text) {
     .normalize("NFC")
     .replace(/[\u200b\u200e\u200f\ufeff]/g, "")
     .replace(/[’‘`´]/g, "'")
-    .replace(/\s+/g, " ")
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()
     .replace(/^=?"([^"]*)"$/, "$1")
     .replace(/^'(?=\d)/, "");

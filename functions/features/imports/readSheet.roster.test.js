@@ -7,6 +7,7 @@ describe("a roster", () => {
   test.each([
     "Borgo;D'Alò;Gian Luca;2012;Attaccante",
     "BORGO;D'ALO';GIAN LUCA;05/03/2012;ATT",
+    "Borgo\0;D'Alò;Gian Luca;2012;A",
     "borgo;d’alò;gian  luca;2.012;a",
   ])("understands %s", async (line) => {
     expect((await readRoster(line)).rows).toEqual([
