@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createPush } from "../../src/services/push.js";
 import { backend } from "../support/backend.js";
 import { aClub, aFollowerOf, followFirst, untilAttachedPhones } from "../support/club.js";
@@ -79,6 +79,28 @@ test("with the real Push, a report's alert starts the app on that report", async
   expect(await screen.findByRole("tab", { name: "Cronaca", selected: true })).toBeOnTheScreen();
 });
 
+test("a second alert of the match on screen does not open it twice", async () => {
+  const matchId = await club.aMatchIn(0);
+  await send(editor, matchId, aResult(1, 1));
+  const phone = await aPhone({ link: `tribunetta://partita/${matchId}` });
+  await act(() => phone.services.push.person.tap({ id: "report", kind: "report", matchId }));
+  await screen.findByRole("tab", { name: "Cronaca", selected: true });
+
+  await tap("Indietro");
+
+  expect(await screen.findByText("Per chi fai il tifo?")).toBeOnTheScreen();
+});
+
+test("Profile says so when the phone cannot get a token", async () => {
+  const phone = await aPhone({ user: await backend.aReader() });
+  jest.spyOn(phone.services.push, "getToken").mockRejectedValue(new Error("SERVICE_NOT_AVAILABLE"));
+
+  await openTab("Profilo");
+  await tap("Attiva le notifiche");
+
+  expect(await screen.findByText(/per ora potrebbero non arrivare/)).toBeOnTheScreen();
+});
+
 test("the switch in Profile stops this phone's alerts", async () => {
   const { reader } = await aPhoneWithAlerts();
 
@@ -97,6 +119,18 @@ test("a sign-out with no signal detaches the phone once it has signal, after a r
   await phone.setSignal("good");
 
   await untilAttachedPhones(reader.id, 0);
+});
+
+test("a sign-out with no signal first warns that alerts may go on", async () => {
+  const phone = await aPhone({ user: await backend.aReader() });
+  await phone.setSignal("none");
+
+  await openTab("Profilo");
+  await tap("Esci");
+
+  expect(phone.services.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ title: "Uscire senza connessione?" }),
+  );
 });
 
 test("a token left by an earlier install passes to whoever uses the phone", async () => {

@@ -5,14 +5,29 @@ import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useIsOffline } from "../../hooks/useConnection.js";
+import { useServices } from "../../hooks/useServices.js";
 import { colors } from "../../theme/tokens.js";
 import { useAccountActions } from "./useAccountActions.js";
 
+const OFFLINE_QUESTION = {
+  title: "Uscire senza connessione?",
+  message:
+    "Per rientrare servirà il segnale. Le notifiche di questo account possono arrivare finché non riapri l'app con la connessione.",
+  confirmLabel: "Esci",
+};
+
 export function LeaveCard() {
   const navigation = useNavigation();
+  const { dialogs } = useServices();
   const { userId, isGuest } = useAccount();
+  const isOffline = useIsOffline();
   const signOut = useMutation({ mutationFn: useAccountActions().signOut });
   if (!userId) return null;
+
+  async function leave() {
+    if (!isOffline || (await dialogs.confirm(OFFLINE_QUESTION))) signOut.mutate();
+  }
 
   return (
     <>
@@ -25,7 +40,7 @@ export function LeaveCard() {
               title="Esci"
               trailing={null}
               disabled={signOut.isPending}
-              onPress={() => signOut.mutate()}
+              onPress={leave}
             />
             <Divider />
           </>

@@ -1,28 +1,9 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
-import { HOUR } from "../../../functions/domain/time.js";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
 import { newsKey } from "../home/queries.js";
-import { createPhoneLink } from "./phoneLink.js";
-import { useAlertSettings } from "./useAlertSettings.js";
-
-// As a query, the change waits for signal, is tried again after a failure, and picks up a new token
-// when the app comes back to the front.
-function usePhoneAttachment(userId) {
-  const services = useServices();
-  const [phoneLink] = useState(() => createPhoneLink(services));
-  const settings = useAlertSettings();
-  const listenerId = settings?.isOn ? userId : null;
-
-  useQuery({
-    queryKey: ["phoneAttachment", listenerId],
-    queryFn: () => phoneLink.attachTo(listenerId),
-    enabled: settings !== undefined,
-    staleTime: HOUR,
-    gcTime: 0,
-  });
-}
+import { AttachmentFailedContext, usePhoneAttachment } from "./usePhoneAttachment.js";
 
 function useNewsOfAlerts(userId) {
   const { push } = useServices();
@@ -38,7 +19,7 @@ function useNewsOfAlerts(userId) {
 
 export function AlertsProvider({ children }) {
   const { userId } = useAccount();
-  usePhoneAttachment(userId);
+  const { hasFailed } = usePhoneAttachment(userId);
   useNewsOfAlerts(userId);
-  return children;
+  return <AttachmentFailedContext value={hasFailed}>{children}</AttachmentFailedContext>;
 }

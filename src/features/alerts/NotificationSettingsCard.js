@@ -3,7 +3,7 @@ import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
-import { ErrorNotice } from "../../components/Notice.js";
+import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { SwitchRow } from "../../components/SwitchRow.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
@@ -13,6 +13,7 @@ import {
   useOpenPhoneSettings,
   useTurnAlerts,
 } from "./useAlertSettings.js";
+import { useHasAttachmentFailed } from "./usePhoneAttachment.js";
 
 function Invitation({ sentence, label, icon, change }) {
   return (
@@ -66,8 +67,19 @@ const CARDS = { undetermined: NotAsked, denied: Denied, granted: Granted };
 
 export function NotificationSettingsCard() {
   const settings = useAlertSettings();
+  const hasFailed = useHasAttachmentFailed();
   if (!settings) return null;
 
   const SettingsCard = CARDS[settings.permission];
-  return <SettingsCard isOn={settings.isOn} />;
+  const outcome = settings.isOn ? "potrebbero non arrivare" : "potrebbero arrivarne ancora";
+  return (
+    <>
+      <SettingsCard isOn={settings.isOn} />
+      {hasFailed && settings.permission === "granted" && (
+        <Notice tone="warning">
+          {`Il servizio delle notifiche non risponde: per ora ${outcome}. Riproviamo tra poco.`}
+        </Notice>
+      )}
+    </>
+  );
 }

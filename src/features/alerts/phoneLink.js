@@ -1,4 +1,4 @@
-import { arrayUnion, doc, writeBatch } from "firebase/firestore";
+import { arrayUnion, doc, runTransaction } from "firebase/firestore";
 import { SECOND } from "../../../functions/domain/time.js";
 import { callServer } from "../../lib/callServer.js";
 import { withDeadline } from "../../lib/errors.js";
@@ -18,14 +18,18 @@ export function createPhoneLink({ firebase, push, storage }) {
     return callServer(firebase, "alerts.detachPhone", { token });
   }
 
+  // A batch would stay queued past its deadline, and could land after the phone was detached.
   function claim(token, userId) {
     const { db } = firebase;
     const { platform } = push;
     const phones = arrayUnion({ token, platform });
-    const batch = writeBatch(db)
-      .set(doc(db, "pushTokens", token), { userId, platform })
-      .set(doc(db, "phoneLists", userId), { phones }, { merge: true });
-    return withDeadline(batch.commit(), STEP_DEADLINE);
+
+    async function write(transaction) {
+      transaction.set(doc(db, "pushTokens", token), { userId, platform });
+      transaction.set(doc(db, "phoneLists", userId), { phones }, { merge: true });
+    }
+
+    return withDeadline(runTransaction(db, write, { maxAttempts: 1 }), STEP_DEADLINE);
   }
 
   async function detachUnless(isStillRight) {

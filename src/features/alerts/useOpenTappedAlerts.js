@@ -3,6 +3,11 @@ import { useEffect } from "react";
 import { idSchema } from "../../../functions/domain/schema.js";
 import { useServices } from "../../hooks/useServices.js";
 
+function isShowing(navigation, matchId) {
+  const { name, params } = navigation.getState().routes.at(-1);
+  return name === "Match" && params.matchId === matchId;
+}
+
 export function useOpenTappedAlerts() {
   const navigation = useNavigation();
   const { push } = useServices();
@@ -10,7 +15,9 @@ export function useOpenTappedAlerts() {
   useEffect(() => {
     return push.onTap(({ kind, matchId }) => {
       if (!idSchema.safeParse(matchId).success) return;
-      navigation.push("Match", kind === "report" ? { matchId, tab: "report" } : { matchId });
+      const params = kind === "report" ? { matchId, tab: "report" } : { matchId };
+      if (isShowing(navigation, matchId)) navigation.navigate("Match", params);
+      else navigation.push("Match", params);
     });
   }, [navigation, push]);
 }
