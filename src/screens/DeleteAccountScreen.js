@@ -43,6 +43,11 @@ export default function DeleteAccountScreen({ navigation }) {
 
   return (
     <ScrollPage title="Elimina account" closeLabel="Annulla" footer={footer}>
+      <Notice tone="warning">
+        {
+          "L'abbonamento continua a rinnovarsi finché non lo disdici nell'App Store o in Google Play."
+        }
+      </Notice>
       <Card list title="Che cosa succede">
         <ListRow
           icon="person-remove-outline"
@@ -60,11 +65,6 @@ export default function DeleteAccountScreen({ navigation }) {
           subtitle="Servono per i conti con lo store."
         />
       </Card>
-      <Notice tone="warning">
-        {
-          "L'abbonamento continua a rinnovarsi finché non lo disdici nell'App Store o in Google Play."
-        }
-      </Notice>
     </ScrollPage>
   );
 }
