@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { isLive } from "../../functions/domain/match/status.js";
 import { today } from "../../src/utils/dates.js";
 import { aUniqueWord, backend } from "./backend.js";
@@ -55,6 +55,11 @@ export async function openFromEditorTab({ home }, screenName) {
 export async function tapGoalAt(teamName, minute) {
   await tap(`Gol ${teamName}`);
   await type("Minuto", String(minute));
+}
+
+/** The offline cache is written at most once a second, so storage can lag behind the screen. */
+export async function untilStored(phone, key, text) {
+  await waitFor(() => expect(phone.storage.entries.get(key)).toContain(text));
 }
 
 export async function untilAllIsSent() {
