@@ -5,7 +5,6 @@ export async function tourMatch({ desk, reader, competition, match, sheet }) {
   const [{ playerId }] = sheet.lineups.home.players;
 
   await desk.call("matches.getSheet", { matchId });
-  await desk.call("matches.getLastLineup", { matchId, side: "home" });
   const missedGoal = { type: "addEvent", event: { type: "goal", teamId, playerId, minute: 30 } };
   await send(desk, matchId, { type: "reopen" }, missedGoal, { type: "close" });
 

@@ -2,12 +2,19 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { signInWithEmailAndPassword } from "firebase/auth";
 import { timelineOf } from "../../functions/domain/match/events.js";
 import { addDays } from "../../functions/domain/time.js";
+import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { today } from "../../src/utils/dates.js";
 import { backend } from "../support/backend.js";
 import { aLineup, anEvent, aResult, send } from "../support/league.js";
-import { typeResult } from "../support/newsroom.js";
+import { openMatchDesk, typeResult } from "../support/newsroom.js";
 import { aPhone, openTab, tap, type } from "../support/phone.js";
-import { aGameToday, openFromEditorTab, tapGoalAt, untilAllIsSent } from "../support/pitch.js";
+import {
+  aGameToday,
+  openFromEditorTab,
+  tapGoalAt,
+  untilAllIsSent,
+  untilStored,
+} from "../support/pitch.js";
 
 async function tapEach(...names) {
   for (const name of names) await tap(name);
@@ -180,14 +187,18 @@ test("the final whistle asks first, and a no leaves the match live", async () =>
   expect((await game.readMatch()).status).toBe("live");
 });
 
-test("a line-up starts from the last one, and a misspelt new player is found first", async () => {
+test("with no signal a line-up starts from the last one, and a misspelt player is found", async () => {
   const game = await aGameToday({ lastNames: ["Neri", "Rossi"] });
   const { Neri, Rossi } = game.players;
   const lastMatchId = await game.league.aMatch(game.away, game.home, { day: addDays(today(), -7) });
   await send(game.editor, lastMatchId, aLineup("away", [Neri]));
-  await aPhone({ user: game.editor });
+  const phone = await aPhone({ user: game.editor });
+  await openMatchDesk(game.home);
+  await untilStored(phone, `matchStates:${game.editor.id}`, Neri);
+  await untilStored(phone, OFFLINE_CACHE_KEY, Rossi);
+  await phone.setSignal("none");
 
-  await openFromEditorTab(game, "Distinte");
+  await tap("Distinte");
   await tapEach("Parti dall'ultima distinta", "Altro giocatore", "Nuovo giocatore");
   await type("Cognome", "Rosi");
   await tap(/^Rossi/);
@@ -199,6 +210,7 @@ test("a line-up starts from the last one, and a misspelt new player is found fir
   await screen.findByText(/Due giocatori hanno lo stesso numero di maglia/);
   await type("Maglia di Rossi", "14");
   await tap("Salva le distinte");
+  await phone.setSignal("good");
 
   await waitFor(async () => expect(await game.readSheet()).toBeDefined());
   const players = [

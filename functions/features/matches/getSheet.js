@@ -2,10 +2,14 @@ import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor } from "../../lib/guards.js";
 import { readMatchState } from "./changeMatch.js";
+import { readLastLineups } from "./lastLineups.js";
 
 const inputSchema = z.object({ matchId: idSchema });
 
-/** A match's `{ match, sheet }`, for the editors who work on it. */
+/**
+ * A match's `{ match, sheet, lastLineups }`, for the editors who work on it. The last line-ups come
+ * along because they are needed at the ground, where there may be no signal to ask for them.
+ */
 export async function getSheet(context, request) {
   const editorId = await requireEditor(context, request);
   const { matchId } = parseInput(inputSchema, request.data);
@@ -14,5 +18,5 @@ export async function getSheet(context, request) {
   if (!state.match.editorIds.includes(editorId)) {
     throw notAllowed("Questa partita è affidata a un altro redattore.");
   }
-  return state;
+  return { ...state, lastLineups: await readLastLineups(context.db, state) };
 }

@@ -1,10 +1,9 @@
 import { applyCommands } from "./applyCommands.js";
-import { getLastLineup } from "./getLastLineup.js";
 import { getSheet } from "./getSheet.js";
 import { refreshStaleSummaries } from "./summaries.js";
 
 export const matches = {
-  actions: { applyCommands, getLastLineup, getSheet },
+  actions: { applyCommands, getSheet },
   schedules: {
     refreshStaleSummaries: { schedule: "every 5 minutes", handler: refreshStaleSummaries },
   },

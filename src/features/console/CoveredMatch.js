@@ -12,10 +12,10 @@ import { CoveredMatchContext } from "./useCoveredMatch.js";
 import { useKeptMatch } from "./useKeptMatch.js";
 import { useRosters } from "./useRosters.js";
 
-function Provider({ state, entries, refresh, children }) {
+function Provider({ state, entries, lastLineups, refresh, children }) {
   const recorder = createRecorder(useOutbox(), state.match.id);
   const { rosters, hasRosters } = useRosters(state.match, entries);
-  const covered = { ...state, ...recorder, entries, rosters, hasRosters, refresh };
+  const covered = { ...state, ...recorder, entries, lastLineups, rosters, hasRosters, refresh };
   return <CoveredMatchContext value={covered}>{children}</CoveredMatchContext>;
 }
 
@@ -43,12 +43,12 @@ function whyClosed(query, state, userId) {
  */
 export function CoveredMatch({ matchId, children, ...page }) {
   const { userId } = useAccount();
-  const { query, state, entries } = useKeptMatch(matchId);
+  const { query, state, entries, lastLineups } = useKeptMatch(matchId);
   const reason = whyClosed(query, state, userId);
 
   if (state && !reason) {
     return (
-      <Provider state={state} entries={entries} refresh={query.refetch}>
+      <Provider state={state} entries={entries} lastLineups={lastLineups} refresh={query.refetch}>
         {children}
       </Provider>
     );

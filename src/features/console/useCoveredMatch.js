@@ -4,7 +4,8 @@ export const CoveredMatchContext = createContext(null);
 
 /**
  * Inside a CoveredMatch: its `match` and `sheet` with the waiting taps applied, its outbox
- * `entries`, what `useRosters` gives, and the recorder's `record`, `mend` and `addPlayer`.
+ * `entries`, its `lastLineups`, what `useRosters` gives, and the recorder's `record`, `mend` and
+ * `addPlayer`.
  */
 export function useCoveredMatch() {
   return useContext(CoveredMatchContext);

@@ -7,6 +7,7 @@ import { useMatchSheet } from "./useMatchSheet.js";
 /**
  * A match as the phone has it, with or without signal. `state` is the server's last
  * `{ match, sheet }` with the waiting `entries` on top, or null; `query` reads it again.
+ * `lastLineups` is undefined until it has been read once.
  */
 export function useKeptMatch(matchId) {
   const snapshot = useOutboxSnapshot();
@@ -16,5 +17,10 @@ export function useKeptMatch(matchId) {
   const query = useMatchSheet(matchId, serverState ? {} : { staleTime: 0 });
   const isAvailable = serverState && !isFinalAnswer(query.error);
 
-  return { query, entries, state: isAvailable ? withWaitingEntries(serverState, entries) : null };
+  return {
+    query,
+    entries,
+    state: isAvailable ? withWaitingEntries(serverState, entries) : null,
+    lastLineups: serverState?.lastLineups,
+  };
 }

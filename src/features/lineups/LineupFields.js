@@ -5,6 +5,7 @@ import { Button } from "../../components/Button.js";
 import { TextField } from "../../components/forms/TextField.js";
 import { Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
+import { useServices } from "../../hooks/useServices.js";
 import { withoutRepeats } from "../console/candidates.js";
 import { useCoveredMatch } from "../console/useCoveredMatch.js";
 import { LastLineupButton } from "./LastLineupButton.js";
@@ -12,6 +13,13 @@ import { withChangedPlayer, withPlayer, withToggledPlace } from "./lineupDraft.j
 import { LineupRow } from "./LineupRow.js";
 import { NoPlayers } from "./NoPlayers.js";
 import { PlayerFinder } from "./PlayerFinder.js";
+
+const COPY_QUESTION = {
+  title: "Ripartire dall'ultima distinta?",
+  message: "Prende il posto dei giocatori che hai già indicato.",
+  confirmLabel: "Riparti",
+  destructive: true,
+};
 
 function rowsOf(players) {
   return [...players].sort(byShirtNumber).map(({ playerId, name }) => ({ id: playerId, name }));
@@ -28,6 +36,7 @@ function hasWrongShirt(listed, players) {
 /** One side's part of the line-ups form. */
 export function LineupFields({ side }) {
   const { rosters } = useCoveredMatch();
+  const { dialogs } = useServices();
   const { setValue } = useFormContext();
   const { value: players, onChange } = useController({ name: `${side}.players` }).field;
   // The rows keep their order while the line-up changes, so none moves from under the thumb.
@@ -35,7 +44,8 @@ export function LineupFields({ side }) {
   const [isFinding, setIsFinding] = useState(false);
   const rows = withoutRepeats([...topRows, ...rosters[side], ...rowsOf(players)]);
 
-  function copy(lineup) {
+  async function copy(lineup) {
+    if (players.length > 0 && !(await dialogs.confirm(COPY_QUESTION))) return;
     onChange(lineup.players);
     if (lineup.coach) setValue(`${side}.coach`, lineup.coach, { shouldDirty: true });
     setTopRows(rowsOf(lineup.players));

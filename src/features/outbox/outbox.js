@@ -29,9 +29,11 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
   // Replies can cross: of two that were under way together, the higher revision is kept.
   async function callForState(name, input) {
     const keptBefore = matchStateIn(store.getSnapshot(), input.matchId);
-    const state = await callAsOwner(name, input);
+    const reply = await callAsOwner(name, input);
     const kept = matchStateIn(store.getSnapshot(), input.matchId);
-    if (kept !== keptBefore && kept?.sheet.revision > state.sheet.revision) return kept;
+    const isOvertaken = kept !== keptBefore && kept?.sheet.revision > reply.sheet.revision;
+    // Only a reading brings `lastLineups`, which must outlast the replies to commands.
+    const state = isOvertaken ? { ...reply, ...kept } : { ...kept, ...reply };
     if (isRunning) store.keepMatchState(state);
     return state;
   }

@@ -248,6 +248,19 @@ describe("the phone's storage", () => {
     ]);
   });
 
+  test("the last line-ups stay with a match after a tap is sent and the app restarts", async () => {
+    const [server, storage] = [aServer(), aStorage()];
+    const lastLineups = { home: { opponentName: "Colle" }, away: null };
+    server.call.mockResolvedValueOnce({ ...aState("derby"), lastLineups });
+    const outbox = await anOutbox({ server, storage });
+    await outbox.readMatchState("derby");
+    await tap(outbox, aTap("start"));
+
+    const restarted = await anOutbox({ storage });
+
+    expect(restarted.getSnapshot().matchStates[0].lastLineups).toEqual(lastLineups);
+  });
+
   test("a bare fixture never replaces a sheet that the phone has kept", async () => {
     const [server, storage] = [aServer(), aStorage()];
     server.call.mockResolvedValue(aState("derby", { referee: "Gialli" }));

@@ -23,9 +23,9 @@ export async function readMatchStates(storage, userId) {
 }
 
 // Most players are minors, and the pitch needs only their names.
-function storedPartOf({ match, sheet }) {
+function storedPartOf({ match, sheet, lastLineups }) {
   const names = Object.entries(sheet.people).map(([playerId, { name }]) => [playerId, { name }]);
-  return { match, sheet: { ...sheet, people: Object.fromEntries(names) } };
+  return { match, sheet: { ...sheet, people: Object.fromEntries(names) }, lastLineups };
 }
 
 export function storeMatchStates(storage, userId, states) {

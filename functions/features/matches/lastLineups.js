@@ -1,20 +1,11 @@
 import { namedLineupOf } from "../../domain/match/namedLineup.js";
 import { otherSide, SIDES, sideOf, teamIdOn, teamOn } from "../../domain/match/sides.js";
-import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
-import { readOwned } from "../../lib/entities.js";
-import { requireEditor } from "../../lib/guards.js";
 
-const inputSchema = z.object({ matchId: idSchema, side: z.enum(SIDES, "Scegli la squadra.") });
+async function readLastLineup(db, { match, sheet }, side) {
+  if (sheet.lineups[side]?.players.length > 0) return null;
 
-/** The line-up that a side of the match last fielded before it, in any competition, or null. */
-export async function getLastLineup(context, request) {
-  const { db } = context;
-  const editorId = await requireEditor(context, request);
-  const { matchId, side } = parseInput(inputSchema, request.data);
-  const match = await readOwned(context, "match", matchId, editorId);
   const teamId = teamIdOn(match, side);
-
   const [last] = await readQuery(
     db
       .collection("matches")
@@ -32,4 +23,10 @@ export async function getLastLineup(context, request) {
     opponentName: teamOn(last, otherSide(lastSide)).shortName,
     lineup: namedLineupOf(lineups[lastSide], people),
   };
+}
+
+/** For each side with no line-up yet, the one that it last fielded in any competition, or null. */
+export async function readLastLineups(db, state) {
+  const [home, away] = await Promise.all(SIDES.map((side) => readLastLineup(db, state, side)));
+  return { home, away };
 }
