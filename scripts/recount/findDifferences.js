@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
 import pMap from "p-map";
 import { recount } from "../../functions/domain/match/sheet.js";
+import { tableRulesOf } from "../../functions/domain/standings/table.js";
+import { feedPathsOf } from "../../functions/features/alerts/feedDocuments.js";
 import { readMatchState } from "../../functions/features/matches/changeMatch.js";
 import {
   documentsOf,
@@ -8,18 +10,19 @@ import {
   SHARED_COLLECTIONS,
 } from "../../functions/features/matches/projections.js";
 import { SUMMARIES } from "../../functions/features/matches/summaries.js";
+import { readQuery } from "../../functions/lib/documents.js";
 import { changedEntries } from "../../functions/lib/mapEntries.js";
 
 const SIDE_BY_SIDE = { concurrency: 10 };
 
 /** The stored documents of a match by path: those that it should have, and any that are left over. */
 async function readDocuments(db, matchId, expectedPaths) {
-  const [expected, events, feed] = await Promise.all([
-    db.getAll(...expectedPaths.map((path) => db.doc(path))),
+  const paths = new Set([...expectedPaths, ...Object.values(feedPathsOf(matchId))]);
+  const [documents, events] = await Promise.all([
+    db.getAll(...[...paths].map((path) => db.doc(path))),
     db.collection(`matches/${matchId}/events`).get(),
-    db.getAll(db.doc(`feed/result-${matchId}`), db.doc(`feed/report-${matchId}`)),
   ]);
-  const found = [...expected, ...events.docs, ...feed].filter(({ exists }) => exists);
+  const found = [...documents, ...events.docs].filter(({ exists }) => exists);
   return Object.fromEntries(found.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
 }
 
@@ -45,16 +48,36 @@ async function wrongSummariesOf(db, reference, expectedData) {
   return wrong;
 }
 
+// A table is summed up by the ledger's copy of its competition's teams, penalties and tie-break.
+async function checkTableRules(db, competition) {
+  const ledger = await db.collection("ledgers").doc(competition.id).get();
+  const isRight = isDeepStrictEqual(ledger.get("rules"), tableRulesOf(competition));
+  return isRight ? [] : [{ path: ledger.ref.path, competitionId: competition.id }];
+}
+
+// Counted from no events, the match would be "mended" to 0–0.
+function requireSheet({ match, sheet }) {
+  if (match.homeScore !== null && sheet.revision === 0) {
+    throw new Error(`matchSheets/${match.id} is lost. Restore it from a backup first.`);
+  }
+}
+
 /**
  * Counts every match again from its events, and holds the database against the outcome. A
- * difference is a `path`, with the `matchId` that it is wrong about, or the `sourcePath` that it
- * sums up wrongly.
+ * difference is a `path`, with the `matchId` or `competitionId` that it is wrong about, or the
+ * `sourcePath` that it sums up wrongly.
  */
 export async function findDifferences(db) {
+  const competitions = await readQuery(db.collection("competitions"));
+  if (competitions.length === 0) throw new Error("This project has no competitions.");
+  const checkRules = (competition) => checkTableRules(db, competition);
+  const inRules = (await pMap(competitions, checkRules, SIDE_BY_SIDE)).flat();
   const expectedEntries = new Map();
 
   async function checkMatch({ id: matchId }) {
-    const state = recount(await readMatchState(db, matchId));
+    const storedState = await readMatchState(db, matchId);
+    requireSheet(storedState);
+    const state = recount(storedState);
     for (const [path, entry] of Object.entries(entriesOf(state))) {
       if (!expectedEntries.has(path)) expectedEntries.set(path, {});
       expectedEntries.get(path)[matchId] = entry;
@@ -71,7 +94,8 @@ export async function findDifferences(db) {
       path,
       matchId,
     }));
-    const wrongSummaries = stored
+    const canBeSummed = stored && !inRules.some((difference) => difference.path === path);
+    const wrongSummaries = canBeSummed
       ? await wrongSummariesOf(db, db.doc(path), { ...stored, matches })
       : [];
     return [...wrongEntries, ...wrongSummaries];
@@ -88,5 +112,5 @@ export async function findDifferences(db) {
     ...storedShared.flat().map(({ path }) => path),
   ]);
   const inShared = await pMap(sharedPaths, checkSharedDocument, SIDE_BY_SIDE);
-  return [...inMatches, ...inShared].flat();
+  return [...inRules, ...inMatches, ...inShared].flat();
 }

@@ -7,6 +7,8 @@ import {
 } from "../../functions/features/matches/projections.js";
 import { storeEntries } from "../../functions/features/matches/storeMatch.js";
 import { refreshSummaries } from "../../functions/features/matches/summaries.js";
+import { storeCompetition } from "../../functions/features/newsroom/storeEntities.js";
+import { readEntity } from "../../functions/lib/entities.js";
 
 // The match is read again in the transaction, so this is safe while reporters are at work.
 function mendMatch(db, { matchId, path }) {
@@ -28,16 +30,28 @@ function mendMatch(db, { matchId, path }) {
   });
 }
 
+function mendTableRules(db, { competitionId }) {
+  return db.runTransaction(async (writer) => {
+    const competition = await readEntity({ db, reader: writer }, "competition", competitionId);
+    return storeCompetition({ db, writer }, competition, competition);
+  });
+}
+
 async function markStale(db, { sourcePath }) {
   await db.doc(sourcePath).update({ stale: true });
   return [sourcePath];
+}
+
+function mend(db, difference) {
+  if (difference.matchId) return mendMatch(db, difference);
+  if (difference.competitionId) return mendTableRules(db, difference);
+  return markStale(db, difference);
 }
 
 /** Mends what `findDifferences` found. It sends no alert. */
 export async function mendDifferences(db, differences) {
   const stalePaths = [];
   for (const difference of differences) {
-    const mend = difference.matchId ? mendMatch : markStale;
     stalePaths.push(...(await mend(db, difference)));
   }
   await refreshSummaries({ db }, stalePaths);

@@ -7,6 +7,7 @@ import { refreshStaleSummaries } from "../../functions/features/matches/summarie
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { mendDifferences } from "../../scripts/recount/mendDifferences.js";
 import { aLeague, aLineup, anEvent, aPlayer, randomId, send } from "../support/league.js";
+import { runScript } from "../support/scripts.js";
 import { aServer } from "../support/server.js";
 
 const FINISH = { id: "final", type: "finish" };
@@ -92,11 +93,15 @@ test("after a server is killed during final whistles, resends and the schedule f
 });
 
 describe("the recount", () => {
-  async function aDamagedDatabase() {
+  async function aPlayedMatch() {
     const { server, editor, league, playerId, matchIds, taps } = await aSunday(1);
     const [matchId] = matchIds;
     await send(editor, matchId, ...taps, FINISH);
-    const intact = await server.dump();
+    return { server, league, playerId, matchId, intact: await server.dump() };
+  }
+
+  async function aDamagedDatabase() {
+    const { server, league, playerId, matchId, intact } = await aPlayedMatch();
     const damage = {
       [`matches/${matchId}`]: { homeScore: 7 },
       [`matches/${matchId}/events/stray`]: { type: "goal" },
@@ -108,19 +113,43 @@ describe("the recount", () => {
     return { server, intact, damagedPaths: Object.keys(damage) };
   }
 
-  test("names each damaged document", async () => {
+  test("names each damaged document, and exits with 1", async () => {
     const { server, damagedPaths } = await aDamagedDatabase();
 
-    const differences = await findDifferences(server.db);
+    const { code, stdout } = await runScript(server, "recount").catch((failure) => failure);
 
-    expect(differences.map(({ path }) => path).sort()).toEqual(damagedPaths);
+    expect(stdout.match(/^\w+\/\S+/gm).sort()).toEqual(damagedPaths);
+    expect(code).toBe(1);
   });
 
   test("mends the database to what it was", async () => {
     const { server, intact } = await aDamagedDatabase();
 
+    await runScript(server, "recount", "--mend");
+
+    expect(await server.dump()).toEqual(intact);
+  });
+
+  test.each([
+    ["is lost", (ledger) => ledger.delete()],
+    ["has another tie-break", (ledger) => ledger.update({ "rules.tieBreak": "headToHead" })],
+  ])("restores a ledger that %s", async (name, damage) => {
+    const { server, league, intact } = await aPlayedMatch();
+    await damage(server.db.doc(`ledgers/${league.id}`));
+
     await mendDifferences(server.db, await findDifferences(server.db));
 
     expect(await server.dump()).toEqual(intact);
+  });
+
+  test("stops at a played match whose events are lost", async () => {
+    const { server, matchId } = await aPlayedMatch();
+    await server.db.doc(`matchSheets/${matchId}`).delete();
+
+    await expect(findDifferences(server.db)).rejects.toThrow(`matchSheets/${matchId} is lost.`);
+  });
+
+  test("does not call an empty project right", async () => {
+    await expect(findDifferences(aServer().db)).rejects.toThrow("no competitions");
   });
 });

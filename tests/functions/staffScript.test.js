@@ -1,10 +1,7 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
-import { adminEnvironmentOf } from "../../dev/emulators/environment.js";
-import { TEST_SUITE } from "../../dev/emulators/suites.js";
 import { STAFF_COMMANDS } from "../../scripts/staffCommands.js";
 import { aGemAbout } from "../support/forms.js";
 import { aLeague, aPlayer, aTeam } from "../support/league.js";
+import { runScript } from "../support/scripts.js";
 import { aServer } from "../support/server.js";
 
 let server;
@@ -15,22 +12,16 @@ beforeEach(() => {
 
 const run = (name, ...values) => STAFF_COMMANDS[name].run(server.context, ...values);
 
-function runScript(...words) {
-  const { projectId } = server.context.auth.app.options;
-  const options = { env: adminEnvironmentOf(TEST_SUITE) };
-  return promisify(execFile)(process.execPath, ["scripts/staff.js", projectId, ...words], options);
-}
-
 test("the script makes a registered reader an editor", async () => {
   const reader = await server.aReader();
 
-  await runScript("add", reader.email);
+  await runScript(server, "staff", "add", reader.email);
 
   expect(await run("list")).toBe(`Lia Lettrice <${reader.email}>`);
 });
 
 test("the script explains itself when an argument is missing", async () => {
-  await expect(runScript("add")).rejects.toMatchObject({
+  await expect(runScript(server, "staff", "add")).rejects.toMatchObject({
     code: 2,
     stderr: expect.stringContaining("PROJECT_ID add EMAIL"),
   });

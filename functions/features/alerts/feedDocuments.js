@@ -1,10 +1,15 @@
 import { reportItemOf, resultItemOf } from "../../domain/feed.js";
 
+export function feedPathsOf(matchId) {
+  return { result: `feed/result-${matchId}`, report: `feed/report-${matchId}` };
+}
+
 /** The feed items that follow from a match's `{ match, sheet }`, by path. */
 export function feedDocumentsOf(state) {
   const { id, status, reportPublishedAt } = state.match;
+  const paths = feedPathsOf(id);
   const documents = {};
-  if (status === "finished") documents[`feed/result-${id}`] = resultItemOf(state);
-  if (reportPublishedAt) documents[`feed/report-${id}`] = reportItemOf(state);
+  if (status === "finished") documents[paths.result] = resultItemOf(state);
+  if (reportPublishedAt) documents[paths.report] = reportItemOf(state);
   return documents;
 }
