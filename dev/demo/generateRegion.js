@@ -95,8 +95,6 @@ export function generateRegion({
     );
     competitions.push(competition);
 
-    // Leagues that kick off together would all show the same minute.
-    const minutesLate = leagues.indexOf(league) % 10;
     const rounds = doubleRoundRobin(entrants);
     for (const [round, pairs] of rounds.entries()) {
       const resultsOnly = league.resultsOnly || (seasonsAgo > 0 && round % pastLineupsEvery > 0);
@@ -115,6 +113,8 @@ export function generateRegion({
           competition,
         );
         const playing = { home: home.squad, away: away.squad };
+        // Matches that kick off together would all show the same minute.
+        const minutesLate = ((2 * leagues.indexOf(league)) % 12) + (slot % 2);
         matches.push(playMatch(match, playing, { random, now, resultsOnly, minutesLate }));
       }
     }

@@ -6,6 +6,8 @@ import { LOGINS } from "../logins.js";
 import { addDemoCoverage } from "./coverage.js";
 import { addDemoFollows } from "./follows.js";
 import { generateRegion } from "./generateRegion.js";
+import { withIncidents } from "./incidents.js";
+import { firstYearOfSeasonAt } from "./kickoffs.js";
 import { addDemoMedia } from "./media.js";
 import { addDemoPress } from "./press.js";
 import { storeRegion } from "./storeRegion.js";
@@ -47,6 +49,19 @@ function youthLeague(category, name, liveCovered) {
   return { id: category, name, category, liveCovered, teamCount: 6, firstClub: 0 };
 }
 
+function demoRegion(ownerId, now) {
+  const region = generateRegion({
+    seed: 1921,
+    now,
+    ownerId,
+    leagues: LEAGUES,
+    seasonCount: 3,
+    // Line-ups are most of the time that a start takes.
+    pastLineupsEvery: 3,
+  });
+  return withIncidents(region, { competitionId: `promozione-${firstYearOfSeasonAt(now)}`, now });
+}
+
 async function createUser(context, login, role) {
   const { uid, email, displayName } = login;
   await context.auth.createUser(login);
@@ -66,15 +81,7 @@ export async function fillWithDemoData(suite) {
       subscriber: await createUser(context, LOGINS.subscriber, "reader"),
       reader: await createUser(context, LOGINS.reader, "reader"),
     };
-    const region = generateRegion({
-      seed: 1921,
-      now: context.now(),
-      ownerId: users.desk.id,
-      leagues: LEAGUES,
-      seasonCount: 3,
-      // Line-ups are most of the time that a start takes.
-      pastLineupsEvery: 3,
-    });
+    const region = demoRegion(users.desk.id, context.now());
     await storeRegion(context.db, region);
 
     const steps = [
