@@ -50,14 +50,15 @@ const OUTCOMES = [
 const GOALS = { title: "Reti", width: 40, Cell: Goals };
 const FORM = { title: "Ultime 5", width: 130, Cell: Form };
 
-/** The columns after the team. With large text, wins, draws and losses give way to its name. */
+/** The columns after the team. With large text, some give way to its name. */
 export function useTableColumns(showsForm) {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const scaled = (column) => ({ ...column, width: column.width * textScale });
-  if (showsForm) return [scaled(POINTS), FORM];
+  const hasRoom = width / textScale >= NARROWEST_FULL_TABLE;
+  if (showsForm) return hasRoom ? [scaled(POINTS), FORM] : [FORM];
 
-  const outcomes = width / textScale >= NARROWEST_FULL_TABLE ? OUTCOMES : [];
+  const outcomes = hasRoom ? OUTCOMES : [];
   return [POINTS, PLAYED, ...outcomes, GOALS].map(scaled);
 }
 

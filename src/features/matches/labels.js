@@ -81,14 +81,14 @@ export function statusLabelOf(match, now) {
   return match.time === null ? TIME_UNKNOWN : null;
 }
 
-/** What an awarded score leaves unsaid, or "". */
+/** What an awarded score leaves unsaid, a line for each fact, or "". */
 export function awardNoteOf(match) {
   if (!match.awarded) return "";
   const notes = [
     match.awarded.bothLose && "Sconfitta per entrambe",
     match.homeScore !== null && `Sul campo: ${formatScore(match)}`,
   ];
-  return notes.filter(Boolean).join(" · ");
+  return notes.filter(Boolean).join("\n");
 }
 
 /** A message that makes sense in a chat, also to whoever cannot open its link. */
