@@ -32,6 +32,13 @@ test.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
+test("a link with a malformed id only opens the app", async () => {
+  await aPhone({ link: "tribunetta://partita/a%2Fb" });
+
+  expect(await screen.findByTestId("tab-Home")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Indietro")).not.toBeOnTheScreen();
+});
+
 test("sharing a match sends its score and its link", async () => {
   const phone = await aPhone({ link });
 
