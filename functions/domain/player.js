@@ -39,11 +39,11 @@ export function playerIn(player, team) {
 
 /** A player's private details with their fields set. `team` is the team that `fields` names. */
 export function playerWith(player, fields, team) {
-  return {
-    ...playerIn(player, team),
-    ...fields,
-    sortName: wordsOf(`${fields.lastName} ${fields.firstName ?? ""}`).join(" "),
-  };
+  return { ...playerIn(player, team), ...fields, sortName: sortNameOf(fields) };
+}
+
+export function sortNameOf({ firstName, lastName }) {
+  return wordsOf(`${lastName} ${firstName ?? ""}`).join(" ");
 }
 
 export function fullNameOf({ firstName, lastName }) {

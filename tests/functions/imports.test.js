@@ -124,6 +124,10 @@ describe("a calendar", () => {
     expect(await stored("matches")).toMatchObject([{ homeScore: 1, awayScore: 0 }]);
   });
 
+  test("names the listed teams that it leaves with no match", async () => {
+    expect((await preview("calendar", [TO_PLAY])).idleTeamNames).toEqual(["Aurora"]);
+  });
+
   test("of another season is refused", async () => {
     await expect(save("calendar", ["1;20/09/2025;;Aurora;Borgo;"])).rejects.toThrow(
       "fuori dalla stagione 2026/27",
@@ -217,6 +221,69 @@ describe("a roster", () => {
     const { rows } = await preview("roster", ["Aurora;Rossi;Mario;2012;A"]);
 
     expect(rows).toMatchObject([{ outcome: "kept" }]);
+  });
+});
+
+describe("a player who is stored in another team", () => {
+  const lines = ["Borgo;Rossi;Mario;2008;A"];
+  const teamNames = async () => (await stored("players")).map(({ teamName }) => teamName).sort();
+
+  async function saveAnswering(label) {
+    const [{ key, options }] = (await preview("roster", lines)).questions;
+    const { value } = options.find((option) => option.label === label);
+    await save("roster", lines, { [key]: value });
+  }
+
+  beforeEach(() => aPlayer(editor, league.teams.Aurora, { birthYear: 2008 }));
+
+  test("is someone else unless the editor says so", async () => {
+    await save("roster", lines);
+
+    expect(await teamNames()).toEqual(["Aurora", "Borgo"]);
+  });
+
+  test("is transferred when the editor says so", async () => {
+    await saveAnswering("Sì, arriva da Aurora (Eccellenza)");
+
+    expect(await teamNames()).toEqual(["Borgo"]);
+  });
+
+  test("stays there when the editor says so", async () => {
+    await saveAnswering("Sì, ma resta dov'è");
+
+    expect(await teamNames()).toEqual(["Aurora"]);
+  });
+
+  test("is not asked about when the sheet lists him there too", async () => {
+    const { questions } = await preview("roster", [...lines, "Aurora;Rossi;Mario;2008;"]);
+
+    expect(questions).toEqual([]);
+  });
+
+  test("is not asked about before the club is", async () => {
+    const { questions } = await preview("roster", ["A.S.D. Aurora;Rossi;Mario;2008;"]);
+
+    expect(questions).toMatchObject([{ name: "A.S.D. Aurora" }]);
+  });
+});
+
+describe("a player of the club's younger side", () => {
+  async function teamIdAfterImport(owner, birthYear) {
+    const playerId = await aPlayer(owner, await aTeam(owner, { category: "u17" }), { birthYear });
+    await save("roster", [`Aurora;Rossi;Mario;${birthYear};`]);
+    return (await server.read(`players/${playerId}`)).teamId;
+  }
+
+  test("moves up once he has outgrown it", async () => {
+    expect(await teamIdAfterImport(editor, 2009)).toBe(league.teams.Aurora);
+  });
+
+  test("stays there while he is young enough", async () => {
+    expect(await teamIdAfterImport(editor, 2010)).not.toBe(league.teams.Aurora);
+  });
+
+  test("stays there if he is another editor's", async () => {
+    expect(await teamIdAfterImport(await server.anEditor(), 2009)).not.toBe(league.teams.Aurora);
   });
 });
 

@@ -56,7 +56,7 @@ export function matchClubs(names, { competition, knownTeams, answers, idFor }) {
     const exact = suggestions.filter((team) => nameKey(team.name) === nameKey(name));
     const given = options.find(({ value }) => value === answers[key])?.value;
     const answer = given ?? (exact.length === 1 ? exact[0].id : null);
-    questions.push({ key, name, options, answer });
+    questions.push({ key, name, title: `«${name}» è una di queste?`, options, answer });
     return answer === NEW_CLUB ? null : answer;
   }
 

@@ -1,14 +1,9 @@
+import { groupBy } from "../groupBy.js";
 import { fullNameOf, POSITION_LABELS } from "../player.js";
 import { personKeyOf } from "./rosterSheet.js";
 
 function namesakesByKey(people) {
-  const groups = new Map();
-  for (const person of people) {
-    const key = `${person.teamId} ${personKeyOf(person)}`;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(person);
-  }
-  return groups;
+  return groupBy(people, (person) => `${person.teamId} ${personKeyOf(person)}`);
 }
 
 function judgeKnown(row, player, editorId) {
@@ -21,10 +16,11 @@ function judgeKnown(row, player, editorId) {
     );
   }
   const detail = changes.join(" · ");
-  if (changes.length === 0) return { outcome: "unchanged" };
+  const { id } = player;
+  if (changes.length === 0) return { id, outcome: "unchanged" };
   if (player.ownerId !== editorId)
-    return { outcome: "kept", detail: `È di un altro redattore: resta com'è. ${detail}` };
-  return { id: player.id, outcome: "changed", detail };
+    return { id, outcome: "kept", detail: `È di un altro redattore: resta com'è. ${detail}` };
+  return { id, outcome: "changed", detail };
 }
 
 /** A row and a stored namesake are one player if their years agree, or only one of them has one. */

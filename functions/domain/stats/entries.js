@@ -1,3 +1,5 @@
+import { groupBy } from "../groupBy.js";
+
 /** The entries of a statistics document, oldest kick-off first, each with its `matchId`. */
 export function entriesInOrder(document) {
   const entries = document?.matches ?? {};
@@ -9,11 +11,5 @@ export function entriesInOrder(document) {
 
 /** The lists of items that share a key, in the order in which each key first comes. */
 export function groupsOf(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return [...groups.values()];
+  return [...groupBy(items, keyOf).values()];
 }

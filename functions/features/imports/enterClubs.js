@@ -1,4 +1,4 @@
-import { competitionWith, MOST_TEAMS } from "../../domain/competition.js";
+import { competitionWith, entrantsOf, MOST_TEAMS } from "../../domain/competition.js";
 import { invalidInput } from "../../domain/refusal.js";
 import { matchClubs } from "../../domain/sheets/matchClubs.js";
 import { newTeam, teamWith } from "../../domain/team.js";
@@ -7,6 +7,7 @@ import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changeEntity } from "../newsroom/changeEntities.js";
+import { readPlayingTeamIds } from "../newsroom/references.js";
 import { storeTeam } from "../newsroom/storeEntities.js";
 
 // A first team goes up and down between these, and stays the same team.
@@ -36,6 +37,15 @@ export async function planClubs({ db }, names, { competition, answers }) {
   const undecidedCount = clubs.questions.filter(({ answer }) => answer === null).length;
   if (teamCount - undecidedCount > MOST_TEAMS) throw tooManyTeams(teamCount);
   return clubs;
+}
+
+/** The listed teams that a calendar leaves with no match, such as last season's relegated ones. */
+export async function readIdleTeamNames(context, { competition, teamIdByName }) {
+  const playingIds = await readPlayingTeamIds(context, competition.id);
+  const sheetTeamIds = new Set(teamIdByName.values());
+  return entrantsOf(competition)
+    .filter(({ id }) => !playingIds.has(id) && !sheetTeamIds.has(id))
+    .map(({ name }) => name);
 }
 
 /** Creates the sheet's new teams and lists all of its teams in the competition, which it returns. */

@@ -3,7 +3,7 @@ import { idSchema, parseInput, requiredText, z } from "../../domain/schema.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
 import { calendarImport } from "./calendarImport.js";
-import { enterClubs, planClubs } from "./enterClubs.js";
+import { enterClubs, planClubs, readIdleTeamNames } from "./enterClubs.js";
 import { readSheet, SHEETS } from "./readSheet.js";
 import { rosterImport } from "./rosterImport.js";
 
@@ -23,6 +23,8 @@ const inputSchema = z.object({
   answers: z.record(idSchema, idSchema).default({}),
 });
 
+const isUnanswered = ({ answer }) => answer === null;
+
 async function planImport(context, request) {
   const editorId = await requireEditor(context, request);
   const { competitionId, kind, source, answers } = parseInput(inputSchema, request.data);
@@ -33,7 +35,7 @@ async function planImport(context, request) {
   const { rows, errors, skippedRows, skippedColumns } = await readSheet(kind, source);
   const names = new Set(rows.flatMap((row) => SHEETS[kind].clubFields.map((field) => row[field])));
   const { questions, ...clubs } = await planClubs(context, [...names], { competition, answers });
-  const target = { competition, editorId, ...clubs };
+  const target = { competition, editorId, answers, ...clubs };
 
   const steps = [
     ...(await IMPORTS[kind].plan(context, rows, target)),
@@ -45,11 +47,14 @@ async function planImport(context, request) {
 
 /** What importing a sheet would do, row by row. It stores nothing. */
 export async function previewSheet(context, request) {
-  const { target, steps, questions, skippedColumns } = await planImport(context, request);
+  const { kind, target, steps, questions, skippedColumns } = await planImport(context, request);
+  // Until a club is recognised, each of its players seems to have changed team.
+  const askingSteps = questions.some(isUnanswered) ? [] : steps.filter(({ question }) => question);
   return {
     rows: steps.map(({ row, outcome, title, detail }) => ({ row, outcome, title, detail })),
     newTeamNames: target.newTeams.map(({ name }) => name),
-    questions,
+    idleTeamNames: kind === "calendar" ? await readIdleTeamNames(context, target) : [],
+    questions: [...questions, ...askingSteps.map(({ question }) => question)],
     skippedColumns,
   };
 }
@@ -60,7 +65,7 @@ export async function importSheet(context, request) {
 
   const [wrong] = stepsThatAre("wrong");
   if (wrong) throw invalidInput(`Riga ${wrong.row}: ${wrong.detail} Non è stato salvato niente.`);
-  const unanswered = questions.find(({ answer }) => answer === null);
+  const unanswered = questions.find(isUnanswered);
   if (unanswered) throw invalidInput(`Indica se «${unanswered.name}» è una squadra già presente.`);
 
   const competition = await enterClubs(context, target);

@@ -1,5 +1,7 @@
-import { newPlayer, playerWith } from "../../domain/player.js";
+import { chunksOf, MOST_QUERY_VALUES } from "../../domain/chunks.js";
+import { newPlayer, playerIn, playerWith, sortNameOf } from "../../domain/player.js";
 import { planRoster } from "../../domain/sheets/planRoster.js";
+import { mayHaveMoved, planTransfers } from "../../domain/sheets/planTransfers.js";
 import { personKeyOf } from "../../domain/sheets/rosterSheet.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
@@ -13,6 +15,15 @@ import { createMissing } from "./createMissing.js";
 
 const COMPARED_FIELDS = ["teamId", "firstName", "lastName", "birthYear", "position", "ownerId"];
 
+/** The editor's players, in any team, who are named like a row that would be a new player. */
+async function readNamesakes(db, steps, editorId) {
+  const names = [...new Set(steps.filter(mayHaveMoved).map(sortNameOf))];
+  const found = await sideBySide(chunksOf(names, MOST_QUERY_VALUES), (chunk) =>
+    readQuery(db.collection("playerDetails").where("sortName", "in", chunk)),
+  );
+  return found.flat().filter((player) => player.ownerId === editorId && !player.archived);
+}
+
 async function withHiddenKeptHidden(db, steps) {
   const mayBeHidden = await readHiddenCheck(db);
   return steps.map((step) => {
@@ -22,7 +33,7 @@ async function withHiddenKeptHidden(db, steps) {
   });
 }
 
-async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
+async function plan({ db }, rows, { competition, editorId, teamIdByName, answers }) {
   const rowsWithIds = rows.map((row) => {
     const teamId = teamIdByName.get(row.team);
     const id = derivedId(competition.id, "player", teamId, personKeyOf(row), row.birthYear);
@@ -36,7 +47,9 @@ async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
   const imported = await readQuery(players.where("importedInto", "==", competition.id));
   const transferred = imported.filter(({ teamId }) => !teamIds.includes(teamId));
   const steps = planRoster(rowsWithIds, [...squads.flat(), ...transferred], { editorId });
-  return withHiddenKeptHidden(db, steps);
+  const namesakes = await readNamesakes(db, steps, editorId);
+  const withTransfers = planTransfers(steps, namesakes, { season: competition.season, answers });
+  return withHiddenKeptHidden(db, withTransfers);
 }
 
 async function carryOut(context, { newSteps, changedSteps }, { competition, editorId }) {
@@ -45,19 +58,13 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
     db,
     competition.teamIds.map((id) => db.collection("teams").doc(id)),
   );
+  const teamOf = ({ teamId }) => teams.find(({ id }) => id === teamId);
 
   await createMissing(db, "playerDetails", newSteps, (store, steps) => {
     for (const { id, teamId, firstName, lastName, birthYear, position, hidden } of steps) {
       const fields = { teamId, firstName, lastName, birthYear, position, strengths: [] };
       const player = { ...newPlayer(id, editorId), hidden, importedInto: competition.id };
-      storePlayer(
-        store,
-        playerWith(
-          player,
-          fields,
-          teams.find((team) => team.id === teamId),
-        ),
-      );
+      storePlayer(store, playerWith(player, fields, teamOf(fields)));
     }
   });
 
@@ -66,7 +73,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
       requireOwner(player.ownerId, editorId);
       const birthYear = step.birthYear ?? player.birthYear;
       const position = step.position ?? player.position;
-      return { ...player, birthYear, position, ...versionAfter(player) };
+      return { ...playerIn(player, teamOf(step)), birthYear, position, ...versionAfter(player) };
     }),
   );
 }

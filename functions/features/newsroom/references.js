@@ -6,8 +6,8 @@ export function coverageRef(db, matchId) {
 }
 
 /** The teams that have a match in a competition. A transaction can read this, unlike a query. */
-export async function readPlayingTeamIds({ db, reader }, competitionId) {
-  const schedule = await reader.get(db.collection("schedules").doc(competitionId));
+export async function readPlayingTeamIds({ db, reader = db }, competitionId) {
+  const [schedule] = await reader.getAll(db.collection("schedules").doc(competitionId));
   const entries = entriesIn(schedule.data());
   return new Set(entries.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]));
 }

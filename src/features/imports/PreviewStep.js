@@ -11,8 +11,8 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { ClubQuestion } from "./ClubQuestion.js";
 import { OUTCOMES } from "./importTexts.js";
+import { Question } from "./Question.js";
 
 function rowsThatAre(outcome, { rows }) {
   return rows.filter((row) => row.outcome === outcome);
@@ -63,8 +63,13 @@ export function PreviewStep({ page, sheetImport }) {
       {preview.skippedColumns.length > 0 && (
         <Notice>{`Colonne ignorate: ${preview.skippedColumns.join(", ")}.`}</Notice>
       )}
+      {!obstacle && preview.idleTeamNames.length > 0 && (
+        <Notice tone="warning">
+          {`Iscritte ma senza partite: ${preview.idleTeamNames.join(", ")}. Se non partecipano, toglile dalla competizione.`}
+        </Notice>
+      )}
       {preview.questions.map((question) => (
-        <ClubQuestion key={question.key} question={question} disabled={isBusy} onAnswer={answer} />
+        <Question key={question.key} question={question} disabled={isBusy} onAnswer={answer} />
       ))}
       {preview.newTeamNames.length > 0 && (
         <Card title={countOf(preview.newTeamNames.length, "squadra nuova", "squadre nuove")}>

@@ -1,9 +1,9 @@
 import { Card } from "../../components/Card.js";
 import { ListRow } from "../../components/ListRow.js";
 
-export function ClubQuestion({ question, disabled, onAnswer }) {
+export function Question({ question, disabled, onAnswer }) {
   return (
-    <Card list role="radiogroup" title={`«${question.name}» è una di queste?`}>
+    <Card list role="radiogroup" title={question.title}>
       {question.options.map(({ value, label }) => (
         <ListRow
           key={value}
