@@ -1,13 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { followIdOf, newFollow } from "../../functions/domain/follow.js";
-import { DAY } from "../../functions/domain/time.js";
+import { DAY, HOUR } from "../../functions/domain/time.js";
 import { writeInBatches } from "../../functions/lib/documents.js";
 import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aClub, aFollowerOf, followFirst, search } from "../support/club.js";
 import { follow } from "../support/follows.js";
 import { anEvent, aResult, randomId, send } from "../support/league.js";
-import { aPhone, tap } from "../support/phone.js";
+import { aPhone, tap, untilGone } from "../support/phone.js";
 
 // The sheet is animated by native code, so its library provides a mock for Jest.
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
@@ -70,7 +70,34 @@ test("a live match on Home becomes a result at the final whistle", async () => {
   await send(editor, matchId, anEvent("goal", playing.id), { type: "finish" });
 
   expect(await screen.findByRole("button", { name: /^Risultato: .* 1–0 Borgo/ })).toBeOnTheScreen();
-  expect(screen.queryByText("In campo ora")).toBeNull();
+  await untilGone("In campo ora");
+});
+
+test("a result entered while Home is open takes the place of the next match, with no alerts", async () => {
+  const playing = await aClub(editor);
+  const matchId = await playing.aMatchIn(-2 * HOUR);
+  await aPhone({ user: await aFollowerOf(playing) });
+  await screen.findByText("Ancora nessuna notizia");
+  const playedRow = await screen.findByRole("button", playing.nextMatchRow);
+
+  await send(editor, matchId, aResult(3, 0));
+
+  expect(await screen.findByRole("button", { name: /^Risultato: .* 3–0 Borgo/ })).toBeOnTheScreen();
+  await waitFor(() => expect(playedRow).not.toBeOnTheScreen());
+});
+
+test("a followed league's live matches beyond the first four are one tap away", async () => {
+  const playing = await aClub(editor);
+  for (let count = 0; count < 5; count += 1) {
+    await send(editor, await playing.aMatchIn(0), { type: "start" });
+  }
+  const reader = await backend.aReader();
+  await follow(backend, reader, "competition", playing.league.id);
+  await aPhone({ user: reader });
+
+  await tap("Mostra tutte");
+
+  await waitFor(() => expect(screen.getAllByText("0–0").length).toBe(5));
 });
 
 test("a follow's switch is stored", async () => {

@@ -26,6 +26,7 @@ const SHAPES = {
     ...COLLECTIONS.flatMap((name) => ["", "aur"].map((typed) => ["me", name, { typed }])),
     ["me", "players", { shelf: "hidden" }],
   ],
+  liveOfCompetitionsSources: [["me", TOPICS]],
   liveSources: [["me", TOPICS]],
   nextMatchSources: [["me", TOPICS, []]],
   feedSources: [["me", TOPICS]],

@@ -17,11 +17,11 @@ function renderItem({ item }) {
 }
 
 export function FollowedHome({ follows }) {
-  const { liveMatches, nextMatches, feed, everything } = useHome(follows);
+  const { liveNow, nextMatches, feed, everything } = useHome(follows);
   const header = (
     <>
       <FollowShortcuts follows={follows} />
-      <LiveNow matches={liveMatches} />
+      <LiveNow {...liveNow} />
       <NextMatches matches={nextMatches} />
       <SectionLabel>Ultime notizie</SectionLabel>
     </>

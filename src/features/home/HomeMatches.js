@@ -18,11 +18,13 @@ function Heading({ title, action }) {
   );
 }
 
-export function LiveNow({ matches }) {
+export function LiveNow({ matches, mayHaveMore, showAll }) {
   const navigation = useNavigation();
   if (matches.length === 0) return null;
 
-  const action = { label: "Tutte le dirette", onPress: () => navigation.navigate("Live") };
+  const action = mayHaveMore
+    ? { label: "Mostra tutte", onPress: showAll }
+    : { label: "Tutte le dirette", onPress: () => navigation.navigate("Live") };
   return (
     <>
       <Heading title="In campo ora" action={action} />

@@ -1,3 +1,5 @@
+import { hashKey } from "@tanstack/react-query";
+
 function eachOnce(lists) {
   return [...new Map(lists.flat().map((item) => [item.id, item])).values()];
 }
@@ -13,6 +15,15 @@ export function mergeMatches(lists) {
   );
 }
 
+export function withTeamsFirst(matches, teamIds) {
+  const isOfTeams = (match) => match.teamIds.some((teamId) => teamIds.includes(teamId));
+  return [...matches.filter(isOfTeams), ...matches.filter((match) => !isOfTeams(match))];
+}
+
+export function isAboutAny(item, topics) {
+  return item.topics.some((topic) => topics.includes(topic));
+}
+
 /**
  * One page of the feed from the pages that its sources gave for the same cursor. What lies beyond
  * `pageSize` is left for the next page, since another source may hold something newer than it.
@@ -21,4 +32,10 @@ export function mergeFeedPages(pages, pageSize) {
   return eachOnce(pages)
     .sort((first, second) => second.at - first.at || compareIds(second, first))
     .slice(0, pageSize);
+}
+
+/** Whether the feed's first page is out of date, now that one of its sources starts with `items`. */
+export function changesFirstPage(firstPage, { topics, pageSize }, items) {
+  const ofOtherSources = firstPage.filter((item) => !isAboutAny(item, topics));
+  return hashKey(mergeFeedPages([ofOtherSources, items], pageSize)) !== hashKey(firstPage);
 }

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { mergeFeedPages, mergeMatches } from "./merging.js";
+import { changesFirstPage, mergeFeedPages, mergeMatches, withTeamsFirst } from "./merging.js";
 
 const PAGE_SIZE = 5;
 
@@ -8,6 +8,32 @@ test("a match that two follows share is listed once, by kick-off", () => {
   const opener = { id: "opener", kickoff: 1 };
 
   expect(mergeMatches([[derby], [derby], [opener]])).toEqual([opener, derby]);
+});
+
+test("a followed team's match comes before the rest of its league", () => {
+  const other = { id: "other", teamIds: ["colle", "dosso"] };
+  const ours = { id: "ours", teamIds: ["borgo", "aurora"] };
+
+  expect(withTeamsFirst([other, ours], ["aurora"])).toEqual([ours, other]);
+});
+
+describe("a first page that two sources have filled", () => {
+  const source = { topics: ["team:aurora"], pageSize: 2 };
+  const ours = { id: "ours", at: 3, topics: ["team:aurora"], score: "1–0" };
+  const older = { ...ours, id: "older", at: 1 };
+  const firstPage = [ours, { id: "theirs", at: 2, topics: ["team:borgo"] }];
+
+  test("is not changed by the items that it was made from", () => {
+    expect(changesFirstPage(firstPage, source, [ours, older])).toBe(false);
+  });
+
+  test.each([
+    ["a new item", [{ ...ours, id: "new", at: 4 }, ours]],
+    ["a corrected item", [{ ...ours, score: "1–1" }, older]],
+    ["a withdrawn item", [older]],
+  ])("is changed by %s", (_, items) => {
+    expect(changesFirstPage(firstPage, source, items)).toBe(true);
+  });
 });
 
 function readWholeFeed(sources) {

@@ -9,17 +9,22 @@ import { HOUR } from "../../../functions/domain/time.js";
 /** How many follows Home names, at one read each. */
 export const SHORTCUT_COUNT = 4;
 
-const MOST_LIVE_OF_COMPETITIONS = 4;
+const FIRST_LIVE_OF_COMPETITIONS = 4;
+const IDS_PER_LIVE_QUERY = MOST_QUERY_VALUES / LIVE_STATUSES.length;
 const FEED_PAGE_SIZE = 10;
 // A match that nobody covers stays "scheduled" while it is played and until its result is in.
 const STAYS_NEXT_FOR = 6 * HOUR;
 
-const teamIdsIn = (topics) => idsIn(topics, ["team", "squad"]);
+export const teamIdsIn = (topics) => idsIn(topics, ["team", "squad"]);
 const seriesIdsIn = (topics) => idsIn(topics, ["competition"]);
 
 /** The start of the keys of what a final whistle or a report puts out of date. */
 export function newsKey(userId) {
   return ["user", userId, "news"];
+}
+
+export function nextMatchesKey(userId) {
+  return [...newsKey(userId), "nextMatch"];
 }
 
 function matchesSource(key, constraintsAt) {
@@ -30,28 +35,37 @@ function matchesSource(key, constraintsAt) {
   };
 }
 
-/** Every live match of a followed team or player, and the first few of followed competitions. */
-export function liveSources(userId, topics) {
-  const idsPerQuery = MOST_QUERY_VALUES / LIVE_STATUSES.length;
-  const isLive = where("status", "in", LIVE_STATUSES);
-  const ofTeams = chunksOf(teamIdsIn(topics), idsPerQuery).map((ids) =>
+function liveOfTeamsSources(userId, topics) {
+  return chunksOf(teamIdsIn(topics), IDS_PER_LIVE_QUERY).map((ids) =>
     matchesSource(["user", userId, "liveOfTeams", ids], () => [
       where("teamIds", "array-contains-any", ids),
-      isLive,
+      where("status", "in", LIVE_STATUSES),
     ]),
   );
-  const ofCompetitions = chunksOf(seriesIdsIn(topics), idsPerQuery).map((ids) =>
-    matchesSource(["user", userId, "liveOfCompetitions", ids], () => [
+}
+
+/** The live matches of followed competitions: all of them, or `mostMatches` a source. */
+export function liveOfCompetitionsSources(userId, topics, mostMatches = null) {
+  return chunksOf(seriesIdsIn(topics), IDS_PER_LIVE_QUERY).map((ids) => {
+    const source = matchesSource(["user", userId, "liveOfCompetitions", ids, mostMatches], () => [
       where("competition.seriesId", "in", ids),
-      isLive,
-      limit(MOST_LIVE_OF_COMPETITIONS),
-    ]),
-  );
-  return [...ofTeams, ...ofCompetitions];
+      where("status", "in", LIVE_STATUSES),
+      ...(mostMatches ? [limit(mostMatches)] : []),
+    ]);
+    return { ...source, mostMatches };
+  });
+}
+
+/** Every live match of a followed team or player, and the first few of followed competitions. */
+export function liveSources(userId, topics) {
+  return [
+    ...liveOfTeamsSources(userId, topics),
+    ...liveOfCompetitionsSources(userId, topics, FIRST_LIVE_OF_COMPETITIONS),
+  ];
 }
 
 function nextMatchSource(userId, field, operator, id) {
-  return matchesSource([...newsKey(userId), "nextMatch", field, id], (now) => [
+  return matchesSource([...nextMatchesKey(userId), field, id], (now) => [
     where(field, operator, id),
     where("status", "==", "scheduled"),
     where("kickoff", ">=", now - STAYS_NEXT_FOR),
@@ -83,6 +97,7 @@ export function feedSources(userId, topics) {
         orderBy("at", "desc"),
         orderBy(documentId(), "desc"),
       ),
+    topics: chunk,
     pageSize: chunks.length === 1 ? FEED_PAGE_SIZE : FEED_PAGE_SIZE / 2,
     cursorOf: (item) => [item.at, item.id],
     keepOffline: true,

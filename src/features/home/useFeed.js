@@ -3,7 +3,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useServices } from "../../hooks/useServices.js";
 import { pageOf, readFromServer } from "../../lib/firestore.js";
-import { mergeFeedPages } from "./merging.js";
+import { isAboutAny, mergeFeedPages } from "./merging.js";
 import { feedSources } from "./queries.js";
 
 /**
@@ -38,6 +38,10 @@ export function useFeed(userId, topics) {
     if (mustReadAgain) refetch();
   }, [mustReadAgain, refetch]);
 
-  const isFollowed = (item) => item.topics.some((topic) => topics.includes(topic));
-  return { ...feed, data: data?.pages.flatMap(({ items }) => items).filter(isFollowed) };
+  const items = data?.pages
+    .flatMap((page) => page.items)
+    .filter((item) => isAboutAny(item, topics));
+  // Nothing left of an earlier feed does not mean that the new follows have no news.
+  const isUnknown = isForOtherTopics && items.length === 0;
+  return { ...feed, data: isUnknown ? undefined : items };
 }

@@ -2,15 +2,13 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import { topicsOfFollows } from "../../../functions/domain/follow.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useFirestoreQueries, useLiveQueries } from "../../hooks/useFirestoreQueries.js";
+import { useFirestoreQueries } from "../../hooks/useFirestoreQueries.js";
 import { joinQueries } from "../../lib/joinQueries.js";
 import { mergeMatches } from "./merging.js";
-import { liveSources, newsKey, nextMatchSources } from "./queries.js";
+import { newsKey, nextMatchSources } from "./queries.js";
 import { useFeed } from "./useFeed.js";
-
-function matchesOf(queries) {
-  return mergeMatches(queries.map(({ data }) => data ?? []));
-}
+import { useFeedListeners } from "./useFeedListeners.js";
+import { useLiveNow } from "./useLiveNow.js";
 
 // A match that stops being live has just put its result in the feed.
 function useNewsOfEndedMatches(userId, liveMatches) {
@@ -30,15 +28,16 @@ export function useHome(follows) {
   const { userId } = useAccount();
   const topics = topicsOfFollows(follows);
   const feed = useFeed(userId, topics);
+  useFeedListeners(userId, topics);
 
-  const liveQueries = useLiveQueries(liveSources(userId, topics));
-  const liveMatches = matchesOf(liveQueries);
-  useNewsOfEndedMatches(userId, liveMatches);
+  const { queries: liveQueries, ...liveNow } = useLiveNow(userId, topics);
+  useNewsOfEndedMatches(userId, liveNow.matches);
 
   const isLiveKnown = !liveQueries.some(({ isLoading, isFetched }) => isLoading && !isFetched);
-  const nextSources = isLiveKnown ? nextMatchSources(userId, topics, liveMatches) : [];
+  const nextSources = isLiveKnown ? nextMatchSources(userId, topics, liveNow.matches) : [];
   const nextQueries = useFirestoreQueries(nextSources);
+  const nextMatches = mergeMatches(nextQueries.map(({ data }) => data ?? []));
 
   const everything = { ...joinQueries([feed, ...liveQueries, ...nextQueries]), data: feed.data };
-  return { liveMatches, nextMatches: matchesOf(nextQueries), feed, everything };
+  return { liveNow, nextMatches, feed, everything };
 }
