@@ -45,7 +45,7 @@ export default function DeleteAccountScreen({ navigation }) {
     <ScrollPage title="Elimina account" closeLabel="Annulla" footer={footer}>
       <Notice tone="warning">
         {
-          "L'abbonamento continua a rinnovarsi finché non lo disdici nell'App Store o in Google Play."
+          "Se hai un abbonamento, continua a rinnovarsi finché non lo disdici nell'App Store o in Google Play."
         }
       </Notice>
       <Card list title="Che cosa succede">
