@@ -5,10 +5,12 @@ import { standInsUrlOf, TEST_SUITE } from "../../dev/emulators/suites.js";
 import { tourEveryAction } from "../../dev/tour/index.js";
 import { Refusal } from "../../functions/domain/refusal.js";
 import { features } from "../../functions/features/index.js";
-import { subscribe } from "../support/database.js";
+import { fullCallsOf } from "../support/fullCalls.js";
 import { aServer } from "../support/server.js";
+import { oddValuesFor, partsOf, replaced, wrongValuesFor } from "../support/spoiling.js";
 
-const SEEDED = { seed: 1921, numRuns: 25, endOnFailure: true };
+const SEEDED = { seed: 1921, unbiased: true, endOnFailure: true };
+const RUNS_PER_PART = 3;
 const ACTIONS = Object.entries(features).flatMap(([feature, { actions }]) =>
   Object.keys(actions).map((action) => `${feature}.${action}`),
 );
@@ -18,18 +20,19 @@ const WITHOUT_INPUT = [
   "newsroom.listStaff",
 ];
 const ENGLISH = /\b(invalid|expected|required|received|undefined|null|must|cannot|the|object)\b/i;
-const OVERSIZED_TEXT = "x".repeat(5 * 1024 * 1024 + 1);
-const MISSING = Symbol("missing");
 
-const validCalls = new Map();
+// A spoiled call on something deleted would be refused whatever it held, so the tour skips these.
+const DESTRUCTIVE = /\.(delete|remove|withdrawItems)/;
+
+const validCalls = [];
 
 beforeAll(async () => {
   const server = aServer();
   const noting = (user) => ({
     ...user,
-    call(name, input) {
-      validCalls.set(name, { user, input });
-      return user.call(name, input);
+    call(action, input) {
+      validCalls.push({ action, user, makeInput: () => input });
+      return DESTRUCTIVE.test(action) ? null : user.call(action, input);
     },
   });
   const users = {
@@ -55,64 +58,31 @@ beforeAll(async () => {
   });
   await storeRegion(server.db, region);
   await tourEveryAction({ region, users, standInsUrl: standInsUrlOf(TEST_SUITE) });
-  // The tour ends by deleting the reader, whose calls must get past the paywall again.
-  await subscribe(server.context, users.reader.id);
+
+  const editor = await server.anEditor();
+  for (const [action, makeInput] of await fullCallsOf(editor)) {
+    await editor.call(action, makeInput());
+    validCalls.push({ action, user: editor, makeInput });
+  }
 });
 
-/** The path and value of everything in an input, the input itself included. */
-function partsOf(value, path = []) {
-  const inner = Object.entries(typeof value === "object" ? (value ?? {}) : {});
-  return [{ path, value }, ...inner.flatMap(([key, child]) => partsOf(child, [...path, key]))];
-}
+async function forSpoiledCalls(action, valuesFor, check) {
+  for (const { user, makeInput } of validCalls.filter((call) => call.action === action)) {
+    const parts = partsOf(makeInput()).filter(({ value }) => value !== undefined);
+    const faults = fc
+      .constantFrom(...parts)
+      .chain((part) => fc.tuple(fc.constant(part.path), fc.constantFrom(...valuesFor(part))));
 
-function replaced(value, [key, ...rest], replacement) {
-  if (key === undefined) return replacement === MISSING ? undefined : replacement;
-  const copy = Array.isArray(value) ? [...value] : { ...value };
-  copy[key] = replaced(value[key], rest, replacement);
-  if (copy[key] === undefined) delete copy[key];
-  return copy;
-}
-
-/** Values that can never stand where this one does. */
-function wrongValuesFor({ path, value }) {
-  if (typeof value === "number") return ["7", -7, 0.3, 1e21, [], {}];
-  if (typeof value === "boolean") return ["true", 1, [], {}];
-  if (Array.isArray(value)) return ["a", 7, {}, Array(5000).fill(value[0])];
-  if (typeof value === "object") return [7, true, [[]]];
-  const isId = /(^id|Id|Ids\.\d+)$/.test(path.join("."));
-  return [
-    7,
-    true,
-    [],
-    {},
-    OVERSIZED_TEXT,
-    ...(isId ? ["a/b", "..", "", "__name__", "constructor", "a b"] : []),
-  ];
-}
-
-/** Values that some inputs allow. */
-function oddValuesFor({ value }) {
-  const oddTexts = ["unknown", " ", "\u0000", "\ud800", "<b>'\"</b>", "=1+1", "😀"];
-  return [MISSING, null, ...(typeof value === "string" ? oddTexts : [])];
-}
-
-function forSpoiledCalls(action, valuesFor, check) {
-  const { user, input } = validCalls.get(action);
-  const spoiled = fc
-    .constantFrom(...partsOf(input).filter(({ value }) => value !== undefined))
-    .chain((part) =>
-      fc.constantFrom(...valuesFor(part)).map((value) => replaced(input, part.path, value)),
-    );
-
-  const property = fc.asyncProperty(spoiled, async (spoiledInput) => {
-    const writesBefore = global.firestoreMeter.totals.writes;
-    const error = await user.call(action, spoiledInput).then(
-      () => null,
-      (failure) => failure,
-    );
-    check(error, global.firestoreMeter.totals.writes - writesBefore);
-  });
-  return fc.assert(property, SEEDED);
+    const property = fc.asyncProperty(faults, async ([path, value]) => {
+      const writesBefore = global.firestoreMeter.totals.writes;
+      const error = await user.call(action, replaced(makeInput(), path, value)).then(
+        () => null,
+        (failure) => failure,
+      );
+      check(error, global.firestoreMeter.totals.writes - writesBefore);
+    });
+    await fc.assert(property, { ...SEEDED, numRuns: RUNS_PER_PART * parts.length });
+  }
 }
 
 function expectCleanRefusal(error, writeCount) {
@@ -123,12 +93,15 @@ function expectCleanRefusal(error, writeCount) {
 }
 
 test("the tour calls every action", () => {
-  expect([...validCalls.keys()].sort()).toEqual(ACTIONS.toSorted());
+  expect(new Set(validCalls.map(({ action }) => action))).toEqual(new Set(ACTIONS));
 });
 
 describe.each(ACTIONS.filter((action) => !WITHOUT_INPUT.includes(action)))("%s", (action) => {
   test("refuses a mistyped, oversized or malformed value in Italian, and stores nothing", async () => {
-    await forSpoiledCalls(action, wrongValuesFor, expectCleanRefusal);
+    await forSpoiledCalls(action, wrongValuesFor, (error, writeCount) => {
+      expectCleanRefusal(error, writeCount);
+      expect(error.code).toBe("invalid-argument");
+    });
   });
 
   test("accepts a missing or odd value, or refuses it in the same way", async () => {
