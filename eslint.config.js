@@ -24,13 +24,32 @@ const importZones = [
     message: "An entry point hands services in.",
   },
   {
+    target: "./src/services",
+    from: APP_LAYERS.slice(0, 3).flat(),
+    message: "A service knows no screen or feature.",
+  },
+  {
     target: APP,
     from: "./functions",
     except: ["./domain"],
     message: "The app shares only domain/.",
   },
-  { target: [...APP, "./functions", "./scripts"], from: "./dev", message: "dev/ never ships." },
-  { target: "./functions", from: APP, message: "Firebase deploys functions/ alone." },
+  {
+    target: [...APP, "./functions", "./scripts"],
+    from: ["./dev", "./tests", "./bench"],
+    message: "dev/, tests/ and bench/ never ship.",
+  },
+  {
+    target: "./functions",
+    from: [...APP, "./scripts"],
+    message: "Firebase deploys functions/ alone.",
+  },
+  { target: "./functions/lib", from: "./functions/features", message: "lib/ knows no feature." },
+  {
+    target: ["./functions/features", "./functions/lib"],
+    from: "./functions/services",
+    message: "An entry point hands services in.",
+  },
   {
     target: "./functions/domain",
     from: "./functions",
@@ -61,7 +80,6 @@ export default defineConfig([
       "max-lines": ["error", 300],
       // ESLint's resolver cannot follow a package's "exports"; the bundlers and tests check those.
       "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
-
       "import/namespace": "off",
     },
   },
@@ -69,7 +87,11 @@ export default defineConfig([
     ignores: ["**/*.test.js"],
     rules: { "import/no-restricted-paths": ["error", { zones: importZones }] },
   },
-  forbidPackages(["src/screens/**"], "^firebase", "Screens get their data from features."),
-  forbidPackages(["functions/domain/**"], "^(firebase|react|node:)", "domain/ is pure."),
+  forbidPackages(
+    ["navigation/**", "src/{screens,components,theme,utils}/**"],
+    "^@?firebase",
+    "Screens and their parts get their data from features.",
+  ),
+  forbidPackages(["functions/domain/**"], "^@?(firebase|react|expo|node:)", "domain/ is pure."),
   { files: ["**/*.test.js", "tests/**"], languageOptions: { globals: globals.jest } },
 ]);
