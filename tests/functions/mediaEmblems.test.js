@@ -4,10 +4,10 @@ import { aLeague, aPlayer, aTeam } from "../support/league.js";
 import { aJpeg, pictureAt, statusOf } from "../support/media.js";
 import { aServer } from "../support/server.js";
 
-const server = aServer();
-let editor;
+let server, editor;
 
 beforeEach(async () => {
+  server = aServer();
   editor = await server.anEditor();
 });
 
