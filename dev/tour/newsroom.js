@@ -44,6 +44,7 @@ async function tourClubs({ desk, colleague, competition }) {
     liveCovered: false,
     teamIds: [teamId],
   });
+  await desk.call("newsroom.deleteFixtures", { competitionId: id });
   await desk.call("newsroom.deleteCompetition", { id });
   await desk.call("newsroom.listStaff", {});
   await desk.call("newsroom.handOver", { kind: "team", id: teamId, toEditorId: colleague.id });

@@ -39,6 +39,7 @@ const OWNER_INPUTS = {
   deleteTeam: async () => ({ id: await aTeam(owner) }),
   deletePlayer: async () => ({ id: await anOwnedPlayer() }),
   deleteMatch: async () => ({ id: await anOwnedMatch() }),
+  deleteFixtures: async () => ({ competitionId: (await aSmallLeague()).id }),
   setArchived: async () => ({ kind: "team", id: await aTeam(owner), archived: true }),
   handOver: async () => ({ kind: "team", id: await aTeam(owner), toEditorId: otherEditor.id }),
   assignMatch: async () => ({

@@ -1,6 +1,15 @@
 import { upload } from "../../dev/mediaCalls.js";
 import { aGemAbout, edit } from "../support/forms.js";
-import { aLeague, aLineup, aPlayer, aResult, aTeam, create, send } from "../support/league.js";
+import {
+  aLeague,
+  aLineup,
+  aPlayer,
+  aResult,
+  aTeam,
+  create,
+  randomId,
+  send,
+} from "../support/league.js";
 import { aJpeg, aPhotoOnSale, statusOf } from "../support/media.js";
 import { aServer } from "../support/server.js";
 
@@ -118,6 +127,55 @@ describe("deleting", () => {
     await aGemAbout(editor, playerId);
 
     await expect(remove("Player", playerId)).rejects.toThrow("Una rubrica cita il giocatore");
+  });
+});
+
+describe("deleting the matches still to play", () => {
+  const deleteFixtures = (input) =>
+    editor.call("newsroom.deleteFixtures", { competitionId: league.id, ...input });
+
+  const WORK = {
+    "a line-up": async (matchId) =>
+      send(editor, matchId, aLineup("home", [await aPlayer(editor, league.teams.Aurora)])),
+    "a photo": (matchId) => aPhotoOnSale(editor, matchId),
+    "a draft report"(id) {
+      const fields = { title: "La vigilia", body: "Si gioca domani." };
+      return editor.call("reports.saveReport", { id, version: 0, formId: randomId(), fields });
+    },
+    async "a photographer"(matchId) {
+      const assignees = { mediaOwnerId: (await server.anEditor()).id };
+      return editor.call("newsroom.assignMatch", { matchId, assignees });
+    },
+  };
+
+  test("leaves nothing of them", async () => {
+    const matchIds = [await league.aMatch(), await league.aMatch("Borgo", "Aurora")];
+
+    expect(await deleteFixtures()).toEqual({ deleted: 2, kept: 0 });
+    expect(JSON.stringify(await server.dump())).not.toMatch(new RegExp(matchIds.join("|")));
+  });
+
+  test("leaves a played match alone", async () => {
+    await send(editor, await league.aMatch(), aResult(0, 0));
+
+    expect(await deleteFixtures()).toEqual({ deleted: 0, kept: 0 });
+  });
+
+  test.each(Object.keys(WORK))("keeps one that has %s", async (work) => {
+    await WORK[work](await league.aMatch());
+
+    expect(await deleteFixtures()).toEqual({ deleted: 0, kept: 1 });
+  });
+
+  test("of one team leaves the others'", async () => {
+    league = await aLeague(editor);
+    await league.aMatch("Aurora", "Colle");
+    const otherId = await league.aMatch("Aurora", "Borgo");
+
+    await deleteFixtures({ teamId: league.teams.Colle });
+
+    const left = await server.db.collection("matches").get();
+    expect(left.docs.map(({ id }) => id)).toEqual([otherId]);
   });
 });
 

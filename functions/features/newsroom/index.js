@@ -2,6 +2,7 @@ import { addPlayerAtPitch } from "./addPlayerAtPitch.js";
 import { listArticlesToReview } from "./articlesToReview.js";
 import { assignMatch, assignMatchday } from "./coverage.js";
 import { deleteCompetition, deletePlayer, deleteTeam } from "./deleteEntities.js";
+import { deleteFixtures } from "./deleteFixtures.js";
 import { deleteMatch } from "./deleteMatch.js";
 import { handOver } from "./handOver.js";
 import { getPlayer, setPlayerHidden, transferPlayer } from "./players.js";
@@ -26,6 +27,7 @@ export const newsroom = {
     deleteTeam,
     deletePlayer,
     deleteMatch,
+    deleteFixtures,
     setArchived,
     listStaff,
     handOver,

@@ -3,7 +3,7 @@ import { TaskStateRow } from "./Menu.js";
 import { useTask } from "./useTask.js";
 
 /** A row that opens a picker, and starts the task that `taskFor(picked)` describes. */
-export function PickerTaskRow({ Picker, pickerTitle, taskFor, ...row }) {
+export function PickerTaskRow({ Picker, pickerTitle, pickerProps, taskFor, ...row }) {
   const [isPicking, setIsPicking] = useState(false);
   const task = useTask();
 
@@ -21,7 +21,12 @@ export function PickerTaskRow({ Picker, pickerTitle, taskFor, ...row }) {
     <>
       <TaskStateRow task={task} onPress={() => setIsPicking(true)} {...row} />
       {isPicking && (
-        <Picker title={pickerTitle} onPick={pick} onClose={() => setIsPicking(false)} />
+        <Picker
+          title={pickerTitle}
+          onPick={pick}
+          onClose={() => setIsPicking(false)}
+          {...pickerProps}
+        />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { seasonAfter } from "../../../../functions/domain/season.js";
 import { ScrollArea } from "../../../components/Page.js";
 import { LifecycleMenu } from "../LifecycleMenu.js";
 import { LinkRow, Menu } from "../Menu.js";
+import { FixturesMenu } from "./FixturesMenu.js";
 
 export function CompetitionSettings({ competition }) {
   const params = { competitionId: competition.id };
@@ -32,6 +33,7 @@ export function CompetitionSettings({ competition }) {
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Competition" params={params} />
       </Menu>
       <LifecycleMenu kind="competition" entity={competition} />
+      <FixturesMenu competition={competition} />
     </ScrollArea>
   );
 }
