@@ -3,7 +3,8 @@ import { aPhone, openTab, tap } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, tapGoalAt } from "../support/pitch.js";
 
 test("a goal entered at minute 23 shows in Live as 1–0, with an entry at 23'", async () => {
-  const game = await aGameToday({ lastNames: ["Rossi"] });
+  // Under Jest a list draws only its first rows, so this league sorts before those of other tests.
+  const game = await aGameToday({ name: "Amichevoli", lastNames: ["Rossi"] });
   await aPhone({ user: game.editor });
 
   await openFromEditorTab(game, "Console diretta");
