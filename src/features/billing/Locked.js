@@ -36,7 +36,7 @@ function Teaser({ title, sentence }) {
 
 /**
  * Its children for a subscriber. Anyone else sees `title`, `sentence` and the way to the Paywall,
- * and under them the `freeAlternative` if there is one.
+ * after the `freeAlternative` if there is one.
  */
 export function Locked({ title, sentence, freeAlternative, children }) {
   const { isSubscribed, pendingQuery } = useEntitlement();
@@ -44,8 +44,8 @@ export function Locked({ title, sentence, freeAlternative, children }) {
   if (pendingQuery) return <QueryPlaceholder query={pendingQuery} />;
   return (
     <>
-      <Teaser title={title} sentence={sentence} />
       {freeAlternative}
+      <Teaser title={title} sentence={sentence} />
     </>
   );
 }

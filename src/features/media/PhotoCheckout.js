@@ -4,6 +4,7 @@ import { PHOTO_PACKS } from "../../../functions/domain/products.js";
 import { Page } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
 import { useToast } from "../../components/Toast.js";
+import { useTextScale } from "../../components/useTextScale.js";
 import { useStorePrices } from "../billing/useStorePrices.js";
 import { ChosenPhotos } from "./ChosenPhotos.js";
 import { packLabelOf } from "./labels.js";
@@ -13,10 +14,12 @@ import { countLeftToBuy, useMatchPhotos } from "./useMatchMedia.js";
 
 function PackSegments({ pack, countLeft, onChange }) {
   const { data: prices } = useStorePrices();
+  // In large text three prices do not fit, and the pay button says the chosen one.
+  const showsPrices = useTextScale() <= 1.1;
   const packs = PHOTO_PACKS.filter((option) => option === pack || option.count <= countLeft);
   const options = packs.map((option) => ({
     value: option.id,
-    label: [packLabelOf(option), prices?.[option.id]].filter(Boolean).join(" · "),
+    label: [packLabelOf(option), showsPrices && prices?.[option.id]].filter(Boolean).join(" · "),
   }));
   return (
     <Segments options={options} value={pack.id} onChange={(id) => onChange(consumableOf(id))} />
