@@ -26,7 +26,7 @@ const ECDSA_WITH_SHA256 = sequence(objectId("2a8648ce3d040302"));
 
 export const IS_AUTHORITY = extension("551d13", "30030101ff");
 export const IS_APP_STORE_INTERMEDIATE = extension("2a864886f76364060201", "0500");
-export const IS_APP_STORE_SIGNER = extension("2a864886f76364060b01", "0500");
+const IS_APP_STORE_SIGNER = extension("2a864886f76364060b01", "0500");
 export const IS_DEVELOPER = extension("2a864886f76364060102", "0500");
 
 function issue({ name, extensions, lastYear = 2100, issuer }) {

@@ -2,7 +2,7 @@ import { POSITION_LABELS } from "../../../functions/domain/player.js";
 import { countOf, formatDecimal, UNKNOWN } from "../../utils/numbers.js";
 
 export const formatCount = (count) => formatDecimal(count, 0);
-export const formatRatio = (ratio) => formatDecimal(ratio, 2);
+const formatRatio = (ratio) => formatDecimal(ratio, 2);
 const formatShare = (share) => (share === null ? UNKNOWN : `${share}%`);
 
 /** How each of a player's figures is named and written. */

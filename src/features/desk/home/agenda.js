@@ -9,7 +9,7 @@ const AGENDA_TITLES = {
 };
 
 /** Whether a match needs no result, at least for now. */
-export function isSettled(match) {
+function isSettled(match) {
   return match.status === "finished" || match.status === "postponed";
 }
 
