@@ -52,6 +52,6 @@ test("a scout goes from the table to a team, subscribes there, and finds it unlo
   await expect(shown(page, "Annuale")).toBeVisible();
   await button(page, "Attiva l'abbonamento").click();
 
-  await expect(page.getByRole("tab", { name: "Rosa" })).toBeVisible();
+  await expect(shown(page, "Ultimi risultati")).toBeVisible();
   await keepPicture(page, "team");
 });
