@@ -40,7 +40,7 @@ test("a new editor makes a competition, its teams and a match through the forms"
   await tap("Under 15", "radio");
   await tap("Aggiungi squadre");
   for (const name of [home, away]) {
-    await type("Cerca o crea una squadra", name);
+    await type("Cerca o crea squadre", name);
     await tap(`Crea «${name} · Under 15»`);
     await screen.findByText("Fatto");
   }

@@ -69,7 +69,7 @@ export function EntrantsSheet({ category, teamIds, onAdd, onRemove, onClose }) {
       subtitle={countOf(teamIds.length, "iscritta", "iscritte")}
       search={search}
       items={categoryFirst}
-      searchLabel={category ? "Cerca o crea una squadra" : "Cerca una squadra"}
+      searchLabel={category ? "Cerca o crea squadre" : "Cerca una squadra"}
       EntityRow={TeamRow}
       rowPropsOf={rowPropsOf}
       onPick={(team) => (teamIds.includes(team.id) ? onRemove(team) : onAdd(team))}
