@@ -13,6 +13,7 @@ import { TeamKey, TypeKey } from "./PadKeys.js";
 import { SubstitutionSheet } from "./SubstitutionSheet.js";
 import { useAttempt } from "./useAttempt.js";
 import { useCoveredMatch } from "./useCoveredMatch.js";
+import { useDoubleTap } from "./useDoubleTap.js";
 import { UndoKey, WhistleKey } from "./WhistleKeys.js";
 
 const TYPE_ROWS = [
@@ -44,18 +45,27 @@ function TeamQuestion({ type, minHeight, onCancel }) {
 export function EventPad() {
   const { match } = useCoveredMatch();
   const attempt = useAttempt();
+  const { noteTap, forgetTap } = useDoubleTap();
   const [type, setType] = useState("goal");
   const [tapped, setTapped] = useState(null);
   const keyHeight = useWindowDimensions().height >= TALL_SCREEN ? TALL_KEY : sizes.button;
   const TappedSheet = tapped?.type === "substitution" ? SubstitutionSheet : NamingSheet;
 
   async function tapTeam(side) {
+    // A phone takes a moment to raise the sheet, and a double tap gets here before it.
+    if (noteTap().isDoubleTap) return;
+
     const event = eventTappedNow(match, type, side);
     setType("goal");
     // A substitution is recorded only once both its players are known.
     const isAccepted =
       type === "substitution" || (await attempt({ id: event.id, type: "addEvent", event }));
     if (isAccepted) setTapped(event);
+  }
+
+  function closeSheet() {
+    forgetTap();
+    setTapped(null);
   }
 
   return (
@@ -89,7 +99,7 @@ export function EventPad() {
         <UndoKey />
         <WhistleKey />
       </Row>
-      {tapped && <TappedSheet key={tapped.id} event={tapped} onClose={() => setTapped(null)} />}
+      {tapped && <TappedSheet key={tapped.id} event={tapped} onClose={closeSheet} />}
     </>
   );
 }

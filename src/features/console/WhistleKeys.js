@@ -4,23 +4,22 @@ import { useNow } from "../../hooks/useNow.js";
 import { colors } from "../../theme/tokens.js";
 import { describeEvent } from "./describe.js";
 import { TextKey } from "./PadKeys.js";
-import { nextWhistleOf, UNDO_START_QUESTION } from "./questions.js";
+import { nextWhistleOf, undoQuestionOf } from "./questions.js";
 import { useAttempt } from "./useAttempt.js";
 import { useCoveredMatch } from "./useCoveredMatch.js";
+import { useDoubleTap } from "./useDoubleTap.js";
 
 /** Removes the event that was entered last, whatever its minute. */
 export function UndoKey() {
   const { sheet } = useCoveredMatch();
   const attempt = useAttempt();
   const toast = useToast();
+  const { noteTap } = useDoubleTap();
   const event = sheet.events.at(-1);
 
   async function undo() {
-    const isKickOff = event.type === "periodStart" && event.period === 1;
-    const isUndone = await attempt(
-      { type: "removeEvent", eventId: event.id },
-      isKickOff ? UNDO_START_QUESTION : null,
-    );
+    const question = undoQuestionOf(event, noteTap());
+    const isUndone = await attempt({ type: "removeEvent", eventId: event.id }, question);
     if (isUndone) toast(`Annullato: ${describeEvent(event)}`, "info");
   }
 

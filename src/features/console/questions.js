@@ -1,6 +1,7 @@
 import { halfLengthOf, minuteAt } from "../../../functions/domain/match/clock.js";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { scorelineOf } from "../matches/labels.js";
+import { describeEvent } from "./describe.js";
 
 // What the phone's own dialog asks before an act that readers would notice.
 
@@ -33,12 +34,23 @@ export const UNDO_FINAL_QUESTION = {
   cancelLabel: "No",
 };
 
-export const UNDO_START_QUESTION = {
+const UNDO_START_QUESTION = {
   title: "Annullare il calcio d'inizio?",
   message: "La partita esce dalla diretta e torna da giocare.",
   confirmLabel: "Non è iniziata",
   cancelLabel: "No",
 };
+
+export function undoQuestionOf(event, { isDoubleTap }) {
+  if (event.type === "periodStart" && event.period === 1) return UNDO_START_QUESTION;
+  if (!isDoubleTap) return null;
+  return {
+    title: `Annullare anche «${describeEvent(event)}»?`,
+    message: "Hai appena annullato un altro evento.",
+    confirmLabel: "Sì, anche questo",
+    cancelLabel: "No",
+  };
+}
 
 /**
  * The whistle that a live match is due, as `{ type, label, question }`. One key blows them all, so

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from "../../../functions/domain/time.js";
-import { nextWhistleOf } from "./questions.js";
+import { nextWhistleOf, undoQuestionOf } from "./questions.js";
 
 function aFirstHalf(status, stoppedAt = null) {
   return {
@@ -33,4 +33,16 @@ test("a double tap does not start the second half unasked", () => {
   const { question } = nextWhistleOf(aFirstHalf("halftime", 46 * MINUTE), 46 * MINUTE + SECOND);
 
   expect(question.title).toBe("Iniziare già il secondo tempo?");
+});
+
+describe("an undo", () => {
+  const goal = { type: "goal", teamId: "aurora", minute: 12, addedTime: 0 };
+
+  test("asks nothing when it stands alone", () => {
+    expect(undoQuestionOf(goal, { isDoubleTap: false })).toBeNull();
+  });
+
+  test("does not take a second event away unasked on a double tap", () => {
+    expect(undoQuestionOf(goal, { isDoubleTap: true }).title).toBe("Annullare anche «Gol 12'»?");
+  });
 });
