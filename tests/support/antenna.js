@@ -53,16 +53,19 @@ export async function anAntenna(emulatorPorts) {
     return () => listeners.delete(listener);
   }
 
+  // The app is cut off first, since Firestore fails on a removal that it did not ask for.
+  async function endApp(deleteApp) {
+    const signalBefore = signal;
+    setSignal("none");
+    await deleteApp();
+    await firestoreListeners.removeAll();
+    setSignal(signalBefore);
+  }
+
   function close() {
     for (const server of servers) server.close();
     for (const socket of sockets) socket.destroy();
   }
 
-  return {
-    ports,
-    network: { addEventListener },
-    setSignal,
-    close,
-    removeListeners: firestoreListeners.removeAll,
-  };
+  return { ports, network: { addEventListener }, setSignal, endApp, close };
 }

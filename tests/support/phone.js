@@ -67,8 +67,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
       if (!view) return;
       view.unmount();
       view = null;
-      await antenna.removeListeners();
-      await deleteApp(phone.services.firebase.auth.app);
+      await antenna.endApp(() => deleteApp(phone.services.firebase.auth.app));
     },
 
     async restartApp(start) {
