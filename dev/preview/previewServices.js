@@ -7,9 +7,22 @@ const dialogs = {
   shareText: async (message) => window.alert(message),
 };
 
+// The emulators are on this computer, so the preview starts online even where there is no network.
+const network = {
+  addEventListener(listener) {
+    const onChange = ({ type }) => listener({ isConnected: type === "online" });
+    const subscription = new AbortController();
+    window.addEventListener("online", onChange, { signal: subscription.signal });
+    window.addEventListener("offline", onChange, { signal: subscription.signal });
+    listener({ isConnected: true });
+    return () => subscription.abort();
+  },
+};
+
 /** Stand-ins for what a phone has and a browser lacks. */
 export const previewServices = {
   dialogs,
+  network,
   DateTimePicker: PreviewDateTimePicker,
   files: previewFiles,
   sheetPicker: previewSheetPicker,
