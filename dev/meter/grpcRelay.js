@@ -44,7 +44,9 @@ function relayCall(client, server) {
 export async function startGrpcRelay(targetPort, watchCall) {
   const upstream = connect(`http://${LOOPBACK}:${targetPort}`, SESSION_OPTIONS);
   const relay = createServer(SESSION_OPTIONS).listen(0, LOOPBACK);
+  const sessions = [];
 
+  relay.on("session", (session) => sessions.push(session));
   relay.on("stream", (client, headers) => {
     const server = upstream.request(headers);
     const { onRequest, onReply } = watchCall(headers[":path"].split("/").at(-1));
@@ -56,7 +58,7 @@ export async function startGrpcRelay(targetPort, watchCall) {
 
   function stop() {
     relay.close();
-    upstream.destroy();
+    for (const session of [...sessions, upstream]) session.destroy();
   }
 
   return { port: relay.address().port, stop };
