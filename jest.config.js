@@ -3,11 +3,31 @@ const ES_MODULE_PACKAGES = "@aws/lambda-invoke-store/|iconv-lite/|jose/|p-map/|u
 const PHONE_PACKAGES =
   "@?firebase/|(jest-)?(react-native|expo)|@react-native|@expo|@react-navigation|@gorhom|standard-navigation";
 
+// Plain JavaScript needs only its imports rewritten, which takes far less than Expo's whole preset.
+const importsOnly = [
+  "babel-jest",
+  {
+    configFile: false,
+    plugins: ["@babel/plugin-transform-modules-commonjs", "@babel/plugin-transform-dynamic-import"],
+  },
+];
+
+// Looking up a global is slow in Jest's sandbox, and React does it for each element.
+const sandboxInjectedGlobals = [
+  "Array",
+  "Error",
+  "Map",
+  "Math",
+  "Object",
+  "Reflect",
+  "Set",
+  "Symbol",
+];
+
 const onNode = {
   testEnvironment: "node",
-  transform: {
-    "\\.m?js$": ["babel-jest", { plugins: ["@babel/plugin-transform-dynamic-import"] }],
-  },
+  sandboxInjectedGlobals,
+  transform: { "\\.m?js$": importsOnly },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
@@ -17,7 +37,8 @@ function onPhone(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/tests/acceptance/**/*.test.js", "<rootDir>/src/**/*.phone.test.js"],
     resolver: "react-native-worklets/jest/resolver.js",
-    transform: { "\\.mjs$": "babel-jest" },
+    sandboxInjectedGlobals,
+    transform: { "\\.mjs$|/node_modules/@?firebase/.+\\.js$": importsOnly },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${PHONE_PACKAGES})`],
     setupFiles: [
       "react-native-gesture-handler/jestSetup.js",

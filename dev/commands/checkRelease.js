@@ -4,7 +4,6 @@ import { checkNativeProjects } from "../release/nativeProjects.js";
 import { checkServer } from "../release/server.js";
 
 await runCommand(async () => {
-  for (const check of [checkNativeProjects, checkServer, checkBundles]) {
-    console.log(`ok  ${await check()}`);
-  }
+  const findings = await Promise.all([checkNativeProjects(), checkServer(), checkBundles()]);
+  for (const finding of findings) console.log(`ok  ${finding}`);
 });

@@ -11,7 +11,8 @@ const patterns = process.argv.slice(2);
 
 function jestFiles() {
   const parameters = ["--listTests", "--json", ...patterns];
-  return JSON.parse(execFileSync(`${ROOT}node_modules/.bin/jest`, parameters, { cwd: ROOT }));
+  const options = { cwd: ROOT, stdio: "pipe" };
+  return JSON.parse(execFileSync(`${ROOT}node_modules/.bin/jest`, parameters, options));
 }
 
 function browserFiles() {
@@ -20,6 +21,12 @@ function browserFiles() {
     .filter((name) => name.endsWith(".spec.js"))
     .map((name) => `tests/browser/${name}`)
     .filter((file) => patterns.length === 0 || isWanted(file));
+}
+
+function runJest() {
+  // Rendering makes short-lived objects, which a larger young generation collects less often.
+  const env = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --max-semi-space-size=64` };
+  return startTool("jest", patterns, { env }).exited;
 }
 
 async function runBrowserTests(files, chromiumPath) {
@@ -40,7 +47,7 @@ await runCommand(async () => {
     await startEmulators(TEST_SUITE);
   }
 
-  const jestExitCode = forJest.length > 0 ? await startTool("jest", patterns).exited : 0;
+  const jestExitCode = forJest.length > 0 ? await runJest() : 0;
   const browserExitCode = needsBrowser ? await runBrowserTests(forBrowser, chromiumPath) : 0;
   return jestExitCode || browserExitCode;
 });

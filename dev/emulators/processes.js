@@ -11,7 +11,7 @@ export class SetupProblem extends Error {}
 const cleanUps = [];
 
 export function onExit(cleanUp) {
-  cleanUps.unshift(cleanUp);
+  cleanUps.push(cleanUp);
 }
 
 /** Starts a program in a process group of its own, which ends when the command does. */
@@ -50,6 +50,6 @@ export async function runCommand(main) {
     return 1;
   });
   const exitCode = await Promise.race([finished, interrupted]);
-  for (const cleanUp of cleanUps) await cleanUp();
+  while (cleanUps.length > 0) await cleanUps.pop()();
   process.exit(exitCode ?? 0);
 }

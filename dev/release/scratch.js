@@ -14,7 +14,12 @@ export async function scratchFolder() {
 }
 
 export function run(command, parameters, { cwd = ROOT, env = OFFLINE_ENVIRONMENT } = {}) {
-  return promisify(execFile)(command, parameters, { cwd, env: { ...process.env, ...env } });
+  const running = promisify(execFile)(command, parameters, {
+    cwd,
+    env: { ...process.env, ...env },
+  });
+  onExit(() => running.child.kill());
+  return running;
 }
 
 export function runExpo(parameters) {
