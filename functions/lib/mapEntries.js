@@ -22,3 +22,13 @@ export function changedEntries(before, after) {
     .filter((key) => !isDeepStrictEqual(before[key], after[key]))
     .map((key) => [key, after[key] ?? null]);
 }
+
+/** The update that turns one version of a document into another. */
+export function changedFields(before, after) {
+  return Object.fromEntries(
+    changedEntries(before, after).map(([key, value]) => [
+      key,
+      key in after ? value : FieldValue.delete(),
+    ]),
+  );
+}

@@ -1,9 +1,20 @@
-import { changedEntries, writeMapEntries } from "../../lib/mapEntries.js";
+import { changedEntries, changedFields, writeMapEntries } from "../../lib/mapEntries.js";
 import { documentsOf, entriesOf } from "./projections.js";
 import { hasSummary } from "./summaries.js";
 
 function changesIn(project, { before, after }) {
   return changedEntries(before ? project(before) : {}, after ? project(after) : {});
+}
+
+// A goal changes little of the match and its sheet, and is stored sooner if only that is sent.
+function storedVersionOf(data, { before, after }) {
+  if (data === after.match) return before?.match;
+  return data === after.sheet && before?.sheet.revision > 0 ? before.sheet : null;
+}
+
+function writeDocument(writer, reference, data, stored) {
+  if (stored) writer.update(reference, changedFields(stored, data));
+  else writer.set(reference, data);
 }
 
 /** Writes matches' entries to shared documents. Returns the paths to pass to `refreshSummaries`. */
@@ -23,7 +34,7 @@ export function storeMatches({ db, writer }, changes) {
   const entriesByPath = {};
   for (const change of changes) {
     for (const [path, data] of changesIn(documentsOf, change)) {
-      if (data) writer.set(db.doc(path), data);
+      if (data) writeDocument(writer, db.doc(path), data, storedVersionOf(data, change));
       else writer.delete(db.doc(path));
     }
     const { match } = change.after ?? change.before;

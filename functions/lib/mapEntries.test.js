@@ -1,0 +1,13 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { changedFields } from "./mapEntries.js";
+
+test("an update holds only the fields that differ", () => {
+  const before = { homeScore: 0, clock: { period: 1 }, venue: "Comunale" };
+  const after = { homeScore: 1, clock: { period: 1 }, venue: null };
+
+  expect(changedFields(before, after)).toEqual({ homeScore: 1, venue: null });
+});
+
+test("an update deletes a field that is gone", () => {
+  expect(changedFields({ venue: "Comunale" }, {})).toStrictEqual({ venue: FieldValue.delete() });
+});
