@@ -1,5 +1,9 @@
 import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
 
+const PAGE_SIZE = 24;
+
+const cursorOf = ({ createdAt, id }) => [createdAt, id];
+
 function itemsOf(db, matchId, kind) {
   return query(collection(db, "media"), where("matchId", "==", matchId), where("kind", "==", kind));
 }
@@ -13,8 +17,8 @@ export function matchPhotosSource(matchId) {
     key: ["media", matchId, "photos"],
     target: (db) =>
       query(itemsOf(db, matchId, "photo"), orderBy("createdAt"), orderBy(documentId())),
-    pageSize: 24,
-    cursorOf: ({ createdAt, id }) => [createdAt, id],
+    pageSize: PAGE_SIZE,
+    cursorOf,
     keepOffline: true,
   };
 }
@@ -38,8 +42,11 @@ export function matchPurchasesSource(userId, matchId) {
 
 export function purchasesSource(userId) {
   return {
-    key: ["user", userId, "allPurchases"],
-    target: (db) => query(purchasesOf(db, userId), orderBy("createdAt", "desc")),
+    key: ["user", userId, "purchases"],
+    target: (db) =>
+      query(purchasesOf(db, userId), orderBy("createdAt", "desc"), orderBy(documentId(), "desc")),
+    pageSize: PAGE_SIZE,
+    cursorOf,
     keepOffline: true,
   };
 }

@@ -1,16 +1,18 @@
+import { useMemo } from "react";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useLiveQuery } from "../../hooks/useFirestore.js";
+import { useLivePagedQuery } from "../../hooks/useFirestore.js";
 import { groupByMatch } from "./purchases.js";
 import { purchasesSource } from "./queries.js";
 
 const NOTHING_BOUGHT = { data: [] };
 
-/** A query of the reader's purchases, grouped by match, the latest first. */
+/** A paged query of the reader's purchases, grouped by match, the latest first. */
 export function useMyMedia() {
   const { userId } = useAccount();
-  const query = useLiveQuery(purchasesSource(userId), {
+  const query = useLivePagedQuery(purchasesSource(userId), {
     enabled: userId !== null,
-    select: groupByMatch,
+    isLive: true,
   });
-  return userId === null ? NOTHING_BOUGHT : query;
+  const groups = useMemo(() => query.data && groupByMatch(query.data), [query.data]);
+  return userId === null ? NOTHING_BOUGHT : { ...query, data: groups };
 }
