@@ -46,7 +46,8 @@ export async function runCommand(main) {
     for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => resolve(130));
   });
   const finished = main().catch((error) => {
-    console.error(error instanceof SetupProblem ? error.message : error);
+    const isMistyped = String(error.code).startsWith("ERR_PARSE_ARGS");
+    console.error(error instanceof SetupProblem || isMistyped ? error.message : error);
     return 1;
   });
   const exitCode = await Promise.race([finished, interrupted]);

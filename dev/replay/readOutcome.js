@@ -1,3 +1,4 @@
+import { deleteApp } from "firebase/app";
 import pMap from "p-map";
 import { competitionSource, standingsSource } from "../../src/features/competitions/queries.js";
 import { readFromServer } from "../../src/lib/firestore.js";
@@ -8,6 +9,7 @@ async function readTable(suite, competitionId) {
   const { db } = createEmulatedFirebase({ ...suite, host: LOOPBACK });
   const { teams } = await readFromServer(competitionSource(competitionId).target(db));
   const { table } = await readFromServer(standingsSource(competitionId).target(db));
+  await deleteApp(db.app);
   return table.map(({ teamId, played, won, drawn, lost, gf, ga, points }) => {
     return { team: teams[teamId].name, played, won, drawn, lost, gf, ga, points };
   });
