@@ -8,6 +8,12 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    // A deleted account's token stays valid for up to an hour.
+    function isLivingUser(userId) {
+      let tombstoneId = hashing.sha256(userId).toHexString().lower();
+      return isUser(userId) && !exists(/databases/$(database)/documents/tombstones/$(tombstoneId));
+    }
+
     function hasExactly(fields) {
       return request.resource.data.keys().hasAll(fields)
         && request.resource.data.keys().hasOnly(fields);
@@ -46,8 +52,8 @@ service cloud.firestore {
       }
 
       allow get: if isUser(userId);
-      allow create: if isUser(userId) && isProfile();
-      allow update: if isUser(userId) && isProfile() && keeps('createdAt');
+      allow create: if isLivingUser(userId) && isProfile();
+      allow update: if isLivingUser(userId) && isProfile() && keeps('createdAt');
     }
 
     match /follows/{followId} {
@@ -88,7 +94,7 @@ service cloud.firestore {
       }
 
       allow read: if isUser(resource.data.userId);
-      allow create, update: if isOwn() && isUser(request.resource.data.userId)
+      allow create, update: if isOwn() && isLivingUser(request.resource.data.userId)
         && isFollow(request.resource.data);
       allow delete: if isOwn();
     }
@@ -96,7 +102,7 @@ service cloud.firestore {
     match /pushTokens/{token} {
       function isOwnPhone(phone) {
         return hasExactly(['userId', 'platform'])
-          && isUser(phone.userId)
+          && isLivingUser(phone.userId)
           && phone.platform in ['android', 'ios']
           && token.matches('[A-Za-z0-9_:.-]{16,1000}');
       }
@@ -119,7 +125,7 @@ service cloud.firestore {
         return phones == listed || (phones == listed.concat([last]) && holdsToken(last));
       }
 
-      allow create, update: if isUser(userId) && hasExactly(['phones'])
+      allow create, update: if isLivingUser(userId) && hasExactly(['phones'])
         && request.resource.data.phones.size() <= 50
         && addsOnlyOwnPhone(request.resource.data.phones);
     }

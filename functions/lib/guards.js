@@ -1,10 +1,24 @@
 import { isEntitled } from "../domain/entitlement.js";
 import { notAllowed, Refusal } from "../domain/refusal.js";
 import { entitlementRef } from "./entitlements.js";
+import { tombstoneRef } from "./tombstones.js";
 
 export function requireUser(request) {
   if (!request.auth) throw new Refusal("unauthenticated", "Accedi per continuare.");
   return request.auth.uid;
+}
+
+/** For an action that stores its caller's id: a token outlives its account by up to an hour. */
+export async function requireLivingUser({ db }, request) {
+  const userId = requireUser(request);
+  const tombstone = await tombstoneRef(db, userId).get();
+  if (tombstone.exists) {
+    throw new Refusal(
+      "unauthenticated",
+      "Questo account è stato eliminato. Se lo vedi ancora nel Profilo, ripeti l'eliminazione.",
+    );
+  }
+  return userId;
 }
 
 export function roleRef(db, userId) {

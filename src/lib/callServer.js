@@ -13,6 +13,11 @@ async function requireToken(auth, asUserId) {
   }
 }
 
+// Auth learns that an account was deleted on another phone only when it asks.
+function signOutIfDeleted(auth) {
+  auth.currentUser?.reload().catch(() => {});
+}
+
 /**
  * Calls the action named "feature.action". Throws a Refusal when the server said no, and
  * Unreachable when it said nothing. With `asUserId`, nothing is sent for any other account.
@@ -27,6 +32,7 @@ export async function callServer(firebase, name, input, { timeout = 30 * SECOND,
   } catch (error) {
     if (error instanceof Refusal) throw error;
     if (!error.details?.message) throw new Unreachable(error);
+    if (error.code === "functions/unauthenticated") signOutIfDeleted(firebase.auth);
     throw new Refusal(
       error.code.replace("functions/", ""),
       error.details.message,

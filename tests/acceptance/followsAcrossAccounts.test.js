@@ -63,3 +63,14 @@ test("a second account on the same phone sees nothing of the first", async () =>
   expect(screen.queryAllByText(club.name, { includeHiddenElements: true })).toHaveLength(0);
   await waitFor(() => expect([...phone.storage.entries.values()].join()).not.toContain(first.id));
 });
+
+test("following with an account deleted on another phone says so and signs out", async () => {
+  const reader = await backend.aReader();
+  const phone = await aPhone({ user: reader });
+  await reader.call("accounts.deleteAccount", { confirmed: true });
+
+  await followFirst(club);
+
+  expect(await screen.findByText(/L'account è stato eliminato/)).toBeOnTheScreen();
+  expect(phone.services.firebase.auth.currentUser).toBeNull();
+});

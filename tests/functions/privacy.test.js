@@ -53,6 +53,27 @@ test("a deleted account leaves its purchase records, and its id and email nowher
   expect(await readQuery(server.db.collection("receipts"))).toHaveLength(2);
 });
 
+test.each([
+  "accounts.adoptGuest",
+  "billing.openCheckout",
+  "billing.restoreSubscription",
+  "media.placeOrder",
+])("a deleted account's other phone is refused %s", async (action) => {
+  const reader = await server.aReader();
+
+  await reader.call("accounts.deleteAccount", { confirmed: true });
+
+  await expect(reader.call(action, {})).rejects.toThrow("Questo account è stato eliminato");
+});
+
+test("an adopted guest gets no new pass", async () => {
+  const guest = await server.aGuest();
+
+  await adopt(guest, await server.aReader());
+
+  await expect(guest.call("accounts.issueGuestPass")).rejects.toThrow("è stato eliminato");
+});
+
 test("an adopted guest's id is left nowhere", async () => {
   const guest = await server.aGuest();
   await followAndBuy(guest);

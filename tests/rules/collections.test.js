@@ -37,6 +37,7 @@ const SERVER_ONLY = [
   "teamAnalyses",
   "teamMatches",
   "teamStats",
+  "tombstones",
   "users/owner/anythingElse",
   "anythingElse",
 ];

@@ -1,5 +1,6 @@
 import { entitlementRef } from "../../lib/entitlements.js";
 import { roleRef } from "../../lib/guards.js";
+import { leaveTombstone } from "../../lib/tombstones.js";
 import * as alerts from "../alerts/accountData.js";
 import * as billing from "../billing/accountData.js";
 import * as media from "../media/accountData.js";
@@ -11,9 +12,13 @@ export async function moveAccount(context, fromUserId, toUserId) {
   for (const holder of HOLDERS) await holder.moveAccountData(context, fromUserId, toUserId);
 }
 
-/** The login goes last, so that a reader whose deletion was cut off can sign in and finish it. */
+/**
+ * The tombstone comes first, so that another phone cannot write behind the erasure. The login goes
+ * last, so that a reader whose deletion was cut off can sign in and finish it.
+ */
 export async function eraseAccount(context, userId) {
   const { db, auth } = context;
+  await leaveTombstone(context, userId);
   for (const holder of HOLDERS) await holder.eraseAccountData(context, userId);
 
   const batch = db.batch();

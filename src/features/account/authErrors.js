@@ -13,6 +13,7 @@ const REFUSALS = {
   "auth/email-already-in-use": invalidInput("Esiste già un account con questa email.", "email"),
   "auth/weak-password": invalidInput("Scegli una password più robusta.", "password"),
   "auth/user-disabled": notAllowed("Questo account è stato disattivato."),
+  "auth/user-token-expired": notAllowed("L'account è stato eliminato o ha cambiato password."),
   "auth/too-many-requests": notAllowed("Troppi tentativi. Riprova tra qualche minuto."),
 };
 

@@ -6,6 +6,7 @@ import { SECOND } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";
 import { useServices } from "../../hooks/useServices.js";
 import { messageOf, withDeadline } from "../../lib/errors.js";
+import { askAuth } from "../account/authErrors.js";
 import { ensureUserId } from "../account/ensureUser.js";
 import { useOfferAlerts } from "../alerts/useOfferAlerts.js";
 import { followsSource } from "./queries.js";
@@ -14,13 +15,20 @@ const WRITE_DEADLINE = 15 * SECOND;
 
 // The follows' listener shows a write at once, and takes it back if the server refuses it.
 function useFollowsWrite(write, onSuccess) {
+  const { auth } = useServices().firebase;
   const toast = useToast();
 
-  function writeIfOnline(input) {
+  async function writeIfOnline(input) {
     if (!onlineManager.isOnline()) {
       throw notPossibleNow("Sei offline: potrai cambiare chi segui quando torna il segnale.");
     }
-    return withDeadline(write(input), WRITE_DEADLINE);
+    try {
+      await withDeadline(write(input), WRITE_DEADLINE);
+    } catch (error) {
+      // If the account was deleted on another phone, asking Auth says so and signs this one out.
+      if (error.code === "permission-denied") await askAuth(auth.currentUser?.reload());
+      throw error;
+    }
   }
 
   return useMutation({
