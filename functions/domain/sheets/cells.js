@@ -7,8 +7,15 @@ export function isBlank(text) {
   return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (definire|destinar(e|si))|tbd|null)$/i.test(text);
 }
 
+/** The start of a text, cut between whole characters: an emoji takes several places in a string. */
+export function shortened(text, longest) {
+  if (text.length <= longest) return text;
+  const firstLeftOut = new Intl.Segmenter().segment(text).containing(longest);
+  return text.slice(0, firstLeftOut.index);
+}
+
 export function wrongCell(label, text, cause) {
-  return invalidInput(`${label} «${text.slice(0, LONGEST_QUOTE)}»: ${cause}.`);
+  return invalidInput(`${label} «${shortened(text, LONGEST_QUOTE)}»: ${cause}.`);
 }
 
 export function requireFilled(text, what) {

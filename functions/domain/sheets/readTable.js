@@ -1,6 +1,6 @@
 import { invalidInput, Refusal } from "../refusal.js";
 import { nameKey } from "../search.js";
-import { cleanCell } from "./cells.js";
+import { cleanCell, shortened } from "./cells.js";
 import { bestSpellings } from "./clubs.js";
 import { findHeader, requireWholeHeader } from "./header.js";
 import { MOST_SHEET_ROWS, TOO_MANY_ROWS } from "./limits.js";
@@ -41,7 +41,7 @@ function readLines(lines, header, sheet) {
   for (const line of lines) {
     const { row, cells } = line;
     if (isCaption(line, header, sheet)) {
-      skippedRows.push({ row, text: cells.join(" ").trim().slice(0, LONGEST_CAPTION) });
+      skippedRows.push({ row, text: shortened(cells.join(" ").trim(), LONGEST_CAPTION) });
       continue;
     }
     try {
