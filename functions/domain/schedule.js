@@ -21,11 +21,15 @@ export function currentMatchday(entries, today) {
   return (reached.at(-1) ?? matchdays[0])?.matchday ?? null;
 }
 
-/** The one team with no match on a matchday, or null. More than one means matches are missing. */
-export function restingTeamId(entries, teamIds, matchday) {
-  const playingIds = entries
+export function teamIdsPlayingOn(entries, matchday) {
+  return entries
     .filter((entry) => entry.matchday === matchday)
     .flatMap((entry) => [entry.homeTeamId, entry.awayTeamId]);
+}
+
+/** The one team with no match on a matchday, or null. More than one means matches are missing. */
+export function restingTeamId(entries, teamIds, matchday) {
+  const playingIds = teamIdsPlayingOn(entries, matchday);
   const idleIds = teamIds.filter((teamId) => !playingIds.includes(teamId));
   return idleIds.length === 1 ? idleIds[0] : null;
 }
@@ -33,6 +37,13 @@ export function restingTeamId(entries, teamIds, matchday) {
 /** The entries of a stored schedule, or the days of a calendar week; either may not exist. */
 export function entriesIn(document) {
   return Object.values(document?.matches ?? {});
+}
+
+/** The entries of a stored schedule, without that of one match. */
+export function entriesBesides(schedule, matchId) {
+  return Object.entries(schedule?.matches ?? {})
+    .filter(([id]) => id !== matchId)
+    .map(([, entry]) => entry);
 }
 
 /** Of `days`, the last before `day` and the first after it; null where there is none. */

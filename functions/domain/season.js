@@ -14,6 +14,12 @@ export function seasonAfter(season) {
   return seasonStartingIn(firstYearOf(season) + 1);
 }
 
+/** A season's last matches can be played as late as August. */
+export function isInSeason(day, season) {
+  const year = firstYearOf(season);
+  return day >= `${year}-07-01` && day <= `${year + 1}-08-31`;
+}
+
 /** Where a youth squad plays a year later, or null. */
 export function nextCategoryOf(category) {
   return NEXT_CATEGORIES[category] ?? null;

@@ -103,6 +103,29 @@ describe("a match", () => {
     });
   });
 
+  test("cannot be entered twice on a matchday", async () => {
+    await league.aMatch("Aurora", "Borgo");
+
+    await expect(league.aMatch("Aurora", "Borgo", { day: "2026-10-17" })).rejects.toMatchObject({
+      fields: { matchday: "In questa giornata c'è già Aurora – Borgo." },
+    });
+  });
+
+  test("cannot be moved to a matchday that already has it", async () => {
+    await league.aMatch("Aurora", "Borgo");
+    const matchId = await league.aMatch("Aurora", "Borgo", { matchday: 2 });
+
+    await expect(change("Match", matchId, { matchday: 1 })).rejects.toThrow("c'è già");
+  });
+
+  test("can share a matchday with its return leg", async () => {
+    await league.aMatch("Aurora", "Borgo");
+
+    const matchId = await league.aMatch("Borgo", "Aurora");
+
+    expect((await readMatch(matchId)).matchday).toBe(1);
+  });
+
   test("can change its teams until it is played", async () => {
     const matchId = await league.aMatch();
 

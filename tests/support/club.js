@@ -11,7 +11,13 @@ export const SEARCH_LABEL = "Squadra, giocatore o girone";
 export async function aClub(editor) {
   const name = aUniqueWord();
   const league = await aLeague(editor, { name: `Coppa ${name}`, teamNames: [name, "Borgo"] });
-  const aMatchIn = (milliseconds) => league.aMatch(name, "Borgo", kickoffIn(milliseconds));
+  let matchday = 0;
+
+  function aMatchIn(milliseconds) {
+    matchday += 1;
+    return league.aMatch(name, "Borgo", { matchday, ...kickoffIn(milliseconds) });
+  }
+
   await aMatchIn(2 * DAY);
   const nextMatchRow = { name: new RegExp(`^${name} – Borgo`) };
   return { name, id: league.teams[name], league, aMatchIn, nextMatchRow };

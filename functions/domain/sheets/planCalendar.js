@@ -2,7 +2,7 @@ import { DateTime } from "luxon";
 import { applyCommand } from "../match/applyCommand.js";
 import { matchWith, newMatch } from "../match/fixture.js";
 import { EMPTY_SHEET } from "../match/sheet.js";
-import { firstYearOf } from "../time.js";
+import { isInSeason } from "../season.js";
 import { versionAfter } from "../versioning.js";
 
 const FIELD_LABELS = { day: "Data", time: "Ora", venue: "Campo", result: "Risultato" };
@@ -50,11 +50,6 @@ export function compareWithMatch(row, state, editorId) {
   return reason
     ? { outcome: "kept", detail: `${reason}: resta com'è. ${detail}` }
     : { outcome: "changed", detail };
-}
-
-function isInSeason(day, season) {
-  const year = firstYearOf(season);
-  return day >= `${year}-07-01` && day <= `${year + 1}-08-31`;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { fixtureSchema, matchWith, newMatch } from "../../domain/match/fixture.js";
 import { EMPTY_SHEET, withMatch } from "../../domain/match/sheet.js";
 import { invalidInput } from "../../domain/refusal.js";
+import { entriesBesides } from "../../domain/schedule.js";
 import { parseInput } from "../../domain/schema.js";
 import { isUnplayed } from "../../domain/resultEntry.js";
 import { nextVersion, saveSchemaOf } from "../../domain/versioning.js";
@@ -14,6 +15,18 @@ import { requirePickable } from "./references.js";
 const inputSchema = saveSchemaOf(fixtureSchema);
 const TEAM_FIELDS = ["homeTeamId", "awayTeamId"];
 
+// The schedule is read outside the transaction: locking it would make a competition's saves wait
+// for each other.
+async function requireNotRepeated(db, match) {
+  const schedule = await db.collection("schedules").doc(match.competitionId).get();
+  const isSame = (entry) =>
+    ["matchday", ...TEAM_FIELDS].every((name) => entry[name] === match[name]);
+  if (entriesBesides(schedule.data(), match.id).some(isSame)) {
+    const title = `${match.homeTeam.name} – ${match.awayTeam.name}`;
+    throw invalidInput(`In questa giornata c'è già ${title}.`, "matchday");
+  }
+}
+
 async function withFixture(source, match, fixture, competition) {
   const changed = matchWith(match, fixture, competition);
   if (competition.id !== match.competitionId) requirePickable(competition, "competitionId");
@@ -21,6 +34,7 @@ async function withFixture(source, match, fixture, competition) {
     if (match.teamIds?.includes(fixture[field])) continue;
     requirePickable(await readEntity(source, "team", fixture[field]), field);
   }
+  await requireNotRepeated(source.db, changed);
   return changed;
 }
 

@@ -28,5 +28,5 @@ export function useEntityForm(action, schema, blank, stored) {
 
   const save = (fields) =>
     saving.mutateAsync({ ...opening, fields }, { onError: readNewerVersion });
-  return { form, save };
+  return { id: opening.id, form, save };
 }

@@ -9,6 +9,7 @@ import { EntrantField } from "../forms/EntrantField.js";
 import { PickerField } from "../forms/PickerField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
 import { archivedEntrantsSource } from "../queries.js";
+import { FixtureNotice } from "./FixtureNotice.js";
 import { KickoffFields } from "./KickoffFields.js";
 import { OwnCompetitionPickerSheet } from "./OwnCompetitionPickerSheet.js";
 
@@ -24,7 +25,8 @@ const BLANK = {
 
 /** `preset` holds the fields that a new match starts with. */
 export function MatchForm({ title, match, preset }) {
-  const { form, save } = useEntityForm("saveMatch", fixtureSchema, { ...BLANK, ...preset }, match);
+  const blank = { ...BLANK, ...preset };
+  const { id, form, save } = useEntityForm("saveMatch", fixtureSchema, blank, match);
   const competitionId = useWatch({ control: form.control, name: "competitionId" });
   const onceChosen = { enabled: competitionId !== null };
   const { data: competition } = useFirestoreQuery(competitionSource(competitionId), onceChosen);
@@ -53,6 +55,7 @@ export function MatchForm({ title, match, preset }) {
       <EntrantField name="homeTeamId" label="Squadra di casa" {...teamField} />
       <EntrantField name="awayTeamId" label="Squadra ospite" {...teamField} />
       <NumberField name="matchday" label="Giornata" maxLength={2} />
+      {competition && <FixtureNotice competition={competition} matchId={id} />}
       <KickoffFields />
       <TextField name="venue" label="Campo" placeholder="Facoltativo" />
     </FormPage>
