@@ -4,7 +4,7 @@ import { backend } from "../support/backend.js";
 import { aLineup, send } from "../support/league.js";
 import { openMatchDesk } from "../support/newsroom.js";
 import { aPhone, tap, untilGone } from "../support/phone.js";
-import { untilStored } from "../support/pitch.js";
+import { aGameToday, openFromEditorTab, untilAllIsSent, untilStored } from "../support/pitch.js";
 import { aMatchToWriteAbout } from "../support/press.js";
 
 let editor, matchId, rossi, bianchi, neri;
@@ -50,6 +50,28 @@ test("a rating given in two taps outlasts a killed app, which reopens it with no
   expect(await screen.findByLabelText("Mario Neri, voto 6,5")).toBeOnTheScreen();
   await phone.setSignal("good");
   expect(await saveAndReadRatings()).toEqual({ [neri]: 6.5 });
+});
+
+test("a final whistle that is still on the phone is sent before the ratings", async () => {
+  const game = await aGameToday({ lastNames: ["Rossi"] });
+  await game.send(aLineup("home", [game.players.Rossi]), { type: "start" });
+  await game.send({ type: "endFirstHalf" }, { type: "startSecondHalf" });
+  const phone = await aPhone({ user: game.editor });
+  await openFromEditorTab(game, "Console diretta");
+  await untilAllIsSent();
+  await phone.setSignal("none");
+  await tap("Fischio finale");
+  await tap("Indietro");
+  await tap("Pagelle");
+  await tap("Voto 7", "radio");
+
+  await tap("Salva le pagelle");
+
+  expect(await screen.findByText(/«Fischio finale» è ancora da inviare/)).toBeOnTheScreen();
+  await phone.setSignal("good");
+  await tap("Salva le pagelle");
+  await screen.findByText("Pagelle salvate.");
+  expect((await game.readSheet()).ratings).toEqual({ [game.players.Rossi]: 7 });
 });
 
 test("a rating for a player who turns out unused is refused, and the others are kept", async () => {

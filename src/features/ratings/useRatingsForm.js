@@ -1,12 +1,26 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useServerMutation } from "../../hooks/useServer.js";
+import { useOutbox } from "../outbox/useOutbox.js";
+
+// The form shows the match with its waiting taps, such as the final whistle, so those go first.
+function useSaveRatings() {
+  const outbox = useOutbox();
+  const saveOnServer = useServerMutation("reports.saveRatings");
+  return useMutation({
+    async mutationFn(input) {
+      await outbox.requireSent(input.matchId);
+      await saveOnServer.mutateAsync(input);
+    },
+  });
+}
 
 /**
  * Rates the `stored` performances one after the other. `kept` holds the ratings that differ from
  * the stored ones; those of a player who has since left the line-up are not sent.
  */
 export function useRatingsForm(matchId, stored, kept) {
-  const saveRatings = useServerMutation("reports.saveRatings");
+  const saveRatings = useSaveRatings();
   const [turn, setTurn] = useState({ playerId: null, isTapped: false });
   const changes = kept.value ?? {};
   const isChanged = ({ playerId }) => playerId in changes;
