@@ -185,6 +185,13 @@ describe.each([
     expect((await editor.call(action, { matchId, ...input })).match.id).toBe(matchId);
   });
 
+  test("tells the server's time", async () => {
+    const serverTime = Date.UTC(2026, 9, 18, 13, 30);
+    server.context.now = () => serverTime;
+
+    expect(await editor.call(action, { matchId, ...input })).toMatchObject({ serverTime });
+  });
+
   test.each([
     ["a stranger", async () => server.stranger, "unauthenticated"],
     ["a subscriber", () => server.aSubscriber(), "permission-denied"],

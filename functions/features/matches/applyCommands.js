@@ -22,7 +22,7 @@ function peopleFrom(playerSnapshots) {
   );
 }
 
-/** Applies all of the commands or none, and replies with the new `{ match, sheet }`. */
+/** Applies all of the commands or none, and replies with `{ match, sheet, serverTime }`. */
 export async function applyCommands(context, request) {
   const { db, now } = context;
   const editorId = requireEditorClaim(request);
@@ -38,5 +38,6 @@ export async function applyCommands(context, request) {
   }
 
   // The role record is read with the match: a goal costs one read trip and one write trip.
-  return changeMatch(context, matchId, change, [roleRef(db, editorId), ...playerRefs]);
+  const state = await changeMatch(context, matchId, change, [roleRef(db, editorId), ...playerRefs]);
+  return { ...state, serverTime: now() };
 }

@@ -9,6 +9,7 @@ const inputSchema = z.object({ matchId: idSchema });
 /**
  * A match's `{ match, sheet, lastLineups }`, for the editors who work on it. The last line-ups come
  * along because they are needed at the ground, where there may be no signal to ask for them.
+ * `serverTime` tells the phone how far off its own clock is.
  */
 export async function getSheet(context, request) {
   const editorId = await requireEditor(context, request);
@@ -18,5 +19,6 @@ export async function getSheet(context, request) {
   if (!state.match.editorIds.includes(editorId)) {
     throw notAllowed("Questa partita è affidata a un altro redattore.");
   }
-  return { ...state, lastLineups: await readLastLineups(context.db, state) };
+  const lastLineups = await readLastLineups(context.db, state);
+  return { ...state, lastLineups, serverTime: context.now() };
 }

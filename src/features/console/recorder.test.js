@@ -1,8 +1,10 @@
+import { minuteAt } from "../../../functions/domain/match/clock.js";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { aLineup, anEvent } from "../../../tests/support/league.js";
 import { aLiveMatch, aScheduledMatch, play } from "../../../tests/support/matchState.js";
 import { aStorage } from "../../../tests/support/storage.js";
 import { Unreachable } from "../../lib/errors.js";
+import { withWaitingEntries } from "../outbox/entries.js";
 import { createOutbox, RETRY_DELAY } from "../outbox/outbox.js";
 import { createRecorder } from "./recorder.js";
 
@@ -16,29 +18,34 @@ afterEach(() => jest.clearAllTimers());
 
 const untilSent = () => jest.advanceTimersByTimeAsync(RETRY_DELAY);
 
-async function aCoveredMatch(state = aScheduledMatch()) {
+/** `Date.now()` is the phone's time, which is `phoneLead` ahead of the server's. */
+function aServer(state, phoneLead = 0) {
   const server = {
     state,
     isReachable: true,
     apply(command) {
       server.state = play(server.state, command);
     },
+    async call(name, { commands = [] }) {
+      if (!server.isReachable) throw new Unreachable();
+      commands.forEach(server.apply);
+      return { ...server.state, serverTime: Date.now() - phoneLead };
+    },
   };
-  async function call(name, { commands = [] }) {
-    if (!server.isReachable) throw new Unreachable();
-    commands.forEach(server.apply);
-    return server.state;
-  }
-  const outbox = createOutbox({
-    storage: aStorage(),
-    userId: "rita",
-    call,
-    onSent() {},
-    onRefused() {},
-  });
+  return server;
+}
+
+async function aConsole({ call }, storage = aStorage()) {
+  const outbox = createOutbox({ storage, userId: "rita", call, onSent() {}, onRefused() {} });
   await outbox.start();
-  await outbox.readMatchState("match");
-  return { server, outbox, ...createRecorder(outbox, "match") };
+  return { outbox, storage, ...createRecorder(outbox, "match") };
+}
+
+async function aCoveredMatch(state = aScheduledMatch(), phoneLead = 0) {
+  const server = aServer(state, phoneLead);
+  const phone = await aConsole(server);
+  await phone.outbox.readMatchState("match");
+  return { server, ...phone };
 }
 
 test("a kick-off that is sent late starts the clock at the tap", async () => {
@@ -51,6 +58,57 @@ test("a kick-off that is sent late starts the clock at the tap", async () => {
   await untilSent();
 
   expect(server.state.match.clock.startedAt).toBe(KICK_OFF);
+});
+
+describe.each([
+  ["fast", 8 * MINUTE],
+  ["slow", -8 * MINUTE],
+])("on a phone that is 8 minutes %s", (_, phoneLead) => {
+  beforeEach(() => jest.setSystemTime(KICK_OFF + phoneLead));
+
+  function shownMinute(outbox) {
+    const { matchStates, entries } = outbox.getSnapshot();
+    return minuteAt(withWaitingEntries(matchStates[0], entries).match, Date.now()).minute;
+  }
+
+  test("a match started before any reply reaches the server at its true time", async () => {
+    const server = aServer(aScheduledMatch(), phoneLead);
+    server.isReachable = false;
+    const { outbox, record } = await aConsole(server);
+    await outbox.startFromFixture(server.state.match);
+    record([{ type: "start" }]);
+    await jest.advanceTimersByTimeAsync(3 * MINUTE);
+
+    server.isReachable = true;
+    await untilSent();
+
+    expect(server.state.match.clock.startedAt).toBe(KICK_OFF);
+    expect(shownMinute(outbox)).toBe(4);
+  });
+
+  test("a whistle undone with no signal puts back the true minute", async () => {
+    const { server, outbox, record } = await aCoveredMatch(aScheduledMatch(), phoneLead);
+    record([{ type: "start" }, { id: "break", type: "endFirstHalf" }]);
+    await jest.advanceTimersByTimeAsync(22 * MINUTE);
+    server.isReachable = false;
+
+    record([{ type: "removeEvent", eventId: "break" }]);
+
+    expect(shownMinute(outbox)).toBe(23);
+  });
+
+  test("a goal after a restart has its true time, and takes one call", async () => {
+    const { server, storage } = await aCoveredMatch(aLiveMatch(), phoneLead);
+    await jest.advanceTimersByTimeAsync(22 * MINUTE);
+    jest.spyOn(server, "call");
+    const restarted = await aConsole(server, storage);
+
+    restarted.record([GOAL]);
+    await untilSent();
+
+    expect(server.state.sheet.events.at(-1).happenedAt).toBe(KICK_OFF + 22 * MINUTE);
+    expect(server.call).toHaveBeenCalledTimes(1);
+  });
 });
 
 test("a command is checked against the taps that still wait", async () => {
@@ -99,6 +157,35 @@ test("a mended goal is not undone by the naming that waited behind it", async ()
   await untilSent();
 
   expect(server.state.sheet.events.at(-1)).toMatchObject({ minute: 30, playerId: "neri" });
+});
+
+describe("a save that builds on the final whistle", () => {
+  test("waits until the whistle is sent", async () => {
+    const { server, outbox, record } = await aCoveredMatch(aLiveMatch());
+    record([{ type: "finish" }]);
+
+    await outbox.requireSent("match");
+
+    expect(server.state.match.status).toBe("finished");
+  });
+
+  test("is told which refused tap holds the whistle back", async () => {
+    const { server, outbox, record } = await aCoveredMatch(aLiveMatch());
+    server.apply({ type: "suspend" });
+    record([{ type: "endFirstHalf" }, { type: "startSecondHalf" }, { type: "finish" }]);
+
+    await expect(outbox.requireSent("match")).rejects.toThrow(
+      "«Fischio finale» è ancora da inviare. Il server ha rifiutato «Fine",
+    );
+  });
+
+  test("is not held back by the taps of another match", async () => {
+    const { server, outbox, record } = await aCoveredMatch(aLiveMatch());
+    server.isReachable = false;
+    record([GOAL]);
+
+    await expect(outbox.requireSent("cup")).resolves.toBeUndefined();
+  });
 });
 
 describe("a substitute whom nobody listed", () => {

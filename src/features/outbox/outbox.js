@@ -2,7 +2,8 @@ import { EMPTY_SHEET } from "../../../functions/domain/match/sheet.js";
 import { notPossibleNow, Refusal } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { nextBatch } from "./entries.js";
-import { createOutboxStore, matchStateIn } from "./outboxStore.js";
+import { createOutboxStore, entriesOfMatch, matchStateIn } from "./outboxStore.js";
+import { commandInServerTime, correctedOffset, stateInPhoneTime } from "./phoneTime.js";
 
 export const MOST_ENTRIES = 1000;
 export const RETRY_DELAY = 5 * SECOND;
@@ -21,16 +22,26 @@ export function isFinalAnswer(error) {
 export function createOutbox({ storage, userId, call, onSent, onRefused }) {
   const store = createOutboxStore(storage, userId);
   const entries = () => store.getSnapshot().entries;
+  const keptState = (matchId) => matchStateIn(store.getSnapshot(), matchId);
   const callAsOwner = (name, input) => call(name, input, { asUserId: userId });
   let isRunning = false;
   let isSending = false;
+  let sending;
   let retryTimer;
+
+  async function callInPhoneTime(name, input) {
+    const sentAt = Date.now();
+    const { serverTime, ...state } = await callAsOwner(name, input);
+    const times = { sentAt, serverTime, repliedAt: Date.now() };
+    const offsetSoFar = keptState(input.matchId)?.clockOffset ?? 0;
+    return stateInPhoneTime(state, correctedOffset(offsetSoFar, times));
+  }
 
   // Replies can cross: of two that were under way together, the higher revision is kept.
   async function callForState(name, input) {
-    const keptBefore = matchStateIn(store.getSnapshot(), input.matchId);
-    const reply = await callAsOwner(name, input);
-    const kept = matchStateIn(store.getSnapshot(), input.matchId);
+    const keptBefore = keptState(input.matchId);
+    const reply = await callInPhoneTime(name, input);
+    const kept = keptState(input.matchId);
     const isOvertaken = kept !== keptBefore && kept?.sheet.revision > reply.sheet.revision;
     // Only a reading brings `lastLineups`, which must outlast the replies to commands.
     const state = isOvertaken ? { ...reply, ...kept } : { ...kept, ...reply };
@@ -38,12 +49,18 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     return state;
   }
 
-  function deliver(batch) {
+  // A match that was started from its bare fixture has had no reply to learn the offset from.
+  async function clockOffsetFor(matchId) {
+    return keptState(matchId)?.clockOffset ?? (await readMatchState(matchId)).clockOffset;
+  }
+
+  async function deliver(batch) {
     const [{ id, matchId, newPlayer }] = batch;
     if (newPlayer) {
       return callAsOwner("newsroom.addPlayerAtPitch", { id, matchId, fields: newPlayer });
     }
-    const commands = batch.map(({ command }) => command);
+    const clockOffset = await clockOffsetFor(matchId);
+    const commands = batch.map(({ command }) => commandInServerTime(command, clockOffset));
     return callForState("matches.applyCommands", { matchId, commands });
   }
 
@@ -62,8 +79,7 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     }
   }
 
-  async function sendWaiting() {
-    if (isSending) return;
+  async function sendInOrder() {
     isSending = true;
     clearTimeout(retryTimer);
     try {
@@ -78,6 +94,26 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     } finally {
       isSending = false;
     }
+  }
+
+  /** Resolves once all that can go now has gone. It never rejects. */
+  function sendWaiting() {
+    if (!isSending) sending = sendInOrder();
+    return sending;
+  }
+
+  /** For a save that builds on a match's taps: sends them, or throws why they are still waiting. */
+  async function requireSent(matchId) {
+    await sendWaiting();
+    const unsent = entriesOfMatch(store.getSnapshot(), matchId);
+    const lastWaiting = unsent.filter(({ refusal }) => !refusal).at(-1);
+    if (!lastWaiting) return;
+
+    const refused = unsent.find(({ refusal }) => refusal);
+    const remedy = refused
+      ? `Il server ha rifiutato «${refused.label}»: risolvi nella Console e riprova.`
+      : "Riprova dove c'è segnale.";
+    throw notPossibleNow(`«${lastWaiting.label}» è ancora da inviare. ${remedy}`);
   }
 
   function setEntries(newEntries) {
@@ -115,7 +151,7 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
   /** A match that has not started has no events, so it can be covered before its sheet is read. */
   async function startFromFixture(match) {
     await store.untilSaved();
-    const isKept = matchStateIn(store.getSnapshot(), match.id);
+    const isKept = keptState(match.id);
     if (isRunning && !isKept) await store.keepMatchState({ match, sheet: EMPTY_SHEET });
   }
 
@@ -137,6 +173,7 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     start,
     stop,
     sendWaiting,
+    requireSent,
     add,
     replace,
     drop,

@@ -23,9 +23,14 @@ export async function readMatchStates(storage, userId) {
 }
 
 // Most players are minors, and the pitch needs only their names.
-function storedPartOf({ match, sheet, lastLineups }) {
+function storedPartOf({ match, sheet, lastLineups, clockOffset }) {
   const names = Object.entries(sheet.people).map(([playerId, { name }]) => [playerId, { name }]);
-  return { match, sheet: { ...sheet, people: Object.fromEntries(names) }, lastLineups };
+  return {
+    match,
+    sheet: { ...sheet, people: Object.fromEntries(names) },
+    lastLineups,
+    clockOffset,
+  };
 }
 
 export function storeMatchStates(storage, userId, states) {

@@ -12,7 +12,7 @@ export function entriesOfMatch({ entries }, matchId) {
 
 /**
  * What one account's outbox holds, in memory and on the phone: its `entries`, and in `matchStates`
- * the server's last `{ match, sheet, lastLineups }` of the matches used last.
+ * the server's last `{ match, sheet, lastLineups, clockOffset }` of the matches used last.
  */
 export function createOutboxStore(storage, userId) {
   const listeners = new Set();
