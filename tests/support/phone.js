@@ -17,6 +17,10 @@ const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
 const firestoreSettings = { experimentalForceLongPolling: true };
 const phones = [];
 
+// The Firestore emulator never tells a listener of a write that lands while it is being set up.
+// A test that meets those few milliseconds runs once more, and its first failure is printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 afterEach(async () => {
   for (const phone of phones.splice(0)) await phone.throwAway();
 });
