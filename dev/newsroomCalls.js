@@ -11,7 +11,7 @@ export async function create(editor, kind, fields) {
   return id;
 }
 
-/** Sends commands to a match in one call, and gives its new `{ match, sheet }`. */
+/** Sends commands to a match in one call, and gives its new `{ match, record }`. */
 export function send(editor, matchId, ...commands) {
   const withIds = commands.map((command) => ({ id: randomId(), ...command }));
   return editor.call("matches.applyCommands", { matchId, commands: withIds });

@@ -27,7 +27,7 @@ const STRENGTHS = {
  * `{ id, name, category, liveCovered, teamCount, firstClub }`, with any other field of a
  * competition; leagues with the same `firstClub` are sides of the same clubs, and their boys move
  * up a category each season. One that is `resultsOnly` has scorers but no line-ups; past seasons
- * have line-ups on one matchday in `pastLineupsEvery`. Matches are `{ match, sheet }`.
+ * have line-ups on one matchday in `pastLineupsEvery`. Matches are `{ match, record }`.
  */
 export function generateRegion({
   seed,

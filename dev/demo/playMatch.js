@@ -2,7 +2,11 @@ import { applyCommand } from "../../functions/domain/match/applyCommand.js";
 import { commandSchema } from "../../functions/domain/match/commandSchema.js";
 import { isPlayerGoal } from "../../functions/domain/match/events.js";
 import { appearancesOf } from "../../functions/domain/match/pitch.js";
-import { EMPTY_SHEET, recount, withSheet } from "../../functions/domain/match/sheet.js";
+import {
+  EMPTY_RECORD,
+  recomputeMatch,
+  withRecord,
+} from "../../functions/domain/match/matchRecord.js";
 import { SIDES, teamIdOn } from "../../functions/domain/match/sides.js";
 import { playerSummaryOf } from "../../functions/domain/player.js";
 import { MINUTE } from "../../functions/domain/time.js";
@@ -92,12 +96,12 @@ function withRatings(state, random) {
   const ratings = appearancesOf(state)
     .filter(({ minutesPlayed }) => minutesPlayed >= 15)
     .map(({ playerId }) => {
-      const goals = state.sheet.events.filter(
+      const goals = state.record.events.filter(
         (event) => isPlayerGoal(event) && event.playerId === playerId,
       );
       return [playerId, Math.min(9, random.between(10, 14) / 2 + goals.length)];
     });
-  return recount(withSheet(state, { ratings: Object.fromEntries(ratings) }));
+  return recomputeMatch(withRecord(state, { ratings: Object.fromEntries(ratings) }));
 }
 
 function coveredCommands(match, plans, { squads, random, minutesLate }) {
@@ -130,7 +134,7 @@ function resultCommands(match, plans) {
 
 /** A match as far as it has got by `now`, played through the commands that an editor sends. */
 export function playMatch(match, squads, { random, now, resultsOnly, minutesLate }) {
-  let state = { match, sheet: EMPTY_SHEET };
+  let state = { match, record: EMPTY_RECORD };
   if (match.kickoff > now) return state;
 
   const { matchLength, liveCovered } = match.competition;
@@ -153,5 +157,5 @@ export function playMatch(match, squads, { random, now, resultsOnly, minutesLate
     state = applyCommand(state, command, { editorId: match.ownerId, now: command.at, people });
   }
   const isRated = liveCovered && state.match.status === "finished";
-  return withSheet(isRated ? withRatings(state, random) : state, { revision: 1 });
+  return withRecord(isRated ? withRatings(state, random) : state, { revision: 1 });
 }

@@ -1,4 +1,4 @@
-import { MOST_COLUMN_PLAYERS } from "../../functions/domain/column.js";
+import { MAX_COLUMN_PLAYERS } from "../../functions/domain/column.js";
 import { HOUR, MINUTE, seasonOf } from "../../functions/domain/time.js";
 import { localCaller } from "../localCaller.js";
 import { createRandom } from "./random.js";
@@ -58,11 +58,11 @@ async function addTops(demo, league, random) {
   for (const matchday of league.matchdays) {
     const filing = { competitionId, category, season, matchday };
     const suggested = await demo.users.desk.call("columns.suggestPlayers", filing);
-    if (suggested.length < MOST_COLUMN_PLAYERS) continue;
+    if (suggested.length < MAX_COLUMN_PLAYERS) continue;
 
     await publish(demo, demo.users.desk, "columns.publish", {
       id: `top-${competitionId}-${matchday}`,
-      fields: { ...filing, ...writeTop(suggested.slice(0, MOST_COLUMN_PLAYERS), random) },
+      fields: { ...filing, ...writeTop(suggested.slice(0, MAX_COLUMN_PLAYERS), random) },
       at: kickoffOf(league, matchday) + 24 * HOUR,
     });
   }

@@ -1,6 +1,6 @@
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker.js";
 import { previewFiles } from "./previewFiles.js";
-import { previewSheetPicker } from "./previewSheetPicker.js";
+import { previewSpreadsheetPicker } from "./previewSpreadsheetPicker.js";
 
 const dialogs = {
   confirm: async ({ title, message }) => window.confirm([title, message].join("\n\n")),
@@ -25,5 +25,5 @@ export const previewServices = {
   network,
   DateTimePicker: PreviewDateTimePicker,
   files: previewFiles,
-  sheetPicker: previewSheetPicker,
+  spreadsheetPicker: previewSpreadsheetPicker,
 };

@@ -4,7 +4,7 @@ import path from "node:path";
 import { LOGINS } from "../logins.js";
 import { runExpo, scratchFolder } from "./scratch.js";
 
-const MOST_MEGABYTES = 6.5;
+const MAX_MEGABYTES = 6.5;
 const FONTS_IN_USE = [
   "Cinzel_700Bold",
   "Inter_400Regular",
@@ -59,8 +59,8 @@ export async function checkBundles() {
 
     const megabytes = bytecode.length / 1e6;
     assert.ok(
-      megabytes <= MOST_MEGABYTES,
-      `The ${platform} bundle is ${megabytes} MB, over ${MOST_MEGABYTES}.`,
+      megabytes <= MAX_MEGABYTES,
+      `The ${platform} bundle is ${megabytes} MB, over ${MAX_MEGABYTES}.`,
     );
     sizes.push(`${platform} ${megabytes.toFixed(2)} MB`);
   }

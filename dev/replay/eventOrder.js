@@ -13,7 +13,7 @@ function takesOffNewcomer(change, events) {
 }
 
 // A player comes on before going off, and once sent off can do neither.
-function turnOf(event, events) {
+function priorityOf(event, events) {
   if (event.type === "red") return 2;
   return isSubstitution(event) && takesOffNewcomer(event, events) ? 1 : 0;
 }
@@ -21,6 +21,7 @@ function turnOf(event, events) {
 /** A file's events in an order that can have happened, since it gives none within a minute. */
 export function inPlayingOrder(events) {
   return events.toSorted(
-    (first, second) => byMoment(first, second) || turnOf(first, events) - turnOf(second, events),
+    (first, second) =>
+      byMoment(first, second) || priorityOf(first, events) - priorityOf(second, events),
   );
 }

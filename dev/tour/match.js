@@ -1,10 +1,10 @@
 import { send } from "../newsroomCalls.js";
 
-export async function tourMatch({ desk, reader, competition, match, sheet }) {
+export async function tourMatch({ desk, reader, competition, match, record }) {
   const { id: matchId, homeTeamId: teamId } = match;
-  const [{ playerId }] = sheet.lineups.home.players;
+  const [{ playerId }] = record.lineups.home.players;
 
-  await desk.call("matches.getSheet", { matchId });
+  await desk.call("matches.getRecord", { matchId });
   const missedGoal = { type: "addEvent", event: { type: "goal", teamId, playerId, minute: 30 } };
   await send(desk, matchId, { type: "reopen" }, missedGoal, { type: "close" });
 

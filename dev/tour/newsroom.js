@@ -2,7 +2,7 @@ import { create, randomId, send } from "../newsroomCalls.js";
 
 const SPARE_MATCHDAY = 80;
 
-async function tourPlayers({ desk, competition, match, sheet }) {
+async function tourPlayers({ desk, competition, match, record }) {
   const fields = { firstName: "Ugo", lastName: "Nuovi", birthYear: 2004, teamId: match.homeTeamId };
   const playerId = await create(desk, "Player", fields);
   await desk.call("newsroom.getPlayer", { playerId });
@@ -11,14 +11,14 @@ async function tourPlayers({ desk, competition, match, sheet }) {
   await desk.call("newsroom.deletePlayer", { id: playerId });
   await desk.call("newsroom.addPlayerAtPitch", { id: randomId(), matchId: match.id, fields });
 
-  const regular = { playerId: sheet.lineups.away.players[0].playerId };
+  const regular = { playerId: record.lineups.away.players[0].playerId };
   await desk.call("newsroom.setPlayerHidden", { ...regular, hidden: true });
   await desk.call("newsroom.listArticlesToReview", regular);
 
   const text = `Squadra;Cognome\n${match.homeTeam.name};Importato`;
   const roster = { competitionId: competition.id, kind: "roster", source: { text } };
-  await desk.call("imports.previewSheet", roster);
-  await desk.call("imports.importSheet", roster);
+  await desk.call("imports.previewSpreadsheet", roster);
+  await desk.call("imports.importSpreadsheet", roster);
 }
 
 async function tourFixtures({ desk, colleague, competition, match }) {

@@ -5,9 +5,9 @@ const TEXT = { title: "Una domenica di gol", body: "La partita si decide nella r
 
 const aForm = (id, fields) => ({ id, version: 0, formId: randomId(), fields });
 
-export async function tourWriting({ desk, reader, competition, match, sheet }) {
+export async function tourWriting({ desk, reader, competition, match, record }) {
   const matchId = match.id;
-  const playerIds = appearancesOf({ match, sheet })
+  const playerIds = appearancesOf({ match, record })
     .map(({ playerId }) => playerId)
     .slice(0, 6);
   await desk.call("reports.saveRatings", { matchId, ratings: { [playerIds[0]]: 9.5 } });

@@ -22,8 +22,8 @@ function startText({ match }) {
   return { title: "Si comincia", body: `${fixtureLine(match)} · ${match.competition.name}` };
 }
 
-function scoreAfter(goal, { match, sheet }) {
-  const eventsSoFar = sheet.events.slice(0, sheet.events.indexOf(goal) + 1);
+function scoreAfter(goal, { match, record }) {
+  const eventsSoFar = record.events.slice(0, record.events.indexOf(goal) + 1);
   return {
     homeScore: goalsOf(match.homeTeamId, eventsSoFar, match).length,
     awayScore: goalsOf(match.awayTeamId, eventsSoFar, match).length,
@@ -31,12 +31,12 @@ function scoreAfter(goal, { match, sheet }) {
 }
 
 function goalText(state, eventId) {
-  const { match, sheet } = state;
-  const goal = sheet.events.find((event) => event.id === eventId && isGoal(event));
+  const { match, record } = state;
+  const goal = record.events.find((event) => event.id === eventId && isGoal(event));
   if (!goal) return null;
 
   const team = teamOn(match, sideOf(match, scoringTeamId(goal, match)));
-  const details = [formatMinute(goal), sheet.people[goal.playerId]?.name, GOAL_NOTES[goal.type]];
+  const details = [formatMinute(goal), record.people[goal.playerId]?.name, GOAL_NOTES[goal.type]];
   const parts = [scoreLine(match, scoreAfter(goal, state)), details.filter(Boolean).join(" ")];
   return { title: `Gol ${team.shortName}!`, body: parts.filter(Boolean).join(" · ") };
 }
@@ -64,12 +64,12 @@ function reportText({ match }) {
 
 // `kind` is the switch of a follow that lets the alert through.
 const ALERT_TYPES = {
-  start: { kind: "start", textOf: startText, longestWait: 10 * MINUTE },
-  goal: { kind: "goal", textOf: goalText, longestWait: 10 * MINUTE },
-  scorer: { kind: "goal", textOf: goalText, longestWait: 10 * MINUTE },
-  goalUndone: { kind: "goal", textOf: goalUndoneText, longestWait: HOUR },
-  final: { kind: "final", textOf: finalText, longestWait: HOUR },
-  report: { kind: "report", textOf: reportText, longestWait: HOUR },
+  start: { kind: "start", textOf: startText, maxWait: 10 * MINUTE },
+  goal: { kind: "goal", textOf: goalText, maxWait: 10 * MINUTE },
+  scorer: { kind: "goal", textOf: goalText, maxWait: 10 * MINUTE },
+  goalUndone: { kind: "goal", textOf: goalUndoneText, maxWait: HOUR },
+  final: { kind: "final", textOf: finalText, maxWait: HOUR },
+  report: { kind: "report", textOf: reportText, maxWait: HOUR },
 };
 
 export function kindOf(alert) {
@@ -82,8 +82,8 @@ export function alertIdOf({ type, eventId, playerId }) {
 }
 
 /** How long an alert may wait to be sent. The end of an outage must not bring a burst of goals. */
-export function longestWaitOf(alert) {
-  return ALERT_TYPES[alert.type].longestWait;
+export function maxWaitOf(alert) {
+  return ALERT_TYPES[alert.type].maxWait;
 }
 
 /** Nothing is announced twice, and a goal that nobody heard of is not taken back. */

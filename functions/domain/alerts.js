@@ -16,13 +16,13 @@ function isUnderWay({ match }) {
 
 // With poor signal, the last taps of a match arrive together with its final whistle.
 function isLiveCoverage(before, after) {
-  const endsWithWhistle = after.sheet.events.at(-1)?.type === "final";
+  const endsWithWhistle = after.record.events.at(-1)?.type === "final";
   return isUnderWay(after) || (isUnderWay(before) && endsWithWhistle && !after.match.reopened);
 }
 
 function eventsOnlyIn(state, other, isWanted) {
-  const otherIds = other.sheet.events.filter(isWanted).map(({ id }) => id);
-  return state.sheet.events.filter((event) => isWanted(event) && !otherIds.includes(event.id));
+  const otherIds = other.record.events.filter(isWanted).map(({ id }) => id);
+  return state.record.events.filter((event) => isWanted(event) && !otherIds.includes(event.id));
 }
 
 function hasJustHappened(event, now) {
@@ -62,8 +62,8 @@ function goalAlerts(before, after, now) {
 // only that scorer has heard nothing until then, and everyone else has had their alert.
 function scorerAlerts(before, after, now) {
   if (!isLiveCoverage(before, after)) return [];
-  return after.sheet.events.flatMap((goal) => {
-    const asEntered = before.sheet.events.find((event) => event.id === goal.id && isGoal(event));
+  return after.record.events.flatMap((goal) => {
+    const asEntered = before.record.events.find((event) => event.id === goal.id && isGoal(event));
     if (!asEntered || !hasJustHappened(goal, now)) return [];
 
     const exceptTopics = goalTopicsOf(asEntered, after.match);
@@ -74,12 +74,12 @@ function scorerAlerts(before, after, now) {
 }
 
 function finalAlerts(before, after, now) {
-  const { match, sheet } = after;
+  const { match, record } = after;
   if (before.match.status === "finished" || match.status !== "finished") return [];
 
-  const whistle = sheet.events.find(({ type }) => type === "final");
+  const whistle = record.events.find(({ type }) => type === "final");
   if (now - (whistle?.happenedAt ?? match.kickoff) > RESULT_NEWS_LASTS) return [];
-  const eventId = whistle?.id ?? `result-${sheet.revision}`;
+  const eventId = whistle?.id ?? `result-${record.revision}`;
   return [{ type: "final", eventId, topics: matchTopicsOf(after) }];
 }
 
@@ -90,7 +90,7 @@ function reportAlerts(before, after, now) {
 }
 
 /**
- * What followers should hear of a change in a match's `{ match, sheet }`, in order. An alert is
+ * What followers should hear of a change in a match's `{ match, record }`, in order. An alert is
  * `{ type, eventId, topics }`, and leaves out whoever hears of it through `exceptTopics`.
  */
 export function alertsRaisedBy(before, after, now) {

@@ -1,7 +1,7 @@
 import { afterMinutes, aScheduledMatch, play } from "../../tests/support/matchState.js";
 import { isWorthStarting, messageOfAlert } from "./alertMessages.js";
 import { alertsRaisedBy } from "./alerts.js";
-import { withMatch } from "./match/sheet.js";
+import { withMatch } from "./match/matchRecord.js";
 import { DAY, MINUTE } from "./time.js";
 
 const NOW = afterMinutes(0);

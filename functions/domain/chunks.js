@@ -1,5 +1,5 @@
 /** A Firestore query takes this many `in` or `array-contains-any` values, multiplied together. */
-export const MOST_QUERY_VALUES = 30;
+export const MAX_QUERY_VALUES = 30;
 
 export function chunksOf(items, size) {
   const length = Math.ceil(items.length / size);

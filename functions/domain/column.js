@@ -10,10 +10,10 @@ import { hasNoRepeats, idSchema, z } from "./schema.js";
 export const COLUMN_LABELS = { top5plus1: "Top 5+1", gemme: "Gemme" };
 
 /** A Top 5+1 has exactly this many, the last being its "+1". */
-export const MOST_COLUMN_PLAYERS = 6;
+export const MAX_COLUMN_PLAYERS = 6;
 
 const SIX_PLAYERS = "6 giocatori richiesti";
-const LONGEST_EXCERPT = 180;
+const MAX_EXCERPT_LENGTH = 180;
 const SUGGESTED_BY_RATING = 12;
 const SUGGESTED_BY_GOALS = 8;
 
@@ -31,7 +31,7 @@ const top5plus1Schema = filingSchema.extend({
   kind: z.literal("top5plus1"),
   playerIds: z
     .array(idSchema, SIX_PLAYERS)
-    .refine((ids) => ids.length === MOST_COLUMN_PLAYERS && hasNoRepeats(ids), SIX_PLAYERS),
+    .refine((ids) => ids.length === MAX_COLUMN_PLAYERS && hasNoRepeats(ids), SIX_PLAYERS),
   title: titleSchema,
   body: bodySchema,
 });
@@ -45,7 +45,7 @@ const gemmeSchema = z.object({
   playerIds: z
     .array(idSchema, "Scegli almeno un giocatore.")
     .min(1, "Scegli almeno un giocatore.")
-    .max(MOST_COLUMN_PLAYERS, `Al massimo ${MOST_COLUMN_PLAYERS} giocatori.`)
+    .max(MAX_COLUMN_PLAYERS, `Al massimo ${MAX_COLUMN_PLAYERS} giocatori.`)
     .refine(hasNoRepeats, "Un giocatore è elencato due volte."),
   title: titleSchema,
   body: bodySchema,
@@ -60,8 +60,8 @@ export const columnSchema = z.discriminatedUnion(
 /** The first paragraph, cut after a whole word when it is long. */
 export function excerptOf(body) {
   const characters = [...body.split("\n")[0].trim()];
-  const excerpt = characters.slice(0, LONGEST_EXCERPT).join("");
-  return characters.length > LONGEST_EXCERPT ? `${excerpt.replace(/\s+\S*$/, "")}…` : excerpt;
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join("");
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.replace(/\s+\S*$/, "")}…` : excerpt;
 }
 
 /** The document that anyone may read, or null while the entry is a draft. */
@@ -71,17 +71,19 @@ export function publicColumnOf({ published }) {
 
 /** Who was rated or scored in a finished match. Most leagues have scorers and no line-ups. */
 function candidatesIn(state) {
-  const { match, sheet } = state;
+  const { match, record } = state;
   if (match.status !== "finished") return [];
 
-  const goals = timelineOf(sheet).filter((event) => isPlayerGoal(event) && event.playerId !== null);
+  const goals = timelineOf(record).filter(
+    (event) => isPlayerGoal(event) && event.playerId !== null,
+  );
   const rated = performancesOf(state).filter(({ rating }) => rating !== null);
   const teamIds = new Map([...rated, ...goals].map(({ playerId, teamId }) => [playerId, teamId]));
   return [...teamIds].map(([id, teamId]) => {
     const performance = rated.find(({ playerId }) => playerId === id);
     return {
       id,
-      name: sheet.people[id].name,
+      name: record.people[id].name,
       teamName: teamOn(match, sideOf(match, teamId)).name,
       rating: performance?.rating ?? null,
       minutesPlayed: performance?.minutesPlayed ?? null,

@@ -5,9 +5,9 @@ import { chosenTeamSchema, teamSummaryOf } from "./team.js";
 import { firstYearOf, seasonStartingIn } from "./time.js";
 import { FIRST_VERSION, versionAfter } from "./versioning.js";
 
-export const MOST_TEAMS = 40;
-export const MOST_PENALTIES = 100;
-export const MOST_ZONES = 8;
+export const MAX_TEAMS = 40;
+export const MAX_PENALTIES = 100;
+export const MAX_ZONES = 8;
 
 const NOT_LISTED_MESSAGE = "La squadra non è iscritta a questa competizione.";
 const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
@@ -32,8 +32,8 @@ const exclusionSchema = z.object({
 const zoneSchema = z
   .object({
     kind: z.enum(["promotion", "playoff", "playout", "relegation"], "Scegli il tipo di zona."),
-    from: wholeNumber("Dalla posizione", 1, MOST_TEAMS),
-    to: wholeNumber("Alla posizione", 1, MOST_TEAMS),
+    from: wholeNumber("Dalla posizione", 1, MAX_TEAMS),
+    to: wholeNumber("Alla posizione", 1, MAX_TEAMS),
   })
   .refine((zone) => zone.from <= zone.to, {
     path: ["to"],
@@ -67,7 +67,7 @@ const fieldsSchema = z.object({
   liveCovered: z.boolean("Indica se la competizione ha la diretta."),
   teamIds: z
     .array(idSchema)
-    .max(MOST_TEAMS, `Una competizione ha al massimo ${MOST_TEAMS} squadre.`)
+    .max(MAX_TEAMS, `Una competizione ha al massimo ${MAX_TEAMS} squadre.`)
     .refine(hasNoRepeats, "Una squadra è elencata due volte.")
     .default([]),
   matchLength: wholeNumber("Durata", 20, 120)
@@ -79,10 +79,10 @@ const fieldsSchema = z.object({
     .default("goalDifference"),
   penalties: z
     .array(penaltySchema)
-    .max(MOST_PENALTIES, `Al massimo ${MOST_PENALTIES} penalizzazioni.`)
+    .max(MAX_PENALTIES, `Al massimo ${MAX_PENALTIES} penalizzazioni.`)
     .default([]),
-  exclusions: z.array(exclusionSchema).max(MOST_TEAMS, "Troppe squadre escluse.").default([]),
-  zones: z.array(zoneSchema).max(MOST_ZONES, `Al massimo ${MOST_ZONES} zone.`).default([]),
+  exclusions: z.array(exclusionSchema).max(MAX_TEAMS, "Troppe squadre escluse.").default([]),
+  zones: z.array(zoneSchema).max(MAX_ZONES, `Al massimo ${MAX_ZONES} zone.`).default([]),
 });
 
 export const competitionSchema = fieldsSchema.superRefine(checkTableRules);

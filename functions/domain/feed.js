@@ -11,8 +11,8 @@ export function fixtureTopicsOf(match) {
  * Everyone whom a match concerns. Line-ups are for subscribers, so a player counts as part of
  * their team's squad, or when the public timeline names them.
  */
-export function matchTopicsOf({ match, sheet }) {
-  const namedIds = publicTimelineOf(sheet).map(({ playerId }) => playerId);
+export function matchTopicsOf({ match, record }) {
+  const namedIds = publicTimelineOf(record).map(({ playerId }) => playerId);
   return [
     ...fixtureTopicsOf(match),
     ...match.teamIds.map((teamId) => topicOf("squad", teamId)),
@@ -27,8 +27,8 @@ function matchSummaryOf(match) {
   return { id, competition, matchday, day, status, homeScore, awayScore, awarded, ...sides };
 }
 
-function namedGoalsOf({ match, sheet }) {
-  return publicTimelineOf(sheet)
+function namedGoalsOf({ match, record }) {
+  return publicTimelineOf(record)
     .filter((event) => isGoal(event) && event.playerId !== null)
     .map((goal) => {
       const { type, playerId, playerName } = goal;

@@ -1,4 +1,4 @@
-export const MOST_FOLLOWS = 200;
+export const MAX_FOLLOWS = 200;
 
 export const ALERT_KINDS = ["start", "goal", "final", "report"];
 

@@ -5,7 +5,7 @@ import { HOUR, MINUTE } from "./time.js";
 export const MEGABYTE = 1000 * 1000;
 export const GIGABYTE = 1000 * MEGABYTE;
 
-export const MOST_ITEMS_AT_ONCE = 100;
+export const MAX_ITEMS_AT_ONCE = 100;
 
 /** How long a signed address works. The player renews a video's when it runs out. */
 export const ADDRESS_LIFETIMES = { upload: 15 * MINUTE, photo: 5 * MINUTE, video: HOUR };
@@ -33,7 +33,7 @@ export const uploadSchema = z
 export const mediaIdsSchema = z
   .array(idSchema, "Scegli almeno una foto o un video.")
   .min(1, "Scegli almeno una foto o un video.")
-  .max(MOST_ITEMS_AT_ONCE, `Al massimo ${MOST_ITEMS_AT_ONCE} foto alla volta.`)
+  .max(MAX_ITEMS_AT_ONCE, `Al massimo ${MAX_ITEMS_AT_ONCE} foto alla volta.`)
   .refine(hasNoRepeats, "Hai scelto due volte la stessa foto.");
 
 export function consumableOf(productId) {
@@ -53,6 +53,6 @@ export const orderSchema = z.object({
   unsettledProductIds: z.array(productIdSchema).max(CONSUMABLES.length).default([]),
 });
 
-export function givesAccess(purchase) {
+export function isNotRefunded(purchase) {
   return purchase.refundedAt === null;
 }

@@ -72,7 +72,7 @@ export function publicPlayerOf(player) {
   return { id, name, teamId, teamName, category, ownerId, archived, hidden, ...identity };
 }
 
-/** The part of a player that the sheets of their matches carry. */
+/** The part of a player that the records of their matches carry. */
 export function playerSummaryOf(player) {
   return { name: publicNameOf(player), birthYear: player.birthYear, position: player.position };
 }

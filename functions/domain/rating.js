@@ -1,12 +1,12 @@
 import { isPlayerGoal, isSendingOff, timelineOf } from "./match/events.js";
 import { appearancesOf } from "./match/pitch.js";
-import { withSheet } from "./match/sheet.js";
+import { withRecord } from "./match/matchRecord.js";
 import { requireStatus } from "./match/status.js";
 import { invalidInput } from "./refusal.js";
 import { idSchema, z } from "./schema.js";
 
-const FEWEST_RATINGS_FOR_AVERAGE = 3;
-const MOST_RATINGS = 100;
+const MIN_RATINGS_FOR_AVERAGE = 3;
+const MAX_RATINGS = 100;
 
 /** Every rating there is: 1 to 10 in halves. No rating, "s.v.", is null. */
 export const RATINGS = Array.from({ length: 19 }, (_, index) => 1 + index / 2);
@@ -17,14 +17,14 @@ export const ratingSchema = z.literal(RATINGS, "Il voto va da 1 a 10, a passi di
 export const ratingsSchema = z
   .record(idSchema, ratingSchema, "Serve un voto per ogni giocatore indicato.")
   .refine(
-    (ratings) => Object.keys(ratings).length <= MOST_RATINGS,
-    `Al massimo ${MOST_RATINGS} voti alla volta.`,
+    (ratings) => Object.keys(ratings).length <= MAX_RATINGS,
+    `Al massimo ${MAX_RATINGS} voti alla volta.`,
   );
 
 /** The mean of the ratings that are not null, rounded half up to 2 decimals; null under 3 of them. */
 export function averageRating(ratings) {
   const given = ratings.filter((rating) => rating !== null);
-  if (given.length < FEWEST_RATINGS_FOR_AVERAGE) return null;
+  if (given.length < MIN_RATINGS_FOR_AVERAGE) return null;
 
   // Hundredths are whole numbers before the division, so an exact half is not lost to binary.
   const hundredths = given.reduce((sum, rating) => sum + rating * 100, 0);
@@ -35,7 +35,7 @@ export function averageRating(ratings) {
 export function withRatings(state, changes) {
   requireStatus(state.match, ["finished"], "dare i voti");
   const playedIds = appearancesOf(state).map(({ playerId }) => playerId);
-  const ratings = { ...state.sheet.ratings };
+  const ratings = { ...state.record.ratings };
 
   for (const [playerId, rating] of Object.entries(changes)) {
     if (rating === null) {
@@ -43,19 +43,19 @@ export function withRatings(state, changes) {
     } else if (playedIds.includes(playerId)) {
       ratings[playerId] = rating;
     } else {
-      const name = state.sheet.people[playerId]?.name ?? "Un giocatore";
+      const name = state.record.people[playerId]?.name ?? "Un giocatore";
       const message = `${name} non è sceso in campo: non può avere un voto.`;
       throw invalidInput(message, `ratings.${playerId}`);
     }
   }
-  return withSheet(state, { ratings });
+  return withRecord(state, { ratings });
 }
 
 /** The Appearances of a finished match, each with the goals and cards that explain its rating. */
 export function performancesOf(state) {
   if (state.match.status !== "finished") return [];
 
-  const timeline = timelineOf(state.sheet);
+  const timeline = timelineOf(state.record);
   return appearancesOf(state).map(({ matchId, computedMinutes, ...appearance }) => {
     const events = timeline.filter(({ playerId }) => playerId === appearance.playerId);
     return {

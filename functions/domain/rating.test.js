@@ -60,7 +60,7 @@ test("a substitute who came on at 90+3' can be rated", () => {
   const change = { minute: 90, addedTime: 3, playerId: "Verdi", playerOutId: "Rossi" };
   const state = aFinishedMatch(LINEUP, anEvent("substitution", "aurora", change));
 
-  expect(withRatings(state, { Verdi: 6 }).sheet.ratings).toEqual({ Verdi: 6 });
+  expect(withRatings(state, { Verdi: 6 }).record.ratings).toEqual({ Verdi: 6 });
 });
 
 test("ratings wait for the final whistle", () => {
@@ -72,7 +72,7 @@ test("ratings wait for the final whistle", () => {
 test("s.v. takes one rating away and leaves the others", () => {
   const rated = withRatings(aFinishedMatch(LINEUP), { Rossi: 6, Bianchi: 7 });
 
-  expect(withRatings(rated, { Rossi: null }).sheet.ratings).toEqual({ Bianchi: 7 });
+  expect(withRatings(rated, { Rossi: null }).record.ratings).toEqual({ Bianchi: 7 });
 });
 
 test("a rated player who is moved to the bench shows no rating", () => {

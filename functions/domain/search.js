@@ -1,5 +1,5 @@
-const LONGEST_PREFIX = 12;
-const MOST_WORDS = 8;
+const MAX_PREFIX_LENGTH = 12;
+const MAX_WORDS = 8;
 
 /** The words of a text without case, accents or punctuation: "D’Angiò" gives ["d", "angio"]. */
 export function wordsOf(text) {
@@ -23,7 +23,7 @@ function searchableWordsOf(text) {
 }
 
 function prefixesOf(word) {
-  const length = Math.min(word.length, LONGEST_PREFIX);
+  const length = Math.min(word.length, MAX_PREFIX_LENGTH);
   return Array.from({ length }, (_, index) => word.slice(0, index + 1));
 }
 
@@ -36,7 +36,7 @@ function longestFirst(words) {
  * such filter, so a two-word search needs terms that pair a word with the start of another.
  */
 export function searchTermsOf(text) {
-  const words = longestFirst(searchableWordsOf(text)).slice(0, MOST_WORDS);
+  const words = longestFirst(searchableWordsOf(text)).slice(0, MAX_WORDS);
   const terms = new Set();
   for (const word of words) {
     const otherWords = words.filter((other) => other !== word);
@@ -56,7 +56,7 @@ export function searchTermFor(typed) {
   const [word, other] = longestFirst(new Set(wordsOf(typed)));
   if (!word) return null;
 
-  const prefix = word.slice(0, LONGEST_PREFIX);
+  const prefix = word.slice(0, MAX_PREFIX_LENGTH);
   if (!other) return prefix;
   return `${prefix} ${other.slice(0, other.length >= 3 ? 3 : 1)}`;
 }

@@ -9,7 +9,7 @@ export function requireUser(request) {
 }
 
 /** For an action that stores its caller's id: a token outlives its account by up to an hour. */
-export async function requireLivingUser({ db }, request) {
+export async function requireExistingUser({ db }, request) {
   const userId = requireUser(request);
   const tombstone = await tombstoneRef(db, userId).get();
   if (tombstone.exists) {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import pMap from "p-map";
-import { recount } from "../../functions/domain/match/sheet.js";
+import { recomputeMatch } from "../../functions/domain/match/matchRecord.js";
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { feedPathsOf } from "../../functions/features/alerts/feedDocuments.js";
 import { readMatchState } from "../../functions/features/matches/changeMatch.js";
@@ -55,10 +55,10 @@ async function checkTableRules(db, competition) {
   return isRight ? [] : [{ path: ledger.ref.path, competitionId: competition.id }];
 }
 
-// Counted from no events, the match would be "mended" to 0–0.
-function requireSheet({ match, sheet }) {
-  if (match.homeScore !== null && sheet.revision === 0) {
-    throw new Error(`matchSheets/${match.id} is lost. Restore it from a backup first.`);
+// Counted from no events, the match would be "repaired" to 0–0.
+function requireRecord({ match, record }) {
+  if (match.homeScore !== null && record.revision === 0) {
+    throw new Error(`matchRecords/${match.id} is lost. Restore it from a backup first.`);
   }
 }
 
@@ -76,8 +76,8 @@ export async function findDifferences(db) {
 
   async function checkMatch({ id: matchId }) {
     const storedState = await readMatchState(db, matchId);
-    requireSheet(storedState);
-    const state = recount(storedState);
+    requireRecord(storedState);
+    const state = recomputeMatch(storedState);
     for (const [path, entry] of Object.entries(entriesOf(state))) {
       if (!expectedEntries.has(path)) expectedEntries.set(path, {});
       expectedEntries.get(path)[matchId] = entry;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { colors, fonts, radius, space, tint } from "../theme/tokens.js";
-import { LARGEST_TEXT_SCALE } from "./Text.js";
+import { MAX_TEXT_SCALE } from "./Text.js";
 
 export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
   const [isFocused, setIsFocused] = useState(false);
@@ -22,7 +22,7 @@ export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
       placeholderTextColor={colors.hint}
       selectionColor={colors.cyan}
       keyboardAppearance="dark"
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       onFocus={focus}
       onBlur={blur}
       style={[

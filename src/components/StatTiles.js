@@ -3,7 +3,7 @@ import { colors, radius, space } from "../theme/tokens.js";
 import { Text } from "./Text.js";
 
 // Any larger, and a word as long as "Differenza" would break in a third of a small phone.
-const LARGEST_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.3;
 
 /** Big figures, three across. Each of `tiles` is `{ label, value }`, with the value as it reads. */
 export function StatTiles({ tiles }) {
@@ -16,7 +16,7 @@ export function StatTiles({ tiles }) {
             variant="label"
             color={colors.cyan}
             align="center"
-            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
             style={styles.label}
           >
             {label}

@@ -1,13 +1,13 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 import { colors, typography } from "../theme/tokens.js";
 
-export const LARGEST_TEXT_SCALE = 1.5;
+export const MAX_TEXT_SCALE = 1.5;
 
 /** `variant` names a style of the theme's `typography`. */
 export function Text({ variant = "body", color, align, style, ...props }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         styles.text,
         typography[variant],

@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { ErrorBoundary } from "../components/ErrorBoundary.js";
 import { useServices } from "../hooks/useServices.js";
 import { offlineCacheOptions } from "./offlineCache.js";
-import { createQueryClient, followPhoneState } from "./queryClient.js";
+import { createQueryClient, watchPhoneState } from "./queryClient.js";
 
 function OnceRestored({ children }) {
   return useIsRestoring() ? null : children;
@@ -14,7 +14,7 @@ export function QueryProvider({ children }) {
   const { storage, network, firebase } = useServices();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => offlineCacheOptions(storage));
-  useEffect(() => followPhoneState(network, firebase.db), [network, firebase]);
+  useEffect(() => watchPhoneState(network, firebase.db), [network, firebase]);
 
   // Saved data of the wrong shape would break the same screen at every launch.
   function forgetSavedData() {

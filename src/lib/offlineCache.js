@@ -4,8 +4,8 @@ import { DAY } from "../../functions/domain/time.js";
 export const OFFLINE_CACHE_KEY = "offlineCache";
 
 // Android's storage takes about 2 MB an entry and 6 MB in all, shared with drafts and the outbox.
-export const MOST_CACHED_CHARACTERS = 1_200_000;
-const MOST_CACHED_PAGES = 5;
+export const MAX_CACHED_CHARACTERS = 1_200_000;
+const MAX_CACHED_PAGES = 5;
 
 // Change it when the shape of a cached document changes: phones then drop what they saved.
 const CACHE_FORMAT = "1";
@@ -21,8 +21,8 @@ function withFirstPages(query) {
   const { pages, pageParams } = query.state.data ?? {};
   if (!pageParams) return query;
   const data = {
-    pages: pages.slice(0, MOST_CACHED_PAGES),
-    pageParams: pageParams.slice(0, MOST_CACHED_PAGES),
+    pages: pages.slice(0, MAX_CACHED_PAGES),
+    pageParams: pageParams.slice(0, MAX_CACHED_PAGES),
   };
   return { ...query, state: { ...query.state, data } };
 }
@@ -46,7 +46,7 @@ function serialize(client) {
   const holding = (queries) =>
     JSON.stringify({ ...client, clientState: { mutations: [], queries } });
   const queries = client.clientState.queries.map(asSucceeded).map(withFirstPages);
-  return holding(newestThatFit(queries, MOST_CACHED_CHARACTERS - holding([]).length));
+  return holding(newestThatFit(queries, MAX_CACHED_CHARACTERS - holding([]).length));
 }
 
 /**

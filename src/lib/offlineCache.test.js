@@ -4,7 +4,7 @@ import {
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 import { aStorage } from "../../tests/support/storage.js";
-import { MOST_CACHED_CHARACTERS, OFFLINE_CACHE_KEY, offlineCacheOptions } from "./offlineCache.js";
+import { MAX_CACHED_CHARACTERS, OFFLINE_CACHE_KEY, offlineCacheOptions } from "./offlineCache.js";
 
 function aClient({ keepOffline = true } = {}) {
   return new QueryClient({ defaultOptions: { queries: { meta: { keepOffline } } } });
@@ -26,7 +26,7 @@ async function afterRestart(previousClient) {
 }
 
 const keysIn = (queryClient) => queryClient.getQueriesData({}).map(([[name]]) => name);
-const textFilling = (share) => "x".repeat(MOST_CACHED_CHARACTERS * share);
+const textFilling = (share) => "x".repeat(MAX_CACHED_CHARACTERS * share);
 
 test("data that asks to be kept outlasts two restarts in which nobody opens it", async () => {
   const queryClient = aClient();
@@ -83,8 +83,8 @@ test("thousands of small entries fill the cache up to its bound and no further",
 
   const { length } = await (await saved(queryClient)).getItem(OFFLINE_CACHE_KEY);
 
-  expect(length).toBeGreaterThan(MOST_CACHED_CHARACTERS - 1000);
-  expect(length).toBeLessThanOrEqual(MOST_CACHED_CHARACTERS);
+  expect(length).toBeGreaterThan(MAX_CACHED_CHARACTERS - 1000);
+  expect(length).toBeLessThanOrEqual(MAX_CACHED_CHARACTERS);
 });
 
 test("only the first five pages of a long list are saved", async () => {

@@ -27,7 +27,7 @@ export function createQueryClient() {
 }
 
 /** Tells React Query when the phone has signal and the app is in front. Returns how to stop. */
-export function followPhoneState(network, db) {
+export function watchPhoneState(network, db) {
   const switchFirestore = networkSwitchOf(db);
   const stopNetwork = network.addEventListener(({ isConnected }) => {
     // NetInfo starts with null, which is not offline.

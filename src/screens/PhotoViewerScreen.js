@@ -14,10 +14,10 @@ export default function PhotoViewerScreen({ route }) {
   const gallery = useMatchPhotos(matchId, { enabled: !boughtPhotos });
   const owned = useOwnedMedia(matchId);
   // The pager keeps its place when the gallery changes, so the buttons go by place too.
-  const [turnedTo, setTurnedTo] = useState(firstIndex);
+  const [chosenIndex, setChosenIndex] = useState(firstIndex);
 
   const photos = boughtPhotos ?? gallery.data ?? [];
-  const index = Math.min(turnedTo, photos.length - 1);
+  const index = Math.min(chosenIndex, photos.length - 1);
   const photo = photos[index];
   if (!photo) {
     return (
@@ -40,7 +40,12 @@ export default function PhotoViewerScreen({ route }) {
       subtitle={`Originale ${describeItem(photo)}`}
       footer={<Actions key={photo.id} photo={photo} />}
     >
-      <PhotoPager photos={photos} index={index} onTurn={setTurnedTo} onEndReached={readNextPage} />
+      <PhotoPager
+        photos={photos}
+        index={index}
+        onIndexChange={setChosenIndex}
+        onEndReached={readNextPage}
+      />
     </Page>
   );
 }

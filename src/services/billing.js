@@ -36,7 +36,7 @@ const STATUSES = {
   [ErrorCode.Pending]: "pending",
 };
 
-// Connecting costs nothing when already connected, and mends a connection that was lost.
+// Connecting costs nothing when already connected, and repairs a connection that was lost.
 function connected(operation) {
   return async (...parameters) => {
     try {

@@ -3,7 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { dialogs } from "./dialogs.js";
 import { files } from "./files.js";
 import { PhoneDateTimePicker } from "./PhoneDateTimePicker.js";
-import { sheetPicker } from "./sheetPicker.js";
+import { spreadsheetPicker } from "./spreadsheetPicker.js";
 
 /** What any phone provides, with no account or key. */
 export const phoneServices = {
@@ -12,5 +12,5 @@ export const phoneServices = {
   dialogs,
   DateTimePicker: PhoneDateTimePicker,
   files,
-  sheetPicker,
+  spreadsheetPicker,
 };

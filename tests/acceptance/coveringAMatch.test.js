@@ -21,7 +21,7 @@ async function tapEach(...names) {
 }
 
 async function storedEventsOf(game) {
-  const timeline = timelineOf(await game.readSheet());
+  const timeline = timelineOf(await game.readRecord());
   return timeline.map((event) => [event.minute, event.type, event.playerName]);
 }
 
@@ -111,10 +111,10 @@ test("an account's matches and waiting taps never pass to the next account", asy
 
   expect(screen.queryByText("Ancora sul telefono")).toBeNull();
   expect(phone.storage.entries.has(`matchStates:${game.editor.id}`)).toBe(false);
-  expect(await game.readSheet()).toBeUndefined();
+  expect(await game.readRecord()).toBeUndefined();
   await signInOn(phone, game.editor);
   await waitFor(async () => expect((await game.readMatch()).status).toBe("live"));
-  expect((await game.readSheet()).events).toMatchObject([{ createdBy: game.editor.id }]);
+  expect((await game.readRecord()).events).toMatchObject([{ createdBy: game.editor.id }]);
 });
 
 test("a phone that cannot store a tap says so", async () => {
@@ -128,7 +128,7 @@ test("a phone that cannot store a tap says so", async () => {
   expect(await screen.findByText(/Il telefono non riesce a salvare/)).toBeOnTheScreen();
 });
 
-test("refused events stay with their reason until they are mended or dropped", async () => {
+test("refused events stay with their reason until they are repaired or dropped", async () => {
   const game = await aGameToday({ lastNames: ["Rossi", "Neri", "Verdi"] });
   const { Rossi, Neri, Verdi } = game.players;
   await game.send(aLineup("home", [Rossi, Neri], [Verdi]), { type: "start" });
@@ -148,7 +148,7 @@ test("refused events stay with their reason until they are mended or dropped", a
   expect(await screen.findByText(/non puoi chiudere il primo tempo/)).toBeOnTheScreen();
   await tap("Scarta");
   await untilAllIsSent();
-  expect((await game.readSheet()).events.slice(3)).toMatchObject([
+  expect((await game.readRecord()).events.slice(3)).toMatchObject([
     { type: "substitution", playerOutId: Neri, playerId: Verdi },
     { type: "periodStart", period: 2 },
   ]);
@@ -212,12 +212,12 @@ test("with no signal a line-up starts from the last one, and a misspelt player i
   await tap("Salva le distinte");
   await phone.setSignal("good");
 
-  await waitFor(async () => expect(await game.readSheet()).toBeDefined());
+  await waitFor(async () => expect(await game.readRecord()).toBeDefined());
   const players = [
     { playerId: Neri, shirtNumber: 1, starter: true },
     { playerId: Rossi, shirtNumber: 14, starter: false },
   ];
-  expect(await game.readSheet()).toMatchObject({
+  expect(await game.readRecord()).toMatchObject({
     lineups: { home: { coach: "Mister Blu", players }, away: null },
     referee: "Gialli di Lodi",
   });
@@ -278,7 +278,7 @@ describe("a refused form keeps what was typed", () => {
     await type("Minuti di Rossi", "");
     await tap("Salva i minuti");
     await waitFor(async () => {
-      expect((await game.readSheet()).minutesOverrides).toEqual({ [game.players.Neri]: 35 });
+      expect((await game.readRecord()).minutesOverrides).toEqual({ [game.players.Neri]: 35 });
     });
   });
 

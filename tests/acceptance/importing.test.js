@@ -11,7 +11,7 @@ async function pickCalendar(lines, size = 100) {
   await aLeague(editor, { name: "Girone Z", teamNames: [CLUB] });
   const text = ["Giornata;Data;Casa;Ospite", ...lines].join("\n");
   const file = { name: "calendario.csv", size, readBase64: async () => btoa(text) };
-  await aPhone({ user: editor, services: { sheetPicker: { pick: async () => file } } });
+  await aPhone({ user: editor, services: { spreadsheetPicker: { pick: async () => file } } });
 
   await openDesk("Competizioni", "Girone Z");
   await tap("Importa il calendario");

@@ -22,7 +22,7 @@ async function openRatingsForm() {
 async function saveAndReadRatings() {
   await tap("Salva le pagelle");
   await screen.findByText("Pagelle salvate.");
-  return (await backend.read(`matchSheets/${matchId}`)).ratings;
+  return (await backend.read(`matchRecords/${matchId}`)).ratings;
 }
 
 test("one tap a player rates both teams in order", async () => {
@@ -71,7 +71,7 @@ test("a final whistle that is still on the phone is sent before the ratings", as
   await phone.setSignal("good");
   await tap("Salva le pagelle");
   await screen.findByText("Pagelle salvate.");
-  expect((await game.readSheet()).ratings).toEqual({ [game.players.Rossi]: 7 });
+  expect((await game.readRecord()).ratings).toEqual({ [game.players.Rossi]: 7 });
 });
 
 test("a rating for a player who turns out unused is refused, and the others are kept", async () => {

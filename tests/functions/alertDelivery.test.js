@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from "../../functions/domain/time.js";
 import { FOLLOWS_PER_PAGE } from "../../functions/features/alerts/audience.js";
 import { resumeAlerts } from "../../functions/features/alerts/sendAlerts.js";
-import { takeTurn } from "../../functions/features/alerts/turns.js";
+import { acquireLease } from "../../functions/features/alerts/lease.js";
 import { aMatchDay } from "../support/alerts.js";
 import { attachPhone } from "../support/follows.js";
 import { anEvent } from "../support/league.js";
@@ -85,7 +85,7 @@ test("a goal that is undone while its alert leaves is taken back afterwards", as
 
 test("the work of a function that died is taken over", async () => {
   const fan = await day.aFan(["team", day.Aurora]);
-  await takeTurn(day.server.context, day.matchId);
+  await acquireLease(day.server.context, day.matchId);
 
   day.server.letTimePass(3 * MINUTE);
   await resumeAlerts(day.server.context);

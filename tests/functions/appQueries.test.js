@@ -18,7 +18,7 @@ const SHAPES = {
     [DAY, "previous"],
   ],
   columnPlayersSource: [[["riva"]]],
-  outermostSeasonSource: [["asc"], ["desc"]],
+  firstOrLastSeasonSource: [["asc"], ["desc"]],
   editorMatchesSource: MATCH_LISTS.flatMap((list) =>
     [null, "aurora"].map((teamId) => ["me", { list, day: DAY, teamId }]),
   ),

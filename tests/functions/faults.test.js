@@ -5,7 +5,7 @@ import { createRandom } from "../../dev/demo/random.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { refreshStaleSummaries } from "../../functions/features/matches/summaries.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
-import { mendDifferences } from "../../scripts/recount/mendDifferences.js";
+import { repairDifferences } from "../../scripts/recount/repairDifferences.js";
 import { aLeague, aLineup, anEvent, aPlayer, randomId, send } from "../support/league.js";
 import { runScript } from "../support/scripts.js";
 import { aServer } from "../support/server.js";
@@ -122,7 +122,7 @@ describe("the recount", () => {
     expect(code).toBe(1);
   });
 
-  test("mends the database to what it was", async () => {
+  test("repairs the database to what it was", async () => {
     const { server, intact } = await aDamagedDatabase();
 
     await runScript(server, "recount", "--mend");
@@ -137,16 +137,16 @@ describe("the recount", () => {
     const { server, league, intact } = await aPlayedMatch();
     await damage(server.db.doc(`ledgers/${league.id}`));
 
-    await mendDifferences(server.db, await findDifferences(server.db));
+    await repairDifferences(server.db, await findDifferences(server.db));
 
     expect(await server.dump()).toEqual(intact);
   });
 
   test("stops at a played match whose events are lost", async () => {
     const { server, matchId } = await aPlayedMatch();
-    await server.db.doc(`matchSheets/${matchId}`).delete();
+    await server.db.doc(`matchRecords/${matchId}`).delete();
 
-    await expect(findDifferences(server.db)).rejects.toThrow(`matchSheets/${matchId} is lost.`);
+    await expect(findDifferences(server.db)).rejects.toThrow(`matchRecords/${matchId} is lost.`);
   });
 
   test("does not call an empty project right", async () => {

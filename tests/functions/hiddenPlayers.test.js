@@ -62,7 +62,7 @@ test("replies to a colleague give a hidden player's initials only", async () => 
   await owner.call("newsroom.assignMatch", { matchId, assignees: { ownerId: colleague.id } });
   await setHidden(true);
   const calls = {
-    "matches.getSheet": { matchId },
+    "matches.getRecord": { matchId },
     "reports.getRatings": { matchId },
     "stats.getBoxScore": { matchId },
     "stats.getPlayerProfile": { playerId },
@@ -133,7 +133,7 @@ describe("a hidden player who is entered again has initials only", () => {
   test("when the roster of his club's next side is imported", async () => {
     const under16 = await aLeague(owner, { category: "u16", teamNames: [] });
 
-    await owner.call("imports.importSheet", {
+    await owner.call("imports.importSpreadsheet", {
       competitionId: under16.id,
       kind: "roster",
       source: { text: "Squadra;Cognome;Nome\nAurora;Angiolillo;Tancredi" },

@@ -18,7 +18,7 @@ beforeEach(async () => {
   league = await aLeague(editor, { teamNames: ["Aurora"] });
 });
 
-function aSheet(kind, lines, answers = {}) {
+function pasted(kind, lines, answers = {}) {
   return {
     competitionId: league.id,
     kind,
@@ -27,8 +27,8 @@ function aSheet(kind, lines, answers = {}) {
   };
 }
 
-const preview = (...sheet) => editor.call("imports.previewSheet", aSheet(...sheet));
-const save = (...sheet) => editor.call("imports.importSheet", aSheet(...sheet));
+const preview = (...args) => editor.call("imports.previewSpreadsheet", pasted(...args));
+const save = (...args) => editor.call("imports.importSpreadsheet", pasted(...args));
 const stored = async (collection) =>
   (await server.db.collection(collection).get()).docs.map((snapshot) => snapshot.data());
 
@@ -167,7 +167,7 @@ describe("a club whose name is near another's", () => {
     expect(await stored("teams")).toHaveLength(3);
   });
 
-  test("is asked about when the typo is within the sheet", async () => {
+  test("is asked about when the typo is within the spreadsheet", async () => {
     const { questions } = await preview("calendar", [TO_PLAY, "3;11/10/2026;;Colemiele;Aurora;"]);
 
     expect(questions).toMatchObject([{ name: "Colemiele", answer: null }]);
@@ -254,7 +254,7 @@ describe("a player who is stored in another team", () => {
     expect(await teamNames()).toEqual(["Aurora"]);
   });
 
-  test("is not asked about when the sheet lists him there too", async () => {
+  test("is not asked about when the spreadsheet lists him there too", async () => {
     const { questions } = await preview("roster", [...lines, "Aurora;Rossi;Mario;2008;"]);
 
     expect(questions).toEqual([]);
@@ -287,7 +287,7 @@ describe("a player of the club's younger side", () => {
   });
 });
 
-describe.each(["imports.previewSheet", "imports.importSheet"])("%s", (action) => {
+describe.each(["imports.previewSpreadsheet", "imports.importSpreadsheet"])("%s", (action) => {
   test.each([
     ["a stranger", async () => server.stranger, "unauthenticated"],
     ["a reader", () => server.aReader(), "permission-denied"],
@@ -295,6 +295,6 @@ describe.each(["imports.previewSheet", "imports.importSheet"])("%s", (action) =>
   ])("is refused to %s", async (_, aCaller, code) => {
     const caller = await aCaller();
 
-    await expect(caller.call(action, aSheet("calendar", [PLAYED]))).rejects.toMatchObject({ code });
+    await expect(caller.call(action, pasted("calendar", [PLAYED]))).rejects.toMatchObject({ code });
   });
 });

@@ -5,7 +5,7 @@ const server = aServer();
 let editor, rossi, firstMatchId, awayMatchId, nextMatchId;
 
 async function lastLineupsOf(matchId) {
-  return (await editor.call("matches.getSheet", { matchId })).lastLineups;
+  return (await editor.call("matches.getRecord", { matchId })).lastLineups;
 }
 
 beforeAll(async () => {

@@ -174,7 +174,7 @@ test.each([
 
 describe.each([
   ["matches.applyCommands", { commands: [{ id: "kickoff", ...START }] }],
-  ["matches.getSheet", {}],
+  ["matches.getRecord", {}],
 ])("%s", (action, input) => {
   async function aFormerEditor() {
     await setRole(server.context, editor.id, "reader");

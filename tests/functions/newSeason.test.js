@@ -154,7 +154,7 @@ describe("youth squads that move up", () => {
     const under14 = await aYouthLeague("u14");
     const { id: competitionId } = await startSeason(under14);
     const source = { text: "Squadra;Cognome\nAurora;Nuovi" };
-    await editor.call("imports.importSheet", { competitionId, kind: "roster", source });
+    await editor.call("imports.importSpreadsheet", { competitionId, kind: "roster", source });
 
     await moveUp(under14);
 

@@ -13,7 +13,7 @@ beforeEach(async () => {
 const rate = (user, ratings) => user.call("reports.saveRatings", { matchId, ratings });
 
 async function storedRatings() {
-  return (await server.read(`matchSheets/${matchId}`)).ratings;
+  return (await server.read(`matchRecords/${matchId}`)).ratings;
 }
 
 test("a subscriber gets everyone who played, rated or not", async () => {

@@ -1,4 +1,4 @@
-import { receiptRef } from "../../functions/features/billing/records.js";
+import { receiptRef } from "../../functions/features/billing/references.js";
 import { tombstoneRef } from "../../functions/lib/tombstones.js";
 import { hasAccess, shopper } from "../support/billing.js";
 import { aServer } from "../support/server.js";

@@ -25,7 +25,7 @@ const SERVER_ONLY = [
   "coverages",
   "guestPasses",
   "ledgers",
-  "matchSheets",
+  "matchRecords",
   "mediaOrders",
   "mediaOriginals",
   "mediaUploads",

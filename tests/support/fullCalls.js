@@ -82,7 +82,7 @@ export async function fullCallsOf(editor) {
     "newsroom.saveCompetition": () => aForm(competition),
     "newsroom.savePlayer": () => aForm(player),
     "columns.publish": () => aForm(gem),
-    "imports.importSheet": () => ({ competitionId, kind: "calendar", source, answers: {} }),
+    "imports.importSpreadsheet": () => ({ competitionId, kind: "calendar", source, answers: {} }),
     "stats.getLeaderboard": () => ({ competitionId, ...filters }),
   });
 }

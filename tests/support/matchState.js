@@ -6,7 +6,7 @@ import {
 import { applyCommand } from "../../functions/domain/match/applyCommand.js";
 import { commandSchema, playerIdsNamedBy } from "../../functions/domain/match/commandSchema.js";
 import { matchWith, newMatch } from "../../functions/domain/match/fixture.js";
-import { EMPTY_SHEET } from "../../functions/domain/match/sheet.js";
+import { EMPTY_RECORD } from "../../functions/domain/match/matchRecord.js";
 import { parseInput } from "../../functions/domain/schema.js";
 import { DAY, kickoffOf, MINUTE } from "../../functions/domain/time.js";
 import { randomId } from "./league.js";
@@ -34,7 +34,7 @@ export function play(state, ...commands) {
   }, state);
 }
 
-/** The `{ match, sheet }` of "aurora" at home to "borgo". */
+/** The `{ match, record }` of "aurora" at home to "borgo". */
 export function aScheduledMatch(competitionFields = {}) {
   const teams = [
     { id: "aurora", name: "Aurora", crestUrl: null },
@@ -62,7 +62,7 @@ export function aScheduledMatch(competitionFields = {}) {
   };
   return {
     match: matchWith(newMatch("match", competition), fixture, competition),
-    sheet: EMPTY_SHEET,
+    record: EMPTY_RECORD,
   };
 }
 

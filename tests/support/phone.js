@@ -8,7 +8,7 @@ import { LOOPBACK, standInsUrlOf, TEST_SUITE } from "../../dev/emulators/suites.
 import { createFakeBilling } from "../../dev/fakeBilling.js";
 import { createFakePush } from "../../dev/fakePush.js";
 import { phoneServices } from "../../src/services/phoneServices.js";
-import { anAntenna } from "./antenna.js";
+import { aProxy } from "./proxy.js";
 import { randomId } from "./league.js";
 import { aStorage } from "./storage.js";
 
@@ -31,7 +31,7 @@ afterEach(async () => {
  * unless a test says otherwise through `phone.services.dialogs.confirm`.
  */
 export async function aPhone({ user, link, services: replacements } = {}) {
-  const antenna = await anAntenna(TEST_SUITE.ports);
+  const proxy = await aProxy(TEST_SUITE.ports);
   const storage = aStorage();
   const dialogs = { confirm: jest.fn(async () => true), shareText: jest.fn(async () => {}) };
   const appName = randomId();
@@ -39,12 +39,12 @@ export async function aPhone({ user, link, services: replacements } = {}) {
   let view = null;
 
   function createServices() {
-    const connection = { projectId: TEST_SUITE.projectId, host: LOOPBACK, ports: antenna.ports };
+    const connection = { projectId: TEST_SUITE.projectId, host: LOOPBACK, ports: proxy.ports };
     return {
       ...phoneServices,
       storage,
       dialogs,
-      network: antenna.network,
+      network: proxy.network,
       firebase: createEmulatedFirebase({ ...connection, persistence, appName, firestoreSettings }),
       billing: createFakeBilling({ url: `${STAND_INS_URL}/store`, storage }),
       push: createFakePush({ url: `${STAND_INS_URL}/push`, storage }),
@@ -56,7 +56,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
   const phone = {
     storage,
     services: null,
-    setSignal: (signal) => act(async () => antenna.setSignal(signal)),
+    setSignal: (signal) => act(async () => proxy.setSignal(signal)),
 
     async openApp(start = {}) {
       phone.services = createServices();
@@ -71,7 +71,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
       if (!view) return;
       view.unmount();
       view = null;
-      await antenna.endApp(() => deleteApp(phone.services.firebase.auth.app));
+      await proxy.endApp(() => deleteApp(phone.services.firebase.auth.app));
     },
 
     async restartApp(start) {
@@ -81,7 +81,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
 
     async throwAway() {
       await phone.killApp();
-      antenna.close();
+      proxy.close();
     },
   };
 

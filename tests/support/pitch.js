@@ -40,7 +40,7 @@ export async function aGameToday({ lastNames = [], ...competition } = {}) {
     matchId,
     send: (...commands) => send(editor, matchId, ...commands),
     readMatch: () => backend.read(`matches/${matchId}`),
-    readSheet: () => backend.read(`matchSheets/${matchId}`),
+    readRecord: () => backend.read(`matchRecords/${matchId}`),
   };
   games.push(game);
   return game;

@@ -28,7 +28,7 @@ function goalSentence({ type, minute, playerName }, effect, finish) {
 }
 
 /** A `{ minute, sentence }` for each goal, missed penalty and sending-off, with the running score. */
-export function momentsOf({ match, sheet }) {
+export function momentsOf({ match, record }) {
   const score = { home: 0, away: 0 };
 
   function sentenceOf(event) {
@@ -43,11 +43,11 @@ export function momentsOf({ match, sheet }) {
     const side = sideOf(match, scoringTeamId(event, match));
     score[side] += 1;
     const effect = effectOf(teamOn(match, side), score[side], score[otherSide(side)]);
-    const finish = FINISHES[(sheet.events.length + score.home + score.away) % FINISHES.length];
+    const finish = FINISHES[(record.events.length + score.home + score.away) % FINISHES.length];
     return `${goalSentence(event, effect, finish)}: ${score.home}-${score.away}.`;
   }
 
-  return timelineOf(sheet)
+  return timelineOf(record)
     .map((event) => ({ minute: event.minute, sentence: sentenceOf(event) }))
     .filter(({ sentence }) => sentence !== null);
 }

@@ -13,7 +13,7 @@ const WINNING_IDEAS = [
   "ha tenuto i reparti stretti in trenta metri, senza concedere spazio tra le linee",
 ];
 
-function angleOfDraw({ match, sheet }, random) {
+function angleOfDraw({ match, record }, random) {
   const { homeTeam, awayTeam, homeScore } = match;
   const names = `${homeTeam.shortName} e ${awayTeam.shortName}`;
   const titles =
@@ -23,11 +23,11 @@ function angleOfDraw({ match, sheet }, random) {
   return {
     title: random.pick(titles),
     lead: `finisce ${homeScore}-${homeScore} tra ${names}, e nessuna delle due può dirsi derubata.`,
-    key: `Le squadre di ${sheet.lineups.home.coach} e ${sheet.lineups.away.coach} si sono schierate a specchio, e la gara si è decisa nei duelli: tanti vinti da una parte quanti dall'altra.`,
+    key: `Le squadre di ${record.lineups.home.coach} e ${record.lineups.away.coach} si sono schierate a specchio, e la gara si è decisa nei duelli: tanti vinti da una parte quanti dall'altra.`,
   };
 }
 
-function angleOfWin({ match, sheet }, random) {
+function angleOfWin({ match, record }, random) {
   const side = match.homeScore > match.awayScore ? "home" : "away";
   const [winner, loser] = [teamOn(match, side), teamOn(match, otherSide(side))];
   const [fewer, more] = [match.homeScore, match.awayScore].sort((first, second) => first - second);
@@ -42,19 +42,19 @@ function angleOfWin({ match, sheet }, random) {
   return {
     title: random.pick(titles),
     lead: `${theTeam(winner)} batte ${more}-${fewer} ${theTeam(loser)} e si prende tre punti che pesano.`,
-    key: `La squadra di ${sheet.lineups[side].coach} ${random.pick(WINNING_IDEAS)}. ${sheet.lineups[otherSide(side)].coach} non ha trovato la contromossa in tempo.`,
+    key: `La squadra di ${record.lineups[side].coach} ${random.pick(WINNING_IDEAS)}. ${record.lineups[otherSide(side)].coach} non ha trovato la contromossa in tempo.`,
   };
 }
 
 /** A report's fields. Scores, names and minutes are the match's own; the colour is invented. */
 export function writeReport(state, random) {
-  const { match, sheet } = state;
+  const { match, record } = state;
   const angle = (match.homeScore === match.awayScore ? angleOfDraw : angleOfWin)(state, random);
   const moments = momentsOf(state);
   const sentences = moments.map(({ sentence }) => sentence);
   const firstHalfCount = moments.filter(({ minute }) => minute <= halfLengthOf(match)).length;
   const [best] = bestFirst(performancesOf(state));
-  const bookings = sheet.events.filter(({ type }) => type === "yellow").length;
+  const bookings = record.events.filter(({ type }) => type === "yellow").length;
 
   const body = textOf(
     [
@@ -81,7 +81,7 @@ export function writeReport(state, random) {
         "I portieri fanno buona guardia, e il risultato non cambia più.",
     ],
     [
-      `Al triplice fischio di ${sheet.referee} gli applausi più convinti sono per ${best.name}, il migliore in campo.`,
+      `Al triplice fischio di ${record.referee} gli applausi più convinti sono per ${best.name}, il migliore in campo.`,
     ],
   );
   const discipline =

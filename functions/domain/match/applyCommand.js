@@ -11,7 +11,7 @@ import {
   reschedule,
   takeBack,
 } from "./resultCommands.js";
-import { recount, withSheet } from "./sheet.js";
+import { recomputeMatch, withRecord } from "./matchRecord.js";
 import {
   endFirstHalf,
   finish,
@@ -48,23 +48,26 @@ const COMMANDS = {
 };
 
 /**
- * The `{ match, sheet }` that follows from a command which `commandSchema` has parsed, or a
+ * The `{ match, record }` that follows from a command which `commandSchema` has parsed, or a
  * Refusal. The server, the Console and the demo data all move a match through here. A command that
  * was handled before gives back the same state. `people` has a summary of each player whom the
- * sheet does not know yet.
+ * record does not know yet.
  */
 export function applyCommand(state, command, { editorId, now, people = {} }) {
-  if (state.sheet.handledIds.includes(command.id)) return state;
+  if (state.record.handledIds.includes(command.id)) return state;
 
-  const knownPeople = { ...state.sheet.people, ...people };
+  const knownPeople = { ...state.record.people, ...people };
   if (playerIdsNamedBy(command).some((playerId) => !knownPeople[playerId])) {
     throw notFound("Uno dei giocatori indicati non esiste più.");
   }
   // A phone whose clock runs ahead must not start a period in the future.
   const at = Math.min(command.at ?? now, now);
   const stampedCommand = { ...command, at, editorId, receivedAt: now };
-  const changed = COMMANDS[command.type](withSheet(state, { people: knownPeople }), stampedCommand);
+  const changed = COMMANDS[command.type](
+    withRecord(state, { people: knownPeople }),
+    stampedCommand,
+  );
 
-  const handledIds = [...changed.sheet.handledIds, command.id].slice(-REMEMBERED_COMMANDS);
-  return recount(withSheet(changed, { handledIds }));
+  const handledIds = [...changed.record.handledIds, command.id].slice(-REMEMBERED_COMMANDS);
+  return recomputeMatch(withRecord(changed, { handledIds }));
 }

@@ -37,10 +37,10 @@ test("after any run of events, undos and edits, the score equals its goal events
   });
 
   const property = fc.property(runsOf(event), (commands) => {
-    const { match, sheet } = playWhatIsAllowed(aLiveMatch(), commands);
+    const { match, record } = playWhatIsAllowed(aLiveMatch(), commands);
 
     const count = (...kinds) =>
-      sheet.events.filter(({ teamId, type }) => kinds.includes(`${teamId} ${type}`)).length;
+      record.events.filter(({ teamId, type }) => kinds.includes(`${teamId} ${type}`)).length;
     expect(match.homeScore).toBe(count("aurora goal", "aurora penaltyGoal", "borgo ownGoal"));
     expect(match.awayScore).toBe(count("borgo goal", "borgo penaltyGoal", "aurora ownGoal"));
   });

@@ -1,6 +1,6 @@
 import { MINUTE } from "../time.js";
 
-export const MOST_ADDED_TIME = 45;
+export const MAX_ADDED_TIME = 45;
 
 export function halfLengthOf(match) {
   return match.competition.matchLength / 2;
@@ -20,7 +20,7 @@ export function minuteAt(match, instant) {
   const running = minutesBeforePeriod(match, period) + Math.floor(elapsed / MINUTE) + 1;
   const periodEnd = period * halfLengthOf(match);
   const minute = match.status === "halftime" ? periodEnd : Math.min(running, periodEnd);
-  return { minute, addedTime: Math.min(Math.max(0, running - periodEnd), MOST_ADDED_TIME) };
+  return { minute, addedTime: Math.min(Math.max(0, running - periodEnd), MAX_ADDED_TIME) };
 }
 
 /** "23'", "45+2'", or "" when the minute is unknown. */

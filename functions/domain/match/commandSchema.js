@@ -1,17 +1,17 @@
 import { hasNoRepeats, idSchema, optionalText, wholeNumber, z } from "../schema.js";
-import { MOST_ADDED_TIME } from "./clock.js";
+import { MAX_ADDED_TIME } from "./clock.js";
 import { GOAL_TYPES, PLAY_TYPES } from "./events.js";
 import { daySchema, timeSchema } from "./fixture.js";
 import { SIDES } from "./sides.js";
 
-const MOST_GOALS = 50;
-export const MOST_STARTERS = 11;
-const MOST_LISTED_PLAYERS = 30;
+const MAX_GOALS = 50;
+export const MAX_STARTERS = 11;
+const MAX_LISTED_PLAYERS = 30;
 
 const optionalId = idSchema.nullable().default(null);
 
 const minuteSchema = wholeNumber("Minuto", 0, 130);
-export const scoreSchema = wholeNumber("Gol", 0, MOST_GOALS);
+export const scoreSchema = wholeNumber("Gol", 0, MAX_GOALS);
 export const minutesPlayedSchema = wholeNumber("Minuti giocati", 0, 120);
 
 export const eventSchema = z
@@ -19,7 +19,7 @@ export const eventSchema = z
     type: z.enum(PLAY_TYPES, "Tipo di evento non riconosciuto."),
     teamId: z.string("Scegli la squadra.").pipe(idSchema),
     minute: minuteSchema.nullable().default(null),
-    addedTime: wholeNumber("Recupero", 0, MOST_ADDED_TIME)
+    addedTime: wholeNumber("Recupero", 0, MAX_ADDED_TIME)
       .nullish()
       .transform((addedTime) => addedTime ?? 0),
     playerId: optionalId,
@@ -47,7 +47,7 @@ export const lineupSchema = z.object({
   coach: optionalText("Allenatore", 80),
   players: z
     .array(listedPlayerSchema)
-    .max(MOST_LISTED_PLAYERS, `Una distinta ha al massimo ${MOST_LISTED_PLAYERS} giocatori.`)
+    .max(MAX_LISTED_PLAYERS, `Una distinta ha al massimo ${MAX_LISTED_PLAYERS} giocatori.`)
     .refine(
       (players) => hasNoRepeats(players.map(({ playerId }) => playerId)),
       "Un giocatore compare due volte in distinta.",
@@ -57,8 +57,8 @@ export const lineupSchema = z.object({
       "Due giocatori hanno lo stesso numero di maglia.",
     )
     .refine(
-      (players) => players.filter(({ starter }) => starter).length <= MOST_STARTERS,
-      `I titolari sono al massimo ${MOST_STARTERS}.`,
+      (players) => players.filter(({ starter }) => starter).length <= MAX_STARTERS,
+      `I titolari sono al massimo ${MAX_STARTERS}.`,
     ),
 });
 
@@ -74,7 +74,7 @@ export const awardSchema = z
 
 const scorersSchema = z
   .array(z.object({ type: z.enum(GOAL_TYPES).default("goal"), playerId: optionalId }))
-  .max(MOST_GOALS, "Troppi marcatori.");
+  .max(MAX_GOALS, "Troppi marcatori.");
 
 // `id` is made by the phone, and `at` is the instant of the tap.
 function command(type, fields = {}) {

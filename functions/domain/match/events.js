@@ -66,18 +66,18 @@ export function inMatchOrder(events) {
   );
 }
 
-/** A sheet's events in match order, with players' names, and each second yellow marked. */
-export function timelineOf(sheet) {
+/** A record's events in match order, with players' names, and each second yellow marked. */
+export function timelineOf(record) {
   const bookedIds = new Set();
-  return inMatchOrder(sheet.events).map((event) => {
+  return inMatchOrder(record.events).map((event) => {
     const isNamedYellow = event.type === "yellow" && event.playerId !== null;
     const secondYellow = isNamedYellow && bookedIds.has(event.playerId);
     if (isNamedYellow) bookedIds.add(event.playerId);
     // A spread is ten times slower here in Node, and each command runs this several times.
     return Object.assign({}, event, {
       secondYellow,
-      playerName: sheet.people[event.playerId]?.name ?? null,
-      playerOutName: sheet.people[event.playerOutId]?.name ?? null,
+      playerName: record.people[event.playerId]?.name ?? null,
+      playerOutName: record.people[event.playerOutId]?.name ?? null,
     });
   });
 }
@@ -88,6 +88,6 @@ export function isSendingOff(event) {
 }
 
 /** Substitutions belong to the box score, which subscribers pay for. */
-export function publicTimelineOf(sheet) {
-  return timelineOf(sheet).filter((event) => event.type !== "substitution");
+export function publicTimelineOf(record) {
+  return timelineOf(record).filter((event) => event.type !== "substitution");
 }

@@ -8,14 +8,14 @@ const scoreOf = ({ match }) => `${match.homeScore}–${match.awayScore}`;
 const aChange = () => anEvent("substitution", "aurora", { playerOutId: "neri", playerId: "riva" });
 
 test("45+2' sorts before the end of the half, and that before 46'", () => {
-  const { sheet } = aLiveMatch(
+  const { record } = aLiveMatch(
     { type: "endFirstHalf" },
     { type: "startSecondHalf" },
     anEvent("yellow", "borgo", { minute: 46 }),
     anEvent("goal", "aurora", { minute: 45, addedTime: 2 }),
   );
 
-  expect(timelineOf(sheet).map(({ type }) => type)).toEqual([
+  expect(timelineOf(record).map(({ type }) => type)).toEqual([
     "periodStart",
     "goal",
     "periodEnd",
@@ -60,11 +60,11 @@ test("undoing an own goal takes it from the opponent", () => {
 });
 
 test("an own goal is never the player's goal", () => {
-  const { sheet } = aLiveMatch(
+  const { record } = aLiveMatch(
     ...["goal", "goal", "ownGoal"].map((type) => anEvent(type, "aurora", { playerId: "riva" })),
   );
 
-  expect(sheet.events.filter(isPlayerGoal)).toHaveLength(2);
+  expect(record.events.filter(isPlayerGoal)).toHaveLength(2);
 });
 
 test("a goal sent twice counts once", () => {
@@ -96,11 +96,11 @@ test("an undo that overtakes its goal keeps that goal out", () => {
 test("one undo removes both halves of a substitution", () => {
   const change = aChange();
 
-  expect(aLiveMatch(change, undo(change)).sheet.playerIds).toEqual([]);
+  expect(aLiveMatch(change, undo(change)).record.playerIds).toEqual([]);
 });
 
 test("a substitution is not in the public timeline", () => {
-  expect(publicTimelineOf(aLiveMatch(aChange()).sheet).map(({ type }) => type)).toEqual([
+  expect(publicTimelineOf(aLiveMatch(aChange()).record).map(({ type }) => type)).toEqual([
     "periodStart",
   ]);
 });

@@ -1,21 +1,21 @@
 import { invalidInput } from "../refusal.js";
 import { appearancesOf } from "./pitch.js";
-import { withSheet } from "./sheet.js";
+import { withRecord } from "./matchRecord.js";
 import { otherSide } from "./sides.js";
 import { requireStatus } from "./status.js";
 
 export function setLineup(state, { side, lineup }) {
-  const { lineups, people } = state.sheet;
+  const { lineups, people } = state.record;
   const opponentIds = (lineups[otherSide(side)]?.players ?? []).map(({ playerId }) => playerId);
   const onBothSides = lineup.players.find(({ playerId }) => opponentIds.includes(playerId));
   if (onBothSides) {
     throw invalidInput(`${people[onBothSides.playerId].name} è già nella distinta avversaria.`);
   }
-  return withSheet(state, { lineups: { ...lineups, [side]: lineup } });
+  return withRecord(state, { lineups: { ...lineups, [side]: lineup } });
 }
 
 export function setReferee(state, { referee }) {
-  return withSheet(state, { referee });
+  return withRecord(state, { referee });
 }
 
 /** Null minutes give the player back the minutes that the events work out to. */
@@ -24,7 +24,7 @@ export function overrideMinutes(state, { playerId, minutes }) {
   if (!appearancesOf(state).some((appearance) => appearance.playerId === playerId)) {
     throw invalidInput("Il giocatore non è sceso in campo in questa partita.", "playerId");
   }
-  const minutesOverrides = { ...state.sheet.minutesOverrides, [playerId]: minutes };
+  const minutesOverrides = { ...state.record.minutesOverrides, [playerId]: minutes };
   if (minutes === null) delete minutesOverrides[playerId];
-  return withSheet(state, { minutesOverrides });
+  return withRecord(state, { minutesOverrides });
 }

@@ -34,10 +34,10 @@ function playedLengthOf(match) {
  * Follows a side's line-up through the events. Gives who is `onPitch` and who was `sentOff` at the
  * end, and each listed player's `spells` as `{ from, to }`. Refuses an impossible substitution.
  */
-export function followLineup({ match, sheet }, side) {
+export function replayLineup({ match, record }, side) {
   const matchLength = playedLengthOf(match);
-  const events = timelineOf(sheet).filter(({ teamId }) => teamId === teamIdOn(match, side));
-  const listed = sheet.lineups[side]?.players ?? [];
+  const events = timelineOf(record).filter(({ teamId }) => teamId === teamIdOn(match, side));
+  const listed = record.lineups[side]?.players ?? [];
   const players = listed.length > 0 ? listed : playersImpliedBy(events);
   const pitch = {
     spells: new Map(players.map(({ playerId }) => [playerId, []])),
@@ -78,9 +78,9 @@ function startersFirst(first, second) {
 }
 
 function appearancesOn(state, side) {
-  const { match, sheet } = state;
-  const { spells } = followLineup(state, side);
-  return (sheet.lineups[side]?.players ?? [])
+  const { match, record } = state;
+  const { spells } = replayLineup(state, side);
+  return (record.lineups[side]?.players ?? [])
     .filter(({ playerId }) => spells.get(playerId).length > 0)
     .sort(startersFirst)
     .map(({ playerId, shirtNumber, starter }) => {
@@ -90,12 +90,12 @@ function appearancesOn(state, side) {
         matchId: match.id,
         teamId: teamIdOn(match, side),
         playerId,
-        name: sheet.people[playerId].name,
+        name: record.people[playerId].name,
         shirtNumber,
         starter,
         computedMinutes,
-        minutesPlayed: sheet.minutesOverrides[playerId] ?? computedMinutes,
-        rating: sheet.ratings[playerId] ?? null,
+        minutesPlayed: record.minutesOverrides[playerId] ?? computedMinutes,
+        rating: record.ratings[playerId] ?? null,
       };
     });
 }

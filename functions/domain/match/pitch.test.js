@@ -7,7 +7,7 @@ import {
   play,
 } from "../../../tests/support/matchState.js";
 import { appearancesOf } from "./pitch.js";
-import { withSheet } from "./sheet.js";
+import { withRecord } from "./matchRecord.js";
 
 const LINEUP = aLineup("home", ["neri", "sala"], ["riva", "testa"]);
 const change = (playerOutId, playerId, minute, addedTime) =>
@@ -146,7 +146,7 @@ describe("an editor's override", () => {
 });
 
 test("reopening a match keeps its ratings", () => {
-  const rated = withSheet(aFinishedMatch(LINEUP), { ratings: { neri: 7 } });
+  const rated = withRecord(aFinishedMatch(LINEUP), { ratings: { neri: 7 } });
 
   const corrected = play(rated, { type: "reopen" }, anEvent("goal", "aurora"), { type: "close" });
 

@@ -2,7 +2,7 @@ import { invalidInput, notPossibleNow } from "../refusal.js";
 import { versionAfter } from "../versioning.js";
 import { goalsOf, isGoal, newEvent } from "./events.js";
 import { kickoffFieldsOf, NOT_PLAYED } from "./fixture.js";
-import { withMatch, withSheet } from "./sheet.js";
+import { withMatch, withRecord } from "./matchRecord.js";
 import { otherSide, SIDES, teamIdOn, teamOn } from "./sides.js";
 import { requireOpenEvents, requireStatus, UNDER_WAY_STATUSES } from "./status.js";
 
@@ -10,10 +10,10 @@ const isUntimedGoal = (event) => isGoal(event) && event.minute === null;
 const saysWhoOrHow = (goal) => goal.playerId !== null || goal.type !== "goal";
 
 /** The goals with no minute that bring a side up to its score. What is known of them is kept. */
-function untimedGoalsFor(side, { match, sheet }, command) {
+function untimedGoalsFor(side, { match, record }, command) {
   const scoreField = `${side}Score`;
   const team = teamOn(match, side);
-  const stored = goalsOf(team.id, sheet.events, match);
+  const stored = goalsOf(team.id, record.events, match);
   const timedCount = stored.filter((goal) => !isUntimedGoal(goal)).length;
   const known = (command.scorers?.[side] ?? stored.filter(isUntimedGoal)).filter(saysWhoOrHow);
 
@@ -30,7 +30,7 @@ function untimedGoalsFor(side, { match, sheet }, command) {
 }
 
 export function recordResult(state, command) {
-  const { match, sheet } = state;
+  const { match, record } = state;
   requireStatus(match, ["scheduled", ...UNDER_WAY_STATUSES, "finished"], "inserire il risultato");
   if (match.awarded && match.awarded.statusBefore !== "finished") {
     throw notPossibleNow("La partita è stata decisa a tavolino: togli prima quella decisione.");
@@ -39,11 +39,11 @@ export function recordResult(state, command) {
   if (wasCoveredLive) requireOpenEvents(match);
 
   const events = [
-    ...sheet.events.filter((event) => !isUntimedGoal(event)),
+    ...record.events.filter((event) => !isUntimedGoal(event)),
     ...SIDES.flatMap((side) => untimedGoalsFor(side, state, command)),
   ];
   const { homeScore, awayScore } = command;
-  return withMatch(withSheet(state, { events }), { status: "finished", homeScore, awayScore });
+  return withMatch(withRecord(state, { events }), { status: "finished", homeScore, awayScore });
 }
 
 export function award(state, { awarded }) {
@@ -72,7 +72,10 @@ export function close(state) {
 }
 
 function cleared(state) {
-  return withMatch(withSheet(state, { events: [], minutesOverrides: {}, ratings: {} }), NOT_PLAYED);
+  return withMatch(
+    withRecord(state, { events: [], minutesOverrides: {}, ratings: {} }),
+    NOT_PLAYED,
+  );
 }
 
 export function takeBack(state) {

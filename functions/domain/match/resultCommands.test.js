@@ -13,22 +13,24 @@ const WITH_RIVA = { ...aResult(2, 1), scorers: { home: [{ playerId: "riva" }], a
 const aRecordedMatch = (...commands) => play(aScheduledMatch({ liveCovered: false }), ...commands);
 
 test("saving 2–1 stores status, score and three goals with no minute or scorer", () => {
-  const { match, sheet } = aRecordedMatch(aResult(2, 1));
+  const { match, record } = aRecordedMatch(aResult(2, 1));
 
   expect(match).toMatchObject({ status: "finished", homeScore: 2, awayScore: 1 });
-  expect(sheet.events).toMatchObject(Array(3).fill({ type: "goal", minute: null, playerId: null }));
+  expect(record.events).toMatchObject(
+    Array(3).fill({ type: "goal", minute: null, playerId: null }),
+  );
 });
 
 test("naming scorers fills in those goals", () => {
-  const { sheet } = aRecordedMatch(aResult(2, 1), WITH_RIVA);
+  const { record } = aRecordedMatch(aResult(2, 1), WITH_RIVA);
 
-  expect(sheet.events.map(({ playerId }) => playerId)).toEqual(["riva", null, null]);
+  expect(record.events.map(({ playerId }) => playerId)).toEqual(["riva", null, null]);
 });
 
 test("a corrected score keeps the scorers who were named", () => {
-  const { sheet } = aRecordedMatch(WITH_RIVA, aResult(1, 0));
+  const { record } = aRecordedMatch(WITH_RIVA, aResult(1, 0));
 
-  expect(sheet.events.map(({ playerId }) => playerId)).toEqual(["riva"]);
+  expect(record.events.map(({ playerId }) => playerId)).toEqual(["riva"]);
 });
 
 test("a score below the goals already told is refused", () => {
@@ -40,17 +42,17 @@ test("a score below the goals already told is refused", () => {
 test("an own goal among a side's scorers belongs to the other side's player", () => {
   const scorers = { home: [{ type: "ownGoal", playerId: "neri" }], away: [] };
 
-  const { match, sheet } = aRecordedMatch({ ...aResult(1, 0), scorers });
+  const { match, record } = aRecordedMatch({ ...aResult(1, 0), scorers });
 
   expect(match.homeScore).toBe(1);
-  expect(sheet.events).toMatchObject([{ teamId: "borgo", playerId: "neri" }]);
+  expect(record.events).toMatchObject([{ teamId: "borgo", playerId: "neri" }]);
 });
 
 test("a result for a match left live keeps its goals and adds the rest", () => {
-  const { match, sheet } = aLiveMatch(anEvent("goal", "aurora", { minute: 23 }), aResult(2, 0));
+  const { match, record } = aLiveMatch(anEvent("goal", "aurora", { minute: 23 }), aResult(2, 0));
 
   expect(match.status).toBe("finished");
-  expect(sheet.events.filter(isGoal).map(({ minute }) => minute)).toEqual([23, null]);
+  expect(record.events.filter(isGoal).map(({ minute }) => minute)).toEqual([23, null]);
 });
 
 test("a result does not overwrite a match that was covered to its end", () => {

@@ -73,10 +73,10 @@ test("a match suspended at half-time resumes at half-time", () => {
 });
 
 test("a suspended match that gets a new kick-off is cleared", () => {
-  const { match, sheet } = aLiveMatch(anEvent("goal", "aurora"), { type: "suspend" }, RESCHEDULE);
+  const { match, record } = aLiveMatch(anEvent("goal", "aurora"), { type: "suspend" }, RESCHEDULE);
 
   expect(match).toMatchObject({ day: "2026-11-25", homeScore: null, clock: null });
-  expect(sheet.events).toEqual([]);
+  expect(record.events).toEqual([]);
 });
 
 test("a postponed match keeps its matchday and becomes a recovery", () => {

@@ -3,7 +3,7 @@ import { MINUTE } from "../time.js";
 import { halfLengthOf, minutesBeforePeriod } from "./clock.js";
 import { isWhistle, newEvent } from "./events.js";
 import { NOT_PLAYED } from "./fixture.js";
-import { withEvent, withMatch, withSheet } from "./sheet.js";
+import { withEvent, withMatch, withRecord } from "./matchRecord.js";
 import { LIVE_STATUSES, requireStatus } from "./status.js";
 
 // A whistle keeps the clock that it replaced, so that undoing it can put that clock back.
@@ -71,7 +71,7 @@ export function suspend(state, command) {
 
 export function resume(state, { at }) {
   requireStatus(state.match, ["suspended"], "riprenderla");
-  if (lastWhistleOf(state.sheet).type === "periodEnd") {
+  if (lastWhistleOf(state.record).type === "periodEnd") {
     return withMatch(state, { status: "halftime" });
   }
   const { period, startedAt, stoppedAt } = state.match.clock;
@@ -79,11 +79,11 @@ export function resume(state, { at }) {
   return withMatch(state, { status: "live", clock });
 }
 
-function lastWhistleOf(sheet) {
-  return sheet.events.filter(isWhistle).at(-1);
+function lastWhistleOf(record) {
+  return record.events.filter(isWhistle).at(-1);
 }
 
-function matchBefore(whistle, { match, sheet }) {
+function matchBefore(whistle, { match, record }) {
   if (whistle.type === "final") {
     if (match.awarded) throw notPossibleNow("Togli prima il risultato a tavolino.");
     return { status: "live", reopened: false, clock: whistle.clockBefore };
@@ -92,16 +92,16 @@ function matchBefore(whistle, { match, sheet }) {
   if (whistle.type === "periodEnd") return { status: "live", clock: whistle.clockBefore };
   if (whistle.period === 2) return { status: "halftime", clock: whistle.clockBefore };
 
-  if (sheet.events.length > 1) {
+  if (record.events.length > 1) {
     throw notPossibleNow("Per annullare il calcio d'inizio togli prima gli altri eventi.");
   }
   return NOT_PLAYED;
 }
 
 export function undoWhistle(state, whistle) {
-  if (whistle !== lastWhistleOf(state.sheet)) {
+  if (whistle !== lastWhistleOf(state.record)) {
     throw notPossibleNow("Puoi annullare solo l'ultimo fischio dell'arbitro.");
   }
-  const events = state.sheet.events.filter((event) => event !== whistle);
-  return withMatch(withSheet(state, { events }), matchBefore(whistle, state));
+  const events = state.record.events.filter((event) => event !== whistle);
+  return withMatch(withRecord(state, { events }), matchBefore(whistle, state));
 }

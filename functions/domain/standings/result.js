@@ -23,11 +23,11 @@ export function resultFor(side, { homeScore, awayScore, bothLose }) {
 }
 
 /** A finished match's entry in its competition's ledger, or null. */
-export function ledgerEntryOf({ match, sheet }) {
+export function ledgerEntryOf({ match, record }) {
   const result = resultOf(match);
   if (!result) return null;
 
-  const goals = timelineOf(sheet)
+  const goals = timelineOf(record)
     .filter((event) => isPlayerGoal(event) && event.playerId !== null)
     .map(({ playerId, playerName, teamId, type }) => {
       return { playerId, name: playerName, teamId, isPenalty: type === "penaltyGoal" };

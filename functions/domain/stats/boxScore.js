@@ -12,9 +12,9 @@ function printedEventOf(event, match) {
   return { id, type, minute, addedTime, secondYellow, side, ...people };
 }
 
-function sideSheetOf(state, side) {
-  const { match, sheet } = state;
-  const events = timelineOf(sheet)
+function sideBoxScoreOf(state, side) {
+  const { match, record } = state;
+  const events = timelineOf(record)
     .filter((event) => event.teamId === teamIdOn(match, side))
     .map((event) => printedEventOf(event, match));
   const areMinutesSet = match.status === "finished" && match.homeScore !== null;
@@ -24,7 +24,7 @@ function sideSheetOf(state, side) {
     const appearance = appearances.find((candidate) => candidate.playerId === playerId);
     return {
       playerId,
-      name: sheet.people[playerId].name,
+      name: record.people[playerId].name,
       shirtNumber,
       starter,
       minutes: appearance?.minutesPlayed ?? null,
@@ -32,9 +32,9 @@ function sideSheetOf(state, side) {
     };
   }
 
-  const lines = (sheet.lineups[side]?.players ?? []).map(lineOf).sort(byShirtNumber);
+  const lines = (record.lineups[side]?.players ?? []).map(lineOf).sort(byShirtNumber);
   return {
-    coach: sheet.lineups[side]?.coach ?? null,
+    coach: record.lineups[side]?.coach ?? null,
     starters: lines.filter(({ starter }) => starter),
     bench: lines.filter(({ starter }) => !starter),
     substitutions: events.filter(({ type }) => type === "substitution"),
@@ -43,12 +43,12 @@ function sideSheetOf(state, side) {
 
 /** The Italian tabellino. A goal's `side` is the one that it counts for. */
 export function boxScoreOf(state) {
-  const events = timelineOf(state.sheet).map((event) => printedEventOf(event, state.match));
-  const [home, away] = SIDES.map((side) => sideSheetOf(state, side));
+  const events = timelineOf(state.record).map((event) => printedEventOf(event, state.match));
+  const [home, away] = SIDES.map((side) => sideBoxScoreOf(state, side));
   return {
     home,
     away,
-    referee: state.sheet.referee,
+    referee: state.record.referee,
     goals: events.filter(isGoal),
     missedPenalties: events.filter(({ type }) => type === "penaltyMiss"),
     cards: events.filter(({ type }) => CARD_TYPES.includes(type)),

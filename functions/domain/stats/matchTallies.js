@@ -50,11 +50,11 @@ function tallyWithoutAppearance(deeds, hasLineup) {
  * pitch, whatever result was awarded; a match awarded without being played gives none.
  */
 export function matchTalliesOf(state, side) {
-  const { match, sheet } = state;
+  const { match, record } = state;
   if (match.homeScore === null) return {};
 
   const isOfTeam = ({ teamId }) => teamId === teamIdOn(match, side);
-  const events = timelineOf(sheet).filter(isOfTeam);
+  const events = timelineOf(record).filter(isOfTeam);
   const appearances = appearancesOf(state).filter(isOfTeam);
   const namedIds = [...appearances, ...events].flatMap((item) => [item.playerId, item.playerOutId]);
 

@@ -1,7 +1,7 @@
 import { percentOf } from "./arithmetic.js";
 
 export const PEER_MINUTES = 270;
-const FEWEST_PEERS = 4;
+const MIN_PEERS = 4;
 
 const SHARED_METRICS = ["averageRating", "minutes", "winShare", "fairPlayShare"];
 const GOALKEEPER_METRICS = ["cleanSheetShare", ...SHARED_METRICS];
@@ -10,7 +10,7 @@ const OUTFIELD_METRICS = ["goalsPer90", ...SHARED_METRICS];
 /** The share of `others` that a value beats, from 0 to 100. A tie counts as half. */
 export function percentileOf(value, others) {
   const known = others.filter((other) => other !== null);
-  if (value === null || known.length < FEWEST_PEERS) return null;
+  if (value === null || known.length < MIN_PEERS) return null;
 
   const beaten = known.filter((other) => other < value).length;
   const tied = known.filter((other) => other === value).length;
@@ -20,7 +20,7 @@ export function percentileOf(value, others) {
 function obstacleTo(player, peers) {
   if (player?.position === null) return "unknownPosition";
   if (!player || player.figures.minutes < PEER_MINUTES) return "fewMinutes";
-  return peers.length < FEWEST_PEERS ? "fewPeers" : null;
+  return peers.length < MIN_PEERS ? "fewPeers" : null;
 }
 
 /**

@@ -25,18 +25,18 @@ export function teamMatchOf(match, side) {
 
 /** What one side did on the pitch in a finished match. A goal's minute may be null. */
 export function teamPerformanceOf(state, side) {
-  const { match, sheet } = state;
+  const { match, record } = state;
   const teamId = teamIdOn(match, side);
-  const goalMinutesOf = (id) => goalsOf(id, sheet.events, match).map(({ minute }) => minute);
+  const goalMinutesOf = (id) => goalsOf(id, record.events, match).map(({ minute }) => minute);
   const players = Object.entries(matchTalliesOf(state, side)).map(([playerId, tally]) => {
-    return { playerId, ...sheet.people[playerId], tally };
+    return { playerId, ...record.people[playerId], tally };
   });
   return {
     kickoff: match.kickoff,
     matchday: match.matchday,
     scoredAt: goalMinutesOf(teamId),
     concededAt: goalMinutesOf(teamIdOn(match, otherSide(side))),
-    ...cardsIn(timelineOf(sheet).filter((event) => event.teamId === teamId)),
+    ...cardsIn(timelineOf(record).filter((event) => event.teamId === teamId)),
     hasLineup: players.some(({ tally }) => tally.appearances === 1),
     players,
   };

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
-import { requireLivingUser } from "../../lib/guards.js";
+import { requireExistingUser } from "../../lib/guards.js";
 import { eraseAccount, moveAccount } from "./accountData.js";
 
 const passSchema = z.object({ guestId: idSchema, secret: idSchema });
@@ -16,7 +16,7 @@ function isGuest(request) {
  * were. The pass is that proof. It does not expire, so a move that was cut off can finish later.
  */
 export async function issueGuestPass({ db }, request) {
-  const guestId = await requireLivingUser({ db }, request);
+  const guestId = await requireExistingUser({ db }, request);
   if (!isGuest(request)) throw notAllowed("Questo account è già registrato.");
 
   const secret = randomUUID();
@@ -26,7 +26,7 @@ export async function issueGuestPass({ db }, request) {
 
 /** Brings a guest's follows and purchases into the caller's account, then deletes the guest. */
 export async function adoptGuest(context, request) {
-  const userId = await requireLivingUser(context, request);
+  const userId = await requireExistingUser(context, request);
   const { guestId, secret } = parseInput(passSchema, request.data);
 
   const pass = await context.db.collection("guestPasses").doc(guestId).get();

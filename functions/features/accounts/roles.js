@@ -20,7 +20,7 @@ export async function setRole({ db, auth, now }, userId, role) {
 /**
  * Triggers come late, twice and out of order, so this reads the record as it is now. It notes the
  * claim on the record, which tells the user's phone to fetch a new token. That write runs the
- * trigger once more, which mends a role that changed meanwhile.
+ * trigger once more, which repairs a role that changed meanwhile.
  */
 export async function syncRoleClaim({ db, auth }, { params: { userId } }) {
   const record = await roleRef(db, userId).get();

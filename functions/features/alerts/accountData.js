@@ -4,7 +4,7 @@ import { forgetPhone } from "./phones.js";
 
 const MOVES_PER_BATCH = 200;
 
-async function readOwned(db, collection, userId) {
+async function readDocumentsOfUser(db, collection, userId) {
   const { docs } = await db.collection(collection).where("userId", "==", userId).get();
   return docs;
 }
@@ -14,7 +14,7 @@ async function readOwned(db, collection, userId) {
  * move: a phone attaches itself to whoever is signed in on it.
  */
 export async function moveAccountData({ db }, fromUserId, toUserId) {
-  const ownIds = (await readOwned(db, "follows", toUserId)).map(({ id }) => id);
+  const ownIds = (await readDocumentsOfUser(db, "follows", toUserId)).map(({ id }) => id);
 
   function move(batch, snapshot) {
     const follow = { ...snapshot.data(), userId: toUserId };
@@ -23,15 +23,20 @@ export async function moveAccountData({ db }, fromUserId, toUserId) {
     batch.delete(snapshot.ref);
   }
 
-  await writeInBatches(db, await readOwned(db, "follows", fromUserId), move, MOVES_PER_BATCH);
+  await writeInBatches(
+    db,
+    await readDocumentsOfUser(db, "follows", fromUserId),
+    move,
+    MOVES_PER_BATCH,
+  );
 }
 
 export async function eraseAccountData({ db }, userId) {
-  const follows = await readOwned(db, "follows", userId);
+  const follows = await readDocumentsOfUser(db, "follows", userId);
   await writeInBatches(db, follows, (batch, follow) => batch.delete(follow.ref));
 
   // A guest is erased while their phone attaches itself to the account that adopted them.
-  for (const { id: token } of await readOwned(db, "pushTokens", userId)) {
+  for (const { id: token } of await readDocumentsOfUser(db, "pushTokens", userId)) {
     await forgetPhone(db, token, { onlyOfUserId: userId });
   }
 }

@@ -1,5 +1,5 @@
 import { kindOf } from "../../domain/alertMessages.js";
-import { MOST_QUERY_VALUES } from "../../domain/chunks.js";
+import { MAX_QUERY_VALUES } from "../../domain/chunks.js";
 import { topicOf } from "../../domain/follow.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { readPhonesOf } from "./phones.js";
@@ -7,9 +7,9 @@ import { readPhonesOf } from "./phones.js";
 export const FOLLOWS_PER_PAGE = 480;
 
 /** The alert, also for followers of those who play the match for a team that is not their own. */
-export async function withBorrowedPlayers(db, alert, { match, sheet }) {
+export async function withBorrowedPlayers(db, alert, { match, record }) {
   if (kindOf(alert) === "goal") return alert;
-  const references = sheet.playerIds.map((playerId) => db.collection("players").doc(playerId));
+  const references = record.playerIds.map((playerId) => db.collection("players").doc(playerId));
   const borrowedTopics = (await readAll(db, references))
     .filter((player) => player && !match.teamIds.includes(player.teamId))
     .map((player) => topicOf("player", player.id));
@@ -20,7 +20,7 @@ export async function withBorrowedPlayers(db, alert, { match, sheet }) {
 function followsHearing(db, alert) {
   return db
     .collection("follows")
-    .where("topics", "array-contains-any", alert.topics.slice(0, MOST_QUERY_VALUES))
+    .where("topics", "array-contains-any", alert.topics.slice(0, MAX_QUERY_VALUES))
     .where(`notify.${kindOf(alert)}`, "==", true);
 }
 

@@ -4,7 +4,7 @@ export function feedPathsOf(matchId) {
   return { result: `feed/result-${matchId}`, report: `feed/report-${matchId}` };
 }
 
-/** The feed items that follow from a match's `{ match, sheet }`, by path. */
+/** The feed items that follow from a match's `{ match, record }`, by path. */
 export function feedDocumentsOf(state) {
   const { id, status, reportPublishedAt } = state.match;
   const paths = feedPathsOf(id);

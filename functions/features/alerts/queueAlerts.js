@@ -6,7 +6,7 @@ import { alertsRaisedBy } from "../../domain/alerts.js";
  */
 export function queueAlerts({ db, writer }, before, after, now) {
   const matchId = after.match.id;
-  const { revision } = after.sheet;
+  const { revision } = after.record;
   for (const [position, alert] of alertsRaisedBy(before, after, now).entries()) {
     const job = { matchId, revision, position, alert, queuedAt: now, isStarted: false };
     writer.create(db.collection("alertJobs").doc(), job);

@@ -1,6 +1,6 @@
 import pMap from "p-map";
 import { sendJob } from "./sendJob.js";
-import { takeTurn } from "./turns.js";
+import { acquireLease } from "./lease.js";
 
 const MATCHES_AT_ONCE = 4;
 
@@ -15,8 +15,8 @@ async function readJobs(db, matchId) {
 
 /**
  * Triggers come twice, side by side and out of order. So each one tries to send all the waiting
- * jobs of its match, oldest first, and leaves them to whoever has the turn. That one looks again
- * after ending its turn. While some phones fail, this throws, and the trigger is run again later.
+ * jobs of its match, oldest first, and leaves them to whoever has the lease. That one looks again
+ * after releasing its lease. While some phones fail, this throws, and the trigger is run again later.
  */
 async function sendAlertsOfMatch(context, matchId) {
   const { db } = context;
@@ -24,15 +24,15 @@ async function sendAlertsOfMatch(context, matchId) {
   const isUntried = (job) => !triedIds.has(job.id);
   let waiting;
   do {
-    const turn = await takeTurn(context, matchId);
-    if (!turn) return;
+    const lease = await acquireLease(context, matchId);
+    if (!lease) return;
     try {
       for (const job of (await readJobs(db, matchId)).filter(isUntried)) {
         triedIds.add(job.id);
-        await sendJob(context, turn, job);
+        await sendJob(context, lease, job);
       }
     } finally {
-      await turn.end();
+      await lease.release();
     }
     waiting = await readJobs(db, matchId);
   } while (waiting.some(isUntried));
@@ -44,7 +44,7 @@ export function sendQueuedAlerts(context, event) {
   return sendAlertsOfMatch(context, event.data.get("matchId"));
 }
 
-/** Finishes the work of a function that died while it had the turn. */
+/** Finishes the work of a function that died while it had the lease. */
 export async function resumeAlerts(context) {
   const { docs } = await context.db.collection("alertJobs").select("matchId").get();
   const matchIds = new Set(docs.map((job) => job.get("matchId")));

@@ -2,7 +2,7 @@ import pMap from "p-map";
 import {
   alertIdOf,
   isWorthStarting,
-  longestWaitOf,
+  maxWaitOf,
   messageOfAlert,
 } from "../../domain/alertMessages.js";
 import { matchRefs, stateFrom } from "../matches/changeMatch.js";
@@ -12,8 +12,8 @@ import { forgetPhone, readAttachedPhones } from "./phones.js";
 const PHONES_FORGOTTEN_AT_ONCE = 20;
 
 async function readState(db, matchId) {
-  const [match, sheet] = await db.getAll(...matchRefs(db, matchId));
-  return match.exists ? stateFrom(match, sheet) : null;
+  const [match, record] = await db.getAll(...matchRefs(db, matchId));
+  return match.exists ? stateFrom(match, record) : null;
 }
 
 async function sendToPhones({ pushSender }, message, phones) {
@@ -26,7 +26,7 @@ function forgetPhones({ db }, tokens) {
 }
 
 // Phones that failed get a job of their own, so one service's trouble does not hold up the other.
-async function sendToFollowers(context, turn, job, { message, state }) {
+async function sendToFollowers(context, lease, job, { message, state }) {
   const { afterUserId, ...fields } = job.data();
   const alert = await withBorrowedPlayers(context.db, fields.alert, state);
   let cursor = afterUserId;
@@ -39,39 +39,39 @@ async function sendToFollowers(context, turn, job, { message, state }) {
     }
     if (lastUserId === null) batch.delete(job.ref);
     else batch.update(job.ref, { afterUserId: lastUserId });
-    await turn.save(batch);
+    await lease.save(batch);
     await forgetPhones(context, deadTokens);
     cursor = lastUserId;
   }
 }
 
-async function sendAgain(context, turn, job, message) {
+async function sendAgain(context, lease, job, message) {
   const phones = await readAttachedPhones(context.db, job.get("failedTokens"));
   const { deadTokens, failedTokens } = await sendToPhones(context, message, phones);
   const batch = context.db.batch();
   if (failedTokens.length === 0) batch.delete(job.ref);
   else batch.update(job.ref, { failedTokens });
-  await turn.save(batch);
+  await lease.save(batch);
   await forgetPhones(context, deadTokens);
 }
 
 /** Sends what is left of a job, given as its snapshot. A job is deleted once it is done. */
-export async function sendJob(context, turn, job) {
+export async function sendJob(context, lease, job) {
   const { db, now } = context;
   const { matchId, alert, queuedAt, isStarted, failedTokens } = job.data();
-  const isInTime = now() - queuedAt <= longestWaitOf(alert);
-  const isWanted = isStarted || isWorthStarting(alert, turn.startedIds);
+  const isInTime = now() - queuedAt <= maxWaitOf(alert);
+  const isWanted = isStarted || isWorthStarting(alert, lease.startedIds);
   const state = isInTime && isWanted ? await readState(db, matchId) : null;
   const message = state && messageOfAlert(alert, state);
   if (!message) {
-    await turn.save(db.batch().delete(job.ref));
+    await lease.save(db.batch().delete(job.ref));
     return;
   }
 
   if (!isStarted) {
-    turn.startedIds.push(alertIdOf(alert));
-    await turn.save(db.batch().update(job.ref, { isStarted: true }));
+    lease.startedIds.push(alertIdOf(alert));
+    await lease.save(db.batch().update(job.ref, { isStarted: true }));
   }
-  if (failedTokens) await sendAgain(context, turn, job, message);
-  else await sendToFollowers(context, turn, job, { message, state });
+  if (failedTokens) await sendAgain(context, lease, job, message);
+  else await sendToFollowers(context, lease, job, { message, state });
 }

@@ -1,7 +1,7 @@
 import { entitlementFrom } from "../../domain/entitlement.js";
 import { readAll, writeInBatches } from "../../lib/documents.js";
 import { entitlementRef } from "../../lib/entitlements.js";
-import { checkoutsOf, receiptsOf } from "./records.js";
+import { checkoutsOf, receiptsOf } from "./references.js";
 
 async function referencesOwnedBy(collection, userId) {
   const { docs } = await collection.where("userId", "==", userId).select().get();

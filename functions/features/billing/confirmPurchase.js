@@ -1,7 +1,7 @@
 import { givesAccess } from "../../domain/entitlement.js";
 import { purchaseKindOf } from "../../domain/products.js";
 import { idSchema, optionalText, parseInput, z } from "../../domain/schema.js";
-import { requireLivingUser, requireUser } from "../../lib/guards.js";
+import { requireExistingUser, requireUser } from "../../lib/guards.js";
 import { productIdSchema } from "./openCheckout.js";
 import { syncPurchase } from "./syncPurchase.js";
 
@@ -28,7 +28,7 @@ export async function confirmPurchase(context, request) {
 }
 
 export async function restoreSubscription(context, request) {
-  const userId = await requireLivingUser(context, request);
+  const userId = await requireExistingUser(context, request);
   const { store, transactionId, proof } = parseInput(transactionSchema, request.data);
 
   const hint = { kind: "subscription", transactionId };

@@ -4,8 +4,8 @@ import { isPlan, PRODUCT_IDS } from "../../domain/products.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { entitlementRef } from "../../lib/entitlements.js";
-import { requireLivingUser } from "../../lib/guards.js";
-import { checkoutsOf } from "./records.js";
+import { requireExistingUser } from "../../lib/guards.js";
+import { checkoutsOf } from "./references.js";
 import { requireStore } from "./stores.js";
 
 export const productIdSchema = z.enum(PRODUCT_IDS, "Questo prodotto non è in vendita.");
@@ -32,7 +32,7 @@ async function requireNoSubscription({ db, now }, userId) {
  * the payment finds its buyer and its order whoever reports it, and however late.
  */
 export async function openCheckout(context, request) {
-  const userId = await requireLivingUser(context, request);
+  const userId = await requireExistingUser(context, request);
   const { store, productId, orderId } = parseInput(inputSchema, request.data);
   requireStore(context, store);
   if (isPlan(productId)) await requireNoSubscription(context, userId);

@@ -1,6 +1,6 @@
 import { idSchema } from "../../domain/schema.js";
 import { dataOf } from "../../lib/documents.js";
-import { checkoutsOf, receiptRef } from "./records.js";
+import { checkoutsOf, receiptRef } from "./references.js";
 
 // The id comes from the store, but a phone chose it.
 async function readCheckout({ db, transaction }, checkoutId) {

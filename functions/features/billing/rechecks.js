@@ -4,8 +4,8 @@ import { DAY, HOUR } from "../../domain/time.js";
 import { readQuery } from "../../lib/documents.js";
 import { entitlementRef } from "../../lib/entitlements.js";
 import { requireUser } from "../../lib/guards.js";
-import { receiptsOf } from "./records.js";
-import { followHint } from "./syncPurchase.js";
+import { receiptsOf } from "./references.js";
+import { syncFromHint } from "./syncPurchase.js";
 
 // A store's notification can be late or lost. These ask without waiting for one.
 
@@ -13,7 +13,7 @@ const RECEIPTS_PER_RUN = 300;
 const SIDE_BY_SIDE = { concurrency: 5, stopOnError: false };
 
 function recheck(context, { store, purchaseId }) {
-  return followHint(context, store, { kind: "subscription", transactionId: purchaseId });
+  return syncFromHint(context, store, { kind: "subscription", transactionId: purchaseId });
 }
 
 function markIfLapsed({ db, now }, userId) {
@@ -51,7 +51,7 @@ export async function recheckRefunds(context) {
 
   async function recheckStore([storeName, store]) {
     const hints = await store.listRefunds({ from: context.now() - 7 * DAY, to: context.now() });
-    await pMap(hints, (hint) => followHint(context, storeName, hint), SIDE_BY_SIDE);
+    await pMap(hints, (hint) => syncFromHint(context, storeName, hint), SIDE_BY_SIDE);
   }
   await pMap(stores, recheckStore, SIDE_BY_SIDE);
 }

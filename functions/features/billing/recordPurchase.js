@@ -5,7 +5,7 @@ import { DAY } from "../../domain/time.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
 import { fulfilOrder, refundOrder } from "../media/fulfilOrder.js";
 import { canSignInAgain, readOwner } from "./purchaseOwner.js";
-import { receiptRef } from "./records.js";
+import { receiptRef } from "./references.js";
 
 // When to ask the store again, in case its notification gets lost.
 function recheckTimeOf({ productId, state, expiresAt, checkedAt }) {

@@ -1,6 +1,6 @@
 import { Refusal } from "../../domain/refusal.js";
 import { requireStore, storeReply } from "./stores.js";
-import { followHint } from "./syncPurchase.js";
+import { syncFromHint } from "./syncPurchase.js";
 
 const DONE = 200;
 const SEND_AGAIN = 503;
@@ -10,7 +10,7 @@ async function statusFor(context, request) {
   const storeName = request.path.split("/").at(-1);
   try {
     const hint = await storeReply(requireStore(context, storeName).readNotification(request));
-    const isDone = hint === null || (await followHint(context, storeName, hint));
+    const isDone = hint === null || (await syncFromHint(context, storeName, hint));
     return isDone ? DONE : SEND_AGAIN;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

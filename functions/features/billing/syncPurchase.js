@@ -42,7 +42,7 @@ async function acknowledgeIfDelivered(context, receipt) {
 }
 
 /** For a hint that nobody waits on. Resolves to false when it is worth trying again. */
-export async function followHint(context, storeName, hint) {
+export async function syncFromHint(context, storeName, hint) {
   try {
     const receipt = await syncPurchase(context, storeName, hint);
     await acknowledgeIfDelivered(context, receipt);

@@ -1,10 +1,10 @@
 import { filingSchema, suggestedPlayers } from "../../domain/column.js";
-import { EMPTY_SHEET } from "../../domain/match/sheet.js";
+import { EMPTY_RECORD } from "../../domain/match/matchRecord.js";
 import { parseInput } from "../../domain/schema.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 
-const MOST_MATCHES = 100;
+const MAX_MATCHES = 100;
 
 /** Candidates for a Top 5+1, from every girone of the category unless a competition is named. */
 export async function suggestPlayers(context, request) {
@@ -16,7 +16,7 @@ export async function suggestPlayers(context, request) {
     .collection("matches")
     .where("matchday", "==", matchday)
     .where("status", "==", "finished")
-    .limit(MOST_MATCHES);
+    .limit(MAX_MATCHES);
   const matches = await readQuery(
     competitionId
       ? played.where("competitionId", "==", competitionId)
@@ -24,9 +24,9 @@ export async function suggestPlayers(context, request) {
           .where("competition.category", "==", category)
           .where("competition.season", "==", season),
   );
-  const sheetRefs = matches.map(({ id }) => db.collection("matchSheets").doc(id));
-  const sheets = await readAll(db, sheetRefs);
+  const recordRefs = matches.map(({ id }) => db.collection("matchRecords").doc(id));
+  const records = await readAll(db, recordRefs);
   return suggestedPlayers(
-    matches.map((match, index) => ({ match, sheet: sheets[index] ?? EMPTY_SHEET })),
+    matches.map((match, index) => ({ match, record: records[index] ?? EMPTY_RECORD })),
   );
 }

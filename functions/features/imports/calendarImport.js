@@ -1,22 +1,26 @@
-import { EMPTY_SHEET, withSheet } from "../../domain/match/sheet.js";
-import { compareWithMatch, planCalendar, stateAfter } from "../../domain/sheets/planCalendar.js";
+import { EMPTY_RECORD, withRecord } from "../../domain/match/matchRecord.js";
+import {
+  compareWithMatch,
+  planCalendar,
+  stateAfter,
+} from "../../domain/spreadsheets/planCalendar.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { changeMatch } from "../matches/changeMatch.js";
 import { storeMatches } from "../matches/storeMatch.js";
 import { refreshSummaries } from "../matches/summaries.js";
-import { sideBySide } from "../newsroom/sideBySide.js";
+import { mapConcurrently } from "../newsroom/mapConcurrently.js";
 import { createMissing } from "./createMissing.js";
 
 async function readStates(db, competitionId) {
   const matches = await readQuery(
     db.collection("matches").where("competitionId", "==", competitionId),
   );
-  const sheets = await readAll(
+  const records = await readAll(
     db,
-    matches.map(({ id }) => db.collection("matchSheets").doc(id)),
+    matches.map(({ id }) => db.collection("matchRecords").doc(id)),
   );
-  return matches.map((match, index) => ({ match, sheet: sheets[index] ?? EMPTY_SHEET }));
+  return matches.map((match, index) => ({ match, record: records[index] ?? EMPTY_RECORD }));
 }
 
 async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
@@ -34,7 +38,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
 
   function create(store, steps) {
     const states = steps.map((step) =>
-      withSheet(stateAfter(step, null, circumstances), { revision: 1 }),
+      withRecord(stateAfter(step, null, circumstances), { revision: 1 }),
     );
     return storeMatches(
       store,
@@ -46,7 +50,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
   await refreshSummaries(context, [`ledgers/${competition.id}`, ...stalePaths.flat()]);
 
   // A reporter may have started a match since it was planned, so each one is judged again.
-  await sideBySide(changedSteps, (step) =>
+  await mapConcurrently(changedSteps, (step) =>
     changeMatch(context, step.id, (state) => {
       const { outcome } = compareWithMatch(step, state, editorId);
       return outcome === "changed" ? stateAfter(step, state, circumstances) : state;

@@ -1,6 +1,6 @@
-import { competitionWith, entrantsOf, MOST_TEAMS } from "../../domain/competition.js";
+import { competitionWith, entrantsOf, MAX_TEAMS } from "../../domain/competition.js";
 import { invalidInput } from "../../domain/refusal.js";
-import { matchClubs } from "../../domain/sheets/matchClubs.js";
+import { matchClubs } from "../../domain/spreadsheets/matchClubs.js";
 import { newTeam, teamWith } from "../../domain/team.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
@@ -12,16 +12,16 @@ import { storeTeam } from "../newsroom/storeEntities.js";
 
 // A first team goes up and down between these, and stays the same team.
 const SENIOR_CATEGORIES = ["eccellenza", "promozione"];
-const MOST_SPELLINGS = 3 * MOST_TEAMS;
+const MAX_SPELLINGS = 3 * MAX_TEAMS;
 
 function tooManyTeams(count) {
   return invalidInput(
-    `Con questo foglio le squadre sarebbero ${count}: una competizione ne ha al massimo ${MOST_TEAMS}.`,
+    `Con questo foglio le squadre sarebbero ${count}: una competizione ne ha al massimo ${MAX_TEAMS}.`,
   );
 }
 
 export async function planClubs({ db }, names, { competition, answers }) {
-  if (names.length > MOST_SPELLINGS) throw tooManyTeams(names.length);
+  if (names.length > MAX_SPELLINGS) throw tooManyTeams(names.length);
 
   const { category } = competition;
   const categories = SENIOR_CATEGORIES.includes(category) ? SENIOR_CATEGORIES : [category];
@@ -35,28 +35,28 @@ export async function planClubs({ db }, names, { competition, answers }) {
 
   const teamCount = new Set([...competition.teamIds, ...clubs.teamIdByName.values()]).size;
   const undecidedCount = clubs.questions.filter(({ answer }) => answer === null).length;
-  if (teamCount - undecidedCount > MOST_TEAMS) throw tooManyTeams(teamCount);
+  if (teamCount - undecidedCount > MAX_TEAMS) throw tooManyTeams(teamCount);
   return clubs;
 }
 
 /** The listed teams that a calendar leaves with no match, such as last season's relegated ones. */
 export async function readIdleTeamNames(context, { competition, teamIdByName }) {
   const playingIds = await readPlayingTeamIds(context, competition.id);
-  const sheetTeamIds = new Set(teamIdByName.values());
+  const listedTeamIds = new Set(teamIdByName.values());
   return entrantsOf(competition)
-    .filter(({ id }) => !playingIds.has(id) && !sheetTeamIds.has(id))
+    .filter(({ id }) => !playingIds.has(id) && !listedTeamIds.has(id))
     .map(({ name }) => name);
 }
 
-/** Creates the sheet's new teams and lists all of its teams in the competition, which it returns. */
+/** Creates the spreadsheet's new teams and lists all of its teams in the competition, which it returns. */
 export async function enterClubs(context, { competition, editorId, teamIdByName, newTeams }) {
   const { db } = context;
-  const sheetTeamIds = [...teamIdByName.values()];
-  if (sheetTeamIds.every((teamId) => competition.teamIds.includes(teamId))) return competition;
+  const listedTeamIds = [...teamIdByName.values()];
+  if (listedTeamIds.every((teamId) => competition.teamIds.includes(teamId))) return competition;
 
   return changeEntity(context, "competition", competition.id, async (stored, writer) => {
     requireOwner(stored.ownerId, editorId);
-    const teamIds = [...new Set([...stored.teamIds, ...sheetTeamIds])];
+    const teamIds = [...new Set([...stored.teamIds, ...listedTeamIds])];
     const found = (
       await readAll(
         writer,

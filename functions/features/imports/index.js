@@ -1,8 +1,8 @@
-import { IMPORT_SECONDS } from "../../domain/sheets/limits.js";
-import { importSheet, previewSheet } from "./importSheet.js";
+import { IMPORT_SECONDS } from "../../domain/spreadsheets/limits.js";
+import { importSpreadsheet, previewSpreadsheet } from "./importSpreadsheet.js";
 
 export const imports = {
-  actions: { previewSheet, importSheet },
-  // A large sheet takes most of an instance's memory.
+  actions: { previewSpreadsheet, importSpreadsheet },
+  // A large spreadsheet takes most of an instance's memory.
   options: { timeoutSeconds: IMPORT_SECONDS, concurrency: 1, maxInstances: 5 },
 };

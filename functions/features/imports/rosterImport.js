@@ -1,15 +1,15 @@
-import { chunksOf, MOST_QUERY_VALUES } from "../../domain/chunks.js";
+import { chunksOf, MAX_QUERY_VALUES } from "../../domain/chunks.js";
 import { newPlayer, playerIn, playerWith, sortNameOf } from "../../domain/player.js";
-import { planRoster } from "../../domain/sheets/planRoster.js";
-import { mayHaveMoved, planTransfers } from "../../domain/sheets/planTransfers.js";
-import { personKeyOf } from "../../domain/sheets/rosterSheet.js";
+import { planRoster } from "../../domain/spreadsheets/planRoster.js";
+import { mayHaveMoved, planTransfers } from "../../domain/spreadsheets/planTransfers.js";
+import { personKeyOf } from "../../domain/spreadsheets/rosterLayout.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changePlayer } from "../newsroom/changeEntities.js";
 import { readHiddenCheck } from "../newsroom/hiddenPlayers.js";
-import { sideBySide } from "../newsroom/sideBySide.js";
+import { mapConcurrently } from "../newsroom/mapConcurrently.js";
 import { storePlayer } from "../newsroom/storeEntities.js";
 import { createMissing } from "./createMissing.js";
 
@@ -18,7 +18,7 @@ const COMPARED_FIELDS = ["teamId", "firstName", "lastName", "birthYear", "positi
 /** The editor's players, in any team, who are named like a row that would be a new player. */
 async function readNamesakes(db, steps, editorId) {
   const names = [...new Set(steps.filter(mayHaveMoved).map(sortNameOf))];
-  const found = await sideBySide(chunksOf(names, MOST_QUERY_VALUES), (chunk) =>
+  const found = await mapConcurrently(chunksOf(names, MAX_QUERY_VALUES), (chunk) =>
     readQuery(db.collection("playerDetails").where("sortName", "in", chunk)),
   );
   return found.flat().filter((player) => player.ownerId === editorId && !player.archived);
@@ -41,7 +41,7 @@ async function plan({ db }, rows, { competition, editorId, teamIdByName, answers
   });
   const players = db.collection("playerDetails").select(...COMPARED_FIELDS);
   const teamIds = [...new Set(teamIdByName.values())];
-  const squads = await sideBySide(teamIds, (teamId) =>
+  const squads = await mapConcurrently(teamIds, (teamId) =>
     readQuery(players.where("teamId", "==", teamId)),
   );
   const imported = await readQuery(players.where("importedInto", "==", competition.id));
@@ -68,7 +68,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
     }
   });
 
-  await sideBySide(changedSteps, (step) =>
+  await mapConcurrently(changedSteps, (step) =>
     changePlayer(context, step.id, (player) => {
       requireOwner(player.ownerId, editorId);
       const birthYear = step.birthYear ?? player.birthYear;

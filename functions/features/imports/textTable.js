@@ -2,7 +2,7 @@ import iconv from "iconv-lite";
 import { detect } from "jschardet";
 import Papa from "papaparse";
 import { invalidInput } from "../../domain/refusal.js";
-import { findHeader } from "../../domain/sheets/header.js";
+import { findHeader } from "../../domain/spreadsheets/header.js";
 
 const detectEncodings = ["UTF-8", "windows-1252", "UTF-16LE", "UTF-16BE"];
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -17,7 +17,7 @@ export function decodeText(bytes) {
   }
 }
 
-// Excel can save a million empty rows under a sheet, so they all share one array.
+// Excel can save a million empty rows under a spreadsheet, so they all share one array.
 function rowsOf(text, delimiter) {
   const rows = [];
   Papa.parse(text, {
@@ -33,11 +33,11 @@ function rowsOf(text, delimiter) {
 }
 
 /** The separator is the one under which the column names appear; a title would mislead a guess. */
-export function tableOfText(text, sheet) {
+export function tableOfText(text, layout) {
   const lines = text.replace(/\r\n?/g, "\n");
   const missingCount = (delimiter) => {
     const { data } = Papa.parse(lines, { delimiter, preview: PREVIEW_ROWS });
-    return findHeader(data, sheet).missing.length;
+    return findHeader(data, layout).missing.length;
   };
   const counts = DELIMITERS.map(missingCount);
   const delimiter = DELIMITERS[counts.indexOf(Math.min(...counts))];

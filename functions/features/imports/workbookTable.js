@@ -2,12 +2,12 @@ import { strFromU8, unzipSync } from "fflate";
 import { DateTime } from "luxon";
 import readWorkbook from "read-excel-file/node";
 import { invalidInput, Refusal } from "../../domain/refusal.js";
-import { findHeader } from "../../domain/sheets/header.js";
-import { TOO_MANY_ROWS } from "../../domain/sheets/limits.js";
+import { findHeader } from "../../domain/spreadsheets/header.js";
+import { TOO_MANY_ROWS } from "../../domain/spreadsheets/limits.js";
 import { MINUTE } from "../../domain/time.js";
 
-// A workbook is a zip, so a small file can hold a huge sheet. 20,000 wide rows stay under this.
-const MOST_UNZIPPED_BYTES = 25 * 1024 * 1024;
+// A workbook is a zip, so a small file can hold a huge spreadsheet. 20,000 wide rows stay under this.
+const MAX_UNZIPPED_BYTES = 25 * 1024 * 1024;
 // A filled cell right of column CZ or below row 99,999.
 const FARAWAY_CELL = /<c r="((?:[D-Z][A-Z]|[A-Z]{3})\d+|[A-Z]+\d{6,})"[^<>/]*>/;
 
@@ -41,7 +41,7 @@ function textOfCell(cell) {
 
 async function worksheetsOf(bytes) {
   try {
-    if (unzippedSizeOf(bytes) > MOST_UNZIPPED_BYTES) throw invalidInput(TOO_MANY_ROWS);
+    if (unzippedSizeOf(bytes) > MAX_UNZIPPED_BYTES) throw invalidInput(TOO_MANY_ROWS);
     requireNoFarawayCell(bytes);
     const worksheets = await readWorkbook(bytes);
     return worksheets.map(({ sheet, data }) => ({
@@ -54,10 +54,10 @@ async function worksheetsOf(bytes) {
   }
 }
 
-/** The one worksheet of a workbook that has the sheet's columns, as texts. */
-export async function tableOfWorkbook(bytes, sheet) {
+/** The one worksheet of a workbook that has the layout's columns, as texts. */
+export async function tableOfWorkbook(bytes, layout) {
   const worksheets = await worksheetsOf(bytes);
-  const fitting = worksheets.filter(({ table }) => findHeader(table, sheet).missing.length === 0);
+  const fitting = worksheets.filter(({ table }) => findHeader(table, layout).missing.length === 0);
   if (fitting.length > 1) {
     const names = fitting.map(({ name }) => `«${name}»`).join(", ");
     throw invalidInput(

@@ -5,14 +5,14 @@ import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "./changeMatch.js";
 
-const MOST_COMMANDS = 100;
+const MAX_COMMANDS = 100;
 
 const inputSchema = z.object({
   matchId: idSchema,
   commands: z
     .array(commandSchema)
     .min(1, "Non c'è niente da salvare.")
-    .max(MOST_COMMANDS, `Al massimo ${MOST_COMMANDS} operazioni alla volta.`),
+    .max(MAX_COMMANDS, `Al massimo ${MAX_COMMANDS} operazioni alla volta.`),
 });
 
 function peopleFrom(playerSnapshots) {
@@ -22,7 +22,7 @@ function peopleFrom(playerSnapshots) {
   );
 }
 
-/** Applies all of the commands or none, and replies with `{ match, sheet, serverTime }`. */
+/** Applies all of the commands or none, and replies with `{ match, record, serverTime }`. */
 export async function applyCommands(context, request) {
   const { db, now } = context;
   const editorId = requireEditorClaim(request);

@@ -1,9 +1,9 @@
 import { applyCommands } from "./applyCommands.js";
-import { getSheet } from "./getSheet.js";
+import { getRecord } from "./getRecord.js";
 import { refreshStaleSummaries } from "./summaries.js";
 
 export const matches = {
-  actions: { applyCommands, getSheet },
+  actions: { applyCommands, getRecord },
   schedules: {
     refreshStaleSummaries: { schedule: "every 5 minutes", handler: refreshStaleSummaries },
   },

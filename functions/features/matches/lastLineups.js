@@ -2,8 +2,8 @@ import { namedLineupOf } from "../../domain/match/namedLineup.js";
 import { otherSide, SIDES, sideOf, teamIdOn, teamOn } from "../../domain/match/sides.js";
 import { readQuery } from "../../lib/documents.js";
 
-async function readLastLineup(db, { match, sheet }, side) {
-  if (sheet.lineups[side]?.players.length > 0) return null;
+async function readLastLineup(db, { match, record }, side) {
+  if (record.lineups[side]?.players.length > 0) return null;
 
   const teamId = teamIdOn(match, side);
   const [last] = await readQuery(
@@ -16,7 +16,7 @@ async function readLastLineup(db, { match, sheet }, side) {
   );
   if (!last) return null;
 
-  const { lineups, people } = (await db.collection("matchSheets").doc(last.id).get()).data();
+  const { lineups, people } = (await db.collection("matchRecords").doc(last.id).get()).data();
   const lastSide = sideOf(last, teamId);
   return {
     day: last.day,

@@ -17,10 +17,10 @@ export const SHARED_COLLECTIONS = [
 
 /** The documents that belong to one match and follow from its state, by path. */
 export function documentsOf(state) {
-  const { match, sheet } = state;
+  const { match, record } = state;
   const documents = { [`matches/${match.id}`]: match, ...feedDocumentsOf(state) };
-  if (sheet.revision > 0) documents[`matchSheets/${match.id}`] = sheet;
-  for (const event of publicTimelineOf(sheet)) {
+  if (record.revision > 0) documents[`matchRecords/${match.id}`] = record;
+  for (const event of publicTimelineOf(record)) {
     documents[`matches/${match.id}/events/${event.id}`] = { ...event, matchId: match.id };
   }
   return documents;

@@ -6,10 +6,10 @@ function changesIn(project, { before, after }) {
   return changedEntries(before ? project(before) : {}, after ? project(after) : {});
 }
 
-// A goal changes little of the match and its sheet, and is stored sooner if only that is sent.
+// A goal changes little of the match and its record, and is stored sooner if only that is sent.
 function storedVersionOf(data, { before, after }) {
   if (data === after.match) return before?.match;
-  return data === after.sheet && before?.sheet.revision > 0 ? before.sheet : null;
+  return data === after.record && before?.record.revision > 0 ? before.record : null;
 }
 
 function writeDocument(writer, reference, data, stored) {

@@ -2,7 +2,7 @@ import { GrpcStatus } from "firebase-admin/firestore";
 import { standingsOf } from "../../domain/standings/standings.js";
 import { STATS_SUMMARIES } from "../stats/statsEntries.js";
 
-const MOST_ATTEMPTS = 8;
+const MAX_ATTEMPTS = 8;
 
 function writeStandings({ db, writer }, competitionId, ledger) {
   writer.set(db.collection("standings").doc(competitionId), standingsOf(ledger));
@@ -20,7 +20,7 @@ export function hasSummary(reference) {
 
 // The precondition fails if a newer entry came in meanwhile, so an older summary never wins.
 async function refreshSummary(db, reference) {
-  for (let attempt = 0; attempt < MOST_ATTEMPTS; attempt += 1) {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
     const snapshot = await reference.get();
     if (!snapshot.get("stale")) return;
 

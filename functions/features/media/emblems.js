@@ -2,7 +2,7 @@ import { notPossibleNow, Refusal } from "../../domain/refusal.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changePlayer, changeTeam } from "../newsroom/changeEntities.js";
-import { developEmblem } from "./images.js";
+import { processEmblem } from "./images.js";
 import { deletePicture, publishPicture } from "./pictures.js";
 import { incomingKeyOf, uploadRef } from "./references.js";
 
@@ -33,7 +33,7 @@ export async function replaceEmblem(context, { kind, targetId, ownerId }, url) {
 export async function showEmblem(context, upload) {
   const wholeFile = { start: 0, length: upload.size };
   const bytes = await context.fileStore.read(incomingKeyOf(upload.id), wholeFile);
-  const url = await publishPicture(context, await developEmblem(bytes, upload.kind));
+  const url = await publishPicture(context, await processEmblem(bytes, upload.kind));
   try {
     await replaceEmblem(context, upload, url);
   } catch (error) {

@@ -2,8 +2,8 @@ import { invalidInput } from "../../domain/refusal.js";
 import { watermarkFor } from "./watermark.js";
 
 const FORMATS = ["jpeg", "png", "webp"];
-const MOST_MEGAPIXELS = 110;
-const MOST_PREVIEW_BYTES = 58_000;
+const MAX_MEGAPIXELS = 110;
+const MAX_PREVIEW_BYTES = 58_000;
 const THUMBNAIL_SIDE = 400;
 const EMBLEM_SIDE = 256;
 
@@ -27,8 +27,8 @@ async function requirePicture(bytes) {
   const picture = await open(bytes, { limitInputPixels: false });
   const { format, width, height } = await picture.metadata().catch(() => ({}));
   if (!FORMATS.includes(format)) throw invalidInput("Il file non è una foto JPEG, PNG o WebP.");
-  if (width * height > MOST_MEGAPIXELS * 1_000_000) {
-    throw invalidInput(`La foto supera il limite di ${MOST_MEGAPIXELS} megapixel.`);
+  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+    throw invalidInput(`La foto supera il limite di ${MAX_MEGAPIXELS} megapixel.`);
   }
 }
 
@@ -58,13 +58,13 @@ async function encodeSmall({ data, info }, longestSide = Infinity) {
     const picture = await open(data, { raw: info });
     const resized = picture.removeAlpha().resize(within(Math.min(side, longestSide)));
     bytes = await resized.webp({ quality, effort: 2 }).toBuffer();
-    if (bytes.length <= MOST_PREVIEW_BYTES) break;
+    if (bytes.length <= MAX_PREVIEW_BYTES) break;
   }
   return bytes;
 }
 
 /** From an uploaded photo, the full-size JPEG to sell and the watermarked WebPs to show. */
-export async function developPhoto(bytes) {
+export async function processPhoto(bytes) {
   await requirePicture(bytes);
   const opaque = (picture) => picture.flatten({ background: "white" });
 
@@ -86,7 +86,7 @@ export async function developPhoto(bytes) {
 }
 
 /** A small WebP: a crest keeps its shape and transparency, and a player's photo is cut square. */
-export async function developEmblem(bytes, kind) {
+export async function processEmblem(bytes, kind) {
   await requirePicture(bytes);
   const square = { width: EMBLEM_SIDE, height: EMBLEM_SIDE, position: "attention" };
   const size = kind === "crest" ? within(EMBLEM_SIDE) : square;

@@ -1,11 +1,11 @@
 import sharp from "sharp";
 import { aJpeg, aPicture } from "../../../tests/support/media.js";
-import { developEmblem, developPhoto } from "./images.js";
+import { processEmblem, processPhoto } from "./images.js";
 
 const LOCATION = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "45/1 28/1 0/1" } };
 
 async function describeAll(bytes) {
-  const { original, preview, thumbnail } = await developPhoto(bytes);
+  const { original, preview, thumbnail } = await processPhoto(bytes);
   return Promise.all([original, preview, thumbnail].map((picture) => sharp(picture).metadata()));
 }
 
@@ -29,7 +29,7 @@ test("neither the sold photo nor its previews tell where it was taken", async ()
 });
 
 test("only the previews carry the watermark", async () => {
-  const { original, preview, thumbnail } = await developPhoto(await aJpeg({ background: "black" }));
+  const { original, preview, thumbnail } = await processPhoto(await aJpeg({ background: "black" }));
   const isMarked = async (picture) => (await sharp(picture).stats()).channels[0].max > 80;
 
   expect(await Promise.all([original, preview, thumbnail].map(isMarked))).toEqual([
@@ -43,7 +43,7 @@ test("the previews of pure noise stay under 60 kB", async () => {
   const noise = { type: "gaussian", mean: 128, sigma: 120 };
   const picture = sharp({ create: { width: 900, height: 900, channels: 3, noise } });
 
-  const { preview, thumbnail } = await developPhoto(await picture.png().toBuffer());
+  const { preview, thumbnail } = await processPhoto(await picture.png().toBuffer());
 
   expect(Math.max(preview.length, thumbnail.length)).toBeLessThan(60_000);
 });
@@ -64,7 +64,7 @@ test.each([
 test.each(["jpeg", "png"])("a %s that is cut off is refused", async (format) => {
   const whole = await aPicture().toFormat(format).toBuffer();
 
-  await expect(developPhoto(whole.subarray(0, whole.length / 2))).rejects.toThrow(
+  await expect(processPhoto(whole.subarray(0, whole.length / 2))).rejects.toThrow(
     "La foto è incompleta o danneggiata.",
   );
 });
@@ -72,7 +72,7 @@ test.each(["jpeg", "png"])("a %s that is cut off is refused", async (format) => 
 test("an SVG is not a photo", async () => {
   const drawing = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
 
-  await expect(developPhoto(drawing)).rejects.toThrow("Il file non è una foto JPEG, PNG o WebP.");
+  await expect(processPhoto(drawing)).rejects.toThrow("Il file non è una foto JPEG, PNG o WebP.");
 });
 
 test("a small file that claims 400 megapixels is refused before it is decoded", async () => {
@@ -81,17 +81,17 @@ test("a small file that claims 400 megapixels is refused before it is decoded", 
   bytes.writeUInt16BE(20_000, frameHeader + 5);
   bytes.writeUInt16BE(20_000, frameHeader + 7);
 
-  await expect(developPhoto(bytes)).rejects.toThrow("La foto supera il limite di 110 megapixel.");
+  await expect(processPhoto(bytes)).rejects.toThrow("La foto supera il limite di 110 megapixel.");
 });
 
 test("a crest keeps its shape and transparency", async () => {
-  const crest = await developEmblem(await aPicture().ensureAlpha(0.5).png().toBuffer(), "crest");
+  const crest = await processEmblem(await aPicture().ensureAlpha(0.5).png().toBuffer(), "crest");
 
   expect(await sharp(crest).metadata()).toMatchObject({ width: 256, height: 171, hasAlpha: true });
 });
 
 test("a player's photo is cut square", async () => {
-  const photo = await developEmblem(await aJpeg(), "playerPhoto");
+  const photo = await processEmblem(await aJpeg(), "playerPhoto");
 
   expect(await sharp(photo).metadata()).toMatchObject({ width: 256, height: 256 });
 });

@@ -7,6 +7,6 @@ import { withdrawItems } from "./withdrawItems.js";
 export const media = {
   actions: { startUpload, finishUpload, withdrawItems, removeEmblem, placeOrder, getOriginal },
   schedules: { sweepUploads: { schedule: "every day 04:00", handler: sweepUploads } },
-  // Each call has 512 MiB to develop a photo, and time for the store to copy a 5 GB video.
+  // Each call has 512 MiB to process a photo, and time for the store to copy a 5 GB video.
   options: { memory: "2GiB", concurrency: 4, timeoutSeconds: 540 },
 };

@@ -1,4 +1,4 @@
-import { givesAccess } from "../../domain/media.js";
+import { isNotRefunded } from "../../domain/media.js";
 import { readQuery } from "../../lib/documents.js";
 
 function readRecordsOf(collection, userId, mediaIds) {
@@ -9,7 +9,7 @@ function readRecordsOf(collection, userId, mediaIds) {
 
 export async function ownsAnyOf(db, userId, mediaIds) {
   const purchases = await readRecordsOf(db.collection("purchases"), userId, mediaIds);
-  return purchases.some(givesAccess);
+  return purchases.some(isNotRefunded);
 }
 
 /** Whether a payment that the store has not closed yet may be for one of these items. */

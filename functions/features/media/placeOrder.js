@@ -4,7 +4,7 @@ import { invalidInput, notFound, notPossibleNow } from "../../domain/refusal.js"
 import { parseInput } from "../../domain/schema.js";
 import { readAll } from "../../lib/documents.js";
 import { readEntity } from "../../lib/entities.js";
-import { requireLivingUser } from "../../lib/guards.js";
+import { requireExistingUser } from "../../lib/guards.js";
 import { isPayingForAnyOf, ownsAnyOf } from "./ownership.js";
 import { itemRef, orderRef, originalRef } from "./references.js";
 
@@ -41,7 +41,7 @@ function requireItemsFit(items, { matchId, productId }) {
 
 /** Store products are reusable packs, so the buyer's choice is recorded before they pay. */
 export async function placeOrder({ db, now }, request) {
-  const userId = await requireLivingUser({ db }, request);
+  const userId = await requireExistingUser({ db }, request);
   const choice = parseInput(orderSchema, request.data);
   const { matchId, productId, mediaIds } = choice;
   const match = await readMatchHeading(db, matchId);

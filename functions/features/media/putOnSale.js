@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MATCH_VIDEO, PHOTO_PACKS } from "../../domain/products.js";
-import { developPhoto } from "./images.js";
+import { processPhoto } from "./images.js";
 import { requireNoOtherVideo } from "./matchMedia.js";
 import { deletePicture, publishPicture } from "./pictures.js";
 import { incomingKeyOf, itemRef, originalRef, uploadRef } from "./references.js";
@@ -30,7 +30,7 @@ async function storeItem(context, upload, key, details) {
 export async function putPhotoOnSale(context, upload) {
   const { fileStore } = context;
   const bytes = await fileStore.read(incomingKeyOf(upload.id), { start: 0, length: upload.size });
-  const { original, width, height, preview, thumbnail } = await developPhoto(bytes);
+  const { original, width, height, preview, thumbnail } = await processPhoto(bytes);
 
   const key = `originals/${randomUUID()}.jpg`;
   await fileStore.write(key, original);

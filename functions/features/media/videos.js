@@ -7,7 +7,7 @@ const INCOMPLETE = "Il video è incompleto o danneggiato.";
 // Enough for a box's header and, in the "moov" box, the movie header that opens it.
 const BYTES_PER_BOX = 64;
 // A fragmented video has thousands of boxes, and all that we need is in the first few.
-const MOST_BOXES = 32;
+const MAX_BOXES = 32;
 
 function parseBox(bytes, bytesLeft) {
   const padded = Buffer.concat([bytes], BYTES_PER_BOX);
@@ -22,7 +22,7 @@ function parseBox(bytes, bytesLeft) {
 async function readBoxes(read, fileSize) {
   const boxes = [];
   let start = 0;
-  while (start < fileSize && boxes.length < MOST_BOXES) {
+  while (start < fileSize && boxes.length < MAX_BOXES) {
     const bytesLeft = fileSize - start;
     const bytes = await read({ start, length: Math.min(BYTES_PER_BOX, bytesLeft) });
     const box = parseBox(bytes, bytesLeft);

@@ -26,9 +26,9 @@ async function subjectsNaming(db, player, collection, subjects) {
 
 // A match that has only a result names nobody, so the matches of the player's team count too.
 async function readMatchesOf(db, player) {
-  const sheets = db.collection("matchSheets").where("playerIds", "array-contains", player.id);
+  const records = db.collection("matchRecords").where("playerIds", "array-contains", player.id);
   const ofTeam = db.collection("matches").where("teamIds", "array-contains", player.teamId);
-  const found = [...(await readQuery(sheets.select())), ...(await readQuery(ofTeam.select()))];
+  const found = [...(await readQuery(records.select())), ...(await readQuery(ofTeam.select()))];
   const matchIds = found.map(({ id }) => id);
   return readByIds(db, "matches", matchIds);
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { competitionSummaryOf } from "../../domain/competition.js";
 import { competitionOwnerIdOf } from "../../domain/coverage.js";
 import { matchOwnersOf } from "../../domain/match/fixture.js";
-import { withMatch } from "../../domain/match/sheet.js";
+import { withMatch } from "../../domain/match/matchRecord.js";
 import { playerIn } from "../../domain/player.js";
 import { teamSummaryOf } from "../../domain/team.js";
 import { readAll, readQuery } from "../../lib/documents.js";
@@ -12,7 +12,7 @@ import { changeMatch } from "../matches/changeMatch.js";
 import { refreshPlayerInMatches } from "../matches/refreshPlayer.js";
 import { refreshSummaries } from "../matches/summaries.js";
 import { coverageRef } from "./references.js";
-import { sideBySide } from "./sideBySide.js";
+import { mapConcurrently } from "./mapConcurrently.js";
 import { storeCompetition, storePlayer } from "./storeEntities.js";
 
 // Each copy is written in a transaction that reads its source, so an older value never wins.
@@ -50,7 +50,7 @@ export async function copyCompetition(context, competitionId) {
   const [competition] = await readAll(db, [entityRef(db, "competition", competitionId)]);
   const matches = db.collection("matches").where("competitionId", "==", competitionId);
   const outdated = (await readQuery(matches)).filter((match) => !isUpToDate(match, competition));
-  await sideBySide(outdated, (match) => copyIntoMatch(context, match.id));
+  await mapConcurrently(outdated, (match) => copyIntoMatch(context, match.id));
 }
 
 async function copyIntoCompetition(context, teamId, competitionId) {
@@ -86,9 +86,9 @@ export async function copyTeam(context, teamId) {
 
   // Matches take their copy from the competition, so that goes first.
   const competitions = await listing("competitions");
-  await sideBySide(competitions, ({ id }) => copyIntoCompetition(context, teamId, id));
-  await sideBySide(await listing("matches"), ({ id }) => copyIntoMatch(context, id));
-  await sideBySide(await readQuery(roster), ({ id }) => copyIntoPlayer(context, teamId, id));
+  await mapConcurrently(competitions, ({ id }) => copyIntoCompetition(context, teamId, id));
+  await mapConcurrently(await listing("matches"), ({ id }) => copyIntoMatch(context, id));
+  await mapConcurrently(await readQuery(roster), ({ id }) => copyIntoPlayer(context, teamId, id));
 }
 
 /** Carries a player's summary into their matches, and their team into their followers' lists. */

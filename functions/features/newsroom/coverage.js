@@ -1,6 +1,6 @@
 import { assigneesSchema } from "../../domain/coverage.js";
 import { matchdaySchema, matchOwnersOf } from "../../domain/match/fixture.js";
-import { withMatch } from "../../domain/match/sheet.js";
+import { withMatch } from "../../domain/match/matchRecord.js";
 import { notFound } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
@@ -8,7 +8,7 @@ import { readEntity, readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { changeMatch } from "../matches/changeMatch.js";
 import { coverageRef } from "./references.js";
-import { sideBySide } from "./sideBySide.js";
+import { mapConcurrently } from "./mapConcurrently.js";
 import { requireColleagues } from "./staff.js";
 
 const matchInputSchema = z.object({ matchId: idSchema, assignees: assigneesSchema });
@@ -51,7 +51,7 @@ async function assign(context, editorId, matchIds, assignees) {
   }
 
   await requireColleagues(context.db, Object.values(assignees).filter(Boolean));
-  await sideBySide(matchIds, (matchId) => changeCoverage(context, matchId, changesFor));
+  await mapConcurrently(matchIds, (matchId) => changeCoverage(context, matchId, changesFor));
 }
 
 export async function assignMatch(context, request) {

@@ -104,7 +104,7 @@ export async function deletePlayer(context, request) {
   const { id } = parseInput(inputSchema, request.data);
   const isNamedIn = (collection) =>
     hasAny(db.collection(collection).where("playerIds", "array-contains", id));
-  const isInMatch = await isNamedIn("matchSheets");
+  const isInMatch = await isNamedIn("matchRecords");
   const isInColumn = await isNamedIn("columns");
 
   await db.runTransaction(async (writer) => {

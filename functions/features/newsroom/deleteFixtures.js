@@ -1,4 +1,4 @@
-import { chunksOf, MOST_QUERY_VALUES } from "../../domain/chunks.js";
+import { chunksOf, MAX_QUERY_VALUES } from "../../domain/chunks.js";
 import { isUnplayed } from "../../domain/resultEntry.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
@@ -14,12 +14,12 @@ const inputSchema = z.object({ competitionId: idSchema, teamId: idSchema.nullish
 /** A match's state if it is a bare fixture, on which nobody has worked or is to work; else null. */
 async function readBareFixture({ db, reader }, matchId, editorId) {
   const references = [...matchRefs(db, matchId), db.collection("reports").doc(matchId)];
-  const [matchSnapshot, sheetSnapshot, report] = await reader.getAll(...references);
+  const [matchSnapshot, recordSnapshot, report] = await reader.getAll(...references);
   if (!matchSnapshot.exists || report.exists) return null;
 
-  const state = stateFrom(matchSnapshot, sheetSnapshot);
+  const state = stateFrom(matchSnapshot, recordSnapshot);
   const isUnassigned = state.match.editorIds.every((id) => id === editorId);
-  const isBare = isUnassigned && isUnplayed(state.match) && state.sheet.playerIds.length === 0;
+  const isBare = isUnassigned && isUnplayed(state.match) && state.record.playerIds.length === 0;
   return isBare ? state : null;
 }
 
@@ -53,7 +53,7 @@ export async function deleteFixtures(context, request) {
     .map(({ id }) => id);
 
   let deleted = 0;
-  for (const chunk of chunksOf(matchIds, MOST_QUERY_VALUES)) {
+  for (const chunk of chunksOf(matchIds, MAX_QUERY_VALUES)) {
     const { count, stalePaths } = await deleteBareFixtures(db, chunk, editorId);
     await refreshSummaries(context, stalePaths);
     deleted += count;

@@ -6,7 +6,7 @@ import { collectionOf, entityRef, readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { changeEntity } from "./changeEntities.js";
 import { changeCoverage } from "./coverage.js";
-import { sideBySide } from "./sideBySide.js";
+import { mapConcurrently } from "./mapConcurrently.js";
 import { requireColleagues } from "./staff.js";
 
 // A `move` is `{ fromEditorId, toEditorId }`.
@@ -32,7 +32,7 @@ async function handOverTeam(context, id, move) {
   const players = await readQuery(
     heldBy(context.db, "player", move.fromEditorId).where("teamId", "==", id),
   );
-  await sideBySide(players, (player) => handOverPlayer(context, player.id, move));
+  await mapConcurrently(players, (player) => handOverPlayer(context, player.id, move));
   await handOverEntity(context, "team", id, move);
 }
 

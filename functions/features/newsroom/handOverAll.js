@@ -1,7 +1,7 @@
 import { readQuery } from "../../lib/documents.js";
 import { HANDOVERS, heldBy } from "./handOver.js";
 import { refreshCopies } from "./refreshCopies.js";
-import { sideBySide } from "./sideBySide.js";
+import { mapConcurrently } from "./mapConcurrently.js";
 
 /** How many documents of each kind an editor owns or works on. */
 export async function countHeldBy({ db }, editorId) {
@@ -22,6 +22,6 @@ export async function handOverAll(context, move) {
 
   for (const [kind, handOverOne] of Object.entries(HANDOVERS)) {
     const held = await readQuery(heldBy(db, kind, move.fromEditorId));
-    await sideBySide(held, ({ id }) => handOverOne(context, id, move));
+    await mapConcurrently(held, ({ id }) => handOverOne(context, id, move));
   }
 }

@@ -6,7 +6,7 @@ import { derivedId } from "../../lib/derivedId.js";
 import { dataOf, readQuery } from "../../lib/documents.js";
 import { entityRef, readEntity } from "../../lib/entities.js";
 import { changePlayer } from "./changeEntities.js";
-import { sideBySide } from "./sideBySide.js";
+import { mapConcurrently } from "./mapConcurrently.js";
 import { storeTeam } from "./storeEntities.js";
 
 /** The id of the same club's side in another category, which is made if the club has none. */
@@ -50,5 +50,5 @@ export async function moveSquadUp(context, team, { competitionId, season, editor
     const side = await readEntity({ db, reader }, "team", sideId);
     return { ...playerIn(player, side), ...versionAfter(player), movedUpFor: season };
   }
-  await sideBySide(movers, ({ id }) => changePlayer(context, id, moveUp));
+  await mapConcurrently(movers, ({ id }) => changePlayer(context, id, moveUp));
 }

@@ -1,5 +1,5 @@
 import { fixtureSchema, matchWith, newMatch } from "../../domain/match/fixture.js";
-import { EMPTY_SHEET, withMatch } from "../../domain/match/sheet.js";
+import { EMPTY_RECORD, withMatch } from "../../domain/match/matchRecord.js";
 import { invalidInput } from "../../domain/refusal.js";
 import { entriesBesides } from "../../domain/schedule.js";
 import { parseInput } from "../../domain/schema.js";
@@ -38,9 +38,9 @@ async function withFixture(source, match, fixture, competition) {
   return changed;
 }
 
-function requireSamePairingOncePlayed({ match, sheet }, fixture) {
+function requireSamePairingOncePlayed({ match, record }, fixture) {
   const field = ["competitionId", ...TEAM_FIELDS].find((name) => fixture[name] !== match[name]);
-  if (field && (!isUnplayed(match) || sheet.playerIds.length > 0)) {
+  if (field && (!isUnplayed(match) || record.playerIds.length > 0)) {
     const message =
       "La partita ha già un risultato o le distinte: non puoi cambiarne le squadre o la competizione.";
     throw invalidInput(message, field);
@@ -57,7 +57,7 @@ async function createMatch(context, editorId, { id, fields, ...form }) {
     const competition = await readOwned(source, "competition", fields.competitionId, editorId);
     const base = { ...newMatch(id, competition), ...nextVersion(null, form) };
     const match = await withFixture(source, base, fields, competition);
-    return storeMatch({ db, writer: transaction }, null, { match, sheet: EMPTY_SHEET });
+    return storeMatch({ db, writer: transaction }, null, { match, record: EMPTY_RECORD });
   });
   if (stalePaths) await refreshSummaries(context, stalePaths);
   return stalePaths !== null;

@@ -3,9 +3,9 @@ import { Refusal } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor } from "../../lib/guards.js";
 import { applyCommands } from "../matches/applyCommands.js";
-import { sideBySide } from "./sideBySide.js";
+import { mapConcurrently } from "./mapConcurrently.js";
 
-const MOST_ROWS = 60;
+const MAX_ROWS = 60;
 
 const rowSchema = z.object({
   matchId: idSchema,
@@ -16,7 +16,7 @@ const inputSchema = z.object({
   rows: z
     .array(rowSchema)
     .min(1, "Non c'è niente da salvare.")
-    .max(MOST_ROWS, `Al massimo ${MOST_ROWS} risultati alla volta.`),
+    .max(MAX_ROWS, `Al massimo ${MAX_ROWS} risultati alla volta.`),
 });
 
 /**
@@ -28,7 +28,7 @@ export async function saveResults(context, request) {
   const { rows } = parseInput(inputSchema, request.data);
 
   const refusals = {};
-  await sideBySide(rows, async ({ matchId, command }) => {
+  await mapConcurrently(rows, async ({ matchId, command }) => {
     try {
       await applyCommands(context, { ...request, data: { matchId, commands: [command] } });
     } catch (error) {

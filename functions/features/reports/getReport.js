@@ -11,8 +11,8 @@ export async function getReport(context, request) {
   await requireEntitlement(context, request);
   const { matchId } = parseInput(inputSchema, request.data);
 
-  const { sheet, draft } = await readReport(context.db, matchId);
+  const { record, draft } = await readReport(context.db, matchId);
   if (!draft?.published) throw notFound("La cronaca di questa partita non è pubblicata.");
 
-  return { ...draft.published, players: playersNamedIn(sheet) };
+  return { ...draft.published, players: playersNamedIn(record) };
 }

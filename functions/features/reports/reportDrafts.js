@@ -1,5 +1,5 @@
 import { withdrawnDraft } from "../../domain/draft.js";
-import { withMatch } from "../../domain/match/sheet.js";
+import { withMatch } from "../../domain/match/matchRecord.js";
 import { requireStatus } from "../../domain/match/status.js";
 import { reportSchema } from "../../domain/report.js";
 import { dataOf } from "../../lib/documents.js";
@@ -17,13 +17,13 @@ function draftFrom(match, reportSnapshot) {
   return draft && match.reportPublishedAt === null ? withdrawnDraft(draft) : draft;
 }
 
-/** A match's `{ match, sheet, draft }`. */
+/** A match's `{ match, record, draft }`. */
 export async function readReport(db, matchId) {
-  const [matchSnapshot, sheetSnapshot, reportSnapshot] = await db.getAll(
+  const [matchSnapshot, recordSnapshot, reportSnapshot] = await db.getAll(
     ...matchRefs(db, matchId),
     reportRef(db, matchId),
   );
-  const state = stateFrom(matchSnapshot, sheetSnapshot);
+  const state = stateFrom(matchSnapshot, recordSnapshot);
   return { ...state, draft: draftFrom(state.match, reportSnapshot) };
 }
 

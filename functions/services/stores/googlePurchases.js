@@ -20,7 +20,7 @@ function stateOf(states, googleState) {
 }
 
 /** From a SubscriptionPurchaseV2. One bought again in the Play Store names the one before it. */
-export function subscriptionOf(purchaseId, reply) {
+export function parseSubscription(purchaseId, reply) {
   const { productId, expiryTime, autoRenewingPlan } = reply.lineItems?.[0] ?? {};
   const expiredId = reply.outOfAppPurchaseContext?.expiredPurchaseToken;
   return {
@@ -37,7 +37,7 @@ export function subscriptionOf(purchaseId, reply) {
 }
 
 /** From a ProductPurchaseV2. */
-export function consumableOf(purchaseId, reply) {
+export function parseConsumable(purchaseId, reply) {
   return {
     purchaseId,
     previousId: null,

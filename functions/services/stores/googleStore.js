@@ -1,7 +1,7 @@
 import { isPlan } from "../../domain/products.js";
 import { Refusal } from "../../domain/refusal.js";
 import { createPushCheck, createTokenSource } from "./googleAuth.js";
-import { consumableOf, subscriptionOf } from "./googlePurchases.js";
+import { parseConsumable, parseSubscription } from "./googlePurchases.js";
 import { requireSuccess, storeRequest } from "./storeRequest.js";
 
 export const GOOGLE_SERVICE = {
@@ -19,8 +19,8 @@ const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 const VOIDED_SUBSCRIPTION = 1;
 
 const KINDS = {
-  subscription: { resource: "subscriptionsv2", purchaseOf: subscriptionOf },
-  consumable: { resource: "productsv2", purchaseOf: consumableOf },
+  subscription: { resource: "subscriptionsv2", purchaseOf: parseSubscription },
+  consumable: { resource: "productsv2", purchaseOf: parseConsumable },
 };
 
 function hintOf(kind, { purchaseToken }) {

@@ -7,7 +7,7 @@ import { Legend, SERIES_COLORS } from "./Legend.js";
 import { useChartWidth } from "./useChartWidth.js";
 
 const RINGS = [0.25, 0.5, 0.75, 1];
-const LARGEST_RADIUS = 120;
+const MAX_RADIUS = 120;
 const LABEL_ROOM = { beside: 54, above: 32 };
 const WEB_COLOR = tint(colors.text, 0.12);
 const OUTLINES = [
@@ -47,7 +47,7 @@ function Shape({ corners, seriesIndex }) {
  */
 export function RadarChart({ labels, series, summary }) {
   const { width, onLayout } = useChartWidth();
-  const radius = Math.min(width / 2 - LABEL_ROOM.beside, LARGEST_RADIUS);
+  const radius = Math.min(width / 2 - LABEL_ROOM.beside, MAX_RADIUS);
   const centre = { x: width / 2, y: radius + LABEL_ROOM.above };
 
   function pointAt(share, axisIndex) {

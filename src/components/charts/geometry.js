@@ -1,7 +1,7 @@
 export const CHART_HEIGHT = 192;
 
 const MARGIN = { top: 20, right: 8, bottom: 28 };
-const MOST_STEPS = 4;
+const MAX_STEPS = 4;
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 10;
 const TICK_GAP = 6;
@@ -19,7 +19,7 @@ export function ticksFor(values, { atLeast, smallestStep }) {
   const enclosed = [...values.filter((value) => value !== null), ...atLeast];
   const lowest = Math.min(...enclosed);
   const highest = Math.max(...enclosed);
-  const step = roundStep(Math.max((highest - lowest) / MOST_STEPS, smallestStep));
+  const step = roundStep(Math.max((highest - lowest) / MAX_STEPS, smallestStep));
   const first = Math.floor(lowest / step);
   const length = Math.ceil(highest / step) - first + 1;
   return Array.from({ length }, (_, index) => Number(((first + index) * step).toFixed(2)));
@@ -28,8 +28,8 @@ export function ticksFor(values, { atLeast, smallestStep }) {
 /** The ticks of a ranking: the last place at the foot, the first at the top. */
 export function rankTicksFor(lastPlace) {
   const foot = Math.max(lastPlace, 2);
-  const step = Math.ceil(foot / MOST_STEPS);
-  const between = Array.from({ length: MOST_STEPS }, (_, index) => (MOST_STEPS - index) * step);
+  const step = Math.ceil(foot / MAX_STEPS);
+  const between = Array.from({ length: MAX_STEPS }, (_, index) => (MAX_STEPS - index) * step);
   return [foot, ...between.filter((place) => place > 1 && foot - place > step / 2), 1];
 }
 
@@ -65,7 +65,7 @@ export function labelledIndexes(labels, slotWidth) {
 }
 
 /** The unbroken runs of known values, as `{ x, y }`. A line never crosses an unknown value. */
-export function runsOf(values, plot) {
+export function segmentsOf(values, plot) {
   const runs = [[]];
   for (const [index, value] of values.entries()) {
     if (value === null) runs.push([]);

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { labelledIndexes, plotOf, rankTicksFor, runsOf, ticksFor } from "./geometry.js";
+import { labelledIndexes, plotOf, rankTicksFor, segmentsOf, ticksFor } from "./geometry.js";
 
 const GOALS = { atLeast: [0, 2], smallestStep: 1 };
 const RATINGS = { atLeast: [5.5, 7], smallestStep: 0.5 };
@@ -65,5 +65,5 @@ test("a touch beyond the plot chooses the nearest point", () => {
 test("a line breaks at an unknown value", () => {
   const plot = plotOf({ width: 294, count: 5, ticks: [5, 7] });
 
-  expect(runsOf([null, 6, 7, null, 5], plot).map((run) => run.length)).toEqual([2, 1]);
+  expect(segmentsOf([null, 6, 7, null, 5], plot).map((run) => run.length)).toEqual([2, 1]);
 });

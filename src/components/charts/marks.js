@@ -1,14 +1,14 @@
 import { Circle, Line, Path, Polygon, Polyline } from "react-native-svg";
 import { colors, tint } from "../../theme/tokens.js";
-import { barPath, pointList, runsOf } from "./geometry.js";
+import { barPath, pointList, segmentsOf } from "./geometry.js";
 
-const WIDEST_BAR = 28;
+const MAX_BAR_WIDTH = 28;
 const ROOM_FOR_LARGE_DOTS = 12;
 // A zero gets a sliver, which tells it from an unknown value.
-const LOWEST_BAR = 2;
+const MIN_BAR_HEIGHT = 2;
 
 export function Bar({ plot, centre, width, value, ...paint }) {
-  const y = Math.min(plot.yOf(value), plot.bottom - LOWEST_BAR);
+  const y = Math.min(plot.yOf(value), plot.bottom - MIN_BAR_HEIGHT);
   return <Path d={barPath({ x: centre - width / 2, y, width, bottom: plot.bottom })} {...paint} />;
 }
 
@@ -20,7 +20,7 @@ export function Bars({ plot, values, chosenIndex }) {
           key={index}
           plot={plot}
           centre={plot.xOf(index)}
-          width={Math.min(plot.slotWidth * 0.64, WIDEST_BAR)}
+          width={Math.min(plot.slotWidth * 0.64, MAX_BAR_WIDTH)}
           value={value}
           fill={tint(colors.cyan, index === chosenIndex ? 1 : 0.5)}
         />
@@ -53,7 +53,7 @@ export function TrendLine({ plot, values, chosenIndex }) {
   const chosen = { cx: plot.xOf(chosenIndex), cy: plot.yOf(chosenValue) };
   return (
     <>
-      {runsOf(values, plot).map((run) => (
+      {segmentsOf(values, plot).map((run) => (
         <Run key={run[0].x} plot={plot} run={run} />
       ))}
       {chosenValue !== null && (

@@ -11,7 +11,7 @@ import {
   useAlertSettings,
   useAskPermission,
   useOpenPhoneSettings,
-  useTurnAlerts,
+  useToggleAlerts,
 } from "./useAlertSettings.js";
 import { useHasAttachmentFailed } from "./usePhoneAttachment.js";
 
@@ -49,10 +49,10 @@ function Denied() {
 
 function Granted({ isOn }) {
   const navigation = useNavigation();
-  const turnAlerts = useTurnAlerts();
+  const toggleAlerts = useToggleAlerts();
   return (
     <Card list title="Notifiche">
-      <SwitchRow label="Notifiche su questo telefono" value={isOn} onChange={turnAlerts.mutate} />
+      <SwitchRow label="Notifiche su questo telefono" value={isOn} onChange={toggleAlerts.mutate} />
       <Divider />
       <ListRow
         title="Scegli quali ricevere"

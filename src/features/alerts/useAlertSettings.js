@@ -37,7 +37,7 @@ export function useOpenPhoneSettings() {
 }
 
 /** A mutation that takes whether this phone is to get alerts. */
-export function useTurnAlerts() {
+export function useToggleAlerts() {
   const { storage } = useServices();
   return useSettingsChange((isOn) => storeJson(storage, MUTED_KEY, !isOn));
 }

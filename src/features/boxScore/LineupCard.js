@@ -7,7 +7,7 @@ import { ListRow } from "../../components/ListRow.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 import { Crest } from "../teams/Crest.js";
-import { LineupRow } from "./LineupRow.js";
+import { BoxScoreRow } from "./BoxScoreRow.js";
 
 function Group({ title, lines }) {
   if (lines.length === 0) return null;
@@ -20,7 +20,7 @@ function Group({ title, lines }) {
         {lines.some(({ minutes }) => minutes !== null) && <Text variant="label">Minuti</Text>}
       </Row>
       {lines.map((line) => (
-        <LineupRow key={line.playerId} line={line} />
+        <BoxScoreRow key={line.playerId} line={line} />
       ))}
     </>
   );

@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
-import { MOST_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
+import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 
 /** A player's place in a Top 5+1: 1 to 5, and then the "+1". */
 export function Place({ index }) {
-  const isPlusOne = index === MOST_COLUMN_PLAYERS - 1;
+  const isPlusOne = index === MAX_COLUMN_PLAYERS - 1;
   return (
     <Text
       variant="smallFigure"

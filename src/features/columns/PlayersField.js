@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { MOST_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
+import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
 import { IconButton } from "../../components/Button.js";
 import { Field } from "../../components/forms/Field.js";
 import { Icon } from "../../components/Icon.js";
@@ -97,8 +97,8 @@ export function PlayersField({ ranked, hint, scrollTo }) {
   }
 
   const placeCount = ranked
-    ? MOST_COLUMN_PLAYERS
-    : Math.min(playerIds.length + 1, MOST_COLUMN_PLAYERS);
+    ? MAX_COLUMN_PLAYERS
+    : Math.min(playerIds.length + 1, MAX_COLUMN_PLAYERS);
   return (
     <View onLayout={measure}>
       <Field label="Giocatori" hint={hint} error={fieldState.error?.message}>

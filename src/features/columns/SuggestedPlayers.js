@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { filingSchema, MOST_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
+import { filingSchema, MAX_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
 import { Button } from "../../components/Button.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
@@ -28,7 +28,7 @@ function Candidates({ candidates }) {
         key={id}
         role="checkbox"
         aria-checked={isChosen}
-        disabled={!isChosen && playerIds.length >= MOST_COLUMN_PLAYERS}
+        disabled={!isChosen && playerIds.length >= MAX_COLUMN_PLAYERS}
         leading={
           <Icon
             name={isChosen ? "checkmark-circle" : "add-circle-outline"}

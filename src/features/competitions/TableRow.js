@@ -9,7 +9,7 @@ import { countOf, formatSigned, UNKNOWN } from "../../utils/numbers.js";
 import { Crest } from "../teams/Crest.js";
 import { FormChips, spokenFormOf } from "./FormChips.js";
 
-const NARROWEST_FULL_TABLE = 350;
+const MIN_FULL_TABLE_WIDTH = 350;
 
 function Points({ row }) {
   return (
@@ -55,7 +55,7 @@ export function useTableColumns(showsForm) {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const scaled = (column) => ({ ...column, width: column.width * textScale });
-  const hasRoom = width / textScale >= NARROWEST_FULL_TABLE;
+  const hasRoom = width / textScale >= MIN_FULL_TABLE_WIDTH;
   if (showsForm) return hasRoom ? [scaled(POINTS), FORM] : [FORM];
 
   const outcomes = hasRoom ? OUTCOMES : [];

@@ -25,7 +25,7 @@ export function seasonCompetitionsSource(season) {
 }
 
 /** One competition of the first ("asc") or the last ("desc") season that has any. */
-export function outermostSeasonSource(direction) {
+export function firstOrLastSeasonSource(direction) {
   return {
     key: ["outermostSeason", direction],
     target: (db) => query(collection(db, "competitions"), orderBy("season", direction), limit(1)),

@@ -5,12 +5,12 @@ import { compareNames, matchesSearch } from "../../../functions/domain/search.js
 import { firstYearOf, HOUR, seasonOf, seasonStartingIn } from "../../../functions/domain/time.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { useNow } from "../../hooks/useNow.js";
-import { outermostSeasonSource, seasonCompetitionsSource } from "./queries.js";
+import { firstOrLastSeasonSource, seasonCompetitionsSource } from "./queries.js";
 
 /** Every season from the last with a competition back to the first. */
 function useSeasons() {
-  const [first] = useFirestoreQuery(outermostSeasonSource("asc")).data ?? [];
-  const [last] = useFirestoreQuery(outermostSeasonSource("desc")).data ?? [];
+  const [first] = useFirestoreQuery(firstOrLastSeasonSource("asc")).data ?? [];
+  const [last] = useFirestoreQuery(firstOrLastSeasonSource("desc")).data ?? [];
   if (!first || !last) return [];
 
   const lastYear = firstYearOf(last.season);

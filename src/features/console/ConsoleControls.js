@@ -32,10 +32,10 @@ function ScheduledControls() {
 }
 
 function FinishedControls() {
-  const { match, sheet, entries } = useCoveredMatch();
+  const { match, record, entries } = useCoveredMatch();
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const finalWhistle = sheet.events.find(({ type }) => type === "final");
+  const finalWhistle = record.events.find(({ type }) => type === "final");
 
   async function correct() {
     const isOpen = match.reopened || (await attempt({ type: "reopen" }));

@@ -6,7 +6,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useMatch } from "../matches/useMatch.js";
 import { isFinalAnswer } from "../outbox/outbox.js";
 import { useOutbox } from "../outbox/useOutbox.js";
-import { OutboxTroubles } from "./OutboxTroubles.js";
+import { OutboxProblems } from "./OutboxProblems.js";
 import { createRecorder } from "./recorder.js";
 import { CoveredMatchContext } from "./useCoveredMatch.js";
 import { useKeptMatch } from "./useKeptMatch.js";
@@ -55,7 +55,7 @@ export function CoveredMatch({ matchId, children, ...page }) {
   }
   return (
     <ScrollPage {...page} onRefresh={query.refetch}>
-      <OutboxTroubles entries={entries} canMend={false} />
+      <OutboxProblems entries={entries} canRepair={false} />
       {reason ? (
         <EmptyState icon="lock-closed-outline" title="Partita non disponibile" sentence={reason} />
       ) : (

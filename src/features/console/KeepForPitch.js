@@ -1,9 +1,9 @@
-import { useMatchSheet } from "./useMatchSheet.js";
+import { useMatchRecord } from "./useMatchRecord.js";
 import { useRosters } from "./useRosters.js";
 
 /** Loads what the Console needs to open on a match with no signal. It shows nothing. */
 export function KeepForPitch({ match }) {
-  useMatchSheet(match.id);
+  useMatchRecord(match.id);
   useRosters(match, []);
   return null;
 }

@@ -4,7 +4,7 @@ import { sizes, space } from "../../theme/tokens.js";
 import { Scoreboard } from "../matches/Scoreboard.js";
 import { OutboxStatus } from "../outbox/OutboxStatus.js";
 import { ClockButton } from "./ClockButton.js";
-import { OutboxTroubles } from "./OutboxTroubles.js";
+import { OutboxProblems } from "./OutboxProblems.js";
 import { useCoveredMatch } from "./useCoveredMatch.js";
 
 /** The score as the reporter has it, and how much of it has reached the server. */
@@ -12,7 +12,7 @@ export function MatchHeading() {
   const { match, entries } = useCoveredMatch();
   return (
     <>
-      <OutboxTroubles entries={entries} />
+      <OutboxProblems entries={entries} />
       <Scoreboard compact match={match} />
       <Row style={styles.status}>
         <OutboxStatus entries={entries} />

@@ -17,10 +17,10 @@ const TEAM_KEY_COLORS = {
 };
 
 // The pad must leave room for the score, and "Ammonizione" has a third of the screen.
-const LARGEST_KEY_TEXT_SCALE = 1.15;
+const MAX_KEY_TEXT_SCALE = 1.15;
 
 function KeyText(props) {
-  return <Text align="center" maxFontSizeMultiplier={LARGEST_KEY_TEXT_SCALE} {...props} />;
+  return <Text align="center" maxFontSizeMultiplier={MAX_KEY_TEXT_SCALE} {...props} />;
 }
 
 export function TypeKey({ type, onPress }) {

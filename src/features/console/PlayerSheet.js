@@ -48,7 +48,7 @@ export function PlayerSheet({
   onClose,
   children,
 }) {
-  const { match, sheet, rosters } = useCoveredMatch();
+  const { match, record, rosters } = useCoveredMatch();
   const [isFinding, setIsFinding] = useState(false);
   const title = field === "playerOutId" ? "Chi esce?" : QUESTIONS[event.type];
 
@@ -67,7 +67,10 @@ export function PlayerSheet({
   }
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
-      <Candidates groups={candidatesFor({ match, sheet }, event, field, rosters)} onPick={onPick} />
+      <Candidates
+        groups={candidatesFor({ match, record }, event, field, rosters)}
+        onPick={onPick}
+      />
       {children}
       <Row>
         <Button

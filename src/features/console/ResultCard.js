@@ -15,10 +15,10 @@ const resultSchema = z.object({ homeScore: scoreSchema, awayScore: scoreSchema }
 
 /** The first step of a tabellino after the fact: the result, whose goals are then filled in. */
 export function ResultCard() {
-  const { match, record } = useCoveredMatch();
+  const { match, enqueue } = useCoveredMatch();
   const form = useSchemaForm(resultSchema, { homeScore: null, awayScore: null });
   const { submit, error } = useSubmit(form, (result) =>
-    record([{ type: "recordResult", ...result }, { type: "reopen" }]),
+    enqueue([{ type: "recordResult", ...result }, { type: "reopen" }]),
   );
 
   return (

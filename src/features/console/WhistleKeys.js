@@ -11,11 +11,11 @@ import { useDoubleTap } from "./useDoubleTap.js";
 
 /** Removes the event that was entered last, whatever its minute. */
 export function UndoKey() {
-  const { sheet } = useCoveredMatch();
+  const { record } = useCoveredMatch();
   const attempt = useAttempt();
   const toast = useToast();
   const { noteTap } = useDoubleTap();
-  const event = sheet.events.at(-1);
+  const event = record.events.at(-1);
 
   async function undo() {
     const question = undoQuestionOf(event, noteTap());

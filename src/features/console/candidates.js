@@ -1,6 +1,6 @@
 import { CARD_TYPES, inMatchOrder } from "../../../functions/domain/match/events.js";
-import { followLineup } from "../../../functions/domain/match/pitch.js";
-import { withSheet } from "../../../functions/domain/match/sheet.js";
+import { replayLineup } from "../../../functions/domain/match/pitch.js";
+import { withRecord } from "../../../functions/domain/match/matchRecord.js";
 import { byShirtNumber } from "../../../functions/domain/match/shirts.js";
 import { sideOf } from "../../../functions/domain/match/sides.js";
 import { Refusal } from "../../../functions/domain/refusal.js";
@@ -34,7 +34,7 @@ function squadOf({ events, people }, teamId, roster) {
 function pitchBefore(event, state, side) {
   if (!Number.isInteger(event.minute)) return null;
 
-  const { events } = state.sheet;
+  const { events } = state.record;
   const stored = events.find(({ id }) => id === event.id);
   const placed = { createdAt: Infinity, ...stored, ...event };
   const withPlaced = stored
@@ -42,8 +42,8 @@ function pitchBefore(event, state, side) {
     : [...events, placed];
   const ordered = inMatchOrder(withPlaced);
   try {
-    return followLineup(
-      withSheet(state, { events: ordered.slice(0, ordered.indexOf(placed)) }),
+    return replayLineup(
+      withRecord(state, { events: ordered.slice(0, ordered.indexOf(placed)) }),
       side,
     );
   } catch (error) {
@@ -54,9 +54,9 @@ function pitchBefore(event, state, side) {
 
 function groupsFor(state, event, field, rosters) {
   const side = sideOf(state.match, event.teamId);
-  const listed = listedPlayersOn(state.sheet, side);
+  const listed = listedPlayersOn(state.record, side);
   if (listed.length === 0) {
-    return [{ title: "Rosa", players: squadOf(state.sheet, event.teamId, rosters[side]) }];
+    return [{ title: "Rosa", players: squadOf(state.record, event.teamId, rosters[side]) }];
   }
 
   const pitch = pitchBefore(event, state, side);

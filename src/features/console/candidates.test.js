@@ -1,4 +1,4 @@
-import { EMPTY_SHEET } from "../../../functions/domain/match/sheet.js";
+import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
 import { candidatesFor } from "./candidates.js";
 
 const SHIRTS = { neri: 9, alba: 1, conti: 4, dini: 12, esposito: 13 };
@@ -23,13 +23,13 @@ const DINI_FOR_NERI = anEvent("substitution", 60, {
 
 function offered(event, { field = "playerId", events = [DINI_FOR_NERI], lineup = LINEUP } = {}) {
   const match = { homeTeamId: "aurora", awayTeamId: "borgo", competition: { matchLength: 90 } };
-  const sheet = {
-    ...EMPTY_SHEET,
+  const record = {
+    ...EMPTY_RECORD,
     events: events.map((stored, index) => ({ id: `event${index}`, createdAt: 1, ...stored })),
     lineups: { home: lineup, away: null },
     people: Object.fromEntries(Object.keys(SHIRTS).map((id) => [id, { name: id }])),
   };
-  const groups = candidatesFor({ match, sheet }, event, field, ROSTERS);
+  const groups = candidatesFor({ match, record }, event, field, ROSTERS);
   return Object.fromEntries(
     groups.map(({ title, players }) => [title, players.map(({ id }) => id)]),
   );

@@ -28,14 +28,14 @@ export function describeEvent(event) {
 }
 
 /** What the outbox calls a command. It takes the state before the command, and the `people` after. */
-export function describeCommand(command, { match, sheet }, people) {
+export function describeCommand(command, { match, record }, people) {
   switch (command.type) {
     case "addEvent":
       return `${describeEvent(command.event)} · ${shortNameOf(match, command.event.teamId)}`;
     case "editEvent":
       return `${describeEvent(command.event)} · ${people[command.event.playerId]?.name ?? "correzione"}`;
     case "removeEvent": {
-      const removed = sheet.events.find(({ id }) => id === command.eventId);
+      const removed = record.events.find(({ id }) => id === command.eventId);
       return removed ? `Annullamento di ${describeEvent(removed)}` : "Annullamento";
     }
     case "recordResult":
@@ -43,7 +43,7 @@ export function describeCommand(command, { match, sheet }, people) {
     case "setLineup":
       return `Distinta ${teamOn(match, command.side).shortName}`;
     case "overrideMinutes":
-      return `Minuti di ${sheet.people[command.playerId].name}`;
+      return `Minuti di ${record.people[command.playerId].name}`;
     default:
       return COMMAND_LABELS[command.type];
   }

@@ -5,7 +5,7 @@ import { describeEvent } from "./describe.js";
 
 // What the phone's own dialog asks before an act that readers would notice.
 
-const SHORTEST_INTERVAL = MINUTE;
+const MIN_INTERVAL = MINUTE;
 
 export const REMOVE_EVENT_QUESTION = {
   title: "Togliere l'evento?",
@@ -58,7 +58,7 @@ export function undoQuestionOf(event, { isDoubleTap }) {
  */
 export function nextWhistleOf(match, now) {
   if (match.status === "halftime") {
-    const isEarly = now - match.clock.stoppedAt < SHORTEST_INTERVAL;
+    const isEarly = now - match.clock.stoppedAt < MIN_INTERVAL;
     const question = {
       title: "Iniziare già il secondo tempo?",
       message: "Il primo è appena finito.",

@@ -8,11 +8,11 @@ import { applyEntry, correctionsOf, withWaitingEntries } from "../outbox/entries
 import { entriesOfMatch, matchStateIn } from "../outbox/outboxStore.js";
 import { describeCommand } from "./describe.js";
 
-// An entry carries its players' names: the sheet may have lost them by the time it is mended.
-function peopleNamedBy(command, players, sheet) {
+// An entry carries its players' names: the record may have lost them by the time it is repaired.
+function peopleNamedBy(command, players, record) {
   const people = {};
   for (const playerId of playerIdsNamedBy(command)) {
-    const player = players.find(({ id }) => id === playerId) ?? sheet.people[playerId];
+    const player = players.find(({ id }) => id === playerId) ?? record.people[playerId];
     if (player) people[playerId] = { name: player.name };
   }
   return people;
@@ -33,9 +33,9 @@ export function createRecorder(outbox, matchId) {
 
   function check(state, input, players) {
     const command = parseInput(commandSchema, { id: newId(), at: Date.now(), ...input });
-    const people = peopleNamedBy(command, players, state.sheet);
+    const people = peopleNamedBy(command, players, state.record);
     const nextState = applyEntry(state, { command, people });
-    const label = describeCommand(command, state, nextState.sheet.people);
+    const label = describeCommand(command, state, nextState.record.people);
     return { nextState, entry: newEntry({ id: command.id, label, command, people }) };
   }
 
@@ -58,12 +58,12 @@ export function createRecorder(outbox, matchId) {
   }
 
   /** Records all of the commands or none. */
-  function record(commands, players = []) {
+  function enqueue(commands, players = []) {
     outbox.add(entriesFor(commands, players, waiting()), entryOvertakenBy(commands));
   }
 
-  /** The corrections that wait behind a mended event are dropped, or they would undo the mending. */
-  function mend(refusedEntry, changes, players) {
+  /** The corrections that wait behind a repaired event are dropped, or they would undo the repair. */
+  function repair(refusedEntry, changes, players) {
     const earlierEntries = waiting().slice(0, waiting().indexOf(refusedEntry));
     const entries = entriesFor([{ ...refusedEntry.command, ...changes }], players, earlierEntries);
     outbox.add(entries.slice(0, -1), refusedEntry);
@@ -79,5 +79,5 @@ export function createRecorder(outbox, matchId) {
     return player;
   }
 
-  return { record, mend, addPlayer };
+  return { enqueue, repair, addPlayer };
 }

@@ -49,9 +49,9 @@ async function aCoveredMatch(state = aScheduledMatch(), phoneLead = 0) {
 }
 
 test("a kick-off that is sent late starts the clock at the tap", async () => {
-  const { server, record } = await aCoveredMatch();
+  const { server, enqueue } = await aCoveredMatch();
   server.isReachable = false;
-  record([{ type: "start" }]);
+  enqueue([{ type: "start" }]);
   await jest.advanceTimersByTimeAsync(7 * MINUTE);
 
   server.isReachable = true;
@@ -74,9 +74,9 @@ describe.each([
   test("a match started before any reply reaches the server at its true time", async () => {
     const server = aServer(aScheduledMatch(), phoneLead);
     server.isReachable = false;
-    const { outbox, record } = await aConsole(server);
+    const { outbox, enqueue } = await aConsole(server);
     await outbox.startFromFixture(server.state.match);
-    record([{ type: "start" }]);
+    enqueue([{ type: "start" }]);
     await jest.advanceTimersByTimeAsync(3 * MINUTE);
 
     server.isReachable = true;
@@ -87,12 +87,12 @@ describe.each([
   });
 
   test("a whistle undone with no signal puts back the true minute", async () => {
-    const { server, outbox, record } = await aCoveredMatch(aScheduledMatch(), phoneLead);
-    record([{ type: "start" }, { id: "break", type: "endFirstHalf" }]);
+    const { server, outbox, enqueue } = await aCoveredMatch(aScheduledMatch(), phoneLead);
+    enqueue([{ type: "start" }, { id: "break", type: "endFirstHalf" }]);
     await jest.advanceTimersByTimeAsync(22 * MINUTE);
     server.isReachable = false;
 
-    record([{ type: "removeEvent", eventId: "break" }]);
+    enqueue([{ type: "removeEvent", eventId: "break" }]);
 
     expect(shownMinute(outbox)).toBe(23);
   });
@@ -103,66 +103,66 @@ describe.each([
     jest.spyOn(server, "call");
     const restarted = await aConsole(server, storage);
 
-    restarted.record([GOAL]);
+    restarted.enqueue([GOAL]);
     await untilSent();
 
-    expect(server.state.sheet.events.at(-1).happenedAt).toBe(KICK_OFF + 22 * MINUTE);
+    expect(server.state.record.events.at(-1).happenedAt).toBe(KICK_OFF + 22 * MINUTE);
     expect(server.call).toHaveBeenCalledTimes(1);
   });
 });
 
 test("a command is checked against the taps that still wait", async () => {
-  const { record } = await aCoveredMatch();
-  record([{ type: "start" }, { type: "finish" }]);
+  const { enqueue } = await aCoveredMatch();
+  enqueue([{ type: "start" }, { type: "finish" }]);
 
-  expect(() => record([GOAL])).toThrow("La partita è terminata");
+  expect(() => enqueue([GOAL])).toThrow("La partita è terminata");
 });
 
 test("when one command of a save is refused, none enters the outbox", async () => {
-  const { outbox, record } = await aCoveredMatch();
+  const { outbox, enqueue } = await aCoveredMatch();
 
-  expect(() => record([{ type: "start" }, { type: "setClock", minute: 131 }])).toThrow(
+  expect(() => enqueue([{ type: "start" }, { type: "setClock", minute: 131 }])).toThrow(
     "da 0 a 130",
   );
   expect(outbox.getSnapshot().entries).toEqual([]);
 });
 
 test("a goal refused after a final from another phone passes once the match is reopened", async () => {
-  const { server, outbox, record } = await aCoveredMatch();
-  record([{ type: "start" }]);
+  const { server, outbox, enqueue } = await aCoveredMatch();
+  enqueue([{ type: "start" }]);
   await untilSent();
   server.apply({ id: "final", type: "finish" });
-  record([GOAL]);
+  enqueue([GOAL]);
   await untilSent();
   const [refused] = outbox.getSnapshot().entries;
   await outbox.readMatchState("match");
 
-  record([{ type: "reopen" }]);
+  enqueue([{ type: "reopen" }]);
   outbox.replace({ ...refused, refusal: null });
   await untilSent();
 
   expect(server.state.match).toMatchObject({ status: "finished", homeScore: 1 });
 });
 
-test("a mended goal is not undone by the naming that waited behind it", async () => {
-  const { server, outbox, record, mend } = await aCoveredMatch(aLiveMatch());
+test("a repaired goal is not undone by the naming that waited behind it", async () => {
+  const { server, outbox, enqueue, repair } = await aCoveredMatch(aLiveMatch());
   server.apply({ type: "finish" });
   const naming = { type: "editEvent", eventId: "goal", event: { ...GOAL.event, playerId: "neri" } };
   const players = [{ id: "neri", name: "Neri" }];
-  record([{ id: "goal", ...GOAL }, naming], players);
+  enqueue([{ id: "goal", ...GOAL }, naming], players);
   await untilSent();
   server.apply({ type: "reopen" });
 
-  mend(outbox.getSnapshot().entries[0], { event: { ...naming.event, minute: 30 } }, players);
+  repair(outbox.getSnapshot().entries[0], { event: { ...naming.event, minute: 30 } }, players);
   await untilSent();
 
-  expect(server.state.sheet.events.at(-1)).toMatchObject({ minute: 30, playerId: "neri" });
+  expect(server.state.record.events.at(-1)).toMatchObject({ minute: 30, playerId: "neri" });
 });
 
 describe("a save that builds on the final whistle", () => {
   test("waits until the whistle is sent", async () => {
-    const { server, outbox, record } = await aCoveredMatch(aLiveMatch());
-    record([{ type: "finish" }]);
+    const { server, outbox, enqueue } = await aCoveredMatch(aLiveMatch());
+    enqueue([{ type: "finish" }]);
 
     await outbox.requireSent("match");
 
@@ -170,9 +170,9 @@ describe("a save that builds on the final whistle", () => {
   });
 
   test("is told which refused tap holds the whistle back", async () => {
-    const { server, outbox, record } = await aCoveredMatch(aLiveMatch());
+    const { server, outbox, enqueue } = await aCoveredMatch(aLiveMatch());
     server.apply({ type: "suspend" });
-    record([{ type: "endFirstHalf" }, { type: "startSecondHalf" }, { type: "finish" }]);
+    enqueue([{ type: "endFirstHalf" }, { type: "startSecondHalf" }, { type: "finish" }]);
 
     await expect(outbox.requireSent("match")).rejects.toThrow(
       "«Fischio finale» è ancora da inviare. Il server ha rifiutato «Fine",
@@ -180,9 +180,9 @@ describe("a save that builds on the final whistle", () => {
   });
 
   test("is not held back by the taps of another match", async () => {
-    const { server, outbox, record } = await aCoveredMatch(aLiveMatch());
+    const { server, outbox, enqueue } = await aCoveredMatch(aLiveMatch());
     server.isReachable = false;
-    record([GOAL]);
+    enqueue([GOAL]);
 
     await expect(outbox.requireSent("cup")).resolves.toBeUndefined();
   });
@@ -196,38 +196,38 @@ describe("a substitute whom nobody listed", () => {
   ];
 
   test("joins the bench and comes on", async () => {
-    const { server, record } = await aCoveredMatch(aLiveMatch(aLineup("home", ["neri"])));
+    const { server, enqueue } = await aCoveredMatch(aLiveMatch(aLineup("home", ["neri"])));
 
-    record([change], players);
+    enqueue([change], players);
     await untilSent();
 
-    expect(server.state.sheet.events.at(-1).playerId).toBe("riva");
-    expect(server.state.sheet.lineups.home.players).toEqual([
+    expect(server.state.record.events.at(-1).playerId).toBe("riva");
+    expect(server.state.record.lineups.home.players).toEqual([
       { playerId: "neri", shirtNumber: 1, starter: true },
       { playerId: "riva", shirtNumber: null, starter: false },
     ]);
   });
 
-  test("is mended onto the bench of a line-up that the phone had not seen", async () => {
-    const { server, outbox, record, mend } = await aCoveredMatch(aLiveMatch());
+  test("is repaired onto the bench of a line-up that the phone had not seen", async () => {
+    const { server, outbox, enqueue, repair } = await aCoveredMatch(aLiveMatch());
     server.apply(aLineup("home", ["neri"]));
-    record([change], players);
+    enqueue([change], players);
     await untilSent();
     await outbox.readMatchState("match");
 
-    mend(outbox.getSnapshot().entries[0], {}, players);
+    repair(outbox.getSnapshot().entries[0], {}, players);
     await untilSent();
 
-    expect(server.state.sheet.events.at(-1).playerId).toBe("riva");
+    expect(server.state.record.events.at(-1).playerId).toBe("riva");
   });
 
   test("starts no line-up for a side that has none", async () => {
-    const { server, record } = await aCoveredMatch(aLiveMatch());
+    const { server, enqueue } = await aCoveredMatch(aLiveMatch());
 
-    record([change], players);
+    enqueue([change], players);
     await untilSent();
 
-    expect(server.state.sheet.events.at(-1).playerId).toBe("riva");
-    expect(server.state.sheet.lineups.home).toBeNull();
+    expect(server.state.record.events.at(-1).playerId).toBe("riva");
+    expect(server.state.record.lineups.home).toBeNull();
   });
 });

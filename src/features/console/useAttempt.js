@@ -9,7 +9,7 @@ import { useCoveredMatch } from "./useCoveredMatch.js";
  * command, and resolves to whether it did. A refusal is shown as a toast.
  */
 export function useAttempt() {
-  const { record } = useCoveredMatch();
+  const { enqueue } = useCoveredMatch();
   const { dialogs } = useServices();
   const toast = useToast();
 
@@ -17,7 +17,7 @@ export function useAttempt() {
     const at = Date.now();
     if (question && !(await dialogs.confirm(question))) return false;
     try {
-      record([{ at, ...command }]);
+      enqueue([{ at, ...command }]);
       return true;
     } catch (error) {
       toast(messageOf(error), "error");
@@ -28,12 +28,12 @@ export function useAttempt() {
 
 /** For a sheet or a modal, which would cover a toast: `save` records and closes it, or sets `error`. */
 export function useModalSave(onClose) {
-  const { record } = useCoveredMatch();
+  const { enqueue } = useCoveredMatch();
   const [error, setError] = useState(null);
 
   function save(command, players) {
     try {
-      record([command], players);
+      enqueue([command], players);
       onClose();
     } catch (failure) {
       setError(failure);

@@ -3,8 +3,8 @@ import { createContext, useContext } from "react";
 export const CoveredMatchContext = createContext(null);
 
 /**
- * Inside a CoveredMatch: its `match` and `sheet` with the waiting taps applied, its outbox
- * `entries`, its `lastLineups`, what `useRosters` gives, and the recorder's `record`, `mend` and
+ * Inside a CoveredMatch: its `match` and `record` with the waiting taps applied, its outbox
+ * `entries`, its `lastLineups`, what `useRosters` gives, and the recorder's `enqueue`, `repair` and
  * `addPlayer`.
  */
 export function useCoveredMatch() {

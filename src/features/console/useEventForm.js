@@ -22,21 +22,21 @@ function playersOf(people = {}) {
 
 /** The form of a new event, of the stored one with `eventId`, or of a `refused` outbox entry. */
 export function useEventForm({ eventId, refused }) {
-  const { sheet, entries, record, mend } = useCoveredMatch();
+  const { record, entries, enqueue, repair } = useCoveredMatch();
   const lastEntry = refused && (correctionsOf(refused, entries).at(-1) ?? refused);
-  const event = lastEntry?.command.event ?? sheet.events.find(({ id }) => id === eventId);
+  const event = lastEntry?.command.event ?? record.events.find(({ id }) => id === eventId);
   const form = useSchemaForm(eventSchema, valuesOf(event));
   const [newEventId] = useState(newId);
   const [players, setPlayers] = useState(() => playersOf(lastEntry?.people));
 
   function save(values) {
-    if (refused) mend(refused, { event: values }, players);
-    else if (eventId) record([{ type: "editEvent", eventId, event: values }], players);
-    else record([{ id: newEventId, type: "addEvent", event: values }], players);
+    if (refused) repair(refused, { event: values }, players);
+    else if (eventId) enqueue([{ type: "editEvent", eventId, event: values }], players);
+    else enqueue([{ id: newEventId, type: "addEvent", event: values }], players);
   }
 
   function nameOf(playerId) {
-    return (players.find(({ id }) => id === playerId) ?? sheet.people[playerId])?.name;
+    return (players.find(({ id }) => id === playerId) ?? record.people[playerId])?.name;
   }
 
   const rememberPlayer = (player) => setPlayers([...players, player]);

@@ -2,11 +2,11 @@ import { withWaitingEntries } from "../outbox/entries.js";
 import { isFinalAnswer } from "../outbox/outbox.js";
 import { entriesOfMatch, matchStateIn } from "../outbox/outboxStore.js";
 import { useOutboxSnapshot } from "../outbox/useOutbox.js";
-import { useMatchSheet } from "./useMatchSheet.js";
+import { useMatchRecord } from "./useMatchRecord.js";
 
 /**
  * A match as the phone has it, with or without signal. `state` is the server's last
- * `{ match, sheet }` with the waiting `entries` on top, or null; `query` reads it again.
+ * `{ match, record }` with the waiting `entries` on top, or null; `query` reads it again.
  * `lastLineups` is undefined until it has been read once.
  */
 export function useKeptMatch(matchId) {
@@ -14,7 +14,7 @@ export function useKeptMatch(matchId) {
   const serverState = matchStateIn(snapshot, matchId);
   const entries = entriesOfMatch(snapshot, matchId);
   // A match that the phone has let go of is read again, however recent its query is.
-  const query = useMatchSheet(matchId, serverState ? {} : { staleTime: 0 });
+  const query = useMatchRecord(matchId, serverState ? {} : { staleTime: 0 });
   const isAvailable = serverState && !isFinalAnswer(query.error);
 
   return {

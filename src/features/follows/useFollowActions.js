@@ -1,6 +1,6 @@
 import { onlineManager, useMutation, useQueryClient } from "@tanstack/react-query";
 import { deleteDoc, doc, setDoc, updateDoc } from "firebase/firestore";
-import { followIdOf, MOST_FOLLOWS, newFollow } from "../../../functions/domain/follow.js";
+import { followIdOf, MAX_FOLLOWS, newFollow } from "../../../functions/domain/follow.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";
@@ -49,9 +49,9 @@ export function useStartFollowing() {
 
   async function startFollowing({ targetType, target }) {
     const userId = await ensureUserId(firebase);
-    if (queryClient.getQueryData(followsSource(userId).key)?.length >= MOST_FOLLOWS) {
+    if (queryClient.getQueryData(followsSource(userId).key)?.length >= MAX_FOLLOWS) {
       throw notPossibleNow(
-        `Puoi seguire al massimo ${MOST_FOLLOWS} tra competizioni, squadre e giocatori.`,
+        `Puoi seguire al massimo ${MAX_FOLLOWS} tra competizioni, squadre e giocatori.`,
       );
     }
     const follow = newFollow({ userId, targetType, target, now: Date.now() });

@@ -8,7 +8,7 @@ import { colors, sizes, space } from "../../theme/tokens.js";
 import { ColumnCard } from "../columns/ColumnCard.js";
 import { IconDisc } from "../follows/TargetPicture.js";
 import { formatMatchday, scorelineOf } from "../matches/labels.js";
-import { ResultCard } from "./ResultCard.js";
+import { FeedResultCard } from "./FeedResultCard.js";
 
 function ReportCard({ match }) {
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ function ReportCard({ match }) {
 }
 
 export const FeedItem = memo(function FeedItem({ item }) {
-  if (item.kind === "result") return <ResultCard item={item} />;
+  if (item.kind === "result") return <FeedResultCard item={item} />;
   if (item.kind === "report") return <ReportCard match={item.match} />;
   return item.kind === "column" ? <ColumnCard column={item.column} /> : null;
 });

@@ -1,5 +1,5 @@
 import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
-import { chunksOf, MOST_QUERY_VALUES } from "../../../functions/domain/chunks.js";
+import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
 import { idsIn } from "../../../functions/domain/follow.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { HOUR } from "../../../functions/domain/time.js";
@@ -10,7 +10,7 @@ import { HOUR } from "../../../functions/domain/time.js";
 export const SHORTCUT_COUNT = 4;
 
 const FIRST_LIVE_OF_COMPETITIONS = 4;
-const IDS_PER_LIVE_QUERY = MOST_QUERY_VALUES / LIVE_STATUSES.length;
+const IDS_PER_LIVE_QUERY = MAX_QUERY_VALUES / LIVE_STATUSES.length;
 const FEED_PAGE_SIZE = 10;
 // A match that nobody covers stays "scheduled" while it is played and until its result is in.
 const STAYS_NEXT_FOR = 6 * HOUR;
@@ -44,15 +44,15 @@ function liveOfTeamsSources(userId, topics) {
   );
 }
 
-/** The live matches of followed competitions: all of them, or `mostMatches` a source. */
-export function liveOfCompetitionsSources(userId, topics, mostMatches = null) {
+/** The live matches of followed competitions: all of them, or `maxMatches` a source. */
+export function liveOfCompetitionsSources(userId, topics, maxMatches = null) {
   return chunksOf(seriesIdsIn(topics), IDS_PER_LIVE_QUERY).map((ids) => {
-    const source = matchesSource(["user", userId, "liveOfCompetitions", ids, mostMatches], () => [
+    const source = matchesSource(["user", userId, "liveOfCompetitions", ids, maxMatches], () => [
       where("competition.seriesId", "in", ids),
       where("status", "in", LIVE_STATUSES),
-      ...(mostMatches ? [limit(mostMatches)] : []),
+      ...(maxMatches ? [limit(maxMatches)] : []),
     ]);
-    return { ...source, mostMatches };
+    return { ...source, maxMatches };
   });
 }
 
@@ -87,7 +87,7 @@ export function nextMatchSources(userId, topics, liveMatches) {
 
 /** Paged sources that together hold the feed, newest first. Several of them read shorter pages. */
 export function feedSources(userId, topics) {
-  const chunks = chunksOf(topics, MOST_QUERY_VALUES);
+  const chunks = chunksOf(topics, MAX_QUERY_VALUES);
   return chunks.map((chunk) => ({
     key: [...newsKey(userId), "feed"],
     target: (db) =>

@@ -12,7 +12,7 @@ export function useLiveNow(userId, topics) {
   const sources = liveSources(userId, topics);
   const queries = useLiveQueries(sources);
   const isOneFull = queries.some(
-    ({ data = [] }, index) => data.length === sources[index].mostMatches,
+    ({ data = [] }, index) => data.length === sources[index].maxMatches,
   );
   const wholeSources = areAllWanted && isOneFull ? liveOfCompetitionsSources(userId, topics) : [];
   const wholeQueries = useLiveQueries(wholeSources);

@@ -11,7 +11,7 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { OUTCOMES } from "./importTexts.js";
+import { ROW_OUTCOMES } from "./importTexts.js";
 import { Question } from "./Question.js";
 
 function rowsThatAre(outcome, { rows }) {
@@ -19,7 +19,7 @@ function rowsThatAre(outcome, { rows }) {
 }
 
 function outcomeOptionsOf(preview) {
-  return Object.entries(OUTCOMES)
+  return Object.entries(ROW_OUTCOMES)
     .map(([value, words]) => ({ value, words, count: rowsThatAre(value, preview).length }))
     .filter(({ count }) => count > 0)
     .map(({ value, words, count }) => ({
@@ -45,12 +45,12 @@ function obstacleTo(preview, workCount) {
 }
 
 function renderRow({ item: { row, outcome, title, detail } }) {
-  const number = <Pill label={`Riga ${row}`} color={OUTCOMES[outcome].color} />;
+  const number = <Pill label={`Riga ${row}`} color={ROW_OUTCOMES[outcome].color} />;
   return <ListRow leading={number} title={title ?? detail} subtitle={title && detail} />;
 }
 
-export function PreviewStep({ page, sheetImport }) {
-  const { preview, error, isBusy, answer, save, startOver } = sheetImport;
+export function PreviewStep({ page, spreadsheetImport }) {
+  const { preview, error, isBusy, answer, save, startOver } = spreadsheetImport;
   const [chosen, setChosen] = useState(null);
   const options = outcomeOptionsOf(preview);
   const { value: shown } = options.find(({ value }) => value === chosen) ?? options[0];

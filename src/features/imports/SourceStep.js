@@ -23,8 +23,8 @@ function ColumnNames({ label, names, color }) {
   );
 }
 
-export function SourceStep({ page, texts, sheetImport, pastedText, onPaste }) {
-  const { error, isBusy, checkFile, checkText } = sheetImport;
+export function SourceStep({ page, texts, spreadsheetImport, pastedText, onPaste }) {
+  const { error, isBusy, checkFile, checkText } = spreadsheetImport;
   const hasText = pastedText.trim() !== "";
   const footer = (
     <>

@@ -22,7 +22,7 @@ export const KIND_TEXTS = {
 };
 
 /** In the order in which they need the editor's attention. */
-export const OUTCOMES = {
+export const ROW_OUTCOMES = {
   wrong: { singular: "errata", plural: "errate", color: colors.red },
   kept: { singular: "protetta", plural: "protette", color: colors.amber },
   changed: { singular: "modificata", plural: "modificate", color: colors.cyan },

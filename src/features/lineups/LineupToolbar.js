@@ -1,5 +1,5 @@
 import { useFormState, useWatch } from "react-hook-form";
-import { MOST_STARTERS } from "../../../functions/domain/match/commandSchema.js";
+import { MAX_STARTERS } from "../../../functions/domain/match/commandSchema.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { Notice } from "../../components/Notice.js";
 import { Segments } from "../../components/Segments.js";
@@ -13,7 +13,7 @@ export function LineupToolbar({ side, onChangeSide }) {
   const { match } = useCoveredMatch();
   const { errors } = useFormState();
   const { players } = useWatch()[side];
-  const isComplete = players.filter(({ starter }) => starter).length === MOST_STARTERS;
+  const isComplete = players.filter(({ starter }) => starter).length === MAX_STARTERS;
   const options = SIDES.map((value) => ({ value, label: teamOn(match, value).shortName }));
 
   return (

@@ -7,7 +7,7 @@ import { useCoveredMatch } from "../console/useCoveredMatch.js";
 import { Crest } from "../teams/Crest.js";
 
 export function LineupsCard() {
-  const { match, sheet } = useCoveredMatch();
+  const { match, record } = useCoveredMatch();
   const navigation = useNavigation();
   const missing =
     match.status === "scheduled" ? "Da compilare, anche dopo l'inizio" : "Da compilare";
@@ -19,7 +19,7 @@ export function LineupsCard() {
           key={side}
           leading={<Crest team={teamOn(match, side)} size={32} />}
           title={teamOn(match, side).name}
-          subtitle={sheet.lineups[side] ? describeLineup(sheet.lineups[side]) : missing}
+          subtitle={record.lineups[side] ? describeLineup(record.lineups[side]) : missing}
           onPress={() => navigation.navigate("Lineup", { matchId: match.id, side })}
         />
       ))}

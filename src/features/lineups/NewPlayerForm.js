@@ -11,7 +11,7 @@ import { FoundPlayers } from "./FoundPlayers.js";
 import { playersNamedLike } from "./similarNames.js";
 import { useOtherPlayers } from "./useOtherPlayers.js";
 
-const MOST_SIMILAR = 4;
+const MAX_SIMILAR = 4;
 
 export function NewPlayerForm({ teamId, typedName, known, onPick }) {
   const { addPlayer } = useCoveredMatch();
@@ -24,7 +24,7 @@ export function NewPlayerForm({ teamId, typedName, known, onPick }) {
   const { submit, error } = useSubmit(form, (fields) => onPick(addPlayer(fields)));
   const lastName = useWatch({ control: form.control, name: "lastName" });
   const { others } = useOtherPlayers(lastName, known);
-  const similar = [...playersNamedLike(lastName, known), ...others].slice(0, MOST_SIMILAR);
+  const similar = [...playersNamedLike(lastName, known), ...others].slice(0, MAX_SIMILAR);
 
   return (
     <FormProvider {...form}>

@@ -15,10 +15,10 @@ import { useOtherPlayers } from "./useOtherPlayers.js";
 
 /** The content of a tall Sheet: finds any player for a side, or adds one whom nobody has listed. */
 export function PlayerFinder({ side, onPick }) {
-  const { match, sheet, rosters } = useCoveredMatch();
+  const { match, record, rosters } = useCoveredMatch();
   const [typed, setTyped] = useState("");
   const [isAdding, setIsAdding] = useState(false);
-  const known = withoutRepeats([...listedPlayersOn(sheet, side), ...rosters[side]]);
+  const known = withoutRepeats([...listedPlayersOn(record, side), ...rosters[side]]);
   const { others, isOutOfReach } = useOtherPlayers(typed, known);
 
   if (isAdding) {

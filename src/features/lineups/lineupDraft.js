@@ -1,10 +1,10 @@
-import { MOST_STARTERS } from "../../../functions/domain/match/commandSchema.js";
+import { MAX_STARTERS } from "../../../functions/domain/match/commandSchema.js";
 import { sideOf, SIDES } from "../../../functions/domain/match/sides.js";
 
 // Amateur sides number their starters from 1 and their bench from 12.
 function firstFreeShirt(players, starter) {
   const taken = new Set(players.map(({ shirtNumber }) => shirtNumber));
-  let shirtNumber = starter ? 1 : MOST_STARTERS + 1;
+  let shirtNumber = starter ? 1 : MAX_STARTERS + 1;
   while (taken.has(shirtNumber)) shirtNumber += 1;
   return shirtNumber;
 }
@@ -31,15 +31,15 @@ export function withToggledPlace(players, { id, name }, starter) {
 /** Lists a player as a starter while there is room for one, and on the bench after that. */
 export function withPlayer(players, player) {
   if (players.some(({ playerId }) => playerId === player.id)) return players;
-  const hasRoom = players.filter(({ starter }) => starter).length < MOST_STARTERS;
+  const hasRoom = players.filter(({ starter }) => starter).length < MAX_STARTERS;
   return withToggledPlace(players, player, hasRoom);
 }
 
 /** A substitute whom the side's line-up lacks is put on its bench before coming on. */
-export function commandsToListSubstitute({ match, sheet }, event) {
+export function commandsToListSubstitute({ match, record }, event) {
   if (event?.type !== "substitution" || !event.playerId) return [];
   const side = sideOf(match, event.teamId);
-  const { coach, players = [] } = sheet.lineups[side] ?? {};
+  const { coach, players = [] } = record.lineups[side] ?? {};
   const isListed = players.some(({ playerId }) => playerId === event.playerId);
   if (players.length === 0 || isListed) return [];
 

@@ -4,7 +4,7 @@ import { SIDES } from "../../../functions/domain/match/sides.js";
 import { z } from "../../../functions/domain/schema.js";
 import { useCoveredMatch } from "../console/useCoveredMatch.js";
 import { commandsForChanges } from "./lineupDraft.js";
-import { useSheetForm } from "./useSheetForm.js";
+import { useRecordForm } from "./useRecordForm.js";
 
 const formSchema = z.object({ home: lineupSchema, away: lineupSchema, referee: refereeSchema });
 
@@ -18,22 +18,22 @@ function valuesOf({ lineups, people, referee }, refused) {
   return values;
 }
 
-/** Both line-ups and the referee as one form. `refused` is the outbox entry of a line-up to mend. */
+/** Both line-ups and the referee as one form. `refused` is the outbox entry of a line-up to repair. */
 export function useLineupsForm(refused) {
-  const { sheet, record, mend } = useCoveredMatch();
-  const form = useSheetForm(formSchema, valuesOf(sheet, refused));
+  const { record, enqueue, repair } = useCoveredMatch();
+  const form = useRecordForm(formSchema, valuesOf(record, refused));
   const { defaultValues } = form.formState;
 
   function save(values) {
     const players = SIDES.flatMap((side) => form.getValues(`${side}.players`)).map(
       ({ playerId, name }) => ({ id: playerId, name }),
     );
-    const mendedSide = refused?.command.side ?? null;
-    if (refused) mend(refused, { lineup: values[mendedSide] }, players);
+    const repairedSide = refused?.command.side ?? null;
+    if (refused) repair(refused, { lineup: values[repairedSide] }, players);
     const commands = commandsForChanges(defaultValues, values).filter(
-      ({ side }) => side !== mendedSide,
+      ({ side }) => side !== repairedSide,
     );
-    record(commands, players);
+    enqueue(commands, players);
   }
 
   return { form, save };

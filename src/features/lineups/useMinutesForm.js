@@ -2,7 +2,7 @@ import { minutesPlayedSchema } from "../../../functions/domain/match/commandSche
 import { appearancesOf } from "../../../functions/domain/match/pitch.js";
 import { z } from "../../../functions/domain/schema.js";
 import { useCoveredMatch } from "../console/useCoveredMatch.js";
-import { useSheetForm } from "./useSheetForm.js";
+import { useRecordForm } from "./useRecordForm.js";
 
 const formSchema = z.object({
   rows: z.array(z.object({ playerId: z.string(), minutes: minutesPlayedSchema.nullable() })),
@@ -10,18 +10,18 @@ const formSchema = z.object({
 
 /** `rows` are the appearances, each with its overridden `minutes`, or null for the computed ones. */
 export function useMinutesForm() {
-  const { match, sheet, record } = useCoveredMatch();
-  const form = useSheetForm(formSchema, {
-    rows: appearancesOf({ match, sheet }).map((appearance) => ({
+  const { match, record, enqueue } = useCoveredMatch();
+  const form = useRecordForm(formSchema, {
+    rows: appearancesOf({ match, record }).map((appearance) => ({
       ...appearance,
-      minutes: sheet.minutesOverrides[appearance.playerId] ?? null,
+      minutes: record.minutesOverrides[appearance.playerId] ?? null,
     })),
   });
   const { rows } = form.formState.defaultValues;
 
   function save(values) {
     const changedRows = values.rows.filter(({ minutes }, index) => minutes !== rows[index].minutes);
-    record(changedRows.map((row) => ({ type: "overrideMinutes", ...row })));
+    enqueue(changedRows.map((row) => ({ type: "overrideMinutes", ...row })));
   }
 
   return { form, rows, save };

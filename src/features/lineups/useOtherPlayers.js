@@ -2,12 +2,12 @@ import { nameKey } from "../../../functions/domain/search.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { useSettledSearch } from "../search/useSearch.js";
 
-const FEWEST_LETTERS = 2;
+const MIN_LETTERS = 2;
 
 /** The players of the whole region who match what is typed, but for those who are `known`. */
 export function useOtherPlayers(typed, known) {
   const text = useSettledValue(typed);
-  const enabled = nameKey(text).length >= FEWEST_LETTERS;
+  const enabled = nameKey(text).length >= MIN_LETTERS;
   const { data, error, fetchStatus } = useSettledSearch("players", text, { enabled });
   const found = (enabled && data) || [];
   return {

@@ -7,7 +7,7 @@ export const TIME_UNKNOWN = "Orario da definire";
 // Until then a match that nobody covers is simply being played.
 const RESULT_DUE_AFTER = 2 * HOUR;
 // Beyond it, the whistle was forgotten or is waiting for signal, and the clock means nothing.
-const LONGEST_LIKELY_STOPPAGE = 20;
+const MAX_LIKELY_STOPPAGE = 20;
 
 export const EVENT_LABELS = {
   goal: "Gol",
@@ -69,7 +69,7 @@ export function scorelineOf(match) {
 
 function clockLabelOf(match, now) {
   const moment = minuteAt(match, now);
-  return moment.addedTime > LONGEST_LIKELY_STOPPAGE ? "In corso" : formatMinute(moment);
+  return moment.addedTime > MAX_LIKELY_STOPPAGE ? "In corso" : formatMinute(moment);
 }
 
 /** "67'", "Intervallo", "Finale" and so on; null while the kick-off time says it all. */

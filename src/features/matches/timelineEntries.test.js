@@ -5,8 +5,8 @@ import { timelineEntriesOf } from "./timelineEntries.js";
 
 // Firestore gives the events in no order. The first entry, the kick-off, is left out.
 function entriesAfter(...commands) {
-  const { match, sheet } = aLiveMatch(...commands);
-  return timelineEntriesOf(match, publicTimelineOf(sheet).reverse()).slice(1);
+  const { match, record } = aLiveMatch(...commands);
+  return timelineEntriesOf(match, publicTimelineOf(record).reverse()).slice(1);
 }
 
 const captionsAfter = (...commands) => entriesAfter(...commands).map(({ caption }) => caption);

@@ -28,7 +28,7 @@ function Photo({ photo, number, width, height }) {
 }
 
 /** Photos one to a screen, turned by a swipe or by the arrows. */
-export function PhotoPager({ photos, index, onTurn, onEndReached }) {
+export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
   const list = useRef(null);
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
@@ -36,12 +36,12 @@ export function PhotoPager({ photos, index, onTurn, onEndReached }) {
 
   function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
     const shownIndex = Math.round(contentOffset.x / layoutMeasurement.width);
-    if (photos[shownIndex]) onTurn(shownIndex);
+    if (photos[shownIndex]) onIndexChange(shownIndex);
   }
 
-  function turnTo(newIndex) {
+  function goTo(newIndex) {
     list.current.scrollToIndex({ index: newIndex, animated: false });
-    onTurn(newIndex);
+    onIndexChange(newIndex);
   }
 
   return (
@@ -71,7 +71,7 @@ export function PhotoPager({ photos, index, onTurn, onEndReached }) {
           icon="chevron-back"
           label="Foto precedente"
           color={colors.text}
-          onPress={() => turnTo(index - 1)}
+          onPress={() => goTo(index - 1)}
           style={[styles.arrow, styles.previous]}
         />
       )}
@@ -80,7 +80,7 @@ export function PhotoPager({ photos, index, onTurn, onEndReached }) {
           icon="chevron-forward"
           label="Foto successiva"
           color={colors.text}
-          onPress={() => turnTo(index + 1)}
+          onPress={() => goTo(index + 1)}
           style={[styles.arrow, styles.next]}
         />
       )}

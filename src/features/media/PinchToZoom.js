@@ -2,7 +2,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-const LARGEST_ZOOM = 5;
+const MAX_ZOOM = 5;
 
 /** Its children grow around two fingers, and spring back when the fingers lift. */
 export function PinchToZoom({ width, height, children }) {
@@ -11,7 +11,7 @@ export function PinchToZoom({ width, height, children }) {
 
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, focalY }) => focus.set({ x: focalX - width / 2, y: focalY - height / 2 }))
-    .onUpdate(({ scale }) => zoom.set(Math.min(Math.max(scale, 1), LARGEST_ZOOM)))
+    .onUpdate(({ scale }) => zoom.set(Math.min(Math.max(scale, 1), MAX_ZOOM)))
     .onFinalize(() => zoom.set(withTiming(1)));
 
   const zoomed = useAnimatedStyle(() => ({

@@ -10,7 +10,7 @@ import { formatSize } from "./labels.js";
 import { Thumbnail } from "./Thumbnail.js";
 import { canBeRetried, isUnderWay } from "./uploadQueue.js";
 
-const MOST_WAITING_ROWS = 3;
+const MAX_WAITING_ROWS = 3;
 const FAILURES = ["failed", "refused"];
 
 function statusOf({ status, progress, error, file }) {
@@ -70,7 +70,7 @@ export function UploadsCard({ uploads, queue }) {
   const rows = [
     ...withStatus("sending"),
     ...withStatus(...FAILURES),
-    ...others.slice(0, MOST_WAITING_ROWS),
+    ...others.slice(0, MAX_WAITING_ROWS),
   ];
   const isSending = uploads.some(isUnderWay);
 

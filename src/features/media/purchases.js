@@ -1,8 +1,8 @@
-import { givesAccess } from "../../../functions/domain/media.js";
+import { isNotRefunded } from "../../../functions/domain/media.js";
 
 /** What some purchases give access to: each item once, in the order of the gallery. */
 export function ownedItemsOf(purchases) {
-  const items = purchases.filter(givesAccess).flatMap((purchase) => purchase.items);
+  const items = purchases.filter(isNotRefunded).flatMap((purchase) => purchase.items);
   const itemsById = new Map(items.map((item) => [item.id, item]));
   return [...itemsById.values()].sort((first, second) => first.createdAt - second.createdAt);
 }
@@ -19,7 +19,7 @@ function isPhoto(item) {
 
 /** One `{ id, match, photos, videos }` for each match, in the order that the purchases name them. */
 export function groupByMatch(purchases) {
-  const valid = purchases.filter(givesAccess);
+  const valid = purchases.filter(isNotRefunded);
   const matchIds = new Set(valid.map((purchase) => purchase.matchId));
   return [...matchIds].map((id) => {
     const ofMatch = valid.filter((purchase) => purchase.matchId === id);

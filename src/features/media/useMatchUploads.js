@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState, useSyncExternalStore } from "react";
-import { MOST_ITEMS_AT_ONCE } from "../../../functions/domain/media.js";
+import { MAX_ITEMS_AT_ONCE } from "../../../functions/domain/media.js";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
@@ -27,7 +27,7 @@ export function useMatchUploads(matchId) {
   const picking = useMutation({
     async mutationFn({ kind, hasConsent }) {
       const picked =
-        kind === "video" ? await files.pickVideo() : await files.pickPhotos(MOST_ITEMS_AT_ONCE);
+        kind === "video" ? await files.pickVideo() : await files.pickPhotos(MAX_ITEMS_AT_ONCE);
       queue.add(picked.map((file) => ({ id: newId(), kind, targetId: matchId, hasConsent, file })));
     },
   });

@@ -9,7 +9,7 @@ import { statusOf } from "./OutboxStatus.js";
 import { StorageFaultNotice } from "./StorageFaultNotice.js";
 import { useOutboxSnapshot } from "./useOutbox.js";
 
-const MOST_SHOWN = 3;
+const MAX_SHOWN = 3;
 
 function WaitingMatch({ entries }) {
   const navigation = useNavigation();
@@ -42,7 +42,7 @@ export function OutboxNotice() {
   useRefreshOnceSent(entries.length === 0);
   if (entries.length === 0) return null;
 
-  const matchIds = [...new Set(entries.map(({ matchId }) => matchId))].slice(0, MOST_SHOWN);
+  const matchIds = [...new Set(entries.map(({ matchId }) => matchId))].slice(0, MAX_SHOWN);
   return (
     <>
       <StorageFaultNotice />

@@ -24,7 +24,7 @@ function useOutboxOf(userId) {
     // The phone had accepted the entry, so its copy of the match is out of date.
     function onRefused({ label, matchId }) {
       queryClient.invalidateQueries({
-        queryKey: serverQueryKey(userId, "matches.getSheet", { matchId }),
+        queryKey: serverQueryKey(userId, "matches.getRecord", { matchId }),
       });
       toast(`Il server ha rifiutato «${label}».`, "error");
     }

@@ -9,7 +9,7 @@ import { countOf } from "../../utils/numbers.js";
 import { useOutbox } from "./useOutbox.js";
 
 /** The entry that the server refused, its reason, and the ways out. `heldEntries` wait behind it. */
-export function RefusedEntry({ entry, heldEntries, onMend }) {
+export function RefusedEntry({ entry, heldEntries, onRepair }) {
   const outbox = useOutbox();
   const { dialogs } = useServices();
   const retry = () => outbox.replace({ ...entry, refusal: null });
@@ -34,7 +34,7 @@ export function RefusedEntry({ entry, heldEntries, onMend }) {
         <Text>{entry.refusal}</Text>
       </Stack>
       <Row wrap>
-        {onMend && <Button compact label="Correggi" onPress={onMend} style={styles.way} />}
+        {onRepair && <Button compact label="Correggi" onPress={onRepair} style={styles.way} />}
         <Button compact variant="secondary" label="Riprova" onPress={retry} style={styles.way} />
         <Button
           compact

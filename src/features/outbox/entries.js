@@ -6,7 +6,7 @@ import { SECOND } from "../../../functions/domain/time.js";
 // and the `people` whom it names, or the fields of a `newPlayer`, who takes the entry's id.
 // `refusal` is the server's reason, or null.
 
-const MOST_COMMANDS_A_CALL = 50;
+const MAX_COMMANDS_A_CALL = 50;
 const USUAL_SENDING_TIME = 3 * SECOND;
 
 /**
@@ -23,7 +23,7 @@ export function nextBatch(entries) {
     if (entry.refusal) heldMatchIds.add(entry.matchId);
     if (!heldMatchIds.has(entry.matchId)) ready.push(entry);
   }
-  return ready.filter(({ matchId }) => matchId === ready[0].matchId).slice(0, MOST_COMMANDS_A_CALL);
+  return ready.filter(({ matchId }) => matchId === ready[0].matchId).slice(0, MAX_COMMANDS_A_CALL);
 }
 
 /** Whether a tap has waited longer than a call takes, with no refusal to hold it back. */
@@ -40,10 +40,10 @@ export function correctionsOf(entry, entries) {
     .filter(({ command }) => command?.type === "editEvent" && command.eventId === eventId);
 }
 
-/** The `{ match, sheet }` that the server will make of an entry's command, or its Refusal. */
+/** The `{ match, record }` that the server will make of an entry's command, or its Refusal. */
 export function applyEntry(state, { command, people }) {
   // Events of one minute are ordered by arrival, and this one arrives after all that are stored.
-  const now = Math.max(command.at, ...state.sheet.events.map(({ createdAt }) => createdAt));
+  const now = Math.max(command.at, ...state.record.events.map(({ createdAt }) => createdAt));
   return applyCommand(state, command, { editorId: state.match.ownerId, now, people });
 }
 

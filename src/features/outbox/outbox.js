@@ -1,11 +1,11 @@
-import { EMPTY_SHEET } from "../../../functions/domain/match/sheet.js";
+import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
 import { notPossibleNow, Refusal } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { nextBatch } from "./entries.js";
 import { createOutboxStore, entriesOfMatch, matchStateIn } from "./outboxStore.js";
 import { commandInServerTime, correctedOffset, stateInPhoneTime } from "./phoneTime.js";
 
-export const MOST_ENTRIES = 1000;
+export const MAX_ENTRIES = 1000;
 export const RETRY_DELAY = 5 * SECOND;
 
 // These say nothing about what was sent: the same call can work later.
@@ -42,7 +42,7 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     const keptBefore = keptState(input.matchId);
     const reply = await callInPhoneTime(name, input);
     const kept = keptState(input.matchId);
-    const isOvertaken = kept !== keptBefore && kept?.sheet.revision > reply.sheet.revision;
+    const isOvertaken = kept !== keptBefore && kept?.record.revision > reply.record.revision;
     // Only a reading brings `lastLineups`, which must outlast the replies to commands.
     const state = isOvertaken ? { ...reply, ...kept } : { ...kept, ...reply };
     if (isRunning) store.keepMatchState(state);
@@ -123,9 +123,9 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
 
   /** Adds entries after all the others, or just before the one given. */
   function add(newEntries, nextEntry) {
-    if (entries().length + newEntries.length > MOST_ENTRIES) {
+    if (entries().length + newEntries.length > MAX_ENTRIES) {
       throw notPossibleNow(
-        `Ci sono già ${MOST_ENTRIES} operazioni in attesa: cerca il segnale per inviarle.`,
+        `Ci sono già ${MAX_ENTRIES} operazioni in attesa: cerca il segnale per inviarle.`,
       );
     }
     const place = nextEntry ? entries().indexOf(nextEntry) : entries().length;
@@ -145,14 +145,14 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
 
   async function readMatchState(matchId) {
     await store.untilSaved();
-    return callForState("matches.getSheet", { matchId });
+    return callForState("matches.getRecord", { matchId });
   }
 
-  /** A match that has not started has no events, so it can be covered before its sheet is read. */
+  /** A match that has not started has no events, so it can be covered before its record is read. */
   async function startFromFixture(match) {
     await store.untilSaved();
     const isKept = keptState(match.id);
-    if (isRunning && !isKept) await store.keepMatchState({ match, sheet: EMPTY_SHEET });
+    if (isRunning && !isKept) await store.keepMatchState({ match, record: EMPTY_RECORD });
   }
 
   async function start() {

@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { EMPTY_SHEET } from "../../../functions/domain/match/sheet.js";
+import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
 import { notPossibleNow, Refusal } from "../../../functions/domain/refusal.js";
 import { aStorage } from "../../../tests/support/storage.js";
 import { Unreachable } from "../../lib/errors.js";
-import { createOutbox, MOST_ENTRIES, RETRY_DELAY } from "./outbox.js";
+import { createOutbox, MAX_ENTRIES, RETRY_DELAY } from "./outbox.js";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -17,8 +17,8 @@ function aTap(id, { matchId = "derby", ...command } = {}) {
   return { id, matchId, refusal: null, command: { id, at: Date.now(), ...command } };
 }
 
-function aReply(id, sheet) {
-  return { match: { id }, sheet: { ...EMPTY_SHEET, ...sheet }, serverTime: Date.now() };
+function aReply(id, record) {
+  return { match: { id }, record: { ...EMPTY_RECORD, ...record }, serverTime: Date.now() };
 }
 
 /** Like the real server, it takes all of a call or none, and each id once. */
@@ -57,7 +57,7 @@ describe("sending", () => {
 
     expect(server.taken).toEqual(["start", "goal", "card"]);
     const calledNames = server.call.mock.calls.map(([name]) => name);
-    expect(calledNames).toEqual(["matches.getSheet", "matches.applyCommands"]);
+    expect(calledNames).toEqual(["matches.getRecord", "matches.applyCommands"]);
     expect(waitingIds(outbox)).toEqual([]);
   });
 
@@ -122,7 +122,7 @@ describe("sending", () => {
 
   test("a full outbox refuses another tap and keeps those that it has", async () => {
     const outbox = await anOutbox({ server: aServer({ fault: new Unreachable() }) });
-    await tap(outbox, ...Array.from({ length: MOST_ENTRIES }, (_, index) => aTap(`tap${index}`)));
+    await tap(outbox, ...Array.from({ length: MAX_ENTRIES }, (_, index) => aTap(`tap${index}`)));
 
     expect(() => outbox.add([aTap("goal")])).toThrow("Ci sono già 1000 operazioni in attesa");
     expect(waitingIds(outbox)).toHaveLength(1000);
@@ -160,7 +160,7 @@ describe("a refused entry", () => {
     expect(server.taken).toEqual(["goal", "start"]);
   });
 
-  test("is sent in its own place once it is mended", async () => {
+  test("is sent in its own place once it is repaired", async () => {
     const server = aServer();
     const outbox = await anOutboxWithARefusal(server);
 
@@ -244,7 +244,7 @@ describe("the phone's storage", () => {
 
     const restarted = await anOutbox({ storage });
 
-    expect(restarted.getSnapshot().matchStates[0].sheet.people).toEqual({
+    expect(restarted.getSnapshot().matchStates[0].record.people).toEqual({
       rossi: { name: "Rossi" },
     });
   });
@@ -262,7 +262,7 @@ describe("the phone's storage", () => {
     expect(restarted.getSnapshot().matchStates[0].lastLineups).toEqual(lastLineups);
   });
 
-  test("a bare fixture never replaces a sheet that the phone has kept", async () => {
+  test("a bare fixture never replaces a record that the phone has kept", async () => {
     const [server, storage] = [aServer(), aStorage()];
     server.call.mockResolvedValue(aReply("derby", { referee: "Gialli" }));
     await (await anOutbox({ server, storage })).readMatchState("derby");
@@ -271,7 +271,7 @@ describe("the phone's storage", () => {
 
     await restarted.startFromFixture({ id: "derby" });
 
-    expect(restarted.getSnapshot().matchStates[0].sheet.referee).toBe("Gialli");
+    expect(restarted.getSnapshot().matchStates[0].record.referee).toBe("Gialli");
   });
 
   test("eight matches are kept: those with waiting taps, then the last used", async () => {
@@ -295,6 +295,6 @@ describe("the phone's storage", () => {
     reply(aReply("derby", { revision: 0 }));
     await reading;
 
-    expect(outbox.getSnapshot().matchStates).toMatchObject([{ sheet: { revision: 1 } }]);
+    expect(outbox.getSnapshot().matchStates).toMatchObject([{ record: { revision: 1 } }]);
   });
 });

@@ -23,11 +23,11 @@ export async function readMatchStates(storage, userId) {
 }
 
 // Most players are minors, and the pitch needs only their names.
-function storedPartOf({ match, sheet, lastLineups, clockOffset }) {
-  const names = Object.entries(sheet.people).map(([playerId, { name }]) => [playerId, { name }]);
+function storedPartOf({ match, record, lastLineups, clockOffset }) {
+  const names = Object.entries(record.people).map(([playerId, { name }]) => [playerId, { name }]);
   return {
     match,
-    sheet: { ...sheet, people: Object.fromEntries(names) },
+    record: { ...record, people: Object.fromEntries(names) },
     lastLineups,
     clockOffset,
   };

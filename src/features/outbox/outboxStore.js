@@ -1,6 +1,6 @@
 import { readEntries, readMatchStates, storeEntries, storeMatchStates } from "./outboxStorage.js";
 
-const MOST_KEPT_MATCHES = 8;
+const MAX_KEPT_MATCHES = 8;
 
 export function matchStateIn({ matchStates }, matchId) {
   return matchStates.find(({ match }) => match.id === matchId);
@@ -12,7 +12,7 @@ export function entriesOfMatch({ entries }, matchId) {
 
 /**
  * What one account's outbox holds, in memory and on the phone: its `entries`, and in `matchStates`
- * the server's last `{ match, sheet, lastLineups, clockOffset }` of the matches used last.
+ * the server's last `{ match, record, lastLineups, clockOffset }` of the matches used last.
  */
 export function createOutboxStore(storage, userId) {
   const listeners = new Set();
@@ -68,7 +68,7 @@ export function createOutboxStore(storage, userId) {
     const others = snapshot.matchStates.filter(({ match }) => match.id !== state.match.id);
     const isWaitedFor = ({ match }) => snapshot.entries.some(({ matchId }) => matchId === match.id);
     const byNeed = new Set([state, ...others.filter(isWaitedFor), ...others]);
-    return update({ matchStates: [...byNeed].slice(0, MOST_KEPT_MATCHES) });
+    return update({ matchStates: [...byNeed].slice(0, MAX_KEPT_MATCHES) });
   }
 
   function subscribe(listener) {

@@ -16,7 +16,7 @@ export function commandInServerTime(command, clockOffset) {
 }
 
 /** Converts the match's clock, and those that its whistles would put back if they were undone. */
-export function stateInPhoneTime({ match, sheet, ...rest }, clockOffset) {
+export function stateInPhoneTime({ match, record, ...rest }, clockOffset) {
   function convert({ period, startedAt, stoppedAt }) {
     return {
       period,
@@ -25,13 +25,13 @@ export function stateInPhoneTime({ match, sheet, ...rest }, clockOffset) {
     };
   }
 
-  const events = sheet.events.map((event) =>
+  const events = record.events.map((event) =>
     event.clockBefore ? { ...event, clockBefore: convert(event.clockBefore) } : event,
   );
   return {
     ...rest,
     match: match.clock ? { ...match, clock: convert(match.clock) } : match,
-    sheet: { ...sheet, events },
+    record: { ...record, events },
     clockOffset,
   };
 }

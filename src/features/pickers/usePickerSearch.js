@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { useSettledSearch } from "../search/useSearch.js";
 
-const MOST_RESULTS = 30;
+const MAX_RESULTS = 30;
 
 /**
  * What a PickerSheet searches with. The query is for what is `typed` only once that `isSettled`.
@@ -13,7 +13,7 @@ export function usePickerSearch(collectionName, { waitsForText = false } = {}) {
   const settled = useSettledValue(typed);
   const hasText = settled.trim() !== "";
   const query = useSettledSearch(collectionName, settled, {
-    mostResults: MOST_RESULTS,
+    maxResults: MAX_RESULTS,
     enabled: hasText || !waitsForText,
   });
   return { typed, type, query, hasText, isSettled: settled === typed };

@@ -1,7 +1,7 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { documentSource } from "../../lib/documentSource.js";
 
-const LONGEST_ROSTER = 200;
+const MAX_ROSTER_SIZE = 200;
 
 export function playerSource(playerId) {
   return documentSource("players", playerId);
@@ -17,7 +17,7 @@ export function rosterSource(teamId) {
         where("teamId", "==", teamId),
         where("archived", "==", false),
         orderBy("sortName"),
-        limit(LONGEST_ROSTER),
+        limit(MAX_ROSTER_SIZE),
       ),
     keepOffline: true,
   };

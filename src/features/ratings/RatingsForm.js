@@ -12,7 +12,7 @@ import { BoardHeadings, RatingBoard } from "./RatingBoard.js";
 import { RatingPad } from "./RatingPad.js";
 import { useRatingsForm } from "./useRatingsForm.js";
 
-function Turn({ chosen, performances, isUnsaved }) {
+function ChosenPlayer({ chosen, performances, isUnsaved }) {
   const ratedCount = performances.filter(({ rating }) => rating !== null).length;
   return (
     <Row>
@@ -50,7 +50,7 @@ export function RatingsForm({ match, stored, kept, onRefused, ...page }) {
   const footer = (
     <>
       <ErrorNotice error={form.error} />
-      <Turn chosen={chosen} performances={performances} isUnsaved={kept.value !== null} />
+      <ChosenPlayer chosen={chosen} performances={performances} isUnsaved={kept.value !== null} />
       <RatingPad label={`Voto di ${chosen.name}`} value={chosen.rating} onRate={form.rate} />
       <Button
         label="Salva le pagelle"

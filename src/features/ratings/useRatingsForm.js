@@ -21,7 +21,7 @@ function useSaveRatings() {
  */
 export function useRatingsForm(matchId, stored, kept) {
   const saveRatings = useSaveRatings();
-  const [turn, setTurn] = useState({ playerId: null, isTapped: false });
+  const [selection, setSelection] = useState({ playerId: null, isTapped: false });
   const changes = kept.value ?? {};
   const isChanged = ({ playerId }) => playerId in changes;
 
@@ -31,7 +31,7 @@ export function useRatingsForm(matchId, stored, kept) {
       : performance,
   );
   const chosen =
-    performances.find(({ playerId }) => playerId === turn.playerId) ??
+    performances.find(({ playerId }) => playerId === selection.playerId) ??
     performances.find(({ rating }) => rating === null) ??
     performances[0];
 
@@ -44,7 +44,7 @@ export function useRatingsForm(matchId, stored, kept) {
     kept.keep(Object.keys(nextChanges).length > 0 ? nextChanges : null);
 
     const next = performances[index + 1] ?? chosen;
-    setTurn({ playerId: next.playerId, isTapped: false });
+    setSelection({ playerId: next.playerId, isTapped: false });
   }
 
   function save(callbacks) {
@@ -56,8 +56,8 @@ export function useRatingsForm(matchId, stored, kept) {
   return {
     performances,
     chosen,
-    reachedId: turn.isTapped ? null : turn.playerId,
-    choose: (playerId) => setTurn({ playerId, isTapped: true }),
+    reachedId: selection.isTapped ? null : selection.playerId,
+    choose: (playerId) => setSelection({ playerId, isTapped: true }),
     rate,
     save,
     isSaving: saveRatings.isPending,

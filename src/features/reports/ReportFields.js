@@ -11,8 +11,8 @@ import { eventLabelOf } from "../matches/labels.js";
 import { ReportArticle } from "./ReportArticle.js";
 
 /** Goals and cards, so that the writer need not leave the text to check a name or a minute. */
-function Notebook({ match, sheet }) {
-  const events = publicTimelineOf(sheet).filter((event) => !isWhistle(event));
+function Notebook({ match, record }) {
+  const events = publicTimelineOf(record).filter((event) => !isWhistle(event));
   return (
     <Menu label="Il taccuino">
       {events.map((event) => (
@@ -44,6 +44,6 @@ export function ReportFields({ id: matchId }) {
 
 export function ReportPreview({ id: matchId, article }) {
   const { state } = useKeptMatch(matchId);
-  const players = state ? playersNamedIn(state.sheet) : [];
+  const players = state ? playersNamedIn(state.record) : [];
   return <ReportArticle article={{ ...article, players }} />;
 }

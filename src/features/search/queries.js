@@ -3,7 +3,7 @@ import { searchTermFor } from "../../../functions/domain/search.js";
 
 export const RESULTS_OF_EACH_KIND = 10;
 
-function listOf(collectionName, filters, mostResults) {
+function listOf(collectionName, filters, maxResults) {
   const newestFirst = collectionName === "competitions" ? [orderBy("season", "desc")] : [];
   return (db) =>
     query(
@@ -12,7 +12,7 @@ function listOf(collectionName, filters, mostResults) {
       where("archived", "==", false),
       ...newestFirst,
       orderBy("sortName"),
-      limit(mostResults),
+      limit(maxResults),
     );
 }
 
@@ -26,18 +26,18 @@ function filtersFor(collectionName, term) {
  * The "competitions", "teams" or "players" that are not archived and may match what was typed.
  * With nothing typed, the first ones by name.
  */
-export function searchSource(collectionName, typed, mostResults = RESULTS_OF_EACH_KIND) {
+export function searchSource(collectionName, typed, maxResults = RESULTS_OF_EACH_KIND) {
   const term = searchTermFor(typed);
   return {
-    key: ["search", collectionName, term, mostResults],
-    target: listOf(collectionName, filtersFor(collectionName, term), mostResults),
+    key: ["search", collectionName, term, maxResults],
+    target: listOf(collectionName, filtersFor(collectionName, term), maxResults),
   };
 }
 
 /** The first "competitions" or "teams" of a category. */
-export function suggestionsSource(collectionName, category, mostResults) {
+export function suggestionsSource(collectionName, category, maxResults) {
   return {
-    key: ["suggestions", collectionName, category, mostResults],
-    target: listOf(collectionName, [where("category", "==", category)], mostResults),
+    key: ["suggestions", collectionName, category, maxResults],
+    target: listOf(collectionName, [where("category", "==", category)], maxResults),
   };
 }

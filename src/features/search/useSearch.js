@@ -16,8 +16,8 @@ export function narrowResults(collectionName, found, typed) {
 }
 
 /** A query of the public documents that match a text which has stopped changing. */
-export function useSettledSearch(collectionName, text, { mostResults, ...options } = {}) {
-  return useFirestoreQuery(searchSource(collectionName, text, mostResults), {
+export function useSettledSearch(collectionName, text, { maxResults, ...options } = {}) {
+  return useFirestoreQuery(searchSource(collectionName, text, maxResults), {
     select: (found) => narrowResults(collectionName, found, text),
     ...options,
   });

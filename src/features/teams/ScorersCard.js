@@ -7,7 +7,7 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { space } from "../../theme/tokens.js";
 
-function ScorerRow({ scorer: { playerId, name, goals, penalties }, mostGoals, season }) {
+function ScorerRow({ scorer: { playerId, name, goals, penalties }, maxGoals, season }) {
   const navigation = useNavigation();
   const penaltyNote = penalties > 0 ? ` (${penalties} su rigore)` : "";
   return (
@@ -21,7 +21,7 @@ function ScorerRow({ scorer: { playerId, name, goals, penalties }, mostGoals, se
           {name}
           <Text variant="meta">{penaltyNote}</Text>
         </Text>
-        <Meter share={goals / mostGoals} />
+        <Meter share={goals / maxGoals} />
       </Stack>
       <Text variant="figure" align="right" style={styles.goals}>
         {goals}
@@ -37,7 +37,7 @@ export function ScorersCard({ scorers, season }) {
         <ScorerRow
           key={scorer.playerId}
           scorer={scorer}
-          mostGoals={scorers[0].goals}
+          maxGoals={scorers[0].goals}
           season={season}
         />
       ))}

@@ -12,7 +12,7 @@ import { LineupsCard } from "../../features/lineups/LineupsCard.js";
 const TITLE = "Console diretta";
 
 function Console() {
-  const { sheet, refresh } = useCoveredMatch();
+  const { record, refresh } = useCoveredMatch();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
@@ -23,7 +23,7 @@ function Console() {
       onRefresh={refresh}
     >
       <MatchHeading />
-      <EventList events={timelineOf(sheet).reverse()} />
+      <EventList events={timelineOf(record).reverse()} />
       <LineupsCard />
     </ScrollPage>
   );

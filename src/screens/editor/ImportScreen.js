@@ -5,26 +5,26 @@ import { DoneStep } from "../../features/imports/DoneStep.js";
 import { KIND_TEXTS } from "../../features/imports/importTexts.js";
 import { PreviewStep } from "../../features/imports/PreviewStep.js";
 import { SourceStep } from "../../features/imports/SourceStep.js";
-import { useSheetImport } from "../../features/imports/useSheetImport.js";
+import { useSpreadsheetImport } from "../../features/imports/useSpreadsheetImport.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 
 export default function ImportScreen({ route }) {
   const { data: competition } = useFirestoreQuery(competitionSource(route.params.competitionId));
-  const sheetImport = useSheetImport(route.params);
+  const spreadsheetImport = useSpreadsheetImport(route.params);
   const [pastedText, setPastedText] = useState("");
-  const { preview, outcome } = sheetImport;
+  const { preview, outcome } = spreadsheetImport;
   useLeaveGuard(!outcome && (Boolean(preview) || pastedText !== ""));
 
   const texts = KIND_TEXTS[route.params.kind];
   const subtitle = competition && `${competition.name} · ${competition.season}`;
   const page = { title: texts.title, subtitle, closeLabel: "Annulla" };
   if (outcome) return <DoneStep page={page} texts={texts} outcome={outcome} />;
-  if (preview) return <PreviewStep page={page} sheetImport={sheetImport} />;
+  if (preview) return <PreviewStep page={page} spreadsheetImport={spreadsheetImport} />;
   return (
     <SourceStep
       page={page}
       texts={texts}
-      sheetImport={sheetImport}
+      spreadsheetImport={spreadsheetImport}
       pastedText={pastedText}
       onPaste={setPastedText}
     />

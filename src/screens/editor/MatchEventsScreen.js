@@ -12,8 +12,8 @@ import { LineupsCard } from "../../features/lineups/LineupsCard.js";
 const TITLE = "Eventi e correzioni";
 
 function MatchEvents() {
-  const { match, sheet, refresh } = useCoveredMatch();
-  const hasBlankGoals = sheet.events.some((event) => isGoal(event) && event.playerId === null);
+  const { match, record, refresh } = useCoveredMatch();
+  const hasBlankGoals = record.events.some((event) => isGoal(event) && event.playerId === null);
 
   return (
     <ScrollPage
@@ -26,7 +26,7 @@ function MatchEvents() {
       {match.reopened && hasBlankGoals && (
         <Notice>Tocca un gol per indicare marcatore e minuto.</Notice>
       )}
-      <EventList events={timelineOf(sheet)} />
+      <EventList events={timelineOf(record)} />
       <LineupsCard />
     </ScrollPage>
   );

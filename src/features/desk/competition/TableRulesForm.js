@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { defaultMatchLength } from "../../../../functions/domain/categories.js";
 import {
   competitionSchema,
-  MOST_PENALTIES,
-  MOST_ZONES,
+  MAX_PENALTIES,
+  MAX_ZONES,
 } from "../../../../functions/domain/competition.js";
 import { ChoiceField, optionsOf } from "../../../components/forms/ChoiceField.js";
 import { FormPage } from "../../../components/forms/FormPage.js";
@@ -34,7 +34,7 @@ function Penalties({ competition }) {
       hint="Il motivo compare sotto la classifica."
       noun="Penalizzazione"
       blank={{ teamId: null, points: null, reason: "" }}
-      most={MOST_PENALTIES}
+      most={MAX_PENALTIES}
     >
       {(path) => (
         <>
@@ -79,7 +79,7 @@ function Zones() {
       hint="Colorano le posizioni della classifica."
       noun="Zona"
       blank={{ kind: null, from: null, to: null }}
-      most={MOST_ZONES}
+      most={MAX_ZONES}
     >
       {(path) => (
         <>

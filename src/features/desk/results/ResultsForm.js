@@ -9,7 +9,7 @@ import { Text } from "../../../components/Text.js";
 import { countOf } from "../../../utils/numbers.js";
 import { Menu } from "../Menu.js";
 import { useTask } from "../useTask.js";
-import { doubleCheckOf } from "./entries.js";
+import { confirmationOf } from "./entries.js";
 import { ColumnHeadings, ResultRow } from "./ResultRow.js";
 import { ScorersSheet } from "./ScorersSheet.js";
 import { useResultRows } from "./useResultRows.js";
@@ -35,7 +35,7 @@ export function ResultsForm({ matches, ...page }) {
     const done = `${countOf(changedRows.length, "risultato salvato", "risultati salvati")}.`;
     setIsSaved(false);
     saving.start({
-      question: doubleCheckOf(changedRows),
+      question: confirmationOf(changedRows),
       run: save,
       done,
       onDone: () => setIsSaved(true),

@@ -11,7 +11,7 @@ import { Segments } from "../../../components/Segments.js";
 import { Sheet } from "../../../components/Sheet.js";
 import { useFirestoreQuery } from "../../../hooks/useFirestore.js";
 import { SheetList } from "../../pickers/SheetList.js";
-import { useMatchSheet } from "../../console/useMatchSheet.js";
+import { useMatchRecord } from "../../console/useMatchRecord.js";
 import { rosterSource } from "../../players/queries.js";
 import { scorelineOfRow } from "./entries.js";
 import { nameableCountOf, storedScorersOf } from "./scorers.js";
@@ -95,7 +95,7 @@ function ScorersEditor({ state, entry, onChange }) {
 
 /** Names the scorers of a row. They are stored with its result, when the grid is saved. */
 export function ScorersSheet({ match, entry, onChange, onClose }) {
-  const matchState = useMatchSheet(match.id);
+  const matchState = useMatchRecord(match.id);
   return (
     <Sheet tall title="Marcatori" subtitle={scorelineOfRow({ match, entry })} onClose={onClose}>
       <QueryState query={matchState}>

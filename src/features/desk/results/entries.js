@@ -51,7 +51,7 @@ function doubtAbout(row) {
 }
 
 /** The question to ask before saving rows that may be a slip of the thumb, or null. */
-export function doubleCheckOf(rows) {
+export function confirmationOf(rows) {
   const doubts = rows.map(doubtAbout).filter(Boolean);
   if (doubts.length === 0) return null;
   return {

@@ -1,7 +1,7 @@
 import {
   boxesOf,
   canEnterResult,
-  doubleCheckOf,
+  confirmationOf,
   faultOf,
   isChanged,
   nextEmptyBox,
@@ -78,13 +78,13 @@ test.each([
 });
 
 test("an ordinary result is saved with no question", () => {
-  expect(doubleCheckOf([{ match: aMatch(), entry: anEntry("2", "1") }])).toBeNull();
+  expect(confirmationOf([{ match: aMatch(), entry: anEntry("2", "1") }])).toBeNull();
 });
 
 test("a result that would end a live match is asked about", () => {
   const row = { match: aMatch({ status: "live" }), entry: anEntry("2", "1") };
 
-  expect(doubleCheckOf([row]).message).toBe(
+  expect(confirmationOf([row]).message).toBe(
     "Aurora 2–1 Borgo: la partita non è finita, e viene chiusa.",
   );
 });

@@ -1,8 +1,8 @@
 import { goalsOf, timelineOf } from "../../../../functions/domain/match/events.js";
 import { teamIdOn } from "../../../../functions/domain/match/sides.js";
 
-function goalsOn(side, { match, sheet }) {
-  return goalsOf(teamIdOn(match, side), timelineOf(sheet), match);
+function goalsOn(side, { match, record }) {
+  return goalsOf(teamIdOn(match, side), timelineOf(record), match);
 }
 
 /** The scorers that the grid may change: those of the stored goals that have no minute. */

@@ -1,0 +1,90 @@
+import { invalidInput } from "../refusal.js";
+import { goalsOf, isWhistle, publicTimelineOf } from "./events.js";
+import { appearancesOf } from "./pitch.js";
+import { otherSide, sideOf, SIDES } from "./sides.js";
+
+const LATEST_EVENT_COUNT = 3;
+
+/**
+ * A record is all that was entered for a match; only the server reads it. Events are in the order
+ * of entry. `people` holds a summary of each player named, and `handledIds` the commands that must
+ * not take effect again. `revision` counts the changes, so a phone can tell the newer of two.
+ */
+export const EMPTY_RECORD = {
+  events: [],
+  lineups: { home: null, away: null },
+  referee: null,
+  minutesOverrides: {},
+  ratings: {},
+  people: {},
+  playerIds: [],
+  handledIds: [],
+  revision: 0,
+};
+
+function namedPlayerIds({ events, lineups }) {
+  const inEvents = events.flatMap((event) => [event.playerId, event.playerOutId]);
+  const listed = SIDES.flatMap((side) => lineups[side]?.players ?? []);
+  return [...new Set([...inEvents, ...listed.map(({ playerId }) => playerId)])].filter(Boolean);
+}
+
+function requirePlayersOnTheirSides({ match, record }) {
+  for (const { teamId, playerId } of record.events) {
+    const opponents = record.lineups[otherSide(sideOf(match, teamId))]?.players ?? [];
+    if (opponents.some((opponent) => opponent.playerId === playerId)) {
+      const { name } = record.people[playerId];
+      throw invalidInput(
+        `${name} è in distinta con una squadra e ha un evento con l'altra.`,
+        "playerId",
+      );
+    }
+  }
+}
+
+function scoreOf(match, events) {
+  if (match.homeScore === null) return {};
+  return {
+    homeScore: goalsOf(match.homeTeamId, events, match).length,
+    awayScore: goalsOf(match.awayTeamId, events, match).length,
+  };
+}
+
+function latestEventsOf(record) {
+  return publicTimelineOf(record)
+    .filter((event) => !isWhistle(event) && event.minute !== null)
+    .slice(-LATEST_EVENT_COUNT)
+    .map(({ id, type, minute, addedTime, teamId, playerId, playerName, secondYellow }) => {
+      return { id, type, minute, addedTime, teamId, playerId, playerName, secondYellow };
+    });
+}
+
+/** Works out again all that follows from a record, so that nothing is ever counted up or down. */
+export function recomputeMatch({ match, record }) {
+  requirePlayersOnTheirSides({ match, record });
+  const playerIds = namedPlayerIds(record);
+  const people = Object.fromEntries(playerIds.map((id) => [id, record.people[id]]));
+  const appearances = appearancesOf({ match, record });
+  return {
+    record: { ...record, playerIds, people },
+    match: {
+      ...match,
+      ...scoreOf(match, record.events),
+      latestEvents: latestEventsOf(record),
+      hasLineups: appearances.length > 0,
+      lineupTeamIds: [...new Set(appearances.map(({ teamId }) => teamId))],
+      hasRatings: appearances.some(({ rating }) => rating !== null),
+    },
+  };
+}
+
+export function withMatch(state, changes) {
+  return { ...state, match: { ...state.match, ...changes } };
+}
+
+export function withRecord(state, changes) {
+  return { ...state, record: { ...state.record, ...changes } };
+}
+
+export function withEvent(state, event) {
+  return withRecord(state, { events: [...state.record.events, event] });
+}

@@ -1,0 +1,40 @@
+import { invalidInput } from "../refusal.js";
+
+const MAX_QUOTE_LENGTH = 40;
+
+/** Cells that people fill in to say that there is nothing to say. */
+export function isBlank(text) {
+  return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (definire|destinar(e|si))|tbd|null)$/i.test(text);
+}
+
+/** The start of a text, cut between whole characters: an emoji takes several places in a string. */
+export function shortened(text, longest) {
+  if (text.length <= longest) return text;
+  const firstLeftOut = new Intl.Segmenter().segment(text).containing(longest);
+  return text.slice(0, firstLeftOut.index);
+}
+
+export function wrongCell(label, text, cause) {
+  return invalidInput(`${label} «${shortened(text, MAX_QUOTE_LENGTH)}»: ${cause}.`);
+}
+
+export function requireFilled(text, what) {
+  if (isBlank(text)) throw invalidInput(`Manca ${what}.`);
+}
+
+/** A number here has slipped from another column, and "#RIF!" is a formula that failed. */
+export function requireName(label, text) {
+  if (!/\p{L}/u.test(text) || text.startsWith("#")) throw wrongCell(label, text, "non è un nome");
+}
+
+/** One line of plain text, without what spreadsheets add to keep a value from being converted. */
+export function cleanCell(text) {
+  return text
+    .normalize("NFC")
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, "")
+    .replace(/[’‘`´]/g, "'")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim()
+    .replace(/^=?"([^"]*)"$/, "$1")
+    .replace(/^'(?=\d)/, "");
+}

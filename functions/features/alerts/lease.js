@@ -1,0 +1,43 @@
+import { GrpcStatus } from "firebase-admin/firestore";
+import { MINUTE } from "../../domain/time.js";
+
+const LEASE_DURATION = 2 * MINUTE;
+const LOST_RACE_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
+
+async function claim(log, busyUntil) {
+  try {
+    const { writeTime } = log.exists
+      ? await log.ref.update({ busyUntil }, { lastUpdateTime: log.updateTime })
+      : await log.ref.create({ busyUntil, startedIds: [] });
+    return writeTime;
+  } catch (error) {
+    if (LOST_RACE_CODES.includes(error.code)) return null;
+    throw error;
+  }
+}
+
+/**
+ * One function at a time sends a match's alerts. This gives it the lease, or null when another has
+ * it. A lease runs out unless progress is saved, so a function that dies blocks nobody for long.
+ * `startedIds` lists the alerts whose sending has begun, and is stored with each save.
+ */
+export async function acquireLease({ db, now }, matchId) {
+  const log = await db.collection("alertLogs").doc(matchId).get();
+  if (log.get("busyUntil") > now()) return null;
+  let lastUpdateTime = await claim(log, now() + LEASE_DURATION);
+  if (!lastUpdateTime) return null;
+
+  const startedIds = log.get("startedIds") ?? [];
+
+  // The precondition stops a function that was so slow that another has taken over.
+  async function commit(batch, busyUntil) {
+    batch.update(log.ref, { busyUntil, startedIds }, { lastUpdateTime });
+    lastUpdateTime = (await batch.commit()).at(-1).writeTime;
+  }
+
+  return {
+    startedIds,
+    save: (batch) => commit(batch, now() + LEASE_DURATION),
+    release: () => log.ref.update({ busyUntil: 0 }, { lastUpdateTime }),
+  };
+}

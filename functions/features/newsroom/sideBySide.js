@@ -1,8 +1,0 @@
-import pMap from "p-map";
-
-const AT_A_TIME = 10;
-
-/** Runs `work` on each item, a few at a time, and gives the outcomes in the items' order. */
-export function sideBySide(items, work) {
-  return pMap(items, (item) => work(item), { concurrency: AT_A_TIME });
-}
