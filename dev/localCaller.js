@@ -1,3 +1,4 @@
+import { FORMAT } from "../functions/domain/format.js";
 import { features } from "../functions/features/index.js";
 import { runAction } from "../functions/lib/runAction.js";
 
@@ -14,7 +15,7 @@ function overTheWire(value) {
 export function localCaller(context, auth) {
   return async function call(name, input) {
     const [feature, action] = name.split(".");
-    const data = { action, input: overTheWire(input) };
+    const data = { action, input: overTheWire(input), format: FORMAT };
     return overTheWire(await runAction(features[feature], context, { auth, data }));
   };
 }

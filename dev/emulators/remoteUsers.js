@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
+import { FORMAT } from "../../functions/domain/format.js";
 import { Refusal } from "../../functions/domain/refusal.js";
 import { setRole, syncRoleClaim } from "../../functions/features/accounts/roles.js";
 import { functionUrlOf, LOOPBACK } from "./suites.js";
@@ -22,11 +23,11 @@ export function remoteCaller(suite, idToken) {
   const headers = idToken ? { authorization: `Bearer ${idToken}` } : {};
   return async function call(name, input) {
     const [feature, action] = name.split(".");
-    const body = { data: { action, input } };
+    const body = { data: { action, input, format: FORMAT } };
     const { result, error } = await postJson(functionUrlOf(suite, feature), body, headers);
     if (!error) return result;
     const code = error.status.toLowerCase().replaceAll("_", "-");
-    throw new Refusal(code, error.message, error.details?.fields);
+    throw new Refusal(code, error.message, error.details?.fields, error.details?.reason);
   };
 }
 

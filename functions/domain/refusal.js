@@ -1,13 +1,15 @@
 /**
  * A request that we turn down on purpose. `code` is a Cloud Functions error code, `message` is
  * Italian and is shown as it is, and `fields` maps a form field's path to its own message.
+ * `reason` names a refusal that the app treats in a way of its own.
  */
 export class Refusal extends Error {
-  constructor(code, message, fields = {}) {
+  constructor(code, message, fields = {}, reason = null) {
     super(message);
     this.name = "Refusal";
     this.code = code;
     this.fields = fields;
+    this.reason = reason;
   }
 }
 

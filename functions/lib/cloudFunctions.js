@@ -13,8 +13,8 @@ const TRIGGER_KINDS = { created: onDocumentCreated, written: onDocumentWritten }
 const SERVER_FAULT = new Refusal("internal", "Il server ha avuto un problema. Riprova tra poco.");
 
 // The client library appends the HTTP status to `message`, so the text travels in `details`.
-function toHttpsError({ code, message, fields }) {
-  return new HttpsError(code, message, { message, fields });
+function toHttpsError({ code, message, fields, reason }) {
+  return new HttpsError(code, message, { message, fields, reason });
 }
 
 function callableOf(feature, context, options) {

@@ -1,4 +1,5 @@
 import { httpsCallable } from "firebase/functions";
+import { FORMAT } from "../../functions/domain/format.js";
 import { Refusal } from "../../functions/domain/refusal.js";
 import { deployedNameOf } from "../../functions/domain/region.js";
 import { SECOND } from "../../functions/domain/time.js";
@@ -27,7 +28,7 @@ export async function callServer(firebase, name, input, { timeout = 30 * SECOND,
   try {
     await withDeadline(requireToken(firebase.auth, asUserId), timeout);
     const callable = httpsCallable(firebase.functions, deployedNameOf(feature), { timeout });
-    const { data } = await callable({ action, input });
+    const { data } = await callable({ action, input, format: FORMAT });
     return data;
   } catch (error) {
     if (error instanceof Refusal) throw error;
@@ -37,6 +38,7 @@ export async function callServer(firebase, name, input, { timeout = 30 * SECOND,
       error.code.replace("functions/", ""),
       error.details.message,
       error.details.fields,
+      error.details.reason,
     );
   }
 }
