@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { ScrollView } from "react-native";
-import { isPlan } from "../functions/domain/products.js";
+import { isPlan } from "../functions/domain/shop/products.js";
 import { Chip, Chips } from "../src/components/Chips.js";
 import { Row, Stack } from "../src/components/Layout.js";
 import { ErrorNotice } from "../src/components/Notice.js";

@@ -1,5 +1,5 @@
-import { givesAccess } from "../functions/domain/entitlement.js";
-import { isPlan, PLANS } from "../functions/domain/products.js";
+import { givesAccess } from "../functions/domain/shop/entitlement.js";
+import { isPlan, PLANS } from "../functions/domain/shop/products.js";
 import { billingError } from "../src/lib/billingError.js";
 import { newId } from "../src/lib/newId.js";
 import { formatDecimal } from "../src/utils/numbers.js";

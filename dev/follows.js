@@ -1,5 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { followIdOf, newFollow } from "../functions/domain/follow.js";
+import { followIdOf, newFollow } from "../functions/domain/alerts/follow.js";
 
 /** Stores a follow as the reader's phone would. `targetId` is the id of the target's document. */
 export async function storeFollow({ db, now }, { userId, targetType, targetId, notify }) {

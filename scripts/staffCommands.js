@@ -1,6 +1,6 @@
 import { setRole } from "../functions/features/accounts/roles.js";
-import { countHeldBy, handOverAll } from "../functions/features/newsroom/handOverAll.js";
-import { readStaff } from "../functions/features/newsroom/staff.js";
+import { countHeldBy, handOverAll } from "../functions/features/newsroom/staff/handOverAll.js";
+import { readStaff } from "../functions/features/newsroom/staff/staff.js";
 
 /** What the operator can put right, told in one sentence. */
 export class OperatorMistake extends Error {}

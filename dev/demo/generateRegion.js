@@ -2,10 +2,10 @@ import {
   competitionSchema,
   competitionWith,
   newCompetition,
-} from "../../functions/domain/competition.js";
+} from "../../functions/domain/competitions/competition.js";
 import { matchWith, newMatch } from "../../functions/domain/match/fixture.js";
-import { newPlayer, playerWith } from "../../functions/domain/player.js";
-import { newTeam, teamWith } from "../../functions/domain/team.js";
+import { newPlayer, playerWith } from "../../functions/domain/players/player.js";
+import { newTeam, teamWith } from "../../functions/domain/teams/team.js";
 import { seasonStartingIn } from "../../functions/domain/time.js";
 import { firstYearOfSeasonAt, kickoffOfFixture } from "./kickoffs.js";
 import { clubNumber, FIRST_NAMES, LAST_NAMES, somePersonName } from "./names.js";

@@ -8,7 +8,7 @@ import {
   withRecord,
 } from "../../functions/domain/match/matchRecord.js";
 import { SIDES, teamIdOn } from "../../functions/domain/match/sides.js";
-import { playerSummaryOf } from "../../functions/domain/player.js";
+import { playerSummaryOf } from "../../functions/domain/players/player.js";
 import { MINUTE } from "../../functions/domain/time.js";
 import { somePersonName } from "./names.js";
 

@@ -1,4 +1,4 @@
-import { MAX_COLUMN_PLAYERS } from "../../functions/domain/column.js";
+import { MAX_COLUMN_PLAYERS } from "../../functions/domain/writing/column.js";
 import { HOUR, MINUTE, seasonOf } from "../../functions/domain/time.js";
 import { localCaller } from "../localCaller.js";
 import { createRandom } from "./random.js";

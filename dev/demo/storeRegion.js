@@ -1,7 +1,7 @@
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
-import { documentsOf, entriesOf } from "../../functions/features/matches/projections.js";
-import { SUMMARIES } from "../../functions/features/matches/summaries.js";
-import { storePlayer, storeTeam } from "../../functions/features/newsroom/storeEntities.js";
+import { documentsOf, entriesOf } from "../../functions/domain/projections/matchProjections.js";
+import { SUMMARIES } from "../../functions/storage/summaries.js";
+import { storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
 import { writeInBatches } from "../../functions/lib/documents.js";
 
 // Merging each match's entries one by one, as the server does, would take minutes for a region.

@@ -1,5 +1,5 @@
 import pMap from "p-map";
-import { defaultMatchLength } from "../../functions/domain/categories.js";
+import { defaultMatchLength } from "../../functions/domain/teams/categories.js";
 import { Refusal } from "../../functions/domain/refusal.js";
 import { SetupProblem } from "../emulators/processes.js";
 import { create, send } from "../newsroomCalls.js";

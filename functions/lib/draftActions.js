@@ -1,7 +1,12 @@
-import { draftForOwner, publishedDraft, savedDraft, withdrawnDraft } from "../domain/draft.js";
 import { notFound } from "../domain/refusal.js";
 import { idSchema, parseInput, z } from "../domain/schema.js";
 import { saveSchemaOf } from "../domain/versioning.js";
+import {
+  draftForOwner,
+  publishedDraft,
+  savedDraft,
+  withdrawnDraft,
+} from "../domain/writing/draft.js";
 import { requireEditor } from "./guards.js";
 
 const idInputSchema = z.object({ id: idSchema });

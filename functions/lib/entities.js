@@ -1,4 +1,4 @@
-import { notFound } from "../domain/refusal.js";
+import { invalidInput, notFound } from "../domain/refusal.js";
 import { dataOf } from "./documents.js";
 import { requireOwner } from "./guards.js";
 
@@ -35,4 +35,11 @@ export async function readOwned(source, kind, id, editorId) {
   const entity = await readEntity(source, kind, id);
   requireOwner(entity.ownerId, editorId);
   return entity;
+}
+
+/** For a team or competition that a form's `field` picks anew. */
+export function requirePickable(entity, field) {
+  if (entity.archived) {
+    throw invalidInput(`«${entity.name}» è in archivio: ripristinala per usarla.`, field);
+  }
 }

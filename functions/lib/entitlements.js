@@ -1,4 +1,4 @@
-import { entitlementFrom } from "../domain/entitlement.js";
+import { entitlementFrom } from "../domain/shop/entitlement.js";
 
 export function entitlementRef(db, userId) {
   return db.collection("entitlements").doc(userId);

@@ -1,5 +1,5 @@
-import { isEntitled } from "../domain/entitlement.js";
 import { notAllowed, Refusal } from "../domain/refusal.js";
+import { isEntitled } from "../domain/shop/entitlement.js";
 import { entitlementRef } from "./entitlements.js";
 import { tombstoneRef } from "./tombstones.js";
 

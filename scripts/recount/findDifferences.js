@@ -1,17 +1,17 @@
 import { isDeepStrictEqual } from "node:util";
 import pMap from "p-map";
+import { feedPathsOf } from "../../functions/domain/alerts/feed.js";
 import { recomputeMatch } from "../../functions/domain/match/matchRecord.js";
-import { tableRulesOf } from "../../functions/domain/standings/table.js";
-import { feedPathsOf } from "../../functions/features/alerts/feedDocuments.js";
-import { readMatchState } from "../../functions/features/matches/changeMatch.js";
 import {
   documentsOf,
   entriesOf,
   SHARED_COLLECTIONS,
-} from "../../functions/features/matches/projections.js";
-import { SUMMARIES } from "../../functions/features/matches/summaries.js";
+} from "../../functions/domain/projections/matchProjections.js";
+import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { changedEntries } from "../../functions/lib/mapEntries.js";
+import { readMatchState } from "../../functions/storage/readMatches.js";
+import { SUMMARIES } from "../../functions/storage/summaries.js";
 
 const SIDE_BY_SIDE = { concurrency: 10 };
 

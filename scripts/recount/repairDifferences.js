@@ -1,14 +1,14 @@
 import { EMPTY_RECORD, recomputeMatch } from "../../functions/domain/match/matchRecord.js";
-import { matchRefs } from "../../functions/features/matches/changeMatch.js";
 import {
   documentsOf,
   entriesOf,
   SHARED_COLLECTIONS,
-} from "../../functions/features/matches/projections.js";
-import { storeEntries } from "../../functions/features/matches/storeMatch.js";
-import { refreshSummaries } from "../../functions/features/matches/summaries.js";
-import { storeCompetition } from "../../functions/features/newsroom/storeEntities.js";
+} from "../../functions/domain/projections/matchProjections.js";
 import { readEntity } from "../../functions/lib/entities.js";
+import { matchRefs } from "../../functions/storage/readMatches.js";
+import { storeCompetition } from "../../functions/storage/storeEntities.js";
+import { storeEntries } from "../../functions/storage/storeMatch.js";
+import { refreshSummaries } from "../../functions/storage/summaries.js";
 
 // The match is read again in the transaction, so this is safe while reporters are at work.
 function repairMatch(db, { matchId, path }) {

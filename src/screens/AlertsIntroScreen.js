@@ -1,4 +1,4 @@
-import { ALERT_KINDS } from "../../functions/domain/follow.js";
+import { ALERT_KINDS } from "../../functions/domain/alerts/follow.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
 import { EmptyState } from "../components/EmptyState.js";

@@ -1,4 +1,4 @@
-import { COLUMN_LABELS } from "../../functions/domain/column.js";
+import { COLUMN_LABELS } from "../../functions/domain/writing/column.js";
 import { IconButton } from "../components/Button.js";
 import { ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { CATEGORY_LABELS } from "../../functions/domain/categories.js";
-import { COLUMN_LABELS } from "../../functions/domain/column.js";
+import { CATEGORY_LABELS } from "../../functions/domain/teams/categories.js";
+import { COLUMN_LABELS } from "../../functions/domain/writing/column.js";
 import { IconButton } from "../components/Button.js";
 import { Chips } from "../components/Chips.js";
 import { optionsOf } from "../components/forms/ChoiceField.js";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { CATEGORIES, CATEGORY_LABELS } from "../../functions/domain/categories.js";
+import { CATEGORIES, CATEGORY_LABELS } from "../../functions/domain/teams/categories.js";
 import { Chips } from "../components/Chips.js";
 import { Page } from "../components/Page.js";
 import { QueryList } from "../components/QueryList.js";

@@ -1,4 +1,4 @@
-import { consumableOf } from "../../functions/domain/media.js";
+import { consumableOf } from "../../functions/domain/shop/media.js";
 import { PhotoCheckout } from "../features/media/PhotoCheckout.js";
 import { PurchaseOutcome } from "../features/media/PurchaseOutcome.js";
 import { isDelivered } from "../features/media/purchases.js";

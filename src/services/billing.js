@@ -10,7 +10,7 @@ import {
   restorePurchases,
 } from "expo-iap";
 import { Platform } from "react-native";
-import { isPlan, PLANS } from "../../functions/domain/products.js";
+import { isPlan, PLANS } from "../../functions/domain/shop/products.js";
 import { Refusal } from "../../functions/domain/refusal.js";
 import { billingError } from "../lib/billingError.js";
 import { basePlanOf, checkoutIdOf, payInStore } from "./storeCheckout.js";

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
-import { ALERT_CHANNEL_ID } from "../../functions/domain/alertMessages.js";
+import { ALERT_CHANNEL_ID } from "../../functions/domain/alerts/alertMessages.js";
 
 function permissionOf({ granted, canAskAgain }) {
   if (granted) return "granted";

@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { followIdOf, newFollow } from "../../functions/domain/follow.js";
+import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { DAY, HOUR } from "../../functions/domain/time.js";
 import { writeInBatches } from "../../functions/lib/documents.js";
 import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";

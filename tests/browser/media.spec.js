@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { demoMediaMatchId } from "../../dev/demo/media.js";
-import { ADDRESS_LIFETIMES } from "../../functions/domain/media.js";
+import { ADDRESS_LIFETIMES } from "../../functions/domain/shop/media.js";
 
 async function buyAndWatchVideo(page) {
   await page.goto(`/partita/${demoMediaMatchId(Date.now())}`);

@@ -1,5 +1,5 @@
 import { upload } from "../../dev/mediaCalls.js";
-import { refreshStaleCopies } from "../../functions/features/newsroom/refreshCopies.js";
+import { refreshStaleCopies } from "../../functions/storage/staleCopies.js";
 import { aGemAbout, edit, publish } from "../support/forms.js";
 import { aLeague, aLineup, anEvent, aPlayer, aResult, randomId, send } from "../support/league.js";
 import { aJpeg, statusOf } from "../support/media.js";

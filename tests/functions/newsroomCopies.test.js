@@ -1,4 +1,4 @@
-import { refreshStaleCopies } from "../../functions/features/newsroom/refreshCopies.js";
+import { refreshStaleCopies } from "../../functions/storage/staleCopies.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aPlayer, send } from "../support/league.js";
 import { aHomeWinBy } from "../support/playedMatches.js";

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
-import { followIdOf, newFollow } from "../../functions/domain/follow.js";
+import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { withRules } from "../support/rules.js";
 
 const { as, store } = withRules();

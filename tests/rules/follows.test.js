@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
-import { followIdOf, newFollow } from "../../functions/domain/follow.js";
+import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { EVERYONE, withRules } from "../support/rules.js";
 
 const { as, store, whoMay } = withRules();

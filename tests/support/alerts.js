@@ -1,5 +1,5 @@
 import { writePhone } from "../../dev/follows.js";
-import { followIdOf, newFollow } from "../../functions/domain/follow.js";
+import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { writeInBatches } from "../../functions/lib/documents.js";
 import { attachPhone, follow, kickoffIn } from "./follows.js";

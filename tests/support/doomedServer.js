@@ -2,7 +2,7 @@ import { adminContextOf } from "../../dev/emulators/adminContext.js";
 import { TEST_SUITE } from "../../dev/emulators/suites.js";
 import { localCaller } from "../../dev/localCaller.js";
 import { send } from "../../dev/newsroomCalls.js";
-import { SUMMARIES } from "../../functions/features/matches/summaries.js";
+import { SUMMARIES } from "../../functions/storage/summaries.js";
 
 // A server process that blows final whistles side by side. It is killed at the worst moment: a
 // match is stored as finished, and its table is about to be written.

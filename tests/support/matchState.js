@@ -2,7 +2,7 @@ import {
   competitionSchema,
   competitionWith,
   newCompetition,
-} from "../../functions/domain/competition.js";
+} from "../../functions/domain/competitions/competition.js";
 import { applyCommand } from "../../functions/domain/match/applyCommand.js";
 import { commandSchema, playerIdsNamedBy } from "../../functions/domain/match/commandSchema.js";
 import { matchWith, newMatch } from "../../functions/domain/match/fixture.js";

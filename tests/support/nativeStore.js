@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
 import { Platform } from "react-native";
 import { PRICES } from "../../dev/standIns/store/purchases.js";
-import { isPlan } from "../../functions/domain/products.js";
+import { isPlan } from "../../functions/domain/shop/products.js";
 import { formatDecimal } from "../../src/utils/numbers.js";
 
 const isApple = Platform.OS === "ios";

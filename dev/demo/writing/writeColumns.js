@@ -1,4 +1,4 @@
-import { publicNameOf } from "../../../functions/domain/player.js";
+import { publicNameOf } from "../../../functions/domain/players/player.js";
 import { countOf } from "../../../src/utils/numbers.js";
 import { textOf, theTeam } from "./grammar.js";
 

@@ -1,6 +1,6 @@
 import { halfLengthOf } from "../../../functions/domain/match/clock.js";
 import { otherSide, teamOn } from "../../../functions/domain/match/sides.js";
-import { bestFirst, performancesOf } from "../../../functions/domain/rating.js";
+import { bestFirst, performancesOf } from "../../../functions/domain/match/rating.js";
 import { capitalize } from "../../../src/utils/dates.js";
 import { countOf } from "../../../src/utils/numbers.js";
 import { textOf, theTeam } from "./grammar.js";

@@ -1,4 +1,4 @@
-import { purchaseKindOf } from "../../../functions/domain/products.js";
+import { purchaseKindOf } from "../../../functions/domain/shop/products.js";
 import { STORE_NAME, storeClientOf } from "./storeClient.js";
 
 function hintOf({ productId, transactionId }) {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { planOf } from "../../../functions/domain/products.js";
+import { planOf } from "../../../functions/domain/shop/products.js";
 import { DAY, inItaly } from "../../../functions/domain/time.js";
 
 export const PRICES = {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { purchaseKindOf } from "../../../functions/domain/products.js";
+import { purchaseKindOf } from "../../../functions/domain/shop/products.js";
 import { syncPurchase } from "../../../functions/features/billing/syncPurchase.js";
 import { STORE_NAME, storeClientOf, transactionOf } from "./storeClient.js";
 

@@ -1,4 +1,4 @@
-import { competitionSummaryOf } from "../competition.js";
+import { competitionSummaryOf } from "../competitions/competition.js";
 import { invalidInput } from "../refusal.js";
 import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
 import { kickoffOf } from "../time.js";

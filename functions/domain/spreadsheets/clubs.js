@@ -1,6 +1,6 @@
 import { parseInput } from "../schema.js";
 import { nameKey } from "../search.js";
-import { teamSchema } from "../team.js";
+import { teamSchema } from "../teams/team.js";
 import { requireFilled, requireName } from "./cells.js";
 import { hasMixedCase, tidyPlaceName } from "./nameCells.js";
 

@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
-import { CATEGORY_LABELS } from "../categories.js";
 import { nameKey, wordsOf } from "../search.js";
+import { CATEGORY_LABELS } from "../teams/categories.js";
 
 const NEW_CLUB = "new";
 const MAX_SUGGESTIONS = 3;

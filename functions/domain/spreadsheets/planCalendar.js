@@ -1,8 +1,8 @@
 import { DateTime } from "luxon";
+import { isInSeason } from "../competitions/season.js";
 import { applyCommand } from "../match/applyCommand.js";
 import { matchWith, newMatch } from "../match/fixture.js";
 import { EMPTY_RECORD } from "../match/matchRecord.js";
-import { isInSeason } from "../season.js";
 import { versionAfter } from "../versioning.js";
 
 const FIELD_LABELS = { day: "Data", time: "Ora", venue: "Campo", result: "Risultato" };

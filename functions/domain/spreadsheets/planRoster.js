@@ -1,5 +1,5 @@
 import { groupBy } from "../groupBy.js";
-import { fullNameOf, POSITION_LABELS } from "../player.js";
+import { fullNameOf, POSITION_LABELS } from "../players/player.js";
 import { personKeyOf } from "./rosterLayout.js";
 
 function namesakesByKey(people) {

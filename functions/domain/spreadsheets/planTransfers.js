@@ -1,8 +1,8 @@
-import { CATEGORY_LABELS } from "../categories.js";
+import { hasOutgrown, nextCategoryOf } from "../competitions/season.js";
 import { groupBy } from "../groupBy.js";
-import { sortNameOf } from "../player.js";
+import { sortNameOf } from "../players/player.js";
 import { nameKey } from "../search.js";
-import { hasOutgrown, nextCategoryOf } from "../season.js";
+import { CATEGORY_LABELS } from "../teams/categories.js";
 
 const STAYS = { value: "stays", label: "Sì, ma resta dov'è" };
 const ANOTHER = { value: "new", label: "No, è un altro giocatore" };

@@ -1,4 +1,4 @@
-import { birthYearSchema, fullNameOf, playerSchema } from "../player.js";
+import { birthYearSchema, fullNameOf, playerSchema } from "../players/player.js";
 import { parseInput } from "../schema.js";
 import { nameKey, wordsOf } from "../search.js";
 import { isBlank, requireFilled, requireName, wrongCell } from "./cells.js";

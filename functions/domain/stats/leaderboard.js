@@ -1,4 +1,4 @@
-import { birthYearSchema, positionSchema } from "../player.js";
+import { birthYearSchema, positionSchema } from "../players/player.js";
 import { wholeNumber, z } from "../schema.js";
 import { compareNames } from "../search.js";
 import { PEER_MINUTES } from "./percentiles.js";

@@ -1,4 +1,4 @@
-import { averageRating } from "../rating.js";
+import { averageRating } from "../match/rating.js";
 import { percentOf, ratioOf, sumOf } from "./arithmetic.js";
 
 // A tally is what a player did in one match or in many: these counts, and `ratings`.

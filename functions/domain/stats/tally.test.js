@@ -1,6 +1,6 @@
 import { aLineup, anEvent } from "../../../tests/support/league.js";
 import { aFinishedMatch, aScheduledMatch, play } from "../../../tests/support/matchState.js";
-import { withRatings } from "../rating.js";
+import { withRatings } from "../match/rating.js";
 import { matchTalliesOf } from "./matchTallies.js";
 import { figuresOf } from "./tally.js";
 

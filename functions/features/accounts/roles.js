@@ -1,4 +1,4 @@
-import { STAFF_GRANT, STAFF_GRANT_ID } from "../../domain/entitlement.js";
+import { STAFF_GRANT, STAFF_GRANT_ID } from "../../domain/shop/entitlement.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
 import { roleRef } from "../../lib/guards.js";
 

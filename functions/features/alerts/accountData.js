@@ -1,4 +1,4 @@
-import { followIdOf } from "../../domain/follow.js";
+import { followIdOf } from "../../domain/alerts/follow.js";
 import { writeInBatches } from "../../lib/documents.js";
 import { forgetPhone } from "./phones.js";
 

@@ -1,6 +1,6 @@
-import { kindOf } from "../../domain/alertMessages.js";
+import { kindOf } from "../../domain/alerts/alertMessages.js";
+import { topicOf } from "../../domain/alerts/follow.js";
 import { MAX_QUERY_VALUES } from "../../domain/chunks.js";
-import { topicOf } from "../../domain/follow.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { readPhonesOf } from "./phones.js";
 

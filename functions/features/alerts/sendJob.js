@@ -4,8 +4,8 @@ import {
   isWorthStarting,
   maxWaitOf,
   messageOfAlert,
-} from "../../domain/alertMessages.js";
-import { matchRefs, stateFrom } from "../matches/changeMatch.js";
+} from "../../domain/alerts/alertMessages.js";
+import { matchRefs, stateFrom } from "../../storage/readMatches.js";
 import { readAudiencePage, withBorrowedPlayers } from "./audience.js";
 import { forgetPhone, readAttachedPhones } from "./phones.js";
 

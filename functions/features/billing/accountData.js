@@ -1,4 +1,4 @@
-import { entitlementFrom } from "../../domain/entitlement.js";
+import { entitlementFrom } from "../../domain/shop/entitlement.js";
 import { readAll, writeInBatches } from "../../lib/documents.js";
 import { entitlementRef } from "../../lib/entitlements.js";
 import { checkoutsOf, receiptsOf } from "./references.js";

@@ -1,6 +1,6 @@
-import { givesAccess } from "../../domain/entitlement.js";
-import { purchaseKindOf } from "../../domain/products.js";
 import { idSchema, optionalText, parseInput, z } from "../../domain/schema.js";
+import { givesAccess } from "../../domain/shop/entitlement.js";
+import { purchaseKindOf } from "../../domain/shop/products.js";
 import { requireExistingUser, requireUser } from "../../lib/guards.js";
 import { productIdSchema } from "./openCheckout.js";
 import { syncPurchase } from "./syncPurchase.js";

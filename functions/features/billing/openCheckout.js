@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { storeGrantOf } from "../../domain/entitlement.js";
-import { isPlan, PRODUCT_IDS } from "../../domain/products.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { storeGrantOf } from "../../domain/shop/entitlement.js";
+import { isPlan, PRODUCT_IDS } from "../../domain/shop/products.js";
 import { entitlementRef } from "../../lib/entitlements.js";
 import { requireExistingUser } from "../../lib/guards.js";
 import { checkoutsOf } from "./references.js";

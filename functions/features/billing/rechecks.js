@@ -1,5 +1,5 @@
 import pMap from "p-map";
-import { isEntitled } from "../../domain/entitlement.js";
+import { isEntitled } from "../../domain/shop/entitlement.js";
 import { DAY, HOUR } from "../../domain/time.js";
 import { readQuery } from "../../lib/documents.js";
 import { entitlementRef } from "../../lib/entitlements.js";

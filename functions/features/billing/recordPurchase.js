@@ -1,6 +1,6 @@
-import { givesAccess, grantOf } from "../../domain/entitlement.js";
-import { isPlan } from "../../domain/products.js";
 import { notFound } from "../../domain/refusal.js";
+import { givesAccess, grantOf } from "../../domain/shop/entitlement.js";
+import { isPlan } from "../../domain/shop/products.js";
 import { DAY } from "../../domain/time.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
 import { fulfilOrder, refundOrder } from "../media/fulfilOrder.js";

@@ -1,6 +1,6 @@
-import { givesAccess } from "../../domain/entitlement.js";
-import { PRODUCT_IDS, purchaseKindOf } from "../../domain/products.js";
 import { notAllowed, notFound, Refusal } from "../../domain/refusal.js";
+import { givesAccess } from "../../domain/shop/entitlement.js";
+import { PRODUCT_IDS, purchaseKindOf } from "../../domain/shop/products.js";
 import { recordPurchase } from "./recordPurchase.js";
 import { requireStore, storeReply } from "./stores.js";
 

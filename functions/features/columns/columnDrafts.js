@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
-import { columnSchema, publicColumnOf } from "../../domain/column.js";
+import { columnItemOf } from "../../domain/alerts/feed.js";
 import { invalidInput } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { columnSchema, publicColumnOf } from "../../domain/writing/column.js";
 import { readAll } from "../../lib/documents.js";
 import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
-import { storeColumnFeedItem } from "../alerts/columnFeedItem.js";
 
 const removeSchema = z.object({ id: idSchema });
 
@@ -40,10 +40,15 @@ async function readSubjects(db, transaction, { playerIds, competitionId, categor
 
 /** Shows an entry to readers, in its list and in their feeds, or takes it away when it is null. */
 function storePublicColumn({ db, writer }, columnId, column, subjects) {
-  const reference = db.collection("columns").doc(columnId);
-  if (column) writer.set(reference, column);
-  else writer.delete(reference);
-  storeColumnFeedItem({ db, writer }, columnId, column, subjects);
+  const columnRef = db.collection("columns").doc(columnId);
+  const feedItemRef = db.collection("feed").doc(`column-${columnId}`);
+  if (column) {
+    writer.set(columnRef, column);
+    writer.set(feedItemRef, columnItemOf({ ...column, id: columnId }, subjects));
+  } else {
+    writer.delete(columnRef);
+    writer.delete(feedItemRef);
+  }
 }
 
 function changeDraft({ db }, { id, editorId }, change) {

@@ -1,6 +1,6 @@
 import { FieldPath } from "firebase-admin/firestore";
-import { draftStatusOf } from "../../domain/draft.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { draftStatusOf } from "../../domain/writing/draft.js";
 import { readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 

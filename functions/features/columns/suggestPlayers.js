@@ -1,6 +1,6 @@
-import { filingSchema, suggestedPlayers } from "../../domain/column.js";
 import { EMPTY_RECORD } from "../../domain/match/matchRecord.js";
 import { parseInput } from "../../domain/schema.js";
+import { filingSchema, suggestedPlayers } from "../../domain/writing/column.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 

@@ -6,10 +6,10 @@ import {
 } from "../../domain/spreadsheets/planCalendar.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
-import { changeMatch } from "../matches/changeMatch.js";
-import { storeMatches } from "../matches/storeMatch.js";
-import { refreshSummaries } from "../matches/summaries.js";
-import { mapConcurrently } from "../newsroom/mapConcurrently.js";
+import { mapConcurrently } from "../../lib/mapConcurrently.js";
+import { changeMatch } from "../../storage/changeMatch.js";
+import { storeMatches } from "../../storage/storeMatch.js";
+import { refreshSummaries } from "../../storage/summaries.js";
 import { createMissing } from "./createMissing.js";
 
 async function readStates(db, competitionId) {

@@ -1,14 +1,14 @@
-import { competitionWith, entrantsOf, MAX_TEAMS } from "../../domain/competition.js";
+import { competitionWith, entrantsOf, MAX_TEAMS } from "../../domain/competitions/competition.js";
 import { invalidInput } from "../../domain/refusal.js";
 import { matchClubs } from "../../domain/spreadsheets/matchClubs.js";
-import { newTeam, teamWith } from "../../domain/team.js";
+import { newTeam, teamWith } from "../../domain/teams/team.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
-import { changeEntity } from "../newsroom/changeEntities.js";
-import { readPlayingTeamIds } from "../newsroom/references.js";
-import { storeTeam } from "../newsroom/storeEntities.js";
+import { changeEntity } from "../../storage/changeEntities.js";
+import { readPlayingTeamIds } from "../../storage/readMatches.js";
+import { storeTeam } from "../../storage/storeEntities.js";
 
 // A first team goes up and down between these, and stays the same team.
 const SENIOR_CATEGORIES = ["eccellenza", "promozione"];

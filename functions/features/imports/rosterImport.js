@@ -1,5 +1,5 @@
 import { chunksOf, MAX_QUERY_VALUES } from "../../domain/chunks.js";
-import { newPlayer, playerIn, playerWith, sortNameOf } from "../../domain/player.js";
+import { newPlayer, playerIn, playerWith, sortNameOf } from "../../domain/players/player.js";
 import { planRoster } from "../../domain/spreadsheets/planRoster.js";
 import { mayHaveMoved, planTransfers } from "../../domain/spreadsheets/planTransfers.js";
 import { personKeyOf } from "../../domain/spreadsheets/rosterLayout.js";
@@ -7,10 +7,10 @@ import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
-import { changePlayer } from "../newsroom/changeEntities.js";
-import { readHiddenCheck } from "../newsroom/hiddenPlayers.js";
-import { mapConcurrently } from "../newsroom/mapConcurrently.js";
-import { storePlayer } from "../newsroom/storeEntities.js";
+import { mapConcurrently } from "../../lib/mapConcurrently.js";
+import { changePlayer } from "../../storage/changeEntities.js";
+import { readHiddenCheck } from "../../storage/hiddenPlayers.js";
+import { storePlayer } from "../../storage/storeEntities.js";
 import { createMissing } from "./createMissing.js";
 
 const COMPARED_FIELDS = ["teamId", "firstName", "lastName", "birthYear", "position", "ownerId"];

@@ -1,9 +1,9 @@
 import { applyCommand } from "../../domain/match/applyCommand.js";
 import { commandSchema, playerIdsNamedBy } from "../../domain/match/commandSchema.js";
-import { playerSummaryOf } from "../../domain/player.js";
+import { playerSummaryOf } from "../../domain/players/player.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
-import { changeMatch } from "./changeMatch.js";
+import { changeMatch } from "../../storage/changeMatch.js";
 
 const MAX_COMMANDS = 100;
 

@@ -1,10 +1,41 @@
+import { namedLineupOf } from "../../domain/match/namedLineup.js";
+import { otherSide, sideOf, SIDES, teamIdOn, teamOn } from "../../domain/match/sides.js";
 import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
-import { readMatchState } from "./changeMatch.js";
-import { readLastLineups } from "./lastLineups.js";
+import { readMatchState } from "../../storage/readMatches.js";
 
 const inputSchema = z.object({ matchId: idSchema });
+
+async function readLastLineup(db, { match, record }, side) {
+  if (record.lineups[side]?.players.length > 0) return null;
+
+  const teamId = teamIdOn(match, side);
+  const [last] = await readQuery(
+    db
+      .collection("matches")
+      .where("lineupTeamIds", "array-contains", teamId)
+      .where("kickoff", "<", match.kickoff)
+      .orderBy("kickoff", "desc")
+      .limit(1),
+  );
+  if (!last) return null;
+
+  const { lineups, people } = (await db.collection("matchRecords").doc(last.id).get()).data();
+  const lastSide = sideOf(last, teamId);
+  return {
+    day: last.day,
+    opponentName: teamOn(last, otherSide(lastSide)).shortName,
+    lineup: namedLineupOf(lineups[lastSide], people),
+  };
+}
+
+/** For each side with no line-up yet, the one that it last fielded in any competition, or null. */
+async function readLastLineups(db, state) {
+  const [home, away] = await Promise.all(SIDES.map((side) => readLastLineup(db, state, side)));
+  return { home, away };
+}
 
 /**
  * A match's `{ match, record, lastLineups }`, for the editors who work on it. The last line-ups come

@@ -1,6 +1,6 @@
+import { refreshStaleSummaries } from "../../storage/summaries.js";
 import { applyCommands } from "./applyCommands.js";
 import { getRecord } from "./getRecord.js";
-import { refreshStaleSummaries } from "./summaries.js";
 
 export const matches = {
   actions: { applyCommands, getRecord },

@@ -1,9 +1,9 @@
 import { notPossibleNow, Refusal } from "../../domain/refusal.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
-import { changePlayer, changeTeam } from "../newsroom/changeEntities.js";
+import { changePlayer, changeTeam } from "../../storage/changeEntities.js";
+import { deletePicture, publishPicture } from "../../storage/pictures.js";
 import { processEmblem } from "./images.js";
-import { deletePicture, publishPicture } from "./pictures.js";
 import { incomingKeyOf, uploadRef } from "./references.js";
 
 // An emblem is the small public picture that stands for a team or a player.

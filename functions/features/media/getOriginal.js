@@ -1,6 +1,6 @@
-import { ADDRESS_LIFETIMES } from "../../domain/media.js";
 import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { ADDRESS_LIFETIMES } from "../../domain/shop/media.js";
 import { requireData } from "../../lib/documents.js";
 import { requireUser } from "../../lib/guards.js";
 import { ownsAnyOf } from "./ownership.js";

@@ -1,4 +1,4 @@
-import { isNotRefunded } from "../../domain/media.js";
+import { isNotRefunded } from "../../domain/shop/media.js";
 import { readQuery } from "../../lib/documents.js";
 
 function readRecordsOf(collection, userId, mediaIds) {

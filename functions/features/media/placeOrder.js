@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { consumableOf, orderSchema } from "../../domain/media.js";
 import { invalidInput, notFound, notPossibleNow } from "../../domain/refusal.js";
 import { parseInput } from "../../domain/schema.js";
+import { consumableOf, orderSchema } from "../../domain/shop/media.js";
 import { readAll } from "../../lib/documents.js";
 import { readEntity } from "../../lib/entities.js";
 import { requireExistingUser } from "../../lib/guards.js";

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { MATCH_VIDEO, PHOTO_PACKS } from "../../domain/products.js";
+import { MATCH_VIDEO, PHOTO_PACKS } from "../../domain/shop/products.js";
+import { deletePicture, publishPicture } from "../../storage/pictures.js";
 import { processPhoto } from "./images.js";
 import { requireNoOtherVideo } from "./matchMedia.js";
-import { deletePicture, publishPicture } from "./pictures.js";
 import { incomingKeyOf, itemRef, originalRef, uploadRef } from "./references.js";
 import { inspectVideo } from "./videos.js";
 

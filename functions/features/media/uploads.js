@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import pMap from "p-map";
-import { ADDRESS_LIFETIMES, uploadSchema } from "../../domain/media.js";
 import { invalidInput, notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { ADDRESS_LIFETIMES, uploadSchema } from "../../domain/shop/media.js";
 import { DAY } from "../../domain/time.js";
 import { dataOf, requireData } from "../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";

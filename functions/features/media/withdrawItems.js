@@ -1,10 +1,10 @@
 import pMap from "p-map";
-import { mediaIdsSchema } from "../../domain/media.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { mediaIdsSchema } from "../../domain/shop/media.js";
 import { readAll } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
+import { deletePicture } from "../../storage/pictures.js";
 import { requireMediaOwner } from "./matchMedia.js";
-import { deletePicture } from "./pictures.js";
 import { itemRef, originalRef } from "./references.js";
 
 const inputSchema = z.object({ matchId: idSchema, mediaIds: mediaIdsSchema });

@@ -1,16 +1,15 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { withoutTeam } from "../../domain/competition.js";
+import { withoutTeam } from "../../domain/competitions/competition.js";
+import { competitionStatsPath, teamStatsPath } from "../../domain/projections/statsPaths.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { hasAny } from "../../lib/documents.js";
 import { entityRef, readEntity, readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
-import { refreshSummaries } from "../matches/summaries.js";
-import { competitionStatsPath, teamStatsPath } from "../stats/paths.js";
-import { readPlayingTeamIds } from "./references.js";
-import { refreshCopies } from "./refreshCopies.js";
-import { markCopiesStale } from "./staleCopies.js";
-import { storeCompetition } from "./storeEntities.js";
+import { readPlayingTeamIds } from "../../storage/readMatches.js";
+import { markCopiesStale, refreshCopies } from "../../storage/staleCopies.js";
+import { storeCompetition } from "../../storage/storeEntities.js";
+import { refreshSummaries } from "../../storage/summaries.js";
 
 const inputSchema = z.object({ id: idSchema });
 

@@ -1,20 +1,20 @@
-import { addPlayerAtPitch } from "./addPlayerAtPitch.js";
-import { listArticlesToReview } from "./articlesToReview.js";
-import { assignMatch, assignMatchday } from "./coverage.js";
+import { refreshStaleCopies } from "../../storage/staleCopies.js";
+import { saveCompetition } from "./competitions/saveCompetition.js";
+import { startSeason } from "./competitions/startSeason.js";
 import { deleteCompetition, deletePlayer, deleteTeam } from "./deleteEntities.js";
-import { deleteFixtures } from "./deleteFixtures.js";
-import { deleteMatch } from "./deleteMatch.js";
-import { handOver } from "./handOver.js";
-import { getPlayer, setPlayerHidden, transferPlayer } from "./players.js";
-import { refreshStaleCopies } from "./refreshCopies.js";
-import { saveCompetition } from "./saveCompetition.js";
-import { saveMatch } from "./saveMatch.js";
-import { savePlayer } from "./savePlayer.js";
-import { saveResults } from "./saveResults.js";
-import { saveTeam } from "./saveTeam.js";
+import { deleteFixtures } from "./fixtures/deleteFixtures.js";
+import { deleteMatch } from "./fixtures/deleteMatch.js";
+import { saveMatch } from "./fixtures/saveMatch.js";
+import { saveResults } from "./fixtures/saveResults.js";
+import { addPlayerAtPitch } from "./players/addPlayerAtPitch.js";
+import { listArticlesToReview } from "./players/articlesToReview.js";
+import { getPlayer, setPlayerHidden, transferPlayer } from "./players/players.js";
+import { savePlayer } from "./players/savePlayer.js";
 import { setArchived } from "./setArchived.js";
-import { listStaff } from "./staff.js";
-import { startSeason } from "./startSeason.js";
+import { assignMatch, assignMatchday } from "./staff/coverage.js";
+import { handOver } from "./staff/handOver.js";
+import { listStaff } from "./staff/staff.js";
+import { saveTeam } from "./teams/saveTeam.js";
 
 export const newsroom = {
   actions: {

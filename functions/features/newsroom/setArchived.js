@@ -1,6 +1,6 @@
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
-import { changeEntity } from "./changeEntities.js";
+import { changeEntity } from "../../storage/changeEntities.js";
 
 const inputSchema = z.object({
   kind: z.enum(["competition", "team", "player"], "Tipo di scheda non riconosciuto."),

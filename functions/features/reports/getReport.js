@@ -1,6 +1,6 @@
 import { notFound } from "../../domain/refusal.js";
-import { playersNamedIn } from "../../domain/report.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { playersNamedIn } from "../../domain/writing/report.js";
 import { requireEntitlement } from "../../lib/guards.js";
 import { readReport } from "./reportDrafts.js";
 

@@ -1,7 +1,8 @@
-import { performancesOf, ratingsSchema, withRatings } from "../../domain/rating.js";
+import { performancesOf, ratingsSchema, withRatings } from "../../domain/match/rating.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor, requireEntitlement, requireOwner } from "../../lib/guards.js";
-import { changeMatch, readMatchState } from "../matches/changeMatch.js";
+import { changeMatch } from "../../storage/changeMatch.js";
+import { readMatchState } from "../../storage/readMatches.js";
 
 const getSchema = z.object({ matchId: idSchema });
 const saveSchema = z.object({ matchId: idSchema, ratings: ratingsSchema });

@@ -1,11 +1,12 @@
-import { withdrawnDraft } from "../../domain/draft.js";
 import { withMatch } from "../../domain/match/matchRecord.js";
 import { requireStatus } from "../../domain/match/status.js";
-import { reportSchema } from "../../domain/report.js";
+import { withdrawnDraft } from "../../domain/writing/draft.js";
+import { reportSchema } from "../../domain/writing/report.js";
 import { dataOf } from "../../lib/documents.js";
 import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireOwner } from "../../lib/guards.js";
-import { changeMatch, matchRefs, stateFrom } from "../matches/changeMatch.js";
+import { changeMatch } from "../../storage/changeMatch.js";
+import { matchRefs, stateFrom } from "../../storage/readMatches.js";
 
 function reportRef(db, matchId) {
   return db.collection("reports").doc(matchId);

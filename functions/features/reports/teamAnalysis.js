@@ -1,4 +1,4 @@
-import { teamAnalysisSchema } from "../../domain/report.js";
+import { teamAnalysisSchema } from "../../domain/writing/report.js";
 import { dataOf } from "../../lib/documents.js";
 import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireEntity } from "../../lib/entities.js";

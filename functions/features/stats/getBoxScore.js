@@ -1,7 +1,7 @@
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { boxScoreOf } from "../../domain/stats/boxScore.js";
 import { requireEntitlement } from "../../lib/guards.js";
-import { readMatchState } from "../matches/changeMatch.js";
+import { readMatchState } from "../../storage/readMatches.js";
 
 const inputSchema = z.object({ matchId: idSchema });
 

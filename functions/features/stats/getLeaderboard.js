@@ -1,3 +1,4 @@
+import { competitionStatsPath } from "../../domain/projections/statsPaths.js";
 import { idSchema, parseInput } from "../../domain/schema.js";
 import {
   birthYearsOf,
@@ -7,7 +8,6 @@ import {
 import { playersOfSquads } from "../../domain/stats/squads.js";
 import { requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
-import { competitionStatsPath } from "./paths.js";
 
 const inputSchema = leaderboardFiltersSchema.extend({ competitionId: idSchema });
 

@@ -1,5 +1,6 @@
-import { publicPlayerOf } from "../../domain/player.js";
-import { seasonSchema } from "../../domain/competition.js";
+import { seasonSchema } from "../../domain/competitions/competition.js";
+import { publicPlayerOf } from "../../domain/players/player.js";
+import { competitionStatsPath, playerStatsPath } from "../../domain/projections/statsPaths.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { figuresOfMatches, mainCompetitionOf, seasonsOf } from "../../domain/stats/career.js";
 import { entriesInOrder } from "../../domain/stats/entries.js";
@@ -7,7 +8,6 @@ import { rankAmongPeers } from "../../domain/stats/percentiles.js";
 import { playersOfSquads } from "../../domain/stats/squads.js";
 import { requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
-import { competitionStatsPath, playerStatsPath } from "./paths.js";
 
 const inputSchema = z.object({ playerId: idSchema, season: seasonSchema.nullish() });
 

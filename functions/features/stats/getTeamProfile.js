@@ -1,3 +1,4 @@
+import { teamMatchesPath, teamStatsPath } from "../../domain/projections/statsPaths.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { entriesInOrder } from "../../domain/stats/entries.js";
 import { competitionsOf, teamSeasonOf } from "../../domain/stats/teamSeason.js";
@@ -5,7 +6,6 @@ import { readAll } from "../../lib/documents.js";
 import { entityRef, requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
 import { readPublishedAnalysis } from "../reports/teamAnalysis.js";
-import { teamMatchesPath, teamStatsPath } from "./paths.js";
 
 const inputSchema = z.object({ teamId: idSchema, competitionId: idSchema.nullish() });
 

@@ -1,5 +1,5 @@
 import pMap from "p-map";
-import { ALERT_CHANNEL_ID } from "../../domain/alertMessages.js";
+import { ALERT_CHANNEL_ID } from "../../domain/alerts/alertMessages.js";
 import { SECOND } from "../../domain/time.js";
 import { outcomeOf, SECONDS_TO_DELIVER } from "./failures.js";
 

@@ -1,5 +1,5 @@
-import { isPlan } from "../../domain/products.js";
 import { Refusal } from "../../domain/refusal.js";
+import { isPlan } from "../../domain/shop/products.js";
 import { createPushCheck, createTokenSource } from "./googleAuth.js";
 import { parseConsumable, parseSubscription } from "./googlePurchases.js";
 import { requireSuccess, storeRequest } from "./storeRequest.js";

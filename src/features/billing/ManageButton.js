@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { storeGrantOf } from "../../../functions/domain/entitlement.js";
+import { storeGrantOf } from "../../../functions/domain/shop/entitlement.js";
 import { Button } from "../../components/Button.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { useServices } from "../../hooks/useServices.js";

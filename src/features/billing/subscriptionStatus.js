@@ -1,5 +1,5 @@
-import { STAFF_GRANT_ID, storeGrantOf } from "../../../functions/domain/entitlement.js";
-import { planOf } from "../../../functions/domain/products.js";
+import { STAFF_GRANT_ID, storeGrantOf } from "../../../functions/domain/shop/entitlement.js";
+import { planOf } from "../../../functions/domain/shop/products.js";
 import { dayOf } from "../../../functions/domain/time.js";
 import { colors } from "../../theme/tokens.js";
 import { formatLongDay } from "../../utils/dates.js";

@@ -1,4 +1,4 @@
-import { entitlementFrom, STAFF_GRANT } from "../../../functions/domain/entitlement.js";
+import { entitlementFrom, STAFF_GRANT } from "../../../functions/domain/shop/entitlement.js";
 import { subscriptionStatusOf } from "./subscriptionStatus.js";
 
 const END = Date.parse("2026-10-17T22:30:00Z");

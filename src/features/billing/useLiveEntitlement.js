@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { isEntitled } from "../../../functions/domain/entitlement.js";
+import { isEntitled } from "../../../functions/domain/shop/entitlement.js";
 import { HOUR } from "../../../functions/domain/time.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useIsAppInFront } from "../../hooks/useConnection.js";

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { CONSUMABLES } from "../../../functions/domain/products.js";
+import { CONSUMABLES } from "../../../functions/domain/shop/products.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { useServices } from "../../hooks/useServices.js";
 import { billingError } from "../../lib/billingError.js";

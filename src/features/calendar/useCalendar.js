@@ -1,5 +1,9 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { daysAround, entriesIn, nearestDay } from "../../../functions/domain/schedule.js";
+import {
+  daysAround,
+  entriesIn,
+  nearestDay,
+} from "../../../functions/domain/competitions/schedule.js";
 import { addDays, dayOf, MINUTE, mondayOf } from "../../../functions/domain/time.js";
 import { useFirestoreQuery, useLivePagedQuery, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useNow } from "../../hooks/useNow.js";

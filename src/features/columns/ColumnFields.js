@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { CATEGORIES, CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORIES, CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { seasonOf } from "../../../functions/domain/time.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";

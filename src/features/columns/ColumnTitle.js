@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { COLUMN_LABELS } from "../../../functions/domain/column.js";
+import { COLUMN_LABELS } from "../../../functions/domain/writing/column.js";
 import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";

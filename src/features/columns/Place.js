@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
+import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/writing/column.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
+import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/writing/column.js";
 import { IconButton } from "../../components/Button.js";
 import { Field } from "../../components/forms/Field.js";
 import { Icon } from "../../components/Icon.js";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { filingSchema, MAX_COLUMN_PLAYERS } from "../../../functions/domain/column.js";
+import { filingSchema, MAX_COLUMN_PLAYERS } from "../../../functions/domain/writing/column.js";
 import { Button } from "../../components/Button.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";

@@ -1,5 +1,5 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
-import { COLUMN_LABELS } from "../../../functions/domain/column.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
+import { COLUMN_LABELS } from "../../../functions/domain/writing/column.js";
 import { formatMatchday } from "../matches/labels.js";
 
 /** "Under 17 · 5ª giornata", or the column's name for an entry that is filed under neither. */

@@ -1,5 +1,5 @@
 import { Fragment } from "react";
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Card } from "../../components/Card.js";
 import { Chips } from "../../components/Chips.js";
 import { Divider, Stack } from "../../components/Layout.js";

@@ -1,5 +1,9 @@
 import { useState } from "react";
-import { currentMatchday, entriesIn, matchdaysOf } from "../../../functions/domain/schedule.js";
+import {
+  currentMatchday,
+  entriesIn,
+  matchdaysOf,
+} from "../../../functions/domain/competitions/schedule.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Stack } from "../../components/Layout.js";
 import { ScrollArea } from "../../components/Page.js";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { entriesIn, restingTeamId } from "../../../functions/domain/schedule.js";
+import { entriesIn, restingTeamId } from "../../../functions/domain/competitions/schedule.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors } from "../../theme/tokens.js";

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { CATEGORIES } from "../../../functions/domain/categories.js";
-import { competitionSearchText } from "../../../functions/domain/competition.js";
+import { CATEGORIES } from "../../../functions/domain/teams/categories.js";
+import { competitionSearchText } from "../../../functions/domain/competitions/competition.js";
 import { compareNames, matchesSearch } from "../../../functions/domain/search.js";
 import { firstYearOf, HOUR, seasonOf, seasonStartingIn } from "../../../functions/domain/time.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";

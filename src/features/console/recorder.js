@@ -1,5 +1,5 @@
 import { commandSchema, playerIdsNamedBy } from "../../../functions/domain/match/commandSchema.js";
-import { fullNameOf } from "../../../functions/domain/player.js";
+import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { newId } from "../../lib/newId.js";
 import { commandsToListSubstitute } from "../lineups/lineupDraft.js";

@@ -1,4 +1,4 @@
-import { fullNameOf } from "../../../functions/domain/player.js";
+import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { rosterSource } from "../players/queries.js";
 import { withoutRepeats } from "./candidates.js";

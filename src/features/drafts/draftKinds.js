@@ -1,5 +1,5 @@
-import { columnSchema } from "../../../functions/domain/column.js";
-import { reportSchema, teamAnalysisSchema } from "../../../functions/domain/report.js";
+import { columnSchema } from "../../../functions/domain/writing/column.js";
+import { reportSchema, teamAnalysisSchema } from "../../../functions/domain/writing/report.js";
 import { z } from "../../../functions/domain/schema.js";
 import { saveSchemaOf } from "../../../functions/domain/versioning.js";
 

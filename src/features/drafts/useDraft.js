@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
-import { isSameText } from "../../../functions/domain/draft.js";
+import { isSameText } from "../../../functions/domain/writing/draft.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { serverQueryKey, useCall } from "../../hooks/useServer.js";

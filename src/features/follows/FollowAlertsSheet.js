@@ -4,7 +4,7 @@ import { useCallback, useRef } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
-import { ALERT_KINDS } from "../../../functions/domain/follow.js";
+import { ALERT_KINDS } from "../../../functions/domain/alerts/follow.js";
 import { Button } from "../../components/Button.js";
 import { Stack } from "../../components/Layout.js";
 import { Notice } from "../../components/Notice.js";

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { categoryAndSeasonOf, teamTitleOfPlayer } from "../pickers/labels.js";
 import { playerSource } from "../players/queries.js";
 import { teamSource } from "../teams/queries.js";

@@ -1,6 +1,6 @@
 import { onlineManager, useMutation, useQueryClient } from "@tanstack/react-query";
 import { deleteDoc, doc, setDoc, updateDoc } from "firebase/firestore";
-import { followIdOf, MAX_FOLLOWS, newFollow } from "../../../functions/domain/follow.js";
+import { followIdOf, MAX_FOLLOWS, newFollow } from "../../../functions/domain/alerts/follow.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";

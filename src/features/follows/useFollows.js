@@ -1,4 +1,4 @@
-import { targetIdOf } from "../../../functions/domain/follow.js";
+import { targetIdOf } from "../../../functions/domain/alerts/follow.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useAppWideLiveQuery } from "../../hooks/useFirestore.js";
 import { followsSource } from "./queries.js";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet } from "react-native";
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";

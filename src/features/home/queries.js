@@ -1,6 +1,6 @@
 import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
 import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
-import { idsIn } from "../../../functions/domain/follow.js";
+import { idsIn } from "../../../functions/domain/alerts/follow.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { HOUR } from "../../../functions/domain/time.js";
 

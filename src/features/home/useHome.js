@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
-import { topicsOfFollows } from "../../../functions/domain/follow.js";
+import { topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQueries } from "../../hooks/useFirestoreQueries.js";
 import { joinQueries } from "../../lib/joinQueries.js";

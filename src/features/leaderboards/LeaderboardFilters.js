@@ -1,4 +1,4 @@
-import { POSITION_LABELS } from "../../../functions/domain/player.js";
+import { POSITION_LABELS } from "../../../functions/domain/players/player.js";
 import { LEADERBOARD_METRICS } from "../../../functions/domain/stats/leaderboard.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { Row } from "../../components/Layout.js";

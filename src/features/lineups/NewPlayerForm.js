@@ -1,6 +1,6 @@
 import { FormProvider, useWatch } from "react-hook-form";
 import { ScrollView } from "react-native";
-import { playerSchema } from "../../../functions/domain/player.js";
+import { playerSchema } from "../../../functions/domain/players/player.js";
 import { Button } from "../../components/Button.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { useSchemaForm, useSubmit } from "../../components/forms/useSchemaForm.js";

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 
 const categoryOf = ({ competition: { category } }) => [category, CATEGORY_LABELS[category]];
 const competitionOf = (match) => [match.competitionId, match.competition.name];

@@ -1,4 +1,4 @@
-import { CATEGORIES } from "../../../functions/domain/categories.js";
+import { CATEGORIES } from "../../../functions/domain/teams/categories.js";
 import { compareNames } from "../../../functions/domain/search.js";
 
 const categoryRankOf = (match) => CATEGORIES.indexOf(match.competition.category);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { PHOTO_PACKS } from "../../../functions/domain/products.js";
+import { PHOTO_PACKS } from "../../../functions/domain/shop/products.js";
 import { Button } from "../../components/Button.js";
 import { useOffer } from "./Offers.js";
 

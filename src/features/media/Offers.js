@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { MATCH_VIDEO, PHOTO_PACKS } from "../../../functions/domain/products.js";
+import { MATCH_VIDEO, PHOTO_PACKS } from "../../../functions/domain/shop/products.js";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";

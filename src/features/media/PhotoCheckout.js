@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { consumableOf } from "../../../functions/domain/media.js";
-import { PHOTO_PACKS } from "../../../functions/domain/products.js";
+import { consumableOf } from "../../../functions/domain/shop/media.js";
+import { PHOTO_PACKS } from "../../../functions/domain/shop/products.js";
 import { Page } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
 import { useToast } from "../../components/Toast.js";

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { fullNameOf } from "../../../functions/domain/player.js";
+import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { Avatar } from "../../components/Avatar.js";
 import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";

@@ -1,4 +1,4 @@
-import { MATCH_VIDEO } from "../../../functions/domain/products.js";
+import { MATCH_VIDEO } from "../../../functions/domain/shop/products.js";
 import { Card } from "../../components/Card.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";

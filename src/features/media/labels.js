@@ -1,4 +1,4 @@
-import { GIGABYTE, MEGABYTE } from "../../../functions/domain/media.js";
+import { GIGABYTE, MEGABYTE } from "../../../functions/domain/shop/media.js";
 import { MINUTE, SECOND } from "../../../functions/domain/time.js";
 import { formatDecimal } from "../../utils/numbers.js";
 

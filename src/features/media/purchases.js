@@ -1,4 +1,4 @@
-import { isNotRefunded } from "../../../functions/domain/media.js";
+import { isNotRefunded } from "../../../functions/domain/shop/media.js";
 
 /** What some purchases give access to: each item once, in the order of the gallery. */
 export function ownedItemsOf(purchases) {

@@ -1,4 +1,4 @@
-import { uploadSchema } from "../../../functions/domain/media.js";
+import { uploadSchema } from "../../../functions/domain/shop/media.js";
 import { invalidInput, notPossibleNow } from "../../../functions/domain/refusal.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { MINUTE } from "../../../functions/domain/time.js";

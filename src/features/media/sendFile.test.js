@@ -1,4 +1,4 @@
-import { GIGABYTE, MEGABYTE } from "../../../functions/domain/media.js";
+import { GIGABYTE, MEGABYTE } from "../../../functions/domain/shop/media.js";
 import { sendFile } from "./sendFile.js";
 
 const HEIC = { uri: "file:///gol.heic", size: 900 };

@@ -1,4 +1,4 @@
-import { ADDRESS_LIFETIMES } from "../../../functions/domain/media.js";
+import { ADDRESS_LIFETIMES } from "../../../functions/domain/shop/media.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { MINUTE } from "../../../functions/domain/time.js";
 

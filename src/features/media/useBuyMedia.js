@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { consumableOf } from "../../../functions/domain/media.js";
+import { consumableOf } from "../../../functions/domain/shop/media.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { ensureUserId } from "../account/ensureUser.js";

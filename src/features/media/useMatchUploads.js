@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState, useSyncExternalStore } from "react";
-import { MAX_ITEMS_AT_ONCE } from "../../../functions/domain/media.js";
+import { MAX_ITEMS_AT_ONCE } from "../../../functions/domain/shop/media.js";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";

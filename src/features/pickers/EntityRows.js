@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Avatar } from "../../components/Avatar.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Crest } from "../teams/Crest.js";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { entrantsOf } from "../../../functions/domain/competition.js";
+import { entrantsOf } from "../../../functions/domain/competitions/competition.js";
 import { matchesSearch } from "../../../functions/domain/search.js";
 import { TeamRow } from "./EntityRows.js";
 import { PickerSheet } from "./PickerSheet.js";

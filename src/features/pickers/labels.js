@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 
 /** "Under 15 · 2026/27" */
 export function categoryAndSeasonOf({ category, season }) {

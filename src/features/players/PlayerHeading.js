@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Avatar } from "../../components/Avatar.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";

@@ -1,4 +1,4 @@
-import { POSITION_LABELS } from "../../../functions/domain/player.js";
+import { POSITION_LABELS } from "../../../functions/domain/players/player.js";
 import { countOf, formatDecimal, UNKNOWN } from "../../utils/numbers.js";
 
 export const formatCount = (count) => formatDecimal(count, 0);

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { RATINGS } from "../../../functions/domain/rating.js";
+import { RATINGS } from "../../../functions/domain/match/rating.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { SIDES, sideOf, teamOn } from "../../../functions/domain/match/sides.js";
-import { averageRating, bestFirst } from "../../../functions/domain/rating.js";
+import { averageRating, bestFirst } from "../../../functions/domain/match/rating.js";
 import { Avatar } from "../../components/Avatar.js";
 import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";

@@ -1,7 +1,7 @@
 import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { isWhistle, publicTimelineOf } from "../../../functions/domain/match/events.js";
 import { sideOf, teamOn } from "../../../functions/domain/match/sides.js";
-import { playersNamedIn } from "../../../functions/domain/report.js";
+import { playersNamedIn } from "../../../functions/domain/writing/report.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ArticleFields, ProseField } from "../articles/ArticleFields.js";
 import { useKeptMatch } from "../console/useKeptMatch.js";

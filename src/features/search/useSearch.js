@@ -1,6 +1,6 @@
-import { competitionSearchText } from "../../../functions/domain/competition.js";
+import { competitionSearchText } from "../../../functions/domain/competitions/competition.js";
 import { matchesSearch } from "../../../functions/domain/search.js";
-import { teamSearchText } from "../../../functions/domain/team.js";
+import { teamSearchText } from "../../../functions/domain/teams/team.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { searchSource } from "./queries.js";
 

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";

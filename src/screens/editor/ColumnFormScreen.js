@@ -1,4 +1,4 @@
-import { COLUMN_LABELS } from "../../../functions/domain/column.js";
+import { COLUMN_LABELS } from "../../../functions/domain/writing/column.js";
 import { ColumnArticle } from "../../features/columns/ColumnArticle.js";
 import { blankColumn, ColumnFields } from "../../features/columns/ColumnFields.js";
 import { HandOverRow } from "../../features/desk/HandOverRow.js";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Page, ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Segments } from "../../components/Segments.js";

@@ -1,5 +1,5 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
-import { fullNameOf } from "../../../functions/domain/player.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
+import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
 import { DELETED, subtitleOf } from "../../features/desk/labels.js";

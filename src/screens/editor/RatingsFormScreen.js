@@ -1,4 +1,4 @@
-import { performancesOf, ratingsSchema } from "../../../functions/domain/rating.js";
+import { performancesOf, ratingsSchema } from "../../../functions/domain/match/rating.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";

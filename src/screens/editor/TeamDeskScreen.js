@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
 import { DELETED, subtitleOf } from "../../features/desk/labels.js";

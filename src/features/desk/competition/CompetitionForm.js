@@ -1,7 +1,7 @@
 import {
   competitionSchema,
   withoutRulesOfLeavers,
-} from "../../../../functions/domain/competition.js";
+} from "../../../../functions/domain/competitions/competition.js";
 import { z } from "../../../../functions/domain/schema.js";
 import { SwitchField } from "../../../components/forms/ChoiceField.js";
 import { FormPage } from "../../../components/forms/FormPage.js";

@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { currentMatchday, entriesIn, matchdaysOf } from "../../../../functions/domain/schedule.js";
+import {
+  currentMatchday,
+  entriesIn,
+  matchdaysOf,
+} from "../../../../functions/domain/competitions/schedule.js";
 import { Button } from "../../../components/Button.js";
 import { EmptyState } from "../../../components/EmptyState.js";
 import { Row } from "../../../components/Layout.js";

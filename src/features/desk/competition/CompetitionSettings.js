@@ -1,4 +1,4 @@
-import { seasonAfter } from "../../../../functions/domain/season.js";
+import { seasonAfter } from "../../../../functions/domain/competitions/season.js";
 import { ScrollArea } from "../../../components/Page.js";
 import { LifecycleMenu } from "../LifecycleMenu.js";
 import { LinkRow, Menu } from "../Menu.js";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { entrantsOf } from "../../../../functions/domain/competition.js";
+import { entrantsOf } from "../../../../functions/domain/competitions/competition.js";
 import { ScrollArea } from "../../../components/Page.js";
 import { countOf } from "../../../utils/numbers.js";
 import { TeamRow } from "../../pickers/EntityRows.js";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useController, useFormContext } from "react-hook-form";
-import { entrantsOf } from "../../../../functions/domain/competition.js";
+import { entrantsOf } from "../../../../functions/domain/competitions/competition.js";
 import { Button, IconButton } from "../../../components/Button.js";
 import { Field } from "../../../components/forms/Field.js";
 import { colors } from "../../../theme/tokens.js";

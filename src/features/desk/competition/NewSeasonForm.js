@@ -1,9 +1,9 @@
-import { CATEGORY_LABELS } from "../../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../../functions/domain/teams/categories.js";
 import {
   newSeasonSchema,
   nextCategoryOf,
   seasonAfter,
-} from "../../../../functions/domain/season.js";
+} from "../../../../functions/domain/competitions/season.js";
 import { SwitchField } from "../../../components/forms/ChoiceField.js";
 import { FormPage } from "../../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../../components/forms/useSchemaForm.js";

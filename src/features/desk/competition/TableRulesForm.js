@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
-import { defaultMatchLength } from "../../../../functions/domain/categories.js";
+import { defaultMatchLength } from "../../../../functions/domain/teams/categories.js";
 import {
   competitionSchema,
   MAX_PENALTIES,
   MAX_ZONES,
-} from "../../../../functions/domain/competition.js";
+} from "../../../../functions/domain/competitions/competition.js";
 import { ChoiceField, optionsOf } from "../../../components/forms/ChoiceField.js";
 import { FormPage } from "../../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../../components/forms/TextField.js";

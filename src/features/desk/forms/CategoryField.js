@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "../../../../functions/domain/categories.js";
+import { CATEGORY_LABELS } from "../../../../functions/domain/teams/categories.js";
 import { ChoiceField, optionsOf } from "../../../components/forms/ChoiceField.js";
 
 export function CategoryField({ hint }) {

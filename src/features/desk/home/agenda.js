@@ -1,4 +1,4 @@
-import { competitionOwnerIdOf } from "../../../../functions/domain/coverage.js";
+import { competitionOwnerIdOf } from "../../../../functions/domain/match/coverage.js";
 
 const ASSIGNMENTS_A_WEEKEND = 4;
 

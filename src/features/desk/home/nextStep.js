@@ -1,4 +1,4 @@
-import { competitionOwnerIdOf } from "../../../../functions/domain/coverage.js";
+import { competitionOwnerIdOf } from "../../../../functions/domain/match/coverage.js";
 import { UNDER_WAY_STATUSES } from "../../../../functions/domain/match/status.js";
 
 /** What an editor most likely wants to do with a match, as `{ label, icon, to, params }`, or null. */

@@ -1,4 +1,8 @@
-import { competitionOwnerIdOf, PART_LABELS, PARTS } from "../../../../functions/domain/coverage.js";
+import {
+  competitionOwnerIdOf,
+  PART_LABELS,
+  PARTS,
+} from "../../../../functions/domain/match/coverage.js";
 import { ListRow } from "../../../components/ListRow.js";
 import { capitalize } from "../../../utils/dates.js";
 import { useStaffNames } from "../../pickers/useStaff.js";

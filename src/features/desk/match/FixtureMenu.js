@@ -3,9 +3,9 @@ import {
   competitionOwnerIdOf,
   PARTS,
   partsOwnedBy,
-} from "../../../../functions/domain/coverage.js";
+} from "../../../../functions/domain/match/coverage.js";
 import { isLive } from "../../../../functions/domain/match/status.js";
-import { isUnplayed } from "../../../../functions/domain/resultEntry.js";
+import { isUnplayed } from "../../../../functions/domain/match/resultEntry.js";
 import { colors } from "../../../theme/tokens.js";
 import { TAKE_BACK_QUESTION } from "../../console/questions.js";
 import { matchTitleOf } from "../../matches/labels.js";

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { fixtureSchema } from "../../../../functions/domain/match/fixture.js";
-import { isUnplayed } from "../../../../functions/domain/resultEntry.js";
+import { isUnplayed } from "../../../../functions/domain/match/resultEntry.js";
 import { FormPage } from "../../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../../components/forms/TextField.js";
 import { useFirestoreQuery } from "../../../hooks/useFirestore.js";

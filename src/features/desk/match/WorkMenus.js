@@ -1,5 +1,5 @@
-import { PART_LABELS } from "../../../../functions/domain/coverage.js";
-import { resultLockOf } from "../../../../functions/domain/resultEntry.js";
+import { PART_LABELS } from "../../../../functions/domain/match/coverage.js";
+import { resultLockOf } from "../../../../functions/domain/match/resultEntry.js";
 import { LinkRow, Menu } from "../Menu.js";
 
 export function PitchMenu({ match }) {

@@ -1,5 +1,8 @@
-import { entriesBesides, teamIdsPlayingOn } from "../../../../functions/domain/schedule.js";
-import { isInSeason } from "../../../../functions/domain/season.js";
+import {
+  entriesBesides,
+  teamIdsPlayingOn,
+} from "../../../../functions/domain/competitions/schedule.js";
+import { isInSeason } from "../../../../functions/domain/competitions/season.js";
 import { formatMatchday } from "../../matches/labels.js";
 
 /**

@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { playerSchema, POSITION_LABELS } from "../../../../functions/domain/player.js";
+import { playerSchema, POSITION_LABELS } from "../../../../functions/domain/players/player.js";
 import { ChoiceField, optionsOf } from "../../../components/forms/ChoiceField.js";
 import { FormPage } from "../../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../../components/forms/TextField.js";

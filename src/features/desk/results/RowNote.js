@@ -1,6 +1,6 @@
-import { competitionOwnerIdOf } from "../../../../functions/domain/coverage.js";
+import { competitionOwnerIdOf } from "../../../../functions/domain/match/coverage.js";
 import { UNDER_WAY_STATUSES } from "../../../../functions/domain/match/status.js";
-import { resultLockOf } from "../../../../functions/domain/resultEntry.js";
+import { resultLockOf } from "../../../../functions/domain/match/resultEntry.js";
 import { Button } from "../../../components/Button.js";
 import { Row, Stack } from "../../../components/Layout.js";
 import { ErrorNotice } from "../../../components/Notice.js";

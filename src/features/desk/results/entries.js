@@ -1,7 +1,7 @@
 import { scoreSchema } from "../../../../functions/domain/match/commandSchema.js";
 import { SIDES } from "../../../../functions/domain/match/sides.js";
 import { UNDER_WAY_STATUSES } from "../../../../functions/domain/match/status.js";
-import { resultLockOf } from "../../../../functions/domain/resultEntry.js";
+import { resultLockOf } from "../../../../functions/domain/match/resultEntry.js";
 
 // An entry is one row of the grid: `{ home, away }` as typed, and `scorers` once they are edited.
 

@@ -1,4 +1,4 @@
-import { teamSchema } from "../../../../functions/domain/team.js";
+import { teamSchema } from "../../../../functions/domain/teams/team.js";
 import { FormPage } from "../../../components/forms/FormPage.js";
 import { TextField } from "../../../components/forms/TextField.js";
 import { CategoryField } from "../forms/CategoryField.js";

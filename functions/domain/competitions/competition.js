@@ -1,0 +1,144 @@
+import { hasNoRepeats, idSchema, requiredText, wholeNumber, z } from "../schema.js";
+import { compareNames, searchTermsOf, wordsOf } from "../search.js";
+import {
+  CATEGORIES,
+  CATEGORY_LABELS,
+  categorySchema,
+  defaultMatchLength,
+} from "../teams/categories.js";
+import { chosenTeamSchema, teamSummaryOf } from "../teams/team.js";
+import { firstYearOf, seasonStartingIn } from "../time.js";
+import { FIRST_VERSION, versionAfter } from "../versioning.js";
+
+export const MAX_TEAMS = 40;
+export const MAX_PENALTIES = 100;
+export const MAX_ZONES = 8;
+
+const NOT_LISTED_MESSAGE = "La squadra non è iscritta a questa competizione.";
+const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
+
+export const seasonSchema = z
+  .string(SEASON_MESSAGE)
+  .trim()
+  .regex(/^(19|20)\d\d\/\d\d$/, SEASON_MESSAGE)
+  .refine((season) => season === seasonStartingIn(firstYearOf(season)), SEASON_MESSAGE);
+
+const penaltySchema = z.object({
+  teamId: chosenTeamSchema,
+  points: wholeNumber("Punti di penalizzazione", 1, 99),
+  reason: requiredText("Motivo", 200),
+});
+
+const exclusionSchema = z.object({
+  teamId: chosenTeamSchema,
+  reason: z.enum(["withdrawn", "outOfRanking"], "Scegli tra ritirata e fuori classifica."),
+});
+
+const zoneSchema = z
+  .object({
+    kind: z.enum(["promotion", "playoff", "playout", "relegation"], "Scegli il tipo di zona."),
+    from: wholeNumber("Dalla posizione", 1, MAX_TEAMS),
+    to: wholeNumber("Alla posizione", 1, MAX_TEAMS),
+  })
+  .refine((zone) => zone.from <= zone.to, {
+    path: ["to"],
+    error: "L'ultima posizione della zona viene prima della prima.",
+  });
+
+function checkTableRules({ teamIds, penalties, exclusions, zones }, { addIssue }) {
+  const refuse = (path, message) => addIssue({ code: "custom", path, message });
+
+  for (const [list, rules] of Object.entries({ penalties, exclusions })) {
+    for (const [index, { teamId }] of rules.entries()) {
+      if (!teamIds.includes(teamId)) refuse([list, index, "teamId"], NOT_LISTED_MESSAGE);
+    }
+  }
+  for (const [index, { teamId }] of exclusions.entries()) {
+    if (exclusions.slice(0, index).some((earlier) => earlier.teamId === teamId)) {
+      refuse(["exclusions", index, "teamId"], "Questa squadra è già esclusa dalla classifica.");
+    }
+  }
+  for (const [index, { from, to }] of zones.entries()) {
+    if (zones.slice(0, index).some((earlier) => from <= earlier.to && earlier.from <= to)) {
+      refuse(["zones", index, "from"], "Questa zona si sovrappone a un'altra.");
+    }
+  }
+}
+
+const fieldsSchema = z.object({
+  name: requiredText("Nome", 80),
+  category: categorySchema,
+  season: seasonSchema,
+  liveCovered: z.boolean("Indica se la competizione ha la diretta."),
+  teamIds: z
+    .array(idSchema)
+    .max(MAX_TEAMS, `Una competizione ha al massimo ${MAX_TEAMS} squadre.`)
+    .refine(hasNoRepeats, "Una squadra è elencata due volte.")
+    .default([]),
+  matchLength: wholeNumber("Durata", 20, 120)
+    .multipleOf(2, "La durata è la somma di due tempi uguali: serve un numero pari.")
+    .nullable()
+    .default(null),
+  tieBreak: z
+    .enum(["goalDifference", "headToHead"], "Scegli il criterio di parità.")
+    .default("goalDifference"),
+  penalties: z
+    .array(penaltySchema)
+    .max(MAX_PENALTIES, `Al massimo ${MAX_PENALTIES} penalizzazioni.`)
+    .default([]),
+  exclusions: z.array(exclusionSchema).max(MAX_TEAMS, "Troppe squadre escluse.").default([]),
+  zones: z.array(zoneSchema).max(MAX_ZONES, `Al massimo ${MAX_ZONES} zone.`).default([]),
+});
+
+export const competitionSchema = fieldsSchema.superRefine(checkTableRules);
+
+/** What a new competition holds besides its fields. `seriesId` stays the same across seasons. */
+export function newCompetition(id, ownerId) {
+  return { id, ownerId, seriesId: id, teamIds: [], archived: false, ...FIRST_VERSION };
+}
+
+/** A competition with its fields set. `teams` are the teams that `fields.teamIds` lists. */
+export function competitionWith(competition, fields, teams) {
+  return {
+    ...competition,
+    ...fields,
+    teams: Object.fromEntries(teams.map((team) => [team.id, teamSummaryOf(team)])),
+    sortName: wordsOf(fields.name).join(" "),
+    searchTerms: searchTermsOf(competitionSearchText(fields)),
+  };
+}
+
+/** A competition's teams by name, each with its id. */
+export function entrantsOf({ teams }) {
+  return Object.entries(teams)
+    .map(([id, team]) => ({ ...team, id }))
+    .sort((first, second) => compareNames(first.name, second.name));
+}
+
+/** A competition, or its fields, without the penalties and exclusions of teams that have left. */
+export function withoutRulesOfLeavers(competition) {
+  const isOfEntrant = ({ teamId }) => competition.teamIds.includes(teamId);
+  return {
+    ...competition,
+    penalties: competition.penalties.filter(isOfEntrant),
+    exclusions: competition.exclusions.filter(isOfEntrant),
+  };
+}
+
+export function withoutTeam(competition, teamId) {
+  const { [teamId]: leaver, ...teams } = competition.teams;
+  const teamIds = competition.teamIds.filter((id) => id !== teamId);
+  return withoutRulesOfLeavers({ ...competition, teamIds, teams, ...versionAfter(competition) });
+}
+
+export function competitionSearchText({ name, category }) {
+  return `${name} ${CATEGORY_LABELS[category]}`;
+}
+
+/** The part of a competition that each of its matches carries. The Calendar sorts by `listOrder`. */
+export function competitionSummaryOf(competition) {
+  const { name, category, season, seriesId, liveCovered } = competition;
+  const matchLength = competition.matchLength ?? defaultMatchLength(category);
+  const listOrder = `${CATEGORIES.indexOf(category)} ${wordsOf(name).join(" ")}`;
+  return { name, category, season, seriesId, liveCovered, matchLength, listOrder };
+}

@@ -1,0 +1,35 @@
+import { idSchema, z } from "../schema.js";
+import { firstYearOf, seasonStartingIn } from "../time.js";
+
+// Under 19 has no next step: which of its players reach the first team is the club's choice.
+const NEXT_CATEGORIES = { u14: "u15", u15: "u16", u16: "u17", u17: "u19" };
+const AGE_LIMITS = { u14: 14, u15: 15, u16: 16, u17: 17 };
+
+export const newSeasonSchema = z.object({
+  competitionId: idSchema,
+  moveSquadsUp: z.boolean().default(false),
+});
+
+export function seasonAfter(season) {
+  return seasonStartingIn(firstYearOf(season) + 1);
+}
+
+/** A season's last matches can be played as late as August. */
+export function isInSeason(day, season) {
+  const year = firstYearOf(season);
+  return day >= `${year}-07-01` && day <= `${year + 1}-08-31`;
+}
+
+/** Where a youth squad plays a year later, or null. */
+export function nextCategoryOf(category) {
+  return NEXT_CATEGORIES[category] ?? null;
+}
+
+/**
+ * Whether a player is too old for a youth category in a season: Under 15 in 2026/27 is for those
+ * born in 2012 or later. One whose birth year is unknown is taken to be of their squad's age.
+ */
+export function hasOutgrown({ birthYear }, category, season) {
+  const oldestBirthYear = firstYearOf(season) + 1 - AGE_LIMITS[category];
+  return birthYear === null || birthYear < oldestBirthYear;
+}

@@ -1,0 +1,78 @@
+import { optionalText, requiredText, wholeNumber, z } from "../schema.js";
+import { searchTermsOf, wordsOf } from "../search.js";
+import { chosenTeamSchema } from "../teams/team.js";
+import { FIRST_VERSION } from "../versioning.js";
+
+export const POSITION_LABELS = {
+  GK: "Portiere",
+  DF: "Difensore",
+  MF: "Centrocampista",
+  FW: "Attaccante",
+};
+
+const POSITIONS = Object.keys(POSITION_LABELS);
+
+export const birthYearSchema = wholeNumber("Anno di nascita", 1940, 2100);
+export const positionSchema = z.enum(POSITIONS, "Ruolo non riconosciuto.");
+
+export const playerSchema = z.object({
+  firstName: optionalText("Nome", 60),
+  lastName: requiredText("Cognome", 60),
+  birthYear: birthYearSchema.nullable().default(null),
+  teamId: chosenTeamSchema,
+  position: positionSchema.nullable().default(null),
+  strengths: z
+    .array(requiredText("Punto di forza", 60))
+    .max(10, "Al massimo 10 punti di forza.")
+    .default([]),
+});
+
+/** What a new player holds besides their fields. */
+export function newPlayer(id, ownerId) {
+  return { id, ownerId, photoUrl: null, hidden: false, archived: false, ...FIRST_VERSION };
+}
+
+/** A player as a member of a team. */
+export function playerIn(player, team) {
+  return { ...player, teamId: team.id, teamName: team.name, category: team.category };
+}
+
+/** A player's private details with their fields set. `team` is the team that `fields` names. */
+export function playerWith(player, fields, team) {
+  return { ...playerIn(player, team), ...fields, sortName: sortNameOf(fields) };
+}
+
+export function sortNameOf({ firstName, lastName }) {
+  return wordsOf(`${lastName} ${firstName ?? ""}`).join(" ");
+}
+
+export function fullNameOf({ firstName, lastName }) {
+  return firstName ? `${firstName} ${lastName}` : lastName;
+}
+
+function initialsOf({ firstName, lastName }) {
+  return [firstName, lastName]
+    .filter(Boolean)
+    .map(([initial]) => `${initial.toUpperCase()}.`)
+    .join(" ");
+}
+
+/** The only name that anyone but the player's owner is given. */
+export function publicNameOf(player) {
+  return player.hidden ? initialsOf(player) : fullNameOf(player);
+}
+
+/** The document that anyone may read. */
+export function publicPlayerOf(player) {
+  const { id, teamId, teamName, category, ownerId, archived, hidden } = player;
+  const name = publicNameOf(player);
+  const identity = hidden
+    ? { photoUrl: null, sortName: name.toLowerCase(), searchTerms: [] }
+    : { photoUrl: player.photoUrl, sortName: player.sortName, searchTerms: searchTermsOf(name) };
+  return { id, name, teamId, teamName, category, ownerId, archived, hidden, ...identity };
+}
+
+/** The part of a player that the records of their matches carry. */
+export function playerSummaryOf(player) {
+  return { name: publicNameOf(player), birthYear: player.birthYear, position: player.position };
+}

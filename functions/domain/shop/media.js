@@ -1,0 +1,58 @@
+import { hasNoRepeats, idSchema, z } from "../schema.js";
+import { HOUR, MINUTE } from "../time.js";
+import { CONSUMABLES } from "./products.js";
+
+export const MEGABYTE = 1000 * 1000;
+export const GIGABYTE = 1000 * MEGABYTE;
+
+export const MAX_ITEMS_AT_ONCE = 100;
+
+/** How long a signed address works. The player renews a video's when it runs out. */
+export const ADDRESS_LIFETIMES = { upload: 15 * MINUTE, photo: 5 * MINUTE, video: HOUR };
+
+const PICTURE_LIMIT = { bytes: 50 * MEGABYTE, message: "La foto supera il limite di 50 MB." };
+const VIDEO_LIMIT = { bytes: 5 * GIGABYTE, message: "Il video supera il limite di 5 GB." };
+
+/** `targetId` is the match of a photo or video, the team of a crest, or the player of a photo. */
+export const uploadSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(["photo", "video", "crest", "playerPhoto"], "Tipo di file non riconosciuto."),
+    targetId: idSchema,
+    size: z.int("Manca la dimensione del file.").min(1, "Il file è vuoto."),
+    hasConsent: z.boolean().nullish(),
+  })
+  .superRefine(({ kind, size, hasConsent }, check) => {
+    const { bytes, message } = kind === "video" ? VIDEO_LIMIT : PICTURE_LIMIT;
+    if (size > bytes) check.addIssue(message);
+    if (kind !== "crest" && !hasConsent) {
+      check.addIssue("Conferma di avere le liberatorie delle persone ritratte.");
+    }
+  });
+
+export const mediaIdsSchema = z
+  .array(idSchema, "Scegli almeno una foto o un video.")
+  .min(1, "Scegli almeno una foto o un video.")
+  .max(MAX_ITEMS_AT_ONCE, `Al massimo ${MAX_ITEMS_AT_ONCE} foto alla volta.`)
+  .refine(hasNoRepeats, "Hai scelto due volte la stessa foto.");
+
+export function consumableOf(productId) {
+  return CONSUMABLES.find((product) => product.id === productId) ?? null;
+}
+
+const productIdSchema = z.enum(
+  CONSUMABLES.map((product) => product.id),
+  "Questo prodotto non è in vendita.",
+);
+
+/** `unsettledProductIds` are the products whose payment the phone's store has not closed yet. */
+export const orderSchema = z.object({
+  matchId: idSchema,
+  productId: productIdSchema,
+  mediaIds: mediaIdsSchema,
+  unsettledProductIds: z.array(productIdSchema).max(CONSUMABLES.length).default([]),
+});
+
+export function isNotRefunded(purchase) {
+  return purchase.refundedAt === null;
+}

@@ -1,0 +1,53 @@
+import {
+  competitionSchema,
+  competitionWith,
+  newCompetition,
+} from "../../../domain/competitions/competition.js";
+import { invalidInput } from "../../../domain/refusal.js";
+import { parseInput } from "../../../domain/schema.js";
+import { nextVersion, saveSchemaOf } from "../../../domain/versioning.js";
+import { readAll } from "../../../lib/documents.js";
+import { entityRef, requirePickable } from "../../../lib/entities.js";
+import { requireEditor, requireOwner } from "../../../lib/guards.js";
+import { commitEntity } from "../../../storage/changeEntities.js";
+import { readPlayingTeamIds } from "../../../storage/readMatches.js";
+
+const inputSchema = saveSchemaOf(competitionSchema);
+
+async function requirePlayingTeamsStay(source, competition, teamIds) {
+  const leavingIds = competition.teamIds.filter((teamId) => !teamIds.includes(teamId));
+  if (leavingIds.length === 0) return;
+
+  const playingIds = await readPlayingTeamIds(source, competition.id);
+  const playingId = leavingIds.find((teamId) => playingIds.has(teamId));
+  if (playingId) {
+    const { name } = competition.teams[playingId];
+    const message = `«${name}» ha già delle partite: non puoi toglierla, ma puoi segnarla come ritirata.`;
+    throw invalidInput(message, "teamIds");
+  }
+}
+
+export async function saveCompetition(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { id, fields, ...form } = parseInput(inputSchema, request.data);
+
+  await commitEntity(context, "competition", async (reader) => {
+    const teamRefs = fields.teamIds.map((teamId) => entityRef(db, "team", teamId));
+    const [before, ...teams] = await readAll(reader, [
+      entityRef(db, "competition", id),
+      ...teamRefs,
+    ]);
+    const base = before ?? newCompetition(id, editorId);
+    requireOwner(base.ownerId, editorId);
+    const version = nextVersion(before, form);
+
+    for (const team of teams) {
+      if (!team) throw invalidInput("Una delle squadre non esiste più.", "teamIds");
+      if (!base.teamIds.includes(team.id)) requirePickable(team, "teamIds");
+    }
+    await requirePlayingTeamsStay({ db, reader }, base, fields.teamIds);
+    return { before, after: { ...competitionWith(base, fields, teams), ...version } };
+  });
+  return { id };
+}

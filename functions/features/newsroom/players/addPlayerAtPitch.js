@@ -1,0 +1,41 @@
+import {
+  newPlayer,
+  playerSchema,
+  playerWith,
+  publicPlayerOf,
+} from "../../../domain/players/player.js";
+import { invalidInput } from "../../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { readAll } from "../../../lib/documents.js";
+import { entityRef, readOwned } from "../../../lib/entities.js";
+import { requireEditor } from "../../../lib/guards.js";
+import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
+import { storePlayer } from "../../../storage/storeEntities.js";
+
+const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSchema });
+
+/** A reporter adds a player whom the roster lacks. Replies with the player's public document. */
+export async function addPlayerAtPitch(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { id, matchId, fields } = parseInput(inputSchema, request.data);
+  const mayBeHidden = await readHiddenCheck(db);
+
+  return db.runTransaction(async (writer) => {
+    const match = await readOwned({ db, reader: writer }, "match", matchId, editorId);
+    if (!match.teamIds.includes(fields.teamId)) {
+      throw invalidInput("La squadra non gioca questa partita.", "teamId");
+    }
+    const [stored, team] = await readAll(writer, [
+      entityRef(db, "player", id),
+      entityRef(db, "team", fields.teamId),
+    ]);
+    // Sent again, it must not undo a correction that the team's owner has made meanwhile.
+    if (stored) return publicPlayerOf(stored);
+
+    const entered = playerWith(newPlayer(id, team.ownerId), fields, team);
+    const player = { ...entered, hidden: mayBeHidden(entered) };
+    storePlayer({ db, writer }, player);
+    return publicPlayerOf(player);
+  });
+}

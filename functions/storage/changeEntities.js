@@ -1,0 +1,68 @@
+import { isDeepStrictEqual } from "node:util";
+import { competitionSummaryOf } from "../domain/competitions/competition.js";
+import { playerSummaryOf } from "../domain/players/player.js";
+import { teamSummaryOf } from "../domain/teams/team.js";
+import { readEntity } from "../lib/entities.js";
+import { markCopiesStale, refreshCopies } from "./staleCopies.js";
+import { storeCompetition, storePlayer, storeTeam } from "./storeEntities.js";
+import { refreshSummaries } from "./summaries.js";
+
+// How each kind is stored, and the part of it that other documents hold a copy of.
+const KINDS = {
+  competition: {
+    write: storeCompetition,
+    copiedPartOf: (competition) => [competitionSummaryOf(competition), competition.ownerId],
+  },
+  team: {
+    write: (store, before, team) => storeTeam(store, team),
+    copiedPartOf: (team) => [teamSummaryOf(team), team.category],
+  },
+  player: {
+    write: (store, before, player) => storePlayer(store, player),
+    copiedPartOf: (player) => [playerSummaryOf(player), player.teamId],
+  },
+};
+
+function pictureUrlOf(entity) {
+  return entity.crestUrl ?? entity.photoUrl ?? null;
+}
+
+function noteWhatIsStale(store, kind, before, after) {
+  const { copiedPartOf } = KINDS[kind];
+  const discardedUrl = pictureUrlOf(before) === pictureUrlOf(after) ? null : pictureUrlOf(before);
+  if (discardedUrl || !isDeepStrictEqual(copiedPartOf(before), copiedPartOf(after))) {
+    markCopiesStale(store, kind, after.id, discardedUrl);
+  }
+}
+
+/**
+ * Stores an entity and then refreshes every copy of it. `prepare(transaction)` reads, checks, and
+ * gives `{ before, after }`; `before` is null for a new entity. Returns `after`.
+ */
+export async function commitEntity(context, kind, prepare) {
+  const { db } = context;
+  const { entity, stalePaths = [] } = await db.runTransaction(async (writer) => {
+    const { before, after } = await prepare(writer);
+    if (before) noteWhatIsStale({ db, writer }, kind, before, after);
+    return { entity: after, stalePaths: KINDS[kind].write({ db, writer }, before, after) };
+  });
+  await refreshSummaries(context, stalePaths);
+  await refreshCopies(context, kind, entity.id);
+  return entity;
+}
+
+/** `change(stored, transaction)` checks who is asking and gives the next entity. */
+export function changeEntity(context, kind, id, change) {
+  return commitEntity(context, kind, async (transaction) => {
+    const before = await readEntity({ db: context.db, reader: transaction }, kind, id);
+    return { before, after: await change(before, transaction) };
+  });
+}
+
+export function changeTeam(context, teamId, change) {
+  return changeEntity(context, "team", teamId, change);
+}
+
+export function changePlayer(context, playerId, change) {
+  return changeEntity(context, "player", playerId, change);
+}

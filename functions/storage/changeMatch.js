@@ -1,0 +1,42 @@
+import { isDeepStrictEqual } from "node:util";
+import { alertsRaisedBy } from "../domain/alerts/alerts.js";
+import { recomputeMatch, withRecord } from "../domain/match/matchRecord.js";
+import { matchRefs, stateFrom } from "./readMatches.js";
+import { storeMatch } from "./storeMatch.js";
+import { refreshSummaries } from "./summaries.js";
+
+/**
+ * Queues the alerts that a change of a match raises, in the transaction that stores it. The
+ * reporter waits for one small write a goal, however many follow the match.
+ */
+function queueAlerts({ db, writer }, before, after, now) {
+  const matchId = after.match.id;
+  const { revision } = after.record;
+  for (const [position, alert] of alertsRaisedBy(before, after, now).entries()) {
+    const job = { matchId, revision, position, alert, queuedAt: now, isStarted: false };
+    writer.create(db.collection("alertJobs").doc(), job);
+  }
+}
+
+/**
+ * The one way to change a stored match. `change(state, { transaction, snapshots })` checks who is
+ * asking and gives the next `{ match, record }`; `snapshots` are those of `alsoRead`, fetched in the
+ * same round trip. One transaction stores the match with all that follows from it.
+ */
+export async function changeMatch(context, matchId, change, alsoRead = []) {
+  const { db, now } = context;
+  const { state, stalePaths } = await db.runTransaction(async (transaction) => {
+    const references = [...matchRefs(db, matchId), ...alsoRead];
+    const [matchSnapshot, recordSnapshot, ...snapshots] = await transaction.getAll(...references);
+    const before = stateFrom(matchSnapshot, recordSnapshot);
+    const changed = recomputeMatch(await change(before, { transaction, snapshots }));
+    if (isDeepStrictEqual(before, changed)) return { state: before, stalePaths: [] };
+
+    const after = withRecord(changed, { revision: before.record.revision + 1 });
+    const store = { db, writer: transaction };
+    queueAlerts(store, before, after, now());
+    return { state: after, stalePaths: storeMatch(store, before, after) };
+  });
+  await refreshSummaries(context, stalePaths);
+  return state;
+}

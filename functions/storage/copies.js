@@ -1,0 +1,130 @@
+import { isDeepStrictEqual } from "node:util";
+import { playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
+import { competitionSummaryOf } from "../domain/competitions/competition.js";
+import { competitionOwnerIdOf } from "../domain/match/coverage.js";
+import { matchOwnersOf } from "../domain/match/fixture.js";
+import { withMatch, withRecord } from "../domain/match/matchRecord.js";
+import { playerIn, playerSummaryOf } from "../domain/players/player.js";
+import { teamSummaryOf } from "../domain/teams/team.js";
+import { readAll, readQuery, writeInBatches } from "../lib/documents.js";
+import { entityRef } from "../lib/entities.js";
+import { mapConcurrently } from "../lib/mapConcurrently.js";
+import { changeMatch } from "./changeMatch.js";
+import { coverageRef } from "./readMatches.js";
+import { storeCompetition, storePlayer } from "./storeEntities.js";
+import { refreshSummaries } from "./summaries.js";
+
+// Each copy is written in a transaction that reads its source, so an older value never wins.
+
+function copiedInto(match, competition) {
+  return {
+    competition: competitionSummaryOf(competition),
+    homeTeam: competition.teams[match.homeTeamId],
+    awayTeam: competition.teams[match.awayTeamId],
+  };
+}
+
+function isUpToDate(match, competition) {
+  return (
+    competitionOwnerIdOf(match) === competition.ownerId &&
+    isDeepStrictEqual(match, { ...match, ...copiedInto(match, competition) })
+  );
+}
+
+function copyIntoMatch(context, matchId) {
+  const { db } = context;
+  return changeMatch(context, matchId, async (state, { transaction }) => {
+    const [competition, coverage] = await readAll(transaction, [
+      entityRef(db, "competition", state.match.competitionId),
+      coverageRef(db, matchId),
+    ]);
+    const owners = matchOwnersOf(competition.ownerId, coverage?.assignees);
+    return withMatch(state, { ...copiedInto(state.match, competition), ...owners });
+  });
+}
+
+/** Carries a competition's summary, teams and owner into its matches. */
+export async function copyCompetition(context, competitionId) {
+  const { db } = context;
+  const [competition] = await readAll(db, [entityRef(db, "competition", competitionId)]);
+  const matches = db.collection("matches").where("competitionId", "==", competitionId);
+  const outdated = (await readQuery(matches)).filter((match) => !isUpToDate(match, competition));
+  await mapConcurrently(outdated, (match) => copyIntoMatch(context, match.id));
+}
+
+async function copyIntoCompetition(context, teamId, competitionId) {
+  const { db } = context;
+  const stalePaths = await db.runTransaction(async (writer) => {
+    const [team, competition] = await readAll(writer, [
+      entityRef(db, "team", teamId),
+      entityRef(db, "competition", competitionId),
+    ]);
+    if (!competition?.teamIds.includes(teamId)) return [];
+    const teams = { ...competition.teams, [teamId]: teamSummaryOf(team) };
+    return storeCompetition({ db, writer }, competition, { ...competition, teams });
+  });
+  await refreshSummaries(context, stalePaths);
+}
+
+function copyIntoPlayer({ db }, teamId, playerId) {
+  return db.runTransaction(async (writer) => {
+    const [team, player] = await readAll(writer, [
+      entityRef(db, "team", teamId),
+      entityRef(db, "player", playerId),
+    ]);
+    if (player?.teamId === teamId) storePlayer({ db, writer }, playerIn(player, team));
+  });
+}
+
+/** Carries a team's names, crest and category into its competitions, matches and players. */
+export async function copyTeam(context, teamId) {
+  const { db } = context;
+  const listing = (collection) =>
+    readQuery(db.collection(collection).where("teamIds", "array-contains", teamId).select());
+  const roster = db.collection("playerDetails").where("teamId", "==", teamId).select();
+
+  // Matches take their copy from the competition, so that goes first.
+  const competitions = await listing("competitions");
+  await mapConcurrently(competitions, ({ id }) => copyIntoCompetition(context, teamId, id));
+  await mapConcurrently(await listing("matches"), ({ id }) => copyIntoMatch(context, id));
+  await mapConcurrently(await readQuery(roster), ({ id }) => copyIntoPlayer(context, teamId, id));
+}
+
+/** Carries a player's current name, year and position into each of their matches that lacks them. */
+async function refreshPlayerInMatches(context, player) {
+  const { db } = context;
+  const records = db.collection("matchRecords").where("playerIds", "array-contains", player.id);
+  const outdated = (await readQuery(records.select("people"))).filter(
+    ({ people }) => !isDeepStrictEqual(people[player.id], playerSummaryOf(player)),
+  );
+
+  function change(state, { snapshots: [playerSnapshot] }) {
+    const people = { ...state.record.people, [player.id]: playerSummaryOf(playerSnapshot.data()) };
+    return withRecord(state, { people });
+  }
+
+  for (const { id } of outdated) {
+    await changeMatch(context, id, change, [entityRef(db, "player", player.id)]);
+  }
+}
+
+/** After a transfer, turns a player's followers to the new team. It is safe to run again. */
+async function refreshPlayerInFollows({ db }, player) {
+  const topics = playerTopicsOf(player);
+  const follows = await db
+    .collection("follows")
+    .where("topics", "array-contains", topicOf("player", player.id))
+    .get();
+  const outdated = follows.docs.filter(
+    (follow) => !isDeepStrictEqual(follow.get("topics"), topics),
+  );
+  await writeInBatches(db, outdated, (batch, follow) => batch.update(follow.ref, { topics }));
+}
+
+/** Carries a player's summary into their matches, and their team into their followers' lists. */
+export async function copyPlayer(context, playerId) {
+  const [player] = await readAll(context.db, [entityRef(context.db, "player", playerId)]);
+  if (!player) return;
+  await refreshPlayerInMatches(context, player);
+  await refreshPlayerInFollows(context, player);
+}

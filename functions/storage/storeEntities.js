@@ -1,0 +1,33 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { publicPlayerOf } from "../domain/players/player.js";
+import { tableRulesOf } from "../domain/standings/table.js";
+
+/** Returns the paths to pass to `refreshSummaries`. `before` is null for a new competition. */
+export function storeCompetition({ db, writer }, before, competition) {
+  const { id, teamIds } = competition;
+  const teamIdsBefore = before?.teamIds ?? [];
+  const teamRef = (teamId) => db.collection("teams").doc(teamId);
+
+  writer.set(db.collection("competitions").doc(id), competition);
+  for (const teamId of teamIds.filter((candidate) => !teamIdsBefore.includes(candidate))) {
+    writer.update(teamRef(teamId), { competitionIds: FieldValue.arrayUnion(id) });
+  }
+  for (const teamId of teamIdsBefore.filter((candidate) => !teamIds.includes(candidate))) {
+    writer.update(teamRef(teamId), { competitionIds: FieldValue.arrayRemove(id) });
+  }
+
+  const ledgerRef = db.collection("ledgers").doc(id);
+  const ledger = { rules: tableRulesOf(competition), stale: true };
+  writer.set(ledgerRef, ledger, { mergeFields: Object.keys(ledger) });
+  return [ledgerRef.path];
+}
+
+export function storeTeam({ db, writer }, team) {
+  writer.set(db.collection("teams").doc(team.id), team);
+}
+
+// Rules cannot hide a field, so a player is stored as private details and a public document.
+export function storePlayer({ db, writer }, player) {
+  writer.set(db.collection("playerDetails").doc(player.id), player);
+  writer.set(db.collection("players").doc(player.id), publicPlayerOf(player));
+}
