@@ -6,13 +6,13 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Navigator } from "./navigation/Navigator.js";
 import { ErrorBoundary } from "./src/components/ErrorBoundary.js";
+import { QueryProvider } from "./src/components/QueryProvider.js";
 import { ToastProvider } from "./src/components/Toast.js";
 import { AccountProvider } from "./src/features/account/AccountProvider.js";
 import { AlertsProvider } from "./src/features/alerts/AlertsProvider.js";
 import { BillingProvider } from "./src/features/billing/BillingProvider.js";
-import { OutboxProvider } from "./src/features/outbox/OutboxProvider.js";
 import { ServicesContext } from "./src/hooks/useServices.js";
-import { QueryProvider } from "./src/lib/QueryProvider.js";
+import { OutboxProvider } from "./src/newsroom/outbox/OutboxProvider.js";
 import { FONT_FILES } from "./src/theme/fontFiles.js";
 import { colors } from "./src/theme/tokens.js";
 

@@ -6,8 +6,12 @@ import globals from "globals";
 const APP_LAYERS = [
   ["./navigation"],
   ["./src/screens"],
+  ["./src/newsroom"],
   ["./src/features"],
-  ["./src/components", "./src/hooks", "./src/lib"],
+  ["./src/football"],
+  ["./src/components"],
+  ["./src/hooks"],
+  ["./src/lib"],
   ["./src/theme", "./src/utils"],
 ];
 const APP = ["./src", "./navigation", "./App.js", "./index.js"];
@@ -16,8 +20,13 @@ const importZones = [
   ...APP_LAYERS.slice(1).map((layer, index) => ({
     target: layer,
     from: APP_LAYERS.slice(0, index + 1).flat(),
-    message: "Imports run one way: navigation, screens, features, shared parts, theme.",
+    message: "Imports run one way: see APP_LAYERS in eslint.config.js.",
   })),
+  {
+    target: "./src/screens/*.js",
+    from: ["./src/newsroom", "./src/screens/editor"],
+    message: "A reader's screen knows nothing of the newsroom.",
+  },
   {
     target: APP_LAYERS.flat(),
     from: "./src/services",
@@ -25,7 +34,7 @@ const importZones = [
   },
   {
     target: "./src/services",
-    from: APP_LAYERS.slice(0, 3).flat(),
+    from: ["./navigation", "./src/screens", "./src/newsroom", "./src/features", "./src/football"],
     message: "A service knows no screen or feature.",
   },
   {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../src/components/Icon.js";
 import { Text } from "../src/components/Text.js";
 import { useOpenTappedAlerts } from "../src/features/alerts/useOpenTappedAlerts.js";
+import { useRefreshNewsOnAlert } from "../src/features/home/useRefreshNewsOnAlert.js";
 import { useAccount } from "../src/hooks/useAccount.js";
 import { colors, space } from "../src/theme/tokens.js";
 import { routesFor } from "./routes/index.js";
@@ -29,6 +30,7 @@ export function Tabs() {
   const tabs = routesFor(useAccount()).filter((route) => route.tab);
   const { bottom } = useSafeAreaInsets();
   useOpenTappedAlerts();
+  useRefreshNewsOnAlert();
   const screenOptions = {
     headerShown: false,
     tabBarActiveTintColor: colors.cyan,

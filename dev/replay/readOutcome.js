@@ -1,6 +1,6 @@
 import { deleteApp } from "firebase/app";
 import pMap from "p-map";
-import { competitionSource, standingsSource } from "../../src/features/competitions/queries.js";
+import { competitionSource, standingsSource } from "../../src/football/competitions/queries.js";
 import { readFromServer } from "../../src/lib/firestore.js";
 import { createEmulatedFirebase } from "../emulatedFirebase.js";
 import { LOOPBACK } from "../emulators/suites.js";

@@ -3,10 +3,10 @@ import { Page, ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { Segments } from "../components/Segments.js";
 import { MatchdaysTab } from "../features/competitions/MatchdaysTab.js";
-import { competitionSource, standingsSource } from "../features/competitions/queries.js";
 import { ScorersTab } from "../features/competitions/ScorersTab.js";
 import { TableTab } from "../features/competitions/TableTab.js";
 import { FollowButton } from "../features/follows/FollowButton.js";
+import { competitionSource, standingsSource } from "../football/competitions/queries.js";
 import { useLiveQuery } from "../hooks/useFirestore.js";
 
 const TABS = [

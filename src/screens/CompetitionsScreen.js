@@ -1,6 +1,6 @@
 import { Page } from "../components/Page.js";
-import { CompetitionFinder, CompetitionList } from "../features/competitions/CompetitionList.js";
-import { useCompetitionBrowser } from "../features/competitions/useCompetitionBrowser.js";
+import { CompetitionFinder, CompetitionList } from "../football/competitions/CompetitionList.js";
+import { useCompetitionBrowser } from "../football/competitions/useCompetitionBrowser.js";
 
 export default function CompetitionsScreen({ navigation }) {
   const browser = useCompetitionBrowser();

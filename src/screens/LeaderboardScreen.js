@@ -2,10 +2,10 @@ import { IconButton } from "../components/Button.js";
 import { Page, ScrollArea } from "../components/Page.js";
 import { Locked } from "../features/billing/Locked.js";
 import { useEntitlement } from "../features/billing/useEntitlement.js";
-import { competitionSource } from "../features/competitions/queries.js";
 import { Leaderboard } from "../features/leaderboards/Leaderboard.js";
 import { LeaderboardFilters } from "../features/leaderboards/LeaderboardFilters.js";
 import { useLeaderboard } from "../features/leaderboards/useLeaderboard.js";
+import { competitionSource } from "../football/competitions/queries.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
 
 export default function LeaderboardScreen({ route, navigation }) {

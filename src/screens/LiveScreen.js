@@ -1,6 +1,6 @@
 import { Page } from "../components/Page.js";
-import { LiveList } from "../features/matches/LiveList.js";
-import { useLiveMatches } from "../features/matches/useLiveMatches.js";
+import { LiveList } from "../features/live/LiveList.js";
+import { useLiveMatches } from "../features/live/useLiveMatches.js";
 import { countOf } from "../utils/numbers.js";
 
 export default function LiveScreen() {

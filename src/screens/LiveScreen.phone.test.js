@@ -5,15 +5,15 @@ import { MINUTE, SECOND } from "../../functions/domain/time.js";
 import { anEvent } from "../../tests/support/league.js";
 import { letTimePass, showLoneScreen } from "../../tests/support/loneScreen.js";
 import { afterMinutes, aLiveMatch } from "../../tests/support/matchState.js";
-import { useStatusLabel } from "../features/matches/useStatusLabel.js";
+import { useStatusLabel } from "../football/matches/useStatusLabel.js";
 import { listenToServer, readFromServer } from "../lib/firestore.js";
 import LiveScreen from "./LiveScreen.js";
 
 jest.mock("../lib/firestore.js");
 
 // A row calls this hook once each time it renders.
-jest.mock("../features/matches/useStatusLabel.js", () => {
-  const actual = jest.requireActual("../features/matches/useStatusLabel.js");
+jest.mock("../football/matches/useStatusLabel.js", () => {
+  const actual = jest.requireActual("../football/matches/useStatusLabel.js");
   return { useStatusLabel: jest.fn(actual.useStatusLabel) };
 });
 

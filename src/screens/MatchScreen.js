@@ -1,9 +1,9 @@
 import { IconButton } from "../components/Button.js";
 import { Page, ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
-import { formatKickoff, formatMatchday, shareTextOf } from "../features/matches/labels.js";
 import { MatchTabs } from "../features/matches/MatchTabs.js";
-import { useMatch } from "../features/matches/useMatch.js";
+import { formatKickoff, formatMatchday, shareTextOf } from "../football/matches/labels.js";
+import { useMatch } from "../football/matches/useMatch.js";
 import { useAccount } from "../hooks/useAccount.js";
 import { useServices } from "../hooks/useServices.js";
 

@@ -7,8 +7,8 @@ import { FollowButton } from "../features/follows/FollowButton.js";
 import { MentionsTab } from "../features/players/MentionsTab.js";
 import { PlayerHeading } from "../features/players/PlayerHeading.js";
 import { PlayerProfile } from "../features/players/PlayerProfile.js";
-import { playerSource } from "../features/players/queries.js";
 import { usePlayerProfile } from "../features/players/usePlayerProfile.js";
+import { playerSource } from "../football/players/queries.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
 import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
 

@@ -3,11 +3,11 @@ import { ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { Segments } from "../components/Segments.js";
 import { FollowButton } from "../features/follows/FollowButton.js";
-import { teamSource } from "../features/teams/queries.js";
 import { SquadTab } from "../features/teams/SquadTab.js";
 import { TeamHeading } from "../features/teams/TeamHeading.js";
 import { TeamProfile } from "../features/teams/TeamProfile.js";
 import { useTeamProfile } from "../features/teams/useTeamProfile.js";
+import { teamSource } from "../football/teams/queries.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
 import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
 

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { deleteApp, initializeApp } from "firebase/app";
 import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
@@ -40,9 +40,9 @@ const SHAPES = {
   ],
 };
 
-const sourceMakers = readdirSync("src/features")
-  .filter((feature) => existsSync(`src/features/${feature}/queries.js`))
-  .flatMap((feature) => Object.entries(require(`../../src/features/${feature}/queries.js`)))
+const sourceMakers = readdirSync("src", { recursive: true })
+  .filter((file) => file.endsWith("/queries.js"))
+  .flatMap((file) => Object.entries(require(`../../src/${file}`)))
   .filter(([name]) => /Sources?$/.test(name));
 
 const meter = global.firestoreMeter;

@@ -3,7 +3,7 @@ import {
   ANALYSIS_DRAFT,
   COLUMN_DRAFT,
   REPORT_DRAFT,
-} from "../../src/features/drafts/draftKinds.js";
+} from "../../src/newsroom/drafts/draftKinds.js";
 import { aLeague, aPlayer, aResult, aTeam, randomId, send } from "../support/league.js";
 import { A_REPORT, aForm, aGem } from "../support/press.js";
 import { aServer } from "../support/server.js";

@@ -5,10 +5,10 @@ import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { EventIcon } from "../../football/matches/EventIcon.js";
+import { eventLabelOf } from "../../football/matches/labels.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { EventIcon } from "../matches/EventIcon.js";
-import { eventLabelOf } from "../matches/labels.js";
 
 const ARROW_ON = { name: "arrow-up", color: colors.green };
 const ARROW_OFF = { name: "arrow-down", color: colors.red };

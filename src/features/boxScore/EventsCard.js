@@ -6,9 +6,9 @@ import { Row } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Text } from "../../components/Text.js";
-import { EventIcon } from "../matches/EventIcon.js";
-import { eventLabelOf } from "../matches/labels.js";
-import { Crest } from "../teams/Crest.js";
+import { EventIcon } from "../../football/matches/EventIcon.js";
+import { eventLabelOf } from "../../football/matches/labels.js";
+import { Crest } from "../../football/teams/Crest.js";
 
 function EventRow({ event, team }) {
   const navigation = useNavigation();

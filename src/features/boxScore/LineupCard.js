@@ -5,8 +5,8 @@ import { Card } from "../../components/Card.js";
 import { Divider, Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Text } from "../../components/Text.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { colors, space } from "../../theme/tokens.js";
-import { Crest } from "../teams/Crest.js";
 import { BoxScoreRow } from "./BoxScoreRow.js";
 
 function Group({ title, lines }) {

@@ -1,7 +1,7 @@
 import { QueryState } from "../../components/QueryState.js";
+import { RestingTeam } from "../../football/competitions/RestingTeam.js";
+import { MatchList } from "../../football/matches/MatchList.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
-import { RestingTeam } from "../competitions/RestingTeam.js";
-import { MatchList } from "../matches/MatchList.js";
 import { EmptyDay } from "./EmptyDay.js";
 
 export function CalendarList({ calendar }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Sheet } from "../../components/Sheet.js";
+import { CompetitionFinder, CompetitionList } from "../../football/competitions/CompetitionList.js";
+import { useCompetitionBrowser } from "../../football/competitions/useCompetitionBrowser.js";
 import { space } from "../../theme/tokens.js";
-import { CompetitionFinder, CompetitionList } from "../competitions/CompetitionList.js";
-import { useCompetitionBrowser } from "../competitions/useCompetitionBrowser.js";
 
 /** `onChoose` gets a competition's id, or null for all of them. */
 export function CompetitionFilterSheet({ isFiltered, onChoose, onClose }) {

@@ -5,10 +5,10 @@ import {
   nearestDay,
 } from "../../../functions/domain/competitions/schedule.js";
 import { addDays, dayOf, MINUTE, mondayOf } from "../../../functions/domain/time.js";
+import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery, useLivePagedQuery, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useNow } from "../../hooks/useNow.js";
 import { joinQueries } from "../../lib/joinQueries.js";
-import { competitionSource, scheduleSource } from "../competitions/queries.js";
 import { calendarDaySource, calendarWeekSource, neighbouringDaySource } from "./queries.js";
 import { useCompetitionFilter } from "./useCompetitionFilter.js";
 

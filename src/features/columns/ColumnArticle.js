@@ -1,10 +1,10 @@
 import { Stack } from "../../components/Layout.js";
 import { Notice } from "../../components/Notice.js";
 import { Loading } from "../../components/QueryState.js";
+import { ArticleBody } from "../../football/articles/ArticleBody.js";
+import { ArticleHeading } from "../../football/articles/ArticleHeading.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { space } from "../../theme/tokens.js";
-import { ArticleBody } from "../articles/ArticleBody.js";
-import { ArticleHeading } from "../articles/ArticleHeading.js";
 import { ColumnPlayers } from "./ColumnPlayers.js";
 import { filingLabelOf } from "./labels.js";
 import { columnPlayersSource } from "./queries.js";

@@ -3,9 +3,9 @@ import { memo } from "react";
 import { dayOf } from "../../../functions/domain/time.js";
 import { Card } from "../../components/Card.js";
 import { Text } from "../../components/Text.js";
+import { bylineOf } from "../../football/articles/ArticleHeading.js";
 import { colors } from "../../theme/tokens.js";
 import { formatShortDay } from "../../utils/dates.js";
-import { bylineOf } from "../articles/ArticleHeading.js";
 import { ColumnTitle } from "./ColumnTitle.js";
 
 /** A published entry, which opens its article. It needs no `body`, as feed items carry none. */

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card } from "../../components/Card.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
+import { competitionSource } from "../../football/competitions/queries.js";
+import { CompetitionRow } from "../../football/pickers/EntityRows.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { competitionSource } from "../competitions/queries.js";
-import { CompetitionRow } from "../pickers/EntityRows.js";
 
 export function ColumnCompetition({ competitionId }) {
   const navigation = useNavigation();

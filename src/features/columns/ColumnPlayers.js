@@ -3,7 +3,7 @@ import { Avatar } from "../../components/Avatar.js";
 import { Card } from "../../components/Card.js";
 import { Divider, Row } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
-import { PlayerRow } from "../pickers/EntityRows.js";
+import { PlayerRow } from "../../football/pickers/EntityRows.js";
 import { Place } from "./Place.js";
 
 function RankedPlayer({ player, index, onPress }) {

@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { COLUMN_LABELS } from "../../../functions/domain/writing/column.js";
-import { formatMatchday } from "../matches/labels.js";
+import { formatMatchday } from "../../football/matches/labels.js";
 
 /** "Under 17 · 5ª giornata", or the column's name for an entry that is filed under neither. */
 export function filingLabelOf({ kind, category, matchday }) {

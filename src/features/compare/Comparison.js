@@ -3,7 +3,7 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { Row } from "../../components/Layout.js";
 import { Notice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
-import { SeasonPicker } from "../players/SeasonPicker.js";
+import { SeasonPicker } from "../../football/players/SeasonPicker.js";
 import { contenderOf, defaultSeasonOf, seasonsPlayedBy } from "./contenders.js";
 import { RadarCard, RadarScaleCard } from "./RadarCard.js";
 import { SideBySideCard } from "./SideBySideCard.js";

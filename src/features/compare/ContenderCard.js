@@ -5,8 +5,8 @@ import { IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { roleAndYearOf } from "../../football/players/metrics.js";
 import { colors, space } from "../../theme/tokens.js";
-import { roleAndYearOf } from "../players/metrics.js";
 
 /** One of the two players, edged with their colour in the charts. */
 export function ContenderCard({ player, color, onChange }) {

@@ -4,8 +4,8 @@ import { NoChart } from "../../components/charts/NoChart.js";
 import { RadarChart } from "../../components/charts/RadarChart.js";
 import { DataTable } from "../../components/DataTable.js";
 import { Text } from "../../components/Text.js";
+import { METRICS } from "../../football/players/metrics.js";
 import { space } from "../../theme/tokens.js";
-import { METRICS } from "../players/metrics.js";
 import { radarOf, spokenRadarOf } from "./radar.js";
 
 const SCALE_SENTENCE =

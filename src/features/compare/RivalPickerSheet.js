@@ -1,8 +1,8 @@
+import { PlayerRow } from "../../football/pickers/EntityRows.js";
+import { PickerSheet } from "../../football/pickers/PickerSheet.js";
+import { usePickerSearch } from "../../football/pickers/usePickerSearch.js";
+import { rosterSource } from "../../football/players/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { PlayerRow } from "../pickers/EntityRows.js";
-import { PickerSheet } from "../pickers/PickerSheet.js";
-import { usePickerSearch } from "../pickers/usePickerSearch.js";
-import { rosterSource } from "../players/queries.js";
 
 /** Picks whom to compare `player` with: a team-mate, until a name is typed. */
 export function RivalPickerSheet({ player, ...sheet }) {

@@ -4,8 +4,8 @@ import { SERIES_COLORS } from "../../components/charts/Legend.js";
 import { Meter } from "../../components/charts/Meter.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { basisOf, METRICS } from "../../football/players/metrics.js";
 import { colors, space, tint } from "../../theme/tokens.js";
-import { basisOf, METRICS } from "../players/metrics.js";
 import { areGoalkeepers } from "./contenders.js";
 
 const COMPARED = ["appearances", "starts", "minutes", "averageRating"];

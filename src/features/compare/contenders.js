@@ -1,4 +1,4 @@
-import { METRICS } from "../players/metrics.js";
+import { METRICS } from "../../football/players/metrics.js";
 
 const UNKNOWN_FIGURES = Object.fromEntries(Object.keys(METRICS).map((metric) => [metric, null]));
 

@@ -1,4 +1,4 @@
-import { readingOf } from "../players/metrics.js";
+import { readingOf } from "../../football/players/metrics.js";
 import { areGoalkeepers } from "./contenders.js";
 
 // `from` is the centre and `to` the rim.

@@ -10,17 +10,17 @@ import { ScrollArea } from "../../components/Page.js";
 import { QueryList } from "../../components/QueryList.js";
 import { QueryState } from "../../components/QueryState.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
+import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js";
+import { scheduleSource } from "../../football/competitions/queries.js";
+import { RestingTeam } from "../../football/competitions/RestingTeam.js";
+import { MatchRow } from "../../football/matches/MatchRow.js";
+import { inListOrder } from "../../football/matches/matchSections.js";
+import { matchdaySource } from "../../football/matches/queries.js";
 import { useFirestoreQuery, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { space } from "../../theme/tokens.js";
 import { formatLongDay, today } from "../../utils/dates.js";
-import { MatchRow } from "../matches/MatchRow.js";
-import { inListOrder } from "../matches/matchSections.js";
-import { matchdaySource } from "../matches/queries.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
-import { MatchdayStepper } from "./MatchdayStepper.js";
-import { scheduleSource } from "./queries.js";
-import { RestingTeam } from "./RestingTeam.js";
 
 const NO_MATCHES = {
   icon: "calendar-clear-outline",

@@ -4,9 +4,9 @@ import { Row, Stack } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryList } from "../../components/QueryList.js";
 import { Text } from "../../components/Text.js";
+import { CrestLink } from "../../football/teams/CrestLink.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { CrestLink } from "../teams/CrestLink.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
 
 const NO_SCORERS = {

@@ -4,10 +4,10 @@ import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useTextScale } from "../../components/useTextScale.js";
+import { FormChips, spokenFormOf } from "../../football/results/FormChips.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf, formatSigned, UNKNOWN } from "../../utils/numbers.js";
-import { Crest } from "../teams/Crest.js";
-import { FormChips, spokenFormOf } from "./FormChips.js";
 
 const MIN_FULL_TABLE_WIDTH = 350;
 

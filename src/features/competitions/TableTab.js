@@ -8,10 +8,10 @@ import { Row } from "../../components/Layout.js";
 import { ScrollArea } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
+import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { space } from "../../theme/tokens.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
-import { MatchdayStepper } from "./MatchdayStepper.js";
 import { legendOf, tableNotesOf, zoneAt } from "./tableNotes.js";
 import { TableHeadings, TableRow, useTableColumns } from "./TableRow.js";
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar.js";
 import { Icon } from "../../components/Icon.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { colors, tint } from "../../theme/tokens.js";
-import { Crest } from "../teams/Crest.js";
 
 export function IconDisc({ icon, color = colors.cyan, size }) {
   const circle = { width: size, height: size, borderRadius: size / 2 };

@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
-import { categoryAndSeasonOf, teamTitleOfPlayer } from "../pickers/labels.js";
-import { playerSource } from "../players/queries.js";
-import { teamSource } from "../teams/queries.js";
+import { categoryAndSeasonOf, teamTitleOfPlayer } from "../../football/pickers/labels.js";
+import { playerSource } from "../../football/players/queries.js";
+import { teamSource } from "../../football/teams/queries.js";
 import { latestSeasonSource } from "./queries.js";
 
 /** What can be followed, by a follow's `targetType`, in the order in which lists show them. */

@@ -1,9 +1,9 @@
 import { searchTermFor } from "../../../functions/domain/search.js";
+import { RESULTS_OF_EACH_KIND, searchSource, suggestionsSource } from "../../football/search/queries.js";
+import { narrowResults } from "../../football/search/useSearch.js";
 import { useFirestoreQueries } from "../../hooks/useFirestoreQueries.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { joinQueries } from "../../lib/joinQueries.js";
-import { RESULTS_OF_EACH_KIND, searchSource, suggestionsSource } from "../search/queries.js";
-import { narrowResults } from "../search/useSearch.js";
 import { TARGET_TYPES, TARGETS, underHeadings } from "./targets.js";
 
 const SUGGESTION_COUNTS = { competition: 10, team: 20 };

@@ -4,10 +4,10 @@ import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { formatMatchday, scorelineOf } from "../../football/matches/labels.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
 import { ColumnCard } from "../columns/ColumnCard.js";
 import { IconDisc } from "../follows/TargetPicture.js";
-import { formatMatchday, scorelineOf } from "../matches/labels.js";
 import { FeedResultCard } from "./FeedResultCard.js";
 
 function ReportCard({ match }) {

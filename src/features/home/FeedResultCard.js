@@ -5,10 +5,10 @@ import { resultFor, resultOf } from "../../../functions/domain/standings/result.
 import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { awardNoteOf, scorelineOf } from "../../football/matches/labels.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { colors, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
-import { awardNoteOf, scorelineOf } from "../matches/labels.js";
-import { Crest } from "../teams/Crest.js";
 import { scorerLineOf } from "./scorerLine.js";
 
 function Side({ item: { match, goals }, side }) {

@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Row } from "../../components/Layout.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
+import { MatchRow } from "../../football/matches/MatchRow.js";
 import { space } from "../../theme/tokens.js";
-import { MatchRow } from "../matches/MatchRow.js";
 
 const NEXT_MATCHES_SHOWN = 3;
 

@@ -5,7 +5,7 @@ import { Row } from "../../components/Layout.js";
 import { PickerChip } from "../../components/PickerChip.js";
 import { Segments } from "../../components/Segments.js";
 import { SwitchRow } from "../../components/SwitchRow.js";
-import { METRICS } from "../players/metrics.js";
+import { METRICS } from "../../football/players/metrics.js";
 
 const METRIC_OPTIONS = LEADERBOARD_METRICS.map((value) => ({ value, label: METRICS[value].label }));
 const POSITION_OPTIONS = [{ value: null, label: "Tutti i ruoli" }, ...optionsOf(POSITION_LABELS)];

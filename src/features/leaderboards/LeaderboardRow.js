@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { readingOf, roleAndYearOf } from "../../football/players/metrics.js";
+import { CrestLink } from "../../football/teams/CrestLink.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { readingOf, roleAndYearOf } from "../players/metrics.js";
-import { CrestLink } from "../teams/CrestLink.js";
 
 const PODIUM = 3;
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Text } from "../../components/Text.js";
+import { awardNoteOf } from "../../football/matches/labels.js";
+import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { colors, space } from "../../theme/tokens.js";
-import { awardNoteOf } from "./labels.js";
-import { Scoreboard } from "./Scoreboard.js";
 
 /** The scoreboard, with the competition and the ground under it. */
 export function MatchHeader({ match }) {

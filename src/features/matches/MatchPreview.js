@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { Card } from "../../components/Card.js";
 import { ListRow } from "../../components/ListRow.js";
+import { standingsSource } from "../../football/competitions/queries.js";
+import { FormChips } from "../../football/results/FormChips.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { countOf } from "../../utils/numbers.js";
-import { FormChips } from "../competitions/FormChips.js";
-import { standingsSource } from "../competitions/queries.js";
-import { Crest } from "../teams/Crest.js";
 
 /** Where the two sides stand and their last results, once both have played. */
 export function MatchPreview({ match }) {

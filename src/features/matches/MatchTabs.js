@@ -1,13 +1,13 @@
 import { ScrollArea } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
+import { useMatchEvents } from "../../football/matches/useMatch.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { BoxScoreTab } from "../boxScore/BoxScoreTab.js";
 import { MediaTab } from "../media/MediaTab.js";
-import { RatingsTab } from "../ratings/RatingsTab.js";
-import { ReportTab } from "../reports/ReportTab.js";
 import { MatchHeader } from "./MatchHeader.js";
+import { RatingsTab } from "./RatingsTab.js";
+import { ReportTab } from "./ReportTab.js";
 import { TimelineTab } from "./TimelineTab.js";
-import { useMatchEvents } from "./useMatch.js";
 
 const TABS = [
   { value: "timeline", label: "Eventi" },

@@ -7,8 +7,8 @@ import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { EventIcon } from "../../football/matches/EventIcon.js";
 import { colors, radius, sizes, space } from "../../theme/tokens.js";
-import { EventIcon } from "./EventIcon.js";
 import { timelineEntriesOf } from "./timelineEntries.js";
 
 function Whistle({ caption }) {

@@ -6,7 +6,7 @@ import {
   scoringTeamId,
 } from "../../../functions/domain/match/events.js";
 import { sideOf } from "../../../functions/domain/match/sides.js";
-import { eventLabelOf, formatScore } from "./labels.js";
+import { eventLabelOf, formatScore } from "../../football/matches/labels.js";
 
 function scoreAfter(events, match) {
   return formatScore({

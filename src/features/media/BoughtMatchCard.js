@@ -3,8 +3,8 @@ import { Fragment } from "react";
 import { Card } from "../../components/Card.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
 import { formatShortDay } from "../../utils/dates.js";
-import { matchTitleOf } from "../matches/labels.js";
 import { BoughtPhotoRow } from "./BoughtPhoto.js";
 import { VideoRow, WatchButton } from "./VideoRow.js";
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../components/Button.js";
 import { ListRow } from "../../components/ListRow.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
 import { colors } from "../../theme/tokens.js";
-import { matchTitleOf } from "../matches/labels.js";
 import { describeItem, VIDEO_TITLE } from "./labels.js";
 import { Thumbnail } from "./Thumbnail.js";
 

@@ -1,7 +1,7 @@
 import { Card } from "../../components/Card.js";
 import { DataTable } from "../../components/DataTable.js";
 import { Text } from "../../components/Text.js";
-import { basisOf, METRICS } from "./metrics.js";
+import { basisOf, METRICS } from "../../football/players/metrics.js";
 import { SpellLinks } from "./SpellLinks.js";
 import { seasonChartsOf } from "./trends.js";
 import { TrendsCard } from "./TrendsCard.js";

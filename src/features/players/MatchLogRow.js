@@ -1,12 +1,12 @@
 import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { EventIcon } from "../../football/matches/EventIcon.js";
+import { EVENT_LABELS } from "../../football/matches/labels.js";
+import { RatingChip } from "../../football/ratings/RatingChip.js";
+import { spokenRating } from "../../football/ratings/ratingLook.js";
+import { TeamMatchRow } from "../../football/results/TeamMatchRow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { EventIcon } from "../matches/EventIcon.js";
-import { EVENT_LABELS } from "../matches/labels.js";
-import { RatingChip } from "../ratings/RatingChip.js";
-import { spokenRating } from "../ratings/ratingLook.js";
-import { TeamMatchRow } from "../teams/TeamMatchRow.js";
 
 const EVENT_TYPE_BY_COUNT = {
   goals: "goal",

@@ -7,8 +7,8 @@ import { Meter } from "../../components/charts/Meter.js";
 import { NoChart } from "../../components/charts/NoChart.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { formatCount, METRICS } from "../../football/players/metrics.js";
 import { colors, space } from "../../theme/tokens.js";
-import { formatCount, METRICS } from "./metrics.js";
 
 const PEERS = { GK: "portieri", DF: "difensori", MF: "centrocampisti", FW: "attaccanti" };
 

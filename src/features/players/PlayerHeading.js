@@ -4,8 +4,8 @@ import { Avatar } from "../../components/Avatar.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { roleAndYearOf } from "../../football/players/metrics.js";
 import { colors, space } from "../../theme/tokens.js";
-import { roleAndYearOf } from "./metrics.js";
 
 /** `player` is the public document. `biography` is there only for a subscriber. */
 export function PlayerHeading({ player, biography }) {

@@ -2,12 +2,12 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { Row } from "../../components/Layout.js";
 import { QueryPlaceholder, QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
+import { SeasonPicker } from "../../football/players/SeasonPicker.js";
 import { countOf } from "../../utils/numbers.js";
 import { Locked } from "../billing/Locked.js";
 import { CompareButton } from "../compare/CompareButton.js";
 import { CareerTab } from "./CareerTab.js";
 import { MatchLogTab } from "./MatchLogTab.js";
-import { SeasonPicker } from "./SeasonPicker.js";
 import { SeasonTab } from "./SeasonTab.js";
 import { StrengthsCard } from "./StrengthsCard.js";
 

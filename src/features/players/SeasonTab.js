@@ -2,7 +2,7 @@ import { Card } from "../../components/Card.js";
 import { DataTable } from "../../components/DataTable.js";
 import { StatTiles } from "../../components/StatTiles.js";
 import { Text } from "../../components/Text.js";
-import { basisOf, METRICS, readingOf } from "./metrics.js";
+import { basisOf, METRICS, readingOf } from "../../football/players/metrics.js";
 import { PercentilesCard } from "./PercentilesCard.js";
 import { StrengthsCard } from "./StrengthsCard.js";
 

@@ -1,8 +1,8 @@
 import { ticksFor } from "../../components/charts/geometry.js";
+import { formatCount, METRICS } from "../../football/players/metrics.js";
+import { formatRating } from "../../football/ratings/ratingLook.js";
+import { formatDayAndMonth, formatDayAndVenue, formatResult } from "../../football/results/labels.js";
 import { countOf } from "../../utils/numbers.js";
-import { formatRating } from "../ratings/ratingLook.js";
-import { formatDayAndMonth, formatDayAndVenue, formatResult } from "../teams/labels.js";
-import { formatCount, METRICS } from "./metrics.js";
 
 const NO_LINEUPS = "Serve almeno una partita con la formazione.";
 

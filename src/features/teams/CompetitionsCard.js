@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { ListCard } from "../../components/ListCard.js";
+import { teamCompetitionsSource } from "../../football/competitions/queries.js";
+import { CompetitionRow } from "../../football/pickers/EntityRows.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { teamCompetitionsSource } from "../competitions/queries.js";
-import { CompetitionRow } from "../pickers/EntityRows.js";
 
 /** The way to the tables and results of a team's latest season, which need no subscription. */
 export function CompetitionsCard({ teamId }) {

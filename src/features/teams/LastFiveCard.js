@@ -4,11 +4,11 @@ import { Card } from "../../components/Card.js";
 import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { formatDayAndMonth } from "../../football/results/labels.js";
+import { ResultChip } from "../../football/results/ResultChip.js";
+import { spokenResultOf } from "../../football/results/TeamMatchRow.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { space } from "../../theme/tokens.js";
-import { Crest } from "./Crest.js";
-import { formatDayAndMonth } from "./labels.js";
-import { ResultChip } from "./ResultChip.js";
-import { spokenResultOf } from "./TeamMatchRow.js";
 
 /** `matches` are oldest first, as the form is in a table. */
 export function LastFiveCard({ matches }) {

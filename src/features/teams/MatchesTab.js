@@ -1,5 +1,5 @@
 import { ListCard } from "../../components/ListCard.js";
-import { TeamMatchRow } from "./TeamMatchRow.js";
+import { TeamMatchRow } from "../../football/results/TeamMatchRow.js";
 
 const rowOf = (match) => <TeamMatchRow key={match.matchId} match={match} />;
 

@@ -1,9 +1,9 @@
 import { Card } from "../../components/Card.js";
 import { rankTicksFor } from "../../components/charts/geometry.js";
 import { TrendChart } from "../../components/charts/TrendChart.js";
+import { formatMatchday } from "../../football/matches/labels.js";
+import { formatPosition } from "../../football/results/labels.js";
 import { countOf } from "../../utils/numbers.js";
-import { formatMatchday } from "../matches/labels.js";
-import { formatPosition } from "./labels.js";
 
 const TITLE = "Posizione in classifica";
 

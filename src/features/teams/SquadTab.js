@@ -4,10 +4,10 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
+import { roleAndYearOf } from "../../football/players/metrics.js";
+import { rosterSource } from "../../football/players/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { countOf } from "../../utils/numbers.js";
-import { roleAndYearOf } from "../players/metrics.js";
-import { rosterSource } from "../players/queries.js";
 
 const NO_SQUAD = {
   icon: "people-outline",

@@ -1,13 +1,13 @@
 import { ListCard } from "../../components/ListCard.js";
 import { Notice } from "../../components/Notice.js";
 import { StatTiles } from "../../components/StatTiles.js";
+import { AnalysisCard } from "../../football/articles/AnalysisCard.js";
+import { formatPosition } from "../../football/results/labels.js";
+import { TeamMatchRow } from "../../football/results/TeamMatchRow.js";
 import { today } from "../../utils/dates.js";
 import { countOf, UNKNOWN } from "../../utils/numbers.js";
-import { AnalysisCard } from "./AnalysisCard.js";
-import { formatPosition } from "./labels.js";
 import { LastFiveCard } from "./LastFiveCard.js";
 import { PositionCard } from "./PositionCard.js";
-import { TeamMatchRow } from "./TeamMatchRow.js";
 
 function tilesOf({ records, positions }) {
   const { position, points, played, won, drawn, lost } = records.overall;

@@ -1,8 +1,8 @@
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { colors, space } from "../../theme/tokens.js";
-import { Crest } from "./Crest.js";
 
 export function TeamHeading({ team }) {
   return (

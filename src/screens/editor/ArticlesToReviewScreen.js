@@ -1,5 +1,5 @@
 import { Page } from "../../components/Page.js";
-import { ArticlesToReview } from "../../features/desk/player/ArticlesToReview.js";
+import { ArticlesToReview } from "../../newsroom/playerDesk/ArticlesToReview.js";
 
 export default function ArticlesToReviewScreen({ route }) {
   return (

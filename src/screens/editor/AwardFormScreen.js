@@ -1,6 +1,6 @@
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { AwardForm } from "../../features/desk/match/AwardForm.js";
-import { useMatch } from "../../features/matches/useMatch.js";
+import { useMatch } from "../../football/matches/useMatch.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { AwardForm } from "../../newsroom/matchDesk/AwardForm.js";
 
 export default function AwardFormScreen({ route }) {
   return (

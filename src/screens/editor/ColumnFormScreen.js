@@ -1,11 +1,11 @@
 import { COLUMN_LABELS } from "../../../functions/domain/writing/column.js";
 import { ColumnArticle } from "../../features/columns/ColumnArticle.js";
-import { blankColumn, ColumnFields } from "../../features/columns/ColumnFields.js";
-import { HandOverRow } from "../../features/desk/HandOverRow.js";
-import { TaskRow } from "../../features/desk/Menu.js";
-import { DraftPage } from "../../features/drafts/DraftPage.js";
-import { COLUMN_DRAFT } from "../../features/drafts/draftKinds.js";
 import { useServerMutation } from "../../hooks/useServer.js";
+import { HandOverRow } from "../../newsroom/desk/HandOverRow.js";
+import { TaskRow } from "../../newsroom/desk/Menu.js";
+import { COLUMN_DRAFT } from "../../newsroom/drafts/draftKinds.js";
+import { DraftPage } from "../../newsroom/drafts/DraftPage.js";
+import { blankColumn, ColumnFields } from "../../newsroom/writing/ColumnFields.js";
 import { colors } from "../../theme/tokens.js";
 
 const DELETE_QUESTION = {

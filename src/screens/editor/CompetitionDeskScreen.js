@@ -3,14 +3,14 @@ import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Page, ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Segments } from "../../components/Segments.js";
-import { competitionSource } from "../../features/competitions/queries.js";
-import { CompetitionMatches } from "../../features/desk/competition/CompetitionMatches.js";
-import { CompetitionSettings } from "../../features/desk/competition/CompetitionSettings.js";
-import { CompetitionTeams } from "../../features/desk/competition/CompetitionTeams.js";
-import { DELETED, subtitleOf } from "../../features/desk/labels.js";
-import { OwnerNotice } from "../../features/desk/OwnerNotice.js";
+import { competitionSource } from "../../football/competitions/queries.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
+import { CompetitionMatches } from "../../newsroom/competitionDesk/CompetitionMatches.js";
+import { CompetitionSettings } from "../../newsroom/competitionDesk/CompetitionSettings.js";
+import { CompetitionTeams } from "../../newsroom/competitionDesk/CompetitionTeams.js";
+import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
+import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
 
 const SECTIONS = [
   { value: "matches", label: "Partite", Content: CompetitionMatches },

@@ -1,7 +1,7 @@
-import { competitionSource } from "../../features/competitions/queries.js";
-import { CompetitionForm } from "../../features/desk/competition/CompetitionForm.js";
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
+import { competitionSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { CompetitionForm } from "../../newsroom/competitionDesk/CompetitionForm.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
 
 export default function CompetitionFormScreen({ route, navigation }) {
   const { competitionId } = route.params;

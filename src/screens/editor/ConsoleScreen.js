@@ -1,13 +1,13 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { timelineOf } from "../../../functions/domain/match/events.js";
 import { ScrollPage } from "../../components/Page.js";
-import { ConsoleControls } from "../../features/console/ConsoleControls.js";
-import { ConsoleMenu } from "../../features/console/ConsoleMenu.js";
-import { CoveredMatch } from "../../features/console/CoveredMatch.js";
-import { EventList } from "../../features/console/EventList.js";
-import { MatchHeading } from "../../features/console/MatchHeading.js";
-import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
-import { LineupsCard } from "../../features/lineups/LineupsCard.js";
+import { ConsoleControls } from "../../newsroom/console/ConsoleControls.js";
+import { ConsoleMenu } from "../../newsroom/console/ConsoleMenu.js";
+import { EventList } from "../../newsroom/console/EventList.js";
+import { MatchHeading } from "../../newsroom/console/MatchHeading.js";
+import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
+import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
+import { LineupsCard } from "../../newsroom/lineups/LineupsCard.js";
 
 const TITLE = "Console diretta";
 

@@ -3,10 +3,10 @@ import { IconButton } from "../../components/Button.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { Page } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
-import { EditorMatches } from "../../features/desk/home/EditorMatches.js";
-import { OWNED_KINDS } from "../../features/desk/home/ownedKinds.js";
-import { OwnedList } from "../../features/desk/home/OwnedList.js";
-import { OutboxNotice } from "../../features/outbox/OutboxNotice.js";
+import { EditorMatches } from "../../newsroom/home/EditorMatches.js";
+import { OWNED_KINDS } from "../../newsroom/home/ownedKinds.js";
+import { OwnedList } from "../../newsroom/home/OwnedList.js";
+import { OutboxNotice } from "../../newsroom/outbox/OutboxNotice.js";
 
 const SECTIONS = optionsOf({
   matches: "Partite",

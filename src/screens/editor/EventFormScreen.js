@@ -3,13 +3,13 @@ import { useEffect, useState } from "react";
 import { Button } from "../../components/Button.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
-import { CoveredMatch } from "../../features/console/CoveredMatch.js";
-import { EventFields } from "../../features/console/EventFields.js";
-import { REMOVE_EVENT_QUESTION } from "../../features/console/questions.js";
-import { useModalSave } from "../../features/console/useAttempt.js";
-import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
-import { useEventForm } from "../../features/console/useEventForm.js";
 import { useServices } from "../../hooks/useServices.js";
+import { EventFields } from "../../newsroom/console/EventFields.js";
+import { useEventForm } from "../../newsroom/console/useEventForm.js";
+import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
+import { REMOVE_EVENT_QUESTION } from "../../newsroom/coveredMatch/questions.js";
+import { useModalSave } from "../../newsroom/coveredMatch/useAttempt.js";
+import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
 
 function RemoveButton({ eventId, onRemoved }) {
   const { dialogs } = useServices();

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
-import { competitionSource } from "../../features/competitions/queries.js";
-import { DoneStep } from "../../features/imports/DoneStep.js";
-import { KIND_TEXTS } from "../../features/imports/importTexts.js";
-import { PreviewStep } from "../../features/imports/PreviewStep.js";
-import { SourceStep } from "../../features/imports/SourceStep.js";
-import { useSpreadsheetImport } from "../../features/imports/useSpreadsheetImport.js";
+import { competitionSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { DoneStep } from "../../newsroom/imports/DoneStep.js";
+import { KIND_TEXTS } from "../../newsroom/imports/importTexts.js";
+import { PreviewStep } from "../../newsroom/imports/PreviewStep.js";
+import { SourceStep } from "../../newsroom/imports/SourceStep.js";
+import { useSpreadsheetImport } from "../../newsroom/imports/useSpreadsheetImport.js";
 
 export default function ImportScreen({ route }) {
   const { data: competition } = useFirestoreQuery(competitionSource(route.params.competitionId));

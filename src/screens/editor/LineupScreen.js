@@ -2,11 +2,11 @@ import { useState } from "react";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { TextField } from "../../components/forms/TextField.js";
 import { Notice } from "../../components/Notice.js";
-import { CoveredMatch } from "../../features/console/CoveredMatch.js";
-import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
-import { LineupFields } from "../../features/lineups/LineupFields.js";
-import { LineupToolbar } from "../../features/lineups/LineupToolbar.js";
-import { useLineupsForm } from "../../features/lineups/useLineupsForm.js";
+import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
+import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
+import { LineupFields } from "../../newsroom/lineups/LineupFields.js";
+import { LineupToolbar } from "../../newsroom/lineups/LineupToolbar.js";
+import { useLineupsForm } from "../../newsroom/lineups/useLineupsForm.js";
 
 const TITLE = "Distinte";
 

@@ -1,8 +1,8 @@
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { CoverageForm } from "../../features/desk/match/CoverageForm.js";
-import { useDeskMutation } from "../../features/desk/useDeskMutation.js";
-import { matchTitleOf } from "../../features/matches/labels.js";
-import { useMatch } from "../../features/matches/useMatch.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
+import { useMatch } from "../../football/matches/useMatch.js";
+import { useDeskMutation } from "../../newsroom/desk/useDeskMutation.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { CoverageForm } from "../../newsroom/matchDesk/CoverageForm.js";
 
 export default function MatchCoverageScreen({ route }) {
   const { matchId } = route.params;

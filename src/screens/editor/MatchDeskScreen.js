@@ -1,9 +1,9 @@
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
-import { DELETED } from "../../features/desk/labels.js";
-import { MatchDesk } from "../../features/desk/match/MatchDesk.js";
-import { formatMatchday } from "../../features/matches/labels.js";
-import { useMatch } from "../../features/matches/useMatch.js";
+import { formatMatchday } from "../../football/matches/labels.js";
+import { useMatch } from "../../football/matches/useMatch.js";
+import { DELETED } from "../../newsroom/desk/labels.js";
+import { MatchDesk } from "../../newsroom/matchDesk/MatchDesk.js";
 
 export default function MatchDeskScreen({ route }) {
   const query = useMatch(route.params.matchId);

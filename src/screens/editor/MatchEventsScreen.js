@@ -1,13 +1,13 @@
 import { isGoal, timelineOf } from "../../../functions/domain/match/events.js";
 import { Notice } from "../../components/Notice.js";
 import { ScrollPage } from "../../components/Page.js";
-import { CorrectionControls } from "../../features/console/CorrectionControls.js";
-import { CoveredMatch } from "../../features/console/CoveredMatch.js";
-import { EventList } from "../../features/console/EventList.js";
-import { MatchHeading } from "../../features/console/MatchHeading.js";
-import { ResultCard } from "../../features/console/ResultCard.js";
-import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
-import { LineupsCard } from "../../features/lineups/LineupsCard.js";
+import { CorrectionControls } from "../../newsroom/console/CorrectionControls.js";
+import { EventList } from "../../newsroom/console/EventList.js";
+import { MatchHeading } from "../../newsroom/console/MatchHeading.js";
+import { ResultCard } from "../../newsroom/console/ResultCard.js";
+import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
+import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
+import { LineupsCard } from "../../newsroom/lineups/LineupsCard.js";
 
 const TITLE = "Eventi e correzioni";
 

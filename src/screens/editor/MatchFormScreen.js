@@ -1,7 +1,7 @@
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { MatchForm } from "../../features/desk/match/MatchForm.js";
-import { matchSource } from "../../features/matches/queries.js";
+import { matchSource } from "../../football/matches/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { MatchForm } from "../../newsroom/matchDesk/MatchForm.js";
 
 export default function MatchFormScreen({ route }) {
   const { matchId, preset } = route.params;

@@ -1,8 +1,8 @@
-import { useMatchday } from "../../features/desk/competition/useMatchday.js";
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { CoverageForm } from "../../features/desk/match/CoverageForm.js";
-import { useDeskMutation } from "../../features/desk/useDeskMutation.js";
-import { formatMatchday } from "../../features/matches/labels.js";
+import { formatMatchday } from "../../football/matches/labels.js";
+import { useMatchday } from "../../newsroom/competitionDesk/useMatchday.js";
+import { useDeskMutation } from "../../newsroom/desk/useDeskMutation.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { CoverageForm } from "../../newsroom/matchDesk/CoverageForm.js";
 
 export default function MatchdayCoverageScreen({ route }) {
   const { competitionId, matchday } = route.params;

@@ -2,17 +2,17 @@ import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Page } from "../../components/Page.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
-import { matchTitleOf } from "../../features/matches/labels.js";
-import { matchSource } from "../../features/matches/queries.js";
-import { AddMediaCard } from "../../features/media/AddMediaCard.js";
 import { PhotoGrid } from "../../features/media/PhotoGrid.js";
-import { isUnderWay } from "../../features/media/uploadQueue.js";
-import { UploadsCard } from "../../features/media/UploadsCard.js";
 import { useMatchPhotos, useMatchVideo } from "../../features/media/useMatchMedia.js";
-import { useMatchUploads } from "../../features/media/useMatchUploads.js";
-import { useWithdrawal } from "../../features/media/useWithdrawal.js";
 import { VideoRow } from "../../features/media/VideoRow.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
+import { matchSource } from "../../football/matches/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { AddMediaCard } from "../../newsroom/uploads/AddMediaCard.js";
+import { isUnderWay } from "../../newsroom/uploads/uploadQueue.js";
+import { UploadsCard } from "../../newsroom/uploads/UploadsCard.js";
+import { useMatchUploads } from "../../newsroom/uploads/useMatchUploads.js";
+import { useWithdrawal } from "../../newsroom/uploads/useWithdrawal.js";
 import { colors } from "../../theme/tokens.js";
 
 const NO_PHOTOS = {

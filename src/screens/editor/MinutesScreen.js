@@ -5,10 +5,10 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { ScrollPage } from "../../components/Page.js";
 import { Text } from "../../components/Text.js";
-import { CoveredMatch } from "../../features/console/CoveredMatch.js";
-import { useCoveredMatch } from "../../features/console/useCoveredMatch.js";
-import { MinutesRow } from "../../features/lineups/MinutesRow.js";
-import { useMinutesForm } from "../../features/lineups/useMinutesForm.js";
+import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
+import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
+import { MinutesRow } from "../../newsroom/lineups/MinutesRow.js";
+import { useMinutesForm } from "../../newsroom/lineups/useMinutesForm.js";
 import { colors } from "../../theme/tokens.js";
 
 const PAGE = { title: "Minuti giocati", closeLabel: "Annulla" };

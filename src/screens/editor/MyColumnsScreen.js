@@ -5,9 +5,9 @@ import { Row } from "../../components/Layout.js";
 import { Page } from "../../components/Page.js";
 import { QueryList } from "../../components/QueryList.js";
 import { ColumnTitle } from "../../features/columns/ColumnTitle.js";
-import { useMyColumns } from "../../features/columns/useMyColumns.js";
-import { DraftStatus } from "../../features/drafts/DraftStatus.js";
 import { newId } from "../../lib/newId.js";
+import { DraftStatus } from "../../newsroom/drafts/DraftStatus.js";
+import { useMyColumns } from "../../newsroom/writing/useMyColumns.js";
 
 const NO_COLUMNS = {
   icon: "create-outline",

@@ -1,7 +1,7 @@
-import { competitionSource } from "../../features/competitions/queries.js";
-import { NewSeasonForm } from "../../features/desk/competition/NewSeasonForm.js";
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
+import { competitionSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { NewSeasonForm } from "../../newsroom/competitionDesk/NewSeasonForm.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
 
 export default function NewSeasonFormScreen({ route, navigation }) {
   const query = useFirestoreQuery(competitionSource(route.params.competitionId));

@@ -1,14 +1,14 @@
-import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { fullNameOf } from "../../../functions/domain/players/player.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
-import { DELETED, subtitleOf } from "../../features/desk/labels.js";
-import { OwnerNotice } from "../../features/desk/OwnerNotice.js";
-import { PlayerDesk } from "../../features/desk/player/PlayerDesk.js";
-import { usePlayerDetails } from "../../features/desk/player/usePlayerDetails.js";
-import { playerSource } from "../../features/players/queries.js";
+import { playerSource } from "../../football/players/queries.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
+import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
+import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
+import { PlayerDesk } from "../../newsroom/playerDesk/PlayerDesk.js";
+import { usePlayerDetails } from "../../newsroom/playerDesk/usePlayerDetails.js";
 
 export default function PlayerDeskScreen({ route }) {
   const { playerId } = route.params;

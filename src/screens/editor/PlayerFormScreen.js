@@ -1,6 +1,6 @@
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { PlayerForm } from "../../features/desk/player/PlayerForm.js";
-import { usePlayerDetails } from "../../features/desk/player/usePlayerDetails.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { PlayerForm } from "../../newsroom/playerDesk/PlayerForm.js";
+import { usePlayerDetails } from "../../newsroom/playerDesk/usePlayerDetails.js";
 
 export default function PlayerFormScreen({ route }) {
   const { playerId, preset } = route.params;

@@ -2,11 +2,11 @@ import { performancesOf, ratingsSchema } from "../../../functions/domain/match/r
 import { EmptyState } from "../../components/EmptyState.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
-import { useKeptMatch } from "../../features/console/useKeptMatch.js";
-import { scorelineOf } from "../../features/matches/labels.js";
-import { RatingsForm } from "../../features/ratings/RatingsForm.js";
+import { scorelineOf } from "../../football/matches/labels.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useKeptOnPhone } from "../../hooks/useKeptOnPhone.js";
+import { useKeptMatch } from "../../newsroom/coveredMatch/useKeptMatch.js";
+import { RatingsForm } from "../../newsroom/ratings/RatingsForm.js";
 
 const KEPT_RATINGS = { name: "ratings", schema: ratingsSchema };
 

@@ -1,9 +1,9 @@
-import { DraftPage } from "../../features/drafts/DraftPage.js";
-import { REPORT_DRAFT } from "../../features/drafts/draftKinds.js";
-import { scorelineOf } from "../../features/matches/labels.js";
-import { matchSource } from "../../features/matches/queries.js";
-import { ReportFields, ReportPreview } from "../../features/reports/ReportFields.js";
+import { scorelineOf } from "../../football/matches/labels.js";
+import { matchSource } from "../../football/matches/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { REPORT_DRAFT } from "../../newsroom/drafts/draftKinds.js";
+import { DraftPage } from "../../newsroom/drafts/DraftPage.js";
+import { ReportFields, ReportPreview } from "../../newsroom/writing/ReportFields.js";
 
 const BLANK_REPORT = { title: "", body: "", analysis: null };
 

@@ -1,6 +1,6 @@
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { RescheduleForm } from "../../features/desk/match/RescheduleForm.js";
-import { useMatch } from "../../features/matches/useMatch.js";
+import { useMatch } from "../../football/matches/useMatch.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { RescheduleForm } from "../../newsroom/matchDesk/RescheduleForm.js";
 
 export default function RescheduleFormScreen({ route }) {
   return (

@@ -1,7 +1,7 @@
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { ResultsForm } from "../../features/desk/results/ResultsForm.js";
-import { matchTitleOf } from "../../features/matches/labels.js";
-import { useMatch } from "../../features/matches/useMatch.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
+import { useMatch } from "../../football/matches/useMatch.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { ResultsForm } from "../../newsroom/results/ResultsForm.js";
 
 export default function ResultFormScreen({ route }) {
   return (

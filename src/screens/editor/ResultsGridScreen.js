@@ -1,7 +1,7 @@
-import { useMatchday } from "../../features/desk/competition/useMatchday.js";
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { ResultsForm } from "../../features/desk/results/ResultsForm.js";
-import { formatMatchday } from "../../features/matches/labels.js";
+import { formatMatchday } from "../../football/matches/labels.js";
+import { useMatchday } from "../../newsroom/competitionDesk/useMatchday.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { ResultsForm } from "../../newsroom/results/ResultsForm.js";
 
 export default function ResultsGridScreen({ route }) {
   const { competitionId, matchday } = route.params;

@@ -1,7 +1,7 @@
-import { competitionSource } from "../../features/competitions/queries.js";
-import { TableRulesForm } from "../../features/desk/competition/TableRulesForm.js";
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
+import { competitionSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { TableRulesForm } from "../../newsroom/competitionDesk/TableRulesForm.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
 
 export default function TableRulesFormScreen({ route }) {
   const query = useFirestoreQuery(competitionSource(route.params.competitionId));

@@ -1,9 +1,9 @@
-import { DraftPage } from "../../features/drafts/DraftPage.js";
-import { ANALYSIS_DRAFT } from "../../features/drafts/draftKinds.js";
-import { teamTitleOf } from "../../features/pickers/labels.js";
-import { TeamAnalysisFields, TeamAnalysisPreview } from "../../features/reports/TeamAnalysis.js";
-import { teamSource } from "../../features/teams/queries.js";
+import { teamTitleOf } from "../../football/pickers/labels.js";
+import { teamSource } from "../../football/teams/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { ANALYSIS_DRAFT } from "../../newsroom/drafts/draftKinds.js";
+import { DraftPage } from "../../newsroom/drafts/DraftPage.js";
+import { TeamAnalysisFields, TeamAnalysisPreview } from "../../newsroom/writing/TeamAnalysis.js";
 
 const BLANK_ANALYSIS = { body: "" };
 

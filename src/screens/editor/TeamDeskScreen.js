@@ -1,11 +1,11 @@
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
-import { DELETED, subtitleOf } from "../../features/desk/labels.js";
-import { TeamDesk } from "../../features/desk/team/TeamDesk.js";
-import { teamSource } from "../../features/teams/queries.js";
+import { teamSource } from "../../football/teams/queries.js";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
+import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
+import { TeamDesk } from "../../newsroom/teamDesk/TeamDesk.js";
 
 export default function TeamDeskScreen({ route }) {
   const query = useLiveQuery(teamSource(route.params.teamId));

@@ -1,7 +1,7 @@
-import { FormLoader } from "../../features/desk/forms/FormLoader.js";
-import { TeamForm } from "../../features/desk/team/TeamForm.js";
-import { teamSource } from "../../features/teams/queries.js";
+import { teamSource } from "../../football/teams/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { FormLoader } from "../../newsroom/forms/FormLoader.js";
+import { TeamForm } from "../../newsroom/teamDesk/TeamForm.js";
 
 export default function TeamFormScreen({ route, navigation }) {
   const { teamId } = route.params;

@@ -1,0 +1,18 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useServices } from "../../hooks/useServices.js";
+import { newsKey } from "./queries.js";
+
+export function useRefreshNewsOnAlert() {
+  const { userId } = useAccount();
+  const { push } = useServices();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    return push.onMessage(({ kind }) => {
+      const isInFeed = kind === "final" || kind === "report";
+      if (isInFeed) queryClient.invalidateQueries({ queryKey: newsKey(userId) });
+    });
+  }, [push, queryClient, userId]);
+}

@@ -1,0 +1,42 @@
+import {
+  competitionSchema,
+  withoutRulesOfLeavers,
+} from "../../../functions/domain/competitions/competition.js";
+import { z } from "../../../functions/domain/schema.js";
+import { SwitchField } from "../../components/forms/ChoiceField.js";
+import { FormPage } from "../../components/forms/FormPage.js";
+import { TextField } from "../../components/forms/TextField.js";
+import { CategoryField } from "../forms/CategoryField.js";
+import { EntrantsField } from "./EntrantsField.js";
+import { useCompetitionForm } from "./useCompetitionForm.js";
+
+// This form does not show penalties, so those of a team that it takes out go with the team.
+const schema = z.preprocess(withoutRulesOfLeavers, competitionSchema);
+
+export function CompetitionForm({ competition, ...page }) {
+  const { form, save } = useCompetitionForm(schema, competition);
+
+  return (
+    <FormPage form={form} onSave={save} {...page}>
+      <TextField
+        name="name"
+        label="Nome"
+        placeholder="Eccellenza Girone A"
+        autoCapitalize="words"
+      />
+      <CategoryField />
+      <TextField
+        name="season"
+        label="Stagione"
+        keyboardType="numbers-and-punctuation"
+        maxLength={7}
+      />
+      <SwitchField
+        name="liveCovered"
+        label="Partite in diretta"
+        hint="Senza diretta si inserisce solo il risultato finale."
+      />
+      <EntrantsField storedTeams={competition?.teams ?? {}} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from "react";
+import { Button } from "../../components/Button.js";
+import { Icon } from "../../components/Icon.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { TeamRow } from "../../football/pickers/EntityRows.js";
+import { teamTitleOf } from "../../football/pickers/labels.js";
+import { PickerSheet } from "../../football/pickers/PickerSheet.js";
+import { usePickerSearch } from "../../football/pickers/usePickerSearch.js";
+import { newId } from "../../lib/newId.js";
+import { colors } from "../../theme/tokens.js";
+import { countOf } from "../../utils/numbers.js";
+import { useDeskMutation } from "../desk/useDeskMutation.js";
+
+function NewTeamButton({ fields, onCreated }) {
+  const saveTeam = useDeskMutation("saveTeam");
+  const [id] = useState(newId);
+
+  function create() {
+    const onSuccess = () => onCreated({ ...fields, id });
+    saveTeam.mutate({ id, version: 0, formId: id, fields }, { onSuccess });
+  }
+
+  return (
+    <>
+      <ErrorNotice error={saveTeam.error} />
+      <Button
+        variant="secondary"
+        label={`Crea «${teamTitleOf(fields)}»`}
+        busy={saveTeam.isPending}
+        onPress={create}
+      />
+    </>
+  );
+}
+
+/** Ticks many teams in a row, and makes one of the competition's `category` that does not exist. */
+export function EntrantsSheet({ category, teamIds, onAdd, onRemove, onClose }) {
+  const search = usePickerSearch("teams");
+  const name = search.typed.trim();
+  const found = search.query.data;
+  const ofCategory = found?.filter((team) => team.category === category);
+  const categoryFirst = found && [...new Set([...ofCategory, ...found])];
+  const isUnknown = name !== "" && search.isSettled && ofCategory?.length === 0;
+
+  function rowPropsOf(team) {
+    const isListed = teamIds.includes(team.id);
+    return {
+      role: "checkbox",
+      trailing: null,
+      "aria-checked": isListed,
+      leading: (
+        <Icon
+          name={isListed ? "checkbox" : "square-outline"}
+          color={isListed ? colors.cyan : colors.secondary}
+          size={24}
+        />
+      ),
+    };
+  }
+
+  function addNew(team) {
+    onAdd(team);
+    search.type("");
+  }
+
+  return (
+    <PickerSheet
+      title="Squadre"
+      subtitle={countOf(teamIds.length, "iscritta", "iscritte")}
+      search={search}
+      items={categoryFirst}
+      searchLabel={category ? "Cerca o crea squadre" : "Cerca una squadra"}
+      EntityRow={TeamRow}
+      rowPropsOf={rowPropsOf}
+      onPick={(team) => (teamIds.includes(team.id) ? onRemove(team) : onAdd(team))}
+      onClose={onClose}
+    >
+      {category && isUnknown ? (
+        <NewTeamButton key={name} fields={{ name, category }} onCreated={addNew} />
+      ) : (
+        <Button label="Fatto" onPress={onClose} />
+      )}
+    </PickerSheet>
+  );
+}

@@ -1,0 +1,126 @@
+import { StyleSheet } from "react-native";
+import {
+  competitionSchema,
+  MAX_PENALTIES,
+  MAX_ZONES,
+} from "../../../functions/domain/competitions/competition.js";
+import { defaultMatchLength } from "../../../functions/domain/teams/categories.js";
+import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
+import { FormPage } from "../../components/forms/FormPage.js";
+import { NumberField, TextField } from "../../components/forms/TextField.js";
+import { Row } from "../../components/Layout.js";
+import { space } from "../../theme/tokens.js";
+import { EntrantField } from "../forms/EntrantField.js";
+import { RuleList } from "./RuleList.js";
+import { useCompetitionForm } from "./useCompetitionForm.js";
+
+const TIE_BREAKS = optionsOf({
+  goalDifference: "Differenza reti",
+  headToHead: "Classifica avulsa",
+});
+const EXCLUSION_REASONS = optionsOf({ withdrawn: "Ritirata", outOfRanking: "Fuori classifica" });
+const ZONE_KINDS = optionsOf({
+  promotion: "Promozione",
+  playoff: "Play-off",
+  playout: "Play-out",
+  relegation: "Retrocessione",
+});
+
+function Penalties({ competition }) {
+  return (
+    <RuleList
+      name="penalties"
+      label="Penalizzazioni"
+      hint="Il motivo compare sotto la classifica."
+      noun="Penalizzazione"
+      blank={{ teamId: null, points: null, reason: "" }}
+      most={MAX_PENALTIES}
+    >
+      {(path) => (
+        <>
+          <EntrantField
+            name={`${path}.teamId`}
+            label="Squadra penalizzata"
+            competition={competition}
+          />
+          <NumberField name={`${path}.points`} label="Punti tolti" maxLength={2} />
+          <TextField name={`${path}.reason`} label="Motivo" />
+        </>
+      )}
+    </RuleList>
+  );
+}
+
+function Exclusions({ competition }) {
+  return (
+    <RuleList
+      name="exclusions"
+      label="Ritirate e fuori classifica"
+      hint="Le partite contro queste squadre non contano per nessuno."
+      noun="Esclusione"
+      blank={{ teamId: null, reason: "withdrawn" }}
+      most={competition.teamIds.length}
+    >
+      {(path) => (
+        <>
+          <EntrantField name={`${path}.teamId`} label="Squadra esclusa" competition={competition} />
+          <ChoiceField name={`${path}.reason`} label="Perché" options={EXCLUSION_REASONS} />
+        </>
+      )}
+    </RuleList>
+  );
+}
+
+function Zones() {
+  return (
+    <RuleList
+      name="zones"
+      label="Zone"
+      hint="Colorano le posizioni della classifica."
+      noun="Zona"
+      blank={{ kind: null, from: null, to: null }}
+      most={MAX_ZONES}
+    >
+      {(path) => (
+        <>
+          <ChoiceField name={`${path}.kind`} label="Tipo" options={ZONE_KINDS} />
+          <Row gap={space.medium} style={styles.range}>
+            <NumberField name={`${path}.from`} label="Dal posto" maxLength={2} style={styles.end} />
+            <NumberField name={`${path}.to`} label="Al posto" maxLength={2} style={styles.end} />
+          </Row>
+        </>
+      )}
+    </RuleList>
+  );
+}
+
+export function TableRulesForm({ title, competition }) {
+  const { form, save } = useCompetitionForm(competitionSchema, competition);
+  const usualLength = defaultMatchLength(competition.category);
+
+  return (
+    <FormPage title={title} subtitle={competition.name} form={form} onSave={save}>
+      <ChoiceField
+        name="tieBreak"
+        label="A pari punti"
+        hint="La classifica avulsa guarda prima gli scontri diretti."
+        options={TIE_BREAKS}
+      />
+      <NumberField
+        name="matchLength"
+        label="Durata in minuti"
+        placeholder={`${usualLength}, come da categoria`}
+        hint="La somma dei due tempi: per 2×35 scrivi 70."
+        maxLength={3}
+      />
+      <Penalties competition={competition} />
+      <Exclusions competition={competition} />
+      <Zones />
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: { alignItems: "flex-start" },
+  end: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import { seasonOf } from "../../../functions/domain/time.js";
+import { useEntityForm } from "../forms/useEntityForm.js";
+
+function blankCompetition() {
+  return {
+    name: "",
+    category: null,
+    season: seasonOf(Date.now()),
+    liveCovered: false,
+    teamIds: [],
+    matchLength: null,
+    tieBreak: "goalDifference",
+    penalties: [],
+    exclusions: [],
+    zones: [],
+  };
+}
+
+/** Two forms each show a part of a competition, and either saves the whole. */
+export function useCompetitionForm(schema, competition) {
+  return useEntityForm("saveCompetition", schema, blankCompetition(), competition);
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { isLive } from "../../../functions/domain/match/status.js";
+import { Button } from "../../components/Button.js";
+import { Notice } from "../../components/Notice.js";
+import { sizes } from "../../theme/tokens.js";
+import { UNDO_FINAL_QUESTION } from "../coveredMatch/questions.js";
+import { useAttempt } from "../coveredMatch/useAttempt.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { KeepOpenNotice } from "../outbox/KeepOpenNotice.js";
+import { EventPad } from "./EventPad.js";
+
+function PlayButton({ type, ...button }) {
+  const attempt = useAttempt();
+  return <Button icon="play" onPress={() => attempt({ type })} style={styles.play} {...button} />;
+}
+
+function ScheduledControls() {
+  const { match } = useCoveredMatch();
+  const navigation = useNavigation();
+  if (match.competition.liveCovered) return <PlayButton type="start" label="Calcio d'inizio" />;
+
+  return (
+    <>
+      <Button
+        label="Inserisci risultato ed eventi"
+        onPress={() => navigation.navigate("MatchEvents", { matchId: match.id })}
+      />
+      <PlayButton type="start" label="Calcio d'inizio" variant="secondary" style={null} />
+    </>
+  );
+}
+
+function FinishedControls() {
+  const { match, record, entries } = useCoveredMatch();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const finalWhistle = record.events.find(({ type }) => type === "final");
+
+  async function correct() {
+    const isOpen = match.reopened || (await attempt({ type: "reopen" }));
+    if (isOpen) navigation.navigate("MatchEvents", { matchId: match.id });
+  }
+
+  return (
+    <>
+      <KeepOpenNotice entries={entries} />
+      {finalWhistle && (
+        <Button
+          compact
+          variant="plain"
+          icon="arrow-undo-outline"
+          label="Annulla il fischio finale"
+          onPress={() =>
+            attempt({ type: "removeEvent", eventId: finalWhistle.id }, UNDO_FINAL_QUESTION)
+          }
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label={match.reopened ? "Continua le correzioni" : "Riapri per correggere"}
+        onPress={correct}
+      />
+    </>
+  );
+}
+
+/** The foot of the Console: what can be done to the match as it stands. */
+export function ConsoleControls() {
+  const { match } = useCoveredMatch();
+  if (isLive(match)) return <EventPad />;
+  if (match.status === "scheduled") return <ScheduledControls />;
+  if (match.status === "suspended") return <PlayButton type="resume" label="Riprendi la partita" />;
+  if (match.status === "finished") return <FinishedControls />;
+  return (
+    <Notice tone="warning">
+      La partita è rinviata: potrà iniziare quando avrà una nuova data.
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  play: { minHeight: 1.5 * sizes.button },
+});

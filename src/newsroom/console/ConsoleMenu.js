@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { ScrollView } from "react-native";
+import { isLive } from "../../../functions/domain/match/status.js";
+import { IconButton } from "../../components/Button.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Sheet } from "../../components/Sheet.js";
+import { colors } from "../../theme/tokens.js";
+import { finishQuestionOf, SUSPEND_QUESTION, TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
+import { useAttempt } from "../coveredMatch/useAttempt.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+
+function MenuSheet({ onClose }) {
+  const { match } = useCoveredMatch();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+
+  function open(route) {
+    onClose();
+    navigation.navigate(route, { matchId: match.id });
+  }
+
+  // The sheet stays under the question: on iOS a closing modal takes its dialog with it.
+  async function act(type, question) {
+    await attempt({ type }, question);
+    onClose();
+  }
+
+  return (
+    <Sheet title="Altre azioni" onClose={onClose}>
+      <ScrollView>
+        <ListRow icon="people-outline" title="Distinte" onPress={() => open("Lineup")} />
+        <ListRow
+          icon="list-outline"
+          title="Eventi e correzioni"
+          onPress={() => open("MatchEvents")}
+        />
+        {match.status === "finished" && (
+          <ListRow icon="time-outline" title="Minuti giocati" onPress={() => open("Minutes")} />
+        )}
+        {isLive(match) && (
+          <ListRow
+            icon="pause-outline"
+            title="Sospendi la partita"
+            onPress={() => act("suspend", SUSPEND_QUESTION)}
+          />
+        )}
+        {match.status === "live" && match.clock.period === 1 && (
+          <ListRow
+            icon="flag-outline"
+            title="Fischio finale anticipato"
+            onPress={() => act("finish", finishQuestionOf(match))}
+          />
+        )}
+        {match.homeScore !== null && (
+          <ListRow
+            icon="trash-outline"
+            color={colors.red}
+            title="Azzera la partita"
+            subtitle="Se è iniziata per errore, o non era questa."
+            onPress={() => act("takeBack", TAKE_BACK_QUESTION)}
+          />
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+/** The rare acts, kept away from the thumb. */
+export function ConsoleMenu() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label="Altre azioni" onPress={() => setIsOpen(true)} />
+      {isOpen && <MenuSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+import { Fragment } from "react";
+import { StyleSheet } from "react-native";
+import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { isWhistle } from "../../../functions/domain/match/events.js";
+import { areEventsOpen } from "../../../functions/domain/match/status.js";
+import { Card } from "../../components/Card.js";
+import { Icon } from "../../components/Icon.js";
+import { Divider, Row, Stack } from "../../components/Layout.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { EventIcon } from "../../football/matches/EventIcon.js";
+import { eventLabelOf } from "../../football/matches/labels.js";
+import { colors, sizes, space } from "../../theme/tokens.js";
+import { UNKNOWN } from "../../utils/numbers.js";
+import { describeEvent, shortNameOf } from "../coveredMatch/describe.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+
+function playersOf({ type, playerName, playerOutName }) {
+  if (type === "substitution") return `${playerName} per ${playerOutName}`;
+  return playerName ?? "Giocatore da indicare";
+}
+
+function EventRow({ event }) {
+  const { match, entries } = useCoveredMatch();
+  const navigation = useNavigation();
+  const isOpen = areEventsOpen(match);
+  const isWaiting = entries.some(
+    ({ id, command }) => id === event.id || command?.eventId === event.id,
+  );
+  const teamName = shortNameOf(match, event.teamId);
+
+  const row = (
+    <Row style={styles.row}>
+      <Text variant="smallFigure" color={colors.cyan} style={styles.minute}>
+        {formatMinute(event) || UNKNOWN}
+      </Text>
+      <EventIcon event={event} />
+      <Stack grow gap={0}>
+        <Text variant="strong" color={event.playerName ? colors.text : colors.amber}>
+          {playersOf(event)}
+        </Text>
+        <Text variant="meta">
+          {eventLabelOf(event)} · {teamName}
+        </Text>
+      </Stack>
+      {isWaiting && <Icon name="cloud-upload-outline" color={colors.amber} size={18} />}
+      {isOpen && <Icon name="chevron-forward" color={colors.secondary} size={16} />}
+    </Row>
+  );
+  if (!isOpen) return row;
+
+  return (
+    <Touchable
+      label={[describeEvent(event), teamName, playersOf(event), isWaiting && "da inviare"]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={() => navigation.navigate("EventForm", { matchId: match.id, eventId: event.id })}
+    >
+      {row}
+    </Touchable>
+  );
+}
+
+/** Events of the covered match's timeline. While they are open, a tap corrects one. */
+export function EventList({ events }) {
+  if (events.length === 0) return null;
+  return (
+    <Card list>
+      {events.map((event, index) => (
+        <Fragment key={event.id}>
+          {index > 0 && <Divider />}
+          {isWhistle(event) ? (
+            <Text variant="label" align="center" style={styles.whistle}>
+              {eventLabelOf(event)}
+            </Text>
+          ) : (
+            <EventRow event={event} />
+          )}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.small },
+  minute: { minWidth: sizes.target },
+  whistle: { paddingVertical: space.small },
+});

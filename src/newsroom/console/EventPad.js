@@ -1,0 +1,110 @@
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { minuteAt } from "../../../functions/domain/match/clock.js";
+import { SIDES, teamIdOn, teamOn } from "../../../functions/domain/match/sides.js";
+import { Button } from "../../components/Button.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { Text } from "../../components/Text.js";
+import { EVENT_LABELS } from "../../football/matches/labels.js";
+import { newId } from "../../lib/newId.js";
+import { sizes, space } from "../../theme/tokens.js";
+import { useAttempt } from "../coveredMatch/useAttempt.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { NamingSheet } from "./NamingSheet.js";
+import { TeamKey, TypeKey } from "./PadKeys.js";
+import { SubstitutionSheet } from "./SubstitutionSheet.js";
+import { useDoubleTap } from "./useDoubleTap.js";
+import { UndoKey, WhistleKey } from "./WhistleKeys.js";
+
+const TYPE_ROWS = [
+  ["penaltyGoal", "penaltyMiss", "ownGoal"],
+  ["yellow", "red", "substitution"],
+];
+const TALL_SCREEN = 740;
+const TALL_KEY = 64;
+
+function eventTappedNow(match, type, side) {
+  return { id: newId(), type, teamId: teamIdOn(match, side), ...minuteAt(match, Date.now()) };
+}
+
+function TeamQuestion({ type, minHeight, onCancel }) {
+  return (
+    <Stack gap={0} style={[styles.question, { minHeight }]}>
+      <Text variant="heading" role="alert" align="center">
+        {EVENT_LABELS[type]}
+      </Text>
+      <Text align="center">
+        {type === "ownGoal" ? "Chi ha segnato nella propria porta?" : "Di quale squadra?"}
+      </Text>
+      <Button compact variant="plain" icon="close" label="Torna ai tasti" onPress={onCancel} />
+    </Stack>
+  );
+}
+
+/** The two big keys score a goal, unless another kind of event was chosen just before. */
+export function EventPad() {
+  const { match } = useCoveredMatch();
+  const attempt = useAttempt();
+  const { noteTap, forgetTap } = useDoubleTap();
+  const [type, setType] = useState("goal");
+  const [tapped, setTapped] = useState(null);
+  const keyHeight = useWindowDimensions().height >= TALL_SCREEN ? TALL_KEY : sizes.button;
+  const TappedSheet = tapped?.type === "substitution" ? SubstitutionSheet : NamingSheet;
+
+  async function tapTeam(side) {
+    // A phone takes a moment to raise the sheet, and a double tap gets here before it.
+    if (noteTap().isDoubleTap) return;
+
+    const event = eventTappedNow(match, type, side);
+    setType("goal");
+    // A substitution is recorded only once both its players are known.
+    const isAccepted =
+      type === "substitution" || (await attempt({ id: event.id, type: "addEvent", event }));
+    if (isAccepted) setTapped(event);
+  }
+
+  function closeSheet() {
+    forgetTap();
+    setTapped(null);
+  }
+
+  return (
+    <>
+      {type === "goal" ? (
+        TYPE_ROWS.map((types) => (
+          <Row key={types[0]} style={{ minHeight: keyHeight }}>
+            {types.map((keyType) => (
+              <TypeKey key={keyType} type={keyType} onPress={() => setType(keyType)} />
+            ))}
+          </Row>
+        ))
+      ) : (
+        <TeamQuestion
+          type={type}
+          minHeight={2 * keyHeight + space.small}
+          onCancel={() => setType("goal")}
+        />
+      )}
+      <Row style={{ minHeight: 1.5 * keyHeight }}>
+        {SIDES.map((side) => (
+          <TeamKey
+            key={side}
+            type={type}
+            team={teamOn(match, side)}
+            onPress={() => tapTeam(side)}
+          />
+        ))}
+      </Row>
+      <Row style={styles.lastRow}>
+        <UndoKey />
+        <WhistleKey />
+      </Row>
+      {tapped && <TappedSheet key={tapped.id} event={tapped} onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { justifyContent: "flex-end" },
+  lastRow: { minHeight: sizes.button },
+});

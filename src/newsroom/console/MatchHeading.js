@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+import { Row } from "../../components/Layout.js";
+import { Scoreboard } from "../../football/matches/Scoreboard.js";
+import { sizes, space } from "../../theme/tokens.js";
+import { OutboxProblems } from "../coveredMatch/OutboxProblems.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { OutboxStatus } from "../outbox/OutboxStatus.js";
+import { ClockButton } from "./ClockButton.js";
+
+/** The score as the reporter has it, and how much of it has reached the server. */
+export function MatchHeading() {
+  const { match, entries } = useCoveredMatch();
+  return (
+    <>
+      <OutboxProblems entries={entries} />
+      <Scoreboard compact match={match} />
+      <Row style={styles.status}>
+        <OutboxStatus entries={entries} />
+        {match.status === "live" && <ClockButton />}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    justifyContent: "space-between",
+    minHeight: sizes.target,
+    marginVertical: -space.small,
+    marginRight: -space.medium,
+  },
+});

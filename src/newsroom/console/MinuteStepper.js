@@ -1,0 +1,50 @@
+import { StyleSheet } from "react-native";
+import { IconButton } from "../../components/Button.js";
+import { FigureInput } from "../../components/FigureInput.js";
+import { Row } from "../../components/Layout.js";
+import { Text } from "../../components/Text.js";
+import { colors, radius, sizes } from "../../theme/tokens.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { momentAfter, momentBefore } from "./moments.js";
+
+/** Changes a `{ minute, addedTime }` a step at a time, or by typing the minute. */
+export function MinuteStepper({ moment, onChange }) {
+  const { match } = useCoveredMatch();
+
+  return (
+    <Row>
+      <Text variant="label" color={colors.cyan} style={styles.label}>
+        Minuto
+      </Text>
+      <IconButton
+        icon="remove"
+        label="Un minuto prima"
+        onPress={() => onChange(momentBefore(moment))}
+        style={styles.step}
+      />
+      <FigureInput
+        label="Minuto"
+        digits={3}
+        value={moment.minute}
+        onChange={(minute) => onChange({ minute, addedTime: 0 })}
+      />
+      {moment.addedTime > 0 && <Text variant="smallFigure">+{moment.addedTime}</Text>}
+      <IconButton
+        icon="add"
+        label="Un minuto dopo"
+        onPress={() => onChange(momentAfter(moment, match))}
+        style={styles.step}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  step: {
+    width: sizes.button,
+    alignSelf: "stretch",
+    borderRadius: radius.control,
+    backgroundColor: colors.hairline,
+  },
+});

@@ -1,0 +1,43 @@
+import { FormProvider } from "react-hook-form";
+import { scoreSchema } from "../../../functions/domain/match/commandSchema.js";
+import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
+import { z } from "../../../functions/domain/schema.js";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { NumberField } from "../../components/forms/TextField.js";
+import { useSchemaForm, useSubmit } from "../../components/forms/useSchemaForm.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { Text } from "../../components/Text.js";
+import { colors } from "../../theme/tokens.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+
+const resultSchema = z.object({ homeScore: scoreSchema, awayScore: scoreSchema });
+
+/** The first step of a tabellino after the fact: the result, whose goals are then filled in. */
+export function ResultCard() {
+  const { match, enqueue } = useCoveredMatch();
+  const form = useSchemaForm(resultSchema, { homeScore: null, awayScore: null });
+  const { submit, error } = useSubmit(form, (result) =>
+    enqueue([{ type: "recordResult", ...result }, { type: "reopen" }]),
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Card title="Com'è finita?">
+        <Text color={colors.secondary}>
+          Comincia dal risultato finale. Poi indichi marcatori, cartellini e cambi.
+        </Text>
+        {SIDES.map((side) => (
+          <NumberField
+            key={side}
+            name={`${side}Score`}
+            label={`Gol ${teamOn(match, side).shortName}`}
+            maxLength={2}
+          />
+        ))}
+        <ErrorNotice error={error} />
+        <Button label="Salva il risultato" onPress={submit} />
+      </Card>
+    </FormProvider>
+  );
+}

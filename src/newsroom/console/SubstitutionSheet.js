@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { ErrorNotice } from "../../components/Notice.js";
+import { shortNameOf } from "../coveredMatch/describe.js";
+import { useModalSave } from "../coveredMatch/useAttempt.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { MinuteStepper } from "./MinuteStepper.js";
+import { PlayerSheet } from "./PlayerSheet.js";
+
+/** Asks who goes off and who comes on. Only then is the substitution recorded, as one event. */
+export function SubstitutionSheet({ event: tapped, onClose }) {
+  const { match } = useCoveredMatch();
+  const { save, error } = useModalSave(onClose);
+  const [moment, setMoment] = useState({ minute: tapped.minute, addedTime: tapped.addedTime });
+  const [playerOut, setPlayerOut] = useState(null);
+  const event = { ...tapped, ...moment, playerOutId: playerOut?.id };
+
+  function bringOn(player) {
+    const command = { id: event.id, type: "addEvent", event: { ...event, playerId: player.id } };
+    save(command, [playerOut, player]);
+  }
+
+  return (
+    <PlayerSheet
+      event={event}
+      field={playerOut ? "playerId" : "playerOutId"}
+      subtitle={`${playerOut ? `Esce ${playerOut.name}` : "Sostituzione"} · ${shortNameOf(match, event.teamId)}`}
+      onPick={playerOut ? bringOn : setPlayerOut}
+      skip={
+        playerOut
+          ? { label: "Cambia chi esce", onPress: () => setPlayerOut(null) }
+          : { label: "Nessun cambio", onPress: onClose }
+      }
+      onClose={onClose}
+    >
+      <ErrorNotice error={error} />
+      <MinuteStepper moment={moment} onChange={setMoment} />
+    </PlayerSheet>
+  );
+}

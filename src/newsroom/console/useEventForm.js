@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { eventSchema } from "../../../functions/domain/match/commandSchema.js";
+import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
+import { newId } from "../../lib/newId.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { correctionsOf } from "../outbox/entries.js";
+
+function valuesOf({
+  type = "goal",
+  teamId = null,
+  minute = null,
+  addedTime,
+  playerId = null,
+  playerOutId = null,
+} = {}) {
+  return { type, teamId, minute, addedTime: addedTime || null, playerId, playerOutId };
+}
+
+function playersOf(people = {}) {
+  return Object.entries(people).map(([id, { name }]) => ({ id, name }));
+}
+
+/** The form of a new event, of the stored one with `eventId`, or of a `refused` outbox entry. */
+export function useEventForm({ eventId, refused }) {
+  const { record, entries, enqueue, repair } = useCoveredMatch();
+  const lastEntry = refused && (correctionsOf(refused, entries).at(-1) ?? refused);
+  const event = lastEntry?.command.event ?? record.events.find(({ id }) => id === eventId);
+  const form = useSchemaForm(eventSchema, valuesOf(event));
+  const [newEventId] = useState(newId);
+  const [players, setPlayers] = useState(() => playersOf(lastEntry?.people));
+
+  function save(values) {
+    if (refused) repair(refused, { event: values }, players);
+    else if (eventId) enqueue([{ type: "editEvent", eventId, event: values }], players);
+    else enqueue([{ id: newEventId, type: "addEvent", event: values }], players);
+  }
+
+  function nameOf(playerId) {
+    return (players.find(({ id }) => id === playerId) ?? record.people[playerId])?.name;
+  }
+
+  const rememberPlayer = (player) => setPlayers([...players, player]);
+
+  return { form, save, nameOf, rememberPlayer };
+}

@@ -1,0 +1,56 @@
+import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { sideOf, teamOn } from "../../../functions/domain/match/sides.js";
+import { eventLabelOf, formatScore } from "../../football/matches/labels.js";
+import { countOf } from "../../utils/numbers.js";
+
+const COMMAND_LABELS = {
+  start: "Calcio d'inizio",
+  endFirstHalf: "Fine primo tempo",
+  startSecondHalf: "Inizio secondo tempo",
+  finish: "Fischio finale",
+  setClock: "Cronometro",
+  suspend: "Sospensione",
+  resume: "Ripresa del gioco",
+  reopen: "Riapertura",
+  close: "Fine delle correzioni",
+  takeBack: "Azzeramento",
+  setReferee: "Arbitro",
+};
+
+export function shortNameOf(match, teamId) {
+  return teamOn(match, sideOf(match, teamId)).shortName;
+}
+
+/** "Gol 23'", or a whistle's name. */
+export function describeEvent(event) {
+  const hasMinute = event.teamId !== null && event.minute !== null;
+  return hasMinute ? `${eventLabelOf(event)} ${formatMinute(event)}` : eventLabelOf(event);
+}
+
+/** What the outbox calls a command. It takes the state before the command, and the `people` after. */
+export function describeCommand(command, { match, record }, people) {
+  switch (command.type) {
+    case "addEvent":
+      return `${describeEvent(command.event)} · ${shortNameOf(match, command.event.teamId)}`;
+    case "editEvent":
+      return `${describeEvent(command.event)} · ${people[command.event.playerId]?.name ?? "correzione"}`;
+    case "removeEvent": {
+      const removed = record.events.find(({ id }) => id === command.eventId);
+      return removed ? `Annullamento di ${describeEvent(removed)}` : "Annullamento";
+    }
+    case "recordResult":
+      return `Risultato ${formatScore(command)}`;
+    case "setLineup":
+      return `Distinta ${teamOn(match, command.side).shortName}`;
+    case "overrideMinutes":
+      return `Minuti di ${record.people[command.playerId].name}`;
+    default:
+      return COMMAND_LABELS[command.type];
+  }
+}
+
+/** "11 titolari · 7 in panchina" */
+export function describeLineup({ players }) {
+  const starterCount = players.filter(({ starter }) => starter).length;
+  return `${countOf(starterCount, "titolare", "titolari")} · ${players.length - starterCount} in panchina`;
+}

@@ -1,0 +1,95 @@
+import { halfLengthOf, minuteAt } from "../../../functions/domain/match/clock.js";
+import { MINUTE } from "../../../functions/domain/time.js";
+import { scorelineOf } from "../../football/matches/labels.js";
+import { describeEvent } from "./describe.js";
+
+// What the phone's own dialog asks before an act that readers would notice.
+
+const MIN_INTERVAL = MINUTE;
+
+export const REMOVE_EVENT_QUESTION = {
+  title: "Togliere l'evento?",
+  message: "Risultato, classifica e minuti giocati vengono ricalcolati.",
+  confirmLabel: "Togli",
+  destructive: true,
+};
+
+export const SUSPEND_QUESTION = {
+  title: "Sospendere la partita?",
+  message: "Il cronometro si ferma finché non la riprendi.",
+  confirmLabel: "Sospendi",
+};
+
+export const TAKE_BACK_QUESTION = {
+  title: "Azzerare la partita?",
+  message: "Torna da giocare: risultato, eventi e pagelle vengono cancellati. Le distinte restano.",
+  confirmLabel: "Azzera",
+  destructive: true,
+};
+
+export const UNDO_FINAL_QUESTION = {
+  title: "Annullare il fischio finale?",
+  message: "La partita torna in diretta con il suo cronometro ed esce dalla classifica.",
+  confirmLabel: "Torna in diretta",
+  cancelLabel: "No",
+};
+
+const UNDO_START_QUESTION = {
+  title: "Annullare il calcio d'inizio?",
+  message: "La partita esce dalla diretta e torna da giocare.",
+  confirmLabel: "Non è iniziata",
+  cancelLabel: "No",
+};
+
+export function undoQuestionOf(event, { isDoubleTap }) {
+  if (event.type === "periodStart" && event.period === 1) return UNDO_START_QUESTION;
+  if (!isDoubleTap) return null;
+  return {
+    title: `Annullare anche «${describeEvent(event)}»?`,
+    message: "Hai appena annullato un altro evento.",
+    confirmLabel: "Sì, anche questo",
+    cancelLabel: "No",
+  };
+}
+
+/**
+ * The whistle that a live match is due, as `{ type, label, question }`. One key blows them all, so
+ * a whistle that comes too early is asked about: it may be a double tap.
+ */
+export function nextWhistleOf(match, now) {
+  if (match.status === "halftime") {
+    const isEarly = now - match.clock.stoppedAt < MIN_INTERVAL;
+    const question = {
+      title: "Iniziare già il secondo tempo?",
+      message: "Il primo è appena finito.",
+      confirmLabel: "Inizia",
+    };
+    return {
+      type: "startSecondHalf",
+      label: "Inizio 2° tempo",
+      question: isEarly ? question : null,
+    };
+  }
+  if (match.clock.period === 1) {
+    const { minute } = minuteAt(match, now);
+    const question = {
+      title: "Chiudere già il primo tempo?",
+      message: `Il cronometro segna ${minute}'.`,
+      confirmLabel: "Chiudi il tempo",
+    };
+    return {
+      type: "endFirstHalf",
+      label: "Fine 1° tempo",
+      question: minute < halfLengthOf(match) ? question : null,
+    };
+  }
+  return { type: "finish", label: "Fischio finale", question: finishQuestionOf(match) };
+}
+
+export function finishQuestionOf(match) {
+  return {
+    title: "Fischio finale?",
+    message: `${scorelineOf(match)}. Il risultato va in classifica e a chi segue le squadre.`,
+    confirmLabel: "È finita",
+  };
+}

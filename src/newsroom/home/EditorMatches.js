@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Button } from "../../components/Button.js";
+import { Chips } from "../../components/Chips.js";
+import { optionsOf } from "../../components/forms/ChoiceField.js";
+import { QueryList } from "../../components/QueryList.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
+import { today } from "../../utils/dates.js";
+import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
+import { rowOf } from "./agenda.js";
+import { EditorMatchCard } from "./EditorMatchCard.js";
+import { TeamFilter } from "./TeamFilter.js";
+import { useAgenda } from "./useAgenda.js";
+import { useEditorMatches } from "./useEditorMatches.js";
+
+const LISTS = optionsOf({
+  agenda: "Agenda",
+  withoutResult: "Senza risultato",
+  played: "Giocate",
+  postponed: "Rinviate",
+});
+
+const EMPTY_STATES = {
+  agenda: {
+    icon: "calendar-clear-outline",
+    title: "Nessuna partita in agenda",
+    sentence: "Qui trovi le partite delle tue competizioni e quelle che ti vengono affidate.",
+  },
+  withoutResult: {
+    icon: "checkmark-done-outline",
+    title: "Non manca nessun risultato",
+    sentence: "Tutte le tue partite fino a oggi hanno il loro.",
+  },
+  played: {
+    icon: "football-outline",
+    title: "Nessuna partita giocata",
+    sentence: "Una partita arriva qui quando ha il risultato finale.",
+  },
+  postponed: {
+    icon: "rainy-outline",
+    title: "Nessuna partita rinviata",
+    sentence: "Qui trovi quelle che aspettano la data del recupero.",
+  },
+};
+
+function ListItem({ row: { title, match, moreOf }, day }) {
+  if (title) return <SectionLabel>{title}</SectionLabel>;
+  if (match) return <EditorMatchCard match={match} day={day} />;
+  return (
+    <Button
+      variant="secondary"
+      compact
+      label="Mostra altre"
+      busy={moreOf.isFetchingNextPage}
+      onPress={() => moreOf.fetchNextPage()}
+    />
+  );
+}
+
+export function EditorMatches() {
+  const navigation = useNavigation();
+  const refresh = useRefreshScreen();
+  const [list, setList] = useState("agenda");
+  const [team, setTeam] = useState(null);
+  const day = today();
+  const isAgenda = list === "agenda";
+  const agenda = useAgenda({ day, teamId: team?.id, enabled: isAgenda });
+  const singleList = useEditorMatches(list, { day, teamId: team?.id, enabled: !isAgenda });
+
+  const firstStep = {
+    label: "Crea una competizione",
+    onPress: () => navigation.navigate("CompetitionForm", {}),
+  };
+  const header = (
+    <>
+      <TeamFilter team={team} onChange={setTeam} />
+      <Chips label="Quali partite" options={LISTS} value={list} onChange={setList} />
+    </>
+  );
+
+  return (
+    <>
+      {agenda.nextAssignments.map((match) => (
+        <KeepForPitch key={match.id} match={match} />
+      ))}
+      <QueryList
+        query={isAgenda ? agenda.query : singleList}
+        items={isAgenda ? agenda.rows : (singleList.data ?? []).map(rowOf)}
+        header={header}
+        renderItem={({ item }) => <ListItem row={item} day={day} />}
+        onRefresh={refresh}
+        empty={{ ...EMPTY_STATES[list], action: isAgenda && !team ? firstStep : null }}
+      />
+    </>
+  );
+}

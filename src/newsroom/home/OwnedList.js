@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Chips } from "../../components/Chips.js";
+import { optionsOf } from "../../components/forms/ChoiceField.js";
+import { QueryList } from "../../components/QueryList.js";
+import { SearchBox } from "../../components/SearchBox.js";
+import { NOTHING_FOUND } from "../../football/pickers/PickerSheet.js";
+import { useSettledValue } from "../../hooks/useSettledValue.js";
+import { useOwned } from "../desk/useOwned.js";
+import { OWNED_KINDS } from "./ownedKinds.js";
+
+const EMPTY_SHELVES = {
+  archived: {
+    icon: "archive-outline",
+    title: "L'archivio è vuoto",
+    sentence: "Ciò che archivi resta nello storico, e da qui lo puoi ripristinare.",
+  },
+  hidden: {
+    icon: "eye-off-outline",
+    title: "Nessun giocatore nascosto",
+    sentence: "Se una famiglia lo chiede, nascondi il giocatore dalla sua scheda.",
+  },
+};
+
+export function OwnedList({ collectionName }) {
+  const { EntityRow, form, ...kind } = OWNED_KINDS[collectionName];
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState("");
+  const [shelf, setShelf] = useState("active");
+  const settled = useSettledValue(typed);
+  // A hidden player's name is in no public document, so it cannot be searched for.
+  const isSearchable = shelf !== "hidden";
+  const text = isSearchable ? settled : "";
+
+  const entities = useOwned(collectionName, { typed: text, shelf });
+
+  const action = { label: form.label, onPress: () => navigation.navigate(form.route, {}) };
+  const header = (
+    <>
+      <SearchBox
+        label={isSearchable ? kind.searchLabel : "Elencati per iniziali"}
+        editable={isSearchable}
+        value={isSearchable ? typed : ""}
+        onChange={setTyped}
+      />
+      <Chips label="Mostra" options={optionsOf(kind.shelves)} value={shelf} onChange={setShelf} />
+    </>
+  );
+
+  return (
+    <QueryList
+      divided
+      query={entities}
+      header={header}
+      empty={text ? NOTHING_FOUND : (EMPTY_SHELVES[shelf] ?? { ...kind.empty, action })}
+      renderItem={({ item }) => (
+        <EntityRow entity={item} onPress={() => navigation.navigate(...kind.routeOf(item))} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { useAccount } from "../../hooks/useAccount.js";
+import { usePagedQuery } from "../../hooks/useFirestore.js";
+import { editorMatchesSource } from "../desk/queries.js";
+
+export function useEditorMatches(list, { day, teamId, enabled }) {
+  const { userId } = useAccount();
+  // Firestore filters on one array only, so a team's matches are narrowed to the editor's here.
+  const select = ({ pages }) => pages.flat().filter((match) => match.editorIds.includes(userId));
+  return usePagedQuery(editorMatchesSource(userId, { list, day, teamId }), { select, enabled });
+}

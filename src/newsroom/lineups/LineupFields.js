@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { useController, useFormContext } from "react-hook-form";
+import { byShirtNumber } from "../../../functions/domain/match/shirts.js";
+import { Button } from "../../components/Button.js";
+import { TextField } from "../../components/forms/TextField.js";
+import { Stack } from "../../components/Layout.js";
+import { Sheet } from "../../components/Sheet.js";
+import { useServices } from "../../hooks/useServices.js";
+import { withoutRepeats } from "../coveredMatch/candidates.js";
+import { withChangedPlayer, withPlayer, withToggledPlace } from "../coveredMatch/lineupDraft.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { LastLineupButton } from "./LastLineupButton.js";
+import { LineupRow } from "./LineupRow.js";
+import { NoPlayers } from "./NoPlayers.js";
+import { PlayerFinder } from "./PlayerFinder.js";
+
+const COPY_QUESTION = {
+  title: "Ripartire dall'ultima distinta?",
+  message: "Prende il posto dei giocatori che hai già indicato.",
+  confirmLabel: "Riparti",
+  destructive: true,
+};
+
+function rowsOf(players) {
+  return [...players].sort(byShirtNumber).map(({ playerId, name }) => ({ id: playerId, name }));
+}
+
+function hasWrongShirt(listed, players) {
+  if (!listed || listed.shirtNumber === null) return false;
+  return (
+    listed.shirtNumber === 0 ||
+    players.some((other) => other !== listed && other.shirtNumber === listed.shirtNumber)
+  );
+}
+
+/** One side's part of the line-ups form. */
+export function LineupFields({ side }) {
+  const { rosters } = useCoveredMatch();
+  const { dialogs } = useServices();
+  const { setValue } = useFormContext();
+  const { value: players, onChange } = useController({ name: `${side}.players` }).field;
+  // The rows keep their order while the line-up changes, so none moves from under the thumb.
+  const [topRows, setTopRows] = useState(() => rowsOf(players));
+  const [isFinding, setIsFinding] = useState(false);
+  const rows = withoutRepeats([...topRows, ...rosters[side], ...rowsOf(players)]);
+
+  async function copy(lineup) {
+    if (players.length > 0 && !(await dialogs.confirm(COPY_QUESTION))) return;
+    onChange(lineup.players);
+    if (lineup.coach) setValue(`${side}.coach`, lineup.coach, { shouldDirty: true });
+    setTopRows(rowsOf(lineup.players));
+  }
+
+  function list(player) {
+    onChange(withPlayer(players, player));
+    setIsFinding(false);
+  }
+
+  return (
+    <>
+      {topRows.length === 0 && <LastLineupButton side={side} onCopy={copy} />}
+      <Stack gap={0}>
+        {rows.length === 0 && <NoPlayers />}
+        {rows.map((row) => {
+          const listed = players.find(({ playerId }) => playerId === row.id);
+          return (
+            <LineupRow
+              key={row.id}
+              name={row.name}
+              listed={listed}
+              hasWrongShirt={hasWrongShirt(listed, players)}
+              onPlace={(starter) => onChange(withToggledPlace(players, row, starter))}
+              onShirt={(shirtNumber) =>
+                onChange(withChangedPlayer(players, row.id, { shirtNumber }))
+              }
+            />
+          );
+        })}
+      </Stack>
+      <Button
+        variant="secondary"
+        icon="search-outline"
+        label="Altro giocatore"
+        onPress={() => setIsFinding(true)}
+      />
+      <TextField
+        name={`${side}.coach`}
+        label="Allenatore"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {isFinding && (
+        <Sheet tall title="Altro giocatore" onClose={() => setIsFinding(false)}>
+          <PlayerFinder side={side} onPick={list} />
+        </Sheet>
+      )}
+    </>
+  );
+}

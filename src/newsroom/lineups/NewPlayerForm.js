@@ -1,0 +1,58 @@
+import { FormProvider, useWatch } from "react-hook-form";
+import { ScrollView } from "react-native";
+import { playerSchema } from "../../../functions/domain/players/player.js";
+import { Button } from "../../components/Button.js";
+import { NumberField, TextField } from "../../components/forms/TextField.js";
+import { useSchemaForm, useSubmit } from "../../components/forms/useSchemaForm.js";
+import { Stack } from "../../components/Layout.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { FoundPlayers } from "./FoundPlayers.js";
+import { playersNamedLike } from "./similarNames.js";
+import { useOtherPlayers } from "./useOtherPlayers.js";
+
+const MAX_SIMILAR = 4;
+
+export function NewPlayerForm({ teamId, typedName, known, onPick }) {
+  const { addPlayer } = useCoveredMatch();
+  const form = useSchemaForm(playerSchema, {
+    teamId,
+    lastName: typedName,
+    firstName: "",
+    birthYear: null,
+  });
+  const { submit, error } = useSubmit(form, (fields) => onPick(addPlayer(fields)));
+  const lastName = useWatch({ control: form.control, name: "lastName" });
+  const { others } = useOtherPlayers(lastName, known);
+  const similar = [...playersNamedLike(lastName, known), ...others].slice(0, MAX_SIMILAR);
+
+  return (
+    <FormProvider {...form}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Stack>
+          <TextField name="lastName" label="Cognome" autoCapitalize="words" autoCorrect={false} />
+          <FoundPlayers title="È uno di questi?" players={similar} onPick={onPick} />
+          <TextField
+            name="firstName"
+            label="Nome"
+            placeholder="Se lo sai"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <NumberField
+            name="birthYear"
+            label="Anno di nascita"
+            placeholder="Se lo sai"
+            maxLength={4}
+          />
+        </Stack>
+      </ScrollView>
+      <ErrorNotice error={error} />
+      <Button
+        label={similar.length > 0 ? "È un altro: aggiungi alla rosa" : "Aggiungi alla rosa"}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import { lineupSchema, refereeSchema } from "../../../functions/domain/match/commandSchema.js";
+import { namedLineupOf } from "../../../functions/domain/match/namedLineup.js";
+import { SIDES } from "../../../functions/domain/match/sides.js";
+import { z } from "../../../functions/domain/schema.js";
+import { commandsForChanges } from "../coveredMatch/lineupDraft.js";
+import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { useRecordForm } from "./useRecordForm.js";
+
+const formSchema = z.object({ home: lineupSchema, away: lineupSchema, referee: refereeSchema });
+
+function valuesOf({ lineups, people, referee }, refused) {
+  const values = {
+    home: namedLineupOf(lineups.home, people),
+    away: namedLineupOf(lineups.away, people),
+    referee,
+  };
+  if (refused) values[refused.command.side] = namedLineupOf(refused.command.lineup, refused.people);
+  return values;
+}
+
+/** Both line-ups and the referee as one form. `refused` is the outbox entry of a line-up to repair. */
+export function useLineupsForm(refused) {
+  const { record, enqueue, repair } = useCoveredMatch();
+  const form = useRecordForm(formSchema, valuesOf(record, refused));
+  const { defaultValues } = form.formState;
+
+  function save(values) {
+    const players = SIDES.flatMap((side) => form.getValues(`${side}.players`)).map(
+      ({ playerId, name }) => ({ id: playerId, name }),
+    );
+    const repairedSide = refused?.command.side ?? null;
+    if (refused) repair(refused, { lineup: values[repairedSide] }, players);
+    const commands = commandsForChanges(defaultValues, values).filter(
+      ({ side }) => side !== repairedSide,
+    );
+    enqueue(commands, players);
+  }
+
+  return { form, save };
+}

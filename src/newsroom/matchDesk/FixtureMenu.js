@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  competitionOwnerIdOf,
+  PARTS,
+  partsOwnedBy,
+} from "../../../functions/domain/match/coverage.js";
+import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
+import { isLive } from "../../../functions/domain/match/status.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
+import { colors } from "../../theme/tokens.js";
+import { TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
+import { HandOverRow } from "../desk/HandOverRow.js";
+import { DeleteRow } from "../desk/LifecycleRows.js";
+import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
+import { useMatchCommand } from "./useMatchCommand.js";
+
+const POSTPONE_QUESTION = {
+  title: "Rinviare la partita?",
+  message: "Resta nella sua giornata come «Rinviata», finché non fissi il recupero.",
+  confirmLabel: "Rinvia",
+};
+
+/** When, whether and by whom a match is played: what is decided at a desk, not on the pitch. */
+export function FixtureMenu({ match, editorId }) {
+  const navigation = useNavigation();
+  const send = useMatchCommand(match.id);
+  const params = { matchId: match.id };
+  const isOwner = match.ownerId === editorId;
+  const isDesk = competitionOwnerIdOf(match) === editorId;
+  const ownedCount = partsOwnedBy(editorId, match).length;
+
+  return (
+    <Menu label="Partita">
+      {isOwner && ["postponed", "suspended"].includes(match.status) && (
+        <LinkRow
+          icon="calendar-outline"
+          title="Fissa il recupero"
+          to="RescheduleForm"
+          params={params}
+        />
+      )}
+      {isOwner && (
+        <LinkRow
+          icon="create-outline"
+          title="Modifica"
+          subtitle="Giorno, orario, campo e squadre"
+          to="MatchForm"
+          params={params}
+        />
+      )}
+      {isOwner && match.status === "scheduled" && (
+        <TaskRow
+          icon="rainy-outline"
+          title="Rinvia"
+          question={POSTPONE_QUESTION}
+          run={() => send({ type: "postpone" })}
+          done="Partita rinviata."
+        />
+      )}
+      {isOwner && !isLive(match) && (
+        <LinkRow
+          icon="hammer-outline"
+          title="Risultato a tavolino"
+          to="AwardForm"
+          params={params}
+        />
+      )}
+      <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Match" params={params} />
+      {!isDesk && ownedCount > 0 && (
+        <HandOverRow kind="match" id={match.id} onDone={() => navigation.goBack()} />
+      )}
+      {isOwner && !isUnplayed(match) && (
+        <TaskRow
+          icon="refresh-outline"
+          color={colors.red}
+          title="Azzera la partita"
+          subtitle="Se il risultato è finito sulla partita sbagliata"
+          question={TAKE_BACK_QUESTION}
+          run={() => send({ type: "takeBack" })}
+          done="La partita è di nuovo da giocare."
+        />
+      )}
+      {isDesk && ownedCount === PARTS.length && isUnplayed(match) && (
+        <DeleteRow kind="match" id={match.id} name={matchTitleOf(match)} />
+      )}
+    </Menu>
+  );
+}

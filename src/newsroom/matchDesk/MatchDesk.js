@@ -1,0 +1,28 @@
+import { Text } from "../../components/Text.js";
+import { formatKickoff } from "../../football/matches/labels.js";
+import { Scoreboard } from "../../football/matches/Scoreboard.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
+import { CoverageMenu } from "./CoverageMenu.js";
+import { FixtureMenu } from "./FixtureMenu.js";
+import { ContentMenu, PitchMenu } from "./WorkMenus.js";
+
+/** All that an editor can do with a match, by the parts of it that they own. */
+export function MatchDesk({ match }) {
+  const { userId } = useAccount();
+  const isOwner = match.ownerId === userId;
+  return (
+    <>
+      <Scoreboard match={match} compact>
+        <Text variant="meta" align="center">
+          {[formatKickoff(match), match.venue].filter(Boolean).join(" · ")}
+        </Text>
+      </Scoreboard>
+      {isOwner && <KeepForPitch match={match} />}
+      {isOwner && <PitchMenu match={match} />}
+      <ContentMenu match={match} editorId={userId} />
+      <CoverageMenu match={match} editorId={userId} />
+      <FixtureMenu match={match} editorId={userId} />
+    </>
+  );
+}

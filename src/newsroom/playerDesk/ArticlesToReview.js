@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
+import { QueryList } from "../../components/QueryList.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useServerQuery } from "../../hooks/useServer.js";
+import { useStaffNames } from "../desk/useStaff.js";
+
+const KINDS = {
+  column: { label: "Rubrica", icon: "diamond-outline", form: "ColumnForm", param: "columnId" },
+  report: { label: "Cronaca", icon: "newspaper-outline", form: "ReportForm", param: "matchId" },
+  analysis: {
+    label: "Analisi",
+    icon: "document-text-outline",
+    form: "TeamAnalysisForm",
+    param: "teamId",
+  },
+};
+
+const NONE = {
+  icon: "checkmark-done-outline",
+  title: "Nessun articolo da rivedere",
+  sentence: "Il suo nome non compare in cronache, analisi o rubriche pubblicate.",
+};
+
+export function ArticlesToReview({ playerId }) {
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const nameOf = useStaffNames();
+  const articles = useServerQuery("newsroom.listArticlesToReview", { playerId });
+
+  function renderArticle({ item: { kind, id, title, ownerId } }) {
+    const { label, icon, form, param } = KINDS[kind];
+    if (ownerId !== userId) {
+      return (
+        <ListRow icon={icon} title={title} subtitle={`${label} · chiedi a ${nameOf(ownerId)}`} />
+      );
+    }
+    return (
+      <ListRow
+        icon={icon}
+        title={title}
+        subtitle={label}
+        onPress={() => navigation.navigate(form, { [param]: id })}
+      />
+    );
+  }
+
+  return (
+    <QueryList
+      divided
+      query={articles}
+      header={
+        <Notice>
+          Tabellini e classifiche mostrano già le iniziali. Il testo degli articoli e le foto delle
+          partite vanno controllati a mano.
+        </Notice>
+      }
+      keyExtractor={({ kind, id }) => `${kind} ${id}`}
+      renderItem={renderArticle}
+      empty={NONE}
+    />
+  );
+}

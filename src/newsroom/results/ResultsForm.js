@@ -1,0 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+import { Button } from "../../components/Button.js";
+import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { ScrollPage } from "../../components/Page.js";
+import { Text } from "../../components/Text.js";
+import { countOf } from "../../utils/numbers.js";
+import { Menu } from "../desk/Menu.js";
+import { useTask } from "../desk/useTask.js";
+import { confirmationOf } from "./entries.js";
+import { ColumnHeadings, ResultRow } from "./ResultRow.js";
+import { ScorersSheet } from "./ScorersSheet.js";
+import { useResultRows } from "./useResultRows.js";
+import { useScoreBoxes } from "./useScoreBoxes.js";
+
+/** The results of a matchday, or of one match, with one save. */
+export function ResultsForm({ matches, ...page }) {
+  const navigation = useNavigation();
+  const { rows, changedRows, change, save } = useResultRows(matches);
+  const boxPropsOf = useScoreBoxes(rows, change);
+  const saving = useTask();
+  const [isSaved, setIsSaved] = useState(false);
+  const [scorersMatchId, setScorersMatchId] = useState(null);
+  const scorersRow = rows.find(({ match }) => match.id === scorersMatchId);
+
+  useLeaveGuard(changedRows.length > 0);
+  // Leaving waits for the render that lifts the guard.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  function startSaving() {
+    const done = `${countOf(changedRows.length, "risultato salvato", "risultati salvati")}.`;
+    setIsSaved(false);
+    saving.start({
+      question: confirmationOf(changedRows),
+      run: save,
+      done,
+      onDone: () => setIsSaved(true),
+    });
+  }
+
+  function openScorers(match) {
+    Keyboard.dismiss();
+    setScorersMatchId(match.id);
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={saving.error} />
+      <Button
+        label="Salva"
+        busy={saving.isBusy}
+        disabled={changedRows.length === 0}
+        onPress={startSaving}
+      />
+    </>
+  );
+
+  return (
+    <ScrollPage closeLabel="Annulla" footer={footer} {...page}>
+      <Text variant="meta">
+        Dopo ogni cifra passi alla casella successiva. Per 10 gol o più, tocca di nuovo la casella e
+        aggiungi la seconda cifra. Il pallone apre i marcatori.
+      </Text>
+      <Menu>
+        <ColumnHeadings />
+        {rows.map((row) => (
+          <ResultRow
+            key={row.match.id}
+            row={row}
+            boxPropsOf={boxPropsOf}
+            onScorers={() => openScorers(row.match)}
+          />
+        ))}
+      </Menu>
+      {scorersRow && (
+        <ScorersSheet
+          match={scorersRow.match}
+          entry={scorersRow.entry}
+          onChange={(entry) => change(scorersRow.match, entry)}
+          onClose={() => setScorersMatchId(null)}
+        />
+      )}
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,72 @@
+import { competitionOwnerIdOf } from "../../../functions/domain/match/coverage.js";
+import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
+import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
+import { Button } from "../../components/Button.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { Text } from "../../components/Text.js";
+import { formatScore } from "../../football/matches/labels.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { colors } from "../../theme/tokens.js";
+import { formatShortDay, today } from "../../utils/dates.js";
+import { useDeskMutation } from "../desk/useDeskMutation.js";
+import { useStaffNames } from "../desk/useStaff.js";
+import { useTask } from "../desk/useTask.js";
+import { RECLAIM_QUESTION } from "../matchDesk/CoverageMenu.js";
+
+const LOCK_NOTES = {
+  postponed: "Rinviata: fissa prima il recupero.",
+  awarded: "Decisa a tavolino.",
+  coveredLive: "Seguita in diretta: si corregge dai suoi eventi.",
+};
+
+function warningOf(match) {
+  if (UNDER_WAY_STATUSES.includes(match.status)) {
+    return `Non è finita (${formatScore(match)}): salvare un risultato la chiude.`;
+  }
+  const isEarly = match.status === "scheduled" && match.day > today();
+  return isEarly ? `In programma ${formatShortDay(match.day)}.` : null;
+}
+
+function AssignedNote({ match, isDesk }) {
+  const nameOf = useStaffNames();
+  const assignMatch = useDeskMutation("assignMatch");
+  const task = useTask();
+  const run = () => assignMatch.mutateAsync({ matchId: match.id, assignees: { ownerId: null } });
+
+  return (
+    <>
+      <Row>
+        <Stack grow>
+          <Text variant="meta">Affidata a {nameOf(match.ownerId)}</Text>
+        </Stack>
+        {isDesk && (
+          <Button
+            variant="secondary"
+            compact
+            label="Riprendi"
+            busy={task.isBusy}
+            onPress={() => task.start({ question: RECLAIM_QUESTION, run })}
+          />
+        )}
+      </Row>
+      <ErrorNotice error={task.error} />
+    </>
+  );
+}
+
+/** Why a row is closed, or what to know before typing in it. */
+export function RowNote({ match }) {
+  const { userId } = useAccount();
+  const lock = resultLockOf(match);
+  if (lock) return <Text variant="meta">{LOCK_NOTES[lock]}</Text>;
+  if (match.ownerId !== userId) {
+    return <AssignedNote match={match} isDesk={competitionOwnerIdOf(match) === userId} />;
+  }
+  const warning = warningOf(match);
+  return warning ? (
+    <Text variant="meta" color={colors.amber}>
+      {warning}
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { QueryState } from "../../components/QueryState.js";
+import { PlayerRow } from "../../football/pickers/EntityRows.js";
+import { rosterSource } from "../../football/players/queries.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { LifecycleMenu } from "../desk/LifecycleMenu.js";
+import { LinkRow, Menu } from "../desk/Menu.js";
+import { OwnerNotice } from "../desk/OwnerNotice.js";
+import { PictureEditor } from "../uploads/PictureEditor.js";
+
+function Roster({ team }) {
+  const navigation = useNavigation();
+  const roster = useFirestoreQuery(rosterSource(team.id));
+
+  return (
+    <QueryState query={roster}>
+      {(players) => (
+        <Menu label={`Rosa (${players.length})`}>
+          {!team.archived && (
+            <LinkRow
+              icon="add"
+              title="Nuovo giocatore"
+              to="PlayerForm"
+              params={{ preset: { teamId: team.id } }}
+            />
+          )}
+          {players.map((player) => (
+            <PlayerRow
+              key={player.id}
+              entity={player}
+              subtitle={player.hidden ? "Nascosto" : null}
+              onPress={() => navigation.navigate("PlayerDesk", { playerId: player.id })}
+            />
+          ))}
+        </Menu>
+      )}
+    </QueryState>
+  );
+}
+
+export function TeamDesk({ team }) {
+  const isOwner = team.ownerId === useAccount().userId;
+  const params = { teamId: team.id };
+
+  return (
+    <>
+      {isOwner ? (
+        <PictureEditor kind="crest" entity={team} />
+      ) : (
+        <OwnerNotice ownerId={team.ownerId} />
+      )}
+      <Menu>
+        {isOwner && (
+          <LinkRow
+            icon="create-outline"
+            title="Modifica"
+            subtitle="Nome e categoria"
+            to="TeamForm"
+            params={params}
+          />
+        )}
+        {isOwner && (
+          <LinkRow
+            icon="document-text-outline"
+            title="Analisi della squadra"
+            to="TeamAnalysisForm"
+            params={params}
+          />
+        )}
+        <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Team" params={params} />
+      </Menu>
+      <Roster team={team} />
+      {isOwner && <LifecycleMenu kind="team" entity={team} />}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useFormContext, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { CATEGORIES, CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
+import { seasonOf } from "../../../functions/domain/time.js";
+import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
+import { NumberField, TextField } from "../../components/forms/TextField.js";
+import { Row } from "../../components/Layout.js";
+import { space } from "../../theme/tokens.js";
+import { ArticleFields } from "./ArticleFields.js";
+import { CompetitionField } from "./CompetitionField.js";
+import { PlayersField } from "./PlayersField.js";
+import { SuggestedPlayers } from "./SuggestedPlayers.js";
+
+export function blankColumn(kind) {
+  const filing =
+    kind === "top5plus1"
+      ? { category: CATEGORIES[0], season: seasonOf(Date.now()) }
+      : { category: null, season: null };
+  return {
+    kind,
+    ...filing,
+    matchday: null,
+    competitionId: null,
+    playerIds: [],
+    title: "",
+    body: "",
+  };
+}
+
+function Top5plus1Fields({ scrollTo }) {
+  return (
+    <>
+      <ChoiceField name="category" label="Categoria" options={optionsOf(CATEGORY_LABELS)} />
+      <Row gap={space.medium} style={styles.pair}>
+        <NumberField name="matchday" label="Giornata" style={styles.half} />
+        <TextField name="season" label="Stagione" style={styles.half} />
+      </Row>
+      <CompetitionField placeholder="Tutti i gironi" />
+      <PlayersField ranked hint="Sei giocatori diversi: il sesto è il «+1»." scrollTo={scrollTo} />
+      <SuggestedPlayers />
+    </>
+  );
+}
+
+function GemmeFields({ scrollTo }) {
+  const { setValue } = useFormContext();
+
+  function unfile() {
+    setValue("category", null);
+    setValue("season", null);
+  }
+
+  return (
+    <>
+      <PlayersField hint="Il talento di cui parli, o più di uno." scrollTo={scrollTo} />
+      <CompetitionField placeholder="Nessuna" onClear={unfile} />
+    </>
+  );
+}
+
+export function ColumnFields({ scrollTo }) {
+  const KindFields = useWatch({ name: "kind" }) === "top5plus1" ? Top5plus1Fields : GemmeFields;
+  return (
+    <>
+      <KindFields scrollTo={scrollTo} />
+      <ArticleFields />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { alignItems: "flex-start" },
+  half: { flex: 1 },
+});
