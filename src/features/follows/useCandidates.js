@@ -1,5 +1,9 @@
 import { searchTermFor } from "../../../functions/domain/search.js";
-import { RESULTS_OF_EACH_KIND, searchSource, suggestionsSource } from "../../football/search/queries.js";
+import {
+  RESULTS_OF_EACH_KIND,
+  searchSource,
+  suggestionsSource,
+} from "../../football/search/queries.js";
 import { narrowResults } from "../../football/search/useSearch.js";
 import { useFirestoreQueries } from "../../hooks/useFirestoreQueries.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";

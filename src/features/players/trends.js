@@ -1,7 +1,11 @@
 import { ticksFor } from "../../components/charts/geometry.js";
 import { formatCount, METRICS } from "../../football/players/metrics.js";
 import { formatRating } from "../../football/ratings/ratingLook.js";
-import { formatDayAndMonth, formatDayAndVenue, formatResult } from "../../football/results/labels.js";
+import {
+  formatDayAndMonth,
+  formatDayAndVenue,
+  formatResult,
+} from "../../football/results/labels.js";
 import { countOf } from "../../utils/numbers.js";
 
 const NO_LINEUPS = "Serve almeno una partita con la formazione.";

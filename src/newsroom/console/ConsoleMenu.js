@@ -6,7 +6,11 @@ import { IconButton } from "../../components/Button.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Sheet } from "../../components/Sheet.js";
 import { colors } from "../../theme/tokens.js";
-import { finishQuestionOf, SUSPEND_QUESTION, TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
+import {
+  finishQuestionOf,
+  SUSPEND_QUESTION,
+  TAKE_BACK_QUESTION,
+} from "../coveredMatch/questions.js";
 import { useAttempt } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 

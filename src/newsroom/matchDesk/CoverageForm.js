@@ -1,9 +1,5 @@
 import { useState } from "react";
-import {
-  assigneesSchema,
-  PART_LABELS,
-  PARTS,
-} from "../../../functions/domain/match/coverage.js";
+import { assigneesSchema, PART_LABELS, PARTS } from "../../../functions/domain/match/coverage.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Notice } from "../../components/Notice.js";

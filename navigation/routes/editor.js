@@ -1,29 +1,49 @@
 import ArticlesToReviewScreen from "../../src/screens/editor/ArticlesToReviewScreen.js";
 import AwardFormScreen from "../../src/screens/editor/AwardFormScreen.js";
+import ColumnFormScreen from "../../src/screens/editor/ColumnFormScreen.js";
 import CompetitionDeskScreen from "../../src/screens/editor/CompetitionDeskScreen.js";
 import CompetitionFormScreen from "../../src/screens/editor/CompetitionFormScreen.js";
+import ConsoleScreen from "../../src/screens/editor/ConsoleScreen.js";
 import EditorScreen from "../../src/screens/editor/EditorScreen.js";
+import EventFormScreen from "../../src/screens/editor/EventFormScreen.js";
+import ImportScreen from "../../src/screens/editor/ImportScreen.js";
+import LineupScreen from "../../src/screens/editor/LineupScreen.js";
 import MatchCoverageScreen from "../../src/screens/editor/MatchCoverageScreen.js";
-import MatchDeskScreen from "../../src/screens/editor/MatchDeskScreen.js";
-import MatchFormScreen from "../../src/screens/editor/MatchFormScreen.js";
 import MatchdayCoverageScreen from "../../src/screens/editor/MatchdayCoverageScreen.js";
+import MatchDeskScreen from "../../src/screens/editor/MatchDeskScreen.js";
+import MatchEventsScreen from "../../src/screens/editor/MatchEventsScreen.js";
+import MatchFormScreen from "../../src/screens/editor/MatchFormScreen.js";
+import MediaUploadScreen from "../../src/screens/editor/MediaUploadScreen.js";
+import MinutesScreen from "../../src/screens/editor/MinutesScreen.js";
+import MyColumnsScreen from "../../src/screens/editor/MyColumnsScreen.js";
 import NewSeasonFormScreen from "../../src/screens/editor/NewSeasonFormScreen.js";
 import PlayerDeskScreen from "../../src/screens/editor/PlayerDeskScreen.js";
 import PlayerFormScreen from "../../src/screens/editor/PlayerFormScreen.js";
+import RatingsFormScreen from "../../src/screens/editor/RatingsFormScreen.js";
+import ReportFormScreen from "../../src/screens/editor/ReportFormScreen.js";
 import RescheduleFormScreen from "../../src/screens/editor/RescheduleFormScreen.js";
 import ResultFormScreen from "../../src/screens/editor/ResultFormScreen.js";
 import ResultsGridScreen from "../../src/screens/editor/ResultsGridScreen.js";
 import TableRulesFormScreen from "../../src/screens/editor/TableRulesFormScreen.js";
+import TeamAnalysisFormScreen from "../../src/screens/editor/TeamAnalysisFormScreen.js";
 import TeamDeskScreen from "../../src/screens/editor/TeamDeskScreen.js";
 import TeamFormScreen from "../../src/screens/editor/TeamFormScreen.js";
 
-const routes = [
+export const EDITOR_ROUTES = [
   { name: "Editor", component: EditorScreen, tab: { label: "Redazione", icon: "create-outline" } },
+  { name: "MyColumns", component: MyColumnsScreen },
   { name: "ArticlesToReview", component: ArticlesToReviewScreen },
   { name: "CompetitionDesk", component: CompetitionDeskScreen },
   { name: "MatchDesk", component: MatchDeskScreen },
   { name: "PlayerDesk", component: PlayerDeskScreen },
   { name: "TeamDesk", component: TeamDeskScreen },
+  { name: "Console", component: ConsoleScreen },
+  { name: "MatchEvents", component: MatchEventsScreen },
+  { name: "MediaUpload", component: MediaUploadScreen },
+  { name: "ColumnForm", component: ColumnFormScreen, modal: true },
+  { name: "RatingsForm", component: RatingsFormScreen, modal: true },
+  { name: "ReportForm", component: ReportFormScreen, modal: true },
+  { name: "TeamAnalysisForm", component: TeamAnalysisFormScreen, modal: true },
   { name: "CompetitionForm", component: CompetitionFormScreen, modal: true },
   { name: "TableRulesForm", component: TableRulesFormScreen, modal: true },
   { name: "NewSeasonForm", component: NewSeasonFormScreen, modal: true },
@@ -36,6 +56,8 @@ const routes = [
   { name: "ResultForm", component: ResultFormScreen, modal: true },
   { name: "RescheduleForm", component: RescheduleFormScreen, modal: true },
   { name: "AwardForm", component: AwardFormScreen, modal: true },
+  { name: "EventForm", component: EventFormScreen, modal: true },
+  { name: "Lineup", component: LineupScreen, modal: true },
+  { name: "Minutes", component: MinutesScreen, modal: true },
+  { name: "Import", component: ImportScreen, modal: true },
 ];
-
-export const deskRoutes = routes.map((route) => ({ ...route, editorOnly: true }));
