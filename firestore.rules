@@ -9,7 +9,7 @@ service cloud.firestore {
     }
 
     // A deleted account's token stays valid for up to an hour.
-    function isLivingUser(userId) {
+    function isExistingUser(userId) {
       let tombstoneId = hashing.sha256(userId).toHexString().lower();
       return isUser(userId) && !exists(/databases/$(database)/documents/tombstones/$(tombstoneId));
     }
@@ -19,8 +19,8 @@ service cloud.firestore {
         && request.resource.data.keys().hasOnly(fields);
     }
 
-    function isText(value, longest) {
-      return value is string && value.size() > 0 && value.size() <= longest;
+    function isText(value, maxLength) {
+      return value is string && value.size() > 0 && value.size() <= maxLength;
     }
 
     function keeps(field) {
@@ -52,8 +52,8 @@ service cloud.firestore {
       }
 
       allow get: if isUser(userId);
-      allow create: if isLivingUser(userId) && isProfile();
-      allow update: if isLivingUser(userId) && isProfile() && keeps('createdAt');
+      allow create: if isExistingUser(userId) && isProfile();
+      allow update: if isExistingUser(userId) && isProfile() && keeps('createdAt');
     }
 
     match /follows/{followId} {
@@ -94,7 +94,7 @@ service cloud.firestore {
       }
 
       allow read: if isUser(resource.data.userId);
-      allow create, update: if isOwn() && isLivingUser(request.resource.data.userId)
+      allow create, update: if isOwn() && isExistingUser(request.resource.data.userId)
         && isFollow(request.resource.data);
       allow delete: if isOwn();
     }
@@ -102,7 +102,7 @@ service cloud.firestore {
     match /pushTokens/{token} {
       function isOwnPhone(phone) {
         return hasExactly(['userId', 'platform'])
-          && isLivingUser(phone.userId)
+          && isExistingUser(phone.userId)
           && phone.platform in ['android', 'ios']
           && token.matches('[A-Za-z0-9_:.-]{16,1000}');
       }
@@ -125,7 +125,7 @@ service cloud.firestore {
         return phones == listed || (phones == listed.concat([last]) && holdsToken(last));
       }
 
-      allow create, update: if isLivingUser(userId) && hasExactly(['phones'])
+      allow create, update: if isExistingUser(userId) && hasExactly(['phones'])
         && request.resource.data.phones.size() <= 50
         && addsOnlyOwnPhone(request.resource.data.phones);
     }
