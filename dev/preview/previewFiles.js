@@ -37,7 +37,7 @@ async function handToBrowser(uri) {
 
 /** src/services/files.js for a browser, which cannot convert HEIC, and shares by downloading. */
 export const previewFiles = {
-  pickPhotos: async (most) => (await pick("image/*", most > 1)).slice(0, most),
+  pickPhotos: async (maxCount) => (await pick("image/*", maxCount > 1)).slice(0, maxCount),
   pickVideo: () => pick("video/*", false),
   convertPhoto: async (file) => file,
   upload: (file, url, options) => transfer("PUT", url, file.blob, options),

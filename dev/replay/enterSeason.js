@@ -6,7 +6,7 @@ import { create, send } from "../newsroomCalls.js";
 import { commandsOfMatch } from "./matchCommands.js";
 import { dayOfMatch, playerKey, playersOf } from "./seasonFile.js";
 
-const SIDE_BY_SIDE = { concurrency: 4 };
+const MAP_OPTIONS = { concurrency: 4 };
 
 async function createNamed(editor, kind, name, fields) {
   try {
@@ -44,7 +44,7 @@ async function enterClubs(editor, season) {
     return { id, team, player };
   }
 
-  return { teamIds, players: await pMap(playersOf(season), enterPlayer, SIDE_BY_SIDE) };
+  return { teamIds, players: await pMap(playersOf(season), enterPlayer, MAP_OPTIONS) };
 }
 
 function enterCompetition(editor, season, teamIds) {
@@ -86,6 +86,6 @@ export async function enterSeason(editor, season) {
     }
   }
 
-  await pMap(season.matches, enterMatch, SIDE_BY_SIDE);
+  await pMap(season.matches, enterMatch, MAP_OPTIONS);
   return { competitionId, players };
 }

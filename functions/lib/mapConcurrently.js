@@ -1,8 +1,8 @@
 import pMap from "p-map";
 
-const AT_A_TIME = 10;
+const CONCURRENCY = 10;
 
 /** Runs `work` on each item, a few at a time, and gives the outcomes in the items' order. */
 export function mapConcurrently(items, work) {
-  return pMap(items, (item) => work(item), { concurrency: AT_A_TIME });
+  return pMap(items, (item) => work(item), { concurrency: CONCURRENCY });
 }

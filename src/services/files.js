@@ -14,11 +14,11 @@ async function pick(options) {
   });
 }
 
-function pickPhotos(most) {
+function pickPhotos(maxCount) {
   return pick({
     mediaTypes: ["images"],
-    allowsMultipleSelection: most > 1,
-    selectionLimit: most,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
     orderedSelection: true,
   });
 }

@@ -8,9 +8,9 @@ export function isBlank(text) {
 }
 
 /** The start of a text, cut between whole characters: an emoji takes several places in a string. */
-export function shortened(text, longest) {
-  if (text.length <= longest) return text;
-  const firstLeftOut = new Intl.Segmenter().segment(text).containing(longest);
+export function shortened(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  const firstLeftOut = new Intl.Segmenter().segment(text).containing(maxLength);
   return text.slice(0, firstLeftOut.index);
 }
 

@@ -37,8 +37,8 @@ function describe(team, competition) {
 }
 
 /**
- * Finds the team of each club that a spreadsheet names. A name that the competition does not list, but
- * that is near to one of `knownTeams` or of the spreadsheet, raises a question, and counts as a new team
+ * Finds the team of each club that the file names. A name that the competition does not list, but
+ * that is near to one of `knownTeams` or of the file, raises a question, and counts as a new team
  * until `answers` says otherwise. Gives `teamIdByName`, the `newTeams` and the `questions`.
  */
 export function matchClubs(names, { competition, knownTeams, answers, idFor }) {

@@ -10,7 +10,7 @@ import { syncFromHint } from "./syncPurchase.js";
 // A store's notification can be late or lost. These ask without waiting for one.
 
 const RECEIPTS_PER_RUN = 300;
-const SIDE_BY_SIDE = { concurrency: 5, stopOnError: false };
+const MAP_OPTIONS = { concurrency: 5, stopOnError: false };
 
 function recheck(context, { store, purchaseId }) {
   return syncFromHint(context, store, { kind: "subscription", transactionId: purchaseId });
@@ -43,7 +43,7 @@ export async function recheckSubscriptions(context) {
     await receipts.doc(receipt.id).update({ recheckAt: context.now() + HOUR / 2 });
     await recheck(context, receipt);
   }
-  await pMap(await readQuery(due.limit(RECEIPTS_PER_RUN)), putOffAndRecheck, SIDE_BY_SIDE);
+  await pMap(await readQuery(due.limit(RECEIPTS_PER_RUN)), putOffAndRecheck, MAP_OPTIONS);
 }
 
 export async function recheckRefunds(context) {
@@ -51,7 +51,7 @@ export async function recheckRefunds(context) {
 
   async function recheckStore([storeName, store]) {
     const hints = await store.listRefunds({ from: context.now() - 7 * DAY, to: context.now() });
-    await pMap(hints, (hint) => syncFromHint(context, storeName, hint), SIDE_BY_SIDE);
+    await pMap(hints, (hint) => syncFromHint(context, storeName, hint), MAP_OPTIONS);
   }
-  await pMap(stores, recheckStore, SIDE_BY_SIDE);
+  await pMap(stores, recheckStore, MAP_OPTIONS);
 }

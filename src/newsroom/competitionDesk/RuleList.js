@@ -7,8 +7,8 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 
-/** A form's list of up to `most` like rules, a card each. `children(path)` gives one rule's fields. */
-export function RuleList({ name, label, hint, noun, blank, most, children }) {
+/** A form's list of up to `maxCount` like rules, a card each. `children(path)` gives one rule's fields. */
+export function RuleList({ name, label, hint, noun, blank, maxCount, children }) {
   const { fields: rules, append, remove } = useFieldArray({ name });
 
   return (
@@ -32,7 +32,7 @@ export function RuleList({ name, label, hint, noun, blank, most, children }) {
           {children(`${name}.${index}`)}
         </Card>
       ))}
-      {rules.length < most && (
+      {rules.length < maxCount && (
         <Button
           variant="secondary"
           compact

@@ -34,7 +34,7 @@ function Penalties({ competition }) {
       hint="Il motivo compare sotto la classifica."
       noun="Penalizzazione"
       blank={{ teamId: null, points: null, reason: "" }}
-      most={MAX_PENALTIES}
+      maxCount={MAX_PENALTIES}
     >
       {(path) => (
         <>
@@ -59,7 +59,7 @@ function Exclusions({ competition }) {
       hint="Le partite contro queste squadre non contano per nessuno."
       noun="Esclusione"
       blank={{ teamId: null, reason: "withdrawn" }}
-      most={competition.teamIds.length}
+      maxCount={competition.teamIds.length}
     >
       {(path) => (
         <>
@@ -79,7 +79,7 @@ function Zones() {
       hint="Colorano le posizioni della classifica."
       noun="Zona"
       blank={{ kind: null, from: null, to: null }}
-      most={MAX_ZONES}
+      maxCount={MAX_ZONES}
     >
       {(path) => (
         <>
