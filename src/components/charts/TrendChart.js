@@ -8,10 +8,24 @@ import { Grid, SlotLabel } from "./Axes.js";
 import { CHART_HEIGHT, labelledIndexes, plotOf } from "./geometry.js";
 import { Bars, Cursor, TrendLine } from "./marks.js";
 import { NoChart } from "./NoChart.js";
-import { spokenTrendOf } from "./spokenTrend.js";
 import { useChartWidth } from "./useChartWidth.js";
 
 const MARKS = { line: TrendLine, bars: Bars };
+
+/** What a screen reader says of a trend's points, of which at least one has a value. */
+function spokenTrendOf(points, formatValue) {
+  const known = points.filter(({ value }) => value !== null);
+  const describe = ({ name, value }) => `${formatValue(value)} (${name})`;
+  if (known.length === 1) return `Un solo dato: ${describe(known[0])}.`;
+
+  const values = known.map(({ value }) => value);
+  const lowest = formatValue(Math.min(...values));
+  const highest = formatValue(Math.max(...values));
+  if (lowest === highest) return `${known.length} dati, tutti uguali a ${lowest}.`;
+
+  const ends = `Primo: ${describe(known[0])}. Ultimo: ${describe(known.at(-1))}.`;
+  return `${known.length} dati, tra ${lowest} e ${highest}. ${ends}`;
+}
 
 /**
  * One series as a "line" or as "bars". Each of `points` is `{ label, name, detail, value }`: the

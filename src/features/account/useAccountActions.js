@@ -10,7 +10,6 @@ import { doc, setDoc } from "firebase/firestore";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
-import { useDetachPhone } from "../alerts/useDetachPhone.js";
 import { askAuth } from "./authErrors.js";
 import { keepGuestPass } from "./guestPass.js";
 
@@ -18,7 +17,6 @@ export function useAccountActions() {
   const services = useServices();
   const { auth, db } = services.firebase;
   const call = useCall();
-  const detachPhone = useDetachPhone();
 
   async function saveDisplayName({ displayName }) {
     await askAuth(auth.authStateReady());
@@ -64,7 +62,8 @@ export function useAccountActions() {
   }
 
   async function signOut() {
-    await detachPhone();
+    // With no signal this fails, and AlertsProvider tells the server as soon as it can.
+    services.push.giveUpToken().catch(() => {});
     await auth.signOut();
   }
 

@@ -1,17 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { isGoal } from "../../../functions/domain/match/events.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
+import { isLive } from "../../../functions/domain/match/status.js";
+import { SECOND } from "../../../functions/domain/time.js";
 import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";
+import { Row } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
+import { Text } from "../../components/Text.js";
+import { EventIcon } from "../../football/matches/EventIcon.js";
+import { eventLabelOf } from "../../football/matches/labels.js";
+import { Crest } from "../../football/teams/Crest.js";
 import { Locked } from "../billing/Locked.js";
-import { EventsCard } from "./EventsCard.js";
+import { useLockedQuery } from "../billing/useLockedQuery.js";
 import { LineupCard } from "./LineupCard.js";
-import { useBoxScore } from "./useBoxScore.js";
+
+// A substitution changes nothing public, so there is nothing to listen to.
+const WHILE_LIVE = { refetchInterval: 30 * SECOND };
 
 function isBlank({ home, away, referee, goals, missedPenalties, cards }) {
   const sideLists = [home, away].flatMap((side) => [side.starters, side.bench, side.substitutions]);
   const lists = [goals, missedPenalties, cards, ...sideLists];
   return referee === null && lists.every((list) => list.length === 0);
+}
+
+function EventRow({ event, team }) {
+  const navigation = useNavigation();
+  const { playerId, playerName } = event;
+  const nobody = isGoal(event) ? "Marcatore non indicato" : "Giocatore non indicato";
+  const link = event.type === "ownGoal" ? "a favore di" : "·";
+  return (
+    <ListRow
+      leading={<Crest team={team} />}
+      title={playerName ?? nobody}
+      subtitle={`${eventLabelOf(event)} ${link} ${team.shortName}`}
+      onPress={playerId ? () => navigation.navigate("Player", { playerId }) : undefined}
+      trailing={
+        <Row>
+          <Text variant="smallFigure">{formatMinute(event)}</Text>
+          <EventIcon event={event} />
+        </Row>
+      }
+    />
+  );
+}
+
+function EventsCard({ title, match, events }) {
+  return (
+    <ListCard title={title}>
+      {events.map((event) => (
+        <EventRow key={event.id} event={event} team={teamOn(match, event.side)} />
+      ))}
+    </ListCard>
+  );
 }
 
 function BoxScore({ match, boxScore }) {
@@ -44,6 +89,19 @@ function BoxScore({ match, boxScore }) {
       )}
     </>
   );
+}
+
+/** A subscriber's box score, kept in step with the scoreboard above it. */
+function useBoxScore(match) {
+  const { id: matchId, status, homeScore, awayScore } = match;
+  const query = useLockedQuery("stats.getBoxScore", { matchId }, isLive(match) ? WHILE_LIVE : {});
+  const { refetch } = query;
+
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [refetch, status, homeScore, awayScore]);
+
+  return query;
 }
 
 function SubscriberBoxScore({ match }) {

@@ -1,13 +1,35 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { addDays, dayOf, kickoffOf } from "../../../functions/domain/time.js";
-import { IconButton } from "../../components/Button.js";
+import { Button, IconButton } from "../../components/Button.js";
 import { Chip } from "../../components/Chips.js";
 import { Row } from "../../components/Layout.js";
+import { Sheet } from "../../components/Sheet.js";
+import { CompetitionFinder, CompetitionList } from "../../football/competitions/CompetitionList.js";
+import { useCompetitionBrowser } from "../../football/competitions/useCompetitionBrowser.js";
 import { useServices } from "../../hooks/useServices.js";
 import { space } from "../../theme/tokens.js";
-import { CompetitionFilterSheet } from "./CompetitionFilterSheet.js";
 import { DayStrip } from "./DayStrip.js";
+
+/** `onChoose` gets a competition's id, or null for all of them. */
+function CompetitionFilterSheet({ isFiltered, onChoose, onClose }) {
+  const browser = useCompetitionBrowser();
+  return (
+    <Sheet tall title="Scegli la competizione" onClose={onClose}>
+      <CompetitionFinder browser={browser} />
+      <View style={styles.list}>
+        <CompetitionList browser={browser} onPress={(competition) => onChoose(competition.id)} />
+      </View>
+      {isFiltered && (
+        <Button
+          variant="secondary"
+          label="Mostra tutte le partite"
+          onPress={() => onChoose(null)}
+        />
+      )}
+    </Sheet>
+  );
+}
 
 function CompetitionFilter({ calendar }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -84,4 +106,5 @@ export function CalendarToolbar({ calendar }) {
 const styles = StyleSheet.create({
   controls: { marginRight: -space.small },
   filter: { flexShrink: 1 },
+  list: { flex: 1, marginHorizontal: -space.gutter },
 });

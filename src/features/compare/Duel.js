@@ -1,10 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Avatar } from "../../components/Avatar.js";
+import { IconButton } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
 import { SERIES_COLORS } from "../../components/charts/Legend.js";
 import { Row } from "../../components/Layout.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { roleAndYearOf } from "../../football/players/metrics.js";
+import { colors, space } from "../../theme/tokens.js";
 import { Comparison } from "./Comparison.js";
-import { ContenderCard } from "./ContenderCard.js";
 import { RivalPickerSheet } from "./RivalPickerSheet.js";
+
+/** One of the two players, edged with their colour in the charts. */
+function ContenderCard({ player, color, onChange }) {
+  const navigation = useNavigation();
+  return (
+    <Card style={[styles.card, { borderTopColor: color }]}>
+      <Touchable
+        onPress={() => navigation.navigate("Player", { playerId: player.id })}
+        style={styles.player}
+      >
+        <Avatar name={player.name} photoUrl={player.photoUrl} size={48} />
+        <Text variant="cardTitle" align="center">
+          {player.name}
+        </Text>
+        <Text variant="meta" align="center">
+          {roleAndYearOf(player)}
+        </Text>
+      </Touchable>
+      <Touchable onPress={() => navigation.navigate("Team", { teamId: player.teamId })}>
+        <Text variant="pill" color={color} align="center">
+          {player.teamName}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="swap-horizontal"
+        label={`Cambia ${player.name}`}
+        color={colors.secondary}
+        onPress={onChange}
+        style={styles.change}
+      />
+    </Card>
+  );
+}
 
 /** `queries` are the two players' profiles. `onReplace` takes a place, 0 or 1, and a player's id. */
 export function Duel({ queries, firstSeason, onReplace }) {
@@ -41,3 +82,17 @@ export function Duel({ queries, firstSeason, onReplace }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    paddingHorizontal: space.small,
+    paddingTop: space.medium,
+    paddingBottom: space.small,
+    gap: 0,
+  },
+  player: { flexGrow: 1, alignItems: "center", justifyContent: "flex-start", gap: space.tiny },
+  change: { position: "absolute", top: 0, right: 0 },
+});

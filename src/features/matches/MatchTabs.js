@@ -1,10 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
 import { ScrollArea } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
+import { Text } from "../../components/Text.js";
+import { awardNoteOf } from "../../football/matches/labels.js";
+import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { useMatchEvents } from "../../football/matches/useMatch.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
+import { colors, space } from "../../theme/tokens.js";
 import { BoxScoreTab } from "../boxScore/BoxScoreTab.js";
 import { MediaTab } from "../media/MediaTab.js";
-import { MatchHeader } from "./MatchHeader.js";
 import { RatingsTab } from "./RatingsTab.js";
 import { ReportTab } from "./ReportTab.js";
 import { TimelineTab } from "./TimelineTab.js";
@@ -16,6 +23,32 @@ const TABS = [
   { value: "ratings", label: "Pagelle" },
   { value: "media", label: "Media" },
 ];
+
+/** The scoreboard, with the competition and the ground under it. */
+function MatchHeader({ match }) {
+  const navigation = useNavigation();
+  const { competitionId, competition, venue } = match;
+  const awardNote = awardNoteOf(match);
+  return (
+    <Scoreboard match={match}>
+      {awardNote ? (
+        <Text variant="pill" color={colors.amber} align="center">
+          {awardNote}
+        </Text>
+      ) : null}
+      <View style={styles.foot}>
+        <Divider />
+        <ListRow
+          role="link"
+          icon="trophy-outline"
+          title={competition.name}
+          subtitle={venue}
+          onPress={() => navigation.navigate("Competition", { competitionId })}
+        />
+      </View>
+    </Scoreboard>
+  );
+}
 
 export function MatchTabs({ match, tab, onChange }) {
   const refresh = useRefreshScreen();
@@ -40,3 +73,7 @@ export function MatchTabs({ match, tab, onChange }) {
     </ScrollArea>
   );
 }
+
+const styles = StyleSheet.create({
+  foot: { marginBottom: -space.medium },
+});

@@ -1,15 +1,21 @@
 import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { consumableOf } from "../../../functions/domain/shop/media.js";
 import { PHOTO_PACKS } from "../../../functions/domain/shop/products.js";
+import { Icon } from "../../components/Icon.js";
+import { Row } from "../../components/Layout.js";
 import { Page } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
+import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
+import { Touchable } from "../../components/Touchable.js";
 import { useTextScale } from "../../components/useTextScale.js";
+import { colors, radius, sizes, space } from "../../theme/tokens.js";
 import { useStorePrices } from "../billing/useStorePrices.js";
-import { ChosenPhotos } from "./ChosenPhotos.js";
 import { packLabelOf } from "./labels.js";
 import { PayButton } from "./PayButton.js";
 import { PhotoGrid } from "./PhotoGrid.js";
+import { Thumbnail } from "./Thumbnail.js";
 import { countLeftToBuy, useMatchPhotos } from "./useMatchMedia.js";
 
 function PackSegments({ pack, countLeft, onChange }) {
@@ -23,6 +29,38 @@ function PackSegments({ pack, countLeft, onChange }) {
   }));
   return (
     <Segments options={options} value={pack.id} onChange={(id) => onChange(consumableOf(id))} />
+  );
+}
+
+/** A place for each photo of a pack. Tapping a filled one empties it. */
+function ChosenPhotos({ photos, count, onRemove }) {
+  const emptyPlaces = Array.from({ length: count - photos.length }, (unused, index) => index);
+  return (
+    <Row>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.places}
+      >
+        {photos.map((photo, index) => (
+          <Touchable
+            key={photo.id}
+            label={`Togli la ${index + 1}ª scelta`}
+            onPress={() => onRemove(photo)}
+          >
+            <Thumbnail url={photo.thumbnailUrl} size={sizes.target} />
+            <View style={styles.cross}>
+              <Icon name="close" color={colors.text} size={14} />
+            </View>
+          </Touchable>
+        ))}
+        {emptyPlaces.map((place) => (
+          <Thumbnail key={place} size={sizes.target} />
+        ))}
+      </ScrollView>
+      <Text variant="strong" aria-live="polite">{`${photos.length} di ${count}`}</Text>
+    </Row>
   );
 }
 
@@ -70,3 +108,15 @@ export function PhotoCheckout({ matchId, firstPack, firstIds = [], owned, buying
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { flex: 1 },
+  places: { gap: space.small },
+  cross: {
+    position: "absolute",
+    top: 2,
+    right: 2,
+    borderRadius: radius.small,
+    backgroundColor: colors.backdrop,
+  },
+});

@@ -1,13 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { Card } from "../../components/Card.js";
+import { rankTicksFor } from "../../components/charts/geometry.js";
+import { TrendChart } from "../../components/charts/TrendChart.js";
+import { Row } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { Notice } from "../../components/Notice.js";
 import { StatTiles } from "../../components/StatTiles.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
 import { AnalysisCard } from "../../football/articles/AnalysisCard.js";
-import { formatPosition } from "../../football/results/labels.js";
-import { TeamMatchRow } from "../../football/results/TeamMatchRow.js";
+import { formatMatchday } from "../../football/matches/labels.js";
+import { formatDayAndMonth, formatPosition } from "../../football/results/labels.js";
+import { ResultChip } from "../../football/results/ResultChip.js";
+import { spokenResultOf, TeamMatchRow } from "../../football/results/TeamMatchRow.js";
+import { Crest } from "../../football/teams/Crest.js";
+import { space } from "../../theme/tokens.js";
 import { today } from "../../utils/dates.js";
 import { countOf, UNKNOWN } from "../../utils/numbers.js";
-import { LastFiveCard } from "./LastFiveCard.js";
-import { PositionCard } from "./PositionCard.js";
+
+const POSITION_TITLE = "Posizione in classifica";
 
 function tilesOf({ records, positions }) {
   const { position, points, played, won, drawn, lost } = records.overall;
@@ -20,6 +32,53 @@ function tilesOf({ records, positions }) {
     { label: "Pareggi", value: drawn },
     { label: "Sconfitte", value: lost },
   ];
+}
+
+function PositionCard({ positions, teamCount }) {
+  const chartPoints = positions.map(({ matchday, position, points }) => ({
+    label: String(matchday),
+    name: formatMatchday(matchday),
+    detail: countOf(points, "punto", "punti"),
+    value: position,
+  }));
+  return (
+    <Card title={POSITION_TITLE}>
+      <TrendChart
+        title={POSITION_TITLE}
+        axisTitle="Giornata"
+        points={chartPoints}
+        ticks={rankTicksFor(teamCount)}
+        formatValue={formatPosition}
+        emptySentence="Il grafico parte con il primo risultato del girone."
+      />
+    </Card>
+  );
+}
+
+/** `matches` are oldest first, as the form is in a table. */
+function LastFiveCard({ matches }) {
+  const navigation = useNavigation();
+  if (matches.length === 0) return null;
+  return (
+    <Card title="Ultimi risultati">
+      <Row gap={0} style={styles.results}>
+        {matches.map((match) => (
+          <Touchable
+            key={match.matchId}
+            label={spokenResultOf(match)}
+            onPress={() => navigation.navigate("Match", { matchId: match.matchId })}
+            style={styles.result}
+          >
+            <Crest team={match.opponent} size={34} />
+            <ResultChip match={match} />
+            <Text variant="meta" align="center">
+              {formatDayAndMonth(match.day)}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Card>
+  );
 }
 
 function Standing({ season }) {
@@ -55,3 +114,8 @@ export function SummaryTab({ profile: { season, analysis } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  results: { alignItems: "flex-start", marginHorizontal: -space.tiny },
+  result: { width: "20%", alignItems: "center", gap: 6, paddingHorizontal: 2 },
+});

@@ -3,15 +3,18 @@ import { StyleSheet } from "react-native";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Icon } from "../../components/Icon.js";
 import { Row } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { Notice } from "../../components/Notice.js";
 import { PickerChip } from "../../components/PickerChip.js";
 import { QueryPlaceholder, QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { AnalysisCard } from "../../football/articles/AnalysisCard.js";
+import { teamCompetitionsSource } from "../../football/competitions/queries.js";
+import { CompetitionRow } from "../../football/pickers/EntityRows.js";
+import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { colors, space } from "../../theme/tokens.js";
 import { Locked } from "../billing/Locked.js";
-import { CompetitionsCard } from "./CompetitionsCard.js";
 import { MatchesTab } from "./MatchesTab.js";
 import { StatisticsTab } from "./StatisticsTab.js";
 import { SummaryTab } from "./SummaryTab.js";
@@ -88,6 +91,26 @@ function Figures({ query, tab, competitionId, onChooseCompetition }) {
         <Season profile={query.data} tab={tab} />
       )}
     </>
+  );
+}
+
+/** The way to the tables and results of a team's latest season, which need no subscription. */
+function CompetitionsCard({ teamId }) {
+  const navigation = useNavigation();
+  const { data: newestFirst = [] } = useFirestoreQuery(teamCompetitionsSource(teamId));
+  const competitions = newestFirst.filter(({ season }) => season === newestFirst[0].season);
+
+  return (
+    <ListCard>
+      {competitions.map((competition) => (
+        <CompetitionRow
+          key={competition.id}
+          entity={competition}
+          subtitle={`Classifica e risultati ${competition.season}, gratis`}
+          onPress={() => navigation.navigate("Competition", { competitionId: competition.id })}
+        />
+      ))}
+    </ListCard>
   );
 }
 

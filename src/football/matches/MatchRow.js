@@ -1,22 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
+import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { sideOf, SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { resultFor, resultOf } from "../../../functions/domain/standings/result.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
-import { Row, Stack } from "../../components/Layout.js";
+import { Divider, Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { useTextScale } from "../../components/useTextScale.js";
-import { colors, space } from "../../theme/tokens.js";
+import { colors, sizes, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { Crest } from "../teams/Crest.js";
-import { scorelineOf } from "./labels.js";
-import { LatestEvents } from "./LatestEvents.js";
+import { EventIcon } from "./EventIcon.js";
+import { eventLabelOf, scorelineOf } from "./labels.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
 import { useStatusLabel } from "./useStatusLabel.js";
 
 const SCORE_WIDTH = 96;
+const MINUTE_WIDTH = 26;
+const EVENT_NOTES = {
+  penaltyGoal: " (rig.)",
+  ownGoal: " (aut.)",
+  penaltyMiss: " (rig. sbagliato)",
+};
 
 function Side({ match, side }) {
   const team = teamOn(match, side);
@@ -71,6 +78,37 @@ function spokenLabelOf(match, statusLabel, caption) {
     match.reportPublishedAt && "con cronaca",
   ];
   return parts.filter(Boolean).join(", ");
+}
+
+function eventSummaryOf(event) {
+  return event.playerName
+    ? event.playerName + (EVENT_NOTES[event.type] ?? "")
+    : eventLabelOf(event);
+}
+
+/** The last goals and cards of a match, newest first. */
+function LatestEvents({ match }) {
+  const minWidth = MINUTE_WIDTH * useTextScale();
+  if (match.latestEvents.length === 0) return null;
+  return (
+    <>
+      <Divider />
+      <Stack gap={space.tiny}>
+        {[...match.latestEvents].reverse().map((event) => (
+          <Row key={event.id}>
+            <Text variant="keyCell" color={colors.secondary} style={{ minWidth }}>
+              {formatMinute(event)}
+            </Text>
+            <EventIcon event={event} />
+            <Crest team={teamOn(match, sideOf(match, event.teamId))} size={sizes.icon} />
+            <Text variant="cell" numberOfLines={1} style={styles.grow}>
+              {eventSummaryOf(event)}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </>
+  );
 }
 
 /** A match in a list. `onPress(match)` replaces opening it. */
