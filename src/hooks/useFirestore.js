@@ -7,7 +7,7 @@ import { useServices } from "./useServices.js";
 
 // These hooks take a source, as each feature's queries.js makes them:
 // `{ key, target(db), keepOffline }`, and for a paged one `pageSize` and `cursorOf(item)`.
-// The key of what belongs to one account starts with "user" and that account's id.
+// Its key comes from lib/queryKeys.js.
 
 /** Options for a net under a listener. Asking for the very query that it holds bills nothing. */
 export const SAFETY_REFETCH = { refetchInterval: 30 * SECOND };

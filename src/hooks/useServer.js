@@ -1,22 +1,31 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { MINUTE } from "../../functions/domain/time.js";
 import { callServer } from "../lib/callServer.js";
+import { userKeyOf } from "../lib/queryKeys.js";
+import { refreshAfter, timeoutOf } from "../lib/serverActions.js";
 import { useAccount } from "./useAccount.js";
 import { useServices } from "./useServices.js";
 
-/** `call("feature.action", input, options)`, as `callServer` describes it. */
+/**
+ * `call("feature.action", input, options)`, as `callServer` describes it, and then refreshes what
+ * the action changes. Give it to `useMutation` to show how a change is going.
+ */
 export function useCall() {
   const { firebase } = useServices();
+  const queryClient = useQueryClient();
   return useCallback(
-    (name, input, options) => callServer(firebase, name, input, options),
-    [firebase],
+    async (name, input, options) => {
+      try {
+        return await callServer(firebase, name, input, { timeout: timeoutOf(name), ...options });
+      } finally {
+        // Also after a failure: the reply may be what was lost, or a newer version may be stored.
+        refreshAfter(queryClient, name);
+      }
+    },
+    [firebase, queryClient],
   );
-}
-
-export function serverQueryKey(userId, name, input) {
-  return ["user", userId, name, input];
 }
 
 /** An action's reply. It stays in memory only, and leaves it when the account changes. */
@@ -24,22 +33,10 @@ export function useServerQuery(name, input, { enabled = true, ...options } = {})
   const call = useCall();
   const { userId } = useAccount();
   return useQuery({
-    queryKey: serverQueryKey(userId, name, input),
+    queryKey: userKeyOf(userId, name, input),
     queryFn: () => call(name, input),
     gcTime: 5 * MINUTE,
     enabled: useIsFocused() && enabled,
     ...options,
-  });
-}
-
-/** An action that changes something. Each screen reads again when it is next in front. */
-export function useServerMutation(name, callOptions) {
-  const call = useCall();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input) => call(name, input, callOptions),
-    onSuccess: () => {
-      queryClient.invalidateQueries();
-    },
   });
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 import { Button } from "../Button.js";
 import { ErrorNotice } from "../Notice.js";
 import { ScrollPage } from "../Page.js";
 import { useLeaveGuard } from "./useLeaveGuard.js";
-import { useSubmit } from "./useSchemaForm.js";
+import { submitForm } from "./useSchemaForm.js";
 
 /**
  * A modal form around fields. `onSave` gets the parsed values; once it has worked, `onSaved` gets
@@ -22,23 +23,25 @@ export function FormPage({
   ...page
 }) {
   const navigation = useNavigation();
-  const [saved, setSaved] = useState(null);
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const { submit, error } = useSubmit(form, async (values) => {
-    setSaved({ result: await onSave(values) });
-  });
-  useLeaveGuard(guarded && isDirty && !saved);
+  const { isDirty } = useFormState({ control: form.control });
+  const saving = useMutation({ mutationFn: () => submitForm(form, onSave) });
+  useLeaveGuard(guarded && isDirty && !saving.isSuccess);
 
   // Leaving waits for the render that lifts the guard.
-  const finish = useEffectEvent(() => (onSaved ? onSaved(saved.result) : navigation.goBack()));
+  const finish = useEffectEvent(() => (onSaved ? onSaved(saving.data) : navigation.goBack()));
   useEffect(() => {
-    if (saved) finish();
-  }, [saved]);
+    if (saving.isSuccess) finish();
+  }, [saving.isSuccess]);
 
   const footer = (
     <>
-      <ErrorNotice error={error} />
-      <Button label={saveLabel} variant={saveVariant} busy={isSubmitting} onPress={submit} />
+      <ErrorNotice error={saving.error} />
+      <Button
+        label={saveLabel}
+        variant={saveVariant}
+        busy={saving.isPending}
+        onPress={() => saving.mutate()}
+      />
     </>
   );
 

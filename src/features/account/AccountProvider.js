@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { AccountContext, SIGNED_OUT } from "../../hooks/useAccount.js";
 import { useAppWideLiveQuery } from "../../hooks/useFirestore.js";
 import { useServices } from "../../hooks/useServices.js";
+import { isOfAnotherUser } from "../../lib/queryKeys.js";
 import { readStoredJson, storeJson } from "../../lib/storedJson.js";
 import { useGuestAdoption } from "./guestPass.js";
 import { roleSource } from "./queries.js";
@@ -72,8 +73,7 @@ function useForgetOtherAccounts(account) {
   useEffect(() => {
     if (userId === undefined) return;
     queryClient.removeQueries({
-      queryKey: ["user"],
-      predicate: ({ queryKey }) => queryKey[1] !== userId,
+      predicate: ({ queryKey }) => isOfAnotherUser(queryKey, userId),
     });
     queryClient.getMutationCache().clear();
   }, [queryClient, userId]);

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useIsAppInFront, useIsOffline } from "../../hooks/useConnection.js";
 import { useServices } from "../../hooks/useServices.js";
 import { callServer } from "../../lib/callServer.js";
+import { refreshAfter } from "../../lib/serverActions.js";
 import { readStoredJson, storeJson } from "../../lib/storedJson.js";
 
 const PASS_KEY = "guestPass";
@@ -36,7 +37,7 @@ export function useGuestAdoption({ email }) {
   useEffect(() => {
     if (!email || !canCall) return;
     redeemGuestPass(services, email).then(
-      (isAdopted) => isAdopted && queryClient.invalidateQueries(),
+      (isAdopted) => isAdopted && refreshAfter(queryClient, "accounts.adoptGuest"),
     );
   }, [services, queryClient, email, canCall]);
 }

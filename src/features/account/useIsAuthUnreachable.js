@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { validatePassword } from "firebase/auth";
 import { useServices } from "../../hooks/useServices.js";
 import { Unreachable } from "../../lib/errors.js";
+import { keyOf } from "../../lib/queryKeys.js";
 import { askAuth } from "./authErrors.js";
 
 // Asking for the password rules is the one call to Auth that needs no user and changes nothing.
@@ -14,7 +15,7 @@ async function contactAuth(auth) {
 export function useIsAuthUnreachable() {
   const { auth } = useServices().firebase;
   const { error } = useQuery({
-    queryKey: ["authContact"],
+    queryKey: keyOf("authContact"),
     queryFn: () => contactAuth(auth),
     enabled: useIsFocused(),
   });

@@ -1,9 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useServices } from "../../hooks/useServices.js";
+import { keyOf } from "../../lib/queryKeys.js";
 import { readStoredJson, storeJson } from "../../lib/storedJson.js";
 
 const MUTED_KEY = "alertsMuted";
-const queryKey = ["alertSettings"];
+const queryKey = keyOf("alertSettings");
 
 /**
  * This phone's `{ permission, isOn }`, or undefined until it is known. It is read again whenever

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { createContext, useContext, useState } from "react";
 import { HOUR, SECOND } from "../../../functions/domain/time.js";
 import { useServices } from "../../hooks/useServices.js";
+import { keyOf } from "../../lib/queryKeys.js";
 import { createPhoneLink } from "./phoneLink.js";
 import { useAlertSettings } from "./useAlertSettings.js";
 
@@ -30,7 +31,7 @@ export function usePhoneAttachment(userId) {
   const listenerId = settings?.isOn ? userId : null;
 
   const attachment = useQuery({
-    queryKey: ["phoneAttachment", listenerId],
+    queryKey: keyOf("phoneAttachment", listenerId),
     queryFn: () => phoneLink.attachTo(listenerId),
     enabled: settings !== undefined,
     refetchInterval: ({ state }) => hasLastTryFailed(state) && RETRY_INTERVAL,

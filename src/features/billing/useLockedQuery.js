@@ -1,5 +1,6 @@
 import { skipToken } from "@tanstack/react-query";
 import { useServerQuery } from "../../hooks/useServer.js";
+import { keyOf } from "../../lib/queryKeys.js";
 import { useEntitlement } from "./useEntitlement.js";
 
 export function isLockedQuery(query) {
@@ -10,6 +11,6 @@ export function isLockedQuery(query) {
 export function useLockedQuery(name, input, options) {
   const { isSubscribed } = useEntitlement();
   const asSubscriber = { ...options, meta: { locked: true } };
-  const asReader = { queryKey: ["locked"], queryFn: skipToken, enabled: false };
+  const asReader = { queryKey: keyOf("locked"), queryFn: skipToken, enabled: false };
   return useServerQuery(name, input, isSubscribed ? asSubscriber : asReader);
 }

@@ -2,13 +2,14 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useServices } from "../../hooks/useServices.js";
+import { refreshAfter } from "../../lib/serverActions.js";
 import { buyProduct, restorePurchases } from "./purchases.js";
 import { UNFINISHED_KEY } from "./useUnfinishedPurchases.js";
 
 function useReadAgain() {
   const queryClient = useQueryClient();
   return function readAgain() {
-    queryClient.invalidateQueries({ queryKey: ["user"] });
+    refreshAfter(queryClient, "billing.confirmPurchase");
     queryClient.invalidateQueries({ queryKey: UNFINISHED_KEY });
   };
 }

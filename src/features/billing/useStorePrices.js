@@ -4,6 +4,7 @@ import { SECOND } from "../../../functions/domain/time.js";
 import { useServices } from "../../hooks/useServices.js";
 import { billingError } from "../../lib/billingError.js";
 import { Unreachable, withDeadline } from "../../lib/errors.js";
+import { keyOf } from "../../lib/queryKeys.js";
 
 const CONSUMABLE_IDS = CONSUMABLES.map((product) => product.id);
 
@@ -18,7 +19,7 @@ async function withStoreDeadline(promise) {
 function useStoreQuery(name, read) {
   const { billing } = useServices();
   return useQuery({
-    queryKey: ["store", name],
+    queryKey: keyOf("store", name),
     queryFn: () => withStoreDeadline(read(billing)),
     staleTime: 0,
     meta: { keepOffline: true },

@@ -4,9 +4,11 @@ import { SECOND } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
+import { keyOf } from "../../lib/queryKeys.js";
+import { refreshAfter } from "../../lib/serverActions.js";
 import { confirmUnfinished } from "./purchases.js";
 
-export const UNFINISHED_KEY = ["store", "unfinished"];
+export const UNFINISHED_KEY = keyOf("unfinishedPurchases");
 
 /**
  * Confirms payments that were cut off or approved later. As a query, it runs at launch, when the
@@ -22,7 +24,7 @@ export function useUnfinishedPurchases() {
     const result = await confirmUnfinished(services);
     if (result.isAnyGranted) {
       toast("Pagamento confermato.");
-      queryClient.invalidateQueries({ queryKey: ["user"] });
+      refreshAfter(queryClient, "billing.confirmPurchase");
     }
     return result;
   }

@@ -1,4 +1,5 @@
 import { collection, doc, documentId, limit, orderBy, query, where } from "firebase/firestore";
+import { keyOf } from "../../lib/queryKeys.js";
 
 const PAGE_SIZE = 40;
 
@@ -8,7 +9,7 @@ export function calendarDaySource(day, competitionId = null) {
     ? [where("competitionId", "==", competitionId)]
     : [orderBy("competition.listOrder")];
   return {
-    key: ["calendarDay", day, competitionId],
+    key: keyOf("calendarDay", day, competitionId),
     target: (db) =>
       query(
         collection(db, "matches"),
@@ -28,7 +29,7 @@ export function calendarDaySource(day, competitionId = null) {
 /** `{ matches }`, which holds each match's day by its id; null for a week that never had any. */
 export function calendarWeekSource(monday) {
   return {
-    key: ["calendarWeek", monday],
+    key: keyOf("calendarWeek", monday),
     target: (db) => doc(db, "calendarWeeks", monday),
     keepOffline: true,
   };
@@ -38,7 +39,7 @@ export function calendarWeekSource(monday) {
 export function neighbouringDaySource(day, direction) {
   const [comparison, order] = direction === "next" ? [">", "asc"] : ["<", "desc"];
   return {
-    key: ["neighbouringDay", day, direction],
+    key: keyOf("neighbouringDay", day, direction),
     target: (db) =>
       query(
         collection(db, "matches"),

@@ -1,10 +1,11 @@
 import { collection, doc, documentId, limit, orderBy, query, where } from "firebase/firestore";
+import { keyOf } from "../../lib/queryKeys.js";
 
 const PAGE_SIZE = 10;
 
 export function columnSource(columnId) {
   return {
-    key: ["column", columnId],
+    key: keyOf("column", columnId),
     target: (db) => doc(db, "columns", columnId),
     keepOffline: true,
   };
@@ -13,7 +14,7 @@ export function columnSource(columnId) {
 /** The entries of a column, newest first. */
 export function latestColumnsSource(kind) {
   return {
-    key: ["columns", kind],
+    key: keyOf("columns", kind),
     target: (db) =>
       query(
         collection(db, "columns"),
@@ -30,7 +31,7 @@ export function latestColumnsSource(kind) {
 /** A category's Top 5+1, from its latest matchday back. */
 export function categoryTopsSource(category) {
   return {
-    key: ["columns", "top5plus1", category],
+    key: keyOf("columns", "top5plus1", category),
     target: (db) =>
       query(
         collection(db, "columns"),
@@ -49,7 +50,7 @@ export function categoryTopsSource(category) {
 /** The entries that name a player, newest first. */
 export function playerColumnsSource(playerId) {
   return {
-    key: ["playerColumns", playerId],
+    key: keyOf("playerColumns", playerId),
     target: (db) =>
       query(
         collection(db, "columns"),
@@ -65,7 +66,7 @@ export function playerColumnsSource(playerId) {
 /** An entry holds only its players' ids, so one who is renamed or hidden is shown as they are now. */
 export function columnPlayersSource(playerIds) {
   return {
-    key: ["columnPlayers", [...playerIds].sort()],
+    key: keyOf("columnPlayers", [...playerIds].sort()),
     target: (db) =>
       query(
         collection(db, "players"),

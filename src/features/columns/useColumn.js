@@ -1,9 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { keyOf } from "../../lib/queryKeys.js";
 import { columnSource } from "./queries.js";
 
 function listedColumn(queryClient, columnId) {
-  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: ["columns"] })) {
+  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: keyOf("columns") })) {
     const column = state.data?.pages.flat().find(({ id }) => id === columnId);
     if (column) return { initialData: column, initialDataUpdatedAt: state.dataUpdatedAt };
   }

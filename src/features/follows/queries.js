@@ -1,8 +1,9 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
 export function followsSource(userId) {
   return {
-    key: ["user", userId, "follows"],
+    key: userKeyOf(userId, "follows"),
     target: (db) => query(collection(db, "follows"), where("userId", "==", userId)),
     keepOffline: true,
   };
@@ -12,7 +13,7 @@ export function followsSource(userId) {
 export function latestSeasonSource(seriesId) {
   const constraints = [where("seriesId", "==", seriesId), orderBy("season", "desc"), limit(1)];
   return {
-    key: ["latestSeason", seriesId],
+    key: keyOf("latestSeason", seriesId),
     target: (db) => query(collection(db, "competitions"), ...constraints),
     keepOffline: true,
   };

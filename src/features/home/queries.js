@@ -3,6 +3,7 @@ import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js"
 import { idsIn } from "../../../functions/domain/alerts/follow.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { HOUR } from "../../../functions/domain/time.js";
+import { userKeyOf } from "../../lib/queryKeys.js";
 
 // Home's sources take `topics`, the `topicsOfFollows` of the reader's follows.
 
@@ -20,7 +21,7 @@ const seriesIdsIn = (topics) => idsIn(topics, ["competition"]);
 
 /** The start of the keys of what a final whistle or a report puts out of date. */
 export function newsKey(userId) {
-  return ["user", userId, "news"];
+  return userKeyOf(userId, "news");
 }
 
 export function nextMatchesKey(userId) {
@@ -37,7 +38,7 @@ function matchesSource(key, constraintsAt) {
 
 function liveOfTeamsSources(userId, topics) {
   return chunksOf(teamIdsIn(topics), IDS_PER_LIVE_QUERY).map((ids) =>
-    matchesSource(["user", userId, "liveOfTeams", ids], () => [
+    matchesSource(userKeyOf(userId, "liveOfTeams", ids), () => [
       where("teamIds", "array-contains-any", ids),
       where("status", "in", LIVE_STATUSES),
     ]),
@@ -47,7 +48,7 @@ function liveOfTeamsSources(userId, topics) {
 /** The live matches of followed competitions: all of them, or `maxMatches` a source. */
 export function liveOfCompetitionsSources(userId, topics, maxMatches = null) {
   return chunksOf(seriesIdsIn(topics), IDS_PER_LIVE_QUERY).map((ids) => {
-    const source = matchesSource(["user", userId, "liveOfCompetitions", ids, maxMatches], () => [
+    const source = matchesSource(userKeyOf(userId, "liveOfCompetitions", ids, maxMatches), () => [
       where("competition.seriesId", "in", ids),
       where("status", "in", LIVE_STATUSES),
       ...(maxMatches ? [limit(maxMatches)] : []),

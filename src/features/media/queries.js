@@ -1,4 +1,5 @@
 import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
+import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
 const PAGE_SIZE = 24;
 
@@ -14,7 +15,7 @@ function purchasesOf(db, userId) {
 
 export function matchPhotosSource(matchId) {
   return {
-    key: ["media", matchId, "photos"],
+    key: keyOf("media", matchId, "photos"),
     target: (db) =>
       query(itemsOf(db, matchId, "photo"), orderBy("createdAt"), orderBy(documentId())),
     pageSize: PAGE_SIZE,
@@ -26,7 +27,7 @@ export function matchPhotosSource(matchId) {
 /** A list that holds the match's video, if there is one on sale. */
 export function matchVideoSource(matchId) {
   return {
-    key: ["media", matchId, "video"],
+    key: keyOf("media", matchId, "video"),
     target: (db) => query(itemsOf(db, matchId, "video"), limit(1)),
     keepOffline: true,
   };
@@ -34,7 +35,7 @@ export function matchVideoSource(matchId) {
 
 export function matchPurchasesSource(userId, matchId) {
   return {
-    key: ["user", userId, "matchPurchases", matchId],
+    key: userKeyOf(userId, "matchPurchases", matchId),
     target: (db) => query(purchasesOf(db, userId), where("matchId", "==", matchId)),
     keepOffline: true,
   };
@@ -42,7 +43,7 @@ export function matchPurchasesSource(userId, matchId) {
 
 export function purchasesSource(userId) {
   return {
-    key: ["user", userId, "purchases"],
+    key: userKeyOf(userId, "purchases"),
     target: (db) =>
       query(purchasesOf(db, userId), orderBy("createdAt", "desc"), orderBy(documentId(), "desc")),
     pageSize: PAGE_SIZE,

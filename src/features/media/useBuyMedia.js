@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { consumableOf } from "../../../functions/domain/shop/media.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
+import { keyOf } from "../../lib/queryKeys.js";
 import { ensureUserId } from "../account/ensureUser.js";
 import { usePurchase } from "../billing/usePurchase.js";
 
@@ -26,7 +27,7 @@ export function useBuyMedia(matchId) {
       return purchase({ productId, orderId });
     },
     onError: () => {
-      queryClient.invalidateQueries({ queryKey: ["media", matchId] });
+      queryClient.invalidateQueries({ queryKey: keyOf("media", matchId) });
     },
   });
 }

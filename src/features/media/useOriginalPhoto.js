@@ -4,6 +4,7 @@ import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
+import { keyOf } from "../../lib/queryKeys.js";
 
 /**
  * A bought photo's full-resolution file on this phone. It is downloaded once: at the first
@@ -14,7 +15,7 @@ export function useOriginalPhoto(photo, { enabled = false } = {}) {
   const call = useCall();
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState(0);
-  const queryKey = ["originalPhoto", useAccount().userId, photo.id];
+  const queryKey = keyOf("originalPhoto", useAccount().userId, photo.id);
 
   async function fetchFile({ signal }) {
     const name = `tribunetta-${photo.id.slice(0, 13)}.jpg`;

@@ -1,5 +1,6 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { documentSource } from "../../lib/documentSource.js";
+import { keyOf } from "../../lib/queryKeys.js";
 
 export function competitionSource(competitionId) {
   return documentSource("competitions", competitionId);
@@ -18,7 +19,7 @@ export function scheduleSource(competitionId) {
 /** A season's competitions in no order, archived ones too: their tables are the archive. */
 export function seasonCompetitionsSource(season) {
   return {
-    key: ["seasonCompetitions", season],
+    key: keyOf("seasonCompetitions", season),
     target: (db) => query(collection(db, "competitions"), where("season", "==", season)),
     keepOffline: true,
   };
@@ -27,7 +28,7 @@ export function seasonCompetitionsSource(season) {
 /** One competition of the first ("asc") or the last ("desc") season that has any. */
 export function firstOrLastSeasonSource(direction) {
   return {
-    key: ["outermostSeason", direction],
+    key: keyOf("outermostSeason", direction),
     target: (db) => query(collection(db, "competitions"), orderBy("season", direction), limit(1)),
     keepOffline: true,
   };
@@ -36,7 +37,7 @@ export function firstOrLastSeasonSource(direction) {
 /** A team's newest competitions: enough for one season's league and cups. */
 export function teamCompetitionsSource(teamId) {
   return {
-    key: ["teamCompetitions", teamId],
+    key: keyOf("teamCompetitions", teamId),
     target: (db) =>
       query(
         collection(db, "competitions"),

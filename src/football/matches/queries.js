@@ -1,9 +1,10 @@
 import { collection, doc, query, where } from "firebase/firestore";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
+import { keyOf } from "../../lib/queryKeys.js";
 
 export function matchSource(matchId) {
   return {
-    key: ["match", matchId],
+    key: keyOf("match", matchId),
     target: (db) => doc(db, "matches", matchId),
     keepOffline: true,
   };
@@ -12,7 +13,7 @@ export function matchSource(matchId) {
 /** A match's public events, in no order. */
 export function matchEventsSource(matchId) {
   return {
-    key: ["matchEvents", matchId],
+    key: keyOf("matchEvents", matchId),
     target: (db) => collection(db, "matches", matchId, "events"),
     keepOffline: true,
   };
@@ -21,7 +22,7 @@ export function matchEventsSource(matchId) {
 /** The matches being played or at half-time, in no order. */
 export function liveMatchesSource() {
   return {
-    key: ["liveMatches"],
+    key: keyOf("liveMatches"),
     target: (db) => query(collection(db, "matches"), where("status", "in", LIVE_STATUSES)),
     keepOffline: true,
   };
@@ -30,7 +31,7 @@ export function liveMatchesSource() {
 /** The matches of one matchday, in no order. */
 export function matchdaySource(competitionId, matchday) {
   return {
-    key: ["matchday", competitionId, matchday],
+    key: keyOf("matchday", competitionId, matchday),
     target: (db) =>
       query(
         collection(db, "matches"),

@@ -1,5 +1,6 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { documentSource } from "../../lib/documentSource.js";
+import { keyOf } from "../../lib/queryKeys.js";
 
 const MAX_ROSTER_SIZE = 200;
 
@@ -10,7 +11,7 @@ export function playerSource(playerId) {
 /** A team's current players, by surname. */
 export function rosterSource(teamId) {
   return {
-    key: ["roster", teamId],
+    key: keyOf("roster", teamId),
     target: (db) =>
       query(
         collection(db, "players"),

@@ -1,5 +1,6 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { searchTermFor } from "../../../functions/domain/search.js";
+import { keyOf } from "../../lib/queryKeys.js";
 
 export const RESULTS_OF_EACH_KIND = 10;
 
@@ -29,7 +30,7 @@ function filtersFor(collectionName, term) {
 export function searchSource(collectionName, typed, maxResults = RESULTS_OF_EACH_KIND) {
   const term = searchTermFor(typed);
   return {
-    key: ["search", collectionName, term, maxResults],
+    key: keyOf("search", collectionName, term, maxResults),
     target: listOf(collectionName, filtersFor(collectionName, term), maxResults),
   };
 }
@@ -37,7 +38,7 @@ export function searchSource(collectionName, typed, maxResults = RESULTS_OF_EACH
 /** The first "competitions" or "teams" of a category. */
 export function suggestionsSource(collectionName, category, maxResults) {
   return {
-    key: ["suggestions", collectionName, category, maxResults],
+    key: keyOf("suggestions", collectionName, category, maxResults),
     target: listOf(collectionName, [where("category", "==", category)], maxResults),
   };
 }

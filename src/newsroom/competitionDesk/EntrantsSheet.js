@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { Button } from "../../components/Button.js";
 import { Icon } from "../../components/Icon.js";
@@ -6,19 +7,18 @@ import { TeamRow } from "../../football/pickers/EntityRows.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
 import { PickerSheet } from "../../football/pickers/PickerSheet.js";
 import { usePickerSearch } from "../../football/pickers/usePickerSearch.js";
+import { useCall } from "../../hooks/useServer.js";
 import { newId } from "../../lib/newId.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 
 function NewTeamButton({ fields, onCreated }) {
-  const saveTeam = useDeskMutation("saveTeam");
+  const call = useCall();
   const [id] = useState(newId);
-
-  function create() {
-    const onSuccess = () => onCreated({ ...fields, id });
-    saveTeam.mutate({ id, version: 0, formId: id, fields }, { onSuccess });
-  }
+  const saveTeam = useMutation({
+    mutationFn: () => call("newsroom.saveTeam", { id, version: 0, formId: id, fields }),
+    onSuccess: () => onCreated({ ...fields, id }),
+  });
 
   return (
     <>
@@ -27,7 +27,7 @@ function NewTeamButton({ fields, onCreated }) {
         variant="secondary"
         label={`Crea «${teamTitleOf(fields)}»`}
         busy={saveTeam.isPending}
-        onPress={create}
+        onPress={() => saveTeam.mutate()}
       />
     </>
   );

@@ -1,10 +1,11 @@
+import { useMutation } from "@tanstack/react-query";
 import { useToast } from "../../components/Toast.js";
 import { EntrantPickerSheet } from "../../football/pickers/EntrantPickerSheet.js";
+import { useCall } from "../../hooks/useServer.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 import { Menu, TaskRow } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 
 const QUESTION = {
   message:
@@ -24,16 +25,15 @@ function describe({ deleted, kept }) {
 /** Deletes many of a competition's unplayed matches at once. */
 export function FixturesMenu({ competition }) {
   const toast = useToast();
-  const deletion = useDeskMutation("deleteFixtures");
-
-  function taskFor(team) {
-    const title = `Eliminare le partite da giocare di «${(team ?? competition).name}»?`;
-    return {
-      question: { ...QUESTION, title },
-      run: () => deletion.mutateAsync({ competitionId: competition.id, teamId: team?.id }),
-      onDone: (outcome) => toast(describe(outcome)),
-    };
-  }
+  const call = useCall();
+  const questionFor = ({ name }) => ({
+    ...QUESTION,
+    title: `Eliminare le partite da giocare di «${name}»?`,
+  });
+  const deleteFixtures = (team) =>
+    call("newsroom.deleteFixtures", { competitionId: competition.id, teamId: team?.id });
+  const showOutcome = (outcome) => toast(describe(outcome));
+  const teamDeletion = useMutation({ mutationFn: deleteFixtures, onSuccess: showOutcome });
 
   return (
     <Menu label="Partite da giocare">
@@ -45,14 +45,17 @@ export function FixturesMenu({ competition }) {
         Picker={EntrantPickerSheet}
         pickerTitle="Di quale squadra?"
         pickerProps={{ competition }}
-        taskFor={taskFor}
+        questionFor={questionFor}
+        mutation={teamDeletion}
       />
       <TaskRow
         icon="calendar-clear-outline"
         color={colors.red}
         title="Eliminale tutte"
         subtitle="Se il calendario è sbagliato o è stato rifatto"
-        {...taskFor(null)}
+        question={questionFor(competition)}
+        run={deleteFixtures}
+        onDone={showOutcome}
       />
     </Menu>
   );

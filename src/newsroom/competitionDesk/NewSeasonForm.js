@@ -8,15 +8,15 @@ import { SwitchField } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { ListRow } from "../../components/ListRow.js";
+import { useCall } from "../../hooks/useServer.js";
 import { Menu } from "../desk/Menu.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 
 export function NewSeasonForm({ competition, ...page }) {
   const form = useSchemaForm(newSeasonSchema, {
     competitionId: competition.id,
     moveSquadsUp: false,
   });
-  const startSeason = useDeskMutation("startSeason");
+  const call = useCall();
   const nextCategory = nextCategoryOf(competition.category);
 
   return (
@@ -24,7 +24,7 @@ export function NewSeasonForm({ competition, ...page }) {
       subtitle={competition.name}
       form={form}
       saveLabel={`Crea la stagione ${seasonAfter(competition.season)}`}
-      onSave={(input) => startSeason.mutateAsync(input)}
+      onSave={(input) => call("newsroom.startSeason", input)}
       {...page}
     >
       <Menu>

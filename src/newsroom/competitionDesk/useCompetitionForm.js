@@ -18,5 +18,5 @@ function blankCompetition() {
 
 /** Two forms each show a part of a competition, and either saves the whole. */
 export function useCompetitionForm(schema, competition) {
-  return useEntityForm("saveCompetition", schema, blankCompetition(), competition);
+  return useEntityForm("newsroom.saveCompetition", schema, blankCompetition(), competition);
 }

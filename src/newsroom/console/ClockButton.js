@@ -1,15 +1,18 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { minuteAt } from "../../../functions/domain/match/clock.js";
 import { Button } from "../../components/Button.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { Sheet } from "../../components/Sheet.js";
-import { useModalSave } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { MinuteStepper } from "./MinuteStepper.js";
 
 function ClockSheet({ onClose }) {
-  const { match } = useCoveredMatch();
-  const { save, error } = useModalSave(onClose);
+  const { match, enqueue } = useCoveredMatch();
+  const saving = useMutation({
+    mutationFn: (minute) => enqueue([{ type: "setClock", minute }]),
+    onSuccess: onClose,
+  });
   const [moment, setMoment] = useState(() => minuteAt(match, Date.now()));
   const minute = moment.minute === null ? null : moment.minute + moment.addedTime;
 
@@ -20,8 +23,8 @@ function ClockSheet({ onClose }) {
       onClose={onClose}
     >
       <MinuteStepper moment={moment} onChange={setMoment} />
-      <ErrorNotice error={error} />
-      <Button label="Regola il cronometro" onPress={() => save({ type: "setClock", minute })} />
+      <ErrorNotice error={saving.error} />
+      <Button label="Regola il cronometro" onPress={() => saving.mutate(minute)} />
     </Sheet>
   );
 }

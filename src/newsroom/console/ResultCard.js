@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import { FormProvider } from "react-hook-form";
 import { scoreSchema } from "../../../functions/domain/match/commandSchema.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
@@ -5,7 +6,7 @@ import { z } from "../../../functions/domain/schema.js";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { NumberField } from "../../components/forms/TextField.js";
-import { useSchemaForm, useSubmit } from "../../components/forms/useSchemaForm.js";
+import { submitForm, useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
@@ -17,9 +18,8 @@ const resultSchema = z.object({ homeScore: scoreSchema, awayScore: scoreSchema }
 export function ResultCard() {
   const { match, enqueue } = useCoveredMatch();
   const form = useSchemaForm(resultSchema, { homeScore: null, awayScore: null });
-  const { submit, error } = useSubmit(form, (result) =>
-    enqueue([{ type: "recordResult", ...result }, { type: "reopen" }]),
-  );
+  const save = (result) => enqueue([{ type: "recordResult", ...result }, { type: "reopen" }]);
+  const saving = useMutation({ mutationFn: () => submitForm(form, save) });
 
   return (
     <FormProvider {...form}>
@@ -35,8 +35,8 @@ export function ResultCard() {
             maxLength={2}
           />
         ))}
-        <ErrorNotice error={error} />
-        <Button label="Salva il risultato" onPress={submit} />
+        <ErrorNotice error={saving.error} />
+        <Button label="Salva il risultato" onPress={() => saving.mutate()} />
       </Card>
     </FormProvider>
   );

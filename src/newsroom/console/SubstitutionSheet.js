@@ -1,30 +1,31 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { ErrorNotice } from "../../components/Notice.js";
 import { shortNameOf } from "../coveredMatch/describe.js";
-import { useModalSave } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { MinuteStepper } from "./MinuteStepper.js";
 import { PlayerSheet } from "./PlayerSheet.js";
 
 /** Asks who goes off and who comes on. Only then is the substitution recorded, as one event. */
 export function SubstitutionSheet({ event: tapped, onClose }) {
-  const { match } = useCoveredMatch();
-  const { save, error } = useModalSave(onClose);
+  const { match, enqueue } = useCoveredMatch();
   const [moment, setMoment] = useState({ minute: tapped.minute, addedTime: tapped.addedTime });
   const [playerOut, setPlayerOut] = useState(null);
   const event = { ...tapped, ...moment, playerOutId: playerOut?.id };
 
   function bringOn(player) {
     const command = { id: event.id, type: "addEvent", event: { ...event, playerId: player.id } };
-    save(command, [playerOut, player]);
+    return enqueue([command], [playerOut, player]);
   }
+
+  const substitution = useMutation({ mutationFn: bringOn, onSuccess: onClose });
 
   return (
     <PlayerSheet
       event={event}
       field={playerOut ? "playerId" : "playerOutId"}
       subtitle={`${playerOut ? `Esce ${playerOut.name}` : "Sostituzione"} · ${shortNameOf(match, event.teamId)}`}
-      onPick={playerOut ? bringOn : setPlayerOut}
+      onPick={playerOut ? substitution.mutate : setPlayerOut}
       skip={
         playerOut
           ? { label: "Cambia chi esce", onPress: () => setPlayerOut(null) }
@@ -32,7 +33,7 @@ export function SubstitutionSheet({ event: tapped, onClose }) {
       }
       onClose={onClose}
     >
-      <ErrorNotice error={error} />
+      <ErrorNotice error={substitution.error} />
       <MinuteStepper moment={moment} onChange={setMoment} />
     </PlayerSheet>
   );

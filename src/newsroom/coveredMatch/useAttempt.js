@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useToast } from "../../components/Toast.js";
 import { useServices } from "../../hooks/useServices.js";
 import { messageOf } from "../../lib/errors.js";
@@ -24,21 +23,4 @@ export function useAttempt() {
       return false;
     }
   };
-}
-
-/** For a sheet or a modal, which would cover a toast: `save` records and closes it, or sets `error`. */
-export function useModalSave(onClose) {
-  const { enqueue } = useCoveredMatch();
-  const [error, setError] = useState(null);
-
-  function save(command, players) {
-    try {
-      enqueue([command], players);
-      onClose();
-    } catch (failure) {
-      setError(failure);
-    }
-  }
-
-  return { save, error };
 }

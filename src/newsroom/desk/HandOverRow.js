@@ -1,6 +1,8 @@
+import { useMutation } from "@tanstack/react-query";
+import { useToast } from "../../components/Toast.js";
+import { useCall } from "../../hooks/useServer.js";
 import { ColleaguePickerSheet } from "./ColleaguePickerSheet.js";
 import { PickerTaskRow } from "./PickerTaskRow.js";
-import { useDeskMutation } from "./useDeskMutation.js";
 
 const CONSEQUENCES = {
   competition: "Non potrai più modificare la competizione né le sue partite.",
@@ -12,20 +14,20 @@ const CONSEQUENCES = {
 
 /** Lets the owner of a document hand it to a colleague. `kind` is a key of CONSEQUENCES. */
 export function HandOverRow({ kind, id, onDone }) {
-  const handOver = useDeskMutation("handOver");
-
-  function taskFor(colleague) {
-    return {
-      question: {
-        title: `Passare a ${colleague.displayName}?`,
-        message: CONSEQUENCES[kind],
-        confirmLabel: "Passa",
-      },
-      run: () => handOver.mutateAsync({ kind, id, toEditorId: colleague.id }),
-      done: `Ora se ne occupa ${colleague.displayName}.`,
-      onDone: () => onDone?.(),
-    };
-  }
+  const call = useCall();
+  const toast = useToast();
+  const handOver = useMutation({
+    mutationFn: (colleague) => call("newsroom.handOver", { kind, id, toEditorId: colleague.id }),
+    onSuccess(reply, colleague) {
+      toast(`Ora se ne occupa ${colleague.displayName}.`);
+      onDone?.();
+    },
+  });
+  const questionFor = (colleague) => ({
+    title: `Passare a ${colleague.displayName}?`,
+    message: CONSEQUENCES[kind],
+    confirmLabel: "Passa",
+  });
 
   return (
     <PickerTaskRow
@@ -33,7 +35,8 @@ export function HandOverRow({ kind, id, onDone }) {
       title="Passa a un collega"
       Picker={ColleaguePickerSheet}
       pickerTitle="Passa a un collega"
-      taskFor={taskFor}
+      questionFor={questionFor}
+      mutation={handOver}
     />
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCall } from "../../hooks/useServer.js";
 import { colors } from "../../theme/tokens.js";
 import { TaskRow } from "./Menu.js";
-import { useDeskMutation } from "./useDeskMutation.js";
 
 const DELETE_ACTIONS = {
-  competition: "deleteCompetition",
-  team: "deleteTeam",
-  player: "deletePlayer",
-  match: "deleteMatch",
+  competition: "newsroom.deleteCompetition",
+  team: "newsroom.deleteTeam",
+  player: "newsroom.deletePlayer",
+  match: "newsroom.deleteMatch",
 };
 
 const ARCHIVE = {
@@ -25,14 +25,14 @@ const RESTORE = {
 };
 
 export function ArchiveRow({ kind, entity: { id, archived } }) {
-  const setArchived = useDeskMutation("setArchived");
-  const run = () => setArchived.mutateAsync({ kind, id, archived: !archived });
+  const call = useCall();
+  const run = () => call("newsroom.setArchived", { kind, id, archived: !archived });
   return <TaskRow {...(archived ? RESTORE : ARCHIVE)} run={run} />;
 }
 
 export function DeleteRow({ kind, id, name }) {
   const navigation = useNavigation();
-  const deletion = useDeskMutation(DELETE_ACTIONS[kind]);
+  const call = useCall();
   const question = {
     title: `Eliminare «${name}»?`,
     message: "L'eliminazione non si può annullare.",
@@ -45,7 +45,7 @@ export function DeleteRow({ kind, id, name }) {
       color={colors.red}
       title="Elimina"
       question={question}
-      run={() => deletion.mutateAsync({ id })}
+      run={() => call(DELETE_ACTIONS[kind], { id })}
       done="Scheda eliminata."
       onDone={() => navigation.goBack()}
     />

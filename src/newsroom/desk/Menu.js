@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { Children, Fragment } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card.js";
@@ -6,8 +7,9 @@ import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
+import { useToast } from "../../components/Toast.js";
+import { useServices } from "../../hooks/useServices.js";
 import { colors, space } from "../../theme/tokens.js";
-import { useTask } from "./useTask.js";
 
 /** A labelled card of rows. With no rows it shows nothing. */
 export function Menu({ label, children }) {
@@ -33,35 +35,44 @@ export function LinkRow({ to, params, ...row }) {
   return <ListRow label={row.title} onPress={() => navigation.navigate(to, params)} {...row} />;
 }
 
-/** A row that shows how a task of `useTask` is going. */
-export function TaskStateRow({ task, ...row }) {
+/** A row that shows how a mutation is going. */
+export function MutationRow({ mutation, ...row }) {
   return (
     <View>
       <ListRow
         label={row.title}
-        disabled={task.isBusy}
-        trailing={task.isBusy ? <ActivityIndicator color={colors.cyan} /> : null}
+        disabled={mutation.isPending}
+        trailing={mutation.isPending ? <ActivityIndicator color={colors.cyan} /> : null}
         {...row}
       />
-      {task.error && (
+      {mutation.error && (
         <View style={styles.error}>
-          <ErrorNotice error={task.error} />
+          <ErrorNotice error={mutation.error} />
         </View>
       )}
     </View>
   );
 }
 
-/** A row that starts a task when it is tapped. */
+/** A tap asks the `question` if there is one, awaits `run()`, and then shows the sentence `done`. */
 export function TaskRow({ question, run, done, onDone, ...row }) {
-  const task = useTask();
-  return (
-    <TaskStateRow
-      task={task}
-      onPress={() => task.start({ question, run, done, onDone })}
-      {...row}
-    />
-  );
+  const { dialogs } = useServices();
+  const toast = useToast();
+  const mutation = useMutation({
+    mutationFn: (task) => task.run(),
+    onSuccess(reply, task) {
+      if (task.done) toast(task.done);
+      task.onDone?.(reply);
+    },
+  });
+
+  async function start() {
+    if (question && !(await dialogs.confirm(question))) return;
+    // The change may reach the screen before its reply, and turn the row into its opposite.
+    mutation.mutate({ run, done, onDone });
+  }
+
+  return <MutationRow mutation={mutation} onPress={start} {...row} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,25 +1,22 @@
 import { useState } from "react";
-import { TaskStateRow } from "./Menu.js";
-import { useTask } from "./useTask.js";
+import { useServices } from "../../hooks/useServices.js";
+import { MutationRow } from "./Menu.js";
 
-/** A row that opens a picker, and starts the task that `taskFor(picked)` describes. */
-export function PickerTaskRow({ Picker, pickerTitle, pickerProps, taskFor, ...row }) {
+/** A row that opens a picker, asks `questionFor(picked)`, and gives `mutation` what was picked. */
+export function PickerTaskRow({ Picker, pickerTitle, pickerProps, questionFor, mutation, ...row }) {
   const [isPicking, setIsPicking] = useState(false);
-  const task = useTask();
+  const { dialogs } = useServices();
 
-  function pick(picked) {
-    const { run, ...steps } = taskFor(picked);
-    // iOS dismisses a dialog together with the sheet under it, so the sheet waits for the answer.
-    function closeAndRun() {
-      setIsPicking(false);
-      return run();
-    }
-    task.start({ ...steps, run: closeAndRun });
+  // iOS dismisses a dialog together with the sheet under it, so the sheet waits for the answer.
+  async function pick(picked) {
+    if (!(await dialogs.confirm(questionFor(picked)))) return;
+    setIsPicking(false);
+    mutation.mutate(picked);
   }
 
   return (
     <>
-      <TaskStateRow task={task} onPress={() => setIsPicking(true)} {...row} />
+      <MutationRow mutation={mutation} onPress={() => setIsPicking(true)} {...row} />
       {isPicking && (
         <Picker
           title={pickerTitle}

@@ -2,6 +2,7 @@ import { collection, documentId, orderBy, query, where } from "firebase/firestor
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 import { searchTermFor } from "../../../functions/domain/search.js";
 import { addDays, kickoffOf } from "../../../functions/domain/time.js";
+import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
 // The agenda opens three lists of matches at once.
 const MATCHES_PER_PAGE = 20;
@@ -33,7 +34,7 @@ export function editorMatchesSource(userId, { list, day, teamId = null }) {
     ? where("teamIds", "array-contains", teamId)
     : where("editorIds", "array-contains", userId);
   return {
-    key: ["user", userId, "editorMatches", list, teamId],
+    key: userKeyOf(userId, "editorMatches", list, teamId),
     target: (db) => query(collection(db, "matches"), scope, ...matchConstraintsOf(list, day)),
     pageSize: MATCHES_PER_PAGE,
     cursorOf: (match) => [match.kickoff, match.id],
@@ -56,7 +57,7 @@ export function ownedSource(userId, collectionName, { typed = "", shelf = "activ
     orderBy(documentId()),
   ].filter(Boolean);
   return {
-    key: ["user", userId, "owned", collectionName, shelf, term],
+    key: userKeyOf(userId, "owned", collectionName, shelf, term),
     target: (db) => query(collection(db, collectionName), ...constraints),
     pageSize: ENTITIES_PER_PAGE,
     cursorOf: ({ season, sortName, id }) => (isBySeason ? [season, sortName, id] : [sortName, id]),
@@ -66,7 +67,7 @@ export function ownedSource(userId, collectionName, { typed = "", shelf = "activ
 
 export function archivedEntrantsSource(competitionId) {
   return {
-    key: ["archivedEntrants", competitionId],
+    key: keyOf("archivedEntrants", competitionId),
     target: (db) =>
       query(
         collection(db, "teams"),

@@ -1,18 +1,21 @@
-import { useState } from "react";
-import { useFormState } from "react-hook-form";
+import { useMutation } from "@tanstack/react-query";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
-import { useSubmit } from "../../components/forms/useSchemaForm.js";
+import { submitForm } from "../../components/forms/useSchemaForm.js";
 import { Row } from "../../components/Layout.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
-import { useTask } from "../desk/useTask.js";
+import { useServices } from "../../hooks/useServices.js";
 import { DISCARD_QUESTION } from "./DraftMenu.js";
 import { DraftStatus } from "./DraftStatus.js";
 
 /** Nothing is saved over another version until its writer has chosen between the two. */
 export function OvertakenFooter({ draft, isDeleted }) {
-  const task = useTask();
-  const discard = () => task.start({ question: DISCARD_QUESTION, run: draft.discard });
+  const { dialogs } = useServices();
+
+  async function discard() {
+    if (await dialogs.confirm(DISCARD_QUESTION)) draft.discard();
+  }
+
   return (
     <>
       <Notice tone="warning">
@@ -34,30 +37,22 @@ export function OvertakenFooter({ draft, isDeleted }) {
 }
 
 export function DraftFooter({ draft, status, onPublished, onFailed }) {
-  const [lastAction, setLastAction] = useState("save");
-  const { isSubmitting } = useFormState({ control: draft.form.control });
-  const submits = {
-    save: useSubmit(draft.form, (fields) => draft.send("save", fields)),
-    publish: useSubmit(draft.form, (fields) => draft.send("publish", fields)),
-  };
-
-  async function submit(action) {
-    setLastAction(action);
-    const hasWorked = await submits[action].submit();
-    if (!hasWorked) onFailed();
-    else if (action === "publish") onPublished();
-  }
+  const sending = useMutation({
+    mutationFn: (action) => submitForm(draft.form, (fields) => draft.send(action, fields)),
+    onSuccess: (reply, action) => action === "publish" && onPublished(),
+    onError: onFailed,
+  });
 
   const buttonFor = (action) => ({
-    busy: isSubmitting && lastAction === action,
-    disabled: isSubmitting,
-    onPress: () => submit(action),
+    busy: sending.isPending && sending.variables === action,
+    disabled: sending.isPending,
+    onPress: () => sending.mutate(action),
     style: styles.half,
   });
 
   return (
     <>
-      <ErrorNotice error={submits[lastAction].error} />
+      <ErrorNotice error={sending.error} />
       <DraftStatus status={status} />
       <Row>
         <Button variant="secondary" label="Salva bozza" {...buttonFor("save")} />

@@ -1,4 +1,4 @@
-import { useServerMutation } from "../../hooks/useServer.js";
+import { useCall } from "../../hooks/useServer.js";
 import { colors } from "../../theme/tokens.js";
 import { Menu, TaskRow } from "../desk/Menu.js";
 
@@ -18,7 +18,7 @@ const WITHDRAW_QUESTION = {
 
 /** What else can be done to a text, under its fields. `children` are more rows. */
 export function DraftMenu({ id, kind, draft, isPublished, children }) {
-  const withdraw = useServerMutation(kind.actions.withdraw);
+  const call = useCall();
   return (
     <Menu label="Altre azioni">
       {draft.isUnsaved && (
@@ -35,7 +35,7 @@ export function DraftMenu({ id, kind, draft, isPublished, children }) {
           title="Ritira dalla pubblicazione"
           color={colors.red}
           question={WITHDRAW_QUESTION}
-          run={() => withdraw.mutateAsync({ id })}
+          run={() => call(kind.actions.withdraw, { id })}
         />
       )}
       {children}

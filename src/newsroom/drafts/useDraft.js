@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { isSameText } from "../../../functions/domain/writing/draft.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { serverQueryKey, useCall } from "../../hooks/useServer.js";
+import { useCall } from "../../hooks/useServer.js";
 import { newId } from "../../lib/newId.js";
+import { userKeyOf } from "../../lib/queryKeys.js";
 
 /**
  * A form over a text that lives in two places: `saved` is the query of the server's draft, and
@@ -36,15 +37,10 @@ export function useDraft({ id, kind, blank, saved, kept }) {
   /** `action` is "save" or "publish". What is typed while the call travels stays unsaved. */
   async function send(action, fields) {
     const typed = form.getValues();
-    try {
-      const draft = await call(kind.actions[action], { id, version, formId, fields });
-      queryClient.setQueryData(serverQueryKey(userId, kind.actions.getDraft, { id }), draft);
-      const typedSince = { id, version: draft.version, formId, fields: form.getValues() };
-      await kept.keep(isSameText(typed, typedSince.fields) ? null : typedSince);
-    } finally {
-      // Also after a failure: the reply may be what was lost, or a newer version may be stored.
-      queryClient.invalidateQueries();
-    }
+    const draft = await call(kind.actions[action], { id, version, formId, fields });
+    queryClient.setQueryData(userKeyOf(userId, kind.actions.getDraft, { id }), draft);
+    const typedSince = { id, version: draft.version, formId, fields: form.getValues() };
+    await kept.keep(isSameText(typed, typedSince.fields) ? null : typedSince);
   }
 
   return {

@@ -1,8 +1,7 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
+import { useCall } from "../../hooks/useServer.js";
 import { newId } from "../../lib/newId.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 
 function valuesOf(stored, blank) {
   if (!stored) return blank;
@@ -15,18 +14,12 @@ function valuesOf(stored, blank) {
  * saving over a newer version is refused.
  */
 export function useEntityForm(action, schema, blank, stored) {
-  const queryClient = useQueryClient();
-  const saving = useDeskMutation(action);
+  const call = useCall();
   const form = useSchemaForm(schema, valuesOf(stored, blank));
   const [opening] = useState(() => {
     return { id: stored?.id ?? newId(), version: stored?.version ?? 0, formId: newId() };
   });
 
-  function readNewerVersion(error) {
-    if (error.code === "aborted") queryClient.invalidateQueries();
-  }
-
-  const save = (fields) =>
-    saving.mutateAsync({ ...opening, fields }, { onError: readNewerVersion });
+  const save = (fields) => call(action, { ...opening, fields });
   return { id: opening.id, form, save };
 }

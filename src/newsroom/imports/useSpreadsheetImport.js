@@ -5,7 +5,7 @@ import {
   requireSpreadsheetSize,
 } from "../../../functions/domain/spreadsheets/limits.js";
 import { MINUTE, SECOND } from "../../../functions/domain/time.js";
-import { useCall, useServerMutation } from "../../hooks/useServer.js";
+import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 
 /** The steps of an import: check a spreadsheet, answer the questions of its preview, then save it. */
@@ -13,8 +13,9 @@ export function useSpreadsheetImport({ competitionId, kind }) {
   const { spreadsheetPicker } = useServices();
   const call = useCall();
   const [checked, setChecked] = useState(null);
-  const saving = useServerMutation("imports.importSpreadsheet", {
-    timeout: IMPORT_SECONDS * SECOND,
+  const saving = useMutation({
+    mutationFn: (input) =>
+      call("imports.importSpreadsheet", input, { timeout: IMPORT_SECONDS * SECOND }),
   });
 
   async function pickFile() {

@@ -1,9 +1,10 @@
+import { useMutation } from "@tanstack/react-query";
 import { FormProvider, useWatch } from "react-hook-form";
 import { ScrollView } from "react-native";
 import { playerSchema } from "../../../functions/domain/players/player.js";
 import { Button } from "../../components/Button.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
-import { useSchemaForm, useSubmit } from "../../components/forms/useSchemaForm.js";
+import { submitForm, useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Stack } from "../../components/Layout.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
@@ -21,7 +22,9 @@ export function NewPlayerForm({ teamId, typedName, known, onPick }) {
     firstName: "",
     birthYear: null,
   });
-  const { submit, error } = useSubmit(form, (fields) => onPick(addPlayer(fields)));
+  const adding = useMutation({
+    mutationFn: () => submitForm(form, (fields) => onPick(addPlayer(fields))),
+  });
   const lastName = useWatch({ control: form.control, name: "lastName" });
   const { others } = useOtherPlayers(lastName, known);
   const similar = [...playersNamedLike(lastName, known), ...others].slice(0, MAX_SIMILAR);
@@ -47,11 +50,11 @@ export function NewPlayerForm({ teamId, typedName, known, onPick }) {
           />
         </Stack>
       </ScrollView>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={adding.error} />
       <Button
         label={similar.length > 0 ? "È un altro: aggiungi alla rosa" : "Aggiungi alla rosa"}
-        busy={form.formState.isSubmitting}
-        onPress={submit}
+        busy={adding.isPending}
+        onPress={() => adding.mutate()}
       />
     </FormProvider>
   );

@@ -4,9 +4,9 @@ import {
   PARTS,
 } from "../../../functions/domain/match/coverage.js";
 import { ListRow } from "../../components/ListRow.js";
+import { useCall } from "../../hooks/useServer.js";
 import { capitalize } from "../../utils/dates.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 import { useStaffNames } from "../desk/useStaff.js";
 
 const NOBODY_ASSIGNED = { ownerId: null, reportOwnerId: null, mediaOwnerId: null };
@@ -20,7 +20,7 @@ export const RECLAIM_QUESTION = {
 /** Who else works on a match and, for the competition's owner, how to change that. */
 export function CoverageMenu({ match, editorId }) {
   const nameOf = useStaffNames();
-  const assignMatch = useDeskMutation("assignMatch");
+  const call = useCall();
   const isDesk = competitionOwnerIdOf(match) === editorId;
   const othersParts = PARTS.filter((part) => match[part] !== editorId);
 
@@ -48,7 +48,9 @@ export function CoverageMenu({ match, editorId }) {
           icon="arrow-undo-outline"
           title="Riprendi la partita"
           question={RECLAIM_QUESTION}
-          run={() => assignMatch.mutateAsync({ matchId: match.id, assignees: NOBODY_ASSIGNED })}
+          run={() =>
+            call("newsroom.assignMatch", { matchId: match.id, assignees: NOBODY_ASSIGNED })
+          }
           done="La partita è di nuovo tua."
         />
       )}

@@ -26,7 +26,7 @@ const BLANK = {
 /** `preset` holds the fields that a new match starts with. */
 export function MatchForm({ title, match, preset }) {
   const blank = { ...BLANK, ...preset };
-  const { id, form, save } = useEntityForm("saveMatch", fixtureSchema, blank, match);
+  const { id, form, save } = useEntityForm("newsroom.saveMatch", fixtureSchema, blank, match);
   const competitionId = useWatch({ control: form.control, name: "competitionId" });
   const onceChosen = { enabled: competitionId !== null };
   const { data: competition } = useFirestoreQuery(competitionSource(competitionId), onceChosen);

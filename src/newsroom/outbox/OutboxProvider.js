@@ -3,34 +3,37 @@ import { useEffect, useMemo, useRef } from "react";
 import { useToast } from "../../components/Toast.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useIsAppInFront, useIsOffline } from "../../hooks/useConnection.js";
-import { serverQueryKey, useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
+import { callServer } from "../../lib/callServer.js";
+import { userKeyOf } from "../../lib/queryKeys.js";
+import { refreshAfter } from "../../lib/serverActions.js";
 import { createOutbox } from "./outbox.js";
 import { storeMatchStates } from "./outboxStorage.js";
 import { OutboxContext } from "./useOutbox.js";
 
 function useOutboxOf(userId) {
-  const { storage } = useServices();
+  const { storage, firebase } = useServices();
   const queryClient = useQueryClient();
-  const call = useCall();
   const toast = useToast();
 
   return useMemo(() => {
     // Screens read again when they next come to the front. Only a roster cannot wait for that.
     function onSent([{ newPlayer }]) {
-      queryClient.invalidateQueries({ refetchType: newPlayer ? "active" : "none" });
+      if (newPlayer) refreshAfter(queryClient, "newsroom.addPlayerAtPitch");
+      else refreshAfter(queryClient, "matches.applyCommands", { refetchType: "none" });
     }
 
     // The phone had accepted the entry, so its copy of the match is out of date.
     function onRefused({ label, matchId }) {
       queryClient.invalidateQueries({
-        queryKey: serverQueryKey(userId, "matches.getRecord", { matchId }),
+        queryKey: userKeyOf(userId, "matches.getRecord", { matchId }),
       });
       toast(`Il server ha rifiutato «${label}».`, "error");
     }
 
+    const call = (name, input, options) => callServer(firebase, name, input, options);
     return createOutbox({ storage, userId, call, onSent, onRefused });
-  }, [storage, userId, call, queryClient, toast]);
+  }, [storage, userId, firebase, queryClient, toast]);
 }
 
 // Line-ups are paid content, so they leave the phone with their editor. Unsent taps wait for them.

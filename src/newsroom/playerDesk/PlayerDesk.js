@@ -1,27 +1,27 @@
+import { useMutation } from "@tanstack/react-query";
 import { Notice } from "../../components/Notice.js";
+import { useToast } from "../../components/Toast.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
 import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
+import { useCall } from "../../hooks/useServer.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 import { PictureEditor } from "../uploads/PictureEditor.js";
 import { PrivacyMenu } from "./PrivacyMenu.js";
 
 function TransferRow({ playerId }) {
-  const transfer = useDeskMutation("transferPlayer");
-
-  function taskFor(team) {
-    return {
-      question: {
-        title: `Trasferire a «${teamTitleOf(team)}»?`,
-        message: "Gol e presenze di prima restano alla squadra per cui li ha fatti.",
-        confirmLabel: "Trasferisci",
-      },
-      run: () => transfer.mutateAsync({ playerId, teamId: team.id }),
-      done: "Trasferimento registrato.",
-    };
-  }
+  const call = useCall();
+  const toast = useToast();
+  const transfer = useMutation({
+    mutationFn: (team) => call("newsroom.transferPlayer", { playerId, teamId: team.id }),
+    onSuccess: () => toast("Trasferimento registrato."),
+  });
+  const questionFor = (team) => ({
+    title: `Trasferire a «${teamTitleOf(team)}»?`,
+    message: "Gol e presenze di prima restano alla squadra per cui li ha fatti.",
+    confirmLabel: "Trasferisci",
+  });
 
   return (
     <PickerTaskRow
@@ -30,7 +30,8 @@ function TransferRow({ playerId }) {
       subtitle="In un'altra società o categoria"
       Picker={TeamPickerSheet}
       pickerTitle="Trasferisci a"
-      taskFor={taskFor}
+      questionFor={questionFor}
+      mutation={transfer}
     />
   );
 }

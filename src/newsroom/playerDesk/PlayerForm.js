@@ -24,7 +24,12 @@ const NAME_INPUT = { autoCapitalize: "words", autoCorrect: false };
 
 /** `preset` holds the fields that a new player starts with. */
 export function PlayerForm({ player, preset, ...page }) {
-  const { form, save } = useEntityForm("savePlayer", playerSchema, { ...BLANK, ...preset }, player);
+  const { form, save } = useEntityForm(
+    "newsroom.savePlayer",
+    playerSchema,
+    { ...BLANK, ...preset },
+    player,
+  );
   const teamId = useWatch({ control: form.control, name: "teamId" });
   const { data: team } = useFirestoreQuery(teamSource(teamId), { enabled: teamId !== null });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCall } from "../../hooks/useServer.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 
 const HIDE = {
   icon: "eye-off-outline",
@@ -28,7 +28,7 @@ const SHOW = {
 
 export function PrivacyMenu({ player: { id: playerId, hidden } }) {
   const navigation = useNavigation();
-  const setHidden = useDeskMutation("setPlayerHidden");
+  const call = useCall();
   const openReview = () => navigation.navigate("ArticlesToReview", { playerId });
 
   return (
@@ -43,7 +43,7 @@ export function PrivacyMenu({ player: { id: playerId, hidden } }) {
       )}
       <TaskRow
         {...(hidden ? SHOW : { ...HIDE, onDone: openReview })}
-        run={() => setHidden.mutateAsync({ playerId, hidden: !hidden })}
+        run={() => call("newsroom.setPlayerHidden", { playerId, hidden: !hidden })}
       />
     </Menu>
   );

@@ -1,16 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { useServerMutation } from "../../hooks/useServer.js";
+import { useCall } from "../../hooks/useServer.js";
 import { useOutbox } from "../outbox/useOutbox.js";
 
 // The form shows the match with its waiting taps, such as the final whistle, so those go first.
 function useSaveRatings() {
   const outbox = useOutbox();
-  const saveOnServer = useServerMutation("reports.saveRatings");
+  const call = useCall();
   return useMutation({
     async mutationFn(input) {
       await outbox.requireSent(input.matchId);
-      await saveOnServer.mutateAsync(input);
+      await call("reports.saveRatings", input);
     },
   });
 }

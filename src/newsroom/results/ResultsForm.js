@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { Button } from "../../components/Button.js";
@@ -6,9 +7,10 @@ import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { ScrollPage } from "../../components/Page.js";
 import { Text } from "../../components/Text.js";
+import { useToast } from "../../components/Toast.js";
+import { useServices } from "../../hooks/useServices.js";
 import { countOf } from "../../utils/numbers.js";
 import { Menu } from "../desk/Menu.js";
-import { useTask } from "../desk/useTask.js";
 import { confirmationOf } from "./entries.js";
 import { ColumnHeadings, ResultRow } from "./ResultRow.js";
 import { ScorersSheet } from "./ScorersSheet.js";
@@ -20,26 +22,25 @@ export function ResultsForm({ matches, ...page }) {
   const navigation = useNavigation();
   const { rows, changedRows, change, save } = useResultRows(matches);
   const boxPropsOf = useScoreBoxes(rows, change);
-  const saving = useTask();
-  const [isSaved, setIsSaved] = useState(false);
+  const { dialogs } = useServices();
+  const toast = useToast();
+  const saving = useMutation({
+    mutationFn: () => save(),
+    onSuccess: (reply, count) =>
+      toast(`${countOf(count, "risultato salvato", "risultati salvati")}.`),
+  });
   const [scorersMatchId, setScorersMatchId] = useState(null);
   const scorersRow = rows.find(({ match }) => match.id === scorersMatchId);
 
   useLeaveGuard(changedRows.length > 0);
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (saving.isSuccess) navigation.goBack();
+  }, [saving.isSuccess, navigation]);
 
-  function startSaving() {
-    const done = `${countOf(changedRows.length, "risultato salvato", "risultati salvati")}.`;
-    setIsSaved(false);
-    saving.start({
-      question: confirmationOf(changedRows),
-      run: save,
-      done,
-      onDone: () => setIsSaved(true),
-    });
+  async function startSaving() {
+    const question = confirmationOf(changedRows);
+    if (!question || (await dialogs.confirm(question))) saving.mutate(changedRows.length);
   }
 
   function openScorers(match) {
@@ -52,7 +53,7 @@ export function ResultsForm({ matches, ...page }) {
       <ErrorNotice error={saving.error} />
       <Button
         label="Salva"
-        busy={saving.isBusy}
+        busy={saving.isPending}
         disabled={changedRows.length === 0}
         onPress={startSaving}
       />

@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import { competitionOwnerIdOf } from "../../../functions/domain/match/coverage.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
@@ -7,11 +8,11 @@ import { ErrorNotice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { formatScore } from "../../football/matches/labels.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useCall } from "../../hooks/useServer.js";
+import { useServices } from "../../hooks/useServices.js";
 import { colors } from "../../theme/tokens.js";
 import { formatShortDay, today } from "../../utils/dates.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 import { useStaffNames } from "../desk/useStaff.js";
-import { useTask } from "../desk/useTask.js";
 import { RECLAIM_QUESTION } from "../matchDesk/CoverageMenu.js";
 
 const LOCK_NOTES = {
@@ -30,9 +31,16 @@ function warningOf(match) {
 
 function AssignedNote({ match, isDesk }) {
   const nameOf = useStaffNames();
-  const assignMatch = useDeskMutation("assignMatch");
-  const task = useTask();
-  const run = () => assignMatch.mutateAsync({ matchId: match.id, assignees: { ownerId: null } });
+  const call = useCall();
+  const { dialogs } = useServices();
+  const reclaim = useMutation({
+    mutationFn: () =>
+      call("newsroom.assignMatch", { matchId: match.id, assignees: { ownerId: null } }),
+  });
+
+  async function askAndReclaim() {
+    if (await dialogs.confirm(RECLAIM_QUESTION)) reclaim.mutate();
+  }
 
   return (
     <>
@@ -45,12 +53,12 @@ function AssignedNote({ match, isDesk }) {
             variant="secondary"
             compact
             label="Riprendi"
-            busy={task.isBusy}
-            onPress={() => task.start({ question: RECLAIM_QUESTION, run })}
+            busy={reclaim.isPending}
+            onPress={askAndReclaim}
           />
         )}
       </Row>
-      <ErrorNotice error={task.error} />
+      <ErrorNotice error={reclaim.error} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { invalidInput } from "../../../functions/domain/refusal.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useCall } from "../../hooks/useServer.js";
 import { newId } from "../../lib/newId.js";
 import { countOf } from "../../utils/numbers.js";
-import { useDeskMutation } from "../desk/useDeskMutation.js";
 import { canEnterResult, commandOf, faultOf, isChanged, storedEntryOf } from "./entries.js";
 
 function refusedRowsError(refusedCount, rowCount) {
@@ -18,7 +18,7 @@ function refusedRowsError(refusedCount, rowCount) {
  */
 export function useResultRows(matches) {
   const { userId } = useAccount();
-  const saveResults = useDeskMutation("saveResults");
+  const call = useCall();
   const [typed, setTyped] = useState({});
   const [errors, setErrors] = useState({});
 
@@ -42,7 +42,7 @@ export function useResultRows(matches) {
     if (faults.some(([, fault]) => fault))
       throw invalidInput("Controlla le partite segnate in rosso.");
 
-    const { refusals } = await saveResults.mutateAsync({
+    const { refusals } = await call("newsroom.saveResults", {
       rows: changedRows.map(({ match, entry }) => {
         return { matchId: match.id, command: { ...commandOf(entry), id: newId() } };
       }),

@@ -7,7 +7,7 @@ import { useEntityForm } from "../forms/useEntityForm.js";
 const BLANK = { name: "", shortName: null, category: null };
 
 export function TeamForm({ team, ...page }) {
-  const { form, save } = useEntityForm("saveTeam", teamSchema, BLANK, team);
+  const { form, save } = useEntityForm("newsroom.saveTeam", teamSchema, BLANK, team);
 
   return (
     <FormPage form={form} onSave={save} {...page}>

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { Avatar } from "../../components/Avatar.js";
 import { Button, IconButton } from "../../components/Button.js";
@@ -26,13 +26,7 @@ const CONSENT_QUESTION = {
 function usePictureChanges(kind, targetId) {
   const { files, dialogs } = useServices();
   const call = useCall();
-  const queryClient = useQueryClient();
-  const change = useMutation({
-    mutationFn: (task) => task(),
-    onSuccess: () => {
-      queryClient.invalidateQueries();
-    },
-  });
+  const change = useMutation({ mutationFn: (task) => task() });
 
   async function replace() {
     const hasConsent = kind === "playerPhoto" ? await dialogs.confirm(CONSENT_QUESTION) : null;

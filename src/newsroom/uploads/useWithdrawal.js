@@ -1,6 +1,7 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useToast } from "../../components/Toast.js";
-import { useServerMutation } from "../../hooks/useServer.js";
+import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { messageOf } from "../../lib/errors.js";
 
@@ -8,7 +9,7 @@ import { messageOf } from "../../lib/errors.js";
 export function useWithdrawal(matchId) {
   const { dialogs } = useServices();
   const toast = useToast();
-  const mutation = useServerMutation("media.withdrawItems");
+  const call = useCall();
   const [chosenIds, setChosenIds] = useState([]);
 
   function untick(mediaIds) {
@@ -20,6 +21,15 @@ export function useWithdrawal(matchId) {
     else setChosenIds([...chosenIds, id]);
   }
 
+  const mutation = useMutation({
+    mutationFn: (mediaIds) => call("media.withdrawItems", { matchId, mediaIds }),
+    onSuccess(reply, mediaIds) {
+      untick(mediaIds);
+      toast("Non più in vendita.");
+    },
+    onError: (error) => toast(messageOf(error), "error"),
+  });
+
   async function withdraw(mediaIds) {
     const isSure = await dialogs.confirm({
       title: "Togliere dalla vendita?",
@@ -28,14 +38,7 @@ export function useWithdrawal(matchId) {
       confirmLabel: "Togli",
       destructive: true,
     });
-    if (!isSure) return;
-    try {
-      await mutation.mutateAsync({ matchId, mediaIds });
-      untick(mediaIds);
-      toast("Non più in vendita.");
-    } catch (error) {
-      toast(messageOf(error), "error");
-    }
+    if (isSure) mutation.mutate(mediaIds);
   }
 
   return { chosenIds, toggle, withdraw, isBusy: mutation.isPending };

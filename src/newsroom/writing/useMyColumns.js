@@ -2,8 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useAccount } from "../../hooks/useAccount.js";
 import { readAllKept } from "../../hooks/useKeptOnPhone.js";
-import { serverQueryKey, useCall } from "../../hooks/useServer.js";
+import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
+import { userKeyOf } from "../../lib/queryKeys.js";
 import { COLUMN_DRAFT } from "../drafts/draftKinds.js";
 
 const asSummaries = (kept) =>
@@ -17,7 +18,7 @@ export function useMyColumns() {
   const enabled = useIsFocused();
 
   const query = useInfiniteQuery({
-    queryKey: serverQueryKey(userId, "columns.listMine"),
+    queryKey: userKeyOf(userId, "columns.listMine"),
     queryFn: ({ pageParam }) => call("columns.listMine", { after: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
@@ -25,7 +26,7 @@ export function useMyColumns() {
     enabled,
   });
   const { data: kept = [] } = useQuery({
-    queryKey: ["user", userId, "keptColumns"],
+    queryKey: userKeyOf(userId, "keptColumns"),
     queryFn: () => readAllKept(storage, userId, COLUMN_DRAFT.kept),
     select: asSummaries,
     networkMode: "always",

@@ -1,6 +1,6 @@
 import { COLUMN_LABELS } from "../../../functions/domain/writing/column.js";
 import { ColumnArticle } from "../../features/columns/ColumnArticle.js";
-import { useServerMutation } from "../../hooks/useServer.js";
+import { useCall } from "../../hooks/useServer.js";
 import { HandOverRow } from "../../newsroom/desk/HandOverRow.js";
 import { TaskRow } from "../../newsroom/desk/Menu.js";
 import { COLUMN_DRAFT } from "../../newsroom/drafts/draftKinds.js";
@@ -18,7 +18,7 @@ const DELETE_QUESTION = {
 /** A new entry is opened with a fresh `columnId` and its `kind`. */
 export default function ColumnFormScreen({ route }) {
   const { columnId, kind } = route.params;
-  const remove = useServerMutation("columns.remove");
+  const call = useCall();
 
   const menuRows = (close) => [
     <HandOverRow key="handOver" kind="column" id={columnId} onDone={close} />,
@@ -28,7 +28,7 @@ export default function ColumnFormScreen({ route }) {
       title="Elimina l'articolo"
       color={colors.red}
       question={DELETE_QUESTION}
-      run={() => remove.mutateAsync({ id: columnId })}
+      run={() => call("columns.remove", { id: columnId })}
       done="Articolo eliminato."
       onDone={close}
     />,

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { Button } from "../../components/Button.js";
 import { FormPage } from "../../components/forms/FormPage.js";
@@ -8,20 +9,23 @@ import { EventFields } from "../../newsroom/console/EventFields.js";
 import { useEventForm } from "../../newsroom/console/useEventForm.js";
 import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
 import { REMOVE_EVENT_QUESTION } from "../../newsroom/coveredMatch/questions.js";
-import { useModalSave } from "../../newsroom/coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
 
 function RemoveButton({ eventId, onRemoved }) {
   const { dialogs } = useServices();
-  const { save, error } = useModalSave(onRemoved);
+  const { enqueue } = useCoveredMatch();
+  const removal = useMutation({
+    mutationFn: () => enqueue([{ type: "removeEvent", eventId }]),
+    onSuccess: onRemoved,
+  });
 
   async function remove() {
-    if (await dialogs.confirm(REMOVE_EVENT_QUESTION)) save({ type: "removeEvent", eventId });
+    if (await dialogs.confirm(REMOVE_EVENT_QUESTION)) removal.mutate();
   }
 
   return (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={removal.error} />
       <Button variant="destructive" icon="trash-outline" label="Togli l'evento" onPress={remove} />
     </>
   );

@@ -1,13 +1,14 @@
 import { formatMatchday } from "../../football/matches/labels.js";
+import { useCall } from "../../hooks/useServer.js";
 import { useMatchday } from "../../newsroom/competitionDesk/useMatchday.js";
-import { useDeskMutation } from "../../newsroom/desk/useDeskMutation.js";
 import { FormLoader } from "../../newsroom/forms/FormLoader.js";
 import { CoverageForm } from "../../newsroom/matchDesk/CoverageForm.js";
 
 export default function MatchdayCoverageScreen({ route }) {
   const { competitionId, matchday } = route.params;
-  const assignMatchday = useDeskMutation("assignMatchday");
-  const assign = (assignees) => assignMatchday.mutateAsync({ competitionId, matchday, assignees });
+  const call = useCall();
+  const assign = (assignees) =>
+    call("newsroom.assignMatchday", { competitionId, matchday, assignees });
 
   return (
     <FormLoader

@@ -1,0 +1,100 @@
+// A match, and whatever is worked out from it, holds copies of names and pictures.
+const MATCHES = ["matches", "competitions", "teams", "players"];
+const LOCKED_MATCHES = [...MATCHES, "subscription"];
+const ENTITIES = ["competitions", "teams", "players"];
+const PLAYERS = ["players", "teams"];
+const COLUMNS = ["columns", "competitions"];
+
+/**
+ * Every query by name, with the subjects whose change puts it out of date. serverActions.js says
+ * which subjects each action changes. A query of a server action has that action's name.
+ */
+export const QUERY_SUBJECTS = {
+  match: MATCHES,
+  matchEvents: MATCHES,
+  matchday: MATCHES,
+  liveMatches: MATCHES,
+  liveOfTeams: MATCHES,
+  liveOfCompetitions: MATCHES,
+  news: MATCHES,
+  calendarDay: MATCHES,
+  calendarWeek: ["matches"],
+  neighbouringDay: ["matches"],
+  editorMatches: MATCHES,
+  "matches.getRecord": MATCHES,
+
+  competitions: ["competitions"],
+  seasonCompetitions: ["competitions"],
+  teamCompetitions: ["competitions"],
+  outermostSeason: ["competitions"],
+  latestSeason: ["competitions"],
+  standings: MATCHES,
+  schedules: ["matches", "competitions"],
+
+  teams: ["teams"],
+  archivedEntrants: ["teams"],
+  players: PLAYERS,
+  roster: PLAYERS,
+  "newsroom.getPlayer": PLAYERS,
+  search: ENTITIES,
+  suggestions: ENTITIES,
+  owned: ENTITIES,
+
+  "stats.getBoxScore": LOCKED_MATCHES,
+  "stats.getLeaderboard": LOCKED_MATCHES,
+  "stats.getPlayerProfile": LOCKED_MATCHES,
+  "stats.getTeamProfile": [...LOCKED_MATCHES, "analyses"],
+
+  "reports.getRatings": LOCKED_MATCHES,
+  "reports.getReport": [...LOCKED_MATCHES, "reports"],
+  "reports.getReportDraft": ["reports", "matches"],
+  "reports.getAnalysisDraft": ["analyses", "teams"],
+  "newsroom.listArticlesToReview": [...MATCHES, "reports", "analyses", "columns"],
+
+  column: COLUMNS,
+  columns: COLUMNS,
+  playerColumns: COLUMNS,
+  columnPlayers: PLAYERS,
+  keptColumns: ["columns"],
+  "columns.getDraft": ["columns"],
+  "columns.listMine": COLUMNS,
+  "columns.suggestPlayers": MATCHES,
+
+  media: ["media"],
+  purchases: ["purchases"],
+  matchPurchases: ["purchases"],
+  entitlement: ["subscription"],
+  follows: ["account"],
+  phoneAttachment: ["account"],
+  unfinishedPurchases: ["account"],
+
+  // No action of the app changes these.
+  role: [],
+  "newsroom.listStaff": [],
+  store: [],
+  originalPhoto: [],
+  alertSettings: [],
+  authContact: [],
+  locked: [],
+};
+
+/** The key of a query, or the start of the keys of several. */
+export function keyOf(name, ...parameters) {
+  if (!QUERY_SUBJECTS[name]) throw new Error(`Add the query "${name}" to QUERY_SUBJECTS.`);
+  return [name, ...parameters];
+}
+
+/** The key of what belongs to one account. It is forgotten when the account changes. */
+export function userKeyOf(userId, name, ...parameters) {
+  return ["user", userId, ...keyOf(name, ...parameters)];
+}
+
+export function isOfAnotherUser(key, userId) {
+  return key[0] === "user" && key[1] !== userId;
+}
+
+export function subjectsOf(key) {
+  const name = key[0] === "user" ? key[2] : key[0];
+  // The phone may have saved a query that this version of the app no longer has.
+  return QUERY_SUBJECTS[name] ?? [];
+}

@@ -1,0 +1,77 @@
+import { MINUTE } from "../../functions/domain/time.js";
+import { subjectsOf } from "./queryKeys.js";
+
+/** The subjects that each action changes. An action that is read as a query is in queryKeys.js. */
+export const CHANGED_SUBJECTS = {
+  "matches.applyCommands": ["matches"],
+
+  "newsroom.saveMatch": ["matches"],
+  "newsroom.saveResults": ["matches"],
+  "newsroom.deleteMatch": ["matches"],
+  "newsroom.deleteFixtures": ["matches"],
+  "newsroom.assignMatch": ["matches"],
+  "newsroom.assignMatchday": ["matches"],
+  "newsroom.saveCompetition": ["competitions", "teams"],
+  "newsroom.deleteCompetition": ["competitions", "teams"],
+  "newsroom.startSeason": ["competitions", "teams", "players"],
+  "newsroom.saveTeam": ["teams"],
+  "newsroom.deleteTeam": ["teams", "competitions"],
+  "newsroom.savePlayer": ["players"],
+  "newsroom.deletePlayer": ["players"],
+  "newsroom.addPlayerAtPitch": ["players"],
+  "newsroom.transferPlayer": ["players"],
+  "newsroom.setPlayerHidden": ["players"],
+  "newsroom.setArchived": ["competitions", "teams", "players"],
+  "newsroom.handOver": ["competitions", "teams", "players", "matches", "columns"],
+
+  "imports.previewSpreadsheet": [],
+  "imports.importSpreadsheet": ["competitions", "teams", "players", "matches"],
+
+  "reports.saveRatings": ["matches"],
+  "reports.saveReport": ["reports"],
+  "reports.publishReport": ["reports", "matches"],
+  "reports.withdrawReport": ["reports", "matches"],
+  "reports.saveAnalysis": ["analyses"],
+  "reports.publishAnalysis": ["analyses"],
+  "reports.withdrawAnalysis": ["analyses"],
+
+  "columns.save": ["columns"],
+  "columns.publish": ["columns"],
+  "columns.withdraw": ["columns"],
+  "columns.remove": ["columns"],
+
+  "media.startUpload": [],
+  "media.finishUpload": ["media", "teams", "players"],
+  "media.removeEmblem": ["teams", "players"],
+  "media.withdrawItems": ["media"],
+  "media.placeOrder": [],
+  "media.getOriginal": [],
+
+  "billing.openCheckout": [],
+  "billing.confirmPurchase": ["purchases", "subscription"],
+  "billing.restoreSubscription": ["subscription"],
+  // A refused locked query is what calls it, so reading that one again would never end.
+  "billing.refreshEntitlement": [],
+
+  "accounts.issueGuestPass": [],
+  "accounts.adoptGuest": ["account", "purchases", "subscription"],
+  "accounts.deleteAccount": [],
+  "alerts.detachPhone": [],
+};
+
+/** A change at the desk, such as a rename, replies only once it has reached a season's matches. */
+export function timeoutOf(action) {
+  const isDeskChange = action.startsWith("newsroom.") && action in CHANGED_SUBJECTS;
+  return isDeskChange ? 2 * MINUTE : undefined;
+}
+
+/**
+ * Marks what an action changes as out of date: the screen in front reads it again now, and the
+ * others when they come back. `filters` are those of React Query's `invalidateQueries`.
+ */
+export function refreshAfter(queryClient, action, filters) {
+  const changed = CHANGED_SUBJECTS[action] ?? [];
+  const predicate = ({ queryKey }) =>
+    subjectsOf(queryKey).some((subject) => changed.includes(subject));
+  queryClient.invalidateQueries({ ...filters, predicate });
+}

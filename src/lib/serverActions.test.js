@@ -1,0 +1,52 @@
+import { QueryClient } from "@tanstack/react-query";
+import { features } from "../../functions/features/index.js";
+import { keyOf, QUERY_SUBJECTS, userKeyOf } from "./queryKeys.js";
+import { CHANGED_SUBJECTS, refreshAfter } from "./serverActions.js";
+
+function isRefreshedAfter(action, key) {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(key, []);
+  refreshAfter(queryClient, action);
+  return queryClient.getQueryState(key).isInvalidated;
+}
+
+const subjectsIn = (table) => new Set(Object.values(table).flat());
+
+test("the server's actions are exactly those declared as a query or as a change", () => {
+  const actions = Object.entries(features).flatMap(([feature, { actions }]) =>
+    Object.keys(actions).map((action) => `${feature}.${action}`),
+  );
+  const queries = Object.keys(QUERY_SUBJECTS).filter((name) => name.includes("."));
+
+  expect([...queries, ...Object.keys(CHANGED_SUBJECTS)].sort()).toEqual(actions.sort());
+});
+
+test("queries and actions name the same subjects", () => {
+  expect(subjectsIn(CHANGED_SUBJECTS)).toEqual(subjectsIn(QUERY_SUBJECTS));
+});
+
+test("a query that is not declared gets no key", () => {
+  expect(() => keyOf("referees")).toThrow('Add the query "referees"');
+});
+
+test("saving a team refreshes the editor's own lists", () => {
+  expect(isRefreshedAfter("newsroom.saveTeam", userKeyOf("anna", "owned", "teams"))).toBe(true);
+});
+
+test("saving a team refreshes the tables, which copy its name", () => {
+  expect(isRefreshedAfter("newsroom.saveTeam", keyOf("standings", "eccellenza"))).toBe(true);
+});
+
+test("saving a match leaves the rosters alone", () => {
+  expect(isRefreshedAfter("newsroom.saveMatch", keyOf("roster", "aurora"))).toBe(false);
+});
+
+test("a read refreshes nothing, not even itself", () => {
+  const key = userKeyOf("anna", "stats.getBoxScore", { matchId: "derby" });
+
+  expect(isRefreshedAfter("stats.getBoxScore", key)).toBe(false);
+});
+
+test("a saved query that the app no longer has is passed over", () => {
+  expect(isRefreshedAfter("newsroom.saveTeam", ["referees"])).toBe(false);
+});
