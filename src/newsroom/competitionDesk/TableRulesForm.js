@@ -1,3 +1,4 @@
+import { useFieldArray } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
   competitionSchema,
@@ -5,13 +6,16 @@ import {
   MAX_ZONES,
 } from "../../../functions/domain/competitions/competition.js";
 import { defaultMatchLength } from "../../../functions/domain/teams/categories.js";
+import { Button, IconButton } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
-import { Row } from "../../components/Layout.js";
-import { space } from "../../theme/tokens.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
+import { Text } from "../../components/Text.js";
+import { colors, space } from "../../theme/tokens.js";
 import { EntrantField } from "../forms/EntrantField.js";
-import { RuleList } from "./RuleList.js";
 import { useCompetitionForm } from "./useCompetitionForm.js";
 
 const TIE_BREAKS = optionsOf({
@@ -25,6 +29,44 @@ const ZONE_KINDS = optionsOf({
   playout: "Play-out",
   relegation: "Retrocessione",
 });
+
+/** A form's list of up to `maxCount` like rules, a card each. `children(path)` gives one rule's fields. */
+function RuleList({ name, label, hint, noun, blank, maxCount, children }) {
+  const { fields: rules, append, remove } = useFieldArray({ name });
+
+  return (
+    <>
+      <SectionLabel>{label}</SectionLabel>
+      <Text variant="meta">{hint}</Text>
+      {rules.map((rule, index) => (
+        <Card key={rule.id}>
+          <Row>
+            <Stack grow>
+              <Text variant="cardTitle">{`${noun} ${index + 1}`}</Text>
+            </Stack>
+            <IconButton
+              icon="trash-outline"
+              color={colors.red}
+              label={`Togli ${noun.toLowerCase()} ${index + 1}`}
+              onPress={() => remove(index)}
+              style={styles.remove}
+            />
+          </Row>
+          {children(`${name}.${index}`)}
+        </Card>
+      ))}
+      {rules.length < maxCount && (
+        <Button
+          variant="secondary"
+          compact
+          icon="add"
+          label={`Aggiungi ${noun.toLowerCase()}`}
+          onPress={() => append(blank, { shouldFocus: false })}
+        />
+      )}
+    </>
+  );
+}
 
 function Penalties({ competition }) {
   return (
@@ -123,4 +165,5 @@ export function TableRulesForm({ title, competition }) {
 const styles = StyleSheet.create({
   range: { alignItems: "flex-start" },
   end: { flex: 1 },
+  remove: { margin: -space.medium },
 });

@@ -1,16 +1,16 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { sideOf } from "../../../functions/domain/match/sides.js";
 import { Button } from "../../components/Button.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
-import { space } from "../../theme/tokens.js";
+import { Touchable } from "../../components/Touchable.js";
+import { colors, radius, space, tint } from "../../theme/tokens.js";
 import { candidatesFor } from "../coveredMatch/candidates.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { NoPlayers } from "../lineups/NoPlayers.js";
 import { PlayerFinder } from "../lineups/PlayerFinder.js";
-import { PlayerGrid } from "./PlayerGrid.js";
 
 const QUESTIONS = {
   goal: "Chi ha segnato?",
@@ -21,6 +21,40 @@ const QUESTIONS = {
   red: "Chi è stato espulso?",
   substitution: "Chi entra?",
 };
+
+function PlayerTile({ player: { name, shirtNumber }, onPress }) {
+  return (
+    <Touchable
+      label={shirtNumber ? `${shirtNumber} ${name}` : name}
+      onPress={onPress}
+      style={[styles.tile, shirtNumber && styles.shirt]}
+    >
+      {shirtNumber ? (
+        <Text variant="figure" color={colors.cyan} style={styles.number}>
+          {shirtNumber}
+        </Text>
+      ) : null}
+      <Text variant="pill" align="center" numberOfLines={3}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Shirts are found by number, four to a row. Bare names and large text need more room. */
+function PlayerGrid({ players, onPick }) {
+  const { fontScale } = useWindowDimensions();
+  const isWide = fontScale > 1 || players.every(({ shirtNumber }) => !shirtNumber);
+  return (
+    <View style={styles.grid}>
+      {players.map((player) => (
+        <View key={player.id} style={[styles.cell, isWide && styles.wideCell]}>
+          <PlayerTile player={player} onPress={() => onPick(player)} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 function Candidates({ groups, onPick }) {
   if (groups.length === 0) return <NoPlayers />;
@@ -88,4 +122,20 @@ export function PlayerSheet({
 
 const styles = StyleSheet.create({
   half: { flex: 1, alignSelf: "stretch" },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
+  cell: { width: "25%", padding: 3 },
+  wideCell: { width: "33.33%" },
+  tile: {
+    flexGrow: 1,
+    minHeight: 56,
+    alignItems: "center",
+    paddingHorizontal: 3,
+    paddingVertical: space.tiny,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: tint(colors.cyan, 0.08),
+  },
+  shirt: { justifyContent: "flex-start" },
+  number: { marginBottom: -space.tiny },
 });

@@ -3,15 +3,17 @@ import { useState } from "react";
 import { Button } from "../../components/Button.js";
 import { Chips } from "../../components/Chips.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
+import { PickerButton } from "../../components/forms/Field.js";
 import { QueryList } from "../../components/QueryList.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
+import { teamTitleOf } from "../../football/pickers/labels.js";
+import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
+import { useAccount } from "../../hooks/useAccount.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { today } from "../../utils/dates.js";
 import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
-import { rowOf } from "./agenda.js";
+import { agendaRowsOf, nextAssignmentsOf, rowOf } from "./agenda.js";
 import { EditorMatchCard } from "./EditorMatchCard.js";
-import { TeamFilter } from "./TeamFilter.js";
-import { useAgenda } from "./useAgenda.js";
 import { useEditorMatches } from "./useEditorMatches.js";
 
 const LISTS = optionsOf({
@@ -44,6 +46,8 @@ const EMPTY_STATES = {
   },
 };
 
+const TEAM_FILTER_LABEL = "Cerca per squadra";
+
 function ListItem({ row: { title, match, moreOf }, day }) {
   if (title) return <SectionLabel>{title}</SectionLabel>;
   if (match) return <EditorMatchCard match={match} day={day} />;
@@ -55,6 +59,54 @@ function ListItem({ row: { title, match, moreOf }, day }) {
       busy={moreOf.isFetchingNextPage}
       onPress={() => moreOf.fetchNextPage()}
     />
+  );
+}
+
+/** Today's matches, then missing results, then what is to come. `query` stands for all three. */
+function useAgenda(scope) {
+  const { userId } = useAccount();
+  const lists = {
+    today: useEditorMatches("today", scope),
+    overdue: useEditorMatches("overdue", scope),
+    upcoming: useEditorMatches("upcoming", scope),
+  };
+  const unreadList = Object.values(lists).find(({ data }) => data === undefined);
+  // Rows wait for the first reading of all three lists, so that none moves under the thumb.
+  const rows =
+    unreadList?.isFetching && !unreadList.isFetched ? [] : agendaRowsOf(lists, scope.day);
+
+  return {
+    rows,
+    query: unreadList ?? lists.upcoming,
+    nextAssignments: nextAssignmentsOf(rows, userId, scope.day),
+  };
+}
+
+function TeamFilter({ team, onChange }) {
+  const [isPicking, setIsPicking] = useState(false);
+
+  function pick(picked) {
+    setIsPicking(false);
+    onChange(picked);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={TEAM_FILTER_LABEL}
+        placeholder={TEAM_FILTER_LABEL}
+        text={team ? teamTitleOf(team) : null}
+        onPress={() => setIsPicking(true)}
+        onClear={() => onChange(null)}
+      />
+      {isPicking && (
+        <TeamPickerSheet
+          title={TEAM_FILTER_LABEL}
+          onPick={pick}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
   );
 }
 

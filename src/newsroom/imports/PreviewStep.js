@@ -11,8 +11,16 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { ROW_OUTCOMES } from "./importTexts.js";
-import { Question } from "./Question.js";
+
+/** In the order in which they need the editor's attention. */
+export const ROW_OUTCOMES = {
+  wrong: { singular: "errata", plural: "errate", color: colors.red },
+  kept: { singular: "protetta", plural: "protette", color: colors.amber },
+  changed: { singular: "modificata", plural: "modificate", color: colors.cyan },
+  new: { singular: "nuova", plural: "nuove", color: colors.green },
+  unchanged: { singular: "invariata", plural: "invariate", color: colors.secondary },
+  skipped: { singular: "ignorata", plural: "ignorate", color: colors.secondary },
+};
 
 function rowsThatAre(outcome, { rows }) {
   return rows.filter((row) => row.outcome === outcome);
@@ -47,6 +55,25 @@ function obstacleTo(preview, workCount) {
 function renderRow({ item: { row, outcome, title, detail } }) {
   const number = <Pill label={`Riga ${row}`} color={ROW_OUTCOMES[outcome].color} />;
   return <ListRow leading={number} title={title ?? detail} subtitle={title && detail} />;
+}
+
+function Question({ question, disabled, onAnswer }) {
+  return (
+    <Card list role="radiogroup" title={question.title}>
+      {question.options.map(({ value, label }) => (
+        <ListRow
+          key={value}
+          role="radio"
+          aria-checked={value === question.answer}
+          icon={value === question.answer ? "radio-button-on" : "radio-button-off"}
+          title={label}
+          trailing={null}
+          disabled={disabled}
+          onPress={() => onAnswer(question.key, value)}
+        />
+      ))}
+    </Card>
+  );
 }
 
 export function PreviewStep({ page, spreadsheetImport }) {

@@ -1,5 +1,3 @@
-import { colors } from "../../theme/tokens.js";
-
 export const KIND_TEXTS = {
   calendar: {
     title: "Importa il calendario",
@@ -19,14 +17,4 @@ export const KIND_TEXTS = {
     added: ["giocatore aggiunto", "giocatori aggiunti"],
     changed: ["aggiornato", "aggiornati"],
   },
-};
-
-/** In the order in which they need the editor's attention. */
-export const ROW_OUTCOMES = {
-  wrong: { singular: "errata", plural: "errate", color: colors.red },
-  kept: { singular: "protetta", plural: "protette", color: colors.amber },
-  changed: { singular: "modificata", plural: "modificate", color: colors.cyan },
-  new: { singular: "nuova", plural: "nuove", color: colors.green },
-  unchanged: { singular: "invariata", plural: "invariate", color: colors.secondary },
-  skipped: { singular: "ignorata", plural: "ignorate", color: colors.secondary },
 };

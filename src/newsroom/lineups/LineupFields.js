@@ -5,11 +5,12 @@ import { Button } from "../../components/Button.js";
 import { TextField } from "../../components/forms/TextField.js";
 import { Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
+import { Text } from "../../components/Text.js";
 import { useServices } from "../../hooks/useServices.js";
+import { formatShortDay } from "../../utils/dates.js";
 import { withoutRepeats } from "../coveredMatch/candidates.js";
 import { withChangedPlayer, withPlayer, withToggledPlace } from "../coveredMatch/lineupDraft.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
-import { LastLineupButton } from "./LastLineupButton.js";
 import { LineupRow } from "./LineupRow.js";
 import { NoPlayers } from "./NoPlayers.js";
 import { PlayerFinder } from "./PlayerFinder.js";
@@ -30,6 +31,34 @@ function hasWrongShirt(listed, players) {
   return (
     listed.shirtNumber === 0 ||
     players.some((other) => other !== listed && other.shirtNumber === listed.shirtNumber)
+  );
+}
+
+/** Offers the side's last line-up. It is never filled in unasked: it could be saved unchecked. */
+function LastLineupButton({ side, onCopy }) {
+  const { lastLineups } = useCoveredMatch();
+  if (!lastLineups) {
+    return (
+      <Text variant="meta" align="center">
+        {"L'ultima distinta arriva appena c'è segnale."}
+      </Text>
+    );
+  }
+  const last = lastLineups[side];
+  if (last === null) return null;
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="copy-outline"
+        label="Parti dall'ultima distinta"
+        onPress={() => onCopy(last.lineup)}
+      />
+      <Text variant="meta" align="center" numberOfLines={1}>
+        {`Contro ${last.opponentName}, ${formatShortDay(last.day)}`}
+      </Text>
+    </>
   );
 }
 

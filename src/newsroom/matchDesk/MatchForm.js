@@ -1,17 +1,22 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { fixtureSchema } from "../../../functions/domain/match/fixture.js";
 import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
-import { competitionSource } from "../../football/competitions/queries.js";
+import { Notice } from "../../components/Notice.js";
+import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
+import { CompetitionRow } from "../../football/pickers/EntityRows.js";
+import { PickerSheet } from "../../football/pickers/PickerSheet.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { archivedEntrantsSource } from "../desk/queries.js";
+import { useOwned } from "../desk/useOwned.js";
 import { EntrantField } from "../forms/EntrantField.js";
 import { PickerField } from "../forms/PickerField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
-import { FixtureNotice } from "./FixtureNotice.js";
+import { fixtureWarningsOf } from "./fixtureWarnings.js";
 import { KickoffFields } from "./KickoffFields.js";
-import { OwnCompetitionPickerSheet } from "./OwnCompetitionPickerSheet.js";
 
 const BLANK = {
   competitionId: null,
@@ -22,6 +27,35 @@ const BLANK = {
   awayTeamId: null,
   venue: null,
 };
+
+const NO_COMPETITIONS = {
+  icon: "trophy-outline",
+  title: "Nessuna competizione trovata",
+  sentence: "Puoi aggiungere partite solo alle tue competizioni.",
+};
+
+/** Inside the match form, what to check before saving. Usually nothing. */
+function FixtureNotice({ competition, matchId }) {
+  const fixture = useWatch();
+  const { data: schedule } = useFirestoreQuery(scheduleSource(competition.id));
+  const warnings = fixtureWarningsOf(fixture, { competition, schedule, matchId });
+  if (warnings.length === 0) return null;
+  return <Notice tone="warning">{warnings.join("\n")}</Notice>;
+}
+
+function OwnCompetitionPickerSheet(sheet) {
+  const [typed, type] = useState("");
+  const query = useOwned("competitions", { typed: useSettledValue(typed) });
+  return (
+    <PickerSheet
+      search={{ typed, type, query }}
+      searchLabel="Cerca per nome"
+      EntityRow={CompetitionRow}
+      empty={NO_COMPETITIONS}
+      {...sheet}
+    />
+  );
+}
 
 /** `preset` holds the fields that a new match starts with. */
 export function MatchForm({ title, match, preset }) {

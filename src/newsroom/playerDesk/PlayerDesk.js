@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { Notice } from "../../components/Notice.js";
 import { useToast } from "../../components/Toast.js";
@@ -5,10 +6,33 @@ import { teamTitleOf } from "../../football/pickers/labels.js";
 import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
 import { useCall } from "../../hooks/useServer.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
-import { LinkRow, Menu } from "../desk/Menu.js";
+import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
 import { PictureEditor } from "../uploads/PictureEditor.js";
-import { PrivacyMenu } from "./PrivacyMenu.js";
+
+const HIDE_ROW = {
+  icon: "eye-off-outline",
+  title: "Nascondi il giocatore",
+  subtitle: "Su richiesta della famiglia",
+  question: {
+    title: "Nascondere il giocatore?",
+    message:
+      "Tutti gli altri vedranno solo le iniziali e non lo troveranno cercando. La sua foto viene eliminata.",
+    confirmLabel: "Nascondi",
+    destructive: true,
+  },
+};
+
+const SHOW_ROW = {
+  icon: "eye-outline",
+  title: "Mostra di nuovo il nome",
+  question: {
+    title: "Mostrare di nuovo il nome?",
+    message: "Tornerà pubblico ovunque. Fallo solo se la famiglia è d'accordo.",
+    confirmLabel: "Mostra",
+  },
+  done: "Il nome è di nuovo visibile.",
+};
 
 function TransferRow({ playerId }) {
   const call = useCall();
@@ -33,6 +57,29 @@ function TransferRow({ playerId }) {
       questionFor={questionFor}
       mutation={transfer}
     />
+  );
+}
+
+function PrivacyMenu({ player: { id: playerId, hidden } }) {
+  const navigation = useNavigation();
+  const call = useCall();
+  const openReview = () => navigation.navigate("ArticlesToReview", { playerId });
+
+  return (
+    <Menu label="Tutela dei minori">
+      {hidden && (
+        <LinkRow
+          icon="newspaper-outline"
+          title="Articoli da rivedere"
+          to="ArticlesToReview"
+          params={{ playerId }}
+        />
+      )}
+      <TaskRow
+        {...(hidden ? SHOW_ROW : { ...HIDE_ROW, onDone: openReview })}
+        run={() => call("newsroom.setPlayerHidden", { playerId, hidden: !hidden })}
+      />
+    </Menu>
   );
 }
 

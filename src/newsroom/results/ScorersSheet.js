@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { goalsOf, timelineOf } from "../../../functions/domain/match/events.js";
 import { otherSide, SIDES, teamIdOn, teamOn } from "../../../functions/domain/match/sides.js";
 import { Button } from "../../components/Button.js";
 import { Chip, Chips } from "../../components/Chips.js";
@@ -14,7 +15,6 @@ import { rosterSource } from "../../football/players/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { useMatchRecord } from "../coveredMatch/useMatchRecord.js";
 import { scorelineOfRow } from "./entries.js";
-import { nameableCountOf, storedScorersOf } from "./scorers.js";
 
 const GOAL_KINDS = optionsOf({ goal: "Gol", penaltyGoal: "Rigore", ownGoal: "Autogol" });
 const SUFFIXES = { goal: "", penaltyGoal: " (rig.)", ownGoal: " (aut.)" };
@@ -47,6 +47,25 @@ function NamedScorers({ scorers, onChange }) {
       <Row>{scorers.map(chipOf).reverse()}</Row>
     </ScrollView>
   );
+}
+
+function goalsOn(side, { match, record }) {
+  return goalsOf(teamIdOn(match, side), timelineOf(record), match);
+}
+
+/** The scorers that the grid may change: those of the stored goals that have no minute. */
+function storedScorersOf(state) {
+  const scorersOn = (side) =>
+    goalsOn(side, state)
+      .filter((goal) => goal.minute === null && (goal.playerId !== null || goal.type !== "goal"))
+      .map(({ type, playerId, playerName }) => ({ type, playerId, playerName }));
+  return { home: scorersOn("home"), away: scorersOn("away") };
+}
+
+/** How many of a side's goals can be given a scorer here. A goal with a minute is an event. */
+function nameableCountOf(side, entry, state) {
+  const timedGoals = goalsOn(side, state).filter((goal) => goal.minute !== null);
+  return Math.max(0, Number(entry[side]) - timedGoals.length);
 }
 
 function ScorersEditor({ state, entry, onChange }) {
