@@ -1,8 +1,9 @@
-import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { documentsOf, entriesOf } from "../../functions/domain/projections/matchProjections.js";
-import { SUMMARIES } from "../../functions/storage/summaries.js";
+import { hasSummary, summariesOf } from "../../functions/domain/projections/summaries.js";
+import { tableRulesOf } from "../../functions/domain/standings/table.js";
+import { commitInBatches } from "../../functions/lib/commit.js";
+import { storeSummaries } from "../../functions/storage/sharedDocuments.js";
 import { storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
-import { writeInBatches } from "../../functions/lib/documents.js";
 
 // Merging each match's entries one by one, as the server does, would take minutes for a region.
 function sharedDocumentsOf({ competitions, matches }) {
@@ -21,31 +22,26 @@ function sharedDocumentsOf({ competitions, matches }) {
   return [...shared];
 }
 
+function storeCompetitionAlone({ db, writer }, competition) {
+  writer.set(db.collection("competitions").doc(competition.id), competition);
+}
+
+function storeMatchDocuments({ db, writer }, state) {
+  for (const [path, data] of Object.entries(documentsOf(state))) writer.set(db.doc(path), data);
+}
+
+function storeWithSummaries(store, [path, data]) {
+  store.writer.set(store.db.doc(path), hasSummary(path) ? { ...data, stale: false } : data);
+  storeSummaries(store, summariesOf(path, data));
+}
+
 /** Stores a generated region with all that the server derives from it. */
 export async function storeRegion(db, region) {
-  function storeMatchDocuments(writer, state) {
-    for (const [path, data] of Object.entries(documentsOf(state))) writer.set(db.doc(path), data);
-  }
-
-  function storeShared(writer, [path, data]) {
-    const reference = db.doc(path);
-    const writeSummary = SUMMARIES[reference.parent.id];
-    writer.set(reference, writeSummary ? { ...data, stale: false } : data);
-    writeSummary?.({ db, writer }, reference.id, data);
-  }
-
   await Promise.all([
-    writeInBatches(db, region.competitions, (writer, competition) => {
-      writer.set(db.collection("competitions").doc(competition.id), competition);
-    }),
-    writeInBatches(db, region.teams, (writer, team) => storeTeam({ db, writer }, team)),
-    writeInBatches(
-      db,
-      region.players,
-      (writer, player) => storePlayer({ db, writer }, player),
-      200,
-    ),
-    writeInBatches(db, region.matches, storeMatchDocuments, 20),
-    writeInBatches(db, sharedDocumentsOf(region), storeShared, 10),
+    commitInBatches({ db }, region.competitions, storeCompetitionAlone),
+    commitInBatches({ db }, region.teams, storeTeam),
+    commitInBatches({ db }, region.players, storePlayer, 200),
+    commitInBatches({ db }, region.matches, storeMatchDocuments, 20),
+    commitInBatches({ db }, sharedDocumentsOf(region), storeWithSummaries, 10),
   ]);
 }

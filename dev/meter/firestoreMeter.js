@@ -87,12 +87,14 @@ const WATCHERS = {
 /**
  * Stands between Firestore's Node clients and a suite's emulator. `suite` is the one to connect to
  * instead, and `take()` gives what passed since the last time: modelled billed `reads`, `writes`,
- * transaction `retries`, and the `queries`. It cannot see reads that security rules make.
+ * transaction `retries`, the method of each of the round `trips`, and the `queries`. It cannot see
+ * reads that security rules make.
  */
 export async function startFirestoreMeter({ projectId, ports }) {
-  const nothingYet = () => ({ reads: 0, writes: 0, retries: 0, queries: [] });
+  const nothingYet = () => ({ reads: 0, writes: 0, retries: 0, trips: [], queries: [] });
   const totals = nothingYet();
   const relay = await startGrpcRelay(ports.firestore, (method) => {
+    totals.trips.push(method);
     return { onRequest() {}, onReply() {}, ...WATCHERS[method]?.(totals) };
   });
 

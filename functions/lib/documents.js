@@ -1,7 +1,4 @@
-import { chunksOf } from "../domain/chunks.js";
 import { notFound } from "../domain/refusal.js";
-
-const WRITES_PER_BATCH = 400;
 
 /** A snapshot's data with its id, or null when there is no such document. */
 export function dataOf(snapshot) {
@@ -30,11 +27,7 @@ export async function hasAny(query) {
   return !found.empty;
 }
 
-/** Calls `write(batch, item)` for each item. The writes of one item always share a batch. */
-export async function writeInBatches(db, items, write, itemsPerBatch = WRITES_PER_BATCH) {
-  for (const chunk of chunksOf(items, itemsPerBatch)) {
-    const batch = db.batch();
-    for (const item of chunk) write(batch, item);
-    await batch.commit();
-  }
+/** Deletes the document with this id from each of the collections. */
+export function deleteDocuments({ db, writer }, collections, id) {
+  for (const collection of collections) writer.delete(db.collection(collection).doc(id));
 }

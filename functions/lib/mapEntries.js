@@ -12,10 +12,6 @@ export function writeMapEntries(writer, reference, { map, entries, alsoSet = {} 
   writer.set(reference, { [map]: values, ...alsoSet }, { mergeFields });
 }
 
-export function writeMapEntry(writer, reference, { map, key, value }) {
-  writeMapEntries(writer, reference, { map, entries: { [key]: value } });
-}
-
 /** The `[key, value]` pairs in which two objects differ. A key that is gone has a null value. */
 export function changedEntries(before, after) {
   return Object.keys({ ...before, ...after })

@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from "node:util";
 import { competitionSummaryOf } from "../domain/competitions/competition.js";
 import { playerSummaryOf } from "../domain/players/player.js";
 import { teamSummaryOf } from "../domain/teams/team.js";
+import { commitTransaction } from "../lib/commit.js";
 import { readEntity } from "../lib/entities.js";
-import { markCopiesStale, refreshCopies } from "./staleCopies.js";
+import { markCopiesStale, refreshCopiesAfterCommit } from "./staleCopies.js";
 import { storeCompetition, storePlayer, storeTeam } from "./storeEntities.js";
-import { refreshSummaries } from "./summaries.js";
 
 // How each kind is stored, and the part of it that other documents hold a copy of.
 const KINDS = {
@@ -32,6 +32,9 @@ function noteWhatIsStale(store, kind, before, after) {
   const discardedUrl = pictureUrlOf(before) === pictureUrlOf(after) ? null : pictureUrlOf(before);
   if (discardedUrl || !isDeepStrictEqual(copiedPartOf(before), copiedPartOf(after))) {
     markCopiesStale(store, kind, after.id, discardedUrl);
+  } else {
+    // A save that is sent again finishes the copies that its first call left.
+    refreshCopiesAfterCommit(store, kind, after.id);
   }
 }
 
@@ -39,16 +42,13 @@ function noteWhatIsStale(store, kind, before, after) {
  * Stores an entity and then refreshes every copy of it. `prepare(transaction)` reads, checks, and
  * gives `{ before, after }`; `before` is null for a new entity. Returns `after`.
  */
-export async function commitEntity(context, kind, prepare) {
-  const { db } = context;
-  const { entity, stalePaths = [] } = await db.runTransaction(async (writer) => {
-    const { before, after } = await prepare(writer);
-    if (before) noteWhatIsStale({ db, writer }, kind, before, after);
-    return { entity: after, stalePaths: KINDS[kind].write({ db, writer }, before, after) };
+export function commitEntity(context, kind, prepare) {
+  return commitTransaction(context, async (store) => {
+    const { before, after } = await prepare(store.reader);
+    if (before) noteWhatIsStale(store, kind, before, after);
+    KINDS[kind].write(store, before, after);
+    return after;
   });
-  await refreshSummaries(context, stalePaths);
-  await refreshCopies(context, kind, entity.id);
-  return entity;
 }
 
 /** `change(stored, transaction)` checks who is asking and gives the next entity. */
@@ -57,10 +57,6 @@ export function changeEntity(context, kind, id, change) {
     const before = await readEntity({ db: context.db, reader: transaction }, kind, id);
     return { before, after: await change(before, transaction) };
   });
-}
-
-export function changeTeam(context, teamId, change) {
-  return changeEntity(context, "team", teamId, change);
 }
 
 export function changePlayer(context, playerId, change) {

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import { alertsRaisedBy } from "../domain/alerts/alerts.js";
 import { recomputeMatch, withRecord } from "../domain/match/matchRecord.js";
+import { commitTransaction } from "../lib/commit.js";
 import { matchRefs, stateFrom } from "./readMatches.js";
 import { storeMatch } from "./storeMatch.js";
-import { refreshSummaries } from "./summaries.js";
 
 /**
  * Queues the alerts that a change of a match raises, in the transaction that stores it. The
@@ -23,20 +23,18 @@ function queueAlerts({ db, writer }, before, after, now) {
  * asking and gives the next `{ match, record }`; `snapshots` are those of `alsoRead`, fetched in the
  * same round trip. One transaction stores the match with all that follows from it.
  */
-export async function changeMatch(context, matchId, change, alsoRead = []) {
-  const { db, now } = context;
-  const { state, stalePaths } = await db.runTransaction(async (transaction) => {
+export function changeMatch(context, matchId, change, alsoRead = []) {
+  return commitTransaction(context, async (store) => {
+    const { db, reader: transaction } = store;
     const references = [...matchRefs(db, matchId), ...alsoRead];
     const [matchSnapshot, recordSnapshot, ...snapshots] = await transaction.getAll(...references);
     const before = stateFrom(matchSnapshot, recordSnapshot);
     const changed = recomputeMatch(await change(before, { transaction, snapshots }));
-    if (isDeepStrictEqual(before, changed)) return { state: before, stalePaths: [] };
+    if (isDeepStrictEqual(before, changed)) return before;
 
     const after = withRecord(changed, { revision: before.record.revision + 1 });
-    const store = { db, writer: transaction };
-    queueAlerts(store, before, after, now());
-    return { state: after, stalePaths: storeMatch(store, before, after) };
+    queueAlerts(store, before, after, context.now());
+    storeMatch(store, before, after);
+    return after;
   });
-  await refreshSummaries(context, stalePaths);
-  return state;
 }

@@ -6,13 +6,13 @@ import { matchOwnersOf } from "../domain/match/fixture.js";
 import { withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
 import { teamSummaryOf } from "../domain/teams/team.js";
-import { readAll, readQuery, writeInBatches } from "../lib/documents.js";
+import { commitInBatches, commitTransaction } from "../lib/commit.js";
+import { readAll, readQuery } from "../lib/documents.js";
 import { entityRef } from "../lib/entities.js";
 import { mapConcurrently } from "../lib/mapConcurrently.js";
 import { changeMatch } from "./changeMatch.js";
 import { coverageRef } from "./readMatches.js";
 import { storeCompetition, storePlayer } from "./storeEntities.js";
-import { refreshSummaries } from "./summaries.js";
 
 // Each copy is written in a transaction that reads its source, so an older value never wins.
 
@@ -52,27 +52,25 @@ export async function copyCompetition(context, competitionId) {
   await mapConcurrently(outdated, (match) => copyIntoMatch(context, match.id));
 }
 
-async function copyIntoCompetition(context, teamId, competitionId) {
-  const { db } = context;
-  const stalePaths = await db.runTransaction(async (writer) => {
-    const [team, competition] = await readAll(writer, [
+function copyIntoCompetition({ db }, teamId, competitionId) {
+  return commitTransaction({ db }, async (store) => {
+    const [team, competition] = await readAll(store.reader, [
       entityRef(db, "team", teamId),
       entityRef(db, "competition", competitionId),
     ]);
-    if (!competition?.teamIds.includes(teamId)) return [];
+    if (!competition?.teamIds.includes(teamId)) return;
     const teams = { ...competition.teams, [teamId]: teamSummaryOf(team) };
-    return storeCompetition({ db, writer }, competition, { ...competition, teams });
+    storeCompetition(store, competition, { ...competition, teams });
   });
-  await refreshSummaries(context, stalePaths);
 }
 
 function copyIntoPlayer({ db }, teamId, playerId) {
-  return db.runTransaction(async (writer) => {
-    const [team, player] = await readAll(writer, [
+  return commitTransaction({ db }, async (store) => {
+    const [team, player] = await readAll(store.reader, [
       entityRef(db, "team", teamId),
       entityRef(db, "player", playerId),
     ]);
-    if (player?.teamId === teamId) storePlayer({ db, writer }, playerIn(player, team));
+    if (player?.teamId === teamId) storePlayer(store, playerIn(player, team));
   });
 }
 
@@ -118,7 +116,9 @@ async function refreshPlayerInFollows({ db }, player) {
   const outdated = follows.docs.filter(
     (follow) => !isDeepStrictEqual(follow.get("topics"), topics),
   );
-  await writeInBatches(db, outdated, (batch, follow) => batch.update(follow.ref, { topics }));
+  await commitInBatches({ db }, outdated, ({ writer }, follow) =>
+    writer.update(follow.ref, { topics }),
+  );
 }
 
 /** Carries a player's summary into their matches, and their team into their followers' lists. */

@@ -1,9 +1,11 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { publicPlayerOf } from "../domain/players/player.js";
 import { tableRulesOf } from "../domain/standings/table.js";
+import { storeShared } from "./sharedDocuments.js";
 
-/** Returns the paths to pass to `refreshSummaries`. `before` is null for a new competition. */
-export function storeCompetition({ db, writer }, before, competition) {
+/** `before` is null for a new competition. */
+export function storeCompetition(store, before, competition) {
+  const { db, writer } = store;
   const { id, teamIds } = competition;
   const teamIdsBefore = before?.teamIds ?? [];
   const teamRef = (teamId) => db.collection("teams").doc(teamId);
@@ -15,11 +17,7 @@ export function storeCompetition({ db, writer }, before, competition) {
   for (const teamId of teamIdsBefore.filter((candidate) => !teamIds.includes(candidate))) {
     writer.update(teamRef(teamId), { competitionIds: FieldValue.arrayRemove(id) });
   }
-
-  const ledgerRef = db.collection("ledgers").doc(id);
-  const ledger = { rules: tableRulesOf(competition), stale: true };
-  writer.set(ledgerRef, ledger, { mergeFields: Object.keys(ledger) });
-  return [ledgerRef.path];
+  storeShared(store, `ledgers/${id}`, { fields: { rules: tableRulesOf(competition) } });
 }
 
 export function storeTeam({ db, writer }, team) {

@@ -1,6 +1,6 @@
 import { documentsOf, entriesOf } from "../domain/projections/matchProjections.js";
-import { changedEntries, changedFields, writeMapEntries } from "../lib/mapEntries.js";
-import { hasSummary } from "./summaries.js";
+import { changedEntries, changedFields } from "../lib/mapEntries.js";
+import { storeShared } from "./sharedDocuments.js";
 
 function changesIn(project, { before, after }) {
   return changedEntries(before ? project(before) : {}, after ? project(after) : {});
@@ -17,20 +17,12 @@ function writeDocument(writer, reference, data, stored) {
   else writer.set(reference, data);
 }
 
-/** Writes matches' entries to shared documents. Returns the paths to pass to `refreshSummaries`. */
-export function storeEntries({ db, writer }, entriesByPath) {
-  for (const [path, entries] of Object.entries(entriesByPath)) {
-    const alsoSet = hasSummary(db.doc(path)) ? { stale: true } : {};
-    writeMapEntries(writer, db.doc(path), { map: "matches", entries, alsoSet });
-  }
-  return Object.keys(entriesByPath).filter((path) => hasSummary(db.doc(path)));
-}
-
 /**
  * Writes all that differs between `before` and `after` in each change of a match; null is a match
- * that does not exist. `writer` is a transaction or a batch. Returns what `storeEntries` does.
+ * that does not exist.
  */
-export function storeMatches({ db, writer }, changes) {
+export function storeMatches(store, changes) {
+  const { db, writer } = store;
   const entriesByPath = {};
   for (const change of changes) {
     for (const [path, data] of changesIn(documentsOf, change)) {
@@ -43,9 +35,11 @@ export function storeMatches({ db, writer }, changes) {
       entriesByPath[path][match.id] = entry;
     }
   }
-  return storeEntries({ db, writer }, entriesByPath);
+  for (const [path, entries] of Object.entries(entriesByPath)) {
+    storeShared(store, path, { entries });
+  }
 }
 
 export function storeMatch(store, before, after) {
-  return storeMatches(store, [{ before, after }]);
+  storeMatches(store, [{ before, after }]);
 }

@@ -7,11 +7,11 @@ import {
   entriesOf,
   SHARED_COLLECTIONS,
 } from "../../functions/domain/projections/matchProjections.js";
+import { sharedMapOf, summariesOf } from "../../functions/domain/projections/summaries.js";
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { changedEntries } from "../../functions/lib/mapEntries.js";
 import { readMatchState } from "../../functions/storage/readMatches.js";
-import { SUMMARIES } from "../../functions/storage/summaries.js";
 
 const SIDE_BY_SIDE = { concurrency: 10 };
 
@@ -26,24 +26,18 @@ async function readDocuments(db, matchId, expectedPaths) {
   return Object.fromEntries(found.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
 }
 
-// A summary is either a whole document, or entries merged into the maps of one.
-function isAlreadyWritten(stored, data, isMerged) {
-  if (!isMerged) return isDeepStrictEqual(stored, data);
-  return Object.keys(data).every((map) =>
-    isDeepStrictEqual(stored?.[map], { ...stored?.[map], ...data[map] }),
+function holdsSummary(stored, summary, sharedMap) {
+  if (!sharedMap) return isDeepStrictEqual(stored, summary);
+  return Object.entries(summary[sharedMap]).every(([key, entry]) =>
+    isDeepStrictEqual(stored?.[sharedMap]?.[key], entry),
   );
 }
 
-async function wrongSummariesOf(db, reference, expectedData) {
-  const writes = [];
-  const writer = { set: (...write) => writes.push(write) };
-  SUMMARIES[reference.parent.id]?.({ db, writer }, reference.id, expectedData);
-
+async function wrongSummariesOf(db, sourcePath, expectedData) {
   const wrong = [];
-  for (const [target, data, options] of writes) {
-    const stored = (await target.get()).data();
-    if (!isAlreadyWritten(stored, data, Boolean(options)))
-      wrong.push({ path: target.path, sourcePath: reference.path });
+  for (const [path, summary] of Object.entries(summariesOf(sourcePath, expectedData))) {
+    const stored = (await db.doc(path).get()).data();
+    if (!holdsSummary(stored, summary, sharedMapOf(path))) wrong.push({ path, sourcePath });
   }
   return wrong;
 }
@@ -96,7 +90,7 @@ export async function findDifferences(db) {
     }));
     const canBeSummed = stored && !inRules.some((difference) => difference.path === path);
     const wrongSummaries = canBeSummed
-      ? await wrongSummariesOf(db, db.doc(path), { ...stored, matches })
+      ? await wrongSummariesOf(db, path, { ...stored, matches })
       : [];
     return [...wrongEntries, ...wrongSummaries];
   }

@@ -1,58 +1,57 @@
-import { EMPTY_RECORD, recomputeMatch } from "../../functions/domain/match/matchRecord.js";
-import {
-  documentsOf,
-  entriesOf,
-  SHARED_COLLECTIONS,
-} from "../../functions/domain/projections/matchProjections.js";
+import { groupBy } from "../../functions/domain/groupBy.js";
+import { recomputeMatch } from "../../functions/domain/match/matchRecord.js";
+import { documentsOf, entriesOf, SHARED_COLLECTIONS } from "../../functions/domain/projections/matchProjections.js";
+import { tableRulesOf } from "../../functions/domain/standings/table.js";
+import { commitTransaction } from "../../functions/lib/commit.js";
 import { readEntity } from "../../functions/lib/entities.js";
-import { matchRefs } from "../../functions/storage/readMatches.js";
-import { storeCompetition } from "../../functions/storage/storeEntities.js";
-import { storeEntries } from "../../functions/storage/storeMatch.js";
-import { refreshSummaries } from "../../functions/storage/summaries.js";
+import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
+import { matchRefs, stateFrom } from "../../functions/storage/readMatches.js";
+import { storeShared } from "../../functions/storage/sharedDocuments.js";
 
-// The match is read again in the transaction, so this is safe while reporters are at work.
-function repairMatch(db, { matchId, path }) {
-  return db.runTransaction(async (writer) => {
-    const [match, record] = await writer.getAll(...matchRefs(db, matchId));
-    const state = match.exists
-      ? recomputeMatch({ match: match.data(), record: record.data() ?? EMPTY_RECORD })
-      : null;
-    const reference = db.doc(path);
+/** What `project` gives for a match as it is now, by path. A match that is gone gives nothing. */
+async function readProjection({ db, reader }, matchId, project) {
+  const [match, record] = await reader.getAll(...matchRefs(db, matchId));
+  return match.exists ? project(recomputeMatch(stateFrom(match, record))) : {};
+}
 
-    if (SHARED_COLLECTIONS.includes(reference.parent.id)) {
-      const entry = state && entriesOf(state)[path];
-      return storeEntries({ db, writer }, { [path]: { [matchId]: entry } });
+async function repairMatchDocument(store, path, [{ matchId }]) {
+  const { db, writer } = store;
+  const documents = await readProjection(store, matchId, documentsOf);
+  if (documents[path]) writer.set(db.doc(path), documents[path]);
+  else writer.delete(db.doc(path));
+}
+
+async function repairSharedDocument(store, path, differences) {
+  const entries = {};
+  const fields = {};
+
+  async function readRightValue({ matchId, competitionId }) {
+    if (matchId) {
+      entries[matchId] = (await readProjection(store, matchId, entriesOf))[path];
     }
-    const data = state && documentsOf(state)[path];
-    if (data) writer.set(reference, data);
-    else writer.delete(reference);
-    return [];
-  });
-}
-
-function repairTableRules(db, { competitionId }) {
-  return db.runTransaction(async (writer) => {
-    const competition = await readEntity({ db, reader: writer }, "competition", competitionId);
-    return storeCompetition({ db, writer }, competition, competition);
-  });
-}
-
-async function markStale(db, { sourcePath }) {
-  await db.doc(sourcePath).update({ stale: true });
-  return [sourcePath];
-}
-
-function repair(db, difference) {
-  if (difference.matchId) return repairMatch(db, difference);
-  if (difference.competitionId) return repairTableRules(db, difference);
-  return markStale(db, difference);
-}
-
-/** Mends what `findDifferences` found. It sends no alert. */
-export async function repairDifferences(db, differences) {
-  const stalePaths = [];
-  for (const difference of differences) {
-    stalePaths.push(...(await repair(db, difference)));
+    if (competitionId) {
+      fields.rules = tableRulesOf(await readEntity(store, "competition", competitionId));
+    }
   }
-  await refreshSummaries({ db }, stalePaths);
+
+  await mapConcurrently(differences, readRightValue);
+  storeShared(store, path, { entries, fields });
+}
+
+// A wrong summary is repaired by storing its source again.
+function pathToRepair({ path, sourcePath }) {
+  return sourcePath ?? path;
+}
+
+/**
+ * Repairs what `findDifferences` found, and sends no alert. Each document is repaired whole, in a
+ * transaction that reads its matches again. So this is safe while reporters are at work, and no
+ * table is summed up from a half-repaired ledger.
+ */
+export async function repairDifferences(db, differences) {
+  for (const [path, inDocument] of groupBy(differences, pathToRepair)) {
+    const isShared = SHARED_COLLECTIONS.includes(db.doc(path).parent.id);
+    const repair = isShared ? repairSharedDocument : repairMatchDocument;
+    await commitTransaction({ db }, (store) => repair(store, path, inDocument));
+  }
 }

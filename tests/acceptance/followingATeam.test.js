@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { DAY, HOUR } from "../../functions/domain/time.js";
-import { writeInBatches } from "../../functions/lib/documents.js";
+import { commitInBatches } from "../../functions/lib/commit.js";
 import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aClub, aFollowerOf, followFirst, search } from "../support/club.js";
@@ -49,10 +49,10 @@ test("one more follow brings its past results to Home at once", async () => {
 test("among a hundred follows, a result that several share is shown once", async () => {
   const reader = await aFollowerOf(club);
   await follow(backend, reader, "competition", club.league.id);
-  await writeInBatches(backend.db, Array.from({ length: 98 }), (batch) => {
+  await commitInBatches(backend, Array.from({ length: 98 }), ({ writer }) => {
     const target = { id: randomId(), teamId: club.id };
     const stored = newFollow({ userId: reader.id, targetType: "player", target, now: Date.now() });
-    batch.set(backend.db.doc(`follows/${followIdOf(stored)}`), stored);
+    writer.set(backend.db.doc(`follows/${followIdOf(stored)}`), stored);
   });
 
   await aPhone({ user: reader });

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import pMap from "p-map";
 import { createRandom } from "../../dev/demo/random.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
-import { refreshStaleSummaries } from "../../functions/storage/summaries.js";
+import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { repairDifferences } from "../../scripts/recount/repairDifferences.js";
 import { aLeague, aLineup, anEvent, aPlayer, randomId, send } from "../support/league.js";

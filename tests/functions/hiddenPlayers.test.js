@@ -96,6 +96,16 @@ test("the schedule takes the photo down if the file store did not answer", async
   expect(await statusOf(photoUrl)).toBe(404);
 });
 
+test("hiding again takes the photo down if the file store did not answer", async () => {
+  const photoUrl = await aPhotoUrl();
+  jest.spyOn(server.context.fileStore, "unpublish").mockRejectedValueOnce(new Error("No answer."));
+  await expect(setHidden(true)).rejects.toThrow("No answer.");
+
+  await setHidden(true);
+
+  expect(await statusOf(photoUrl)).toBe(404);
+});
+
 test("showing a player again brings the name back", async () => {
   await setHidden(true);
 

@@ -1,5 +1,5 @@
 import { setRole } from "../../functions/features/accounts/roles.js";
-import { refreshStaleSummaries } from "../../functions/storage/summaries.js";
+import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
 import { aLeague, aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
 

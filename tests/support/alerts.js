@@ -1,7 +1,7 @@
 import { writePhone } from "../../dev/follows.js";
 import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
-import { writeInBatches } from "../../functions/lib/documents.js";
+import { commitInBatches } from "../../functions/lib/commit.js";
 import { attachPhone, follow, kickoffIn } from "./follows.js";
 import { aLeague, aPlayer, randomId, send } from "./league.js";
 import { aServer } from "./server.js";
@@ -50,15 +50,15 @@ export async function aMatchDay() {
     const userIds = Array.from({ length: size }, (_, index) => `fan-${index}`).sort();
     const { Aurora, Borgo } = league.teams;
 
-    function storeFan(batch, userId) {
-      writePhone(db, batch, { userId, token: userId });
+    function storeFan({ writer }, userId) {
+      writePhone(db, writer, { userId, token: userId });
       for (const id of userId === userIds[0] ? [Aurora] : [Aurora, Borgo]) {
         const stored = newFollow({ userId, targetType: "team", target: { id }, now: 1 });
-        batch.set(db.doc(`follows/${followIdOf(stored)}`), stored);
+        writer.set(db.doc(`follows/${followIdOf(stored)}`), stored);
       }
     }
 
-    await writeInBatches(db, userIds, storeFan, 150);
+    await commitInBatches({ db }, userIds, storeFan, 150);
     return userIds;
   }
 

@@ -36,7 +36,7 @@ function namedGoalsOf({ match, record }) {
     });
 }
 
-export function resultItemOf(state) {
+function resultItemOf(state) {
   return {
     kind: "result",
     at: state.match.kickoff,
@@ -47,7 +47,7 @@ export function resultItemOf(state) {
 }
 
 /** It says only that there is a report: the title is for subscribers too. */
-export function reportItemOf(state) {
+function reportItemOf(state) {
   return {
     kind: "report",
     at: state.match.reportPublishedAt,

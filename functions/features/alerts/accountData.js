@@ -1,5 +1,5 @@
 import { followIdOf } from "../../domain/alerts/follow.js";
-import { writeInBatches } from "../../lib/documents.js";
+import { commitInBatches } from "../../lib/commit.js";
 import { forgetPhone } from "./phones.js";
 
 const MOVES_PER_BATCH = 200;
@@ -16,15 +16,15 @@ async function readDocumentsOfUser(db, collection, userId) {
 export async function moveAccountData({ db }, fromUserId, toUserId) {
   const ownIds = (await readDocumentsOfUser(db, "follows", toUserId)).map(({ id }) => id);
 
-  function move(batch, snapshot) {
+  function move({ writer }, snapshot) {
     const follow = { ...snapshot.data(), userId: toUserId };
     const id = followIdOf(follow);
-    if (!ownIds.includes(id)) batch.set(db.collection("follows").doc(id), follow);
-    batch.delete(snapshot.ref);
+    if (!ownIds.includes(id)) writer.set(db.collection("follows").doc(id), follow);
+    writer.delete(snapshot.ref);
   }
 
-  await writeInBatches(
-    db,
+  await commitInBatches(
+    { db },
     await readDocumentsOfUser(db, "follows", fromUserId),
     move,
     MOVES_PER_BATCH,
@@ -33,7 +33,7 @@ export async function moveAccountData({ db }, fromUserId, toUserId) {
 
 export async function eraseAccountData({ db }, userId) {
   const follows = await readDocumentsOfUser(db, "follows", userId);
-  await writeInBatches(db, follows, (batch, follow) => batch.delete(follow.ref));
+  await commitInBatches({ db }, follows, ({ writer }, follow) => writer.delete(follow.ref));
 
   // A guest is erased while their phone attaches itself to the account that adopted them.
   for (const { id: token } of await readDocumentsOfUser(db, "pushTokens", userId)) {

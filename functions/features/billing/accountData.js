@@ -1,5 +1,6 @@
 import { entitlementFrom } from "../../domain/shop/entitlement.js";
-import { readAll, writeInBatches } from "../../lib/documents.js";
+import { commitInBatches } from "../../lib/commit.js";
+import { readAll } from "../../lib/documents.js";
 import { entitlementRef } from "../../lib/entitlements.js";
 import { checkoutsOf, receiptsOf } from "./references.js";
 
@@ -10,7 +11,9 @@ async function referencesOwnedBy(collection, userId) {
 
 async function updateOwned(db, collection, userId, fields) {
   const references = await referencesOwnedBy(collection, userId);
-  await writeInBatches(db, references, (batch, reference) => batch.update(reference, fields));
+  await commitInBatches({ db }, references, ({ writer }, reference) =>
+    writer.update(reference, fields),
+  );
 }
 
 function moveGrants({ db, now }, fromUserId, toUserId) {
@@ -36,6 +39,6 @@ export async function moveAccountData(context, fromUserId, toUserId) {
 /** Receipts stay, as nobody's, for the accounts with the stores. */
 export async function eraseAccountData({ db }, userId) {
   const checkouts = await referencesOwnedBy(checkoutsOf(db), userId);
-  await writeInBatches(db, checkouts, (batch, reference) => batch.delete(reference));
+  await commitInBatches({ db }, checkouts, ({ writer }, reference) => writer.delete(reference));
   await updateOwned(db, receiptsOf(db), userId, { userId: null, orderId: null });
 }

@@ -8,8 +8,8 @@ import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { changeMatch } from "../../storage/changeMatch.js";
+import { refreshSummary } from "../../storage/sharedDocuments.js";
 import { storeMatches } from "../../storage/storeMatch.js";
-import { refreshSummaries } from "../../storage/summaries.js";
 import { createMissing } from "./createMissing.js";
 
 async function readStates(db, competitionId) {
@@ -40,14 +40,15 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
     const states = steps.map((step) =>
       withRecord(stateAfter(step, null, circumstances), { revision: 1 }),
     );
-    return storeMatches(
+    storeMatches(
       store,
       states.map((after) => ({ before: null, after })),
     );
   }
 
-  const stalePaths = await createMissing(context.db, "matches", newSteps, create);
-  await refreshSummaries(context, [`ledgers/${competition.id}`, ...stalePaths.flat()]);
+  await createMissing(context, "matches", newSteps, create);
+  // An earlier import may have been cut off between its last match and the table.
+  await refreshSummary(context.db, `ledgers/${competition.id}`);
 
   // A reporter may have started a match since it was planned, so each one is judged again.
   await mapConcurrently(changedSteps, (step) =>

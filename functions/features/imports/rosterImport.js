@@ -60,7 +60,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
   );
   const teamOf = ({ teamId }) => teams.find(({ id }) => id === teamId);
 
-  await createMissing(db, "playerDetails", newSteps, (store, steps) => {
+  await createMissing(context, "playerDetails", newSteps, (store, steps) => {
     for (const { id, teamId, firstName, lastName, birthYear, position, hidden } of steps) {
       const fields = { teamId, firstName, lastName, birthYear, position, strengths: [] };
       const player = { ...newPlayer(id, editorId), hidden, importedInto: competition.id };

@@ -1,4 +1,4 @@
-import { refreshStaleSummaries } from "../../storage/summaries.js";
+import { refreshStaleSummaries } from "../../storage/sharedDocuments.js";
 import { applyCommands } from "./applyCommands.js";
 import { getRecord } from "./getRecord.js";
 

@@ -1,9 +1,11 @@
-import { writeInBatches } from "../../lib/documents.js";
+import { commitInBatches } from "../../lib/commit.js";
 
 export async function moveAccountData({ db }, fromUserId, toUserId) {
   for (const collection of ["mediaOrders", "purchases"]) {
     const { docs } = await db.collection(collection).where("userId", "==", fromUserId).get();
-    await writeInBatches(db, docs, (batch, { ref }) => batch.update(ref, { userId: toUserId }));
+    await commitInBatches({ db }, docs, ({ writer }, { ref }) =>
+      writer.update(ref, { userId: toUserId }),
+    );
   }
 }
 

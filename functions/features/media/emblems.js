@@ -1,15 +1,15 @@
 import { notPossibleNow, Refusal } from "../../domain/refusal.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
-import { changePlayer, changeTeam } from "../../storage/changeEntities.js";
+import { changeEntity } from "../../storage/changeEntities.js";
 import { deletePicture, publishPicture } from "../../storage/pictures.js";
 import { processEmblem } from "./images.js";
 import { incomingKeyOf, uploadRef } from "./references.js";
 
 // An emblem is the small public picture that stands for a team or a player.
 const EMBLEMS = {
-  crest: { entityKind: "team", field: "crestUrl", change: changeTeam },
-  playerPhoto: { entityKind: "player", field: "photoUrl", change: changePlayer },
+  crest: { entityKind: "team", field: "crestUrl" },
+  playerPhoto: { entityKind: "player", field: "photoUrl" },
 };
 
 function requireShown(entity) {
@@ -22,8 +22,8 @@ export async function requireEmblemTarget(db, { kind, targetId, ownerId }) {
 
 /** Sets an emblem's address, or clears it with null. The change takes the old picture down. */
 export async function replaceEmblem(context, { kind, targetId, ownerId }, url) {
-  const { field, change } = EMBLEMS[kind];
-  await change(context, targetId, (entity) => {
+  const { entityKind, field } = EMBLEMS[kind];
+  await changeEntity(context, entityKind, targetId, (entity) => {
     requireOwner(entity.ownerId, ownerId);
     if (url) requireShown(entity);
     return { ...entity, [field]: url };

@@ -1,19 +1,21 @@
 import { refreshStaleCopies } from "../../storage/staleCopies.js";
+import { deleteCompetition } from "./competitions/deleteCompetition.js";
 import { saveCompetition } from "./competitions/saveCompetition.js";
 import { startSeason } from "./competitions/startSeason.js";
-import { deleteCompetition, deletePlayer, deleteTeam } from "./deleteEntities.js";
 import { deleteFixtures } from "./fixtures/deleteFixtures.js";
 import { deleteMatch } from "./fixtures/deleteMatch.js";
 import { saveMatch } from "./fixtures/saveMatch.js";
 import { saveResults } from "./fixtures/saveResults.js";
 import { addPlayerAtPitch } from "./players/addPlayerAtPitch.js";
 import { listArticlesToReview } from "./players/articlesToReview.js";
+import { deletePlayer } from "./players/deletePlayer.js";
 import { getPlayer, setPlayerHidden, transferPlayer } from "./players/players.js";
 import { savePlayer } from "./players/savePlayer.js";
 import { setArchived } from "./setArchived.js";
 import { assignMatch, assignMatchday } from "./staff/coverage.js";
 import { handOver } from "./staff/handOver.js";
 import { listStaff } from "./staff/staff.js";
+import { deleteTeam } from "./teams/deleteTeam.js";
 import { saveTeam } from "./teams/saveTeam.js";
 
 export const newsroom = {

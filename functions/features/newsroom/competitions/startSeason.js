@@ -14,6 +14,7 @@ import { notPossibleNow } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
 import { newTeam, teamWith } from "../../../domain/teams/team.js";
 import { versionAfter } from "../../../domain/versioning.js";
+import { commitTransaction } from "../../../lib/commit.js";
 import { derivedId } from "../../../lib/derivedId.js";
 import { dataOf, readAll, readQuery } from "../../../lib/documents.js";
 import { entityRef, readEntity, readOwned } from "../../../lib/entities.js";
@@ -69,9 +70,9 @@ async function sideIdFor(db, team, category, { season, editorId }) {
 
   const id = derivedId(team.sortName, category, season);
   const fields = { name: team.name, shortName: team.shortName, category };
-  await db.runTransaction(async (writer) => {
-    const stored = dataOf(await writer.get(entityRef(db, "team", id)));
-    if (!stored) storeTeam({ db, writer }, teamWith(newTeam(id, editorId), fields));
+  await commitTransaction({ db }, async (store) => {
+    const stored = dataOf(await store.reader.get(entityRef(db, "team", id)));
+    if (!stored) storeTeam(store, teamWith(newTeam(id, editorId), fields));
   });
   return id;
 }

@@ -6,6 +6,7 @@ import {
 } from "../../../domain/players/player.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { commitTransaction } from "../../../lib/commit.js";
 import { readAll } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
@@ -21,12 +22,12 @@ export async function addPlayerAtPitch(context, request) {
   const { id, matchId, fields } = parseInput(inputSchema, request.data);
   const mayBeHidden = await readHiddenCheck(db);
 
-  return db.runTransaction(async (writer) => {
-    const match = await readOwned({ db, reader: writer }, "match", matchId, editorId);
+  return commitTransaction(context, async (store) => {
+    const match = await readOwned(store, "match", matchId, editorId);
     if (!match.teamIds.includes(fields.teamId)) {
       throw invalidInput("La squadra non gioca questa partita.", "teamId");
     }
-    const [stored, team] = await readAll(writer, [
+    const [stored, team] = await readAll(store.reader, [
       entityRef(db, "player", id),
       entityRef(db, "team", fields.teamId),
     ]);
@@ -35,7 +36,7 @@ export async function addPlayerAtPitch(context, request) {
 
     const entered = playerWith(newPlayer(id, team.ownerId), fields, team);
     const player = { ...entered, hidden: mayBeHidden(entered) };
-    storePlayer({ db, writer }, player);
+    storePlayer(store, player);
     return publicPlayerOf(player);
   });
 }

@@ -18,7 +18,7 @@ export async function handOverAll(context, move) {
   const { db } = context;
   // An earlier run may have moved a competition and not yet all of its matches.
   const unfinished = await db.collection("staleCopies").where("kind", "==", "competition").get();
-  for (const note of unfinished.docs) await refreshCopies(context, "competition", note.get("id"));
+  for (const note of unfinished.docs) await refreshCopies(context, note);
 
   for (const [kind, handOverOne] of Object.entries(HANDOVERS)) {
     const held = await readQuery(heldBy(db, kind, move.fromEditorId));

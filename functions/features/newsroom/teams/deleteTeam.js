@@ -1,0 +1,54 @@
+import { withoutTeam } from "../../../domain/competitions/competition.js";
+import { notPossibleNow } from "../../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { commitTransaction } from "../../../lib/commit.js";
+import { deleteDocuments, hasAny } from "../../../lib/documents.js";
+import { readEntity, readOwned } from "../../../lib/entities.js";
+import { requireEditor } from "../../../lib/guards.js";
+import { readPlayingTeamIds } from "../../../storage/readMatches.js";
+import { markCopiesStale } from "../../../storage/staleCopies.js";
+import { storeCompetition } from "../../../storage/storeEntities.js";
+
+const inputSchema = z.object({ id: idSchema });
+
+// Each holds a document under the team's id.
+const TEAM_COLLECTIONS = ["teams", "teamAnalyses", "teamMatches"];
+
+async function readCompetitionsToLeave(source, team) {
+  const competitions = [];
+  for (const competitionId of team.competitionIds) {
+    if ((await readPlayingTeamIds(source, competitionId)).has(team.id)) {
+      throw notPossibleNow("La squadra ha delle partite: puoi solo archiviarla.");
+    }
+    const competition = await readEntity(source, "competition", competitionId);
+    if (competition.ownerId !== team.ownerId) {
+      throw notPossibleNow(
+        `Un collega l'ha iscritta a «${competition.name}»: deve prima toglierla.`,
+      );
+    }
+    competitions.push(competition);
+  }
+  return competitions;
+}
+
+export async function deleteTeam(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { id } = parseInput(inputSchema, request.data);
+  const hasPlayers = await hasAny(db.collection("playerDetails").where("teamId", "==", id));
+
+  await commitTransaction(context, async (store) => {
+    const team = await readOwned(store, "team", id, editorId);
+    const competitions = await readCompetitionsToLeave(store, team);
+    if (hasPlayers) {
+      throw notPossibleNow(
+        "La squadra ha dei giocatori: trasferiscili o eliminali, oppure archiviala.",
+      );
+    }
+    for (const competition of competitions) {
+      storeCompetition(store, competition, withoutTeam(competition, id));
+    }
+    deleteDocuments(store, TEAM_COLLECTIONS, id);
+    markCopiesStale(store, "team", id, team.crestUrl);
+  });
+}

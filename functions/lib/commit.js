@@ -1,0 +1,45 @@
+import { chunksOf } from "../domain/chunks.js";
+
+const WRITES_PER_BATCH = 400;
+
+/**
+ * Calls `write(store)`, commits what it wrote, and then refreshes what that made stale. The store
+ * is the context with a `reader`, a `writer` and `refreshAfterCommit(path, refresh)`, which the
+ * functions in storage/ call as they write. Each path is refreshed once.
+ */
+async function commit(context, runAtomically, write) {
+  const { result, refreshes } = await runAtomically(async (reader, writer) => {
+    // Made for each attempt, since Firestore may run a transaction again.
+    const refreshes = new Map();
+    const refreshAfterCommit = (path, refresh) => refreshes.set(path, refresh);
+    const result = await write({ ...context, reader, writer, refreshAfterCommit });
+    return { result, refreshes };
+  });
+  await Promise.all([...refreshes.values()].map((refresh) => refresh(context)));
+  return result;
+}
+
+/** Runs `write(store)` in a transaction, which is the store's `reader` and its `writer`. */
+export function commitTransaction(context, write) {
+  function inTransaction(work) {
+    return context.db.runTransaction((transaction) => work(transaction, transaction));
+  }
+
+  return commit(context, inTransaction, write);
+}
+
+/** Calls `write(store, item)` for each item. The writes of one item always share a batch. */
+export async function commitInBatches(context, items, write, itemsPerBatch = WRITES_PER_BATCH) {
+  async function inBatch(work) {
+    const batch = context.db.batch();
+    const outcome = await work(context.db, batch);
+    await batch.commit();
+    return outcome;
+  }
+
+  for (const chunk of chunksOf(items, itemsPerBatch)) {
+    await commit(context, inBatch, async (store) => {
+      for (const item of chunk) await write(store, item);
+    });
+  }
+}

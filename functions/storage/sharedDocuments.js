@@ -1,0 +1,61 @@
+import { GrpcStatus } from "firebase-admin/firestore";
+import {
+  hasSummary,
+  sharedMapOf,
+  summariesOf,
+  SUMMED_COLLECTIONS,
+} from "../domain/projections/summaries.js";
+import { writeMapEntries } from "../lib/mapEntries.js";
+
+const MAX_ATTEMPTS = 8;
+
+/** Writes what `summariesOf` gives. */
+export function storeSummaries({ db, writer }, summaries) {
+  for (const [path, data] of Object.entries(summaries)) {
+    const map = sharedMapOf(path);
+    if (map) writeMapEntries(writer, db.doc(path), { map, entries: data[map] });
+    else writer.set(db.doc(path), data);
+  }
+}
+
+/**
+ * Sums up the document at `path`, if it is stale. The precondition fails if a newer entry came in
+ * meanwhile, so an older summary never wins.
+ */
+export async function refreshSummary(db, path) {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
+    const snapshot = await db.doc(path).get();
+    if (!snapshot.get("stale")) return;
+
+    const writer = db.batch();
+    writer.update(snapshot.ref, { stale: false }, { lastUpdateTime: snapshot.updateTime });
+    storeSummaries({ db, writer }, summariesOf(path, snapshot.data()));
+    try {
+      await writer.commit();
+      return;
+    } catch (error) {
+      if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+    }
+  }
+}
+
+/**
+ * Replaces some matches' `entries`, and any other `fields`, of a document that many matches share.
+ * If it has a summary, the same write flags it as stale, and the commit then sums it up.
+ */
+export function storeShared({ db, writer, refreshAfterCommit }, path, { entries = {}, fields }) {
+  const alsoSet = { ...fields };
+  if (hasSummary(path)) {
+    alsoSet.stale = true;
+    refreshAfterCommit(path, () => refreshSummary(db, path));
+  }
+  writeMapEntries(writer, db.doc(path), { map: "matches", entries, alsoSet });
+}
+
+/** Finishes the work of a function that died between storing a match and summing it up. */
+export async function refreshStaleSummaries({ db }) {
+  for (const collection of SUMMED_COLLECTIONS) {
+    const stale = await db.collection(collection).where("stale", "==", true).select().get();
+    for (const snapshot of stale.docs) await refreshSummary(db, snapshot.ref.path);
+  }
+}
