@@ -1,11 +1,10 @@
 import { invalidInput, Refusal } from "../refusal.js";
 import { nameKey } from "../search.js";
-import { cleanCell, shortened } from "./cells.js";
+import { cleanCell, isBlank, shortened } from "./cells.js";
 import { bestSpellings } from "./clubs.js";
 import { findHeader, requireWholeHeader } from "./header.js";
 import { MAX_SPREADSHEET_ROWS, TOO_MANY_ROWS } from "./limits.js";
 import { isCaption, isMostlyFilled, readLine } from "./lines.js";
-import { skipUnknownColumns } from "./unknownColumns.js";
 
 const MAX_CAPTION_LENGTH = 80;
 
@@ -65,6 +64,33 @@ function requireOnlyTitles(lines, header, layout) {
       `Riga ${stray.row}: sta sopra i nomi delle colonne. Spostala sotto o toglila.`,
     );
   }
+}
+
+
+// Passing over a column of results would import played matches as still to be played.
+function requireNothingLost({ name, cells }, { fields }, layout) {
+  for (const { heading, readFrom, isLike } of layout.lookalikes) {
+    const isAlreadyRead = readFrom.some((field) => fields.includes(field));
+    if (!isAlreadyRead && cells.filter(isLike).length >= cells.length / 2) {
+      throw invalidInput(
+        `Non conosco la colonna «${name}»: se è «${heading}» chiamala così, altrimenti toglila.`,
+      );
+    }
+  }
+}
+
+/** Names the filled columns that are not read. One that looks like a missing column is refused. */
+function skipUnknownColumns(lines, header, layout) {
+  const unknown = [...header.fields.keys()]
+    .filter((index) => !header.fields[index])
+    .map((index) => ({
+      name: header.headings[index] || `${index + 1}ª, senza nome`,
+      cells: lines.map(({ cells }) => cells[index] ?? "").filter((cell) => !isBlank(cell)),
+    }))
+    .filter(({ cells }) => cells.length > 0);
+
+  for (const column of unknown) requireNothingLost(column, header, layout);
+  return unknown.map(({ name }) => name);
 }
 
 /**

@@ -1,10 +1,10 @@
 import { topScorerFirst } from "../standings/standings.js";
 import { computeTable } from "../standings/table.js";
 import { firstYearOf } from "../time.js";
+import { ratioOf, sumOf } from "./arithmetic.js";
 import { groupsOf } from "./entries.js";
 import { goalBandsOf } from "./goalBands.js";
 import { playersOfSquads, squadOf } from "./squads.js";
-import { teamRecordOf } from "./teamRecord.js";
 
 const RECENT_MATCHES = 5;
 
@@ -42,6 +42,34 @@ function goalTimingOf(matches) {
 function matchdaysWith(results) {
   const matchdays = new Set(results.map(({ matchday }) => matchday));
   return [...matchdays].sort((first, second) => first - second);
+}
+
+
+// A result alone says nothing of cards, so they are counted only where there is a line-up.
+function disciplineOf(matches) {
+  const recorded = matches.map(({ performance }) => performance).filter((one) => one.hasLineup);
+  const totalOf = (card) => (recorded.length === 0 ? null : sumOf(recorded, (one) => one[card]));
+  return { matchesWithLineup: recorded.length, yellows: totalOf("yellows"), reds: totalOf("reds") };
+}
+
+/** A team's row of a table, with what else the matches behind that row tell. */
+function teamRecordOf(row, matches) {
+  const { position, points, played, won, drawn, lost, gf, ga } = row;
+  return {
+    position,
+    points,
+    played,
+    won,
+    drawn,
+    lost,
+    gf,
+    ga,
+    scoredPerMatch: ratioOf(gf, played),
+    concededPerMatch: ratioOf(ga, played),
+    cleanSheets: matches.filter(({ result }) => result.ga === 0).length,
+    scoreless: matches.filter(({ result }) => result.gf === 0).length,
+    ...disciplineOf(matches),
+  };
 }
 
 /**

@@ -1,11 +1,12 @@
 import { notFound } from "../../domain/refusal.js";
+import { idSchema } from "../../domain/schema.js";
 import { givesAccess, grantOf } from "../../domain/shop/entitlement.js";
 import { isPlan } from "../../domain/shop/products.js";
 import { DAY } from "../../domain/time.js";
+import { dataOf } from "../../lib/documents.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
 import { fulfilOrder, refundOrder } from "../media/fulfilOrder.js";
-import { canSignInAgain, readOwner } from "./purchaseOwner.js";
-import { receiptRef } from "./references.js";
+import { checkoutsOf, receiptRef } from "./references.js";
 
 // When to ask the store again, in case its notification gets lost.
 function recheckTimeOf({ productId, state, expiresAt, checkedAt }) {
@@ -19,6 +20,38 @@ function latestOf(stored, purchase) {
   const latest = stored && stored.checkedAt > purchase.checkedAt ? stored : purchase;
   const isVoided = purchase.isVoided || Boolean(stored?.isVoided);
   return { ...latest, isVoided, state: isVoided ? "refunded" : latest.state };
+}
+
+
+// The id comes from the store, but a phone chose it.
+async function readCheckout({ db, transaction }, checkoutId) {
+  if (!idSchema.safeParse(checkoutId).success) return null;
+  return dataOf(await transaction.get(checkoutsOf(db).doc(checkoutId)));
+}
+
+async function readPreviousReceipt({ db, transaction }, { store, previousId }) {
+  if (!previousId) return null;
+  return dataOf(await transaction.get(receiptRef(db, store, previousId)));
+}
+
+/**
+ * Whose a purchase is, as `{ userId, orderId }`. It belongs to whoever opened its checkout, until
+ * its receipt says otherwise. Apple keeps one id for a subscription that is bought again, perhaps
+ * from another account, so a new checkout outranks the receipt.
+ */
+async function readOwner(scope, purchase, receipt) {
+  const earlier = receipt ?? (await readPreviousReceipt(scope, purchase));
+  const isNewCheckout = purchase.checkoutId !== earlier?.checkoutId;
+  const checkout = isNewCheckout ? await readCheckout(scope, purchase.checkoutId) : null;
+  const { userId = null, orderId = null } = checkout ?? earlier ?? {};
+  return { userId, orderId };
+}
+
+/** A guest cannot sign in on another phone, and a deleted account cannot sign in at all. */
+async function canSignInAgain({ auth }, userId) {
+  if (userId === null) return false;
+  const { users } = await auth.getUsers([{ uid: userId }]);
+  return users.some(({ email }) => email);
 }
 
 async function applySubscription({ db, transaction, now }, grantId, before, after) {
