@@ -14,14 +14,45 @@ const APP_LAYERS = [
   ["./src/lib"],
   ["./src/theme", "./src/utils"],
 ];
+const SERVER_LAYERS = within("./functions", [["features"], ["storage"], ["lib"], ["domain"]]);
+const SERVER_FEATURE_LAYERS = within("./functions/features", [
+  ["accounts"],
+  ["billing", "newsroom", "stats"],
+  ["alerts", "columns", "imports", "matches", "media", "reports"],
+]);
+const DOMAIN_LAYERS = within("./functions/domain", [
+  ["projections", "spreadsheets"],
+  ["alerts", "shop", "stats", "writing"],
+  ["standings"],
+  ["match"],
+  ["competitions", "players"],
+  ["teams"],
+]);
 const APP = ["./src", "./navigation", "./App.js", "./index.js"];
 
+function within(parent, layers) {
+  return layers.map((layer) => layer.map((folder) => `${parent}/${folder}`));
+}
+
+function zonesOf(layers) {
+  return layers.flatMap((layer, index) => {
+    const notBelow = layers.slice(0, index + 1).flat();
+    const zones = layer.map((target) => ({
+      target,
+      from: notBelow.filter((folder) => folder !== target),
+      message: "Imports run one way: see the layers in eslint.config.js.",
+    }));
+    return zones.filter(({ from }) => from.length > 0);
+  });
+}
+
 const importZones = [
-  ...APP_LAYERS.slice(1).map((layer, index) => ({
-    target: layer,
-    from: APP_LAYERS.slice(0, index + 1).flat(),
-    message: "Imports run one way: see APP_LAYERS in eslint.config.js.",
-  })),
+  ...[APP_LAYERS, SERVER_LAYERS, SERVER_FEATURE_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
+  {
+    target: "./functions/domain/*.js",
+    from: DOMAIN_LAYERS.flat(),
+    message: "What every subject shares knows no subject.",
+  },
   {
     target: "./src/screens/*.js",
     from: ["./src/newsroom", "./src/screens/editor"],
@@ -53,9 +84,8 @@ const importZones = [
     from: [...APP, "./scripts"],
     message: "Firebase deploys functions/ alone.",
   },
-  { target: "./functions/lib", from: "./functions/features", message: "lib/ knows no feature." },
   {
-    target: ["./functions/features", "./functions/lib"],
+    target: SERVER_LAYERS.flat(),
     from: "./functions/services",
     message: "An entry point hands services in.",
   },

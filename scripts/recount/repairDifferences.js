@@ -1,6 +1,10 @@
 import { groupBy } from "../../functions/domain/groupBy.js";
 import { recomputeMatch } from "../../functions/domain/match/matchRecord.js";
-import { documentsOf, entriesOf, SHARED_COLLECTIONS } from "../../functions/domain/projections/matchProjections.js";
+import {
+  documentsOf,
+  entriesOf,
+  SHARED_COLLECTIONS,
+} from "../../functions/domain/projections/matchProjections.js";
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { commitTransaction } from "../../functions/lib/commit.js";
 import { readEntity } from "../../functions/lib/entities.js";

@@ -66,7 +66,6 @@ function requireOnlyTitles(lines, header, layout) {
   }
 }
 
-
 // Passing over a column of results would import played matches as still to be played.
 function requireNothingLost({ name, cells }, { fields }, layout) {
   for (const { heading, readFrom, isLike } of layout.lookalikes) {

@@ -44,7 +44,6 @@ function matchdaysWith(results) {
   return [...matchdays].sort((first, second) => first - second);
 }
 
-
 // A result alone says nothing of cards, so they are counted only where there is a line-up.
 function disciplineOf(matches) {
   const recorded = matches.map(({ performance }) => performance).filter((one) => one.hasLineup);

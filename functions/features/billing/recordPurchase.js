@@ -22,7 +22,6 @@ function latestOf(stored, purchase) {
   return { ...latest, isVoided, state: isVoided ? "refunded" : latest.state };
 }
 
-
 // The id comes from the store, but a phone chose it.
 async function readCheckout({ db, transaction }, checkoutId) {
   if (!idSchema.safeParse(checkoutId).success) return null;
