@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig } from "eslint/config";
 import globals from "globals";
@@ -14,13 +15,26 @@ const APP_LAYERS = [
   ["./src/lib"],
   ["./src/theme", "./src/utils"],
 ];
+const NEWSROOM_LAYERS = allWithin("./src/newsroom", [
+  ["lineups", "matchDesk"],
+  ["coveredMatch", "drafts", "forms"],
+  ["desk", "uploads"],
+  ["outbox"],
+]);
+const APP_FEATURE_LAYERS = allWithin("./src/features", [
+  ["boxScore", "columns", "compare", "media"],
+  ["billing", "follows"],
+  ["account"],
+  ["alerts"],
+]);
+const FOOTBALL_LAYERS = allWithin("./src/football", [["matches"], ["search", "teams"]]);
 const SERVER_LAYERS = within("./functions", [["features"], ["storage"], ["lib"], ["domain"]]);
-const SERVER_FEATURE_LAYERS = within("./functions/features", [
+const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
   ["accounts"],
   ["billing", "newsroom", "stats"],
   ["alerts", "columns", "imports", "matches", "media", "reports"],
 ]);
-const DOMAIN_LAYERS = within("./functions/domain", [
+const DOMAIN_LAYERS = allWithin("./functions/domain", [
   ["projections", "spreadsheets"],
   ["alerts", "shop", "stats", "writing"],
   ["standings"],
@@ -32,6 +46,14 @@ const APP = ["./src", "./navigation", "./App.js", "./index.js"];
 
 function within(parent, layers) {
   return layers.map((layer) => layer.map((folder) => `${parent}/${folder}`));
+}
+
+/** The folders that `layers` leaves out are the first layer, so no sibling may import them. */
+function allWithin(parent, layers) {
+  const unlisted = readdirSync(new URL(parent, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory() && !layers.flat().includes(entry.name))
+    .map((entry) => entry.name);
+  return within(parent, [unlisted, ...layers]);
 }
 
 function zonesOf(layers) {
@@ -47,7 +69,8 @@ function zonesOf(layers) {
 }
 
 const importZones = [
-  ...[APP_LAYERS, SERVER_LAYERS, SERVER_FEATURE_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
+  ...[APP_LAYERS, NEWSROOM_LAYERS, APP_FEATURE_LAYERS, FOOTBALL_LAYERS].flatMap(zonesOf),
+  ...[SERVER_LAYERS, SERVER_FEATURE_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
   {
     target: "./functions/domain/*.js",
     from: DOMAIN_LAYERS.flat(),
