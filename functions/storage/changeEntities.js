@@ -38,15 +38,17 @@ function noteWhatIsStale(store, kind, before, after) {
   }
 }
 
-/**
- * Stores an entity and then refreshes every copy of it. `prepare(transaction)` reads, checks, and
- * gives `{ before, after }`; `before` is null for a new entity. Returns `after`.
- */
+/** Writes an entity and has the commit refresh its copies. `before` is null for a new one. */
+export function storeEntity(store, kind, before, after) {
+  if (before) noteWhatIsStale(store, kind, before, after);
+  KINDS[kind].write(store, before, after);
+}
+
+/** `prepare(transaction)` reads, checks, and gives the `{ before, after }` to store. */
 export function commitEntity(context, kind, prepare) {
   return commitTransaction(context, async (store) => {
     const { before, after } = await prepare(store.reader);
-    if (before) noteWhatIsStale(store, kind, before, after);
-    KINDS[kind].write(store, before, after);
+    storeEntity(store, kind, before, after);
     return after;
   });
 }

@@ -1,8 +1,9 @@
 import { GrpcStatus } from "firebase-admin/firestore";
 import { commitInBatches, commitTransaction } from "../../functions/lib/commit.js";
-import { markCopiesStale } from "../../functions/storage/staleCopies.js";
-import { storeCompetition, storeTeam } from "../../functions/storage/storeEntities.js";
-import { aLeague, anEvent, send } from "../support/league.js";
+import { storeEntity } from "../../functions/storage/changeEntities.js";
+import { findDifferences } from "../../scripts/recount/findDifferences.js";
+import { repairDifferences } from "../../scripts/recount/repairDifferences.js";
+import { aLeague, anEvent, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
 
 let server;
@@ -26,7 +27,7 @@ describe.each([
     const before = await server.read(`competitions/${league.id}`);
     const after = { ...before, penalties: [{ teamId, points: 2, reason: "Rinuncia" }] };
 
-    await commit((store) => storeCompetition(store, before, after));
+    await commit((store) => storeEntity(store, "competition", before, after));
 
     const { table } = await server.read(`standings/${league.id}`);
     expect(table.at(-1)).toMatchObject({ teamId, points: -2 });
@@ -36,10 +37,7 @@ describe.each([
     const { teamId, matchId } = await aLeagueWithAMatch();
     const team = await server.read(`teams/${teamId}`);
 
-    await commit((store) => {
-      storeTeam(store, { ...team, name: "Alba" });
-      markCopiesStale(store, "team", teamId);
-    });
+    await commit((store) => storeEntity(store, "team", team, { ...team, name: "Alba" }));
 
     expect((await server.read(`matches/${matchId}`)).homeTeam.name).toBe("Alba");
   });
@@ -76,4 +74,16 @@ test("a goal costs one trip to read and one to write", async () => {
   await send(editor, matchId, anEvent("goal", teamId));
 
   expect(global.firestoreMeter.take().trips).toEqual(["BatchGetDocuments", "Commit"]);
+});
+
+test("a repair sums up a ledger only once all of it is right", async () => {
+  const { editor, league, matchId } = await aLeagueWithAMatch();
+  const returnMatchId = await league.aMatch("Borgo", "Aurora", { matchday: 2 });
+  for (const id of [matchId, returnMatchId]) await send(editor, id, aResult(2, 1));
+  const ledger = server.db.doc(`ledgers/${league.id}`);
+  await ledger.update({ matches: { [matchId]: {}, [returnMatchId]: {} } });
+
+  await repairDifferences(server.db, await findDifferences(server.db));
+
+  expect(await findDifferences(server.db)).toEqual([]);
 });

@@ -6,9 +6,8 @@ import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
-import { changeEntity } from "../../storage/changeEntities.js";
+import { changeEntity, storeEntity } from "../../storage/changeEntities.js";
 import { readPlayingTeamIds } from "../../storage/readMatches.js";
-import { storeTeam } from "../../storage/storeEntities.js";
 
 // A first team goes up and down between these, and stays the same team.
 const SENIOR_CATEGORIES = ["eccellenza", "promozione"];
@@ -68,7 +67,7 @@ export async function enterClubs(context, { competition, editorId, teamIdByName,
       .map(({ id, name }) =>
         teamWith(newTeam(id, editorId), { name, shortName: null, category: stored.category }),
       );
-    for (const team of created) storeTeam({ db, writer }, team);
+    for (const team of created) storeEntity({ db, writer }, "team", null, team);
 
     const fields = { ...stored, teamIds, ...versionAfter(stored) };
     return competitionWith(stored, fields, [...found, ...created]);

@@ -8,9 +8,8 @@ import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { requireOwner } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
-import { changePlayer } from "../../storage/changeEntities.js";
+import { changePlayer, storeEntity } from "../../storage/changeEntities.js";
 import { readHiddenCheck } from "../../storage/hiddenPlayers.js";
-import { storePlayer } from "../../storage/storeEntities.js";
 import { createMissing } from "./createMissing.js";
 
 const COMPARED_FIELDS = ["teamId", "firstName", "lastName", "birthYear", "position", "ownerId"];
@@ -64,7 +63,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
     for (const { id, teamId, firstName, lastName, birthYear, position, hidden } of steps) {
       const fields = { teamId, firstName, lastName, birthYear, position, strengths: [] };
       const player = { ...newPlayer(id, editorId), hidden, importedInto: competition.id };
-      storePlayer(store, playerWith(player, fields, teamOf(fields)));
+      storeEntity(store, "player", null, playerWith(player, fields, teamOf(fields)));
     }
   });
 

@@ -20,8 +20,7 @@ import { dataOf, readAll, readQuery } from "../../../lib/documents.js";
 import { entityRef, readEntity, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { mapConcurrently } from "../../../lib/mapConcurrently.js";
-import { changePlayer, commitEntity } from "../../../storage/changeEntities.js";
-import { storeTeam } from "../../../storage/storeEntities.js";
+import { changePlayer, commitEntity, storeEntity } from "../../../storage/changeEntities.js";
 
 async function readActiveTeams({ db, reader = db }, competition) {
   const references = competition.teamIds.map((teamId) => entityRef(db, "team", teamId));
@@ -72,7 +71,7 @@ async function sideIdFor(db, team, category, { season, editorId }) {
   const fields = { name: team.name, shortName: team.shortName, category };
   await commitTransaction({ db }, async (store) => {
     const stored = dataOf(await store.reader.get(entityRef(db, "team", id)));
-    if (!stored) storeTeam(store, teamWith(newTeam(id, editorId), fields));
+    if (!stored) storeEntity(store, "team", null, teamWith(newTeam(id, editorId), fields));
   });
   return id;
 }

@@ -10,8 +10,8 @@ import { commitTransaction } from "../../../lib/commit.js";
 import { readAll } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
+import { storeEntity } from "../../../storage/changeEntities.js";
 import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
-import { storePlayer } from "../../../storage/storeEntities.js";
 
 const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSchema });
 
@@ -36,7 +36,7 @@ export async function addPlayerAtPitch(context, request) {
 
     const entered = playerWith(newPlayer(id, team.ownerId), fields, team);
     const player = { ...entered, hidden: mayBeHidden(entered) };
-    storePlayer(store, player);
+    storeEntity(store, "player", null, player);
     return publicPlayerOf(player);
   });
 }

@@ -5,9 +5,9 @@ import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readEntity, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
+import { storeEntity } from "../../../storage/changeEntities.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
-import { storeCompetition } from "../../../storage/storeEntities.js";
 
 const inputSchema = z.object({ id: idSchema });
 
@@ -46,7 +46,7 @@ export async function deleteTeam(context, request) {
       );
     }
     for (const competition of competitions) {
-      storeCompetition(store, competition, withoutTeam(competition, id));
+      storeEntity(store, "competition", competition, withoutTeam(competition, id));
     }
     deleteDocuments(store, TEAM_COLLECTIONS, id);
     markCopiesStale(store, "team", id, team.crestUrl);
