@@ -17,10 +17,6 @@ const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
 const firestoreSettings = { experimentalForceLongPolling: true };
 const phones = [];
 
-// The Firestore emulator never tells a listener of a write that lands while it is being set up.
-// A test that meets those few milliseconds runs once more, and its first failure is printed.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 afterEach(async () => {
   for (const phone of phones.splice(0)) await phone.throwAway();
 });
@@ -57,6 +53,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
     storage,
     services: null,
     setSignal: (signal) => act(async () => proxy.setSignal(signal)),
+    silenceListeners: proxy.silenceListeners,
 
     async openApp(start = {}) {
       phone.services = createServices();

@@ -1,50 +1,72 @@
 import { once } from "node:events";
-import { connect, createServer } from "node:net";
+import { createServer, request } from "node:http";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
-import { trackListeners } from "./leftListeners.js";
+import { channelIdOf, removeTargets, resendTarget, targetsAddedBy } from "./emulatorListeners.js";
+
+async function forward({ url, method, headers, socket }, body, port) {
+  const outgoing = request({ host: LOOPBACK, port, path: url, method, headers, agent: false });
+  outgoing.on("error", () => socket.destroy()).end(body);
+  socket.on("close", () => outgoing.destroy());
+  const [reply] = await once(outgoing, "response");
+  const replyBody = Buffer.concat(await reply.toArray());
+  return { status: reply.statusCode, headers: reply.headers, body: replyBody };
+}
 
 /**
- * Relays a phone's connections to the emulators, so that a test can really cut them. The signal is
+ * Relays a phone's requests to the emulators, so that a test can really cut them. The signal is
  * "good"; "none", which the phone knows of; "dead", where nothing ever answers; or "oneWay", where
  * a call reaches the server and its reply is lost.
  */
 export async function aProxy(emulatorPorts) {
   let signal = "good";
+  let silentChannelIds = [];
+  const channelIds = new Set();
+  const targetIds = new Set();
   const sockets = new Set();
   const listeners = new Set();
   const servers = [];
-  const firestoreListeners = trackListeners();
 
-  function keep(socket) {
+  function accept(socket) {
     sockets.add(socket);
-    return socket.on("error", () => socket.destroy()).on("close", () => sockets.delete(socket));
+    socket.on("close", () => sockets.delete(socket));
+    if (signal === "none") socket.destroy();
   }
 
-  function relay(phoneSide, port) {
-    keep(phoneSide);
-    if (signal === "none") phoneSide.destroy();
-    if (signal === "none" || signal === "dead") return;
+  async function relay(incoming, response, emulator) {
+    if (signal === "dead") return;
+    const body = Buffer.concat(await incoming.toArray());
+    const channelId = channelIdOf(incoming.url);
+    const targets = targetsAddedBy(incoming.url, body);
+    if (channelId) channelIds.add(channelId);
+    for (const { targetId } of targets) targetIds.add(targetId);
 
-    const serverSide = keep(connect(port, LOOPBACK));
-    phoneSide.on("close", () => serverSide.destroy()).pipe(serverSide);
-    phoneSide.on("data", firestoreListeners.note);
-    const losesReply = signal === "oneWay" && port === emulatorPorts.functions;
-    if (losesReply) serverSide.once("data", () => phoneSide.destroy());
-    else serverSide.pipe(phoneSide);
+    const reply = await forward(incoming, body, emulatorPorts[emulator]);
+    await Promise.all(targets.map(resendTarget));
+
+    if (silentChannelIds.includes(channelId)) return;
+    if (signal === "oneWay" && emulator === "functions") response.destroy();
+    else response.writeHead(reply.status, reply.headers).end(reply.body);
   }
 
   const ports = {};
-  for (const name of ["auth", "firestore", "functions"]) {
-    const server = createServer((socket) => relay(socket, emulatorPorts[name])).listen(0, LOOPBACK);
-    await once(server, "listening");
+  for (const emulator of ["auth", "firestore", "functions"]) {
+    const server = createServer((incoming, response) => {
+      relay(incoming, response, emulator).catch(() => response.destroy());
+    });
+    await once(server.on("connection", accept).listen(0, LOOPBACK), "listening");
     servers.push(server);
-    ports[name] = server.address().port;
+    ports[emulator] = server.address().port;
   }
 
   function setSignal(newSignal) {
     signal = newSignal;
-    for (const socket of sockets) socket.resetAndDestroy();
+    for (const socket of sockets) socket.destroy();
     for (const listener of listeners) listener({ isConnected: signal !== "none" });
+  }
+
+  // As when a mobile network forgets one connection and tells nobody. New ones still work.
+  function silenceListeners() {
+    silentChannelIds = [...channelIds];
   }
 
   function addEventListener(listener) {
@@ -58,7 +80,8 @@ export async function aProxy(emulatorPorts) {
     const signalBefore = signal;
     setSignal("none");
     await deleteApp();
-    await firestoreListeners.removeAll();
+    for (const channelId of channelIds) await removeTargets(channelId, [...targetIds]);
+    channelIds.clear();
     setSignal(signalBefore);
   }
 
@@ -67,5 +90,5 @@ export async function aProxy(emulatorPorts) {
     for (const socket of sockets) socket.destroy();
   }
 
-  return { ports, network: { addEventListener }, setSignal, endApp, close };
+  return { ports, network: { addEventListener }, setSignal, silenceListeners, endApp, close };
 }
