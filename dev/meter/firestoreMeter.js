@@ -67,10 +67,13 @@ function watchCommit(totals) {
   };
 }
 
-// A count is billed as one read for each thousand index entries.
-function watchCount(totals) {
+// Counts and sums are billed as one read for each thousand index entries.
+function watchAggregation(totals) {
   return {
-    onRequest() {
+    onRequest(bytes) {
+      const { structuredAggregationQuery } = decode("RunAggregationQueryRequest", bytes);
+      const { structuredQuery, aggregations } = structuredAggregationQuery.toJSON();
+      totals.queries.push({ ...structuredQuery, aggregations });
       totals.reads += 1;
     },
   };
@@ -78,7 +81,7 @@ function watchCount(totals) {
 
 const WATCHERS = {
   RunQuery: watchQuery,
-  RunAggregationQuery: watchCount,
+  RunAggregationQuery: watchAggregation,
   Listen: watchListeners,
   BatchGetDocuments: watchLookup,
   Commit: watchCommit,
@@ -108,6 +111,7 @@ export async function startFirestoreMeter({ projectId, ports }) {
     suite: { projectId, ports: { ...ports, firestore: relay.port } },
     totals,
     take,
+    silenceListeners: () => relay.silence("Listen"),
     stop: relay.stop,
   };
 }

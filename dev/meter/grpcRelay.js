@@ -39,27 +39,39 @@ function relayCall(client, server) {
 
 /**
  * Passes gRPC calls on to a port on loopback, unchanged. `watchCall(method)` gives
- * `{ onRequest, onReply }`, which see the bytes of each message of that call.
+ * `{ onRequest, onReply }`, which see the bytes of each message of that call. `silence(method)`
+ * passes no more replies to that method's open calls.
  */
 export async function startGrpcRelay(targetPort, watchCall) {
   const upstream = connect(`http://${LOOPBACK}:${targetPort}`, SESSION_OPTIONS);
   const relay = createServer(SESSION_OPTIONS).listen(0, LOOPBACK);
   const sessions = [];
+  const openCalls = new Set();
 
   relay.on("session", (session) => sessions.push(session));
   relay.on("stream", (client, headers) => {
     const server = upstream.request(headers);
-    const { onRequest, onReply } = watchCall(headers[":path"].split("/").at(-1));
+    const call = { method: headers[":path"].split("/").at(-1), server };
+    openCalls.add(call);
+    client.on("close", () => openCalls.delete(call));
+
+    const { onRequest, onReply } = watchCall(call.method);
     onMessages(client, onRequest);
     onMessages(server, onReply);
     relayCall(client, server);
   });
   await once(relay, "listening");
 
+  function silence(method) {
+    for (const call of openCalls) {
+      if (call.method === method) call.server.unpipe();
+    }
+  }
+
   function stop() {
     relay.close();
     for (const session of [...sessions, upstream]) session.destroy();
   }
 
-  return { port: relay.address().port, stop };
+  return { port: relay.address().port, silence, stop };
 }

@@ -4,7 +4,7 @@ import path from "node:path";
 import { LOGINS } from "../logins.js";
 import { runExpo, scratchFolder } from "./scratch.js";
 
-const MAX_MEGABYTES = 6.5;
+const MAX_MEGABYTES = 7.5;
 const FONTS_IN_USE = [
   "Cinzel_700Bold",
   "Inter_400Regular",

@@ -1,12 +1,14 @@
 import {
   disableNetwork,
   enableNetwork,
+  getAggregateFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
   query,
   startAfter,
+  sum,
 } from "firebase/firestore";
 import { SECOND } from "../../functions/domain/time.js";
 import { Unreachable, withDeadline } from "./errors.js";
@@ -21,17 +23,46 @@ function dataOf(snapshot) {
   return snapshot.docs ? snapshot.docs.map(documentData) : documentData(snapshot);
 }
 
+async function answerTo(request) {
+  try {
+    return await withDeadline(request, READ_DEADLINE);
+  } catch (error) {
+    throw error.code === "unavailable" ? new Unreachable(error) : error;
+  }
+}
+
 /**
  * A document (or null), or a query's documents. Offline, Firestore's plain reads succeed with
  * nothing, which would replace what the phone has saved; so only the server's answer counts.
  */
 export async function readFromServer(target) {
   const read = target.type === "document" ? getDocFromServer : getDocsFromServer;
-  try {
-    return dataOf(await withDeadline(read(target), READ_DEADLINE));
-  } catch (error) {
-    throw error.code === "unavailable" ? new Unreachable(error) : error;
-  }
+  return dataOf(await answerTo(read(target)));
+}
+
+function sumOf(documents, field) {
+  const valueIn = (document) => field.split(".").reduce((value, key) => value?.[key], document);
+  return documents.reduce((total, document) => total + (valueIn(document) ?? 0), 0);
+}
+
+// Both are queued at once, so that no change of signal comes between them.
+function reconnect(db) {
+  return Promise.all([disableNetwork(db), enableNetwork(db)]);
+}
+
+/**
+ * Reads a query that a listener holds. Firestore answers that from the listener, even one whose
+ * connection has died in silence. Sums do reach the server, for one read: if those of
+ * `checkedFields` differ, the listener is behind, and every listener gets a new connection.
+ */
+export async function readChecked(target, checkedFields) {
+  const wanted = Object.fromEntries(checkedFields.map((field) => [field, sum(field)]));
+  const sums = (await answerTo(getAggregateFromServer(target, wanted))).data();
+  const documents = await readFromServer(target);
+  if (checkedFields.every((field) => sumOf(documents, field) === sums[field])) return documents;
+
+  await reconnect(target.firestore);
+  return readFromServer(target);
 }
 
 /** Calls `onData` with each state that the server confirms. Returns the function that stops it. */
@@ -55,10 +86,10 @@ export function pageOf(db, source, cursor) {
 export function networkSwitchOf(db) {
   let isEnabled = true;
   return (isOnline) => {
-    // Enabling the network twice opens a second stream beside the first.
     if (isOnline === isEnabled) return;
     isEnabled = isOnline;
-    if (isOnline) enableNetwork(db);
+    // Enabling a network that `readChecked` has just enabled would open a second stream.
+    if (isOnline) reconnect(db);
     else disableNetwork(db);
   };
 }

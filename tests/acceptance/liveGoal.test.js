@@ -1,10 +1,20 @@
+import { QueryClientProvider, timeoutManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { SECOND } from "../../functions/domain/time.js";
+import { anEvent } from "../support/league.js";
 import { aPhone, openTab, tap } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, tapGoalAt, untilAllIsSent } from "../support/pitch.js";
 
+// Under Jest a list draws only its first rows, so this league sorts before those of other tests.
+const FIRST_LEAGUE = "Amichevoli";
+
+async function untilNothingLoads() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  await waitFor(() => expect(client.isFetching()).toBe(0));
+}
+
 test("a goal entered at minute 23 shows in Live as 1–0, with an entry at 23'", async () => {
-  // Under Jest a list draws only its first rows, so this league sorts before those of other tests.
-  const game = await aGameToday({ name: "Amichevoli", lastNames: ["Rossi"] });
+  const game = await aGameToday({ name: FIRST_LEAGUE, lastNames: ["Rossi"] });
   await aPhone({ user: game.editor });
 
   await openFromEditorTab(game, "Console diretta");
@@ -20,6 +30,24 @@ test("a goal entered at minute 23 shows in Live as 1–0, with an entry at 23'",
   await waitFor(() => expect(row).toHaveTextContent(/23'.*Rossi/));
   await tap(scoreline);
   expect(await screen.findByLabelText(/^23', Gol.*Rossi/)).toBeOnTheScreen();
+});
+
+test("a goal that a silent connection missed shows at Live's 30-second refetch", async () => {
+  const intervals = jest.spyOn(timeoutManager, "setInterval").mock.calls;
+  const game = await aGameToday({ name: FIRST_LEAGUE });
+  await game.send({ type: "start" });
+  const phone = await aPhone();
+  await openTab("Diretta");
+  const row = await screen.findByRole("button", { name: new RegExp(`^${game.home} 0–0`) });
+  await untilNothingLoads();
+  phone.silenceListeners();
+  await game.send(anEvent("goal", game.homeId));
+  expect(row).toHaveTextContent(/0–0/);
+
+  const [refetch] = intervals.findLast(([, delay]) => delay === 30 * SECOND);
+  act(refetch);
+
+  await waitFor(() => expect(row).toHaveTextContent(/1–0/));
 });
 
 test("a double tap on the goal key counts one goal", async () => {

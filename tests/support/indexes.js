@@ -18,7 +18,7 @@ function filtersOf(where) {
 }
 
 /** The index that a query needs: its `matched` fields in any order, then its `sorted` ones. */
-function needsOf({ where, orderBy = [] }) {
+function needsOf({ where, orderBy = [], aggregations = [] }) {
   const isOwnField = ({ field }) => field.fieldPath !== "__name__";
   const sorted = orderBy
     .filter(isOwnField)
@@ -30,7 +30,8 @@ function needsOf({ where, orderBy = [] }) {
     if (kind) matched.push(`${field.fieldPath} ${kind}`);
     else if (!isSorted) sorted.push(`${field.fieldPath} ASCENDING`);
   }
-  return { matched: matched.sort(), sorted };
+  const summed = aggregations.flatMap(({ sum }) => (sum ? `${sum.field.fieldPath} ASCENDING` : []));
+  return { matched: matched.sort(), sorted: [...sorted, ...summed.sort()] };
 }
 
 function isExempt(collection, entry) {

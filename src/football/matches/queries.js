@@ -24,6 +24,8 @@ export function liveMatchesSource() {
   return {
     key: keyOf("liveMatches"),
     target: (db) => query(collection(db, "matches"), where("status", "in", LIVE_STATUSES)),
+    // Every goal moves the sum of a score, and every whistle that of the clock.
+    checkedFields: ["awayScore", "clock.startedAt", "clock.stoppedAt", "homeScore"],
     keepOffline: true,
   };
 }
