@@ -28,7 +28,13 @@ const APP_FEATURE_LAYERS = allWithin("./src/features", [
   ["alerts"],
 ]);
 const FOOTBALL_LAYERS = allWithin("./src/football", [["matches"], ["search", "teams"]]);
-const SERVER_LAYERS = within("./functions", [["features"], ["storage"], ["lib"], ["domain"]]);
+const SERVER_LAYERS = within("./functions", [
+  ["features"],
+  ["storage"],
+  ["lib"],
+  ["schemas"],
+  ["domain"],
+]);
 const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
   ["accounts"],
   ["billing", "newsroom", "stats"],

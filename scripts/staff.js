@@ -1,3 +1,4 @@
+import { formatProblemOf, readDataFormat } from "../functions/lib/dataFormat.js";
 import { connectToProject } from "./connectToProject.js";
 import { OperatorMistake, STAFF_COMMANDS } from "./staffCommands.js";
 
@@ -13,7 +14,10 @@ if (command?.parameters.length !== values.length) {
 }
 
 try {
-  console.log(await command.run(connectToProject(projectId), ...values));
+  const context = connectToProject(projectId);
+  const problem = formatProblemOf(await readDataFormat(context.db));
+  if (problem) throw new OperatorMistake(problem);
+  console.log(await command.run(context, ...values));
 } catch (error) {
   if (!(error instanceof OperatorMistake)) throw error;
   console.error(error.message);

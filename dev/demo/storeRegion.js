@@ -2,6 +2,7 @@ import { documentsOf, entriesOf } from "../../functions/domain/projections/match
 import { hasSummary, summariesOf } from "../../functions/domain/projections/summaries.js";
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { commitInBatches } from "../../functions/lib/commit.js";
+import { markDataCurrent } from "../../functions/lib/dataFormat.js";
 import { storeSummaries } from "../../functions/storage/sharedDocuments.js";
 import { storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
 
@@ -37,6 +38,7 @@ function storeWithSummaries(store, [path, data]) {
 
 /** Stores a generated region with all that the server derives from it. */
 export async function storeRegion(db, region) {
+  await markDataCurrent(db);
   await Promise.all([
     commitInBatches({ db }, region.competitions, storeCompetitionAlone),
     commitInBatches({ db }, region.teams, storeTeam),

@@ -49,18 +49,23 @@ function watchListeners(totals) {
   };
 }
 
+// An instance reads the data's format once a minute, so that is no cost of the call that it falls on.
 function watchLookup(totals) {
   return {
     onRequest(bytes) {
       const { documents, newTransaction } = decode("BatchGetDocumentsRequest", bytes);
-      totals.reads += documents.length;
+      totals.reads += documents.filter((name) => !name.includes("/dataFormat/")).length;
       if (newTransaction?.readWrite?.retryTransaction.length > 0) totals.retries += 1;
     },
   };
 }
 
-function watchCommit(totals) {
+function watchCommit(totals, onWrite) {
   return {
+    onRequest(bytes) {
+      if (!onWrite) return;
+      for (const write of decode("CommitRequest", bytes).writes) onWrite(write);
+    },
     onReply(bytes) {
       totals.writes += decode("CommitResponse", bytes).writeResults.length;
     },
@@ -91,14 +96,14 @@ const WATCHERS = {
  * Stands between Firestore's Node clients and a suite's emulator. `suite` is the one to connect to
  * instead, and `take()` gives what passed since the last time: modelled billed `reads`, `writes`,
  * transaction `retries`, the method of each of the round `trips`, and the `queries`. It cannot see
- * reads that security rules make.
+ * reads that security rules make. `onWrite` is given each Write that is sent.
  */
-export async function startFirestoreMeter({ projectId, ports }) {
+export async function startFirestoreMeter({ projectId, ports }, onWrite) {
   const nothingYet = () => ({ reads: 0, writes: 0, retries: 0, trips: [], queries: [] });
   const totals = nothingYet();
   const relay = await startGrpcRelay(ports.firestore, (method) => {
     totals.trips.push(method);
-    return { onRequest() {}, onReply() {}, ...WATCHERS[method]?.(totals) };
+    return { onRequest() {}, onReply() {}, ...WATCHERS[method]?.(totals, onWrite) };
   });
 
   function take() {

@@ -1,5 +1,5 @@
 import { Refusal } from "./refusal.js";
-import { idSchema, wholeNumber, z } from "./schema.js";
+import { idSchema, parseInput, wholeNumber, z } from "./schema.js";
 
 /**
  * What a form sends. The phone makes `id`, so saving twice makes one entity. `version` is the one
@@ -12,6 +12,15 @@ export function saveSchemaOf(fieldsSchema) {
     formId: idSchema,
     fields: fieldsSchema,
   });
+}
+
+/** A save as it arrives. `fieldsToSave` checks its fields, once the stored ones are known. */
+export const saveSchema = saveSchemaOf(z.looseObject({}));
+
+/** The fields of a save, checked. One that it leaves out keeps its stored value; null empties it. */
+export function fieldsToSave(fieldsSchema, storedFields, form) {
+  const fields = { ...storedFields, ...form.fields };
+  return parseInput(z.object({ fields: fieldsSchema }), { fields }).fields;
 }
 
 /** The version fields to store. A form may save over its own save, whose reply may have been lost. */

@@ -5,6 +5,7 @@ import { onSchedule } from "firebase-functions/scheduler";
 import { REGION } from "../domain/region.js";
 import { Refusal } from "../domain/refusal.js";
 import { ITALY } from "../domain/time.js";
+import { requireCurrentData } from "./dataFormat.js";
 import { runAction } from "./runAction.js";
 
 // A new project's quota can refuse a function that may grow past 10 instances.
@@ -22,11 +23,21 @@ function callableOf(feature, context, options) {
     try {
       return await runAction(feature, context, request);
     } catch (error) {
+      if (error.damage) logger.error("A stored document is damaged", error.damage);
       if (error instanceof Refusal) throw toHttpsError(error);
       logger.error("An action failed", error);
       throw toHttpsError(SERVER_FAULT);
     }
   });
+}
+
+// While the data has another format this throws, so a trigger is run again later, a store sends its
+// notification again, and a schedule waits for its next turn.
+function onCurrentData(handler, context) {
+  return async (...parameters) => {
+    await requireCurrentData(context);
+    return handler(context, ...parameters);
+  };
 }
 
 /**
@@ -41,15 +52,14 @@ export function cloudFunctionsOf(featureName, feature, context, deployOptions) {
 
   for (const [name, { on, document, handler }] of Object.entries(feature.triggers ?? {})) {
     const triggerOptions = { ...options, document, retry: true };
-    functions[name] = TRIGGER_KINDS[on](triggerOptions, (event) => handler(context, event));
+    functions[name] = TRIGGER_KINDS[on](triggerOptions, onCurrentData(handler, context));
   }
   for (const [name, handler] of Object.entries(feature.endpoints ?? {})) {
-    functions[name] = onRequest(options, (request, response) =>
-      handler(context, request, response),
-    );
+    functions[name] = onRequest(options, onCurrentData(handler, context));
   }
   for (const [name, { schedule, handler }] of Object.entries(feature.schedules ?? {})) {
-    functions[name] = onSchedule({ ...options, schedule, timeZone: ITALY }, () => handler(context));
+    const scheduleOptions = { ...options, schedule, timeZone: ITALY };
+    functions[name] = onSchedule(scheduleOptions, onCurrentData(handler, context));
   }
   return functions;
 }

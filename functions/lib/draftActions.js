@@ -1,6 +1,6 @@
 import { notFound } from "../domain/refusal.js";
 import { idSchema, parseInput, z } from "../domain/schema.js";
-import { saveSchemaOf } from "../domain/versioning.js";
+import { fieldsToSave, saveSchema } from "../domain/versioning.js";
 import {
   draftForOwner,
   publishedDraft,
@@ -17,7 +17,10 @@ const idInputSchema = z.object({ id: idSchema });
  * know where that kind is stored, and refuse whoever does not own it.
  */
 export function draftActionsOf({ fieldsSchema, readDraft, changeDraft }) {
-  const formInputSchema = saveSchemaOf(fieldsSchema);
+  function draftAfter(stored, form, now) {
+    const fields = fieldsToSave(fieldsSchema, stored?.fields, form);
+    return savedDraft(stored, { ...form, fields }, now);
+  }
 
   async function getDraft(context, request) {
     const editorId = await requireEditor(context, request);
@@ -29,19 +32,19 @@ export function draftActionsOf({ fieldsSchema, readDraft, changeDraft }) {
 
   async function save(context, request) {
     const editorId = await requireEditor(context, request);
-    const { id, ...form } = parseInput(formInputSchema, request.data);
+    const { id, ...form } = parseInput(saveSchema, request.data);
 
-    const change = (stored) => savedDraft(stored, form, context.now());
+    const change = (stored) => draftAfter(stored, form, context.now());
     return draftForOwner(await changeDraft(context, { id, editorId }, change));
   }
 
   async function publish(context, request) {
     const editorId = await requireEditor(context, request);
-    const { id, ...form } = parseInput(formInputSchema, request.data);
+    const { id, ...form } = parseInput(saveSchema, request.data);
     const { displayName = null } = await context.auth.getUser(editorId);
 
     const now = context.now();
-    const change = (stored) => publishedDraft(savedDraft(stored, form, now), displayName, now);
+    const change = (stored) => publishedDraft(draftAfter(stored, form, now), displayName, now);
     return draftForOwner(await changeDraft(context, { id, editorId }, change));
   }
 

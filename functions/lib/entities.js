@@ -1,4 +1,5 @@
 import { invalidInput, notFound } from "../domain/refusal.js";
+import { requireWhole } from "../schemas/damage.js";
 import { dataOf } from "./documents.js";
 import { requireOwner } from "./guards.js";
 
@@ -19,10 +20,10 @@ export function entityRef(db, kind, id) {
   return collectionOf(db, kind).doc(id);
 }
 
-/** The data of an entity that was read with other documents. Refuses one that is gone. */
+/** The data of an entity that was read with other documents. Refuses one that is gone or damaged. */
 export function requireEntity(kind, snapshot) {
   if (!snapshot.exists) throw notFound(KINDS[kind].missing);
-  return dataOf(snapshot);
+  return requireWhole(snapshot.ref.path, dataOf(snapshot));
 }
 
 /** `reader` is the database or a transaction. */

@@ -1,13 +1,24 @@
 import { FIRST_FORMAT, requireAppFormat } from "../domain/format.js";
 import { Refusal } from "../domain/refusal.js";
+import { requireCurrentData } from "./dataFormat.js";
 
-/** Runs the action that a call names. A call's data is `{ action, input, format }`. */
+/**
+ * Runs the action that a call names. A call's data is `{ action, input, format }`. A feature's
+ * `urgentActions` start while the stored format is being checked, and await `formatCheck` before
+ * they write.
+ */
 export async function runAction(feature, context, { auth, data }) {
   requireAppFormat(data?.format ?? FIRST_FORMAT);
   const action = data?.action;
   if (typeof action !== "string" || !Object.hasOwn(feature.actions, action)) {
     throw new Refusal("unimplemented", "Questa funzione non è disponibile. Aggiorna l'app.");
   }
-  const reply = await feature.actions[action](context, { auth, data: data.input });
-  return reply ?? null;
+
+  const formatCheck = requireCurrentData(context);
+  if (!feature.urgentActions?.includes(action)) await formatCheck;
+  const reply = feature.actions[action](context, { auth, data: data.input, formatCheck });
+  // Data of another format can make the action fail first, for a reason that is not the true one.
+  const [check] = await Promise.allSettled([formatCheck, reply]);
+  if (check.status === "rejected") throw check.reason;
+  return (await reply) ?? null;
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { alertsRaisedBy } from "../domain/alerts/alerts.js";
 import { recomputeMatch, withRecord } from "../domain/match/matchRecord.js";
 import { commitTransaction } from "../lib/commit.js";
+import { firstDamageIn } from "../schemas/damage.js";
 import { matchRefs, stateFrom } from "./readMatches.js";
 import { storeMatch } from "./storeMatch.js";
 
@@ -29,12 +30,18 @@ export function changeMatch(context, matchId, change, alsoRead = []) {
     const references = [...matchRefs(db, matchId), ...alsoRead];
     const [matchSnapshot, recordSnapshot, ...snapshots] = await transaction.getAll(...references);
     const before = stateFrom(matchSnapshot, recordSnapshot);
-    const changed = recomputeMatch(await change(before, { transaction, snapshots }));
-    if (isDeepStrictEqual(before, changed)) return before;
+    try {
+      const changed = recomputeMatch(await change(before, { transaction, snapshots }));
+      if (isDeepStrictEqual(before, changed)) return before;
 
-    const after = withRecord(changed, { revision: before.record.revision + 1 });
-    queueAlerts(store, before, after, context.now());
-    storeMatch(store, before, after);
-    return after;
+      const after = withRecord(changed, { revision: before.record.revision + 1 });
+      queueAlerts(store, before, after, context.now());
+      storeMatch(store, before, after);
+      return after;
+    } catch (error) {
+      // Refusals and Firestore's errors have a code. Any other may come from deep in a document.
+      if (error.code) throw error;
+      throw firstDamageIn([matchSnapshot, recordSnapshot]) ?? error;
+    }
   });
 }

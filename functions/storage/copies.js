@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
 import { competitionSummaryOf } from "../domain/competitions/competition.js";
-import { competitionOwnerIdOf } from "../domain/match/coverage.js";
 import { matchOwnersOf } from "../domain/match/fixture.js";
 import { withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
@@ -26,9 +25,15 @@ function copiedInto(match, competition) {
 
 function isUpToDate(match, competition) {
   return (
-    competitionOwnerIdOf(match) === competition.ownerId &&
+    match.competitionOwnerId === competition.ownerId &&
     isDeepStrictEqual(match, { ...match, ...copiedInto(match, competition) })
   );
+}
+
+/** A match with the names and owners that its competition and its coverage, if any, now give it. */
+export function matchWithCopies(match, competition, coverage) {
+  const owners = matchOwnersOf(competition.ownerId, coverage?.assignees);
+  return { ...match, ...copiedInto(match, competition), ...owners };
 }
 
 function copyIntoMatch(context, matchId) {
@@ -38,8 +43,7 @@ function copyIntoMatch(context, matchId) {
       entityRef(db, "competition", state.match.competitionId),
       coverageRef(db, matchId),
     ]);
-    const owners = matchOwnersOf(competition.ownerId, coverage?.assignees);
-    return withMatch(state, { ...copiedInto(state.match, competition), ...owners });
+    return withMatch(state, matchWithCopies(state.match, competition, coverage));
   });
 }
 

@@ -1,14 +1,32 @@
 import { entriesIn } from "../domain/competitions/schedule.js";
-import { EMPTY_RECORD } from "../domain/match/matchRecord.js";
+import { EMPTY_RECORD, namedPlayerIds } from "../domain/match/matchRecord.js";
 import { requireEntity } from "../lib/entities.js";
+import { damagedDocument, requireWhole } from "../schemas/damage.js";
 
 export function matchRefs(db, matchId) {
   return [db.collection("matches").doc(matchId), db.collection("matchRecords").doc(matchId)];
 }
 
+/** A `{ match, record }` that can be worked on. A match has no record until it first changes. */
+export function requireWholeState(storedMatch, storedRecord) {
+  const match = requireWhole(`matches/${storedMatch.id}`, storedMatch);
+  const recordPath = `matchRecords/${match.id}`;
+  const record = storedRecord ? requireWhole(recordPath, storedRecord) : EMPTY_RECORD;
+
+  // Counted from no events, a played match would fall back to 0–0.
+  const hadEvents = match.clock !== null || match.homeScore + match.awayScore > 0;
+  const areEventsLost = storedRecord
+    ? hadEvents && record.events.length === 0
+    : match.homeScore !== null;
+  if (areEventsLost) throw damagedDocument(recordPath, "events");
+  if (namedPlayerIds(record).some((id) => !record.people[id])) {
+    throw damagedDocument(recordPath, "people");
+  }
+  return { match, record };
+}
+
 export function stateFrom(matchSnapshot, recordSnapshot) {
-  const match = requireEntity("match", matchSnapshot);
-  return { match, record: recordSnapshot.data() ?? EMPTY_RECORD };
+  return requireWholeState(requireEntity("match", matchSnapshot), recordSnapshot.data());
 }
 
 /** `reader` is the database or a transaction. */

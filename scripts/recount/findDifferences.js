@@ -11,7 +11,9 @@ import { sharedMapOf, summariesOf } from "../../functions/domain/projections/sum
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { changedEntries } from "../../functions/lib/mapEntries.js";
-import { readMatchState } from "../../functions/storage/readMatches.js";
+import { requireWhole } from "../../functions/schemas/damage.js";
+import { matchRefs, readMatchState } from "../../functions/storage/readMatches.js";
+import { findDamage } from "./findDamage.js";
 
 const SIDE_BY_SIDE = { concurrency: 10 };
 
@@ -49,29 +51,43 @@ async function checkTableRules(db, competition) {
   return isRight ? [] : [{ path: ledger.ref.path, competitionId: competition.id }];
 }
 
-// Counted from no events, the match would be "repaired" to 0–0.
-function requireRecord({ match, record }) {
-  if (match.homeScore !== null && record.revision === 0) {
-    throw new Error(`matchRecords/${match.id} is lost. Restore it from a backup first.`);
-  }
-}
-
 /**
  * Counts every match again from its events, and holds the database against the outcome. A
- * difference is a `path`, with the `matchId` or `competitionId` that it is wrong about, or the
- * `sourcePath` that it sums up wrongly.
+ * difference is a `path`, with the `matchId` or `competitionId` that it is wrong about, the
+ * `sourcePath` that it sums up wrongly, or the `field` that `findDamage` found in it.
  */
 export async function findDifferences(db) {
   const competitions = await readQuery(db.collection("competitions"));
   if (competitions.length === 0) throw new Error("This project has no competitions.");
-  const checkRules = (competition) => checkTableRules(db, competition);
+  const damage = await findDamage(db);
+  const lostPaths = new Set(damage.filter(({ isLost }) => isLost).map(({ path }) => path));
+  const uncountedIds = new Set();
+
+  function checkRules(competition) {
+    const path = `competitions/${competition.id}`;
+    return lostPaths.has(path) ? [] : checkTableRules(db, requireWhole(path, competition));
+  }
+
   const inRules = (await pMap(competitions, checkRules, SIDE_BY_SIDE)).flat();
   const expectedEntries = new Map();
 
+  async function readCountableState(matchId) {
+    if (matchRefs(db, matchId).some(({ path }) => lostPaths.has(path))) return null;
+    try {
+      return recomputeMatch(await readMatchState(db, matchId));
+    } catch (error) {
+      if (!error.damage) throw error;
+      damage.push({ ...error.damage, isLost: true });
+      return null;
+    }
+  }
+
   async function checkMatch({ id: matchId }) {
-    const storedState = await readMatchState(db, matchId);
-    requireRecord(storedState);
-    const state = recomputeMatch(storedState);
+    const state = await readCountableState(matchId);
+    if (!state) {
+      uncountedIds.add(matchId);
+      return [];
+    }
     for (const [path, entry] of Object.entries(entriesOf(state))) {
       if (!expectedEntries.has(path)) expectedEntries.set(path, {});
       expectedEntries.get(path)[matchId] = entry;
@@ -83,7 +99,9 @@ export async function findDifferences(db) {
 
   async function checkSharedDocument(path) {
     const stored = (await db.doc(path).get()).data();
-    const matches = expectedEntries.get(path) ?? {};
+    // What is stored of a match that cannot be counted is the best that is known of it.
+    const kept = Object.entries(stored?.matches ?? {}).filter(([id]) => uncountedIds.has(id));
+    const matches = { ...Object.fromEntries(kept), ...expectedEntries.get(path) };
     const wrongEntries = changedEntries(stored?.matches ?? {}, matches).map(([matchId]) => ({
       path,
       matchId,
@@ -106,5 +124,5 @@ export async function findDifferences(db) {
     ...storedShared.flat().map(({ path }) => path),
   ]);
   const inShared = await pMap(sharedPaths, checkSharedDocument, SIDE_BY_SIDE);
-  return [...inRules, ...inMatches, ...inShared].flat();
+  return [...damage, ...inRules, ...inMatches, ...inShared].flat();
 }

@@ -9,6 +9,7 @@ import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { commitTransaction } from "../../functions/lib/commit.js";
 import { readEntity } from "../../functions/lib/entities.js";
 import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
+import { TRUTH_SCHEMAS } from "../../functions/schemas/collections.js";
 import { matchRefs, stateFrom } from "../../functions/storage/readMatches.js";
 import { storeShared } from "../../functions/storage/sharedDocuments.js";
 
@@ -16,6 +17,12 @@ import { storeShared } from "../../functions/storage/sharedDocuments.js";
 async function readProjection({ db, reader }, matchId, project) {
   const [match, record] = await reader.getAll(...matchRefs(db, matchId));
   return match.exists ? project(recomputeMatch(stateFrom(match, record))) : {};
+}
+
+async function fillEmptyFields({ db, reader, writer }, path) {
+  const snapshot = await reader.get(db.doc(path));
+  const schema = TRUTH_SCHEMAS[snapshot.ref.parent.id];
+  if (snapshot.exists) writer.set(snapshot.ref, schema.parse(snapshot.data()));
 }
 
 async function repairMatchDocument(store, path, [{ matchId }]) {
@@ -53,7 +60,11 @@ function pathToRepair({ path, sourcePath }) {
  * table is summed up from a half-repaired ledger.
  */
 export async function repairDifferences(db, differences) {
-  for (const [path, inDocument] of groupBy(differences, pathToRepair)) {
+  for (const { path } of differences.filter(({ field, isLost }) => field && !isLost)) {
+    await commitTransaction({ db }, (store) => fillEmptyFields(store, path));
+  }
+  const miscounted = differences.filter(({ field }) => !field);
+  for (const [path, inDocument] of groupBy(miscounted, pathToRepair)) {
     const isShared = SHARED_COLLECTIONS.includes(db.doc(path).parent.id);
     const repair = isShared ? repairSharedDocument : repairMatchDocument;
     await commitTransaction({ db }, (store) => repair(store, path, inDocument));

@@ -40,7 +40,9 @@ async function adopt(guest, reader) {
 
 test("a deleted account leaves its purchase records, and its id and email nowhere", async () => {
   const reader = await server.aReader();
-  await server.db.doc(`users/${reader.id}`).set({ email: reader.email });
+  await server.db
+    .doc(`users/${reader.id}`)
+    .set({ email: reader.email, displayName: reader.displayName, createdAt: 1 });
   await followAndBuy(reader);
   await day.play({ type: "start" });
 

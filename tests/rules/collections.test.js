@@ -23,6 +23,7 @@ const SERVER_ONLY = [
   "columnDrafts",
   "competitionStats",
   "coverages",
+  "dataFormat",
   "guestPasses",
   "ledgers",
   "matchRecords",

@@ -70,7 +70,7 @@ export async function aServerWithFormat(format) {
     return value?.$timestamp ? Timestamp.fromDate(new Date(value.$timestamp)) : value;
   }
 
-  await storeDocuments(context.db, readFormatFile(format, "documents", revive));
+  await storeDocuments(server.uncheckedDb, readFormatFile(format, "documents", revive));
   await storeFiles(context.fileStore, readFormatFile(format, "files"));
   await context.auth.importUsers(accounts);
   server.letTimePass(Date.parse(origin.writtenAt) - Date.now());

@@ -8,10 +8,12 @@ import { randomId } from "./league.js";
 /**
  * The server's handlers, run in this process on an empty project of the emulators. Calls can run
  * side by side, as they do in production. No trigger fires: a test calls a trigger's handler itself.
- * `services` replaces parts of the handlers' context.
+ * `services` replaces parts of the handlers' context. `uncheckedDb` is for storing damaged or older
+ * data: no schema is held against what it writes.
  */
 export function aServer(services = {}, { ports } = global.firestoreMeter?.suite ?? TEST_SUITE) {
   const suite = { projectId: `demo-${randomId()}`, ports };
+  const uncheckedDb = adminContextOf({ ...suite, ports: TEST_SUITE.ports }).db;
   let timeAhead = 0;
   const context = {
     ...adminContextOf(suite),
@@ -49,6 +51,7 @@ export function aServer(services = {}, { ports } = global.firestoreMeter?.suite 
     suite,
     context,
     db: context.db,
+    uncheckedDb,
     stranger: { call: localCaller(context, undefined) },
     aGuest: () => aUser({}, { firebase: { sign_in_provider: "anonymous" } }),
     aReader,

@@ -7,4 +7,11 @@ afterEach(() => {
   expect({ missingIndexes }).toEqual({ missingIndexes: [] });
 });
 
+// Every write is held against functions/schemas.
+afterEach(() => {
+  const schemaFaults = [...global.schemaFaults];
+  global.schemaFaults.clear();
+  expect({ schemaFaults }).toEqual({ schemaFaults: [] });
+});
+
 afterAll(() => global.firestoreMeter.stop());

@@ -47,6 +47,10 @@ const COMMANDS = {
   overrideMinutes,
 };
 
+function wasHandled(command, { handledIds, events }) {
+  return handledIds.includes(command.id) || events.some(({ id }) => id === command.id);
+}
+
 /**
  * The `{ match, record }` that follows from a command which `commandSchema` has parsed, or a
  * Refusal. The server, the Console and the demo data all move a match through here. A command that
@@ -54,7 +58,7 @@ const COMMANDS = {
  * record does not know yet.
  */
 export function applyCommand(state, command, { editorId, now, people = {} }) {
-  if (state.record.handledIds.includes(command.id)) return state;
+  if (wasHandled(command, state.record)) return state;
 
   const knownPeople = { ...state.record.people, ...people };
   if (playerIdsNamedBy(command).some((playerId) => !knownPeople[playerId])) {

@@ -16,11 +16,6 @@ export const assigneesSchema = z.object({
   mediaOwnerId: idSchema.nullish(),
 });
 
-/** `matchOwnersOf` lists the competition's owner first. */
-export function competitionOwnerIdOf(match) {
-  return match.editorIds[0];
-}
-
 export function partsOwnedBy(editorId, match) {
   return PARTS.filter((part) => match[part] === editorId);
 }

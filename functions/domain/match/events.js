@@ -1,7 +1,7 @@
 export const GOAL_TYPES = ["goal", "penaltyGoal", "ownGoal"];
 export const CARD_TYPES = ["yellow", "red"];
 export const PLAY_TYPES = [...GOAL_TYPES, "penaltyMiss", ...CARD_TYPES, "substitution"];
-const WHISTLE_TYPES = ["periodStart", "periodEnd", "final"];
+export const WHISTLE_TYPES = ["periodStart", "periodEnd", "final"];
 
 const STEPS_PER_MINUTE = 100;
 const AFTER_EVERY_MINUTE = 1000 * STEPS_PER_MINUTE;

@@ -41,14 +41,15 @@ export const NOT_PLAYED = {
   reportPublishedAt: null,
 };
 
-/** A match's three owners, and `editorIds`, by which each editor lists the matches they work on. */
+/** Who owns a match's competition and its three parts. Editors list their matches by `editorIds`. */
 export function matchOwnersOf(competitionOwnerId, { ownerId, reportOwnerId, mediaOwnerId } = {}) {
   const owners = {
     ownerId: ownerId ?? competitionOwnerId,
     reportOwnerId: reportOwnerId ?? competitionOwnerId,
     mediaOwnerId: mediaOwnerId ?? competitionOwnerId,
   };
-  return { ...owners, editorIds: [...new Set([competitionOwnerId, ...Object.values(owners)])] };
+  const editorIds = [...new Set([competitionOwnerId, ...Object.values(owners)])];
+  return { competitionOwnerId, ...owners, editorIds };
 }
 
 /** What a new match holds besides its fixture. */

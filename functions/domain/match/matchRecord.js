@@ -22,7 +22,7 @@ export const EMPTY_RECORD = {
   revision: 0,
 };
 
-function namedPlayerIds({ events, lineups }) {
+export function namedPlayerIds({ events, lineups }) {
   const inEvents = events.flatMap((event) => [event.playerId, event.playerOutId]);
   const listed = SIDES.flatMap((side) => lineups[side]?.players ?? []);
   return [...new Set([...inEvents, ...listed.map(({ playerId }) => playerId)])].filter(Boolean);

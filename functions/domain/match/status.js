@@ -12,6 +12,8 @@ const STATUS_PHRASES = {
   postponed: "è stata rinviata",
 };
 
+export const STATUSES = Object.keys(STATUS_PHRASES);
+
 export function isLive(match) {
   return LIVE_STATUSES.includes(match.status);
 }

@@ -2,6 +2,7 @@ import { applyCommand } from "../../domain/match/applyCommand.js";
 import { commandSchema, playerIdsNamedBy } from "../../domain/match/commandSchema.js";
 import { playerSummaryOf } from "../../domain/players/player.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { requireEntity } from "../../lib/entities.js";
 import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 
@@ -18,7 +19,7 @@ const inputSchema = z.object({
 function peopleFrom(playerSnapshots) {
   const found = playerSnapshots.filter((snapshot) => snapshot.exists);
   return Object.fromEntries(
-    found.map((snapshot) => [snapshot.id, playerSummaryOf(snapshot.data())]),
+    found.map((snapshot) => [snapshot.id, playerSummaryOf(requireEntity("player", snapshot))]),
   );
 }
 
@@ -30,7 +31,8 @@ export async function applyCommands(context, request) {
   const playerIds = [...new Set(commands.flatMap(playerIdsNamedBy))];
   const playerRefs = playerIds.map((playerId) => db.collection("playerDetails").doc(playerId));
 
-  function change(state, { snapshots: [roleSnapshot, ...playerSnapshots] }) {
+  async function change(state, { snapshots: [roleSnapshot, ...playerSnapshots] }) {
+    await request.formatCheck;
     requireEditorRole(roleSnapshot.data());
     requireOwner(state.match.ownerId, editorId);
     const circumstances = { editorId, now: now(), people: peopleFrom(playerSnapshots) };

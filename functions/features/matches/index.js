@@ -4,6 +4,7 @@ import { getRecord } from "./getRecord.js";
 
 export const matches = {
   actions: { applyCommands, getRecord },
+  urgentActions: ["applyCommands"],
   schedules: {
     refreshStaleSummaries: { schedule: "every 5 minutes", handler: refreshStaleSummaries },
   },

@@ -1,5 +1,3 @@
-import { competitionOwnerIdOf } from "../../../functions/domain/match/coverage.js";
-
 const ASSIGNMENTS_A_WEEKEND = 4;
 
 const AGENDA_TITLES = {
@@ -55,9 +53,7 @@ export function agendaRowsOf(lists, day) {
 }
 
 function isAssignedTo(editorId, match) {
-  return (
-    !isSettled(match) && match.ownerId === editorId && competitionOwnerIdOf(match) !== editorId
-  );
+  return !isSettled(match) && match.ownerId === editorId && match.competitionOwnerId !== editorId;
 }
 
 /** Of an agenda's rows, the next matches that a desk has given this editor to cover. */

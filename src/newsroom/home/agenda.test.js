@@ -74,7 +74,7 @@ test("a reporter's next assignments are all those still to play, not only the fi
     aMatch("tomorrow", MONDAY),
   ];
   const rows = matches.map((match) =>
-    rowOf({ ...match, ownerId: "rita", editorIds: ["desk", "rita"] }),
+    rowOf({ ...match, ownerId: "rita", competitionOwnerId: "desk" }),
   );
 
   expect(nextAssignmentsOf(rows, "rita", SUNDAY).map(({ id }) => id)).toEqual([

@@ -1,4 +1,3 @@
-import { competitionOwnerIdOf } from "../../../functions/domain/match/coverage.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 
 /** What an editor most likely wants to do with a match, as `{ label, icon, to, params }`, or null. */
@@ -11,7 +10,7 @@ export function nextStepOf(match, editorId, day) {
   if (isUnderWay || (match.day === day && match.competition.liveCovered)) {
     return { label: "Apri la console", icon: "radio-outline", to: "Console", params: { matchId } };
   }
-  if (competitionOwnerIdOf(match) === editorId) {
+  if (match.competitionOwnerId === editorId) {
     const params = { competitionId, matchday };
     return { label: "Risultati della giornata", icon: "keypad-outline", to: "ResultsGrid", params };
   }

@@ -1,8 +1,4 @@
-import {
-  competitionOwnerIdOf,
-  PART_LABELS,
-  PARTS,
-} from "../../../functions/domain/match/coverage.js";
+import { PART_LABELS, PARTS } from "../../../functions/domain/match/coverage.js";
 import { ListRow } from "../../components/ListRow.js";
 import { useCall } from "../../hooks/useServer.js";
 import { capitalize } from "../../utils/dates.js";
@@ -21,7 +17,7 @@ export const RECLAIM_QUESTION = {
 export function CoverageMenu({ match, editorId }) {
   const nameOf = useStaffNames();
   const call = useCall();
-  const isDesk = competitionOwnerIdOf(match) === editorId;
+  const isDesk = match.competitionOwnerId === editorId;
   const othersParts = PARTS.filter((part) => match[part] !== editorId);
 
   return (

@@ -1,9 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  competitionOwnerIdOf,
-  PARTS,
-  partsOwnedBy,
-} from "../../../functions/domain/match/coverage.js";
+import { PARTS, partsOwnedBy } from "../../../functions/domain/match/coverage.js";
 import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
 import { isLive } from "../../../functions/domain/match/status.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
@@ -26,7 +22,7 @@ export function FixtureMenu({ match, editorId }) {
   const send = useMatchCommand(match.id);
   const params = { matchId: match.id };
   const isOwner = match.ownerId === editorId;
-  const isDesk = competitionOwnerIdOf(match) === editorId;
+  const isDesk = match.competitionOwnerId === editorId;
   const ownedCount = partsOwnedBy(editorId, match).length;
 
   return (

@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { competitionOwnerIdOf } from "../../../functions/domain/match/coverage.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 import { Button } from "../../components/Button.js";
@@ -69,7 +68,7 @@ export function RowNote({ match }) {
   const lock = resultLockOf(match);
   if (lock) return <Text variant="meta">{LOCK_NOTES[lock]}</Text>;
   if (match.ownerId !== userId) {
-    return <AssignedNote match={match} isDesk={competitionOwnerIdOf(match) === userId} />;
+    return <AssignedNote match={match} isDesk={match.competitionOwnerId === userId} />;
   }
   const warning = warningOf(match);
   return warning ? (

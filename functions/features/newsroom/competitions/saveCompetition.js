@@ -5,14 +5,12 @@ import {
 } from "../../../domain/competitions/competition.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
-import { nextVersion, saveSchemaOf } from "../../../domain/versioning.js";
-import { readAll } from "../../../lib/documents.js";
+import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
+import { dataOf, readAll } from "../../../lib/documents.js";
 import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
-
-const inputSchema = saveSchemaOf(competitionSchema);
 
 async function requirePlayingTeamsStay(source, competition, teamIds) {
   const leavingIds = competition.teamIds.filter((teamId) => !teamIds.includes(teamId));
@@ -30,18 +28,17 @@ async function requirePlayingTeamsStay(source, competition, teamIds) {
 export async function saveCompetition(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id, fields, ...form } = parseInput(inputSchema, request.data);
+  const { id, ...form } = parseInput(saveSchema, request.data);
 
   await commitEntity(context, "competition", async (reader) => {
-    const teamRefs = fields.teamIds.map((teamId) => entityRef(db, "team", teamId));
-    const [before, ...teams] = await readAll(reader, [
-      entityRef(db, "competition", id),
-      ...teamRefs,
-    ]);
+    const before = dataOf(await reader.get(entityRef(db, "competition", id)));
+    const fields = fieldsToSave(competitionSchema, before, form);
     const base = before ?? newCompetition(id, editorId);
     requireOwner(base.ownerId, editorId);
     const version = nextVersion(before, form);
 
+    const teamRefs = fields.teamIds.map((teamId) => entityRef(db, "team", teamId));
+    const teams = await readAll(reader, teamRefs);
     for (const team of teams) {
       if (!team) throw invalidInput("Una delle squadre non esiste più.", "teamIds");
       if (!base.teamIds.includes(team.id)) requirePickable(team, "teamIds");

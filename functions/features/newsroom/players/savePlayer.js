@@ -1,28 +1,27 @@
 import { newPlayer, playerSchema, playerWith } from "../../../domain/players/player.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
-import { nextVersion, saveSchemaOf } from "../../../domain/versioning.js";
-import { readAll } from "../../../lib/documents.js";
+import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
+import { dataOf } from "../../../lib/documents.js";
 import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
 import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
 
-const inputSchema = saveSchemaOf(playerSchema);
-
 export async function savePlayer(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id, fields, ...form } = parseInput(inputSchema, request.data);
+  const { id, ...form } = parseInput(saveSchema, request.data);
   const mayBeHidden = await readHiddenCheck(db);
 
   await commitEntity(context, "player", async (reader) => {
-    const references = [entityRef(db, "player", id), entityRef(db, "team", fields.teamId)];
-    const [before, team] = await readAll(reader, references);
+    const before = dataOf(await reader.get(entityRef(db, "player", id)));
+    const fields = fieldsToSave(playerSchema, before, form);
     const base = before ?? newPlayer(id, editorId);
     requireOwner(base.ownerId, editorId);
     const version = nextVersion(before, form);
 
+    const team = dataOf(await reader.get(entityRef(db, "team", fields.teamId)));
     if (!team) throw invalidInput("La squadra non esiste più.", "teamId");
     if (team.id !== base.teamId) requirePickable(team, "teamId");
     const entered = playerWith(base, fields, team);

@@ -1,0 +1,41 @@
+import { Timestamp } from "firebase-admin/firestore";
+import { ALERT_KINDS } from "../domain/alerts/follow.js";
+import { idSchema, z } from "../domain/schema.js";
+import { instant, texts } from "./fields.js";
+
+const role = z.enum(["editor", "reader"]);
+const platform = z.enum(["android", "ios"]);
+
+export const storedRole = z.strictObject({
+  role,
+  claimedRole: role.optional(),
+  email: z.string(),
+  displayName: z.string(),
+});
+
+export const storedGuestPass = z.strictObject({ secret: idSchema });
+
+export const storedTombstone = z.strictObject({ expiresAt: z.instanceof(Timestamp) });
+
+// Phones write the rest themselves, so firestore.rules checks the same fields.
+
+export const storedUser = z.strictObject({
+  email: z.string(),
+  displayName: z.string(),
+  createdAt: instant,
+});
+
+export const storedFollow = z.strictObject({
+  userId: idSchema,
+  targetType: z.enum(["competition", "team", "player"]),
+  targetId: idSchema,
+  topics: texts,
+  notify: z.record(z.enum(ALERT_KINDS), z.boolean()),
+  createdAt: instant,
+});
+
+export const storedPushToken = z.strictObject({ userId: idSchema, platform });
+
+export const storedPhoneList = z.strictObject({
+  phones: z.array(z.strictObject({ token: z.string(), platform })),
+});

@@ -1,0 +1,57 @@
+import * as accounts from "./accounts.js";
+import * as entities from "./entities.js";
+import * as matches from "./matches.js";
+import * as shop from "./shop.js";
+import * as work from "./work.js";
+import * as writing from "./writing.js";
+
+/**
+ * The schema of each collection that nothing else could rebuild. A field has a default only where
+ * that is its natural empty value: a document that lacks the field is read as if it held that.
+ */
+export const TRUTH_SCHEMAS = {
+  competitions: entities.storedCompetition,
+  teams: entities.storedTeam,
+  playerDetails: entities.storedPlayer,
+  matches: matches.storedMatch,
+  matchRecords: matches.storedMatchRecord,
+  coverages: matches.storedCoverage,
+  reports: writing.storedReport,
+  teamAnalyses: writing.storedTeamAnalysis,
+  columnDrafts: writing.storedColumnDraft,
+  users: accounts.storedUser,
+  roles: accounts.storedRole,
+  guestPasses: accounts.storedGuestPass,
+  tombstones: accounts.storedTombstone,
+  follows: accounts.storedFollow,
+  pushTokens: accounts.storedPushToken,
+  phoneLists: accounts.storedPhoneList,
+  entitlements: shop.storedEntitlement,
+  checkouts: shop.storedCheckout,
+  receipts: shop.storedReceipt,
+  media: shop.storedMediaItem,
+  mediaOriginals: shop.storedMediaOriginal,
+  mediaUploads: shop.storedMediaUpload,
+  mediaOrders: shop.storedMediaOrder,
+  purchases: shop.storedPurchase,
+  alertJobs: work.storedAlertJob,
+  alertLogs: work.storedAlertLog,
+  staleCopies: work.storedStaleCopies,
+  dataFormat: work.storedDataFormat,
+};
+
+/** The collections that follow from those. scripts/migrate/rebuildSteps.js rebuilds each. */
+export const DERIVED_COLLECTIONS = [
+  "players",
+  "events",
+  "schedules",
+  "calendarWeeks",
+  "ledgers",
+  "standings",
+  "teamMatches",
+  "teamStats",
+  "playerStats",
+  "competitionStats",
+  "columns",
+  "feed",
+];

@@ -1,0 +1,49 @@
+import { competitionSchema, seasonSchema } from "../domain/competitions/competition.js";
+import { playerSchema } from "../domain/players/player.js";
+import { idSchema, z } from "../domain/schema.js";
+import { categorySchema } from "../domain/teams/categories.js";
+import { teamSchema } from "../domain/teams/team.js";
+import { flag, ids, orNull, texts, versionFields } from "./fields.js";
+
+const entityFields = {
+  id: idSchema,
+  ownerId: idSchema,
+  archived: flag,
+  sortName: z.string(),
+  ...versionFields,
+};
+
+export const teamSummary = z.strictObject({
+  name: z.string(),
+  shortName: z.string(),
+  crestUrl: orNull(z.string()),
+});
+
+export const storedCompetition = z.strictObject({
+  ...entityFields,
+  ...competitionSchema.shape,
+  seriesId: idSchema,
+  teamIds: ids,
+  teams: z.record(idSchema, teamSummary),
+  searchTerms: texts,
+});
+
+export const storedTeam = z.strictObject({
+  ...entityFields,
+  ...teamSchema.shape,
+  competitionIds: ids,
+  crestUrl: orNull(z.string()),
+  searchTerms: texts,
+});
+
+export const storedPlayer = z.strictObject({
+  ...entityFields,
+  ...playerSchema.shape,
+  teamName: z.string(),
+  category: categorySchema,
+  photoUrl: orNull(z.string()),
+  // No default: a guess could publish a minor's name.
+  hidden: z.boolean(),
+  importedInto: idSchema.optional(),
+  movedUpFor: seasonSchema.optional(),
+});

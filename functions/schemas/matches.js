@@ -1,0 +1,113 @@
+import { competitionSchema } from "../domain/competitions/competition.js";
+import {
+  awardSchema,
+  lineupSchema,
+  minutesPlayedSchema,
+  refereeSchema,
+} from "../domain/match/commandSchema.js";
+import { assigneesSchema } from "../domain/match/coverage.js";
+import { PLAY_TYPES, WHISTLE_TYPES } from "../domain/match/events.js";
+import { fixtureSchema } from "../domain/match/fixture.js";
+import { ratingsSchema } from "../domain/match/rating.js";
+import { STATUSES, UNDER_WAY_STATUSES } from "../domain/match/status.js";
+import { playerSchema } from "../domain/players/player.js";
+import { idSchema, z } from "../domain/schema.js";
+import { teamSummary } from "./entities.js";
+import { flag, ids, instant, orNull, versionFields } from "./fields.js";
+
+const status = z.enum(STATUSES);
+const period = z.literal([1, 2]);
+const count = z.int().nonnegative();
+const clock = z.strictObject({ period, startedAt: instant, stoppedAt: orNull(instant) });
+
+const event = z.strictObject({
+  id: idSchema,
+  type: z.enum([...PLAY_TYPES, ...WHISTLE_TYPES]),
+  minute: orNull(count),
+  addedTime: count.default(0),
+  teamId: idSchema.nullable(),
+  playerId: orNull(idSchema),
+  playerOutId: orNull(idSchema),
+  period: period.nullable(),
+  clockBefore: clock.nullish(),
+  happenedAt: instant,
+  createdBy: idSchema,
+  createdAt: instant,
+});
+
+const latestEvent = event
+  .pick({ id: true, type: true, minute: true, addedTime: true, teamId: true, playerId: true })
+  .extend({ playerName: orNull(z.string()), secondYellow: flag });
+
+const competitionSummary = z.strictObject({
+  name: z.string(),
+  category: competitionSchema.shape.category,
+  season: competitionSchema.shape.season,
+  seriesId: idSchema,
+  liveCovered: z.boolean(),
+  matchLength: count,
+  listOrder: z.string(),
+});
+
+// Null is the empty value of a score and a clock only until the match is played.
+function checkPlayedFields(match, { addIssue }) {
+  const statusOnPitch = match.awarded?.statusBefore ?? match.status;
+  const isUnderWay = UNDER_WAY_STATUSES.includes(statusOnPitch);
+  const needed = [];
+  if (isUnderWay || statusOnPitch === "finished") needed.push("homeScore", "awayScore");
+  if (isUnderWay) needed.push("clock");
+
+  for (const field of needed) {
+    if (match[field] === null) addIssue({ code: "custom", path: [field] });
+  }
+}
+
+export const storedMatch = z
+  .strictObject({
+    id: idSchema,
+    ...fixtureSchema.shape,
+    ...versionFields,
+    kickoff: instant,
+    isRecovery: flag,
+    competition: competitionSummary,
+    teamIds: ids,
+    homeTeam: teamSummary,
+    awayTeam: teamSummary,
+    competitionOwnerId: idSchema,
+    ownerId: idSchema,
+    reportOwnerId: idSchema,
+    mediaOwnerId: idSchema,
+    editorIds: ids,
+    status,
+    homeScore: orNull(count),
+    awayScore: orNull(count),
+    awarded: orNull(z.strictObject({ ...awardSchema.shape, statusBefore: status })),
+    clock: orNull(clock),
+    reopened: flag,
+    latestEvents: z.array(latestEvent).default([]),
+    reportPublishedAt: orNull(instant),
+    hasLineups: flag,
+    hasRatings: flag,
+    lineupTeamIds: ids.default([]),
+  })
+  .superRefine(checkPlayedFields);
+
+const playerSummary = z.strictObject({
+  name: z.string(),
+  birthYear: playerSchema.shape.birthYear,
+  position: playerSchema.shape.position,
+});
+
+export const storedMatchRecord = z.strictObject({
+  events: z.array(event).default([]),
+  lineups: z.strictObject({ home: orNull(lineupSchema), away: orNull(lineupSchema) }).prefault({}),
+  referee: refereeSchema,
+  minutesOverrides: z.record(idSchema, minutesPlayedSchema).default({}),
+  ratings: ratingsSchema.default({}),
+  people: z.record(idSchema, playerSummary).default({}),
+  playerIds: ids.default([]),
+  handledIds: ids.default([]),
+  revision: z.int().positive().default(1),
+});
+
+export const storedCoverage = z.strictObject({ assignees: assigneesSchema.default({}) });

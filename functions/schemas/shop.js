@@ -1,0 +1,106 @@
+import { daySchema } from "../domain/match/fixture.js";
+import { idSchema, z } from "../domain/schema.js";
+import { mediaIdsSchema, uploadSchema } from "../domain/shop/media.js";
+import { PRODUCT_IDS } from "../domain/shop/products.js";
+import { instant, orNull } from "./fields.js";
+
+const productId = z.enum(PRODUCT_IDS);
+const purchaseState = z.enum(["pending", "active", "grace", "hold", "expired", "refunded"]);
+const mediaKind = z.enum(["photo", "video"]);
+
+// Null once the account is deleted.
+const buyerId = idSchema.nullable();
+
+// Null never ends, so it is no value to assume.
+const expiresAt = instant.nullable();
+
+const grant = z.strictObject({
+  planId: z.string(),
+  expiresAt,
+  store: idSchema.optional(),
+  state: purchaseState.optional(),
+  willRenew: z.boolean().optional(),
+});
+
+export const storedEntitlement = z.strictObject({
+  userId: idSchema,
+  grants: z.record(z.string(), grant),
+  active: z.boolean(),
+  planId: z.string(),
+  expiresAt,
+});
+
+export const storedCheckout = z.strictObject({
+  userId: idSchema,
+  productId,
+  orderId: idSchema.nullable(),
+  createdAt: instant,
+});
+
+export const storedReceipt = z.strictObject({
+  store: idSchema,
+  purchaseId: z.string(),
+  previousId: orNull(z.string()),
+  checkoutId: orNull(z.string()),
+  productId,
+  userId: buyerId,
+  orderId: idSchema.nullable(),
+  state: purchaseState,
+  expiresAt,
+  willRenew: z.boolean(),
+  isSandbox: z.boolean(),
+  isVoided: z.boolean(),
+  checkedAt: instant,
+  recheckAt: instant.nullable(),
+  createdAt: instant,
+});
+
+export const storedMediaItem = z.strictObject({
+  id: idSchema,
+  matchId: idSchema,
+  kind: mediaKind,
+  productId,
+  previewUrl: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+  size: z.int(),
+  width: z.int().optional(),
+  height: z.int().optional(),
+  duration: z.number().nullish(),
+  createdAt: instant,
+});
+
+export const storedMediaOriginal = z.strictObject({
+  matchId: idSchema,
+  kind: mediaKind,
+  key: z.string(),
+  consent: z.strictObject({ confirmedBy: idSchema, confirmedAt: instant }),
+  isOrdered: z.boolean(),
+});
+
+export const storedMediaUpload = z.strictObject({
+  kind: uploadSchema.shape.kind,
+  targetId: idSchema,
+  size: uploadSchema.shape.size,
+  ownerId: idSchema,
+  mediaId: idSchema,
+  isFinished: z.boolean(),
+  createdAt: instant,
+});
+
+const named = z.strictObject({ name: z.string() });
+
+export const storedMediaOrder = z.strictObject({
+  userId: buyerId,
+  matchId: idSchema,
+  match: z.strictObject({ day: daySchema, competition: named, homeTeam: named, awayTeam: named }),
+  productId,
+  mediaIds: mediaIdsSchema,
+  items: z.array(storedMediaItem),
+  createdAt: instant,
+});
+
+export const storedPurchase = storedMediaOrder.extend({
+  orderId: idSchema,
+  transactionId: z.string(),
+  refundedAt: instant.nullable(),
+});

@@ -1,0 +1,37 @@
+import { idSchema, z } from "../domain/schema.js";
+import { instant, texts } from "./fields.js";
+
+const alert = z.strictObject({
+  type: z.string(),
+  eventId: z.string(),
+  playerId: idSchema.optional(),
+  topics: texts,
+  exceptTopics: texts.optional(),
+});
+
+export const storedAlertJob = z.strictObject({
+  matchId: idSchema,
+  revision: z.int(),
+  position: z.int(),
+  alert,
+  queuedAt: instant,
+  isStarted: z.boolean(),
+  afterUserId: z.string().optional(),
+  failedTokens: texts.optional(),
+});
+
+export const storedAlertLog = z.strictObject({ busyUntil: instant, startedIds: texts.default([]) });
+
+export const storedStaleCopies = z.strictObject({
+  kind: z.enum(["competition", "team", "player"]),
+  id: idSchema,
+  changeCount: z.int(),
+  discardedPictureUrls: texts.optional(),
+});
+
+export const storedDataFormat = z.strictObject({
+  format: z.int(),
+  progress: z
+    .strictObject({ step: z.string(), afterPath: z.string().nullable(), startsAt: instant })
+    .nullable(),
+});
