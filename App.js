@@ -16,19 +16,15 @@ import { OutboxProvider } from "./src/newsroom/outbox/OutboxProvider.js";
 import { FONT_FILES } from "./src/theme/fontFiles.js";
 import { colors } from "./src/theme/tokens.js";
 
-function DataProviders({ services, children }) {
+function DataProviders({ children }) {
   return (
-    <ServicesContext value={services}>
-      <QueryProvider>
-        <AccountProvider>
-          <BillingProvider>
-            <OutboxProvider>
-              <AlertsProvider>{children}</AlertsProvider>
-            </OutboxProvider>
-          </BillingProvider>
-        </AccountProvider>
-      </QueryProvider>
-    </ServicesContext>
+    <AccountProvider>
+      <BillingProvider>
+        <OutboxProvider>
+          <AlertsProvider>{children}</AlertsProvider>
+        </OutboxProvider>
+      </BillingProvider>
+    </AccountProvider>
   );
 }
 
@@ -40,15 +36,19 @@ export default function App({ services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <ErrorBoundary>
-          <ToastProvider>
-            <DataProviders services={services}>
-              <BottomSheetModalProvider>
-                <Navigator />
-              </BottomSheetModalProvider>
-            </DataProviders>
-          </ToastProvider>
-        </ErrorBoundary>
+        <ServicesContext value={services}>
+          <QueryProvider>
+            <ErrorBoundary>
+              <ToastProvider>
+                <DataProviders>
+                  <BottomSheetModalProvider>
+                    <Navigator />
+                  </BottomSheetModalProvider>
+                </DataProviders>
+              </ToastProvider>
+            </ErrorBoundary>
+          </QueryProvider>
+        </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

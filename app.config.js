@@ -98,5 +98,6 @@ export default {
     FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
     TERMS_URL: process.env.TERMS_URL,
     PRIVACY_URL: process.env.PRIVACY_URL,
+    APP_STORE_URL: process.env.APP_STORE_URL,
   },
 };

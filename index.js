@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { getReactNativePersistence } from "firebase/auth";
+import { Platform } from "react-native";
 import App from "./App.js";
 import { createBilling } from "./src/services/billing.js";
 import { createFirebase } from "./src/services/firebase.js";
@@ -17,6 +18,7 @@ const services = {
   billing: createBilling({ packageName: settings.appId }),
   push: createPush(),
   legalLinks: settings.legalLinks,
+  storeUrl: Platform.select(settings.storeUrls),
 };
 
 function StoreApp() {

@@ -27,6 +27,7 @@ const services = {
   billing: createFakeBilling({ url: `${standInsUrl}/store`, storage }),
   push: createFakePush({ url: `${standInsUrl}/push`, storage }),
   legalLinks: { terms: `${standInsUrl}/store/terms`, privacy: `${standInsUrl}/store/privacy` },
+  storeUrl: `${standInsUrl}/store/app`,
 };
 
 function DevApp() {

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
+import { withErrorBoundary } from "../src/components/ErrorBoundary.js";
 import { useAccount } from "../src/hooks/useAccount.js";
 import { colors } from "../src/theme/tokens.js";
 import { createLinking } from "./linking.js";
@@ -27,6 +28,7 @@ export function Navigator() {
             key={name}
             name={name}
             component={component}
+            layout={withErrorBoundary}
             options={{ presentation: modal ? "fullScreenModal" : undefined }}
           />
         ))}

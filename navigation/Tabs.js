@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { withErrorBoundary } from "../src/components/ErrorBoundary.js";
 import { Icon } from "../src/components/Icon.js";
 import { Text } from "../src/components/Text.js";
 import { useOpenTappedAlerts } from "../src/features/alerts/useOpenTappedAlerts.js";
 import { useRefreshNewsOnAlert } from "../src/features/home/useRefreshNewsOnAlert.js";
 import { useAccount } from "../src/hooks/useAccount.js";
+import { useUpdateRequest } from "../src/hooks/useUpdateRequest.js";
 import { colors, space } from "../src/theme/tokens.js";
 import { routesFor } from "./routes/index.js";
 
@@ -30,6 +32,7 @@ export function Tabs() {
   const tabs = routesFor(useAccount()).filter((route) => route.tab);
   const { bottom } = useSafeAreaInsets();
   useOpenTappedAlerts();
+  useUpdateRequest();
   useRefreshNewsOnAlert();
   const screenOptions = {
     headerShown: false,
@@ -41,7 +44,7 @@ export function Tabs() {
   };
 
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={withErrorBoundary}>
       {tabs.map(({ name, component, tab }) => (
         <Tab.Screen key={name} name={name} component={component} options={optionsOf(tab)} />
       ))}

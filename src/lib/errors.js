@@ -8,6 +8,20 @@ export class Unreachable extends Error {
   }
 }
 
+const SERVER_FAULT_CODES = ["internal", "data-loss"];
+
+/** Whether the server said no to what was asked. After any other error the same call can work. */
+export function isFinalAnswer(error) {
+  if (!(error instanceof Refusal)) return false;
+  return !SERVER_FAULT_CODES.includes(error.code) && error.code !== "unauthenticated";
+}
+
+/** Whether an error is a fault of the app or the server, and so belongs in the log. */
+export function isFault(error) {
+  if (error instanceof Refusal) return SERVER_FAULT_CODES.includes(error.code) && !error.reason;
+  return !(error instanceof Unreachable);
+}
+
 /** The Italian sentence to show for any error. A library's own text is never shown. */
 export function messageOf(error) {
   const isOurs = error instanceof Refusal || error instanceof Unreachable;

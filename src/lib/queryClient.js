@@ -1,7 +1,13 @@
-import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { DAY, SECOND } from "../../functions/domain/time.js";
-import { Unreachable } from "./errors.js";
+import { isFault, Unreachable } from "./errors.js";
 import { networkSwitchOf } from "./firestore.js";
 
 // NetInfo says nothing when a dead connection comes back to life, so keep trying. Firestore paces
@@ -11,8 +17,18 @@ function recoveryIntervalOf({ state: { error } }) {
   return error.cause?.code === "unavailable" ? 3 * SECOND : 15 * SECOND;
 }
 
-export function createQueryClient() {
+export function createQueryClient(logger) {
+  function logQueryError(error, { queryKey }) {
+    if (isFault(error)) logger.error("A query failed", error, { queryKey });
+  }
+
+  function logMutationError(error) {
+    if (isFault(error)) logger.error("A mutation failed", error);
+  }
+
   return new QueryClient({
+    queryCache: new QueryCache({ onError: logQueryError }),
+    mutationCache: new MutationCache({ onError: logMutationError }),
     defaultOptions: {
       queries: {
         staleTime: 30 * SECOND,

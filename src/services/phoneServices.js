@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { dialogs } from "./dialogs.js";
 import { files } from "./files.js";
+import { logger } from "./logger.js";
 import { PhoneDateTimePicker } from "./PhoneDateTimePicker.js";
 import { spreadsheetPicker } from "./spreadsheetPicker.js";
 
@@ -9,6 +10,7 @@ import { spreadsheetPicker } from "./spreadsheetPicker.js";
 export const phoneServices = {
   storage: AsyncStorage,
   network: NetInfo,
+  logger,
   dialogs,
   DateTimePicker: PhoneDateTimePicker,
   files,

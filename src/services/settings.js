@@ -19,5 +19,9 @@ export function readSettings(extra) {
       appId: extra.FIREBASE_APP_ID,
     },
     legalLinks: { terms: extra.TERMS_URL, privacy: extra.PRIVACY_URL },
+    storeUrls: {
+      ios: extra.APP_STORE_URL || "itms-apps://apps.apple.com",
+      android: `https://play.google.com/store/apps/details?id=${extra.APP_ID}`,
+    },
   };
 }

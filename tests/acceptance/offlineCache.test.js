@@ -156,11 +156,10 @@ describe("a damaged cache", () => {
     expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
   });
 
-  test("that holds matches of the wrong shape breaks the screen only once", async () => {
+  test("that holds matches of the wrong shape is read again on Riprova", async () => {
     await reopenCalendar(await aPhoneThatSaved(league), { alter: withEvery("homeTeam", null) });
 
-    await tap("Ricomincia");
-    await openTab("Calendario");
+    await tap("Riprova");
 
     expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
   });

@@ -18,13 +18,13 @@ export function letTimePass(milliseconds) {
 }
 
 /** One screen on fake timers, with no server: for what takes minutes, or counts renders. */
-export async function showLoneScreen(component) {
+export async function showLoneScreen(component, { logger = console } = {}) {
   jest.useFakeTimers();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
   render(
-    <ServicesContext value={SERVICES}>
-      <QueryClientProvider client={createQueryClient()}>
+    <ServicesContext value={{ ...SERVICES, logger }}>
+      <QueryClientProvider client={createQueryClient(logger)}>
         <NavigationContainer>
           <Stack.Navigator>
             <Stack.Screen name="Lone" component={component} />

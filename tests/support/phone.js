@@ -45,6 +45,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
       billing: createFakeBilling({ url: `${STAND_INS_URL}/store`, storage }),
       push: createFakePush({ url: `${STAND_INS_URL}/push`, storage }),
       legalLinks: { terms: `${STAND_INS_URL}/terms`, privacy: `${STAND_INS_URL}/privacy` },
+      storeUrl: `${STAND_INS_URL}/store/app`,
       ...replacements,
     };
   }

@@ -56,5 +56,9 @@ export function createStoreRouter() {
     response.type("text").send("Nella versione per gli store, qui si apre la pagina dell'editore.");
   });
 
+  router.get("/app", (request, response) => {
+    response.type("text").send("Nella versione per gli store, qui si apre la pagina dell'app.");
+  });
+
   return router;
 }

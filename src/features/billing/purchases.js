@@ -1,7 +1,7 @@
 import { Refusal, notPossibleNow } from "../../../functions/domain/refusal.js";
 import { billingError } from "../../lib/billingError.js";
 import { callServer } from "../../lib/callServer.js";
-import { Unreachable } from "../../lib/errors.js";
+import { isFinalAnswer } from "../../lib/errors.js";
 import { ensureUserId } from "../account/ensureUser.js";
 
 const UNCONFIRMED =
@@ -13,7 +13,7 @@ const NOTHING_TO_RESTORE = "Nessun abbonamento attivo su questo account dello st
 const storesAtCheckout = new WeakSet();
 
 function mayPassLater(error) {
-  return error instanceof Unreachable || ["unavailable", "internal"].includes(error.code);
+  return !isFinalAnswer(error) || error.code === "unavailable";
 }
 
 // The store hands a transaction back until it is finished, so that waits for the server's word.

@@ -32,7 +32,7 @@ function ScheduledControls() {
 }
 
 function FinishedControls() {
-  const { match, record, entries } = useCoveredMatch();
+  const { match, record } = useCoveredMatch();
   const navigation = useNavigation();
   const attempt = useAttempt();
   const finalWhistle = record.events.find(({ type }) => type === "final");
@@ -44,7 +44,7 @@ function FinishedControls() {
 
   return (
     <>
-      <KeepOpenNotice entries={entries} />
+      <KeepOpenNotice matchId={match.id} />
       {finalWhistle && (
         <Button
           compact

@@ -9,13 +9,13 @@ import { ClockButton } from "./ClockButton.js";
 
 /** The score as the reporter has it, and how much of it has reached the server. */
 export function MatchHeading() {
-  const { match, entries } = useCoveredMatch();
+  const { match } = useCoveredMatch();
   return (
     <>
-      <OutboxProblems entries={entries} />
+      <OutboxProblems matchId={match.id} />
       <Scoreboard compact match={match} />
       <Row style={styles.status}>
-        <OutboxStatus entries={entries} />
+        <OutboxStatus matchId={match.id} />
         {match.status === "live" && <ClockButton />}
       </Row>
     </>

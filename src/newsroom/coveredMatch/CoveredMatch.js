@@ -4,7 +4,7 @@ import { ScrollPage } from "../../components/Page.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
 import { useMatch } from "../../football/matches/useMatch.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { isFinalAnswer } from "../outbox/outbox.js";
+import { isFinalAnswer } from "../../lib/errors.js";
 import { useOutbox } from "../outbox/useOutbox.js";
 import { OutboxProblems } from "./OutboxProblems.js";
 import { createRecorder } from "./recorder.js";
@@ -55,7 +55,7 @@ export function CoveredMatch({ matchId, children, ...page }) {
   }
   return (
     <ScrollPage {...page} onRefresh={query.refetch}>
-      <OutboxProblems entries={entries} canRepair={false} />
+      <OutboxProblems matchId={matchId} canRepair={false} />
       {reason ? (
         <EmptyState icon="lock-closed-outline" title="Partita non disponibile" sentence={reason} />
       ) : (

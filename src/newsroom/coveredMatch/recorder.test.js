@@ -2,10 +2,11 @@ import { minuteAt } from "../../../functions/domain/match/clock.js";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { aLineup, anEvent } from "../../../tests/support/league.js";
 import { aLiveMatch, aScheduledMatch, play } from "../../../tests/support/matchState.js";
+import { anOutbox } from "../../../tests/support/outbox.js";
 import { aStorage } from "../../../tests/support/storage.js";
 import { Unreachable } from "../../lib/errors.js";
 import { withWaitingEntries } from "../outbox/entries.js";
-import { createOutbox, RETRY_DELAY } from "../outbox/outbox.js";
+import { MAX_SIGNAL_RETRY_DELAY } from "../outbox/scheduler.js";
 import { createRecorder } from "./recorder.js";
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
@@ -16,7 +17,7 @@ const GOAL = { type: "addEvent", event: { type: "goal", teamId: "aurora", minute
 beforeEach(() => jest.useFakeTimers({ now: KICK_OFF }));
 afterEach(() => jest.clearAllTimers());
 
-const untilSent = () => jest.advanceTimersByTimeAsync(RETRY_DELAY);
+const untilSent = () => jest.advanceTimersByTimeAsync(MAX_SIGNAL_RETRY_DELAY);
 
 /** `Date.now()` is the phone's time, which is `phoneLead` ahead of the server's. */
 function aServer(state, phoneLead = 0) {
@@ -35,9 +36,8 @@ function aServer(state, phoneLead = 0) {
   return server;
 }
 
-async function aConsole({ call }, storage = aStorage()) {
-  const outbox = createOutbox({ storage, userId: "rita", call, onSent() {}, onRefused() {} });
-  await outbox.start();
+async function aConsole(server, storage = aStorage()) {
+  const outbox = await anOutbox({ server, storage });
   return { outbox, storage, ...createRecorder(outbox, "match") };
 }
 

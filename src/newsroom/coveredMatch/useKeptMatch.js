@@ -1,5 +1,5 @@
+import { isFinalAnswer } from "../../lib/errors.js";
 import { withWaitingEntries } from "../outbox/entries.js";
-import { isFinalAnswer } from "../outbox/outbox.js";
 import { entriesOfMatch, matchStateIn } from "../outbox/outboxStore.js";
 import { useOutboxSnapshot } from "../outbox/useOutbox.js";
 import { useMatchRecord } from "./useMatchRecord.js";

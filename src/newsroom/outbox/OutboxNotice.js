@@ -5,22 +5,26 @@ import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Text } from "../../components/Text.js";
-import { statusOf } from "./OutboxStatus.js";
-import { StorageFaultNotice } from "./StorageFaultNotice.js";
-import { useOutboxSnapshot } from "./useOutbox.js";
+import { countOf } from "../../utils/numbers.js";
+import { isDeskEntry, matchIdsOf } from "./entries.js";
+import { STATUS_LOOKS } from "./OutboxStatus.js";
+import { sendingStatusOf } from "./sendingStatus.js";
+import { StorageFaultNotice, UnreadableEntriesNotice } from "./StorageProblems.js";
+import { useOutboxSnapshot, useSendingStatus, useUnsentEntries } from "./useOutbox.js";
 
 const MAX_SHOWN = 3;
 
-function WaitingMatch({ entries }) {
+function WaitingMatch({ matchId }) {
   const navigation = useNavigation();
-  const [{ matchId, matchTitle }] = entries;
-  const { icon, color, label } = statusOf(entries);
+  const entries = useUnsentEntries(matchId);
+  const { state, label } = useSendingStatus(matchId);
+  const route = entries.every(isDeskEntry) ? "MatchDesk" : "Console";
   return (
     <ListRow
-      leading={<Icon name={icon} color={color} size={22} />}
-      title={matchTitle}
+      leading={<Icon name={STATUS_LOOKS[state].icon} color={STATUS_LOOKS[state].color} size={22} />}
+      title={entries[0].matchTitle}
       subtitle={label}
-      onPress={() => navigation.navigate("Console", { matchId })}
+      onPress={() => navigation.navigate(route, { matchId })}
     />
   );
 }
@@ -36,20 +40,24 @@ function useRefreshOnceSent(isAllSent) {
   }, [isAllSent, navigation, queryClient]);
 }
 
-/** Lists the first matches with taps that are still on the phone, if there are any. */
+/** Lists the first matches with entries still on the phone, starting with those that are stopped. */
 export function OutboxNotice() {
-  const { entries } = useOutboxSnapshot();
-  useRefreshOnceSent(entries.length === 0);
-  if (entries.length === 0) return null;
+  const snapshot = useOutboxSnapshot();
+  const matchIds = matchIdsOf(snapshot.entries);
+  const stoppedIds = matchIds.filter((id) => sendingStatusOf(snapshot, id).state === "stopped");
+  const shownIds = [...new Set([...stoppedIds, ...matchIds])].slice(0, MAX_SHOWN);
+  useRefreshOnceSent(matchIds.length === 0);
 
-  const matchIds = [...new Set(entries.map(({ matchId }) => matchId))].slice(0, MAX_SHOWN);
+  if (matchIds.length === 0) return <UnreadableEntriesNotice />;
   return (
     <>
       <StorageFaultNotice />
       <Card list title="Ancora sul telefono">
-        <Text variant="meta">{"Tieni l'app aperta finché non è tutto inviato."}</Text>
-        {matchIds.map((id) => (
-          <WaitingMatch key={id} entries={entries.filter(({ matchId }) => matchId === id)} />
+        <Text variant="meta">
+          {`${countOf(matchIds.length, "partita", "partite")}. Tieni l'app aperta finché non è tutto inviato.`}
+        </Text>
+        {shownIds.map((id) => (
+          <WaitingMatch key={id} matchId={id} />
         ))}
       </Card>
     </>

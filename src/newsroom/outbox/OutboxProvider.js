@@ -12,7 +12,7 @@ import { storeMatchStates } from "./outboxStorage.js";
 import { OutboxContext } from "./useOutbox.js";
 
 function useOutboxOf(userId) {
-  const { storage, firebase } = useServices();
+  const { storage, logger, firebase } = useServices();
   const queryClient = useQueryClient();
   const toast = useToast();
 
@@ -32,8 +32,8 @@ function useOutboxOf(userId) {
     }
 
     const call = (name, input, options) => callServer(firebase, name, input, options);
-    return createOutbox({ storage, userId, call, onSent, onRefused });
-  }, [storage, userId, firebase, queryClient, toast]);
+    return createOutbox({ storage, logger, userId, call, onSent, onRefused });
+  }, [storage, logger, userId, firebase, queryClient, toast]);
 }
 
 // Line-ups are paid content, so they leave the phone with their editor. Unsent taps wait for them.

@@ -6,35 +6,26 @@ import { Pill } from "../../components/Pill.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors } from "../../theme/tokens.js";
-import { useOutbox } from "./useOutbox.js";
+import { useOutbox, useSendingStatus, useUnsentEntries } from "./useOutbox.js";
 
-/** How a match's entries stand, as the props of a Pill. */
-export function statusOf(entries) {
-  if (entries.some(({ refusal }) => refusal)) {
-    return { icon: "alert-circle-outline", color: colors.red, label: "Invio fermo" };
-  }
-  if (entries.length > 0) {
-    const label = `${entries.length} da inviare`;
-    return { icon: "cloud-upload-outline", color: colors.amber, label };
-  }
-  return { icon: "cloud-done-outline", color: colors.green, label: "Tutto inviato" };
-}
+export const STATUS_LOOKS = {
+  sent: { icon: "cloud-done-outline", color: colors.green },
+  waiting: { icon: "cloud-upload-outline", color: colors.amber },
+  stopped: { icon: "alert-circle-outline", color: colors.red },
+};
 
-function WaitingEntries({ entries }) {
+function WaitingEntries({ matchId, status }) {
   const outbox = useOutbox();
+  const entries = useUnsentEntries(matchId);
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.status}>
-        <Pill {...statusOf(entries)} />
+        <Pill label={status.label} {...STATUS_LOOKS[status.state]} />
       </Touchable>
       {isOpen && (
-        <Sheet
-          title="Da inviare"
-          subtitle="Partono in quest'ordine appena c'è segnale, ma solo con l'app aperta."
-          onClose={() => setIsOpen(false)}
-        >
+        <Sheet title="Da inviare" subtitle={status.explanation} onClose={() => setIsOpen(false)}>
           <ScrollView>
             {entries.map(({ id, label, refusal }) => (
               <ListRow
@@ -47,7 +38,11 @@ function WaitingEntries({ entries }) {
             ))}
           </ScrollView>
           {entries.every(({ refusal }) => !refusal) && (
-            <Button variant="secondary" label="Invia adesso" onPress={outbox.sendWaiting} />
+            <Button
+              variant="secondary"
+              label="Invia adesso"
+              onPress={() => outbox.sendWaiting(matchId)}
+            />
           )}
         </Sheet>
       )}
@@ -56,9 +51,10 @@ function WaitingEntries({ entries }) {
 }
 
 /** Says whether a match's taps have reached the server, and opens the list of those that wait. */
-export function OutboxStatus({ entries }) {
-  if (entries.length > 0) return <WaitingEntries entries={entries} />;
-  return <Pill {...statusOf(entries)} style={styles.status} />;
+export function OutboxStatus({ matchId }) {
+  const status = useSendingStatus(matchId);
+  if (status.state !== "sent") return <WaitingEntries matchId={matchId} status={status} />;
+  return <Pill label={status.label} {...STATUS_LOOKS.sent} style={styles.status} />;
 }
 
 const styles = StyleSheet.create({

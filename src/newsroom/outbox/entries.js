@@ -1,5 +1,4 @@
 import { applyCommand } from "../../../functions/domain/match/applyCommand.js";
-import { Refusal } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 
 // An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with either a `command`
@@ -9,27 +8,31 @@ import { SECOND } from "../../../functions/domain/time.js";
 const MAX_COMMANDS_A_CALL = 50;
 const USUAL_SENDING_TIME = 3 * SECOND;
 
+/** A desk's command has no `at`: it takes effect when it arrives, whatever the phone's clock says. */
+export function isDeskEntry({ command }) {
+  return Boolean(command) && !command.at;
+}
+
+export function matchIdsOf(entries) {
+  return [...new Set(entries.map(({ matchId }) => matchId))];
+}
+
 /**
- * What one call can carry next. A new player goes first, since any command may name them. A refused
- * entry holds back the later commands of its match, and of no other.
+ * What one call can carry next of a match's entries. A new player goes first, since any command may
+ * name them. A refused entry holds back the commands after it.
  */
 export function nextBatch(entries) {
   const newPlayerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
   if (newPlayerEntry) return [newPlayerEntry];
 
-  const heldMatchIds = new Set();
-  const ready = [];
-  for (const entry of entries) {
-    if (entry.refusal) heldMatchIds.add(entry.matchId);
-    if (!heldMatchIds.has(entry.matchId)) ready.push(entry);
-  }
-  return ready.filter(({ matchId }) => matchId === ready[0].matchId).slice(0, MAX_COMMANDS_A_CALL);
+  const refusedIndex = entries.findIndex(({ refusal }) => refusal);
+  const ready = refusedIndex === -1 ? entries : entries.slice(0, refusedIndex);
+  return ready.slice(0, MAX_COMMANDS_A_CALL);
 }
 
-/** Whether a tap has waited longer than a call takes, with no refusal to hold it back. */
-export function isWaitingForSignal(entries, now) {
-  const isLate = ({ command }) => command && now - command.at > USUAL_SENDING_TIME;
-  return entries.some(isLate) && !entries.some(({ refusal }) => refusal);
+/** Whether a tap has waited longer than a call takes. */
+export function hasLateTap(entries, now) {
+  return entries.some(({ command }) => command?.at && now - command.at > USUAL_SENDING_TIME);
 }
 
 /** The entries after one that correct the same event, such as the naming of its scorer. */
@@ -43,16 +46,16 @@ export function correctionsOf(entry, entries) {
 /** The `{ match, record }` that the server will make of an entry's command, or its Refusal. */
 export function applyEntry(state, { command, people }) {
   // Events of one minute are ordered by arrival, and this one arrives after all that are stored.
-  const now = Math.max(command.at, ...state.record.events.map(({ createdAt }) => createdAt));
+  const now = Math.max(command.at ?? 0, ...state.record.events.map(({ createdAt }) => createdAt));
   return applyCommand(state, command, { editorId: state.match.ownerId, now, people });
 }
 
+// The server applies the same rules: what fails here is shown, and logged, when it is sent.
 function applyIfPossible(state, entry) {
   try {
     return applyEntry(state, entry);
-  } catch (error) {
-    if (error instanceof Refusal) return state;
-    throw error;
+  } catch {
+    return state;
   }
 }
 

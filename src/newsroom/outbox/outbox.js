@@ -1,33 +1,27 @@
 import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
-import { notPossibleNow, Refusal } from "../../../functions/domain/refusal.js";
-import { SECOND } from "../../../functions/domain/time.js";
-import { nextBatch } from "./entries.js";
+import { notPossibleNow } from "../../../functions/domain/refusal.js";
+import { isFault, isFinalAnswer } from "../../lib/errors.js";
+import { isDeskEntry, matchIdsOf, nextBatch } from "./entries.js";
 import { createOutboxStore, entriesOfMatch, matchStateIn } from "./outboxStore.js";
 import { commandInServerTime, correctedOffset, stateInPhoneTime } from "./phoneTime.js";
+import { createScheduler } from "./scheduler.js";
+import { sendingStatusOf } from "./sendingStatus.js";
 
 export const MAX_ENTRIES = 1000;
-export const RETRY_DELAY = 5 * SECOND;
-
-// These say nothing about what was sent: the same call can work later.
-const PASSING_FAULTS = ["internal", "unauthenticated"];
-
-export function isFinalAnswer(error) {
-  return error instanceof Refusal && !PASSING_FAULTS.includes(error.code);
-}
 
 /**
- * Keeps one account's taps on the phone and sends them in order, between `start` and `stop`.
- * `onSent` is told of each batch that the server took, and `onRefused` of each entry that it did not.
+ * Keeps one account's match commands on the phone and sends each match's in order, between `start`
+ * and `stop`. `onSent` is told of each batch that the server took, and `onRefused` of each entry
+ * that it did not.
  */
-export function createOutbox({ storage, userId, call, onSent, onRefused }) {
-  const store = createOutboxStore(storage, userId);
+export function createOutbox({ storage, logger, userId, call, onSent, onRefused }) {
+  const store = createOutboxStore({ storage, logger, userId });
+  const scheduler = createScheduler({ canSend, sendNext });
   const entries = () => store.getSnapshot().entries;
   const keptState = (matchId) => matchStateIn(store.getSnapshot(), matchId);
+  const nextBatchOf = (matchId) => nextBatch(entriesOfMatch(store.getSnapshot(), matchId));
   const callAsOwner = (name, input) => call(name, input, { asUserId: userId });
   let isRunning = false;
-  let isSending = false;
-  let sending;
-  let retryTimer;
 
   async function callInPhoneTime(name, input) {
     const sentAt = Date.now();
@@ -59,66 +53,76 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     if (newPlayer) {
       return callAsOwner("newsroom.addPlayerAtPitch", { id, matchId, fields: newPlayer });
     }
-    const clockOffset = await clockOffsetFor(matchId);
+    const clockOffset = batch.every(isDeskEntry) ? 0 : await clockOffsetFor(matchId);
     const commands = batch.map(({ command }) => commandInServerTime(command, clockOffset));
-    return callForState("matches.applyCommands", { matchId, commands });
+    // A matchday's results must not push out the matches that are kept for the pitch.
+    const callServer = keptState(matchId) ? callForState : callAsOwner;
+    return callServer("matches.applyCommands", { matchId, commands });
+  }
+
+  function noteFailure({ id, matchId }, error) {
+    if (isFault(error)) logger.error("The outbox could not send an entry", error, { id, matchId });
+    store.setFailure(matchId, { entryId: id, error });
   }
 
   async function send(batch) {
+    const [first] = batch;
     try {
       await deliver(batch);
-      if (!isRunning) return;
-      setEntries(entries().filter((entry) => !batch.includes(entry)));
-      onSent(batch);
     } catch (error) {
-      if (!isRunning || !isFinalAnswer(error)) throw error;
-      // The server takes all of a call or none, so halving it leads to the entry that it refuses.
-      if (batch.length > 1) return send(batch.slice(0, Math.ceil(batch.length / 2)));
-      replace({ ...batch[0], refusal: error.message });
-      onRefused(batch[0]);
-    }
-  }
-
-  async function sendInOrder() {
-    isSending = true;
-    clearTimeout(retryTimer);
-    try {
-      while (isRunning && nextBatch(entries()).length > 0) {
-        // A tap made during this wait is not stored yet, so the loop goes round again.
-        const saved = entries();
-        await store.untilSaved();
-        if (isRunning && saved === entries()) await send(nextBatch(saved));
+      if (!isRunning) return;
+      // The server takes all of a call or none, so halving it leads to the entry that stops it.
+      const mayBeOneEntry = isFinalAnswer(error) || isFault(error);
+      if (mayBeOneEntry && batch.length > 1) {
+        return send(batch.slice(0, Math.ceil(batch.length / 2)));
       }
-    } catch {
-      if (isRunning) retryTimer = setTimeout(sendWaiting, RETRY_DELAY);
-    } finally {
-      isSending = false;
+      if (!isFinalAnswer(error)) {
+        noteFailure(first, error);
+        throw error;
+      }
+      replace({ ...first, refusal: error.message });
+      onRefused(first);
+      return;
     }
+    if (!isRunning) return;
+    store.update({ entries: entries().filter((entry) => !batch.includes(entry)) });
+    onSent(batch);
   }
 
-  /** Resolves once all that can go now has gone. It never rejects. */
-  function sendWaiting() {
-    if (!isSending) sending = sendInOrder();
-    return sending;
+  function canSend(matchId) {
+    return isRunning && nextBatchOf(matchId).length > 0;
+  }
+
+  async function sendNext(matchId) {
+    const batch = nextBatchOf(matchId);
+    await store.untilSaved();
+    const batchNow = nextBatchOf(matchId);
+    const isStillNext = batch.every((entry, index) => entry === batchNow[index]);
+    if (!isRunning || batch.length === 0 || !isStillNext) return;
+
+    await send(batch);
+    store.setFailure(matchId, null);
+  }
+
+  function sendMatchesOf(someEntries) {
+    return Promise.all(matchIdsOf(someEntries).map((matchId) => scheduler.sendMatch(matchId)));
+  }
+
+  /** Tries now to send the entries of one match, or of all. It never rejects. */
+  function sendWaiting(matchId) {
+    return matchId ? scheduler.sendMatch(matchId) : sendMatchesOf(entries());
   }
 
   /** For a save that builds on a match's taps: sends them, or throws why they are still waiting. */
   async function requireSent(matchId) {
-    await sendWaiting();
+    await store.untilSaved();
+    await sendWaiting(matchId);
     const unsent = entriesOfMatch(store.getSnapshot(), matchId);
     const lastWaiting = unsent.filter(({ refusal }) => !refusal).at(-1);
     if (!lastWaiting) return;
 
-    const refused = unsent.find(({ refusal }) => refusal);
-    const remedy = refused
-      ? `Il server ha rifiutato «${refused.label}»: risolvi nella Console e riprova.`
-      : "Riprova dove c'è segnale.";
-    throw notPossibleNow(`«${lastWaiting.label}» è ancora da inviare. ${remedy}`);
-  }
-
-  function setEntries(newEntries) {
-    store.update({ entries: newEntries });
-    sendWaiting();
+    const { explanation } = sendingStatusOf(store.getSnapshot(), matchId);
+    throw notPossibleNow(`«${lastWaiting.label}» è ancora da inviare. ${explanation}`);
   }
 
   /** Adds entries after all the others, or just before the one given. */
@@ -129,18 +133,27 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
       );
     }
     const place = nextEntry ? entries().indexOf(nextEntry) : entries().length;
-    setEntries([...entries().slice(0, place), ...newEntries, ...entries().slice(place)]);
+    store.update({
+      entries: [...entries().slice(0, place), ...newEntries, ...entries().slice(place)],
+    });
+    sendMatchesOf(newEntries);
   }
 
   /** Puts an entry in the place of the one that has its id. */
   function replace(newEntry) {
-    setEntries(entries().map((entry) => (entry.id === newEntry.id ? newEntry : entry)));
+    store.update({
+      entries: entries().map((entry) => (entry.id === newEntry.id ? newEntry : entry)),
+    });
+    sendMatchesOf([newEntry]);
   }
 
   /** The corrections of a dropped event go with it. */
   function drop(ids) {
-    const isDropped = ({ id, command }) => ids.includes(id) || ids.includes(command?.eventId);
-    setEntries(entries().filter((entry) => !isDropped(entry)));
+    const dropped = entries().filter(
+      ({ id, command }) => ids.includes(id) || ids.includes(command?.eventId),
+    );
+    store.update({ entries: entries().filter((entry) => !dropped.includes(entry)) });
+    sendMatchesOf(dropped);
   }
 
   async function readMatchState(matchId) {
@@ -163,7 +176,7 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
 
   function stop() {
     isRunning = false;
-    clearTimeout(retryTimer);
+    scheduler.cancelRetries();
   }
 
   const { subscribe, getSnapshot } = store;
@@ -177,6 +190,7 @@ export function createOutbox({ storage, userId, call, onSent, onRefused }) {
     add,
     replace,
     drop,
+    dropUnreadable: () => store.update({ unreadable: [] }),
     readMatchState,
     startFromFixture,
   };

@@ -1,49 +1,23 @@
 import fc from "fast-check";
-import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
-import { notPossibleNow, Refusal } from "../../../functions/domain/refusal.js";
+import { Refusal } from "../../../functions/domain/refusal.js";
+import {
+  anOutbox,
+  aReply,
+  aServer,
+  aTap,
+  settle,
+  tap,
+  waitForRetry,
+  waitingIds,
+} from "../../../tests/support/outbox.js";
 import { aStorage } from "../../../tests/support/storage.js";
 import { Unreachable } from "../../lib/errors.js";
-import { createOutbox, MAX_ENTRIES, RETRY_DELAY } from "./outbox.js";
+import { MAX_ENTRIES } from "./outbox.js";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-const settle = () => jest.advanceTimersByTimeAsync(0);
-const waitForRetry = () => jest.advanceTimersByTimeAsync(RETRY_DELAY);
-const waitingIds = (outbox) => outbox.getSnapshot().entries.map(({ id }) => id);
 const keptMatchIds = (outbox) => outbox.getSnapshot().matchStates.map(({ match }) => match.id);
-
-function aTap(id, { matchId = "derby", ...command } = {}) {
-  return { id, matchId, refusal: null, command: { id, at: Date.now(), ...command } };
-}
-
-function aReply(id, record) {
-  return { match: { id }, record: { ...EMPTY_RECORD, ...record }, serverTime: Date.now() };
-}
-
-/** Like the real server, it takes all of a call or none, and each id once. */
-function aServer(settings) {
-  const server = { taken: [], fault: null, losesReplies: false, ...settings };
-  server.call = jest.fn(async (name, { id, matchId, commands = id ? [{ id }] : [] }) => {
-    if (server.fault) throw server.fault;
-    if (commands.some(({ isWrong }) => isWrong)) throw notPossibleNow("Non si può.");
-    server.taken = [...new Set([...server.taken, ...commands.map((command) => command.id)])];
-    if (server.losesReplies) throw new Unreachable();
-    return aReply(matchId, { revision: server.taken.length });
-  });
-  return server;
-}
-
-async function anOutbox({ server = aServer(), storage = aStorage(), userId = "rita" } = {}) {
-  const outbox = createOutbox({ storage, userId, call: server.call, onSent() {}, onRefused() {} });
-  await outbox.start();
-  return outbox;
-}
-
-async function tap(outbox, ...entries) {
-  outbox.add(entries);
-  await settle();
-}
 
 describe("sending", () => {
   test("taps made with no signal go in order, in one batch, when it returns", async () => {

@@ -1,25 +1,58 @@
+import { z } from "../../../functions/domain/schema.js";
 import { readStoredJson, storeJson } from "../../lib/storedJson.js";
 
 const entriesKey = (userId) => `outbox:${userId}`;
 const statesKey = (userId) => `matchStates:${userId}`;
-const listFrom = (stored) => (Array.isArray(stored) ? stored : []);
 
-/** Rejects when the storage does not answer, so that what it holds is not taken for nothing. */
-export async function readEntries(storage, userId) {
-  const text = await storage.getItem(entriesKey(userId));
+// Only what the outbox needs to list and send an entry. Its contents are for the server to judge.
+const entrySchema = z
+  .object({
+    id: z.string(),
+    matchId: z.string(),
+    matchTitle: z.string().optional(),
+    label: z.string().optional(),
+    refusal: z.string().nullish(),
+    command: z.object({}).optional(),
+    newPlayer: z.object({}).optional(),
+  })
+  .refine(({ command, newPlayer }) => command || newPlayer);
+
+const matchStateSchema = z.object({
+  match: z.object({ id: z.string() }),
+  record: z.object({ events: z.array(z.object({})), people: z.object({}) }),
+});
+
+const isEntry = (item) => entrySchema.safeParse(item).success;
+
+function itemsIn(text) {
   try {
-    return listFrom(JSON.parse(text));
+    const stored = JSON.parse(text) ?? [];
+    return Array.isArray(stored) ? stored : [stored];
   } catch {
-    return [];
+    return [text];
   }
 }
 
-export function storeEntries(storage, userId, entries) {
-  return storeJson(storage, entriesKey(userId), entries.length > 0 ? entries : null);
+/**
+ * The stored `entries`, and as `unreadable` whatever else lies among them. Rejects when the storage
+ * does not answer, so that what it holds is not taken for nothing.
+ */
+export async function readEntries(storage, userId) {
+  const items = itemsIn(await storage.getItem(entriesKey(userId)));
+  return { entries: items.filter(isEntry), unreadable: items.filter((item) => !isEntry(item)) };
 }
 
+/** What could not be read is stored again as it was, for a version of the app that can. */
+export function storeEntries(storage, userId, { entries, unreadable }) {
+  const items = [...unreadable, ...entries];
+  return storeJson(storage, entriesKey(userId), items.length > 0 ? items : null);
+}
+
+/** A state that cannot be read is left out, since the server has it too. */
 export async function readMatchStates(storage, userId) {
-  return listFrom(await readStoredJson(storage, statesKey(userId)));
+  const stored = await readStoredJson(storage, statesKey(userId));
+  if (!Array.isArray(stored)) return [];
+  return stored.filter((state) => matchStateSchema.safeParse(state).success);
 }
 
 // Most players are minors, and the pitch needs only their names.

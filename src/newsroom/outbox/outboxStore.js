@@ -11,12 +11,20 @@ export function entriesOfMatch({ entries }, matchId) {
 }
 
 /**
- * What one account's outbox holds, in memory and on the phone: its `entries`, and in `matchStates`
- * the server's last `{ match, record, lastLineups, clockOffset }` of the matches used last.
+ * What one account's outbox holds, in memory and on the phone: its `entries`, the `unreadable` items
+ * found among them, and in `matchStates` the server's last `{ match, record, lastLineups,
+ * clockOffset }` of the matches used last. `failures` is in memory only: by match, the
+ * `{ entryId, error }` of a call that failed and will be made again.
  */
-export function createOutboxStore(storage, userId) {
+export function createOutboxStore({ storage, logger, userId }) {
   const listeners = new Set();
-  let snapshot = { entries: [], matchStates: [], hasStorageFault: false };
+  let snapshot = {
+    entries: [],
+    unreadable: [],
+    matchStates: [],
+    failures: {},
+    hasStorageFault: false,
+  };
   let isRestored = false;
   let storedStates = null;
   let saving = Promise.resolve();
@@ -27,11 +35,15 @@ export function createOutboxStore(storage, userId) {
   }
 
   async function restore() {
-    const entries = await readEntries(storage, userId);
+    const { entries, unreadable } = await readEntries(storage, userId);
     const states = await readMatchStates(storage, userId);
     const unseenStates = states.filter(({ match }) => !matchStateIn(snapshot, match.id));
+    if (unreadable.length > 0) {
+      logger.error("The outbox holds unreadable entries", null, { count: unreadable.length });
+    }
     isRestored = true;
     publish({
+      unreadable,
       entries: [...entries, ...snapshot.entries],
       matchStates: [...snapshot.matchStates, ...unseenStates],
     });
@@ -41,27 +53,34 @@ export function createOutboxStore(storage, userId) {
   // the two writes shows it still. The entries are written even if that state cannot be.
   async function write() {
     if (!isRestored) await restore();
-    const { entries, matchStates } = snapshot;
+    const { entries, unreadable, matchStates } = snapshot;
     try {
       if (matchStates !== storedStates) await storeMatchStates(storage, userId, matchStates);
       storedStates = matchStates;
     } finally {
-      await storeEntries(storage, userId, entries);
+      await storeEntries(storage, userId, { entries, unreadable });
     }
   }
 
-  function reportStorage(hasStorageFault) {
-    if (hasStorageFault !== snapshot.hasStorageFault) publish({ hasStorageFault });
+  function noteSaved() {
+    if (snapshot.hasStorageFault) publish({ hasStorageFault: false });
+  }
+
+  function noteStorageFault(error) {
+    logger.error("The outbox could not use the phone's storage", error);
+    publish({ hasStorageFault: true });
   }
 
   /** Shows a change at once, and writes it after the changes before it. It never rejects. */
   function update(changes) {
     publish(changes);
-    saving = saving.then(write).then(
-      () => reportStorage(false),
-      () => reportStorage(true),
-    );
+    saving = saving.then(write).then(noteSaved, noteStorageFault);
     return saving;
+  }
+
+  function setFailure(matchId, failure) {
+    if (!failure && !snapshot.failures[matchId]) return;
+    publish({ failures: { ...snapshot.failures, [matchId]: failure } });
   }
 
   function keepMatchState(state) {
@@ -80,6 +99,7 @@ export function createOutboxStore(storage, userId) {
     subscribe,
     getSnapshot: () => snapshot,
     update,
+    setFailure,
     keepMatchState,
     untilSaved: () => saving,
   };

@@ -12,7 +12,7 @@ export function correctedOffset(clockOffset, { sentAt, serverTime, repliedAt }) 
 }
 
 export function commandInServerTime(command, clockOffset) {
-  return { ...command, at: command.at + clockOffset };
+  return command.at ? { ...command, at: command.at + clockOffset } : command;
 }
 
 /** Converts the match's clock, and those that its whistles would put back if they were undone. */

@@ -3,58 +3,44 @@ import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
-import { useServices } from "../../hooks/useServices.js";
 import { colors, space, tint } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
+import { DiscardButton } from "./DiscardButton.js";
 import { useOutbox } from "./useOutbox.js";
 
-/** The entry that the server refused, its reason, and the ways out. `heldEntries` wait behind it. */
-export function RefusedEntry({ entry, heldEntries, onRepair }) {
+/** An entry that was refused or met a fault, and the ways out. `heldEntries` wait behind it. */
+export function StoppedEntry({ entry, reason, heldEntries, onRepair }) {
   const outbox = useOutbox();
-  const { dialogs } = useServices();
   const retry = () => outbox.replace({ ...entry, refusal: null });
-
-  async function drop(title, entries) {
-    const message = "Quello che scarti non verrà inviato e non si può recuperare.";
-    const isSure = await dialogs.confirm({
-      title,
-      message,
-      confirmLabel: "Scarta",
-      destructive: true,
-    });
-    if (isSure) outbox.drop(entries.map(({ id }) => id));
-  }
+  const drop = (entries) => outbox.drop(entries.map(({ id }) => id));
 
   return (
     <Card style={styles.card}>
       <Stack accessible role="alert" gap={space.tiny}>
         <Text variant="cardTitle" color={colors.red}>
-          Rifiutato: {entry.label}
+          {entry.refusal ? "Rifiutato" : "Non inviato"}: {entry.label}
         </Text>
-        <Text>{entry.refusal}</Text>
+        <Text>{reason}</Text>
       </Stack>
       <Row wrap>
         {onRepair && <Button compact label="Correggi" onPress={onRepair} style={styles.way} />}
         <Button compact variant="secondary" label="Riprova" onPress={retry} style={styles.way} />
-        <Button
-          compact
-          variant="destructive"
-          label="Scarta"
-          onPress={() => drop(`Scartare «${entry.label}»?`, [entry])}
+        <DiscardButton
+          question={`Scartare «${entry.label}»?`}
+          onDiscard={() => drop([entry])}
           style={styles.way}
         />
       </Row>
       {heldEntries.length > 0 && (
         <Row style={styles.held}>
           <Text variant="meta" style={styles.heldCount}>
-            {countOf(heldEntries.length, "operazione aspetta", "operazioni aspettano")} la tua
-            scelta.
+            {countOf(heldEntries.length, "operazione aspetta", "operazioni aspettano")} dopo questa.
           </Text>
-          <Button
-            compact
+          <DiscardButton
             variant="plain"
             label="Scarta tutto"
-            onPress={() => drop("Scartare tutto ciò che è da inviare?", [entry, ...heldEntries])}
+            question="Scartare tutto ciò che è da inviare?"
+            onDiscard={() => drop([entry, ...heldEntries])}
           />
         </Row>
       )}

@@ -1,0 +1,29 @@
+import { MutationObserver } from "@tanstack/react-query";
+import { notAllowed } from "../../functions/domain/refusal.js";
+import { Unreachable } from "./errors.js";
+import { createQueryClient } from "./queryClient.js";
+
+const FAILING = {
+  query: (client, fail) => client.fetchQuery({ queryKey: ["match"], queryFn: fail, gcTime: 0 }),
+  mutation: (client, fail) =>
+    new MutationObserver(client, { mutationFn: fail, gcTime: 0 }).mutate(),
+};
+
+describe.each(Object.keys(FAILING))("a %s", (kind) => {
+  async function errorsLoggedFor(error) {
+    const logged = [];
+    const client = createQueryClient({ error: (message, cause) => logged.push(cause) });
+    await expect(FAILING[kind](client, () => Promise.reject(error))).rejects.toBe(error);
+    return logged;
+  }
+
+  test("that meets a TypeError logs it", async () => {
+    const error = new TypeError("undefined is not a function");
+
+    expect(await errorsLoggedFor(error)).toEqual([error]);
+  });
+
+  test.each([new Unreachable(), notAllowed("No.")])("logs no $name", async (error) => {
+    expect(await errorsLoggedFor(error)).toEqual([]);
+  });
+});
