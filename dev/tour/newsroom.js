@@ -28,8 +28,7 @@ async function tourFixtures({ desk, colleague, competition, match }) {
   await desk.call("newsroom.assignMatchday", { ...matchday, assignees: { ownerId: colleague.id } });
   await desk.call("newsroom.assignMatch", { matchId, assignees: { ownerId: desk.id } });
 
-  const command = { id: randomId(), type: "recordResult", homeScore: 2, awayScore: 1 };
-  await desk.call("newsroom.saveResults", { rows: [{ matchId, command }] });
+  await send(desk, matchId, { type: "recordResult", homeScore: 2, awayScore: 1 });
   await send(desk, matchId, { type: "takeBack" });
   await desk.call("newsroom.deleteMatch", { id: matchId });
 }

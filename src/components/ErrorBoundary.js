@@ -1,21 +1,10 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { Component } from "react";
 import { ServicesContext } from "../hooks/useServices.js";
+import { renewQueries } from "../lib/queryClient.js";
 import { colors } from "../theme/tokens.js";
 import { EmptyState } from "./EmptyState.js";
 import { ScrollPage } from "./Page.js";
-
-// Data of the wrong shape would break the screen again. What is kept for use with no signal is
-// replaced by the server's answer, and stays as it is when none comes.
-function renewQueries(queryClient) {
-  queryClient.removeQueries({
-    predicate: (query) => !query.meta?.keepOffline && query.getObserversCount() === 0,
-  });
-  // A saved query has a function only once a screen has asked for it.
-  return queryClient.refetchQueries({
-    predicate: ({ meta, options }) => Boolean(meta?.keepOffline && options.queryFn),
-  });
-}
 
 function Failure({ onRetry }) {
   const queryClient = useQueryClient();

@@ -17,6 +17,18 @@ function recoveryIntervalOf({ state: { error } }) {
   return error.cause?.code === "unavailable" ? 3 * SECOND : 15 * SECOND;
 }
 
+// A query restored from the phone learns its function only from a screen that is drawn to the end.
+// One that breaks its screen would never learn it, so the options are noted as they are asked for.
+class RenewableQueryCache extends QueryCache {
+  lastOptions = new WeakMap();
+
+  build(client, options, state) {
+    const query = super.build(client, options, state);
+    if (options.queryFn) this.lastOptions.set(query, options);
+    return query;
+  }
+}
+
 export function createQueryClient(logger) {
   function logQueryError(error, { queryKey }) {
     if (isFault(error)) logger.error("A query failed", error, { queryKey });
@@ -27,7 +39,7 @@ export function createQueryClient(logger) {
   }
 
   return new QueryClient({
-    queryCache: new QueryCache({ onError: logQueryError }),
+    queryCache: new RenewableQueryCache({ onError: logQueryError }),
     mutationCache: new MutationCache({ onError: logMutationError }),
     defaultOptions: {
       queries: {
@@ -40,6 +52,30 @@ export function createQueryClient(logger) {
       mutations: { networkMode: "always" },
     },
   });
+}
+
+/**
+ * Gets rid of any data that may have broken a screen. What is kept for use with no signal is only
+ * ever replaced by the server's answer, and stays as it is when none comes.
+ */
+export async function renewQueries(queryClient) {
+  const isKept = ({ meta, state }) => Boolean(meta?.keepOffline) && state.data !== undefined;
+  queryClient.removeQueries({
+    predicate: (query) => !isKept(query) && query.getObserversCount() === 0,
+  });
+  if (!onlineManager.isOnline()) return;
+
+  const cache = queryClient.getQueryCache();
+  const used = cache.findAll({
+    predicate: (query) => isKept(query) && cache.lastOptions.has(query),
+  });
+  const reads = used.map((query) => {
+    const options = { ...cache.lastOptions.get(query), staleTime: 0 };
+    return options.getNextPageParam
+      ? queryClient.infiniteQuery(options)
+      : queryClient.query(options);
+  });
+  await Promise.allSettled(reads);
 }
 
 /** Tells React Query when the phone has signal and the app is in front. Returns how to stop. */

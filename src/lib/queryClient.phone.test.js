@@ -4,7 +4,7 @@ import { Unreachable } from "./errors.js";
 import { createQueryClient } from "./queryClient.js";
 
 const FAILING = {
-  query: (client, fail) => client.fetchQuery({ queryKey: ["match"], queryFn: fail, gcTime: 0 }),
+  query: (client, fail) => client.query({ queryKey: ["match"], queryFn: fail, gcTime: 0 }),
   mutation: (client, fail) =>
     new MutationObserver(client, { mutationFn: fail, gcTime: 0 }).mutate(),
 };

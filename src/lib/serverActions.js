@@ -6,7 +6,6 @@ export const CHANGED_SUBJECTS = {
   "matches.applyCommands": ["matches"],
 
   "newsroom.saveMatch": ["matches"],
-  "newsroom.saveResults": ["matches"],
   "newsroom.deleteMatch": ["matches"],
   "newsroom.deleteFixtures": ["matches"],
   "newsroom.assignMatch": ["matches"],

@@ -111,6 +111,22 @@ test("a refused row says why and keeps its digits, while the others are saved", 
   expect(await storedScoresOf(matchday)).toEqual(["1-0", "2-2"]);
 });
 
+test("a result saved with no signal and refused later is found in its row, with the reason", async () => {
+  const matchday = await aMatchday(["Aurora", "Borgo"]);
+  const phone = await openGrid(matchday);
+  await typeResult("Aurora", 2, "Borgo", 1);
+  await phone.setSignal("none");
+  await tap("Salva");
+  await screen.findByText(/^1 risultato è ancora sul telefono/);
+  await send(matchday.desk, matchday.matchIds[0], { type: "postpone" });
+
+  await phone.setSignal("good");
+  await tap("Risultati");
+
+  expect(await screen.findByText(/^La partita è stata rinviata/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Gol Aurora")).toHaveDisplayValue("2");
+});
+
 test("the desk takes a reporter's match back from the grid and enters its result", async () => {
   const matchday = await aMatchday(["Aurora", "Borgo"]);
   const reporter = await backend.anEditor("Dario Cronista");

@@ -11,6 +11,10 @@ function everyCommand({ teamId, starterId, reserveId }) {
   ];
   const goal = { type: "goal", teamId, playerId: starterId, minute: 45, addedTime: 2 };
   const change = { ...goal, type: "substitution", playerId: reserveId, playerOutId: starterId };
+  const scorers = {
+    home: [{ type: "penaltyGoal", playerId: starterId }],
+    away: [{ type: "goal" }],
+  };
   return [
     { type: "postpone" },
     { type: "reschedule", day: "2026-10-21", time: "15:30" },
@@ -27,7 +31,7 @@ function everyCommand({ teamId, starterId, reserveId }) {
     { type: "resume" },
     { type: "finish" },
     { type: "reopen" },
-    { type: "recordResult", homeScore: 2, awayScore: 1 },
+    { type: "recordResult", homeScore: 2, awayScore: 1, scorers },
     { type: "close" },
     { type: "overrideMinutes", playerId: starterId, minutes: 80 },
     { type: "award", awarded: { homeScore: 0, awayScore: 3, bothLose: true } },
@@ -46,7 +50,6 @@ export async function fullCallsOf(editor) {
   const starterId = await aPlayer(editor, teamId);
   const reserveId = await aPlayer(editor, teamId, { lastName: "Verdi" });
   const coveredId = await league.aMatch();
-  const recordedId = await league.aMatch("Aurora", "Borgo", { matchday: 2 });
 
   const competition = {
     name: "Coppa",
@@ -61,11 +64,6 @@ export async function fullCallsOf(editor) {
     zones: [{ kind: "playoff", from: 1, to: 2 }],
   };
   const player = { lastName: "Riva", teamId, position: "FW", strengths: ["Dribbling"] };
-  const scorers = {
-    home: [{ type: "penaltyGoal", playerId: starterId }],
-    away: [{ type: "goal" }],
-  };
-  const result = { type: "recordResult", homeScore: 2, awayScore: 1, scorers };
   const gem = { kind: "gemme", playerIds: [starterId], title: "Un talento", body: "Segna." };
   const calendar = "Giornata;Data;Casa;Ospite\n3;01/11/2026;Borgo;Aurora";
   const source = { name: "calendario.csv", base64: Buffer.from(calendar).toString("base64") };
@@ -75,9 +73,6 @@ export async function fullCallsOf(editor) {
     "matches.applyCommands": () => ({
       matchId: coveredId,
       commands: everyCommand({ teamId, starterId, reserveId }),
-    }),
-    "newsroom.saveResults": () => ({
-      rows: [{ matchId: recordedId, command: { id: randomId(), ...result } }],
     }),
     "newsroom.saveCompetition": () => aForm(competition),
     "newsroom.savePlayer": () => aForm(player),

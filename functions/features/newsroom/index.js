@@ -5,7 +5,6 @@ import { startSeason } from "./competitions/startSeason.js";
 import { deleteFixtures } from "./fixtures/deleteFixtures.js";
 import { deleteMatch } from "./fixtures/deleteMatch.js";
 import { saveMatch } from "./fixtures/saveMatch.js";
-import { saveResults } from "./fixtures/saveResults.js";
 import { addPlayerAtPitch } from "./players/addPlayerAtPitch.js";
 import { listArticlesToReview } from "./players/articlesToReview.js";
 import { deletePlayer } from "./players/deletePlayer.js";
@@ -24,7 +23,6 @@ export const newsroom = {
     saveTeam,
     savePlayer,
     saveMatch,
-    saveResults,
     deleteCompetition,
     deleteTeam,
     deletePlayer,

@@ -5,14 +5,21 @@ import { Button } from "../../components/Button.js";
 import { Notice } from "../../components/Notice.js";
 import { sizes } from "../../theme/tokens.js";
 import { UNDO_FINAL_QUESTION } from "../coveredMatch/questions.js";
-import { useAttempt } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { KeepOpenNotice } from "../outbox/KeepOpenNotice.js";
 import { EventPad } from "./EventPad.js";
+import { useCommandKey } from "./useCommandKey.js";
 
 function PlayButton({ type, ...button }) {
-  const attempt = useAttempt();
-  return <Button icon="play" onPress={() => attempt({ type })} style={styles.play} {...button} />;
+  const key = useCommandKey();
+  return (
+    <Button
+      icon="play"
+      onPress={() => key.mutate({ command: { type } })}
+      style={styles.play}
+      {...button}
+    />
+  );
 }
 
 function ScheduledControls() {
@@ -34,12 +41,18 @@ function ScheduledControls() {
 function FinishedControls() {
   const { match, record } = useCoveredMatch();
   const navigation = useNavigation();
-  const attempt = useAttempt();
+  const key = useCommandKey();
   const finalWhistle = record.events.find(({ type }) => type === "final");
 
-  async function correct() {
-    const isOpen = match.reopened || (await attempt({ type: "reopen" }));
-    if (isOpen) navigation.navigate("MatchEvents", { matchId: match.id });
+  function undoFinalWhistle() {
+    const command = { type: "removeEvent", eventId: finalWhistle.id };
+    key.mutate({ command, question: UNDO_FINAL_QUESTION });
+  }
+
+  function correct() {
+    const openEvents = () => navigation.navigate("MatchEvents", { matchId: match.id });
+    if (match.reopened) openEvents();
+    else key.mutate({ command: { type: "reopen" }, onDone: openEvents });
   }
 
   return (
@@ -51,9 +64,7 @@ function FinishedControls() {
           variant="plain"
           icon="arrow-undo-outline"
           label="Annulla il fischio finale"
-          onPress={() =>
-            attempt({ type: "removeEvent", eventId: finalWhistle.id }, UNDO_FINAL_QUESTION)
-          }
+          onPress={undoFinalWhistle}
         />
       )}
       <Button

@@ -11,13 +11,13 @@ import {
   SUSPEND_QUESTION,
   TAKE_BACK_QUESTION,
 } from "../coveredMatch/questions.js";
-import { useAttempt } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { useCommandKey } from "./useCommandKey.js";
 
 function MenuSheet({ onClose }) {
   const { match } = useCoveredMatch();
   const navigation = useNavigation();
-  const attempt = useAttempt();
+  const key = useCommandKey();
 
   function open(route) {
     onClose();
@@ -25,9 +25,8 @@ function MenuSheet({ onClose }) {
   }
 
   // The sheet stays under the question: on iOS a closing modal takes its dialog with it.
-  async function act(type, question) {
-    await attempt({ type }, question);
-    onClose();
+  function act(type, question) {
+    key.mutate({ command: { type }, question }, { onSettled: () => onClose() });
   }
 
   return (

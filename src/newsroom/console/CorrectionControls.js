@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { areEventsOpen } from "../../../functions/domain/match/status.js";
 import { Button } from "../../components/Button.js";
 import { Text } from "../../components/Text.js";
-import { useAttempt } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { useCommandKey } from "./useCommandKey.js";
 
 export function CorrectionControls() {
   const { match } = useCoveredMatch();
   const navigation = useNavigation();
-  const attempt = useAttempt();
+  const key = useCommandKey();
 
   if (!areEventsOpen(match)) {
     return (
@@ -19,7 +19,7 @@ export function CorrectionControls() {
         <Button
           icon="create-outline"
           label="Riapri per correggere"
-          onPress={() => attempt({ type: "reopen" })}
+          onPress={() => key.mutate({ command: { type: "reopen" } })}
         />
       </>
     );
@@ -32,7 +32,7 @@ export function CorrectionControls() {
           variant="secondary"
           icon="checkmark"
           label="Chiudi le correzioni"
-          onPress={() => attempt({ type: "close" })}
+          onPress={() => key.mutate({ command: { type: "close" } })}
         />
       )}
       <Button

@@ -8,11 +8,11 @@ import { Text } from "../../components/Text.js";
 import { EVENT_LABELS } from "../../football/matches/labels.js";
 import { newId } from "../../lib/newId.js";
 import { sizes, space } from "../../theme/tokens.js";
-import { useAttempt } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { NamingSheet } from "./NamingSheet.js";
 import { TeamKey, TypeKey } from "./PadKeys.js";
 import { SubstitutionSheet } from "./SubstitutionSheet.js";
+import { useCommandKey } from "./useCommandKey.js";
 import { useDoubleTap } from "./useDoubleTap.js";
 import { UndoKey, WhistleKey } from "./WhistleKeys.js";
 
@@ -44,23 +44,23 @@ function TeamQuestion({ type, minHeight, onCancel }) {
 /** The two big keys score a goal, unless another kind of event was chosen just before. */
 export function EventPad() {
   const { match } = useCoveredMatch();
-  const attempt = useAttempt();
+  const key = useCommandKey();
   const { noteTap, forgetTap } = useDoubleTap();
   const [type, setType] = useState("goal");
   const [tapped, setTapped] = useState(null);
   const keyHeight = useWindowDimensions().height >= TALL_SCREEN ? TALL_KEY : sizes.button;
   const TappedSheet = tapped?.type === "substitution" ? SubstitutionSheet : NamingSheet;
 
-  async function tapTeam(side) {
+  function tapTeam(side) {
     // A phone takes a moment to raise the sheet, and a double tap gets here before it.
     if (noteTap().isDoubleTap) return;
 
     const event = eventTappedNow(match, type, side);
     setType("goal");
+    const command = { id: event.id, type: "addEvent", event };
     // A substitution is recorded only once both its players are known.
-    const isAccepted =
-      type === "substitution" || (await attempt({ id: event.id, type: "addEvent", event }));
-    if (isAccepted) setTapped(event);
+    if (type === "substitution") setTapped(event);
+    else key.mutate({ command, onDone: () => setTapped(event) });
   }
 
   function closeSheet() {

@@ -4,23 +4,25 @@ import { useNow } from "../../hooks/useNow.js";
 import { colors } from "../../theme/tokens.js";
 import { describeEvent } from "../coveredMatch/describe.js";
 import { nextWhistleOf, undoQuestionOf } from "../coveredMatch/questions.js";
-import { useAttempt } from "../coveredMatch/useAttempt.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { TextKey } from "./PadKeys.js";
+import { useCommandKey } from "./useCommandKey.js";
 import { useDoubleTap } from "./useDoubleTap.js";
 
 /** Removes the event that was entered last, whatever its minute. */
 export function UndoKey() {
   const { record } = useCoveredMatch();
-  const attempt = useAttempt();
+  const key = useCommandKey();
   const toast = useToast();
   const { noteTap } = useDoubleTap();
   const event = record.events.at(-1);
 
-  async function undo() {
-    const question = undoQuestionOf(event, noteTap());
-    const isUndone = await attempt({ type: "removeEvent", eventId: event.id }, question);
-    if (isUndone) toast(`Annullato: ${describeEvent(event)}`, "info");
+  function undo() {
+    key.mutate({
+      command: { type: "removeEvent", eventId: event.id },
+      question: undoQuestionOf(event, noteTap()),
+      onDone: () => toast(`Annullato: ${describeEvent(event)}`, "info"),
+    });
   }
 
   return (
@@ -30,7 +32,13 @@ export function UndoKey() {
 
 export function WhistleKey() {
   const { match } = useCoveredMatch();
-  const attempt = useAttempt();
+  const key = useCommandKey();
   const { type, label, question } = nextWhistleOf(match, useNow(5 * SECOND));
-  return <TextKey title={label} color={colors.cyan} onPress={() => attempt({ type }, question)} />;
+  return (
+    <TextKey
+      title={label}
+      color={colors.cyan}
+      onPress={() => key.mutate({ command: { type }, question })}
+    />
+  );
 }

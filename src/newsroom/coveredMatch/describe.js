@@ -1,6 +1,7 @@
 import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { sideOf, teamOn } from "../../../functions/domain/match/sides.js";
 import { eventLabelOf, formatScore } from "../../football/matches/labels.js";
+import { formatLongDay } from "../../utils/dates.js";
 import { countOf } from "../../utils/numbers.js";
 
 const COMMAND_LABELS = {
@@ -14,6 +15,7 @@ const COMMAND_LABELS = {
   reopen: "Riapertura",
   close: "Fine delle correzioni",
   takeBack: "Azzeramento",
+  postpone: "Rinvio",
   setReferee: "Arbitro",
 };
 
@@ -40,6 +42,10 @@ export function describeCommand(command, { match, record }, people) {
     }
     case "recordResult":
       return `Risultato ${formatScore(command)}`;
+    case "award":
+      return command.awarded ? `A tavolino ${formatScore(command.awarded)}` : "Decisione tolta";
+    case "reschedule":
+      return `Recupero ${formatLongDay(command.day)}`;
     case "setLineup":
       return `Distinta ${teamOn(match, command.side).shortName}`;
     case "overrideMinutes":

@@ -8,7 +8,9 @@ import { Notice } from "../../components/Notice.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { colors } from "../../theme/tokens.js";
 import { Menu, TaskRow } from "../desk/Menu.js";
-import { useMatchCommand } from "./useMatchCommand.js";
+import { lastEntryIfOfType } from "../outbox/entries.js";
+import { useUnsentEntries } from "../outbox/useOutbox.js";
+import { useSendCommand } from "./useSendCommand.js";
 
 const UNDECIDED = { homeScore: null, awayScore: null, bothLose: false };
 
@@ -21,8 +23,9 @@ const OVERTURN_QUESTION = {
 
 export function AwardForm({ title, match }) {
   const navigation = useNavigation();
-  const form = useSchemaForm(awardSchema, match.awarded ?? UNDECIDED);
-  const send = useMatchCommand(match.id);
+  const unsent = lastEntryIfOfType(useUnsentEntries(match.id), "award");
+  const form = useSchemaForm(awardSchema, unsent?.command.awarded ?? match.awarded ?? UNDECIDED);
+  const send = useSendCommand(match);
   const award = (awarded) => send({ type: "award", awarded });
 
   return (

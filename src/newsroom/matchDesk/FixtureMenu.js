@@ -8,7 +8,7 @@ import { TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
 import { HandOverRow } from "../desk/HandOverRow.js";
 import { DeleteRow } from "../desk/LifecycleRows.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
-import { useMatchCommand } from "./useMatchCommand.js";
+import { useSendCommand } from "./useSendCommand.js";
 
 const POSTPONE_QUESTION = {
   title: "Rinviare la partita?",
@@ -19,7 +19,7 @@ const POSTPONE_QUESTION = {
 /** When, whether and by whom a match is played: what is decided at a desk, not on the pitch. */
 export function FixtureMenu({ match, editorId }) {
   const navigation = useNavigation();
-  const send = useMatchCommand(match.id);
+  const send = useSendCommand(match);
   const params = { matchId: match.id };
   const isOwner = match.ownerId === editorId;
   const isDesk = match.competitionOwnerId === editorId;
@@ -49,8 +49,7 @@ export function FixtureMenu({ match, editorId }) {
           icon="rainy-outline"
           title="Rinvia"
           question={POSTPONE_QUESTION}
-          run={() => send({ type: "postpone" })}
-          done="Partita rinviata."
+          run={() => send({ type: "postpone" }, "Partita rinviata.")}
         />
       )}
       {isOwner && !isLive(match) && (
@@ -72,8 +71,7 @@ export function FixtureMenu({ match, editorId }) {
           title="Azzera la partita"
           subtitle="Se il risultato è finito sulla partita sbagliata"
           question={TAKE_BACK_QUESTION}
-          run={() => send({ type: "takeBack" })}
-          done="La partita è di nuovo da giocare."
+          run={() => send({ type: "takeBack" }, "La partita è di nuovo da giocare.")}
         />
       )}
       {isDesk && ownedCount === PARTS.length && isUnplayed(match) && (

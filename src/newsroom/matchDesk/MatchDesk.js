@@ -1,8 +1,12 @@
+import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { formatKickoff } from "../../football/matches/labels.js";
 import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
+import { OutboxProblems } from "../coveredMatch/OutboxProblems.js";
+import { OutboxStatus } from "../outbox/OutboxStatus.js";
+import { useUnsentEntries } from "../outbox/useOutbox.js";
 import { CoverageMenu } from "./CoverageMenu.js";
 import { FixtureMenu } from "./FixtureMenu.js";
 import { ContentMenu, PitchMenu } from "./WorkMenus.js";
@@ -11,13 +15,20 @@ import { ContentMenu, PitchMenu } from "./WorkMenus.js";
 export function MatchDesk({ match }) {
   const { userId } = useAccount();
   const isOwner = match.ownerId === userId;
+  const hasUnsent = useUnsentEntries(match.id).length > 0;
   return (
     <>
+      <OutboxProblems matchId={match.id} canRepair={isOwner} />
       <Scoreboard match={match} compact>
         <Text variant="meta" align="center">
           {[formatKickoff(match), match.venue].filter(Boolean).join(" · ")}
         </Text>
       </Scoreboard>
+      {hasUnsent && (
+        <Row>
+          <OutboxStatus matchId={match.id} />
+        </Row>
+      )}
       {isOwner && <KeepForPitch match={match} />}
       {isOwner && <PitchMenu match={match} />}
       <ContentMenu match={match} editorId={userId} />

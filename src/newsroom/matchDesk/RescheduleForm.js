@@ -4,14 +4,18 @@ import { FormPage } from "../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Notice } from "../../components/Notice.js";
 import { formatMatchday, matchTitleOf } from "../../football/matches/labels.js";
+import { lastEntryIfOfType } from "../outbox/entries.js";
+import { useUnsentEntries } from "../outbox/useOutbox.js";
 import { KickoffFields } from "./KickoffFields.js";
-import { useMatchCommand } from "./useMatchCommand.js";
+import { useSendCommand } from "./useSendCommand.js";
 
 const kickoffSchema = z.object({ day: daySchema, time: timeSchema });
 
 export function RescheduleForm({ title, match }) {
-  const form = useSchemaForm(kickoffSchema, { day: null, time: null });
-  const send = useMatchCommand(match.id);
+  const unsent = lastEntryIfOfType(useUnsentEntries(match.id), "reschedule");
+  const { day = null, time = null } = unsent?.command ?? {};
+  const form = useSchemaForm(kickoffSchema, { day, time });
+  const send = useSendCommand(match);
 
   return (
     <FormPage

@@ -35,6 +35,12 @@ export function hasLateTap(entries, now) {
   return entries.some(({ command }) => command?.at && now - command.at > USUAL_SENDING_TIME);
 }
 
+/** What a desk form saved and the server does not have yet, unless something has followed it. */
+export function lastEntryIfOfType(entries, type) {
+  const last = entries.at(-1);
+  return last?.command?.type === type ? last : undefined;
+}
+
 /** The entries after one that correct the same event, such as the naming of its scorer. */
 export function correctionsOf(entry, entries) {
   const eventId = entry.command.eventId ?? entry.id;

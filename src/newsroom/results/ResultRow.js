@@ -7,7 +7,7 @@ import { Text } from "../../components/Text.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { colors, fonts, sizes, space, typography } from "../../theme/tokens.js";
 import { faultOf } from "./entries.js";
-import { RowNote } from "./RowNote.js";
+import { RowNote, UnsentNote } from "./RowNote.js";
 
 const BOX_WIDTH = 48;
 const GAP = space.tiny;
@@ -50,8 +50,8 @@ function ScoreBox({ editable, value, ...input }) {
   );
 }
 
-export function ResultRow({ row, boxPropsOf, onScorers }) {
-  const { match, entry, error, isOpen } = row;
+export function ResultRow({ row, boxPropsOf, isSaving, onScorers }) {
+  const { match, entry, unsent, error, isOpen } = row;
   const takesScorers = isOpen && faultOf(entry) === null;
 
   return (
@@ -87,6 +87,7 @@ export function ResultRow({ row, boxPropsOf, onScorers }) {
           {error}
         </Text>
       ) : null}
+      {unsent && !isSaving && <UnsentNote unsent={unsent} />}
       <RowNote match={match} />
     </Stack>
   );

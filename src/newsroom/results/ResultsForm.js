@@ -11,36 +11,43 @@ import { useToast } from "../../components/Toast.js";
 import { useServices } from "../../hooks/useServices.js";
 import { countOf } from "../../utils/numbers.js";
 import { Menu } from "../desk/Menu.js";
-import { confirmationOf } from "./entries.js";
+import { confirmationOf, isChanged } from "./entries.js";
 import { ColumnHeadings, ResultRow } from "./ResultRow.js";
 import { ScorersSheet } from "./ScorersSheet.js";
 import { useResultRows } from "./useResultRows.js";
 import { useScoreBoxes } from "./useScoreBoxes.js";
 
+function stillWaitingText(count) {
+  const results = countOf(count, "risultato è", "risultati sono");
+  return `${results} ancora sul telefono. L'invio parte appena possibile, con l'app aperta.`;
+}
+
 /** The results of a matchday, or of one match, with one save. */
 export function ResultsForm({ matches, ...page }) {
   const navigation = useNavigation();
-  const { rows, changedRows, change, save } = useResultRows(matches);
+  const { rows, rowsToSave, change, save } = useResultRows(matches);
   const boxPropsOf = useScoreBoxes(rows, change);
   const { dialogs } = useServices();
   const toast = useToast();
   const saving = useMutation({
     mutationFn: () => save(),
-    onSuccess: (reply, count) =>
-      toast(`${countOf(count, "risultato salvato", "risultati salvati")}.`),
+    onSuccess({ sentCount, waitingCount }) {
+      if (waitingCount > 0) toast(stillWaitingText(waitingCount), "warning");
+      else toast(`${countOf(sentCount, "risultato salvato", "risultati salvati")}.`);
+    },
   });
   const [scorersMatchId, setScorersMatchId] = useState(null);
   const scorersRow = rows.find(({ match }) => match.id === scorersMatchId);
 
-  useLeaveGuard(changedRows.length > 0);
+  useLeaveGuard(saving.isPending || rows.some(isChanged));
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
     if (saving.isSuccess) navigation.goBack();
   }, [saving.isSuccess, navigation]);
 
   async function startSaving() {
-    const question = confirmationOf(changedRows);
-    if (!question || (await dialogs.confirm(question))) saving.mutate(changedRows.length);
+    const question = confirmationOf(rowsToSave);
+    if (!question || (await dialogs.confirm(question))) saving.mutate();
   }
 
   function openScorers(match) {
@@ -54,7 +61,7 @@ export function ResultsForm({ matches, ...page }) {
       <Button
         label="Salva"
         busy={saving.isPending}
-        disabled={changedRows.length === 0}
+        disabled={rowsToSave.length === 0}
         onPress={startSaving}
       />
     </>
@@ -73,6 +80,7 @@ export function ResultsForm({ matches, ...page }) {
             key={row.match.id}
             row={row}
             boxPropsOf={boxPropsOf}
+            isSaving={saving.isPending}
             onScorers={() => openScorers(row.match)}
           />
         ))}

@@ -13,6 +13,8 @@ import { colors } from "../../theme/tokens.js";
 import { formatShortDay, today } from "../../utils/dates.js";
 import { useStaffNames } from "../desk/useStaff.js";
 import { RECLAIM_QUESTION } from "../matchDesk/CoverageMenu.js";
+import { DiscardButton } from "../outbox/DiscardButton.js";
+import { useOutbox, useSendingStatus } from "../outbox/useOutbox.js";
 
 const LOCK_NOTES = {
   postponed: "Rinviata: fissa prima il recupero.",
@@ -59,6 +61,28 @@ function AssignedNote({ match, isDesk }) {
       </Row>
       <ErrorNotice error={reclaim.error} />
     </>
+  );
+}
+
+/** Under a result that is still in the outbox. A refused one has its reason above. */
+export function UnsentNote({ unsent }) {
+  const outbox = useOutbox();
+  const { state, explanation } = useSendingStatus(unsent.matchId);
+  const isHeldBack = state === "stopped" && !unsent.refusal;
+  return (
+    <Row>
+      <Stack grow>
+        <Text variant="meta" color={isHeldBack ? colors.red : colors.amber}>
+          {isHeldBack ? explanation : "Ancora sul telefono, da inviare."}
+        </Text>
+      </Stack>
+      <DiscardButton
+        variant="plain"
+        aria-label={`Scarta il risultato di ${unsent.matchTitle}`}
+        question={`Scartare «${unsent.label}»?`}
+        onDiscard={() => outbox.drop([unsent.id])}
+      />
+    </Row>
   );
 }
 

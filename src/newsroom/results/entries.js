@@ -5,19 +5,38 @@ import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 
 // An entry is one row of the grid: `{ home, away }` as typed, and `scorers` once they are edited.
 
-export function storedEntryOf(match) {
+function storedEntryOf(match) {
   if (match.status !== "finished") return { home: "", away: "", scorers: null };
   const { homeScore, awayScore } = match.awarded ?? match;
   return { home: String(homeScore), away: String(awayScore), scorers: null };
+}
+
+function unsentEntryOf({ command: { homeScore, awayScore, scorers }, people }) {
+  const named = (side) =>
+    scorers[side].map((scorer) => ({
+      ...scorer,
+      playerName: people[scorer.playerId]?.name ?? null,
+    }));
+  return {
+    home: String(homeScore),
+    away: String(awayScore),
+    scorers: scorers ? { home: named("home"), away: named("away") } : null,
+  };
+}
+
+/** What a row shows until it is typed in: the result that is still in the outbox, or the stored one. */
+export function savedEntryOf({ match, unsent }) {
+  return unsent ? unsentEntryOf(unsent) : storedEntryOf(match);
 }
 
 export function canEnterResult(editorId, match) {
   return match.ownerId === editorId && resultLockOf(match) === null;
 }
 
-export function isChanged({ match, entry }) {
-  const stored = storedEntryOf(match);
-  return entry.scorers !== null || SIDES.some((side) => entry[side] !== stored[side]);
+export function isChanged(row) {
+  const saved = savedEntryOf(row);
+  const hasOtherScorers = JSON.stringify(row.entry.scorers) !== JSON.stringify(saved.scorers);
+  return hasOtherScorers || SIDES.some((side) => row.entry[side] !== saved[side]);
 }
 
 /** Why a changed entry cannot be saved, or null. */

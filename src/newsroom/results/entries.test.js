@@ -34,6 +34,19 @@ test("a stored result typed again is nothing to save", () => {
   expect(isChanged({ match, entry: anEntry("2", "0") })).toBe(false);
 });
 
+test("a result that is still in the outbox is nothing to save again", () => {
+  const unsent = { command: { homeScore: 2, awayScore: 1 } };
+
+  expect(isChanged({ match: aMatch(), unsent, entry: anEntry("2", "1") })).toBe(false);
+});
+
+test("the stored result typed over one that is still in the outbox is a change", () => {
+  const match = aMatch({ status: "finished", homeScore: 2, awayScore: 0 });
+  const unsent = { command: { homeScore: 2, awayScore: 1 } };
+
+  expect(isChanged({ match, unsent, entry: anEntry("2", "0") })).toBe(true);
+});
+
 test.each([
   ["0", "25", null],
   ["2", "", "Mancano i gol di una delle due squadre."],

@@ -1,62 +1,83 @@
 import { useState } from "react";
-import { invalidInput } from "../../../functions/domain/refusal.js";
+import { invalidInput, Refusal } from "../../../functions/domain/refusal.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useCall } from "../../hooks/useServer.js";
-import { newId } from "../../lib/newId.js";
 import { countOf } from "../../utils/numbers.js";
-import { canEnterResult, commandOf, faultOf, isChanged, storedEntryOf } from "./entries.js";
+import { sendDeskCommand } from "../coveredMatch/deskCommands.js";
+import { lastEntryIfOfType } from "../outbox/entries.js";
+import { entriesOfMatch } from "../outbox/outboxStore.js";
+import { useOutbox, useOutboxSnapshot } from "../outbox/useOutbox.js";
+import { canEnterResult, commandOf, faultOf, isChanged, savedEntryOf } from "./entries.js";
 
-function refusedRowsError(refusedCount, rowCount) {
+function refusedRowsError(refusedCount, { sentCount, waitingCount }) {
   const refused = countOf(refusedCount, "risultato non salvato", "risultati non salvati");
-  const others = refusedCount < rowCount ? " Gli altri sono salvati." : "";
+  const others = sentCount > 0 && waitingCount === 0 ? " Gli altri sono salvati." : "";
   return invalidInput(`${refused}: il motivo è sotto la partita.${others}`);
 }
 
 /**
- * The grid's rows, as `{ match, entry, error, isOpen }`. What is typed lies over the stored results
- * until it is saved. `save` throws unless every changed row was stored.
+ * The grid's rows, as `{ match, entry, unsent, error, isOpen }`. What is typed lies over a result
+ * that is still in the outbox, `unsent`, and that lies over the stored one. `save` resolves to
+ * `{ sentCount, waitingCount }`, and throws if any row is refused.
  */
 export function useResultRows(matches) {
   const { userId } = useAccount();
-  const call = useCall();
+  const outbox = useOutbox();
+  const snapshot = useOutboxSnapshot();
   const [typed, setTyped] = useState({});
   const [errors, setErrors] = useState({});
 
-  const rows = matches.map((match) => ({
-    match,
-    entry: typed[match.id] ?? storedEntryOf(match),
-    error: errors[match.id],
-    // A row that was locked meanwhile stays open while it holds digits, so they can be taken out.
-    isOpen: canEnterResult(userId, match) || Boolean(typed[match.id]),
-  }));
-  const changedRows = rows.filter(isChanged);
+  function rowOf(match) {
+    const unsent = lastEntryIfOfType(entriesOfMatch(snapshot, match.id), "recordResult");
+    const typedEntry = typed[match.id];
+    return {
+      match,
+      unsent,
+      entry: typedEntry ?? savedEntryOf({ match, unsent }),
+      error: typedEntry ? errors[match.id] : unsent?.refusal,
+      // A row that was locked meanwhile stays open while it holds digits, so they can be taken out.
+      isOpen: canEnterResult(userId, match) || Boolean(typedEntry),
+    };
+  }
+
+  const rows = matches.map(rowOf);
+  const rowsToSave = rows.filter((row) => isChanged(row) || row.unsent?.refusal);
+
+  function setRow(match, entry, error) {
+    setTyped((entries) => ({ ...entries, [match.id]: entry }));
+    setErrors((messages) => ({ ...messages, [match.id]: error }));
+  }
 
   function change(match, entry) {
-    setTyped((entries) => ({ ...entries, [match.id]: isChanged({ match, entry }) ? entry : null }));
-    setErrors((messages) => ({ ...messages, [match.id]: null }));
+    setRow(match, isChanged({ ...rowOf(match), entry }) ? entry : null, null);
+  }
+
+  async function saveRow({ match, entry }) {
+    try {
+      const { isSent } = await sendDeskCommand(outbox, match, commandOf(entry));
+      // Digits typed during the save are a new change.
+      setTyped((entries) =>
+        entries[match.id] === entry ? { ...entries, [match.id]: null } : entries,
+      );
+      return isSent ? "sent" : "waiting";
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      setErrors((messages) => ({ ...messages, [match.id]: error.message }));
+      return "refused";
+    }
   }
 
   async function save() {
-    const faults = changedRows.map(({ match, entry }) => [match.id, faultOf(entry)]);
-    setErrors(Object.fromEntries(faults));
-    if (faults.some(([, fault]) => fault))
+    for (const { match, entry } of rowsToSave) setRow(match, entry, faultOf(entry));
+    if (rowsToSave.some(({ entry }) => faultOf(entry))) {
       throw invalidInput("Controlla le partite segnate in rosso.");
+    }
 
-    const { refusals } = await call("newsroom.saveResults", {
-      rows: changedRows.map(({ match, entry }) => {
-        return { matchId: match.id, command: { ...commandOf(entry), id: newId() } };
-      }),
-    });
-    const storedEntries = changedRows
-      .filter(({ match }) => !refusals[match.id])
-      .map(({ entry }) => entry);
-    const isPending = ([, entry]) => !storedEntries.includes(entry);
-    setTyped((entries) => Object.fromEntries(Object.entries(entries).filter(isPending)));
-    setErrors(refusals);
-
-    const refusedCount = Object.keys(refusals).length;
-    if (refusedCount > 0) throw refusedRowsError(refusedCount, changedRows.length);
+    const outcomes = await Promise.all(rowsToSave.map(saveRow));
+    const count = (outcome) => outcomes.filter((other) => other === outcome).length;
+    const counts = { sentCount: count("sent"), waitingCount: count("waiting") };
+    if (count("refused") > 0) throw refusedRowsError(count("refused"), counts);
+    return counts;
   }
 
-  return { rows, changedRows, change, save };
+  return { rows, rowsToSave, change, save };
 }

@@ -1,0 +1,70 @@
+import { commandSchema } from "../../../functions/domain/match/commandSchema.js";
+import { notPossibleNow } from "../../../functions/domain/refusal.js";
+import { parseInput } from "../../../functions/domain/schema.js";
+import { SECOND } from "../../../functions/domain/time.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
+import { withDeadline } from "../../lib/errors.js";
+import { newId } from "../../lib/newId.js";
+import { entriesOfMatch } from "../outbox/outboxStore.js";
+import { sendingStatusOf } from "../outbox/sendingStatus.js";
+import { describeCommand } from "./describe.js";
+
+const MAX_WAIT_FOR_ANSWER = 15 * SECOND;
+
+function newEntry(match, input) {
+  const command = parseInput(commandSchema, { id: newId(), ...input });
+  const scorers = Object.values(input.scorers ?? {}).flat();
+  const names = scorers.map(({ playerId, playerName }) => [playerId, { name: playerName }]);
+  return {
+    id: command.id,
+    matchId: match.id,
+    matchTitle: matchTitleOf(match),
+    label: describeCommand(command, { match }),
+    refusal: null,
+    command,
+    people: Object.fromEntries(names.filter(([playerId]) => playerId)),
+  };
+}
+
+function isRepeat(entry, lastEntry) {
+  return (
+    JSON.stringify({ ...entry.command, id: lastEntry.id }) === JSON.stringify(lastEntry.command)
+  );
+}
+
+/** Puts an entry after all the others of its match. Returns the id under which it waits. */
+function enqueue(outbox, entry) {
+  const earlier = entriesOfMatch(outbox.getSnapshot(), entry.matchId);
+  const last = earlier.at(-1);
+  const refused = earlier.find(({ refusal }) => refusal);
+
+  if (refused) {
+    const isItsCorrection = refused === last && refused.command?.type === entry.command.type;
+    if (!isItsCorrection) {
+      throw notPossibleNow(sendingStatusOf(outbox.getSnapshot(), entry.matchId).explanation);
+    }
+    outbox.drop([refused.id]);
+  } else if (last && isRepeat(entry, last)) {
+    return last.id;
+  }
+  outbox.add([entry]);
+  return entry.id;
+}
+
+/**
+ * Sends a desk's command through the outbox, and waits a while for the answer: the desk has only
+ * the public match, so the server alone can check it. Resolves to `{ isSent }`, which is false while
+ * it waits on the phone. A command that is refused meanwhile is thrown back to its form.
+ */
+export async function sendDeskCommand(outbox, match, input) {
+  const entryId = enqueue(outbox, newEntry(match, input));
+  // Past the deadline the entry simply goes on waiting.
+  await withDeadline(outbox.sendWaiting(match.id), MAX_WAIT_FOR_ANSWER).catch(() => {});
+
+  const unsent = outbox.getSnapshot().entries.find(({ id }) => id === entryId);
+  if (unsent?.refusal) {
+    outbox.drop([entryId]);
+    throw notPossibleNow(unsent.refusal);
+  }
+  return { isSent: !unsent };
+}
