@@ -8,6 +8,7 @@ import { Navigator } from "./navigation/Navigator.js";
 import { ErrorBoundary } from "./src/components/ErrorBoundary.js";
 import { QueryProvider } from "./src/components/QueryProvider.js";
 import { ToastProvider } from "./src/components/Toast.js";
+import { UpdateRequest } from "./src/components/UpdateRequest.js";
 import { AccountProvider } from "./src/features/account/AccountProvider.js";
 import { AlertsProvider } from "./src/features/alerts/AlertsProvider.js";
 import { BillingProvider } from "./src/features/billing/BillingProvider.js";
@@ -42,7 +43,9 @@ export default function App({ services }) {
               <ToastProvider>
                 <DataProviders>
                   <BottomSheetModalProvider>
-                    <Navigator />
+                    <UpdateRequest>
+                      <Navigator />
+                    </UpdateRequest>
                   </BottomSheetModalProvider>
                 </DataProviders>
               </ToastProvider>

@@ -7,7 +7,6 @@ import { Text } from "../src/components/Text.js";
 import { useOpenTappedAlerts } from "../src/features/alerts/useOpenTappedAlerts.js";
 import { useRefreshNewsOnAlert } from "../src/features/home/useRefreshNewsOnAlert.js";
 import { useAccount } from "../src/hooks/useAccount.js";
-import { useUpdateRequest } from "../src/hooks/useUpdateRequest.js";
 import { colors, space } from "../src/theme/tokens.js";
 import { routesFor } from "./routes/index.js";
 
@@ -32,7 +31,6 @@ export function Tabs() {
   const tabs = routesFor(useAccount()).filter((route) => route.tab);
   const { bottom } = useSafeAreaInsets();
   useOpenTappedAlerts();
-  useUpdateRequest();
   useRefreshNewsOnAlert();
   const screenOptions = {
     headerShown: false,

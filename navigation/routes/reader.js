@@ -23,7 +23,6 @@ import PurchaseScreen from "../../src/screens/PurchaseScreen.js";
 import RegisterScreen from "../../src/screens/RegisterScreen.js";
 import SignInScreen from "../../src/screens/SignInScreen.js";
 import TeamScreen from "../../src/screens/TeamScreen.js";
-import UpdateAppScreen from "../../src/screens/UpdateAppScreen.js";
 import VideoScreen from "../../src/screens/VideoScreen.js";
 
 export const READER_ROUTES = [
@@ -73,5 +72,4 @@ export const READER_ROUTES = [
   { name: "DisplayName", component: DisplayNameScreen, modal: true },
   { name: "DeleteAccount", component: DeleteAccountScreen, modal: true },
   { name: "Paywall", component: PaywallScreen, modal: true },
-  { name: "UpdateApp", component: UpdateAppScreen, modal: true },
 ];

@@ -1,9 +1,9 @@
 import { createContext, useCallback, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FullWindowOverlay } from "react-native-screens";
 import { colors, radius, space } from "../theme/tokens.js";
 import { Notice } from "./Notice.js";
+import { OverModals } from "./OverModals.js";
 
 const SHOWN_FOR = 4000;
 const ToastContext = createContext(null);
@@ -11,16 +11,6 @@ const ToastContext = createContext(null);
 /** `toast(message, tone)` shows a passing Notice; the tone is "success" unless given. */
 export function useToast() {
   return useContext(ToastContext);
-}
-
-// iOS presents a modal screen over the app's own views, where it would hide a toast.
-function OverModals({ children }) {
-  if (Platform.OS !== "ios") return children;
-  return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {children}
-    </FullWindowOverlay>
-  );
 }
 
 export function ToastProvider({ children }) {

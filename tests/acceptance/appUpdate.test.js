@@ -19,10 +19,10 @@ test("an app that is too old asks for its update, and sends its taps after it", 
   const oldApp = speakFirstFormat();
   const phone = await aPhone({ user: game.editor });
   await openTab("Redazione");
+  await tap("Apri la console");
   await tap("Aggiorna l'app");
   expect(Linking.openURL).toHaveBeenCalledWith(phone.services.storeUrl);
   await tap("Più tardi");
-  await tap("Apri la console");
   await tap("Calcio d'inizio");
   await screen.findByText(/parte dopo l'aggiornamento dell'app/);
 
