@@ -18,13 +18,17 @@ async function aLeagueWithAResult() {
   return { ...created, matchId };
 }
 
+// A match may be saved by another query before the Calendar's own pages are.
+function savedCalendarIdsOf({ storage }) {
+  const { queries } = JSON.parse(storage.entries.get(OFFLINE_CACHE_KEY)).clientState;
+  return queries.flatMap(({ state }) => state.data?.pages?.flat() ?? []).map(({ id }) => id);
+}
+
 async function aPhoneThatSaved({ name, matchId }) {
   const phone = await aPhone();
   await openCalendarOf(name);
   await screen.findByLabelText(ROW);
-  await waitFor(() =>
-    expect(phone.storage.entries.get(OFFLINE_CACHE_KEY)).toContain(`"id":"${matchId}"`),
-  );
+  await waitFor(() => expect(savedCalendarIdsOf(phone)).toContain(matchId));
   return phone;
 }
 

@@ -40,6 +40,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
       ...phoneServices,
       storage,
       dialogs,
+      logger: { ...phoneServices.logger },
       network: proxy.network,
       firebase: createEmulatedFirebase({ ...connection, persistence, appName, firestoreSettings }),
       billing: createFakeBilling({ url: `${STAND_INS_URL}/store`, storage }),
@@ -67,6 +68,8 @@ export async function aPhone({ user, link, services: replacements } = {}) {
 
     async killApp() {
       if (!view) return;
+      // Under Jest a killed app's reads go on, and fail as its Firebase shuts down.
+      phone.services.logger.error = () => {};
       view.unmount();
       view = null;
       await proxy.endApp(() => deleteApp(phone.services.firebase.auth.app));
