@@ -1,6 +1,6 @@
 import { setRole } from "../../functions/features/accounts/roles.js";
 import { newsroom } from "../../functions/features/newsroom/index.js";
-import { aLeague, aPlayer, aResult, aTeam, randomId } from "../support/league.js";
+import { aLeague, aPlayer, aTeam, randomId } from "../support/league.js";
 import { aServer } from "../support/server.js";
 
 const server = aServer();
