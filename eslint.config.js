@@ -83,6 +83,11 @@ const importZones = [
     message: "What every subject shares knows no subject.",
   },
   {
+    target: "./functions/features",
+    from: "./functions/storage/storeEntities.js",
+    message: "Use storeEntity, which also has the entity's copies refreshed.",
+  },
+  {
     target: "./src/screens/*.js",
     from: ["./src/newsroom", "./src/screens/editor"],
     message: "A reader's screen knows nothing of the newsroom.",
