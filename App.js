@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet } from "react-native";
@@ -42,11 +41,9 @@ export default function App({ services }) {
             <ErrorBoundary>
               <ToastProvider>
                 <DataProviders>
-                  <BottomSheetModalProvider>
-                    <UpdateRequest>
-                      <Navigator />
-                    </UpdateRequest>
-                  </BottomSheetModalProvider>
+                  <UpdateRequest>
+                    <Navigator />
+                  </UpdateRequest>
                 </DataProviders>
               </ToastProvider>
             </ErrorBoundary>

@@ -9,9 +9,6 @@ import { follow } from "../support/follows.js";
 import { anEvent, aResult, randomId, send } from "../support/league.js";
 import { aPhone, tap, untilGone } from "../support/phone.js";
 
-// The sheet is animated by native code, so its library provides a mock for Jest.
-jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
-
 let editor;
 let club;
 let resultCard;

@@ -2,6 +2,7 @@ import { configure } from "@testing-library/react-native";
 import { setLogLevel } from "firebase/firestore";
 
 // Native modules, which do not exist under Jest.
+jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock.js"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
