@@ -94,7 +94,9 @@ export function Sheet({ title, subtitle, tall, onClose, children }) {
               onClose={onSlidAway}
             >
               <BottomSheetView>
-                <Stack style={[styles.content, size, { paddingBottom: insets.bottom + space.gutter }]}>
+                <Stack
+                  style={[styles.content, size, { paddingBottom: insets.bottom + space.gutter }]}
+                >
                   {children}
                 </Stack>
               </BottomSheetView>

@@ -1,8 +1,9 @@
-// A match, and whatever is worked out from it, holds copies of names and pictures.
-const MATCHES = ["matches", "competitions", "teams", "players"];
-const LOCKED_MATCHES = [...MATCHES, "subscription"];
-const ENTITIES = ["competitions", "teams", "players"];
+// Documents hold copies of each other's names and pictures, so a query has several subjects.
+const COMPETITIONS = ["competitions", "teams"];
 const PLAYERS = ["players", "teams"];
+const ENTITIES = ["competitions", "teams", "players"];
+const MATCHES = ["matches", ...ENTITIES];
+const LOCKED_MATCHES = [...MATCHES, "subscription"];
 const COLUMNS = ["columns", "competitions"];
 
 /**
@@ -23,11 +24,11 @@ export const QUERY_SUBJECTS = {
   editorMatches: MATCHES,
   "matches.getRecord": MATCHES,
 
-  competitions: ["competitions"],
-  seasonCompetitions: ["competitions"],
-  teamCompetitions: ["competitions"],
-  outermostSeason: ["competitions"],
-  latestSeason: ["competitions"],
+  competitions: COMPETITIONS,
+  seasonCompetitions: COMPETITIONS,
+  teamCompetitions: COMPETITIONS,
+  outermostSeason: COMPETITIONS,
+  latestSeason: COMPETITIONS,
   standings: MATCHES,
   schedules: ["matches", "competitions"],
 

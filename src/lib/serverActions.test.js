@@ -33,9 +33,12 @@ test("saving a team refreshes the editor's own lists", () => {
   expect(isRefreshedAfter("newsroom.saveTeam", userKeyOf("anna", "owned", "teams"))).toBe(true);
 });
 
-test("saving a team refreshes the tables, which copy its name", () => {
-  expect(isRefreshedAfter("newsroom.saveTeam", keyOf("standings", "eccellenza"))).toBe(true);
-});
+test.each(["competitions", "standings", "matchday", "players"])(
+  "saving a team refreshes the query %s, which holds a copy of its name",
+  (name) => {
+    expect(isRefreshedAfter("newsroom.saveTeam", keyOf(name))).toBe(true);
+  },
+);
 
 test("saving a match leaves the rosters alone", () => {
   expect(isRefreshedAfter("newsroom.saveMatch", keyOf("roster", "aurora"))).toBe(false);
