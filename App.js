@@ -6,6 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Navigator } from "./navigation/Navigator.js";
 import { ErrorBoundary } from "./src/components/ErrorBoundary.js";
 import { QueryProvider } from "./src/components/QueryProvider.js";
+import { StorageGate } from "./src/components/StorageGate.js";
 import { ToastProvider } from "./src/components/Toast.js";
 import { UpdateRequest } from "./src/components/UpdateRequest.js";
 import { AccountProvider } from "./src/features/account/AccountProvider.js";
@@ -37,17 +38,19 @@ export default function App({ services }) {
       <SafeAreaProvider>
         <StatusBar style="light" />
         <ServicesContext value={services}>
-          <QueryProvider>
-            <ErrorBoundary>
-              <ToastProvider>
-                <DataProviders>
-                  <UpdateRequest>
-                    <Navigator />
-                  </UpdateRequest>
-                </DataProviders>
-              </ToastProvider>
-            </ErrorBoundary>
-          </QueryProvider>
+          <StorageGate>
+            <QueryProvider>
+              <ErrorBoundary>
+                <ToastProvider>
+                  <DataProviders>
+                    <UpdateRequest>
+                      <Navigator />
+                    </UpdateRequest>
+                  </DataProviders>
+                </ToastProvider>
+              </ErrorBoundary>
+            </QueryProvider>
+          </StorageGate>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,7 +7,7 @@ export const OFFLINE_CACHE_KEY = "offlineCache";
 export const MAX_CACHED_CHARACTERS = 1_200_000;
 const MAX_CACHED_PAGES = 5;
 
-// Change it when the shape of a cached document changes: phones then drop what they saved.
+// Changing it makes phones drop what they saved. That is for a new shape that no migration can give.
 const CACHE_FORMAT = "1";
 
 // A refetch that failed must not cost the data that the query still holds.

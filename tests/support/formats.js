@@ -7,6 +7,7 @@ import { LOOPBACK } from "../../dev/emulators/suites.js";
 import { localCaller } from "../../dev/localCaller.js";
 import { createFakeFileStore } from "../../dev/standIns/files/fakeFileStore.js";
 import { createFilesRouter } from "../../dev/standIns/files/router.js";
+import { migrate } from "../../scripts/migrate/migrate.js";
 import { aServer } from "./server.js";
 
 const fileServers = [];
@@ -31,6 +32,16 @@ async function startFileServer() {
   fileServers.push({ listener, folder });
   await once(listener, "listening");
   return `http://${LOOPBACK}:${listener.address().port}`;
+}
+
+// The file server judges an address by the real clock, not by one that was set back.
+function fileStoreAt(url) {
+  const fileStore = createFakeFileStore(url);
+  return {
+    ...fileStore,
+    signUpload: (key, terms) => fileStore.signUpload(key, { ...terms, issuedAt: Date.now() }),
+    signDownload: (key, terms) => fileStore.signDownload(key, { ...terms, issuedAt: Date.now() }),
+  };
 }
 
 async function storeFiles(fileStore, files) {
@@ -62,7 +73,7 @@ export async function aServerWithFormat(format) {
   const origin = readFormatFile(format, "origin");
   const accounts = readFormatFile(format, "users");
   const filesUrl = await startFileServer();
-  const server = aServer({ fileStore: createFakeFileStore(filesUrl) });
+  const server = aServer({ fileStore: fileStoreAt(filesUrl) });
   const { context } = server;
 
   function revive(key, value) {
@@ -77,4 +88,11 @@ export async function aServerWithFormat(format) {
 
   const users = accounts.map((account) => [account.uid, userFrom(context, account)]);
   return { ...server, users: Object.fromEntries(users) };
+}
+
+/** `aServerWithFormat(format)` after every migration that has come since. */
+export async function aMigratedServer(format) {
+  const server = await aServerWithFormat(format);
+  await migrate({ db: server.uncheckedDb });
+  return server;
 }

@@ -23,10 +23,10 @@ afterEach(async () => {
 
 /**
  * A phone with the whole app open on it. `user` is signed in first, `link` is the address that
- * starts the app, and `services` replaces some of what is handed to the app. Dialogs are agreed to
- * unless a test says otherwise through `phone.services.dialogs.confirm`.
+ * starts the app, `signal` is what it starts with, and `services` replaces some of what is handed to
+ * it. Dialogs are agreed to unless a test says otherwise through `phone.services.dialogs.confirm`.
  */
-export async function aPhone({ user, link, services: replacements } = {}) {
+export async function aPhone({ user, link, signal, services: replacements } = {}) {
   const proxy = await aProxy(TEST_SUITE.ports);
   const storage = aStorage();
   const dialogs = { confirm: jest.fn(async () => true), shareText: jest.fn(async () => {}) };
@@ -61,6 +61,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
       phone.services = createServices();
       const { auth } = phone.services.firebase;
       if (start.user) await signInWithEmailAndPassword(auth, start.user.email, start.user.password);
+      if (start.signal) proxy.setSignal(start.signal);
       Linking.getInitialURL.mockResolvedValue(start.link ?? null);
       view = render(<App services={phone.services} />);
       await screen.findByTestId("tab-Profilo", { includeHiddenElements: true });
@@ -87,7 +88,7 @@ export async function aPhone({ user, link, services: replacements } = {}) {
   };
 
   phones.push(phone);
-  await phone.openApp({ user, link });
+  await phone.openApp({ user, link, signal });
   return phone;
 }
 

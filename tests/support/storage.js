@@ -1,6 +1,6 @@
-/** A phone's storage, with AsyncStorage's methods. `entries` is what it holds. */
-export function aStorage() {
-  const entries = new Map();
+/** A phone's storage, with AsyncStorage's methods. `entries` is what it holds, `texts` at first. */
+export function aStorage(texts = {}) {
+  const entries = new Map(Object.entries(texts));
   return {
     entries,
     getItem: async (key) => entries.get(key) ?? null,
