@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
 import { competitionSummaryOf } from "../domain/competitions/competition.js";
 import { matchOwnersOf } from "../domain/match/fixture.js";
-import { withMatch, withRecord } from "../domain/match/matchRecord.js";
+import { namedPlayerIds, withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
 import { teamSummaryOf } from "../domain/teams/team.js";
 import { commitInBatches, commitTransaction } from "../lib/commit.js";
@@ -34,6 +34,16 @@ function isUpToDate(match, competition) {
 export function matchWithCopies(match, competition, coverage) {
   const owners = matchOwnersOf(competition.ownerId, coverage?.assignees);
   return { ...match, ...copiedInto(match, competition), ...owners };
+}
+
+/** A record with the current summary of each player whom it names, if they still exist. */
+export async function recordWithCopies({ db, reader = db }, record) {
+  const references = namedPlayerIds(record).map((id) => entityRef(db, "player", id));
+  const people = { ...record.people };
+  for (const player of await readAll(reader, references)) {
+    if (player) people[player.id] = playerSummaryOf(player);
+  }
+  return { ...record, people };
 }
 
 function copyIntoMatch(context, matchId) {

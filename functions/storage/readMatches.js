@@ -13,12 +13,16 @@ export function requireWholeState(storedMatch, storedRecord) {
   const recordPath = `matchRecords/${match.id}`;
   const record = storedRecord ? requireWhole(recordPath, storedRecord) : EMPTY_RECORD;
 
-  // Counted from no events, a played match would fall back to 0–0.
+  // The score is counted from the events, so a loss among them would silently change it.
   const hadEvents = match.clock !== null || match.homeScore + match.awayScore > 0;
   const areEventsLost = storedRecord
     ? hadEvents && record.events.length === 0
     : match.homeScore !== null;
   if (areEventsLost) throw damagedDocument(recordPath, "events");
+  for (const field of ["type", "teamId"]) {
+    const index = record.events.findIndex((event) => event[field] === undefined);
+    if (index >= 0) throw damagedDocument(recordPath, `events.${index}.${field}`);
+  }
   if (namedPlayerIds(record).some((id) => !record.people[id])) {
     throw damagedDocument(recordPath, "people");
   }

@@ -1,4 +1,5 @@
 import { GrpcStatus } from "firebase-admin/firestore";
+import pMap from "p-map";
 import {
   hasSummary,
   sharedMapOf,
@@ -29,12 +30,13 @@ export async function refreshSummary(db, path) {
 
     const writer = db.batch();
     writer.update(snapshot.ref, { stale: false }, { lastUpdateTime: snapshot.updateTime });
-    storeSummaries({ db, writer }, summariesOf(path, snapshot.data()));
     try {
+      storeSummaries({ db, writer }, summariesOf(path, snapshot.data()));
       await writer.commit();
       return;
     } catch (error) {
-      if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+      if (error.code === GrpcStatus.FAILED_PRECONDITION) continue;
+      throw new Error(`${path} could not be summed up: ${error.message}`, { cause: error });
     }
   }
 }
@@ -54,8 +56,10 @@ export function storeShared({ db, writer, refreshAfterCommit }, path, { entries 
 
 /** Finishes the work of a function that died between storing a match and summing it up. */
 export async function refreshStaleSummaries({ db }) {
+  const paths = [];
   for (const collection of SUMMED_COLLECTIONS) {
     const stale = await db.collection(collection).where("stale", "==", true).select().get();
-    for (const snapshot of stale.docs) await refreshSummary(db, snapshot.ref.path);
+    paths.push(...stale.docs.map(({ ref }) => ref.path));
   }
+  await pMap(paths, (path) => refreshSummary(db, path), { concurrency: 1, stopOnError: false });
 }

@@ -1,19 +1,15 @@
 import { isDeepStrictEqual } from "node:util";
 import { columnItemOf } from "../../functions/domain/alerts/feed.js";
 import { competitionWith } from "../../functions/domain/competitions/competition.js";
-import {
-  EMPTY_RECORD,
-  namedPlayerIds,
-  recomputeMatch,
-} from "../../functions/domain/match/matchRecord.js";
-import { playerIn, playerSummaryOf, sortNameOf } from "../../functions/domain/players/player.js";
+import { EMPTY_RECORD, recomputeMatch } from "../../functions/domain/match/matchRecord.js";
+import { playerIn, sortNameOf } from "../../functions/domain/players/player.js";
 import { documentsOf, entriesOf } from "../../functions/domain/projections/matchProjections.js";
 import { teamWith } from "../../functions/domain/teams/team.js";
 import { publicColumnOf } from "../../functions/domain/writing/column.js";
 import { readAll } from "../../functions/lib/documents.js";
 import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
 import { requireWhole } from "../../functions/schemas/damage.js";
-import { matchWithCopies } from "../../functions/storage/copies.js";
+import { matchWithCopies, recordWithCopies } from "../../functions/storage/copies.js";
 import { requireWholeState } from "../../functions/storage/readMatches.js";
 import { storeCompetition, storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
 import { storeMatch } from "../../functions/storage/storeMatch.js";
@@ -74,14 +70,7 @@ async function rebuildCompetition(snapshot, tools) {
 async function readRecordWithCopies({ db, read }, matchId) {
   const path = `matchRecords/${matchId}`;
   const stored = await read(path);
-  if (!stored) return null;
-
-  const record = requireWhole(path, stored);
-  const people = { ...record.people };
-  for (const player of await readExisting(db, "playerDetails", namedPlayerIds(record))) {
-    people[player.id] = playerSummaryOf(player);
-  }
-  return { ...record, people };
+  return stored && recordWithCopies({ db }, requireWhole(path, stored));
 }
 
 async function rebuildMatch(snapshot, tools) {

@@ -8,6 +8,7 @@ import {
   SHARED_COLLECTIONS,
 } from "../../functions/domain/projections/matchProjections.js";
 import { sharedMapOf, summariesOf } from "../../functions/domain/projections/summaries.js";
+import { Refusal } from "../../functions/domain/refusal.js";
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { changedEntries } from "../../functions/lib/mapEntries.js";
@@ -59,8 +60,9 @@ async function checkTableRules(db, competition) {
 export async function findDifferences(db) {
   const competitions = await readQuery(db.collection("competitions"));
   if (competitions.length === 0) throw new Error("This project has no competitions.");
-  const damage = await findDamage(db);
-  const lostPaths = new Set(damage.filter(({ isLost }) => isLost).map(({ path }) => path));
+  const misfits = await findDamage(db);
+  const damage = new Map(misfits.map((misfit) => [`${misfit.path} ${misfit.field}`, misfit]));
+  const lostPaths = new Set(misfits.filter(({ isLost }) => isLost).map(({ path }) => path));
   const uncountedIds = new Set();
 
   function checkRules(competition) {
@@ -76,8 +78,10 @@ export async function findDifferences(db) {
     try {
       return recomputeMatch(await readMatchState(db, matchId));
     } catch (error) {
-      if (!error.damage) throw error;
-      damage.push({ ...error.damage, isLost: true });
+      if (!(error instanceof Refusal)) throw error;
+      // A refusal that names no field is of events that cannot have happened.
+      const { path, field } = error.damage ?? { path: `matchRecords/${matchId}`, field: "events" };
+      damage.set(`${path} ${field}`, { path, field, isLost: field !== "people" });
       return null;
     }
   }
@@ -124,5 +128,5 @@ export async function findDifferences(db) {
     ...storedShared.flat().map(({ path }) => path),
   ]);
   const inShared = await pMap(sharedPaths, checkSharedDocument, SIDE_BY_SIDE);
-  return [...damage, ...inRules, ...inMatches, ...inShared].flat();
+  return [...damage.values(), ...inRules, ...inMatches, ...inShared].flat();
 }

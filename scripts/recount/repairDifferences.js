@@ -10,6 +10,7 @@ import { commitTransaction } from "../../functions/lib/commit.js";
 import { readEntity } from "../../functions/lib/entities.js";
 import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
 import { TRUTH_SCHEMAS } from "../../functions/schemas/collections.js";
+import { recordWithCopies } from "../../functions/storage/copies.js";
 import { matchRefs, stateFrom } from "../../functions/storage/readMatches.js";
 import { storeShared } from "../../functions/storage/sharedDocuments.js";
 
@@ -19,10 +20,14 @@ async function readProjection({ db, reader }, matchId, project) {
   return match.exists ? project(recomputeMatch(stateFrom(match, record))) : {};
 }
 
-async function fillEmptyFields({ db, reader, writer }, path) {
+async function fillMissingFields({ db, reader, writer }, path) {
   const snapshot = await reader.get(db.doc(path));
-  const schema = TRUTH_SCHEMAS[snapshot.ref.parent.id];
-  if (snapshot.exists) writer.set(snapshot.ref, schema.parse(snapshot.data()));
+  if (!snapshot.exists) return;
+
+  const collection = snapshot.ref.parent.id;
+  const data = TRUTH_SCHEMAS[collection].parse(snapshot.data());
+  const isRecord = collection === "matchRecords";
+  writer.set(snapshot.ref, isRecord ? await recordWithCopies({ db, reader }, data) : data);
 }
 
 async function repairMatchDocument(store, path, [{ matchId }]) {
@@ -61,7 +66,7 @@ function pathToRepair({ path, sourcePath }) {
  */
 export async function repairDifferences(db, differences) {
   for (const { path } of differences.filter(({ field, isLost }) => field && !isLost)) {
-    await commitTransaction({ db }, (store) => fillEmptyFields(store, path));
+    await commitTransaction({ db }, (store) => fillMissingFields(store, path));
   }
   const miscounted = differences.filter(({ field }) => !field);
   for (const [path, inDocument] of groupBy(miscounted, pathToRepair)) {

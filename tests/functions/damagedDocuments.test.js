@@ -38,7 +38,7 @@ async function aLiveMatch() {
   await tap(aLineup("home", [playerId]), { type: "start" }, firstGoal);
 
   const lose = (path, field) => server.uncheckedDb.doc(path).update(field, FieldValue.delete());
-  return { server, league, playerId, matchId, firstGoal, aGoal, tap, lose };
+  return { server, editor, league, playerId, matchId, firstGoal, aGoal, tap, lose };
 }
 
 describe("a tap", () => {
@@ -80,6 +80,14 @@ describe("a tap", () => {
     });
   });
 
+  test("is refused by name when an earlier goal has lost its team", async () => {
+    const path = `matchRecords/${live.matchId}`;
+    const [kickoff, { teamId, ...goal }] = intact[path].events;
+    await live.server.uncheckedDb.doc(path).update({ events: [kickoff, goal] });
+
+    await expect(live.tap(live.aGoal())).rejects.toThrow(`«events.1.teamId» di ${path}`);
+  });
+
   test("counts when its scorer lacks a position", async () => {
     await live.lose(`playerDetails/${live.playerId}`, "position");
 
@@ -91,6 +99,23 @@ describe("a tap", () => {
 
     expect((await live.tap(live.firstGoal)).match.homeScore).toBe(1);
   });
+});
+
+test("a match opens although its team's last line-up is damaged", async () => {
+  const { editor, league, matchId, lose } = await aLiveMatch();
+  const nextId = await league.aMatch("Aurora", "Borgo", { matchday: 2, day: "2026-10-25" });
+  await lose(`matchRecords/${matchId}`, "people");
+
+  const { lastLineups } = await editor.call("matches.getRecord", { matchId: nextId });
+
+  expect(lastLineups.home).toBeNull();
+});
+
+test("a ledger that cannot be summed up is named in the error", async () => {
+  const { league, tap, lose } = await aLiveMatch();
+  await lose(`ledgers/${league.id}`, "rules");
+
+  await expect(tap({ type: "finish" })).rejects.toThrow(`ledgers/${league.id} could not be summed`);
 });
 
 describe("the recount", () => {
@@ -122,6 +147,15 @@ describe("the recount", () => {
     const { server, league, matchId, lose, intact } = await aFinishedMatch();
     await lose(`competitions/${league.id}`, "penalties");
     await lose(`matchRecords/${matchId}`, "ratings");
+
+    await repairDifferences(server.db, await findDifferences(server.db));
+
+    expect(await server.dump()).toEqual(intact);
+  });
+
+  test("gives a record back its players' names", async () => {
+    const { server, matchId, lose, intact } = await aFinishedMatch();
+    await lose(`matchRecords/${matchId}`, "people");
 
     await repairDifferences(server.db, await findDifferences(server.db));
 

@@ -4,9 +4,18 @@ import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
-import { readMatchState } from "../../storage/readMatches.js";
+import { readMatchState, requireWholeState } from "../../storage/readMatches.js";
 
 const inputSchema = z.object({ matchId: idSchema });
+
+function lineupIn({ match, record }, teamId) {
+  const side = sideOf(match, teamId);
+  return {
+    day: match.day,
+    opponentName: teamOn(match, otherSide(side)).shortName,
+    lineup: namedLineupOf(record.lineups[side], record.people),
+  };
+}
 
 async function readLastLineup(db, { match, record }, side) {
   if (record.lineups[side]?.players.length > 0) return null;
@@ -22,13 +31,14 @@ async function readLastLineup(db, { match, record }, side) {
   );
   if (!last) return null;
 
-  const { lineups, people } = (await db.collection("matchRecords").doc(last.id).get()).data();
-  const lastSide = sideOf(last, teamId);
-  return {
-    day: last.day,
-    opponentName: teamOn(last, otherSide(lastSide)).shortName,
-    lineup: namedLineupOf(lineups[lastSide], people),
-  };
+  const lastRecord = await db.collection("matchRecords").doc(last.id).get();
+  try {
+    return lineupIn(requireWholeState(last, lastRecord.data()), teamId);
+  } catch (error) {
+    // Damage to an earlier match must not keep a reporter out of today's.
+    if (error.damage) return null;
+    throw error;
+  }
 }
 
 /** For each side with no line-up yet, the one that it last fielded in any competition, or null. */
