@@ -160,6 +160,19 @@ export default defineConfig([
     ignores: ["**/*.test.js"],
     rules: { "import/no-restricted-paths": ["error", { zones: importZones }] },
   },
+  {
+    files: ["src/**"],
+    ignores: ["**/*.test.js"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Property[key.name=/^(key|queryKey)$/] > ArrayExpression > Literal:first-child",
+          message: "Make a query's key with keyOf or userKeyOf, so that changes refresh it.",
+        },
+      ],
+    },
+  },
   forbidPackages(
     ["navigation/**", "src/{screens,components,theme,utils}/**"],
     "^@?firebase",

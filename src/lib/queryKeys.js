@@ -1,4 +1,4 @@
-// Documents hold copies of each other's names and pictures, so a query has several subjects.
+// Documents hold copies of each other's names and pictures, so a query has several tags.
 const COMPETITIONS = ["competitions", "teams"];
 const PLAYERS = ["players", "teams"];
 const ENTITIES = ["competitions", "teams", "players"];
@@ -7,17 +7,17 @@ const LOCKED_MATCHES = [...MATCHES, "subscription"];
 const COLUMNS = ["columns", "competitions"];
 
 /**
- * Every query by name, with the subjects whose change puts it out of date. serverActions.js says
- * which subjects each action changes. A query of a server action has that action's name.
+ * Every query by name, tagged with the kinds of data that it shows. An action refreshes the queries
+ * that share a tag with it in serverActions.js. A query of an action has that action's name.
  */
-export const QUERY_SUBJECTS = {
+export const QUERY_TAGS = {
   match: MATCHES,
   matchEvents: MATCHES,
   matchday: MATCHES,
   liveMatches: MATCHES,
   liveOfTeams: MATCHES,
   liveOfCompetitions: MATCHES,
-  news: MATCHES,
+  news: [...MATCHES, "columns"],
   calendarDay: MATCHES,
   calendarWeek: ["matches"],
   neighbouringDay: ["matches"],
@@ -81,7 +81,7 @@ export const QUERY_SUBJECTS = {
 
 /** The key of a query, or the start of the keys of several. */
 export function keyOf(name, ...parameters) {
-  if (!QUERY_SUBJECTS[name]) throw new Error(`Add the query "${name}" to QUERY_SUBJECTS.`);
+  if (!QUERY_TAGS[name]) throw new Error(`Add the query "${name}" to QUERY_TAGS.`);
   return [name, ...parameters];
 }
 
@@ -94,8 +94,8 @@ export function isOfAnotherUser(key, userId) {
   return key[0] === "user" && key[1] !== userId;
 }
 
-export function subjectsOf(key) {
+export function tagsOf(key) {
   const name = key[0] === "user" ? key[2] : key[0];
   // The phone may have saved a query that this version of the app no longer has.
-  return QUERY_SUBJECTS[name] ?? [];
+  return QUERY_TAGS[name] ?? [];
 }

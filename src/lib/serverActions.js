@@ -1,8 +1,8 @@
 import { MINUTE } from "../../functions/domain/time.js";
-import { subjectsOf } from "./queryKeys.js";
+import { tagsOf } from "./queryKeys.js";
 
-/** The subjects that each action changes. An action that is read as a query is in queryKeys.js. */
-export const CHANGED_SUBJECTS = {
+/** The kinds of data that each action changes. An action that is read as a query is in queryKeys.js. */
+export const ACTION_TAGS = {
   "matches.applyCommands": ["matches"],
 
   "newsroom.saveMatch": ["matches"],
@@ -60,7 +60,7 @@ export const CHANGED_SUBJECTS = {
 
 /** A change at the desk, such as a rename, replies only once it has reached a season's matches. */
 export function timeoutOf(action) {
-  const isDeskChange = action.startsWith("newsroom.") && action in CHANGED_SUBJECTS;
+  const isDeskChange = action.startsWith("newsroom.") && action in ACTION_TAGS;
   return isDeskChange ? 2 * MINUTE : undefined;
 }
 
@@ -69,8 +69,7 @@ export function timeoutOf(action) {
  * others when they come back. `filters` are those of React Query's `invalidateQueries`.
  */
 export function refreshAfter(queryClient, action, filters) {
-  const changed = CHANGED_SUBJECTS[action] ?? [];
-  const predicate = ({ queryKey }) =>
-    subjectsOf(queryKey).some((subject) => changed.includes(subject));
+  const changed = ACTION_TAGS[action] ?? [];
+  const predicate = ({ queryKey }) => tagsOf(queryKey).some((tag) => changed.includes(tag));
   queryClient.invalidateQueries({ ...filters, predicate });
 }

@@ -1,7 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 import { features } from "../../functions/features/index.js";
-import { keyOf, QUERY_SUBJECTS, userKeyOf } from "./queryKeys.js";
-import { CHANGED_SUBJECTS, refreshAfter } from "./serverActions.js";
+import { keyOf, QUERY_TAGS, userKeyOf } from "./queryKeys.js";
+import { ACTION_TAGS, refreshAfter } from "./serverActions.js";
 
 function isRefreshedAfter(action, key) {
   const queryClient = new QueryClient();
@@ -10,19 +10,19 @@ function isRefreshedAfter(action, key) {
   return queryClient.getQueryState(key).isInvalidated;
 }
 
-const subjectsIn = (table) => new Set(Object.values(table).flat());
+const tagsIn = (table) => new Set(Object.values(table).flat());
 
 test("the server's actions are exactly those declared as a query or as a change", () => {
   const actions = Object.entries(features).flatMap(([feature, { actions }]) =>
     Object.keys(actions).map((action) => `${feature}.${action}`),
   );
-  const queries = Object.keys(QUERY_SUBJECTS).filter((name) => name.includes("."));
+  const queries = Object.keys(QUERY_TAGS).filter((name) => name.includes("."));
 
-  expect([...queries, ...Object.keys(CHANGED_SUBJECTS)].sort()).toEqual(actions.sort());
+  expect([...queries, ...Object.keys(ACTION_TAGS)].sort()).toEqual(actions.sort());
 });
 
-test("queries and actions name the same subjects", () => {
-  expect(subjectsIn(CHANGED_SUBJECTS)).toEqual(subjectsIn(QUERY_SUBJECTS));
+test("queries and actions name the same tags", () => {
+  expect(tagsIn(ACTION_TAGS)).toEqual(tagsIn(QUERY_TAGS));
 });
 
 test("a query that is not declared gets no key", () => {
@@ -39,6 +39,10 @@ test.each(["competitions", "standings", "matchday", "players"])(
     expect(isRefreshedAfter("newsroom.saveTeam", keyOf(name))).toBe(true);
   },
 );
+
+test("publishing a column refreshes Home's news", () => {
+  expect(isRefreshedAfter("columns.publish", userKeyOf("anna", "news", "feed"))).toBe(true);
+});
 
 test("saving a match leaves the rosters alone", () => {
   expect(isRefreshedAfter("newsroom.saveMatch", keyOf("roster", "aurora"))).toBe(false);

@@ -17,10 +17,12 @@ function useOutboxOf(userId) {
   const toast = useToast();
 
   return useMemo(() => {
-    // Screens read again when they next come to the front. Only a roster cannot wait for that.
+    // Screens read again when they next come to the front. A roster cannot wait for that, nor can
+    // the agenda, to which the editor may have gone back while the entry was waiting.
     function onSent([{ newPlayer }]) {
       if (newPlayer) refreshAfter(queryClient, "newsroom.addPlayerAtPitch");
       else refreshAfter(queryClient, "matches.applyCommands", { refetchType: "none" });
+      queryClient.invalidateQueries({ queryKey: userKeyOf(userId, "editorMatches") });
     }
 
     // The phone had accepted the entry, so its copy of the match is out of date.
