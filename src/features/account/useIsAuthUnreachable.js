@@ -8,7 +8,12 @@ import { askAuth } from "./authErrors.js";
 
 // Asking for the password rules is the one call to Auth that needs no user and changes nothing.
 async function contactAuth(auth) {
-  await askAuth(auth.currentUser ? auth.currentUser.reload() : validatePassword(auth, ""));
+  try {
+    await askAuth(auth.currentUser ? auth.currentUser.reload() : validatePassword(auth, ""));
+  } catch (error) {
+    // Any answer of Auth's, even an error, shows that it can be reached.
+    if (!error.code?.startsWith("auth/")) throw error;
+  }
   return true;
 }
 

@@ -26,11 +26,11 @@ function useOutboxOf(userId) {
     }
 
     // The phone had accepted the entry, so its copy of the match is out of date.
-    function onRefused({ label, matchId }) {
+    function onRefused({ label, matchId, matchTitle }) {
       queryClient.invalidateQueries({
         queryKey: userKeyOf(userId, "matches.getRecord", { matchId }),
       });
-      toast(`Il server ha rifiutato «${label}».`, "error");
+      toast(`${matchTitle}: il server ha rifiutato «${label}».`, "error");
     }
 
     const call = (name, input, options) => callServer(firebase, name, input, options);

@@ -64,16 +64,20 @@ function AssignedNote({ match, isDesk }) {
   );
 }
 
+function unsentTextOf(unsent, { state, explanation }) {
+  if (unsent.refusal) return "Salvalo di nuovo, oppure scartalo.";
+  return state === "stopped" ? explanation : "Ancora sul telefono, da inviare.";
+}
+
 /** Under a result that is still in the outbox. A refused one has its reason above. */
 export function UnsentNote({ unsent }) {
   const outbox = useOutbox();
-  const { state, explanation } = useSendingStatus(unsent.matchId);
-  const isHeldBack = state === "stopped" && !unsent.refusal;
+  const status = useSendingStatus(unsent.matchId);
   return (
     <Row>
       <Stack grow>
-        <Text variant="meta" color={isHeldBack ? colors.red : colors.amber}>
-          {isHeldBack ? explanation : "Ancora sul telefono, da inviare."}
+        <Text variant="meta" color={status.state === "stopped" ? colors.red : colors.amber}>
+          {unsentTextOf(unsent, status)}
         </Text>
       </Stack>
       <DiscardButton
