@@ -1,6 +1,6 @@
 import { applyCommand } from "../../functions/domain/match/applyCommand.js";
 import { commandSchema } from "../../functions/domain/match/commandSchema.js";
-import { isPlayerGoal } from "../../functions/domain/match/events.js";
+import { goalsOf, isPlayerGoal } from "../../functions/domain/match/events.js";
 import { appearancesOf } from "../../functions/domain/match/pitch.js";
 import {
   EMPTY_RECORD,
@@ -82,14 +82,15 @@ function liveCommands({ kickoff, competition }, events, minutesLate) {
   return commands.sort((first, second) => first.at - second.at);
 }
 
-function afterTheFactCommands({ kickoff }, events) {
+function afterTheFactCommands(match, events) {
+  const [homeScore, awayScore] = match.teamIds.map((id) => goalsOf(id, events, match).length);
   const commands = [
-    { type: "recordResult", homeScore: 0, awayScore: 0 },
+    { type: "recordResult", homeScore, awayScore },
     { type: "reopen" },
     ...events.map((event) => ({ type: "addEvent", event })),
     { type: "close" },
   ];
-  return commands.map((command) => ({ ...command, at: kickoff + RESULT_COMES_AFTER }));
+  return commands.map((command) => ({ ...command, at: match.kickoff + RESULT_COMES_AFTER }));
 }
 
 function withRatings(state, random) {

@@ -5,7 +5,11 @@ export async function tourMatch({ desk, reader, competition, match, record }) {
   const [{ playerId }] = record.lineups.home.players;
 
   await desk.call("matches.getRecord", { matchId });
-  const missedGoal = { type: "addEvent", event: { type: "goal", teamId, playerId, minute: 30 } };
+  const missedGoal = {
+    type: "addEvent",
+    event: { type: "goal", teamId, playerId, minute: 30 },
+    newResult: { homeScore: match.homeScore + 1, awayScore: match.awayScore },
+  };
   await send(desk, matchId, { type: "reopen" }, missedGoal, { type: "close" });
 
   await reader.call("stats.getBoxScore", { matchId });

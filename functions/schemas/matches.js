@@ -100,6 +100,7 @@ const playerSummary = z.strictObject({
 
 export const storedMatchRecord = z.strictObject({
   events: z.array(event).default([]),
+  doubledGoals: z.array(event.extend({ twinId: idSchema })).default([]),
   lineups: z.strictObject({ home: orNull(lineupSchema), away: orNull(lineupSchema) }).prefault({}),
   referee: refereeSchema,
   minutesOverrides: z.record(idSchema, minutesPlayedSchema).default({}),

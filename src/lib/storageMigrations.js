@@ -43,8 +43,19 @@ async function toVersion2(storage) {
   await changeObjects(storage, "matchStates:", addCompetitionOwner);
 }
 
+function addDoubledGoals(record) {
+  return record.handledIds ? { doubledGoals: [], ...record } : record;
+}
+
+async function toVersion3(storage) {
+  await changeObjects(storage, "matchStates:", addDoubledGoals);
+}
+
 /**
  * Oldest first. After a cut they run again, so each changes only what has its old shape and passes
  * over all else. They spell out keys and shapes, since the app's own will move on.
  */
-export const STORAGE_MIGRATIONS = [{ version: 2, migrate: toVersion2 }];
+export const STORAGE_MIGRATIONS = [
+  { version: 2, migrate: toVersion2 },
+  { version: 3, migrate: toVersion3 },
+];

@@ -96,7 +96,7 @@ test("a refused row says why and keeps its digits, while the others are saved", 
   await send(
     desk,
     matchIds[0],
-    aResult(0, 0),
+    aResult(1, 0),
     { type: "reopen" },
     anEvent("goal", league.teams.Aurora),
   );

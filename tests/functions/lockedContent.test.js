@@ -56,7 +56,7 @@ async function aCoveredMatch(editor) {
   const matchId = await league.aMatch();
   const change = { minute: SECRETS.minutesPlayed, playerOutId: playerId, playerId: substituteId };
 
-  await send(editor, matchId, aLineup("home", [playerId], [substituteId]), aResult(0, 0));
+  await send(editor, matchId, aLineup("home", [playerId], [substituteId]), aResult(1, 0));
   await send(
     editor,
     matchId,

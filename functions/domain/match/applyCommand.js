@@ -1,5 +1,6 @@
 import { notFound } from "../refusal.js";
 import { playerIdsNamedBy } from "./commandSchema.js";
+import { settleDoubledGoal } from "./doubledGoals.js";
 import { addEvent, editEvent, removeEvent } from "./eventCommands.js";
 import { overrideMinutes, setLineup, setReferee } from "./lineupCommands.js";
 import {
@@ -12,6 +13,7 @@ import {
   takeBack,
 } from "./resultCommands.js";
 import { recomputeMatch, withRecord } from "./matchRecord.js";
+import { requireAgreedResult } from "./statedResult.js";
 import {
   endFirstHalf,
   finish,
@@ -24,6 +26,8 @@ import {
 
 const REMEMBERED_COMMANDS = 2000;
 
+const EVENT_COMMANDS = { addEvent, editEvent, removeEvent, settleDoubledGoal };
+
 const COMMANDS = {
   start,
   endFirstHalf,
@@ -32,9 +36,7 @@ const COMMANDS = {
   setClock,
   suspend,
   resume,
-  addEvent,
-  editEvent,
-  removeEvent,
+  ...EVENT_COMMANDS,
   recordResult,
   award,
   reopen,
@@ -47,7 +49,7 @@ const COMMANDS = {
   overrideMinutes,
 };
 
-function wasHandled(command, { handledIds, events }) {
+export function wasHandled(command, { handledIds, events }) {
   return handledIds.includes(command.id) || events.some(({ id }) => id === command.id);
 }
 
@@ -73,5 +75,7 @@ export function applyCommand(state, command, { editorId, now, people = {} }) {
   );
 
   const handledIds = [...changed.record.handledIds, command.id].slice(-REMEMBERED_COMMANDS);
-  return recomputeMatch(withRecord(changed, { handledIds }));
+  const after = recomputeMatch(withRecord(changed, { handledIds }));
+  if (command.type in EVENT_COMMANDS) requireAgreedResult(state, after, command.newResult);
+  return after;
 }

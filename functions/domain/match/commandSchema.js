@@ -76,6 +76,10 @@ const scorersSchema = z
   .array(z.object({ type: z.enum(GOAL_TYPES).default("goal"), playerId: optionalId }))
   .max(MAX_GOALS, "Troppi marcatori.");
 
+// The score that the owner agreed to, when a change of events moves a stated result.
+const newResult = z.object({ homeScore: scoreSchema, awayScore: scoreSchema }).nullish();
+const seenGoalIds = z.array(idSchema).max(MAX_GOALS, "Troppi gol.").nullish();
+
 // `id` is made by the phone, and `at` is the instant of the tap.
 function command(type, fields = {}) {
   const at = z.int("Orario non valido.").positive("Orario non valido.").nullish();
@@ -92,9 +96,15 @@ export const commandSchema = z.discriminatedUnion(
     command("setClock", { minute: minuteSchema }),
     command("suspend"),
     command("resume"),
-    command("addEvent", { event: eventSchema }),
-    command("editEvent", { eventId: idSchema, event: eventSchema }),
-    command("removeEvent", { eventId: idSchema }),
+    command("addEvent", { event: eventSchema, seenGoalIds, newResult }),
+    command("editEvent", {
+      eventId: idSchema,
+      event: eventSchema,
+      base: eventSchema.nullish(),
+      newResult,
+    }),
+    command("removeEvent", { eventId: idSchema, newResult }),
+    command("settleDoubledGoal", { eventId: idSchema, isSameGoal: z.boolean(), newResult }),
     command("recordResult", {
       homeScore: scoreSchema,
       awayScore: scoreSchema,
@@ -106,7 +116,11 @@ export const commandSchema = z.discriminatedUnion(
     command("takeBack"),
     command("postpone"),
     command("reschedule", { day: daySchema, time: timeSchema }),
-    command("setLineup", { side: z.enum(SIDES), lineup: lineupSchema }),
+    command("setLineup", {
+      side: z.enum(SIDES),
+      lineup: lineupSchema,
+      base: lineupSchema.nullish(),
+    }),
     command("setReferee", { referee: refereeSchema }),
     command("overrideMinutes", { playerId: idSchema, minutes: minutesPlayedSchema.nullable() }),
   ],

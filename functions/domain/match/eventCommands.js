@@ -1,6 +1,9 @@
 import { invalidInput, notFound, notPossibleNow } from "../refusal.js";
+import { includingDoubledGoals, twinOf } from "./doubledGoals.js";
 import { isWhistle, newEvent } from "./events.js";
-import { withEvent, withRecord } from "./matchRecord.js";
+import { withRecord } from "./matchRecord.js";
+import { editedFields } from "./mergeEdits.js";
+import { withCountedEvent } from "./statedResult.js";
 import { requireOpenEvents } from "./status.js";
 import { undoWhistle } from "./whistleCommands.js";
 
@@ -15,25 +18,33 @@ function requirePlayingTeam(match, teamId) {
 export function addEvent(state, command) {
   requireOpenEvents(state.match);
   requirePlayingTeam(state.match, command.event.teamId);
-  if (state.record.events.length >= MAX_EVENTS) {
+  const { events, doubledGoals } = state.record;
+  if (events.length + doubledGoals.length >= MAX_EVENTS) {
     throw notPossibleNow(`Una partita può avere al massimo ${MAX_EVENTS} eventi.`);
   }
-  return withEvent(state, newEvent(command, command.event));
+  const event = newEvent(command, command.event);
+  const twin = twinOf(event, command.seenGoalIds, state);
+  if (!twin) return withCountedEvent(state, event);
+  return withRecord(state, { doubledGoals: [...doubledGoals, { ...event, twinId: twin.id }] });
 }
 
-export function editEvent(state, command) {
+function withCorrectedEvent(state, command) {
   requireOpenEvents(state.match);
   requirePlayingTeam(state.match, command.event.teamId);
   const edited = state.record.events.find(({ id }) => id === command.eventId);
   if (!edited) throw notFound("L'evento da correggere non esiste più.");
   if (isWhistle(edited)) throw notPossibleNow("Un fischio dell'arbitro si può solo annullare.");
 
-  const corrected = { ...edited, ...command.event };
+  const corrected = { ...edited, ...editedFields(edited, command) };
   const events = state.record.events.map((event) => (event === edited ? corrected : event));
   return withRecord(state, { events });
 }
 
-export function removeEvent(state, { eventId }) {
+export function editEvent(state, command) {
+  return includingDoubledGoals(state, (whole) => withCorrectedEvent(whole, command));
+}
+
+function withoutEvent(state, eventId) {
   const { events, handledIds } = state.record;
   const removed = events.find(({ id }) => id === eventId);
   // An undo can overtake its event. Marking the id as handled keeps that event out when it comes.
@@ -42,4 +53,8 @@ export function removeEvent(state, { eventId }) {
 
   requireOpenEvents(state.match);
   return withRecord(state, { events: events.filter((event) => event !== removed) });
+}
+
+export function removeEvent(state, { eventId }) {
+  return includingDoubledGoals(state, (whole) => withoutEvent(whole, eventId));
 }

@@ -1,11 +1,16 @@
 import { invalidInput } from "../refusal.js";
+import { parseInput } from "../schema.js";
+import { lineupSchema } from "./commandSchema.js";
+import { mergedLineup } from "./mergeEdits.js";
 import { appearancesOf } from "./pitch.js";
 import { withRecord } from "./matchRecord.js";
 import { otherSide } from "./sides.js";
 import { requireStatus } from "./status.js";
 
-export function setLineup(state, { side, lineup }) {
+export function setLineup(state, command) {
+  const { side } = command;
   const { lineups, people } = state.record;
+  const lineup = parseInput(lineupSchema, mergedLineup(lineups[side], command));
   const opponentIds = (lineups[otherSide(side)]?.players ?? []).map(({ playerId }) => playerId);
   const onBothSides = lineup.players.find(({ playerId }) => opponentIds.includes(playerId));
   if (onBothSides) {

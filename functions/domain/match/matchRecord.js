@@ -12,6 +12,7 @@ const LATEST_EVENT_COUNT = 3;
  */
 export const EMPTY_RECORD = {
   events: [],
+  doubledGoals: [],
   lineups: { home: null, away: null },
   referee: null,
   minutesOverrides: {},
@@ -22,8 +23,11 @@ export const EMPTY_RECORD = {
   revision: 0,
 };
 
-export function namedPlayerIds({ events, lineups }) {
-  const inEvents = events.flatMap((event) => [event.playerId, event.playerOutId]);
+export function namedPlayerIds({ events, doubledGoals, lineups }) {
+  const inEvents = [...events, ...doubledGoals].flatMap((event) => [
+    event.playerId,
+    event.playerOutId,
+  ]);
   const listed = SIDES.flatMap((side) => lineups[side]?.players ?? []);
   return [...new Set([...inEvents, ...listed.map(({ playerId }) => playerId)])].filter(Boolean);
 }

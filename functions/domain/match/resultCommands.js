@@ -1,12 +1,12 @@
 import { invalidInput, notPossibleNow } from "../refusal.js";
 import { versionAfter } from "../versioning.js";
-import { goalsOf, isGoal, newEvent } from "./events.js";
+import { goalsOf, newEvent } from "./events.js";
 import { kickoffFieldsOf, NOT_PLAYED } from "./fixture.js";
 import { withMatch, withRecord } from "./matchRecord.js";
 import { otherSide, SIDES, teamIdOn, teamOn } from "./sides.js";
+import { isUntimedGoal } from "./statedResult.js";
 import { requireOpenEvents, requireStatus, UNDER_WAY_STATUSES } from "./status.js";
 
-const isUntimedGoal = (event) => isGoal(event) && event.minute === null;
 const saysWhoOrHow = (goal) => goal.playerId !== null || goal.type !== "goal";
 
 /** The goals with no minute that bring a side up to its score. What is known of them is kept. */
@@ -73,7 +73,7 @@ export function close(state) {
 
 function cleared(state) {
   return withMatch(
-    withRecord(state, { events: [], minutesOverrides: {}, ratings: {} }),
+    withRecord(state, { events: [], doubledGoals: [], minutesOverrides: {}, ratings: {} }),
     NOT_PLAYED,
   );
 }

@@ -6,13 +6,16 @@ import { OutboxProblems } from "../coveredMatch/OutboxProblems.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { OutboxStatus } from "../outbox/OutboxStatus.js";
 import { ClockButton } from "./ClockButton.js";
+import { DoubledGoalQuestion } from "./DoubledGoalQuestion.js";
 
 /** The score as the reporter has it, and how much of it has reached the server. */
 export function MatchHeading() {
-  const { match } = useCoveredMatch();
+  const { match, record } = useCoveredMatch();
+  const [doubledGoal] = record.doubledGoals;
   return (
     <>
       <OutboxProblems matchId={match.id} />
+      {doubledGoal && <DoubledGoalQuestion key={doubledGoal.id} goal={doubledGoal} />}
       <Scoreboard compact match={match} />
       <Row style={styles.status}>
         <OutboxStatus matchId={match.id} />

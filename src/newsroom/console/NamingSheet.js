@@ -21,7 +21,7 @@ export function NamingSheet({ event, onClose }) {
   function correct(player) {
     const corrected = { ...event, ...moment, playerId: player?.id ?? null };
     return enqueue(
-      [{ type: "editEvent", eventId: event.id, event: corrected }],
+      [{ type: "editEvent", eventId: event.id, event: corrected, base: event }],
       player ? [player] : [],
     );
   }

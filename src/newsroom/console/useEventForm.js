@@ -4,6 +4,7 @@ import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { newId } from "../../lib/newId.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { correctionsOf } from "../outbox/entries.js";
+import { useResultQuestion } from "./useResultQuestion.js";
 
 function valuesOf({
   type = "goal",
@@ -26,13 +27,19 @@ export function useEventForm({ eventId, refused }) {
   const lastEntry = refused && (correctionsOf(refused, entries).at(-1) ?? refused);
   const event = lastEntry?.command.event ?? record.events.find(({ id }) => id === eventId);
   const form = useSchemaForm(eventSchema, valuesOf(event));
+  const [base] = useState(event);
+  const askingAboutResult = useResultQuestion();
   const [newEventId] = useState(newId);
   const [players, setPlayers] = useState(() => playersOf(lastEntry?.people));
 
+  function send(fields) {
+    if (refused) repair(refused, fields, players);
+    else if (eventId) enqueue([{ type: "editEvent", eventId, base, ...fields }], players);
+    else enqueue([{ id: newEventId, type: "addEvent", ...fields }], players);
+  }
+
   function save(values) {
-    if (refused) repair(refused, { event: values }, players);
-    else if (eventId) enqueue([{ type: "editEvent", eventId, event: values }], players);
-    else enqueue([{ id: newEventId, type: "addEvent", event: values }], players);
+    return askingAboutResult((newResult) => send({ event: values, newResult }));
   }
 
   function nameOf(playerId) {

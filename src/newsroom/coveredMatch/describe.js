@@ -17,6 +17,7 @@ const COMMAND_LABELS = {
   takeBack: "Azzeramento",
   postpone: "Rinvio",
   setReferee: "Arbitro",
+  settleDoubledGoal: "Risposta sul gol doppio",
 };
 
 export function shortNameOf(match, teamId) {

@@ -44,7 +44,8 @@ export function commandsToListSubstitute({ match, record }, event) {
   if (players.length === 0 || isListed) return [];
 
   const substitute = { playerId: event.playerId, starter: false };
-  return [{ type: "setLineup", side, lineup: { coach, players: [...players, substitute] } }];
+  const lineup = { coach, players: [...players, substitute] };
+  return [{ type: "setLineup", side, lineup, base: { coach, players } }];
 }
 
 function contentOf({ coach, players }) {
@@ -57,7 +58,12 @@ function contentOf({ coach, players }) {
 /** Only what the reporter changed is sent, so an untouched side is never overwritten. */
 export function commandsForChanges(before, after) {
   const changedSides = SIDES.filter((side) => contentOf(before[side]) !== contentOf(after[side]));
-  const commands = changedSides.map((side) => ({ type: "setLineup", side, lineup: after[side] }));
+  const commands = changedSides.map((side) => ({
+    type: "setLineup",
+    side,
+    lineup: after[side],
+    base: before[side],
+  }));
   const { referee } = after;
   if (referee !== before.referee) commands.push({ type: "setReferee", referee });
   return commands;

@@ -43,6 +43,6 @@ test("only the side that was changed is sent", () => {
   };
 
   expect(commandsForChanges(before, after)).toEqual([
-    { type: "setLineup", side: "away", lineup: { coach: "Verdi", players: [] } },
+    { type: "setLineup", side: "away", lineup: after.away, base: before.away },
   ]);
 });

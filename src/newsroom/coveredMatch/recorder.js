@@ -1,4 +1,5 @@
 import { commandSchema, playerIdsNamedBy } from "../../../functions/domain/match/commandSchema.js";
+import { seenGoalIdsFor } from "../../../functions/domain/match/doubledGoals.js";
 import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
@@ -32,7 +33,13 @@ export function createRecorder(outbox, matchId) {
   }
 
   function check(state, input, players) {
-    const command = parseInput(commandSchema, { id: newId(), at: Date.now(), ...input });
+    const seenGoalIds = input.event && seenGoalIdsFor(input.event, state);
+    const command = parseInput(commandSchema, {
+      id: newId(),
+      at: Date.now(),
+      ...input,
+      seenGoalIds,
+    });
     const people = peopleNamedBy(command, players, state.record);
     const nextState = applyEntry(state, { command, people });
     const label = describeCommand(command, state, nextState.record.people);

@@ -1,4 +1,5 @@
 import { lineupSchema, refereeSchema } from "../../../functions/domain/match/commandSchema.js";
+import { mergedLineup } from "../../../functions/domain/match/mergeEdits.js";
 import { namedLineupOf } from "../../../functions/domain/match/namedLineup.js";
 import { SIDES } from "../../../functions/domain/match/sides.js";
 import { z } from "../../../functions/domain/schema.js";
@@ -14,7 +15,11 @@ function valuesOf({ lineups, people, referee }, refused) {
     away: namedLineupOf(lineups.away, people),
     referee,
   };
-  if (refused) values[refused.command.side] = namedLineupOf(refused.command.lineup, refused.people);
+  if (refused) {
+    const { side } = refused.command;
+    const lineup = mergedLineup(lineups[side], refused.command);
+    values[side] = namedLineupOf(lineup, { ...refused.people, ...people });
+  }
   return values;
 }
 
@@ -29,7 +34,7 @@ export function useLineupsForm(refused) {
       ({ playerId, name }) => ({ id: playerId, name }),
     );
     const repairedSide = refused?.command.side ?? null;
-    if (refused) repair(refused, { lineup: values[repairedSide] }, players);
+    if (refused) repair(refused, { lineup: values[repairedSide], base: null }, players);
     const commands = commandsForChanges(defaultValues, values).filter(
       ({ side }) => side !== repairedSide,
     );

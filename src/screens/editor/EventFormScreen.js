@@ -7,6 +7,7 @@ import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { useServices } from "../../hooks/useServices.js";
 import { EventFields } from "../../newsroom/console/EventFields.js";
 import { useEventForm } from "../../newsroom/console/useEventForm.js";
+import { useResultQuestion } from "../../newsroom/console/useResultQuestion.js";
 import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
 import { REMOVE_EVENT_QUESTION } from "../../newsroom/coveredMatch/questions.js";
 import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
@@ -14,8 +15,10 @@ import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js"
 function RemoveButton({ eventId, onRemoved }) {
   const { dialogs } = useServices();
   const { enqueue } = useCoveredMatch();
+  const askingAboutResult = useResultQuestion();
   const removal = useMutation({
-    mutationFn: () => enqueue([{ type: "removeEvent", eventId }]),
+    mutationFn: () =>
+      askingAboutResult((newResult) => enqueue([{ type: "removeEvent", eventId, newResult }])),
     onSuccess: onRemoved,
   });
 
