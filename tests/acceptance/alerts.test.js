@@ -41,17 +41,24 @@ test("the first follow explains alerts before the phone asks", async () => {
   await untilAttachedPhones(reader.id, 1);
 });
 
-test("with the permission denied, Home works and Profile says how to turn alerts on", async () => {
-  const phone = await aPhone();
-  await phone.services.push.person.willAnswer("denied");
+describe("with the permission denied", () => {
+  beforeEach(async () => {
+    const phone = await aPhone();
+    await phone.services.push.person.willAnswer("denied");
+    await followFirst(club);
+    await tap("Attiva le notifiche");
+    await tap("Indietro");
+  });
 
-  await followFirst(club);
-  await tap("Attiva le notifiche");
-  await tap("Indietro");
+  test("the follow still reaches Home", async () => {
+    expect(await screen.findByRole("button", club.nextMatchRow)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("button", club.nextMatchRow)).toBeOnTheScreen();
-  await openTab("Profilo");
-  expect(await screen.findByText(/apri le impostazioni del telefono/)).toBeOnTheScreen();
+  test("Profile says how to turn alerts on", async () => {
+    await openTab("Profilo");
+
+    expect(await screen.findByText(/apri le impostazioni del telefono/)).toBeOnTheScreen();
+  });
 });
 
 test("an alert tapped while the app is closed opens its match", async () => {

@@ -99,11 +99,11 @@ test("the calendar of a competition with no matches leads back to all of them", 
 });
 
 test.each([
-  ["today", today()],
-  ["yesterday", addDays(today(), -1)],
-])("a result of %s reaches an open calendar by itself", async (_, day) => {
+  ["today", 0],
+  ["yesterday", -1],
+])("a result of %s reaches an open calendar by itself", async (_, days) => {
   const league = await aFindableLeague(editor);
-  const matchId = await league.aMatch("Aurora", "Borgo", { day });
+  const matchId = await league.aMatch("Aurora", "Borgo", { day: addDays(today(), days) });
   await aPhone();
   await openCalendarOf(league.name);
   await findRow(/^Aurora – Borgo/);

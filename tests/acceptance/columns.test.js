@@ -97,17 +97,22 @@ test("an entry that was listed can be read with no signal", async () => {
   expect(screen.getByText("Brilla Mario Verdi.")).toBeOnTheScreen();
 });
 
-test("the link of a deleted entry says that it is gone", async () => {
+test("an editor deletes an entry", async () => {
   const id = randomId();
   await publish(id, aGem([six[0]], { title: "Da eliminare" }));
-  const phone = await aPhone({ user: editor });
+  await aPhone({ user: editor });
   await openTab("Rubriche");
   await tap("Le mie rubriche");
   await tap("Da eliminare");
-  await tap("Elimina l'articolo");
-  await screen.findByText("Articolo eliminato.");
 
-  await phone.restartApp({ link: `tribunetta://rubrica/${id}` });
+  await tap("Elimina l'articolo");
+
+  await screen.findByText("Articolo eliminato.");
+  expect(await backend.read(`columns/${id}`)).toBeUndefined();
+});
+
+test("the link of an entry that is gone says so", async () => {
+  await aPhone({ link: `tribunetta://rubrica/${randomId()}` });
 
   expect(await screen.findByText("Articolo non disponibile")).toBeOnTheScreen();
 });

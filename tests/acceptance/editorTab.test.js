@@ -16,16 +16,24 @@ async function aReporterWithAMatchToday() {
   return reporter;
 }
 
-test("the Editor tab comes and goes with the role, without a restart", async () => {
+test("the Editor tab comes with the role, without a restart", async () => {
   const reader = await backend.aReader();
   await aPhone({ user: reader });
   expect(screen.queryByTestId("tab-Redazione")).toBeNull();
 
   await setRole(backend.context, reader.id, "editor");
+
   await openTab("Redazione");
   expect(await screen.findByText("Nessuna partita in agenda")).toBeOnTheScreen();
+});
 
-  await setRole(backend.context, reader.id, "reader");
+test("the Editor tab goes with the role, without a restart", async () => {
+  const editor = await backend.anEditor();
+  await aPhone({ user: editor });
+  await openTab("Redazione");
+
+  await setRole(backend.context, editor.id, "reader");
+
   await untilGone("Redazione");
 });
 
@@ -79,18 +87,29 @@ test("an editor searches their own players, whatever the accents", async () => {
   expect(await screen.findByText(/D'Angiò/)).toHaveTextContent("Luca D'Angiò");
 });
 
-test("an archived team leaves the list and is restored from the archive", async () => {
+test("an archived team leaves the list", async () => {
   const desk = await backend.anEditor();
-  const teamId = await aTeam(desk);
+  await aTeam(desk);
   await aPhone({ user: desk });
   await openDesk("Squadre", "Aurora");
 
   await tap("Archivia");
   await screen.findByText("Scheda archiviata.");
   await tap("Indietro");
-  await screen.findByText("Nessuna squadra");
+
+  expect(await screen.findByText("Nessuna squadra")).toBeOnTheScreen();
+});
+
+test("a team is restored from the archive", async () => {
+  const desk = await backend.anEditor();
+  const teamId = await aTeam(desk);
+  await desk.call("newsroom.setArchived", { kind: "team", id: teamId, archived: true });
+  await aPhone({ user: desk });
+  await openTab("Redazione");
+  await tap("Squadre", "tab");
   await tap("In archivio", "radio");
   await tap("Aurora");
+
   await tap("Ripristina");
 
   await screen.findByText("Scheda ripristinata.");

@@ -30,8 +30,8 @@ async function save() {
   await untilGone("Salva");
 }
 
-test("a new editor makes a competition, its teams and a match through the forms", async () => {
-  const [home, away] = [aUniqueWord(), aUniqueWord()];
+test("a new editor makes a competition and its teams in one form", async () => {
+  const names = [aUniqueWord(), aUniqueWord()];
   await aPhone({ user: desk });
   await openTab("Redazione");
 
@@ -39,7 +39,7 @@ test("a new editor makes a competition, its teams and a match through the forms"
   await type("Nome", "Girone C");
   await tap("Under 15", "radio");
   await tap("Aggiungi squadre");
-  for (const name of [home, away]) {
+  for (const name of names) {
     await type("Cerca o crea squadre", name);
     await tap(`Crea «${name} · Under 15»`);
     await screen.findByText("Fatto");
@@ -47,16 +47,26 @@ test("a new editor makes a competition, its teams and a match through the forms"
   await tap("Fatto");
   await save();
 
+  await screen.findByRole("button", { name: "Nuova partita" });
+  const [{ teamIds, teams }] = await storedIn("competitions");
+  expect(teamIds.map((id) => teams[id].name)).toEqual(names);
+});
+
+test("a match made in its form joins the competition's matchday", async () => {
+  const league = await aLeague(desk, { teamNames: ["Aurora", "Borgo"] });
+  await aPhone({ user: desk });
+  await openDesk("Competizioni", league.fields.name);
+
   await tap("Nuova partita");
   await tap("Squadra di casa");
-  await tap(home);
+  await tap("Aurora");
   await tap("Squadra ospite");
-  await tap(away);
+  await tap("Borgo");
   await pickInstant("Giorno", "2026-10-25T12:00Z");
   await pickInstant("Orario", "2026-10-25T10:00Z");
   await save();
 
-  expect(await screen.findByLabelText(new RegExp(`^${home} – ${away}`))).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Aurora – Borgo/)).toBeOnTheScreen();
   expect(await storedIn("matches")).toMatchObject([
     { day: "2026-10-25", time: "11:00", matchday: 1 },
   ]);

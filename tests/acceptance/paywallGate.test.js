@@ -6,7 +6,7 @@ import { MINUTE, SECOND } from "../../functions/domain/time.js";
 import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aRatedMatch, shopper } from "../support/billing.js";
-import { aPhone, tap } from "../support/phone.js";
+import { aPhone, movePhoneClock, tap } from "../support/phone.js";
 
 const THE_RATING = '"rating":8.5';
 
@@ -66,18 +66,13 @@ test("when its date passes, an open screen locks and the ratings leave memory", 
 
 test("a phone whose clock runs behind locks when the server refuses", async () => {
   const user = await backend.aSubscriber();
-  const realNow = Date.now;
-  await backend.db.doc(`entitlements/${user.id}`).update({ expiresAt: realNow() });
-  const clock = jest.spyOn(Date, "now").mockImplementation(() => realNow() - 10 * MINUTE);
+  await backend.db.doc(`entitlements/${user.id}`).update({ expiresAt: Date.now() });
+  movePhoneClock(-10 * MINUTE);
+  await aPhone({ user, link: match.link });
 
-  try {
-    await aPhone({ user, link: match.link });
-    await tap("Pagelle", "tab");
+  await tap("Pagelle", "tab");
 
-    expect(await findTeaser()).toBeOnTheScreen();
-  } finally {
-    clock.mockRestore();
-  }
+  expect(await findTeaser()).toBeOnTheScreen();
 });
 
 test("a refund locks an open screen", async () => {

@@ -31,12 +31,18 @@ async function aPhoneWithTypedReport() {
 
 const readDraft = () => editor.call("reports.getReportDraft", { id: matchId });
 
-test("a report is previewed, published, and then read on its match", async () => {
+test("the preview shows what was typed as an article", async () => {
+  await aPhoneWithTypedReport();
+
+  await tap("Anteprima", "tab");
+
+  expect(screen.getByRole("heading", { name: "Basta un gol" })).toBeOnTheScreen();
+});
+
+test("a published report is read on its match", async () => {
   await aPhoneWithTypedReport();
   await type("Analisi", "Ha vinto il pressing.");
 
-  await tap("Anteprima", "tab");
-  expect(screen.getByRole("heading", { name: "Basta un gol" })).toBeOnTheScreen();
   await tap("Pubblica");
   await tap("Vedi come i lettori");
   await tap("Cronaca", "tab");

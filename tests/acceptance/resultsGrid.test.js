@@ -146,13 +146,24 @@ test("the desk takes a reporter's match back from the grid and enters its result
   expect(await storedScoresOf(matchday)).toEqual(["1-2"]);
 });
 
-test("a result entered on the wrong match is taken back after a question", async () => {
+test("one result is entered from its match's desk", async () => {
   const matchday = await aMatchday(["Aurora", "Borgo"]);
-  const phone = await aPhone({ user: matchday.desk });
+  await aPhone({ user: matchday.desk });
   await openMatchDesk("Aurora");
   await tap("Inserisci il risultato");
+
   await typeResult("Aurora", 2, "Borgo", 1);
   await tap("Salva");
+
+  await screen.findByRole("button", { name: "Azzera la partita" });
+  expect(await storedScoresOf(matchday)).toEqual(["2-1"]);
+});
+
+test("a result entered on the wrong match is taken back after a question", async () => {
+  const matchday = await aMatchday(["Aurora", "Borgo"]);
+  await send(matchday.desk, matchday.matchIds[0], aResult(2, 1));
+  const phone = await aPhone({ user: matchday.desk });
+  await openMatchDesk("Aurora", "Giocate");
 
   await tap("Azzera la partita");
 

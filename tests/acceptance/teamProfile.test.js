@@ -75,9 +75,14 @@ test("a result leads to its box score, with changes, minutes and referee", async
   expect(screen.getByText("Neri di Lodi")).toBeOnTheScreen();
 });
 
-test("without a subscription the figures are locked, and the squad still leads to its players", async () => {
+test("without a subscription the figures are locked", async () => {
   await openTeam();
-  await screen.findByText("La scheda è per gli abbonati");
+
+  expect(await screen.findByText("La scheda è per gli abbonati")).toBeOnTheScreen();
+});
+
+test("without a subscription the squad still leads to its players", async () => {
+  await openTeam();
 
   await tap("Rosa", "tab");
   await tap("Luca Verdi");

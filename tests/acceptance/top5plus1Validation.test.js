@@ -52,12 +52,20 @@ test("saving a Top 5+1 with 5 players is blocked with «6 giocatori richiesti»"
   expect(await storedColumns()).toEqual([]);
 });
 
-test("a Top 5+1 left at five outlasts the app, and is published once it has its sixth", async () => {
+test("a Top 5+1 left at five outlasts the app", async () => {
   const phone = await aPhone({ user: editor });
   await writeTopOfFiveSuggestedPlayers();
+
   await phone.restartApp();
   await openMyColumns();
   await tap("I migliori");
+
+  expect(await screen.findAllByRole("checkbox", { checked: true })).toHaveLength(5);
+});
+
+test("a Top 5+1 is published once a search has given it its sixth", async () => {
+  await aPhone({ user: editor });
+  await writeTopOfFiveSuggestedPlayers();
 
   await tap("Aggiungi un giocatore");
   await type("Cerca un giocatore", KEEPER);

@@ -16,8 +16,10 @@ const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
 // Unlike a phone's, the XMLHttpRequest of the tests gives a response only once it has ended.
 const firestoreSettings = { experimentalForceLongPolling: true };
 const phones = [];
+const realNow = Date.now;
 
 afterEach(async () => {
+  Date.now = realNow;
   for (const phone of phones.splice(0)) await phone.throwAway();
 });
 
@@ -92,12 +94,21 @@ export async function aPhone({ user, link, signal, services: replacements } = {}
   return phone;
 }
 
+/** Sets the phone's clock ahead or behind until the test ends. The server's stays right. */
+export function movePhoneClock(milliseconds) {
+  Date.now = () => realNow() + milliseconds;
+}
+
 /** Waits for a control with this label or text to be usable, then presses it. */
 export async function tap(name, role = "button") {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => {
     fireEvent.press(control);
   });
+}
+
+export async function tapEach(...names) {
+  for (const name of names) await tap(name);
 }
 
 export async function openTab(label) {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { timelineOf } from "../../functions/domain/match/events.js";
 import { isLive } from "../../functions/domain/match/status.js";
 import { today } from "../../src/utils/dates.js";
 import { aUniqueWord, backend } from "./backend.js";
@@ -41,6 +42,10 @@ export async function aGameToday({ lastNames = [], ...competition } = {}) {
     send: (...commands) => send(editor, matchId, ...commands),
     readMatch: () => backend.read(`matches/${matchId}`),
     readRecord: () => backend.read(`matchRecords/${matchId}`),
+    async readTimeline() {
+      const timeline = timelineOf(await game.readRecord());
+      return timeline.map((event) => [event.minute, event.type, event.playerName]);
+    },
   };
   games.push(game);
   return game;
