@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { withErrorBoundary } from "../src/components/ErrorBoundary.js";
 import { Icon } from "../src/components/Icon.js";
 import { Text } from "../src/components/Text.js";
+import { Touchable } from "../src/components/Touchable.js";
 import { useOpenTappedAlerts } from "../src/features/alerts/useOpenTappedAlerts.js";
 import { useRefreshNewsOnAlert } from "../src/features/home/useRefreshNewsOnAlert.js";
 import { useAccount } from "../src/hooks/useAccount.js";
@@ -12,6 +13,11 @@ import { routesFor } from "./routes/index.js";
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
+
+// The library's own button would take the second touch of a double tap that closes a form.
+function tabButton({ href, hoverEffect, pressOpacity, ...pressableProps }) {
+  return <Touchable {...pressableProps} />;
+}
 
 function optionsOf({ label, icon }) {
   return {
@@ -36,6 +42,7 @@ export function Tabs() {
     headerShown: false,
     tabBarActiveTintColor: colors.cyan,
     tabBarInactiveTintColor: colors.secondary,
+    tabBarButton: tabButton,
     tabBarLabelPosition: "below-icon",
     tabBarHideOnKeyboard: true,
     tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],

@@ -1,4 +1,8 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetView,
+  useBottomSheet,
+} from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
 import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
@@ -8,6 +12,7 @@ import { colors, radius, space } from "../theme/tokens.js";
 import { IconButton } from "./Button.js";
 import { Row, Stack } from "./Layout.js";
 import { Text } from "./Text.js";
+import { Touchable } from "./Touchable.js";
 
 // Not part of `topInset`: when the keyboard opens, the library will not move a sheet to the very top.
 const TOP_GAP = space.large;
@@ -15,10 +20,20 @@ const TOP_GAP = space.large;
 const HeaderContext = createContext(null);
 
 // The library's own backdrop, background and handle speak English to a screen reader.
+// Its backdrop would also take the second touch of the double tap that opened the sheet.
 function Backdrop(props) {
+  const { close } = useBottomSheet();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.65} />
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.65}
+        pressBehavior="none"
+      >
+        <Touchable testID="backdrop" onPress={() => close()} style={styles.fill} />
+      </BottomSheetBackdrop>
     </View>
   );
 }

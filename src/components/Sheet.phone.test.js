@@ -52,6 +52,14 @@ test("the close button closes a sheet", async () => {
   expect(title).not.toBeOnTheScreen();
 });
 
+test("a tap on the backdrop closes a sheet", async () => {
+  const title = await showSheet();
+
+  fireEvent.press(screen.getByTestId("backdrop", { includeHiddenElements: true }));
+
+  expect(title).not.toBeOnTheScreen();
+});
+
 test.each([
   ["Android's back button", "requestClose"],
   ["VoiceOver's escape gesture", "accessibilityEscape"],

@@ -1,13 +1,39 @@
 import { Pressable, StyleSheet } from "react-native";
 import { sizes } from "../theme/tokens.js";
+import { isDoubleTap } from "../utils/doubleTap.js";
 
-/** Anything that can be tapped: large enough for a thumb, and it shows that it was pressed. */
-export function Touchable({ role = "button", label, disabled, style, ...props }) {
+// Shared by all controls: a double tap's second touch lands on whatever the first one put there.
+let currentTouch = null;
+let lastTap = null;
+
+// The time is the touch's own, since a busy phone handles it late.
+function noteTouch({ nativeEvent, timeStamp }) {
+  const { pageX, pageY } = nativeEvent.changedTouches[0];
+  currentTouch = { x: pageX, y: pageY, at: timeStamp };
+}
+
+function pressOnce(onPress, repeats) {
+  // A screen reader presses with no touch.
+  const touch = currentTouch;
+  currentTouch = null;
+  if (touch && lastTap && isDoubleTap(lastTap, touch)) return;
+
+  lastTap = repeats ? null : touch;
+  onPress();
+}
+
+/**
+ * Anything that can be tapped: large enough for a thumb, and it shows that it was pressed. A double
+ * tap is one tap, unless it begins on a control that `repeats`, such as a stepper's key.
+ */
+export function Touchable({ role = "button", label, disabled, repeats, onPress, style, ...props }) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onTouchStart={noteTouch}
+      onPress={(event) => pressOnce(() => onPress?.(event), repeats)}
       style={({ pressed }) => [
         styles.target,
         style,

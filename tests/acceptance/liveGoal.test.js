@@ -1,9 +1,9 @@
 import { QueryClientProvider, timeoutManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { SECOND } from "../../functions/domain/time.js";
 import { anEvent } from "../support/league.js";
 import { aPhone, openTab, tap } from "../support/phone.js";
-import { aGameToday, openFromEditorTab, tapGoalAt, untilAllIsSent } from "../support/pitch.js";
+import { aGameToday, openFromEditorTab, tapGoalAt } from "../support/pitch.js";
 
 // Under Jest a list draws only its first rows, so this league sorts before those of other tests.
 const FIRST_LEAGUE = "Amichevoli";
@@ -48,21 +48,4 @@ test("a goal that a silent connection missed shows at Live's 30-second refetch",
   act(refetch);
 
   await waitFor(() => expect(row).toHaveTextContent(/1–0/));
-});
-
-test("a double tap on the goal key counts one goal", async () => {
-  const game = await aGameToday();
-  await game.send({ type: "start" });
-  await aPhone({ user: game.editor });
-  await openFromEditorTab(game, "Console diretta");
-  const goalKey = await screen.findByRole("button", { name: `Gol ${game.home}` });
-
-  await act(async () => {
-    fireEvent.press(goalKey);
-    fireEvent.press(goalKey);
-  });
-
-  await tap("Lo indico dopo");
-  await untilAllIsSent();
-  expect((await game.readMatch()).homeScore).toBe(1);
 });

@@ -94,9 +94,14 @@ export function CalendarToolbar({ calendar }) {
     <>
       <Row gap={0} style={styles.controls}>
         <CompetitionFilter calendar={calendar} />
-        <IconButton icon="chevron-back" label="Settimana precedente" onPress={moveBy(-7)} />
+        <IconButton repeats icon="chevron-back" label="Settimana precedente" onPress={moveBy(-7)} />
         <DayPickerButton day={day} onChange={chooseDay} />
-        <IconButton icon="chevron-forward" label="Settimana successiva" onPress={moveBy(7)} />
+        <IconButton
+          repeats
+          icon="chevron-forward"
+          label="Settimana successiva"
+          onPress={moveBy(7)}
+        />
       </Row>
       <DayStrip day={day} today={today} daysWithMatches={daysWithMatches} onChange={chooseDay} />
     </>

@@ -27,7 +27,7 @@ function PinchToZoom({ width, height, children }) {
   }));
 
   return (
-    <GestureDetector gesture={pinch} touchAction="pan-x">
+    <GestureDetector gesture={pinch}>
       <View collapsable={false}>
         <Animated.View style={[{ width, height }, zoomed]}>{children}</Animated.View>
       </View>
@@ -98,6 +98,7 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
       />
       {index > 0 && (
         <IconButton
+          repeats
           icon="chevron-back"
           label="Foto precedente"
           color={colors.text}
@@ -107,6 +108,7 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
       )}
       {index < photos.length - 1 && (
         <IconButton
+          repeats
           icon="chevron-forward"
           label="Foto successiva"
           color={colors.text}

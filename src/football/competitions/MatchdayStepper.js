@@ -28,14 +28,14 @@ export function MatchdayStepper({ matchdays, value, onChange }) {
 
   return (
     <Row gap={0}>
-      <IconButton icon="chevron-back" label="Giornata precedente" {...stepBy(-1)} />
+      <IconButton repeats icon="chevron-back" label="Giornata precedente" {...stepBy(-1)} />
       <Touchable label={label} onPress={() => setIsListOpen(true)} style={styles.current}>
         <Text variant="cardTitle" align="center" style={styles.label}>
           {label}
         </Text>
         <Icon name="chevron-down" color={colors.secondary} size={14} />
       </Touchable>
-      <IconButton icon="chevron-forward" label="Giornata successiva" {...stepBy(1)} />
+      <IconButton repeats icon="chevron-forward" label="Giornata successiva" {...stepBy(1)} />
       {isListOpen && (
         <Sheet title="Scegli la giornata" onClose={() => setIsListOpen(false)}>
           <ScrollView>

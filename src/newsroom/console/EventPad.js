@@ -13,7 +13,6 @@ import { NamingSheet } from "./NamingSheet.js";
 import { TeamKey, TypeKey } from "./PadKeys.js";
 import { SubstitutionSheet } from "./SubstitutionSheet.js";
 import { useCommandKey } from "./useCommandKey.js";
-import { useDoubleTap } from "./useDoubleTap.js";
 import { UndoKey, WhistleKey } from "./WhistleKeys.js";
 
 const TYPE_ROWS = [
@@ -45,15 +44,14 @@ function TeamQuestion({ type, minHeight, onCancel }) {
 export function EventPad() {
   const { match } = useCoveredMatch();
   const key = useCommandKey();
-  const { noteTap, forgetTap } = useDoubleTap();
   const [type, setType] = useState("goal");
   const [tapped, setTapped] = useState(null);
   const keyHeight = useWindowDimensions().height >= TALL_SCREEN ? TALL_KEY : sizes.button;
   const TappedSheet = tapped?.type === "substitution" ? SubstitutionSheet : NamingSheet;
 
   function tapTeam(side) {
-    // A phone takes a moment to raise the sheet, and a double tap gets here before it.
-    if (noteTap().isDoubleTap) return;
+    // A slow phone leaves the keys uncovered for a moment before it raises the sheet.
+    if (tapped) return;
 
     const event = eventTappedNow(match, type, side);
     setType("goal");
@@ -61,11 +59,6 @@ export function EventPad() {
     // A substitution is recorded only once both its players are known.
     if (type === "substitution") setTapped(event);
     else key.mutate({ command, onDone: () => setTapped(event) });
-  }
-
-  function closeSheet() {
-    forgetTap();
-    setTapped(null);
   }
 
   return (
@@ -99,7 +92,7 @@ export function EventPad() {
         <UndoKey />
         <WhistleKey />
       </Row>
-      {tapped && <TappedSheet key={tapped.id} event={tapped} onClose={closeSheet} />}
+      {tapped && <TappedSheet key={tapped.id} event={tapped} onClose={() => setTapped(null)} />}
     </>
   );
 }

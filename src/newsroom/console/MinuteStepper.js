@@ -17,6 +17,7 @@ export function MinuteStepper({ moment, onChange }) {
         Minuto
       </Text>
       <IconButton
+        repeats
         icon="remove"
         label="Un minuto prima"
         onPress={() => onChange(momentBefore(moment))}
@@ -30,6 +31,7 @@ export function MinuteStepper({ moment, onChange }) {
       />
       {moment.addedTime > 0 && <Text variant="smallFigure">+{moment.addedTime}</Text>}
       <IconButton
+        repeats
         icon="add"
         label="Un minuto dopo"
         onPress={() => onChange(momentAfter(moment, match))}

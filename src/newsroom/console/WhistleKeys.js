@@ -7,20 +7,18 @@ import { nextWhistleOf, undoQuestionOf } from "../coveredMatch/questions.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { TextKey } from "./PadKeys.js";
 import { useCommandKey } from "./useCommandKey.js";
-import { useDoubleTap } from "./useDoubleTap.js";
 
 /** Removes the event that was entered last, whatever its minute. */
 export function UndoKey() {
   const { record } = useCoveredMatch();
   const key = useCommandKey();
   const toast = useToast();
-  const { noteTap } = useDoubleTap();
   const event = record.events.at(-1);
 
   function undo() {
     key.mutate({
       command: { type: "removeEvent", eventId: event.id },
-      question: undoQuestionOf(event, noteTap()),
+      question: undoQuestionOf(event),
       onDone: () => toast(`Annullato: ${describeEvent(event)}`, "info"),
     });
   }

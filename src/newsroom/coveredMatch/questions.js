@@ -1,7 +1,6 @@
 import { halfLengthOf, minuteAt } from "../../../functions/domain/match/clock.js";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { scorelineOf } from "../../football/matches/labels.js";
-import { describeEvent } from "./describe.js";
 
 // What the phone's own dialog asks before an act that readers would notice.
 
@@ -41,20 +40,13 @@ const UNDO_START_QUESTION = {
   cancelLabel: "No",
 };
 
-export function undoQuestionOf(event, { isDoubleTap }) {
-  if (event.type === "periodStart" && event.period === 1) return UNDO_START_QUESTION;
-  if (!isDoubleTap) return null;
-  return {
-    title: `Annullare anche «${describeEvent(event)}»?`,
-    message: "Hai appena annullato un altro evento.",
-    confirmLabel: "Sì, anche questo",
-    cancelLabel: "No",
-  };
+export function undoQuestionOf(event) {
+  return event.type === "periodStart" && event.period === 1 ? UNDO_START_QUESTION : null;
 }
 
 /**
  * The whistle that a live match is due, as `{ type, label, question }`. One key blows them all, so
- * a whistle that comes too early is asked about: it may be a double tap.
+ * a whistle that comes too early is asked about: it may be a slip of the thumb.
  */
 export function nextWhistleOf(match, now) {
   if (match.status === "halftime") {

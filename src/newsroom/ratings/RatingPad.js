@@ -15,6 +15,7 @@ function Key({ rating, isChosen, onRate }) {
   const hue = { backgroundColor: isChosen ? color : tint(color, 0.1) };
   return (
     <Touchable
+      repeats
       role="radio"
       label={spokenRating(rating)}
       aria-checked={isChosen}

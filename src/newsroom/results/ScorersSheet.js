@@ -103,6 +103,7 @@ function ScorersEditor({ state, entry, onChange }) {
             title={item.name}
             trailing={null}
             disabled={roomOn(side) <= 0}
+            repeats={roomOn(side) > 1}
             onPress={() => add(item)}
           />
         )}
