@@ -98,6 +98,7 @@ test("the final whistle asks first, and a no leaves the match live", async () =>
 test("a phone that cannot store a tap says so", async () => {
   await openConsoleAfter(START);
   jest.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("The disk is full."));
+  jest.spyOn(phone.services.logger, "error").mockImplementationOnce(() => {});
 
   await tap("Fine 1° tempo");
 
