@@ -4,6 +4,11 @@ import { previewSpreadsheetPicker } from "./previewSpreadsheetPicker.js";
 
 const dialogs = {
   confirm: async ({ title, message }) => window.confirm([title, message].join("\n\n")),
+  async choose({ title, message, options }) {
+    const list = options.map(({ label }, index) => `${index + 1}. ${label}`).join("\n");
+    const number = window.prompt([title, message, list].join("\n\n"), "1");
+    return number === null ? null : (options[Number(number || 1) - 1]?.value ?? null);
+  },
   shareText: async (message) => window.alert(message),
 };
 

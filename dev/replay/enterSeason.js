@@ -1,4 +1,5 @@
 import pMap from "p-map";
+import { isGoal } from "../../functions/domain/match/events.js";
 import { defaultMatchLength } from "../../functions/domain/teams/categories.js";
 import { Refusal } from "../../functions/domain/refusal.js";
 import { SetupProblem } from "../emulators/processes.js";
@@ -26,6 +27,11 @@ async function sendOrWarn(editor, matchId, title, command) {
     const isDetail = command.type === "setLineup" || command.type === "addEvent";
     if (!isDetail) throw new SetupProblem(`The result of ${title} was refused: ${error.message}`);
     console.warn(`Left out of ${title}: ${error.message}`);
+    // Whatever was wrong with its scorer or its stoppage, a goal still counts.
+    if (command.event && isGoal(command.event)) {
+      const { type, teamId, minute } = command.event;
+      await send(editor, matchId, { ...command, event: { type, teamId, minute } });
+    }
   }
 }
 

@@ -30,6 +30,7 @@ const event = z.strictObject({
   playerOutId: orNull(idSchema),
   period: period.nullable(),
   clockBefore: clock.nullish(),
+  endedEarly: z.boolean().optional(),
   happenedAt: instant,
   createdBy: idSchema,
   createdAt: instant,

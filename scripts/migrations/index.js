@@ -1,4 +1,5 @@
 import matchRecords from "./002-matchRecords.js";
+import eventPeriods from "./003-eventPeriods.js";
 
 /** In order. docs/upgrading.md tells how to add one. */
-export const MIGRATIONS = [matchRecords];
+export const MIGRATIONS = [matchRecords, eventPeriods];

@@ -15,8 +15,19 @@ function confirm({ title, message, confirmLabel, cancelLabel = "Annulla", destru
   });
 }
 
+/** Resolves to the `value` of the option chosen, or to null. Android has room for two options. */
+function choose({ title, message, options }) {
+  return new Promise((resolve) => {
+    const buttons = [
+      { text: "Annulla", style: "cancel", onPress: () => resolve(null) },
+      ...options.map(({ label, value }) => ({ text: label, onPress: () => resolve(value) })),
+    ];
+    Alert.alert(title, message, buttons, { cancelable: true, onDismiss: () => resolve(null) });
+  });
+}
+
 async function shareText(message) {
   await Share.share({ message });
 }
 
-export const dialogs = { confirm, shareText };
+export const dialogs = { confirm, choose, shareText };

@@ -46,13 +46,13 @@ test("an own goal scores for the opponents", async () => {
   expect(await game.readTimeline()).toContainEqual([20, "ownGoal", "Neri"]);
 });
 
-test("a substitution at half-time is timed at 45'", async () => {
+test("a substitution at half-time is timed at 46'", async () => {
   await openConsoleAfter(START, HALF_TIME);
 
   await tapEach("Sostituzione", `Sostituzione ${game.home}`, "1 Rossi", "3 Verdi");
   await untilAllIsSent();
 
-  expect(await game.readTimeline()).toContainEqual([45, "substitution", "Verdi"]);
+  expect(await game.readTimeline()).toContainEqual([46, "substitution", "Verdi"]);
 });
 
 test("the clock that was set times the next event", async () => {
@@ -85,13 +85,13 @@ test.each([
 
 test("the final whistle asks first, and a no leaves the match live", async () => {
   await openConsoleAfter(...UP_TO_SECOND_HALF);
-  const { confirm } = phone.services.dialogs;
-  confirm.mockResolvedValue(false);
+  const { choose } = phone.services.dialogs;
+  choose.mockResolvedValue(null);
 
   await tap("Fischio finale");
   await untilAllIsSent();
 
-  expect(confirm.mock.calls).toMatchObject([[{ title: "Fischio finale?" }]]);
+  expect(choose.mock.calls).toMatchObject([[{ title: "È finita al minuto 46?" }]]);
   expect((await game.readMatch()).status).toBe("live");
 });
 

@@ -26,12 +26,17 @@ afterEach(async () => {
 /**
  * A phone with the whole app open on it. `user` is signed in first, `link` is the address that
  * starts the app, `signal` is what it starts with, and `services` replaces some of what is handed to
- * it. Dialogs are agreed to unless a test says otherwise through `phone.services.dialogs.confirm`.
+ * it. Dialogs are agreed to, or given their first option, unless a test says otherwise through
+ * `phone.services.dialogs`.
  */
 export async function aPhone({ user, link, signal, services: replacements } = {}) {
   const proxy = await aProxy(TEST_SUITE.ports);
   const storage = aStorage();
-  const dialogs = { confirm: jest.fn(async () => true), shareText: jest.fn(async () => {}) };
+  const dialogs = {
+    confirm: jest.fn(async () => true),
+    choose: jest.fn(async ({ options }) => options[0].value),
+    shareText: jest.fn(async () => {}),
+  };
   const appName = randomId();
   const persistence = getReactNativePersistence(storage);
   let view = null;

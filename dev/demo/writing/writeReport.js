@@ -1,4 +1,4 @@
-import { halfLengthOf } from "../../../functions/domain/match/clock.js";
+import { lastMinuteOf } from "../../../functions/domain/match/periods.js";
 import { otherSide, teamOn } from "../../../functions/domain/match/sides.js";
 import { bestFirst, performancesOf } from "../../../functions/domain/match/rating.js";
 import { capitalize } from "../../../src/utils/dates.js";
@@ -52,7 +52,7 @@ export function writeReport(state, random) {
   const angle = (match.homeScore === match.awayScore ? angleOfDraw : angleOfWin)(state, random);
   const moments = momentsOf(state);
   const sentences = moments.map(({ sentence }) => sentence);
-  const firstHalfCount = moments.filter(({ minute }) => minute <= halfLengthOf(match)).length;
+  const firstHalfCount = moments.filter(({ minute }) => minute <= lastMinuteOf(match, 1)).length;
   const [best] = bestFirst(performancesOf(state));
   const bookings = record.events.filter(({ type }) => type === "yellow").length;
 

@@ -11,6 +11,7 @@ import {
   reopen,
   reschedule,
   takeBack,
+  undoPostponement,
 } from "./resultCommands.js";
 import { recomputeMatch, withRecord } from "./matchRecord.js";
 import { requireAgreedResult } from "./statedResult.js";
@@ -43,6 +44,7 @@ const COMMANDS = {
   close,
   takeBack,
   postpone,
+  undoPostponement,
   reschedule,
   setLineup,
   setReferee,

@@ -1,14 +1,7 @@
 import { MINUTE } from "../time.js";
+import { lastMinuteOf, minutesBeforePeriod } from "./periods.js";
 
 export const MAX_ADDED_TIME = 45;
-
-export function halfLengthOf(match) {
-  return match.competition.matchLength / 2;
-}
-
-export function minutesBeforePeriod(match, period) {
-  return (period - 1) * halfLengthOf(match);
-}
 
 /**
  * The minute being played at an instant, as `{ minute, addedTime }`. A clock is
@@ -18,7 +11,7 @@ export function minuteAt(match, instant) {
   const { period, startedAt, stoppedAt } = match.clock;
   const elapsed = Math.max(0, (stoppedAt ?? instant) - startedAt);
   const running = minutesBeforePeriod(match, period) + Math.floor(elapsed / MINUTE) + 1;
-  const periodEnd = period * halfLengthOf(match);
+  const periodEnd = lastMinuteOf(match, period);
   const minute = match.status === "halftime" ? periodEnd : Math.min(running, periodEnd);
   return { minute, addedTime: Math.min(Math.max(0, running - periodEnd), MAX_ADDED_TIME) };
 }

@@ -10,7 +10,7 @@ const MAX_LISTED_PLAYERS = 30;
 
 const optionalId = idSchema.nullable().default(null);
 
-const minuteSchema = wholeNumber("Minuto", 0, 130);
+export const minuteSchema = wholeNumber("Minuto", 0, 130);
 export const scoreSchema = wholeNumber("Gol", 0, MAX_GOALS);
 export const minutesPlayedSchema = wholeNumber("Minuti giocati", 0, 120);
 
@@ -92,7 +92,7 @@ export const commandSchema = z.discriminatedUnion(
     command("start"),
     command("endFirstHalf"),
     command("startSecondHalf"),
-    command("finish"),
+    command("finish", { endMinute: minuteSchema.nullish() }),
     command("setClock", { minute: minuteSchema }),
     command("suspend"),
     command("resume"),
@@ -115,7 +115,8 @@ export const commandSchema = z.discriminatedUnion(
     command("close"),
     command("takeBack"),
     command("postpone"),
-    command("reschedule", { day: daySchema, time: timeSchema }),
+    command("undoPostponement"),
+    command("reschedule", { day: daySchema, time: timeSchema, fromStart: z.boolean().nullish() }),
     command("setLineup", {
       side: z.enum(SIDES),
       lineup: lineupSchema,

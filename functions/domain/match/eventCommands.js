@@ -1,8 +1,10 @@
 import { invalidInput, notFound, notPossibleNow } from "../refusal.js";
 import { includingDoubledGoals, twinOf } from "./doubledGoals.js";
 import { isWhistle, newEvent } from "./events.js";
+import { requireNothingImpossible } from "./impossibleEvents.js";
 import { withRecord } from "./matchRecord.js";
 import { editedFields } from "./mergeEdits.js";
+import { placeEvent } from "./placeEvent.js";
 import { withCountedEvent } from "./statedResult.js";
 import { requireOpenEvents } from "./status.js";
 import { undoWhistle } from "./whistleCommands.js";
@@ -22,7 +24,9 @@ export function addEvent(state, command) {
   if (events.length + doubledGoals.length >= MAX_EVENTS) {
     throw notPossibleNow(`Una partita può avere al massimo ${MAX_EVENTS} eventi.`);
   }
-  const event = newEvent(command, command.event);
+  const placed = placeEvent(command.event, { match: state.match, at: command.at });
+  const event = newEvent(command, placed);
+  requireNothingImpossible(state.record, [...events, event]);
   const twin = twinOf(event, command.seenGoalIds, state);
   if (!twin) return withCountedEvent(state, event);
   return withRecord(state, { doubledGoals: [...doubledGoals, { ...event, twinId: twin.id }] });
@@ -35,8 +39,10 @@ function withCorrectedEvent(state, command) {
   if (!edited) throw notFound("L'evento da correggere non esiste più.");
   if (isWhistle(edited)) throw notPossibleNow("Un fischio dell'arbitro si può solo annullare.");
 
-  const corrected = { ...edited, ...editedFields(edited, command) };
+  const circumstances = { match: state.match, at: command.at, stored: edited };
+  const corrected = placeEvent({ ...edited, ...editedFields(edited, command) }, circumstances);
   const events = state.record.events.map((event) => (event === edited ? corrected : event));
+  requireNothingImpossible(state.record, events);
   return withRecord(state, { events });
 }
 

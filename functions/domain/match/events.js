@@ -15,6 +15,11 @@ export function isPlayerGoal(event) {
   return event.type === "goal" || event.type === "penaltyGoal";
 }
 
+/** What only a player on the pitch can do, while the ball is in play. */
+export function isKick(event) {
+  return isGoal(event) || event.type === "penaltyMiss";
+}
+
 export function isWhistle(event) {
   return WHISTLE_TYPES.includes(event.type);
 }
@@ -26,6 +31,25 @@ export function scoringTeamId(event, match) {
 
 export function goalsOf(teamId, events, match) {
   return events.filter((event) => isGoal(event) && scoringTeamId(event, match) === teamId);
+}
+
+/** The `{ homeScore, awayScore }` that some events add up to. */
+export function scoreFrom(events, match) {
+  return {
+    homeScore: goalsOf(match.homeTeamId, events, match).length,
+    awayScore: goalsOf(match.awayTeamId, events, match).length,
+  };
+}
+
+/** Null until the first half is over, and while a goal has no minute. */
+export function halfTimeScoreOf(match, events) {
+  const wasEnteredAfterwards = match.homeScore !== null && match.clock === null;
+  const isHalfOver = wasEnteredAfterwards || events.some(({ type }) => type === "periodEnd");
+  const goals = events.filter(isGoal);
+  if (!isHalfOver || goals.some(({ period }) => period === null)) return null;
+
+  const firstHalfGoals = goals.filter(({ period }) => period === 1);
+  return scoreFrom(firstHalfGoals, match);
 }
 
 /**
@@ -46,6 +70,10 @@ export function newEvent(command, fields) {
     createdAt: command.receivedAt,
     ...fields,
   };
+}
+
+export function isSameMoment(first, second) {
+  return first.minute === second.minute && first.addedTime === second.addedTime;
 }
 
 /** Where an event stands in the match. Whistles enclose their period, stoppage included. */

@@ -5,6 +5,7 @@ import { mergedLineup } from "./mergeEdits.js";
 import { appearancesOf } from "./pitch.js";
 import { withRecord } from "./matchRecord.js";
 import { otherSide } from "./sides.js";
+import { withStartersSwapped } from "./starterSwaps.js";
 import { requireStatus } from "./status.js";
 
 export function setLineup(state, command) {
@@ -16,7 +17,8 @@ export function setLineup(state, command) {
   if (onBothSides) {
     throw invalidInput(`${people[onBothSides.playerId].name} è già nella distinta avversaria.`);
   }
-  return withRecord(state, { lineups: { ...lineups, [side]: lineup } });
+  const record = withStartersSwapped(state.record, side, lineup);
+  return withRecord(state, { ...record, lineups: { ...lineups, [side]: lineup } });
 }
 
 export function setReferee(state, { referee }) {

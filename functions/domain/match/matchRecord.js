@@ -1,5 +1,5 @@
 import { invalidInput } from "../refusal.js";
-import { goalsOf, isWhistle, publicTimelineOf } from "./events.js";
+import { isWhistle, publicTimelineOf, scoreFrom } from "./events.js";
 import { appearancesOf } from "./pitch.js";
 import { otherSide, sideOf, SIDES } from "./sides.js";
 
@@ -45,14 +45,6 @@ function requirePlayersOnTheirSides({ match, record }) {
   }
 }
 
-function scoreOf(match, events) {
-  if (match.homeScore === null) return {};
-  return {
-    homeScore: goalsOf(match.homeTeamId, events, match).length,
-    awayScore: goalsOf(match.awayTeamId, events, match).length,
-  };
-}
-
 function latestEventsOf(record) {
   return publicTimelineOf(record)
     .filter((event) => !isWhistle(event) && event.minute !== null)
@@ -72,7 +64,7 @@ export function recomputeMatch({ match, record }) {
     record: { ...record, playerIds, people },
     match: {
       ...match,
-      ...scoreOf(match, record.events),
+      ...(match.homeScore !== null && scoreFrom(record.events, match)),
       latestEvents: latestEventsOf(record),
       hasLineups: appearances.length > 0,
       lineupTeamIds: [...new Set(appearances.map(({ teamId }) => teamId))],

@@ -1,6 +1,7 @@
 import { invalidInput } from "../refusal.js";
 import { formatMinute, minuteAt } from "./clock.js";
 import { isSendingOff, timelineOf } from "./events.js";
+import { periodEndsOf } from "./periods.js";
 import { byShirtNumber } from "./shirts.js";
 import { SIDES, teamIdOn } from "./sides.js";
 
@@ -22,12 +23,20 @@ function playersImpliedBy(events) {
   return [...hasStarted].map(([playerId, starter]) => ({ playerId, starter }));
 }
 
-/** A match that was abandoned and then awarded lasted only until its clock stopped. */
-function playedLengthOf(match) {
+/** The competition's length, unless the match ended early, or was abandoned and then awarded. */
+export function playedLengthOf({ match, record }) {
   const wasAbandoned = match.awarded?.statusBefore === "suspended";
-  return wasAbandoned
-    ? minuteAt(match, match.clock.stoppedAt).minute
-    : match.competition.matchLength;
+  if (wasAbandoned) return minuteAt(match, match.clock.stoppedAt).minute;
+
+  const earlyWhistle = record.events.find(({ endedEarly }) => endedEarly);
+  return earlyWhistle?.minute ?? match.competition.matchLength;
+}
+
+/** The minutes played before an event. Stoppage adds none, and a card with no minute takes none. */
+function minutesBefore({ type, minute }, match, playedLength) {
+  if (minute === null || minute > playedLength) return playedLength;
+  const isIntervalChange = type === "substitution" && periodEndsOf(match).includes(minute - 1);
+  return isIntervalChange ? minute - 1 : minute;
 }
 
 /**
@@ -35,7 +44,7 @@ function playedLengthOf(match) {
  * end, and each listed player's `spells` as `{ from, to }`. Refuses an impossible substitution.
  */
 export function replayLineup({ match, record }, side) {
-  const matchLength = playedLengthOf(match);
+  const playedLength = playedLengthOf({ match, record });
   const events = timelineOf(record).filter(({ teamId }) => teamId === teamIdOn(match, side));
   const listed = record.lineups[side]?.players ?? [];
   const players = listed.length > 0 ? listed : playersImpliedBy(events);
@@ -47,7 +56,7 @@ export function replayLineup({ match, record }, side) {
 
   function enter(playerId, minute) {
     pitch.onPitch.add(playerId);
-    pitch.spells.get(playerId).push({ from: minute, to: matchLength });
+    pitch.spells.get(playerId).push({ from: minute, to: playedLength });
   }
 
   function leave(playerId, minute) {
@@ -57,8 +66,7 @@ export function replayLineup({ match, record }, side) {
   for (const { playerId } of players.filter((player) => player.starter)) enter(playerId, 0);
 
   for (const event of events) {
-    // Stoppage adds no minutes, and a card with no minute takes none away.
-    const minute = Math.min(event.minute ?? matchLength, matchLength);
+    const minute = minutesBefore(event, match, playedLength);
     if (isSendingOff(event)) {
       pitch.sentOff.add(event.playerId);
       leave(event.playerId, minute);

@@ -35,6 +35,30 @@ test("a change at 60' gives 60 and 30", () => {
   expect(minutesAfter(change("neri", "riva", 60))).toMatchObject({ neri: 60, riva: 30 });
 });
 
+test("a change at 46', as one in the interval reads, gives 45 minutes each", () => {
+  expect(minutesAfter(change("neri", "riva", 46))).toMatchObject({ neri: 45, riva: 45 });
+});
+
+describe("a change at 20' and a final whistle at 30'", () => {
+  const changed = aLiveMatch(LINEUP, change("neri", "riva", 20));
+  const whistle = { id: "final", type: "finish", at: afterMinutes(29.5) };
+  const endedThere = play(changed, { ...whistle, endMinute: 30 });
+
+  test("give 30, 20 and 10 minutes if the match ended there", () => {
+    expect(minutesIn(endedThere)).toEqual({ sala: 30, neri: 20, riva: 10 });
+  });
+
+  test("give the full length if the whistle carries no answer", () => {
+    expect(minutesIn(play(changed, whistle))).toEqual({ sala: 90, neri: 20, riva: 70 });
+  });
+
+  test("give the full length again once that whistle is taken back", () => {
+    const undo = { type: "removeEvent", eventId: "final" };
+
+    expect(minutesIn(play(endedThere, undo, { type: "finish" })).sala).toBe(90);
+  });
+});
+
 test("whoever comes on at 90+3' has 1 minute", () => {
   expect(minutesAfter(change("neri", "riva", 90, 3))).toMatchObject({ neri: 90, riva: 1 });
 });
@@ -44,7 +68,7 @@ test("on at 60' and sent off at 74' is 14 minutes", () => {
 });
 
 test("off at the interval and sent off on the bench at 62' is 45 minutes", () => {
-  expect(minutesAfter(change("neri", "riva", 45), card("red", "neri", 62)).neri).toBe(45);
+  expect(minutesAfter(change("neri", "riva", 46), card("red", "neri", 62)).neri).toBe(45);
 });
 
 test("a second yellow ends a player's minutes", () => {

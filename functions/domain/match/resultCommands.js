@@ -88,8 +88,22 @@ export function postpone(state) {
   return withMatch(state, { status: "postponed" });
 }
 
+/** A postponed match is to be played on its day again. One that has a new day is no recovery. */
+export function undoPostponement(state) {
+  const { match } = state;
+  if (match.status === "scheduled" && match.isRecovery) {
+    return withMatch(state, { isRecovery: false });
+  }
+  requireStatus(match, ["postponed"], "annullarne il rinvio");
+  return withMatch(state, { status: "scheduled" });
+}
+
+/** A suspended match waits for its new day with its clock and score, unless it starts afresh. */
 export function reschedule(state, command) {
-  requireStatus(state.match, ["postponed", "suspended"], "fissarne il recupero");
-  const changes = { ...kickoffFieldsOf(command), isRecovery: true, ...versionAfter(state.match) };
-  return withMatch(cleared(state), changes);
+  const { match } = state;
+  requireStatus(match, ["postponed", "suspended"], "fissarne il recupero");
+  const goesOn = match.status === "suspended" && !command.fromStart;
+  const isRecovery = match.isRecovery || command.day !== match.day;
+  const changes = { ...kickoffFieldsOf(command), isRecovery, ...versionAfter(match) };
+  return withMatch(goesOn ? state : cleared(state), changes);
 }

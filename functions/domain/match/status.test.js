@@ -7,6 +7,7 @@ import {
   play,
 } from "../../../tests/support/matchState.js";
 import { resultOf } from "../standings/result.js";
+import { DAY } from "../time.js";
 import { minuteAt } from "./clock.js";
 import { isLive } from "./status.js";
 
@@ -28,8 +29,9 @@ const ALLOWED_MOVES = [
   ["halftime", "startSecondHalf", "live"],
   ["halftime", "suspend", "suspended"],
   ["suspended", "resume", "live"],
-  ["suspended", "reschedule", "scheduled"],
+  ["suspended", "reschedule", "suspended"],
   ["postponed", "reschedule", "scheduled"],
+  ["postponed", "undoPostponement", "scheduled"],
 ];
 const MOVE_TYPES = [...new Set(ALLOWED_MOVES.map(([, type]) => type))];
 const FORBIDDEN_MOVES = Object.keys(IN_STATUS)
@@ -72,11 +74,53 @@ test("a match suspended at half-time resumes at half-time", () => {
   );
 });
 
-test("a suspended match that gets a new kick-off is cleared", () => {
-  const { match, record } = aLiveMatch(anEvent("goal", "aurora"), { type: "suspend" }, RESCHEDULE);
+describe("a match stopped at 1–0 on 58' and moved to another day", () => {
+  // Played three days ago, so that it can resume today.
+  const sunday = (minutes) => afterMinutes(minutes) - 3 * DAY;
+  const suspended = play(
+    aScheduledMatch(),
+    { type: "start", at: sunday(0) },
+    anEvent("goal", "aurora"),
+    { type: "endFirstHalf", at: sunday(45) },
+    { type: "startSecondHalf", at: sunday(60) },
+    { type: "suspend", at: sunday(72.5) },
+  );
 
-  expect(match).toMatchObject({ day: "2026-11-25", homeScore: null, clock: null });
-  expect(record.events).toEqual([]);
+  test("resumes at 1–0 on 58'", () => {
+    const { match } = play(suspended, RESCHEDULE, { type: "resume", at: afterMinutes(0) });
+
+    expect(match).toMatchObject({ status: "live", day: RESCHEDULE.day, homeScore: 1 });
+    expect(minuteAt(match, afterMinutes(0)).minute).toBe(58);
+  });
+
+  test("counts for nothing meanwhile", () => {
+    expect(resultOf(play(suspended, RESCHEDULE).match)).toBeNull();
+  });
+
+  test("is cleared if it is to be replayed from the start", () => {
+    const { match, record } = play(suspended, { ...RESCHEDULE, fromStart: true });
+
+    expect(match).toMatchObject({ status: "scheduled", homeScore: null, clock: null });
+    expect(record.events).toEqual([]);
+  });
+});
+
+test("an undone postponement leaves the match as it was, with no «Recupero»", () => {
+  const { match } = play(IN_STATUS.postponed(), { type: "undoPostponement" });
+
+  expect(match).toMatchObject({ status: "scheduled", day: "2026-10-18", isRecovery: false });
+});
+
+test("a postponement can still be undone once the match has a new day", () => {
+  const { match } = play(IN_STATUS.postponed(), RESCHEDULE, { type: "undoPostponement" });
+
+  expect(match.isRecovery).toBe(false);
+});
+
+test("a match that is put off to later the same day is no recovery", () => {
+  const { match } = play(IN_STATUS.postponed(), { ...RESCHEDULE, day: "2026-10-18" });
+
+  expect(match.isRecovery).toBe(false);
 });
 
 test("a postponed match keeps its matchday and becomes a recovery", () => {

@@ -1,9 +1,9 @@
 import { invalidInput, notPossibleNow } from "../refusal.js";
 import { MINUTE } from "../time.js";
-import { halfLengthOf, minutesBeforePeriod } from "./clock.js";
 import { isWhistle, newEvent } from "./events.js";
 import { NOT_PLAYED } from "./fixture.js";
 import { withEvent, withMatch, withRecord } from "./matchRecord.js";
+import { lastMinuteOf, minutesBeforePeriod } from "./periods.js";
 import { LIVE_STATUSES, requireStatus } from "./status.js";
 
 // A whistle keeps the clock that it replaced, so that undoing it can put that clock back.
@@ -35,21 +35,24 @@ export function endFirstHalf(state, command) {
   requireStatus(match, ["live"], "chiudere il primo tempo");
   if (match.clock.period !== 1) throw notPossibleNow("Il primo tempo è già finito.");
 
-  const whistle = { type: "periodEnd", period: 1, minute: halfLengthOf(match) };
+  const whistle = { type: "periodEnd", period: 1, minute: lastMinuteOf(match, 1) };
   return blow(state, command, whistle, { status: "halftime", clock: stoppedClock(match, command) });
 }
 
 export function startSecondHalf(state, command) {
   requireStatus(state.match, ["halftime"], "iniziare il secondo tempo");
-  const whistle = { type: "periodStart", period: 2, minute: halfLengthOf(state.match) + 1 };
+  const whistle = { type: "periodStart", period: 2, minute: lastMinuteOf(state.match, 1) + 1 };
   return blow(state, command, whistle, { status: "live", clock: runningClock(2, command) });
 }
 
+/** With an `endMinute` the match ended there. With none it was played in full, whatever the clock. */
 export function finish(state, command) {
   const { match } = state;
   requireStatus(match, ["live"], "dare il fischio finale");
-  const { period } = match.clock;
-  const whistle = { type: "final", period, minute: match.competition.matchLength };
+  const { matchLength } = match.competition;
+  const minute = Math.min(command.endMinute ?? matchLength, matchLength);
+  const endedEarly = minute < matchLength;
+  const whistle = { type: "final", period: match.clock.period, minute, endedEarly };
   return blow(state, command, whistle, { status: "finished", clock: stoppedClock(match, command) });
 }
 

@@ -1,5 +1,5 @@
 import { isPlayerGoal, isSendingOff, timelineOf } from "../match/events.js";
-import { appearancesOf } from "../match/pitch.js";
+import { appearancesOf, playedLengthOf } from "../match/pitch.js";
 import { teamIdOn } from "../match/sides.js";
 import { resultFor } from "../standings/result.js";
 import { withoutZeros } from "./tally.js";
@@ -25,15 +25,18 @@ function deedsIn(events) {
   };
 }
 
-function tallyWithAppearance(deeds, { starter, minutesPlayed, rating }, pitchResult) {
+function tallyWithAppearance(deeds, { starter, minutesPlayed, rating }, state, side) {
+  const { match } = state;
+  const playedHalf = minutesPlayed >= playedLengthOf(state) / 2;
   return {
     ...deeds,
     appearances: 1,
     starts: Number(starter),
     minutes: minutesPlayed,
     goalsInAppearances: deeds.goals,
-    wins: Number(pitchResult.outcome === "won"),
-    cleanSheets: Number(starter && pitchResult.ga === 0),
+    wins: Number(resultFor(side, match.awarded ?? match).outcome === "won"),
+    longAppearances: Number(playedHalf),
+    cleanSheets: Number(playedHalf && resultFor(side, match).ga === 0),
     appearancesWithCard: Number(deeds.yellows + deeds.reds > 0),
     ratings: rating === null ? [] : [rating],
   };
@@ -46,8 +49,8 @@ function tallyWithoutAppearance(deeds, hasLineup) {
 }
 
 /**
- * The tally of each player of a side in a finished match, by id. It follows what happened on the
- * pitch, whatever result was awarded; a match awarded without being played gives none.
+ * The tally of each player of a side in a finished match, by id. An awarded result decides who
+ * won, and the rest follows the pitch; a match awarded without being played gives none.
  */
 export function matchTalliesOf(state, side) {
   const { match, record } = state;
@@ -63,7 +66,7 @@ export function matchTalliesOf(state, side) {
     const deeds = deedsIn(events.filter(isOfPlayer));
     const appearance = appearances.find(isOfPlayer);
     return appearance
-      ? tallyWithAppearance(deeds, appearance, resultFor(side, match))
+      ? tallyWithAppearance(deeds, appearance, state, side)
       : tallyWithoutAppearance(deeds, appearances.length > 0);
   }
 

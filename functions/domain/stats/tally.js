@@ -3,6 +3,7 @@ import { percentOf, ratioOf, sumOf } from "./arithmetic.js";
 
 // A tally is what a player did in one match or in many: these counts, and `ratings`.
 // Those after `appearances` come only from matches whose line-up puts the player on the pitch.
+// A long appearance lasts at least half of the match, as a clean sheet must.
 const COUNTS = [
   "goals",
   "penalties",
@@ -16,6 +17,7 @@ const COUNTS = [
   "minutes",
   "goalsInAppearances",
   "wins",
+  "longAppearances",
   "cleanSheets",
   "appearancesWithCard",
 ];
@@ -32,7 +34,7 @@ export function sumTallies(tallies) {
 
 /** The totals and ratios of some tallies, as readers see them. What is unknown is null, not zero. */
 export function figuresOf(tallies) {
-  const { ratings, wins, appearancesWithCard, ...totals } = sumTallies(tallies);
+  const { ratings, wins, longAppearances, appearancesWithCard, ...totals } = sumTallies(tallies);
   const { appearances, starts, minutes, goalsInAppearances, cleanSheets } = totals;
   const isTimeUnknown = appearances === 0 && totals.matchesWithoutLineup > 0;
   return {
@@ -44,7 +46,7 @@ export function figuresOf(tallies) {
     goalsPer90: ratioOf(90 * goalsInAppearances, minutes),
     startShare: percentOf(starts, appearances),
     winShare: percentOf(wins, appearances),
-    cleanSheetShare: percentOf(cleanSheets, starts),
+    cleanSheetShare: percentOf(cleanSheets, longAppearances),
     fairPlayShare: percentOf(appearances - appearancesWithCard, appearances),
   };
 }

@@ -104,21 +104,47 @@ test("6, 6.5, no rating and 7 give an average of 6.5", () => {
   expect(figuresOfRossi(...ratedMatches(6, 6.5, null, 7)).averageRating).toBe(6.5);
 });
 
-test("only a starter keeps a clean sheet", () => {
-  const started = aFinishedMatch(STARTS);
-  const cameOn = aFinishedMatch(SITS, aChange("verdi", "rossi", { minute: 88 }));
-  const conceded = aFinishedMatch(STARTS, anEvent("goal", "borgo"));
+describe("a clean sheet", () => {
+  function keepersOf(state) {
+    const tallies = Object.entries(matchTalliesOf(state, "home"));
+    return tallies.filter(([, tally]) => tally.cleanSheets).map(([playerId]) => playerId);
+  }
 
-  expect(figuresOfRossi(started, cameOn, conceded)).toMatchObject({
-    cleanSheets: 1,
-    cleanSheetShare: 50,
+  test("is the substitute's when the keeper is changed at 5'", () => {
+    const match = aFinishedMatch(STARTS, aChange("rossi", "verdi", { minute: 5 }));
+
+    expect(keepersOf(match)).toEqual(["verdi"]);
+  });
+
+  test("is both keepers' when each plays a half", () => {
+    const match = aFinishedMatch(STARTS, aChange("rossi", "verdi", { minute: 46 }));
+
+    expect(keepersOf(match)).toEqual(["rossi", "verdi"]);
+  });
+
+  test("is a share of the matches of which the keeper played half", () => {
+    const cameOnEarly = aFinishedMatch(SITS, aChange("verdi", "rossi", { minute: 5 }));
+    const cameOnLate = aFinishedMatch(SITS, aChange("verdi", "rossi", { minute: 88 }));
+    const conceded = aFinishedMatch(STARTS, anEvent("goal", "borgo"));
+
+    expect(figuresOfRossi(cameOnEarly, cameOnLate, conceded).cleanSheetShare).toBe(50);
   });
 });
 
 test("a player keeps what they did on the pitch when the result is awarded", () => {
   const match = play(aFinishedMatch(STARTS, byRossi("goal")), AWARD);
 
-  expect(figuresOfRossi(match)).toMatchObject({ goals: 1, minutes: 90, winShare: 100 });
+  expect(figuresOfRossi(match)).toMatchObject({ goals: 1, minutes: 90, cleanSheets: 1 });
+});
+
+test.each([
+  ["a win on the pitch that is awarded 0–3", "aurora", { homeScore: 0, awayScore: 3 }, 0],
+  ["a defeat that is awarded 3–0", "borgo", { homeScore: 3, awayScore: 0 }, 100],
+  ["a match that both lose", "aurora", { homeScore: 3, awayScore: 0, bothLose: true }, 0],
+])("matches won follow the table in %s", (_, scoringTeamId, awarded, winShare) => {
+  const played = aFinishedMatch(STARTS, anEvent("goal", scoringTeamId));
+
+  expect(figuresOfRossi(play(played, { type: "award", awarded })).winShare).toBe(winShare);
 });
 
 test("a match awarded without being played gives nobody an appearance", () => {

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { halfTimeScoreOf } from "../../../functions/domain/match/events.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ScrollArea } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
 import { Text } from "../../components/Text.js";
-import { awardNoteOf } from "../../football/matches/labels.js";
+import { awardNoteOf, formatScore, resumptionNoteOf } from "../../football/matches/labels.js";
 import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { useMatchEvents } from "../../football/matches/useMatch.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
@@ -25,15 +26,21 @@ const TABS = [
 ];
 
 /** The scoreboard, with the competition and the ground under it. */
-function MatchHeader({ match }) {
+function MatchHeader({ match, events }) {
   const navigation = useNavigation();
   const { competitionId, competition, venue } = match;
-  const awardNote = awardNoteOf(match);
+  const note = resumptionNoteOf(match) ?? awardNoteOf(match);
+  const halfTimeScore = events && match.status !== "halftime" && halfTimeScoreOf(match, events);
   return (
     <Scoreboard match={match}>
-      {awardNote ? (
+      {halfTimeScore && (
+        <Text variant="meta" align="center">
+          {`Primo tempo ${formatScore(halfTimeScore)}`}
+        </Text>
+      )}
+      {note ? (
         <Text variant="pill" color={colors.amber} align="center">
-          {awardNote}
+          {note}
         </Text>
       ) : null}
       <View style={styles.foot}>
@@ -56,7 +63,7 @@ export function MatchTabs({ match, tab, onChange }) {
   const events = useMatchEvents(match);
   const header = (
     <>
-      <MatchHeader match={match} />
+      <MatchHeader match={match} events={events.data} />
       <Segments options={TABS} value={tab} onChange={onChange} />
     </>
   );

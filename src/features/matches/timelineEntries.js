@@ -1,19 +1,12 @@
 import {
-  goalsOf,
   inMatchOrder,
   isGoal,
   isWhistle,
+  scoreFrom,
   scoringTeamId,
 } from "../../../functions/domain/match/events.js";
 import { sideOf } from "../../../functions/domain/match/sides.js";
 import { eventLabelOf, formatScore } from "../../football/matches/labels.js";
-
-function scoreAfter(events, match) {
-  return formatScore({
-    homeScore: goalsOf(match.homeTeamId, events, match).length,
-    awayScore: goalsOf(match.awayTeamId, events, match).length,
-  });
-}
 
 /**
  * A match's events in order, each as `{ event, side, caption }`. A whistle has no side, and an own
@@ -27,10 +20,11 @@ export function timelineEntriesOf(match, events) {
     // The full label would push the score onto two lines.
     const label = event.type === "penaltyGoal" && isSequenceKnown ? "Rigore" : eventLabelOf(event);
     const showsScore = isSequenceKnown && (isGoal(event) || event.type === "periodEnd");
+    const score = formatScore(scoreFrom(inOrder.slice(0, index + 1), match));
     return {
       event,
       side: isWhistle(event) ? null : sideOf(match, scoringTeamId(event, match)),
-      caption: showsScore ? `${label} · ${scoreAfter(inOrder.slice(0, index + 1), match)}` : label,
+      caption: showsScore ? `${label} · ${score}` : label,
     };
   });
 }

@@ -13,7 +13,7 @@ import { colors, sizes, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { Crest } from "../teams/Crest.js";
 import { EventIcon } from "./EventIcon.js";
-import { eventLabelOf, scorelineOf } from "./labels.js";
+import { eventLabelOf, resumptionNoteOf, scorelineOf } from "./labels.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
 import { useStatusLabel } from "./useStatusLabel.js";
 
@@ -63,7 +63,7 @@ function Caption({ text, hasReport }) {
 function captionOf(match, { showCompetition, showDay }) {
   const parts = [
     showDay && capitalize(formatShortDay(match.day)),
-    match.isRecovery && "Recupero",
+    match.isRecovery && (resumptionNoteOf(match) ?? "Recupero"),
     showCompetition && match.competition.name,
   ];
   return parts.filter(Boolean).join(" · ");

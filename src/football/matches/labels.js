@@ -32,6 +32,7 @@ const STATUS_LABELS = {
 /** Like `EVENT_LABELS`, but it tells the two kick-offs apart, and a second yellow from a first. */
 export function eventLabelOf(event) {
   if (event.secondYellow) return "Doppia ammonizione";
+  if (event.endedEarly) return `Fischio finale anticipato · ${formatMinute(event)}`;
   if (event.type !== "periodStart") return EVENT_LABELS[event.type];
   return event.period === 1 ? "Calcio d'inizio" : "Inizio secondo tempo";
 }
@@ -79,6 +80,14 @@ export function statusLabelOf(match, now) {
   if (match.status !== "scheduled") return STATUS_LABELS[match.status];
   if (now >= match.kickoff + RESULT_DUE_AFTER) return "Risultato in attesa";
   return match.time === null ? TIME_UNKNOWN : null;
+}
+
+/** "Riprende dal 58' alle 15:30" for a suspended match that has a new date, or null. */
+export function resumptionNoteOf(match) {
+  const { status, isRecovery, kickoff, clock, time } = match;
+  if (status !== "suspended" || !isRecovery || kickoff < clock.stoppedAt) return null;
+  const note = `Riprende dal ${formatMinute(minuteAt(match, clock.stoppedAt))}`;
+  return time ? `${note} alle ${time}` : note;
 }
 
 /** What an awarded score leaves unsaid, a line for each fact, or "". */

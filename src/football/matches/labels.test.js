@@ -5,7 +5,14 @@ import {
   aScheduledMatch,
   play,
 } from "../../../tests/support/matchState.js";
-import { awardNoteOf, formatKickoff, scoreLabelOf, shareTextOf, statusLabelOf } from "./labels.js";
+import {
+  awardNoteOf,
+  formatKickoff,
+  resumptionNoteOf,
+  scoreLabelOf,
+  shareTextOf,
+  statusLabelOf,
+} from "./labels.js";
 
 const matchAfter = (...commands) => play(aScheduledMatch(), ...commands).match;
 const movedTo = (day, time) => matchAfter({ type: "postpone" }, { type: "reschedule", day, time });
@@ -115,5 +122,19 @@ describe("a shared match", () => {
     expect(shareTextOf(aScheduledMatch().match, afterMinutes(-60))).toContain(
       "Aurora – Borgo (domenica 18 ottobre 2026, 15:00)",
     );
+  });
+});
+
+describe("a suspended match", () => {
+  const suspended = aLiveMatch({ type: "suspend", at: afterMinutes(29.5) });
+
+  test("says where it goes on once it has a new date", () => {
+    const { match } = play(suspended, { type: "reschedule", day: "2026-10-21", time: "15:30" });
+
+    expect(resumptionNoteOf(match)).toBe("Riprende dal 30' alle 15:30");
+  });
+
+  test("promises nothing until then", () => {
+    expect(resumptionNoteOf(suspended.match)).toBeNull();
   });
 });

@@ -5,21 +5,21 @@ import { Button } from "../../components/Button.js";
 import { Notice } from "../../components/Notice.js";
 import { sizes } from "../../theme/tokens.js";
 import { UNDO_FINAL_QUESTION } from "../coveredMatch/questions.js";
+import { earlyKickoffQuestionOf } from "../coveredMatch/unlikely.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { KeepOpenNotice } from "../outbox/KeepOpenNotice.js";
 import { EventPad } from "./EventPad.js";
 import { useCommandKey } from "./useCommandKey.js";
 
 function PlayButton({ type, ...button }) {
+  const { match } = useCoveredMatch();
   const key = useCommandKey();
-  return (
-    <Button
-      icon="play"
-      onPress={() => key.mutate({ command: { type } })}
-      style={styles.play}
-      {...button}
-    />
-  );
+
+  function play() {
+    key.mutate({ command: { type }, question: earlyKickoffQuestionOf(match, Date.now()) });
+  }
+
+  return <Button icon="play" onPress={play} style={styles.play} {...button} />;
 }
 
 function ScheduledControls() {

@@ -15,7 +15,7 @@ import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { useCommandKey } from "./useCommandKey.js";
 
 function MenuSheet({ onClose }) {
-  const { match } = useCoveredMatch();
+  const { match, record } = useCoveredMatch();
   const navigation = useNavigation();
   const key = useCommandKey();
 
@@ -52,7 +52,7 @@ function MenuSheet({ onClose }) {
           <ListRow
             icon="flag-outline"
             title="Fischio finale anticipato"
-            onPress={() => act("finish", finishQuestionOf(match))}
+            onPress={() => act("finish", finishQuestionOf({ match, record }, Date.now()))}
           />
         )}
         {match.homeScore !== null && (

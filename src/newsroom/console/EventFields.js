@@ -11,6 +11,7 @@ import { space } from "../../theme/tokens.js";
 import { shortNameOf } from "../coveredMatch/describe.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { PlayerSheet } from "./PlayerSheet.js";
+import { useTypedMinute } from "./useTypedMinute.js";
 
 const TYPE_OPTIONS = PLAY_TYPES.map((value) => ({ value, label: EVENT_LABELS[value] }));
 
@@ -43,11 +44,13 @@ function PlayerField({ name, label, event, nameOf, onPick }) {
 }
 
 export function EventFields({ eventId, nameOf, onPickPlayer }) {
-  const { match } = useCoveredMatch();
+  const { match, record } = useCoveredMatch();
   const { setValue } = useFormContext();
   const { field: type } = useController({ name: "type" });
   const { field: team, fieldState: teamState } = useController({ name: "teamId" });
   const event = { ...useWatch(), id: eventId };
+  const typedMinute = useTypedMinute(record.events.find(({ id }) => id === eventId));
+  const minuteHint = typedMinute.hintFor({ ...event, addedTime: event.addedTime ?? 0 });
   const isSubstitution = event.type === "substitution";
   const teamOptions = match.teamIds.map((value) => ({ value, label: shortNameOf(match, value) }));
   const ownGoalHint =
@@ -96,7 +99,7 @@ export function EventFields({ eventId, nameOf, onPickPlayer }) {
         <NumberField
           name="minute"
           label="Minuto"
-          hint="Dal calcio d'inizio"
+          hint={minuteHint ?? "Dal calcio d'inizio"}
           maxLength={3}
           style={styles.half}
         />

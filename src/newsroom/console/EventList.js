@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { StyleSheet } from "react-native";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
-import { isWhistle } from "../../../functions/domain/match/events.js";
+import { halfTimeScoreOf, isWhistle } from "../../../functions/domain/match/events.js";
 import { areEventsOpen } from "../../../functions/domain/match/status.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
@@ -10,7 +10,7 @@ import { Divider, Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { EventIcon } from "../../football/matches/EventIcon.js";
-import { eventLabelOf } from "../../football/matches/labels.js";
+import { eventLabelOf, formatScore } from "../../football/matches/labels.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
 import { UNKNOWN } from "../../utils/numbers.js";
 import { describeEvent, shortNameOf } from "../coveredMatch/describe.js";
@@ -62,6 +62,16 @@ function EventRow({ event }) {
   );
 }
 
+function WhistleRow({ event }) {
+  const { match, record } = useCoveredMatch();
+  const score = event.type === "periodEnd" && halfTimeScoreOf(match, record.events);
+  return (
+    <Text variant="label" align="center" style={styles.whistle}>
+      {score ? `${eventLabelOf(event)} · ${formatScore(score)}` : eventLabelOf(event)}
+    </Text>
+  );
+}
+
 /** Events of the covered match's timeline. While they are open, a tap corrects one. */
 export function EventList({ events }) {
   if (events.length === 0) return null;
@@ -70,13 +80,7 @@ export function EventList({ events }) {
       {events.map((event, index) => (
         <Fragment key={event.id}>
           {index > 0 && <Divider />}
-          {isWhistle(event) ? (
-            <Text variant="label" align="center" style={styles.whistle}>
-              {eventLabelOf(event)}
-            </Text>
-          ) : (
-            <EventRow event={event} />
-          )}
+          {isWhistle(event) ? <WhistleRow event={event} /> : <EventRow event={event} />}
         </Fragment>
       ))}
     </Card>

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { minuteAt } from "../../../functions/domain/match/clock.js";
 import { SIDES, teamIdOn, teamOn } from "../../../functions/domain/match/sides.js";
 import { Button } from "../../components/Button.js";
 import { Row, Stack } from "../../components/Layout.js";
@@ -8,7 +7,9 @@ import { Text } from "../../components/Text.js";
 import { EVENT_LABELS } from "../../football/matches/labels.js";
 import { newId } from "../../lib/newId.js";
 import { sizes, space } from "../../theme/tokens.js";
+import { intervalKickQuestionOf } from "../coveredMatch/unlikely.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { momentOfTap } from "./moments.js";
 import { NamingSheet } from "./NamingSheet.js";
 import { TeamKey, TypeKey } from "./PadKeys.js";
 import { SubstitutionSheet } from "./SubstitutionSheet.js";
@@ -23,7 +24,12 @@ const TALL_SCREEN = 740;
 const TALL_KEY = 64;
 
 function eventTappedNow(match, type, side) {
-  return { id: newId(), type, teamId: teamIdOn(match, side), ...minuteAt(match, Date.now()) };
+  return {
+    id: newId(),
+    type,
+    teamId: teamIdOn(match, side),
+    ...momentOfTap(type, match, Date.now()),
+  };
 }
 
 function TeamQuestion({ type, minHeight, onCancel }) {
@@ -56,9 +62,10 @@ export function EventPad() {
     const event = eventTappedNow(match, type, side);
     setType("goal");
     const command = { id: event.id, type: "addEvent", event };
+    const question = intervalKickQuestionOf(match, command);
     // A substitution is recorded only once both its players are known.
     if (type === "substitution") setTapped(event);
-    else key.mutate({ command, onDone: () => setTapped(event) });
+    else key.mutate({ command, question, onDone: (added) => setTapped(added.event) });
   }
 
   return (

@@ -1,21 +1,28 @@
 import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/Button.js";
 import { FigureInput } from "../../components/FigureInput.js";
-import { Row } from "../../components/Layout.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { colors, radius, sizes } from "../../theme/tokens.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { momentAfter, momentBefore } from "./moments.js";
 
 /** Changes a `{ minute, addedTime }` a step at a time, or by typing the minute. */
-export function MinuteStepper({ moment, onChange }) {
+export function MinuteStepper({ moment, hint, onChange }) {
   const { match } = useCoveredMatch();
 
   return (
     <Row>
-      <Text variant="label" color={colors.cyan} style={styles.label}>
-        Minuto
-      </Text>
+      <Stack grow gap={0}>
+        <Text variant="label" color={colors.cyan}>
+          Minuto
+        </Text>
+        {hint && (
+          <Text variant="meta" aria-live="polite">
+            {hint}
+          </Text>
+        )}
+      </Stack>
       <IconButton
         repeats
         icon="remove"
@@ -42,7 +49,6 @@ export function MinuteStepper({ moment, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
   step: {
     width: sizes.button,
     alignSelf: "stretch",

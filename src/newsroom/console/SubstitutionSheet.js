@@ -5,16 +5,19 @@ import { shortNameOf } from "../coveredMatch/describe.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { MinuteStepper } from "./MinuteStepper.js";
 import { PlayerSheet } from "./PlayerSheet.js";
+import { useTypedMinute } from "./useTypedMinute.js";
 
 /** Asks who goes off and who comes on. Only then is the substitution recorded, as one event. */
 export function SubstitutionSheet({ event: tapped, onClose }) {
   const { match, enqueue } = useCoveredMatch();
   const [moment, setMoment] = useState({ minute: tapped.minute, addedTime: tapped.addedTime });
   const [playerOut, setPlayerOut] = useState(null);
+  const typedMinute = useTypedMinute(tapped);
   const event = { ...tapped, ...moment, playerOutId: playerOut?.id };
 
-  function bringOn(player) {
-    const command = { id: event.id, type: "addEvent", event: { ...event, playerId: player.id } };
+  async function bringOn(player) {
+    const change = await typedMinute.confirmed({ ...event, playerId: player.id });
+    const command = { id: event.id, type: "addEvent", event: change };
     return enqueue([command], [playerOut, player]);
   }
 
@@ -34,7 +37,7 @@ export function SubstitutionSheet({ event: tapped, onClose }) {
       onClose={onClose}
     >
       <ErrorNotice error={substitution.error} />
-      <MinuteStepper moment={moment} onChange={setMoment} />
+      <MinuteStepper moment={moment} hint={typedMinute.hintFor(event)} onChange={setMoment} />
     </PlayerSheet>
   );
 }

@@ -29,9 +29,9 @@ export function UndoKey() {
 }
 
 export function WhistleKey() {
-  const { match } = useCoveredMatch();
+  const { match, record } = useCoveredMatch();
   const key = useCommandKey();
-  const { type, label, question } = nextWhistleOf(match, useNow(5 * SECOND));
+  const { type, label, question } = nextWhistleOf({ match, record }, useNow(5 * SECOND));
   return (
     <TextKey
       title={label}

@@ -5,6 +5,7 @@ import { newId } from "../../lib/newId.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { correctionsOf } from "../outbox/entries.js";
 import { useResultQuestion } from "./useResultQuestion.js";
+import { useTypedMinute } from "./useTypedMinute.js";
 
 function valuesOf({
   type = "goal",
@@ -28,6 +29,7 @@ export function useEventForm({ eventId, refused }) {
   const event = lastEntry?.command.event ?? record.events.find(({ id }) => id === eventId);
   const form = useSchemaForm(eventSchema, valuesOf(event));
   const [base] = useState(event);
+  const typedMinute = useTypedMinute(base);
   const askingAboutResult = useResultQuestion();
   const [newEventId] = useState(newId);
   const [players, setPlayers] = useState(() => playersOf(lastEntry?.people));
@@ -38,7 +40,8 @@ export function useEventForm({ eventId, refused }) {
     else enqueue([{ id: newEventId, type: "addEvent", ...fields }], players);
   }
 
-  function save(values) {
+  async function save(typed) {
+    const values = await typedMinute.confirmed(typed);
     return askingAboutResult((newResult) => send({ event: values, newResult }));
   }
 

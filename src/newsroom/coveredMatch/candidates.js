@@ -1,4 +1,4 @@
-import { CARD_TYPES, inMatchOrder } from "../../../functions/domain/match/events.js";
+import { inMatchOrder } from "../../../functions/domain/match/events.js";
 import { replayLineup } from "../../../functions/domain/match/pitch.js";
 import { withRecord } from "../../../functions/domain/match/matchRecord.js";
 import { byShirtNumber } from "../../../functions/domain/match/shirts.js";
@@ -64,8 +64,9 @@ function groupsFor(state, event, field, rosters) {
 
   const playing = { title: "In campo", players: listed.filter(({ id }) => pitch.onPitch.has(id)) };
   const bench = listed.filter(({ id }) => !pitch.onPitch.has(id) && !pitch.sentOff.has(id));
-  if (CARD_TYPES.includes(event.type)) return [playing, { title: "In panchina", players: bench }];
-  if (event.type !== "substitution" || field === "playerOutId") return [playing];
+  // The bench can be booked, and may hold a scorer whose change was missed.
+  if (event.type !== "substitution") return [playing, { title: "In panchina", players: bench }];
+  if (field === "playerOutId") return [playing];
 
   const hasPlayed = ({ id }) => pitch.spells.get(id).length > 0;
   return [

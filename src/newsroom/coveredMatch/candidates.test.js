@@ -35,12 +35,15 @@ function offered(event, { field = "playerId", events = [DINI_FOR_NERI], lineup =
   );
 }
 
-test("a goal offers those who are on the pitch, by shirt number", () => {
-  expect(offered(anEvent("goal", 60))).toEqual({ "In campo": ["alba", "conti", "dini"] });
+test("a goal offers those who are on the pitch by shirt number, and then the bench", () => {
+  expect(offered(anEvent("goal", 60))).toEqual({
+    "In campo": ["alba", "conti", "dini"],
+    "In panchina": ["neri", "esposito"],
+  });
 });
 
 test("an earlier goal offers those who were on the pitch at its minute", () => {
-  expect(offered(anEvent("goal", 30))).toEqual({ "In campo": ["alba", "conti", "neri"] });
+  expect(offered(anEvent("goal", 30))["In campo"]).toEqual(["alba", "conti", "neri"]);
 });
 
 test("a goal with no minute offers the whole line-up", () => {

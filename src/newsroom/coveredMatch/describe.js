@@ -16,6 +16,7 @@ const COMMAND_LABELS = {
   close: "Fine delle correzioni",
   takeBack: "Azzeramento",
   postpone: "Rinvio",
+  undoPostponement: "Rinvio annullato",
   setReferee: "Arbitro",
   settleDoubledGoal: "Risposta sul gol doppio",
 };

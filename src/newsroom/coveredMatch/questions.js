@@ -1,10 +1,12 @@
-import { halfLengthOf, minuteAt } from "../../../functions/domain/match/clock.js";
+import { minuteAt } from "../../../functions/domain/match/clock.js";
+import { lastMinuteOf } from "../../../functions/domain/match/periods.js";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { scorelineOf } from "../../football/matches/labels.js";
 
 // What the phone's own dialog asks before an act that readers would notice.
 
 const MIN_INTERVAL = MINUTE;
+const MAX_MINUTES_EARLY = 5;
 
 export const REMOVE_EVENT_QUESTION = {
   title: "Togliere l'evento?",
@@ -48,7 +50,8 @@ export function undoQuestionOf(event) {
  * The whistle that a live match is due, as `{ type, label, question }`. One key blows them all, so
  * a whistle that comes too early is asked about: it may be a slip of the thumb.
  */
-export function nextWhistleOf(match, now) {
+export function nextWhistleOf(state, now) {
+  const { match } = state;
   if (match.status === "halftime") {
     const isEarly = now - match.clock.stoppedAt < MIN_INTERVAL;
     const question = {
@@ -72,13 +75,29 @@ export function nextWhistleOf(match, now) {
     return {
       type: "endFirstHalf",
       label: "Fine 1° tempo",
-      question: minute < halfLengthOf(match) ? question : null,
+      question: minute < lastMinuteOf(match, 1) ? question : null,
     };
   }
-  return { type: "finish", label: "Fischio finale", question: finishQuestionOf(match) };
+  return { type: "finish", label: "Fischio finale", question: finishQuestionOf(state, now) };
 }
 
-export function finishQuestionOf(match) {
+function earlyFinishQuestionOf(match, minute) {
+  return {
+    title: `È finita al minuto ${minute}?`,
+    message: `${scorelineOf(match)}. Da questa risposta dipendono i minuti dei giocatori.`,
+    options: [
+      { label: "Giocata per intero", value: [{ type: "finish" }] },
+      { label: `Finita dopo ${minute}'`, value: [{ type: "finish", endMinute: minute }] },
+    ],
+  };
+}
+
+export function finishQuestionOf({ match, record }, now) {
+  const eventMinutes = record.events.map(({ minute }) => minute ?? 0);
+  const minute = Math.max(minuteAt(match, now).minute, ...eventMinutes);
+  const isEarly = match.competition.matchLength - minute > MAX_MINUTES_EARLY;
+  if (isEarly) return earlyFinishQuestionOf(match, minute);
+
   return {
     title: "Fischio finale?",
     message: `${scorelineOf(match)}. Il risultato va in classifica e a chi segue le squadre.`,

@@ -1,6 +1,9 @@
 import { minutesPlayedSchema } from "../../../functions/domain/match/commandSchema.js";
 import { appearancesOf } from "../../../functions/domain/match/pitch.js";
+import { invalidInput } from "../../../functions/domain/refusal.js";
 import { z } from "../../../functions/domain/schema.js";
+import { useServices } from "../../hooks/useServices.js";
+import { longMinutesQuestionOf } from "../coveredMatch/unlikely.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { useRecordForm } from "./useRecordForm.js";
 
@@ -11,6 +14,7 @@ const formSchema = z.object({
 /** `rows` are the appearances, each with its overridden `minutes`, or null for the computed ones. */
 export function useMinutesForm() {
   const { match, record, enqueue } = useCoveredMatch();
+  const { dialogs } = useServices();
   const form = useRecordForm(formSchema, {
     rows: appearancesOf({ match, record }).map((appearance) => ({
       ...appearance,
@@ -19,8 +23,11 @@ export function useMinutesForm() {
   });
   const { rows } = form.formState.defaultValues;
 
-  function save(values) {
+  async function save(values) {
     const changedRows = values.rows.filter(({ minutes }, index) => minutes !== rows[index].minutes);
+    const namedRows = changedRows.map((row) => ({ ...row, ...record.people[row.playerId] }));
+    const question = longMinutesQuestionOf({ match, record }, namedRows);
+    if (question && !(await dialogs.confirm(question))) throw invalidInput("Correggi i minuti.");
     enqueue(changedRows.map((row) => ({ type: "overrideMinutes", ...row })));
   }
 

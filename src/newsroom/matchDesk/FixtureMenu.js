@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { PARTS, partsOwnedBy } from "../../../functions/domain/match/coverage.js";
 import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
 import { isLive } from "../../../functions/domain/match/status.js";
-import { matchTitleOf } from "../../football/matches/labels.js";
+import { formatKickoff, matchTitleOf } from "../../football/matches/labels.js";
 import { colors } from "../../theme/tokens.js";
 import { TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
 import { HandOverRow } from "../desk/HandOverRow.js";
@@ -14,6 +14,12 @@ const POSTPONE_QUESTION = {
   title: "Rinviare la partita?",
   message: "Resta nella sua giornata come «Rinviata», finché non fissi il recupero.",
   confirmLabel: "Rinvia",
+};
+
+const NO_RECOVERY_QUESTION = {
+  title: "Togliere la scritta «Recupero»?",
+  message: "Giorno e orario restano questi: li cambi da «Modifica».",
+  confirmLabel: "Togli",
 };
 
 /** When, whether and by whom a match is played: what is decided at a desk, not on the pitch. */
@@ -33,6 +39,23 @@ export function FixtureMenu({ match, editorId }) {
           title="Fissa il recupero"
           to="RescheduleForm"
           params={params}
+        />
+      )}
+      {isOwner && match.status === "postponed" && (
+        <TaskRow
+          icon="arrow-undo-outline"
+          title="Annulla il rinvio"
+          subtitle={`Torna in calendario: ${formatKickoff(match)}`}
+          run={() => send({ type: "undoPostponement" }, "Rinvio annullato.")}
+        />
+      )}
+      {isOwner && match.status === "scheduled" && match.isRecovery && (
+        <TaskRow
+          icon="arrow-undo-outline"
+          title="Non è un recupero"
+          subtitle="Se è stata rinviata per errore"
+          question={NO_RECOVERY_QUESTION}
+          run={() => send({ type: "undoPostponement" }, "Rinvio annullato.")}
         />
       )}
       {isOwner && (

@@ -1,20 +1,47 @@
+import { useController } from "react-hook-form";
+import { formatMinute, minuteAt } from "../../../functions/domain/match/clock.js";
 import { daySchema, timeSchema } from "../../../functions/domain/match/fixture.js";
 import { z } from "../../../functions/domain/schema.js";
+import { Chips } from "../../components/Chips.js";
+import { Field } from "../../components/forms/Field.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Notice } from "../../components/Notice.js";
-import { formatMatchday, matchTitleOf } from "../../football/matches/labels.js";
+import { formatMatchday, formatScore, matchTitleOf } from "../../football/matches/labels.js";
 import { lastEntryIfOfType } from "../outbox/entries.js";
 import { useUnsentEntries } from "../outbox/useOutbox.js";
 import { KickoffFields } from "./KickoffFields.js";
 import { useSendCommand } from "./useSendCommand.js";
 
-const kickoffSchema = z.object({ day: daySchema, time: timeSchema });
+const kickoffSchema = z.object({ day: daySchema, time: timeSchema, fromStart: z.boolean() });
+
+function RestartField({ match }) {
+  const { value: fromStart, onChange } = useController({ name: "fromStart" }).field;
+  const label = "Da dove si riparte";
+  const options = [
+    { value: false, label: `Dal ${formatMinute(minuteAt(match, match.clock.stoppedAt))}` },
+    { value: true, label: "Dall'inizio" },
+  ];
+  return (
+    <>
+      <Field label={label}>
+        <Chips wrap label={label} options={options} value={fromStart} onChange={onChange} />
+      </Field>
+      {fromStart ? (
+        <Notice tone="warning">
+          Si rigioca da capo: gol e cartellini della partita sospesa non contano più.
+        </Notice>
+      ) : (
+        <Notice>Restano il risultato di {formatScore(match)}, i cartellini e i cambi.</Notice>
+      )}
+    </>
+  );
+}
 
 export function RescheduleForm({ title, match }) {
   const unsent = lastEntryIfOfType(useUnsentEntries(match.id), "reschedule");
-  const { day = null, time = null } = unsent?.command ?? {};
-  const form = useSchemaForm(kickoffSchema, { day, time });
+  const { day = null, time = null, fromStart = false } = unsent?.command ?? {};
+  const form = useSchemaForm(kickoffSchema, { day, time, fromStart });
   const send = useSendCommand(match);
 
   return (
@@ -25,9 +52,7 @@ export function RescheduleForm({ title, match }) {
       onSave={(kickoff) => send({ type: "reschedule", ...kickoff })}
     >
       {match.status === "suspended" ? (
-        <Notice tone="warning">
-          Si rigioca dall’inizio: gol e cartellini della partita sospesa vengono cancellati.
-        </Notice>
+        <RestartField match={match} />
       ) : (
         <Notice>Il recupero conta per la {formatMatchday(match.matchday)}.</Notice>
       )}

@@ -5,6 +5,7 @@ import { ConsoleControls } from "../../newsroom/console/ConsoleControls.js";
 import { ConsoleMenu } from "../../newsroom/console/ConsoleMenu.js";
 import { EventList } from "../../newsroom/console/EventList.js";
 import { MatchHeading } from "../../newsroom/console/MatchHeading.js";
+import { OffPitchQuestion } from "../../newsroom/console/OffPitchQuestion.js";
 import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
 import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
 import { LineupsCard } from "../../newsroom/lineups/LineupsCard.js";
@@ -23,6 +24,7 @@ function Console() {
       onRefresh={refresh}
     >
       <MatchHeading />
+      <OffPitchQuestion />
       <EventList events={timelineOf(record).reverse()} />
       <LineupsCard />
     </ScrollPage>

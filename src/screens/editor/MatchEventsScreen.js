@@ -4,6 +4,7 @@ import { ScrollPage } from "../../components/Page.js";
 import { CorrectionControls } from "../../newsroom/console/CorrectionControls.js";
 import { EventList } from "../../newsroom/console/EventList.js";
 import { MatchHeading } from "../../newsroom/console/MatchHeading.js";
+import { OffPitchQuestion } from "../../newsroom/console/OffPitchQuestion.js";
 import { ResultCard } from "../../newsroom/console/ResultCard.js";
 import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
 import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
@@ -22,6 +23,7 @@ function MatchEvents() {
       onRefresh={refresh}
     >
       <MatchHeading />
+      <OffPitchQuestion />
       {match.status === "scheduled" && <ResultCard />}
       {match.reopened && hasBlankGoals && (
         <Notice>Tocca un gol per indicare marcatore e minuto.</Notice>

@@ -1,0 +1,62 @@
+import { minuteSchema } from "../../../functions/domain/match/commandSchema.js";
+import { isKick } from "../../../functions/domain/match/events.js";
+import { playedLengthOf } from "../../../functions/domain/match/pitch.js";
+import { dayOf } from "../../../functions/domain/time.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
+import { formatLongDay } from "../../utils/dates.js";
+
+// What can be true and is more often a slip is asked about, never refused. Each gives null when
+// there is nothing to ask.
+
+export function earlyKickoffQuestionOf(match, now) {
+  if (match.day <= dayOf(now)) return null;
+  return {
+    title: "Si gioca già oggi?",
+    message: `${matchTitleOf(match)} è in calendario per ${formatLongDay(match.day)}.`,
+    confirmLabel: "Sì, si gioca ora",
+    cancelLabel: "No",
+  };
+}
+
+export function lateMinuteQuestionOf(state, { minute }) {
+  const length = playedLengthOf(state);
+  if (!minuteSchema.safeParse(minute).success || minute <= length) return null;
+  return {
+    title: `Davvero al minuto ${minute}?`,
+    message: `La partita dura ${length}'.`,
+    confirmLabel: "Sì, è giusto",
+    cancelLabel: "Correggo",
+  };
+}
+
+/** `rows` are the `{ name, minutes }` that were typed. */
+export function longMinutesQuestionOf(state, rows) {
+  const length = playedLengthOf(state);
+  const longRows = rows.filter(({ minutes }) => minutes > length);
+  if (longRows.length === 0) return null;
+
+  const list = longRows.map(({ name, minutes }) => `${minutes}' a ${name}`).join(", ");
+  return {
+    title: "Più minuti della partita?",
+    message: `La partita dura ${length}', e hai dato ${list}.`,
+    confirmLabel: "Sì, è giusto",
+    cancelLabel: "Correggo",
+  };
+}
+
+/** Nobody scores in the interval: either the goal or the start of the second half was missed. */
+export function intervalKickQuestionOf(match, command) {
+  const { event } = command;
+  if (match.status !== "halftime" || !isKick(event)) return null;
+
+  const afterRestart = { ...command, event: { ...event, minute: event.minute + 1, addedTime: 0 } };
+  return {
+    title: "In quale tempo?",
+    message:
+      "La partita risulta all'intervallo. Se è già ripresa, il cronometro riparte ora: poi puoi regolarlo.",
+    options: [
+      { label: "Nel primo", value: [command] },
+      { label: "Nel secondo", value: [{ type: "startSecondHalf" }, afterRestart] },
+    ],
+  };
+}
