@@ -17,6 +17,7 @@ const APP_LAYERS = [
 ];
 const NEWSROOM_LAYERS = allWithin("./src/newsroom", [
   ["lineups", "matchDesk"],
+  ["proposals"],
   ["coveredMatch", "drafts", "forms"],
   ["desk", "uploads"],
   ["outbox"],

@@ -32,6 +32,7 @@ service cloud.firestore {
     match /players/{id} { allow read; }
     match /matches/{id} { allow read; }
     match /matches/{id}/events/{eventId} { allow read; }
+    match /matchRevisions/{id} { allow read; }
     match /standings/{id} { allow read; }
     match /schedules/{id} { allow read; }
     match /calendarWeeks/{id} { allow read; }
@@ -42,6 +43,7 @@ service cloud.firestore {
     match /roles/{userId} { allow get: if isUser(userId); }
     match /entitlements/{userId} { allow get: if isUser(userId); }
     match /purchases/{id} { allow read: if isUser(resource.data.userId); }
+    match /proposals/{id} { allow read: if request.auth.uid in resource.data.readerIds; }
 
     match /users/{userId} {
       function isProfile() {

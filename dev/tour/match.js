@@ -1,6 +1,19 @@
-import { send } from "../newsroomCalls.js";
+import { randomId, send } from "../newsroomCalls.js";
 
-export async function tourMatch({ desk, reader, competition, match, record }) {
+async function tourProposal(desk, colleague, { id: matchId, homeTeamId: teamId }) {
+  const event = { type: "yellow", teamId, minute: 40 };
+  const commands = [{ id: randomId(), type: "addEvent", at: Date.now(), event }];
+  const { id } = await colleague.call("proposals.send", { matchId, kind: "taps", commands });
+
+  const { score } = await desk.call("proposals.preview", { id });
+  await desk.call("proposals.decline", { id });
+  await desk.call("proposals.accept", { id, score });
+
+  const { changes } = await desk.call("matches.getHistory", { matchId });
+  await desk.call("matches.restore", { matchId, revision: changes[0].revision });
+}
+
+export async function tourMatch({ desk, colleague, reader, competition, match, record }) {
   const { id: matchId, homeTeamId: teamId } = match;
   const [{ playerId }] = record.lineups.home.players;
 
@@ -11,6 +24,7 @@ export async function tourMatch({ desk, reader, competition, match, record }) {
     newResult: { homeScore: match.homeScore + 1, awayScore: match.awayScore },
   };
   await send(desk, matchId, { type: "reopen" }, missedGoal, { type: "close" });
+  await tourProposal(desk, colleague, match);
 
   await reader.call("stats.getBoxScore", { matchId });
   await reader.call("stats.getPlayerProfile", { playerId, season: competition.season });

@@ -6,6 +6,7 @@ import { imports } from "./imports/index.js";
 import { matches } from "./matches/index.js";
 import { media } from "./media/index.js";
 import { newsroom } from "./newsroom/index.js";
+import { proposals } from "./proposals/index.js";
 import { reports } from "./reports/index.js";
 import { stats } from "./stats/index.js";
 
@@ -18,6 +19,7 @@ export const features = {
   matches,
   media,
   newsroom,
+  proposals,
   reports,
   stats,
 };

@@ -50,6 +50,13 @@ export function requireOwner(ownerId, editorId) {
   }
 }
 
+/** For what only a match's owner and its competition's may see. */
+export function requireOwnerOrDesk(match, editorId) {
+  if (editorId !== match.ownerId && editorId !== match.competitionOwnerId) {
+    throw notAllowed("Questa partita è affidata a un altro redattore.");
+  }
+}
+
 export async function requireEntitlement({ db, now }, request) {
   const userId = requireUser(request);
   const snapshot = await entitlementRef(db, userId).get();

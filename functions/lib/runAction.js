@@ -16,7 +16,8 @@ export async function runAction(feature, context, { auth, data }) {
 
   const formatCheck = requireCurrentData(context);
   if (!feature.urgentActions?.includes(action)) await formatCheck;
-  const reply = feature.actions[action](context, { auth, data: data.input, formatCheck });
+  const callContext = { ...context, callerId: auth?.uid };
+  const reply = feature.actions[action](callContext, { auth, data: data.input, formatCheck });
   // Data of another format can make the action fail first, for a reason that is not the true one.
   const [check] = await Promise.allSettled([formatCheck, reply]);
   if (check.status === "rejected") throw check.reason;

@@ -11,6 +11,7 @@ import { fixtureSchema } from "../domain/match/fixture.js";
 import { ratingsSchema } from "../domain/match/rating.js";
 import { STATUSES, UNDER_WAY_STATUSES } from "../domain/match/status.js";
 import { playerSchema } from "../domain/players/player.js";
+import { PROPOSAL_STATUSES, proposalSchema } from "../domain/proposals/proposal.js";
 import { idSchema, z } from "../domain/schema.js";
 import { teamSummary } from "./entities.js";
 import { flag, ids, instant, orNull, versionFields } from "./fields.js";
@@ -99,6 +100,25 @@ const playerSummary = z.strictObject({
   position: playerSchema.shape.position,
 });
 
+const someFields = z.record(z.string(), z.unknown());
+const changedPart = z.strictObject({
+  match: someFields,
+  record: someFields,
+  events: z.array(event.extend({ position: count })),
+});
+
+const change = z.strictObject({
+  revision: count,
+  editorId: idSchema.nullable(),
+  at: instant,
+  cause: z.enum(["restore", "proposal"]).nullable(),
+  before: changedPart,
+  after: changedPart,
+});
+
+export const storedMatchChange = change.extend({ matchId: idSchema });
+export const storedMatchRevision = z.strictObject({ matchId: idSchema, revision: count });
+
 export const storedMatchRecord = z.strictObject({
   events: z.array(event).default([]),
   doubledGoals: z.array(event.extend({ twinId: idSchema })).default([]),
@@ -110,6 +130,19 @@ export const storedMatchRecord = z.strictObject({
   playerIds: ids.default([]),
   handledIds: ids.default([]),
   revision: z.int().positive().default(1),
+  unfiledChanges: z.array(change).default([]),
 });
 
 export const storedCoverage = z.strictObject({ assignees: assigneesSchema.default({}) });
+
+export const storedProposal = z.strictObject({
+  ...proposalSchema.shape,
+  id: idSchema,
+  newPlayers: z.array(z.strictObject({ id: idSchema, fields: playerSchema.nullable() })),
+  senderId: idSchema,
+  readerIds: ids,
+  sentAt: instant,
+  status: z.enum(PROPOSAL_STATUSES),
+  decidedBy: orNull(idSchema),
+  decidedAt: orNull(instant),
+});

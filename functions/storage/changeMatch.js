@@ -3,6 +3,8 @@ import { alertsRaisedBy } from "../domain/alerts/alerts.js";
 import { recomputeMatch, withRecord } from "../domain/match/matchRecord.js";
 import { commitTransaction } from "../lib/commit.js";
 import { firstDamageIn } from "../schemas/damage.js";
+import { noteChange } from "./matchHistory.js";
+import { readdressProposals } from "./proposals.js";
 import { matchRefs, stateFrom } from "./readMatches.js";
 import { storeMatch } from "./storeMatch.js";
 
@@ -22,7 +24,8 @@ function queueAlerts({ db, writer }, before, after, now) {
 /**
  * The one way to change a stored match. `change(state, { transaction, snapshots })` checks who is
  * asking and gives the next `{ match, record }`; `snapshots` are those of `alsoRead`, fetched in the
- * same round trip. One transaction stores the match with all that follows from it.
+ * same round trip. One transaction stores the match with all that follows from it. The history
+ * names the context's `callerId`, and its `cause` if it has one.
  */
 export function changeMatch(context, matchId, change, alsoRead = []) {
   return commitTransaction(context, async (store) => {
@@ -34,7 +37,9 @@ export function changeMatch(context, matchId, change, alsoRead = []) {
       const changed = recomputeMatch(await change(before, { transaction, snapshots }));
       if (isDeepStrictEqual(before, changed)) return before;
 
-      const after = withRecord(changed, { revision: before.record.revision + 1 });
+      const revised = withRecord(changed, { revision: before.record.revision + 1 });
+      const after = noteChange(store, before, revised);
+      await readdressProposals(store, before.match, after.match);
       queueAlerts(store, before, after, context.now());
       storeMatch(store, before, after);
       return after;

@@ -1,6 +1,7 @@
 import { entriesIn } from "../domain/competitions/schedule.js";
 import { EMPTY_RECORD, namedPlayerIds } from "../domain/match/matchRecord.js";
-import { requireEntity } from "../lib/entities.js";
+import { playerSummaryOf } from "../domain/players/player.js";
+import { entityRef, requireEntity } from "../lib/entities.js";
 import { damagedDocument, requireWhole } from "../schemas/damage.js";
 
 export function matchRefs(db, matchId) {
@@ -37,6 +38,19 @@ export function stateFrom(matchSnapshot, recordSnapshot) {
 export async function readMatchState(db, matchId, reader = db) {
   const [matchSnapshot, recordSnapshot] = await reader.getAll(...matchRefs(db, matchId));
   return stateFrom(matchSnapshot, recordSnapshot);
+}
+
+/** By id, the summary that a record keeps of each of these players who exists. */
+export function peopleFrom(playerSnapshots) {
+  const found = playerSnapshots.filter((snapshot) => snapshot.exists);
+  return Object.fromEntries(
+    found.map((snapshot) => [snapshot.id, playerSummaryOf(requireEntity("player", snapshot))]),
+  );
+}
+
+export async function readPeople({ db, reader = db }, playerIds) {
+  const references = [...new Set(playerIds)].map((id) => entityRef(db, "player", id));
+  return references.length > 0 ? peopleFrom(await reader.getAll(...references)) : {};
 }
 
 export function coverageRef(db, matchId) {

@@ -1,6 +1,10 @@
+import { chunksOf, MAX_QUERY_VALUES } from "../domain/chunks.js";
 import { documentsOf, entriesOf } from "../domain/projections/matchProjections.js";
+import { commitInBatches } from "../lib/commit.js";
 import { changedEntries, changedFields } from "../lib/mapEntries.js";
 import { storeShared } from "./sharedDocuments.js";
+
+const ATTACHED_COLLECTIONS = ["proposals", "matchChanges", "matchRevisions"];
 
 function changesIn(project, { before, after }) {
   return changedEntries(before ? project(before) : {}, after ? project(after) : {});
@@ -15,6 +19,17 @@ function storedVersionOf(data, { before, after }) {
 function writeDocument(writer, reference, data, stored) {
   if (stored) writer.update(reference, changedFields(stored, data));
   else writer.set(reference, data);
+}
+
+async function deleteAttached({ db }, matchIds) {
+  for (const collection of ATTACHED_COLLECTIONS) {
+    const { docs } = await db
+      .collection(collection)
+      .where("matchId", "in", matchIds)
+      .select()
+      .get();
+    await commitInBatches({ db }, docs, ({ writer }, { ref }) => writer.delete(ref));
+  }
 }
 
 /**
@@ -37,6 +52,10 @@ export function storeMatches(store, changes) {
   }
   for (const [path, entries] of Object.entries(entriesByPath)) {
     storeShared(store, path, { entries });
+  }
+  const deletedIds = changes.filter(({ after }) => !after).map(({ before }) => before.match.id);
+  for (const ids of chunksOf(deletedIds, MAX_QUERY_VALUES)) {
+    store.refreshAfterCommit(`matches/${ids[0]}`, (context) => deleteAttached(context, ids));
   }
 }
 

@@ -13,12 +13,14 @@ import MatchdayCoverageScreen from "../../src/screens/editor/MatchdayCoverageScr
 import MatchDeskScreen from "../../src/screens/editor/MatchDeskScreen.js";
 import MatchEventsScreen from "../../src/screens/editor/MatchEventsScreen.js";
 import MatchFormScreen from "../../src/screens/editor/MatchFormScreen.js";
+import MatchHistoryScreen from "../../src/screens/editor/MatchHistoryScreen.js";
 import MediaUploadScreen from "../../src/screens/editor/MediaUploadScreen.js";
 import MinutesScreen from "../../src/screens/editor/MinutesScreen.js";
 import MyColumnsScreen from "../../src/screens/editor/MyColumnsScreen.js";
 import NewSeasonFormScreen from "../../src/screens/editor/NewSeasonFormScreen.js";
 import PlayerDeskScreen from "../../src/screens/editor/PlayerDeskScreen.js";
 import PlayerFormScreen from "../../src/screens/editor/PlayerFormScreen.js";
+import ProposalsScreen from "../../src/screens/editor/ProposalsScreen.js";
 import RatingsFormScreen from "../../src/screens/editor/RatingsFormScreen.js";
 import ReportFormScreen from "../../src/screens/editor/ReportFormScreen.js";
 import RescheduleFormScreen from "../../src/screens/editor/RescheduleFormScreen.js";
@@ -39,6 +41,8 @@ export const EDITOR_ROUTES = [
   { name: "TeamDesk", component: TeamDeskScreen },
   { name: "Console", component: ConsoleScreen },
   { name: "MatchEvents", component: MatchEventsScreen },
+  { name: "MatchHistory", component: MatchHistoryScreen },
+  { name: "Proposals", component: ProposalsScreen },
   { name: "MediaUpload", component: MediaUploadScreen },
   { name: "ColumnForm", component: ColumnFormScreen, modal: true },
   { name: "RatingsForm", component: RatingsFormScreen, modal: true },

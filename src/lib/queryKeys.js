@@ -22,7 +22,11 @@ export const QUERY_TAGS = {
   calendarWeek: ["matches"],
   neighbouringDay: ["matches"],
   editorMatches: MATCHES,
+  matchRevision: ["matches"],
   "matches.getRecord": MATCHES,
+  "matches.getHistory": MATCHES,
+  proposals: ["proposals"],
+  "proposals.preview": MATCHES,
 
   competitions: COMPETITIONS,
   seasonCompetitions: COMPETITIONS,

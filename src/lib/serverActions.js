@@ -4,6 +4,11 @@ import { tagsOf } from "./queryKeys.js";
 /** The kinds of data that each action changes. An action that is read as a query is in queryKeys.js. */
 export const ACTION_TAGS = {
   "matches.applyCommands": ["matches"],
+  "matches.restore": ["matches", "reports"],
+
+  "proposals.send": ["proposals"],
+  "proposals.accept": ["proposals", "matches", "players"],
+  "proposals.decline": ["proposals"],
 
   "newsroom.saveMatch": ["matches"],
   "newsroom.deleteMatch": ["matches"],

@@ -44,6 +44,7 @@ export async function anOutbox({
     userId,
     call: server.call,
     onSent() {},
+    onProposed() {},
     onRefused() {},
   });
   await outbox.start();

@@ -81,3 +81,16 @@ export function applyCommand(state, command, { editorId, now, people = {} }) {
   if (command.type in EVENT_COMMANDS) requireAgreedResult(state, after, command.newResult);
   return after;
 }
+
+/**
+ * Applies a phone's commands in order. The phone has checked them, so when they do not fit a match
+ * that was already finished, they were made before it knew: the refusal's reason is "matchFinished".
+ */
+export function applyAll(state, commands, circumstances) {
+  try {
+    return commands.reduce((next, command) => applyCommand(next, command, circumstances), state);
+  } catch (error) {
+    const isLate = error.code === "failed-precondition" && state.match.status === "finished";
+    throw isLate ? Object.assign(error, { reason: "matchFinished" }) : error;
+  }
+}

@@ -78,7 +78,10 @@ const scorersSchema = z
 
 // The score that the owner agreed to, when a change of events moves a stated result.
 const newResult = z.object({ homeScore: scoreSchema, awayScore: scoreSchema }).nullish();
-const seenGoalIds = z.array(idSchema).max(MAX_GOALS, "Troppi gol.").nullish();
+const seenGoalIds = z
+  .array(idSchema)
+  .max(2 * MAX_GOALS, "Troppi gol.")
+  .nullish();
 
 // `id` is made by the phone, and `at` is the instant of the tap.
 function command(type, fields = {}) {

@@ -12,13 +12,13 @@ function goalsOnSideOf(event, { match, record }) {
   return isGoal(event) ? goalsOf(scoringTeamId(event, match), record.events, match) : [];
 }
 
-/** What a phone sends with a new goal: those of the same side that it shows at the tap. */
-export function seenGoalIdsFor(event, state) {
-  return goalsOnSideOf(event, state).map(({ id }) => id);
+/** What a phone sends with a new goal: the goals that it shows at the tap. */
+export function seenGoalIdsFor(event, { record }) {
+  return isGoal(event) ? record.events.filter(isGoal).map(({ id }) => id) : null;
 }
 
 // Two phones' clocks can show different minutes, and a minute can be typed in long after the goal.
-function areClose(first, second) {
+export function areClose(first, second) {
   if (first.minute === null || second.minute === null) return false;
   const playedApart = first.minute + first.addedTime - second.minute - second.addedTime;
   const tappedApart = (first.happenedAt - second.happenedAt) / MINUTE;

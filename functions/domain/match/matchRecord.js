@@ -21,6 +21,7 @@ export const EMPTY_RECORD = {
   playerIds: [],
   handledIds: [],
   revision: 0,
+  unfiledChanges: [],
 };
 
 export function namedPlayerIds({ events, doubledGoals, lineups }) {

@@ -10,6 +10,10 @@ export function scoreOf({ homeScore, awayScore }) {
   return { homeScore, awayScore };
 }
 
+export function goalCountOf({ homeScore, awayScore }) {
+  return (homeScore ?? 0) + (awayScore ?? 0);
+}
+
 export function haveSameScore(first, second) {
   return first.homeScore === second.homeScore && first.awayScore === second.awayScore;
 }

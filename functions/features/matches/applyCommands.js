@@ -1,10 +1,9 @@
-import { applyCommand } from "../../domain/match/applyCommand.js";
+import { applyAll } from "../../domain/match/applyCommand.js";
 import { commandSchema, playerIdsNamedBy } from "../../domain/match/commandSchema.js";
-import { playerSummaryOf } from "../../domain/players/player.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
-import { requireEntity } from "../../lib/entities.js";
 import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
+import { peopleFrom } from "../../storage/readMatches.js";
 
 const MAX_COMMANDS = 100;
 
@@ -15,13 +14,6 @@ const inputSchema = z.object({
     .min(1, "Non c'è niente da salvare.")
     .max(MAX_COMMANDS, `Al massimo ${MAX_COMMANDS} operazioni alla volta.`),
 });
-
-function peopleFrom(playerSnapshots) {
-  const found = playerSnapshots.filter((snapshot) => snapshot.exists);
-  return Object.fromEntries(
-    found.map((snapshot) => [snapshot.id, playerSummaryOf(requireEntity("player", snapshot))]),
-  );
-}
 
 /** Applies all of the commands or none, and replies with `{ match, record, serverTime }`. */
 export async function applyCommands(context, request) {
@@ -36,7 +28,7 @@ export async function applyCommands(context, request) {
     requireEditorRole(roleSnapshot.data());
     requireOwner(state.match.ownerId, editorId);
     const circumstances = { editorId, now: now(), people: peopleFrom(playerSnapshots) };
-    return commands.reduce((next, command) => applyCommand(next, command, circumstances), state);
+    return applyAll(state, commands, circumstances);
   }
 
   // The role record is read with the match: a goal costs one read trip and one write trip.

@@ -41,6 +41,11 @@ function MenuSheet({ onClose }) {
         {match.status === "finished" && (
           <ListRow icon="time-outline" title="Minuti giocati" onPress={() => open("Minutes")} />
         )}
+        <ListRow
+          icon="git-commit-outline"
+          title="Cronologia"
+          onPress={() => open("MatchHistory")}
+        />
         {isLive(match) && (
           <ListRow
             icon="pause-outline"

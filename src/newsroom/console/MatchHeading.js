@@ -5,6 +5,7 @@ import { sizes, space } from "../../theme/tokens.js";
 import { OutboxProblems } from "../coveredMatch/OutboxProblems.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { OutboxStatus } from "../outbox/OutboxStatus.js";
+import { MatchProposals } from "../proposals/MatchProposals.js";
 import { ClockButton } from "./ClockButton.js";
 import { DoubledGoalQuestion } from "./DoubledGoalQuestion.js";
 
@@ -21,6 +22,7 @@ export function MatchHeading() {
         <OutboxStatus matchId={match.id} />
         {match.status === "live" && <ClockButton />}
       </Row>
+      <MatchProposals matchId={match.id} statuses={["pending"]} />
     </>
   );
 }

@@ -10,11 +10,13 @@ import { OutboxProblems } from "./OutboxProblems.js";
 import { createRecorder } from "./recorder.js";
 import { CoveredMatchContext } from "./useCoveredMatch.js";
 import { useKeptMatch } from "./useKeptMatch.js";
+import { useOtherPhones } from "./useOtherPhones.js";
 import { useRosters } from "./useRosters.js";
 
 function Provider({ state, entries, lastLineups, refresh, children }) {
   const recorder = createRecorder(useOutbox(), state.match.id);
   const { rosters, hasRosters } = useRosters(state.match, entries);
+  useOtherPhones(state.match.id, refresh);
   const covered = { ...state, ...recorder, entries, lastLineups, rosters, hasRosters, refresh };
   return <CoveredMatchContext value={covered}>{children}</CoveredMatchContext>;
 }
@@ -39,9 +41,10 @@ function whyClosed(query, state, userId) {
 
 /**
  * Gives its children a match that the editor covers, from the phone when there is no signal. Until
- * there is one it shows a page of its own, with the other props.
+ * there is one it shows a page of its own, with the other props, and `whenClosed` on it if the
+ * match is someone else's.
  */
-export function CoveredMatch({ matchId, children, ...page }) {
+export function CoveredMatch({ matchId, whenClosed, children, ...page }) {
   const { userId } = useAccount();
   const { query, state, entries, lastLineups } = useKeptMatch(matchId);
   const reason = whyClosed(query, state, userId);
@@ -56,6 +59,7 @@ export function CoveredMatch({ matchId, children, ...page }) {
   return (
     <ScrollPage {...page} onRefresh={query.refetch}>
       <OutboxProblems matchId={matchId} canRepair={false} />
+      {reason && whenClosed}
       {reason ? (
         <EmptyState icon="lock-closed-outline" title="Partita non disponibile" sentence={reason} />
       ) : (

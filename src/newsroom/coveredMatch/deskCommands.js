@@ -51,6 +51,12 @@ function enqueue(outbox, entry) {
   return entry.id;
 }
 
+// If only the reply was lost, the second try learns that the server has the command.
+async function sendTwice(outbox, matchId) {
+  await outbox.sendWaiting(matchId);
+  await outbox.sendWaiting(matchId);
+}
+
 /**
  * Sends a desk's command through the outbox, and waits a while for the answer: the desk has only
  * the public match, so the server alone can check it. Resolves to `{ isSent }`, which is false while
@@ -59,12 +65,15 @@ function enqueue(outbox, entry) {
 export async function sendDeskCommand(outbox, match, input) {
   const entryId = enqueue(outbox, newEntry(match, input));
   // Past the deadline the entry simply goes on waiting.
-  await withDeadline(outbox.sendWaiting(match.id), MAX_WAIT_FOR_ANSWER).catch(() => {});
+  await withDeadline(sendTwice(outbox, match.id), MAX_WAIT_FOR_ANSWER).catch(() => {});
 
   const unsent = outbox.getSnapshot().entries.find(({ id }) => id === entryId);
   if (unsent?.refusal) {
     outbox.drop([entryId]);
     throw notPossibleNow(unsent.refusal);
+  }
+  if (outbox.wasProposed(entryId)) {
+    throw notPossibleNow("Nel frattempo la partita è cambiata: il risultato è ora una proposta.");
   }
   return { isSent: !unsent };
 }

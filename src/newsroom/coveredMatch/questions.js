@@ -23,7 +23,8 @@ export const SUSPEND_QUESTION = {
 
 export const TAKE_BACK_QUESTION = {
   title: "Azzerare la partita?",
-  message: "Torna da giocare: risultato, eventi e pagelle vengono cancellati. Le distinte restano.",
+  message:
+    "Torna da giocare, senza risultato, eventi e pagelle: puoi ripristinarli dalla Cronologia. Le distinte restano.",
   confirmLabel: "Azzera",
   destructive: true,
 };

@@ -46,12 +46,6 @@ export function createRecorder(outbox, matchId) {
     return { nextState, entry: newEntry({ id: command.id, label, command, people }) };
   }
 
-  // An event refused because the match was finished elsewhere can pass only after the reopening.
-  function entryOvertakenBy([command]) {
-    const reopensOnServer = command?.type === "reopen" && serverState().match.status === "finished";
-    return reopensOnServer ? waiting().find(({ refusal }) => refusal) : undefined;
-  }
-
   function entriesFor(commands, players, earlierEntries) {
     let state = withWaitingEntries(serverState(), earlierEntries);
     const listings = commands.flatMap(({ event }) => commandsToListSubstitute(state, event));
@@ -66,7 +60,7 @@ export function createRecorder(outbox, matchId) {
 
   /** Records all of the commands or none. */
   function enqueue(commands, players = []) {
-    outbox.add(entriesFor(commands, players, waiting()), entryOvertakenBy(commands));
+    outbox.add(entriesFor(commands, players, waiting()));
   }
 
   /** The corrections that wait behind a repaired event are dropped, or they would undo the repair. */

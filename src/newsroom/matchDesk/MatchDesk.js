@@ -7,9 +7,10 @@ import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
 import { OutboxProblems } from "../coveredMatch/OutboxProblems.js";
 import { OutboxStatus } from "../outbox/OutboxStatus.js";
 import { useUnsentEntries } from "../outbox/useOutbox.js";
+import { MatchProposals } from "../proposals/MatchProposals.js";
 import { CoverageMenu } from "./CoverageMenu.js";
 import { FixtureMenu } from "./FixtureMenu.js";
-import { ContentMenu, PitchMenu } from "./WorkMenus.js";
+import { ContentMenu, HistoryMenu, PitchMenu } from "./WorkMenus.js";
 
 /** All that an editor can do with a match, by the parts of it that they own. */
 export function MatchDesk({ match }) {
@@ -29,11 +30,14 @@ export function MatchDesk({ match }) {
           <OutboxStatus matchId={match.id} />
         </Row>
       )}
+      <MatchProposals matchId={match.id} statuses={["pending"]} />
       {isOwner && <KeepForPitch match={match} />}
       {isOwner && <PitchMenu match={match} />}
       <ContentMenu match={match} editorId={userId} />
       <CoverageMenu match={match} editorId={userId} />
       <FixtureMenu match={match} editorId={userId} />
+      {(isOwner || match.competitionOwnerId === userId) && <HistoryMenu match={match} />}
+      <MatchProposals matchId={match.id} statuses={["accepted", "declined"]} />
     </>
   );
 }

@@ -1,12 +1,25 @@
 import { PART_LABELS } from "../../../functions/domain/match/coverage.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
+import { colors } from "../../theme/tokens.js";
+import { useKeptMatch } from "../coveredMatch/useKeptMatch.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
 
 export function PitchMenu({ match }) {
   const params = { matchId: match.id };
   const isFinished = match.status === "finished";
+  const { state } = useKeptMatch(match.id);
   return (
     <Menu label={PART_LABELS.ownerId}>
+      {state?.record.doubledGoals.length > 0 && (
+        <LinkRow
+          icon="help-circle-outline"
+          color={colors.amber}
+          title="Un gol o due?"
+          subtitle="Due telefoni hanno inserito un gol insieme"
+          to="MatchEvents"
+          params={params}
+        />
+      )}
       <LinkRow icon="radio-outline" title="Console diretta" to="Console" params={params} />
       {resultLockOf(match) === null && (
         <LinkRow
@@ -53,6 +66,20 @@ export function ContentMenu({ match, editorId }) {
       {match.mediaOwnerId === editorId && (
         <LinkRow icon="images-outline" title="Foto e video" to="MediaUpload" params={params} />
       )}
+    </Menu>
+  );
+}
+
+export function HistoryMenu({ match }) {
+  return (
+    <Menu>
+      <LinkRow
+        icon="git-commit-outline"
+        title="Cronologia"
+        subtitle="Chi ha cambiato che cosa, e come tornare indietro"
+        to="MatchHistory"
+        params={{ matchId: match.id }}
+      />
     </Menu>
   );
 }

@@ -26,15 +26,26 @@ function useOutboxOf(userId) {
     }
 
     // The phone had accepted the entry, so its copy of the match is out of date.
-    function onRefused({ label, matchId, matchTitle }) {
+    function readAgain(matchId) {
       queryClient.invalidateQueries({
         queryKey: userKeyOf(userId, "matches.getRecord", { matchId }),
       });
+    }
+
+    function onProposed({ matchId, matchTitle, isPending }) {
+      readAgain(matchId);
+      if (!isPending) return;
+      refreshAfter(queryClient, "proposals.send");
+      toast(`${matchTitle} è cambiata: ciò che avevi da inviare è ora una proposta.`, "info");
+    }
+
+    function onRefused({ label, matchId, matchTitle }) {
+      readAgain(matchId);
       toast(`${matchTitle}: il server ha rifiutato «${label}».`, "error");
     }
 
     const call = (name, input, options) => callServer(firebase, name, input, options);
-    return createOutbox({ storage, logger, userId, call, onSent, onRefused });
+    return createOutbox({ storage, logger, userId, call, onSent, onProposed, onRefused });
   }, [storage, logger, userId, firebase, queryClient, toast]);
 }
 

@@ -1,4 +1,5 @@
 import { applyCommand } from "../../../functions/domain/match/applyCommand.js";
+import { canBeProposed } from "../../../functions/domain/proposals/proposal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 
 // An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with either a `command`
@@ -11,6 +12,15 @@ const USUAL_SENDING_TIME = 3 * SECOND;
 /** A desk's command has no `at`: it takes effect when it arrives, whatever the phone's clock says. */
 export function isDeskEntry({ command }) {
   return Boolean(command) && !command.at;
+}
+
+export function isProposable({ command, newPlayer }) {
+  return Boolean(newPlayer) || canBeProposed(command);
+}
+
+/** Whether a refusal means that the match has passed to another editor, or was finished elsewhere. */
+export function cameTooLate(error) {
+  return error.code === "permission-denied" || error.reason === "matchFinished";
 }
 
 export function matchIdsOf(entries) {

@@ -1,7 +1,7 @@
 import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { isFault, isFinalAnswer } from "../../lib/errors.js";
-import { isDeskEntry, matchIdsOf, nextBatch } from "./entries.js";
+import { cameTooLate, isDeskEntry, isProposable, matchIdsOf, nextBatch } from "./entries.js";
 import { createOutboxStore, entriesOfMatch, matchStateIn } from "./outboxStore.js";
 import { commandInServerTime, correctedOffset, stateInPhoneTime } from "./phoneTime.js";
 import { createScheduler } from "./scheduler.js";
@@ -11,16 +11,17 @@ export const MAX_ENTRIES = 1000;
 
 /**
  * Keeps one account's match commands on the phone and sends each match's in order, between `start`
- * and `stop`. `onSent` is told of each batch that the server took, and `onRefused` of each entry
- * that it did not.
+ * and `stop`. `onSent` is told of each batch that the server took, `onProposed` of each match whose
+ * entries were proposed, and `onRefused` of each entry that it turned down.
  */
-export function createOutbox({ storage, logger, userId, call, onSent, onRefused }) {
+export function createOutbox({ storage, logger, userId, call, onSent, onProposed, onRefused }) {
   const store = createOutboxStore({ storage, logger, userId });
   const scheduler = createScheduler({ canSend, sendNext });
   const entries = () => store.getSnapshot().entries;
   const keptState = (matchId) => matchStateIn(store.getSnapshot(), matchId);
   const nextBatchOf = (matchId) => nextBatch(entriesOfMatch(store.getSnapshot(), matchId));
   const callAsOwner = (name, input) => call(name, input, { asUserId: userId });
+  const proposedIds = new Set();
   let isRunning = false;
 
   async function callInPhoneTime(name, input) {
@@ -60,6 +61,35 @@ export function createOutbox({ storage, logger, userId, call, onSent, onRefused 
     return callServer("matches.applyCommands", { matchId, commands });
   }
 
+  /** Sends all that waits for a match as one proposal, and gives those entries. */
+  async function propose({ matchId, matchTitle }) {
+    const late = entriesOfMatch(store.getSnapshot(), matchId).filter(isProposable);
+    const clockOffset = keptState(matchId)?.clockOffset ?? 0;
+    const commands = late
+      .filter(({ command }) => command)
+      .map(({ command }) => commandInServerTime(command, clockOffset));
+    const newPlayers = late
+      .filter(({ newPlayer }) => newPlayer)
+      .map(({ id, newPlayer }) => ({ id, fields: newPlayer }));
+    const proposal = { matchId, kind: "taps", commands, newPlayers };
+    const reply = await callAsOwner("proposals.send", proposal);
+    const isPending = reply.id !== null;
+    if (isPending) for (const { id } of late) proposedIds.add(id);
+    if (isRunning) onProposed({ matchId, matchTitle, isPending });
+    return late;
+  }
+
+  /** Gives the entries that have reached the server, one way or the other. */
+  async function deliverOrPropose(batch) {
+    try {
+      await deliver(batch);
+      return batch;
+    } catch (error) {
+      if (!cameTooLate(error) || !batch.every(isProposable)) throw error;
+      return propose(batch[0]);
+    }
+  }
+
   function noteFailure({ id, matchId }, error) {
     if (isFault(error)) logger.error("The outbox could not send an entry", error, { id, matchId });
     store.setFailure(matchId, { entryId: id, error });
@@ -67,8 +97,9 @@ export function createOutbox({ storage, logger, userId, call, onSent, onRefused 
 
   async function send(batch) {
     const [first] = batch;
+    let sent;
     try {
-      await deliver(batch);
+      sent = await deliverOrPropose(batch);
     } catch (error) {
       if (!isRunning) return;
       // The server takes all of a call or none, so halving it leads to the entry that stops it.
@@ -85,7 +116,7 @@ export function createOutbox({ storage, logger, userId, call, onSent, onRefused 
       return;
     }
     if (!isRunning) return;
-    store.update({ entries: entries().filter((entry) => !batch.includes(entry)) });
+    store.update({ entries: entries().filter((entry) => !sent.includes(entry)) });
     onSent(batch);
   }
 
@@ -191,6 +222,7 @@ export function createOutbox({ storage, logger, userId, call, onSent, onRefused 
     replace,
     drop,
     dropUnreadable: () => store.update({ unreadable: [] }),
+    wasProposed: (entryId) => proposedIds.has(entryId),
     readMatchState,
     startFromFixture,
   };

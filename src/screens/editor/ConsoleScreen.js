@@ -9,6 +9,7 @@ import { OffPitchQuestion } from "../../newsroom/console/OffPitchQuestion.js";
 import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
 import { useCoveredMatch } from "../../newsroom/coveredMatch/useCoveredMatch.js";
 import { LineupsCard } from "../../newsroom/lineups/LineupsCard.js";
+import { MatchProposals } from "../../newsroom/proposals/MatchProposals.js";
 
 const TITLE = "Console diretta";
 
@@ -32,8 +33,9 @@ function Console() {
 }
 
 export default function ConsoleScreen({ route }) {
+  const { matchId } = route.params;
   return (
-    <CoveredMatch matchId={route.params.matchId} title={TITLE}>
+    <CoveredMatch matchId={matchId} title={TITLE} whenClosed={<MatchProposals matchId={matchId} />}>
       <Console />
     </CoveredMatch>
   );

@@ -7,6 +7,7 @@ import { EditorMatches } from "../../newsroom/home/EditorMatches.js";
 import { OWNED_KINDS } from "../../newsroom/home/ownedKinds.js";
 import { OwnedList } from "../../newsroom/home/OwnedList.js";
 import { OutboxNotice } from "../../newsroom/outbox/OutboxNotice.js";
+import { ProposalsNotice } from "../../newsroom/proposals/ProposalsNotice.js";
 
 const SECTIONS = optionsOf({
   matches: "Partite",
@@ -37,6 +38,7 @@ export default function EditorScreen({ navigation }) {
   const toolbar = (
     <>
       <OutboxNotice />
+      <ProposalsNotice />
       <Segments options={SECTIONS} value={section} onChange={setSection} />
     </>
   );

@@ -1,0 +1,150 @@
+import { applyCommand, wasHandled } from "../match/applyCommand.js";
+import { areClose } from "../match/doubledGoals.js";
+import { isGoal } from "../match/events.js";
+import { recomputeMatch, withMatch, withRecord } from "../match/matchRecord.js";
+import { haveSameScore, scoreOf } from "../match/statedResult.js";
+import { notPossibleNow, Refusal } from "../refusal.js";
+
+// A finished match has no use for these.
+const COURSE_TYPES = [
+  "start",
+  "endFirstHalf",
+  "startSecondHalf",
+  "finish",
+  "setClock",
+  "suspend",
+  "resume",
+  "reopen",
+  "close",
+  "takeBack",
+];
+const OUTLIVE_TAKE_BACK = ["setLineup", "setReferee"];
+
+function withNetCommand(earlier, command) {
+  if (command.type === "takeBack") {
+    return [...earlier.filter(({ type }) => OUTLIVE_TAKE_BACK.includes(type)), command];
+  }
+  const target = earlier.find(({ id }) => id === command.eventId);
+  if (target && command.type === "removeEvent") return earlier.filter((other) => other !== target);
+  if (target && command.type === "editEvent") {
+    return earlier.map((other) => (other === target ? { ...other, event: command.event } : other));
+  }
+  return [...earlier, command];
+}
+
+/** The commands that the match lacks, without what was undone, and each event as last corrected. */
+export function netCommandsOf({ commands }, record) {
+  return commands.filter((command) => !wasHandled(command, record)).reduce(withNetCommand, []);
+}
+
+// A card entered by two editors would make a sending-off. Goals have their own check.
+function requireNotEnteredByOther({ record }, { type, event, at }, senderId) {
+  if (type !== "addEvent" || isGoal(event)) return;
+  const isSame = (stored) =>
+    stored.createdBy !== senderId &&
+    ["type", "teamId", "playerId"].every((field) => stored[field] === event[field]) &&
+    areClose(stored, { ...event, happenedAt: at });
+  if (record.events.some(isSame)) throw notPossibleNow("C'era già.");
+}
+
+// The owner agrees to the score of a whole outcome, not to that of each step.
+function applyWhateverTheScore(state, command, circumstances) {
+  requireNotEnteredByOther(state, command, circumstances.editorId);
+  try {
+    return applyCommand(state, command, circumstances);
+  } catch (error) {
+    if (!error.newResult) throw error;
+    return applyCommand(state, { ...command, newResult: error.newResult }, circumstances);
+  }
+}
+
+/** Applies each command that the rules allow, and whose result `check` does not refuse. */
+function applyWhatFits(start, commands, circumstances, check = () => {}) {
+  const outcome = { state: start, leftOut: {} };
+  for (const command of commands) {
+    try {
+      const next = applyWhateverTheScore(outcome.state, command, circumstances);
+      check(next.match, command);
+      outcome.state = next;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcome.leftOut[command.id] = error.message;
+    }
+  }
+  return outcome;
+}
+
+function applyToFinished(state, commands, circumstances, check = () => {}) {
+  // Named goals go first, so that each fills the stated goal that has its scorer.
+  const isUnnamedGoal = ({ type, event }) =>
+    type === "addEvent" && isGoal(event) && !event.playerId;
+  const details = commands
+    .filter(({ type }) => !COURSE_TYPES.includes(type))
+    .sort((first, second) => isUnnamedGoal(first) - isUnnamedGoal(second));
+
+  const open = withMatch(state, { reopened: state.match.homeScore !== null });
+  const outcome = applyWhatFits(open, details, circumstances, (match, command) => {
+    if (match.status !== "finished") throw notPossibleNow("La partita resta terminata.");
+    check(match, command);
+  });
+  return { ...outcome, state: withMatch(outcome.state, { reopened: state.match.reopened }) };
+}
+
+function exceeds(score, stored) {
+  return score.homeScore > stored.homeScore || score.awayScore > stored.awayScore;
+}
+
+/** The proposal's details under the stored result. */
+function outcomeKeepingResult(state, commands, proposal, circumstances) {
+  const outcome = applyToFinished(state, commands, circumstances, (match, { type }) => {
+    const isOtherResult = type === "recordResult" && !haveSameScore(match, state.match);
+    if (isOtherResult || exceeds(match, state.match)) {
+      throw notPossibleNow("Non rientra nel risultato salvato.");
+    }
+  });
+  if (haveSameScore(outcome.state.match, state.match)) return outcome;
+
+  // A goal that the sender took back leaves its place to one with no minute.
+  const result = { id: proposal.id, type: "recordResult", ...scoreOf(state.match) };
+  return { ...outcome, state: applyToFinished(outcome.state, [result], circumstances).state };
+}
+
+/** Takes out the stored goals that the sender neither entered nor saw. */
+function withSendersGoals(after, before, { commands, senderId }) {
+  const seenIds = commands.flatMap(({ seenGoalIds }) => seenGoalIds ?? []);
+  const twinIds = after.record.doubledGoals.map(({ twinId }) => twinId);
+  const isSenders = ({ id, minute, createdBy }) =>
+    seenIds.includes(id) || twinIds.includes(id) || (minute !== null && createdBy === senderId);
+  const others = before.record.events.filter((event) => isGoal(event) && !isSenders(event));
+  const events = after.record.events.filter((event) => !others.includes(event));
+  return recomputeMatch(withRecord(after, { events }));
+}
+
+/** The proposal with the score that its sender had, if that contradicts the stored one; or null. */
+function outcomeChangingResult(state, commands, proposal, circumstances) {
+  const outcome = applyToFinished(state, commands, circumstances);
+  const statesResult = commands.some(({ type, newResult }) => type === "recordResult" || newResult);
+  if (statesResult) return haveSameScore(outcome.state.match, state.match) ? null : outcome;
+
+  const counted = withSendersGoals(outcome.state, state, proposal);
+  // Taps that stop before the final whistle may well lack goals.
+  const contradicts = commands.some(({ type }) => type === "finish")
+    ? !haveSameScore(counted.match, state.match)
+    : exceeds(counted.match, state.match);
+  return contradicts ? { ...outcome, state: counted } : null;
+}
+
+/**
+ * What accepting a proposal can make of a match. An outcome is `{ state, leftOut }`, where `leftOut`
+ * gives by id why a command did not fit. A finished match keeps its result in the first outcome,
+ * and has a second if the sender's score contradicts it. The two are never added up.
+ */
+export function outcomesOf(state, proposal, { now, people }) {
+  const circumstances = { editorId: proposal.senderId, now, people };
+  const commands = netCommandsOf(proposal, state.record);
+  if (state.match.status !== "finished") return [applyWhatFits(state, commands, circumstances)];
+
+  return [outcomeKeepingResult, outcomeChangingResult]
+    .map((outcomeOf) => outcomeOf(state, commands, proposal, circumstances))
+    .filter(Boolean);
+}

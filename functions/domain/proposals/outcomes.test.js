@@ -1,0 +1,116 @@
+import { anEvent, aResult, randomId } from "../../../tests/support/league.js";
+import {
+  afterMinutes,
+  aLiveMatch,
+  aScheduledMatch,
+  play,
+} from "../../../tests/support/matchState.js";
+import { commandSchema } from "../match/commandSchema.js";
+import { inMatchOrder, isGoal } from "../match/events.js";
+import { outcomesOf } from "./outcomes.js";
+
+const START = { type: "start" };
+const FINISH = { type: "finish", at: afterMinutes(110) };
+const PEOPLE = { riva: { name: "riva" }, neri: { name: "neri" } };
+
+function aGoal(teamId, minute, playerId) {
+  const command = anEvent("goal", teamId, { minute, playerId });
+  return { ...command, at: afterMinutes(minute), seenGoalIds: [] };
+}
+
+const TWO_ONE = [aGoal("aurora", 10, "riva"), aGoal("borgo", 20), aGoal("aurora", 30, "neri")];
+const STATED = play(aScheduledMatch(), aResult(2, 1));
+
+function outcomesFor(state, ...taps) {
+  const commands = taps.map((tap) =>
+    commandSchema.parse({ id: randomId(), at: afterMinutes(0), ...tap }),
+  );
+  const proposal = { id: "proposal", senderId: "dario", commands };
+  return outcomesOf(state, proposal, { now: afterMinutes(200), people: PEOPLE });
+}
+
+function scoresOf(outcomes) {
+  return outcomes.map(({ state: { match } }) => `${match.homeScore}–${match.awayScore}`);
+}
+
+function goalsIn({ state }) {
+  const goals = inMatchOrder(state.record.events).filter(isGoal);
+  return goals.map(({ minute, playerId }) => `${minute} ${playerId}`);
+}
+
+test("three late goals make a stated 2–1 a 2–1 with minutes and scorers", () => {
+  const outcomes = outcomesFor(STATED, START, ...TWO_ONE, FINISH);
+
+  expect(scoresOf(outcomes)).toEqual(["2–1"]);
+  expect(goalsIn(outcomes[0])).toEqual(["10 riva", "20 null", "30 neri"]);
+});
+
+test("with four goals the owner has both scores to choose from", () => {
+  const outcomes = outcomesFor(STATED, START, ...TWO_ONE, aGoal("aurora", 40), FINISH);
+
+  expect(scoresOf(outcomes)).toEqual(["2–1", "3–1"]);
+});
+
+test("a 0–2 against a stated 2–1 is offered as 0–2, never 2–2", () => {
+  const outcomes = outcomesFor(STATED, START, aGoal("borgo", 10), aGoal("borgo", 20));
+
+  expect(scoresOf(outcomes)).toEqual(["2–1", "0–2"]);
+});
+
+test("taps that stop before the final whistle may have fewer goals", () => {
+  expect(scoresOf(outcomesFor(STATED, START, TWO_ONE[0]))).toEqual(["2–1"]);
+});
+
+test("taps that end with fewer goals contradict the result", () => {
+  expect(scoresOf(outcomesFor(STATED, START, TWO_ONE[0], FINISH))).toEqual(["2–1", "1–0"]);
+});
+
+test("a goal to which the desk gave another minute is not counted again", () => {
+  const timed = play(aScheduledMatch(), aResult(1, 0), { type: "reopen" }, aGoal("aurora", 20));
+
+  expect(scoresOf(outcomesFor(timed, START, TWO_ONE[0], FINISH))).toEqual(["1–0"]);
+});
+
+test("a goal that was tapped and undone fills nothing", () => {
+  const undo = { type: "removeEvent", eventId: TWO_ONE[0].id };
+
+  const [outcome] = outcomesFor(STATED, START, TWO_ONE[0], undo);
+
+  expect(outcome.state.record.events).toEqual(STATED.record.events);
+});
+
+test("undoing a goal that had arrived leaves the stated result", () => {
+  const stated = aLiveMatch(TWO_ONE[0], aResult(1, 0));
+
+  const outcomes = outcomesFor(stated, { type: "removeEvent", eventId: TWO_ONE[0].id });
+
+  expect(outcomes.map(goalsIn)).toEqual([["null null"]]);
+});
+
+test("an unnamed goal takes the desk's scorer whom no other tap names", () => {
+  const scorers = { home: [{ playerId: "riva" }, { playerId: "neri" }], away: [] };
+  const stated = play(aScheduledMatch(), { ...aResult(2, 0), scorers });
+
+  const [outcome] = outcomesFor(stated, aGoal("aurora", 10), aGoal("aurora", 30, "riva"));
+
+  expect(goalsIn(outcome)).toEqual(["10 neri", "30 riva"]);
+});
+
+test("a proposed result that differs is a choice between the two", () => {
+  expect(scoresOf(outcomesFor(STATED, aResult(1, 1)))).toEqual(["2–1", "1–1"]);
+});
+
+test("a match that nobody has touched is played through by the taps", () => {
+  const [{ state }] = outcomesFor(aScheduledMatch(), START, ...TWO_ONE, FINISH);
+
+  expect(state.match).toMatchObject({ status: "finished", homeScore: 2, awayScore: 1 });
+});
+
+test("a card that the new owner entered too is left out", () => {
+  const aCard = () => anEvent("yellow", "aurora", { playerId: "riva" });
+  const card = aCard();
+
+  const [{ leftOut }] = outcomesFor(aLiveMatch(aCard()), card);
+
+  expect(leftOut).toEqual({ [card.id]: "C'era già." });
+});

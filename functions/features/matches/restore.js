@@ -1,0 +1,77 @@
+import { isDeepStrictEqual } from "node:util";
+import { namedPlayerIds, withMatch, withRecord } from "../../domain/match/matchRecord.js";
+import { notAllowed, notFound, notPossibleNow } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { versionAfter } from "../../domain/versioning.js";
+import { requireEditor, requireOwner } from "../../lib/guards.js";
+import {
+  differenceBetween,
+  PAIRING_FIELDS,
+  pick,
+  RESTORED_FIELDS,
+  stateBefore,
+} from "../../lib/matchDifference.js";
+import { changeMatch } from "../../storage/changeMatch.js";
+import { readChanges } from "../../storage/matchHistory.js";
+import { readPeople } from "../../storage/readMatches.js";
+import { revisionSchema } from "./history.js";
+
+const MAX_CHANGES_BACK = 1000;
+
+const inputSchema = z.object({ matchId: idSchema, revision: revisionSchema });
+
+async function readStateBefore(db, state, revision) {
+  const range = { newest: state.record.revision, oldest: revision, count: MAX_CHANGES_BACK };
+  const changes = await readChanges(db, state, range);
+  if (changes.at(-1)?.revision !== revision) {
+    throw notFound(`Questa modifica non è tra le ultime ${MAX_CHANGES_BACK} della partita.`);
+  }
+  return changes.reduce(stateBefore, state);
+}
+
+function requireRestorable(match, earlier, editorId) {
+  if (PAIRING_FIELDS.some((field) => match[field] !== earlier[field])) {
+    throw notPossibleNow("Da allora sono cambiate le squadre o la competizione della partita.");
+  }
+  if (!isDeepStrictEqual(match.awarded, earlier.awarded) && editorId !== match.competitionOwnerId) {
+    throw notAllowed("Solo chi cura la competizione può cambiare un risultato a tavolino.");
+  }
+}
+
+// The report and the ratings have an owner of their own. They go only with the result, as they do
+// when a match is cleared, and ratings that went that way come back.
+function restored(state, earlier, editorId) {
+  const { match, record } = state;
+  const staysPlayed = ["finished", "suspended"].includes(earlier.match.status);
+  const keepsRatings = staysPlayed && match.hasRatings && editorId !== match.reportOwnerId;
+  return {
+    match: {
+      ...match,
+      ...pick(earlier.match, RESTORED_FIELDS),
+      reportPublishedAt: staysPlayed ? match.reportPublishedAt : null,
+    },
+    record: { ...earlier.record, ratings: keepsRatings ? record.ratings : earlier.record.ratings },
+  };
+}
+
+/** Puts a match back as it was before the change with `revision`. That is a change too. */
+export async function restore(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { matchId, revision } = parseInput(inputSchema, request.data);
+
+  await changeMatch({ ...context, cause: "restore" }, matchId, async (state, { transaction }) => {
+    requireOwner(state.match.ownerId, editorId);
+    const earlier = await readStateBefore(db, state, revision);
+    requireRestorable(state.match, earlier.match, editorId);
+    const next = restored(state, earlier, editorId);
+    if (!differenceBetween(state, next)) return state;
+
+    const playerIds = namedPlayerIds(next.record);
+    const people = await readPeople({ db, reader: transaction }, playerIds);
+    if (playerIds.some((id) => !people[id])) {
+      throw notFound("Uno dei giocatori di allora è stato eliminato.");
+    }
+    return withMatch(withRecord(next, { people }), versionAfter(state.match));
+  });
+}

@@ -1,0 +1,95 @@
+import { scoreSchema } from "../../domain/match/commandSchema.js";
+import { haveSameScore, scoreOf } from "../../domain/match/statedResult.js";
+import { netCommandsOf, outcomesOf } from "../../domain/proposals/outcomes.js";
+import { notPossibleNow } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { requireData } from "../../lib/documents.js";
+import { readOwned } from "../../lib/entities.js";
+import { requireEditor, requireOwner, requireOwnerOrDesk } from "../../lib/guards.js";
+import { changeMatch } from "../../storage/changeMatch.js";
+import { readMatchState } from "../../storage/readMatches.js";
+import { addPlayerAtPitch } from "../newsroom/players/addPlayerAtPitch.js";
+import { readProposedPeople } from "./people.js";
+
+const idInputSchema = z.object({ id: idSchema });
+const acceptSchema = idInputSchema.extend({
+  score: z.object({ homeScore: scoreSchema.nullable(), awayScore: scoreSchema.nullable() }),
+});
+
+function proposalRef(db, id) {
+  return db.collection("proposals").doc(id);
+}
+
+function proposalFrom(snapshot) {
+  return requireData(snapshot, "Questa proposta non esiste più.");
+}
+
+/**
+ * What a proposal would do now: its `commands`, the `record` that they speak of, the stored `score`,
+ * and one or two `outcomes`, each with its `score` and what it has `leftOut`.
+ */
+export async function preview(context, request) {
+  const { db, now } = context;
+  const editorId = await requireEditor(context, request);
+  const { id } = parseInput(idInputSchema, request.data);
+  const proposal = proposalFrom(await proposalRef(db, id).get());
+  const { match, record } = await readMatchState(db, proposal.matchId);
+  requireOwnerOrDesk(match, editorId);
+
+  const people = await readProposedPeople(context, proposal);
+  const outcomes = outcomesOf({ match, record }, proposal, { now: now(), people });
+  return {
+    commands: netCommandsOf(proposal, record),
+    record: { events: record.events, people: { ...record.people, ...people } },
+    score: scoreOf(match),
+    outcomes: outcomes.map(({ state, leftOut }) => ({ score: scoreOf(state.match), leftOut })),
+  };
+}
+
+/** The match's owner takes the outcome that has `score`, so no score is stored that they did not see. */
+export async function accept(context, request) {
+  const { db, now } = context;
+  const editorId = await requireEditor(context, request);
+  const { id, score } = parseInput(acceptSchema, request.data);
+  const reference = proposalRef(db, id);
+  const { matchId, newPlayers } = proposalFrom(await reference.get());
+
+  for (const player of newPlayers.filter(({ fields }) => fields)) {
+    await addPlayerAtPitch(context, { ...request, data: { ...player, matchId } });
+  }
+
+  async function change(state, { transaction, snapshots: [snapshot] }) {
+    requireOwner(state.match.ownerId, editorId);
+    const proposal = proposalFrom(snapshot);
+    if (proposal.status === "accepted") return state;
+
+    const people = await readProposedPeople({ db, reader: transaction }, proposal);
+    const outcomes = outcomesOf(state, proposal, { now: now(), people });
+    const chosen = outcomes.find((outcome) => haveSameScore(outcome.state.match, score));
+    if (!chosen || proposal.newPlayers.length !== newPlayers.length) {
+      throw notPossibleNow("Nel frattempo qualcosa è cambiato: ricontrolla la proposta.");
+    }
+    // A player's name is kept only where hiding the player reaches it.
+    const added = newPlayers.map((player) => ({ ...player, fields: null }));
+    const decision = { status: "accepted", decidedBy: editorId, decidedAt: now() };
+    transaction.update(reference, { ...decision, newPlayers: added });
+    return chosen.state;
+  }
+
+  await changeMatch({ ...context, cause: "proposal" }, matchId, change, [reference]);
+}
+
+/** The match's owner may still accept it later. */
+export async function decline(context, request) {
+  const { db, now } = context;
+  const editorId = await requireEditor(context, request);
+  const { id } = parseInput(idInputSchema, request.data);
+  const reference = proposalRef(db, id);
+
+  await db.runTransaction(async (transaction) => {
+    const { matchId, status } = proposalFrom(await transaction.get(reference));
+    await readOwned({ db, reader: transaction }, "match", matchId, editorId);
+    if (status === "accepted") throw notPossibleNow("La proposta è già stata accettata.");
+    transaction.update(reference, { status: "declined", decidedBy: editorId, decidedAt: now() });
+  });
+}

@@ -1,0 +1,48 @@
+import { withRecord } from "../domain/match/matchRecord.js";
+import { goalCountOf } from "../domain/match/statedResult.js";
+import { isLive } from "../domain/match/status.js";
+import { differenceBetween } from "../lib/matchDifference.js";
+
+/**
+ * Adds a change to its match's history, and gives the state to store.
+ *
+ * A live goal writes no further document. Its change waits in the record's `unfiledChanges` for the
+ * next one, and the owner's other phones notice the public score. Any other change is filed, and
+ * announced to them in `matchRevisions`.
+ */
+export function noteChange({ db, writer, now, callerId = null, cause = null }, before, after) {
+  const difference = differenceBetween(before, after);
+  if (!difference) return after;
+
+  const { match, record } = after;
+  const change = { revision: record.revision, editorId: callerId, at: now(), cause, ...difference };
+  const unfiledChanges = [...record.unfiledChanges, change];
+  const isLiveGoal = isLive(match) && goalCountOf(match) > goalCountOf(before.match);
+  if (isLiveGoal) return withRecord(after, { unfiledChanges });
+
+  for (const unfiled of unfiledChanges) {
+    const reference = db.collection("matchChanges").doc(`${match.id}-${unfiled.revision}`);
+    writer.set(reference, { ...unfiled, matchId: match.id });
+  }
+  writer.set(db.collection("matchRevisions").doc(match.id), {
+    matchId: match.id,
+    revision: record.revision,
+  });
+  return withRecord(after, { unfiledChanges: [] });
+}
+
+/** Up to `count` changes of a match, newest first, from the revision `newest` down to `oldest`. */
+export async function readChanges(db, { match, record }, { newest, oldest = 0, count }) {
+  const unfiled = record.unfiledChanges.filter(
+    ({ revision }) => revision <= newest && revision >= oldest,
+  );
+  const filed = await db
+    .collection("matchChanges")
+    .where("matchId", "==", match.id)
+    .where("revision", "<", unfiled[0]?.revision ?? newest + 1)
+    .where("revision", ">=", oldest)
+    .orderBy("revision", "desc")
+    .limit(count)
+    .get();
+  return [...unfiled.reverse(), ...filed.docs.map((snapshot) => snapshot.data())].slice(0, count);
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Button, IconButton } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { Pill } from "../../components/Pill.js";
+import { Text } from "../../components/Text.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
+import { useMatch } from "../../football/matches/useMatch.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { colors, space } from "../../theme/tokens.js";
+import { formatAge } from "../../utils/dates.js";
+import { useStaffNames } from "../desk/useStaff.js";
+import { ProposalDecision } from "./ProposalDecision.js";
+
+const STATUS_LOOKS = {
+  pending: { label: "In attesa", icon: "time-outline", color: colors.amber },
+  accepted: { label: "Accettata", icon: "checkmark", color: colors.green },
+  declined: { label: "Rifiutata", icon: "close", color: colors.red },
+};
+
+function Answer({ proposal, match }) {
+  const nameOf = useStaffNames();
+  const sentence = proposal.decidedBy
+    ? `da ${nameOf(proposal.decidedBy)}, ${formatAge(proposal.decidedAt)}`
+    : `Decide ${nameOf(match.ownerId)}.`;
+  return (
+    <Row wrap>
+      <Pill {...STATUS_LOOKS[proposal.status]} />
+      <Text variant="meta">{sentence}</Text>
+    </Row>
+  );
+}
+
+/** A proposal to decide, or what became of it. Away from its match's screens it `namesMatch`. */
+export function ProposalCard({ proposal, namesMatch }) {
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const nameOf = useStaffNames();
+  const { data: match } = useMatch(proposal.matchId);
+  const [isReconsidered, setIsReconsidered] = useState(false);
+  if (!match) return null;
+
+  const { status, senderId, sentAt } = proposal;
+  const mayDecide = [match.ownerId, match.competitionOwnerId].includes(userId);
+  const isOpen = mayDecide && (status === "pending" || (status === "declined" && isReconsidered));
+  const origin = senderId === userId ? "La tua proposta" : `Proposta di ${nameOf(senderId)}`;
+
+  return (
+    <Card style={{ borderTopColor: STATUS_LOOKS[status].color }}>
+      <Row>
+        <Stack grow gap={space.tiny}>
+          <Text variant="cardTitle" role="heading">
+            {namesMatch ? matchTitleOf(match) : origin}
+          </Text>
+          {namesMatch && <Text variant="meta">{match.competition.name}</Text>}
+          <Text variant="meta">
+            {namesMatch ? `${origin}, ${formatAge(sentAt)}` : `Arrivata ${formatAge(sentAt)}`}
+          </Text>
+        </Stack>
+        {namesMatch && (
+          <IconButton
+            icon="chevron-forward"
+            label={`Apri ${matchTitleOf(match)}`}
+            onPress={() => navigation.navigate("MatchDesk", { matchId: match.id })}
+          />
+        )}
+      </Row>
+      {isOpen ? (
+        <ProposalDecision proposal={proposal} match={match} />
+      ) : (
+        <Answer proposal={proposal} match={match} />
+      )}
+      {mayDecide && status === "declined" && !isOpen && (
+        <Button compact variant="plain" label="Riesamina" onPress={() => setIsReconsidered(true)} />
+      )}
+    </Card>
+  );
+}
