@@ -3,7 +3,9 @@ import { connectToProject } from "./connectToProject.js";
 import { findDifferences } from "./recount/findDifferences.js";
 import { repairDifferences } from "./recount/repairDifferences.js";
 
-function describe({ path, field, matchId, competitionId, sourcePath }) {
+function describe({ path, field, matchId, competitionId, sourcePath, gonePath, twinPath }) {
+  if (gonePath) return `${path} refers to ${gonePath}, which is gone`;
+  if (twinPath) return `${path} is the same fixture as ${twinPath}`;
   if (field) return `${path} has a missing or wrong "${field}"`;
   if (matchId) return `${path} is wrong about match ${matchId}`;
   if (competitionId) return `${path} is wrong about the rules of competition ${competitionId}`;

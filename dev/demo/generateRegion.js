@@ -57,7 +57,7 @@ export function generateRegion({
     const strengths = [...new Set([1, 2, 3].map(() => random.pick(STRENGTHS[position])))];
     const name = { firstName: random.pick(FIRST_NAMES), lastName: random.pick(LAST_NAMES) };
     const fields = { ...name, birthYear, position, strengths, teamId: team.id };
-    return playerWith({ ...newPlayer(id, ownerId), archived }, fields, team);
+    return playerWith({ ...newPlayer(id), archived }, fields, team);
   }
 
   // Seasons are made from the newest back, so a player is stored with their latest team.

@@ -22,8 +22,9 @@ export async function readQuery(query) {
   return snapshot.docs.map(dataOf);
 }
 
-export async function hasAny(query) {
-  const found = await query.select().limit(1).get();
+/** Until the `transaction` ends, no other write can change the answer. Too slow for busy work. */
+export async function hasAny(transaction, query) {
+  const found = await transaction.get(query.select().limit(1));
   return !found.empty;
 }
 

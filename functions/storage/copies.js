@@ -14,12 +14,13 @@ import { coverageRef } from "./readMatches.js";
 import { storeCompetition, storePlayer } from "./storeEntities.js";
 
 // Each copy is written in a transaction that reads its source, so an older value never wins.
+// A copy whose source is gone stays as it is, and the recount reports it.
 
 function copiedInto(match, competition) {
   return {
     competition: competitionSummaryOf(competition),
-    homeTeam: competition.teams[match.homeTeamId],
-    awayTeam: competition.teams[match.awayTeamId],
+    homeTeam: competition.teams[match.homeTeamId] ?? match.homeTeam,
+    awayTeam: competition.teams[match.awayTeamId] ?? match.awayTeam,
   };
 }
 
@@ -46,13 +47,27 @@ export async function recordWithCopies({ db, reader = db }, record) {
   return { ...record, people };
 }
 
-function copyIntoMatch(context, matchId) {
+/** Passes over a match that is gone. One that fails does not keep the change from the others. */
+async function changeEachMatch(context, matches, change, alsoRead) {
+  const failures = [];
+  await mapConcurrently(matches, async ({ id }) => {
+    try {
+      await changeMatch(context, id, change, alsoRead);
+    } catch (error) {
+      if (error.code !== "not-found") failures.push(error);
+    }
+  });
+  if (failures.length > 0) throw failures[0];
+}
+
+function copyIntoMatches(context, matches) {
   const { db } = context;
-  return changeMatch(context, matchId, async (state, { transaction }) => {
+  return changeEachMatch(context, matches, async (state, { transaction }) => {
     const [competition, coverage] = await readAll(transaction, [
       entityRef(db, "competition", state.match.competitionId),
-      coverageRef(db, matchId),
+      coverageRef(db, state.match.id),
     ]);
+    if (!competition) return state;
     return withMatch(state, matchWithCopies(state.match, competition, coverage));
   });
 }
@@ -61,9 +76,10 @@ function copyIntoMatch(context, matchId) {
 export async function copyCompetition(context, competitionId) {
   const { db } = context;
   const [competition] = await readAll(db, [entityRef(db, "competition", competitionId)]);
+  if (!competition) return;
   const matches = db.collection("matches").where("competitionId", "==", competitionId);
   const outdated = (await readQuery(matches)).filter((match) => !isUpToDate(match, competition));
-  await mapConcurrently(outdated, (match) => copyIntoMatch(context, match.id));
+  await copyIntoMatches(context, outdated);
 }
 
 function copyIntoCompetition({ db }, teamId, competitionId) {
@@ -72,7 +88,7 @@ function copyIntoCompetition({ db }, teamId, competitionId) {
       entityRef(db, "team", teamId),
       entityRef(db, "competition", competitionId),
     ]);
-    if (!competition?.teamIds.includes(teamId)) return;
+    if (!team || !competition?.teamIds.includes(teamId)) return;
     const teams = { ...competition.teams, [teamId]: teamSummaryOf(team) };
     storeCompetition(store, competition, { ...competition, teams });
   });
@@ -84,7 +100,7 @@ function copyIntoPlayer({ db }, teamId, playerId) {
       entityRef(db, "team", teamId),
       entityRef(db, "player", playerId),
     ]);
-    if (player?.teamId === teamId) storePlayer(store, playerIn(player, team));
+    if (team && player?.teamId === teamId) storePlayer(store, playerIn(player, team));
   });
 }
 
@@ -98,7 +114,7 @@ export async function copyTeam(context, teamId) {
   // Matches take their copy from the competition, so that goes first.
   const competitions = await listing("competitions");
   await mapConcurrently(competitions, ({ id }) => copyIntoCompetition(context, teamId, id));
-  await mapConcurrently(await listing("matches"), ({ id }) => copyIntoMatch(context, id));
+  await copyIntoMatches(context, await listing("matches"));
   await mapConcurrently(await readQuery(roster), ({ id }) => copyIntoPlayer(context, teamId, id));
 }
 
@@ -111,13 +127,12 @@ async function refreshPlayerInMatches(context, player) {
   );
 
   function change(state, { snapshots: [playerSnapshot] }) {
+    if (!playerSnapshot.exists) return state;
     const people = { ...state.record.people, [player.id]: playerSummaryOf(playerSnapshot.data()) };
     return withRecord(state, { people });
   }
 
-  for (const { id } of outdated) {
-    await changeMatch(context, id, change, [entityRef(db, "player", player.id)]);
-  }
+  await changeEachMatch(context, outdated, change, [entityRef(db, "player", player.id)]);
 }
 
 /** After a transfer, turns a player's followers to the new team. It is safe to run again. */

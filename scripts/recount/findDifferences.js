@@ -14,6 +14,7 @@ import { readQuery } from "../../functions/lib/documents.js";
 import { changedEntries } from "../../functions/lib/mapEntries.js";
 import { requireWhole } from "../../functions/schemas/damage.js";
 import { matchRefs, readMatchState } from "../../functions/storage/readMatches.js";
+import { findContradictions } from "./findContradictions.js";
 import { findDamage } from "./findDamage.js";
 
 const SIDE_BY_SIDE = { concurrency: 10 };
@@ -55,7 +56,8 @@ async function checkTableRules(db, competition) {
 /**
  * Counts every match again from its events, and holds the database against the outcome. A
  * difference is a `path`, with the `matchId` or `competitionId` that it is wrong about, the
- * `sourcePath` that it sums up wrongly, or the `field` that `findDamage` found in it.
+ * `sourcePath` that it sums up wrongly, or the `field` that `findDamage` found in it. Those of
+ * `findContradictions` come last.
  */
 export async function findDifferences(db) {
   const competitions = await readQuery(db.collection("competitions"));
@@ -128,5 +130,6 @@ export async function findDifferences(db) {
     ...storedShared.flat().map(({ path }) => path),
   ]);
   const inShared = await pMap(sharedPaths, checkSharedDocument, SIDE_BY_SIDE);
-  return [...damage.values(), ...inRules, ...inMatches, ...inShared].flat();
+  const contradictions = await findContradictions(db);
+  return [...damage.values(), ...inRules, ...inMatches, ...inShared, ...contradictions].flat();
 }

@@ -68,7 +68,7 @@ export async function repairDifferences(db, differences) {
   for (const { path } of differences.filter(({ field, isLost }) => field && !isLost)) {
     await commitTransaction({ db }, (store) => fillMissingFields(store, path));
   }
-  const miscounted = differences.filter(({ field }) => !field);
+  const miscounted = differences.filter(({ field, isLost }) => !field && !isLost);
   for (const [path, inDocument] of groupBy(miscounted, pathToRepair)) {
     const isShared = SHARED_COLLECTIONS.includes(db.doc(path).parent.id);
     const repair = isShared ? repairSharedDocument : repairMatchDocument;

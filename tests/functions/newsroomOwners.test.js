@@ -48,7 +48,8 @@ describe("a handover", () => {
 
   test("of a team takes its owner's players along, and nobody else's", async () => {
     const ownId = await aPlayer(desk, league.teams.Aurora);
-    const othersId = await aPlayer(photographer, league.teams.Aurora);
+    const othersId = await aPlayer(desk, league.teams.Aurora);
+    await handOver(desk, "player", othersId, photographer);
 
     await handOver(desk, "team", league.teams.Aurora, reporter);
 
@@ -178,6 +179,43 @@ describe("Affida", () => {
     await expect(edit(server, reporter, "Match", matchId, { competitionId })).rejects.toMatchObject(
       REFUSED,
     );
+  });
+});
+
+describe("an assigned reporter", () => {
+  const AWARD = { type: "award", awarded: { homeScore: 0, awayScore: 3 } };
+
+  test("may change the kick-off and the ground", async () => {
+    const changes = { day: "2026-10-17", time: "18:00", venue: "Comunale" };
+    await assign({ ownerId: reporter.id });
+
+    await edit(server, reporter, "Match", matchId, changes);
+
+    expect(await server.read(`matches/${matchId}`)).toMatchObject(changes);
+  });
+
+  test.each([
+    ["teams", ({ Aurora, Borgo }) => ({ homeTeamId: Borgo, awayTeamId: Aurora })],
+    ["matchday", () => ({ matchday: 2 })],
+  ])("may not change the %s", async (_, changesFor) => {
+    await assign({ ownerId: reporter.id });
+
+    const saving = edit(server, reporter, "Match", matchId, changesFor(league.teams));
+
+    await expect(saving).rejects.toThrow("solo chi cura la competizione");
+  });
+
+  test("may not award the match", async () => {
+    await assign({ ownerId: reporter.id });
+
+    await expect(send(reporter, matchId, AWARD)).rejects.toMatchObject(REFUSED);
+  });
+
+  test("may not remove the desk's award by clearing the match", async () => {
+    await send(desk, matchId, AWARD);
+    await assign({ ownerId: reporter.id });
+
+    await expect(send(reporter, matchId, { type: "takeBack" })).rejects.toMatchObject(REFUSED);
   });
 });
 

@@ -3,6 +3,15 @@ export function scheduleEntryOf({ matchday, day, homeTeamId, awayTeamId }) {
   return { matchday, day, homeTeamId, awayTeamId };
 }
 
+/** What no two matches of one competition may share. */
+export function fixtureKeyOf({ matchday, homeTeamId, awayTeamId }) {
+  return `${matchday} ${homeTeamId} ${awayTeamId}`;
+}
+
+export function isSameFixture(first, second) {
+  return fixtureKeyOf(first) === fixtureKeyOf(second);
+}
+
 /** Each matchday in order with its middle day, which an early or a recovered match does not move. */
 export function matchdaysOf(entries) {
   const numbers = [...new Set(entries.map((entry) => entry.matchday))];

@@ -1,3 +1,5 @@
+import { isSameFixture } from "../competitions/schedule.js";
+import { notAllowed } from "../refusal.js";
 import { idSchema, z } from "../schema.js";
 
 /** The three parts of a match, by the field that names the owner of each. */
@@ -18,4 +20,19 @@ export const assigneesSchema = z.object({
 
 export function partsOwnedBy(editorId, match) {
   return PARTS.filter((part) => match[part] === editorId);
+}
+
+function isSameAward(first, second) {
+  return ["homeScore", "awayScore", "bothLose"].every((name) => first?.[name] === second?.[name]);
+}
+
+/** Assigning a match gives away neither its place in the competition nor the judge's decision. */
+export function requireDeskDecisionsKept(before, after, editorId) {
+  if (editorId === before.competitionOwnerId) return;
+  if (before.competitionId !== after.competitionId || !isSameFixture(before, after)) {
+    throw notAllowed("Competizione, squadre e giornata le cambia solo chi cura la competizione.");
+  }
+  if (!isSameAward(before.awarded, after.awarded)) {
+    throw notAllowed("Un risultato a tavolino lo dà o lo toglie solo chi cura la competizione.");
+  }
 }

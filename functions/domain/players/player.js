@@ -1,6 +1,8 @@
+import { invalidInput } from "../refusal.js";
 import { optionalText, requiredText, wholeNumber, z } from "../schema.js";
 import { searchTermsOf, wordsOf } from "../search.js";
 import { chosenTeamSchema } from "../teams/team.js";
+import { inItaly } from "../time.js";
 import { FIRST_VERSION } from "../versioning.js";
 
 export const POSITION_LABELS = {
@@ -11,6 +13,7 @@ export const POSITION_LABELS = {
 };
 
 const POSITIONS = Object.keys(POSITION_LABELS);
+const YOUNGEST_AGE = 4;
 
 export const birthYearSchema = wholeNumber("Anno di nascita", 1940, 2100);
 export const positionSchema = z.enum(POSITIONS, "Ruolo non riconosciuto.");
@@ -27,14 +30,27 @@ export const playerSchema = z.object({
     .default([]),
 });
 
-/** What a new player holds besides their fields. */
-export function newPlayer(id, ownerId) {
-  return { id, ownerId, photoUrl: null, hidden: false, archived: false, ...FIRST_VERSION };
+/** Why nobody who plays at the instant `now` can have this birth year, or null. */
+export function birthYearFaultOf({ birthYear }, now) {
+  const latestYear = inItaly(now).year - YOUNGEST_AGE;
+  if (birthYear === null || birthYear <= latestYear) return null;
+  return `Anno di nascita: chi gioca è nato al più tardi nel ${latestYear}, non nel ${birthYear}.`;
 }
 
-/** A player as a member of a team. */
+export function requirePossibleBirthYear(fields, now) {
+  const fault = birthYearFaultOf(fields, now);
+  if (fault) throw invalidInput(fault, "birthYear");
+}
+
+/** What a new player holds besides their fields and what their team gives them. */
+export function newPlayer(id) {
+  return { id, photoUrl: null, hidden: false, archived: false, ...FIRST_VERSION };
+}
+
+/** A player as a member of a team. One who joins it passes to its owner. */
 export function playerIn(player, team) {
-  return { ...player, teamId: team.id, teamName: team.name, category: team.category };
+  const { ownerId } = player.teamId === team.id ? player : team;
+  return { ...player, ownerId, teamId: team.id, teamName: team.name, category: team.category };
 }
 
 /** A player's private details with their fields set. `team` is the team that `fields` names. */

@@ -1,4 +1,6 @@
+import { entriesIn, fixtureKeyOf, isSameFixture } from "../../domain/competitions/schedule.js";
 import { EMPTY_RECORD, withRecord } from "../../domain/match/matchRecord.js";
+import { notPossibleNow } from "../../domain/refusal.js";
 import {
   compareWithMatch,
   planCalendar,
@@ -6,6 +8,7 @@ import {
 } from "../../domain/spreadsheets/planCalendar.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readAll, readQuery } from "../../lib/documents.js";
+import { readOwned } from "../../lib/entities.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { refreshSummary } from "../../storage/sharedDocuments.js";
@@ -33,10 +36,27 @@ async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
   return planCalendar(rowsWithIds, await readStates(db, competition.id), { competition, editorId });
 }
 
-async function carryOut(context, { newSteps, changedSteps }, { competition, editorId }) {
-  const circumstances = { competition, editorId, now: context.now() };
+async function requireStillMissing({ db, reader }, competitionId, steps) {
+  const schedule = await reader.get(db.collection("schedules").doc(competitionId));
+  const storedKeys = new Set(entriesIn(schedule.data()).map(fixtureKeyOf));
+  const entered = steps.find((step) => storedKeys.has(fixtureKeyOf(step)));
+  if (entered) {
+    throw notPossibleNow(`${entered.title} è appena stata inserita a mano: ripeti l'importazione.`);
+  }
+}
 
-  function create(store, steps) {
+// Each transaction reads the competition again: it may have changed or gone since the plan was made.
+async function carryOut(context, { newSteps, changedSteps }, { competition: { id }, editorId }) {
+  const { db } = context;
+
+  async function readCircumstances(reader) {
+    const competition = await readOwned({ db, reader }, "competition", id, editorId);
+    return { competition, editorId, now: context.now() };
+  }
+
+  async function create(store, steps) {
+    const circumstances = await readCircumstances(store.reader);
+    await requireStillMissing(store, id, steps);
     const states = steps.map((step) =>
       withRecord(stateAfter(step, null, circumstances), { revision: 1 }),
     );
@@ -48,13 +68,15 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
 
   await createMissing(context, "matches", newSteps, create);
   // An earlier import may have been cut off between its last match and the table.
-  await refreshSummary(context.db, `ledgers/${competition.id}`);
+  await refreshSummary(db, `ledgers/${id}`);
 
-  // A reporter may have started a match since it was planned, so each one is judged again.
+  // A match may have been started or edited since it was planned, so each one is judged again.
   await mapConcurrently(changedSteps, (step) =>
-    changeMatch(context, step.id, (state) => {
+    changeMatch(context, step.id, async (state, { transaction }) => {
+      const isStillItsMatch = state.match.competitionId === id && isSameFixture(step, state.match);
       const { outcome } = compareWithMatch(step, state, editorId);
-      return outcome === "changed" ? stateAfter(step, state, circumstances) : state;
+      if (!isStillItsMatch || outcome !== "changed") return state;
+      return stateAfter(step, state, await readCircumstances(transaction));
     }),
   );
 }

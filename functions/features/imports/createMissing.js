@@ -13,7 +13,7 @@ export async function createMissing(context, collection, steps, create) {
     await commitTransaction(context, async (store) => {
       const snapshots = await store.reader.getAll(...references);
       const missing = chunk.filter((step, index) => !snapshots[index].exists);
-      create(store, missing);
+      await create(store, missing);
     });
   }
 }

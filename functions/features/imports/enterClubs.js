@@ -1,5 +1,5 @@
 import { competitionWith, entrantsOf, MAX_TEAMS } from "../../domain/competitions/competition.js";
-import { invalidInput } from "../../domain/refusal.js";
+import { invalidInput, notFound } from "../../domain/refusal.js";
 import { matchClubs } from "../../domain/spreadsheets/matchClubs.js";
 import { newTeam, teamWith } from "../../domain/teams/team.js";
 import { versionAfter } from "../../domain/versioning.js";
@@ -67,6 +67,9 @@ export async function enterClubs(context, { competition, editorId, teamIdByName,
       .map(({ id, name }) =>
         teamWith(newTeam(id, editorId), { name, shortName: null, category: stored.category }),
       );
+    if (found.length + created.length < teamIds.length) {
+      throw notFound("Una delle squadre è appena stata eliminata: ripeti l'importazione.");
+    }
     for (const team of created) storeEntity({ db, writer }, "team", null, team);
 
     const fields = { ...stored, teamIds, ...versionAfter(stored) };

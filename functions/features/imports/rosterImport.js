@@ -1,11 +1,18 @@
 import { chunksOf, MAX_QUERY_VALUES } from "../../domain/chunks.js";
-import { newPlayer, playerIn, playerWith, sortNameOf } from "../../domain/players/player.js";
+import {
+  birthYearFaultOf,
+  newPlayer,
+  playerIn,
+  playerWith,
+  sortNameOf,
+} from "../../domain/players/player.js";
 import { planRoster } from "../../domain/spreadsheets/planRoster.js";
 import { mayHaveMoved, planTransfers } from "../../domain/spreadsheets/planTransfers.js";
 import { personKeyOf } from "../../domain/spreadsheets/rosterLayout.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
-import { readAll, readQuery } from "../../lib/documents.js";
+import { readQuery } from "../../lib/documents.js";
+import { readEntity } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { changePlayer, storeEntity } from "../../storage/changeEntities.js";
@@ -32,7 +39,13 @@ async function withHiddenKeptHidden(db, steps) {
   });
 }
 
-async function plan({ db }, rows, { competition, editorId, teamIdByName, answers }) {
+function withBirthYearChecked(step, now) {
+  const isStored = step.outcome === "new" || step.outcome === "changed";
+  const fault = isStored && birthYearFaultOf(step, now);
+  return fault ? { ...step, outcome: "wrong", detail: fault } : step;
+}
+
+async function plan({ db, now }, rows, { competition, editorId, teamIdByName, answers }) {
   const rowsWithIds = rows.map((row) => {
     const teamId = teamIdByName.get(row.team);
     const id = derivedId(competition.id, "player", teamId, personKeyOf(row), row.birthYear);
@@ -48,31 +61,32 @@ async function plan({ db }, rows, { competition, editorId, teamIdByName, answers
   const steps = planRoster(rowsWithIds, [...squads.flat(), ...transferred], { editorId });
   const namesakes = await readNamesakes(db, steps, editorId);
   const withTransfers = planTransfers(steps, namesakes, { season: competition.season, answers });
-  return withHiddenKeptHidden(db, withTransfers);
+  const checked = withTransfers.map((step) => withBirthYearChecked(step, now()));
+  return withHiddenKeptHidden(db, checked);
 }
 
 async function carryOut(context, { newSteps, changedSteps }, { competition, editorId }) {
-  const { db } = context;
-  const teams = await readAll(
-    db,
-    competition.teamIds.map((id) => db.collection("teams").doc(id)),
-  );
-  const teamOf = ({ teamId }) => teams.find(({ id }) => id === teamId);
+  // Read in the transaction that stores its players, a team cannot be deleted under them.
+  const readTeam = (reader, teamId) => readEntity({ db: context.db, reader }, "team", teamId);
 
-  await createMissing(context, "playerDetails", newSteps, (store, steps) => {
+  await createMissing(context, "playerDetails", newSteps, async (store, steps) => {
+    const teamIds = new Set(steps.map(({ teamId }) => teamId));
+    const teams = await mapConcurrently(teamIds, (teamId) => readTeam(store.reader, teamId));
+    const teamOf = ({ teamId }) => teams.find(({ id }) => id === teamId);
     for (const { id, teamId, firstName, lastName, birthYear, position, hidden } of steps) {
       const fields = { teamId, firstName, lastName, birthYear, position, strengths: [] };
-      const player = { ...newPlayer(id, editorId), hidden, importedInto: competition.id };
+      const player = { ...newPlayer(id), hidden, importedInto: competition.id };
       storeEntity(store, "player", null, playerWith(player, fields, teamOf(fields)));
     }
   });
 
   await mapConcurrently(changedSteps, (step) =>
-    changePlayer(context, step.id, (player) => {
+    changePlayer(context, step.id, async (player, reader) => {
       requireOwner(player.ownerId, editorId);
+      const team = await readTeam(reader, step.teamId);
       const birthYear = step.birthYear ?? player.birthYear;
       const position = step.position ?? player.position;
-      return { ...playerIn(player, teamOf(step)), birthYear, position, ...versionAfter(player) };
+      return { ...playerIn(player, team), birthYear, position, ...versionAfter(player) };
     }),
   );
 }

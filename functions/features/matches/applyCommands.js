@@ -1,5 +1,6 @@
 import { applyAll } from "../../domain/match/applyCommand.js";
 import { commandSchema, playerIdsNamedBy } from "../../domain/match/commandSchema.js";
+import { requireDeskDecisionsKept } from "../../domain/match/coverage.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
@@ -28,7 +29,9 @@ export async function applyCommands(context, request) {
     requireEditorRole(roleSnapshot.data());
     requireOwner(state.match.ownerId, editorId);
     const circumstances = { editorId, now: now(), people: peopleFrom(playerSnapshots) };
-    return applyAll(state, commands, circumstances);
+    const after = applyAll(state, commands, circumstances);
+    requireDeskDecisionsKept(state.match, after.match, editorId);
+    return after;
   }
 
   // The role record is read with the match: a goal costs one read trip and one write trip.

@@ -1,30 +1,43 @@
 import { randomUUID } from "node:crypto";
+import { Refusal } from "../../domain/refusal.js";
 import { MATCH_VIDEO, PHOTO_PACKS } from "../../domain/shop/products.js";
+import { readEntity } from "../../lib/entities.js";
 import { deletePicture, publishPicture } from "../../storage/pictures.js";
 import { processPhoto } from "./images.js";
 import { requireNoOtherVideo } from "./matchMedia.js";
 import { incomingKeyOf, itemRef, originalRef, uploadRef } from "./references.js";
 import { inspectVideo } from "./videos.js";
 
+async function discardFiles(context, key, { previewUrl, thumbnailUrl }) {
+  await context.fileStore.remove(key);
+  await deletePicture(context, previewUrl);
+  await deletePicture(context, thumbnailUrl);
+}
+
 async function storeItem(context, upload, key, details) {
   const { db } = context;
   const { id, mediaId, kind, targetId: matchId, ownerId, createdAt } = upload;
   const consent = { confirmedBy: ownerId, confirmedAt: createdAt };
 
-  const isStored = await db.runTransaction(async (transaction) => {
+  async function store(transaction) {
     const current = await transaction.get(uploadRef(db, id));
     if (current.get("isFinished")) return false;
+    // The match may have been deleted while the file was worked on.
+    await readEntity({ db, reader: transaction }, "match", matchId);
     transaction.update(current.ref, { isFinished: true });
     transaction.create(itemRef(db, mediaId), { id: mediaId, matchId, kind, createdAt, ...details });
     transaction.create(originalRef(db, mediaId), { matchId, kind, key, consent, isOrdered: false });
     return true;
-  });
-  if (isStored) return;
+  }
 
-  // A repeat of this call got there first, with files of its own.
-  await context.fileStore.remove(key);
-  await deletePicture(context, details.previewUrl);
-  await deletePicture(context, details.thumbnailUrl);
+  try {
+    const isStored = await db.runTransaction(store);
+    // A repeat of this call got there first, with files of its own.
+    if (!isStored) await discardFiles(context, key, details);
+  } catch (error) {
+    if (error instanceof Refusal) await discardFiles(context, key, details);
+    throw error;
+  }
 }
 
 export async function putPhotoOnSale(context, upload) {

@@ -8,3 +8,5 @@ export const DELETED = {
 export function subtitleOf(entity, ...details) {
   return [...details, entity.archived && "In archivio"].filter(Boolean).join(" · ");
 }
+
+export const PASSES_TO_COLLEAGUE = "La squadra è di un collega: la scheda passa a chi la cura.";

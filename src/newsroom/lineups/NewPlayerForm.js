@@ -1,7 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { FormProvider, useWatch } from "react-hook-form";
 import { ScrollView } from "react-native";
-import { playerSchema } from "../../../functions/domain/players/player.js";
+import {
+  playerSchema,
+  requirePossibleBirthYear,
+} from "../../../functions/domain/players/player.js";
 import { Button } from "../../components/Button.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { submitForm, useSchemaForm } from "../../components/forms/useSchemaForm.js";
@@ -22,9 +25,13 @@ export function NewPlayerForm({ teamId, typedName, known, onPick }) {
     firstName: "",
     birthYear: null,
   });
-  const adding = useMutation({
-    mutationFn: () => submitForm(form, (fields) => onPick(addPlayer(fields))),
-  });
+
+  function add(fields) {
+    requirePossibleBirthYear(fields, Date.now());
+    return onPick(addPlayer(fields));
+  }
+
+  const adding = useMutation({ mutationFn: () => submitForm(form, add) });
   const lastName = useWatch({ control: form.control, name: "lastName" });
   const { others } = useOtherPlayers(lastName, known);
   const similar = [...playersNamedLike(lastName, known), ...others].slice(0, MAX_SIMILAR);

@@ -62,7 +62,7 @@ export function FixtureMenu({ match, editorId }) {
         <LinkRow
           icon="create-outline"
           title="Modifica"
-          subtitle="Giorno, orario, campo e squadre"
+          subtitle={isDesk ? "Giorno, orario, campo e squadre" : "Giorno, orario e campo"}
           to="MatchForm"
           params={params}
         />
@@ -75,7 +75,7 @@ export function FixtureMenu({ match, editorId }) {
           run={() => send({ type: "postpone" }, "Partita rinviata.")}
         />
       )}
-      {isOwner && !isLive(match) && (
+      {isOwner && isDesk && !isLive(match) && (
         <LinkRow
           icon="hammer-outline"
           title="Risultato a tavolino"
@@ -87,7 +87,7 @@ export function FixtureMenu({ match, editorId }) {
       {!isDesk && ownedCount > 0 && (
         <HandOverRow kind="match" id={match.id} onDone={() => navigation.goBack()} />
       )}
-      {isOwner && !isUnplayed(match) && (
+      {isOwner && !isUnplayed(match) && (isDesk || !match.awarded) && (
         <TaskRow
           icon="refresh-outline"
           color={colors.red}

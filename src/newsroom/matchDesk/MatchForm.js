@@ -6,8 +6,10 @@ import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { Notice } from "../../components/Notice.js";
 import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
+import { formatMatchday, matchTitleOf } from "../../football/matches/labels.js";
 import { CompetitionRow } from "../../football/pickers/EntityRows.js";
 import { PickerSheet } from "../../football/pickers/PickerSheet.js";
+import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { archivedEntrantsSource } from "../desk/queries.js";
@@ -57,8 +59,29 @@ function OwnCompetitionPickerSheet(sheet) {
   );
 }
 
-/** `preset` holds the fields that a new match starts with. */
-export function MatchForm({ title, match, preset }) {
+function WhenAndWhereFields() {
+  return (
+    <>
+      <KickoffFields />
+      <TextField name="venue" label="Campo" placeholder="Facoltativo" />
+    </>
+  );
+}
+
+function ReporterForm({ title, match }) {
+  const { form, save } = useEntityForm("newsroom.saveMatch", fixtureSchema, BLANK, match);
+  const subtitle = `${matchTitleOf(match)} · ${formatMatchday(match.matchday)}`;
+  return (
+    <FormPage title={title} subtitle={subtitle} form={form} onSave={save}>
+      <WhenAndWhereFields />
+      <Notice icon="lock-closed-outline">
+        Squadre e giornata le cambia chi cura la competizione.
+      </Notice>
+    </FormPage>
+  );
+}
+
+function DeskForm({ title, match, preset }) {
   const blank = { ...BLANK, ...preset };
   const { id, form, save } = useEntityForm("newsroom.saveMatch", fixtureSchema, blank, match);
   const competitionId = useWatch({ control: form.control, name: "competitionId" });
@@ -90,8 +113,15 @@ export function MatchForm({ title, match, preset }) {
       <EntrantField name="awayTeamId" label="Squadra ospite" {...teamField} />
       <NumberField name="matchday" label="Giornata" maxLength={2} />
       {competition && <FixtureNotice competition={competition} matchId={id} />}
-      <KickoffFields />
-      <TextField name="venue" label="Campo" placeholder="Facoltativo" />
+      <WhenAndWhereFields />
     </FormPage>
   );
+}
+
+/** `preset` holds the fields that a new match starts with. */
+export function MatchForm({ title, match, preset }) {
+  const { userId } = useAccount();
+  const isDesk = match === null || match.competitionOwnerId === userId;
+  const Form = isDesk ? DeskForm : ReporterForm;
+  return <Form title={title} match={match} preset={preset} />;
 }

@@ -4,7 +4,9 @@ import { Notice } from "../../components/Notice.js";
 import { useToast } from "../../components/Toast.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
 import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
+import { useAccount } from "../../hooks/useAccount.js";
 import { useCall } from "../../hooks/useServer.js";
+import { PASSES_TO_COLLEAGUE } from "../desk/labels.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
@@ -34,7 +36,10 @@ const SHOW_ROW = {
   done: "Il nome è di nuovo visibile.",
 };
 
+const FIGURES_STAY = "Gol e presenze di prima restano alla squadra per cui li ha fatti.";
+
 function TransferRow({ playerId }) {
+  const { userId } = useAccount();
   const call = useCall();
   const toast = useToast();
   const transfer = useMutation({
@@ -43,7 +48,7 @@ function TransferRow({ playerId }) {
   });
   const questionFor = (team) => ({
     title: `Trasferire a «${teamTitleOf(team)}»?`,
-    message: "Gol e presenze di prima restano alla squadra per cui li ha fatti.",
+    message: team.ownerId === userId ? FIGURES_STAY : `${FIGURES_STAY} ${PASSES_TO_COLLEAGUE}`,
     confirmLabel: "Trasferisci",
   });
 

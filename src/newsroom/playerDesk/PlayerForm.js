@@ -10,8 +10,10 @@ import { Input } from "../../components/Input.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
 import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
 import { teamSource } from "../../football/teams/queries.js";
+import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { sizes } from "../../theme/tokens.js";
+import { PASSES_TO_COLLEAGUE } from "../desk/labels.js";
 import { PickerField } from "../forms/PickerField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
 
@@ -66,6 +68,8 @@ export function PlayerForm({ player, preset, ...page }) {
   );
   const teamId = useWatch({ control: form.control, name: "teamId" });
   const { data: team } = useFirestoreQuery(teamSource(teamId), { enabled: teamId !== null });
+  const { userId } = useAccount();
+  const joinsColleague = team && team.id !== player?.teamId && team.ownerId !== userId;
 
   return (
     <FormPage form={form} onSave={save} {...page}>
@@ -75,6 +79,7 @@ export function PlayerForm({ player, preset, ...page }) {
         name="teamId"
         label="Squadra"
         placeholder="Scegli la squadra"
+        hint={joinsColleague ? PASSES_TO_COLLEAGUE : null}
         Picker={TeamPickerSheet}
         textOf={() => (team ? teamTitleOf(team) : "…")}
       />

@@ -23,7 +23,7 @@ export async function deleteCompetition(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id } = parseInput(inputSchema, request.data);
-  const isInColumn = await hasAny(db.collection("columns").where("competitionId", "==", id));
+  const columns = db.collection("columns").where("competitionId", "==", id);
 
   await commitTransaction(context, async (store) => {
     const { reader, writer } = store;
@@ -31,7 +31,7 @@ export async function deleteCompetition(context, request) {
     if ((await readPlayingTeamIds(store, id)).size > 0) {
       throw notPossibleNow("La competizione ha delle partite: puoi solo archiviarla.");
     }
-    if (isInColumn) {
+    if (await hasAny(reader, columns)) {
       throw notPossibleNow("Una rubrica cita la competizione: puoi solo archiviarla.");
     }
 

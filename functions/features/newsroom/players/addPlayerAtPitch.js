@@ -3,6 +3,7 @@ import {
   playerSchema,
   playerWith,
   publicPlayerOf,
+  requirePossibleBirthYear,
 } from "../../../domain/players/player.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
@@ -34,7 +35,8 @@ export async function addPlayerAtPitch(context, request) {
     // Sent again, it must not undo a correction that the team's owner has made meanwhile.
     if (stored) return publicPlayerOf(stored);
 
-    const entered = playerWith(newPlayer(id, team.ownerId), fields, team);
+    requirePossibleBirthYear(fields, context.now());
+    const entered = playerWith(newPlayer(id), fields, team);
     const player = { ...entered, hidden: mayBeHidden(entered) };
     storeEntity(store, "player", null, player);
     return publicPlayerOf(player);

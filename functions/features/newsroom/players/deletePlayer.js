@@ -15,17 +15,16 @@ export async function deletePlayer(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id } = parseInput(inputSchema, request.data);
-  const isNamedIn = (collection) =>
-    hasAny(db.collection(collection).where("playerIds", "array-contains", id));
-  const isInMatch = await isNamedIn("matchRecords");
-  const isInColumn = await isNamedIn("columns");
+  const naming = (collection) => db.collection(collection).where("playerIds", "array-contains", id);
 
   await commitTransaction(context, async (store) => {
     const player = await readOwned(store, "player", id, editorId);
-    if (isInMatch) {
+    if (await hasAny(store.reader, naming("matchRecords"))) {
       throw notPossibleNow("Il giocatore compare in una partita: puoi solo archiviarlo.");
     }
-    if (isInColumn) throw notPossibleNow("Una rubrica cita il giocatore: puoi solo archiviarlo.");
+    if (await hasAny(store.reader, naming("columns"))) {
+      throw notPossibleNow("Una rubrica cita il giocatore: puoi solo archiviarlo.");
+    }
 
     deleteDocuments(store, PLAYER_COLLECTIONS, id);
     markCopiesStale(store, "player", id, player.photoUrl);

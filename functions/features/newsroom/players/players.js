@@ -23,6 +23,8 @@ export async function transferPlayer(context, request) {
   const { playerId, teamId } = parseInput(transferSchema, request.data);
 
   await changePlayer(context, playerId, async (player, reader) => {
+    // The transfer whose reply was lost may have passed the player to a colleague.
+    if (player.teamId === teamId) return player;
     requireOwner(player.ownerId, editorId);
     const team = await readEntity({ db: context.db, reader }, "team", teamId);
     requirePickable(team, "teamId");

@@ -1,4 +1,10 @@
-import { newPlayer, playerSchema, playerWith } from "../../../domain/players/player.js";
+import { isDeepStrictEqual } from "node:util";
+import {
+  newPlayer,
+  playerSchema,
+  playerWith,
+  requirePossibleBirthYear,
+} from "../../../domain/players/player.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
@@ -7,6 +13,10 @@ import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
 import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
+
+function wasSavedBefore(player, { formId }, fields) {
+  return player?.formId === formId && isDeepStrictEqual(player, { ...player, ...fields });
+}
 
 export async function savePlayer(context, request) {
   const { db } = context;
@@ -17,9 +27,12 @@ export async function savePlayer(context, request) {
   await commitEntity(context, "player", async (reader) => {
     const before = dataOf(await reader.get(entityRef(db, "player", id)));
     const fields = fieldsToSave(playerSchema, before, form);
-    const base = before ?? newPlayer(id, editorId);
-    requireOwner(base.ownerId, editorId);
+    // The save whose reply was lost may have passed the player to a colleague.
+    if (wasSavedBefore(before, form, fields)) return { before, after: before };
+    if (before) requireOwner(before.ownerId, editorId);
+    const base = before ?? newPlayer(id);
     const version = nextVersion(before, form);
+    if (fields.birthYear !== base.birthYear) requirePossibleBirthYear(fields, context.now());
 
     const team = dataOf(await reader.get(entityRef(db, "team", fields.teamId)));
     if (!team) throw invalidInput("La squadra non esiste più.", "teamId");

@@ -26,14 +26,20 @@ function handOverPlayer(context, id, move) {
   return handOverEntity(context, "player", id, move);
 }
 
-// The team goes last, so that its owner can finish a handover that was cut off.
-async function handOverTeam(context, id, move) {
-  await readOwned(context, "team", id, move.fromEditorId);
+async function handOverSquad(context, teamId, move) {
   const players = await readQuery(
-    heldBy(context.db, "player", move.fromEditorId).where("teamId", "==", id),
+    heldBy(context.db, "player", move.fromEditorId).where("teamId", "==", teamId),
   );
   await mapConcurrently(players, (player) => handOverPlayer(context, player.id, move));
+}
+
+// The squad goes first, so that the team's owner can finish a handover that was cut off. It is
+// read again afterwards, for a player who joined meanwhile.
+async function handOverTeam(context, id, move) {
+  await readOwned(context, "team", id, move.fromEditorId);
+  await handOverSquad(context, id, move);
   await handOverEntity(context, "team", id, move);
+  await handOverSquad(context, id, move);
 }
 
 function handOverMatch(context, id, move) {

@@ -35,12 +35,12 @@ export async function deleteTeam(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id } = parseInput(inputSchema, request.data);
-  const hasPlayers = await hasAny(db.collection("playerDetails").where("teamId", "==", id));
+  const players = db.collection("playerDetails").where("teamId", "==", id);
 
   await commitTransaction(context, async (store) => {
     const team = await readOwned(store, "team", id, editorId);
     const competitions = await readCompetitionsToLeave(store, team);
-    if (hasPlayers) {
+    if (await hasAny(store.reader, players)) {
       throw notPossibleNow(
         "La squadra ha dei giocatori: trasferiscili o eliminali, oppure archiviala.",
       );
