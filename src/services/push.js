@@ -73,7 +73,19 @@ function onTap(listener) {
   return () => subscription.remove();
 }
 
+// Android's alerts are data messages, which expo-notifications shows only while the app is away.
+function showDataMessage({ request: { identifier, content, trigger } }) {
+  if (!trigger?.remoteMessage) return;
+  const { title, body, data } = content;
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, data },
+    trigger: { channelId: ALERT_CHANNEL_ID },
+  });
+}
+
 function showAlertsWhileInFront() {
+  Notifications.addNotificationReceivedListener(showDataMessage);
   const isFirst = createRepeatFilter();
   Notifications.setNotificationHandler({
     async handleNotification(notification) {

@@ -102,11 +102,22 @@ describe.each([
 });
 
 describe("the real Push alone", () => {
-  test("shows an alert while the app is in front, but not its repeat", async () => {
-    const { deliver } = onExpoNotifications();
+  test("shows an alert while the app is in front, under its tag", async () => {
+    const { deliver, banners } = onExpoNotifications();
 
-    expect(await deliver(GOAL)).toMatchObject({ shouldShowBanner: true });
-    expect(await deliver(GOAL)).toMatchObject({ shouldShowBanner: false });
+    await deliver({ ...GOAL, tag: "derby:1" });
+
+    expect(banners).toEqual([
+      { tag: "derby:1", title: "Gol Aurora!", body: "Aurora 1–0 Borgo", data: TAPPED },
+    ]);
+  });
+
+  test("does not show an alert's repeat", async () => {
+    const { deliver, banners } = onExpoNotifications();
+
+    for (const message of [GOAL, GOAL, FINAL]) await deliver(message);
+
+    expect(banners.map(({ title }) => title)).toEqual(["Gol Aurora!", "Risultato finale"]);
   });
 
   test("has made Android's channel by the time it asks", async () => {

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import { Platform } from "react-native";
 
-// expo-notifications is native code. This follows its types and documentation.
+// expo-notifications is native code. This follows its source.
 
 let system;
 
@@ -50,8 +51,22 @@ export const getLastNotificationResponse = () => system.lastResponse;
 export const addNotificationReceivedListener = (listener) => subscribe("message", listener);
 export const addNotificationResponseReceivedListener = (listener) => subscribe("tap", listener);
 
-function notificationOf({ title, body, ...data }) {
-  return { request: { content: { title, body, data } } };
+function notificationOf({ title, body, tag, ...data }) {
+  const trigger = { type: "push", ...(Platform.OS === "android" && { remoteMessage: {} }) };
+  return { request: { identifier: tag, content: { title, body, data }, trigger } };
+}
+
+// The handler is not asked about an Android data message, which is therefore not shown.
+async function receiveInFront(notification) {
+  const { identifier, content, trigger } = notification.request;
+  system.events.emit("message", notification);
+  if (trigger.remoteMessage) return;
+  const { shouldShowBanner } = await system.handler.handleNotification(notification);
+  if (shouldShowBanner) system.banners.push({ tag: identifier, ...content });
+}
+
+export function scheduleNotificationAsync(request) {
+  return receiveInFront({ request });
 }
 
 /** Resets the phone's system, and gives what a test can make happen on it. */
@@ -60,6 +75,7 @@ export function aNewSystem() {
     status: "undetermined",
     answer: "granted",
     lastResponse: null,
+    banners: [],
     channelIds: new Set(),
     events: new EventEmitter(),
   };
@@ -68,10 +84,8 @@ export function aNewSystem() {
     willAnswer(answer) {
       system.answer = answer;
     },
-    deliver(message) {
-      system.events.emit("message", notificationOf(message));
-      return system.handler.handleNotification(notificationOf(message));
-    },
+    banners: system.banners,
+    deliver: (message) => receiveInFront(notificationOf(message)),
     tap(message) {
       system.lastResponse = { notification: notificationOf(message) };
       system.events.emit("tap", system.lastResponse);

@@ -30,15 +30,39 @@ function failureOf({ device, status, response, error }) {
   return { token: device, status, reason, isDead: status === GONE };
 }
 
+function isUnanswered({ status }) {
+  return !Number.isInteger(status);
+}
+
 /** Sends to iPhones. `server` is one of `APNS_SERVERS`, and `privateKey` the text of a .p8 file. */
 export function createApnsSender({ server, bundleId, teamId, keyId, privateKey }) {
   if (!server?.address) throw new Error("The APNs sender needs its server's address.");
   const token = { key: Buffer.from(privateKey), keyId, teamId };
-  const provider = new apn.Provider({ ...server, token });
+  const connect = () => new apn.Provider({ ...server, token });
+  let provider = connect();
+
+  // node-apn would go on using a connection that has gone silent, as an idle instance's does.
+  function replace(silent) {
+    if (provider !== silent) return;
+    provider = connect();
+    // Not awaited: a silent connection may never finish closing.
+    silent.shutdown();
+  }
+
+  async function sendOnce(notification, tokens) {
+    const used = provider;
+    const { failed } = await used.send(notification, tokens);
+    if (failed.some(isUnanswered)) replace(used);
+    return failed;
+  }
 
   async function send(message, tokens) {
-    const { failed } = await provider.send(notificationOf(message, bundleId), tokens);
-    return outcomeOf("APNs", failed.map(failureOf));
+    const notification = notificationOf(message, bundleId);
+    const failed = await sendOnce(notification, tokens);
+    const refused = failed.filter((failure) => !isUnanswered(failure));
+    const unanswered = failed.filter(isUnanswered).map(({ device }) => device);
+    const failedAgain = await sendOnce(notification, unanswered);
+    return outcomeOf("APNs", [...refused, ...failedAgain].map(failureOf));
   }
 
   return { send, close: () => provider.shutdown() };

@@ -1,6 +1,7 @@
 import { generateKeyPairSync } from "node:crypto";
 import { once } from "node:events";
 import { createSecureServer } from "node:http2";
+import { connect, createServer } from "node:net";
 import { json } from "node:stream/consumers";
 import { importSPKI, jwtVerify } from "jose";
 import forge from "node-forge";
@@ -44,6 +45,7 @@ function aLoopbackCertificate() {
   return forge.pki.certificateToPem(certificate);
 }
 
+const cert = aLoopbackCertificate();
 let server;
 let sender;
 let requests;
@@ -57,7 +59,6 @@ async function answer(request, response) {
 }
 
 beforeAll(async () => {
-  const cert = aLoopbackCertificate();
   server = createSecureServer({ cert, key: serverKeys.privateKey }, answer).listen(0, "127.0.0.1");
   await once(server, "listening");
   const loopback = { address: "127.0.0.1", port: server.address().port, ca: cert };
@@ -131,6 +132,62 @@ test.each(["malformed", "wrongKey"])(
     expect(await sender.send(MESSAGE, [token])).toEqual({ deadTokens: [], failedTokens: [] });
   },
 );
+
+describe("behind a network that can forget a connection", () => {
+  let relay, sockets, isSilent, relayedSender;
+
+  function silenceOpenConnections() {
+    for (const socket of sockets) socket.unpipe();
+  }
+
+  beforeEach(async () => {
+    sockets = [];
+    isSilent = false;
+    relay = createServer((socket) => {
+      const onward = connect(server.address().port, "127.0.0.1");
+      sockets.push(socket, onward);
+      if (!isSilent) socket.pipe(onward).pipe(socket);
+    }).listen(0, "127.0.0.1");
+    await once(relay, "listening");
+    const { port } = relay.address();
+    const relayed = { address: "127.0.0.1", port, ca: cert, requestTimeout: 500 };
+    relayedSender = createApnsSender({ server: relayed, ...ACCOUNT });
+    await relayedSender.send(MESSAGE, ["alive"]);
+  });
+
+  afterEach(async () => {
+    await relayedSender.close();
+    for (const socket of sockets) socket.destroy();
+    relay.close();
+  });
+
+  test("an alert that meets a silent connection arrives over a new one", async () => {
+    silenceOpenConnections();
+
+    const outcome = await relayedSender.send({ ...MESSAGE, title: "Gol Borgo!" }, ["alive"]);
+
+    expect(outcome.failedTokens).toEqual([]);
+    expect(requests.at(-1).payload.aps.alert.title).toBe("Gol Borgo!");
+  });
+
+  test("an alert is worth another try when the new connection is silent too", async () => {
+    silenceOpenConnections();
+    isSilent = true;
+
+    const outcome = await relayedSender.send(MESSAGE, ["alive"]);
+
+    expect(outcome).toEqual({ deadTokens: [], failedTokens: ["alive"] });
+  });
+
+  test("a connection that answers with a refusal is kept", async () => {
+    const socketsBefore = [...sockets];
+
+    await relayedSender.send(MESSAGE, ["uninstalled"]);
+    await relayedSender.send(MESSAGE, ["alive"]);
+
+    expect(sockets).toHaveLength(socketsBefore.length);
+  });
+});
 
 test("no server is assumed", () => {
   expect(() => createApnsSender(ACCOUNT)).toThrow("The APNs sender needs its server's address.");

@@ -8,17 +8,14 @@ export const FCM_URL = "https://fcm.googleapis.com";
 const REQUESTS_AT_ONCE = 100;
 const REQUEST_DEADLINE = 10 * SECOND;
 
+// FCM keeps only the last "notification" message for a phone that is out of reach, but every data
+// message. expo-notifications draws an alert from these keys, and hands the app what is under "body".
 function fcmMessageOf({ id, tag, kind, matchId, title, body }, token) {
+  const forApp = JSON.stringify({ id, kind, matchId });
   return {
     token,
-    notification: { title, body },
-    // While the app is in front, expo-notifications shows the alert and takes its tag from here.
-    data: { id, tag, kind, matchId },
-    android: {
-      priority: "high",
-      ttl: `${SECONDS_TO_DELIVER}s`,
-      notification: { tag, channel_id: ALERT_CHANNEL_ID },
-    },
+    data: { title, message: body, tag, channelId: ALERT_CHANNEL_ID, body: forApp },
+    android: { priority: "high", ttl: `${SECONDS_TO_DELIVER}s` },
   };
 }
 

@@ -1,12 +1,18 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
+import { Agent } from "node:https";
+import { connect } from "node:net";
 import { json } from "node:stream/consumers";
+import { deleteApp, initializeApp } from "firebase-admin/app";
+import { getMessaging } from "firebase-admin/messaging";
+import { HOUR } from "../../domain/time.js";
 import { createFcmSender } from "./fcmSender.js";
 
 jest.mock("firebase-functions/logger");
 
 const DATA = { id: "derby:goal:1", tag: "derby:1", kind: "goal", matchId: "derby" };
 const MESSAGE = { ...DATA, title: "Gol Aurora!", body: "Aurora 1–0 Borgo" };
+const credential = { getAccessToken: async () => ({ access_token: "access", expires_in: 3600 }) };
 
 function fcmError(code, status, errorCode) {
   const details = [{ "@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError", errorCode }];
@@ -42,7 +48,7 @@ beforeEach(async () => {
   sender = createFcmSender({
     url: `http://127.0.0.1:${server.address().port}`,
     projectId: "demo",
-    credential: { getAccessToken: async () => ({ access_token: "access", expires_in: 3600 }) },
+    credential,
   });
 });
 
@@ -50,25 +56,39 @@ afterEach(() => {
   server.close().closeAllConnections();
 });
 
-test("an alert is sent with its tag, channel and match", async () => {
+// Its host cannot be set, so it gets an agent that connects to the test's server and nowhere else.
+async function sendWithFirebaseAdmin(message) {
+  const httpAgent = new Agent();
+  httpAgent.createConnection = () => connect(server.address().port, "127.0.0.1");
+  const app = initializeApp({ projectId: "demo", credential, httpAgent }, "messaging");
+  await getMessaging(app).send(message);
+  await deleteApp(app);
+}
+
+test("an alert is a data message, with the keys that expo-notifications shows", async () => {
   await sender.send(MESSAGE, ["alive"]);
 
-  expect(requests).toEqual([
-    {
-      path: "/v1/projects/demo/messages:send",
-      authorization: "Bearer access",
-      message: {
-        token: "alive",
-        notification: { title: "Gol Aurora!", body: "Aurora 1–0 Borgo" },
-        data: DATA,
-        android: {
-          priority: "high",
-          ttl: "7200s",
-          notification: { tag: "derby:1", channel_id: "matches" },
-        },
-      },
+  expect(requests[0].message).toEqual({
+    token: "alive",
+    data: {
+      title: "Gol Aurora!",
+      message: "Aurora 1–0 Borgo",
+      tag: "derby:1",
+      channelId: "matches",
+      body: '{"id":"derby:goal:1","kind":"goal","matchId":"derby"}',
     },
-  ]);
+    android: { priority: "high", ttl: "7200s" },
+  });
+});
+
+test("the request is the one that Firebase's own client makes for that data", async () => {
+  await sender.send(MESSAGE, ["alive"]);
+  const [ours] = requests;
+
+  const android = { priority: "high", ttl: 2 * HOUR };
+  await sendWithFirebaseAdmin({ token: "alive", data: ours.message.data, android });
+
+  expect(ours).toEqual(requests[1]);
 });
 
 test("an unregistered token is dead", async () => {
