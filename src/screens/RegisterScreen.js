@@ -5,12 +5,12 @@ import { useSchemaForm } from "../components/forms/useSchemaForm.js";
 import { LegalLinks } from "../components/LegalLinks.js";
 import { EmailField, PasswordField } from "../features/account/LoginFields.js";
 import { registrationSchema } from "../features/account/schemas.js";
-import { useAccountActions } from "../features/account/useAccountActions.js";
+import { useRegistration } from "../features/account/useRegistration.js";
 
 export default function RegisterScreen({ navigation, route }) {
   const email = route.params?.email ?? "";
   const form = useSchemaForm(registrationSchema, { displayName: "", email, password: "" });
-  const { register } = useAccountActions();
+  const register = useRegistration();
 
   return (
     <FormPage title="Crea un account" form={form} saveLabel="Registrati" onSave={register}>

@@ -44,7 +44,7 @@ export async function aProxy(emulatorPorts) {
     await Promise.all(targets.map(resendTarget));
 
     if (silentChannelIds.includes(channelId)) return;
-    if (signal === "oneWay" && emulator === "functions") response.destroy();
+    if (signal === "oneWay" && emulator !== "firestore") response.destroy();
     else response.writeHead(reply.status, reply.headers).end(reply.body);
   }
 

@@ -3,17 +3,20 @@ import { SECOND } from "../../../functions/domain/time.js";
 import { Unreachable, withDeadline } from "../../lib/errors.js";
 
 const AUTH_DEADLINE = 25 * SECOND;
-const WRONG_LOGIN = notAllowed("Email o password non corrette.");
+
+export const WRONG_LOGIN = notAllowed("Email o password non corrette.");
+export const EMAIL_IN_USE = invalidInput("Esiste già un account con questa email.", "email");
+export const SESSION_ENDED = notAllowed("L'account è stato eliminato o ha cambiato password.");
 
 const REFUSALS = {
   "auth/invalid-credential": WRONG_LOGIN,
   "auth/user-not-found": WRONG_LOGIN,
   "auth/wrong-password": WRONG_LOGIN,
   "auth/invalid-email": invalidInput("Scrivi un indirizzo email valido.", "email"),
-  "auth/email-already-in-use": invalidInput("Esiste già un account con questa email.", "email"),
+  "auth/email-already-in-use": EMAIL_IN_USE,
   "auth/weak-password": invalidInput("Scegli una password più robusta.", "password"),
   "auth/user-disabled": notAllowed("Questo account è stato disattivato."),
-  "auth/user-token-expired": notAllowed("L'account è stato eliminato o ha cambiato password."),
+  "auth/user-token-expired": SESSION_ENDED,
   "auth/too-many-requests": notAllowed("Troppi tentativi. Riprova tra qualche minuto."),
 };
 

@@ -1,7 +1,4 @@
 import {
-  createUserWithEmailAndPassword,
-  EmailAuthProvider,
-  linkWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   updateProfile,
@@ -30,23 +27,6 @@ export function useAccountActions() {
     );
   }
 
-  async function createLogin({ email, password }) {
-    await askAuth(auth.authStateReady());
-    const user = auth.currentUser;
-    const wasCreatedByEarlierTry = user?.email === email.toLowerCase();
-    if (user?.isAnonymous) {
-      await askAuth(linkWithCredential(user, EmailAuthProvider.credential(email, password)));
-    } else if (!wasCreatedByEarlierTry) {
-      await askAuth(createUserWithEmailAndPassword(auth, email, password));
-    }
-  }
-
-  /** A guest who registers keeps their account, with all that it holds. */
-  async function register(values) {
-    await createLogin(values);
-    await saveDisplayName(values);
-  }
-
   async function signIn({ email, password }) {
     await askAuth(auth.authStateReady());
     if (auth.currentUser?.isAnonymous) await keepGuestPass(services, email);
@@ -72,5 +52,5 @@ export function useAccountActions() {
     await signOut();
   }
 
-  return { register, signIn, sendPasswordReset, saveDisplayName, signOut, deleteAccount };
+  return { signIn, sendPasswordReset, saveDisplayName, signOut, deleteAccount };
 }

@@ -5,25 +5,38 @@ import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";
 import { useServices } from "../../hooks/useServices.js";
-import { messageOf, withDeadline } from "../../lib/errors.js";
+import { messageOf } from "../../lib/errors.js";
 import { askAuth } from "../account/authErrors.js";
 import { ensureUserId } from "../account/ensureUser.js";
 import { useOfferAlerts } from "../alerts/useOfferAlerts.js";
 import { followsSource } from "./queries.js";
 
-const WRITE_DEADLINE = 15 * SECOND;
+const LATE_AFTER = 5 * SECOND;
+const STILL_WAITING =
+  "La modifica è ancora sul telefono. Parte appena il server risponde, con l'app aperta.";
 
 // The follows' listener shows a write at once, and takes it back if the server refuses it.
-function useFollowsWrite(write, onSuccess) {
+function useFollowsWrite(write) {
   const { auth } = useServices().firebase;
   const toast = useToast();
+
+  // A write that gets no answer has not failed: Firestore goes on sending it.
+  async function untilStored(sending) {
+    let isLate = false;
+    const timer = setTimeout(() => {
+      isLate = true;
+      toast(STILL_WAITING, "warning");
+    }, LATE_AFTER);
+    await sending.finally(() => clearTimeout(timer));
+    return { isLate };
+  }
 
   async function writeIfOnline(input) {
     if (!onlineManager.isOnline()) {
       throw notPossibleNow("Sei offline: potrai cambiare chi segui quando torna il segnale.");
     }
     try {
-      await withDeadline(write(input), WRITE_DEADLINE);
+      await write(input, untilStored);
     } catch (error) {
       // If the account was deleted on another phone, asking Auth says so and signs this one out.
       if (error.code === "permission-denied") await askAuth(auth.currentUser?.reload());
@@ -33,7 +46,6 @@ function useFollowsWrite(write, onSuccess) {
 
   return useMutation({
     mutationFn: writeIfOnline,
-    onSuccess,
     onError: (error) => toast(messageOf(error), "error"),
   });
 }
@@ -46,8 +58,9 @@ function followRef({ db }, follow) {
 export function useStartFollowing() {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
+  const offerAlerts = useOfferAlerts();
 
-  async function startFollowing({ targetType, target }) {
+  async function startFollowing({ targetType, target }, untilStored) {
     const userId = await ensureUserId(firebase);
     if (queryClient.getQueryData(followsSource(userId).key)?.length >= MAX_FOLLOWS) {
       throw notPossibleNow(
@@ -55,22 +68,23 @@ export function useStartFollowing() {
       );
     }
     const follow = newFollow({ userId, targetType, target, now: Date.now() });
-    await setDoc(followRef(firebase, follow), follow);
+    const { isLate } = await untilStored(setDoc(followRef(firebase, follow), follow));
+    if (!isLate) await offerAlerts();
   }
 
-  return useFollowsWrite(startFollowing, useOfferAlerts());
+  return useFollowsWrite(startFollowing);
 }
 
 /** A mutation that takes a follow. */
 export function useStopFollowing() {
   const { firebase } = useServices();
-  return useFollowsWrite((follow) => deleteDoc(followRef(firebase, follow)));
+  return useFollowsWrite((follow, untilStored) => untilStored(deleteDoc(followRef(firebase, follow))));
 }
 
 /** A mutation that takes `{ follow, kind, isOn }`. */
 export function useSwitchAlert() {
   const { firebase } = useServices();
-  return useFollowsWrite(({ follow, kind, isOn }) =>
-    updateDoc(followRef(firebase, follow), { [`notify.${kind}`]: isOn }),
+  return useFollowsWrite(({ follow, kind, isOn }, untilStored) =>
+    untilStored(updateDoc(followRef(firebase, follow), { [`notify.${kind}`]: isOn })),
   );
 }
