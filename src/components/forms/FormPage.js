@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 import { Button } from "../Button.js";
-import { ErrorNotice } from "../Notice.js";
+import { ErrorNotice, Notice } from "../Notice.js";
 import { ScrollPage } from "../Page.js";
 import { useLeaveGuard } from "./useLeaveGuard.js";
 import { submitForm } from "./useSchemaForm.js";
@@ -11,9 +11,11 @@ import { submitForm } from "./useSchemaForm.js";
 /**
  * A modal form around fields. `onSave` gets the parsed values; once it has worked, `onSaved` gets
  * its result, and by default the form closes. `guarded={false}` lets a changed form be left freely.
+ * `kept` comes from `useKeptForm`.
  */
 export function FormPage({
   form,
+  kept,
   saveLabel = "Salva",
   saveVariant,
   onSave,
@@ -25,10 +27,14 @@ export function FormPage({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const saving = useMutation({ mutationFn: () => submitForm(form, onSave) });
-  useLeaveGuard(guarded && isDirty && !saving.isSuccess);
+  useLeaveGuard(guarded && isDirty && !saving.isSuccess, { onLeave: kept?.forget });
 
   // Leaving waits for the render that lifts the guard.
-  const finish = useEffectEvent(() => (onSaved ? onSaved(saving.data) : navigation.goBack()));
+  const finish = useEffectEvent(() => {
+    kept?.forget();
+    if (onSaved) onSaved(saving.data);
+    else navigation.goBack();
+  });
   useEffect(() => {
     if (saving.isSuccess) finish();
   }, [saving.isSuccess]);
@@ -48,6 +54,7 @@ export function FormPage({
   return (
     <FormProvider {...form}>
       <ScrollPage closeLabel="Annulla" footer={footer} {...page}>
+        {kept?.isRestored && <Notice>Qui ci sono le modifiche che non avevi ancora salvato.</Notice>}
         {children}
       </ScrollPage>
     </FormProvider>

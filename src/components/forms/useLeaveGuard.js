@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useServices } from "../../hooks/useServices.js";
 
 /** Asks before a screen with unsaved changes is left, by a button, a gesture or Android's back. */
-export function useLeaveGuard(hasUnsavedChanges, message = "Le modifiche andranno perse.") {
+export function useLeaveGuard(hasUnsavedChanges, { message = "Le modifiche andranno perse.", onLeave } = {}) {
   const navigation = useNavigation();
   const { dialogs } = useServices();
 
@@ -14,6 +14,8 @@ export function useLeaveGuard(hasUnsavedChanges, message = "Le modifiche andrann
       cancelLabel: "Resta",
       destructive: true,
     });
-    if (wantsToLeave) navigation.dispatch(data.action);
+    if (!wantsToLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 }

@@ -24,7 +24,7 @@ export function useMatchUploads(matchId) {
   const uploads = useSyncExternalStore(queue.subscribe, queue.getUploads);
 
   useEffect(() => () => queue.cancel(), [queue]);
-  useLeaveGuard(uploads.some(isUnderWay), "I caricamenti in corso saranno annullati.");
+  useLeaveGuard(uploads.some(isUnderWay), { message: "I caricamenti in corso saranno annullati." });
 
   const picking = useMutation({
     async mutationFn({ kind, hasConsent }) {

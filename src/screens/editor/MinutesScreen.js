@@ -3,6 +3,7 @@ import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { FormPage } from "../../components/forms/FormPage.js";
+import { useKeptForm } from "../../components/forms/useKeptForm.js";
 import { ScrollPage } from "../../components/Page.js";
 import { Text } from "../../components/Text.js";
 import { CoveredMatch } from "../../newsroom/coveredMatch/CoveredMatch.js";
@@ -16,12 +17,13 @@ const PAGE = { title: "Minuti giocati", closeLabel: "Annulla" };
 function MinutesForm() {
   const { match } = useCoveredMatch();
   const { form, rows, save } = useMinutesForm();
+  const kept = useKeptForm(form, "minutes", match.id);
   const teams = SIDES.map((side) => teamOn(match, side)).filter(({ id }) =>
     rows.some(({ teamId }) => teamId === id),
   );
 
   return (
-    <FormPage {...PAGE} form={form} saveLabel="Salva i minuti" onSave={save}>
+    <FormPage {...PAGE} form={form} kept={kept} saveLabel="Salva i minuti" onSave={save}>
       <Text color={colors.secondary}>
         Sono calcolati da distinte, cambi ed espulsioni. Il numero che scrivi resta anche se gli
         eventi cambiano: cancellalo per tornare al calcolo.
