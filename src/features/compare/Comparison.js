@@ -1,10 +1,9 @@
-import { useState } from "react";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Row } from "../../components/Layout.js";
 import { Notice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { SeasonPicker } from "../../football/players/SeasonPicker.js";
-import { contenderOf, defaultSeasonOf, seasonsPlayedBy } from "./contenders.js";
+import { contenderOf } from "./contenders.js";
 import { RadarCard, RadarScaleCard } from "./RadarCard.js";
 import { SideBySideCard } from "./SideBySideCard.js";
 
@@ -14,10 +13,7 @@ const NOTHING_TO_COMPARE = {
   sentence: "Nessuno dei due compare ancora in un tabellino.",
 };
 
-export function Comparison({ profiles, firstSeason }) {
-  const [chosenSeason, setChosenSeason] = useState(firstSeason);
-  const seasons = profiles.flatMap(seasonsPlayedBy);
-  const season = seasons.includes(chosenSeason) ? chosenSeason : defaultSeasonOf(profiles);
+export function Comparison({ profiles, seasons, season, onChangeSeason }) {
   if (!season) return <EmptyState {...NOTHING_TO_COMPARE} />;
 
   const contenders = profiles.map((profile) => contenderOf(profile, season));
@@ -28,7 +24,7 @@ export function Comparison({ profiles, firstSeason }) {
         <Row grow>
           <Text variant="label">Stagione a confronto</Text>
         </Row>
-        <SeasonPicker seasons={seasons} season={season} onChange={setChosenSeason} />
+        <SeasonPicker seasons={seasons} season={season} onChange={onChangeSeason} />
       </Row>
       {absent && <Notice>{`${absent.player.name} non ha partite nel ${season}.`}</Notice>}
       <RadarCard contenders={contenders} />

@@ -12,10 +12,11 @@ import { Touchable } from "../../components/Touchable.js";
 import { roleAndYearOf } from "../../football/players/metrics.js";
 import { colors, space } from "../../theme/tokens.js";
 import { Comparison } from "./Comparison.js";
+import { defaultSeasonOf, seasonsPlayedBy, teamsOf } from "./contenders.js";
 import { RivalPickerSheet } from "./RivalPickerSheet.js";
 
 /** One of the two players, edged with their colour in the charts. */
-function ContenderCard({ player, color, onChange }) {
+function ContenderCard({ player, teams, color, onChange }) {
   const navigation = useNavigation();
   return (
     <Card style={[styles.card, { borderTopColor: color }]}>
@@ -31,11 +32,13 @@ function ContenderCard({ player, color, onChange }) {
           {roleAndYearOf(player)}
         </Text>
       </Touchable>
-      <Touchable onPress={() => navigation.navigate("Team", { teamId: player.teamId })}>
+{teams.map((team) => (
+      <Touchable key={team.id} onPress={() => navigation.navigate("Team", { teamId: team.id })}>
         <Text variant="pill" color={color} align="center">
-          {player.teamName}
+          {team.name}
         </Text>
       </Touchable>
+))}
       <IconButton
         icon="swap-horizontal"
         label={`Cambia ${player.name}`}
@@ -50,6 +53,7 @@ function ContenderCard({ player, color, onChange }) {
 /** `queries` are the two players' profiles. `onReplace` takes a place, 0 or 1, and a player's id. */
 export function Duel({ queries, firstSeason, onReplace }) {
   const [placeToFill, setPlaceToFill] = useState(null);
+  const [chosenSeason, setChosenSeason] = useState(firstSeason);
   const pending = queries.find((query) => query.data === undefined);
   if (pending) return <QueryPlaceholder query={pending} />;
 
@@ -59,6 +63,8 @@ export function Duel({ queries, firstSeason, onReplace }) {
   }
 
   const profiles = queries.map((query) => query.data);
+  const seasons = profiles.flatMap(seasonsPlayedBy);
+  const season = seasons.includes(chosenSeason) ? chosenSeason : defaultSeasonOf(profiles);
   return (
     <>
       <Row>
@@ -66,12 +72,13 @@ export function Duel({ queries, firstSeason, onReplace }) {
           <ContenderCard
             key={color}
             player={profiles[place].player}
+            teams={teamsOf(profiles[place], season)}
             color={color}
             onChange={() => setPlaceToFill(place)}
           />
         ))}
       </Row>
-      <Comparison profiles={profiles} firstSeason={firstSeason} />
+      <Comparison profiles={profiles} seasons={seasons} season={season} onChangeSeason={setChosenSeason} />
       {placeToFill !== null && (
         <RivalPickerSheet
           player={profiles[1 - placeToFill].player}

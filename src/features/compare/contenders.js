@@ -13,6 +13,13 @@ export function defaultSeasonOf(profiles) {
   return shared.at(-1) ?? [...first, ...second].sort().at(-1);
 }
 
+/** The teams that a season's figures come from. With no match in it, the player's present one. */
+export function teamsOf({ player, seasons }, season) {
+  const played = seasons.find((candidate) => candidate.season === season);
+  if (!played) return [{ id: player.teamId, name: player.teamName }];
+  return [...new Map(played.spells.map(({ team }) => [team.id, team])).values()];
+}
+
 /** One side of a comparison. In a season that the player missed, every figure is unknown. */
 export function contenderOf({ player, seasons }, season) {
   const played = seasons.find((candidate) => candidate.season === season);
