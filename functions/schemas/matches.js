@@ -88,6 +88,7 @@ export const storedMatch = z
     reopened: flag,
     latestEvents: z.array(latestEvent).default([]),
     reportPublishedAt: orNull(instant),
+    reportCorrectedAt: orNull(instant),
     hasLineups: flag,
     hasRatings: flag,
     lineupTeamIds: ids.default([]),

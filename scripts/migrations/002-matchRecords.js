@@ -17,6 +17,7 @@ const EMPTY_MATCH_FIELDS = {
   isRecovery: false,
   reopened: false,
   reportPublishedAt: null,
+  reportCorrectedAt: null,
   version: 1,
   formId: null,
 };

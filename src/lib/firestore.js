@@ -1,7 +1,9 @@
 import {
+  collection,
   disableNetwork,
   enableNetwork,
   getAggregateFromServer,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -77,6 +79,16 @@ export function listenToServer(target, onData, onError) {
 export function pageOf(db, source, cursor) {
   const start = cursor ? [startAfter(...cursor)] : [];
   return query(source.target(db), ...start, limit(source.pageSize));
+}
+
+/** Tries the network, for one read. Firestore sends a count even while its network is disabled. */
+export async function isServerReachable(db) {
+  try {
+    await answerTo(getCountFromServer(query(collection(db, "competitions"), limit(1))));
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /**

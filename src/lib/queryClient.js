@@ -8,11 +8,11 @@ import {
 import { AppState } from "react-native";
 import { DAY, SECOND } from "../../functions/domain/time.js";
 import { isFault, Unreachable } from "./errors.js";
-import { networkSwitchOf } from "./firestore.js";
+import { isServerReachable, networkSwitchOf } from "./firestore.js";
 
 // NetInfo says nothing when a dead connection comes back to life, so keep trying. Firestore paces
 // its own connections and can be asked again sooner: its first try as the signal returns may fail.
-function recoveryIntervalOf({ state: { error } }) {
+export function recoveryIntervalOf({ state: { error } }) {
   if (!(error instanceof Unreachable)) return false;
   return error.cause?.code === "unavailable" ? 3 * SECOND : 15 * SECOND;
 }
@@ -81,14 +81,24 @@ export async function renewQueries(queryClient) {
 /** Tells React Query when the phone has signal and the app is in front. Returns how to stop. */
 export function watchPhoneState(network, db) {
   const switchFirestore = networkSwitchOf(db);
-  const stopNetwork = network.addEventListener(({ isConnected }) => {
-    // NetInfo starts with null, which is not offline.
-    const isOnline = isConnected !== false;
+
+  function setOnline(isOnline) {
     switchFirestore(isOnline);
     onlineManager.setOnline(isOnline);
-  });
+  }
+
+  // On iOS NetInfo can miss a change made in the background, and then repeats its old answer.
+  async function tryNetwork() {
+    if (!onlineManager.isOnline() && (await isServerReachable(db))) setOnline(true);
+  }
+
+  // NetInfo starts with null, which is not offline.
+  const stopNetwork = network.addEventListener(({ isConnected }) =>
+    setOnline(isConnected !== false),
+  );
   const appState = AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state !== "background");
+    if (state === "active") tryNetwork();
   });
   return () => {
     stopNetwork();

@@ -5,6 +5,7 @@ import { MatchTabs } from "../features/matches/MatchTabs.js";
 import { formatKickoff, formatMatchday, shareTextOf } from "../football/matches/labels.js";
 import { useMatch } from "../football/matches/useMatch.js";
 import { useAccount } from "../hooks/useAccount.js";
+import { useToday } from "../hooks/useNow.js";
 import { useServices } from "../hooks/useServices.js";
 
 const MISSING = {
@@ -17,6 +18,7 @@ export default function MatchScreen({ navigation, route }) {
   const { matchId, tab = "timeline" } = route.params;
   const { dialogs } = useServices();
   const { userId, isEditor } = useAccount();
+  const today = useToday();
   const query = useMatch(matchId);
   const match = query.data;
 
@@ -43,7 +45,7 @@ export default function MatchScreen({ navigation, route }) {
   return (
     <Page
       title={match.isRecovery ? `Recupero ${matchday}` : matchday}
-      subtitle={formatKickoff(match)}
+      subtitle={formatKickoff(match, today)}
       actions={actions}
       query={query}
     >

@@ -6,6 +6,9 @@ import { logger } from "./logger.js";
 import { PhoneDateTimePicker } from "./PhoneDateTimePicker.js";
 import { spreadsheetPicker } from "./spreadsheetPicker.js";
 
+// Otherwise NetInfo calls a Google address every minute, for an answer that the app never reads.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** What any phone provides, with no account or key. */
 export const phoneServices = {
   storage: AsyncStorage,

@@ -23,7 +23,9 @@ test("eleven ticked starters outlast a restart, and are then saved", async () =>
   await screen.findByText(/modifiche che non avevi ancora salvato/);
   await tap("Salva le distinte");
 
-  await waitFor(async () => expect((await game.readRecord()).lineups.home.players).toHaveLength(11));
+  await waitFor(async () =>
+    expect((await game.readRecord()).lineups.home.players).toHaveLength(11),
+  );
   expect(unsavedKeysOn(phone)).toEqual([]);
 });
 

@@ -8,7 +8,8 @@ import { aServer } from "../support/server.js";
 
 const EMPTY_IN_MATCH = [
   ...["id", "time", "venue", "version", "formId", "isRecovery", "awarded", "reopened"],
-  ...["latestEvents", "reportPublishedAt", "hasLineups", "hasRatings", "lineupTeamIds"],
+  ...["reportPublishedAt", "reportCorrectedAt"],
+  ...["latestEvents", "hasLineups", "hasRatings", "lineupTeamIds"],
 ];
 const EMPTY_IN_RECORD = [
   "lineups",

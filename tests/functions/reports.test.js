@@ -72,6 +72,15 @@ describe("of a finished match", () => {
     expect(report.correctedAt).toBeGreaterThanOrEqual(publishedAt + HOUR);
   });
 
+  test("a correction shows on the public match, so that open reports are read again", async () => {
+    await publish();
+
+    await publish(aForm(matchId, { ...A_REPORT, body: "Segna Luca Neri." }, 1));
+
+    const { correctedAt } = await readReport();
+    expect((await server.read(`matches/${matchId}`)).reportCorrectedAt).toBe(correctedAt);
+  });
+
   test("publishing twice is no correction", async () => {
     const form = aForm(matchId, A_REPORT);
 

@@ -13,8 +13,6 @@ import { randomId } from "./league.js";
 import { aStorage } from "./storage.js";
 
 const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
-// Unlike a phone's, the XMLHttpRequest of the tests gives a response only once it has ended.
-const firestoreSettings = { experimentalForceLongPolling: true };
 const phones = [];
 const realNow = Date.now;
 
@@ -49,7 +47,7 @@ export async function aPhone({ user, link, signal, services: replacements } = {}
       dialogs,
       logger: { ...phoneServices.logger },
       network: proxy.network,
-      firebase: createEmulatedFirebase({ ...connection, persistence, appName, firestoreSettings }),
+      firebase: createEmulatedFirebase({ ...connection, persistence, appName }),
       billing: createFakeBilling({ url: `${STAND_INS_URL}/store`, storage }),
       push: createFakePush({ url: `${STAND_INS_URL}/push`, storage }),
       legalLinks: { terms: `${STAND_INS_URL}/terms`, privacy: `${STAND_INS_URL}/privacy` },

@@ -39,6 +39,7 @@ export const NOT_PLAYED = {
   reopened: false,
   latestEvents: [],
   reportPublishedAt: null,
+  reportCorrectedAt: null,
 };
 
 /** Who owns a match's competition and its three parts. Editors list their matches by `editorIds`. */

@@ -45,7 +45,10 @@ async function changeDraft(context, { id, editorId }, change) {
     const isComingOut = draft.published !== null && match.reportPublishedAt === null;
     if (isComingOut) requireStatus(match, ["finished", "suspended"], "pubblicare la cronaca");
     transaction.set(reportSnapshot.ref, draft);
-    return withMatch(state, { reportPublishedAt: draft.published?.publishedAt ?? null });
+    return withMatch(state, {
+      reportPublishedAt: draft.published?.publishedAt ?? null,
+      reportCorrectedAt: draft.published?.correctedAt ?? null,
+    });
   }
 
   await changeMatch(context, id, changeReport, [reportRef(context.db, id)]);

@@ -54,7 +54,9 @@ export function FormPage({
   return (
     <FormProvider {...form}>
       <ScrollPage closeLabel="Annulla" footer={footer} {...page}>
-        {kept?.isRestored && <Notice>Qui ci sono le modifiche che non avevi ancora salvato.</Notice>}
+        {kept?.isRestored && (
+          <Notice>Qui ci sono le modifiche che non avevi ancora salvato.</Notice>
+        )}
         {children}
       </ScrollPage>
     </FormProvider>

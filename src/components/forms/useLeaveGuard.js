@@ -2,7 +2,10 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useServices } from "../../hooks/useServices.js";
 
 /** Asks before a screen with unsaved changes is left, by a button, a gesture or Android's back. */
-export function useLeaveGuard(hasUnsavedChanges, { message = "Le modifiche andranno perse.", onLeave } = {}) {
+export function useLeaveGuard(
+  hasUnsavedChanges,
+  { message = "Le modifiche andranno perse.", onLeave } = {},
+) {
   const navigation = useNavigation();
   const { dialogs } = useServices();
 

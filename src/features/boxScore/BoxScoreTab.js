@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { isGoal } from "../../../functions/domain/match/events.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
@@ -16,7 +15,7 @@ import { EventIcon } from "../../football/matches/EventIcon.js";
 import { eventLabelOf } from "../../football/matches/labels.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { Locked } from "../billing/Locked.js";
-import { useLockedQuery } from "../billing/useLockedQuery.js";
+import { useLockedMatchQuery } from "../billing/useLockedQuery.js";
 import { LineupCard } from "./LineupCard.js";
 
 // A substitution changes nothing public, so there is nothing to listen to.
@@ -91,33 +90,26 @@ function BoxScore({ match, boxScore }) {
   );
 }
 
-/** A subscriber's box score, kept in step with the scoreboard above it. */
-function useBoxScore(match) {
-  const { id: matchId, status, homeScore, awayScore } = match;
-  const query = useLockedQuery("stats.getBoxScore", { matchId }, isLive(match) ? WHILE_LIVE : {});
-  const { refetch } = query;
-
-  useEffect(() => {
-    refetch({ cancelRefetch: false });
-  }, [refetch, status, homeScore, awayScore]);
-
-  return query;
-}
-
 function SubscriberBoxScore({ match }) {
+  const query = useLockedMatchQuery("stats.getBoxScore", match, isLive(match) ? WHILE_LIVE : {});
   return (
-    <QueryState query={useBoxScore(match)}>
+    <QueryState query={query}>
       {(boxScore) => <BoxScore match={match} boxScore={boxScore} />}
     </QueryState>
   );
 }
 
+function teaserOf(match) {
+  const teams = SIDES.map((side) => teamOn(match, side));
+  const listed = teams.filter(({ id }) => match.lineupTeamIds.includes(id));
+  if (listed.length === 2) return "Formazioni, panchine, cambi e i minuti giocati da ognuno.";
+  if (listed.length === 1) return `Per questa partita c'è solo la formazione di ${listed[0].name}.`;
+  return "Per questa partita non ci sono le formazioni. Con l'abbonamento vedi tutte quelle pubblicate.";
+}
+
 export function BoxScoreTab({ match }) {
   return (
-    <Locked
-      title="Il tabellino è per gli abbonati"
-      sentence="Formazioni, panchine, cambi, arbitro e i minuti giocati da ognuno."
-    >
+    <Locked title="Il tabellino è per gli abbonati" sentence={teaserOf(match)}>
       <SubscriberBoxScore match={match} />
     </Locked>
   );

@@ -6,11 +6,13 @@ import { QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { RestingTeam } from "../../football/competitions/RestingTeam.js";
 import { MatchList } from "../../football/matches/MatchList.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { colors, space } from "../../theme/tokens.js";
 import { capitalize, formatLongDay, formatShortDay } from "../../utils/dates.js";
 
 function DayOffer({ title, day, onChoose }) {
+  const today = useToday();
   if (!day) return null;
   return (
     <Card
@@ -22,7 +24,7 @@ function DayOffer({ title, day, onChoose }) {
         {title}
       </Text>
       <Text variant="cardTitle" color={colors.cyan} align="center">
-        {capitalize(formatShortDay(day))}
+        {capitalize(formatShortDay(day, today))}
       </Text>
     </Card>
   );

@@ -4,10 +4,10 @@ import {
   entriesIn,
   nearestDay,
 } from "../../../functions/domain/competitions/schedule.js";
-import { addDays, dayOf, MINUTE, mondayOf } from "../../../functions/domain/time.js";
+import { addDays, mondayOf } from "../../../functions/domain/time.js";
 import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery, useLivePagedQuery, useLiveQuery } from "../../hooks/useFirestore.js";
-import { useNow } from "../../hooks/useNow.js";
+import { useToday } from "../../hooks/useNow.js";
 import { joinQueries } from "../../lib/joinQueries.js";
 import { calendarDaySource, calendarWeekSource, neighbouringDaySource } from "./queries.js";
 import { useCompetitionFilter } from "./useCompetitionFilter.js";
@@ -33,7 +33,7 @@ function useDaysAround(days, day, { looksBeyondWeek }) {
 export function useCalendar() {
   const navigation = useNavigation();
   const chosenDay = useRoute().params?.day;
-  const today = dayOf(useNow(MINUTE));
+  const today = useToday();
   const { competitionId, chooseCompetition } = useCompetitionFilter();
   const isFiltered = Boolean(competitionId);
   const showsAll = competitionId === null;

@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { keyOf } from "../../lib/queryKeys.js";
 import { columnSource } from "./queries.js";
 
@@ -14,5 +14,5 @@ function listedColumn(queryClient, columnId) {
 /** A published entry. One that a list has read already opens at once, and with no signal too. */
 export function useColumn(columnId) {
   const queryClient = useQueryClient();
-  return useFirestoreQuery(columnSource(columnId), listedColumn(queryClient, columnId));
+  return useLiveQuery(columnSource(columnId), listedColumn(queryClient, columnId));
 }

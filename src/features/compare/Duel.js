@@ -32,13 +32,13 @@ function ContenderCard({ player, teams, color, onChange }) {
           {roleAndYearOf(player)}
         </Text>
       </Touchable>
-{teams.map((team) => (
-      <Touchable key={team.id} onPress={() => navigation.navigate("Team", { teamId: team.id })}>
-        <Text variant="pill" color={color} align="center">
-          {team.name}
-        </Text>
-      </Touchable>
-))}
+      {teams.map((team) => (
+        <Touchable key={team.id} onPress={() => navigation.navigate("Team", { teamId: team.id })}>
+          <Text variant="pill" color={color} align="center">
+            {team.name}
+          </Text>
+        </Touchable>
+      ))}
       <IconButton
         icon="swap-horizontal"
         label={`Cambia ${player.name}`}
@@ -78,7 +78,12 @@ export function Duel({ queries, firstSeason, onReplace }) {
           />
         ))}
       </Row>
-      <Comparison profiles={profiles} seasons={seasons} season={season} onChangeSeason={setChosenSeason} />
+      <Comparison
+        profiles={profiles}
+        seasons={seasons}
+        season={season}
+        onChangeSeason={setChosenSeason}
+      />
       {placeToFill !== null && (
         <RivalPickerSheet
           player={profiles[1 - placeToFill].player}

@@ -17,9 +17,10 @@ import { MatchRow } from "../../football/matches/MatchRow.js";
 import { inListOrder } from "../../football/matches/matchSections.js";
 import { matchdaySource } from "../../football/matches/queries.js";
 import { useFirestoreQuery, useLiveQuery } from "../../hooks/useFirestore.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { space } from "../../theme/tokens.js";
-import { formatLongDay, today } from "../../utils/dates.js";
+import { formatLongDay } from "../../utils/dates.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
 
 const NO_MATCHES = {
@@ -30,9 +31,10 @@ const NO_MATCHES = {
 
 function Matchday({ competition, schedule, onRefresh }) {
   const entries = entriesIn(schedule);
+  const today = useToday();
   const [chosen, setMatchday] = useState(null);
   const matchdays = matchdaysOf(entries).map((entry) => entry.matchday);
-  const matchday = matchdays.includes(chosen) ? chosen : currentMatchday(entries, today());
+  const matchday = matchdays.includes(chosen) ? chosen : currentMatchday(entries, today);
   const matches = useLiveQuery(matchdaySource(competition.id, matchday), { select: inListOrder });
 
   function renderMatch({ item: match, index }) {

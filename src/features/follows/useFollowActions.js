@@ -78,7 +78,9 @@ export function useStartFollowing() {
 /** A mutation that takes a follow. */
 export function useStopFollowing() {
   const { firebase } = useServices();
-  return useFollowsWrite((follow, untilStored) => untilStored(deleteDoc(followRef(firebase, follow))));
+  return useFollowsWrite((follow, untilStored) =>
+    untilStored(deleteDoc(followRef(firebase, follow))),
+  );
 }
 
 /** A mutation that takes `{ follow, kind, isOn }`. */

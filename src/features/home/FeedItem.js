@@ -9,6 +9,7 @@ import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { awardNoteOf, formatMatchday, scorelineOf } from "../../football/matches/labels.js";
 import { Crest } from "../../football/teams/Crest.js";
+import { useToday } from "../../hooks/useNow.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { ColumnCard } from "../columns/ColumnCard.js";
@@ -60,9 +61,10 @@ function Side({ item: { match, goals }, side }) {
 
 function FeedResultCard({ item }) {
   const navigation = useNavigation();
+  const today = useToday();
   const { match } = item;
   const heading = match.awarded ? "A tavolino" : "Risultato";
-  const caption = `${capitalize(formatShortDay(match.day))} · ${match.competition.name}`;
+  const caption = `${capitalize(formatShortDay(match.day, today))} · ${match.competition.name}`;
   const note = awardNoteOf(match);
   return (
     <Card

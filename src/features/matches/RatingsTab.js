@@ -15,7 +15,7 @@ import { Crest } from "../../football/teams/Crest.js";
 import { colors, space } from "../../theme/tokens.js";
 import { formatDecimal } from "../../utils/numbers.js";
 import { Locked } from "../billing/Locked.js";
-import { useLockedQuery } from "../billing/useLockedQuery.js";
+import { useLockedMatchQuery } from "../billing/useLockedQuery.js";
 
 const CREST_SIZE = 28;
 
@@ -87,7 +87,7 @@ function NoRatings({ match }) {
 }
 
 function Ratings({ match }) {
-  const ratings = useLockedQuery("reports.getRatings", { matchId: match.id });
+  const ratings = useLockedMatchQuery("reports.getRatings", match);
   if (ratings.data?.every(({ rating }) => rating === null)) return <NoRatings match={match} />;
 
   return (

@@ -3,7 +3,7 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { QueryState } from "../../components/QueryState.js";
 import { ReportArticle } from "../../football/articles/ReportArticle.js";
 import { Locked } from "../billing/Locked.js";
-import { useLockedQuery } from "../billing/useLockedQuery.js";
+import { useLockedMatchQuery } from "../billing/useLockedQuery.js";
 
 function NoReport({ match }) {
   const sentence =
@@ -15,7 +15,7 @@ function NoReport({ match }) {
 
 function PublishedReport({ match }) {
   const navigation = useNavigation();
-  const report = useLockedQuery("reports.getReport", { matchId: match.id });
+  const report = useLockedMatchQuery("reports.getReport", match);
   const openPlayer = (playerId) => navigation.navigate("Player", { playerId });
 
   if (report.error?.code === "not-found") return <NoReport match={match} />;

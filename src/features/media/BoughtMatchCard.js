@@ -4,6 +4,7 @@ import { Card } from "../../components/Card.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
+import { useToday } from "../../hooks/useNow.js";
 import { formatShortDay } from "../../utils/dates.js";
 import { BoughtPhotoRow } from "./BoughtPhoto.js";
 import { VideoRow, WatchButton } from "./VideoRow.js";
@@ -11,6 +12,7 @@ import { VideoRow, WatchButton } from "./VideoRow.js";
 /** All that the reader owns of one match, as `groupByMatch` gives it. */
 export function BoughtMatchCard({ group }) {
   const navigation = useNavigation();
+  const today = useToday();
   const { id: matchId, match, photos, videos } = group;
 
   function openPhoto(index) {
@@ -21,7 +23,7 @@ export function BoughtMatchCard({ group }) {
     <Card list>
       <ListRow
         title={matchTitleOf(match)}
-        subtitle={`${match.competition.name} · ${formatShortDay(match.day)}`}
+        subtitle={`${match.competition.name} · ${formatShortDay(match.day, today)}`}
         onPress={() => navigation.navigate("Match", { matchId, tab: "media" })}
       />
       {videos.map((video) => (

@@ -7,6 +7,7 @@ import { EVENT_LABELS } from "../../football/matches/labels.js";
 import { RatingChip } from "../../football/ratings/RatingChip.js";
 import { spokenRating } from "../../football/ratings/ratingLook.js";
 import { TeamMatchRow } from "../../football/results/TeamMatchRow.js";
+import { useToday } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 import { SpellLinks } from "./SpellLinks.js";
@@ -73,10 +74,11 @@ function SpellLog({ matches }) {
 }
 
 export function MatchLogTab({ profile: { season, matches } }) {
+  const charts = matchChartsOf(matches, useToday());
   const newestFirst = [...matches].reverse();
   return (
     <>
-      <TrendsCard key={season} title="Partita per partita" charts={matchChartsOf(matches)} />
+      <TrendsCard key={season} title="Partita per partita" charts={charts} />
       {matchesBySpell(newestFirst).map((spellMatches) => (
         <SpellLog key={spellMatches[0].matchId} matches={spellMatches} />
       ))}

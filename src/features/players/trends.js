@@ -65,19 +65,19 @@ function chartOf({ title, mark, formatValue, emptySentence, scale }, axisTitle, 
   return { title, mark, formatValue, emptySentence, axisTitle, points, ticks };
 }
 
-function matchPointOf({ day, opponent, side, result }) {
+function matchPointOf({ day, opponent, side, result }, today) {
   return {
     label: formatDayAndMonth(day),
     name: opponent.name,
-    detail: `${formatDayAndVenue({ day, side })} · ${formatResult(side, result)}`,
+    detail: `${formatDayAndVenue({ day, side }, today)} · ${formatResult(side, result)}`,
   };
 }
 
 /** The props of a TrendChart for each figure that is followed match by match. */
-export function matchChartsOf(matches) {
+export function matchChartsOf(matches, today) {
   return MATCH_TRENDS.map((trend) => {
     const points = matches.map((match) => {
-      return { ...matchPointOf(match), value: trend.valueIn(match.tally) };
+      return { ...matchPointOf(match, today), value: trend.valueIn(match.tally) };
     });
     return chartOf(trend, "Partita", points);
   });

@@ -15,8 +15,8 @@ import { formatDayAndMonth, formatPosition } from "../../football/results/labels
 import { ResultChip } from "../../football/results/ResultChip.js";
 import { spokenResultOf, TeamMatchRow } from "../../football/results/TeamMatchRow.js";
 import { Crest } from "../../football/teams/Crest.js";
+import { useToday } from "../../hooks/useNow.js";
 import { space } from "../../theme/tokens.js";
-import { today } from "../../utils/dates.js";
 import { countOf, UNKNOWN } from "../../utils/numbers.js";
 
 const POSITION_TITLE = "Posizione in classifica";
@@ -58,6 +58,7 @@ function PositionCard({ positions, teamCount }) {
 /** `matches` are oldest first, as the form is in a table. */
 function LastFiveCard({ matches }) {
   const navigation = useNavigation();
+  const today = useToday();
   if (matches.length === 0) return null;
   return (
     <Card title="Ultimi risultati">
@@ -65,7 +66,7 @@ function LastFiveCard({ matches }) {
         {matches.map((match) => (
           <Touchable
             key={match.matchId}
-            label={spokenResultOf(match)}
+            label={spokenResultOf(match, today)}
             onPress={() => navigation.navigate("Match", { matchId: match.matchId })}
             style={styles.result}
           >
@@ -96,12 +97,13 @@ function Standing({ season }) {
   );
 }
 
-function isAhead({ status, day }) {
-  return status === "live" || (status === "scheduled" && day >= today());
+function isAhead({ status, day }, today) {
+  return status === "live" || (status === "scheduled" && day >= today);
 }
 
 export function SummaryTab({ profile: { season, analysis } }) {
-  const nextMatch = season.fixtures.find(isAhead);
+  const today = useToday();
+  const nextMatch = season.fixtures.find((fixture) => isAhead(fixture, today));
   return (
     <>
       {nextMatch && (

@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
+import { MINUTE } from "../../../functions/domain/time.js";
 import { Avatar } from "../../components/Avatar.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { useNow } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { capitalize, formatAge } from "../../utils/dates.js";
 import { readingMinutesOf } from "./prose.js";
@@ -13,7 +15,8 @@ export function bylineOf({ authorName }) {
 /** An article that is only being previewed has no `publishedAt`. */
 export function ArticleHeading({ kicker, article }) {
   const { title, body, publishedAt, correctedAt } = article;
-  const date = publishedAt ? capitalize(formatAge(publishedAt)) : "Anteprima";
+  const now = useNow(MINUTE);
+  const date = publishedAt ? capitalize(formatAge(publishedAt, now)) : "Anteprima";
 
   return (
     <Stack style={styles.heading}>
@@ -31,7 +34,7 @@ export function ArticleHeading({ kicker, article }) {
           <Text variant="strong">{bylineOf(article)}</Text>
           <Text variant="meta">{`${date} · ${readingMinutesOf(body)} min di lettura`}</Text>
           {correctedAt ? (
-            <Text variant="meta">{`Aggiornato ${formatAge(correctedAt)}`}</Text>
+            <Text variant="meta">{`Aggiornato ${formatAge(correctedAt, now)}`}</Text>
           ) : null}
         </Stack>
       </Row>

@@ -9,6 +9,7 @@ import { Icon } from "../../components/Icon.js";
 import { Divider, Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { useTextScale } from "../../components/useTextScale.js";
+import { useToday } from "../../hooks/useNow.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { Crest } from "../teams/Crest.js";
@@ -60,9 +61,9 @@ function Caption({ text, hasReport }) {
   );
 }
 
-function captionOf(match, { showCompetition, showDay }) {
+function captionOf(match, today, { showCompetition, showDay }) {
   const parts = [
-    showDay && capitalize(formatShortDay(match.day)),
+    showDay && capitalize(formatShortDay(match.day, today)),
     match.isRecovery && (resumptionNoteOf(match) ?? "Recupero"),
     showCompetition && match.competition.name,
   ];
@@ -116,7 +117,7 @@ export const MatchRow = memo(function MatchRow({ match, showEvents, onPress, ...
   const navigation = useNavigation();
   const textScale = useTextScale();
   const statusLabel = useStatusLabel(match);
-  const caption = captionOf(match, shown);
+  const caption = captionOf(match, useToday(), shown);
   const press = onPress ?? (() => navigation.navigate("Match", { matchId: match.id }));
 
   return (

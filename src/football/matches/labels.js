@@ -48,8 +48,8 @@ export function matchTitleOf(match) {
 }
 
 /** "Dom 18 ott · 15:30", or "Domani · Orario da definire" */
-export function formatKickoff({ day, time }) {
-  return `${capitalize(formatShortDay(day))} · ${time ?? TIME_UNKNOWN}`;
+export function formatKickoff({ day, time }, today) {
+  return `${capitalize(formatShortDay(day, today))} · ${time ?? TIME_UNKNOWN}`;
 }
 
 /** "2–1" */

@@ -46,11 +46,13 @@ describe("a kick-off", () => {
   });
 
   test("with no time is never shown as an hour", () => {
-    expect(formatKickoff(movedTo("2020-10-18", null))).toBe("18 ott 2020 · Orario da definire");
+    expect(formatKickoff(movedTo("2020-10-18", null), "2026-10-18")).toBe(
+      "18 ott 2020 · Orario da definire",
+    );
   });
 
   test.each(["2026-10-18", "2026-10-25"])("at 11:00 on %s shows Italian time", (day) => {
-    expect(formatKickoff(movedTo(day, "11:00"))).toMatch(/ · 11:00$/);
+    expect(formatKickoff(movedTo(day, "11:00"), "2026-10-18")).toMatch(/ · 11:00$/);
   });
 });
 

@@ -5,7 +5,7 @@ import { Row, Stack } from "../../components/Layout.js";
 import { Pill } from "../../components/Pill.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
-import { useNow } from "../../hooks/useNow.js";
+import { useNow, useToday } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { formatMatchday, statusLabelOf } from "../matches/labels.js";
 import { CrestLink } from "../teams/CrestLink.js";
@@ -23,10 +23,10 @@ function remarksOn({ matchday, isRecovery, isVoid, result }) {
 }
 
 /** "Borgo, vinta 2–1, Dom 18 ott · Casa" */
-export function spokenResultOf(match) {
+export function spokenResultOf(match, today) {
   const { opponent, side, result } = match;
   const outcome = `${OUTCOMES[result.outcome].word} ${formatResult(side, result)}`;
-  return [opponent.name, outcome, formatDayAndVenue(match), ...remarksOn(match)].join(", ");
+  return [opponent.name, outcome, formatDayAndVenue(match, today), ...remarksOn(match)].join(", ");
 }
 
 function TimeOrStatus({ match }) {
@@ -45,18 +45,19 @@ function TimeOrStatus({ match }) {
 /** A match as one side lists it. `spokenDetails` say what the children and `trailing` show. */
 export function TeamMatchRow({ match, spokenDetails = [], trailing, children }) {
   const navigation = useNavigation();
+  const today = useToday();
   const { matchId, competition, opponent, result } = match;
   return (
     <Row gap={0} style={styles.row}>
       <CrestLink team={opponent} competitionId={competition.id} />
       <Touchable
-        label={result ? [spokenResultOf(match), ...spokenDetails].join(", ") : undefined}
+        label={result ? [spokenResultOf(match, today), ...spokenDetails].join(", ") : undefined}
         onPress={() => navigation.navigate("Match", { matchId })}
         style={styles.match}
       >
         <Stack grow gap={2}>
           <Text variant="strong">{opponent.name}</Text>
-          <Text variant="meta">{formatDayAndVenue(match)}</Text>
+          <Text variant="meta">{formatDayAndVenue(match, today)}</Text>
           {remarksOn(match).map((remark) => (
             <Text key={remark} variant="meta" color={colors.amber}>
               {remark}

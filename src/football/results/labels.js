@@ -21,6 +21,6 @@ export function formatDayAndMonth(isoDay) {
 }
 
 /** "Dom 18 ott · Casa" */
-export function formatDayAndVenue({ day, side }) {
-  return `${capitalize(formatShortDay(day))} · ${VENUE_LABELS[side]}`;
+export function formatDayAndVenue({ day, side }, today) {
+  return `${capitalize(formatShortDay(day, today))} · ${VENUE_LABELS[side]}`;
 }

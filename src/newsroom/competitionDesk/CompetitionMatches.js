@@ -16,8 +16,8 @@ import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js"
 import { scheduleSource } from "../../football/competitions/queries.js";
 import { MatchRow } from "../../football/matches/MatchRow.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
-import { today } from "../../utils/dates.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
 import { useMatchday } from "./useMatchday.js";
 
@@ -50,9 +50,10 @@ function WaysToAdd({ competitionId, matchday }) {
 function Matchday({ competition, entries }) {
   const navigation = useNavigation();
   const refresh = useRefreshScreen();
+  const today = useToday();
   const [chosen, setChosen] = useState(null);
   const matchdays = matchdaysOf(entries).map((entry) => entry.matchday);
-  const matchday = matchdays.includes(chosen) ? chosen : currentMatchday(entries, today());
+  const matchday = matchdays.includes(chosen) ? chosen : currentMatchday(entries, today);
   const matches = useMatchday(competition.id, matchday);
   const params = { competitionId: competition.id, matchday };
 

@@ -8,7 +8,10 @@ const STAYS_ON_PHONE = "Le modifiche restano solo su questo telefono: le ritrovi
 export function useKeptWorkGuard(kept) {
   const navigation = useNavigation();
   const [isClosing, setIsClosing] = useState(false);
-  useLeaveGuard(Boolean(kept.value) && !isClosing, kept.hasFailed ? {} : { message: STAYS_ON_PHONE });
+  useLeaveGuard(
+    Boolean(kept.value) && !isClosing,
+    kept.hasFailed ? {} : { message: STAYS_ON_PHONE },
+  );
 
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {

@@ -9,8 +9,8 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
 import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
-import { today } from "../../utils/dates.js";
 import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
 import { agendaRowsOf, nextAssignmentsOf, rowOf } from "./agenda.js";
 import { EditorMatchCard } from "./EditorMatchCard.js";
@@ -115,7 +115,7 @@ export function EditorMatches() {
   const refresh = useRefreshScreen();
   const [list, setList] = useState("agenda");
   const [team, setTeam] = useState(null);
-  const day = today();
+  const day = useToday();
   const isAgenda = list === "agenda";
   const agenda = useAgenda({ day, teamId: team?.id, enabled: isAgenda });
   const singleList = useEditorMatches(list, { day, teamId: team?.id, enabled: !isAgenda });

@@ -6,6 +6,7 @@ import { TextField } from "../../components/forms/TextField.js";
 import { Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useServices } from "../../hooks/useServices.js";
 import { formatShortDay } from "../../utils/dates.js";
 import { withoutRepeats } from "../coveredMatch/candidates.js";
@@ -37,6 +38,7 @@ function hasWrongShirt(listed, players) {
 /** Offers the side's last line-up. It is never filled in unasked: it could be saved unchecked. */
 function LastLineupButton({ side, onCopy }) {
   const { lastLineups } = useCoveredMatch();
+  const today = useToday();
   if (!lastLineups) {
     return (
       <Text variant="meta" align="center">
@@ -56,7 +58,7 @@ function LastLineupButton({ side, onCopy }) {
         onPress={() => onCopy(last.lineup)}
       />
       <Text variant="meta" align="center" numberOfLines={1}>
-        {`Contro ${last.opponentName}, ${formatShortDay(last.day)}`}
+        {`Contro ${last.opponentName}, ${formatShortDay(last.day, today)}`}
       </Text>
     </>
   );

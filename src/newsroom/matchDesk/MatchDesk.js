@@ -3,6 +3,7 @@ import { Text } from "../../components/Text.js";
 import { formatKickoff } from "../../football/matches/labels.js";
 import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useToday } from "../../hooks/useNow.js";
 import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
 import { OutboxProblems } from "../coveredMatch/OutboxProblems.js";
 import { OutboxStatus } from "../outbox/OutboxStatus.js";
@@ -14,6 +15,7 @@ import { ContentMenu, HistoryMenu, PitchMenu } from "./WorkMenus.js";
 
 /** All that an editor can do with a match, by the parts of it that they own. */
 export function MatchDesk({ match }) {
+  const today = useToday();
   const { userId } = useAccount();
   const isOwner = match.ownerId === userId;
   const hasUnsent = useUnsentEntries(match.id).length > 0;
@@ -22,7 +24,7 @@ export function MatchDesk({ match }) {
       <OutboxProblems matchId={match.id} canRepair={isOwner} />
       <Scoreboard match={match} compact>
         <Text variant="meta" align="center">
-          {[formatKickoff(match), match.venue].filter(Boolean).join(" · ")}
+          {[formatKickoff(match, today), match.venue].filter(Boolean).join(" · ")}
         </Text>
       </Scoreboard>
       {hasUnsent && (

@@ -7,10 +7,11 @@ import { ErrorNotice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { formatScore } from "../../football/matches/labels.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { colors } from "../../theme/tokens.js";
-import { formatShortDay, today } from "../../utils/dates.js";
+import { formatShortDay } from "../../utils/dates.js";
 import { useStaffNames } from "../desk/useStaff.js";
 import { RECLAIM_QUESTION } from "../matchDesk/CoverageMenu.js";
 import { DiscardButton } from "../outbox/DiscardButton.js";
@@ -22,12 +23,12 @@ const LOCK_NOTES = {
   coveredLive: "Seguita in diretta: si corregge dai suoi eventi.",
 };
 
-function warningOf(match) {
+function warningOf(match, today) {
   if (UNDER_WAY_STATUSES.includes(match.status)) {
     return `Non è finita (${formatScore(match)}): salvare un risultato la chiude.`;
   }
-  const isEarly = match.status === "scheduled" && match.day > today();
-  return isEarly ? `In programma ${formatShortDay(match.day)}.` : null;
+  const isEarly = match.status === "scheduled" && match.day > today;
+  return isEarly ? `In programma ${formatShortDay(match.day, today)}.` : null;
 }
 
 function AssignedNote({ match, isDesk }) {
@@ -93,12 +94,13 @@ export function UnsentNote({ unsent }) {
 /** Why a row is closed, or what to know before typing in it. */
 export function RowNote({ match }) {
   const { userId } = useAccount();
+  const today = useToday();
   const lock = resultLockOf(match);
   if (lock) return <Text variant="meta">{LOCK_NOTES[lock]}</Text>;
   if (match.ownerId !== userId) {
     return <AssignedNote match={match} isDesk={match.competitionOwnerId === userId} />;
   }
-  const warning = warningOf(match);
+  const warning = warningOf(match, today);
   return warning ? (
     <Text variant="meta" color={colors.amber}>
       {warning}
