@@ -39,7 +39,8 @@ const SERVER_LAYERS = within("./functions", [
 const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
   ["accounts"],
   ["billing", "newsroom", "stats"],
-  ["alerts", "columns", "imports", "matches", "media", "reports"],
+  ["media"],
+  ["alerts", "columns", "imports", "matches", "reports"],
 ]);
 const DOMAIN_LAYERS = allWithin("./functions/domain", [
   ["projections", "spreadsheets"],

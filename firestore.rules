@@ -42,6 +42,7 @@ service cloud.firestore {
 
     match /roles/{userId} { allow get: if isUser(userId); }
     match /entitlements/{userId} { allow get: if isUser(userId); }
+    match /credits/{id} { allow read: if isUser(resource.data.userId); }
     match /purchases/{id} { allow read: if isUser(resource.data.userId); }
     match /proposals/{id} { allow read: if request.auth.uid in resource.data.readerIds; }
 

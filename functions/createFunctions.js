@@ -5,8 +5,9 @@ import { features } from "./features/index.js";
 import { cloudFunctionsOf } from "./lib/cloudFunctions.js";
 
 /**
- * Every Cloud Function, on the services that an entry point makes: `stores`, `pushSender` and
- * `fileStore`. They are made when an instance starts, since a deploy cannot read the `secrets`.
+ * Every Cloud Function, on the services that an entry point makes: `stores`, `sandboxUntil`,
+ * `pushSender` and `fileStore`. They are made when an instance starts, since a deploy cannot read
+ * the `secrets`.
  */
 export function createFunctions({ app, createServices, secrets = [] }) {
   const context = { db: getFirestore(app), auth: getAuth(app), now: Date.now };

@@ -8,5 +8,6 @@ export function createServerStandIns(standInsUrl) {
     fileStore: createFakeFileStore(`${standInsUrl}/files`),
     pushSender: createFakePushSender(`${standInsUrl}/push`),
     stores: createFakeStores(`${standInsUrl}/store`),
+    sandboxUntil: Infinity,
   };
 }

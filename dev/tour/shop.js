@@ -1,7 +1,14 @@
 import sharp from "sharp";
+import { receiptIdOf } from "../../functions/features/billing/references.js";
 import { drawScene } from "../demo/drawScene.js";
 import { upload } from "../mediaCalls.js";
 import { aShopper } from "../standIns/store/shopper.js";
+
+function aPhoto(seed) {
+  return sharp(Buffer.from(drawScene(seed, 1200)))
+    .jpeg()
+    .toBuffer();
+}
 
 export async function tourShop({ desk, reader, match, standInsUrl }) {
   const shopper = aShopper(`${standInsUrl}/store`);
@@ -13,17 +20,30 @@ export async function tourShop({ desk, reader, match, standInsUrl }) {
     return transaction;
   }
 
+  async function aCredit() {
+    const { store, transactionId, productId, proof } = await shopper.payAtStore({
+      productId: "photos_1",
+    });
+    await reader.call("billing.confirmPurchase", { store, transactionId, productId, proof });
+    return receiptIdOf(store, transactionId);
+  }
+
   await reader.call("billing.restoreSubscription", await buy("monthly"));
   await reader.call("billing.refreshEntitlement", {});
 
-  const photo = await sharp(Buffer.from(drawScene(1, 1200)))
-    .jpeg()
-    .toBuffer();
-  const mediaId = await upload(desk, "photo", match.id, photo);
+  const mediaId = await upload(desk, "photo", match.id, await aPhoto(1));
   const items = { matchId: match.id, mediaIds: [mediaId] };
   const { orderId } = await reader.call("media.placeOrder", { ...items, productId: "photos_1" });
   await buy("photos_1", orderId);
   await reader.call("media.getOriginal", { mediaId });
+  await reader.call("media.getThumbnail", { mediaId });
+
+  const spareId = await upload(desk, "photo", match.id, await aPhoto(2));
+  const spare = { matchId: match.id, mediaIds: [spareId] };
+  await reader.call("media.spendCredit", { ...spare, creditId: await aCredit() });
+
   await desk.call("media.withdrawItems", items);
+  await desk.call("media.listWithdrawn", { matchId: match.id });
+  await desk.call("media.removeForEveryone", spare);
   await desk.call("media.removeEmblem", { kind: "crest", targetId: match.homeTeamId });
 }

@@ -1,5 +1,6 @@
 import { notAllowed, Refusal } from "../domain/refusal.js";
-import { isEntitled } from "../domain/shop/entitlement.js";
+import { isEntitled, withoutSandboxGrants } from "../domain/shop/entitlement.js";
+import { isSandboxOpen } from "../domain/shop/sandbox.js";
 import { entitlementRef } from "./entitlements.js";
 import { tombstoneRef } from "./tombstones.js";
 
@@ -57,10 +58,12 @@ export function requireOwnerOrDesk(match, editorId) {
   }
 }
 
-export async function requireEntitlement({ db, now }, request) {
+export async function requireEntitlement(context, request) {
+  const { db, now } = context;
   const userId = requireUser(request);
-  const snapshot = await entitlementRef(db, userId).get();
-  if (!isEntitled(snapshot.data(), now())) {
+  const stored = (await entitlementRef(db, userId).get()).data();
+  const counted = stored && !isSandboxOpen(context) ? withoutSandboxGrants(stored, now()) : stored;
+  if (!isEntitled(counted, now())) {
     throw notAllowed("Questo contenuto è riservato agli abbonati.");
   }
   return userId;

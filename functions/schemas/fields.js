@@ -1,7 +1,11 @@
+import { Timestamp } from "firebase-admin/firestore";
 import { idSchema, z } from "../domain/schema.js";
 
 /** Milliseconds since 1970. */
 export const instant = z.number();
+
+/** When a TTL policy in firestore.indexes.json removes the document. */
+export const expiry = z.instanceof(Timestamp);
 
 /** A field whose empty value is null. */
 export function orNull(schema) {

@@ -2,7 +2,7 @@ import { daySchema } from "../domain/match/fixture.js";
 import { idSchema, z } from "../domain/schema.js";
 import { mediaIdsSchema, uploadSchema } from "../domain/shop/media.js";
 import { PRODUCT_IDS } from "../domain/shop/products.js";
-import { instant, orNull } from "./fields.js";
+import { expiry, ids, instant, orNull } from "./fields.js";
 
 const productId = z.enum(PRODUCT_IDS);
 const purchaseState = z.enum(["pending", "active", "grace", "hold", "expired", "refunded"]);
@@ -20,6 +20,7 @@ const grant = z.strictObject({
   store: idSchema.optional(),
   state: purchaseState.optional(),
   willRenew: z.boolean().optional(),
+  isSandbox: z.boolean().optional(),
 });
 
 export const storedEntitlement = z.strictObject({
@@ -35,6 +36,7 @@ export const storedCheckout = z.strictObject({
   productId,
   orderId: idSchema.nullable(),
   createdAt: instant,
+  expiresAt: expiry,
 });
 
 export const storedReceipt = z.strictObject({
@@ -74,7 +76,6 @@ export const storedMediaOriginal = z.strictObject({
   kind: mediaKind,
   key: z.string(),
   consent: z.strictObject({ confirmedBy: idSchema, confirmedAt: instant }),
-  isOrdered: z.boolean(),
 });
 
 export const storedMediaUpload = z.strictObject({
@@ -89,18 +90,41 @@ export const storedMediaUpload = z.strictObject({
 
 const named = z.strictObject({ name: z.string() });
 
-export const storedMediaOrder = z.strictObject({
-  userId: buyerId,
-  matchId: idSchema,
-  match: z.strictObject({ day: daySchema, competition: named, homeTeam: named, awayTeam: named }),
-  productId,
-  mediaIds: mediaIdsSchema,
-  items: z.array(storedMediaItem),
-  createdAt: instant,
+const matchHeading = z.strictObject({
+  day: daySchema,
+  competition: named,
+  homeTeam: named,
+  awayTeam: named,
 });
 
-export const storedPurchase = storedMediaOrder.extend({
-  orderId: idSchema,
+export const storedMediaOrder = z.strictObject({
+  userId: idSchema,
+  matchId: idSchema,
+  match: matchHeading,
+  productId,
+  mediaIds: mediaIdsSchema,
+  createdAt: instant,
+  expiresAt: expiry,
+});
+
+const paid = z.strictObject({
+  userId: buyerId,
+  productId,
   transactionId: z.string(),
+  isSandbox: z.boolean(),
+  createdAt: instant,
   refundedAt: instant.nullable(),
+});
+
+export const storedPurchase = paid.extend({
+  orderId: idSchema.nullable(),
+  matchId: idSchema,
+  match: matchHeading,
+  mediaIds: ids,
+  items: z.array(storedMediaItem),
+});
+
+export const storedCredit = paid.extend({
+  reason: z.enum(["noOrder", "offSale", "alreadyOwned", "takedown"]),
+  removed: z.strictObject({ mediaId: idSchema, matchId: idSchema, match: matchHeading }).optional(),
 });

@@ -1,5 +1,5 @@
 import { idSchema, z } from "../domain/schema.js";
-import { instant, texts } from "./fields.js";
+import { expiry, instant, texts } from "./fields.js";
 
 const alert = z.strictObject({
   type: z.string(),
@@ -28,6 +28,10 @@ export const storedStaleCopies = z.strictObject({
   changeCount: z.int(),
   discardedPictureUrls: texts.optional(),
 });
+
+export const storedDiscardedFiles = z.strictObject({ pictureUrls: texts, keys: texts });
+
+export const storedDailyCount = z.strictObject({ count: z.int(), expiresAt: expiry });
 
 export const storedDataFormat = z.strictObject({
   format: z.int(),

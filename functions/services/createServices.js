@@ -1,4 +1,6 @@
 import * as logger from "firebase-functions/logger";
+import { daySchema } from "../domain/match/fixture.js";
+import { addDays, kickoffOf } from "../domain/time.js";
 import { readSettings } from "../settings.js";
 import { APNS_SERVERS, createApnsSender } from "./push/apnsSender.js";
 import { createFcmSender, FCM_URL } from "./push/fcmSender.js";
@@ -44,6 +46,15 @@ function apnsSenderFrom(settings) {
   });
 }
 
+/** The midnight in Italy at which sandbox purchases stop counting. With no date, none counts. */
+function sandboxEndFrom({ SANDBOX_PURCHASES_UNTIL: lastDay }) {
+  if (daySchema.safeParse(lastDay).success) return kickoffOf(addDays(lastDay, 1), "00:00");
+  if (lastDay) {
+    logger.warn("Sandbox purchases are off. Write SANDBOX_PURCHASES_UNTIL as YYYY-MM-DD.");
+  }
+  return 0;
+}
+
 /** The real file store, stores and push senders. `app` is the firebase-admin app. */
 export function createServices(app, environment) {
   const { settings, lacksByService } = readSettings(environment);
@@ -59,6 +70,7 @@ export function createServices(app, environment) {
       apple: unlessOff("App Store purchases", appleStoreFrom),
       google: unlessOff("Google Play purchases", googleStoreFrom),
     },
+    sandboxUntil: sandboxEndFrom(settings),
     pushSender: createPushSender({
       android: createFcmSender({ url: FCM_URL, projectId, credential }),
       ios: unlessOff("iPhone alerts", apnsSenderFrom),

@@ -42,3 +42,13 @@ test("the log names what a closed store lacks", () => {
     "App Store purchases are off. Missing or unreadable: APP_STORE_KEY_ID.",
   );
 });
+
+test.each([
+  ["2027-03-15", Date.parse("2027-03-15T23:00:00Z")],
+  [undefined, 0],
+  ["15/03/2027", 0],
+])("with SANDBOX_PURCHASES_UNTIL %s, sandbox purchases count until %d", (lastDay, end) => {
+  const environment = { ...WITH_BOTH_STORES, SANDBOX_PURCHASES_UNTIL: lastDay };
+
+  expect(createServices(APP, environment).sandboxUntil).toBe(end);
+});

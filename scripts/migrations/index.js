@@ -1,5 +1,6 @@
 import matchRecords from "./002-matchRecords.js";
 import eventPeriods from "./003-eventPeriods.js";
+import ordersAndCredits from "./004-ordersAndCredits.js";
 
 /** In order. docs/upgrading.md tells how to add one. */
-export const MIGRATIONS = [matchRecords, eventPeriods];
+export const MIGRATIONS = [matchRecords, eventPeriods, ordersAndCredits];

@@ -48,7 +48,9 @@ export const ACTION_TAGS = {
   "media.finishUpload": ["media", "teams", "players"],
   "media.removeEmblem": ["teams", "players"],
   "media.withdrawItems": ["media"],
+  "media.removeForEveryone": ["media"],
   "media.placeOrder": [],
+  "media.spendCredit": ["purchases"],
   "media.getOriginal": [],
 
   "billing.openCheckout": [],

@@ -68,7 +68,7 @@ describe("a guest's subscription", () => {
 
   test.each([null, "inventata"])("stays when the proof is %p", async (proof) => {
     await expect(restore(reader, { ...transaction, proof })).rejects.toThrow(
-      "Lo store non conferma che questo abbonamento sia tuo.",
+      "Lo store non conferma che questo acquisto sia tuo.",
     );
     expect(await accessOf(guest, reader)).toEqual([true, false]);
   });

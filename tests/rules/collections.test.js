@@ -16,7 +16,7 @@ const PUBLIC = [
   "standings",
   "teams",
 ];
-const GRANTED = ["entitlements", "purchases", "roles"];
+const GRANTED = ["credits", "entitlements", "purchases", "roles"];
 const SERVER_ONLY = [
   "alertJobs",
   "alertLogs",
@@ -24,7 +24,9 @@ const SERVER_ONLY = [
   "columnDrafts",
   "competitionStats",
   "coverages",
+  "dailyCounts",
   "dataFormat",
+  "discardedFiles",
   "guestPasses",
   "ledgers",
   "matchChanges",
@@ -89,8 +91,8 @@ describe.each([...PUBLIC, ...GRANTED, ...SERVER_ONLY])("%s", (collection) => {
   });
 });
 
-test("only their buyer can list an account's purchases", async () => {
-  const list = (db) => db.collection("purchases").where("userId", "==", "guest").get();
+test.each(["purchases", "credits"])("only their buyer can list an account's %s", async (name) => {
+  const list = (db) => db.collection(name).where("userId", "==", "guest").get();
 
   expect(await whoMay(list)).toEqual(["guest"]);
 });

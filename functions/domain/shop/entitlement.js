@@ -29,18 +29,24 @@ export function isEntitled(entitlement, now) {
   return Boolean(entitlement?.active) && endOf(entitlement) > now;
 }
 
+/** The Entitlement that is left when sandbox purchases do not count. */
+export function withoutSandboxGrants({ userId, grants }, now) {
+  const paid = Object.entries(grants).filter(([, grant]) => !grant.isSandbox);
+  return entitlementFrom(userId, Object.fromEntries(paid), now);
+}
+
 /** While the store retries a failed payment, "grace" keeps access and "hold" does not. */
 export function givesAccess(state) {
   return state === "active" || state === "grace";
 }
 
 /** A store subscription's grant. One that has ended is kept, so that the Profile can say why. */
-export function grantOf({ store, productId, state, expiresAt, willRenew }, now) {
+export function grantOf({ store, productId, state, expiresAt, willRenew, isSandbox }, now) {
   const wasNeverPaid = state === "pending" || !expiresAt;
   if (wasNeverPaid) return null;
 
   const end = givesAccess(state) ? expiresAt : Math.min(expiresAt, now);
-  return { planId: productId, expiresAt: end, store, state, willRenew };
+  return { planId: productId, expiresAt: end, store, state, willRenew, isSandbox };
 }
 
 /** The store subscription that ends last, or null for someone who has never had one. */

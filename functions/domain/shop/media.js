@@ -1,11 +1,14 @@
 import { hasNoRepeats, idSchema, z } from "../schema.js";
-import { HOUR, MINUTE } from "../time.js";
+import { DAY, HOUR, MINUTE } from "../time.js";
 import { CONSUMABLES } from "./products.js";
 
 export const MEGABYTE = 1000 * 1000;
 export const GIGABYTE = 1000 * MEGABYTE;
 
 export const MAX_ITEMS_AT_ONCE = 100;
+
+/** Long enough for a parent's approval, or for paying in cash at a shop. */
+export const ORDER_LIFETIME = 3 * DAY;
 
 /** How long a signed address works. The player renews a video's when it runs out. */
 export const ADDRESS_LIFETIMES = { upload: 15 * MINUTE, photo: 5 * MINUTE, video: HOUR };
@@ -45,12 +48,10 @@ const productIdSchema = z.enum(
   "Questo prodotto non è in vendita.",
 );
 
-/** `unsettledProductIds` are the products whose payment the phone's store has not closed yet. */
 export const orderSchema = z.object({
   matchId: idSchema,
   productId: productIdSchema,
   mediaIds: mediaIdsSchema,
-  unsettledProductIds: z.array(productIdSchema).max(CONSUMABLES.length).default([]),
 });
 
 export function isNotRefunded(purchase) {

@@ -1,9 +1,11 @@
 import pMap from "p-map";
 import { isEntitled } from "../../domain/shop/entitlement.js";
+import { isSandboxOpen } from "../../domain/shop/sandbox.js";
 import { DAY, HOUR } from "../../domain/time.js";
 import { readQuery } from "../../lib/documents.js";
 import { entitlementRef } from "../../lib/entitlements.js";
 import { requireUser } from "../../lib/guards.js";
+import { recordPurchase } from "./recordPurchase.js";
 import { receiptsOf } from "./references.js";
 import { syncFromHint } from "./syncPurchase.js";
 
@@ -24,10 +26,25 @@ function markIfLapsed({ db, now }, userId) {
   });
 }
 
+/** The guards refuse these as soon as the operator's date passes. This is what tells the phones. */
+async function endSandboxAmong(context, receipts) {
+  if (isSandboxOpen(context)) return;
+  const running = receipts.where("isSandbox", "==", true).where("state", "in", ["active", "grace"]);
+  const { docs } = await running.limit(RECEIPTS_PER_RUN).get();
+  for (const receipt of docs) await recordPurchase(context, receipt.data());
+}
+
+export function endSandboxPurchases(context) {
+  return endSandboxAmong(context, receiptsOf(context.db));
+}
+
 /** The app calls this when a subscription's date has passed, since the store may have renewed it. */
 export async function refreshEntitlement(context, request) {
   const userId = requireUser(request);
-  const receipts = await readQuery(receiptsOf(context.db).where("userId", "==", userId));
+  const ownReceipts = receiptsOf(context.db).where("userId", "==", userId);
+  await endSandboxAmong(context, ownReceipts);
+
+  const receipts = await readQuery(ownReceipts);
   const due = receipts.filter(({ recheckAt }) => recheckAt !== null && recheckAt <= context.now());
 
   for (const receipt of due) await recheck(context, receipt);

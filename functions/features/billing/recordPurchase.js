@@ -1,11 +1,11 @@
-import { notFound } from "../../domain/refusal.js";
 import { idSchema } from "../../domain/schema.js";
 import { givesAccess, grantOf } from "../../domain/shop/entitlement.js";
 import { isPlan } from "../../domain/shop/products.js";
+import { isSandboxOpen } from "../../domain/shop/sandbox.js";
 import { DAY } from "../../domain/time.js";
 import { dataOf } from "../../lib/documents.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
-import { fulfilOrder, refundOrder } from "../media/fulfilOrder.js";
+import { deliverPayment, readDelivery, updateProceeds } from "../media/payments.js";
 import { checkoutsOf, receiptRef } from "./references.js";
 
 // When to ask the store again, in case its notification gets lost.
@@ -15,11 +15,16 @@ function recheckTimeOf({ productId, state, expiresAt, checkedAt }) {
   return state === "hold" || state === "pending" ? checkedAt + DAY : null;
 }
 
+function stateOf(context, { state, isVoided, isSandbox }) {
+  if (isVoided || state === "refunded") return "refunded";
+  return isSandbox && !isSandboxOpen(context) ? "expired" : state;
+}
+
 // Two replies of a store can arrive out of order, and Google tells of a voided purchase only once.
-function latestOf(stored, purchase) {
+function latestOf(context, stored, purchase) {
   const latest = stored && stored.checkedAt > purchase.checkedAt ? stored : purchase;
   const isVoided = purchase.isVoided || Boolean(stored?.isVoided);
-  return { ...latest, isVoided, state: isVoided ? "refunded" : latest.state };
+  return { ...latest, isVoided, state: stateOf(context, { ...latest, isVoided }) };
 }
 
 // The id comes from the store, but a phone chose it.
@@ -46,11 +51,12 @@ async function readOwner(scope, purchase, receipt) {
   return { userId, orderId };
 }
 
-/** A guest cannot sign in on another phone, and a deleted account cannot sign in at all. */
-async function canSignInAgain({ auth }, userId) {
-  if (userId === null) return false;
+/** What is nobody's can be claimed. So can a guest's subscription: a guest cannot sign in again. */
+async function mayBeClaimed({ auth }, { productId }, { userId }) {
+  if (userId === null) return true;
+  if (!isPlan(productId)) return false;
   const { users } = await auth.getUsers([{ uid: userId }]);
-  return users.some(({ email }) => email);
+  return !users.some(({ email }) => email);
 }
 
 async function applySubscription({ db, transaction, now }, grantId, before, after) {
@@ -65,22 +71,21 @@ async function applySubscription({ db, transaction, now }, grantId, before, afte
 }
 
 async function applyConsumable(scope, transactionId, before, after) {
-  const { userId, orderId, productId } = after;
-  const wasDelivered = givesAccess(before?.state);
-  if (wasDelivered === givesAccess(after.state)) return;
-
-  if (wasDelivered) {
-    await refundOrder(scope, { transactionId });
-  } else if (orderId) {
-    await fulfilOrder(scope, { orderId, userId, productId, transactionId });
-  } else {
-    throw notFound("Questo pagamento non è legato a un ordine. Chiedi il rimborso allo store.");
+  const isPaid = givesAccess(after.state);
+  const { purchase, credit } = await readDelivery(scope, transactionId);
+  if (!purchase && !credit) {
+    if (isPaid) await deliverPayment(scope, { ...after, transactionId });
+    return;
   }
+  if (isPaid === givesAccess(before.state) && after.userId === before.userId) return;
+
+  const refundedAt = isPaid ? null : scope.now();
+  await updateProceeds(scope, transactionId, { userId: after.userId, refundedAt });
 }
 
 /**
  * Stores what a store said of a purchase, and with it what its owner gains or loses. Resolves to
- * the receipt. `claimantId` has shown the store's proof, and takes over from a guest or from nobody.
+ * the receipt. `claimantId` has shown the store's proof, and takes over what may be claimed.
  */
 export function recordPurchase(context, purchase, claimantId) {
   const reference = receiptRef(context.db, purchase.store, purchase.purchaseId);
@@ -88,9 +93,9 @@ export function recordPurchase(context, purchase, claimantId) {
   return context.db.runTransaction(async (transaction) => {
     const scope = { ...context, transaction };
     const stored = (await transaction.get(reference)).data();
-    const latest = latestOf(stored, purchase);
+    const latest = latestOf(context, stored, purchase);
     const owner = await readOwner(scope, latest, stored);
-    const isClaimed = claimantId && !(await canSignInAgain(context, owner.userId));
+    const isClaimed = claimantId && (await mayBeClaimed(context, latest, owner));
 
     const receipt = {
       ...latest,
@@ -102,6 +107,6 @@ export function recordPurchase(context, purchase, claimantId) {
     const apply = isPlan(receipt.productId) ? applySubscription : applyConsumable;
     await apply(scope, reference.id, stored, receipt);
     transaction.set(reference, receipt);
-    return receipt;
+    return { ...receipt, id: reference.id };
   });
 }

@@ -9,7 +9,10 @@ export function receiptsOf(db) {
 }
 
 /** Readers can see a receipt's id. Google's own id is a secret, and too long for a path. */
+export function receiptIdOf(storeName, purchaseId) {
+  return createHash("sha256").update(`${storeName}:${purchaseId}`).digest("hex");
+}
+
 export function receiptRef(db, storeName, purchaseId) {
-  const id = createHash("sha256").update(`${storeName}:${purchaseId}`).digest("hex");
-  return receiptsOf(db).doc(id);
+  return receiptsOf(db).doc(receiptIdOf(storeName, purchaseId));
 }

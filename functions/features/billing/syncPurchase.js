@@ -14,13 +14,13 @@ async function requirePurchase(store, kind, transactionId) {
 
 async function requireProof(store, purchase, proof) {
   if (!proof || !(await storeReply(store.isProofOf(purchase, proof)))) {
-    throw notAllowed("Lo store non conferma che questo abbonamento sia tuo.");
+    throw notAllowed("Lo store non conferma che questo acquisto sia tuo.");
   }
 }
 
 /**
  * Asks a store about a purchase and records the answer. Whether it comes from a phone or from the
- * store, a `hint` only says what to ask about. A `claim` is a restore: `{ userId, proof }`.
+ * store, a `hint` only says what to ask about. A `claim` to the purchase is `{ userId, proof }`.
  */
 export async function syncPurchase(context, storeName, hint, claim) {
   const { kind, transactionId, isVoided = false } = hint;

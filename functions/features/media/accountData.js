@@ -1,15 +1,21 @@
 import { commitInBatches } from "../../lib/commit.js";
 
-export async function moveAccountData({ db }, fromUserId, toUserId) {
-  for (const collection of ["mediaOrders", "purchases"]) {
-    const { docs } = await db.collection(collection).where("userId", "==", fromUserId).get();
-    await commitInBatches({ db }, docs, ({ writer }, { ref }) =>
-      writer.update(ref, { userId: toUserId }),
-    );
+async function writeOwned(db, collections, userId, write) {
+  for (const collection of collections) {
+    const { docs } = await db.collection(collection).where("userId", "==", userId).get();
+    await commitInBatches({ db }, docs, ({ writer }, { ref }) => write(writer, ref));
   }
 }
 
-/** The records stay, as the stores' receipts need them, but belong to nobody. */
-export function eraseAccountData(context, userId) {
-  return moveAccountData(context, userId, null);
+/** In this order, a takedown that comes halfway still credits the new account. */
+export function moveAccountData({ db }, fromUserId, toUserId) {
+  return writeOwned(db, ["mediaOrders", "purchases", "credits"], fromUserId, (writer, ref) =>
+    writer.update(ref, { userId: toUserId }),
+  );
+}
+
+/** What was paid for stays, as the stores' receipts need it, but belongs to nobody. */
+export async function eraseAccountData(context, userId) {
+  await writeOwned(context.db, ["mediaOrders"], userId, (writer, ref) => writer.delete(ref));
+  await moveAccountData(context, userId, null);
 }

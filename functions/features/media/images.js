@@ -85,6 +85,14 @@ export async function processPhoto(bytes) {
   };
 }
 
+/** A small WebP of a stored original, with no watermark. */
+export async function thumbnailOf(original) {
+  const { data } = await convert(original, (picture) =>
+    picture.resize(within(THUMBNAIL_SIDE)).webp(),
+  );
+  return data;
+}
+
 /** A small WebP: a crest keeps its shape and transparency, and a player's photo is cut square. */
 export async function processEmblem(bytes, kind) {
   await requirePicture(bytes);

@@ -1,12 +1,28 @@
-import { getOriginal } from "./getOriginal.js";
+import { deleteDiscardedFiles } from "./discardedFiles.js";
+import { getOriginal, getThumbnail } from "./getOriginal.js";
 import { placeOrder } from "./placeOrder.js";
 import { removeEmblem } from "./removeEmblem.js";
+import { spendCredit } from "./spendCredit.js";
 import { finishUpload, startUpload, sweepUploads } from "./uploads.js";
-import { withdrawItems } from "./withdrawItems.js";
+import { listWithdrawn, removeForEveryone, withdrawItems } from "./withdrawItems.js";
 
 export const media = {
-  actions: { startUpload, finishUpload, withdrawItems, removeEmblem, placeOrder, getOriginal },
-  schedules: { sweepUploads: { schedule: "every day 04:00", handler: sweepUploads } },
+  actions: {
+    startUpload,
+    finishUpload,
+    withdrawItems,
+    removeForEveryone,
+    listWithdrawn,
+    removeEmblem,
+    placeOrder,
+    spendCredit,
+    getOriginal,
+    getThumbnail,
+  },
+  schedules: {
+    sweepUploads: { schedule: "every day 04:00", handler: sweepUploads },
+    deleteDiscardedFiles: { schedule: "every 15 minutes", handler: deleteDiscardedFiles },
+  },
   // Each call has 512 MiB to process a photo, and time for the store to copy a 5 GB video.
   options: { memory: "2GiB", concurrency: 4, timeoutSeconds: 540 },
 };

@@ -1,20 +1,11 @@
-import { isNotRefunded } from "../../domain/shop/media.js";
-import { readQuery } from "../../lib/documents.js";
+import { isPaidFor } from "../../domain/shop/sandbox.js";
 
-function readRecordsOf(collection, userId, mediaIds) {
-  return readQuery(
-    collection.where("userId", "==", userId).where("mediaIds", "array-contains-any", mediaIds),
-  );
-}
-
-export async function ownsAnyOf(db, userId, mediaIds) {
-  const purchases = await readRecordsOf(db.collection("purchases"), userId, mediaIds);
-  return purchases.some(isNotRefunded);
-}
-
-/** Whether a payment that the store has not closed yet may be for one of these items. */
-export async function isPayingForAnyOf(db, userId, mediaIds, unsettledProductIds) {
-  if (unsettledProductIds.length === 0) return false;
-  const orders = await readRecordsOf(db.collection("mediaOrders"), userId, mediaIds);
-  return orders.some((order) => unsettledProductIds.includes(order.productId));
+/** `scope` is the context, with a `transaction` if the answer must hold until that commits. */
+export async function ownsAnyOf(scope, userId, mediaIds) {
+  const query = scope.db
+    .collection("purchases")
+    .where("userId", "==", userId)
+    .where("mediaIds", "array-contains-any", mediaIds);
+  const { docs } = await (scope.transaction ? scope.transaction.get(query) : query.get());
+  return docs.some((purchase) => isPaidFor(scope, purchase.data()));
 }

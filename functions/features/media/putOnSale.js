@@ -26,7 +26,7 @@ async function storeItem(context, upload, key, details) {
     await readEntity({ db, reader: transaction }, "match", matchId);
     transaction.update(current.ref, { isFinished: true });
     transaction.create(itemRef(db, mediaId), { id: mediaId, matchId, kind, createdAt, ...details });
-    transaction.create(originalRef(db, mediaId), { matchId, kind, key, consent, isOrdered: false });
+    transaction.create(originalRef(db, mediaId), { matchId, kind, key, consent });
     return true;
   }
 

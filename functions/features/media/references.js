@@ -16,8 +16,17 @@ export function orderRef(db, orderId) {
   return db.collection("mediaOrders").doc(orderId);
 }
 
-export function purchaseRef(db, transactionId) {
-  return db.collection("purchases").doc(transactionId);
+export function purchaseRef(db, purchaseId) {
+  return db.collection("purchases").doc(purchaseId);
+}
+
+export function creditRef(db, creditId) {
+  return db.collection("credits").doc(creditId);
+}
+
+/** Where the private thumbnail of a photo that is off sale is kept. */
+export function thumbnailKeyOf(mediaId) {
+  return `thumbnails/${mediaId}.webp`;
 }
 
 /** The only place that an upload address can write. Nothing is ever served from it. */

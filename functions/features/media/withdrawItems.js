@@ -1,44 +1,94 @@
-import pMap from "p-map";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { mediaIdsSchema } from "../../domain/shop/media.js";
-import { readAll } from "../../lib/documents.js";
+import { commitTransaction } from "../../lib/commit.js";
+import { dataOf, readAll, readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
-import { deletePicture } from "../../storage/pictures.js";
+import { discardFiles } from "./discardedFiles.js";
 import { requireMediaOwner } from "./matchMedia.js";
-import { itemRef, originalRef } from "./references.js";
+import { itemRef, originalRef, purchaseRef, thumbnailKeyOf } from "./references.js";
+import { replaceWithCredits, tellBuyers } from "./takedown.js";
 
-const inputSchema = z.object({ matchId: idSchema, mediaIds: mediaIdsSchema });
+const matchSchema = z.object({ matchId: idSchema });
+const choiceSchema = matchSchema.extend({ mediaIds: mediaIdsSchema });
 
-function removeFromSale(db, { matchId, mediaIds }) {
-  return db.runTransaction(async (transaction) => {
-    const itemRefs = mediaIds.map((mediaId) => itemRef(db, mediaId));
-    const found = await readAll(transaction, itemRefs);
-    const items = found.filter((item) => item?.matchId === matchId);
-    const originalRefs = items.map((item) => originalRef(db, item.id));
-    const originals = await readAll(transaction, originalRefs);
+async function parseAsOwner(context, request, schema) {
+  const editorId = await requireEditor(context, request);
+  const input = parseInput(schema, request.data);
+  await requireMediaOwner(context.db, input.matchId, editorId);
+  return input;
+}
 
-    for (const original of originals) {
-      transaction.delete(itemRef(db, original.id));
-      if (!original.isOrdered) transaction.delete(originalRef(db, original.id));
-    }
-    return items.map((item, index) => ({ item, original: originals[index] }));
+function purchasesOfMatch(db, matchId) {
+  return db.collection("purchases").where("matchId", "==", matchId);
+}
+
+/** Those of the chosen items that are on sale, their originals, and the purchases that hold any. */
+async function readChosen({ db, reader }, { matchId, mediaIds }) {
+  async function readOfMatch(referenceOf) {
+    const references = mediaIds.map((mediaId) => referenceOf(db, mediaId));
+    return (await readAll(reader, references)).filter((found) => found?.matchId === matchId);
+  }
+
+  const items = await readOfMatch(itemRef);
+  const originals = await readOfMatch(originalRef);
+  const { docs } = await reader.get(purchasesOfMatch(db, matchId));
+  const holdsAny = (purchase) => purchase.mediaIds.some((id) => mediaIds.includes(id));
+  return { items, originals, purchases: docs.map(dataOf).filter(holdsAny) };
+}
+
+function deleteWithFiles(store, items, originals) {
+  const { db, writer } = store;
+  for (const { id } of items) writer.delete(itemRef(db, id));
+  for (const { id } of originals) writer.delete(originalRef(db, id));
+  discardFiles(store, {
+    pictureUrls: items.flatMap((item) => [item.previewUrl, item.thumbnailUrl]).filter(Boolean),
+    keys: originals.flatMap(({ id, key }) => [key, thumbnailKeyOf(id)]),
   });
 }
 
-// An order may be paid days later, so what anyone has ordered keeps its original and thumbnail.
-async function deleteFiles(context, { item, original }) {
-  await deletePicture(context, item.previewUrl);
-  if (original.isOrdered) return;
-  await deletePicture(context, item.thumbnailUrl);
-  await context.fileStore.remove(original.key);
+function forgetPublicPictures({ db, writer }, purchase, mediaIds) {
+  const items = purchase.items.map((item) =>
+    mediaIds.includes(item.id) ? { ...item, previewUrl: null, thumbnailUrl: null } : item,
+  );
+  writer.update(purchaseRef(db, purchase.id), { items });
 }
 
-/** Takes items off sale. Whoever bought them keeps them. */
+/** Takes items off sale, which leaves no public file. Whoever bought them keeps them. */
 export async function withdrawItems(context, request) {
-  const editorId = await requireEditor(context, request);
-  const choice = parseInput(inputSchema, request.data);
-  await requireMediaOwner(context.db, choice.matchId, editorId);
+  const choice = await parseAsOwner(context, request, choiceSchema);
 
-  const withdrawn = await removeFromSale(context.db, choice);
-  await pMap(withdrawn, (entry) => deleteFiles(context, entry), { concurrency: 8 });
+  await commitTransaction(context, async (store) => {
+    const { items, originals, purchases } = await readChosen(store, choice);
+    const boughtIds = new Set(purchases.flatMap((purchase) => purchase.mediaIds));
+    const unsold = originals.filter(({ id }) => !boughtIds.has(id));
+    deleteWithFiles(store, items, unsold);
+    for (const purchase of purchases) forgetPublicPictures(store, purchase, choice.mediaIds);
+  });
+}
+
+/** For withdrawn consent: deletes items, on sale or not, also for whoever bought them. */
+export async function removeForEveryone(context, request) {
+  const choice = await parseAsOwner(context, request, choiceSchema);
+
+  const affected = await commitTransaction(context, async (store) => {
+    const { items, originals, purchases } = await readChosen(store, choice);
+    deleteWithFiles(store, items, originals);
+    for (const purchase of purchases) replaceWithCredits(store, purchase, choice.mediaIds);
+    return purchases;
+  });
+  await tellBuyers(context, affected);
+}
+
+/** The items of a match that are off sale, and that buyers still hold. */
+export async function listWithdrawn(context, request) {
+  const { db } = context;
+  const { matchId } = await parseAsOwner(context, request, matchSchema);
+
+  const purchases = await readQuery(purchasesOfMatch(db, matchId));
+  const copies = purchases.flatMap((purchase) => purchase.items);
+  const sold = [...new Map(copies.map((item) => [item.id, item])).values()];
+  const references = sold.map(({ id }) => itemRef(db, id));
+  const onSale = await readAll(db, references);
+  const withdrawn = sold.filter((item, index) => !onSale[index]);
+  return withdrawn.sort((first, second) => first.createdAt - second.createdAt);
 }
