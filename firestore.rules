@@ -27,18 +27,23 @@ service cloud.firestore {
       return request.resource.data[field] == resource.data[field];
     }
 
-    match /competitions/{id} { allow read; }
-    match /teams/{id} { allow read; }
-    match /players/{id} { allow read; }
-    match /matches/{id} { allow read; }
-    match /matches/{id}/events/{eventId} { allow read; }
-    match /matchRevisions/{id} { allow read; }
-    match /standings/{id} { allow read; }
-    match /schedules/{id} { allow read; }
-    match /calendarWeeks/{id} { allow read; }
-    match /columns/{id} { allow read; }
-    match /feed/{id} { allow read; }
-    match /media/{id} { allow read; }
+    // A query with no limit fails this, so no one request takes a whole collection.
+    function listsAtMost(count) {
+      return request.query.limit <= count;
+    }
+
+    match /competitions/{id} { allow get; allow list: if listsAtMost(300); }
+    match /teams/{id} { allow get; allow list: if listsAtMost(100); }
+    match /players/{id} { allow get; allow list: if listsAtMost(200); }
+    match /matches/{id} { allow get; allow list: if listsAtMost(1000); }
+    match /matches/{id}/events/{eventId} { allow get; allow list: if listsAtMost(500); }
+    match /matchRevisions/{id} { allow get; }
+    match /standings/{id} { allow get; }
+    match /schedules/{id} { allow get; }
+    match /calendarWeeks/{id} { allow get; }
+    match /columns/{id} { allow get; allow list: if listsAtMost(100); }
+    match /feed/{id} { allow get; allow list: if listsAtMost(100); }
+    match /media/{id} { allow get; allow list: if listsAtMost(100); }
 
     match /roles/{userId} { allow get: if isUser(userId); }
     match /entitlements/{userId} { allow get: if isUser(userId); }
@@ -59,11 +64,8 @@ service cloud.firestore {
       allow update: if isExistingUser(userId) && isProfile() && keeps('createdAt');
     }
 
+    // The server creates a follow, since only it can count an account's.
     match /follows/{followId} {
-      function isId(value) {
-        return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
-      }
-
       function isSwitches(notify) {
         return notify.keys().hasOnly(['start', 'goal', 'final', 'report'])
           && notify.start is bool
@@ -72,23 +74,9 @@ service cloud.firestore {
           && notify.report is bool;
       }
 
-      // A follow has its target's topic, and a player's has that of their squad too.
-      function hasItsTopics(follow) {
-        let topic = follow.targetType + ':' + follow.targetId;
-        return follow.targetType == 'player'
-          ? follow.topics == [topic, follow.topics[1]]
-            && follow.topics[1].matches('squad:[A-Za-z0-9_-]{1,128}')
-          : follow.topics == [topic];
-      }
-
-      function isFollow(follow) {
-        return hasExactly(['userId', 'targetType', 'targetId', 'topics', 'notify', 'createdAt'])
-          && follow.targetType in ['competition', 'team', 'player']
-          && isId(follow.targetId)
-          && followId == follow.userId + ':' + follow.targetType + ':' + follow.targetId
-          && hasItsTopics(follow)
-          && isSwitches(follow.notify)
-          && follow.createdAt is int;
+      function changesOnlySwitches() {
+        return request.resource.data.diff(resource.data).affectedKeys().hasOnly(['notify'])
+          && isSwitches(request.resource.data.notify);
       }
 
       // The id starts with its owner's, so this also holds for a follow that is already gone.
@@ -97,40 +85,8 @@ service cloud.firestore {
       }
 
       allow read: if isUser(resource.data.userId);
-      allow create, update: if isOwn() && isExistingUser(request.resource.data.userId)
-        && isFollow(request.resource.data);
+      allow update: if isOwn() && changesOnlySwitches();
       allow delete: if isOwn();
-    }
-
-    match /pushTokens/{token} {
-      function isOwnPhone(phone) {
-        return hasExactly(['userId', 'platform'])
-          && isExistingUser(phone.userId)
-          && phone.platform in ['android', 'ios']
-          && token.matches('[A-Za-z0-9_:.-]{16,1000}');
-      }
-
-      // The server deletes a token, together with its place in its account's list.
-      allow get: if isUser(resource.data.userId);
-      allow create: if isOwnPhone(request.resource.data);
-      allow update: if isOwnPhone(request.resource.data) && keeps('userId') && keeps('platform');
-    }
-
-    match /phoneLists/{userId} {
-      function holdsToken(phone) {
-        let held = getAfter(/databases/$(database)/documents/pushTokens/$(phone.token)).data;
-        return held.userId == userId && phone == { 'token': phone.token, 'platform': held.platform };
-      }
-
-      function addsOnlyOwnPhone(phones) {
-        let listed = resource == null ? [] : resource.data.phones;
-        let last = phones[phones.size() - 1];
-        return phones == listed || (phones == listed.concat([last]) && holdsToken(last));
-      }
-
-      allow create, update: if isExistingUser(userId) && hasExactly(['phones'])
-        && request.resource.data.phones.size() <= 50
-        && addsOnlyOwnPhone(request.resource.data.phones);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { followIdOf, newFollow } from "../functions/domain/alerts/follow.js";
 
-/** Stores a follow as the reader's phone would. `targetId` is the id of the target's document. */
+/** Stores a follow with no call to the server. `targetId` is the id of the target's document. */
 export async function storeFollow({ db, now }, { userId, targetType, targetId, notify }) {
   const target = (await db.doc(`${targetType}s/${targetId}`).get()).data();
   const follow = newFollow({ userId, targetType, target, now: now() });
@@ -9,7 +9,7 @@ export async function storeFollow({ db, now }, { userId, targetType, targetId, n
   await db.doc(`follows/${followIdOf(follow)}`).set({ ...follow, notify: switches });
 }
 
-/** Adds to a batch what a phone writes to attach itself to an account, and gives the batch. */
+/** Adds to a batch what attaches a phone to an account, and gives the batch. */
 export function writePhone(db, batch, { userId, token, platform = "android" }) {
   const phones = FieldValue.arrayUnion({ token, platform });
   return batch

@@ -5,6 +5,7 @@ import { onSchedule } from "firebase-functions/scheduler";
 import { REGION } from "../domain/region.js";
 import { Refusal } from "../domain/refusal.js";
 import { ITALY } from "../domain/time.js";
+import { createCallLimit } from "./callLimit.js";
 import { requireCurrentData } from "./dataFormat.js";
 import { runAction } from "./runAction.js";
 
@@ -19,8 +20,10 @@ function toHttpsError({ code, message, fields, reason }) {
 }
 
 function callableOf(feature, context, options) {
-  return onCall(options, async (request) => {
+  const countCall = createCallLimit(context.now);
+  return onCall({ ...options, ...feature.actionOptions }, async (request) => {
     try {
+      countCall(request.auth);
       return await runAction(feature, context, request);
     } catch (error) {
       if (error.damage) logger.error("A stored document is damaged", error.damage);

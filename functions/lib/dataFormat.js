@@ -6,14 +6,7 @@ import { MINUTE } from "../domain/time.js";
 export const FORMAT_TRUSTED_FOR = MINUTE;
 
 // A new project can hold these before any function has run.
-const ACCOUNT_COLLECTIONS = [
-  "users",
-  "roles",
-  "entitlements",
-  "follows",
-  "pushTokens",
-  "phoneLists",
-];
+const ACCOUNT_COLLECTIONS = ["users", "roles", "entitlements"];
 
 const trustedUntilByDatabase = new WeakMap();
 

@@ -17,8 +17,7 @@ export const storedGuestPass = z.strictObject({ secret: idSchema });
 
 export const storedTombstone = z.strictObject({ expiresAt: z.instanceof(Timestamp) });
 
-// Phones write the rest themselves, so firestore.rules checks the same fields.
-
+// A phone writes its own, so firestore.rules checks the same fields.
 export const storedUser = z.strictObject({
   email: z.string(),
   displayName: z.string(),

@@ -1,9 +1,12 @@
+import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { Keyboard, Linking, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { HOUR } from "../../functions/domain/time.js";
 import { useAccount } from "../hooks/useAccount.js";
 import { useServices } from "../hooks/useServices.js";
-import { onAppTooOld } from "../lib/callServer.js";
+import { callServer, onAppTooOld } from "../lib/callServer.js";
+import { keyOf } from "../lib/queryKeys.js";
 import { colors, space } from "../theme/tokens.js";
 import { Button } from "./Button.js";
 import { EmptyState } from "./EmptyState.js";
@@ -43,15 +46,28 @@ function RequestPage({ onPutOff }) {
   );
 }
 
+// Any call can bring the news. A reader of scores alone makes no other, so the app also asks.
+function useIsTooOld() {
+  const { firebase } = useServices();
+  const [isTooOld, setIsTooOld] = useState(false);
+  useEffect(() => onAppTooOld(() => setIsTooOld(true)), []);
+  useQuery({
+    queryKey: keyOf("accounts.checkApp"),
+    queryFn: () => callServer(firebase, "accounts.checkApp"),
+    staleTime: HOUR,
+    notifyOnChangeProps: [],
+  });
+  return isTooOld;
+}
+
 /**
  * Covers its children when the server finds the app too old. It can be put off until the next
  * launch, so that a reporter who cannot update at the ground goes on tapping.
  */
 export function UpdateRequest({ children }) {
-  const [isTooOld, setIsTooOld] = useState(false);
+  const isTooOld = useIsTooOld();
   const [isPutOff, setIsPutOff] = useState(false);
   const isShown = isTooOld && !isPutOff;
-  useEffect(() => onAppTooOld(() => setIsTooOld(true)), []);
 
   return (
     <>

@@ -77,6 +77,7 @@ export const QUERY_TAGS = {
 
   // No action of the app changes these.
   role: [],
+  "accounts.checkApp": [],
   "newsroom.listStaff": [],
   store: [],
   pendingPayments: [],

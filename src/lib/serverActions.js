@@ -62,6 +62,9 @@ export const ACTION_TAGS = {
   "accounts.issueGuestPass": [],
   "accounts.adoptGuest": ["account", "purchases", "subscription"],
   "accounts.deleteAccount": [],
+  // The follows have a listener for as long as they are shown.
+  "alerts.startFollowing": [],
+  "alerts.attachPhone": [],
   "alerts.detachPhone": [],
 };
 

@@ -14,15 +14,26 @@ function speakFirstFormat() {
   });
 }
 
-test("an app that is too old asks for its update, and sends its taps after it", async () => {
+let oldApp;
+
+afterEach(() => oldApp.mockRestore());
+
+test("a reader who only looks at scores is sent to the store when the app is too old", async () => {
+  oldApp = speakFirstFormat();
+  const phone = await aPhone();
+
+  await tap("Aggiorna l'app");
+
+  expect(Linking.openURL).toHaveBeenCalledWith(phone.services.storeUrl);
+});
+
+test("taps made in an app that is too old are sent after its update", async () => {
   const game = await aGameToday();
-  const oldApp = speakFirstFormat();
+  oldApp = speakFirstFormat();
   const phone = await aPhone({ user: game.editor });
+  await tap("Più tardi");
   await openTab("Redazione");
   await tap("Apri la console");
-  await tap("Aggiorna l'app");
-  expect(Linking.openURL).toHaveBeenCalledWith(phone.services.storeUrl);
-  await tap("Più tardi");
   await tap("Calcio d'inizio");
   await screen.findByText(/parte dopo l'aggiornamento dell'app/);
 

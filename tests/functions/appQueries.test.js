@@ -1,9 +1,10 @@
 import { readdirSync } from "node:fs";
 import { deleteApp, initializeApp } from "firebase/app";
-import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
+import { collection, connectFirestoreEmulator, getFirestore } from "firebase/firestore";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
-import { readFromServer } from "../../src/lib/firestore.js";
+import { pageOf, readFromServer } from "../../src/lib/firestore.js";
 import { missingIndexOf } from "../support/indexes.js";
+import { withRules } from "../support/rules.js";
 
 const DAY = "2026-10-18";
 const TOPICS = ["team:aurora", "competition:eccellenza"];
@@ -45,11 +46,12 @@ const sourceMakers = readdirSync("src", { recursive: true })
   .flatMap((file) => Object.entries(require(`../../src/${file}`)))
   .filter(([name]) => /Sources?$/.test(name));
 
+const { projectId } = withRules();
 const meter = global.firestoreMeter;
 let db;
 
 beforeAll(() => {
-  db = getFirestore(initializeApp({ projectId: "demo-app-queries" }));
+  db = getFirestore(initializeApp({ projectId }));
   connectFirestoreEmulator(db, LOOPBACK, meter.suite.ports.firestore, {
     mockUserToken: { sub: "me" },
   });
@@ -59,16 +61,24 @@ afterAll(async () => {
   await deleteApp(db.app);
 });
 
-test.each(sourceMakers)("%s has the indexes that it needs", async (name, makeSources) => {
+test.each(sourceMakers)("%s passes the rules and has its indexes", async (name, makeSources) => {
   const sources = (SHAPES[name] ?? [["me", "id"]]).flatMap((parameters) =>
     makeSources(...parameters),
   );
-  const targets = sources.map((source) => source.target(db));
+  const targets = sources.map((source) =>
+    source.pageSize ? pageOf(db, source, null) : source.target(db),
+  );
 
   for (const target of targets) await readFromServer(target);
 
   const queryTargets = targets.filter(({ type }) => type !== "document");
   expect(meter.take().queries.map(missingIndexOf)).toEqual(queryTargets.map(() => null));
+});
+
+test("a query with no limit is noticed", async () => {
+  await expect(readFromServer(collection(db, "players"))).rejects.toMatchObject({
+    code: "permission-denied",
+  });
 });
 
 test("a query with no index is noticed", () => {

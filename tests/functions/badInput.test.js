@@ -15,6 +15,7 @@ const ACTIONS = Object.entries(features).flatMap(([feature, { actions }]) =>
   Object.keys(actions).map((action) => `${feature}.${action}`),
 );
 const WITHOUT_INPUT = [
+  "accounts.checkApp",
   "accounts.issueGuestPass",
   "billing.refreshEntitlement",
   "newsroom.listStaff",

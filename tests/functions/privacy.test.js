@@ -57,6 +57,8 @@ test("a deleted account leaves its purchase records, and its id and email nowher
 
 test.each([
   "accounts.adoptGuest",
+  "alerts.attachPhone",
+  "alerts.startFollowing",
   "billing.openCheckout",
   "billing.restoreSubscription",
   "media.placeOrder",

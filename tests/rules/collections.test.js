@@ -2,20 +2,18 @@ import { EVERYONE, withRules } from "../support/rules.js";
 
 const { store, whoMay } = withRules();
 
-const PUBLIC = [
-  "calendarWeeks",
-  "columns",
-  "competitions",
-  "feed",
-  "matches",
-  "matches/derby/events",
-  "matchRevisions",
-  "media",
-  "players",
-  "schedules",
-  "standings",
-  "teams",
-];
+const LIST_LIMITS = {
+  columns: 100,
+  competitions: 300,
+  feed: 100,
+  matches: 1000,
+  "matches/derby/events": 500,
+  media: 100,
+  players: 200,
+  teams: 100,
+};
+const NEVER_LISTED = ["calendarWeeks", "matchRevisions", "schedules", "standings"];
+const PUBLIC = [...Object.keys(LIST_LIMITS), ...NEVER_LISTED];
 const GRANTED = ["credits", "entitlements", "purchases", "roles"];
 const SERVER_ONLY = [
   "alertJobs",
@@ -34,8 +32,10 @@ const SERVER_ONLY = [
   "mediaOrders",
   "mediaOriginals",
   "mediaUploads",
+  "phoneLists",
   "playerDetails",
   "playerStats",
+  "pushTokens",
   "receipts",
   "reports",
   "staleCopies",
@@ -57,8 +57,27 @@ beforeEach(async () => {
 describe.each(PUBLIC)("%s", (collection) => {
   test("can be read by anyone", async () => {
     expect(await whoMay((db) => db.doc(`${collection}/owner`).get())).toEqual(EVERYONE);
-    expect(await whoMay((db) => db.collection(collection).get())).toEqual(EVERYONE);
   });
+
+  test("cannot be listed whole", async () => {
+    expect(await whoMay((db) => db.collection(collection).get())).toEqual([]);
+  });
+});
+
+describe.each(Object.entries(LIST_LIMITS))("a list of %s", (collection, limit) => {
+  test(`can ask for ${limit}`, async () => {
+    expect(await whoMay((db) => db.collection(collection).limit(limit).get())).toEqual(EVERYONE);
+  });
+
+  test("cannot ask for more", async () => {
+    const tooMany = limit + 1;
+
+    expect(await whoMay((db) => db.collection(collection).limit(tooMany).get())).toEqual([]);
+  });
+});
+
+test("the events of all matches cannot be listed together", async () => {
+  expect(await whoMay((db) => db.collectionGroup("events").limit(1).get())).toEqual([]);
 });
 
 describe.each(GRANTED)("%s", (collection) => {

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { assertFails } from "@firebase/rules-unit-testing";
 import { withRules } from "../support/rules.js";
 
@@ -26,6 +27,12 @@ test.each([
   await store(PATH, PROFILE);
 
   expect(await whoMay(attempt)).toEqual([]);
+});
+
+test("a deleted account cannot write a profile", async () => {
+  await store(`tombstones/${createHash("sha256").update("reader").digest("hex")}`, {});
+
+  await assertFails(as.reader.doc(PATH).set(PROFILE));
 });
 
 test("a guest has no profile", async () => {

@@ -34,6 +34,7 @@ async function isAllowed(request) {
 export function withRules() {
   let environment;
   const as = {};
+  const projectId = `demo-${randomId()}`;
 
   function store(path, data) {
     return environment.withSecurityRulesDisabled((server) =>
@@ -50,7 +51,7 @@ export function withRules() {
   beforeAll(async () => {
     const rules = await readFile("firestore.rules", "utf8");
     environment = await initializeTestEnvironment({
-      projectId: `demo-${randomId()}`,
+      projectId,
       firestore: { host: LOOPBACK, port: TEST_SUITE.ports.firestore, rules },
     });
     as.stranger = environment.unauthenticatedContext().firestore();
@@ -62,5 +63,5 @@ export function withRules() {
   beforeEach(() => environment.clearFirestore());
   afterAll(() => environment.cleanup());
 
-  return { as, store, whoMay };
+  return { projectId, as, store, whoMay };
 }

@@ -1,8 +1,9 @@
-import { followIdOf } from "../../domain/alerts/follow.js";
+import { followIdOf, MAX_FOLLOWS } from "../../domain/alerts/follow.js";
 import { commitInBatches } from "../../lib/commit.js";
 import { forgetPhone } from "./phones.js";
 
-const MOVES_PER_BATCH = 200;
+// Two full lists merge whole, but adopting guest after guest cannot grow one for ever.
+const MAX_MERGED_FOLLOWS = 2 * MAX_FOLLOWS;
 
 async function readDocumentsOfUser(db, collection, userId) {
   const { docs } = await db.collection(collection).where("userId", "==", userId).get();
@@ -11,23 +12,20 @@ async function readDocumentsOfUser(db, collection, userId) {
 
 /**
  * Where both accounts follow the same thing, the switches of the lasting one stay. Tokens do not
- * move: a phone attaches itself to whoever is signed in on it.
+ * move: a phone attaches itself to whoever is signed in on it. The guest's own follows go when the
+ * guest is erased.
  */
 export async function moveAccountData({ db }, fromUserId, toUserId) {
   const ownIds = (await readDocumentsOfUser(db, "follows", toUserId)).map(({ id }) => id);
+  const guestFollows = await readDocumentsOfUser(db, "follows", fromUserId);
+  const room = Math.max(0, MAX_MERGED_FOLLOWS - ownIds.length);
+  const moved = guestFollows
+    .map((snapshot) => ({ ...snapshot.data(), userId: toUserId }))
+    .filter((follow) => !ownIds.includes(followIdOf(follow)))
+    .slice(0, room);
 
-  function move({ writer }, snapshot) {
-    const follow = { ...snapshot.data(), userId: toUserId };
-    const id = followIdOf(follow);
-    if (!ownIds.includes(id)) writer.set(db.collection("follows").doc(id), follow);
-    writer.delete(snapshot.ref);
-  }
-
-  await commitInBatches(
-    { db },
-    await readDocumentsOfUser(db, "follows", fromUserId),
-    move,
-    MOVES_PER_BATCH,
+  await commitInBatches({ db }, moved, ({ writer }, follow) =>
+    writer.set(db.collection("follows").doc(followIdOf(follow)), follow),
   );
 }
 

@@ -1,8 +1,9 @@
-import { detachPhone } from "./phones.js";
+import { attachPhone, detachPhone } from "./phones.js";
 import { resumeAlerts, sendQueuedAlerts } from "./sendAlerts.js";
+import { startFollowing } from "./startFollowing.js";
 
 export const alerts = {
-  actions: { detachPhone },
+  actions: { startFollowing, attachPhone, detachPhone },
   triggers: {
     sendQueuedAlerts: { on: "created", document: "alertJobs/{jobId}", handler: sendQueuedAlerts },
   },
@@ -10,4 +11,6 @@ export const alerts = {
     resumeAlerts: { schedule: "every 2 minutes", handler: resumeAlerts },
   },
   options: { timeoutSeconds: 300, concurrency: 8 },
+  // One goal's alert opens the app on thousands of phones, and each attaches itself.
+  actionOptions: { concurrency: 80 },
 };

@@ -1,52 +1,51 @@
-import { onlineManager, useMutation, useQueryClient } from "@tanstack/react-query";
-import { deleteDoc, doc, setDoc, updateDoc } from "firebase/firestore";
-import { followIdOf, MAX_FOLLOWS, newFollow } from "../../../functions/domain/alerts/follow.js";
+import { onlineManager, useMutation } from "@tanstack/react-query";
+import { deleteDoc, doc, updateDoc } from "firebase/firestore";
+import { followIdOf } from "../../../functions/domain/alerts/follow.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";
+import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { messageOf } from "../../lib/errors.js";
 import { askAuth } from "../account/authErrors.js";
 import { ensureUserId } from "../account/ensureUser.js";
 import { useOfferAlerts } from "../alerts/useOfferAlerts.js";
-import { followsSource } from "./queries.js";
 
 const LATE_AFTER = 5 * SECOND;
 const STILL_WAITING =
   "La modifica è ancora sul telefono. Parte appena il server risponde, con l'app aperta.";
+const ACCESS_CODES = ["permission-denied", "unauthenticated"];
 
-// The follows' listener shows a write at once, and takes it back if the server refuses it.
-function useFollowsWrite(write) {
+function useFollowsChange(change) {
   const { auth } = useServices().firebase;
   const toast = useToast();
 
-  // A write that gets no answer has not failed: Firestore goes on sending it.
-  async function untilStored(sending) {
-    let isLate = false;
-    const timer = setTimeout(() => {
-      isLate = true;
-      toast(STILL_WAITING, "warning");
-    }, LATE_AFTER);
-    await sending.finally(() => clearTimeout(timer));
-    return { isLate };
-  }
-
-  async function writeIfOnline(input) {
+  async function changeIfOnline(input) {
     if (!onlineManager.isOnline()) {
       throw notPossibleNow("Sei offline: potrai cambiare chi segui quando torna il segnale.");
     }
     try {
-      await write(input, untilStored);
+      await change(input);
     } catch (error) {
       // If the account was deleted on another phone, asking Auth says so and signs this one out.
-      if (error.code === "permission-denied") await askAuth(auth.currentUser?.reload());
+      if (ACCESS_CODES.includes(error.code)) await askAuth(auth.currentUser?.reload());
       throw error;
     }
   }
 
   return useMutation({
-    mutationFn: writeIfOnline,
+    mutationFn: changeIfOnline,
     onError: (error) => toast(messageOf(error), "error"),
+  });
+}
+
+// The follows' listener shows a write at once, and takes it back if the server refuses it. One that
+// gets no answer has not failed: Firestore goes on sending it.
+function useFollowsWrite(write) {
+  const toast = useToast();
+  return useFollowsChange((input) => {
+    const timer = setTimeout(() => toast(STILL_WAITING, "warning"), LATE_AFTER);
+    return write(input).finally(() => clearTimeout(timer));
   });
 }
 
@@ -57,36 +56,26 @@ function followRef({ db }, follow) {
 /** A mutation that takes `{ targetType, target }`. */
 export function useStartFollowing() {
   const { firebase } = useServices();
-  const queryClient = useQueryClient();
+  const call = useCall();
   const offerAlerts = useOfferAlerts();
 
-  async function startFollowing({ targetType, target }, untilStored) {
-    const userId = await ensureUserId(firebase);
-    if (queryClient.getQueryData(followsSource(userId).key)?.length >= MAX_FOLLOWS) {
-      throw notPossibleNow(
-        `Puoi seguire al massimo ${MAX_FOLLOWS} tra competizioni, squadre e giocatori.`,
-      );
-    }
-    const follow = newFollow({ userId, targetType, target, now: Date.now() });
-    const { isLate } = await untilStored(setDoc(followRef(firebase, follow), follow));
-    if (!isLate) await offerAlerts();
-  }
-
-  return useFollowsWrite(startFollowing);
+  return useFollowsChange(async ({ targetType, target }) => {
+    await ensureUserId(firebase);
+    await call("alerts.startFollowing", { targetType, id: target.id });
+    await offerAlerts();
+  });
 }
 
 /** A mutation that takes a follow. */
 export function useStopFollowing() {
   const { firebase } = useServices();
-  return useFollowsWrite((follow, untilStored) =>
-    untilStored(deleteDoc(followRef(firebase, follow))),
-  );
+  return useFollowsWrite((follow) => deleteDoc(followRef(firebase, follow)));
 }
 
 /** A mutation that takes `{ follow, kind, isOn }`. */
 export function useSwitchAlert() {
   const { firebase } = useServices();
-  return useFollowsWrite(({ follow, kind, isOn }, untilStored) =>
-    untilStored(updateDoc(followRef(firebase, follow), { [`notify.${kind}`]: isOn })),
+  return useFollowsWrite(({ follow, kind, isOn }) =>
+    updateDoc(followRef(firebase, follow), { [`notify.${kind}`]: isOn }),
   );
 }

@@ -3,6 +3,7 @@ import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js"
 import { idsIn } from "../../../functions/domain/alerts/follow.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { HOUR } from "../../../functions/domain/time.js";
+import { MAX_LISTED_MATCHES } from "../../football/matches/queries.js";
 import { userKeyOf } from "../../lib/queryKeys.js";
 
 // Home's sources take `topics`, the `topicsOfFollows` of the reader's follows.
@@ -41,6 +42,7 @@ function liveOfTeamsSources(userId, topics) {
     matchesSource(userKeyOf(userId, "liveOfTeams", ids), () => [
       where("teamIds", "array-contains-any", ids),
       where("status", "in", LIVE_STATUSES),
+      limit(MAX_LISTED_MATCHES),
     ]),
   );
 }
@@ -51,7 +53,7 @@ export function liveOfCompetitionsSources(userId, topics, maxMatches = null) {
     const source = matchesSource(userKeyOf(userId, "liveOfCompetitions", ids, maxMatches), () => [
       where("competition.seriesId", "in", ids),
       where("status", "in", LIVE_STATUSES),
-      ...(maxMatches ? [limit(maxMatches)] : []),
+      limit(maxMatches ?? MAX_LISTED_MATCHES),
     ]);
     return { ...source, maxMatches };
   });

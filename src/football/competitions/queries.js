@@ -2,6 +2,8 @@ import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { documentSource } from "../../lib/documentSource.js";
 import { keyOf } from "../../lib/queryKeys.js";
 
+const MAX_COMPETITIONS_OF_SEASON = 300;
+
 export function competitionSource(competitionId) {
   return documentSource("competitions", competitionId);
 }
@@ -20,7 +22,12 @@ export function scheduleSource(competitionId) {
 export function seasonCompetitionsSource(season) {
   return {
     key: keyOf("seasonCompetitions", season),
-    target: (db) => query(collection(db, "competitions"), where("season", "==", season)),
+    target: (db) =>
+      query(
+        collection(db, "competitions"),
+        where("season", "==", season),
+        limit(MAX_COMPETITIONS_OF_SEASON),
+      ),
     keepOffline: true,
   };
 }

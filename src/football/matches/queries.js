@@ -1,6 +1,10 @@
-import { collection, doc, query, where } from "firebase/firestore";
+import { collection, doc, limit, query, where } from "firebase/firestore";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { keyOf } from "../../lib/queryKeys.js";
+
+// The most that firestore.rules lets one query list: more than a region's Sunday, or a match, holds.
+export const MAX_LISTED_MATCHES = 1000;
+const MAX_LISTED_EVENTS = 500;
 
 export function matchSource(matchId) {
   return {
@@ -14,7 +18,7 @@ export function matchSource(matchId) {
 export function matchEventsSource(matchId) {
   return {
     key: keyOf("matchEvents", matchId),
-    target: (db) => collection(db, "matches", matchId, "events"),
+    target: (db) => query(collection(db, "matches", matchId, "events"), limit(MAX_LISTED_EVENTS)),
     keepOffline: true,
   };
 }
@@ -23,7 +27,12 @@ export function matchEventsSource(matchId) {
 export function liveMatchesSource() {
   return {
     key: keyOf("liveMatches"),
-    target: (db) => query(collection(db, "matches"), where("status", "in", LIVE_STATUSES)),
+    target: (db) =>
+      query(
+        collection(db, "matches"),
+        where("status", "in", LIVE_STATUSES),
+        limit(MAX_LISTED_MATCHES),
+      ),
     // Every goal moves the sum of a score, and every whistle that of the clock.
     checkedFields: ["awayScore", "clock.startedAt", "clock.stoppedAt", "homeScore"],
     keepOffline: true,
@@ -39,6 +48,7 @@ export function matchdaySource(competitionId, matchday) {
         collection(db, "matches"),
         where("competitionId", "==", competitionId),
         where("matchday", "==", matchday),
+        limit(MAX_LISTED_MATCHES),
       ),
     keepOffline: true,
   };

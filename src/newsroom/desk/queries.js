@@ -1,4 +1,5 @@
-import { collection, documentId, orderBy, query, where } from "firebase/firestore";
+import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
+import { MAX_TEAMS } from "../../../functions/domain/competitions/competition.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 import { searchTermFor } from "../../../functions/domain/search.js";
 import { addDays, kickoffOf } from "../../../functions/domain/time.js";
@@ -73,6 +74,7 @@ export function archivedEntrantsSource(competitionId) {
         collection(db, "teams"),
         where("competitionIds", "array-contains", competitionId),
         where("archived", "==", true),
+        limit(MAX_TEAMS),
       ),
   };
 }
