@@ -1,6 +1,7 @@
 import { setRole } from "../functions/features/accounts/roles.js";
 import { countHeldBy, handOverAll } from "../functions/features/newsroom/staff/handOverAll.js";
 import { readStaff } from "../functions/features/newsroom/staff/staff.js";
+import { mapConcurrently } from "../functions/lib/mapConcurrently.js";
 
 /** What the operator can put right, told in one sentence. */
 export class OperatorMistake extends Error {}
@@ -28,13 +29,24 @@ function describe({ competition, match, team, player, column }) {
   return `competitions ${competition}, matches ${match}, teams ${team}, players ${player}, columns ${column}`;
 }
 
-async function list({ db }) {
-  const lines = (await readStaff(db)).map(({ displayName, email }) => `${displayName} <${email}>`);
+async function describeEditor({ auth }, { id, displayName, email }) {
+  const { users } = await auth.getUsers([{ uid: id }]);
+  return `${displayName} <${email}>${users[0]?.emailVerified ? "" : " (not verified)"}`;
+}
+
+async function list(context) {
+  const staff = await readStaff(context.db);
+  const lines = await mapConcurrently(staff, (editor) => describeEditor(context, editor));
   return lines.join("\n") || "There is no editor yet.";
 }
 
 async function add(context, email) {
-  const { uid, displayName, metadata } = await userWith(context, email);
+  const { uid, displayName, emailVerified, metadata } = await userWith(context, email);
+  if (!emailVerified) {
+    throw new OperatorMistake(
+      `${email} is not verified. They must tap "Verifica l'indirizzo" in the app's Profilo, and open the link that it sends.`,
+    );
+  }
   await setRole(context, uid, "editor");
   return `${displayName ?? email}, registered on ${metadata.creationTime}, is an editor.`;
 }

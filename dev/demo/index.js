@@ -64,7 +64,7 @@ function demoRegion(ownerId, now) {
 
 async function createUser(context, login, role) {
   const { uid, email, displayName } = login;
-  await context.auth.createUser(login);
+  await context.auth.createUser({ ...login, emailVerified: role === "editor" });
   if (role === "editor") {
     await setRole(context, uid, role);
     await syncRoleClaim(context, { params: { userId: uid } });

@@ -38,18 +38,18 @@ export async function signInRemotely(suite, { email, password }) {
   return { id: localId, email, password, idToken, call: remoteCaller(suite, idToken) };
 }
 
-async function createLogin({ auth }, displayName) {
+async function createLogin({ auth }, profile) {
   const login = { email: `${randomUUID()}@tribunetta.test`, password: PASSWORD };
-  const { uid } = await auth.createUser({ ...login, displayName });
+  const { uid } = await auth.createUser({ ...login, ...profile });
   return { ...login, uid };
 }
 
 export async function createRemoteReader(suite, context, displayName = "Lia Lettrice") {
-  return signInRemotely(suite, await createLogin(context, displayName));
+  return signInRemotely(suite, await createLogin(context, { displayName }));
 }
 
 export async function createRemoteEditor(suite, context, displayName = "Rita Redattrice") {
-  const login = await createLogin(context, displayName);
+  const login = await createLogin(context, { displayName, emailVerified: true });
   await setRole(context, login.uid, "editor");
   // The emulator would run the trigger too, but only after every trigger queued before it.
   await syncRoleClaim(context, { params: { userId: login.uid } });

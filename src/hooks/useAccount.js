@@ -3,6 +3,7 @@ import { createContext, useContext } from "react";
 export const SIGNED_OUT = {
   userId: null,
   email: null,
+  isEmailVerified: false,
   displayName: null,
   isGuest: false,
   isEditor: false,

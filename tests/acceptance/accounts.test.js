@@ -1,4 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { LOOPBACK, TEST_SUITE } from "../../dev/emulators/suites.js";
+import { httpBytes } from "../../dev/httpBytes.js";
 import { backend } from "../support/backend.js";
 import { randomId } from "../support/league.js";
 import { aPhone, openTab, tap, type } from "../support/phone.js";
@@ -75,6 +77,26 @@ test("a forgotten password is reset by email", async () => {
   await tap("Invia il link");
 
   expect(await screen.findByText("Controlla la posta")).toBeOnTheScreen();
+});
+
+async function openLinkSentTo(email) {
+  const { projectId } = backend.context.auth.app.options;
+  const project = `http://${LOOPBACK}:${TEST_SUITE.ports.auth}/emulator/v1/projects/${projectId}`;
+  const { body } = await httpBytes(`${project}/oobCodes`);
+  await httpBytes(JSON.parse(body).oobCodes.find((sent) => sent.email === email).oobLink);
+}
+
+test("a reader verifies their address by the link that the app sends", async () => {
+  const reader = await backend.aReader();
+  await aPhone({ user: reader });
+  await openTab("Profilo");
+
+  await tap("Verifica l'indirizzo");
+  await screen.findByText(/Ti abbiamo scritto/);
+  await openLinkSentTo(reader.email);
+  await tap("Ho aperto il link");
+
+  expect(await screen.findByText("Verificato")).toBeOnTheScreen();
 });
 
 test("a reader changes their display name", async () => {

@@ -18,6 +18,7 @@ async function aReporterWithAMatchToday() {
 
 test("the Editor tab comes with the role, without a restart", async () => {
   const reader = await backend.aReader();
+  await backend.context.auth.updateUser(reader.id, { emailVerified: true });
   await aPhone({ user: reader });
   expect(screen.queryByTestId("tab-Redazione")).toBeNull();
 

@@ -1,3 +1,4 @@
+import { setRole } from "../../functions/features/accounts/roles.js";
 import { STAFF_COMMANDS } from "../../scripts/staffCommands.js";
 import { aGemAbout } from "../support/forms.js";
 import { aLeague, aPlayer, aTeam } from "../support/league.js";
@@ -12,12 +13,34 @@ beforeEach(() => {
 
 const run = (name, ...values) => STAFF_COMMANDS[name].run(server.context, ...values);
 
-test("the script makes a registered reader an editor", async () => {
+test("the script makes a reader with a verified address an editor", async () => {
   const reader = await server.aReader();
+  await server.context.auth.updateUser(reader.id, { emailVerified: true });
 
   await runScript(server, "staff", "add", reader.email);
 
   expect(await run("list")).toBe(`Lia Lettrice <${reader.email}>`);
+});
+
+test("an address that is not verified gets no role", async () => {
+  const reader = await server.aReader();
+
+  await expect(setRole(server.context, reader.id, "editor")).rejects.toThrow("non è verificato");
+
+  expect(await run("list")).toBe("There is no editor yet.");
+});
+
+test("the script tells how to verify an address", async () => {
+  const reader = await server.aReader();
+
+  await expect(run("add", reader.email)).rejects.toThrow("Verifica l'indirizzo");
+});
+
+test("the list marks an editor who was named without a verified address", async () => {
+  const editor = await server.anEditor();
+  await server.context.auth.updateUser(editor.id, { emailVerified: false });
+
+  expect(await run("list")).toBe(`Rita Redattrice <${editor.email}> (not verified)`);
 });
 
 test("the script explains itself when an argument is missing", async () => {

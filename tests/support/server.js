@@ -43,6 +43,7 @@ export function aServer(services = {}, { ports } = global.firestoreMeter?.suite 
 
   async function anEditor(displayName = "Rita Redattrice") {
     const editor = await aReader(displayName, { role: "editor" });
+    await context.auth.updateUser(editor.id, { emailVerified: true });
     await setRole(context, editor.id, "editor");
     return editor;
   }

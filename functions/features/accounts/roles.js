@@ -1,3 +1,4 @@
+import { notPossibleNow } from "../../domain/refusal.js";
 import { STAFF_GRANT, STAFF_GRANT_ID } from "../../domain/shop/entitlement.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
 import { roleRef } from "../../lib/guards.js";
@@ -7,7 +8,10 @@ import { roleRef } from "../../lib/guards.js";
  * together; the `syncRoleClaim` trigger then puts the role into the user's token.
  */
 export async function setRole({ db, auth, now }, userId, role) {
-  const { email, displayName } = await auth.getUser(userId);
+  const { email, emailVerified, displayName } = await auth.getUser(userId);
+  // Anyone can register any address.
+  if (role !== "reader" && !emailVerified) throw notPossibleNow("L'indirizzo non è verificato.");
+
   await db.runTransaction(async (transaction) => {
     const entitlement = await transaction.get(entitlementRef(db, userId));
     const grant = role === "editor" ? STAFF_GRANT : null;

@@ -8,6 +8,7 @@ import { Pill } from "../../components/Pill.js";
 import { Text } from "../../components/Text.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { colors, space } from "../../theme/tokens.js";
+import { EmailVerification } from "./EmailVerification.js";
 import { useIsAuthUnreachable } from "./useIsAuthUnreachable.js";
 
 function Invitation({ isGuest }) {
@@ -29,7 +30,7 @@ function Invitation({ isGuest }) {
   );
 }
 
-function Identity({ displayName, email, isEditor }) {
+function Identity({ displayName, email, isEmailVerified, isEditor }) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -38,11 +39,10 @@ function Identity({ displayName, email, isEditor }) {
         <Stack grow gap={space.tiny}>
           <Text variant="heading">{displayName ?? "Il tuo account"}</Text>
           <Text variant="meta">{email}</Text>
-          {isEditor && (
-            <Row>
-              <Pill label="In redazione" icon="create-outline" />
-            </Row>
-          )}
+          <Row wrap>
+            {isEditor && <Pill label="In redazione" icon="create-outline" />}
+            {isEmailVerified && <Pill label="Verificato" icon="checkmark" color={colors.green} />}
+          </Row>
         </Stack>
         <IconButton
           icon="pencil-outline"
@@ -50,6 +50,7 @@ function Identity({ displayName, email, isEditor }) {
           onPress={() => navigation.navigate("DisplayName")}
         />
       </Row>
+      {!isEmailVerified && <EmailVerification />}
     </Card>
   );
 }

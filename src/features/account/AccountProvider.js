@@ -17,6 +17,7 @@ function accountOf(user, previous) {
   return {
     userId,
     email,
+    isEmailVerified: user.emailVerified,
     displayName,
     isGuest,
     isEditor: previous.userId === userId && previous.isEditor,
