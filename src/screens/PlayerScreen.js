@@ -28,7 +28,7 @@ const MISSING = {
 export default function PlayerScreen({ route, navigation }) {
   const { playerId, season = null } = route.params;
   const [tab, setTab] = useState("season");
-  const player = useFirestoreQuery(playerSource(playerId));
+  const player = useFirestoreQuery(playerSource(playerId), { staleTime: 0 });
   const profile = usePlayerProfile(playerId, season, { placeholderData: keepPreviousData });
   const refresh = useRefreshScreen();
 

@@ -6,8 +6,8 @@ import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aClub, aFollowerOf, followFirst, search } from "../support/club.js";
 import { follow } from "../support/follows.js";
-import { anEvent, aResult, randomId, send } from "../support/league.js";
-import { aPhone, tap, untilGone } from "../support/phone.js";
+import { anEvent, aPlayer, aResult, randomId, send } from "../support/league.js";
+import { aPhone, openTab, tap, untilGone } from "../support/phone.js";
 
 let editor;
 let club;
@@ -144,4 +144,19 @@ test("offline, follows are read-only", async () => {
   await tap(`Non seguire più ${club.name}`);
 
   expect(await screen.findByText(/potrai cambiare chi segui/)).toBeOnTheScreen();
+});
+
+test("a followed player who is hidden has initials at the next look", async () => {
+  const lastName = `Z${randomId()}`;
+  const playerId = await aPlayer(editor, club.id, { firstName: "Tancredi", lastName });
+  const reader = await backend.aReader();
+  await follow(backend, reader, "player", playerId);
+  await aPhone({ user: reader });
+  await screen.findByText(`Tancredi ${lastName}`);
+  await openTab("Profilo");
+
+  await editor.call("newsroom.setPlayerHidden", { playerId, hidden: true });
+  await openTab("Home");
+
+  expect(await screen.findByText("T. Z.")).toBeOnTheScreen();
 });

@@ -78,6 +78,38 @@ test("replies to a colleague give a hidden player's initials only", async () => 
   }
 });
 
+describe("a subscriber", () => {
+  let subscriber;
+
+  const readLeaderboard = (filters) =>
+    subscriber.call("stats.getLeaderboard", {
+      competitionId: league.id,
+      minimumMinutes: 0,
+      ...filters,
+    });
+
+  beforeEach(async () => {
+    subscriber = await server.aSubscriber();
+    const biography = { birthYear: 2012, position: "FW", strengths: ["Dribbling"] };
+    await edit(server, owner, "Player", playerId, biography);
+    await setHidden(true);
+  });
+
+  test("gets no biography in a hidden player's profile", async () => {
+    const { player } = await subscriber.call("stats.getPlayerProfile", { playerId });
+
+    expect(player).toMatchObject({ birthYear: null, position: null, strengths: [] });
+  });
+
+  test("gets no birth year of a hidden player in a list", async () => {
+    expect(await readLeaderboard()).toMatchObject({ rows: [{ birthYear: null }], birthYears: [] });
+  });
+
+  test("cannot tell a hidden player's birth year from a filter", async () => {
+    expect((await readLeaderboard({ birthYear: 2012 })).rows).toEqual([]);
+  });
+});
+
 test("hiding takes the photo down", async () => {
   const photoUrl = await aPhotoUrl();
 

@@ -88,7 +88,14 @@ export function publicPlayerOf(player) {
   return { id, name, teamId, teamName, category, ownerId, archived, hidden, ...identity };
 }
 
+/** What subscribers are told of a player, besides their figures. */
+export function biographyOf({ hidden, birthYear, position, strengths }) {
+  if (hidden) return { birthYear: null, position: null, strengths: [] };
+  return { birthYear, position, strengths };
+}
+
 /** The part of a player that the records of their matches carry. */
 export function playerSummaryOf(player) {
-  return { name: publicNameOf(player), birthYear: player.birthYear, position: player.position };
+  const { birthYear, position } = biographyOf(player);
+  return { name: publicNameOf(player), birthYear, position };
 }

@@ -1,5 +1,5 @@
 import { seasonSchema } from "../../domain/competitions/competition.js";
-import { publicPlayerOf } from "../../domain/players/player.js";
+import { biographyOf, publicPlayerOf } from "../../domain/players/player.js";
 import { competitionStatsPath, playerStatsPath } from "../../domain/projections/statsPaths.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { figuresOfMatches, mainCompetitionOf, seasonsOf } from "../../domain/stats/career.js";
@@ -11,10 +11,9 @@ import { requireEntitlement } from "../../lib/guards.js";
 
 const inputSchema = z.object({ playerId: idSchema, season: seasonSchema.nullish() });
 
-function biographyOf(details) {
+function playerForSubscribers(details) {
   const { id, name, photoUrl, teamId, teamName, category } = publicPlayerOf(details);
-  const { birthYear, position, strengths } = details;
-  return { id, name, photoUrl, teamId, teamName, category, birthYear, position, strengths };
+  return { id, name, photoUrl, teamId, teamName, category, ...biographyOf(details) };
 }
 
 async function readPeerRanking(db, playerId, competition) {
@@ -32,7 +31,7 @@ export async function getPlayerProfile(context, request) {
     db.collection("playerDetails").doc(input.playerId),
     db.doc(playerStatsPath(input.playerId)),
   );
-  const player = biographyOf(requireEntity("player", detailsSnapshot));
+  const player = playerForSubscribers(requireEntity("player", detailsSnapshot));
   const allMatches = entriesInOrder(statsSnapshot.data());
   const seasons = seasonsOf(allMatches);
   const shown = seasons.find(({ season }) => season === input.season) ?? seasons.at(-1);

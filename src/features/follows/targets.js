@@ -28,6 +28,8 @@ export const TARGETS = {
     heading: "Giocatori",
     goneTitle: "Giocatore non più disponibile",
     sourceOf: playerSource,
+    // A player may have been hidden since the last look.
+    staleTime: 0,
     subtitleOf: teamTitleOfPlayer,
     routeOf: ({ id }) => ["Player", { playerId: id }],
   },
