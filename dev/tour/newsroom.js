@@ -13,6 +13,7 @@ async function tourPlayers({ desk, competition, match, record }) {
 
   const regular = { playerId: record.lineups.away.players[0].playerId };
   await desk.call("newsroom.setPlayerHidden", { ...regular, hidden: true });
+  await desk.call("newsroom.listLookalikes", regular);
   await desk.call("newsroom.listArticlesToReview", regular);
 
   const text = `Squadra;Cognome\n${match.homeTeam.name};Importato`;

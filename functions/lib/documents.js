@@ -1,4 +1,6 @@
+import { chunksOf, MAX_QUERY_VALUES } from "../domain/chunks.js";
 import { notFound } from "../domain/refusal.js";
+import { mapConcurrently } from "./mapConcurrently.js";
 
 /** A snapshot's data with its id, or null when there is no such document. */
 export function dataOf(snapshot) {
@@ -26,6 +28,14 @@ export async function readQuery(query) {
 export async function hasAny(transaction, query) {
   const found = await transaction.get(query.select().limit(1));
   return !found.empty;
+}
+
+/** The documents of a query whose array `field` holds any of the values, however many. Each once. */
+export async function readHoldingAny(query, field, values) {
+  const found = await mapConcurrently(chunksOf([...new Set(values)], MAX_QUERY_VALUES), (chunk) =>
+    readQuery(query.where(field, "array-contains-any", chunk)),
+  );
+  return [...new Map(found.flat().map((data) => [data.id, data])).values()];
 }
 
 /** Deletes the document with this id from each of the collections. */

@@ -13,6 +13,7 @@ export const TRUTH_SCHEMAS = {
   competitions: entities.storedCompetition,
   teams: entities.storedTeam,
   playerDetails: entities.storedPlayer,
+  playerAliases: entities.storedPlayerAlias,
   matches: matches.storedMatch,
   matchRecords: matches.storedMatchRecord,
   matchChanges: matches.storedMatchChange,
@@ -59,5 +60,6 @@ export const DERIVED_COLLECTIONS = [
   "playerStats",
   "competitionStats",
   "columns",
+  "textIndex",
   "feed",
 ];

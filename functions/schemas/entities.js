@@ -44,6 +44,13 @@ export const storedPlayer = z.strictObject({
   photoUrl: orNull(z.string()),
   // No default: a guess could publish a minor's name.
   hidden: z.boolean(),
+  // The hidden look-alikes in spite of whom the owner has shown this player.
+  distinctFrom: ids.default([]),
+  likenessKeys: texts.default([]),
+  aliases: ids.default([]),
+  hasGuessableId: flag,
   importedInto: idSchema.optional(),
   movedUpFor: seasonSchema.optional(),
 });
+
+export const storedPlayerAlias = z.strictObject({ playerId: idSchema });

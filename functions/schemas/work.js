@@ -26,6 +26,7 @@ export const storedStaleCopies = z.strictObject({
   kind: z.enum(["competition", "team", "player"]),
   id: idSchema,
   changeCount: z.int(),
+  formerIds: z.array(idSchema).optional(),
   discardedPictureUrls: texts.optional(),
 });
 

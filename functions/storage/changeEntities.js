@@ -4,7 +4,9 @@ import { playerSummaryOf } from "../domain/players/player.js";
 import { teamSummaryOf } from "../domain/teams/team.js";
 import { commitTransaction } from "../lib/commit.js";
 import { readEntity } from "../lib/entities.js";
-import { markCopiesStale, refreshCopiesAfterCommit } from "./staleCopies.js";
+import { randomId } from "../lib/randomId.js";
+import { passIdsOn } from "./playerAliases.js";
+import { markCopiesStale, markIdStale, refreshCopiesAfterCommit } from "./staleCopies.js";
 import { storeCompetition, storePlayer, storeTeam } from "./storeEntities.js";
 
 // How each kind is stored, and the part of it that other documents hold a copy of.
@@ -38,18 +40,37 @@ function noteWhatIsStale(store, kind, before, after) {
   }
 }
 
-/** Writes an entity and has the commit refresh its copies. `before` is null for a new one. */
-export function storeEntity(store, kind, before, after) {
+/**
+ * Makes `heir` stand for `player` from now on: the commit turns the player's matches, columns and
+ * followers to the heir, and a tap that names the player still arrives. Gives the heir to store.
+ */
+export function replacePlayer(store, player, heir) {
+  markIdStale(store, heir.id, player.id);
+  return passIdsOn(store, player, heir);
+}
+
+// Whoever can work an id out from a name could use it to confirm that name.
+function withSafeId(store, entity) {
+  if (!entity.hidden || !entity.hasGuessableId) return entity;
+  return replacePlayer(store, entity, { ...entity, id: randomId(), hasGuessableId: false });
+}
+
+/**
+ * Writes an entity and has the commit refresh its copies. `before` is null for a new one. Gives
+ * what it stored, since a hidden player may get a new id.
+ */
+export function storeEntity(store, kind, before, entity) {
+  const after = withSafeId(store, entity);
   if (before) noteWhatIsStale(store, kind, before, after);
   KINDS[kind].write(store, before, after);
+  return after;
 }
 
 /** `prepare(transaction)` reads, checks, and gives the `{ before, after }` to store. */
 export function commitEntity(context, kind, prepare) {
   return commitTransaction(context, async (store) => {
     const { before, after } = await prepare(store.reader);
-    storeEntity(store, kind, before, after);
-    return after;
+    return storeEntity(store, kind, before, after);
   });
 }
 

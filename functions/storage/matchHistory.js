@@ -2,6 +2,7 @@ import { withRecord } from "../domain/match/matchRecord.js";
 import { goalCountOf } from "../domain/match/statedResult.js";
 import { isLive } from "../domain/match/status.js";
 import { differenceBetween } from "../lib/matchDifference.js";
+import { withCurrentIds } from "./playerAliases.js";
 
 /**
  * Adds a change to its match's history, and gives the state to store.
@@ -44,5 +45,6 @@ export async function readChanges(db, { match, record }, { newest, oldest = 0, c
     .orderBy("revision", "desc")
     .limit(count)
     .get();
-  return [...unfiled.reverse(), ...filed.docs.map((snapshot) => snapshot.data())].slice(0, count);
+  const changes = [...unfiled.reverse(), ...filed.docs.map((snapshot) => snapshot.data())];
+  return withCurrentIds({ db }, changes.slice(0, count));
 }

@@ -41,7 +41,7 @@ export async function readMatchState(db, matchId, reader = db) {
 }
 
 /** By id, the summary that a record keeps of each of these players who exists. */
-export function peopleFrom(playerSnapshots) {
+function peopleFrom(playerSnapshots) {
   const found = playerSnapshots.filter((snapshot) => snapshot.exists);
   return Object.fromEntries(
     found.map((snapshot) => [snapshot.id, playerSummaryOf(requireEntity("player", snapshot))]),

@@ -2,6 +2,7 @@ import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import pMap from "p-map";
 import { copyCompetition, copyPlayer, copyTeam } from "./copies.js";
 import { deletePicture } from "./pictures.js";
+import { replaceFormerId } from "./replaceFormerId.js";
 
 const COPIERS = { competition: copyCompetition, team: copyTeam, player: copyPlayer };
 
@@ -14,7 +15,8 @@ function staleCopiesRef(db, kind, id) {
  * newer change, which that change's own refresh removes.
  */
 export async function refreshCopies(context, note) {
-  const { kind, id, discardedPictureUrls = [] } = note.data();
+  const { kind, id, formerIds = [], discardedPictureUrls = [] } = note.data();
+  for (const formerId of formerIds) await replaceFormerId(context, formerId);
   await COPIERS[kind](context, id);
   for (const url of discardedPictureUrls) await deletePicture(context, url);
   try {
@@ -43,6 +45,13 @@ export function markCopiesStale(store, kind, id, discardedPictureUrl = null) {
   if (discardedPictureUrl) note.discardedPictureUrls = FieldValue.arrayUnion(discardedPictureUrl);
   store.writer.set(staleCopiesRef(store.db, kind, id), note, { merge: true });
   refreshCopiesAfterCommit(store, kind, id);
+}
+
+/** Notes that other documents still name a player by `formerId`. The commit then sees to them. */
+export function markIdStale(store, playerId, formerId) {
+  const note = { formerIds: FieldValue.arrayUnion(formerId) };
+  markCopiesStale(store, "player", playerId);
+  store.writer.set(staleCopiesRef(store.db, "player", playerId), note, { merge: true });
 }
 
 /** Finishes the work of a function that died between storing a change and copying it. */

@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { likenessKeysOf } from "../domain/players/namesakes.js";
 import { publicPlayerOf } from "../domain/players/player.js";
 import { tableRulesOf } from "../domain/standings/table.js";
 import { storeShared } from "./sharedDocuments.js";
@@ -26,6 +27,7 @@ export function storeTeam({ db, writer }, team) {
 
 // Rules cannot hide a field, so a player is stored as private details and a public document.
 export function storePlayer({ db, writer }, player) {
-  writer.set(db.collection("playerDetails").doc(player.id), player);
+  const details = { ...player, likenessKeys: likenessKeysOf(player) };
+  writer.set(db.collection("playerDetails").doc(player.id), details);
   writer.set(db.collection("players").doc(player.id), publicPlayerOf(player));
 }

@@ -12,6 +12,7 @@ import { MIGRATIONS } from "../migrations/index.js";
 import { readInPages } from "../readInPages.js";
 import { changePage } from "./changePage.js";
 import { REBUILD_STEPS } from "./rebuildSteps.js";
+import { replaceGuessableIds } from "./replaceGuessableIds.js";
 
 const PAGE_SIZE = 50;
 const LOST_RACE_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
@@ -90,6 +91,7 @@ async function runSteps({ db, now = Date.now }, steps, { snapshot, report, wait 
   }
   report("Summing up tables and statistics.");
   await refreshStaleSummaries({ db });
+  await replaceGuessableIds({ db, now });
   await save(db.batch(), { format: FORMAT, progress: null });
 }
 

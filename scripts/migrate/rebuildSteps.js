@@ -13,6 +13,7 @@ import { matchWithCopies, recordWithCopies } from "../../functions/storage/copie
 import { requireWholeState } from "../../functions/storage/readMatches.js";
 import { storeCompetition, storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
 import { storeMatch } from "../../functions/storage/storeMatch.js";
+import { indexDraft } from "../../functions/storage/textIndex.js";
 
 // No phone reads these, so they can be emptied and filled again unseen.
 const PRIVATE_COLLECTIONS = [
@@ -21,6 +22,7 @@ const PRIVATE_COLLECTIONS = [
   "teamStats",
   "playerStats",
   "competitionStats",
+  "textIndex",
 ];
 
 // Tables are summed up once, at the very end, so readers never see one of half a season.
@@ -99,6 +101,10 @@ async function rebuildColumn(snapshot, { db, batch, read }) {
   if (!isUpToDate) batch.set(db.doc(`feed/column-${id}`), item);
 }
 
+function indexAs(kind) {
+  return (snapshot, tools) => indexDraft(storeOf(tools), kind, snapshot.id, snapshot.data());
+}
+
 async function readProjection(read, matchId, project) {
   const [match, record] = await Promise.all([
     read(`matches/${matchId}`),
@@ -149,6 +155,9 @@ export const REBUILD_STEPS = [
   { collection: "competitions", change: rebuildCompetition },
   { collection: "matches", change: rebuildMatch, pageSize: 10 },
   { collection: "columnDrafts", change: rebuildColumn },
+  { collection: "columnDrafts", change: indexAs("column") },
+  { collection: "reports", change: indexAs("report") },
+  { collection: "teamAnalyses", change: indexAs("analysis") },
   { collection: "schedules", change: removeLeftoverEntries, pageSize: 1 },
   { collection: "calendarWeeks", change: removeLeftoverEntries, pageSize: 1 },
   { collection: "events", change: removeUnless(isEventOfItsMatch), pageSize: 400 },

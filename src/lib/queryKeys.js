@@ -41,6 +41,7 @@ export const QUERY_TAGS = {
   players: PLAYERS,
   roster: PLAYERS,
   "newsroom.getPlayer": PLAYERS,
+  "newsroom.listLookalikes": PLAYERS,
   search: ENTITIES,
   suggestions: ENTITIES,
   owned: ENTITIES,

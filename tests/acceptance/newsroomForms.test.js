@@ -194,14 +194,39 @@ test("a player is transferred to a team found by search", async () => {
   expect(await screen.findByText(`${name} · Under 19`)).toBeOnTheScreen();
 });
 
-test("hiding a player shows the articles to review", async () => {
-  const playerId = await aPlayer(desk, await aTeam(desk, { name: aUniqueWord() }));
-  await aGemAbout(desk, playerId, { title: "Rossi, che talento" });
-  await aPhone({ user: desk });
-  await openDesk("Giocatori", "Mario Rossi");
+describe("hiding a player", () => {
+  let lastName, teamId, playerId;
 
-  await tap("Nascondi il giocatore");
+  async function hide() {
+    await aPhone({ user: desk });
+    await openDesk("Giocatori", `Mario ${lastName}`);
+    await tap("Nascondi il giocatore");
+  }
 
-  expect(await screen.findByText("Rossi, che talento")).toBeOnTheScreen();
-  expect((await backend.read(`players/${playerId}`)).name).toBe("M. R.");
+  beforeEach(async () => {
+    // A hidden Mario Rossi would hide those of the other tests too.
+    lastName = `R${aUniqueWord()}`;
+    teamId = await aTeam(desk, { name: aUniqueWord() });
+    playerId = await aPlayer(desk, teamId, { lastName });
+  });
+
+  test("shows the articles and the look-alikes to review", async () => {
+    await aGemAbout(desk, playerId, { title: "Che talento" });
+    await aPlayer(desk, teamId, { firstName: null, lastName });
+
+    await hide();
+
+    expect(await screen.findByText("Che talento")).toBeOnTheScreen();
+    expect(await screen.findByText(/Visibile: se è lui, nascondilo/)).toBeOnTheScreen();
+  });
+
+  test("keeps his page open when it changes his id", async () => {
+    await backend.db.doc(`playerDetails/${playerId}`).update({ hasGuessableId: true });
+
+    await hide();
+    await screen.findByText("Nessun articolo da rivedere");
+    await tap("Indietro");
+
+    expect(await screen.findByText(/leggono solo «M\. R\.»/)).toBeOnTheScreen();
+  });
 });

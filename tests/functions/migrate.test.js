@@ -18,8 +18,12 @@ async function documentsIn(db) {
   const byPath = Object.fromEntries(
     documents.map((snapshot) => [snapshot.ref.path, snapshot.data()]),
   );
-  // Each copy of the data has a file server of its own.
-  return JSON.parse(JSON.stringify(byPath).replace(/http:\/\/[\d.:]+/g, ""));
+  // Each copy of the data has a file server of its own, and draws its own ids for hidden players.
+  let text = JSON.stringify(byPath).replace(/http:\/\/[\d.:]+/g, "");
+  for (const alias of documents.filter(({ ref }) => ref.parent.id === "playerAliases")) {
+    text = text.replaceAll(alias.get("playerId"), `was-${alias.id}`);
+  }
+  return JSON.parse(text);
 }
 
 async function migrateUntil({ uncheckedDb: db }, lastLine) {

@@ -59,6 +59,7 @@ const OWNER_INPUTS = {
   getPlayer: async () => ({ playerId: await anOwnedPlayer() }),
   transferPlayer: async () => ({ playerId: await anOwnedPlayer(), teamId: await aTeam(owner) }),
   setPlayerHidden: async () => ({ playerId: await anOwnedPlayer(), hidden: true }),
+  listLookalikes: async () => ({ playerId: await anOwnedPlayer() }),
   listArticlesToReview: async () => ({ playerId: await anOwnedPlayer() }),
   startSeason: async () => ({ competitionId: (await aSmallLeague()).id }),
 };

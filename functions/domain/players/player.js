@@ -44,7 +44,8 @@ export function requirePossibleBirthYear(fields, now) {
 
 /** What a new player holds besides their fields and what their team gives them. */
 export function newPlayer(id) {
-  return { id, photoUrl: null, hidden: false, archived: false, ...FIRST_VERSION };
+  const privacy = { hidden: false, distinctFrom: [], aliases: [], hasGuessableId: false };
+  return { id, photoUrl: null, archived: false, ...privacy, ...FIRST_VERSION };
 }
 
 /** A player as a member of a team. One who joins it passes to its owner. */
@@ -56,6 +57,11 @@ export function playerIn(player, team) {
 /** A player's private details with their fields set. `team` is the team that `fields` names. */
 export function playerWith(player, fields, team) {
   return { ...playerIn(player, team), ...fields, sortName: sortNameOf(fields) };
+}
+
+/** Hiding deletes the photo for good; showing the player again brings back only the name. */
+export function hiddenPlayer(player) {
+  return { ...player, hidden: true, photoUrl: null };
 }
 
 export function sortNameOf({ firstName, lastName }) {

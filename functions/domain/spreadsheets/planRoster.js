@@ -50,7 +50,7 @@ function judge(row, listedNamesakes, storedNamesakes, editorId) {
  * year. `stored` is the players of those teams, and any others that an earlier import made.
  */
 export function planRoster(rows, stored, { editorId }) {
-  const storedIds = new Set(stored.map(({ id }) => id));
+  const storedIds = new Set(stored.flatMap(({ id, aliases = [] }) => [id, ...aliases]));
   const storedByKey = namesakesByKey(stored);
 
   return [...namesakesByKey(rows)].flatMap(([key, namesakes]) =>

@@ -1,11 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
 import { columnItemOf } from "../../domain/alerts/feed.js";
+import { withNewIds } from "../../domain/players/aliases.js";
 import { invalidInput } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { columnSchema, publicColumnOf } from "../../domain/writing/column.js";
 import { readAll } from "../../lib/documents.js";
 import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
+import { readNewIds } from "../../storage/playerAliases.js";
+import { indexDraft, unindexText } from "../../storage/textIndex.js";
 
 const removeSchema = z.object({ id: idSchema });
 
@@ -54,7 +57,9 @@ function storePublicColumn({ db, writer }, columnId, column, subjects) {
 function changeDraft({ db }, { id, editorId }, change) {
   return db.runTransaction(async (writer) => {
     const stored = await readDraft({ db }, { id, editorId }, writer);
-    const draft = { ...change(stored), ownerId: editorId };
+    const changed = { ...change(stored), ownerId: editorId };
+    const newIds = await readNewIds({ db, reader: writer }, changed.fields.playerIds);
+    const draft = withNewIds(changed, newIds);
 
     if (!isDeepStrictEqual(draft.published, stored?.published ?? null)) {
       const column = publicColumnOf(draft);
@@ -62,6 +67,7 @@ function changeDraft({ db }, { id, editorId }, change) {
       storePublicColumn({ db, writer }, id, column, subjects);
     }
     writer.set(draftRef(db, id), draft);
+    indexDraft({ db, writer }, "column", id, draft);
     return draft;
   });
 }
@@ -78,6 +84,7 @@ export async function remove(context, request) {
     const stored = await readDraft(context, { id, editorId }, writer);
     if (!stored) return;
     writer.delete(draftRef(db, id));
+    unindexText({ db, writer }, "column", id);
     storePublicColumn({ db, writer }, id, null);
   });
 }

@@ -11,12 +11,14 @@ import { mayHaveMoved, planTransfers } from "../../domain/spreadsheets/planTrans
 import { personKeyOf } from "../../domain/spreadsheets/rosterLayout.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
-import { readQuery } from "../../lib/documents.js";
+import { readAll, readQuery } from "../../lib/documents.js";
 import { readEntity } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
+import { randomId } from "../../lib/randomId.js";
 import { changePlayer, storeEntity } from "../../storage/changeEntities.js";
-import { readHiddenCheck } from "../../storage/hiddenPlayers.js";
+import { readHiddenCheck, withHidingChecked } from "../../storage/hiddenPlayers.js";
+import { storeAliases } from "../../storage/playerAliases.js";
 import { createMissing } from "./createMissing.js";
 
 const COMPARED_FIELDS = ["teamId", "firstName", "lastName", "birthYear", "position", "ownerId"];
@@ -30,10 +32,23 @@ async function readNamesakes(db, steps, editorId) {
   return found.flat().filter((player) => player.ownerId === editorId && !player.archived);
 }
 
-async function withHiddenKeptHidden(db, steps) {
-  const mayBeHidden = await readHiddenCheck(db);
-  return steps.map((step) => {
-    const hidden = step.outcome === "new" && mayBeHidden({ ...step, teamName: step.team });
+/** The name and category of each row's team, which the sheet may spell in its own way. */
+async function readTeamsOf(db, steps, competition) {
+  const teamIds = [...new Set(steps.map(({ teamId }) => teamId))];
+  const references = teamIds.map((teamId) => db.collection("teams").doc(teamId));
+  const stored = await readAll(db, references);
+  return steps.map(({ teamId, team: name }) => {
+    return stored[teamIds.indexOf(teamId)] ?? { id: teamId, name, category: competition.category };
+  });
+}
+
+async function withHiddenKeptHidden(db, steps, competition) {
+  const teams = await readTeamsOf(db, steps, competition);
+  const players = steps.map((step, index) => playerIn(step, teams[index]));
+  const isNew = ({ outcome }) => outcome === "new";
+  const mayBeHidden = await readHiddenCheck(db, players.filter(isNew));
+  return steps.map((step, index) => {
+    const hidden = isNew(step) && mayBeHidden(players[index]);
     const detail = hidden ? `${step.detail} · Nascosto, come un suo omonimo` : step.detail;
     return { ...step, hidden, detail };
   });
@@ -51,7 +66,7 @@ async function plan({ db, now }, rows, { competition, editorId, teamIdByName, an
     const id = derivedId(competition.id, "player", teamId, personKeyOf(row), row.birthYear);
     return { ...row, id, teamId };
   });
-  const players = db.collection("playerDetails").select(...COMPARED_FIELDS);
+  const players = db.collection("playerDetails").select(...COMPARED_FIELDS, "aliases");
   const teamIds = [...new Set(teamIdByName.values())];
   const squads = await mapConcurrently(teamIds, (teamId) =>
     readQuery(players.where("teamId", "==", teamId)),
@@ -62,20 +77,27 @@ async function plan({ db, now }, rows, { competition, editorId, teamIdByName, an
   const namesakes = await readNamesakes(db, steps, editorId);
   const withTransfers = planTransfers(steps, namesakes, { season: competition.season, answers });
   const checked = withTransfers.map((step) => withBirthYearChecked(step, now()));
-  return withHiddenKeptHidden(db, checked);
+  return withHiddenKeptHidden(db, checked, competition);
 }
 
 async function carryOut(context, { newSteps, changedSteps }, { competition, editorId }) {
   // Read in the transaction that stores its players, a team cannot be deleted under them.
   const readTeam = (reader, teamId) => readEntity({ db: context.db, reader }, "team", teamId);
 
-  await createMissing(context, "playerDetails", newSteps, async (store, steps) => {
+  // A row's id follows from the name, so it is only a private alias of the player whom it makes.
+  await createMissing(context, "playerAliases", newSteps, async (store, steps) => {
     const teamIds = new Set(steps.map(({ teamId }) => teamId));
     const teams = await mapConcurrently(teamIds, (teamId) => readTeam(store.reader, teamId));
     const teamOf = ({ teamId }) => teams.find(({ id }) => id === teamId);
     for (const { id, teamId, firstName, lastName, birthYear, position, hidden } of steps) {
       const fields = { teamId, firstName, lastName, birthYear, position, strengths: [] };
-      const player = { ...newPlayer(id), hidden, importedInto: competition.id };
+      const player = {
+        ...newPlayer(randomId()),
+        aliases: [id],
+        hidden,
+        importedInto: competition.id,
+      };
+      storeAliases(store, player);
       storeEntity(store, "player", null, playerWith(player, fields, teamOf(fields)));
     }
   });
@@ -86,7 +108,8 @@ async function carryOut(context, { newSteps, changedSteps }, { competition, edit
       const team = await readTeam(reader, step.teamId);
       const birthYear = step.birthYear ?? player.birthYear;
       const position = step.position ?? player.position;
-      return { ...playerIn(player, team), birthYear, position, ...versionAfter(player) };
+      const changed = { ...playerIn(player, team), birthYear, position };
+      return withHidingChecked(context.db, { ...changed, ...versionAfter(player) });
     }),
   );
 }

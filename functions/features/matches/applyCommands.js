@@ -4,7 +4,7 @@ import { requireDeskDecisionsKept } from "../../domain/match/coverage.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
-import { peopleFrom } from "../../storage/readMatches.js";
+import { withoutAliases } from "../../storage/playerAliases.js";
 
 const MAX_COMMANDS = 100;
 
@@ -24,12 +24,14 @@ export async function applyCommands(context, request) {
   const playerIds = [...new Set(commands.flatMap(playerIdsNamedBy))];
   const playerRefs = playerIds.map((playerId) => db.collection("playerDetails").doc(playerId));
 
-  async function change(state, { snapshots: [roleSnapshot, ...playerSnapshots] }) {
+  async function change(state, { transaction, snapshots: [roleSnapshot, ...playerSnapshots] }) {
     await request.formatCheck;
     requireEditorRole(roleSnapshot.data());
     requireOwner(state.match.ownerId, editorId);
-    const circumstances = { editorId, now: now(), people: peopleFrom(playerSnapshots) };
-    const after = applyAll(state, commands, circumstances);
+    const source = { db, reader: transaction };
+    const current = await withoutAliases(source, { state, commands }, playerSnapshots);
+    const circumstances = { editorId, now: now(), people: current.people };
+    const after = applyAll(current.state, current.commands, circumstances);
     requireDeskDecisionsKept(state.match, after.match, editorId);
     return after;
   }

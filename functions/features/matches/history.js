@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { idSchema, parseInput, wholeNumber, z } from "../../domain/schema.js";
 import { readAll } from "../../lib/documents.js";
 import { requireEditor, requireOwnerOrDesk } from "../../lib/guards.js";
@@ -31,7 +32,10 @@ export async function getHistory(context, request) {
 
   const newest = revision ?? state.record.revision;
   const found = await readChanges(db, state, { newest, count: CHANGES_PER_PAGE + 1 });
-  const changes = found.slice(0, CHANGES_PER_PAGE);
+  // A change that only gave a player a new id has nothing to show.
+  const changes = found
+    .slice(0, CHANGES_PER_PAGE)
+    .filter(({ before, after }) => !isDeepStrictEqual(before, after));
   return {
     changes,
     nextRevision: found[CHANGES_PER_PAGE]?.revision ?? null,

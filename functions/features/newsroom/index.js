@@ -8,7 +8,8 @@ import { saveMatch } from "./fixtures/saveMatch.js";
 import { addPlayerAtPitch } from "./players/addPlayerAtPitch.js";
 import { listArticlesToReview } from "./players/articlesToReview.js";
 import { deletePlayer } from "./players/deletePlayer.js";
-import { getPlayer, setPlayerHidden, transferPlayer } from "./players/players.js";
+import { listLookalikes, setPlayerHidden } from "./players/hiding.js";
+import { getPlayer, transferPlayer } from "./players/players.js";
 import { savePlayer } from "./players/savePlayer.js";
 import { setArchived } from "./setArchived.js";
 import { assignMatch, assignMatchday } from "./staff/coverage.js";
@@ -37,6 +38,7 @@ export const newsroom = {
     getPlayer,
     transferPlayer,
     setPlayerHidden,
+    listLookalikes,
     listArticlesToReview,
     startSeason,
   },

@@ -7,6 +7,7 @@ import { requireData } from "../../lib/documents.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner, requireOwnerOrDesk } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
+import { withCurrentIds } from "../../storage/playerAliases.js";
 import { readMatchState } from "../../storage/readMatches.js";
 import { addPlayerAtPitch } from "../newsroom/players/addPlayerAtPitch.js";
 import { readProposedPeople } from "./people.js";
@@ -32,7 +33,7 @@ export async function preview(context, request) {
   const { db, now } = context;
   const editorId = await requireEditor(context, request);
   const { id } = parseInput(idInputSchema, request.data);
-  const proposal = proposalFrom(await proposalRef(db, id).get());
+  const proposal = await withCurrentIds(context, proposalFrom(await proposalRef(db, id).get()));
   const { match, record } = await readMatchState(db, proposal.matchId);
   requireOwnerOrDesk(match, editorId);
 
@@ -60,10 +61,11 @@ export async function accept(context, request) {
 
   async function change(state, { transaction, snapshots: [snapshot] }) {
     requireOwner(state.match.ownerId, editorId);
-    const proposal = proposalFrom(snapshot);
+    const source = { db, reader: transaction };
+    const proposal = await withCurrentIds(source, proposalFrom(snapshot));
     if (proposal.status === "accepted") return state;
 
-    const people = await readProposedPeople({ db, reader: transaction }, proposal);
+    const people = await readProposedPeople(source, proposal);
     const outcomes = outcomesOf(state, proposal, { now: now(), people });
     const chosen = outcomes.find((outcome) => haveSameScore(outcome.state.match, score));
     if (!chosen || proposal.newPlayers.length !== newPlayers.length) {

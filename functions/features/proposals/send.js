@@ -6,6 +6,7 @@ import { derivedId } from "../../lib/derivedId.js";
 import { dataOf } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 import { differenceBetween } from "../../lib/matchDifference.js";
+import { withCurrentIds } from "../../storage/playerAliases.js";
 import { readMatchState } from "../../storage/readMatches.js";
 import { readProposedPeople } from "./people.js";
 
@@ -57,7 +58,7 @@ export async function send(context, request) {
       throw invalidInput("La squadra non gioca questa partita.");
     }
     const { stored, reference } = await readSendersProposals(source, senderId, input);
-    const commands = joined("commands", stored, input);
+    const commands = await withCurrentIds(source, joined("commands", stored, input));
     const newPlayers = joined("newPlayers", stored, input);
     const proposal = {
       ...parseInput(proposalSchema, { ...input, commands, newPlayers }),

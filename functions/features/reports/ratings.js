@@ -1,7 +1,9 @@
 import { performancesOf, ratingsSchema, withRatings } from "../../domain/match/rating.js";
+import { withNewIds } from "../../domain/players/aliases.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor, requireEntitlement, requireOwner } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
+import { readNewIds } from "../../storage/playerAliases.js";
 import { readMatchState } from "../../storage/readMatches.js";
 
 const getSchema = z.object({ matchId: idSchema });
@@ -20,8 +22,10 @@ export async function saveRatings(context, request) {
   const editorId = await requireEditor(context, request);
   const { matchId, ratings } = parseInput(saveSchema, request.data);
 
-  await changeMatch(context, matchId, (state) => {
+  await changeMatch(context, matchId, async (state, { transaction }) => {
     requireOwner(state.match.reportOwnerId, editorId);
-    return withRatings(state, ratings);
+    const unknownIds = Object.keys(ratings).filter((id) => !state.record.people[id]);
+    const newIds = await readNewIds({ db: context.db, reader: transaction }, unknownIds);
+    return withRatings(state, withNewIds(ratings, newIds));
   });
 }

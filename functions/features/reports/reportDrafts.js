@@ -7,6 +7,7 @@ import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { matchRefs, stateFrom } from "../../storage/readMatches.js";
+import { indexDraft } from "../../storage/textIndex.js";
 
 function reportRef(db, matchId) {
   return db.collection("reports").doc(matchId);
@@ -45,6 +46,7 @@ async function changeDraft(context, { id, editorId }, change) {
     const isComingOut = draft.published !== null && match.reportPublishedAt === null;
     if (isComingOut) requireStatus(match, ["finished", "suspended"], "pubblicare la cronaca");
     transaction.set(reportSnapshot.ref, draft);
+    indexDraft({ db: context.db, writer: transaction }, "report", id, draft);
     return withMatch(state, {
       reportPublishedAt: draft.published?.publishedAt ?? null,
       reportCorrectedAt: draft.published?.correctedAt ?? null,

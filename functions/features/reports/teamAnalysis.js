@@ -3,6 +3,7 @@ import { dataOf } from "../../lib/documents.js";
 import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireEntity } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
+import { indexDraft } from "../../storage/textIndex.js";
 
 function teamAnalysisRef(db, teamId) {
   return db.collection("teamAnalyses").doc(teamId);
@@ -26,6 +27,7 @@ function changeDraft({ db }, target, change) {
   return db.runTransaction(async (transaction) => {
     const draft = change(await readDraft({ db }, target, transaction));
     transaction.set(teamAnalysisRef(db, target.id), draft);
+    indexDraft({ db, writer: transaction }, "analysis", target.id, draft);
     return draft;
   });
 }

@@ -2,9 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { QueryList } from "../../components/QueryList.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServerQuery } from "../../hooks/useServer.js";
 import { useStaffNames } from "../desk/useStaff.js";
+import { Lookalikes } from "./Lookalikes.js";
 
 const KINDS = {
   column: { label: "Rubrica", icon: "diamond-outline", form: "ColumnForm", param: "columnId" },
@@ -20,7 +22,7 @@ const KINDS = {
 const NONE = {
   icon: "checkmark-done-outline",
   title: "Nessun articolo da rivedere",
-  sentence: "Il suo nome non compare in cronache, analisi o rubriche pubblicate.",
+  sentence: "Il suo cognome non compare in nessun testo, nemmeno in bozza.",
 };
 
 export function ArticlesToReview({ playerId }) {
@@ -29,7 +31,7 @@ export function ArticlesToReview({ playerId }) {
   const nameOf = useStaffNames();
   const articles = useServerQuery("newsroom.listArticlesToReview", { playerId });
 
-  function renderArticle({ item: { kind, id, title, ownerId } }) {
+  function renderArticle({ kind, id, title, ownerId }) {
     const { label, icon, form, param } = KINDS[kind];
     if (ownerId !== userId) {
       return (
@@ -46,18 +48,32 @@ export function ArticlesToReview({ playerId }) {
     );
   }
 
+  function renderItem({ item, index }) {
+    const startsGroup = item.isLikely !== articles.data[index - 1]?.isLikely;
+    const heading = item.isLikely ? "Testi che parlano di lui" : "Altri testi con il suo cognome";
+    return (
+      <>
+        {startsGroup && <SectionLabel>{heading}</SectionLabel>}
+        {renderArticle(item)}
+      </>
+    );
+  }
+
   return (
     <QueryList
       divided
       query={articles}
       header={
-        <Notice>
-          Tabellini e classifiche mostrano già le iniziali. Il testo degli articoli e le foto delle
-          partite vanno controllati a mano.
-        </Notice>
+        <>
+          <Notice>
+            Tabellini e classifiche mostrano già le iniziali. Il testo degli articoli e le foto
+            delle partite vanno controllati a mano.
+          </Notice>
+          <Lookalikes playerId={playerId} />
+        </>
       }
       keyExtractor={({ kind, id }) => `${kind} ${id}`}
-      renderItem={renderArticle}
+      renderItem={renderItem}
       empty={NONE}
     />
   );

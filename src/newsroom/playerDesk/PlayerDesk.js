@@ -19,7 +19,7 @@ const HIDE_ROW = {
   question: {
     title: "Nascondere il giocatore?",
     message:
-      "Tutti gli altri vedranno solo le iniziali e non lo troveranno cercando. La sua foto viene eliminata.",
+      "Tutti gli altri vedranno solo le iniziali e non lo troveranno cercando. La sua foto viene eliminata. Vale anche per i suoi doppioni tra i tuoi giocatori.",
     confirmLabel: "Nascondi",
     destructive: true,
   },
@@ -68,7 +68,7 @@ function TransferRow({ playerId }) {
 function PrivacyMenu({ player: { id: playerId, hidden } }) {
   const navigation = useNavigation();
   const call = useCall();
-  const openReview = () => navigation.navigate("ArticlesToReview", { playerId });
+  const openReview = ({ id }) => navigation.navigate("ArticlesToReview", { playerId: id });
 
   return (
     <Menu label="Tutela dei minori">
@@ -76,6 +76,7 @@ function PrivacyMenu({ player: { id: playerId, hidden } }) {
         <LinkRow
           icon="newspaper-outline"
           title="Articoli da rivedere"
+          subtitle="E le schede che gli somigliano"
           to="ArticlesToReview"
           params={{ playerId }}
         />

@@ -7,6 +7,7 @@ import { Field } from "../../components/forms/Field.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { Input } from "../../components/Input.js";
+import { useToast } from "../../components/Toast.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
 import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
 import { teamSource } from "../../football/teams/queries.js";
@@ -70,9 +71,16 @@ export function PlayerForm({ player, preset, ...page }) {
   const { data: team } = useFirestoreQuery(teamSource(teamId), { enabled: teamId !== null });
   const { userId } = useAccount();
   const joinsColleague = team && team.id !== player?.teamId && team.ownerId !== userId;
+  const toast = useToast();
+
+  async function savePlayer(fields) {
+    const saved = await save(fields);
+    if (saved.hidden && !player?.hidden) toast("Salvato e nascosto, come un suo omonimo.");
+    return saved;
+  }
 
   return (
-    <FormPage form={form} onSave={save} {...page}>
+    <FormPage form={form} onSave={savePlayer} {...page}>
       <TextField name="lastName" label="Cognome" {...NAME_INPUT} />
       <TextField name="firstName" label="Nome" placeholder="Facoltativo" {...NAME_INPUT} />
       <PickerField

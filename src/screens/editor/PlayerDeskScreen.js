@@ -2,17 +2,16 @@ import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
-import { playerSource } from "../../football/players/queries.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
 import { PlayerDesk } from "../../newsroom/playerDesk/PlayerDesk.js";
+import { useDeskPlayer } from "../../newsroom/playerDesk/useDeskPlayer.js";
 import { usePlayerDetails } from "../../newsroom/playerDesk/usePlayerDetails.js";
 
 export default function PlayerDeskScreen({ route }) {
   const { playerId } = route.params;
-  const query = useLiveQuery(playerSource(playerId));
+  const query = useDeskPlayer(playerId);
   const player = query.data;
   const isOwner = player?.ownerId === useAccount().userId;
   const isNameSecret = isOwner && player.hidden;

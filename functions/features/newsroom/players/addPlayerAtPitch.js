@@ -12,7 +12,8 @@ import { readAll } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
-import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
+import { withHidingChecked } from "../../../storage/hiddenPlayers.js";
+import { readCurrentId } from "../../../storage/playerAliases.js";
 
 const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSchema });
 
@@ -21,7 +22,6 @@ export async function addPlayerAtPitch(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id, matchId, fields } = parseInput(inputSchema, request.data);
-  const mayBeHidden = await readHiddenCheck(db);
 
   return commitTransaction(context, async (store) => {
     const match = await readOwned(store, "match", matchId, editorId);
@@ -29,7 +29,7 @@ export async function addPlayerAtPitch(context, request) {
       throw invalidInput("La squadra non gioca questa partita.", "teamId");
     }
     const [stored, team] = await readAll(store.reader, [
-      entityRef(db, "player", id),
+      entityRef(db, "player", await readCurrentId(store, id)),
       entityRef(db, "team", fields.teamId),
     ]);
     // Sent again, it must not undo a correction that the team's owner has made meanwhile.
@@ -37,7 +37,7 @@ export async function addPlayerAtPitch(context, request) {
 
     requirePossibleBirthYear(fields, context.now());
     const entered = playerWith(newPlayer(id), fields, team);
-    const player = { ...entered, hidden: mayBeHidden(entered) };
+    const player = await withHidingChecked(db, entered);
     storeEntity(store, "player", null, player);
     return publicPlayerOf(player);
   });

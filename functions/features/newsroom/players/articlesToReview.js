@@ -1,82 +1,75 @@
-import { fullNameOf } from "../../../domain/players/player.js";
+import { playerStatsPath } from "../../../domain/projections/statsPaths.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
-import { wordsOf } from "../../../domain/search.js";
-import { readAll, readQuery } from "../../../lib/documents.js";
-import { readOwned } from "../../../lib/entities.js";
+import { entriesInOrder } from "../../../domain/stats/entries.js";
+import {
+  fullNameTermsOf,
+  surnameTermsOf,
+  termOfListed,
+} from "../../../domain/writing/textTerms.js";
+import { readAll } from "../../../lib/documents.js";
+import { entityRef } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
+import { readOwnedPlayer } from "../../../storage/playerAliases.js";
+import { findTexts } from "../../../storage/textIndex.js";
 
 const inputSchema = z.object({ playerId: idSchema });
 
-function mentions(article, name) {
-  const text = [article?.title, article?.body, article?.analysis].join(" ");
-  return ` ${wordsOf(text).join(" ")} `.includes(` ${wordsOf(name).join(" ")} `);
+function describeColumn({ ownerId, fields, published }, editorId) {
+  const readable = ownerId === editorId ? fields : published;
+  return { title: readable?.title ?? "Bozza non pubblicata", ownerId, teamIds: [] };
 }
 
-function readByIds(db, collection, ids) {
-  const references = [...new Set(ids)].map((id) => db.collection(collection).doc(id));
-  return readAll(db, references);
+function describeTeam({ id, name, ownerId }) {
+  return { title: name, ownerId, teamIds: [id] };
 }
 
-/** Those of the `subjects` whose article, stored under the subject's id, has the surname in it. */
-async function subjectsNaming(db, player, collection, subjects) {
-  const ids = subjects.map(({ id }) => id);
-  const articles = await readByIds(db, collection, ids);
-  return subjects.filter((_, index) => mentions(articles[index]?.published, player.lastName));
+function textOfMatch(ownerField) {
+  function describe(match) {
+    const title = `${match.homeTeam.name} – ${match.awayTeam.name}`;
+    return { title, ownerId: match[ownerField], teamIds: match.teamIds };
+  }
+
+  return { entity: "match", describe };
 }
 
-// A match that has only a result names nobody, so the matches of the player's team count too.
-async function readMatchesOf(db, player) {
-  const records = db.collection("matchRecords").where("playerIds", "array-contains", player.id);
-  const ofTeam = db.collection("matches").where("teamIds", "array-contains", player.teamId);
-  const found = [...(await readQuery(records.select())), ...(await readQuery(ofTeam.select()))];
-  const matchIds = found.map(({ id }) => id);
-  return readByIds(db, "matches", matchIds);
+// For each kind of text in the index, the entity that it belongs to.
+const KINDS = {
+  column: { entity: "column", describe: describeColumn },
+  report: textOfMatch("reportOwnerId"),
+  analysis: { entity: "team", describe: describeTeam },
+};
+
+async function readTeamIdsOf(db, player) {
+  const career = await db.doc(playerStatsPath(player.id)).get();
+  return new Set([player.teamId, ...entriesInOrder(career.data()).map(({ team }) => team.id)]);
 }
 
-async function reportsAbout(db, player, matches) {
-  const reported = matches.filter((match) => match.reportPublishedAt);
-  const naming = await subjectsNaming(db, player, "reports", reported);
-  return naming.map(({ id, homeTeam, awayTeam, reportOwnerId }) => {
-    return {
-      kind: "report",
-      id,
-      title: `${homeTeam.name} – ${awayTeam.name}`,
-      ownerId: reportOwnerId,
-    };
-  });
-}
-
-async function analysesAbout(db, player, matches) {
-  const teamIds = [player.teamId, ...matches.flatMap((match) => match.teamIds)];
-  const teams = await readByIds(db, "teams", teamIds);
-  const naming = await subjectsNaming(db, player, "teamAnalyses", teams.filter(Boolean));
-  return naming.map(({ id, name, ownerId }) => ({ kind: "analysis", id, title: name, ownerId }));
-}
-
-// Columns are about the whole region, where a surname alone would name many others.
-async function columnsAbout(db, player) {
-  const columns = (await readQuery(db.collection("columns"))).filter(
-    (column) => column.playerIds.includes(player.id) || mentions(column, fullNameOf(player)),
-  );
-  const columnIds = columns.map(({ id }) => id);
-  const drafts = await readByIds(db, "columnDrafts", columnIds);
-  return columns.map(({ id, title }, index) => {
-    return { kind: "column", id, title, ownerId: drafts[index].ownerId };
-  });
-}
-
-/** The published texts that may still name a hidden player, as `{ kind, id, title, ownerId }`. */
+/**
+ * Every text, published or not, that lists a player or holds their surname, as
+ * `{ kind, id, title, ownerId, isLikely }`. Those that are likely to mean this player come first:
+ * they list them, hold their full name, or are about a team of theirs.
+ */
 export async function listArticlesToReview(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { playerId } = parseInput(inputSchema, request.data);
-  const player = await readOwned(context, "player", playerId, editorId);
+  const player = await readOwnedPlayer(context, playerId, editorId);
 
-  const matches = await readMatchesOf(db, player);
-  const lists = await Promise.all([
-    columnsAbout(db, player),
-    reportsAbout(db, player, matches),
-    analysesAbout(db, player, matches),
+  const listedTerms = [player.id, ...player.aliases].map(termOfListed);
+  const [texts, namingTexts, ownTeamIds] = await Promise.all([
+    findTexts(db, [...listedTerms, ...surnameTermsOf(player)]),
+    findTexts(db, [...listedTerms, ...fullNameTermsOf(player)]),
+    readTeamIdsOf(db, player),
   ]);
-  return lists.flat();
+  const namingIds = new Set(namingTexts.map(({ id }) => id));
+  const references = texts.map((text) => entityRef(db, KINDS[text.kind].entity, text.subjectId));
+  const subjects = await readAll(db, references);
+
+  const articles = texts.flatMap(({ id, kind, subjectId }, index) => {
+    if (!subjects[index]) return [];
+    const { title, ownerId, teamIds } = KINDS[kind].describe(subjects[index], editorId);
+    const isLikely = namingIds.has(id) || teamIds.some((teamId) => ownTeamIds.has(teamId));
+    return { kind, id: subjectId, title, ownerId, isLikely };
+  });
+  return articles.sort((first, second) => second.isLikely - first.isLikely);
 }

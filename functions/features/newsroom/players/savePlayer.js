@@ -12,7 +12,8 @@ import { dataOf } from "../../../lib/documents.js";
 import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
-import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
+import { withHidingChecked } from "../../../storage/hiddenPlayers.js";
+import { readCurrentId } from "../../../storage/playerAliases.js";
 
 function wasSavedBefore(player, { formId }, fields) {
   return player?.formId === formId && isDeepStrictEqual(player, { ...player, ...fields });
@@ -21,10 +22,10 @@ function wasSavedBefore(player, { formId }, fields) {
 export async function savePlayer(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id, ...form } = parseInput(saveSchema, request.data);
-  const mayBeHidden = await readHiddenCheck(db);
+  const form = parseInput(saveSchema, request.data);
+  const id = await readCurrentId(context, form.id);
 
-  await commitEntity(context, "player", async (reader) => {
+  const saved = await commitEntity(context, "player", async (reader) => {
     const before = dataOf(await reader.get(entityRef(db, "player", id)));
     const fields = fieldsToSave(playerSchema, before, form);
     // The save whose reply was lost may have passed the player to a colleague.
@@ -38,8 +39,7 @@ export async function savePlayer(context, request) {
     if (!team) throw invalidInput("La squadra non esiste più.", "teamId");
     if (team.id !== base.teamId) requirePickable(team, "teamId");
     const entered = playerWith(base, fields, team);
-    const hidden = before ? before.hidden : mayBeHidden(entered);
-    return { before, after: { ...entered, ...version, hidden } };
+    return { before, after: await withHidingChecked(db, { ...entered, ...version }) };
   });
-  return { id };
+  return { id: saved.id, hidden: saved.hidden };
 }

@@ -8,6 +8,7 @@ import { requireEditor } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
+import { unindexText } from "../../../storage/textIndex.js";
 
 const inputSchema = z.object({ id: idSchema });
 
@@ -49,6 +50,7 @@ export async function deleteTeam(context, request) {
       storeEntity(store, "competition", competition, withoutTeam(competition, id));
     }
     deleteDocuments(store, TEAM_COLLECTIONS, id);
+    unindexText(store, "analysis", id);
     markCopiesStale(store, "team", id, team.crestUrl);
   });
 }

@@ -1,0 +1,13 @@
+import { readQuery } from "../../functions/lib/documents.js";
+import { changePlayer } from "../../functions/storage/changeEntities.js";
+
+/**
+ * Stores each hidden player whose id can be guessed again, which gives them a new one. It is the last
+ * thing that a migration does, so it also moves the follows that phones wrote meanwhile.
+ */
+export async function replaceGuessableIds(context) {
+  const hidden = context.db.collection("playerDetails").where("hidden", "==", true);
+  for (const { id } of await readQuery(hidden.where("hasGuessableId", "==", true).select())) {
+    await changePlayer(context, id, (player) => player);
+  }
+}
