@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { addDays, mondayOf } from "../../functions/domain/time.js";
+import { addDays, dayOf, mondayOf } from "../../functions/domain/time.js";
 import { SetupProblem } from "../emulators/processes.js";
 
 export async function readSeasonFile(path) {
@@ -13,10 +13,12 @@ export async function readSeasonFile(path) {
   }
 }
 
-/** A match with no date is played on a Sunday, one a matchday from September. */
+/** A match with no date is played on a Sunday, one a matchday from September, but never after today or June. */
 export function dayOfMatch(season, { date, matchday }) {
-  const firstMonday = mondayOf(`${parseInt(season.season, 10)}-09-01`);
-  return date ?? addDays(firstMonday, 7 * matchday - 1);
+  const year = parseInt(season.season, 10);
+  const sunday = addDays(mondayOf(`${year}-09-01`), 7 * matchday - 1);
+  const [earliest] = [sunday, `${year + 1}-06-30`, dayOf(Date.now())].sort();
+  return date ?? earliest;
 }
 
 /** Each `{ team, player, position }` that the season names. A player is known by team and name. */

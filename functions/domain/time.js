@@ -25,6 +25,11 @@ export function addDays(day, days) {
   return DateTime.fromISO(day, { zone: "utc" }).plus({ days }).toISODate();
 }
 
+/** "dom 18 ott 2026": in words, so that a day and a month that were swapped are noticed. */
+export function spelledOut(day) {
+  return DateTime.fromISO(day, { zone: "utc", locale: "it" }).toFormat("ccc d LLL yyyy");
+}
+
 export function mondayOf(day) {
   return DateTime.fromISO(day, { zone: "utc" }).startOf("week").toISODate();
 }

@@ -1,4 +1,4 @@
-import { competitionSchema } from "../domain/competitions/competition.js";
+import { competitionSchema, exclusionReasonSchema } from "../domain/competitions/competition.js";
 import {
   awardSchema,
   lineupSchema,
@@ -71,6 +71,7 @@ export const storedMatch = z
     ...versionFields,
     kickoff: instant,
     isRecovery: flag,
+    voidReason: orNull(exclusionReasonSchema),
     competition: competitionSummary,
     teamIds: ids,
     homeTeam: teamSummary,

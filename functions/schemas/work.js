@@ -5,6 +5,7 @@ const alert = z.strictObject({
   type: z.string(),
   eventId: z.string(),
   playerId: idSchema.optional(),
+  revision: z.int().optional(),
   topics: texts,
   exceptTopics: texts.optional(),
 });
@@ -20,7 +21,15 @@ export const storedAlertJob = z.strictObject({
   failedTokens: texts.optional(),
 });
 
-export const storedAlertLog = z.strictObject({ busyUntil: instant, startedIds: texts.default([]) });
+const claim = z.strictObject({
+  subject: z.string(),
+  fact: z.string().nullable(),
+  scorerId: idSchema.nullable(),
+  topics: texts,
+  at: instant,
+});
+
+export const storedAlertLog = z.strictObject({ busyUntil: instant, startedIds: texts.default([]), claims: z.array(claim).optional() });
 
 export const storedStaleCopies = z.strictObject({
   kind: z.enum(["competition", "team", "player"]),

@@ -13,7 +13,7 @@ import { storeCompetition, storePlayer, storeTeam } from "./storeEntities.js";
 const KINDS = {
   competition: {
     write: storeCompetition,
-    copiedPartOf: (competition) => [competitionSummaryOf(competition), competition.ownerId],
+    copiedPartOf: (competition) => [competitionSummaryOf(competition), competition.ownerId, competition.exclusions],
   },
   team: {
     write: (store, before, team) => storeTeam(store, team),

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { alertsRaisedBy } from "../domain/alerts/alerts.js";
+import { requireDeskDecisionsKept } from "../domain/match/coverage.js";
+import { requirePossibleDates } from "../domain/match/dates.js";
 import { recomputeMatch, withRecord } from "../domain/match/matchRecord.js";
 import { commitTransaction } from "../lib/commit.js";
 import { firstDamageIn } from "../schemas/damage.js";
@@ -37,6 +39,8 @@ export function changeMatch(context, matchId, change, alsoRead = []) {
       const changed = recomputeMatch(await change(before, { transaction, snapshots }));
       if (isDeepStrictEqual(before, changed)) return before;
 
+      requireDeskDecisionsKept(before.match, changed.match, context.callerId);
+      requirePossibleDates(before, changed, context.now());
       const revised = withRecord(changed, { revision: before.record.revision + 1 });
       const after = noteChange(store, before, revised);
       await readdressProposals(store, before.match, after.match);

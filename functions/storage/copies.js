@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
-import { competitionSummaryOf } from "../domain/competitions/competition.js";
-import { matchOwnersOf } from "../domain/match/fixture.js";
+import { copiedInto, matchOwnersOf } from "../domain/match/fixture.js";
 import { namedPlayerIds, withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
 import { teamSummaryOf } from "../domain/teams/team.js";
@@ -15,14 +14,6 @@ import { storeCompetition, storePlayer } from "./storeEntities.js";
 
 // Each copy is written in a transaction that reads its source, so an older value never wins.
 // A copy whose source is gone stays as it is, and the recount reports it.
-
-function copiedInto(match, competition) {
-  return {
-    competition: competitionSummaryOf(competition),
-    homeTeam: competition.teams[match.homeTeamId] ?? match.homeTeam,
-    awayTeam: competition.teams[match.awayTeamId] ?? match.awayTeam,
-  };
-}
 
 function isUpToDate(match, competition) {
   return (
@@ -72,7 +63,7 @@ function copyIntoMatches(context, matches) {
   });
 }
 
-/** Carries a competition's summary, teams and owner into its matches. */
+/** Carries a competition's summary, teams, exclusions and owner into its matches. */
 export async function copyCompetition(context, competitionId) {
   const { db } = context;
   const [competition] = await readAll(db, [entityRef(db, "competition", competitionId)]);

@@ -57,9 +57,14 @@ export function coverageRef(db, matchId) {
   return db.collection("coverages").doc(matchId);
 }
 
-/** The teams that have a match in a competition. A transaction can read this, unlike a query. */
-export async function readPlayingTeamIds({ db, reader = db }, competitionId) {
+/** The matchday, day and teams of each match of a competition, from one document. */
+export async function readSchedule({ db, reader = db }, competitionId) {
   const [schedule] = await reader.getAll(db.collection("schedules").doc(competitionId));
-  const entries = entriesIn(schedule.data());
+  return entriesIn(schedule.data());
+}
+
+/** The teams that have a match in a competition. */
+export async function readPlayingTeamIds(source, competitionId) {
+  const entries = await readSchedule(source, competitionId);
   return new Set(entries.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]));
 }

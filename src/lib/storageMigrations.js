@@ -47,7 +47,12 @@ function addDoubledGoals(record) {
   return record.handledIds ? { doubledGoals: [], ...record } : record;
 }
 
+function addTieOrders(competition) {
+  return competition.tieBreak ? { tieOrders: [], ...competition } : competition;
+}
+
 async function toVersion3(storage) {
+  await changeCachedObjects(storage, addTieOrders);
   await changeObjects(storage, "matchStates:", addDoubledGoals);
 }
 

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { addDays, kickoffOf } from "../../functions/domain/time.js";
+import { addDays, firstYearOf, kickoffOf } from "../../functions/domain/time.js";
 import { Button } from "../../src/components/Button.js";
 import { today } from "../../src/utils/dates.js";
 import { backend } from "../support/backend.js";
@@ -26,7 +26,7 @@ describe("one competition's calendar", () => {
     const day = addDays(today(), 20);
     await league.aMatch("Aurora", "Borgo", { matchday: 18, day, time: null });
     const playedId = await league.aMatch("Colle", "Duomo", { matchday: 18, day });
-    await send(editor, playedId, aResult(2, 1));
+    await send(editor, playedId, { type: "start" }, aResult(2, 1));
     await publishReport(editor, playedId);
     const postponedId = await league.aMatch("Erta", "Aurora", { matchday: 13 });
     await send(
@@ -103,7 +103,9 @@ test.each([
   ["yesterday", -1],
 ])("a result of %s reaches an open calendar by itself", async (_, days) => {
   const league = await aFindableLeague(editor);
-  const matchId = await league.aMatch("Aurora", "Borgo", { day: addDays(today(), days) });
+  // A season's first day has no yesterday.
+  const [, day] = [addDays(today(), days), `${firstYearOf(league.fields.season)}-07-01`].sort();
+  const matchId = await league.aMatch("Aurora", "Borgo", { day });
   await aPhone();
   await openCalendarOf(league.name);
   await findRow(/^Aurora – Borgo/);
@@ -120,7 +122,7 @@ describe("the whole calendar, on a Wednesday between two Sundays of matches", ()
   }
 
   beforeAll(async () => {
-    const league = await aFindableLeague(editor);
+    const league = await aFindableLeague(editor, { season: "1970/71" });
     await league.aMatch("Aurora", "Borgo", { day: "1971-02-28" });
     await league.aMatch("Borgo", "Colle", { day: "1971-03-21", matchday: 2 });
   });

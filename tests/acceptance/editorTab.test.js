@@ -4,13 +4,13 @@ import { setRole } from "../../functions/features/accounts/roles.js";
 import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { today } from "../../src/utils/dates.js";
 import { aUniqueWord, backend } from "../support/backend.js";
-import { aLeague, aPlayer, aTeam } from "../support/league.js";
+import { aCurrentLeague, aPlayer, aTeam } from "../support/league.js";
 import { openDesk } from "../support/newsroom.js";
 import { aPhone, openTab, tap, type, untilGone } from "../support/phone.js";
 
 async function aReporterWithAMatchToday() {
   const [desk, reporter] = await Promise.all([backend.anEditor(), backend.anEditor()]);
-  const league = await aLeague(desk, { teamNames: ["Aurora", "Borgo"] });
+  const league = await aCurrentLeague(desk, { teamNames: ["Aurora", "Borgo"] });
   const matchId = await league.aMatch("Aurora", "Borgo", { day: today() });
   await desk.call("newsroom.assignMatch", { matchId, assignees: { ownerId: reporter.id } });
   return reporter;
@@ -40,7 +40,7 @@ test("the Editor tab goes with the role, without a restart", async () => {
 
 test("the agenda puts today's matches and missing results first", async () => {
   const desk = await backend.anEditor();
-  const league = await aLeague(desk);
+  const league = await aCurrentLeague(desk);
   await league.aMatch("Aurora", "Borgo", { day: addDays(today(), 7) });
   await league.aMatch("Borgo", "Colle", { day: addDays(today(), -7) });
   await league.aMatch("Colle", "Aurora", { day: today() });
@@ -146,7 +146,7 @@ test("a team handed to a colleague leaves its first owner's list", async () => {
 test("giving a matchday to a photographer keeps each match's reporter", async () => {
   const name = aUniqueWord();
   const [desk, colleague] = await Promise.all([backend.anEditor(), backend.anEditor(name)]);
-  const league = await aLeague(desk);
+  const league = await aCurrentLeague(desk);
   const matchId = await league.aMatch("Aurora", "Borgo");
   const otherMatchId = await league.aMatch("Borgo", "Colle");
   await desk.call("newsroom.assignMatch", { matchId, assignees: { ownerId: colleague.id } });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { addDays, dayOf } from "../../functions/domain/time.js";
 import { aUniqueWord, backend } from "../support/backend.js";
-import { aLeague } from "../support/league.js";
+import { aCurrentLeague } from "../support/league.js";
 import { aJpeg, aPhotoOnSale, CLIP } from "../support/media.js";
 import { openDesk, openMatchDesk } from "../support/newsroom.js";
 import { aPhone, tap } from "../support/phone.js";
@@ -10,7 +10,7 @@ import { somePhoneFiles } from "../support/phoneFiles.js";
 async function anEditorsPhoneWith(library) {
   const editor = await backend.anEditor();
   const [home, away] = [aUniqueWord(), aUniqueWord()];
-  const league = await aLeague(editor, { teamNames: [home, away] });
+  const league = await aCurrentLeague(editor, { teamNames: [home, away] });
   const matchId = await league.aMatch(home, away, { day: addDays(dayOf(Date.now()), 2) });
   const files = somePhoneFiles(library);
   await aPhone({ user: editor, services: { files } });

@@ -13,7 +13,7 @@ let league;
 
 async function aLeagueWithAResult() {
   const created = await aFindableLeague(editor);
-  const matchId = await created.aMatch("Aurora", "Borgo", { day: "2024-10-06" });
+  const matchId = await created.aMatch("Aurora", "Borgo");
   await send(editor, matchId, aResult(2, 1));
   return { ...created, matchId };
 }
@@ -54,7 +54,7 @@ const savedTenMinutesAgo = (saved) => withEvery("dataUpdatedAt", Date.now() - 10
 beforeAll(async () => {
   editor = await backend.anEditor();
   league = await aLeagueWithAResult();
-  await league.aMatch("Borgo", "Colle", { day: "2024-09-29", matchday: 2 });
+  await league.aMatch("Borgo", "Colle", { matchday: 2 });
   await aPhotoOnSale(editor, league.matchId);
 });
 

@@ -5,8 +5,8 @@ import { aPlayer, aResult, randomId, send } from "../support/league.js";
 import { openResultsGrid, typeResult } from "../support/newsroom.js";
 import { aPhone, openTab, tap, untilGone } from "../support/phone.js";
 
-const FIRST_MATCHDAY = { matchday: 1, day: "2024-10-06" };
-const SECOND_MATCHDAY = { matchday: 2, day: "2024-10-13" };
+const FIRST_MATCHDAY = { matchday: 1, time: "10:30" };
+const SECOND_MATCHDAY = { matchday: 2, time: "15:30" };
 
 /** Waits for the ranked rows to be, in order, these: "1° Aurora, 3 punti". */
 async function expectRanking(...expected) {

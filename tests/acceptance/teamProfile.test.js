@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { addDays } from "../../functions/domain/time.js";
+import { today } from "../../src/utils/dates.js";
 import { backend } from "../support/backend.js";
-import { aLeague, aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
+import { aCurrentLeague, aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
 import { aPhone, tap } from "../support/phone.js";
 import { playThrough } from "../support/playedMatches.js";
 
@@ -9,22 +11,22 @@ let subscriber, teamId;
 beforeAll(async () => {
   const editor = await backend.anEditor();
   subscriber = await backend.aSubscriber();
-  const league = await aLeague(editor);
+  const league = await aCurrentLeague(editor);
   teamId = league.teams.Aurora;
   const rossi = await aPlayer(editor, teamId);
   const verdi = await aPlayer(editor, teamId, { firstName: "Luca", lastName: "Verdi" });
 
   await playThrough(
     editor,
-    await league.aMatch("Aurora", "Borgo", { matchday: 2, day: "2026-10-25" }),
+    await league.aMatch("Aurora", "Borgo", { matchday: 2, day: addDays(today(), -7) }),
     aLineup("home", [rossi], [verdi]),
     { type: "setReferee", referee: "Neri di Lodi" },
     anEvent("goal", teamId, { playerId: rossi, minute: 45, addedTime: 2 }),
     anEvent("substitution", teamId, { minute: 60, playerOutId: rossi, playerId: verdi }),
   );
-  const recovery = [{ type: "postpone" }, { type: "reschedule", day: "2026-10-28" }, aResult(2, 2)];
+  const recovery = [{ type: "postpone" }, { type: "reschedule", day: addDays(today(), -4) }, aResult(2, 2)];
   await send(editor, await league.aMatch("Colle", "Aurora"), ...recovery);
-  await league.aMatch("Aurora", "Colle", { matchday: 3, day: "2099-11-01", time: null });
+  await league.aMatch("Aurora", "Colle", { matchday: 3, day: addDays(today(), 7), time: null });
 });
 
 function openTeam(user) {

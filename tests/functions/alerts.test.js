@@ -1,6 +1,6 @@
 import { aMatchDay } from "../support/alerts.js";
 import { publishReport } from "../support/follows.js";
-import { aLineup, anEvent, aPlayer } from "../support/league.js";
+import { aLineup, anEvent, aPlayer, aResult } from "../support/league.js";
 
 const START = { type: "start" };
 const FINISH = { type: "finish" };
@@ -116,9 +116,44 @@ test("an undone goal's alert is replaced by one with the same tag", async () => 
 
   const tag = `${day.matchId}:${goal.id}`;
   expect(fan.alerts()).toMatchObject([
-    { title: "Gol Aurora!", tag },
-    { title: "Gol annullato", tag },
+    { title: "Eccellenza · Gol Aurora!", tag },
+    { title: "Eccellenza · Gol annullato", tag },
   ]);
+});
+
+test("a corrected result replaces the alert of each follower who got the wrong one", async () => {
+  const playerId = await aPlayer(day.editor, day.Colle, { lastName: "Neri" });
+  const parent = await day.aFan(["player", playerId]);
+  await day.play(aLineup("home", [playerId]), aResult(1, 3));
+
+  await day.play(aLineup("home", []), aResult(3, 1));
+
+  const tag = `${day.matchId}:final`;
+  expect(parent.alerts()).toMatchObject([
+    { body: expect.stringContaining("Aurora 1–3 Borgo"), tag },
+    { body: expect.stringContaining("Aurora 3–1 Borgo"), tag },
+  ]);
+});
+
+test("a result that is corrected before its alert leaves is announced once", async () => {
+  const fan = await day.aFan(["team", day.Aurora]);
+  await day.enter(aResult(1, 3));
+
+  await day.play(aResult(3, 1));
+
+  expect(fan.alerts()).toMatchObject([{ body: expect.stringContaining("Aurora 3–1 Borgo") }]);
+});
+
+test("a correction that fails on a phone is tried again", async () => {
+  const fan = await day.aFan(["team", day.Aurora]);
+  await day.play(aResult(1, 3));
+  day.pushSender.failing.add(fan.token);
+  await expect(day.play({ type: "takeBack" })).rejects.toThrow("could not be sent yet");
+
+  day.pushSender.failing.clear();
+  await day.fireAll();
+
+  expect(fan.titles()).toEqual(["Risultato finale", "Risultato annullato"]);
 });
 
 test("a report that is withdrawn and published again is announced once", async () => {

@@ -73,7 +73,7 @@ test("a competition's follow carries over into its next season", async () => {
     day: "2027-09-12",
   });
 
-  await send(editor, openerId, aResult(1, 0));
+  await send(editor, openerId, { type: "start" }, aResult(1, 0));
 
   const [{ topics }] = await readQuery(server.db.collection("follows"));
   expect((await server.read(`feed/result-${openerId}`)).topics).toContain(topics[0]);

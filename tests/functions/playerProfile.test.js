@@ -65,7 +65,7 @@ test("ratings given after the final whistle reach the average", async () => {
 test("after a transfer, 5 goals stay with A, 3 are with B, and the player has 8", async () => {
   await send(editor, await league.aMatch("Aurora", "Colle"), aHomeWinBy(playerId, 5));
   await editor.call("newsroom.transferPlayer", { playerId, teamId: league.teams.Borgo });
-  const inJanuary = await league.aMatch("Borgo", "Colle", { matchday: 2, day: "2027-01-10" });
+  const inJanuary = await league.aMatch("Borgo", "Colle", { matchday: 2, day: "2027-01-03" });
   await send(editor, inJanuary, aHomeWinBy(playerId, 3));
 
   expect((await readTeam("Aurora")).season.scorers).toMatchObject([{ playerId, goals: 5 }]);
@@ -80,7 +80,7 @@ test("after a transfer, 5 goals stay with A, 3 are with B, and the player has 8"
 });
 
 test("a leaderboard lists a player who changed club once, under the latest team", async () => {
-  await playAndScore({ team: "Borgo", matchday: 2, day: "2027-01-10" });
+  await playAndScore({ team: "Borgo", matchday: 2, day: "2027-01-03" });
   await playAndScore({ team: "Aurora" });
 
   expect((await readLeaderboard()).rows).toMatchObject([

@@ -31,7 +31,7 @@ const anAward = (awarded) => ({
 });
 
 function aMatchOn(matchday, home = "Aurora", away = "Borgo") {
-  return league.aMatch(home, away, { matchday, day: addDays("2026-09-06", 7 * matchday) });
+  return league.aMatch(home, away, { matchday, day: addDays("2026-08-16", 7 * matchday) });
 }
 
 async function readSeason(name = "Aurora") {
@@ -187,7 +187,7 @@ describe("a matchday 13 match won after matchday 18", () => {
     await send(editor, postponedId, { type: "postpone" });
     for (const matchday of [14, 15, 16, 17, 18])
       await send(editor, await aMatchOn(matchday), aResult(0, 1));
-    await send(editor, postponedId, { type: "reschedule", day: "2027-01-13" }, aResult(2, 0));
+    await send(editor, postponedId, { type: "reschedule", day: "2026-12-23" }, aResult(2, 0));
   });
 
   test("counts under 13 in the position chart", async () => {

@@ -3,7 +3,7 @@ import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { commitInBatches } from "../../functions/lib/commit.js";
 import { attachPhone, follow, kickoffIn } from "./follows.js";
-import { aLeague, aPlayer, randomId, send } from "./league.js";
+import { aCurrentLeague, aPlayer, randomId, send } from "./league.js";
 import { aServer } from "./server.js";
 
 /** A `pushSender` that keeps what it delivers. A test adds tokens to `dead` and `failing`. */
@@ -31,7 +31,7 @@ export async function aMatchDay() {
   const server = aServer({ pushSender });
   const { db } = server;
   const editor = await server.anEditor();
-  const league = await aLeague(editor);
+  const league = await aCurrentLeague(editor);
   const rossi = await aPlayer(editor, league.teams.Aurora);
   const matchId = await league.aMatch("Aurora", "Borgo", kickoffIn(0));
 
@@ -42,7 +42,8 @@ export async function aMatchDay() {
     await attachPhone(server, { id }, token);
     for (const target of follows) await follow(server, { id }, ...target);
     const alerts = () => pushSender.deliveries.filter((delivery) => delivery.token === token);
-    return { id, token, alerts, titles: () => alerts().map(({ title }) => title) };
+    const titles = () => alerts().map(({ title }) => title.replace("Eccellenza · ", ""));
+    return { id, token, alerts, titles };
   }
 
   /** Gives the sorted tokens of fans of Aurora, of whom all but the first follow Borgo too. */

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { DAY } from "../../functions/domain/time.js";
 import { aUniqueWord, backend } from "./backend.js";
 import { follow, kickoffIn } from "./follows.js";
-import { aLeague } from "./league.js";
+import { aCurrentLeague } from "./league.js";
 import { tap, type } from "./phone.js";
 
 export const SEARCH_LABEL = "Squadra, giocatore o girone";
@@ -10,7 +10,7 @@ export const SEARCH_LABEL = "Squadra, giocatore o girone";
 /** A team with a name of its own on the phones' backend. In two days it plays Borgo. */
 export async function aClub(editor) {
   const name = aUniqueWord();
-  const league = await aLeague(editor, { name: `Coppa ${name}`, teamNames: [name, "Borgo"] });
+  const league = await aCurrentLeague(editor, { name: `Coppa ${name}`, teamNames: [name, "Borgo"] });
   let matchday = 0;
 
   function aMatchIn(milliseconds) {

@@ -57,11 +57,12 @@ export async function fullCallsOf(editor) {
     category: "u15",
     season: "2026/27",
     liveCovered: true,
-    teamIds: [teamId],
+    teamIds: league.fields.teamIds,
     matchLength: 70,
     tieBreak: "headToHead",
     penalties: [{ teamId, points: 1, reason: "Rinuncia" }],
     exclusions: [{ teamId, reason: "withdrawn" }],
+    tieOrders: [{ reason: "lots", teamIds: league.fields.teamIds }],
     zones: [{ kind: "playoff", from: 1, to: 2 }],
   };
   const player = { lastName: "Riva", teamId, position: "FW", strengths: ["Dribbling"] };

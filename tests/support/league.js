@@ -1,4 +1,5 @@
 import { create, randomId, send } from "../../dev/newsroomCalls.js";
+import { DAY, dayOf, firstYearOf, seasonOf } from "../../functions/domain/time.js";
 
 export { create, randomId, send };
 
@@ -12,7 +13,8 @@ export function aPlayer(editor, teamId, fields = {}) {
 
 /**
  * A competition with its teams, made through the editor's own calls. `teams` gives each id by name,
- * and `aMatch("Aurora", "Borgo", fields)` schedules a match and gives its id.
+ * and `aMatch("Aurora", "Borgo", fields)` schedules a match and gives its id. Its day is 18 October
+ * of the season, or today if that is still to come, so that it can have a result.
  */
 export async function aLeague(
   editor,
@@ -25,14 +27,20 @@ export async function aLeague(
   const defaults = { name: "Eccellenza Girone A", category, season: "2026/27", liveCovered: true };
   const fields = { ...defaults, teamIds: Object.values(teams), ...overrides };
   const id = await create(editor, "Competition", fields);
+  const [day] = [`${firstYearOf(fields.season)}-10-18`, dayOf(Date.now())].sort();
 
   function aMatch(home = teamNames[0], away = teamNames[1], fixture = {}) {
     const sides = { homeTeamId: teams[home], awayTeamId: teams[away] };
-    const kickoff = { matchday: 1, day: "2026-10-18", time: "15:30" };
+    const kickoff = { matchday: 1, day, time: "15:30" };
     return create(editor, "Match", { competitionId: id, ...sides, ...kickoff, ...fixture });
   }
 
   return { id, fields, teams, aMatch };
+}
+
+/** A league whose season holds the two weeks before today and the month after, even in July. */
+export function aCurrentLeague(editor, overrides) {
+  return aLeague(editor, { season: seasonOf(Date.now() - 14 * DAY), ...overrides });
 }
 
 /** The command that adds an event, such as `anEvent("goal", teamId, { minute: 23 })`. */

@@ -3,7 +3,7 @@ import { timelineOf } from "../../functions/domain/match/events.js";
 import { isLive } from "../../functions/domain/match/status.js";
 import { today } from "../../src/utils/dates.js";
 import { aUniqueWord, backend } from "./backend.js";
-import { aLeague, aPlayer, send } from "./league.js";
+import { aCurrentLeague, aPlayer, send } from "./league.js";
 import { openMatchDesk } from "./newsroom.js";
 import { tap, type } from "./phone.js";
 
@@ -23,7 +23,7 @@ afterEach(async () => {
 export async function aGameToday({ lastNames = [], ...competition } = {}) {
   const editor = await backend.anEditor();
   const [home, away] = [aUniqueWord(), aUniqueWord()];
-  const league = await aLeague(editor, { teamNames: [home, away], ...competition });
+  const league = await aCurrentLeague(editor, { teamNames: [home, away], ...competition });
   const matchId = await league.aMatch(home, away, { matchday: 2, day: today() });
   const players = {};
   for (const lastName of lastNames) {

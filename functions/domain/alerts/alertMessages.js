@@ -1,13 +1,18 @@
 import { formatMinute } from "../match/clock.js";
 import { goalsOf, isGoal, scoringTeamId } from "../match/events.js";
 import { sideOf, teamOn } from "../match/sides.js";
-import { isLive } from "../match/status.js";
+import { isLive, UNDER_WAY_STATUSES } from "../match/status.js";
+import { CATEGORY_LABELS } from "../teams/categories.js";
 import { HOUR, MINUTE } from "../time.js";
 
 /** The Android channel that the app makes and the server names. */
 export const ALERT_CHANNEL_ID = "matches";
 
 const GOAL_NOTES = { penaltyGoal: "su rigore", ownGoal: "(autogol)" };
+
+function joined(parts) {
+  return parts.filter(Boolean).join(" · ");
+}
 
 function fixtureLine({ homeTeam, awayTeam }) {
   return `${homeTeam.shortName} – ${awayTeam.shortName}`;
@@ -22,6 +27,11 @@ function startText({ match }) {
   return { title: "Si comincia", body: `${fixtureLine(match)} · ${match.competition.name}` };
 }
 
+function startCorrectionText({ match }) {
+  if (match.homeScore === null) return { title: "Partita non iniziata", body: fixtureLine(match) };
+  return { title: "Partita ripristinata", body: scoreLine(match) };
+}
+
 function scoreAfter(goal, { match, record }) {
   const eventsSoFar = record.events.slice(0, record.events.indexOf(goal) + 1);
   return {
@@ -30,20 +40,31 @@ function scoreAfter(goal, { match, record }) {
   };
 }
 
-function goalText(state, eventId) {
-  const { match, record } = state;
+/** The `{ goal, teamName, details }` of a goal, or null if the match has no such goal. */
+function describeGoal({ match, record }, eventId) {
   const goal = record.events.find((event) => event.id === eventId && isGoal(event));
   if (!goal) return null;
 
   const team = teamOn(match, sideOf(match, scoringTeamId(goal, match)));
   const details = [formatMinute(goal), record.people[goal.playerId]?.name, GOAL_NOTES[goal.type]];
-  const parts = [scoreLine(match, scoreAfter(goal, state)), details.filter(Boolean).join(" ")];
-  return { title: `Gol ${team.shortName}!`, body: parts.filter(Boolean).join(" · ") };
+  return { goal, teamName: team.shortName, details: details.filter(Boolean).join(" ") };
 }
 
-function goalUndoneText({ match }) {
-  const body = match.homeScore === null ? fixtureLine(match) : scoreLine(match);
-  return { title: "Gol annullato", body };
+function goalText(state, eventId) {
+  const scored = describeGoal(state, eventId);
+  if (!scored) return null;
+
+  const score = scoreLine(state.match, scoreAfter(scored.goal, state));
+  return { title: `Gol ${scored.teamName}!`, body: joined([score, scored.details]) };
+}
+
+// It gives the present score, since the alerts of later goals counted the wrong one in theirs.
+function goalCorrectionText(state, eventId) {
+  const { match } = state;
+  const score = match.homeScore === null ? fixtureLine(match) : scoreLine(match);
+  const scored = describeGoal(state, eventId);
+  if (!scored) return { title: "Gol annullato", body: score };
+  return { title: `Rettifica: gol ${scored.teamName}`, body: joined([scored.details, `Ora ${score}`]) };
 }
 
 function finalText({ match }) {
@@ -54,7 +75,18 @@ function finalText({ match }) {
     ? `${fixtureLine(match)}: persa da entrambe`
     : scoreLine(match, awarded ?? match);
   const title = awarded ? "Risultato a tavolino" : "Risultato finale";
-  return { title, body: `${result} · ${competition.name}` };
+  const parts = [result, match.voidReason && "Non vale per la classifica", competition.name];
+  return { title, body: joined(parts) };
+}
+
+function finalCorrectionText(state) {
+  const { match } = state;
+  if (match.awarded) return finalText(state);
+  if (match.status === "finished") return { ...finalText(state), title: "Risultato corretto" };
+  if (UNDER_WAY_STATUSES.includes(match.status)) {
+    return { title: "Non è ancora finita", body: scoreLine(match) };
+  }
+  return { title: "Risultato annullato", body: fixtureLine(match) };
 }
 
 function reportText({ match }) {
@@ -62,23 +94,41 @@ function reportText({ match }) {
   return { title: "Nuova cronaca", body: `${fixtureLine(match)} · ${match.competition.name}` };
 }
 
+function correctionOf(kind, textOf) {
+  return { kind, textOf, maxWait: 12 * HOUR, isCorrection: true };
+}
+
 // `kind` is the switch of a follow that lets the alert through.
 const ALERT_TYPES = {
   start: { kind: "start", textOf: startText, maxWait: 10 * MINUTE },
   goal: { kind: "goal", textOf: goalText, maxWait: 10 * MINUTE },
   scorer: { kind: "goal", textOf: goalText, maxWait: 10 * MINUTE },
-  goalUndone: { kind: "goal", textOf: goalUndoneText, maxWait: HOUR },
   final: { kind: "final", textOf: finalText, maxWait: HOUR },
   report: { kind: "report", textOf: reportText, maxWait: HOUR },
+  startCorrection: correctionOf("start", startCorrectionText),
+  goalCorrection: correctionOf("goal", goalCorrectionText),
+  finalCorrection: correctionOf("final", finalCorrectionText),
+  // A job that was queued in format 1 may still have this type.
+  goalUndone: correctionOf("goal", goalCorrectionText),
 };
 
 export function kindOf(alert) {
   return ALERT_TYPES[alert.type].kind;
 }
 
-/** It tells an alert from the others of its match. */
-export function alertIdOf({ type, eventId, playerId }) {
-  return [type, eventId, playerId].filter(Boolean).join(":");
+/** A correction only ever replaces an earlier alert. */
+export function isCorrection(alert) {
+  return ALERT_TYPES[alert.type].isCorrection === true;
+}
+
+/** On a phone, an alert replaces the match's earlier one on the same subject. */
+export function subjectOf(alert) {
+  return kindOf(alert) === "goal" ? alert.eventId : kindOf(alert);
+}
+
+/** It tells an alert from the others of its match. Only a replacement has a `revision`. */
+export function alertIdOf({ type, eventId, playerId, revision }) {
+  return [type, eventId, playerId, revision].filter(Boolean).join(":");
 }
 
 /** How long an alert may wait to be sent. The end of an outage must not bring a burst of goals. */
@@ -86,10 +136,9 @@ export function maxWaitOf(alert) {
   return ALERT_TYPES[alert.type].maxWait;
 }
 
-/** Nothing is announced twice, and a goal that nobody heard of is not taken back. */
-export function isWorthStarting(alert, startedIds) {
-  if (startedIds.includes(alertIdOf(alert))) return false;
-  return alert.type !== "goalUndone" || startedIds.includes(alertIdOf({ ...alert, type: "goal" }));
+// A club's sides share its name. The category comes first, since phones cut a long title short.
+function categoryOf({ competition: { category, name } }) {
+  return category === "other" ? name : CATEGORY_LABELS[category];
 }
 
 /**
@@ -102,6 +151,7 @@ export function messageOfAlert(alert, state) {
   if (!text) return null;
 
   const matchId = state.match.id;
-  const tag = `${matchId}:${kind === "goal" ? alert.eventId : kind}`;
-  return { id: `${matchId}:${alertIdOf(alert)}`, tag, kind, matchId, ...text };
+  const id = `${matchId}:${alertIdOf(alert)}`;
+  const title = joined([categoryOf(state.match), text.title]);
+  return { id, tag: `${matchId}:${subjectOf(alert)}`, kind, matchId, title, body: text.body };
 }

@@ -1,6 +1,8 @@
 import { isGoal, isPlayerGoal } from "../match/events.js";
 import { UNDER_WAY_STATUSES } from "../match/status.js";
 import { DAY, HOUR, MINUTE } from "../time.js";
+import { isCorrection, subjectOf } from "./alertMessages.js";
+import { claimAbout, isContradicted } from "./claims.js";
 import { fixtureTopicsOf, matchTopicsOf } from "./feed.js";
 import { topicOf } from "./follow.js";
 
@@ -12,6 +14,10 @@ const REPORT_NEWS_LASTS = 7 * DAY;
 
 function isUnderWay({ match }) {
   return UNDER_WAY_STATUSES.includes(match.status);
+}
+
+function wasKickedOff({ match }) {
+  return match.clock !== null;
 }
 
 // With poor signal, the last taps of a match arrive together with its final whistle.
@@ -37,10 +43,6 @@ function goalTopicsOf(goal, match) {
   return [...fixtureTopicsOf(match), ...scorerTopicsOf(goal)];
 }
 
-function goalAlert(type, goal, match) {
-  return { type, eventId: goal.id, topics: goalTopicsOf(goal, match) };
-}
-
 function startAlerts(before, after, now) {
   const isKickoff = (event) => event.type === "periodStart" && event.period === 1;
   return eventsOnlyIn(after, before, isKickoff)
@@ -50,12 +52,9 @@ function startAlerts(before, after, now) {
 
 function goalAlerts(before, after, now) {
   if (!isLiveCoverage(before, after)) return [];
-  const undone = eventsOnlyIn(before, after, isGoal);
-  const scored = eventsOnlyIn(after, before, isGoal).filter((goal) => hasJustHappened(goal, now));
-  return [
-    ...undone.map((goal) => goalAlert("goalUndone", goal, after.match)),
-    ...scored.map((goal) => goalAlert("goal", goal, after.match)),
-  ];
+  return eventsOnlyIn(after, before, isGoal)
+    .filter((goal) => hasJustHappened(goal, now))
+    .map((goal) => ({ type: "goal", eventId: goal.id, topics: goalTopicsOf(goal, after.match) }));
 }
 
 // A goal is often sent at the tap, and its scorer named or corrected a moment later. Whoever follows
@@ -89,11 +88,54 @@ function reportAlerts(before, after, now) {
   return [{ type: "report", eventId: "report", topics: matchTopicsOf(after) }];
 }
 
+// A correction has no topics of its own: it goes to whoever was told otherwise, if anybody was.
+function corrections(type, subjects, before, after) {
+  const wasUntouched = before.record.handledIds.length === 0;
+  if (wasUntouched) return [];
+  return subjects
+    .filter((subject) => isContradicted(claimAbout(subject, before), claimAbout(subject, after)))
+    .map((subject) => ({ type, eventId: subject, topics: [] }));
+}
+
+function startCorrections(before, after) {
+  if (![before, after].some(wasKickedOff)) return [];
+  return corrections("startCorrection", ["start"], before, after);
+}
+
+// Of a match that was finished and still is, only the result is corrected.
+function goalCorrections(before, after) {
+  if ([before, after].every(({ match }) => match.status === "finished")) return [];
+  const goalIds = [before, after]
+    .filter(wasKickedOff)
+    .flatMap(({ record }) => record.events.filter(isGoal))
+    .map(({ id }) => id);
+  return corrections("goalCorrection", [...new Set(goalIds)], before, after);
+}
+
+function finalCorrections(before, after) {
+  return corrections("finalCorrection", ["final"], before, after);
+}
+
+const RULES = [
+  startCorrections,
+  startAlerts,
+  goalCorrections,
+  goalAlerts,
+  scorerAlerts,
+  finalCorrections,
+  finalAlerts,
+  reportAlerts,
+];
+
 /**
  * What followers should hear of a change in a match's `{ match, record }`, in order. An alert is
  * `{ type, eventId, topics }`, and leaves out whoever hears of it through `exceptTopics`.
  */
 export function alertsRaisedBy(before, after, now) {
-  const rules = [startAlerts, goalAlerts, scorerAlerts, finalAlerts, reportAlerts];
-  return rules.flatMap((rule) => rule(before, after, now));
+  const alerts = RULES.flatMap((rule) => rule(before, after, now));
+  // News that goes to every follower already replaces whatever they were told of its subject.
+  const newsSubjects = alerts
+    .filter((alert) => !isCorrection(alert) && !alert.exceptTopics)
+    .map(subjectOf);
+  return alerts.filter((alert) => !isCorrection(alert) || !newsSubjects.includes(subjectOf(alert)));
 }

@@ -21,10 +21,11 @@ export function matchTopicsOf({ match, record }) {
 }
 
 function matchSummaryOf(match) {
-  const { id, competition, matchday, day, status, homeScore, awayScore, awarded } = match;
+  const { id, competition, matchday, day, status, homeScore, awayScore, awarded, voidReason } = match;
   const { homeTeamId, homeTeam, awayTeamId, awayTeam } = match;
   const sides = { homeTeamId, homeTeam, awayTeamId, awayTeam };
-  return { id, competition, matchday, day, status, homeScore, awayScore, awarded, ...sides };
+  const outcome = { status, homeScore, awayScore, awarded, voidReason };
+  return { id, competition, matchday, day, ...outcome, ...sides };
 }
 
 function namedGoalsOf({ match, record }) {

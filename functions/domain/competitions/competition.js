@@ -13,6 +13,7 @@ import { FIRST_VERSION, versionAfter } from "../versioning.js";
 export const MAX_TEAMS = 40;
 export const MAX_PENALTIES = 100;
 export const MAX_ZONES = 8;
+export const MAX_TIE_ORDERS = MAX_TEAMS / 2;
 
 const NOT_LISTED_MESSAGE = "La squadra non è iscritta a questa competizione.";
 const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
@@ -29,9 +30,18 @@ const penaltySchema = z.object({
   reason: requiredText("Motivo", 200),
 });
 
-const exclusionSchema = z.object({
-  teamId: chosenTeamSchema,
-  reason: z.enum(["withdrawn", "outOfRanking"], "Scegli tra ritirata e fuori classifica."),
+export const exclusionReasonSchema = z.enum(["withdrawn", "outOfRanking"], "Scegli tra ritirata e fuori classifica.");
+
+const exclusionSchema = z.object({ teamId: chosenTeamSchema, reason: exclusionReasonSchema });
+
+// The order that lots or a deciding match, the "spareggio", gave to tied teams.
+const tieOrderSchema = z.object({
+  reason: z.enum(["lots", "decider"], "Scegli tra sorteggio e spareggio."),
+  teamIds: z
+    .array(idSchema)
+    .min(2, "Indica almeno due squadre, dalla prima all'ultima.")
+    .max(MAX_TEAMS, "Troppe squadre.")
+    .refine(hasNoRepeats, "Una squadra è elencata due volte."),
 });
 
 const zoneSchema = z
@@ -45,7 +55,7 @@ const zoneSchema = z
     error: "L'ultima posizione della zona viene prima della prima.",
   });
 
-function checkTableRules({ teamIds, penalties, exclusions, zones }, { addIssue }) {
+function checkTableRules({ teamIds, penalties, exclusions, tieOrders, zones }, { addIssue }) {
   const refuse = (path, message) => addIssue({ code: "custom", path, message });
 
   for (const [list, rules] of Object.entries({ penalties, exclusions })) {
@@ -56,6 +66,14 @@ function checkTableRules({ teamIds, penalties, exclusions, zones }, { addIssue }
   for (const [index, { teamId }] of exclusions.entries()) {
     if (exclusions.slice(0, index).some((earlier) => earlier.teamId === teamId)) {
       refuse(["exclusions", index, "teamId"], "Questa squadra è già esclusa dalla classifica.");
+    }
+  }
+  for (const [index, order] of tieOrders.entries()) {
+    const path = ["tieOrders", index, "teamIds"];
+    const earlierIds = tieOrders.slice(0, index).flatMap((earlier) => earlier.teamIds);
+    if (order.teamIds.some((teamId) => !teamIds.includes(teamId))) refuse(path, NOT_LISTED_MESSAGE);
+    if (order.teamIds.some((teamId) => earlierIds.includes(teamId))) {
+      refuse(path, "Una squadra è già in un altro verdetto: metti in uno solo tutte quelle pari.");
     }
   }
   for (const [index, { from, to }] of zones.entries()) {
@@ -87,6 +105,7 @@ const fieldsSchema = z.object({
     .max(MAX_PENALTIES, `Al massimo ${MAX_PENALTIES} penalizzazioni.`)
     .default([]),
   exclusions: z.array(exclusionSchema).max(MAX_TEAMS, "Troppe squadre escluse.").default([]),
+  tieOrders: z.array(tieOrderSchema).max(MAX_TIE_ORDERS, "Troppi verdetti.").default([]),
   zones: z.array(zoneSchema).max(MAX_ZONES, `Al massimo ${MAX_ZONES} zone.`).default([]),
 });
 
@@ -115,13 +134,17 @@ export function entrantsOf({ teams }) {
     .sort((first, second) => compareNames(first.name, second.name));
 }
 
-/** A competition, or its fields, without the penalties and exclusions of teams that have left. */
+/** A competition, or its fields, without the table's exceptions for teams that have left. */
 export function withoutRulesOfLeavers(competition) {
-  const isOfEntrant = ({ teamId }) => competition.teamIds.includes(teamId);
+  const isEntrant = (teamId) => competition.teamIds.includes(teamId);
+  const isOfEntrant = ({ teamId }) => isEntrant(teamId);
   return {
     ...competition,
     penalties: competition.penalties.filter(isOfEntrant),
     exclusions: competition.exclusions.filter(isOfEntrant),
+    tieOrders: competition.tieOrders
+      .map((order) => ({ ...order, teamIds: order.teamIds.filter(isEntrant) }))
+      .filter((order) => order.teamIds.length > 1),
   };
 }
 

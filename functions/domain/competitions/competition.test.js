@@ -15,6 +15,7 @@ function faultyPathsOf(fields) {
 
 const aPenalty = (teamId) => ({ teamId, points: 1, reason: "Rinuncia" });
 const aWithdrawal = (teamId) => ({ teamId, reason: "withdrawn" });
+const aDraw = (...teamIds) => ({ reason: "lots", teamIds });
 const aZone = (from, to) => ({ kind: "playoff", from, to });
 
 test("a season spans two years in a row", () => {
@@ -47,16 +48,28 @@ test("a list that is no list is a fault, not a crash", () => {
   expect(faultyPathsOf({ penalties: [null], zones: 3 })).toEqual(["penalties.0", "zones"]);
 });
 
-test("a team that leaves takes its penalties and exclusion with it", () => {
+test("a team that leaves takes its penalties, exclusion and draw of lots with it", () => {
   const fields = {
     teamIds: ["aurora"],
     penalties: [aPenalty("aurora"), aPenalty("borgo")],
     exclusions: [aWithdrawal("borgo")],
+    tieOrders: [aDraw("borgo", "aurora")],
   };
 
   expect(withoutRulesOfLeavers(fields)).toEqual({
     teamIds: ["aurora"],
     penalties: [aPenalty("aurora")],
     exclusions: [],
+    tieOrders: [],
   });
+});
+
+test.each([
+  ["one team alone", [aDraw("aurora")], 0],
+  ["a team that is not listed", [aDraw("aurora", "duomo")], 0],
+  ["a team of another draw", [aDraw("aurora", "borgo"), aDraw("borgo", "colle")], 1],
+])("a draw of lots cannot order %s", (_, tieOrders, index) => {
+  const teamIds = ["aurora", "borgo", "colle"];
+
+  expect(faultyPathsOf({ teamIds, tieOrders })).toEqual([`tieOrders.${index}.teamIds`]);
 });

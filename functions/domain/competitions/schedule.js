@@ -36,11 +36,20 @@ export function teamIdsPlayingOn(entries, matchday) {
     .flatMap((entry) => [entry.homeTeamId, entry.awayTeamId]);
 }
 
-/** The one team with no match on a matchday, or null. More than one means matches are missing. */
-export function restingTeamId(entries, teamIds, matchday) {
-  const playingIds = teamIdsPlayingOn(entries, matchday);
-  const idleIds = teamIds.filter((teamId) => !playingIds.includes(teamId));
-  return idleIds.length === 1 ? idleIds[0] : null;
+/** The teams that rest on a matchday: the odd one out, and the opponents of those that withdrew. */
+export function restingTeamIds(entries, { teamIds, exclusions }, matchday) {
+  const withdrawnIds = exclusions
+    .filter(({ reason }) => reason === "withdrawn")
+    .map(({ teamId }) => teamId);
+  const isActive = (teamId) => !withdrawnIds.includes(teamId);
+  const valid = entries.filter((entry) => isActive(entry.homeTeamId) && isActive(entry.awayTeamId));
+  const playingIds = teamIdsPlayingOn(valid, matchday);
+  const idleIds = teamIds.filter((teamId) => isActive(teamId) && !playingIds.includes(teamId));
+
+  const areMatchesMissing = idleIds.length > withdrawnIds.length + 1;
+  if (!areMatchesMissing) return idleIds;
+  const listedIds = teamIdsPlayingOn(entries, matchday);
+  return idleIds.filter((teamId) => listedIds.includes(teamId));
 }
 
 /** The entries of a stored schedule, or the days of a calendar week; either may not exist. */

@@ -4,7 +4,7 @@ import {
   entriesIn,
   matchdaysOf,
   nearestDay,
-  restingTeamId,
+  restingTeamIds,
 } from "./schedule.js";
 
 const on = (matchday, ...days) => days.map((day) => ({ matchday, day }));
@@ -48,21 +48,44 @@ describe("the current matchday", () => {
   });
 });
 
-describe("the resting team", () => {
-  test("is the one left out of an odd number", () => {
+describe("who rests", () => {
+  const FOUR = ["aurora", "borgo", "colle", "duomo"];
+
+  function restingIn(entries, teamIds, reason) {
+    const exclusions = reason ? [{ teamId: "duomo", reason }] : [];
+    return restingTeamIds(entries, { teamIds, exclusions }, 1);
+  }
+
+  const bothMatches = [between("aurora", "borgo"), between("colle", "duomo")];
+
+  test("the one left out of an odd number", () => {
     const entries = [between("aurora", "borgo"), between("borgo", "colle", 2)];
 
-    expect(restingTeamId(entries, ["aurora", "borgo", "colle"], 1)).toBe("colle");
+    expect(restingIn(entries, ["aurora", "borgo", "colle"])).toEqual(["colle"]);
   });
 
-  test("is nobody when all play", () => {
-    expect(restingTeamId([between("aurora", "borgo")], ["aurora", "borgo"], 1)).toBeNull();
+  test("nobody when all play", () => {
+    expect(restingIn(bothMatches, FOUR)).toEqual([]);
   });
 
-  test("is nobody while some matches are still to be entered", () => {
-    const teamIds = ["aurora", "borgo", "colle", "duomo", "erta"];
+  test("nobody while some matches are still to be entered", () => {
+    expect(restingIn([between("aurora", "borgo")], [...FOUR, "erta"])).toEqual([]);
+  });
 
-    expect(restingTeamId([between("aurora", "borgo")], teamIds, 1)).toBeNull();
+  test("a withdrawn team's opponent, as well as the odd one out", () => {
+    expect(restingIn(bothMatches, [...FOUR, "erta"], "withdrawn")).toEqual(["colle", "erta"]);
+  });
+
+  test("a withdrawn team's opponent, after their match is deleted", () => {
+    expect(restingIn([between("aurora", "borgo")], FOUR, "withdrawn")).toEqual(["colle"]);
+  });
+
+  test("only a withdrawn team's opponent while some matches are still to be entered", () => {
+    expect(restingIn([between("colle", "duomo")], FOUR, "withdrawn")).toEqual(["colle"]);
+  });
+
+  test("not the opponent of a team that plays fuori classifica", () => {
+    expect(restingIn(bothMatches, FOUR, "outOfRanking")).toEqual([]);
   });
 });
 

@@ -72,6 +72,24 @@ export function kickoffFieldsOf({ day, time }) {
   return { day, time, kickoff: kickoffOf(day, time) };
 }
 
+/** Why a match counts for nobody, "withdrawn" or "outOfRanking"; else null. */
+function voidReasonOf({ homeTeamId, awayTeamId }, { exclusions }) {
+  const reasons = exclusions
+    .filter(({ teamId }) => teamId === homeTeamId || teamId === awayTeamId)
+    .map(({ reason }) => reason);
+  return reasons.includes("withdrawn") ? "withdrawn" : (reasons[0] ?? null);
+}
+
+/** What a match repeats of its competition. */
+export function copiedInto(match, competition) {
+  return {
+    competition: competitionSummaryOf(competition),
+    homeTeam: competition.teams[match.homeTeamId] ?? match.homeTeam,
+    awayTeam: competition.teams[match.awayTeamId] ?? match.awayTeam,
+    voidReason: voidReasonOf(match, competition),
+  };
+}
+
 export function matchWith(match, fixture, competition) {
   for (const field of ["homeTeamId", "awayTeamId"]) {
     if (!competition.teamIds.includes(fixture[field])) {
@@ -82,9 +100,7 @@ export function matchWith(match, fixture, competition) {
     ...match,
     ...fixture,
     ...kickoffFieldsOf(fixture),
-    competition: competitionSummaryOf(competition),
+    ...copiedInto(fixture, competition),
     teamIds: [fixture.homeTeamId, fixture.awayTeamId],
-    homeTeam: competition.teams[fixture.homeTeamId],
-    awayTeam: competition.teams[fixture.awayTeamId],
   };
 }

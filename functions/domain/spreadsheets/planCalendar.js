@@ -1,16 +1,11 @@
-import { DateTime } from "luxon";
-import { isInSeason } from "../competitions/season.js";
 import { applyCommand } from "../match/applyCommand.js";
+import { playedDayFaultOf, seasonFaultOf } from "../match/dates.js";
 import { matchWith, newMatch } from "../match/fixture.js";
 import { EMPTY_RECORD } from "../match/matchRecord.js";
+import { spelledOut } from "../time.js";
 import { versionAfter } from "../versioning.js";
 
 const FIELD_LABELS = { day: "Data", time: "Ora", venue: "Campo", result: "Risultato" };
-
-// In words, so that a day and a month that the spreadsheet has the other way round are noticed.
-function spelledOut(day) {
-  return DateTime.fromISO(day, { zone: "utc", locale: "it" }).toFormat("ccc d LLL yyyy");
-}
 
 function shownFieldsOf({ day, time, venue, homeScore, awayScore }) {
   const result = homeScore === null ? null : `${homeScore}–${awayScore}`;
@@ -58,7 +53,7 @@ export function compareWithMatch(row, state, editorId) {
  * A step for each row, whose clubs are already team ids. A match is known by its matchday and its
  * teams, and `stored` is the competition's `{ match, record }` states.
  */
-export function planCalendar(rows, stored, { competition, editorId }) {
+export function planCalendar(rows, stored, { competition, editorId, now }) {
   const storedIds = new Set(stored.map(({ match }) => match.id));
   const storedByTeam = new Map(
     stored.flatMap((state) =>
@@ -66,6 +61,13 @@ export function planCalendar(rows, stored, { competition, editorId }) {
     ),
   );
   const plannedTeams = new Set();
+
+  function unlessPlayedAhead(verdict, row, match) {
+    const isStored = verdict.outcome === "new" || verdict.outcome === "changed";
+    const hasResult = row.homeScore !== null || match?.status === "finished";
+    const fault = isStored && hasResult && playedDayFaultOf(row.day, now);
+    return fault ? { outcome: "wrong", detail: fault } : verdict;
+  }
 
   function judge(row) {
     const teamKeys = [row.homeTeamId, row.awayTeamId].map((teamId) => `${row.matchday} ${teamId}`);
@@ -78,18 +80,15 @@ export function planCalendar(rows, stored, { competition, editorId }) {
         outcome: "wrong",
         detail: "Con i nomi che hai unito, una squadra gioca due volte in questa giornata.",
       };
-    if (!isInSeason(row.day, competition.season)) {
-      return {
-        outcome: "wrong",
-        detail: `La data (${spelledOut(row.day)}) è fuori dalla stagione ${competition.season}.`,
-      };
-    }
+    const seasonFault = seasonFaultOf(row.day, competition.season);
+    if (seasonFault) return { outcome: "wrong", detail: seasonFault };
     if (state?.match.homeTeamId === row.homeTeamId && state.match.awayTeamId === row.awayTeamId) {
-      return { id: state.match.id, ...compareWithMatch(row, state, editorId) };
+      const verdict = compareWithMatch(row, state, editorId);
+      return { id: state.match.id, ...unlessPlayedAhead(verdict, row, state.match) };
     }
     if (storedIds.has(row.id))
       return { outcome: "kept", detail: "È stata importata e poi modificata: resta com'è." };
-    if (!state) return { outcome: "new" };
+    if (!state) return unlessPlayedAhead({ outcome: "new" }, row, null);
 
     const { homeTeam, awayTeam } = state.match;
     return {

@@ -6,8 +6,8 @@ const POINTS = { won: 3, drawn: 1, lost: 0 };
 const FORM_LENGTH = 5;
 
 /** The part of a competition that its table depends on. */
-export function tableRulesOf({ teams, tieBreak, penalties, exclusions }) {
-  return { teams, tieBreak, penalties, exclusions };
+export function tableRulesOf({ teams, tieBreak, penalties, exclusions, tieOrders }) {
+  return { teams, tieBreak, penalties, exclusions, tieOrders };
 }
 
 function emptyRow(teamId) {
@@ -50,11 +50,23 @@ function headToHeadOrder(rows, results) {
     byPoints(miniRow(first), miniRow(second)) || byGoalDifference(miniRow(first), miniRow(second));
 }
 
+/** Those of an order's teams that are level swap places to follow it, and note its `reason`. */
+function withTieOrder(rows, { reason, teamIds }, compare) {
+  const listed = teamIds.flatMap((teamId) => rows.filter((row) => row.teamId === teamId));
+  return rows.map((row) => {
+    const tied = listed.filter((other) => compare(row, other) === 0);
+    if (tied.length < 2 || !tied.includes(row)) return row;
+    const place = rows.filter((other) => tied.includes(other)).indexOf(row);
+    return { ...tied[place], settledBy: reason };
+  });
+}
+
 /**
  * The rows of a table in order, with `form` oldest first. `rules` is a competition or its
  * `tableRulesOf`. `matchday` stops the table there. `side` counts only home or only away matches;
  * penalties and the head-to-head tie-break belong to the whole table and are left out of those.
- * Excluded teams come last, with a null position.
+ * Lots and deciders apply only to the latest whole table. Excluded teams come last, with a null
+ * position.
  */
 export function computeTable(rules, results, { matchday = Infinity, side = null } = {}) {
   const excludedIds = rules.exclusions.map(({ teamId }) => teamId);
@@ -69,17 +81,24 @@ export function computeTable(rules, results, { matchday = Infinity, side = null 
     if (rowsById.has(teamId)) rowsById.get(teamId).points -= points;
   }
 
-  const rows = [...rowsById.values()];
+  let rows = [...rowsById.values()];
   const usesHeadToHead = rules.tieBreak === "headToHead" && !side;
   const byHeadToHead = usesHeadToHead ? headToHeadOrder(rows, counted) : () => 0;
+  const byAllCounts = (first, second) =>
+    byPoints(first, second) ||
+    byHeadToHead(first, second) ||
+    byGoalDifference(first, second) ||
+    second.gf - first.gf;
+  const nameOf = ({ teamId }) => rules.teams[teamId].name;
   rows.sort(
-    (first, second) =>
-      byPoints(first, second) ||
-      byHeadToHead(first, second) ||
-      byGoalDifference(first, second) ||
-      second.gf - first.gf ||
-      compareNames(rules.teams[first.teamId].name, rules.teams[second.teamId].name),
+    (first, second) => byAllCounts(first, second) || compareNames(nameOf(first), nameOf(second)),
   );
+
+  const isLatestWhole = !side && counted.length === results.length;
+  for (const order of isLatestWhole ? rules.tieOrders : []) {
+    // A decider is played by teams that are level on points, whatever their goals.
+    rows = withTieOrder(rows, order, order.reason === "decider" ? byPoints : byAllCounts);
+  }
 
   const unranked = teamIds.filter((teamId) => excludedIds.includes(teamId)).sort();
   return [

@@ -6,6 +6,7 @@ const RULES = {
   tieBreak: "goalDifference",
   penalties: [],
   exclusions: [],
+  tieOrders: [],
 };
 
 /** Results written as "A 2-1 B", one a matchday. */
@@ -116,4 +117,38 @@ test("a scorer who changed club within the league is listed once, with all his g
   expect(standingsOf({ rules: RULES, matches }).scorers).toEqual([
     { playerId: "riva", name: "Riva", teamId: "B", goals: 8, penalties: 0 },
   ]);
+});
+
+describe("the order that Borgo won over Aurora", () => {
+  const LEVEL = ["A 1-0 C", "B 1-0 C"];
+  const LEVEL_ON_POINTS = ["A 3-0 C", "B 1-0 C"];
+
+  function orderOf(reason, lines, view) {
+    const tieOrders = [{ reason, teamIds: ["B", "A"] }];
+    return tableOf(resultsOf(...lines), { tieOrders }, view).map(({ teamId }) => teamId);
+  }
+
+  test("by lots holds when they are level on all counts", () => {
+    expect(orderOf("lots", LEVEL)).toEqual(["B", "A", "C"]);
+  });
+
+  test("by lots gives way to a better goal difference", () => {
+    expect(orderOf("lots", LEVEL_ON_POINTS)).toEqual(["A", "B", "C"]);
+  });
+
+  test("in a decider holds whatever their goals", () => {
+    expect(orderOf("decider", LEVEL_ON_POINTS)).toEqual(["B", "A", "C"]);
+  });
+
+  test("in a decider gives way to more points", () => {
+    expect(orderOf("decider", ["A 1-0 C", "B 0-0 C"])).toEqual(["A", "B", "C"]);
+  });
+
+  test("leaves a team between them in its place", () => {
+    expect(orderOf("decider", ["A 3-0 B", "B 1-0 C", "C 1-0 A"])).toEqual(["B", "C", "A"]);
+  });
+
+  test("does not reach back to an earlier matchday", () => {
+    expect(orderOf("lots", [...LEVEL, "A 0-0 B"], { matchday: 2 })).toEqual(["A", "B", "C"]);
+  });
 });

@@ -16,6 +16,7 @@ export function teamMatchOf(match, side) {
     time,
     kickoff,
     isRecovery,
+    voidReason: match.voidReason,
     side,
     opponent: { id, name, crestUrl },
     status: isLive(match) ? "live" : match.status,

@@ -19,7 +19,7 @@ async function claim(log, busyUntil) {
 /**
  * One function at a time sends a match's alerts. This gives it the lease, or null when another has
  * it. A lease runs out unless progress is saved, so a function that dies blocks nobody for long.
- * `startedIds` lists the alerts whose sending has begun, and is stored with each save.
+ * `announced` is the log that `announce` works on, and is stored with each save.
  */
 export async function acquireLease({ db, now }, matchId) {
   const log = await db.collection("alertLogs").doc(matchId).get();
@@ -27,16 +27,16 @@ export async function acquireLease({ db, now }, matchId) {
   let lastUpdateTime = await claim(log, now() + LEASE_DURATION);
   if (!lastUpdateTime) return null;
 
-  const startedIds = log.get("startedIds") ?? [];
+  const announced = { startedIds: log.get("startedIds") ?? [], claims: log.get("claims") ?? [] };
 
   // The precondition stops a function that was so slow that another has taken over.
   async function commit(batch, busyUntil) {
-    batch.update(log.ref, { busyUntil, startedIds }, { lastUpdateTime });
+    batch.update(log.ref, { busyUntil, ...announced }, { lastUpdateTime });
     lastUpdateTime = (await batch.commit()).at(-1).writeTime;
   }
 
   return {
-    startedIds,
+    announced,
     save: (batch) => commit(batch, now() + LEASE_DURATION),
     release: () => log.ref.update({ busyUntil: 0 }, { lastUpdateTime }),
   };

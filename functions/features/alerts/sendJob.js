@@ -1,10 +1,9 @@
 import pMap from "p-map";
 import {
-  alertIdOf,
-  isWorthStarting,
   maxWaitOf,
   messageOfAlert,
 } from "../../domain/alerts/alertMessages.js";
+import { announce } from "../../domain/alerts/announcements.js";
 import { matchRefs, stateFrom } from "../../storage/readMatches.js";
 import { readAudiencePage, withBorrowedPlayers } from "./audience.js";
 import { forgetPhone, readAttachedPhones } from "./phones.js";
@@ -26,16 +25,15 @@ function forgetPhones({ db }, tokens) {
 }
 
 // Phones that failed get a job of their own, so one service's trouble does not hold up the other.
-async function sendToFollowers(context, lease, job, { message, state }) {
+async function sendToFollowers(context, lease, job, { alert, message }) {
   const { afterUserId, ...fields } = job.data();
-  const alert = await withBorrowedPlayers(context.db, fields.alert, state);
   let cursor = afterUserId;
   while (cursor !== null) {
     const { phones, lastUserId } = await readAudiencePage(context.db, alert, cursor);
     const { deadTokens, failedTokens } = await sendToPhones(context, message, phones);
     const batch = context.db.batch();
     if (failedTokens.length > 0) {
-      batch.create(job.ref.parent.doc(), { ...fields, isStarted: true, failedTokens });
+      batch.create(job.ref.parent.doc(), { ...fields, alert, isStarted: true, failedTokens });
     }
     if (lastUserId === null) batch.delete(job.ref);
     else batch.update(job.ref, { afterUserId: lastUserId });
@@ -55,23 +53,28 @@ async function sendAgain(context, lease, job, message) {
   await forgetPhones(context, deadTokens);
 }
 
+/** Settles who gets a job's alert, and logs it before any phone does. Gives that alert, or null. */
+async function startJob({ db }, lease, job, state) {
+  if (job.get("isStarted")) return job.get("alert");
+
+  const alert = await withBorrowedPlayers(db, job.get("alert"), state);
+  const started = announce({ ...job.data(), alert }, state, lease.announced);
+  if (!started) return null;
+
+  Object.assign(lease.announced, started.log);
+  await lease.save(db.batch().update(job.ref, { alert: started.alert, isStarted: true }));
+  return started.alert;
+}
+
 /** Sends what is left of a job, given as its snapshot. A job is deleted once it is done. */
 export async function sendJob(context, lease, job) {
   const { db, now } = context;
-  const { matchId, alert, queuedAt, isStarted, failedTokens } = job.data();
-  const isInTime = now() - queuedAt <= maxWaitOf(alert);
-  const isWanted = isStarted || isWorthStarting(alert, lease.startedIds);
-  const state = isInTime && isWanted ? await readState(db, matchId) : null;
-  const message = state && messageOfAlert(alert, state);
-  if (!message) {
-    await lease.save(db.batch().delete(job.ref));
-    return;
-  }
+  const isInTime = now() - job.get("queuedAt") <= maxWaitOf(job.get("alert"));
+  const state = isInTime ? await readState(db, job.get("matchId")) : null;
+  const alert = state && (await startJob(context, lease, job, state));
+  const message = alert && messageOfAlert(alert, state);
 
-  if (!isStarted) {
-    lease.startedIds.push(alertIdOf(alert));
-    await lease.save(db.batch().update(job.ref, { isStarted: true }));
-  }
-  if (failedTokens) await sendAgain(context, lease, job, message);
-  else await sendToFollowers(context, lease, job, { message, state });
+  if (!message) await lease.save(db.batch().delete(job.ref));
+  else if (job.get("failedTokens")) await sendAgain(context, lease, job, message);
+  else await sendToFollowers(context, lease, job, { alert, message });
 }

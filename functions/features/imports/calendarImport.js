@@ -1,4 +1,5 @@
-import { entriesIn, fixtureKeyOf, isSameFixture } from "../../domain/competitions/schedule.js";
+import { fixtureKeyOf, isSameFixture } from "../../domain/competitions/schedule.js";
+import { requirePossibleDates } from "../../domain/match/dates.js";
 import { EMPTY_RECORD, withRecord } from "../../domain/match/matchRecord.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import {
@@ -11,6 +12,7 @@ import { readAll, readQuery } from "../../lib/documents.js";
 import { readOwned } from "../../lib/entities.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { changeMatch } from "../../storage/changeMatch.js";
+import { readSchedule } from "../../storage/readMatches.js";
 import { refreshSummary } from "../../storage/sharedDocuments.js";
 import { storeMatches } from "../../storage/storeMatch.js";
 import { createMissing } from "./createMissing.js";
@@ -26,19 +28,20 @@ async function readStates(db, competitionId) {
   return matches.map((match, index) => ({ match, record: records[index] ?? EMPTY_RECORD }));
 }
 
-async function plan({ db }, rows, { competition, editorId, teamIdByName }) {
+async function plan({ db, now }, rows, { competition, editorId, teamIdByName }) {
   const rowsWithIds = rows.map((row) => {
     const homeTeamId = teamIdByName.get(row.home);
     const awayTeamId = teamIdByName.get(row.away);
     const id = derivedId(competition.id, "match", row.matchday, homeTeamId, awayTeamId);
     return { ...row, id, homeTeamId, awayTeamId };
   });
-  return planCalendar(rowsWithIds, await readStates(db, competition.id), { competition, editorId });
+  const stored = await readStates(db, competition.id);
+  return planCalendar(rowsWithIds, stored, { competition, editorId, now: now() });
 }
 
-async function requireStillMissing({ db, reader }, competitionId, steps) {
-  const schedule = await reader.get(db.collection("schedules").doc(competitionId));
-  const storedKeys = new Set(entriesIn(schedule.data()).map(fixtureKeyOf));
+async function requireStillMissing(source, competitionId, steps) {
+  const schedule = await readSchedule(source, competitionId);
+  const storedKeys = new Set(schedule.map(fixtureKeyOf));
   const entered = steps.find((step) => storedKeys.has(fixtureKeyOf(step)));
   if (entered) {
     throw notPossibleNow(`${entered.title} è appena stata inserita a mano: ripeti l'importazione.`);
@@ -60,6 +63,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition: { id
     const states = steps.map((step) =>
       withRecord(stateAfter(step, null, circumstances), { revision: 1 }),
     );
+    for (const state of states) requirePossibleDates(null, state, circumstances.now);
     storeMatches(
       store,
       states.map((after) => ({ before: null, after })),

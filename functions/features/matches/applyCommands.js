@@ -1,6 +1,5 @@
 import { applyAll } from "../../domain/match/applyCommand.js";
 import { commandSchema, playerIdsNamedBy } from "../../domain/match/commandSchema.js";
-import { requireDeskDecisionsKept } from "../../domain/match/coverage.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditorClaim, requireEditorRole, requireOwner, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
@@ -31,9 +30,7 @@ export async function applyCommands(context, request) {
     const source = { db, reader: transaction };
     const current = await withoutAliases(source, { state, commands }, playerSnapshots);
     const circumstances = { editorId, now: now(), people: current.people };
-    const after = applyAll(current.state, current.commands, circumstances);
-    requireDeskDecisionsKept(state.match, after.match, editorId);
-    return after;
+    return applyAll(current.state, current.commands, circumstances);
   }
 
   // The role record is read with the match: a goal costs one read trip and one write trip.

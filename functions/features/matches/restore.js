@@ -1,6 +1,5 @@
-import { isDeepStrictEqual } from "node:util";
 import { namedPlayerIds, withMatch, withRecord } from "../../domain/match/matchRecord.js";
-import { notAllowed, notFound, notPossibleNow } from "../../domain/refusal.js";
+import { notFound, notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
@@ -32,9 +31,6 @@ async function readStateBefore(db, state, revision) {
 function requireRestorable(match, earlier, editorId) {
   if (PAIRING_FIELDS.some((field) => match[field] !== earlier[field])) {
     throw notPossibleNow("Da allora sono cambiate le squadre o la competizione della partita.");
-  }
-  if (!isDeepStrictEqual(match.awarded, earlier.awarded) && editorId !== match.competitionOwnerId) {
-    throw notAllowed("Solo chi cura la competizione può cambiare un risultato a tavolino.");
   }
 }
 

@@ -12,7 +12,7 @@ import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js"
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { space } from "../../theme/tokens.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
-import { legendOf, tableNotesOf, zoneAt } from "./tableNotes.js";
+import { legendOf, tableNotesOf, tieOrderNotesOf, zoneAt } from "./tableNotes.js";
 import { TableHeadings, TableRow, useTableColumns } from "./TableRow.js";
 
 const VIEWS = [
@@ -46,6 +46,8 @@ function Table({ competition, results }) {
   const matchday = matchdays.includes(chosenMatchday) ? chosenMatchday : matchdays.at(-1);
   const { side } = VIEWS.find(({ value }) => value === view);
   const { zones, penalties } = side ? { zones: [], penalties: [] } : competition;
+  const rows = computeTable(competition, results, { matchday, side });
+  const notes = [...tableNotesOf(competition, side), ...tieOrderNotesOf(competition, rows)];
 
   return (
     <>
@@ -55,7 +57,7 @@ function Table({ competition, results }) {
           <MatchdayStepper matchdays={matchdays} value={matchday} onChange={setMatchday} />
         ) : null}
         <TableHeadings columns={columns} />
-        {computeTable(competition, results, { matchday, side }).map((row) => (
+        {rows.map((row) => (
           <TableRow
             key={row.teamId}
             row={row}
@@ -67,7 +69,7 @@ function Table({ competition, results }) {
         ))}
       </Card>
       <Legend zones={zones} />
-      {tableNotesOf(competition, side).map((note, index) => (
+      {notes.map((note, index) => (
         <Text key={index} variant="meta">
           {note}
         </Text>

@@ -8,6 +8,7 @@ const ZONES = {
   relegation: { label: "Retrocessione", color: colors.red },
 };
 
+const TIE_ORDERS = { lots: "dal sorteggio", decider: "dallo spareggio" };
 const EXCLUSIONS = { withdrawn: "ritirata", outOfRanking: "fuori classifica" };
 
 /** The `{ label, color }` of the zone that holds a position, or null. */
@@ -40,4 +41,14 @@ export function tableNotesOf({ teams, penalties, exclusions, tieBreak }, side) {
   );
   const tieNotes = tieBreak === "headToHead" ? ["A pari punti decide la classifica avulsa."] : [];
   return [...penaltyNotes, ...exclusionNotes, ...tieNotes];
+}
+
+/** A sentence for each draw of lots or decider that orders some of a table's `rows`. */
+export function tieOrderNotesOf({ teams, tieOrders }, rows) {
+  return tieOrders.flatMap(({ reason, teamIds }) => {
+    const names = rows
+      .filter(({ teamId, settledBy }) => settledBy && teamIds.includes(teamId))
+      .map(({ teamId }) => teams[teamId].name);
+    return names.length > 0 ? [`Ordine deciso ${TIE_ORDERS[reason]}: ${names.join(", ")}.`] : [];
+  });
 }

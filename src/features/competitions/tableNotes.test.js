@@ -1,4 +1,4 @@
-import { legendOf, tableNotesOf, zoneAt } from "./tableNotes.js";
+import { legendOf, tableNotesOf, tieOrderNotesOf, zoneAt } from "./tableNotes.js";
 
 const ZONES = [
   { kind: "playoff", from: 2, to: 4 },
@@ -42,4 +42,21 @@ test("the classifica avulsa is noted, since the columns do not explain its order
   expect(tableNotesOf(aCompetition({ tieBreak: "headToHead" }), null)).toEqual([
     "A pari punti decide la classifica avulsa.",
   ]);
+});
+
+describe("a draw of lots", () => {
+  const competition = {
+    teams: { aurora: { name: "Aurora" }, borgo: { name: "Borgo" } },
+    tieOrders: [{ reason: "lots", teamIds: ["borgo", "aurora"] }],
+  };
+
+  test("is noted with the order that it gave", () => {
+    const rows = ["borgo", "aurora"].map((teamId) => ({ teamId, settledBy: "lots" }));
+
+    expect(tieOrderNotesOf(competition, rows)).toEqual(["Ordine deciso dal sorteggio: Borgo, Aurora."]);
+  });
+
+  test("is not noted under a table that it does not order", () => {
+    expect(tieOrderNotesOf(competition, [{ teamId: "aurora" }, { teamId: "borgo" }])).toEqual([]);
+  });
 });

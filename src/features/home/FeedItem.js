@@ -7,7 +7,7 @@ import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
-import { awardNoteOf, formatMatchday, scorelineOf } from "../../football/matches/labels.js";
+import { scoreNoteOf, formatMatchday, scorelineOf } from "../../football/matches/labels.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { useToday } from "../../hooks/useNow.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
@@ -65,7 +65,7 @@ function FeedResultCard({ item }) {
   const { match } = item;
   const heading = match.awarded ? "A tavolino" : "Risultato";
   const caption = `${capitalize(formatShortDay(match.day, today))} · ${match.competition.name}`;
-  const note = awardNoteOf(match);
+  const note = scoreNoteOf(match);
   return (
     <Card
       label={`${heading}: ${scorelineOf(match)}, ${caption}`}

@@ -6,7 +6,7 @@ import { ListRow } from "../../components/ListRow.js";
 import { ScrollArea } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
 import { Text } from "../../components/Text.js";
-import { awardNoteOf, formatScore, resumptionNoteOf } from "../../football/matches/labels.js";
+import { scoreNoteOf, formatScore, resumptionNoteOf } from "../../football/matches/labels.js";
 import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { useMatchEvents } from "../../football/matches/useMatch.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
@@ -29,7 +29,7 @@ const TABS = [
 function MatchHeader({ match, events }) {
   const navigation = useNavigation();
   const { competitionId, competition, venue } = match;
-  const note = resumptionNoteOf(match) ?? awardNoteOf(match);
+  const note = resumptionNoteOf(match) ?? scoreNoteOf(match);
   const halfTimeScore = events && match.status !== "halftime" && halfTimeScoreOf(match, events);
   return (
     <Scoreboard match={match}>

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { Card } from "../../components/Card.js";
 import { rankTicksFor } from "../../components/charts/geometry.js";
 import { TrendChart } from "../../components/charts/TrendChart.js";
@@ -103,7 +104,7 @@ function isAhead({ status, day }, today) {
 
 export function SummaryTab({ profile: { season, analysis } }) {
   const today = useToday();
-  const nextMatch = season.fixtures.find((fixture) => isAhead(fixture, today));
+  const nextMatch = season.fixtures.find((match) => isAhead(match, today) && !isCalledOff(match));
   return (
     <>
       {nextMatch && (

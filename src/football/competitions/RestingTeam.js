@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { entriesIn, restingTeamId } from "../../../functions/domain/competitions/schedule.js";
+import { entriesIn, restingTeamIds } from "../../../functions/domain/competitions/schedule.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors } from "../../theme/tokens.js";
@@ -7,10 +7,9 @@ import { colors } from "../../theme/tokens.js";
 /** Shows nothing when every team plays. */
 export function RestingTeam({ competition, schedule, matchday }) {
   const navigation = useNavigation();
-  const teamId = restingTeamId(entriesIn(schedule), competition.teamIds, matchday);
-  if (!teamId) return null;
-  return (
+  return restingTeamIds(entriesIn(schedule), competition, matchday).map((teamId) => (
     <Touchable
+      key={teamId}
       role="link"
       onPress={() => navigation.navigate("Team", { teamId, competitionId: competition.id })}
     >
@@ -18,5 +17,5 @@ export function RestingTeam({ competition, schedule, matchday }) {
         Riposa: <Text variant="strong">{competition.teams[teamId].name}</Text>
       </Text>
     </Touchable>
-  );
+  ));
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { sideOf, SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { resultFor, resultOf } from "../../../functions/domain/standings/result.js";
 import { Card } from "../../components/Card.js";
@@ -20,6 +21,7 @@ import { useStatusLabel } from "./useStatusLabel.js";
 
 const SCORE_WIDTH = 96;
 const MINUTE_WIDTH = 26;
+const VOID_CAPTIONS = { withdrawn: "Squadra ritirata", outOfRanking: "Fuori classifica" };
 const EVENT_NOTES = {
   penaltyGoal: " (rig.)",
   ownGoal: " (aut.)",
@@ -65,6 +67,7 @@ function captionOf(match, today, { showCompetition, showDay }) {
   const parts = [
     showDay && capitalize(formatShortDay(match.day, today)),
     match.isRecovery && (resumptionNoteOf(match) ?? "Recupero"),
+    VOID_CAPTIONS[match.voidReason],
     showCompetition && match.competition.name,
   ];
   return parts.filter(Boolean).join(" · ");
@@ -73,7 +76,7 @@ function captionOf(match, today, { showCompetition, showDay }) {
 function spokenLabelOf(match, statusLabel, caption) {
   const parts = [
     scorelineOf(match),
-    match.status === "scheduled" && match.time,
+    match.status === "scheduled" && !isCalledOff(match) && match.time,
     statusLabel,
     caption,
     match.reportPublishedAt && "con cronaca",

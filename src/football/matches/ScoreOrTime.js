@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { Stack } from "../../components/Layout.js";
 import { Pill } from "../../components/Pill.js";
 import { Text } from "../../components/Text.js";
@@ -13,29 +14,37 @@ const STATUS_COLORS = {
   finished: colors.secondary,
 };
 
+function isToBePlayed(match) {
+  return match.status === "scheduled" && !isCalledOff(match);
+}
+
+function figureColorOf(match) {
+  if (isCalledOff(match)) return colors.secondary;
+  return isToBePlayed(match) ? colors.cyan : colors.text;
+}
+
 function Status({ match, label }) {
-  if (match.status === "scheduled") {
+  if (isToBePlayed(match)) {
     return (
       <Text variant="meta" align="center">
         {label}
       </Text>
     );
   }
-  const color = match.awarded ? colors.amber : STATUS_COLORS[match.status];
+  const color = match.awarded || isCalledOff(match) ? colors.amber : STATUS_COLORS[match.status];
   return <Pill label={label} color={color} pulsing={match.status === "live"} />;
 }
 
 /** The score, or the time of a match still to play, in the text `variant`, over its status. */
 export function ScoreOrTime({ match, statusLabel, variant, style }) {
-  const isScheduled = match.status === "scheduled";
-  const figure = isScheduled ? match.time : scoreLabelOf(match);
+  const figure = isToBePlayed(match) ? match.time : scoreLabelOf(match);
   return (
     <Stack gap={0} style={[styles.column, style]}>
       {figure && (
         <Text
           variant={variant}
           maxFontSizeMultiplier={1.15}
-          color={isScheduled ? colors.cyan : colors.text}
+          color={figureColorOf(match)}
         >
           {figure}
         </Text>

@@ -1,4 +1,6 @@
 import { formatMinute, minuteAt } from "../../../functions/domain/match/clock.js";
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { isLive } from "../../../functions/domain/match/status.js";
 import { HOUR } from "../../../functions/domain/time.js";
 import { capitalize, formatLongDay, formatShortDay } from "../../utils/dates.js";
 
@@ -27,6 +29,11 @@ const STATUS_LABELS = {
   suspended: "Sospesa",
   postponed: "Rinviata",
   finished: "Finale",
+};
+
+const VOID_NOTES = {
+  withdrawn: "Non vale per la classifica: una squadra si è ritirata",
+  outOfRanking: "Non dà punti: una squadra è fuori classifica",
 };
 
 /** Like `EVENT_LABELS`, but it tells the two kick-offs apart, and a second yellow from a first. */
@@ -75,6 +82,7 @@ function clockLabelOf(match, now) {
 
 /** "67'", "Intervallo", "Finale" and so on; null while the kick-off time says it all. */
 export function statusLabelOf(match, now) {
+  if (isCalledOff(match) && !isLive(match)) return "Annullata";
   if (match.awarded) return "A tavolino";
   if (match.status === "live") return clockLabelOf(match, now);
   if (match.status !== "scheduled") return STATUS_LABELS[match.status];
@@ -90,12 +98,12 @@ export function resumptionNoteOf(match) {
   return time ? `${note} alle ${time}` : note;
 }
 
-/** What an awarded score leaves unsaid, a line for each fact, or "". */
-export function awardNoteOf(match) {
-  if (!match.awarded) return "";
+/** What an awarded or a void score leaves unsaid, a line for each fact, or "". */
+export function scoreNoteOf(match) {
   const notes = [
-    match.awarded.bothLose && "Sconfitta per entrambe",
-    match.homeScore !== null && `Sul campo: ${formatScore(match)}`,
+    match.awarded?.bothLose && "Sconfitta per entrambe",
+    match.awarded && match.homeScore !== null && `Sul campo: ${formatScore(match)}`,
+    VOID_NOTES[match.voidReason],
   ];
   return notes.filter(Boolean).join("\n");
 }
@@ -103,7 +111,7 @@ export function awardNoteOf(match) {
 /** A message that makes sense in a chat, also to whoever cannot open its link. */
 export function shareTextOf(match, now = Date.now()) {
   const status =
-    match.status === "scheduled"
+    match.status === "scheduled" && !isCalledOff(match)
       ? `${formatLongDay(match.day)}, ${match.time ?? TIME_UNKNOWN.toLowerCase()}`
       : statusLabelOf(match, now);
   return [

@@ -6,7 +6,7 @@ import {
   play,
 } from "../../../tests/support/matchState.js";
 import {
-  awardNoteOf,
+  scoreNoteOf,
   formatKickoff,
   resumptionNoteOf,
   scoreLabelOf,
@@ -103,11 +103,11 @@ describe("an awarded result", () => {
   });
 
   test("notes the pitch score", () => {
-    expect(awardNoteOf(overturned)).toBe("Sul campo: 2–1");
+    expect(scoreNoteOf(overturned)).toBe("Sul campo: 2–1");
   });
 
   test("notes that both sides lost", () => {
-    expect(awardNoteOf(matchAfter(anAward({ bothLose: true })))).toBe("Sconfitta per entrambe");
+    expect(scoreNoteOf(matchAfter(anAward({ bothLose: true })))).toBe("Sconfitta per entrambe");
   });
 });
 
@@ -138,5 +138,25 @@ describe("a suspended match", () => {
 
   test("promises nothing until then", () => {
     expect(resumptionNoteOf(suspended.match)).toBeNull();
+  });
+});
+
+describe("a match against an excluded team", () => {
+  function matchAgainst(reason, ...commands) {
+    return play(aScheduledMatch({ exclusions: [{ teamId: "borgo", reason }] }), ...commands).match;
+  }
+
+  const result = { type: "recordResult", homeScore: 4, awayScore: 0 };
+
+  test("is called off, and awaits no result, if the team withdrew", () => {
+    expect(statusLabelOf(matchAgainst("withdrawn"), afterMinutes(200))).toBe("Annullata");
+  });
+
+  test("is no longer a final if the team withdrew after it", () => {
+    expect(statusLabelOf(matchAgainst("withdrawn", result), afterMinutes(200))).toBe("Annullata");
+  });
+
+  test("says that it gives no points if the team is fuori classifica", () => {
+    expect(scoreNoteOf(matchAgainst("outOfRanking", result))).toBe("Non dà punti: una squadra è fuori classifica");
   });
 });

@@ -13,11 +13,11 @@ import { OUTCOMES } from "./FormChips.js";
 import { formatDayAndVenue, formatResult } from "./labels.js";
 import { ResultChip } from "./ResultChip.js";
 
-function remarksOn({ matchday, isRecovery, isVoid, result }) {
+function remarksOn({ matchday, isRecovery, voidReason, result }) {
   const remarks = [
     isRecovery && `Recupero ${formatMatchday(matchday)}`,
     result?.isAwarded && "A tavolino",
-    isVoid && "Non vale per la classifica",
+    voidReason && "Non vale per la classifica",
   ];
   return remarks.filter(Boolean);
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import {
   competitionSchema,
   MAX_PENALTIES,
+  MAX_TIE_ORDERS,
   MAX_ZONES,
 } from "../../../functions/domain/competitions/competition.js";
 import { defaultMatchLength } from "../../../functions/domain/teams/categories.js";
@@ -16,6 +17,7 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 import { EntrantField } from "../forms/EntrantField.js";
+import { TeamOrderField } from "./TeamOrderField.js";
 import { useCompetitionForm } from "./useCompetitionForm.js";
 
 const TIE_BREAKS = optionsOf({
@@ -23,6 +25,7 @@ const TIE_BREAKS = optionsOf({
   headToHead: "Classifica avulsa",
 });
 const EXCLUSION_REASONS = optionsOf({ withdrawn: "Ritirata", outOfRanking: "Fuori classifica" });
+const TIE_ORDER_REASONS = optionsOf({ lots: "Sorteggio", decider: "Spareggio" });
 const ZONE_KINDS = optionsOf({
   promotion: "Promozione",
   playoff: "Play-off",
@@ -113,6 +116,26 @@ function Exclusions({ competition }) {
   );
 }
 
+function TieOrders({ competition }) {
+  return (
+    <RuleList
+      name="tieOrders"
+      label="Sorteggi e spareggi"
+      hint="Lo spareggio ordina squadre a pari punti, il sorteggio squadre pari in tutto."
+      noun="Verdetto"
+      blank={{ reason: "lots", teamIds: [] }}
+      maxCount={MAX_TIE_ORDERS}
+    >
+      {(path) => (
+        <>
+          <ChoiceField name={`${path}.reason`} label="Deciso da" options={TIE_ORDER_REASONS} />
+          <TeamOrderField name={`${path}.teamIds`} competition={competition} />
+        </>
+      )}
+    </RuleList>
+  );
+}
+
 function Zones() {
   return (
     <RuleList
@@ -157,6 +180,7 @@ export function TableRulesForm({ title, competition }) {
       />
       <Penalties competition={competition} />
       <Exclusions competition={competition} />
+      <TieOrders competition={competition} />
       <Zones />
     </FormPage>
   );

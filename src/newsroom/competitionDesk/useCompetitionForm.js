@@ -12,6 +12,7 @@ function blankCompetition() {
     tieBreak: "goalDifference",
     penalties: [],
     exclusions: [],
+    tieOrders: [],
     zones: [],
   };
 }

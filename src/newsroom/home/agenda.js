@@ -1,3 +1,6 @@
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { isLive } from "../../../functions/domain/match/status.js";
+
 const ASSIGNMENTS_A_WEEKEND = 4;
 
 const AGENDA_TITLES = {
@@ -7,7 +10,8 @@ const AGENDA_TITLES = {
 };
 
 /** Whether a match needs no result, at least for now. */
-function isSettled(match) {
+export function isSettled(match) {
+  if (isCalledOff(match)) return !isLive(match);
   return match.status === "finished" || match.status === "postponed";
 }
 

@@ -1,8 +1,9 @@
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 
 /** What an editor most likely wants to do with a match, as `{ label, icon, to, params }`, or null. */
 export function nextStepOf(match, editorId, day) {
-  const isDue = match.status === "scheduled" && match.day <= day;
+  const isDue = match.status === "scheduled" && match.day <= day && !isCalledOff(match);
   const isUnderWay = UNDER_WAY_STATUSES.includes(match.status);
   if (match.ownerId !== editorId || !(isDue || isUnderWay)) return null;
 

@@ -2,6 +2,7 @@ import { PART_LABELS } from "../../../functions/domain/match/coverage.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
 import { colors } from "../../theme/tokens.js";
 import { useKeptMatch } from "../coveredMatch/useKeptMatch.js";
+import { today } from "../../utils/dates.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
 
 export function PitchMenu({ match }) {
@@ -21,7 +22,7 @@ export function PitchMenu({ match }) {
         />
       )}
       <LinkRow icon="radio-outline" title="Console diretta" to="Console" params={params} />
-      {resultLockOf(match) === null && (
+      {resultLockOf(match, today()) === null && (
         <LinkRow
           icon="keypad-outline"
           title={isFinished ? "Correggi il risultato" : "Inserisci il risultato"}

@@ -2,7 +2,6 @@ import {
   entriesBesides,
   teamIdsPlayingOn,
 } from "../../../functions/domain/competitions/schedule.js";
-import { isInSeason } from "../../../functions/domain/competitions/season.js";
 import { formatMatchday } from "../../football/matches/labels.js";
 
 /**
@@ -10,14 +9,9 @@ import { formatMatchday } from "../../football/matches/labels.js";
  * `matchId` is the form's own match.
  */
 export function fixtureWarningsOf(fixture, { competition, schedule, matchId }) {
-  const { matchday, day, homeTeamId, awayTeamId } = fixture;
+  const { matchday, homeTeamId, awayTeamId } = fixture;
   const playingIds = teamIdsPlayingOn(entriesBesides(schedule, matchId), matchday);
-  const warnings = Object.entries(competition.teams)
+  return Object.entries(competition.teams)
     .filter(([id]) => [homeTeamId, awayTeamId].includes(id) && playingIds.includes(id))
     .map(([, team]) => `${team.name} ha già una partita nella ${formatMatchday(matchday)}.`);
-
-  if (day && !isInSeason(day, competition.season)) {
-    warnings.push(`La data è fuori dalla stagione ${competition.season}.`);
-  }
-  return warnings;
 }

@@ -11,24 +11,22 @@ import { useToday } from "../../hooks/useNow.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { colors } from "../../theme/tokens.js";
-import { formatShortDay } from "../../utils/dates.js";
 import { useStaffNames } from "../desk/useStaff.js";
 import { RECLAIM_QUESTION } from "../matchDesk/CoverageMenu.js";
 import { DiscardButton } from "../outbox/DiscardButton.js";
 import { useOutbox, useSendingStatus } from "../outbox/useOutbox.js";
 
 const LOCK_NOTES = {
+  calledOff: "Annullata: una squadra si è ritirata.",
+  early: "Non è ancora il suo giorno. Se è stata anticipata, correggi prima la data.",
   postponed: "Rinviata: fissa prima il recupero.",
   awarded: "Decisa a tavolino.",
   coveredLive: "Seguita in diretta: si corregge dai suoi eventi.",
 };
 
-function warningOf(match, today) {
-  if (UNDER_WAY_STATUSES.includes(match.status)) {
-    return `Non è finita (${formatScore(match)}): salvare un risultato la chiude.`;
-  }
-  const isEarly = match.status === "scheduled" && match.day > today;
-  return isEarly ? `In programma ${formatShortDay(match.day, today)}.` : null;
+function warningOf(match) {
+  if (!UNDER_WAY_STATUSES.includes(match.status)) return null;
+  return `Non è finita (${formatScore(match)}): salvare un risultato la chiude.`;
 }
 
 function AssignedNote({ match, isDesk }) {
@@ -94,13 +92,12 @@ export function UnsentNote({ unsent }) {
 /** Why a row is closed, or what to know before typing in it. */
 export function RowNote({ match }) {
   const { userId } = useAccount();
-  const today = useToday();
-  const lock = resultLockOf(match);
+  const lock = resultLockOf(match, useToday());
   if (lock) return <Text variant="meta">{LOCK_NOTES[lock]}</Text>;
   if (match.ownerId !== userId) {
     return <AssignedNote match={match} isDesk={match.competitionOwnerId === userId} />;
   }
-  const warning = warningOf(match, today);
+  const warning = warningOf(match);
   return warning ? (
     <Text variant="meta" color={colors.amber}>
       {warning}

@@ -2,6 +2,7 @@ import { scoreSchema } from "../../../functions/domain/match/commandSchema.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
 import { SIDES } from "../../../functions/domain/match/sides.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
+import { today } from "../../utils/dates.js";
 
 // An entry is one row of the grid: `{ home, away }` as typed, and `scorers` once they are edited.
 
@@ -30,7 +31,7 @@ export function savedEntryOf({ match, unsent }) {
 }
 
 export function canEnterResult(editorId, match) {
-  return match.ownerId === editorId && resultLockOf(match) === null;
+  return match.ownerId === editorId && resultLockOf(match, today()) === null;
 }
 
 export function isChanged(row) {

@@ -3,14 +3,16 @@ import {
   competitionWith,
   newCompetition,
 } from "../../../domain/competitions/competition.js";
+import { isInSeason } from "../../../domain/competitions/season.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
+import { spelledOut } from "../../../domain/time.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
 import { dataOf, readAll } from "../../../lib/documents.js";
 import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
-import { readPlayingTeamIds } from "../../../storage/readMatches.js";
+import { readPlayingTeamIds, readSchedule } from "../../../storage/readMatches.js";
 
 async function requirePlayingTeamsStay(source, competition, teamIds) {
   const leavingIds = competition.teamIds.filter((teamId) => !teamIds.includes(teamId));
@@ -22,6 +24,19 @@ async function requirePlayingTeamsStay(source, competition, teamIds) {
     const { name } = competition.teams[playingId];
     const message = `«${name}» ha già delle partite: non puoi toglierla, ma puoi segnarla come ritirata.`;
     throw invalidInput(message, "teamIds");
+  }
+}
+
+// Matches that were stored outside their season must not stand in the way of a season that fits better.
+async function requireSeasonOfItsMatches(source, competition, season) {
+  if (season === competition.season) return;
+
+  const days = (await readSchedule(source, competition.id)).map(({ day }) => day).sort();
+  const daysOutside = (candidate) => days.filter((day) => !isInSeason(day, candidate));
+  const strays = daysOutside(season);
+  if (strays.length > 0 && strays.length >= daysOutside(competition.season).length) {
+    const message = `La partita di ${spelledOut(strays[0])} resterebbe fuori dalla stagione ${season}.`;
+    throw invalidInput(message, "season");
   }
 }
 
@@ -44,6 +59,7 @@ export async function saveCompetition(context, request) {
       if (!base.teamIds.includes(team.id)) requirePickable(team, "teamIds");
     }
     await requirePlayingTeamsStay({ db, reader }, base, fields.teamIds);
+    if (before) await requireSeasonOfItsMatches({ db, reader }, before, fields.season);
     return { before, after: { ...competitionWith(base, fields, teams), ...version } };
   });
   return { id };

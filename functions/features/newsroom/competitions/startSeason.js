@@ -56,6 +56,7 @@ async function findOrStoreSeason(context, previous, season) {
     season,
     penalties: [],
     exclusions: [],
+    tieOrders: [],
   });
   await storeNextSeason(context, previous, id, fields);
   return id;

@@ -1,0 +1,35 @@
+import { isGoal, scoringTeamId } from "../match/events.js";
+import { resultOf } from "../standings/result.js";
+
+const NOTHING = { fact: null, scorerId: null };
+
+function startClaimOf({ match }) {
+  return match.homeScore === null ? NOTHING : { fact: "started", scorerId: null };
+}
+
+function finalClaimOf({ match }) {
+  const result = resultOf(match);
+  if (!result) return NOTHING;
+  const fact = result.bothLose ? "bothLose" : `${result.homeScore}-${result.awayScore}`;
+  return { fact, scorerId: null };
+}
+
+function goalClaimOf({ match, record }, eventId) {
+  const goal = record.events.find((event) => event.id === eventId && isGoal(event));
+  return goal ? { fact: scoringTeamId(goal, match), scorerId: goal.playerId } : NOTHING;
+}
+
+/**
+ * What an alert sent now would assert about a subject: "start", "final" or a goal's id. A null
+ * `fact` says that it has not happened.
+ */
+export function claimAbout(subject, state) {
+  if (subject === "start") return startClaimOf(state);
+  return subject === "final" ? finalClaimOf(state) : goalClaimOf(state, subject);
+}
+
+/** A claim that named no scorer stays true when one is named. */
+export function isContradicted(claim, truth) {
+  const hasWrongScorer = claim.scorerId !== null && claim.scorerId !== truth.scorerId;
+  return claim.fact !== truth.fact || hasWrongScorer;
+}
