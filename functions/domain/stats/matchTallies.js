@@ -34,7 +34,7 @@ function tallyWithAppearance(deeds, { starter, minutesPlayed, rating }, state, s
     starts: Number(starter),
     minutes: minutesPlayed,
     goalsInAppearances: deeds.goals,
-    wins: Number(resultFor(side, match.awarded ?? match).outcome === "won"),
+    wins: Number(!match.voidReason && resultFor(side, match.awarded ?? match).outcome === "won"),
     longAppearances: Number(playedHalf),
     cleanSheets: Number(playedHalf && resultFor(side, match).ga === 0),
     appearancesWithCard: Number(deeds.yellows + deeds.reds > 0),

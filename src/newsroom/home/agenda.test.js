@@ -82,3 +82,9 @@ test("a reporter's next assignments are all those still to play, not only the fi
     "tomorrow",
   ]);
 });
+
+test("a withdrawn team's match is no missing result", () => {
+  const calledOff = { ...aMatch("called off", SATURDAY), voidReason: "withdrawn" };
+
+  expect(sundayAgendaOf({ overdue: aList([calledOff]) })).toEqual([]);
+});

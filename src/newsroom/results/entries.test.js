@@ -85,6 +85,8 @@ test.each([
   ["postponed", { status: "postponed" }],
   ["awarded", { status: "finished", awarded: { homeScore: 0, awayScore: 3 } }],
   ["covered live to its end", { status: "finished", clock: { period: 2 } }],
+  ["on a day still to come", { day: "2099-10-18" }],
+  ["a withdrawn team's", { voidReason: "withdrawn" }],
   ["a reporter's", { ownerId: "reporter" }],
 ])("a match that is %s takes no typed result", (_, fields) => {
   expect(canEnterResult("desk", aMatch(fields))).toBe(false);
