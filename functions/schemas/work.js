@@ -29,7 +29,11 @@ const claim = z.strictObject({
   at: instant,
 });
 
-export const storedAlertLog = z.strictObject({ busyUntil: instant, startedIds: texts.default([]), claims: z.array(claim).optional() });
+export const storedAlertLog = z.strictObject({
+  busyUntil: instant,
+  startedIds: texts.default([]),
+  claims: z.array(claim).optional(),
+});
 
 export const storedStaleCopies = z.strictObject({
   kind: z.enum(["competition", "team", "player"]),

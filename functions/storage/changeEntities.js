@@ -13,7 +13,11 @@ import { storeCompetition, storePlayer, storeTeam } from "./storeEntities.js";
 const KINDS = {
   competition: {
     write: storeCompetition,
-    copiedPartOf: (competition) => [competitionSummaryOf(competition), competition.ownerId, competition.exclusions],
+    copiedPartOf: (competition) => [
+      competitionSummaryOf(competition),
+      competition.ownerId,
+      competition.exclusions,
+    ],
   },
   team: {
     write: (store, before, team) => storeTeam(store, team),

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { MINUTE } from "../../functions/domain/time.js";
+import { MINUTE, addDays } from "../../functions/domain/time.js";
+import { today } from "../../src/utils/dates.js";
 import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aFindableLeague, openCalendarOf } from "../support/calendar.js";
@@ -11,10 +12,11 @@ const ROW = "Aurora 2–1 Borgo, Finale";
 let editor;
 let league;
 
+// Its match is played early, since in July the season has no past weeks.
 async function aLeagueWithAResult() {
   const created = await aFindableLeague(editor);
-  const matchId = await created.aMatch("Aurora", "Borgo");
-  await send(editor, matchId, aResult(2, 1));
+  const matchId = await created.aMatch("Aurora", "Borgo", { day: addDays(today(), 20) });
+  await send(editor, matchId, { type: "start" }, aResult(2, 1), { type: "reopen" });
   return { ...created, matchId };
 }
 
@@ -54,7 +56,7 @@ const savedTenMinutesAgo = (saved) => withEvery("dataUpdatedAt", Date.now() - 10
 beforeAll(async () => {
   editor = await backend.anEditor();
   league = await aLeagueWithAResult();
-  await league.aMatch("Borgo", "Colle", { matchday: 2 });
+  await league.aMatch("Borgo", "Colle", { matchday: 2, day: addDays(today(), 27) });
   await aPhotoOnSale(editor, league.matchId);
 });
 
@@ -117,7 +119,7 @@ describe("in airplane mode", () => {
   test("a day never read says that it needs the connection, and loads when that returns", async () => {
     const phone = await aPhoneThatSaved(league);
     await phone.setSignal("none");
-    await tap("Settimana precedente");
+    await tap("Settimana successiva");
     await screen.findByText("Serve la connessione");
 
     await phone.setSignal("good");

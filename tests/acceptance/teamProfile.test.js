@@ -24,7 +24,11 @@ beforeAll(async () => {
     anEvent("goal", teamId, { playerId: rossi, minute: 45, addedTime: 2 }),
     anEvent("substitution", teamId, { minute: 60, playerOutId: rossi, playerId: verdi }),
   );
-  const recovery = [{ type: "postpone" }, { type: "reschedule", day: addDays(today(), -4) }, aResult(2, 2)];
+  const recovery = [
+    { type: "postpone" },
+    { type: "reschedule", day: addDays(today(), -4) },
+    aResult(2, 2),
+  ];
   await send(editor, await league.aMatch("Colle", "Aurora"), ...recovery);
   await league.aMatch("Aurora", "Colle", { matchday: 3, day: addDays(today(), 7), time: null });
 });

@@ -123,7 +123,9 @@ describe("youth squads that move up", () => {
 
   test("leave behind another editor's player", async () => {
     const under15 = await aYouthLeague("u15");
-    const playerId = await aPlayer(await server.anEditor(), under15.teams.Aurora);
+    const playerId = await aPlayer(editor, under15.teams.Aurora);
+    const { id: toEditorId } = await server.anEditor();
+    await editor.call("newsroom.handOver", { kind: "player", id: playerId, toEditorId });
 
     await moveUp(under15);
 

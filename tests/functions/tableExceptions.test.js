@@ -1,7 +1,8 @@
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { aMigratedServer } from "../support/formats.js";
 import { edit } from "../support/forms.js";
-import { aLeague, aResult, send } from "../support/league.js";
+import { aLeague, aLineup, aPlayer, aResult, send } from "../support/league.js";
+import { aHomeWinBy } from "../support/playedMatches.js";
 import { aServer } from "../support/server.js";
 
 let server;
@@ -37,6 +38,18 @@ describe("a team that withdraws", () => {
 
     expect((await server.read(`feed/result-${matchId}`)).match.voidReason).toBe("withdrawn");
     expect(await findDifferences(server.db)).toEqual([]);
+  });
+
+  test("takes a win from its opponent's players, and no goal", async () => {
+    const playerId = await aPlayer(editor, league.teams.Aurora);
+    const matchId = await league.aMatch();
+    await send(editor, matchId, aLineup("home", [playerId]), aHomeWinBy(playerId, 4));
+
+    await withdrawBorgo();
+
+    const { matches } = await server.read(`playerStats/${playerId}`);
+    expect(matches[matchId].tally.goals).toBe(4);
+    expect(matches[matchId].tally.wins).toBeFalsy();
   });
 
   test("voids a match that is entered later", async () => {

@@ -10,7 +10,10 @@ export const SEARCH_LABEL = "Squadra, giocatore o girone";
 /** A team with a name of its own on the phones' backend. In two days it plays Borgo. */
 export async function aClub(editor) {
   const name = aUniqueWord();
-  const league = await aCurrentLeague(editor, { name: `Coppa ${name}`, teamNames: [name, "Borgo"] });
+  const league = await aCurrentLeague(editor, {
+    name: `Coppa ${name}`,
+    teamNames: [name, "Borgo"],
+  });
   let matchday = 0;
 
   function aMatchIn(milliseconds) {

@@ -64,7 +64,10 @@ function goalCorrectionText(state, eventId) {
   const score = match.homeScore === null ? fixtureLine(match) : scoreLine(match);
   const scored = describeGoal(state, eventId);
   if (!scored) return { title: "Gol annullato", body: score };
-  return { title: `Rettifica: gol ${scored.teamName}`, body: joined([scored.details, `Ora ${score}`]) };
+  return {
+    title: `Rettifica: gol ${scored.teamName}`,
+    body: joined([scored.details, `Ora ${score}`]),
+  };
 }
 
 function finalText({ match }) {

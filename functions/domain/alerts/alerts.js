@@ -105,10 +105,9 @@ function startCorrections(before, after) {
 // Of a match that was finished and still is, only the result is corrected.
 function goalCorrections(before, after) {
   if ([before, after].every(({ match }) => match.status === "finished")) return [];
-  const goalIds = [before, after]
-    .filter(wasKickedOff)
-    .flatMap(({ record }) => record.events.filter(isGoal))
-    .map(({ id }) => id);
+  // The goals that a typed result adds have no minute, and were never announced.
+  const timedEvents = after.record.events.filter(({ minute }) => minute !== null);
+  const goalIds = [...before.record.events, ...timedEvents].filter(isGoal).map(({ id }) => id);
   return corrections("goalCorrection", [...new Set(goalIds)], before, after);
 }
 

@@ -45,7 +45,9 @@ function aFollowedMatch(topic = "team:aurora") {
       now += milliseconds;
     },
     received,
-    onScreen: () => [...new Map(received.map((message) => [message.tag, textOf(message)])).values()],
+    onScreen: () => [
+      ...new Map(received.map((message) => [message.tag, textOf(message)])).values(),
+    ],
   };
 }
 
@@ -115,7 +117,7 @@ test("a phone shows the truth after a cleared match is restored", () => {
   expect(match.onScreen()).toEqual([
     "Partita ripristinata | Aurora 1–0 Borgo",
     "Rettifica: gol Aurora | 23' · Ora Aurora 1–0 Borgo",
-    "Risultato corretto | Aurora 1–0 Borgo · Girone A",
+    "Risultato finale | Aurora 1–0 Borgo · Girone A",
   ]);
 });
 

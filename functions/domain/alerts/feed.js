@@ -21,7 +21,8 @@ export function matchTopicsOf({ match, record }) {
 }
 
 function matchSummaryOf(match) {
-  const { id, competition, matchday, day, status, homeScore, awayScore, awarded, voidReason } = match;
+  const { id, competition, matchday, day, status, homeScore, awayScore, awarded, voidReason } =
+    match;
   const { homeTeamId, homeTeam, awayTeamId, awayTeam } = match;
   const sides = { homeTeamId, homeTeam, awayTeamId, awayTeam };
   const outcome = { status, homeScore, awayScore, awarded, voidReason };

@@ -30,7 +30,10 @@ const penaltySchema = z.object({
   reason: requiredText("Motivo", 200),
 });
 
-export const exclusionReasonSchema = z.enum(["withdrawn", "outOfRanking"], "Scegli tra ritirata e fuori classifica.");
+export const exclusionReasonSchema = z.enum(
+  ["withdrawn", "outOfRanking"],
+  "Scegli tra ritirata e fuori classifica.",
+);
 
 const exclusionSchema = z.object({ teamId: chosenTeamSchema, reason: exclusionReasonSchema });
 

@@ -27,7 +27,8 @@ function isPlayed({ match }) {
 function requirePossibleNewDay(before, after, now) {
   const { day, competition } = after.match;
   const staysPlayed = before !== null && isPlayed(before) && isPlayed(after);
-  const fault = seasonFaultOf(day, competition.season) ?? (staysPlayed && playedDayFaultOf(day, now));
+  const fault =
+    seasonFaultOf(day, competition.season) ?? (staysPlayed && playedDayFaultOf(day, now));
   if (fault) throw invalidInput(fault, "day");
 }
 

@@ -1,8 +1,5 @@
 import pMap from "p-map";
-import {
-  maxWaitOf,
-  messageOfAlert,
-} from "../../domain/alerts/alertMessages.js";
+import { maxWaitOf, messageOfAlert } from "../../domain/alerts/alertMessages.js";
 import { announce } from "../../domain/alerts/announcements.js";
 import { matchRefs, stateFrom } from "../../storage/readMatches.js";
 import { readAudiencePage, withBorrowedPlayers } from "./audience.js";

@@ -53,7 +53,9 @@ describe("a draw of lots", () => {
   test("is noted with the order that it gave", () => {
     const rows = ["borgo", "aurora"].map((teamId) => ({ teamId, settledBy: "lots" }));
 
-    expect(tieOrderNotesOf(competition, rows)).toEqual(["Ordine deciso dal sorteggio: Borgo, Aurora."]);
+    expect(tieOrderNotesOf(competition, rows)).toEqual([
+      "Ordine deciso dal sorteggio: Borgo, Aurora.",
+    ]);
   });
 
   test("is not noted under a table that it does not order", () => {

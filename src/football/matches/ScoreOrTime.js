@@ -41,11 +41,7 @@ export function ScoreOrTime({ match, statusLabel, variant, style }) {
   return (
     <Stack gap={0} style={[styles.column, style]}>
       {figure && (
-        <Text
-          variant={variant}
-          maxFontSizeMultiplier={1.15}
-          color={figureColorOf(match)}
-        >
+        <Text variant={variant} maxFontSizeMultiplier={1.15} color={figureColorOf(match)}>
           {figure}
         </Text>
       )}

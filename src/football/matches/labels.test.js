@@ -157,6 +157,8 @@ describe("a match against an excluded team", () => {
   });
 
   test("says that it gives no points if the team is fuori classifica", () => {
-    expect(scoreNoteOf(matchAgainst("outOfRanking", result))).toBe("Non dà punti: una squadra è fuori classifica");
+    expect(scoreNoteOf(matchAgainst("outOfRanking", result))).toBe(
+      "Non dà punti: una squadra è fuori classifica",
+    );
   });
 });

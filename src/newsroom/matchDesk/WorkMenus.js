@@ -2,10 +2,11 @@ import { PART_LABELS } from "../../../functions/domain/match/coverage.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
 import { colors } from "../../theme/tokens.js";
 import { useKeptMatch } from "../coveredMatch/useKeptMatch.js";
-import { today } from "../../utils/dates.js";
+import { useToday } from "../../hooks/useNow.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
 
 export function PitchMenu({ match }) {
+  const today = useToday();
   const params = { matchId: match.id };
   const isFinished = match.status === "finished";
   const { state } = useKeptMatch(match.id);
@@ -22,7 +23,7 @@ export function PitchMenu({ match }) {
         />
       )}
       <LinkRow icon="radio-outline" title="Console diretta" to="Console" params={params} />
-      {resultLockOf(match, today()) === null && (
+      {resultLockOf(match, today) === null && (
         <LinkRow
           icon="keypad-outline"
           title={isFinished ? "Correggi il risultato" : "Inserisci il risultato"}

@@ -2,7 +2,6 @@ import { scoreSchema } from "../../../functions/domain/match/commandSchema.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
 import { SIDES } from "../../../functions/domain/match/sides.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
-import { today } from "../../utils/dates.js";
 
 // An entry is one row of the grid: `{ home, away }` as typed, and `scorers` once they are edited.
 
@@ -30,8 +29,8 @@ export function savedEntryOf({ match, unsent }) {
   return unsent ? unsentEntryOf(unsent) : storedEntryOf(match);
 }
 
-export function canEnterResult(editorId, match) {
-  return match.ownerId === editorId && resultLockOf(match, today()) === null;
+export function canEnterResult(editorId, match, today) {
+  return match.ownerId === editorId && resultLockOf(match, today) === null;
 }
 
 export function isChanged(row) {

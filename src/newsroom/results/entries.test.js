@@ -85,11 +85,11 @@ test.each([
   ["postponed", { status: "postponed" }],
   ["awarded", { status: "finished", awarded: { homeScore: 0, awayScore: 3 } }],
   ["covered live to its end", { status: "finished", clock: { period: 2 } }],
-  ["on a day still to come", { day: "2099-10-18" }],
+  ["on a day still to come", { day: "2026-10-19" }],
   ["a withdrawn team's", { voidReason: "withdrawn" }],
   ["a reporter's", { ownerId: "reporter" }],
 ])("a match that is %s takes no typed result", (_, fields) => {
-  expect(canEnterResult("desk", aMatch(fields))).toBe(false);
+  expect(canEnterResult("desk", aMatch(fields), "2026-10-18")).toBe(false);
 });
 
 test("an ordinary result is saved with no question", () => {

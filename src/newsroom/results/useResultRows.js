@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { invalidInput, Refusal } from "../../../functions/domain/refusal.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useToday } from "../../hooks/useNow.js";
 import { countOf } from "../../utils/numbers.js";
 import { sendDeskCommand } from "../coveredMatch/deskCommands.js";
 import { lastEntryIfOfType } from "../outbox/entries.js";
@@ -21,6 +22,7 @@ function refusedRowsError(refusedCount, { sentCount, waitingCount }) {
  */
 export function useResultRows(matches) {
   const { userId } = useAccount();
+  const today = useToday();
   const outbox = useOutbox();
   const snapshot = useOutboxSnapshot();
   const [typed, setTyped] = useState({});
@@ -35,7 +37,7 @@ export function useResultRows(matches) {
       entry: typedEntry ?? savedEntryOf({ match, unsent }),
       error: typedEntry ? errors[match.id] : unsent?.refusal,
       // A row that was locked meanwhile stays open while it holds digits, so they can be taken out.
-      isOpen: canEnterResult(userId, match) || Boolean(typedEntry),
+      isOpen: canEnterResult(userId, match, today) || Boolean(typedEntry),
     };
   }
 
