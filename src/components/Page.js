@@ -4,6 +4,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useUnsent } from "../hooks/useUnsent.js";
 import { colors, space } from "../theme/tokens.js";
 import { Button, IconButton } from "./Button.js";
 import { Row, Stack } from "./Layout.js";
@@ -47,6 +48,7 @@ function Header({ title, subtitle, actions, closeLabel, isTab }) {
  */
 export function Page({ query, toolbar, footer, children, ...header }) {
   const insets = useSafeAreaInsets();
+  const unsent = useUnsent();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
 
@@ -56,6 +58,7 @@ export function Page({ query, toolbar, footer, children, ...header }) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header {...header} isTab={isTab} />
         <OfflineBanner query={query} />
+        {unsent.banner}
         {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
         <View style={styles.fill}>{children}</View>
         {footer ? (

@@ -3,8 +3,8 @@ import { isGoal, timelineOf } from "../../functions/domain/match/events.js";
 import { backend } from "../support/backend.js";
 import { aLineup, anEvent, aResult } from "../support/league.js";
 import { openMatchDesk } from "../support/newsroom.js";
-import { aPhone, openTab, tap, type } from "../support/phone.js";
-import { aGameToday, openFromEditorTab, tapGoalAt } from "../support/pitch.js";
+import { aPhone, openTab, tap, tapEach, type } from "../support/phone.js";
+import { aGameToday, openFromEditorTab, tapGoalAt, untilAllIsSent } from "../support/pitch.js";
 
 function assign({ editor, matchId }, ownerId) {
   return editor.call("newsroom.assignMatch", { matchId, assignees: { ownerId } });
@@ -47,7 +47,7 @@ test("late taps reach the desk as one proposal, and one tap makes them the 2–1
 
   await aPhone({ user: game.editor });
   await openTab("Redazione");
-  await tap(/^Proposte.*1 in attesa/);
+  await tap(/1 in attesa/);
   await tap("Accetta");
 
   await screen.findByText("Proposta accettata.");
@@ -104,4 +104,49 @@ test("a goal beyond a saved result is asked about, and a no leaves the result", 
     [{ confirmLabel: "Sì, è finita 1–1" }],
   ]);
   expect(await game.readMatch()).toMatchObject({ homeScore: 0, awayScore: 1 });
+});
+
+describe("a tap that is still on the phone", () => {
+  async function aWaitingKickoff() {
+    const game = await aGameToday();
+    const phone = await aPhone({ user: game.editor });
+    await openFromEditorTab(game, "Console diretta");
+    await untilAllIsSent();
+    await phone.setSignal("none");
+    await tapEach("Calcio d'inizio", "Indietro");
+    return phone;
+  }
+
+  test("shows on the match's other screens", async () => {
+    await aWaitingKickoff();
+
+    await tap("Vedi come i lettori");
+
+    expect(await screen.findByText("1 da inviare")).toBeOnTheScreen();
+  });
+
+  test("is named before signing out", async () => {
+    const { confirm } = (await aWaitingKickoff()).services.dialogs;
+    confirm.mockResolvedValue(false);
+    await tap("Indietro");
+    await openTab("Profilo");
+
+    await tap("Esci");
+
+    expect(confirm.mock.lastCall[0].message).toMatch(/^Hai 1 operazione da inviare/);
+  });
+});
+
+test("a cleared match is restored from its history", async () => {
+  const game = await aGameToday();
+  await game.send(aResult(2, 1));
+  await aPhone({ user: game.editor });
+  await openMatchDesk(game.home);
+  await tap("Azzera la partita");
+  await screen.findByText("La partita è di nuovo da giocare.");
+
+  await tapEach("Cronologia", "Torna a prima di «Partita azzerata»");
+
+  await screen.findByText("Partita ripristinata.");
+  expect(await game.readMatch()).toMatchObject({ status: "finished", homeScore: 2, awayScore: 1 });
 });

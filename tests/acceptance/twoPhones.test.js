@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { aLineup, anEvent } from "../support/league.js";
-import { aPhone, tap, type } from "../support/phone.js";
+import { aPhone, tap, tapEach, type } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, untilAllIsSent } from "../support/pitch.js";
 
 // A test draws one app at a time, so `game.send` stands for the reporter's other phone.
@@ -43,7 +43,7 @@ test("changing a goal's minute keeps the scorer whom the other phone has named",
   const { game } = await aLiveConsole();
   const { id, event } = anEvent("goal", game.homeId);
   await game.send({ id, type: "addEvent", event });
-  await tap(/^Gol 10'/);
+  await tap(/^Gol 10', /);
   await type("Minuto", "12");
   const playerId = game.players.Rossi;
   await game.send({ type: "editEvent", eventId: id, event: { ...event, playerId } });
@@ -59,8 +59,8 @@ test("bringing on an unlisted player keeps the one whom the other phone has list
   const { game, phone } = await aLiveConsole();
   await phone.setSignal("none");
   await game.send(aLineup("home", [game.players.Rossi], [game.players.Neri]));
-  const keys = ["Sostituzione", `Sostituzione ${game.home}`, "1 Rossi", "Altro giocatore"];
-  for (const key of [...keys, "Nuovo giocatore"]) await tap(key);
+  await tapEach("Sostituzione", `Sostituzione ${game.home}`, "1 Rossi");
+  await tapEach("Altro giocatore", "Nuovo giocatore");
   await type("Cognome", "Deiana");
   await tap(/ggiungi alla rosa/);
 

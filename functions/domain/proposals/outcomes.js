@@ -2,8 +2,10 @@ import { applyCommand, wasHandled } from "../match/applyCommand.js";
 import { areClose } from "../match/doubledGoals.js";
 import { isGoal } from "../match/events.js";
 import { recomputeMatch, withMatch, withRecord } from "../match/matchRecord.js";
+import { minutesBeforePeriod, periodOf } from "../match/periods.js";
 import { haveSameScore, scoreOf } from "../match/statedResult.js";
 import { notPossibleNow, Refusal } from "../refusal.js";
+import { MINUTE } from "../time.js";
 
 // A finished match has no use for these.
 const COURSE_TYPES = [
@@ -74,6 +76,18 @@ function applyWhatFits(start, commands, circumstances, check = () => {}) {
   return outcome;
 }
 
+// Of all the whistles only an early final tells something that a result does not: players' minutes.
+function withEarlyEnd(state, commands, circumstances) {
+  const { match, record } = state;
+  const finish = commands.find(({ type, endMinute }) => type === "finish" && endMinute);
+  if (!finish || match.awarded || record.events.some(({ type }) => type === "final")) return state;
+
+  const period = periodOf(match, finish.endMinute);
+  const startedAt = finish.at - (finish.endMinute - minutesBeforePeriod(match, period)) * MINUTE;
+  const clock = { period, startedAt, stoppedAt: null };
+  return applyCommand(withMatch(state, { status: "live", clock }), finish, circumstances);
+}
+
 function applyToFinished(state, commands, circumstances, check = () => {}) {
   // Named goals go first, so that each fills the stated goal that has its scorer.
   const isUnnamedGoal = ({ type, event }) =>
@@ -87,7 +101,8 @@ function applyToFinished(state, commands, circumstances, check = () => {}) {
     if (match.status !== "finished") throw notPossibleNow("La partita resta terminata.");
     check(match, command);
   });
-  return { ...outcome, state: withMatch(outcome.state, { reopened: state.match.reopened }) };
+  const ended = withEarlyEnd(outcome.state, commands, circumstances);
+  return { ...outcome, state: withMatch(ended, { reopened: state.match.reopened }) };
 }
 
 function exceeds(score, stored) {

@@ -1,4 +1,4 @@
-import { anEvent, aResult, randomId } from "../../../tests/support/league.js";
+import { aLineup, anEvent, aResult, randomId } from "../../../tests/support/league.js";
 import {
   afterMinutes,
   aLiveMatch,
@@ -7,6 +7,7 @@ import {
 } from "../../../tests/support/matchState.js";
 import { commandSchema } from "../match/commandSchema.js";
 import { inMatchOrder, isGoal } from "../match/events.js";
+import { appearancesOf } from "../match/pitch.js";
 import { outcomesOf } from "./outcomes.js";
 
 const START = { type: "start" };
@@ -94,6 +95,14 @@ test("an unnamed goal takes the desk's scorer whom no other tap names", () => {
   const [outcome] = outcomesFor(stated, aGoal("aurora", 10), aGoal("aurora", 30, "riva"));
 
   expect(goalsIn(outcome)).toEqual(["10 neri", "30 riva"]);
+});
+
+test("taps that end the match at 30' give its starters 30 minutes", () => {
+  const taps = [aLineup("home", ["riva", "neri"]), START, ...TWO_ONE, { ...FINISH, endMinute: 30 }];
+
+  const [{ state }] = outcomesFor(STATED, ...taps);
+
+  expect(appearancesOf(state).map(({ minutesPlayed }) => minutesPlayed)).toEqual([30, 30]);
 });
 
 test("a proposed result that differs is a choice between the two", () => {

@@ -7,7 +7,9 @@ import { ErrorNotice } from "../../components/Notice.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useIsOffline } from "../../hooks/useConnection.js";
 import { useServices } from "../../hooks/useServices.js";
+import { useUnsent } from "../../hooks/useUnsent.js";
 import { colors } from "../../theme/tokens.js";
+import { countOf } from "../../utils/numbers.js";
 import { useAccountActions } from "./useAccountActions.js";
 
 const OFFLINE_QUESTION = {
@@ -17,16 +19,27 @@ const OFFLINE_QUESTION = {
   confirmLabel: "Esci",
 };
 
+function unsentQuestionOf(count) {
+  return {
+    title: "Uscire senza aver inviato tutto?",
+    message: `Hai ${countOf(count, "operazione", "operazioni")} da inviare. Tutto resta su questo telefono, ma parte solo quando rientri con lo stesso account.`,
+    confirmLabel: "Esci",
+  };
+}
+
 export function LeaveCard() {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const { userId, isGuest } = useAccount();
   const isOffline = useIsOffline();
+  const { countUnsent } = useUnsent();
   const signOut = useMutation({ mutationFn: useAccountActions().signOut });
   if (!userId) return null;
 
   async function leave() {
-    if (!isOffline || (await dialogs.confirm(OFFLINE_QUESTION))) signOut.mutate();
+    const count = countUnsent();
+    const question = count > 0 ? unsentQuestionOf(count) : isOffline && OFFLINE_QUESTION;
+    if (!question || (await dialogs.confirm(question))) signOut.mutate();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { notPossibleNow } from "../../../functions/domain/refusal.js";
+import { notAllowed, notPossibleNow } from "../../../functions/domain/refusal.js";
 import { MINUTE, SECOND } from "../../../functions/domain/time.js";
 import { aResult } from "../../../tests/support/league.js";
 import {
@@ -45,6 +45,24 @@ test("a result is not left behind a refused tap, where it would never leave", as
   const saving = sendDeskCommand(outbox, DERBY, aResult(2, 1));
 
   await expect(saving).rejects.toThrow("Il server ha rifiutato «card»");
+});
+
+test("a result whose reply was lost is reported as saved", async () => {
+  const server = aServer();
+  server.call.mockRejectedValueOnce(new Unreachable());
+
+  const saving = sendDeskCommand(await anOutbox({ server }), DERBY, aResult(2, 1));
+
+  expect(await saving).toEqual({ isSent: true });
+});
+
+test("a result for a match that has changed hands is reported as proposed", async () => {
+  const server = aServer();
+  server.call.mockRejectedValueOnce(notAllowed("Non è tua.")).mockResolvedValueOnce({ id: "sent" });
+
+  const saving = sendDeskCommand(await anOutbox({ server }), DERBY, aResult(2, 1));
+
+  await expect(saving).rejects.toThrow("il risultato è ora una proposta");
 });
 
 describe("a matchday's results", () => {

@@ -4,11 +4,13 @@ import { useToast } from "../../components/Toast.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useIsAppInFront, useIsOffline } from "../../hooks/useConnection.js";
 import { useServices } from "../../hooks/useServices.js";
+import { UnsentContext } from "../../hooks/useUnsent.js";
 import { callServer } from "../../lib/callServer.js";
 import { userKeyOf } from "../../lib/queryKeys.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { createOutbox } from "./outbox.js";
 import { storeMatchStates } from "./outboxStorage.js";
+import { UnsentBanner } from "./UnsentBanner.js";
 import { OutboxContext } from "./useOutbox.js";
 
 function useOutboxOf(userId) {
@@ -79,5 +81,14 @@ export function OutboxProvider({ children }) {
     if (!isOffline && isAppInFront) outbox.sendWaiting();
   }, [outbox, isOffline, isAppInFront]);
 
-  return <OutboxContext value={outbox}>{children}</OutboxContext>;
+  const unsent = useMemo(
+    () => ({ countUnsent: () => outbox.getSnapshot().entries.length, banner: <UnsentBanner /> }),
+    [outbox],
+  );
+
+  return (
+    <OutboxContext value={outbox}>
+      <UnsentContext value={unsent}>{children}</UnsentContext>
+    </OutboxContext>
+  );
 }

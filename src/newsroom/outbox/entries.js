@@ -7,6 +7,7 @@ import { SECOND } from "../../../functions/domain/time.js";
 // `refusal` is the server's reason, or null.
 
 const MAX_COMMANDS_A_CALL = 50;
+const CLEARING_TYPES = ["takeBack", "reschedule"];
 const USUAL_SENDING_TIME = 3 * SECOND;
 
 /** A desk's command has no `at`: it takes effect when it arrives, whatever the phone's clock says. */
@@ -29,7 +30,8 @@ export function matchIdsOf(entries) {
 
 /**
  * What one call can carry next of a match's entries. A new player goes first, since any command may
- * name them. A refused entry holds back the commands after it.
+ * name them. A refused entry holds back the commands after it. A command that clears the match goes
+ * alone, so that the history has what it cleared.
  */
 export function nextBatch(entries) {
   const newPlayerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
@@ -37,7 +39,9 @@ export function nextBatch(entries) {
 
   const refusedIndex = entries.findIndex(({ refusal }) => refusal);
   const ready = refusedIndex === -1 ? entries : entries.slice(0, refusedIndex);
-  return ready.slice(0, MAX_COMMANDS_A_CALL);
+  const batch = ready.slice(0, MAX_COMMANDS_A_CALL);
+  const clearingIndex = batch.findIndex(({ command }) => CLEARING_TYPES.includes(command.type));
+  return clearingIndex === -1 ? batch : batch.slice(0, Math.max(1, clearingIndex));
 }
 
 /** Whether a tap has waited longer than a call takes. */

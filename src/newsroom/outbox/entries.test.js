@@ -1,5 +1,5 @@
 import { aLiveMatch } from "../../../tests/support/matchState.js";
-import { hasLateTap, withWaitingEntries } from "./entries.js";
+import { hasLateTap, nextBatch, withWaitingEntries } from "./entries.js";
 
 const tappedAt = (at) => ({ command: { at } });
 
@@ -15,4 +15,13 @@ test("a command that this app does not know leaves its match as it is", () => {
   const state = aLiveMatch();
 
   expect(withWaitingEntries(state, [{ command: { id: "kick", type: "shootOut" } }])).toBe(state);
+});
+
+test("clearing a match is sent apart from the taps before and after it", () => {
+  const [goal, clearing, start] = ["addEvent", "takeBack", "start"].map((type) => ({
+    command: { type },
+  }));
+
+  expect(nextBatch([goal, clearing, start])).toEqual([goal]);
+  expect(nextBatch([clearing, start])).toEqual([clearing]);
 });

@@ -8,6 +8,7 @@ import { ErrorNotice } from "../../components/Notice.js";
 import { ScrollPage } from "../../components/Page.js";
 import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
+import { useIsOffline } from "../../hooks/useConnection.js";
 import { useServices } from "../../hooks/useServices.js";
 import { countOf } from "../../utils/numbers.js";
 import { Menu } from "../desk/Menu.js";
@@ -17,9 +18,11 @@ import { ScorersSheet } from "./ScorersSheet.js";
 import { useResultRows } from "./useResultRows.js";
 import { useScoreBoxes } from "./useScoreBoxes.js";
 
-function stillWaitingText(count) {
+function stillWaitingText(count, isOffline) {
   const results = countOf(count, "risultato è", "risultati sono");
-  return `${results} ancora sul telefono. L'invio parte appena possibile, con l'app aperta.`;
+  return isOffline
+    ? `${results} ancora sul telefono. L'invio parte appena possibile, con l'app aperta.`
+    : `${results} senza conferma del server. L'invio si ripete da solo, con l'app aperta.`;
 }
 
 /** The results of a matchday, or of one match, with one save. */
@@ -29,10 +32,11 @@ export function ResultsForm({ matches, ...page }) {
   const boxPropsOf = useScoreBoxes(rows, change);
   const { dialogs } = useServices();
   const toast = useToast();
+  const isOffline = useIsOffline();
   const saving = useMutation({
     mutationFn: () => save(),
     onSuccess({ sentCount, waitingCount }) {
-      if (waitingCount > 0) toast(stillWaitingText(waitingCount), "warning");
+      if (waitingCount > 0) toast(stillWaitingText(waitingCount, isOffline), "warning");
       else toast(`${countOf(sentCount, "risultato salvato", "risultati salvati")}.`);
     },
   });
