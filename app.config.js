@@ -90,7 +90,12 @@ export default {
   ...shared,
   ios: { ...shared.ios, googleServicesFile: process.env.GOOGLE_SERVICES_PLIST },
   android: { ...shared.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
-  plugins: [...shared.plugins, "./plugins/withCrashlytics.cjs", "./plugins/withSourceMaps.cjs"],
+  plugins: [
+    ...shared.plugins,
+    "./plugins/withCrashlytics.cjs",
+    "./plugins/withSingleTop.cjs",
+    "./plugins/withSourceMaps.cjs",
+  ],
   extra: {
     APP_ID,
     FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,

@@ -27,7 +27,7 @@ const EVENT_LABELS = {
 };
 
 function eventsFor({ productId, state }) {
-  if (state === "pending") return ["approve"];
+  if (state === "pending") return ["approve", "expire"];
   if (state === "refunded") return [];
   if (!isPlan(productId)) return ["refund"];
   return ["renew", "stopRenewal", "grace", "hold", "expire", "refund"];

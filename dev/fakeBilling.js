@@ -54,12 +54,13 @@ export function createFakeBilling({ url, storage }) {
     const held = purchases.filter((bought) => isRunningPlan(bought) || isUnfinished(bought));
     if (!prices[productId]) throw billingError("notOnSale");
     if (held.some((bought) => areAlike(bought.productId, productId))) {
-      throw billingError("alreadyOwned");
+      throw billingError(isPlan(productId) ? "alreadyOwned" : "earlierPaymentOpen");
     }
   }
 
   const billing = {
     store: STORE_NAME,
+    listsPending: true,
 
     async getPlans() {
       const prices = await ask("/prices");

@@ -21,6 +21,7 @@ const CRASHLYTICS_FILES = [
   "ios/Tribunetta/AppDelegate.swift",
 ];
 const RELEASE_SETTINGS = {
+  "android/app/src/main/AndroidManifest.xml": /launchMode="singleTop"/,
   "android/app/build.gradle": /gms\.google-services.*firebase\.crashlytics/s,
   "ios/Tribunetta/Info.plist": /UIApplicationSceneManifest/,
   "ios/Tribunetta.xcodeproj/project.pbxproj": /SOURCEMAP_FILE/,

@@ -21,7 +21,7 @@ function NextPage({ query }) {
 /**
  * A virtualised list of a query's data, or of `items` made from it, in all of its states. It pulls
  * to refresh, and reads the next page of a paged query near its end. `empty` is the props of an
- * EmptyState. Rows are cards with a gap between them, or plain rows when `divided`.
+ * EmptyState, or null. Rows are cards with a gap between them, or plain rows when `divided`.
  */
 export function QueryList({
   query,
@@ -50,7 +50,11 @@ export function QueryList({
       ItemSeparatorComponent={divided ? Divider : Gap}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
-        query.data === undefined ? <QueryPlaceholder query={query} /> : <EmptyState {...empty} />
+        query.data === undefined ? (
+          <QueryPlaceholder query={query} />
+        ) : (
+          empty && <EmptyState {...empty} />
+        )
       }
       ListFooterComponent={
         <Stack style={styles.footer}>

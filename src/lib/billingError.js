@@ -7,6 +7,10 @@ const MESSAGES = {
   notOnSale: "Questo prodotto non è in vendita al momento.",
   alreadyOwned:
     "Per lo store questo acquisto è già tuo, o in attesa di pagamento. Prova «Ripristina acquisti».",
+  earlierPaymentOpen:
+    "Lo store vende un pacchetto così alla volta, e il pagamento di quello precedente è ancora aperto. Riprova quando è concluso.",
+  notRestored:
+    "Lo store non ha completato il ripristino. Controlla la connessione, e accedi se te lo chiede.",
   failed: "Il pagamento non è andato a buon fine. Controlla il metodo di pagamento e riprova.",
 };
 

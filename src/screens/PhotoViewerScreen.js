@@ -6,6 +6,7 @@ import { BoughtPhotoActions } from "../features/media/BoughtPhoto.js";
 import { BuyPhotoButton } from "../features/media/BuyPhotoButton.js";
 import { describeItem } from "../features/media/labels.js";
 import { PhotoPager } from "../features/media/PhotoPager.js";
+import { useLeaveOnceLost } from "../features/media/useLeaveOnceLost.js";
 import { useMatchPhotos, useOwnedMedia } from "../features/media/useMatchMedia.js";
 
 /** Shows a match's gallery, or only the `boughtPhotos` that My Media hands over. */
@@ -17,6 +18,9 @@ export default function PhotoViewerScreen({ route }) {
   const [chosenIndex, setChosenIndex] = useState(firstIndex);
 
   const photos = boughtPhotos ?? gallery.data ?? [];
+  const photoIds = photos.map(({ id }) => id);
+  useLeaveOnceLost(owned, photoIds);
+
   const index = Math.min(chosenIndex, photos.length - 1);
   const photo = photos[index];
   if (!photo) {

@@ -9,6 +9,7 @@ import { AccountCard } from "../features/account/AccountCard.js";
 import { LeaveCard } from "../features/account/LeaveCard.js";
 import { NotificationSettingsCard } from "../features/alerts/NotificationSettingsCard.js";
 import { SubscriptionCard } from "../features/billing/SubscriptionCard.js";
+import { MyMediaRow } from "../features/media/MyMediaRow.js";
 
 export default function ProfileScreen({ navigation }) {
   return (
@@ -22,11 +23,7 @@ export default function ProfileScreen({ navigation }) {
           onPress={() => navigation.navigate("MyFollows")}
         />
         <Divider />
-        <ListRow
-          icon="images-outline"
-          title="I miei acquisti"
-          onPress={() => navigation.navigate("MyMedia")}
-        />
+        <MyMediaRow />
       </Card>
       <NotificationSettingsCard />
       <LeaveCard />

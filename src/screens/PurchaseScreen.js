@@ -1,7 +1,8 @@
 import { consumableOf } from "../../functions/domain/shop/media.js";
+import { usePendingMedia } from "../features/billing/usePendingPayments.js";
 import { PhotoCheckout } from "../features/media/PhotoCheckout.js";
 import { PurchaseOutcome } from "../features/media/PurchaseOutcome.js";
-import { isDelivered } from "../features/media/purchases.js";
+import { outcomeOf } from "../features/media/purchases.js";
 import { useBuyMedia } from "../features/media/useBuyMedia.js";
 import { useOwnedMedia } from "../features/media/useMatchMedia.js";
 import { VideoCheckout } from "../features/media/VideoCheckout.js";
@@ -11,9 +12,9 @@ export default function PurchaseScreen({ route }) {
   const product = consumableOf(productId);
   const buying = useBuyMedia(matchId);
   const owned = useOwnedMedia(matchId);
+  const outcome = outcomeOf(buying, owned.ids, usePendingMedia());
 
-  if (isDelivered(buying, owned.ids)) return <PurchaseOutcome />;
-  if (buying.data === "pending") return <PurchaseOutcome isPending />;
+  if (outcome) return <PurchaseOutcome outcome={outcome} />;
   if (product.kind === "video") return <VideoCheckout matchId={matchId} buying={buying} />;
   return (
     <PhotoCheckout

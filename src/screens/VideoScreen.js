@@ -5,13 +5,16 @@ import { ErrorNotice } from "../components/Notice.js";
 import { Page } from "../components/Page.js";
 import { VIDEO_TITLE } from "../features/media/labels.js";
 import { useBoughtVideo } from "../features/media/useBoughtVideo.js";
+import { useLeaveOnceLost } from "../features/media/useLeaveOnceLost.js";
+import { useOwnedMedia } from "../features/media/useMatchMedia.js";
 import { VideoSpinner } from "../features/media/VideoSpinner.js";
 
 const FULL_SCREEN = { enable: true, orientation: "landscape" };
 
 export default function VideoScreen({ route }) {
-  const { mediaId, title } = route.params;
+  const { matchId, mediaId, title } = route.params;
   const { player, error, retry } = useBoughtVideo(mediaId);
+  useLeaveOnceLost(useOwnedMedia(matchId), [mediaId]);
 
   const footer = error && (
     <>

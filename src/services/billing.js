@@ -22,6 +22,8 @@ const FAILURES = {
   [ErrorCode.ServiceError]: "unreachable",
   [ErrorCode.ServiceDisconnected]: "unreachable",
   [ErrorCode.ServiceTimeout]: "unreachable",
+  // Connecting needs no network: it fails on a phone that lacks Play billing.
+  [ErrorCode.InitConnection]: "unsupported",
   [ErrorCode.BillingUnavailable]: "unsupported",
   [ErrorCode.IapNotAvailable]: "unsupported",
   [ErrorCode.ItemUnavailable]: "notOnSale",
@@ -54,6 +56,7 @@ function transactionOf(purchase) {
     store: STORE,
     transactionId: STORE === "apple" ? purchase.transactionId : purchase.purchaseToken,
     productId: purchase.productId,
+    checkoutId: checkoutIdOf(purchase) ?? null,
     proof: purchase.purchaseToken,
     isPending: purchase.purchaseState === "pending",
     purchase,
@@ -86,11 +89,14 @@ function resultOf(bought, checkoutId) {
   if (bought.purchaseState === "pending") return { status: "pending" };
   // In place of charging again, iOS can hand back an earlier payment that is still unfinished.
   const isEarlierPayment = !isPlan(bought.productId) && checkoutIdOf(bought) !== checkoutId;
-  if (isEarlierPayment) throw billingError("alreadyOwned");
+  if (isEarlierPayment) throw billingError("earlierPaymentOpen");
   return { status: "purchased", transaction: transactionOf(bought) };
 }
 
-function resultOfError({ code }) {
+function resultOfError({ code }, productId) {
+  if (code === ErrorCode.AlreadyOwned && !isPlan(productId)) {
+    throw billingError("earlierPaymentOpen");
+  }
   if (!STATUSES[code]) throw billingError(FAILURES[code] ?? "failed");
   return { status: STATUSES[code] };
 }
@@ -107,16 +113,35 @@ async function purchase(productId, { checkoutId } = {}) {
   if (!product) throw billingError("notOnSale");
   await refuseSecondPlan(productId);
   const payment = payInStore(product, checkoutId);
-  return payment.then((bought) => resultOf(bought, checkoutId), resultOfError);
+  return payment.then(
+    (bought) => resultOf(bought, checkoutId),
+    (error) => resultOfError(error, productId),
+  );
+}
+
+function isPaidPlan({ productId, purchaseState }) {
+  return isPlan(productId) && purchaseState !== "pending";
+}
+
+// iOS asks for the store's password, and a cancelled prompt has no code of its own. So after any
+// failure, what the phone already knows still counts.
+async function restoreFromApple() {
+  const isSynced = await restorePurchases().then(
+    () => true,
+    () => false,
+  );
+  // A subscription in grace is past its date, so it is not among the "active" items.
+  const history = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
+  const [latest] = history
+    .filter(isPaidPlan)
+    .sort((first, second) => second.transactionDate - first.transactionDate);
+  if (!latest && !isSynced) throw billingError("notRestored");
+  return latest ? [transactionOf(latest)] : [];
 }
 
 async function restore() {
-  // iOS asks for the store's password here. Without it, what the phone already knows still counts.
-  await restorePurchases().catch((error) => {
-    if (error.code !== ErrorCode.UserCancelled) throw error;
-  });
-  const transactions = (await getAvailablePurchases()).map(transactionOf);
-  return transactions.filter(({ productId, isPending }) => isPlan(productId) && !isPending);
+  if (STORE === "apple") return restoreFromApple();
+  return (await getAvailablePurchases()).filter(isPaidPlan).map(transactionOf);
 }
 
 // Google lists a consumable until it is consumed, and a subscription for as long as it runs.
@@ -145,6 +170,7 @@ export function createBilling({ packageName }) {
 
   return {
     store: STORE,
+    listsPending: STORE === "google",
     getPlans: connected(getPlans),
     getPrices: connected(getPrices),
     purchase: connected(purchase),

@@ -21,10 +21,10 @@ function productOf(id) {
   return { ...product, subscriptionOffers: offers };
 }
 
-function purchaseFor(request, purchaseState) {
+function purchaseFor(request, purchaseState, transactionDate) {
   const id = randomUUID();
   const ids = { id, transactionId: id, purchaseToken: randomUUID() };
-  const shared = { ...ids, purchaseState, quantity: 1, isAutoRenewing: false, transactionDate: 1 };
+  const shared = { ...ids, purchaseState, transactionDate, quantity: 1, isAutoRenewing: false };
   if (isApple) {
     const { sku: productId, appAccountToken } = request.request.apple;
     return { ...shared, store: "apple", productId, appAccountToken: appAccountToken.toUpperCase() };
@@ -35,7 +35,8 @@ function purchaseFor(request, purchaseState) {
 
 /**
  * The native module under expo-iap, after its Swift and Kotlin sources. `setOutcome` takes the
- * stand-in's outcomes. Google lists a pending purchase; Apple does not until it is approved.
+ * stand-in's outcomes, and "unsupported". Google lists a pending purchase; Apple does not until it
+ * is approved.
  */
 export function aNativeStore() {
   const events = new EventEmitter();
@@ -49,15 +50,15 @@ export function aNativeStore() {
 
   function fail(code) {
     events.emit("purchase-error", { code });
-    if (isApple) throw nativeError(code);
-    return [];
+    throw nativeError(code);
   }
 
   async function requestPurchase(request) {
     if (outcome === "fail") return fail("purchase-error");
     if (outcome === "cancel") return fail("user-cancelled");
 
-    const purchase = purchaseFor(request, outcome === "pending" ? "pending" : "purchased");
+    const state = outcome === "pending" ? "pending" : "purchased";
+    const purchase = purchaseFor(request, state, purchases.length + 1);
     const earlier = [...unfinished].find(({ productId }) => productId === purchase.productId);
     if (earlier) return isApple ? copyOf(earlier) : fail("already-owned");
 
@@ -74,12 +75,30 @@ export function aNativeStore() {
     return isRightKind(purchase.productId) && unfinished.delete(purchase);
   }
 
+  async function listAppleItems(alsoPublish, onlyActive) {
+    const isPastItsDate = ({ expirationDateIOS }) => expirationDateIOS <= Date.now();
+    const plans = list(({ productId }) => isPlan(productId));
+    return onlyActive ? plans.filter((plan) => !isPastItsDate(plan)) : plans;
+  }
+
+  async function listGoogleItems() {
+    if (outcome === "unreachable") throw nativeError("service-error");
+    return list((purchase) => isPlan(purchase.productId) || unfinished.has(purchase));
+  }
+
+  // The module does not translate this call's errors, so Expo gives them all its own code.
+  async function syncIOS() {
+    if (outcome === "cancel" || outcome === "unreachable") throw nativeError("ERR_UNEXPECTED");
+    return true;
+  }
+
   const module = {
     async initConnection() {
-      if (outcome === "unreachable") throw nativeError("init-connection");
-      return true;
+      if (outcome === "unsupported" && !isApple) throw nativeError("init-connection");
+      return outcome !== "unsupported";
     },
     async fetchProducts(appleRequest, googleSkus) {
+      if (outcome === "unreachable") throw nativeError("query-product");
       const products = (googleSkus ?? appleRequest.skus).map(productOf);
       return isApple ? products.filter(({ price }) => price) : products;
     },
@@ -88,13 +107,12 @@ export function aNativeStore() {
       return { remove: () => events.off(name, listener) };
     },
     requestPurchase: jest.fn(requestPurchase),
-    getAvailableItems: async () =>
-      list((purchase) => isPlan(purchase.productId) || (!isApple && unfinished.has(purchase))),
+    getAvailableItems: isApple ? listAppleItems : listGoogleItems,
     getPendingTransactionsIOS: async () => list((purchase) => unfinished.has(purchase)),
     finishTransaction: ({ purchaseToken }) => finish(purchaseToken, () => true),
     acknowledgePurchaseAndroid: (token) => finish(token, isPlan),
     consumePurchaseAndroid: (token) => finish(token, (productId) => !isPlan(productId)),
-    syncIOS: async () => (outcome === "cancel" ? fail("user-cancelled") : true),
+    syncIOS,
     deepLinkToSubscriptionsAndroid: jest.fn(),
   };
 

@@ -13,6 +13,7 @@ export function storeClientOf(url) {
 }
 
 /** What a phone learns of a purchase. */
-export function transactionOf({ transactionId, productId, proof, state }) {
-  return { store: STORE_NAME, transactionId, productId, proof, isPending: state === "pending" };
+export function transactionOf({ transactionId, checkoutId, productId, proof, state }) {
+  const isPending = state === "pending";
+  return { store: STORE_NAME, transactionId, checkoutId, productId, proof, isPending };
 }

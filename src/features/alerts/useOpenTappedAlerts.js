@@ -14,6 +14,10 @@ export function useOpenTappedAlerts() {
 
   useEffect(() => {
     return push.onTap(({ kind, matchId }) => {
+      if (kind === "takedown") {
+        navigation.navigate("MyMedia");
+        return;
+      }
       if (!idSchema.safeParse(matchId).success) return;
       const params = kind === "report" ? { matchId, tab: "report" } : { matchId };
       if (isShowing(navigation, matchId)) navigation.navigate("Match", params);

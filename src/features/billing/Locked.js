@@ -7,6 +7,7 @@ import { Stack } from "../../components/Layout.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
+import { PendingPlanNotice } from "./PendingPlanNotice.js";
 import { formatPlanPrice } from "./planLabels.js";
 import { useEntitlement } from "./useEntitlement.js";
 import { useStorePlans } from "./useStorePrices.js";
@@ -26,6 +27,7 @@ function Teaser({ title, sentence }) {
           {sentence}
         </Text>
       </Stack>
+      <PendingPlanNotice />
       <Button label="Abbonati" onPress={() => navigation.navigate("Paywall")} />
       <Text variant="meta" align="center">
         {shortestPlan ? `${formatPlanPrice(shortestPlan)} · ` : ""}Disdici quando vuoi

@@ -2,21 +2,23 @@ import { Button } from "../../components/Button.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { useIsOffline } from "../../hooks/useConnection.js";
+import { isSurelyOpen } from "./pendingPayments.js";
+import { PendingPlanNotice } from "./PendingPlanNotice.js";
 import { formatPlanPrice } from "./planLabels.js";
-
-const PENDING = "Pagamento in attesa. L'abbonamento si attiva appena lo store lo approva.";
+import { usePendingPlan } from "./usePendingPayments.js";
 
 /** The Paywall's main button with its terms, under what became of the last try. */
 export function SubscribeFooter({ plan, purchase, restore, onSubscribe }) {
   const isOffline = useIsOffline();
   const isUnconfirmed = purchase.error?.code === "unconfirmed";
-  const awaitsApproval = purchase.data === "pending";
+  const pendingPlan = usePendingPlan();
+  const awaitsApproval = pendingPlan !== null && isSurelyOpen(pendingPlan);
 
   return (
     <>
       {isUnconfirmed && <Notice tone="warning">{purchase.error.message}</Notice>}
       {!isUnconfirmed && <ErrorNotice error={purchase.error ?? restore.error} />}
-      {awaitsApproval && <Notice icon="time-outline">{PENDING}</Notice>}
+      {!isUnconfirmed && !purchase.isPending && <PendingPlanNotice />}
       <Button
         label="Attiva l'abbonamento"
         busy={purchase.isPending || purchase.data === "granted"}

@@ -8,6 +8,7 @@ import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
 import { colors, space } from "../../theme/tokens.js";
 import { ManageButton } from "./ManageButton.js";
+import { PendingPlanNotice } from "./PendingPlanNotice.js";
 import { RestoreButton } from "./RestoreButton.js";
 import { useEntitlement } from "./useEntitlement.js";
 import { useRestore } from "./usePurchase.js";
@@ -63,6 +64,7 @@ export function SubscriptionCard() {
       </Row>
       <Text color={colors.secondary}>{sentence}</Text>
       {canManage && <ManageButton />}
+      {canSubscribe && <PendingPlanNotice />}
       {canSubscribe && <Offer restore={restore} />}
     </Card>
   );

@@ -3,10 +3,13 @@ import { billingError } from "../../lib/billingError.js";
 import { callServer } from "../../lib/callServer.js";
 import { isFinalAnswer } from "../../lib/errors.js";
 import { ensureUserId } from "../account/ensureUser.js";
+import { forgetPending, rememberPending } from "./pendingPayments.js";
 
 const UNCONFIRMED =
   "Il pagamento è riuscito, ma manca ancora la nostra conferma. Riproviamo da soli: non pagare di nuovo.";
 const ENDED = "Per lo store questo acquisto è scaduto o è stato rimborsato. Riprova.";
+const SANDBOX_CLOSED =
+  "Questo è un acquisto di prova, e al momento le prove sono chiuse. Non hai pagato nulla.";
 const NOT_YOURS = "Questo abbonamento è di un altro account Tribunetta. Accedi con quell'account.";
 const NOTHING_TO_RESTORE = "Nessun abbonamento attivo su questo account dello store.";
 
@@ -17,7 +20,7 @@ function mayPassLater(error) {
 }
 
 // The store hands a transaction back until it is finished, so that waits for the server's word.
-async function report({ firebase, billing }, action, transaction) {
+async function report({ firebase, billing, storage }, action, transaction) {
   const { store, transactionId, productId, proof } = transaction;
   const { outcome } = await callServer(firebase, action, {
     store,
@@ -26,8 +29,11 @@ async function report({ firebase, billing }, action, transaction) {
     proof,
   });
 
+  if (outcome === "pending") return outcome;
+
+  await forgetPending(storage, transaction.checkoutId);
   // The reader has what they paid for even if this fails, and the next launch finishes it.
-  if (outcome !== "pending") await billing.finish(transaction).catch(() => {});
+  await billing.finish(transaction).catch(() => {});
   return outcome;
 }
 
@@ -41,9 +47,12 @@ async function payAndConfirm(services, productId, checkout) {
   }
 }
 
-/** Resolves to "granted", "pending" or "cancelled". `orderId` is for photos and video. */
-export async function buyProduct(services, { productId, orderId = null }) {
-  const { firebase, billing } = services;
+/**
+ * Resolves to "granted", "credited", "pending" or "cancelled". Photos and video also take their
+ * order's `orderId`, `matchId` and `mediaIds`.
+ */
+export async function buyProduct(services, { productId, orderId = null, ...items }) {
+  const { firebase, billing, storage } = services;
   await ensureUserId(firebase);
   const choice = { store: billing.store, productId, orderId };
   const checkout = await callServer(firebase, "billing.openCheckout", choice);
@@ -52,6 +61,8 @@ export async function buyProduct(services, { productId, orderId = null }) {
   const outcome = await payAndConfirm(services, productId, checkout).finally(() =>
     storesAtCheckout.delete(billing),
   );
+  if (outcome === "pending") await rememberPending(storage, { ...checkout, productId, ...items });
+  if (outcome === "sandboxClosed") throw notPossibleNow(SANDBOX_CLOSED);
   if (outcome === "notYours") throw billingError("alreadyOwned");
   if (outcome === "ended") throw notPossibleNow(ENDED);
   return outcome;
@@ -59,15 +70,17 @@ export async function buyProduct(services, { productId, orderId = null }) {
 
 /** Reports each payment that is still unfinished. One that fails does not hold up the others. */
 export async function confirmUnfinished(services) {
-  const result = { isAnyGranted: false, isAnyWaiting: false };
+  const result = { isAnyGranted: false, isAnyCredited: false, isAnyWaiting: false };
   // Leaving the store's sheet brings the app to the front, and that payment reports itself.
   if (storesAtCheckout.has(services.billing)) return result;
 
   const unfinished = await services.billing.getTransactions();
   for (const transaction of unfinished.filter(({ isPending }) => !isPending)) {
     try {
+      await ensureUserId(services.firebase);
       const outcome = await report(services, "billing.confirmPurchase", transaction);
       result.isAnyGranted ||= outcome === "granted";
+      result.isAnyCredited ||= outcome === "credited";
     } catch (error) {
       result.isAnyWaiting ||= mayPassLater(error);
     }

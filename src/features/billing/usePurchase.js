@@ -4,6 +4,7 @@ import { useCallback } from "react";
 import { useServices } from "../../hooks/useServices.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { buyProduct, restorePurchases } from "./purchases.js";
+import { PENDING_KEY } from "./usePendingPayments.js";
 import { UNFINISHED_KEY } from "./useUnfinishedPurchases.js";
 
 function useReadAgain() {
@@ -11,10 +12,12 @@ function useReadAgain() {
   return function readAgain() {
     refreshAfter(queryClient, "billing.confirmPurchase");
     queryClient.invalidateQueries({ queryKey: UNFINISHED_KEY });
+    // Waited for, so that no screen offers again what has just been left pending.
+    return queryClient.invalidateQueries({ queryKey: PENDING_KEY });
   };
 }
 
-/** `purchase({ productId, orderId })`, as `buyProduct` describes it. */
+/** `purchase(choice)`, as `buyProduct` describes it. */
 export function usePurchase() {
   const services = useServices();
   const readAgain = useReadAgain();

@@ -7,6 +7,9 @@ import { useServices } from "../../hooks/useServices.js";
 import { keyOf } from "../../lib/queryKeys.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { confirmUnfinished } from "./purchases.js";
+import { PENDING_KEY } from "./usePendingPayments.js";
+
+const CREDITED = "Un pagamento è diventato un credito: è in «I miei acquisti».";
 
 export const UNFINISHED_KEY = keyOf("unfinishedPurchases");
 
@@ -22,17 +25,17 @@ export function useUnfinishedPurchases() {
 
   async function confirmAndTell() {
     const result = await confirmUnfinished(services);
-    if (result.isAnyGranted) {
-      toast("Pagamento confermato.");
+    if (result.isAnyGranted || result.isAnyCredited) {
+      toast(result.isAnyCredited ? CREDITED : "Pagamento confermato.");
       refreshAfter(queryClient, "billing.confirmPurchase");
     }
+    queryClient.invalidateQueries({ queryKey: PENDING_KEY });
     return result;
   }
 
   useQuery({
     queryKey: [...UNFINISHED_KEY, userId],
     queryFn: confirmAndTell,
-    enabled: userId !== null,
     staleTime: 0,
     refetchInterval: ({ state }) => (state.data?.isAnyWaiting ? 15 * SECOND : false),
   });

@@ -8,7 +8,7 @@ import { useToast } from "../../components/Toast.js";
 import { useServices } from "../../hooks/useServices.js";
 import { messageOf } from "../../lib/errors.js";
 import { describeItem } from "./labels.js";
-import { Thumbnail } from "./Thumbnail.js";
+import { PhotoThumbnail } from "./PhotoThumbnail.js";
 import { useOriginalPhoto } from "./useOriginalPhoto.js";
 
 function useHandOver(original) {
@@ -61,7 +61,7 @@ export function BoughtPhotoRow({ photo, number, onOpen }) {
       <ListRow
         title={`Foto ${number}`}
         subtitle={describeItem(photo)}
-        leading={<Thumbnail url={photo.thumbnailUrl} />}
+        leading={<PhotoThumbnail photo={photo} />}
         trailing={actions}
         onPress={onOpen}
       />

@@ -1,7 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
+import { usePendingMedia } from "../billing/usePendingPayments.js";
 import { PhotoOffers, PricesProblem, VideoOffer } from "./Offers.js";
+import { PendingPaymentsCard } from "./PendingPaymentsCard.js";
 import { PhotoGrid } from "./PhotoGrid.js";
-import { countLeftToBuy, useMatchPhotos, useMatchVideo, useOwnedMedia } from "./useMatchMedia.js";
+import {
+  countLeftToBuy,
+  useAwaitedIds,
+  useMatchPhotos,
+  useMatchVideo,
+  useOwnedMedia,
+} from "./useMatchMedia.js";
 
 const NO_PHOTOS = {
   icon: "images-outline",
@@ -14,6 +22,8 @@ export function MediaTab({ match, header }) {
   const photos = useMatchPhotos(match.id);
   const videoOnSale = useMatchVideo(match.id);
   const owned = useOwnedMedia(match.id);
+  const awaitedIds = useAwaitedIds();
+  const payments = usePendingMedia().filter(({ matchId }) => matchId === match.id);
   // Whoever bought the video is not asked to pay again when the editor replaces it.
   const video = owned.items.find((item) => item.kind === "video") ?? videoOnSale.data;
   const hasOffers = Boolean(videoOnSale.data) || photos.data?.length > 0;
@@ -26,12 +36,14 @@ export function MediaTab({ match, header }) {
     <PhotoGrid
       query={photos}
       ownedIds={owned.ids}
+      awaitedIds={awaitedIds}
       onPress={openPhoto}
       onRefresh={() => Promise.all([photos.refetch(), videoOnSale.refetch()])}
       empty={NO_PHOTOS}
       header={
         <>
           {header}
+          <PendingPaymentsCard payments={payments} />
           {hasOffers && <PricesProblem />}
           {video && <VideoOffer match={match} video={video} isOwned={owned.ids.has(video.id)} />}
           <PhotoOffers matchId={match.id} countLeft={countLeftToBuy(photos, owned)} />

@@ -12,13 +12,15 @@ import { colors, radius, space, tint } from "../../theme/tokens.js";
 import { UNKNOWN } from "../../utils/numbers.js";
 import { useStorePrices } from "../billing/useStorePrices.js";
 import { packLabelOf } from "./labels.js";
+import { useCredits } from "./useCredits.js";
 import { VideoRow, WatchButton } from "./VideoRow.js";
 
-/** A product's store price, and whether it can be bought at this moment. */
+/** A product's store price, the reader's credit for it if any, and whether it can be bought now. */
 export function useOffer(product) {
   const price = useStorePrices().data?.[product.id];
   const isOffline = useIsOffline();
-  return { price, canBuy: price !== undefined && !isOffline };
+  const credit = useCredits().find(({ productId }) => productId === product.id);
+  return { price, credit, canBuy: Boolean(credit ?? price) && !isOffline };
 }
 
 /** Shown only when the store has given no prices. */
@@ -40,19 +42,20 @@ export function PricesProblem() {
 
 function OfferButton({ matchId, product }) {
   const navigation = useNavigation();
-  const { price, canBuy } = useOffer(product);
+  const { price, credit, canBuy } = useOffer(product);
   const isPack = product.kind === "photo";
   const action = isPack ? `Acquista ${packLabelOf(product)}` : "Acquista il video";
+  const pricedAction = price ? `${action} a ${price}` : action;
   return (
     <Touchable
-      label={price ? `${action} a ${price}` : action}
+      label={credit ? `${action} con il credito` : pricedAction}
       disabled={!canBuy}
       onPress={() => navigation.navigate("Purchase", { matchId, productId: product.id })}
       style={[styles.offer, isPack && styles.pack]}
     >
       {isPack && <Text variant="strong">{packLabelOf(product)}</Text>}
-      <Text variant="smallFigure" color={colors.cyan}>
-        {price ?? UNKNOWN}
+      <Text variant="smallFigure" color={credit ? colors.green : colors.cyan}>
+        {credit ? "Credito" : (price ?? UNKNOWN)}
       </Text>
     </Touchable>
   );

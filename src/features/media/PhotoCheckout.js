@@ -16,7 +16,7 @@ import { packLabelOf } from "./labels.js";
 import { PayButton } from "./PayButton.js";
 import { PhotoGrid } from "./PhotoGrid.js";
 import { Thumbnail } from "./Thumbnail.js";
-import { countLeftToBuy, useMatchPhotos } from "./useMatchMedia.js";
+import { countLeftToBuy, useAwaitedIds, useMatchPhotos } from "./useMatchMedia.js";
 
 function PackSegments({ pack, countLeft, onChange }) {
   const { data: prices } = useStorePrices();
@@ -67,6 +67,7 @@ function ChosenPhotos({ photos, count, onRemove }) {
 export function PhotoCheckout({ matchId, firstPack, firstIds = [], owned, buying }) {
   const toast = useToast();
   const photos = useMatchPhotos(matchId);
+  const awaitedIds = useAwaitedIds();
   const [pack, setPack] = useState(firstPack);
   const [pickedIds, setPickedIds] = useState(firstIds);
   const chosen = pickedIds
@@ -101,6 +102,7 @@ export function PhotoCheckout({ matchId, firstPack, firstIds = [], owned, buying
       <PhotoGrid
         query={photos}
         ownedIds={owned.ids}
+        awaitedIds={awaitedIds}
         chosenIds={chosenIds}
         onPress={toggle}
         empty={{ icon: "images-outline", title: "Queste foto non sono più in vendita" }}

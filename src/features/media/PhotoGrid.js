@@ -10,6 +10,11 @@ import { Thumbnail } from "./Thumbnail.js";
 const COLUMNS = 3;
 const GAP = space.tiny;
 
+const MARKS = {
+  owned: { spoken: "acquistata", label: "Tua", icon: "checkmark", color: colors.green },
+  awaited: { spoken: "in attesa di pagamento", label: "In attesa", color: colors.amber },
+};
+
 function RowGap() {
   return <View style={styles.rowGap} />;
 }
@@ -25,19 +30,19 @@ function Tick({ isChosen }) {
   );
 }
 
-function Tile({ url, number, size, isOwned, isChosen, onPress }) {
+function Tile({ url, number, size, mark, isChosen, onPress }) {
   const isChoosing = isChosen !== undefined;
   return (
     <Touchable
       role={isChoosing ? "checkbox" : "button"}
-      label={isOwned ? `Foto ${number}, acquistata` : `Foto ${number}`}
+      label={mark ? `Foto ${number}, ${mark.spoken}` : `Foto ${number}`}
       aria-checked={isChosen}
-      disabled={isChoosing && isOwned}
+      disabled={isChoosing && mark !== null}
       onPress={onPress}
     >
       <Thumbnail url={url} size={size} />
-      {isOwned && <Pill label="Tua" icon="checkmark" color={colors.green} style={styles.owned} />}
-      {isChoosing && !isOwned && <Tick isChosen={isChosen} />}
+      {mark && <Pill label={mark.label} icon={mark.icon} color={mark.color} style={styles.mark} />}
+      {isChoosing && !mark && <Tick isChosen={isChosen} />}
     </Touchable>
   );
 }
@@ -55,10 +60,16 @@ function useSeenIds() {
  * A QueryList of photos, three across, which calls `onPress(photo, index)`. With `chosenIds` each
  * photo is a checkbox. `loadsAhead` also downloads the next screenful, for whoever checks them all.
  */
-export function PhotoGrid({ ownedIds, chosenIds, loadsAhead, onPress, ...list }) {
+export function PhotoGrid({ ownedIds, awaitedIds, chosenIds, loadsAhead, onPress, ...list }) {
   const { width } = useWindowDimensions();
   const { seenIds, noteSeen } = useSeenIds();
   const size = (width - 2 * space.gutter - (COLUMNS - 1) * GAP) / COLUMNS;
+
+  function markOf({ id }) {
+    if (ownedIds?.has(id)) return MARKS.owned;
+    return awaitedIds?.has(id) ? MARKS.awaited : null;
+  }
+
   return (
     <QueryList
       numColumns={COLUMNS}
@@ -72,7 +83,7 @@ export function PhotoGrid({ ownedIds, chosenIds, loadsAhead, onPress, ...list })
           url={loadsAhead || seenIds.has(item.id) ? item.thumbnailUrl : null}
           number={index + 1}
           size={size}
-          isOwned={ownedIds?.has(item.id) ?? false}
+          mark={markOf(item)}
           isChosen={chosenIds?.includes(item.id)}
           onPress={() => onPress(item, index)}
         />
@@ -85,7 +96,7 @@ export function PhotoGrid({ ownedIds, chosenIds, loadsAhead, onPress, ...list })
 const styles = StyleSheet.create({
   row: { gap: GAP },
   rowGap: { height: GAP },
-  owned: { position: "absolute", top: 6, right: 6, backgroundColor: colors.page },
+  mark: { position: "absolute", top: 6, right: 6, backgroundColor: colors.page },
   chosenFrame: { borderWidth: 3, borderColor: colors.cyan, borderRadius: radius.small },
   tick: {
     position: "absolute",

@@ -21,6 +21,10 @@ export function VideoRow({ video, children }) {
 export function WatchButton({ video, match }) {
   const navigation = useNavigation();
   const watch = () =>
-    navigation.navigate("Video", { mediaId: video.id, title: matchTitleOf(match) });
+    navigation.navigate("Video", {
+      matchId: video.matchId,
+      mediaId: video.id,
+      title: matchTitleOf(match),
+    });
   return <Button compact icon="play" label="Guarda" onPress={watch} />;
 }

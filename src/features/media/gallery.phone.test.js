@@ -12,6 +12,8 @@ import { MediaTab } from "./MediaTab.js";
 import { matchPurchasesSource, matchVideoSource } from "./queries.js";
 
 jest.mock("../../lib/firestore.js");
+jest.mock("./useCredits.js", () => ({ useCredits: () => [] }));
+jest.mock("../billing/usePendingPayments.js", () => ({ usePendingMedia: () => [] }));
 jest.mock("../billing/useStorePrices.js", () => ({
   useStorePrices: () => ({ data: { photos_1: "2 €", photos_3: "5 €", match_video: "9 €" } }),
 }));

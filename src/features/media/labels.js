@@ -1,4 +1,4 @@
-import { GIGABYTE, MEGABYTE } from "../../../functions/domain/shop/media.js";
+import { consumableOf, GIGABYTE, MEGABYTE } from "../../../functions/domain/shop/media.js";
 import { MINUTE, SECOND } from "../../../functions/domain/time.js";
 import { formatDecimal } from "../../utils/numbers.js";
 
@@ -26,4 +26,10 @@ export function describeItem(item) {
 
 export function packLabelOf(pack) {
   return `${pack.count} foto`;
+}
+
+/** "3 foto", "Video integrale" */
+export function productLabelOf(productId) {
+  const product = consumableOf(productId);
+  return product.kind === "video" ? VIDEO_TITLE : packLabelOf(product);
 }

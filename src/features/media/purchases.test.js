@@ -1,4 +1,4 @@
-import { groupByMatch, isDelivered } from "./purchases.js";
+import { groupByMatch, outcomeOf } from "./purchases.js";
 
 function aPurchase(matchId, photoIds, refundedAt = null) {
   const items = photoIds.map((id) => ({ id, kind: "photo", createdAt: id }));
@@ -18,8 +18,14 @@ test("purchases of one match are listed together, in the gallery's order", () =>
   ]);
 });
 
-test("a refunded purchase is not listed", () => {
-  expect(photoIdsByMatch([aPurchase("derby", [1], 1000)])).toEqual([]);
+test("a refunded purchase is listed as a refund, without its photos", () => {
+  const refunded = aPurchase("derby", [1], 1000);
+
+  expect(groupByMatch([refunded])).toMatchObject([{ photos: [], refunds: [refunded] }]);
+});
+
+test("a purchase that a takedown has emptied is not listed", () => {
+  expect(groupByMatch([aPurchase("derby", [])])).toEqual([]);
 });
 
 describe.each([
@@ -28,17 +34,17 @@ describe.each([
 ])("a payment left %s", (name, outcome) => {
   const buying = { ...outcome, variables: { mediaIds: ["goal"] } };
 
-  test("is not delivered before its photos arrive", () => {
-    expect(isDelivered(buying, new Set())).toBe(false);
+  test("leads back to the choice when it closes without its photos", () => {
+    expect(outcomeOf(buying, new Set(), [])).toBeNull();
   });
 
   test("is delivered once its photos arrive", () => {
-    expect(isDelivered(buying, new Set(["goal"]))).toBe(true);
+    expect(outcomeOf(buying, new Set(["goal"]), [])).toBe("granted");
   });
 });
 
 test("an order refused for a photo already owned is no new purchase", () => {
   const buying = { error: { code: "failed-precondition" }, variables: { mediaIds: ["goal"] } };
 
-  expect(isDelivered(buying, new Set(["goal"]))).toBe(false);
+  expect(outcomeOf(buying, new Set(["goal"]), [])).toBeNull();
 });

@@ -2,6 +2,7 @@ import { collection, documentId, limit, orderBy, query, where } from "firebase/f
 import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
 const PAGE_SIZE = 24;
+const MAX_CREDITS_SHOWN = 50;
 
 const cursorOf = ({ createdAt, id }) => [createdAt, id];
 
@@ -48,6 +49,15 @@ export function purchasesSource(userId) {
       query(purchasesOf(db, userId), orderBy("createdAt", "desc"), orderBy(documentId(), "desc")),
     pageSize: PAGE_SIZE,
     cursorOf,
+    keepOffline: true,
+  };
+}
+
+export function creditsSource(userId) {
+  const filters = [where("userId", "==", userId), where("refundedAt", "==", null)];
+  return {
+    key: userKeyOf(userId, "credits"),
+    target: (db) => query(collection(db, "credits"), ...filters, limit(MAX_CREDITS_SHOWN)),
     keepOffline: true,
   };
 }

@@ -1,33 +1,37 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { consumableOf } from "../../../functions/domain/shop/media.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { keyOf } from "../../lib/queryKeys.js";
 import { ensureUserId } from "../account/ensureUser.js";
 import { usePurchase } from "../billing/usePurchase.js";
 
-async function readUnsettledProductIds(billing) {
-  const transactions = await billing.getTransactions();
-  return [...new Set(transactions.map(({ productId }) => productId))].filter(consumableOf);
-}
-
-/** A mutation of `{ productId, mediaIds }`. Its data is "granted", "pending" or "cancelled". */
+/**
+ * A mutation of `{ productId, mediaIds, creditId }`, which pays the store unless it has a credit.
+ * Its data is one of the outcomes of `buyProduct`.
+ */
 export function useBuyMedia(matchId) {
-  const { firebase, billing } = useServices();
+  const { firebase } = useServices();
   const call = useCall();
   const purchase = usePurchase();
   const queryClient = useQueryClient();
 
+  async function spendCredit({ creditId, mediaIds }) {
+    await call("media.spendCredit", { creditId, matchId, mediaIds });
+    return "granted";
+  }
+
+  async function pay({ productId, mediaIds }) {
+    await ensureUserId(firebase);
+    const order = { matchId, productId, mediaIds };
+    const { orderId } = await call("media.placeOrder", order);
+    return purchase({ ...order, orderId });
+  }
+
   return useMutation({
-    async mutationFn({ productId, mediaIds }) {
-      await ensureUserId(firebase);
-      const unsettledProductIds = await readUnsettledProductIds(billing);
-      const order = { matchId, productId, mediaIds, unsettledProductIds };
-      const { orderId } = await call("media.placeOrder", order);
-      return purchase({ productId, orderId });
-    },
-    onError: () => {
-      queryClient.invalidateQueries({ queryKey: keyOf("media", matchId) });
+    mutationFn: (choice) => (choice.creditId ? spendCredit(choice) : pay(choice)),
+    onSettled(outcome, error) {
+      const mayBeOffSale = error || outcome === "credited";
+      if (mayBeOffSale) queryClient.invalidateQueries({ queryKey: keyOf("media", matchId) });
     },
   });
 }

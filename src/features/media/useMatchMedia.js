@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQuery, useLiveQuery, usePagedQuery } from "../../hooks/useFirestore.js";
+import { isSurelyOpen } from "../billing/pendingPayments.js";
+import { usePendingMedia } from "../billing/usePendingPayments.js";
 import { ownedItemsOf } from "./purchases.js";
 import { matchPhotosSource, matchPurchasesSource, matchVideoSource } from "./queries.js";
 
@@ -14,15 +16,21 @@ export function useMatchVideo(matchId) {
   return useFirestoreQuery(matchVideoSource(matchId), { select: firstOrNull });
 }
 
-/** What the reader owns of a match, as `{ items, ids }`. */
+/** What the reader owns of a match, as `{ items, ids, isKnown }`. */
 export function useOwnedMedia(matchId) {
   const { userId } = useAccount();
   const source = matchPurchasesSource(userId, matchId);
   const { data: purchases } = useLiveQuery(source, { enabled: userId !== null });
   return useMemo(() => {
     const items = ownedItemsOf(purchases ?? []);
-    return { items, ids: new Set(items.map((item) => item.id)) };
+    return { items, ids: new Set(items.map((item) => item.id)), isKnown: purchases !== undefined };
   }, [purchases]);
+}
+
+/** The ids of the items that this phone is still paying for. */
+export function useAwaitedIds() {
+  const payments = usePendingMedia().filter(isSurelyOpen);
+  return new Set(payments.flatMap(({ mediaIds }) => mediaIds));
 }
 
 /** How many photos are left to buy. Pages that have not been read may hold any number. */

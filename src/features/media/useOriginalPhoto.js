@@ -6,6 +6,10 @@ import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { keyOf } from "../../lib/queryKeys.js";
 
+export function downloadNameOf(mediaId) {
+  return `tribunetta-${mediaId.slice(0, 13)}.jpg`;
+}
+
 /**
  * A bought photo's full-resolution file on this phone. It is downloaded once: at the first
  * `download()`, which resolves to its address or to null if cancelled, or at once if `enabled`.
@@ -18,7 +22,7 @@ export function useOriginalPhoto(photo, { enabled = false } = {}) {
   const queryKey = keyOf("originalPhoto", useAccount().userId, photo.id);
 
   async function fetchFile({ signal }) {
-    const name = `tribunetta-${photo.id.slice(0, 13)}.jpg`;
+    const name = downloadNameOf(photo.id);
     const downloaded = files.findDownload(name);
     if (downloaded) return downloaded;
 

@@ -1,5 +1,7 @@
 import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
+import { Divider } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
 import { Page } from "../../components/Page.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
 import { PhotoGrid } from "../../features/media/PhotoGrid.js";
@@ -13,6 +15,7 @@ import { isUnderWay } from "../../newsroom/uploads/uploadQueue.js";
 import { UploadsCard } from "../../newsroom/uploads/UploadsCard.js";
 import { useMatchUploads } from "../../newsroom/uploads/useMatchUploads.js";
 import { useWithdrawal } from "../../newsroom/uploads/useWithdrawal.js";
+import { WithdrawnCard } from "../../newsroom/uploads/WithdrawnCard.js";
 import { colors } from "../../theme/tokens.js";
 
 const NO_PHOTOS = {
@@ -27,13 +30,14 @@ export default function MediaUploadScreen({ route }) {
   const { data: video } = useMatchVideo(matchId);
   const photos = useMatchPhotos(matchId);
   const { uploads, queue, picking } = useMatchUploads(matchId);
-  const { chosenIds, toggle, withdraw, isBusy } = useWithdrawal(matchId);
+  const { chosenIds, toggle, withdraw, removeForEveryone, isBusy } = useWithdrawal(matchId);
   const isSendingVideo = uploads.some((upload) => upload.kind === "video" && isUnderWay(upload));
 
   const header = (
     <>
       <AddMediaCard picking={picking} hasVideo={Boolean(video) || isSendingVideo} />
       {uploads.length > 0 && <UploadsCard uploads={uploads} queue={queue} />}
+      <WithdrawnCard matchId={matchId} disabled={isBusy} onRemove={removeForEveryone} />
       {(video || photos.data?.length > 0) && <SectionLabel>In vendita</SectionLabel>}
       {video && (
         <Card list>
@@ -46,17 +50,34 @@ export default function MediaUploadScreen({ route }) {
               onPress={() => withdraw([video.id])}
             />
           </VideoRow>
+          <Divider />
+          <ListRow
+            icon="ban-outline"
+            color={colors.red}
+            title="Rimuovi il video per tutti"
+            disabled={isBusy}
+            onPress={() => removeForEveryone([video.id])}
+          />
         </Card>
       )}
     </>
   );
   const footer = chosenIds.length > 0 && (
-    <Button
-      variant="destructive"
-      label={`Togli ${chosenIds.length} foto dalla vendita`}
-      busy={isBusy}
-      onPress={() => withdraw(chosenIds)}
-    />
+    <>
+      <Button
+        variant="secondary"
+        label={`Togli ${chosenIds.length} foto dalla vendita`}
+        busy={isBusy}
+        onPress={() => withdraw(chosenIds)}
+      />
+      <Button
+        variant="destructive"
+        compact
+        label="Rimuovi per tutti"
+        disabled={isBusy}
+        onPress={() => removeForEveryone(chosenIds)}
+      />
+    </>
   );
 
   return (

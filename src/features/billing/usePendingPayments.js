@@ -1,0 +1,30 @@
+import { useQuery } from "@tanstack/react-query";
+import { isPlan } from "../../../functions/domain/shop/products.js";
+import { SECOND } from "../../../functions/domain/time.js";
+import { useServices } from "../../hooks/useServices.js";
+import { keyOf } from "../../lib/queryKeys.js";
+import { readPendingPayments } from "./pendingPayments.js";
+
+export const PENDING_KEY = keyOf("pendingPayments");
+
+// No store tells a phone that a payment was refused, so it is asked for as long as one is open.
+function usePendingPayments() {
+  const services = useServices();
+  const { data } = useQuery({
+    queryKey: PENDING_KEY,
+    queryFn: () => readPendingPayments(services),
+    networkMode: "always",
+    refetchInterval: ({ state }) => (state.data?.length > 0 ? 30 * SECOND : false),
+  });
+  return data ?? [];
+}
+
+/** The open payment for a subscription, as `readPendingPayments` describes one, or null. */
+export function usePendingPlan() {
+  return usePendingPayments().find(({ productId }) => isPlan(productId)) ?? null;
+}
+
+/** The open payments for photos and video. */
+export function usePendingMedia() {
+  return usePendingPayments().filter(({ productId }) => !isPlan(productId));
+}
