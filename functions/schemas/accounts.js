@@ -1,7 +1,6 @@
-import { Timestamp } from "firebase-admin/firestore";
 import { ALERT_KINDS } from "../domain/alerts/follow.js";
 import { idSchema, z } from "../domain/schema.js";
-import { instant, texts } from "./fields.js";
+import { expiry, instant, texts } from "./fields.js";
 
 const role = z.enum(["editor", "reader"]);
 const platform = z.enum(["android", "ios"]);
@@ -13,9 +12,9 @@ export const storedRole = z.strictObject({
   displayName: z.string(),
 });
 
-export const storedGuestPass = z.strictObject({ secret: idSchema });
+export const storedGuestPass = z.strictObject({ secret: idSchema, expiresAt: expiry });
 
-export const storedTombstone = z.strictObject({ expiresAt: z.instanceof(Timestamp) });
+export const storedTombstone = z.strictObject({ expiresAt: expiry });
 
 // A phone writes its own, so firestore.rules checks the same fields.
 export const storedUser = z.strictObject({

@@ -31,6 +31,7 @@ const claim = z.strictObject({
 
 export const storedAlertLog = z.strictObject({
   busyUntil: instant,
+  expiresAt: expiry,
   startedIds: texts.default([]),
   claims: z.array(claim).optional(),
 });

@@ -1,3 +1,4 @@
+const NOT_DEPLOYED = 404;
 const NOT_IMPLEMENTED = 501;
 
 /**
@@ -10,7 +11,15 @@ export async function requireFirstReleaseGone(functionUrl) {
     headers: { "content-type": "application/json" },
     body: JSON.stringify({ data: {} }),
   });
+  if (response.status === NOT_DEPLOYED) return;
   if (response.status === NOT_IMPLEMENTED) {
     throw new Error("The first release's server is still running. Deploy this release first.");
+  }
+
+  const { error } = await response.json().catch(() => ({}));
+  if (error?.details?.reason !== "appTooOld") {
+    throw new Error(
+      `${functionUrl} answered ${response.status}, which does not say what release it is. Try again once it works.`,
+    );
   }
 }

@@ -59,14 +59,23 @@ async function markSandboxGrants(entitlement, { batch, read }) {
   batch.update(entitlement.ref, { grants });
 }
 
+// For documents that do not say how old they are.
+function letExpireAfterNextYear(snapshot, { batch }) {
+  const expiresAt = new Date(Date.UTC(new Date().getUTCFullYear() + 2, 0, 1));
+  batch.update(snapshot.ref, { expiresAt });
+}
+
 export default {
   format: 4,
-  title: "orders expire, sandbox purchases are marked, and what is off sale loses its public files",
+  title:
+    "orders and working documents expire, sandbox purchases are marked, and what is off sale loses its public files",
   steps: [
     { collection: "checkouts", change: letCheckoutExpire },
     { collection: "mediaOrders", change: letOrderExpire },
     { collection: "purchases", change: updatePurchase },
     { collection: "mediaOriginals", change: keepOriginalIfNeeded },
     { collection: "entitlements", change: markSandboxGrants },
+    { collection: "guestPasses", change: letExpireAfterNextYear },
+    { collection: "alertLogs", change: letExpireAfterNextYear, pageSize: 400 },
   ],
 };

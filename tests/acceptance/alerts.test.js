@@ -100,6 +100,7 @@ test("a second alert of the match on screen does not open it twice", async () =>
 
 test("Profile says so when the phone cannot get a token", async () => {
   const phone = await aPhone({ user: await backend.aReader() });
+  phone.services.logger.error = () => {};
   jest.spyOn(phone.services.push, "getToken").mockRejectedValue(new Error("SERVICE_NOT_AVAILABLE"));
 
   await openTab("Profilo");

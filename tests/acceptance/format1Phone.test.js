@@ -1,26 +1,30 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import documents from "../formats/1/documents.json";
+import guestPhone from "../formats/1/guestPhone.json";
 import origin from "../formats/1/origin.json";
 import reporterPhone from "../formats/1/reporterPhone.json";
 import { backend } from "../support/backend.js";
-import { openMatchDesk } from "../support/newsroom.js";
-import { aPhone, openTab, tap } from "../support/phone.js";
+import { randomId } from "../support/league.js";
+import { openDesk, openMatchDesk } from "../support/newsroom.js";
+import { aPhone, movePhoneClock, openTab, tap } from "../support/phone.js";
 import { aStorage } from "../support/storage.js";
 
-let editor, clock;
+let editor;
 
 beforeAll(async () => {
   editor = await backend.anEditor();
-  const realNow = Date.now;
-  const timeSinceWritten = realNow() - Date.parse(origin.writtenAt);
-  clock = jest.spyOn(Date, "now").mockImplementation(() => realNow() - timeSinceWritten);
 });
 
-afterAll(() => clock.mockRestore());
+beforeEach(() => movePhoneClock(Date.parse(origin.writtenAt) - Date.now()));
+
+function withReplaced(value, oldText, newText) {
+  return JSON.parse(JSON.stringify(value).replaceAll(oldText, newText));
+}
 
 // The backend is shared, so a new editor stands in for the reporter. With no signal, all that the
 // app shows comes from what the first release stored.
 function anUpdatedPhone() {
-  const texts = JSON.parse(JSON.stringify(reporterPhone).replaceAll("reporter", editor.id));
+  const texts = withReplaced(reporterPhone, "reporter", editor.id);
   return aPhone({ user: editor, signal: "none", services: { storage: aStorage(texts) } });
 }
 
@@ -61,4 +65,29 @@ test("a column begun in format 1 opens", async () => {
   await tap("I migliori della terza");
 
   expect(await screen.findByLabelText("Testo")).toHaveDisplayValue("Ne mancano ancora cinque.");
+});
+
+test("an analysis typed in format 1 opens", async () => {
+  await anUpdatedPhone();
+
+  await openDesk("Squadre", "Pieve");
+  await tap("Analisi della squadra");
+
+  expect(await screen.findByLabelText("Analisi")).toHaveDisplayValue("Gioca tutto sulle fasce.");
+});
+
+test("a guest's pass of format 1 brings their follow to the account that signs in", async () => {
+  const { pass, email } = JSON.parse(guestPhone.guestPass);
+  const guestId = randomId();
+  const reader = await backend.aReader();
+  const stored = withReplaced(documents, pass.guestId, guestId);
+  for (const path of [`guestPasses/${guestId}`, `follows/${guestId}:team:monte`]) {
+    await backend.db.doc(path).set(stored[path]);
+  }
+  const texts = withReplaced(withReplaced(guestPhone, pass.guestId, guestId), email, reader.email);
+
+  await aPhone({ user: reader, services: { storage: aStorage(texts) } });
+
+  const readFollow = () => backend.read(`follows/${reader.id}:team:monte`);
+  await waitFor(async () => expect(await readFollow()).toMatchObject({ userId: reader.id }));
 });

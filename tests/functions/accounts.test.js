@@ -1,3 +1,4 @@
+import { DAY } from "../../functions/domain/time.js";
 import { setRole, syncRoleClaim } from "../../functions/features/accounts/roles.js";
 import { aServer } from "../support/server.js";
 
@@ -73,6 +74,18 @@ describe("a guest's pass", () => {
     await reader.call("accounts.adoptGuest", pass);
 
     expect(await loginOf(guest)).toBeUndefined();
+  });
+
+  test("is kept for 400 days", async () => {
+    const { expiresAt } = await server.read(`guestPasses/${guest.id}`);
+
+    expect(Math.round((expiresAt.toMillis() - Date.now()) / DAY)).toBe(400);
+  });
+
+  test("is replaced by the guest's next", async () => {
+    await guest.call("accounts.issueGuestPass");
+
+    await expect(reader.call("accounts.adoptGuest", pass)).rejects.toThrow("non sono più");
   });
 
   test("with a wrong secret adopts nobody", async () => {

@@ -70,6 +70,12 @@ describe("a migration", () => {
     await expect(requireFirstReleaseGone(url)).rejects.toThrow("Deploy this release first.");
   });
 
+  test("does not start while the deployed server fails to say which it is", async () => {
+    const url = await deploy((request, response) => response.sendStatus(503));
+
+    await expect(requireFirstReleaseGone(url)).rejects.toThrow("answered 503");
+  });
+
   test("may start once this server is deployed", async () => {
     const { matches } = cloudFunctionsOf("matches", features.matches, aServer().context);
 

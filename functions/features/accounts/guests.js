@@ -1,8 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { Timestamp } from "firebase-admin/firestore";
 import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { DAY } from "../../domain/time.js";
 import { requireExistingUser } from "../../lib/guards.js";
 import { eraseAccount, moveAccount } from "./accountData.js";
+
+const PASS_LIFETIME = 400 * DAY;
 
 const passSchema = z.object({ guestId: idSchema, secret: idSchema });
 
@@ -13,14 +17,15 @@ function isGuest(request) {
 
 /**
  * A guest who is about to sign in loses the guest's login, and with it any way to prove who they
- * were. The pass is that proof. It does not expire, so a move that was cut off can finish later.
+ * were. The pass is that proof. It lasts over a year, so a move that was cut off can finish later.
  */
-export async function issueGuestPass({ db }, request) {
+export async function issueGuestPass({ db, now }, request) {
   const guestId = await requireExistingUser({ db }, request);
   if (!isGuest(request)) throw notAllowed("Questo account è già registrato.");
 
   const secret = randomUUID();
-  await db.collection("guestPasses").doc(guestId).set({ secret });
+  const expiresAt = Timestamp.fromMillis(now() + PASS_LIFETIME);
+  await db.collection("guestPasses").doc(guestId).set({ secret, expiresAt });
   return { guestId, secret };
 }
 

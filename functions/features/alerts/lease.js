@@ -1,14 +1,16 @@
-import { GrpcStatus } from "firebase-admin/firestore";
-import { MINUTE } from "../../domain/time.js";
+import { GrpcStatus, Timestamp } from "firebase-admin/firestore";
+import { DAY, MINUTE } from "../../domain/time.js";
 
 const LEASE_DURATION = 2 * MINUTE;
+const LOG_LIFETIME = 90 * DAY;
 const LOST_RACE_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
 
 async function claim(log, busyUntil) {
+  const expiresAt = Timestamp.fromMillis(busyUntil + LOG_LIFETIME);
   try {
     const { writeTime } = log.exists
-      ? await log.ref.update({ busyUntil }, { lastUpdateTime: log.updateTime })
-      : await log.ref.create({ busyUntil, startedIds: [] });
+      ? await log.ref.update({ busyUntil, expiresAt }, { lastUpdateTime: log.updateTime })
+      : await log.ref.create({ busyUntil, expiresAt, startedIds: [] });
     return writeTime;
   } catch (error) {
     if (LOST_RACE_CODES.includes(error.code)) return null;
