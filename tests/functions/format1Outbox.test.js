@@ -1,19 +1,23 @@
 import { migrateStorage } from "../../src/lib/migrateStorage.js";
 import { aMigratedServer, readFormatFile } from "../support/formats.js";
+import { send } from "../support/league.js";
 import { aLogger, anOutbox } from "../support/outbox.js";
 import { aStorage } from "../support/storage.js";
 
 let reporter, outbox;
+
+async function startStoredOutbox({ id, call }) {
+  const storage = aStorage(readFormatFile(1, "reporterPhone"));
+  await migrateStorage({ storage, logger: aLogger() });
+  return anOutbox({ storage, userId: id, server: { call } });
+}
 
 beforeAll(async () => {
   const server = await aMigratedServer(1);
   // The outbox goes by the real clock.
   server.letTimePass(Date.now() - server.context.now());
   reporter = server.users.reporter;
-
-  const storage = aStorage(readFormatFile(1, "reporterPhone"));
-  await migrateStorage({ storage, logger: aLogger() });
-  outbox = await anOutbox({ storage, userId: reporter.id, server: { call: reporter.call } });
+  outbox = await startStoredOutbox(reporter);
 });
 
 afterAll(() => outbox.stop());
@@ -36,5 +40,26 @@ test("its refused tap stays on the phone, with its reason and the taps held behi
     { refusal: "Sostituzione al 45+2': Gino Neri non è in campo." },
     { label: "Ammonizione 45+2' · Borgo" },
     { label: "Ammonizione 45+2' · Remo Fiore" },
+  ]);
+});
+
+test("if the desk has entered the result meanwhile, its taps fill it as a proposal", async () => {
+  const matchId = "aurora-colle";
+  const score = { homeScore: 2, awayScore: 1 };
+  const server = await aMigratedServer(1);
+  server.letTimePass(Date.now() - server.context.now());
+  const { desk } = server.users;
+  await desk.call("newsroom.assignMatch", { matchId, assignees: { ownerId: null } });
+  await send(desk, matchId, { type: "recordResult", ...score });
+
+  (await startStoredOutbox(server.users.reporter)).stop();
+  const [proposal] = (await server.db.collection("proposals").get()).docs;
+  await desk.call("proposals.accept", { id: proposal.id, score });
+
+  const { goals } = await desk.call("stats.getBoxScore", { matchId });
+  expect(goals.map(({ playerName }) => playerName)).toEqual([
+    "Fabio Leone",
+    "Mario Rossi",
+    "Deiana",
   ]);
 });

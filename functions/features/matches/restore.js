@@ -28,7 +28,7 @@ async function readStateBefore(db, state, revision) {
   return changes.reduce(stateBefore, state);
 }
 
-function requireRestorable(match, earlier, editorId) {
+function requireSamePairing(match, earlier) {
   if (PAIRING_FIELDS.some((field) => match[field] !== earlier[field])) {
     throw notPossibleNow("Da allora sono cambiate le squadre o la competizione della partita.");
   }
@@ -59,7 +59,7 @@ export async function restore(context, request) {
   await changeMatch({ ...context, cause: "restore" }, matchId, async (state, { transaction }) => {
     requireOwner(state.match.ownerId, editorId);
     const earlier = await readStateBefore(db, state, revision);
-    requireRestorable(state.match, earlier.match, editorId);
+    requireSamePairing(state.match, earlier.match);
     const next = restored(state, earlier, editorId);
     if (!differenceBetween(state, next)) return state;
 

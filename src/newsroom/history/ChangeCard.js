@@ -17,7 +17,7 @@ import { useStaffNames } from "../desk/useStaff.js";
 import { useOutbox } from "../outbox/useOutbox.js";
 import { describeChange, describeStanding } from "./describeChange.js";
 
-const FOLDED_LINES = 3;
+const FOLDED_LINES = 5;
 
 function restoreQuestionOf({ before }, title) {
   return {

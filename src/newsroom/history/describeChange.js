@@ -1,5 +1,5 @@
 import { PARTS } from "../../../functions/domain/match/coverage.js";
-import { isWhistle } from "../../../functions/domain/match/events.js";
+import { inMatchOrder, isWhistle } from "../../../functions/domain/match/events.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { haveSameScore } from "../../../functions/domain/match/statedResult.js";
 import { formatScore } from "../../football/matches/labels.js";
@@ -39,11 +39,13 @@ function eventLines({ before, after }, match, playerNames) {
   const labelOf = (event) =>
     `${describeEvent(event)} · ${playerNames[event.playerId] ?? shortNameOf(match, event.teamId)}`;
 
-  const entered = after.events.filter(isTold).map((event) => {
-    const earlier = before.events.find(({ id }) => id === event.id);
-    return earlier ? `${labelOf(event)} (era ${labelOf(earlier)})` : labelOf(event);
-  });
-  const removed = before.events
+  const entered = inMatchOrder(after.events)
+    .filter(isTold)
+    .map((event) => {
+      const earlier = before.events.find(({ id }) => id === event.id);
+      return earlier ? `${labelOf(event)} (era ${labelOf(earlier)})` : labelOf(event);
+    });
+  const removed = inMatchOrder(before.events)
     .filter((event) => isTold(event) && !after.events.some(({ id }) => id === event.id))
     .map(labelOf);
 

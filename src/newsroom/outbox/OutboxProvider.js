@@ -36,9 +36,9 @@ function useOutboxOf(userId) {
 
     function onProposed({ matchId, matchTitle, isPending }) {
       readAgain(matchId);
-      if (!isPending) return;
       refreshAfter(queryClient, "proposals.send");
-      toast(`${matchTitle} è cambiata: ciò che avevi da inviare è ora una proposta.`, "info");
+      const fate = isPending ? "è ora una proposta" : "non serve più";
+      toast(`${matchTitle} è cambiata: ciò che avevi da inviare ${fate}.`, "info");
     }
 
     function onRefused({ label, matchId, matchTitle }) {
