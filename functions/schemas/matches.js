@@ -10,6 +10,7 @@ import { PLAY_TYPES, WHISTLE_TYPES } from "../domain/match/events.js";
 import { fixtureSchema } from "../domain/match/fixture.js";
 import { ratingsSchema } from "../domain/match/rating.js";
 import { STATUSES, UNDER_WAY_STATUSES } from "../domain/match/status.js";
+import { matchTieSchema } from "../domain/match/tie.js";
 import { playerSchema } from "../domain/players/player.js";
 import { PROPOSAL_STATUSES, proposalSchema } from "../domain/proposals/proposal.js";
 import { idSchema, z } from "../domain/schema.js";
@@ -51,6 +52,14 @@ const competitionSummary = z.strictObject({
   listOrder: z.string(),
 });
 
+const stageSummary = z.strictObject({
+  id: idSchema,
+  name: z.string(),
+  round: z.string(),
+  followsLeague: z.boolean(),
+  group: z.strictObject({ id: idSchema, name: z.string(), meeting: count }).nullable(),
+});
+
 // Null is the empty value of a score and a clock only until the match is played.
 function checkPlayedFields(match, { addIssue }) {
   const statusOnPitch = match.awarded?.statusBefore ?? match.status;
@@ -69,6 +78,9 @@ export const storedMatch = z
     id: idSchema,
     ...fixtureSchema.shape,
     ...versionFields,
+    matchday: z.int().positive(),
+    stage: stageSummary.optional(),
+    tie: matchTieSchema.optional(),
     kickoff: instant,
     isRecovery: flag,
     voidReason: orNull(exclusionReasonSchema),
