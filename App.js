@@ -14,6 +14,7 @@ import { AlertsProvider } from "./src/features/alerts/AlertsProvider.js";
 import { BillingProvider } from "./src/features/billing/BillingProvider.js";
 import { ServicesContext } from "./src/hooks/useServices.js";
 import { OutboxProvider } from "./src/newsroom/outbox/OutboxProvider.js";
+import { UploadsProvider } from "./src/newsroom/uploads/UploadsProvider.js";
 import { FONT_FILES } from "./src/theme/fontFiles.js";
 import { colors } from "./src/theme/tokens.js";
 
@@ -22,7 +23,9 @@ function DataProviders({ children }) {
     <AccountProvider>
       <BillingProvider>
         <OutboxProvider>
-          <AlertsProvider>{children}</AlertsProvider>
+          <UploadsProvider>
+            <AlertsProvider>{children}</AlertsProvider>
+          </UploadsProvider>
         </OutboxProvider>
       </BillingProvider>
     </AccountProvider>

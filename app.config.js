@@ -7,8 +7,9 @@ const BUILD_NUMBER = process.env.BUILD_NUMBER || "1";
 
 // Libraries ask for these, and the app uses none.
 const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.CAMERA",
   "android.permission.READ_EXTERNAL_STORAGE",
-  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
   "android.permission.SYSTEM_ALERT_WINDOW",
   // The rest are expo-notifications', for scheduled reminders and a count on the app's icon.
   "android.permission.RECEIVE_BOOT_COMPLETED",
@@ -34,6 +35,10 @@ const UNUSED_ANDROID_PERMISSIONS = [
 export function sharedConfig(assets) {
   const photosPermission =
     "Tribunetta apre le tue foto e i tuoi video solo per caricare quelli che scegli.";
+  const savePhotosPermission = "Tribunetta salva nella tua libreria le foto che hai acquistato.";
+  // The picker links the camera, and App Store Connect refuses such a build without this text.
+  const cameraPermission =
+    "Tribunetta usa la fotocamera solo se scegli di scattare una foto da caricare.";
   return {
     name: "Tribunetta",
     slug: "tribunetta",
@@ -51,8 +56,6 @@ export function sharedConfig(assets) {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleDevelopmentRegion: "it",
-        NSPhotoLibraryAddUsageDescription:
-          "Tribunetta salva nella tua libreria le foto che hai acquistato.",
       },
     },
     android: {
@@ -73,10 +76,8 @@ export function sharedConfig(assets) {
         { image: `${assets}/splash.png`, imageWidth: 200, backgroundColor: NAVY },
       ],
       ["expo-notifications", { icon: `${assets}/notification-icon.png`, color: CYAN }],
-      [
-        "expo-image-picker",
-        { photosPermission, cameraPermission: false, microphonePermission: false },
-      ],
+      ["expo-image-picker", { photosPermission, cameraPermission, microphonePermission: false }],
+      ["expo-media-library", { photosPermission, savePhotosPermission, granularPermissions: [] }],
       "expo-iap",
       // Built with Xcode 27, an app without scenes is ended at launch. Expo 58 has them by default.
       ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -172,6 +172,10 @@ export default defineConfig([
           selector: "Property[key.name=/^(key|queryKey)$/] > ArrayExpression > Literal:first-child",
           message: "Make a query's key with keyOf or userKeyOf, so that changes refresh it.",
         },
+        {
+          selector: "ImportDeclaration[source.value='react-native'] > [imported.name='Image']",
+          message: "Use Picture, which caches what it shows.",
+        },
       ],
     },
   },

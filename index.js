@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import App from "./App.js";
 import { createBilling } from "./src/services/billing.js";
 import { createFirebase } from "./src/services/firebase.js";
+import { gallery } from "./src/services/gallery.js";
 import { phoneServices } from "./src/services/phoneServices.js";
 import { createPush } from "./src/services/push.js";
 import { readSettings } from "./src/services/settings.js";
@@ -17,6 +18,7 @@ const services = {
   firebase: createFirebase({ options: settings.firebase, persistence }),
   billing: createBilling({ packageName: settings.appId }),
   push: createPush(),
+  gallery,
   legalLinks: settings.legalLinks,
   storeUrl: Platform.select(settings.storeUrls),
 };

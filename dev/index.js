@@ -8,6 +8,7 @@ import { createEmulatedFirebase } from "./emulatedFirebase.js";
 import { standInsUrlOf, suiteOfProject } from "./emulators/suites.js";
 import { createFakeBilling } from "./fakeBilling.js";
 import { createFakePush } from "./fakePush.js";
+import { previewGallery } from "./preview/previewFiles.js";
 import { previewServices } from "./preview/previewServices.js";
 import { PushBanner } from "./PushBanner.js";
 
@@ -26,6 +27,8 @@ const services = {
   firebase: createEmulatedFirebase({ ...suite, host, persistence }),
   billing: createFakeBilling({ url: `${standInsUrl}/store`, storage }),
   push: createFakePush({ url: `${standInsUrl}/push`, storage }),
+  // expo-media-library throws as it loads in a browser.
+  gallery: isPreview ? previewGallery : require("../src/services/gallery.js").gallery,
   legalLinks: { terms: `${standInsUrl}/store/terms`, privacy: `${standInsUrl}/store/privacy` },
   storeUrl: `${standInsUrl}/store/app`,
 };

@@ -20,13 +20,17 @@ function transfer(method, url, body, { onProgress, signal } = {}) {
     const sender = body ? request.upload : request;
     sender.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
     request.onloadend = () => {
-      if (request.status === 200) resolve(request.response);
-      else reject(new Error(`The file store answered ${request.status}.`));
+      if (request.status > 0) resolve(request);
+      else reject(new Error("The transfer was cut off."));
     };
     signal?.addEventListener("abort", () => request.abort());
     request.open(method, url);
     request.send(body);
   });
+}
+
+async function uploadBytes(bytes, url, options) {
+  return (await transfer("PUT", url, bytes, options)).status;
 }
 
 async function handToBrowser(uri) {
@@ -35,18 +39,32 @@ async function handToBrowser(uri) {
   return true;
 }
 
-/** src/services/files.js for a browser, which cannot convert HEIC, and shares by downloading. */
+export const previewGallery = { savePhoto: handToBrowser };
+
+/**
+ * src/services/files.js for a browser, which cannot convert HEIC, shares by downloading, and loses
+ * its picked files at a reload.
+ */
 export const previewFiles = {
   pickPhotos: async (maxCount) => (await pick("image/*", maxCount > 1)).slice(0, maxCount),
   pickVideo: () => pick("video/*", false),
   convertPhoto: async (file) => file,
-  upload: (file, url, options) => transfer("PUT", url, file.blob, options),
+  exists: (file) => file.blob instanceof Blob,
+  md5Of: () => null,
+  async read({ blob }, { start, length }) {
+    return new Uint8Array(await blob.slice(start, start + length).arrayBuffer());
+  },
+  upload: (file, url, options) => uploadBytes(file.blob, url, options),
+  uploadBytes,
   discard: (file) => URL.revokeObjectURL(file.uri),
+  discardAllBut() {},
   findDownload: (name) => downloads.get(name) ?? null,
   async download(url, name, options) {
-    downloads.set(name, URL.createObjectURL(await transfer("GET", url, null, options)));
+    const { status, response } = await transfer("GET", url, null, options);
+    if (status !== 200) throw new Error(`The file store answered ${status}.`);
+    downloads.set(name, URL.createObjectURL(response));
     return downloads.get(name);
   },
+  discardDownload: (name) => downloads.delete(name),
   sharePhoto: handToBrowser,
-  savePhoto: handToBrowser,
 };

@@ -20,12 +20,14 @@ const CRASHLYTICS_FILES = [
   "ios/Podfile",
   "ios/Tribunetta/AppDelegate.swift",
 ];
-const RELEASE_SETTINGS = {
-  "android/app/src/main/AndroidManifest.xml": /launchMode="singleTop"/,
-  "android/app/build.gradle": /gms\.google-services.*firebase\.crashlytics/s,
-  "ios/Tribunetta/Info.plist": /UIApplicationSceneManifest/,
-  "ios/Tribunetta.xcodeproj/project.pbxproj": /SOURCEMAP_FILE/,
-};
+const RELEASE_SETTINGS = [
+  ["android/app/src/main/AndroidManifest.xml", /launchMode="singleTop"/],
+  ["android/app/build.gradle", /gms\.google-services.*firebase\.crashlytics/s],
+  ["ios/Tribunetta/Info.plist", /UIApplicationSceneManifest/],
+  ["ios/Tribunetta/Info.plist", /NSCameraUsageDescription<\/key>\s*<string>Tribunetta/],
+  ["ios/Tribunetta/Info.plist", /NSPhotoLibraryAddUsageDescription<\/key>\s*<string>Tribunetta/],
+  ["ios/Tribunetta.xcodeproj/project.pbxproj", /SOURCEMAP_FILE/],
+];
 
 async function copyProject() {
   const folder = await scratchFolder();
@@ -46,8 +48,14 @@ export async function checkNativeProjects() {
     assert.match(await read(file), CRASHLYTICS, `${file} lacks Crashlytics.`);
     assert.doesNotMatch(await read(`dev/${file}`), CRASHLYTICS, `dev/${file} has Crashlytics.`);
   }
-  for (const [file, setting] of Object.entries(RELEASE_SETTINGS)) {
+  for (const [file, setting] of RELEASE_SETTINGS) {
     assert.match(await read(file), setting, `${file} lacks ${setting}.`);
   }
+  const manifest = await read("android/app/src/main/AndroidManifest.xml");
+  assert.doesNotMatch(
+    manifest,
+    /READ_MEDIA_(IMAGES|VIDEO)/,
+    "The app may only add to the gallery.",
+  );
   return "Both native projects are set for release, and the dev entry point's have no Crashlytics";
 }

@@ -36,6 +36,8 @@ export const TRUTH_SCHEMAS = {
   media: shop.storedMediaItem,
   mediaOriginals: shop.storedMediaOriginal,
   mediaUploads: shop.storedMediaUpload,
+  removedPhotos: shop.storedRemovedPhoto,
+  uncheckedVideos: shop.storedUncheckedVideo,
   mediaOrders: shop.storedMediaOrder,
   purchases: shop.storedPurchase,
   credits: shop.storedCredit,

@@ -83,10 +83,18 @@ export const storedMediaUpload = z.strictObject({
   targetId: idSchema,
   size: uploadSchema.shape.size,
   ownerId: idSchema,
-  mediaId: idSchema,
+  isReplacement: z.boolean(),
+  partsId: z.string().nullable(),
+  mediaId: idSchema.nullable(),
   isFinished: z.boolean(),
+  pickedAt: instant,
   createdAt: instant,
+  keptUntil: instant,
 });
+
+export const storedRemovedPhoto = z.strictObject({ removedAt: instant });
+
+export const storedUncheckedVideo = z.strictObject({ key: z.string() });
 
 const named = z.strictObject({ name: z.string() });
 

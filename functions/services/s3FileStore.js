@@ -24,6 +24,14 @@ function requireSettings(settings) {
   if (missing.length > 0) throw new Error(`The file store lacks settings: ${missing.join(", ")}.`);
 }
 
+function rangeHeaderOf({ start, length }) {
+  return `bytes=${start}-${start + length - 1}`;
+}
+
+function partInputOf({ key, partsId }, number) {
+  return { Key: key, UploadId: partsId, PartNumber: number };
+}
+
 /**
  * The file store, on any server that speaks S3. Files are private and live in `privateBucket`;
  * only `publish` writes to `publicBucket`, which anyone can read at `publicUrl`.
@@ -57,6 +65,22 @@ export function createS3FileStore({
     return getSignedUrl(client, new sdk[command]({ Bucket: privateBucket, ...input }), validity);
   }
 
+  async function openPartsIdsOf(key) {
+    const { Uploads = [] } = await send("ListMultipartUploadsCommand", { Prefix: key });
+    return Uploads.filter((upload) => upload.Key === key).map((upload) => upload.UploadId);
+  }
+
+  async function readParts({ key, partsId }) {
+    const { sdk, client } = await connected();
+    const input = { Bucket: privateBucket, Key: key, UploadId: partsId };
+    const parts = [];
+    for await (const page of sdk.paginateListParts({ client }, input)) {
+      parts.push(...(page.Parts ?? []));
+      if (!page.IsTruncated) break;
+    }
+    return parts;
+  }
+
   return {
     signUpload(key, { size, ...validity }) {
       return sign("PutObjectCommand", { Key: key, ContentLength: size }, validity);
@@ -77,9 +101,8 @@ export function createS3FileStore({
       }
     },
 
-    async read(key, { start, length }) {
-      const range = `bytes=${start}-${start + length - 1}`;
-      const { Body } = await send("GetObjectCommand", { Key: key, Range: range });
+    async read(key, range) {
+      const { Body } = await send("GetObjectCommand", { Key: key, Range: rangeHeaderOf(range) });
       return Buffer.concat(await Body.toArray());
     },
 
@@ -87,8 +110,50 @@ export function createS3FileStore({
       await send("PutObjectCommand", { Key: key, Body: bytes });
     },
 
-    async copy(fromKey, toKey) {
-      await send("CopyObjectCommand", { CopySource: `${privateBucket}/${fromKey}`, Key: toKey });
+    /** Gives the `partsId` that, with the key, names a file which is being sent in parts. */
+    async startParts(key) {
+      const { UploadId } = await send("CreateMultipartUploadCommand", { Key: key });
+      return UploadId;
+    },
+
+    signPart(target, { number, length }, validity) {
+      const input = { ...partInputOf(target, number), ContentLength: length };
+      return sign("UploadPartCommand", input, validity);
+    },
+
+    async writePart(target, { number }, bytes) {
+      await send("UploadPartCommand", { ...partInputOf(target, number), Body: bytes });
+    },
+
+    async copyPart(target, { number, start, length }, fromKey) {
+      await send("UploadPartCopyCommand", {
+        ...partInputOf(target, number),
+        CopySource: `${privateBucket}/${fromKey}`,
+        CopySourceRange: rangeHeaderOf({ start, length }),
+      });
+    },
+
+    /** The numbers of the parts that have arrived, or null if they were joined or abandoned. */
+    async listParts(target) {
+      // Asked for the parts of an upload that is gone, SeaweedFS lists none instead of refusing.
+      if (!(await openPartsIdsOf(target.key)).includes(target.partsId)) return null;
+      return (await readParts(target)).map((part) => part.PartNumber);
+    },
+
+    async joinParts(target) {
+      const parts = await readParts(target);
+      await send("CompleteMultipartUploadCommand", {
+        Key: target.key,
+        UploadId: target.partsId,
+        MultipartUpload: { Parts: parts.map(({ PartNumber, ETag }) => ({ PartNumber, ETag })) },
+      });
+    },
+
+    /** Deletes every part that was sent for this key and never joined. */
+    async abandonParts(key) {
+      for (const partsId of await openPartsIdsOf(key)) {
+        await send("AbortMultipartUploadCommand", { Key: key, UploadId: partsId });
+      }
     },
 
     async remove(key) {

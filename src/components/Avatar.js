@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, tint } from "../theme/tokens.js";
+import { Picture } from "./Picture.js";
 import { Text } from "./Text.js";
 
 function initialsOf(name) {
@@ -18,7 +19,7 @@ export function Avatar({ name, photoUrl, size = 40 }) {
   return (
     <View aria-hidden style={[styles.avatar, circle]}>
       {photoUrl && photoUrl !== brokenUrl ? (
-        <Image source={{ uri: photoUrl }} onError={() => setBrokenUrl(photoUrl)} style={circle} />
+        <Picture uri={photoUrl} onError={() => setBrokenUrl(photoUrl)} style={circle} />
       ) : (
         <Text
           variant="figure"

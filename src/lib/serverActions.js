@@ -46,6 +46,7 @@ export const ACTION_TAGS = {
 
   "media.startUpload": [],
   "media.finishUpload": ["media", "teams", "players"],
+  "media.cancelUpload": [],
   "media.removeEmblem": ["teams", "players"],
   "media.withdrawItems": ["media"],
   "media.removeForEveryone": ["media"],

@@ -8,10 +8,11 @@ import { describeItem } from "../features/media/labels.js";
 import { PhotoPager } from "../features/media/PhotoPager.js";
 import { useLeaveOnceLost } from "../features/media/useLeaveOnceLost.js";
 import { useMatchPhotos, useOwnedMedia } from "../features/media/useMatchMedia.js";
+import { useOriginalPhoto } from "../features/media/useOriginalPhoto.js";
 
 /** Shows a match's gallery, or only the `boughtPhotos` that My Media hands over. */
 export default function PhotoViewerScreen({ route }) {
-  const { matchId, firstIndex, boughtPhotos } = route.params;
+  const { matchId, firstIndex, boughtPhotos, isSeller } = route.params;
   const gallery = useMatchPhotos(matchId, { enabled: !boughtPhotos });
   const owned = useOwnedMedia(matchId);
   // The pager keeps its place when the gallery changes, so the buttons go by place too.
@@ -23,6 +24,7 @@ export default function PhotoViewerScreen({ route }) {
 
   const index = Math.min(chosenIndex, photos.length - 1);
   const photo = photos[index];
+  const original = useOriginalPhoto(photo);
   if (!photo) {
     return (
       <Page title="Foto">
@@ -37,11 +39,16 @@ export default function PhotoViewerScreen({ route }) {
     if (!boughtPhotos && gallery.hasNextPage && !gallery.isFetching) gallery.fetchNextPage();
   }
 
-  const Actions = boughtPhotos || owned.ids.has(photo.id) ? BoughtPhotoActions : BuyPhotoButton;
+  const getsOriginal = isSeller || boughtPhotos || owned.ids.has(photo.id);
+  const Actions = getsOriginal ? BoughtPhotoActions : BuyPhotoButton;
   return (
     <Page
       title={`Foto ${index + 1}`}
-      subtitle={`Originale ${describeItem(photo)}`}
+      subtitle={
+        original.uri
+          ? `Originale ${describeItem(photo)}`
+          : `Anteprima di una foto ${photo.width} × ${photo.height}`
+      }
       footer={<Actions key={photo.id} photo={photo} />}
     >
       <PhotoPager

@@ -1,17 +1,38 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { randomUUID } from "expo-crypto";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 
 const TYPES_THE_SERVER_READS = ["image/jpeg", "image/png", "image/webp"];
 
+// Picking and converting leave copies, and a match's come to gigabytes. They are all kept here.
+function copiesFolder() {
+  const folder = new Directory(Paths.cache, "uploads");
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+// By name, since iOS moves the app's folders when the app is updated.
+function copyOf({ uri }) {
+  return new File(copiesFolder(), Paths.basename(uri));
+}
+
+async function moveToCopies({ uri }) {
+  const copy = copyOf({ uri });
+  await new File(uri).move(copy);
+  return { uri: copy.uri, size: copy.size };
+}
+
 /** Resolves to a list of `{ uri, name, size, mimeType }`, empty when the picker is dismissed. */
 async function pick(options) {
   const { assets } = await launchImageLibraryAsync({ shouldDownloadFromNetwork: true, ...options });
-  return (assets ?? []).map(({ uri, fileName, mimeType }) => {
-    const { name, size } = new File(uri);
-    return { uri, name: fileName ?? name, size, mimeType };
-  });
+  const picked = [];
+  for (const asset of assets ?? []) {
+    const name = asset.fileName ?? Paths.basename(asset.uri);
+    picked.push({ ...(await moveToCopies(asset)), name, mimeType: asset.mimeType });
+  }
+  return picked;
 }
 
 function pickPhotos(maxCount) {
@@ -35,28 +56,62 @@ async function convertPhoto(file) {
   let image;
   try {
     image = await context.renderAsync();
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 });
-    return { ...file, uri, size: new File(uri).size, mimeType: "image/jpeg" };
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 });
+    return { ...file, ...(await moveToCopies(jpeg)), mimeType: "image/jpeg" };
   } finally {
     image?.release();
     context.release();
   }
 }
 
-/** The phone streams the file from its disk. `onProgress` is given a number from 0 to 1. */
+// Not `slice()`, which loads the whole file.
+async function read(file, { start, length }) {
+  const handle = copyOf(file).open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/**
+ * Streams a file from the disk, and resolves to the HTTP status of the answer. `onProgress` is given
+ * a number from 0 to 1.
+ */
 async function upload(file, url, { onProgress, signal } = {}) {
-  const { status } = await new File(file.uri).upload(url, {
+  const { status } = await copyOf(file).upload(url, {
     httpMethod: "PUT",
+    // On iOS a background session would wait for a connection until long after the address ran out.
+    sessionType: "foreground",
     signal,
     onProgress: ({ bytesSent }) => onProgress?.(bytesSent / file.size),
   });
-  if (status >= 300) throw new Error(`The file store answered ${status}.`);
+  return status;
 }
 
-/** Picking and converting leave copies in the app's cache, and a match's come to gigabytes. */
-function discard({ uri }) {
-  const copy = new File(uri);
+/** `upload` for bytes in memory. React Native's own requests would copy them as base64. */
+async function uploadBytes(bytes, url, options) {
+  const part = new File(copiesFolder(), randomUUID());
+  try {
+    part.write(bytes);
+    return await upload({ uri: part.uri, size: bytes.length }, url, options);
+  } finally {
+    discard(part);
+  }
+}
+
+function discard(file) {
+  const copy = copyOf(file);
   if (copy.exists) copy.delete();
+}
+
+/** Deletes what an app that was killed left behind. */
+function discardAllBut(keptFiles) {
+  const keptNames = keptFiles.map((file) => copyOf(file).name);
+  for (const copy of copiesFolder().list()) {
+    if (!keptNames.includes(copy.name)) copy.delete();
+  }
 }
 
 /** The address on this phone of a file that was downloaded before, or null. */
@@ -78,35 +133,28 @@ async function download(url, name, { onProgress, signal }) {
   return whole.uri;
 }
 
+function discardDownload(name) {
+  const file = new File(Paths.cache, name);
+  if (file.exists) file.delete();
+}
+
 function sharePhoto(uri) {
   return shareAsync(uri, { mimeType: "image/jpeg", UTI: "public.jpeg" });
-}
-
-async function pickFolder() {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    // ERR_FILE_PICKING_CANCELLED on iOS, ERR_PICKER_CANCELLED on Android.
-    if (error.code?.endsWith("_CANCELLED")) return null;
-    throw error;
-  }
-}
-
-/** Copies a downloaded photo to a folder of the person's choice. Resolves to whether they chose. */
-async function savePhoto(uri) {
-  const folder = await pickFolder();
-  if (folder) await new File(uri).copy(folder, { overwrite: true });
-  return folder !== null;
 }
 
 export const files = {
   pickPhotos,
   pickVideo,
   convertPhoto,
+  exists: (file) => copyOf(file).exists,
+  md5Of: (file) => copyOf(file).md5,
+  read,
   upload,
+  uploadBytes,
   discard,
+  discardAllBut,
   findDownload,
   download,
+  discardDownload,
   sharePhoto,
-  savePhoto,
 };

@@ -62,12 +62,12 @@ test("the buyer of a removed photo is told why, and chooses another without payi
 });
 
 test("a removed photo is deleted from the app's cache on its buyer's phone", async () => {
-  const discard = jest.spyOn(await openBoughtPhoto(), "discard");
+  const discard = jest.spyOn(await openBoughtPhoto(), "discardDownload");
 
   await shop.removeForEveryone([mediaId]);
 
   await screen.findByText("Hai un credito per 1 foto");
-  expect(discard).toHaveBeenCalledWith({ uri: expect.stringContaining(mediaId.slice(0, 13)) });
+  expect(discard).toHaveBeenCalledWith(expect.stringContaining(mediaId.slice(0, 13)));
 });
 
 test("a refund closes the open photo, and the purchase reads Rimborsato", async () => {

@@ -1,50 +1,17 @@
-import { CreateBucketCommand, S3Client } from "@aws-sdk/client-s3";
-import { request } from "node:http";
-import { standInsUrlOf, TEST_SUITE } from "../../dev/emulators/suites.js";
 import { httpBytes } from "../../dev/httpBytes.js";
-import { createFakeFileStore } from "../../dev/standIns/files/fakeFileStore.js";
 import { HOUR, MINUTE } from "../../functions/domain/time.js";
-import { createS3FileStore } from "../../functions/services/s3FileStore.js";
+import { FILE_STORES, putHalf } from "../support/fileStores.js";
 import { randomId } from "../support/league.js";
 import { statusOf } from "../support/media.js";
 
 const BYTES = Buffer.from("0123456789");
-const endpoint = process.env.S3_TEST_ENDPOINT;
-
-async function openS3Store() {
-  const credentials = {
-    accessKeyId: process.env.S3_TEST_ACCESS_KEY,
-    secretAccessKey: process.env.S3_TEST_SECRET_KEY,
-  };
-  const buckets = {
-    privateBucket: "tribunetta-test-private",
-    publicBucket: "tribunetta-test-public",
-  };
-  const client = new S3Client({ endpoint, credentials, region: "us-east-1", forcePathStyle: true });
-  for (const Bucket of Object.values(buckets)) {
-    await client.send(new CreateBucketCommand({ Bucket })).catch((error) => {
-      if (!error.name.startsWith("BucketAlready")) throw error;
-    });
-  }
-  const publicUrl = `${endpoint}/${buckets.publicBucket}`;
-  return createS3FileStore({ endpoint, ...credentials, ...buckets, publicUrl });
-}
-
-const STORES = [["the stand-in", () => createFakeFileStore(`${standInsUrlOf(TEST_SUITE)}/files`)]];
-if (endpoint) STORES.push(["the S3 adapter", openS3Store]);
+const PART = { number: 1, start: 0, length: 10 };
 
 const valid = () => ({ issuedAt: Date.now(), lifetime: MINUTE });
 const expired = () => ({ issuedAt: Date.now() - HOUR, lifetime: MINUTE });
 const put = (url, bytes) => statusOf(url, { method: "PUT", bytes });
 
-function putHalf(url) {
-  return new Promise((resolve) => {
-    const outgoing = request(url, { method: "PUT", headers: { "content-length": BYTES.length } });
-    outgoing.on("error", resolve).write(BYTES.subarray(0, 5), () => outgoing.destroy());
-  });
-}
-
-describe.each(STORES)("%s", (name, openStore) => {
+describe.each(FILE_STORES)("%s", (name, openStore) => {
   let store;
   let key;
 
@@ -76,7 +43,7 @@ describe.each(STORES)("%s", (name, openStore) => {
   });
 
   test("a cut-off upload stores nothing", async () => {
-    await putHalf(await store.signUpload(key, { size: 10, ...valid() }));
+    await putHalf(await store.signUpload(key, { size: 10, ...valid() }), BYTES);
 
     expect(await store.sizeOf(key)).toBeNull();
   });
@@ -125,14 +92,48 @@ describe.each(STORES)("%s", (name, openStore) => {
     expect(String(await store.read(key, { start: 2, length: 3 }))).toBe("234");
   });
 
-  test("a copy outlives its source", async () => {
-    await store.write(key, BYTES);
-    await store.copy(key, `${key}-copy`);
-    await store.remove(key);
+  describe("a file in parts", () => {
+    let target;
 
-    const { body } = await httpBytes(await store.signDownload(`${key}-copy`, valid()));
+    beforeEach(async () => {
+      target = { key, partsId: await store.startParts(key) };
+    });
 
-    expect(String(body)).toBe("0123456789");
+    async function textOfFile() {
+      return String((await httpBytes(await store.signDownload(key, valid()))).body);
+    }
+
+    test("refuses a part of another size than was signed", async () => {
+      expect(await put(await store.signPart(target, PART, valid()), BYTES.subarray(1))).toBe(403);
+    });
+
+    test("cannot be changed through a part's address once it is joined", async () => {
+      const url = await store.signPart(target, PART, valid());
+      await put(url, BYTES);
+      await store.joinParts(target);
+
+      await put(url, Buffer.alloc(10));
+
+      expect(await textOfFile()).toBe("0123456789");
+    });
+
+    test("keeps a part that was copied from a file which is then removed", async () => {
+      await store.write(`${key}-source`, BYTES);
+      await store.copyPart(target, { number: 1, start: 2, length: 3 }, `${key}-source`);
+      await store.joinParts(target);
+
+      await store.remove(`${key}-source`);
+
+      expect(await textOfFile()).toBe("234");
+    });
+
+    test("is not touched when another's parts are abandoned", async () => {
+      await store.writePart(target, PART, BYTES);
+
+      await store.abandonParts(key.slice(0, -1));
+
+      expect(await store.listParts(target)).toEqual([1]);
+    });
   });
 
   test("a file can be removed twice", async () => {

@@ -40,6 +40,8 @@ function fileStoreAt(url) {
   return {
     ...fileStore,
     signUpload: (key, terms) => fileStore.signUpload(key, { ...terms, issuedAt: Date.now() }),
+    signPart: (target, part, terms) =>
+      fileStore.signPart(target, part, { ...terms, issuedAt: Date.now() }),
     signDownload: (key, terms) => fileStore.signDownload(key, { ...terms, issuedAt: Date.now() }),
   };
 }

@@ -1,17 +1,19 @@
-import { readFileSync } from "node:fs";
+import { randomBytes } from "node:crypto";
 import sharp from "sharp";
 import { httpBytes } from "../../dev/httpBytes.js";
 import { upload } from "../../dev/mediaCalls.js";
+import { CLIP } from "./videos.js";
 
-export const CLIP = readFileSync(`${__dirname}/../../dev/demo/clip.mp4`);
+export { CLIP };
 
 /** A plain picture, as a sharp pipeline to finish with a format. */
 export function aPicture({ width = 1200, height = 800, background = "green" } = {}) {
   return sharp({ create: { width, height, channels: 3, background } });
 }
 
-export function aJpeg(picture) {
-  return aPicture(picture).jpeg().toBuffer();
+/** No two are the same file, since the server skips a photo that is already on sale. */
+export async function aJpeg(picture) {
+  return Buffer.concat([await aPicture(picture).jpeg().toBuffer(), randomBytes(8)]);
 }
 
 /** Gives the photo's id. */

@@ -52,6 +52,7 @@ export async function aPhone({ user, link, signal, services: replacements } = {}
       push: createFakePush({ url: `${STAND_INS_URL}/push`, storage }),
       legalLinks: { terms: `${STAND_INS_URL}/terms`, privacy: `${STAND_INS_URL}/privacy` },
       storeUrl: `${STAND_INS_URL}/store/app`,
+      gallery: replacements?.files?.gallery,
       ...replacements,
     };
   }

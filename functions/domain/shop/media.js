@@ -11,12 +11,31 @@ export const MAX_ITEMS_AT_ONCE = 100;
 export const ORDER_LIFETIME = 3 * DAY;
 
 /** How long a signed address works. The player renews a video's when it runs out. */
-export const ADDRESS_LIFETIMES = { upload: 15 * MINUTE, photo: 5 * MINUTE, video: HOUR };
+export const ADDRESS_LIFETIMES = {
+  upload: 15 * MINUTE,
+  part: HOUR,
+  photo: 5 * MINUTE,
+  video: HOUR,
+};
 
 const PICTURE_LIMIT = { bytes: 50 * MEGABYTE, message: "La foto supera il limite di 50 MB." };
-const VIDEO_LIMIT = { bytes: 5 * GIGABYTE, message: "Il video supera il limite di 5 GB." };
+const VIDEO_LIMIT = { bytes: 20 * GIGABYTE, message: "Il video supera il limite di 20 GB." };
 
-/** `targetId` is the match of a photo or video, the team of a crest, or the player of a photo. */
+// S3 wants parts of at least 5 MiB. A cut costs one part, and a phone holds one in memory.
+export const PART_SIZE = 8 * 1024 * 1024;
+
+/** The parts in which a video of this size is sent and copied, as `{ number, start, length }`. */
+export function partsOf(size) {
+  return Array.from({ length: Math.ceil(size / PART_SIZE) }, (unused, index) => {
+    const start = index * PART_SIZE;
+    return { number: index + 1, start, length: Math.min(PART_SIZE, size - start) };
+  });
+}
+
+/**
+ * `targetId` is the match of a photo or video, the team of a crest, or the player of a photo.
+ * `pickedAt` gives a photo its place in the gallery, and its `md5` spares sending a repeat.
+ */
 export const uploadSchema = z
   .object({
     id: idSchema,
@@ -24,6 +43,9 @@ export const uploadSchema = z
     targetId: idSchema,
     size: z.int("Manca la dimensione del file.").min(1, "Il file è vuoto."),
     hasConsent: z.boolean().nullish(),
+    pickedAt: z.int().positive().nullish(),
+    md5: z.string().length(32).nullish(),
+    isReplacement: z.boolean().nullish(),
   })
   .superRefine(({ kind, size, hasConsent }, check) => {
     const { bytes, message } = kind === "video" ? VIDEO_LIMIT : PICTURE_LIMIT;

@@ -6,6 +6,7 @@ import { requireEditor, requireUser } from "../../lib/guards.js";
 import { thumbnailOf } from "./images.js";
 import { ownsAnyOf } from "./ownership.js";
 import { originalRef, thumbnailKeyOf } from "./references.js";
+import { checkedKeyOf } from "./uncheckedVideos.js";
 
 const CONTENT_TYPES = { photo: "image/jpeg", video: "video/mp4" };
 const GONE = "Questo contenuto non è più disponibile.";
@@ -40,7 +41,9 @@ async function addressOf({ fileStore, now }, key, contentType, lifetime) {
 
 /** The one way to an original: a short-lived address. */
 export async function getOriginal(context, request) {
-  const { key, kind } = await requireOriginal(context, request);
+  const original = await requireOriginal(context, request);
+  const { kind } = original;
+  const key = kind === "video" ? await checkedKeyOf(context, original.id) : original.key;
   return addressOf(context, key, CONTENT_TYPES[kind], ADDRESS_LIFETIMES[kind]);
 }
 

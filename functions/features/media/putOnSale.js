@@ -1,82 +1,111 @@
-import { randomUUID } from "node:crypto";
-import { Refusal } from "../../domain/refusal.js";
+import { createHash, randomUUID } from "node:crypto";
+import { invalidInput, Refusal } from "../../domain/refusal.js";
 import { MATCH_VIDEO, PHOTO_PACKS } from "../../domain/shop/products.js";
+import { requirePictures } from "../../domain/video/inspectVideo.js";
+import { commitTransaction } from "../../lib/commit.js";
+import { readAll } from "../../lib/documents.js";
 import { readEntity } from "../../lib/entities.js";
-import { deletePicture, publishPicture } from "../../storage/pictures.js";
+import { publishPicture } from "../../storage/pictures.js";
+import { discardFiles } from "./discardedFiles.js";
 import { processPhoto } from "./images.js";
-import { requireNoOtherVideo } from "./matchMedia.js";
-import { incomingKeyOf, itemRef, originalRef, uploadRef } from "./references.js";
-import { inspectVideo } from "./videos.js";
+import { alreadyHasVideo, photoIdOf, videoIdOf } from "./matchMedia.js";
+import { incomingKeyOf, itemRef, originalRef, removedPhotoRef, uploadRef } from "./references.js";
+import { isKept, uploadExpired, videoKeyOf } from "./transfers.js";
+import { withoutLocation } from "./videoFiles.js";
 
-async function discardFiles(context, key, { previewUrl, thumbnailUrl }) {
-  await context.fileStore.remove(key);
-  await deletePicture(context, previewUrl);
-  await deletePicture(context, thumbnailUrl);
+// While the file was worked on, its upload may have been cancelled or its match deleted.
+async function readStored(store, { id, targetId }, mediaId) {
+  const { db, reader } = store;
+  const references = [uploadRef(db, id), itemRef(db, mediaId), originalRef(db, mediaId)];
+  const [upload, item, original] = await readAll(reader, references);
+  if (!isKept(upload, store.now())) throw uploadExpired();
+  await readEntity(store, "match", targetId);
+  return { upload, item, original };
 }
 
-async function storeItem(context, upload, key, details) {
-  const { db } = context;
-  const { id, mediaId, kind, targetId: matchId, ownerId, createdAt } = upload;
+/** Writes an item, and its original in place of any that buyers hold under that id. */
+function storeItem(store, { upload, original }, { key, ...details }) {
+  const { db, writer } = store;
+  const { kind, targetId: matchId, ownerId, createdAt, pickedAt } = upload;
   const consent = { confirmedBy: ownerId, confirmedAt: createdAt };
+  const item = { matchId, kind, createdAt: pickedAt, ...details };
 
-  async function store(transaction) {
-    const current = await transaction.get(uploadRef(db, id));
-    if (current.get("isFinished")) return false;
-    // The match may have been deleted while the file was worked on.
-    await readEntity({ db, reader: transaction }, "match", matchId);
-    transaction.update(current.ref, { isFinished: true });
-    transaction.create(itemRef(db, mediaId), { id: mediaId, matchId, kind, createdAt, ...details });
-    transaction.create(originalRef(db, mediaId), { matchId, kind, key, consent });
-    return true;
-  }
-
-  try {
-    const isStored = await db.runTransaction(store);
-    // A repeat of this call got there first, with files of its own.
-    if (!isStored) await discardFiles(context, key, details);
-  } catch (error) {
-    if (error instanceof Refusal) await discardFiles(context, key, details);
-    throw error;
-  }
+  writer.update(uploadRef(db, upload.id), { isFinished: true, mediaId: item.id });
+  writer.set(itemRef(db, item.id), item);
+  writer.set(originalRef(db, item.id), { matchId, kind, key, consent });
+  if (original) discardFiles(store, { keys: [original.key] });
+  return item;
 }
 
-export async function putPhotoOnSale(context, upload) {
+async function storePhotoFiles(context, upload) {
   const { fileStore } = context;
   const bytes = await fileStore.read(incomingKeyOf(upload.id), { start: 0, length: upload.size });
   const { original, width, height, preview, thumbnail } = await processPhoto(bytes);
 
   const key = `originals/${randomUUID()}.jpg`;
   await fileStore.write(key, original);
-  await storeItem(context, upload, key, {
+  return {
+    id: photoIdOf(upload.targetId, createHash("md5").update(bytes).digest("hex")),
+    key,
     productId: PHOTO_PACKS[0].id,
     previewUrl: await publishPicture(context, preview),
     thumbnailUrl: await publishPicture(context, thumbnail),
     size: original.length,
     width,
     height,
-  });
+  };
 }
 
-/** The upload address may still work, so the store copies the video first and the copy is checked. */
-export async function putVideoOnSale(context, upload) {
-  const { fileStore } = context;
-  const key = `originals/${randomUUID()}.mp4`;
-  await fileStore.copy(incomingKeyOf(upload.id), key);
+function discardPhotoFiles(store, { key, previewUrl, thumbnailUrl }) {
+  discardFiles(store, { keys: [key], pictureUrls: [previewUrl, thumbnailUrl] });
+}
 
-  let video;
+export async function putPhotoOnSale(context, upload) {
+  const photo = await storePhotoFiles(context, upload);
+
+  async function storeUnlessOnSale(store) {
+    const stored = await readStored(store, upload, photo.id);
+    if ((await store.reader.get(removedPhotoRef(store.db, photo.id))).exists) {
+      throw invalidInput("Questa foto è stata rimossa per tutti e non può tornare in vendita.");
+    }
+    if (stored.upload.isFinished || stored.item) discardPhotoFiles(store, photo);
+    else storeItem(store, stored, photo);
+    return { mediaId: photo.id, isRepeat: stored.item !== null && !stored.upload.isFinished };
+  }
+
   try {
-    video = await inspectVideo((range) => fileStore.read(key, range), upload.size);
-    // The copy can take minutes.
-    await requireNoOtherVideo(context.db, upload);
+    return await commitTransaction(context, storeUnlessOnSale);
   } catch (error) {
-    await fileStore.remove(key);
+    if (error instanceof Refusal) {
+      await commitTransaction(context, (store) => discardPhotoFiles(store, photo));
+    }
     throw error;
   }
-  await storeItem(context, upload, key, {
+}
+
+export async function putVideoOnSale(context, upload) {
+  const { db, fileStore } = context;
+  const checked = await withoutLocation(fileStore, videoKeyOf(upload));
+  requirePictures(checked);
+  const video = {
+    id: await videoIdOf(db, upload.targetId),
+    key: checked.key,
     productId: MATCH_VIDEO.id,
     previewUrl: null,
     thumbnailUrl: null,
     size: upload.size,
-    duration: video.duration,
+    duration: checked.duration,
+  };
+  const purchasesOfIt = db.collection("purchases").where("mediaIds", "array-contains", video.id);
+
+  await commitTransaction(context, async (store) => {
+    const stored = await readStored(store, upload, video.id);
+    if (stored.upload.isFinished) return;
+    if (stored.item && !upload.isReplacement) throw alreadyHasVideo();
+
+    const purchases = await store.reader.get(purchasesOfIt);
+    const item = storeItem(store, stored, video);
+    for (const { ref } of purchases.docs) store.writer.update(ref, { items: [item] });
   });
+  return { mediaId: video.id };
 }

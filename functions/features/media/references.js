@@ -8,6 +8,11 @@ export function originalRef(db, mediaId) {
   return db.collection("mediaOriginals").doc(mediaId);
 }
 
+/** Marks a photo that was removed for everyone, so that its file cannot go on sale again. */
+export function removedPhotoRef(db, mediaId) {
+  return db.collection("removedPhotos").doc(mediaId);
+}
+
 export function uploadRef(db, uploadId) {
   return db.collection("mediaUploads").doc(uploadId);
 }

@@ -1,15 +1,19 @@
-import { randomUUID } from "node:crypto";
 import pMap from "p-map";
 import { invalidInput, notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
-import { ADDRESS_LIFETIMES, uploadSchema } from "../../domain/shop/media.js";
+import { uploadSchema } from "../../domain/shop/media.js";
 import { DAY } from "../../domain/time.js";
-import { dataOf, requireData } from "../../lib/documents.js";
+import { dataOf, readQuery } from "../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { requireEmblemTarget, showEmblem } from "./emblems.js";
-import { requireMediaOwner, requireNoOtherVideo } from "./matchMedia.js";
+import { alreadyHasVideo, photoIdOf, requireMediaOwner, videoIdOf } from "./matchMedia.js";
 import { putPhotoOnSale, putVideoOnSale } from "./putOnSale.js";
-import { incomingKeyOf, uploadRef } from "./references.js";
+import { itemRef, uploadRef } from "./references.js";
+import { isKept, removeLeftovers, transferOf, uploadExpired } from "./transfers.js";
+
+// Counted from the last time that the phone asked for an address. A TTL policy would not do: it
+// would delete the record and leave the files.
+const KEPT_FOR = 2 * DAY;
 
 const FINISHERS = {
   photo: putPhotoOnSale,
@@ -18,13 +22,19 @@ const FINISHERS = {
   playerPhoto: showEmblem,
 };
 
-const finishSchema = z.object({ id: idSchema });
+const idOnlySchema = z.object({ id: idSchema });
+
+async function isOnSale(db, mediaId) {
+  return (await itemRef(db, mediaId).get()).exists;
+}
 
 async function requireTarget(db, upload) {
-  const { kind, targetId, ownerId } = upload;
+  const { kind, targetId, ownerId, isReplacement } = upload;
   if (kind === "photo" || kind === "video") await requireMediaOwner(db, targetId, ownerId);
   else await requireEmblemTarget(db, upload);
-  if (kind === "video") await requireNoOtherVideo(db, upload);
+
+  const mustBeFirst = kind === "video" && !isReplacement;
+  if (mustBeFirst && (await isOnSale(db, await videoIdOf(db, targetId)))) throw alreadyHasVideo();
 }
 
 function requireSameUpload(stored, asked) {
@@ -33,58 +43,84 @@ function requireSameUpload(stored, asked) {
   }
 }
 
-async function hasArrived(fileStore, { id, size }) {
-  return (await fileStore.sizeOf(incomingKeyOf(id))) === size;
+async function deleteUpload(context, upload) {
+  await removeLeftovers(context, upload);
+  await uploadRef(context.db, upload.id).delete();
 }
 
-/** Gives the address to send a file to, or a null `url` when an earlier try already sent it. */
+async function readUnlessExpired(context, id) {
+  const upload = dataOf(await uploadRef(context.db, id).get());
+  if (isKept(upload, context.now())) return upload;
+  if (upload) await deleteUpload(context, upload);
+  return null;
+}
+
+/** Starts or resumes an upload: gives the addresses for what the file server does not have yet. */
 export async function startUpload(context, request) {
-  const { db, fileStore, now } = context;
+  const { db, now } = context;
   const ownerId = await requireEditor(context, request);
-  const { id, kind, targetId, size } = parseInput(uploadSchema, request.data);
-  const upload = { kind, targetId, size, ownerId };
+  const input = parseInput(uploadSchema, request.data);
+  const { id, kind, targetId, size, md5 } = input;
+  const asked = { kind, targetId, size, ownerId, isReplacement: Boolean(input.isReplacement) };
 
-  const stored = dataOf(await uploadRef(db, id).get());
-  if (stored) requireSameUpload(stored, upload);
-  if (stored?.isFinished) return { url: null };
-  await requireTarget(db, upload);
-  if (stored && (await hasArrived(fileStore, stored))) return { url: null };
-
-  if (!stored) {
-    const record = { ...upload, mediaId: randomUUID(), createdAt: now(), isFinished: false };
-    await uploadRef(db, id).set(record);
+  const stored = await readUnlessExpired(context, id);
+  if (stored) requireSameUpload(stored, asked);
+  if (stored?.isFinished) return transferOf(asked).nothingToSend;
+  await requireTarget(db, asked);
+  if (kind === "photo" && md5 && (await isOnSale(db, photoIdOf(targetId, md5)))) {
+    return { url: null, isRepeat: true };
   }
-  const terms = { size, issuedAt: now(), lifetime: ADDRESS_LIFETIMES.upload };
-  return { url: await fileStore.signUpload(incomingKeyOf(id), terms) };
+
+  const record = {
+    ...asked,
+    partsId: null,
+    mediaId: null,
+    isFinished: false,
+    pickedAt: input.pickedAt ?? now(),
+    createdAt: now(),
+    keptUntil: now() + KEPT_FOR,
+  };
+  if (stored) await uploadRef(db, id).update({ keptUntil: record.keptUntil });
+  else await uploadRef(db, id).create(record);
+  return transferOf(asked).signMissing(context, stored ?? { id, ...record });
 }
 
 /** Checks the file that arrived, then puts it on sale or on show. */
 export async function finishUpload(context, request) {
-  const { db, fileStore } = context;
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(finishSchema, request.data);
+  const { id } = parseInput(idOnlySchema, request.data);
 
-  const upload = requireData(await uploadRef(db, id).get(), "Il caricamento è scaduto. Riprova.");
+  const upload = await readUnlessExpired(context, id);
+  if (!upload) throw uploadExpired();
   requireOwner(upload.ownerId, editorId);
   if (upload.isFinished) return { mediaId: upload.mediaId };
-  await requireTarget(db, upload);
-  if (!(await hasArrived(fileStore, upload))) {
+  await requireTarget(context.db, upload);
+  if (!(await transferOf(upload).collect(context, upload))) {
     throw notPossibleNow("Il caricamento si è interrotto prima della fine. Riprova.");
   }
 
-  await FINISHERS[upload.kind](context, upload);
-  await fileStore.remove(incomingKeyOf(id));
-  return { mediaId: upload.mediaId };
+  const reply = await FINISHERS[upload.kind](context, upload);
+  await removeLeftovers(context, upload);
+  return { mediaId: null, ...reply };
 }
 
-/** Removes what was sent and never finished, refused, or sent again after it finished. */
-export async function sweepUploads({ db, fileStore, now }) {
-  const oldUploads = db.collection("mediaUploads").where("createdAt", "<", now() - 2 * DAY);
-  const { docs } = await oldUploads.get();
+export async function cancelUpload(context, request) {
+  const editorId = await requireEditor(context, request);
+  const { id } = parseInput(idOnlySchema, request.data);
 
-  async function sweep({ id, ref }) {
-    await fileStore.remove(incomingKeyOf(id));
-    await ref.delete();
-  }
-  await pMap(docs, sweep, { concurrency: 16 });
+  const upload = await readUnlessExpired(context, id);
+  if (!upload) return;
+  requireOwner(upload.ownerId, editorId);
+  // Expired first, so that a finish which is running now cannot put a deleted file on sale.
+  await uploadRef(context.db, id).update({ keptUntil: 0 });
+  await deleteUpload(context, upload);
+}
+
+/** Deletes expired uploads, with whatever they left on the file server. */
+export async function sweepUploads(context) {
+  const expired = context.db.collection("mediaUploads").where("keptUntil", "<", context.now());
+  await pMap(await readQuery(expired), (upload) => deleteUpload(context, upload), {
+    concurrency: 16,
+    stopOnError: false,
+  });
 }

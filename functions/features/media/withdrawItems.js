@@ -5,7 +5,13 @@ import { dataOf, readAll, readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 import { discardFiles } from "./discardedFiles.js";
 import { requireMediaOwner } from "./matchMedia.js";
-import { itemRef, originalRef, purchaseRef, thumbnailKeyOf } from "./references.js";
+import {
+  itemRef,
+  originalRef,
+  purchaseRef,
+  removedPhotoRef,
+  thumbnailKeyOf,
+} from "./references.js";
 import { replaceWithCredits, tellBuyers } from "./takedown.js";
 
 const matchSchema = z.object({ matchId: idSchema });
@@ -73,6 +79,9 @@ export async function removeForEveryone(context, request) {
   const affected = await commitTransaction(context, async (store) => {
     const { items, originals, purchases } = await readChosen(store, choice);
     deleteWithFiles(store, items, originals);
+    for (const { id } of originals.filter(({ kind }) => kind === "photo")) {
+      store.writer.set(removedPhotoRef(store.db, id), { removedAt: store.now() });
+    }
     for (const purchase of purchases) replaceWithCredits(store, purchase, choice.mediaIds);
     return purchases;
   });

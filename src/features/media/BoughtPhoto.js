@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../components/Button.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
+import { ErrorNotice } from "../../components/Notice.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { useToast } from "../../components/Toast.js";
 import { useServices } from "../../hooks/useServices.js";
@@ -12,7 +13,7 @@ import { PhotoThumbnail } from "./PhotoThumbnail.js";
 import { useOriginalPhoto } from "./useOriginalPhoto.js";
 
 function useHandOver(original) {
-  const { files } = useServices();
+  const { files, gallery } = useServices();
   const toast = useToast();
   const handOver = useMutation({
     async mutationFn(give) {
@@ -23,7 +24,9 @@ function useHandOver(original) {
   });
 
   async function save(uri) {
-    if (await files.savePhoto(uri)) toast("Foto salvata.");
+    if (await gallery.savePhoto(uri)) toast("Foto salvata nella galleria.");
+    else
+      toast("Per salvare, consenti l'accesso alle foto nelle impostazioni del telefono.", "error");
   }
 
   return {
@@ -74,6 +77,15 @@ export function BoughtPhotoRow({ photo, number, onOpen }) {
 export function BoughtPhotoActions({ photo }) {
   const original = useOriginalPhoto(photo, { enabled: true });
   const { isBusy, share, save } = useHandOver(original);
+
+  if (original.error) {
+    return (
+      <>
+        <ErrorNotice error={original.error} />
+        <Button icon="refresh" label="Scarica l'originale" onPress={original.retry} />
+      </>
+    );
+  }
   return (
     <Row>
       {original.isDownloading && (

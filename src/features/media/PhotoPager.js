@@ -1,58 +1,22 @@
 import { useRef, useState } from "react";
-import { FlatList, Image, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "../../components/Button.js";
+import { Picture } from "../../components/Picture.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
 import { useOriginalPhoto } from "./useOriginalPhoto.js";
-
-const MAX_ZOOM = 5;
-
-/** Its children grow around two fingers, and spring back when the fingers lift. */
-function PinchToZoom({ width, height, children }) {
-  const zoom = useSharedValue(1);
-  const focus = useSharedValue({ x: 0, y: 0 });
-
-  const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => focus.set({ x: focalX - width / 2, y: focalY - height / 2 }))
-    .onUpdate(({ scale }) => zoom.set(Math.min(Math.max(scale, 1), MAX_ZOOM)))
-    .onFinalize(() => zoom.set(withTiming(1)));
-
-  const zoomed = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: focus.get().x * (1 - zoom.get()) },
-      { translateY: focus.get().y * (1 - zoom.get()) },
-      { scale: zoom.get() },
-    ],
-  }));
-
-  return (
-    <GestureDetector gesture={pinch}>
-      <View collapsable={false}>
-        <Animated.View style={[{ width, height }, zoomed]}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
-  );
-}
+import { ZoomFrame } from "./ZoomFrame.js";
 
 // Each sharper picture covers the one before as it arrives.
-function Photo({ photo, number, width, height }) {
+function Photo({ photo, number, ...frame }) {
   const original = useOriginalPhoto(photo);
   const layers = [photo.thumbnailUrl, photo.previewUrl, original.uri].filter(Boolean);
   return (
     <View accessible role="img" aria-label={`Foto ${number}`} style={styles.photo}>
-      <PinchToZoom width={width} height={height}>
+      <ZoomFrame aspectRatio={photo.width / photo.height} {...frame}>
         {layers.map((uri) => (
-          <Image
-            key={uri}
-            source={{ uri }}
-            resizeMode="contain"
-            resizeMethod="resize"
-            resizeMultiplier={2}
-            style={StyleSheet.absoluteFill}
-          />
+          <Picture key={uri} uri={uri} contentFit="contain" style={styles.layer} />
         ))}
-      </PinchToZoom>
+      </ZoomFrame>
     </View>
   );
 }
@@ -63,6 +27,7 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
   const [firstIndex] = useState(index);
+  const [zoomedId, setZoomedId] = useState(null);
 
   function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
     const shownIndex = Math.round(contentOffset.x / layoutMeasurement.width);
@@ -71,6 +36,7 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
 
   function goTo(newIndex) {
     list.current.scrollToIndex({ index: newIndex, animated: false });
+    setZoomedId(null);
     onIndexChange(newIndex);
   }
 
@@ -80,6 +46,7 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
         ref={list}
         horizontal
         pagingEnabled
+        scrollEnabled={zoomedId !== photos[index].id}
         showsHorizontalScrollIndicator={false}
         data={photos}
         initialScrollIndex={firstIndex}
@@ -91,7 +58,14 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
           index: position,
         })}
         renderItem={({ item, index: position }) => (
-          <Photo photo={item} number={position + 1} width={width} height={height} />
+          <Photo
+            photo={item}
+            number={position + 1}
+            width={width}
+            height={height}
+            isZoomed={item.id === zoomedId}
+            onZoomedChange={(isZoomed) => setZoomedId(isZoomed ? item.id : null)}
+          />
         )}
         onScroll={followScroll}
         onEndReached={onEndReached}
@@ -123,6 +97,15 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
 const styles = StyleSheet.create({
   pager: { flex: 1 },
   photo: { overflow: "hidden" },
+  // A picture is decoded at the size of its view. This one is twice as large as it looks, for zooming.
+  layer: {
+    position: "absolute",
+    top: "-50%",
+    left: "-50%",
+    width: "200%",
+    height: "200%",
+    transform: [{ scale: 0.5 }],
+  },
   arrow: {
     position: "absolute",
     bottom: space.gutter,

@@ -1,5 +1,6 @@
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon.js";
+import { Picture } from "../../components/Picture.js";
 import { colors, radius } from "../../theme/tokens.js";
 
 /** A square picture. Its icon shows until the picture has loaded, or when there is none. */
@@ -7,9 +8,7 @@ export function Thumbnail({ url, size = 48, icon = "image-outline", color = colo
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       <Icon name={icon} color={color} />
-      {url ? (
-        <Image source={{ uri: url }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
-      ) : null}
+      {url ? <Picture uri={url} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

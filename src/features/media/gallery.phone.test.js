@@ -1,9 +1,11 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { FlatList, Image, ScrollView } from "react-native";
+import { FlatList, ScrollView } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { letTimePass, showLoneScreen } from "../../../tests/support/loneScreen.js";
 import { aScheduledMatch } from "../../../tests/support/matchState.js";
+import { Picture } from "../../components/Picture.js";
 import { AccountContext } from "../../hooks/useAccount.js";
 import { listenToServer, pageOf, readFromServer } from "../../lib/firestore.js";
 import PhotoViewerScreen from "../../screens/PhotoViewerScreen.js";
@@ -76,7 +78,7 @@ async function scrollTo(offset) {
 }
 
 function loadedPhotoNumbers(area = screen) {
-  return area.UNSAFE_queryAllByType(Image).map(({ props }) => Number(props.source.uri));
+  return area.UNSAFE_queryAllByType(Picture).map(({ props }) => Number(props.uri));
 }
 
 async function withdrawFirstPhoto() {
@@ -141,5 +143,15 @@ test("the viewer sells the photo that it shows when an earlier one goes off sale
   await withdrawFirstPhoto();
 
   expect(loadedPhotoNumbers(within(screen.getByLabelText("Foto 2")))).toEqual([3]);
-  expect(screen.getByText(/^Originale 6003 ×/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Anteprima di una foto 6003 ×/)).toBeOnTheScreen();
+});
+
+test("a photo stays zoomed when the fingers lift, so a swipe no longer turns it", async () => {
+  const params = { matchId: match.id, firstIndex: 0 };
+  await show(<PhotoViewerScreen route={{ params }} />, { photoCount: 1 });
+
+  fireGestureHandler(getByGestureTestId("pinch"), [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
+  await letTimePass(1000);
+
+  expect(screen.UNSAFE_getByType(FlatList).props.scrollEnabled).toBe(false);
 });

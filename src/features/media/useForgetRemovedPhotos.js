@@ -11,8 +11,7 @@ export function useForgetRemovedPhotos(credits) {
 
   useEffect(() => {
     for (const { removed } of credits.filter((credit) => credit.removed)) {
-      const uri = files.findDownload(downloadNameOf(removed.mediaId));
-      if (uri) files.discard({ uri });
+      files.discardDownload(downloadNameOf(removed.mediaId));
       queryClient.invalidateQueries({ queryKey: keyOf("media", removed.matchId) });
     }
   }, [credits, files, queryClient]);

@@ -19,7 +19,7 @@ export function useOriginalPhoto(photo, { enabled = false } = {}) {
   const call = useCall();
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState(0);
-  const queryKey = keyOf("originalPhoto", useAccount().userId, photo.id);
+  const queryKey = keyOf("originalPhoto", useAccount().userId, photo?.id);
 
   async function fetchFile({ signal }) {
     const name = downloadNameOf(photo.id);
@@ -50,5 +50,13 @@ export function useOriginalPhoto(photo, { enabled = false } = {}) {
   }
 
   const cancel = () => queryClient.cancelQueries({ queryKey });
-  return { uri: file.data, isDownloading: file.isFetching, progress, download, cancel };
+  return {
+    uri: file.data,
+    error: file.error,
+    isDownloading: file.isFetching,
+    progress,
+    download,
+    cancel,
+    retry: () => file.refetch(),
+  };
 }

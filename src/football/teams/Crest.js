@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { Picture } from "../../components/Picture.js";
 import { Text } from "../../components/Text.js";
 import { tint } from "../../theme/tokens.js";
 import { shieldColorOf, shieldInitialsOf } from "./shield.js";
@@ -35,9 +36,9 @@ export function Crest({ team, size = 28 }) {
   return (
     <View aria-hidden style={[styles.crest, square]}>
       {crestUrl && crestUrl !== brokenUrl ? (
-        <Image
-          source={{ uri: crestUrl }}
-          resizeMode="contain"
+        <Picture
+          uri={crestUrl}
+          contentFit="contain"
           onError={() => setBrokenUrl(crestUrl)}
           style={square}
         />

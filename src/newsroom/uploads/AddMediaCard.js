@@ -8,7 +8,7 @@ import { Text } from "../../components/Text.js";
 import { useIsOffline } from "../../hooks/useConnection.js";
 
 /** `picking` is the mutation of `useMatchUploads`. */
-export function AddMediaCard({ picking, hasVideo }) {
+export function AddMediaCard({ picking, hasVideo, isSendingVideo }) {
   const [hasConsent, setHasConsent] = useState(false);
   const isOffline = useIsOffline();
 
@@ -17,7 +17,8 @@ export function AddMediaCard({ picking, hasVideo }) {
       compact: true,
       busy: picking.isPending && picking.variables.kind === kind,
       disabled: !hasConsent || isOffline || picking.isPending,
-      onPress: () => picking.mutate({ kind, hasConsent }),
+      onPress: () =>
+        picking.mutate({ kind, hasConsent, isReplacement: kind === "video" && hasVideo }),
     };
   }
 
@@ -33,15 +34,19 @@ export function AddMediaCard({ picking, hasVideo }) {
         <Stack grow>
           <Button label="Carica foto" {...pickButtonProps("photo")} />
         </Stack>
-        {!hasVideo && (
+        {!isSendingVideo && (
           <Stack grow>
-            <Button variant="secondary" label="Carica video" {...pickButtonProps("video")} />
+            <Button
+              variant="secondary"
+              label={hasVideo ? "Cambia video" : "Carica video"}
+              {...pickButtonProps("video")}
+            />
           </Stack>
         )}
       </Row>
       <Text variant="meta">
-        Vanno subito in vendita. Foto fino a 50 MB, video fino a 5 GB. Togliamo la posizione GPS
-        dalle foto, ma non dal video.
+        Vanno subito in vendita. Foto fino a 50 MB, video fino a 20 GB. Togliamo sempre la posizione
+        GPS.
       </Text>
       <ErrorNotice error={picking.error} />
     </Card>

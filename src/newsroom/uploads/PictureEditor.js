@@ -32,7 +32,12 @@ function usePictureChanges(kind, targetId) {
     const hasConsent = kind === "playerPhoto" ? await dialogs.confirm(CONSENT_QUESTION) : null;
     if (hasConsent === false) return;
     const [file] = await files.pickPhotos(1);
-    if (file) await sendFile({ call, files }, { id: newId(), kind, targetId, hasConsent }, file);
+    if (!file) return;
+    try {
+      await sendFile({ call, files }, { id: newId(), kind, targetId, hasConsent }, file);
+    } finally {
+      files.discard(file);
+    }
   }
 
   async function remove() {

@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
@@ -6,94 +5,133 @@ import { ProgressBar } from "../../components/ProgressBar.js";
 import { Text } from "../../components/Text.js";
 import { formatSize } from "../../features/media/labels.js";
 import { Thumbnail } from "../../features/media/Thumbnail.js";
-import { messageOf } from "../../lib/errors.js";
+import { useServices } from "../../hooks/useServices.js";
 import { colors, space } from "../../theme/tokens.js";
-import { canBeRetried, isUnderWay } from "./uploadQueue.js";
+import { hasFailed, isUnderWay, needsItsFile, progressLabelOf } from "./uploadStatus.js";
 
 const MAX_WAITING_ROWS = 3;
-const FAILURES = ["failed", "refused"];
+const STATUS_COLORS = { interrupted: colors.amber, failed: colors.red, refused: colors.red };
 
-function statusOf({ status, progress, error, file }) {
-  if (FAILURES.includes(status)) return messageOf(error);
-  if (status === "cancelled") return "Annullato";
+const idsOf = (uploads) => uploads.map(({ id }) => id);
+const isBeingChecked = ({ status, progress }) => status === "sending" && progress >= 1;
+
+function statusOf(upload) {
+  const { status, progress, problem, file } = upload;
+  if (hasFailed(upload)) return problem;
   if (status === "waiting") return "In coda";
-  if (progress >= 1) return "Verifica in corso…";
-  return `${Math.floor(progress * 100)}% di ${formatSize(file.size)}`;
+  if (isBeingChecked(upload)) return "Verifica in corso…";
+  const sent = `${Math.floor(progress * 100)}% di ${formatSize(file.size)}`;
+  if (status === "sending") return sent;
+  return `${sent}. Interrotto: riprende da solo, se ci sono rete e spazio libero.`;
 }
 
-function UploadRow({ upload, queue }) {
-  const { id, kind, file, status, progress } = upload;
+function UploadRow({ upload, onRetry, onRemove }) {
+  const { kind, file, status } = upload;
   return (
     <Row gap={space.medium}>
-      {kind === "video" ? <Thumbnail icon="videocam-outline" /> : <Thumbnail url={file.uri} />}
+      {kind === "video" ? (
+        <Thumbnail icon="videocam-outline" />
+      ) : (
+        <Thumbnail url={needsItsFile(upload) ? file.uri : null} />
+      )}
       <Stack grow gap={2}>
         <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
           {file.name}
         </Text>
-        <Text variant="meta" color={FAILURES.includes(status) ? colors.red : undefined}>
+        <Text variant="meta" color={STATUS_COLORS[status]}>
           {statusOf(upload)}
         </Text>
       </Stack>
-      {canBeRetried(upload) && (
-        <IconButton
-          icon="refresh"
-          label={`Riprova ${file.name}`}
-          onPress={() => queue.retry([id])}
-        />
+      {status === "failed" && (
+        <IconButton icon="refresh" label={`Riprova ${file.name}`} onPress={onRetry} />
       )}
-      {isUnderWay(upload) && (
-        <IconButton
-          icon="close"
-          color={colors.secondary}
-          label={`Annulla ${file.name}`}
-          disabled={progress >= 1}
-          onPress={() => queue.cancel([id])}
-        />
-      )}
+      <IconButton
+        icon="close"
+        color={colors.secondary}
+        label={`${isUnderWay(upload) ? "Annulla" : "Scarta"} ${file.name}`}
+        disabled={isBeingChecked(upload)}
+        onPress={onRemove}
+      />
     </Row>
   );
 }
 
-// A phone that locks suspends the app, and with it the queue.
 function OverallProgress({ uploads }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const counted = uploads.filter((upload) => isUnderWay(upload) || upload.status === "done");
+  const counted = uploads.filter((upload) => !hasFailed(upload));
   const total = counted.reduce((sum, { file }) => sum + file.size, 0);
   const sent = counted.reduce((sum, { file, progress }) => sum + file.size * progress, 0);
   return <ProgressBar label="Invio dei file" progress={total > 0 ? sent / total : 0} />;
 }
 
+function repeatsLabelOf(count) {
+  if (count === 1) return "1 foto era già in vendita: l'abbiamo saltata.";
+  return `${count} foto erano già in vendita: le abbiamo saltate.`;
+}
+
+function givingUpQuestionOf(unsent) {
+  return {
+    title: `Rinunciare a ${unsent.length === 1 ? unsent[0].file.name : `${unsent.length} file`}?`,
+    message: "Se ci ripensi, il caricamento ripartirà da capo.",
+    confirmLabel: "Rinuncia",
+    destructive: true,
+  };
+}
+
 /** Lists what is being sent and every failure; of the rest, only the first few. */
 export function UploadsCard({ uploads, queue }) {
+  const { dialogs } = useServices();
   const withStatus = (...statuses) => uploads.filter(({ status }) => statuses.includes(status));
-  const others = withStatus("waiting", "cancelled");
   const rows = [
-    ...withStatus("sending"),
-    ...withStatus(...FAILURES),
-    ...others.slice(0, MAX_WAITING_ROWS),
+    ...withStatus("sending", "interrupted"),
+    ...uploads.filter(hasFailed),
+    ...withStatus("waiting").slice(0, MAX_WAITING_ROWS),
   ];
   const isSending = uploads.some(isUnderWay);
+  const repeatCount = withStatus("repeat").length;
+
+  async function remove(removed) {
+    const unsent = removed.filter(needsItsFile);
+    if (unsent.length > 0 && !(await dialogs.confirm(givingUpQuestionOf(unsent)))) return;
+    queue.remove(idsOf(removed));
+  }
 
   return (
     <Card>
       <Row>
         <Stack grow>
           <Text variant="cardTitle" role="heading">
-            {`Caricati ${withStatus("done").length} di ${uploads.length}`}
+            {progressLabelOf(uploads)}
           </Text>
         </Stack>
-        {isSending ? (
-          <Button variant="plain" compact label="Annulla tutto" onPress={() => queue.cancel()} />
-        ) : (
-          <Button variant="plain" compact label="Chiudi" onPress={queue.clearEnded} />
-        )}
+        <Button
+          variant="plain"
+          compact
+          label={isSending ? "Annulla tutto" : "Chiudi"}
+          onPress={() => remove(uploads)}
+        />
       </Row>
       {isSending && <OverallProgress uploads={uploads} />}
+      {isSending && (
+        <Text variant="meta">
+          Puoi usare il resto dell’app. Se la chiudi, l’invio riprende quando la riapri.
+        </Text>
+      )}
+      {repeatCount > 0 && <Text variant="meta">{repeatsLabelOf(repeatCount)}</Text>}
       {rows.map((upload) => (
-        <UploadRow key={upload.id} upload={upload} queue={queue} />
+        <UploadRow
+          key={upload.id}
+          upload={upload}
+          onRetry={() => queue.retry([upload.id])}
+          onRemove={() => remove([upload])}
+        />
       ))}
-      {uploads.filter(canBeRetried).length > 1 && (
-        <Button variant="secondary" compact label="Riprova tutti" onPress={() => queue.retry()} />
+      {withStatus("failed").length > 1 && (
+        <Button
+          variant="secondary"
+          compact
+          label="Riprova tutti"
+          onPress={() => queue.retry(idsOf(uploads))}
+        />
       )}
     </Card>
   );

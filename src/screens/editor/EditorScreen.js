@@ -8,6 +8,7 @@ import { OWNED_KINDS } from "../../newsroom/home/ownedKinds.js";
 import { OwnedList } from "../../newsroom/home/OwnedList.js";
 import { OutboxNotice } from "../../newsroom/outbox/OutboxNotice.js";
 import { ProposalsNotice } from "../../newsroom/proposals/ProposalsNotice.js";
+import { UploadsNotice } from "../../newsroom/uploads/UploadsNotice.js";
 
 const SECTIONS = optionsOf({
   matches: "Partite",
@@ -39,6 +40,7 @@ export default function EditorScreen({ navigation }) {
     <>
       <OutboxNotice />
       <ProposalsNotice />
+      <UploadsNotice />
       <Segments options={SECTIONS} value={section} onChange={setSection} />
     </>
   );

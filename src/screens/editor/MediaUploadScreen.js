@@ -11,7 +11,8 @@ import { matchTitleOf } from "../../football/matches/labels.js";
 import { matchSource } from "../../football/matches/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { AddMediaCard } from "../../newsroom/uploads/AddMediaCard.js";
-import { isUnderWay } from "../../newsroom/uploads/uploadQueue.js";
+import { CheckButtons } from "../../newsroom/uploads/CheckButtons.js";
+import { isUnderWay } from "../../newsroom/uploads/uploadStatus.js";
 import { UploadsCard } from "../../newsroom/uploads/UploadsCard.js";
 import { useMatchUploads } from "../../newsroom/uploads/useMatchUploads.js";
 import { useWithdrawal } from "../../newsroom/uploads/useWithdrawal.js";
@@ -29,16 +30,17 @@ export default function MediaUploadScreen({ route }) {
   const { data: match } = useFirestoreQuery(matchSource(matchId));
   const { data: video } = useMatchVideo(matchId);
   const photos = useMatchPhotos(matchId);
-  const { uploads, queue, picking } = useMatchUploads(matchId);
+  const { uploads, queue, picking } = useMatchUploads(matchId, match);
   const { chosenIds, toggle, withdraw, removeForEveryone, isBusy } = useWithdrawal(matchId);
   const isSendingVideo = uploads.some((upload) => upload.kind === "video" && isUnderWay(upload));
 
   const header = (
     <>
-      <AddMediaCard picking={picking} hasVideo={Boolean(video) || isSendingVideo} />
+      <AddMediaCard picking={picking} hasVideo={Boolean(video)} isSendingVideo={isSendingVideo} />
       {uploads.length > 0 && <UploadsCard uploads={uploads} queue={queue} />}
       <WithdrawnCard matchId={matchId} disabled={isBusy} onRemove={removeForEveryone} />
       {(video || photos.data?.length > 0) && <SectionLabel>In vendita</SectionLabel>}
+      {match && <CheckButtons match={match} video={video} hasPhotos={photos.data?.length > 0} />}
       {video && (
         <Card list>
           <VideoRow video={video}>
