@@ -39,9 +39,11 @@ function Identity({ displayName, email, isEmailVerified, isEditor }) {
         <Stack grow gap={space.tiny}>
           <Text variant="heading">{displayName ?? "Il tuo account"}</Text>
           <Text variant="meta">{email}</Text>
-          <Row wrap>
+          <Row>
             {isEditor && <Pill label="In redazione" icon="create-outline" />}
-            {isEmailVerified && <Pill label="Verificato" icon="checkmark" color={colors.green} />}
+            {isEmailVerified && !isEditor && (
+              <Pill label="Verificato" icon="checkmark" color={colors.green} />
+            )}
           </Row>
         </Stack>
         <IconButton

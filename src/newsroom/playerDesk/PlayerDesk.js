@@ -96,7 +96,7 @@ export function PlayerDesk({ player }) {
     <>
       {player.hidden ? (
         <Notice icon="eye-off-outline">
-          Nascosto: tutti gli altri leggono solo «{player.name}».
+          Nascosto: al posto del nome, tutti gli altri leggono solo «{player.name}».
         </Notice>
       ) : (
         <PictureEditor kind="playerPhoto" entity={player} />
