@@ -76,7 +76,7 @@ test("an editor searches their own players, whatever the accents", async () => {
   const teamId = await aTeam(desk);
   await aPlayer(desk, teamId, { firstName: "Luca", lastName: "D'Angiò" });
   await aPlayer(desk, teamId, { firstName: "Mario", lastName: "Rossi" });
-  await aPlayer(colleague, teamId, { firstName: "Piero", lastName: "D'Angiò" });
+  await aPlayer(colleague, await aTeam(colleague), { firstName: "Piero", lastName: "D'Angiò" });
   await aPhone({ user: desk });
   await openTab("Redazione");
   await tap("Giocatori", "tab");

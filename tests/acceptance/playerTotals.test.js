@@ -51,7 +51,7 @@ beforeAll(async () => {
     aHomeWinBy(strikerId, 3),
   );
   const sequelId = await create(editor, "Competition", { ...lastYear.fields, season: "2026/27" });
-  await lastYear.aMatch("Colle", "Dora", { competitionId: sequelId });
+  await lastYear.aMatch("Colle", "Dora", { competitionId: sequelId, day: "2026-10-18" });
 });
 
 function openStriker(user) {

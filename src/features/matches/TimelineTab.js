@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";
@@ -15,6 +16,10 @@ function whyNothingHappened(match) {
   if (match.awarded) {
     const sentence = "Il risultato è stato deciso dal giudice sportivo.";
     return { icon: "document-text-outline", title: "Partita non disputata", sentence };
+  }
+  if (isCalledOff(match)) {
+    const sentence = "L'avversaria della squadra ritirata riposa.";
+    return { icon: "close-circle-outline", title: "Non si gioca", sentence };
   }
   if (match.status === "postponed") {
     const sentence = "La data del recupero comparirà qui appena sarà fissata.";
