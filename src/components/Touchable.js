@@ -1,25 +1,30 @@
 import { Pressable, StyleSheet } from "react-native";
+import { SECOND } from "../../functions/domain/time.js";
 import { sizes } from "../theme/tokens.js";
 import { isDoubleTap } from "../utils/doubleTap.js";
 
 // Shared by all controls: a double tap's second touch lands on whatever the first one put there.
-let currentTouch = null;
+let lastTouch = null;
 let lastTap = null;
 
 // The time is the touch's own, since a busy phone handles it late.
 function noteTouch({ nativeEvent, timeStamp }) {
   const { pageX, pageY } = nativeEvent.changedTouches[0];
-  currentTouch = { x: pageX, y: pageY, at: timeStamp };
+  lastTouch = { x: pageX, y: pageY, at: timeStamp };
 }
 
-function pressOnce(onPress, repeats) {
-  // A screen reader presses with no touch.
-  const touch = currentTouch;
-  currentTouch = null;
+// A screen reader or a keyboard presses with no touch, and an old one must not stand in for it.
+function touchOf(press) {
+  return press?.timeStamp - lastTouch?.at < SECOND ? lastTouch : null;
+}
+
+function pressOnce(event, { onPress, repeats }) {
+  const touch = touchOf(event);
+  lastTouch = null;
   if (touch && lastTap && isDoubleTap(lastTap, touch)) return;
 
   lastTap = repeats ? null : touch;
-  onPress();
+  onPress?.(event);
 }
 
 /**
@@ -33,7 +38,7 @@ export function Touchable({ role = "button", label, disabled, repeats, onPress, 
       aria-label={label}
       disabled={disabled}
       onTouchStart={noteTouch}
-      onPress={(event) => pressOnce(() => onPress?.(event), repeats)}
+      onPress={(event) => pressOnce(event, { onPress, repeats })}
       style={({ pressed }) => [
         styles.target,
         style,

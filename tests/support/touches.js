@@ -11,7 +11,7 @@ export async function touch(name, { role = "button", after = MINUTE, y = 500 } =
   const changedTouches = [{ pageX: 100, pageY: y }];
   await act(async () => {
     fireEvent(control, "touchStart", { timeStamp: clock, nativeEvent: { changedTouches } });
-    fireEvent.press(control);
+    fireEvent.press(control, { timeStamp: clock });
   });
 }
 
