@@ -1,5 +1,7 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { eventSchema } from "../../../functions/domain/match/commandSchema.js";
+import { useKeptForm } from "../../components/forms/useKeptForm.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { newId } from "../../lib/newId.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
@@ -24,15 +26,21 @@ function playersOf(people = {}) {
 
 /** The form of a new event, of the stored one with `eventId`, or of a `refused` outbox entry. */
 export function useEventForm({ eventId, refused }) {
-  const { record, entries, enqueue, repair } = useCoveredMatch();
+  const { match, record, entries, enqueue, repair } = useCoveredMatch();
   const lastEntry = refused && (correctionsOf(refused, entries).at(-1) ?? refused);
   const event = lastEntry?.command.event ?? record.events.find(({ id }) => id === eventId);
-  const form = useSchemaForm(eventSchema, valuesOf(event));
-  const [base] = useState(event);
+  // `base` and `players` are no fields. They are in the form to be kept with it across a restart.
+  const form = useSchemaForm(eventSchema, {
+    ...valuesOf(event),
+    base: event,
+    players: playersOf(lastEntry?.people),
+  });
+  const kept = useKeptForm(form, "event", refused?.id ?? eventId ?? match.id);
+  const { base } = form.formState.defaultValues;
   const typedMinute = useTypedMinute(base);
   const askingAboutResult = useResultQuestion();
   const [newEventId] = useState(newId);
-  const [players, setPlayers] = useState(() => playersOf(lastEntry?.people));
+  const players = useWatch({ control: form.control, name: "players" });
 
   function send(fields) {
     if (refused) repair(refused, fields, players);
@@ -49,7 +57,7 @@ export function useEventForm({ eventId, refused }) {
     return (players.find(({ id }) => id === playerId) ?? record.people[playerId])?.name;
   }
 
-  const rememberPlayer = (player) => setPlayers([...players, player]);
+  const rememberPlayer = (player) => form.setValue("players", [...players, player]);
 
-  return { form, save, nameOf, rememberPlayer };
+  return { form, kept, save, nameOf, rememberPlayer };
 }

@@ -37,18 +37,23 @@ function RemoveButton({ eventId, onRemoved }) {
 function EventForm({ title, eventId, refusedId }) {
   const navigation = useNavigation();
   const refused = useCoveredMatch().entries.find(({ id, refusal }) => id === refusedId && refusal);
-  const { form, save, nameOf, rememberPlayer } = useEventForm({ eventId, refused });
+  const { form, kept, save, nameOf, rememberPlayer } = useEventForm({ eventId, refused });
   const [isRemoved, setIsRemoved] = useState(false);
 
   useEffect(() => {
     if (isRemoved) navigation.goBack();
   }, [isRemoved, navigation]);
 
+  function leaveRemoved() {
+    kept.forget();
+    setIsRemoved(true);
+  }
+
   return (
-    <FormPage title={title} form={form} guarded={!isRemoved} onSave={save}>
+    <FormPage title={title} form={form} kept={kept} guarded={!isRemoved} onSave={save}>
       {refused && <Notice tone="warning">{refused.refusal}</Notice>}
       <EventFields eventId={eventId} nameOf={nameOf} onPickPlayer={rememberPlayer} />
-      {eventId && <RemoveButton eventId={eventId} onRemoved={() => setIsRemoved(true)} />}
+      {eventId && <RemoveButton eventId={eventId} onRemoved={leaveRemoved} />}
     </FormPage>
   );
 }
