@@ -36,7 +36,7 @@ export function formatLongDay(isoDay) {
 }
 
 /** "oggi", "domani", "ieri", "dom 18 ott", or "18 ott 2024" in another year. */
-export function formatShortDay(isoDay, currentDay = today()) {
+export function formatShortDay(isoDay, currentDay) {
   if (isoDay === currentDay) return "oggi";
   if (isoDay === addDays(currentDay, 1)) return "domani";
   if (isoDay === addDays(currentDay, -1)) return "ieri";
@@ -47,7 +47,7 @@ export function formatShortDay(isoDay, currentDay = today()) {
 }
 
 /** "poco fa", "5 minuti fa", "ieri alle 15:30" */
-export function formatAge(instant, now = Date.now()) {
+export function formatAge(instant, now) {
   const age = now - instant;
   if (age < MINUTE) return "poco fa";
   if (age < HOUR) return `${countOf(Math.floor(age / MINUTE), "minuto", "minuti")} fa`;

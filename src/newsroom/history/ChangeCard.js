@@ -9,6 +9,7 @@ import { ErrorNotice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { space } from "../../theme/tokens.js";
@@ -29,6 +30,7 @@ function restoreQuestionOf({ before }, title) {
 
 /** Who changed what, and when. The match's owner can go back to just before it. */
 export function ChangeCard({ match, change, playerNames }) {
+  const today = useToday();
   const { userId } = useAccount();
   const { dialogs } = useServices();
   const call = useCall();
@@ -59,7 +61,7 @@ export function ChangeCard({ match, change, playerNames }) {
           <Text variant="strong">{title}</Text>
           {shownLines.length > 0 && <Text>{shownLines.join("\n")}</Text>}
           <Text variant="meta">
-            {`${author} · ${formatShortDay(dayOf(change.at))} alle ${timeOf(change.at)}`}
+            {`${author} · ${formatShortDay(dayOf(change.at), today)} alle ${timeOf(change.at)}`}
           </Text>
         </Stack>
         {match.ownerId === userId && (

@@ -3,6 +3,7 @@ import { PARTS, partsOwnedBy } from "../../../functions/domain/match/coverage.js
 import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
 import { isLive } from "../../../functions/domain/match/status.js";
 import { formatKickoff, matchTitleOf } from "../../football/matches/labels.js";
+import { useToday } from "../../hooks/useNow.js";
 import { colors } from "../../theme/tokens.js";
 import { TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
 import { HandOverRow } from "../desk/HandOverRow.js";
@@ -24,6 +25,7 @@ const NO_RECOVERY_QUESTION = {
 
 /** When, whether and by whom a match is played: what is decided at a desk, not on the pitch. */
 export function FixtureMenu({ match, editorId }) {
+  const today = useToday();
   const navigation = useNavigation();
   const send = useSendCommand(match);
   const params = { matchId: match.id };
@@ -45,7 +47,7 @@ export function FixtureMenu({ match, editorId }) {
         <TaskRow
           icon="arrow-undo-outline"
           title="Annulla il rinvio"
-          subtitle={`Torna in calendario: ${formatKickoff(match)}`}
+          subtitle={`Torna in calendario: ${formatKickoff(match, today)}`}
           run={() => send({ type: "undoPostponement" }, "Rinvio annullato.")}
         />
       )}

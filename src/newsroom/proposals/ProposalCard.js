@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { MINUTE } from "../../../functions/domain/time.js";
 import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
@@ -8,6 +9,7 @@ import { Text } from "../../components/Text.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { useMatch } from "../../football/matches/useMatch.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { useNow } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { formatAge } from "../../utils/dates.js";
 import { useStaffNames } from "../desk/useStaff.js";
@@ -21,8 +23,9 @@ const STATUS_LOOKS = {
 
 function Answer({ proposal, match }) {
   const nameOf = useStaffNames();
+  const now = useNow(MINUTE);
   const sentence = proposal.decidedBy
-    ? `da ${nameOf(proposal.decidedBy)}, ${formatAge(proposal.decidedAt)}`
+    ? `da ${nameOf(proposal.decidedBy)}, ${formatAge(proposal.decidedAt, now)}`
     : `Decide ${nameOf(match.ownerId)}.`;
   return (
     <Row wrap>
@@ -39,9 +42,10 @@ export function ProposalCard({ proposal, namesMatch }) {
   const nameOf = useStaffNames();
   const { data: match } = useMatch(proposal.matchId);
   const [isReconsidered, setIsReconsidered] = useState(false);
+  const age = formatAge(proposal.sentAt, useNow(MINUTE));
   if (!match) return null;
 
-  const { status, senderId, sentAt } = proposal;
+  const { status, senderId } = proposal;
   const mayDecide = [match.ownerId, match.competitionOwnerId].includes(userId);
   const isOpen = mayDecide && (status === "pending" || (status === "declined" && isReconsidered));
   const origin = senderId === userId ? "La tua proposta" : `Proposta di ${nameOf(senderId)}`;
@@ -54,9 +58,7 @@ export function ProposalCard({ proposal, namesMatch }) {
             {namesMatch ? matchTitleOf(match) : origin}
           </Text>
           {namesMatch && <Text variant="meta">{match.competition.name}</Text>}
-          <Text variant="meta">
-            {namesMatch ? `${origin}, ${formatAge(sentAt)}` : `Arrivata ${formatAge(sentAt)}`}
-          </Text>
+          <Text variant="meta">{namesMatch ? `${origin}, ${age}` : `Arrivata ${age}`}</Text>
         </Stack>
         {namesMatch && (
           <IconButton
