@@ -2,6 +2,7 @@ import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Navigator } from "./navigation/Navigator.js";
 import { ErrorBoundary } from "./src/components/ErrorBoundary.js";
@@ -40,21 +41,23 @@ export default function App({ services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <ServicesContext value={services}>
-          <StorageGate>
-            <QueryProvider>
-              <ErrorBoundary>
-                <ToastProvider>
-                  <DataProviders>
-                    <UpdateRequest>
-                      <Navigator />
-                    </UpdateRequest>
-                  </DataProviders>
-                </ToastProvider>
-              </ErrorBoundary>
-            </QueryProvider>
-          </StorageGate>
-        </ServicesContext>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StorageGate>
+              <QueryProvider>
+                <ErrorBoundary>
+                  <ToastProvider>
+                    <DataProviders>
+                      <UpdateRequest>
+                        <Navigator />
+                      </UpdateRequest>
+                    </DataProviders>
+                  </ToastProvider>
+                </ErrorBoundary>
+              </QueryProvider>
+            </StorageGate>
+          </ServicesContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

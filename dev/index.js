@@ -10,6 +10,7 @@ import { createFakeBilling } from "./fakeBilling.js";
 import { createFakePush } from "./fakePush.js";
 import { previewGallery } from "./preview/previewFiles.js";
 import { previewServices } from "./preview/previewServices.js";
+import { addPreviewStyles } from "./preview/previewStyles.js";
 import { PushBanner } from "./PushBanner.js";
 
 const isPreview = Platform.OS === "web";
@@ -43,4 +44,5 @@ function DevApp() {
   );
 }
 
+if (isPreview) addPreviewStyles();
 registerRootComponent(DevApp);

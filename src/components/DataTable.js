@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: colors.hairline },
   line: { minHeight: 38 },
   secondLine: { paddingBottom: space.medium },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
 });

@@ -22,6 +22,8 @@ export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
       placeholderTextColor={colors.hint}
       selectionColor={colors.cyan}
       keyboardAppearance="dark"
+      // iOS puts this key above a number pad, which has no return key to close it.
+      inputAccessoryViewButtonLabel="Fine"
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       onFocus={focus}
       onBlur={blur}
@@ -52,8 +54,6 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
   multiline: { minHeight: 160, paddingVertical: space.medium, textAlignVertical: "top" },
   focused: { borderColor: colors.cyan },

@@ -22,7 +22,7 @@ export function Divider() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  grow: { flex: 1, minWidth: 0 },
+  grow: { flex: 1 },
   wrap: { flexWrap: "wrap" },
   divider: { height: 1, backgroundColor: colors.hairline },
 });

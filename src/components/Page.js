@@ -2,7 +2,8 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { useContext } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useUnsent } from "../hooks/useUnsent.js";
 import { colors, space } from "../theme/tokens.js";
@@ -41,12 +42,21 @@ function Header({ title, subtitle, actions, closeLabel, isTab }) {
   );
 }
 
+export function Footer({ children }) {
+  if (!children) return null;
+  return (
+    <Stack gap={space.small} style={styles.footer}>
+      {children}
+    </Stack>
+  );
+}
+
 /**
  * The frame of every screen: glow, safe areas, keyboard, header and offline banner. `query` is
  * the screen's main one, whose age the banner tells. A modal names its way out with `closeLabel`.
  * `toolbar` stays under the header and `footer` at the foot while the children scroll.
  */
-export function Page({ query, toolbar, footer, children, ...header }) {
+export function Page({ query, toolbar, footer, shrinksForKeyboard = true, children, ...header }) {
   const insets = useSafeAreaInsets();
   const unsent = useUnsent();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -55,17 +65,13 @@ export function Page({ query, toolbar, footer, children, ...header }) {
   return (
     <View style={[styles.page, safeArea]}>
       <LinearGradient colors={[colors.pageGlow, colors.page]} style={styles.glow} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView enabled={shrinksForKeyboard} behavior="padding" style={styles.fill}>
         <Header {...header} isTab={isTab} />
         <OfflineBanner query={query} />
         {unsent.banner}
         {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
         <View style={styles.fill}>{children}</View>
-        {footer ? (
-          <Stack gap={space.small} style={styles.footer}>
-            {footer}
-          </Stack>
-        ) : null}
+        <Footer>{footer}</Footer>
       </KeyboardAvoidingView>
     </View>
   );
@@ -80,7 +86,7 @@ export function ScrollArea({ onRefresh, children }) {
   );
 }
 
-/** A Page whose children scroll. It pulls to refresh its `query`. */
+/** A Page whose children scroll. It pulls to refresh its `query`. Inputs need a FieldsPage. */
 export function ScrollPage({ children, onRefresh, ...page }) {
   return (
     <Page {...page}>
@@ -107,5 +113,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.medium,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
+    backgroundColor: colors.page,
   },
 });

@@ -4,15 +4,17 @@ import BottomSheet, {
   useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
-import { createContext, useContext, useEffect, useRef, useState } from "react";
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
+import { createContext, useContext, useEffect, useRef } from "react";
+import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space } from "../theme/tokens.js";
 import { IconButton } from "./Button.js";
 import { Row, Stack } from "./Layout.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
+import { useHeight } from "./useHeight.js";
 
 // Not part of `topInset`: when the keyboard opens, the library will not move a sheet to the very top.
 const TOP_GAP = space.large;
@@ -31,6 +33,7 @@ function Backdrop(props) {
         disappearsOnIndex={-1}
         opacity={0.65}
         pressBehavior="none"
+        accessibilityRole={null}
       >
         <Touchable testID="backdrop" onPress={() => close()} style={styles.fill} />
       </BottomSheetBackdrop>
@@ -58,11 +61,6 @@ function Header() {
       </Row>
     </View>
   );
-}
-
-function useHeight() {
-  const [height, setHeight] = useState(0);
-  return { height, onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height) };
 }
 
 /**

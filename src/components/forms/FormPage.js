@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 import { Button } from "../Button.js";
 import { ErrorNotice, Notice } from "../Notice.js";
-import { ScrollPage } from "../Page.js";
+import { FieldsPage } from "./FieldsPage.js";
 import { useLeaveGuard } from "./useLeaveGuard.js";
 import { submitForm } from "./useSchemaForm.js";
 
@@ -53,12 +53,12 @@ export function FormPage({
 
   return (
     <FormProvider {...form}>
-      <ScrollPage closeLabel="Annulla" footer={footer} {...page}>
+      <FieldsPage closeLabel="Annulla" footer={footer} {...page}>
         {kept?.isRestored && (
           <Notice>Qui ci sono le modifiche che non avevi ancora salvato.</Notice>
         )}
         {children}
-      </ScrollPage>
+      </FieldsPage>
     </FormProvider>
   );
 }

@@ -1,9 +1,6 @@
 import { useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { ScrollView } from "react-native";
-import { Stack } from "../../components/Layout.js";
-import { Page } from "../../components/Page.js";
-import { useScrollProps } from "../../components/scrolling.js";
+import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { Segments } from "../../components/Segments.js";
 import { useToast } from "../../components/Toast.js";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -54,29 +51,25 @@ export function DraftForm({ id, kind, blank, saved, kept, Fields, Preview, menuR
 
   return (
     <FormProvider {...draft.form}>
-      <Page footer={footer} {...page}>
-        <ScrollView ref={scrollView} {...useScrollProps()}>
-          <Stack>
-            <Segments
-              options={hasNewer ? [...VIEWS, NEWER_VIEW] : VIEWS}
-              value={view}
-              onChange={setChosenView}
-            />
-            {view === "preview" && (
-              <Preview id={id} article={{ ...draft.form.getValues(), authorName }} />
-            )}
-            {view === "newer" && <Preview id={id} article={{ ...saved.data.fields, authorName }} />}
-            {view === "fields" && (
-              <>
-                <Fields id={id} scrollTo={(y) => scrollView.current.scrollTo({ y })} />
-                <DraftMenu id={id} kind={kind} draft={draft} isPublished={isPublished}>
-                  {saved.data && menuRows?.(forgetAndClose)}
-                </DraftMenu>
-              </>
-            )}
-          </Stack>
-        </ScrollView>
-      </Page>
+      <FieldsPage footer={footer} scrollRef={scrollView} {...page}>
+        <Segments
+          options={hasNewer ? [...VIEWS, NEWER_VIEW] : VIEWS}
+          value={view}
+          onChange={setChosenView}
+        />
+        {view === "preview" && (
+          <Preview id={id} article={{ ...draft.form.getValues(), authorName }} />
+        )}
+        {view === "newer" && <Preview id={id} article={{ ...saved.data.fields, authorName }} />}
+        {view === "fields" && (
+          <>
+            <Fields id={id} scrollTo={(y) => scrollView.current.scrollTo({ y })} />
+            <DraftMenu id={id} kind={kind} draft={draft} isPublished={isPublished}>
+              {saved.data && menuRows?.(forgetAndClose)}
+            </DraftMenu>
+          </>
+        )}
+      </FieldsPage>
     </FormProvider>
   );
 }

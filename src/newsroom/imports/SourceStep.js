@@ -2,10 +2,10 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Field } from "../../components/forms/Field.js";
+import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { Input } from "../../components/Input.js";
 import { Row } from "../../components/Layout.js";
 import { ErrorNotice } from "../../components/Notice.js";
-import { ScrollPage } from "../../components/Page.js";
 import { Pill } from "../../components/Pill.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
@@ -44,7 +44,7 @@ export function SourceStep({ page, texts, spreadsheetImport, pastedText, onPaste
   );
 
   return (
-    <ScrollPage {...page} footer={footer}>
+    <FieldsPage {...page} footer={footer}>
       <Card title="Come preparare il foglio">
         <Text
           color={colors.secondary}
@@ -64,7 +64,7 @@ export function SourceStep({ page, texts, spreadsheetImport, pastedText, onPaste
           style={styles.cells}
         />
       </Field>
-    </ScrollPage>
+    </FieldsPage>
   );
 }
 

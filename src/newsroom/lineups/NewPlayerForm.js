@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { FormProvider, useWatch } from "react-hook-form";
-import { ScrollView } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import {
   playerSchema,
   requirePossibleBirthYear,
@@ -16,6 +16,8 @@ import { playersNamedLike } from "./similarNames.js";
 import { useOtherPlayers } from "./useOtherPlayers.js";
 
 const MAX_SIMILAR = 4;
+// The button and the foot of the sheet lie between the fields and the keyboard.
+const BUTTON_ROOM = 130;
 
 export function NewPlayerForm({ teamId, typedName, known, onPick }) {
   const { addPlayer } = useCoveredMatch();
@@ -38,7 +40,7 @@ export function NewPlayerForm({ teamId, typedName, known, onPick }) {
 
   return (
     <FormProvider {...form}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView bottomOffset={BUTTON_ROOM} keyboardShouldPersistTaps="handled">
         <Stack>
           <TextField name="lastName" label="Cognome" autoCapitalize="words" autoCorrect={false} />
           <FoundPlayers title="È uno di questi?" players={similar} onPick={onPick} />
@@ -56,7 +58,7 @@ export function NewPlayerForm({ teamId, typedName, known, onPick }) {
             maxLength={4}
           />
         </Stack>
-      </ScrollView>
+      </KeyboardAwareScrollView>
       <ErrorNotice error={adding.error} />
       <Button
         label={similar.length > 0 ? "È un altro: aggiungi alla rosa" : "Aggiungi alla rosa"}

@@ -3,9 +3,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { Button } from "../../components/Button.js";
+import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
 import { ErrorNotice } from "../../components/Notice.js";
-import { ScrollPage } from "../../components/Page.js";
 import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
 import { useIsOffline } from "../../hooks/useConnection.js";
@@ -72,7 +72,7 @@ export function ResultsForm({ matches, ...page }) {
   );
 
   return (
-    <ScrollPage closeLabel="Annulla" footer={footer} {...page}>
+    <FieldsPage closeLabel="Annulla" footer={footer} {...page}>
       <Text variant="meta">
         Dopo ogni cifra passi alla casella successiva. Per 10 gol o più, tocca di nuovo la casella e
         aggiungi la seconda cifra. Il pallone apre i marcatori.
@@ -97,6 +97,6 @@ export function ResultsForm({ matches, ...page }) {
           onClose={() => setScorersMatchId(null)}
         />
       )}
-    </ScrollPage>
+    </FieldsPage>
   );
 }
