@@ -26,16 +26,19 @@ async function documentsIn(db) {
   return JSON.parse(text);
 }
 
+// A match's history notes when it changed, so runs that are compared share one instant.
+const now = () => Date.UTC(2026, 0, 1);
+
 async function migrateUntil({ uncheckedDb: db }, lastLine) {
   function report(line) {
     if (lastLine.test(line)) throw new Error("Cut off");
   }
 
-  await expect(migrate({ db }, { report })).rejects.toThrow("Cut off");
+  await expect(migrate({ db, now }, { report })).rejects.toThrow("Cut off");
 }
 
 function migrateAll({ uncheckedDb: db }, options) {
-  return migrate({ db }, options);
+  return migrate({ db, now }, options);
 }
 
 test("there is one migration for each format after the first, in order", () => {
