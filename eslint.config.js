@@ -44,7 +44,7 @@ const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
 ]);
 const DOMAIN_LAYERS = allWithin("./functions/domain", [
   ["projections", "spreadsheets"],
-  ["alerts", "shop", "stats", "writing"],
+  ["alerts", "shop", "stages", "stats", "writing"],
   ["standings"],
   ["match"],
   ["competitions", "players"],

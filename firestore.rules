@@ -39,6 +39,8 @@ service cloud.firestore {
     match /matches/{id}/events/{eventId} { allow get; allow list: if listsAtMost(500); }
     match /matchRevisions/{id} { allow get; }
     match /standings/{id} { allow get; }
+    match /stagePlans/{id} { allow get; }
+    match /brackets/{id} { allow get; allow list: if listsAtMost(100); }
     match /schedules/{id} { allow get; }
     match /calendarWeeks/{id} { allow get; }
     match /columns/{id} { allow get; allow list: if listsAtMost(100); }

@@ -28,8 +28,8 @@ export function commitTransaction(context, write) {
   return commit(context, inTransaction, write);
 }
 
-/** Calls `write(store, item)` for each item. The writes of one item always share a batch. */
-export async function commitInBatches(context, items, write, itemsPerBatch = WRITES_PER_BATCH) {
+/** Runs `write(store)` with a batch as the store's `writer`. What it reads is not locked. */
+export function commitBatch(context, write) {
   async function inBatch(work) {
     const batch = context.db.batch();
     const outcome = await work(context.db, batch);
@@ -37,8 +37,13 @@ export async function commitInBatches(context, items, write, itemsPerBatch = WRI
     return outcome;
   }
 
+  return commit(context, inBatch, write);
+}
+
+/** Calls `write(store, item)` for each item. The writes of one item always share a batch. */
+export async function commitInBatches(context, items, write, itemsPerBatch = WRITES_PER_BATCH) {
   for (const chunk of chunksOf(items, itemsPerBatch)) {
-    await commit(context, inBatch, async (store) => {
+    await commitBatch(context, async (store) => {
       for (const item of chunk) await write(store, item);
     });
   }

@@ -11,6 +11,7 @@ import * as writing from "./writing.js";
  */
 export const TRUTH_SCHEMAS = {
   competitions: entities.storedCompetition,
+  stagePlans: entities.storedStagePlan,
   teams: entities.storedTeam,
   playerDetails: entities.storedPlayer,
   playerAliases: entities.storedPlayerAlias,
@@ -57,6 +58,7 @@ export const DERIVED_COLLECTIONS = [
   "calendarWeeks",
   "ledgers",
   "standings",
+  "brackets",
   "teamMatches",
   "teamStats",
   "playerStats",

@@ -1,6 +1,7 @@
 import { competitionSchema, seasonSchema } from "../domain/competitions/competition.js";
 import { playerSchema } from "../domain/players/player.js";
 import { idSchema, z } from "../domain/schema.js";
+import { planSchema } from "../domain/stages/plan.js";
 import { categorySchema } from "../domain/teams/categories.js";
 import { teamSchema } from "../domain/teams/team.js";
 import { flag, ids, orNull, texts, versionFields } from "./fields.js";
@@ -26,6 +27,15 @@ export const storedCompetition = z.strictObject({
   teamIds: ids,
   teams: z.record(idSchema, teamSummary),
   searchTerms: texts,
+  // From its plan, once it has one.
+  stageNames: texts.optional(),
+});
+
+export const storedStagePlan = z.strictObject({
+  ...planSchema.shape,
+  // No default: a plan that had lost its stages would delete their matches.
+  stages: planSchema.shape.stages.unwrap(),
+  ...versionFields,
 });
 
 export const storedTeam = z.strictObject({

@@ -7,7 +7,7 @@ import {
 } from "../domain/match/commandSchema.js";
 import { assigneesSchema } from "../domain/match/coverage.js";
 import { PLAY_TYPES, WHISTLE_TYPES } from "../domain/match/events.js";
-import { fixtureSchema } from "../domain/match/fixture.js";
+import { stageFixtureSchema } from "../domain/match/fixture.js";
 import { ratingsSchema } from "../domain/match/rating.js";
 import { STATUSES, UNDER_WAY_STATUSES } from "../domain/match/status.js";
 import { matchTieSchema } from "../domain/match/tie.js";
@@ -76,9 +76,8 @@ function checkPlayedFields(match, { addIssue }) {
 export const storedMatch = z
   .strictObject({
     id: idSchema,
-    ...fixtureSchema.shape,
+    ...stageFixtureSchema.shape,
     ...versionFields,
-    matchday: z.int().positive(),
     stage: stageSummary.optional(),
     tie: matchTieSchema.optional(),
     kickoff: instant,
@@ -125,7 +124,7 @@ const change = z.strictObject({
   revision: count,
   editorId: idSchema.nullable(),
   at: instant,
-  cause: z.enum(["restore", "proposal"]).nullable(),
+  cause: z.enum(["restore", "proposal", "bracket"]).nullable(),
   before: changedPart,
   after: changedPart,
 });

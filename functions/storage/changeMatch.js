@@ -23,8 +23,16 @@ function queueAlerts({ db, writer }, before, after, now) {
   }
 }
 
+/** Gives a change its revision, its place in the history and its alerts. Gives the state to store. */
+export function reviseMatch(store, before, changed) {
+  const revised = withRecord(changed, { revision: before.record.revision + 1 });
+  const after = noteChange(store, before, revised);
+  queueAlerts(store, before, after, store.now());
+  return after;
+}
+
 /**
- * The one way to change a stored match. `change(state, { transaction, snapshots })` checks who is
+ * How every action changes a match. `change(state, { transaction, snapshots })` checks who is
  * asking and gives the next `{ match, record }`; `snapshots` are those of `alsoRead`, fetched in the
  * same round trip. One transaction stores the match with all that follows from it. The history
  * names the context's `callerId`, and its `cause` if it has one.
@@ -41,10 +49,8 @@ export function changeMatch(context, matchId, change, alsoRead = []) {
 
       requireDeskDecisionsKept(before.match, changed.match, context.callerId);
       requirePossibleDates(before, changed, context.now());
-      const revised = withRecord(changed, { revision: before.record.revision + 1 });
-      const after = noteChange(store, before, revised);
+      const after = reviseMatch(store, before, changed);
       await readdressProposals(store, before.match, after.match);
-      queueAlerts(store, before, after, context.now());
       storeMatch(store, before, after);
       return after;
     } catch (error) {

@@ -7,6 +7,7 @@ import {
   SUMMED_COLLECTIONS,
 } from "../domain/projections/summaries.js";
 import { writeMapEntries } from "../lib/mapEntries.js";
+import { advanceStages } from "./stageMatches.js";
 
 const MAX_ATTEMPTS = 8;
 
@@ -21,9 +22,11 @@ export function storeSummaries({ db, writer }, summaries) {
 
 /**
  * Sums up the document at `path`, if it is stale. The precondition fails if a newer entry came in
- * meanwhile, so an older summary never wins.
+ * meanwhile, so an older summary never wins. A ledger with a plan stays stale until the matches of
+ * its stages follow from it.
  */
-export async function refreshSummary(db, path) {
+export async function refreshSummary(context, path) {
+  const { db } = context;
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
     const snapshot = await db.doc(path).get();
     if (!snapshot.get("stale")) return;
@@ -31,6 +34,7 @@ export async function refreshSummary(db, path) {
     const writer = db.batch();
     writer.update(snapshot.ref, { stale: false }, { lastUpdateTime: snapshot.updateTime });
     try {
+      if (snapshot.get("plan") && (await advanceStages(context, snapshot))) continue;
       storeSummaries({ db, writer }, summariesOf(path, snapshot.data()));
       await writer.commit();
       return;
@@ -49,17 +53,18 @@ export function storeShared({ db, writer, refreshAfterCommit }, path, { entries 
   const alsoSet = { ...fields };
   if (hasSummary(path)) {
     alsoSet.stale = true;
-    refreshAfterCommit(path, () => refreshSummary(db, path));
+    refreshAfterCommit(path, (context) => refreshSummary(context, path));
   }
   writeMapEntries(writer, db.doc(path), { map: "matches", entries, alsoSet });
 }
 
 /** Finishes the work of a function that died between storing a match and summing it up. */
-export async function refreshStaleSummaries({ db }) {
+export async function refreshStaleSummaries(context) {
+  const { db } = context;
   const paths = [];
   for (const collection of SUMMED_COLLECTIONS) {
     const stale = await db.collection(collection).where("stale", "==", true).select().get();
     paths.push(...stale.docs.map(({ ref }) => ref.path));
   }
-  await pMap(paths, (path) => refreshSummary(db, path), { concurrency: 1, stopOnError: false });
+  await pMap(paths, (path) => refreshSummary(context, path), { concurrency: 1, stopOnError: false });
 }

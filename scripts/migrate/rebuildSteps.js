@@ -11,6 +11,7 @@ import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
 import { requireWhole } from "../../functions/schemas/damage.js";
 import { matchWithCopies, recordWithCopies } from "../../functions/storage/copies.js";
 import { requireWholeState } from "../../functions/storage/readMatches.js";
+import { storeStagePlan } from "../../functions/storage/stagePlans.js";
 import { storeCompetition, storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
 import { storeMatch } from "../../functions/storage/storeMatch.js";
 import { indexDraft } from "../../functions/storage/textIndex.js";
@@ -67,6 +68,10 @@ async function rebuildCompetition(snapshot, tools) {
   const teams = { ...stored.teams, ...rebuilt.teams };
   const competition = requireWhole(snapshot.ref.path, { ...rebuilt, teams });
   storeCompetition(storeOf(tools), competition, competition);
+}
+
+function rebuildStagePlan(snapshot, tools) {
+  storeStagePlan(storeOf(tools), snapshot.id, requireWhole(snapshot.ref.path, snapshot.data()));
 }
 
 async function readRecordWithCopies({ db, read }, matchId) {
@@ -153,6 +158,7 @@ export const REBUILD_STEPS = [
   { collection: "teams", change: rebuildTeam },
   { collection: "playerDetails", change: rebuildPlayer, pageSize: 200 },
   { collection: "competitions", change: rebuildCompetition },
+  { collection: "stagePlans", change: rebuildStagePlan },
   { collection: "matches", change: rebuildMatch, pageSize: 10 },
   { collection: "columnDrafts", change: rebuildColumn },
   { collection: "columnDrafts", change: indexAs("column") },
@@ -165,4 +171,5 @@ export const REBUILD_STEPS = [
   { collection: "columns", change: removeUnless(isPublishedColumn) },
   { collection: "players", change: removeUnless(existsIn("playerDetails")), pageSize: 400 },
   { collection: "standings", change: removeUnless(existsIn("competitions")) },
+  { collection: "brackets", change: removeUnless(existsIn("stagePlans")) },
 ];

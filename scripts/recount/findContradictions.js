@@ -8,6 +8,7 @@ const PAGE_SIZE = 1000;
 // For each collection, the fields that hold one or more ids, and the collection that those are of.
 const REFERENCES = {
   competitions: { teamIds: "teams" },
+  stagePlans: { id: "competitions" },
   teams: { competitionIds: "competitions" },
   teamAnalyses: { id: "teams" },
   playerDetails: { teamId: "teams" },

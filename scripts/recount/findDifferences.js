@@ -9,11 +9,11 @@ import {
 } from "../../functions/domain/projections/matchProjections.js";
 import { sharedMapOf, summariesOf } from "../../functions/domain/projections/summaries.js";
 import { Refusal } from "../../functions/domain/refusal.js";
-import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { changedEntries } from "../../functions/lib/mapEntries.js";
 import { requireWhole } from "../../functions/schemas/damage.js";
 import { matchRefs, readMatchState } from "../../functions/storage/readMatches.js";
+import { readLedgerFields } from "../../functions/storage/stagePlans.js";
 import { findContradictions } from "./findContradictions.js";
 import { findDamage } from "./findDamage.js";
 
@@ -46,10 +46,11 @@ async function wrongSummariesOf(db, sourcePath, expectedData) {
   return wrong;
 }
 
-// A table is summed up by the ledger's copy of its competition's teams, penalties and tie-break.
+// A table is summed up by the ledger's copy of its competition's teams, rules and plan.
 async function checkTableRules(db, competition) {
   const ledger = await db.collection("ledgers").doc(competition.id).get();
-  const isRight = isDeepStrictEqual(ledger.get("rules"), tableRulesOf(competition));
+  const { rules, plan } = await readLedgerFields({ db }, competition);
+  const isRight = isDeepStrictEqual([ledger.get("rules"), ledger.get("plan")], [rules, plan]);
   return isRight ? [] : [{ path: ledger.ref.path, competitionId: competition.id }];
 }
 

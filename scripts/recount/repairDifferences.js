@@ -5,7 +5,6 @@ import {
   entriesOf,
   SHARED_COLLECTIONS,
 } from "../../functions/domain/projections/matchProjections.js";
-import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { commitTransaction } from "../../functions/lib/commit.js";
 import { readEntity } from "../../functions/lib/entities.js";
 import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
@@ -13,6 +12,7 @@ import { TRUTH_SCHEMAS } from "../../functions/schemas/collections.js";
 import { recordWithCopies } from "../../functions/storage/copies.js";
 import { matchRefs, stateFrom } from "../../functions/storage/readMatches.js";
 import { storeShared } from "../../functions/storage/sharedDocuments.js";
+import { readLedgerFields } from "../../functions/storage/stagePlans.js";
 
 /** What `project` gives for a match as it is now, by path. A match that is gone gives nothing. */
 async function readProjection({ db, reader }, matchId, project) {
@@ -46,7 +46,8 @@ async function repairSharedDocument(store, path, differences) {
       entries[matchId] = (await readProjection(store, matchId, entriesOf))[path];
     }
     if (competitionId) {
-      fields.rules = tableRulesOf(await readEntity(store, "competition", competitionId));
+      const competition = await readEntity(store, "competition", competitionId);
+      Object.assign(fields, await readLedgerFields(store, competition));
     }
   }
 

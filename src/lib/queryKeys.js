@@ -34,6 +34,9 @@ export const QUERY_TAGS = {
   outermostSeason: COMPETITIONS,
   latestSeason: COMPETITIONS,
   standings: MATCHES,
+  stagePlans: ["competitions"],
+  brackets: MATCHES,
+  waitingBrackets: MATCHES,
   schedules: ["matches", "competitions"],
 
   teams: ["teams"],

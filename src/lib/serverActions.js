@@ -18,6 +18,8 @@ export const ACTION_TAGS = {
   "newsroom.saveCompetition": ["competitions", "teams"],
   "newsroom.deleteCompetition": ["competitions", "teams"],
   "newsroom.startSeason": ["competitions", "teams", "players"],
+  "newsroom.saveStages": ["competitions", "matches"],
+  "newsroom.clearDisputedMatches": ["matches"],
   "newsroom.saveTeam": ["teams"],
   "newsroom.deleteTeam": ["teams", "competitions"],
   "newsroom.savePlayer": ["players"],

@@ -3,6 +3,7 @@ import { EVERYONE, withRules } from "../support/rules.js";
 const { store, whoMay } = withRules();
 
 const LIST_LIMITS = {
+  brackets: 100,
   columns: 100,
   competitions: 300,
   feed: 100,
@@ -12,7 +13,7 @@ const LIST_LIMITS = {
   players: 200,
   teams: 100,
 };
-const NEVER_LISTED = ["calendarWeeks", "matchRevisions", "schedules", "standings"];
+const NEVER_LISTED = ["calendarWeeks", "matchRevisions", "schedules", "stagePlans", "standings"];
 const PUBLIC = [...Object.keys(LIST_LIMITS), ...NEVER_LISTED];
 const GRANTED = ["credits", "entitlements", "purchases", "roles"];
 const SERVER_ONLY = [

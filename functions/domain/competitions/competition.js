@@ -11,11 +11,13 @@ import { firstYearOf, seasonStartingIn } from "../time.js";
 import { FIRST_VERSION, versionAfter } from "../versioning.js";
 
 export const MAX_TEAMS = 40;
+export const MAX_CUP_TEAMS = 256;
 export const MAX_PENALTIES = 100;
 export const MAX_ZONES = 8;
 export const MAX_TIE_ORDERS = MAX_TEAMS / 2;
 
 const NOT_LISTED_MESSAGE = "La squadra non è iscritta a questa competizione.";
+const TOO_MANY_TEAMS_MESSAGE = `Un campionato ha al massimo ${MAX_TEAMS} squadre, una coppa ${MAX_CUP_TEAMS}.`;
 const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
 
 export const seasonSchema = z
@@ -58,14 +60,19 @@ const zoneSchema = z
     error: "L'ultima posizione della zona viene prima della prima.",
   });
 
-function checkTableRules({ teamIds, penalties, exclusions, tieOrders, zones }, { addIssue }) {
+/** What a judge or a draw changes in a table: a league has these, and so has a stage of groups. */
+export const exceptionFields = {
+  penalties: z
+    .array(penaltySchema)
+    .max(MAX_PENALTIES, `Al massimo ${MAX_PENALTIES} penalizzazioni.`)
+    .default([]),
+  exclusions: z.array(exclusionSchema).max(MAX_TEAMS, "Troppe squadre escluse.").default([]),
+  tieOrders: z.array(tieOrderSchema).max(MAX_TIE_ORDERS, "Troppi verdetti.").default([]),
+};
+
+export function checkExceptions({ exclusions, tieOrders }, { addIssue }) {
   const refuse = (path, message) => addIssue({ code: "custom", path, message });
 
-  for (const [list, rules] of Object.entries({ penalties, exclusions })) {
-    for (const [index, { teamId }] of rules.entries()) {
-      if (!teamIds.includes(teamId)) refuse([list, index, "teamId"], NOT_LISTED_MESSAGE);
-    }
-  }
   for (const [index, { teamId }] of exclusions.entries()) {
     if (exclusions.slice(0, index).some((earlier) => earlier.teamId === teamId)) {
       refuse(["exclusions", index, "teamId"], "Questa squadra è già esclusa dalla classifica.");
@@ -74,9 +81,34 @@ function checkTableRules({ teamIds, penalties, exclusions, tieOrders, zones }, {
   for (const [index, order] of tieOrders.entries()) {
     const path = ["tieOrders", index, "teamIds"];
     const earlierIds = tieOrders.slice(0, index).flatMap((earlier) => earlier.teamIds);
-    if (order.teamIds.some((teamId) => !teamIds.includes(teamId))) refuse(path, NOT_LISTED_MESSAGE);
     if (order.teamIds.some((teamId) => earlierIds.includes(teamId))) {
       refuse(path, "Una squadra è già in un altro verdetto: metti in uno solo tutte quelle pari.");
+    }
+  }
+}
+
+/** A cup is played wholly in stages. A league has its table first, and may have stages after it. */
+export function hasLeague({ formula }) {
+  return formula !== "cup";
+}
+
+export function maxTeamsOf(competition) {
+  return hasLeague(competition) ? MAX_TEAMS : MAX_CUP_TEAMS;
+}
+
+function checkTeamsAndZones(fields, { addIssue }) {
+  const { teamIds, penalties, exclusions, tieOrders, zones } = fields;
+  const refuse = (path, message) => addIssue({ code: "custom", path, message });
+
+  if (teamIds.length > maxTeamsOf(fields)) refuse(["teamIds"], TOO_MANY_TEAMS_MESSAGE);
+  for (const [list, rules] of Object.entries({ penalties, exclusions })) {
+    for (const [index, { teamId }] of rules.entries()) {
+      if (!teamIds.includes(teamId)) refuse([list, index, "teamId"], NOT_LISTED_MESSAGE);
+    }
+  }
+  for (const [index, order] of tieOrders.entries()) {
+    if (order.teamIds.some((teamId) => !teamIds.includes(teamId))) {
+      refuse(["tieOrders", index, "teamIds"], NOT_LISTED_MESSAGE);
     }
   }
   for (const [index, { from, to }] of zones.entries()) {
@@ -90,10 +122,11 @@ const fieldsSchema = z.object({
   name: requiredText("Nome", 80),
   category: categorySchema,
   season: seasonSchema,
+  formula: z.enum(["league", "cup"], "Scegli tra campionato e coppa.").default("league"),
   liveCovered: z.boolean("Indica se la competizione ha la diretta."),
   teamIds: z
     .array(idSchema)
-    .max(MAX_TEAMS, `Una competizione ha al massimo ${MAX_TEAMS} squadre.`)
+    .max(MAX_CUP_TEAMS, TOO_MANY_TEAMS_MESSAGE)
     .refine(hasNoRepeats, "Una squadra è elencata due volte.")
     .default([]),
   matchLength: wholeNumber("Durata", 20, 120)
@@ -103,16 +136,11 @@ const fieldsSchema = z.object({
   tieBreak: z
     .enum(["goalDifference", "headToHead"], "Scegli il criterio di parità.")
     .default("goalDifference"),
-  penalties: z
-    .array(penaltySchema)
-    .max(MAX_PENALTIES, `Al massimo ${MAX_PENALTIES} penalizzazioni.`)
-    .default([]),
-  exclusions: z.array(exclusionSchema).max(MAX_TEAMS, "Troppe squadre escluse.").default([]),
-  tieOrders: z.array(tieOrderSchema).max(MAX_TIE_ORDERS, "Troppi verdetti.").default([]),
+  ...exceptionFields,
   zones: z.array(zoneSchema).max(MAX_ZONES, `Al massimo ${MAX_ZONES} zone.`).default([]),
 });
 
-export const competitionSchema = fieldsSchema.superRefine(checkTableRules);
+export const competitionSchema = fieldsSchema.superRefine(checkTeamsAndZones).superRefine(checkExceptions);
 
 /** What a new competition holds besides its fields. `seriesId` stays the same across seasons. */
 export function newCompetition(id, ownerId) {

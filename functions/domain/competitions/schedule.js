@@ -1,6 +1,22 @@
-/** What a competition's schedule holds for each match. */
-export function scheduleEntryOf({ matchday, day, homeTeamId, awayTeamId }) {
-  return { matchday, day, homeTeamId, awayTeamId };
+// A league's matchdays count from 1, those of a first stage from 101, of a second from 201, and so on.
+const MATCHDAYS_PER_STAGE = 100;
+
+export function firstMatchdayOfStage(stageIndex) {
+  return (stageIndex + 1) * MATCHDAYS_PER_STAGE + 1;
+}
+
+/** 2 for the second matchday of any stage. */
+export function numberInStage(matchday) {
+  return matchday % MATCHDAYS_PER_STAGE;
+}
+
+export function isLeagueMatchday(matchday) {
+  return matchday < MATCHDAYS_PER_STAGE;
+}
+
+/** What a competition's schedule holds for each match. That of a stage also names its `round`. */
+export function scheduleEntryOf({ matchday, day, homeTeamId, awayTeamId, stage }) {
+  return { matchday, day, homeTeamId, awayTeamId, ...(stage && { round: stage.round }) };
 }
 
 /** What no two matches of one competition may share. */
@@ -27,7 +43,11 @@ export function matchdaysOf(entries) {
 export function currentMatchday(entries, today) {
   const matchdays = matchdaysOf(entries);
   const reached = matchdays.filter(({ day }) => day <= today);
-  return (reached.at(-1) ?? matchdays[0])?.matchday ?? null;
+  // Stages such as a play-off and a play-out run side by side, so their numbers tell no order.
+  const ofStages = reached
+    .filter(({ matchday }) => !isLeagueMatchday(matchday))
+    .sort((first, second) => Date.parse(second.day) - Date.parse(first.day));
+  return (ofStages[0] ?? reached.at(-1) ?? matchdays[0])?.matchday ?? null;
 }
 
 export function teamIdsPlayingOn(entries, matchday) {
@@ -38,6 +58,7 @@ export function teamIdsPlayingOn(entries, matchday) {
 
 /** The teams that rest on a matchday: the odd one out, and the opponents of those that withdrew. */
 export function restingTeamIds(entries, { teamIds, exclusions }, matchday) {
+  if (!isLeagueMatchday(matchday)) return [];
   const withdrawnIds = exclusions
     .filter(({ reason }) => reason === "withdrawn")
     .map(({ teamId }) => teamId);

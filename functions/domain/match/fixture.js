@@ -1,4 +1,4 @@
-import { competitionSummaryOf } from "../competitions/competition.js";
+import { competitionSummaryOf, hasLeague } from "../competitions/competition.js";
 import { invalidInput } from "../refusal.js";
 import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
 import { kickoffOf } from "../time.js";
@@ -15,6 +15,9 @@ export const timeSchema = z
   .default(null);
 export const matchdaySchema = wholeNumber("Giornata", 1, 80);
 
+/** A matchday of a league, or of one of the stages that follow it. */
+export const anyMatchdaySchema = wholeNumber("Giornata", 1, 999);
+
 export const fixtureSchema = z
   .object({
     competitionId: z.string("Scegli una competizione.").pipe(idSchema),
@@ -29,6 +32,8 @@ export const fixtureSchema = z
     path: ["awayTeamId"],
     error: "Una squadra non può giocare contro sé stessa.",
   });
+
+export const stageFixtureSchema = fixtureSchema.safeExtend({ matchday: anyMatchdaySchema });
 
 export const NOT_PLAYED = {
   status: "scheduled",
@@ -73,34 +78,37 @@ export function kickoffFieldsOf({ day, time }) {
 }
 
 /** Why a match counts for nobody, "withdrawn" or "outOfRanking"; else null. */
-function voidReasonOf({ homeTeamId, awayTeamId }, { exclusions }) {
+export function voidReasonOf({ homeTeamId, awayTeamId }, { exclusions }) {
   const reasons = exclusions
     .filter(({ teamId }) => teamId === homeTeamId || teamId === awayTeamId)
     .map(({ reason }) => reason);
   return reasons.includes("withdrawn") ? "withdrawn" : (reasons[0] ?? null);
 }
 
-/** What a match repeats of its competition. */
+/** What a match repeats of its competition. A stage has exclusions of its own. */
 export function copiedInto(match, competition) {
   return {
     competition: competitionSummaryOf(competition),
     homeTeam: competition.teams[match.homeTeamId] ?? match.homeTeam,
     awayTeam: competition.teams[match.awayTeamId] ?? match.awayTeam,
-    voidReason: voidReasonOf(match, competition),
+    voidReason: match.stage ? match.voidReason : voidReasonOf(match, competition),
   };
 }
 
 export function matchWith(match, fixture, competition) {
+  const changed = { ...match, ...fixture };
+  if (!changed.stage && !hasLeague(competition)) {
+    throw invalidInput("Le partite di una coppa nascono dal sorteggio: inseriscilo in «Fasi».");
+  }
   for (const field of ["homeTeamId", "awayTeamId"]) {
     if (!competition.teamIds.includes(fixture[field])) {
       throw invalidInput("La squadra non è iscritta a questa competizione.", field);
     }
   }
   return {
-    ...match,
-    ...fixture,
+    ...changed,
     ...kickoffFieldsOf(fixture),
-    ...copiedInto(fixture, competition),
+    ...copiedInto(changed, competition),
     teamIds: [fixture.homeTeamId, fixture.awayTeamId],
   };
 }

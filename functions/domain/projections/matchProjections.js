@@ -1,6 +1,7 @@
 import { feedDocumentsOf } from "../alerts/feed.js";
 import { scheduleEntryOf } from "../competitions/schedule.js";
 import { publicTimelineOf } from "../match/events.js";
+import { stageMatchOf } from "../stages/stageMatch.js";
 import { ledgerEntryOf } from "../standings/result.js";
 import { mondayOf } from "../time.js";
 import { statsEntriesOf } from "./statsEntries.js";
@@ -37,7 +38,8 @@ export function entriesOf(state) {
     [`calendarWeeks/${mondayOf(match.day)}`]: match.day,
     ...statsEntriesOf(state),
   };
-  const ledgerEntry = ledgerEntryOf(state);
+  const finished = ledgerEntryOf(state);
+  const ledgerEntry = match.stage ? { ...finished, stageMatch: stageMatchOf(match) } : finished;
   if (ledgerEntry) entries[`ledgers/${match.competitionId}`] = ledgerEntry;
   return entries;
 }

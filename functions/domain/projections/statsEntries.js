@@ -10,7 +10,8 @@ function entriesOn(state, side) {
   if (match.status !== "finished") return entries;
 
   const performance = teamPerformanceOf(state, side);
-  entries[teamStatsPath(match.competitionId, teamId)] = performance;
+  // A play-off counts in careers, and in none of its league's figures.
+  if (!match.stage?.followsLeague) entries[teamStatsPath(match.competitionId, teamId)] = performance;
   for (const { playerId, tally } of performance.players) {
     entries[playerStatsPath(playerId)] = { ...teamMatch, team: { id: teamId, name }, tally };
   }

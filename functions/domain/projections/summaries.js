@@ -1,9 +1,16 @@
+import { followPlan } from "../stages/bracket.js";
+import { forecastOf } from "../stages/forecast.js";
 import { standingsOf } from "../standings/standings.js";
 import { squadOf } from "../stats/squads.js";
 import { competitionStatsPath, idsOfTeamStats } from "./statsPaths.js";
 
 function sumUpLedger(competitionId, ledger) {
-  return { [`standings/${competitionId}`]: standingsOf(ledger) };
+  const standings = standingsOf(ledger);
+  if (!ledger.plan) return { [`standings/${competitionId}`]: standings };
+  return {
+    [`standings/${competitionId}`]: { ...standings, forecast: forecastOf(ledger) },
+    [`brackets/${competitionId}`]: followPlan(ledger).bracket,
+  };
 }
 
 function sumUpTeamStats(teamStatsId, teamStats) {

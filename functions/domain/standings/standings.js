@@ -1,3 +1,4 @@
+import { hasLeague } from "../competitions/competition.js";
 import { compareNames } from "../search.js";
 import { computeTable } from "./table.js";
 
@@ -26,20 +27,37 @@ function scorersOf(entries) {
   return [...scorers.values()].sort(topScorerFirst);
 }
 
-/**
- * A competition's public standings from its ledger. They carry the results too, from which the
- * phone shows the table at any matchday, and at home or away, without another read.
- */
-export function standingsOf({ rules, matches = {} }) {
-  const entries = Object.keys(matches)
+/** The finished matches that make a competition's own figures: a league's, or all of a cup's. */
+function countedEntriesOf({ rules, matches = {} }) {
+  return Object.keys(matches)
     .sort()
     .map((matchId) => matches[matchId])
+    .filter(({ result, stageMatch }) => result && !(stageMatch && hasLeague(rules)))
     .sort((first, second) => first.result.kickoff - second.result.kickoff);
-  const results = entries.map(({ result }) => result);
+}
+
+/** The results in a ledger, oldest first, without those of the stages that follow a league. */
+export function ownResultsOf(ledger) {
+  return countedEntriesOf(ledger)
+    .filter(({ stageMatch }) => !stageMatch?.voidReason)
+    .map(({ result }) => result);
+}
+
+/**
+ * A competition's public standings from its ledger. They carry the results too, from which the
+ * phone shows the table at any matchday, and at home or away, without another read. A cup has
+ * only scorers.
+ */
+export function standingsOf(ledger) {
+  const { rules } = ledger;
+  const scorers = scorersOf(countedEntriesOf(ledger));
+  if (!hasLeague(rules)) return { matchday: 0, table: [], scorers, results: [] };
+
+  const results = ownResultsOf(ledger);
   return {
     matchday: Math.max(0, ...results.map(({ matchday }) => matchday)),
     table: computeTable(rules, results),
-    scorers: scorersOf(entries),
+    scorers,
     results,
   };
 }

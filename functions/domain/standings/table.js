@@ -5,9 +5,10 @@ import { resultFor } from "./result.js";
 const POINTS = { won: 3, drawn: 1, lost: 0 };
 const FORM_LENGTH = 5;
 
-/** The part of a competition that its table depends on. */
-export function tableRulesOf({ teams, tieBreak, penalties, exclusions, tieOrders }) {
-  return { teams, tieBreak, penalties, exclusions, tieOrders };
+/** The part of a competition that its table and its bracket depend on. */
+export function tableRulesOf(competition) {
+  const { ownerId, formula, teams, tieBreak, penalties, exclusions, tieOrders } = competition;
+  return { ownerId, formula, teams, tieBreak, penalties, exclusions, tieOrders };
 }
 
 function emptyRow(teamId) {
@@ -50,6 +51,24 @@ function headToHeadOrder(rows, results) {
     byPoints(miniRow(first), miniRow(second)) || byGoalDifference(miniRow(first), miniRow(second));
 }
 
+function orderByAllCounts(rows, results, tieBreak) {
+  const byHeadToHead = tieBreak === "headToHead" ? headToHeadOrder(rows, results) : () => 0;
+  return (first, second) =>
+    byPoints(first, second) ||
+    byHeadToHead(first, second) ||
+    byGoalDifference(first, second) ||
+    second.gf - first.gf;
+}
+
+/** The teams of a whole `table` that nothing but their names keeps apart from another. */
+export function levelTeamIdsOf(rules, results, table) {
+  const rows = table.filter(({ position }) => position !== null);
+  const compare = orderByAllCounts(rows, results, rules.tieBreak);
+  const areLevel = (row, other) =>
+    row !== other && compare(row, other) === 0 && !(row.settledBy && other.settledBy);
+  return rows.filter((row) => rows.some((other) => areLevel(row, other))).map((row) => row.teamId);
+}
+
 /** Those of an order's teams that are level swap places to follow it, and note its `reason`. */
 function withTieOrder(rows, { reason, teamIds }, compare) {
   const listed = teamIds.flatMap((teamId) => rows.filter((row) => row.teamId === teamId));
@@ -82,13 +101,7 @@ export function computeTable(rules, results, { matchday = Infinity, side = null 
   }
 
   let rows = [...rowsById.values()];
-  const usesHeadToHead = rules.tieBreak === "headToHead" && !side;
-  const byHeadToHead = usesHeadToHead ? headToHeadOrder(rows, counted) : () => 0;
-  const byAllCounts = (first, second) =>
-    byPoints(first, second) ||
-    byHeadToHead(first, second) ||
-    byGoalDifference(first, second) ||
-    second.gf - first.gf;
+  const byAllCounts = orderByAllCounts(rows, counted, side ? "goalDifference" : rules.tieBreak);
   const nameOf = ({ teamId }) => rules.teams[teamId].name;
   rows.sort(
     (first, second) => byAllCounts(first, second) || compareNames(nameOf(first), nameOf(second)),

@@ -7,15 +7,19 @@ export function figuresOfMatches(matches) {
   return figuresOf(matches.map(({ tally }) => tally));
 }
 
-/** A spell is a player's matches for one team in one competition. */
+export function spellKeyOf({ team, competition, stage }) {
+  return [team.id, competition.id, stage?.id].join(" ");
+}
+
+/** A spell is a player's matches for one team in one competition, or in one stage of it. */
 export function matchesBySpell(matches) {
-  return groupsOf(matches, ({ team, competition }) => `${team.id} ${competition.id}`);
+  return groupsOf(matches, spellKeyOf);
 }
 
 function spellsOf(matches) {
   return matchesBySpell(matches).map((spellMatches) => {
-    const { team, competition } = spellMatches.at(-1);
-    return { team, competition, figures: figuresOfMatches(spellMatches) };
+    const { team, competition, stage } = spellMatches.at(-1);
+    return { team, competition, ...(stage && { stage }), figures: figuresOfMatches(spellMatches) };
   });
 }
 

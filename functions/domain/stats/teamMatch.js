@@ -11,6 +11,7 @@ export function teamMatchOf(match, side) {
   const result = resultOf(match);
   return {
     competition: { id: competitionId, name: competition.name, season: competition.season },
+    ...(match.stage && { stage: match.stage }),
     matchday,
     day,
     time,

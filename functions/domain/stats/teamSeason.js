@@ -1,4 +1,5 @@
-import { topScorerFirst } from "../standings/standings.js";
+import { hasLeague } from "../competitions/competition.js";
+import { ownResultsOf, topScorerFirst } from "../standings/standings.js";
 import { computeTable } from "../standings/table.js";
 import { firstYearOf } from "../time.js";
 import { ratioOf, sumOf } from "./arithmetic.js";
@@ -71,27 +72,52 @@ function teamRecordOf(row, matches) {
   };
 }
 
+/** What a team did in each stage in which it has a result. */
+function stageRecordsOf(matches) {
+  const inStages = matches.filter(({ stage }) => stage);
+  return groupsOf(inStages, ({ stage }) => stage.id).map((stageMatches) => {
+    const { id, name } = stageMatches.at(-1).stage;
+    const results = stageMatches.map(({ result }) => result);
+    const countOf = (wanted) => results.filter(({ outcome }) => outcome === wanted).length;
+    return {
+      id,
+      name,
+      played: results.length,
+      won: countOf("won"),
+      drawn: countOf("drawn"),
+      lost: countOf("lost"),
+      gf: sumOf(results, ({ gf }) => gf),
+      ga: sumOf(results, ({ ga }) => ga),
+    };
+  });
+}
+
 /**
  * A team's season in one competition. `matches` are its matches there, oldest first, `ledger` is
  * the competition's, and `teamStats` has the team's performance in each finished match. The team's
- * figures follow the table; its scorers keep what they did on the pitch.
+ * figures follow the table; its scorers keep what they did on the pitch. In a cup they
+ * cover all of its stages.
  */
 export function teamSeasonOf(teamId, { matches, ledger, teamStats }) {
   const { rules } = ledger;
-  const allResults = Object.values(ledger.matches ?? {}).map(({ result }) => result);
+  const allResults = ownResultsOf(ledger);
   const exclusionOf = (id) => rules.exclusions.find((exclusion) => exclusion.teamId === id);
-  const isVoid = ({ opponent }) => Boolean(exclusionOf(teamId) ?? exclusionOf(opponent.id));
+  const isVoid = ({ opponent, stage, voidReason }) =>
+    Boolean(stage ? voidReason : (exclusionOf(teamId) ?? exclusionOf(opponent.id)));
+
+  const isRanked = hasLeague(rules) && !exclusionOf(teamId);
 
   const listed = matches.map((match) => ({ ...match, isVoid: isVoid(match) }));
   const results = listed.filter(({ result }) => result !== null);
   const counted = results.filter((match) => !match.isVoid);
-  const detailed = counted.map((match) => {
-    return { ...match, performance: teamStats.matches[match.matchId] };
-  });
+  const detailed = counted
+    .filter(({ stage }) => !stage?.followsLeague)
+    .map((match) => ({ ...match, performance: teamStats.matches[match.matchId] }));
   const players = playersOfSquads({ [teamId]: squadOf(teamStats) });
 
   function rowOf(tableOptions) {
-    return computeTable(rules, allResults, tableOptions).find((row) => row.teamId === teamId);
+    const row = computeTable(rules, allResults, tableOptions).find((one) => one.teamId === teamId);
+    return hasLeague(rules) ? row : { ...row, position: null, points: null };
   }
 
   function recordOn(side) {
@@ -109,7 +135,9 @@ export function teamSeasonOf(teamId, { matches, ledger, teamStats }) {
     exclusion: exclusionOf(teamId)?.reason ?? null,
     penalties: rules.penalties.filter((penalty) => penalty.teamId === teamId),
     records: { overall: recordOn(null), home: recordOn("home"), away: recordOn("away") },
-    positions: exclusionOf(teamId) ? [] : matchdaysWith(allResults).map(standingAt),
+    hasTable: hasLeague(rules),
+    positions: isRanked ? matchdaysWith(allResults).map(standingAt) : [],
+    stages: stageRecordsOf(counted),
     goalTiming: goalTimingOf(detailed),
     players: players.map(({ playerId, name, position, birthYear }) => {
       return { id: playerId, name, position, birthYear };

@@ -18,9 +18,8 @@ import { storeMatches } from "../../storage/storeMatch.js";
 import { createMissing } from "./createMissing.js";
 
 async function readStates(db, competitionId) {
-  const matches = await readQuery(
-    db.collection("matches").where("competitionId", "==", competitionId),
-  );
+  const ofCompetition = db.collection("matches").where("competitionId", "==", competitionId);
+  const matches = (await readQuery(ofCompetition)).filter(({ stage }) => !stage);
   const records = await readAll(
     db,
     matches.map(({ id }) => db.collection("matchRecords").doc(id)),
@@ -72,7 +71,7 @@ async function carryOut(context, { newSteps, changedSteps }, { competition: { id
 
   await createMissing(context, "matches", newSteps, create);
   // An earlier import may have been cut off between its last match and the table.
-  await refreshSummary(db, `ledgers/${id}`);
+  await refreshSummary(context, `ledgers/${id}`);
 
   // A match may have been started or edited since it was planned, so each one is judged again.
   await mapConcurrently(changedSteps, (step) =>

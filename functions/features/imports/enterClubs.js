@@ -1,4 +1,4 @@
-import { competitionWith, entrantsOf, MAX_TEAMS } from "../../domain/competitions/competition.js";
+import { competitionWith, entrantsOf, maxTeamsOf } from "../../domain/competitions/competition.js";
 import { invalidInput, notFound } from "../../domain/refusal.js";
 import { matchClubs } from "../../domain/spreadsheets/matchClubs.js";
 import { newTeam, teamWith } from "../../domain/teams/team.js";
@@ -11,16 +11,17 @@ import { readPlayingTeamIds } from "../../storage/readMatches.js";
 
 // A first team goes up and down between these, and stays the same team.
 const SENIOR_CATEGORIES = ["eccellenza", "promozione"];
-const MAX_SPELLINGS = 3 * MAX_TEAMS;
+const MAX_SPELLINGS_PER_TEAM = 3;
 
-function tooManyTeams(count) {
+function tooManyTeams(count, maxTeams) {
   return invalidInput(
-    `Con questo foglio le squadre sarebbero ${count}: una competizione ne ha al massimo ${MAX_TEAMS}.`,
+    `Con questo foglio le squadre sarebbero ${count}: una competizione ne ha al massimo ${maxTeams}.`,
   );
 }
 
 export async function planClubs({ db }, names, { competition, answers }) {
-  if (names.length > MAX_SPELLINGS) throw tooManyTeams(names.length);
+  const maxTeams = maxTeamsOf(competition);
+  if (names.length > MAX_SPELLINGS_PER_TEAM * maxTeams) throw tooManyTeams(names.length, maxTeams);
 
   const { category } = competition;
   const categories = SENIOR_CATEGORIES.includes(category) ? SENIOR_CATEGORIES : [category];
@@ -34,7 +35,7 @@ export async function planClubs({ db }, names, { competition, answers }) {
 
   const teamCount = new Set([...competition.teamIds, ...clubs.teamIdByName.values()]).size;
   const undecidedCount = clubs.questions.filter(({ answer }) => answer === null).length;
-  if (teamCount - undecidedCount > MAX_TEAMS) throw tooManyTeams(teamCount);
+  if (teamCount - undecidedCount > maxTeams) throw tooManyTeams(teamCount, maxTeams);
   return clubs;
 }
 

@@ -15,6 +15,8 @@ import { setArchived } from "./setArchived.js";
 import { assignMatch, assignMatchday } from "./staff/coverage.js";
 import { handOver } from "./staff/handOver.js";
 import { listStaff } from "./staff/staff.js";
+import { clearDisputedMatches } from "./stages/clearDisputedMatches.js";
+import { saveStages } from "./stages/saveStages.js";
 import { deleteTeam } from "./teams/deleteTeam.js";
 import { saveTeam } from "./teams/saveTeam.js";
 
@@ -41,6 +43,8 @@ export const newsroom = {
     listLookalikes,
     listArticlesToReview,
     startSeason,
+    saveStages,
+    clearDisputedMatches,
   },
   schedules: { refreshStaleCopies: { schedule: "every 5 minutes", handler: refreshStaleCopies } },
   // A rename or a handover rewrites each match of a season.

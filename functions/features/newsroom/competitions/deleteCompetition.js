@@ -15,6 +15,8 @@ const COMPETITION_COLLECTIONS = [
   "competitions",
   "ledgers",
   "standings",
+  "stagePlans",
+  "brackets",
   "schedules",
   "competitionStats",
 ];

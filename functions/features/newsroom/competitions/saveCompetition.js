@@ -40,6 +40,15 @@ async function requireSeasonOfItsMatches(source, competition, season) {
   }
 }
 
+async function requireFormulaKept(source, competition, formula) {
+  if (formula === competition.formula) return;
+  const hasMatches = (await readSchedule(source, competition.id)).length > 0;
+  if (hasMatches || competition.stageNames?.length > 0) {
+    const message = "La competizione ha già partite o fasi: non puoi cambiarne la formula.";
+    throw invalidInput(message, "formula");
+  }
+}
+
 export async function saveCompetition(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
@@ -59,6 +68,7 @@ export async function saveCompetition(context, request) {
       if (!base.teamIds.includes(team.id)) requirePickable(team, "teamIds");
     }
     await requirePlayingTeamsStay({ db, reader }, base, fields.teamIds);
+    if (before) await requireFormulaKept({ db, reader }, before, fields.formula);
     if (before) await requireSeasonOfItsMatches({ db, reader }, before, fields.season);
     return { before, after: { ...competitionWith(base, fields, teams), ...version } };
   });

@@ -1,5 +1,5 @@
 import { assigneesSchema } from "../../../domain/match/coverage.js";
-import { matchdaySchema, matchOwnersOf } from "../../../domain/match/fixture.js";
+import { anyMatchdaySchema, matchOwnersOf } from "../../../domain/match/fixture.js";
 import { withMatch } from "../../../domain/match/matchRecord.js";
 import { notFound } from "../../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
@@ -14,7 +14,7 @@ import { requireColleagues } from "./staff.js";
 const matchInputSchema = z.object({ matchId: idSchema, assignees: assigneesSchema });
 const matchdayInputSchema = z.object({
   competitionId: idSchema,
-  matchday: matchdaySchema,
+  matchday: anyMatchdaySchema,
   assignees: assigneesSchema,
 });
 

@@ -1,0 +1,31 @@
+import { isUnplayed } from "../domain/match/resultEntry.js";
+import { coverageRef, matchRefs, stateFrom } from "./readMatches.js";
+import { storeMatches } from "./storeMatch.js";
+
+async function readIfBare({ db, reader }, matchId) {
+  const references = [...matchRefs(db, matchId), db.collection("reports").doc(matchId)];
+  const [matchSnapshot, recordSnapshot, report] = await reader.getAll(...references);
+  if (!matchSnapshot.exists || report.exists) return null;
+
+  const { match, record } = stateFrom(matchSnapshot, recordSnapshot);
+  const isUnassigned = match.editorIds.every((id) => id === match.competitionOwnerId);
+  const isBare = isUnassigned && isUnplayed(match) && record.playerIds.length === 0;
+  return isBare ? { match, record } : null;
+}
+
+/** Of up to `MAX_QUERY_VALUES` matches, the states of those on which nobody has worked or is to work. */
+export async function readBareFixtures(store, matchIds) {
+  const media = store.db.collection("media").where("matchId", "in", matchIds).select("matchId");
+  const { docs: items } = await store.reader.get(media);
+  const withoutMedia = matchIds.filter((id) => !items.some((item) => item.get("matchId") === id));
+  const found = await Promise.all(withoutMedia.map((id) => readIfBare(store, id)));
+  return found.filter(Boolean);
+}
+
+export function deleteBareFixtures(store, states) {
+  for (const { match } of states) store.writer.delete(coverageRef(store.db, match.id));
+  storeMatches(
+    store,
+    states.map((before) => ({ before, after: null })),
+  );
+}
