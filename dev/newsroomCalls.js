@@ -11,6 +11,12 @@ export async function create(editor, kind, fields) {
   return id;
 }
 
+/** Saves the first plan of a competition's stages. */
+export function addStages(editor, competitionId, plan) {
+  const form = { id: competitionId, version: 0, formId: randomId(), fields: plan };
+  return editor.call("newsroom.saveStages", form);
+}
+
 /** Sends commands to a match in one call, and gives its new `{ match, record }`. */
 export function send(editor, matchId, ...commands) {
   const withIds = commands.map((command) => ({ id: randomId(), ...command }));

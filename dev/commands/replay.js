@@ -1,12 +1,9 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
-import { adminContextOf } from "../emulators/adminContext.js";
 import { runCommand, SetupProblem } from "../emulators/processes.js";
-import { createRemoteEditor } from "../emulators/remoteUsers.js";
 import { startEmulators } from "../emulators/startEmulators.js";
 import { TEST_SUITE } from "../emulators/suites.js";
-import { enterSeason } from "../replay/enterSeason.js";
-import { readOutcome } from "../replay/readOutcome.js";
+import { replaySeason } from "../replay/replaySeason.js";
 import { readSeasonFile } from "../replay/seasonFile.js";
 
 await runCommand(async () => {
@@ -19,9 +16,8 @@ await runCommand(async () => {
   const season = await readSeasonFile(seasonPath);
 
   await startEmulators(TEST_SUITE);
-  const editor = await createRemoteEditor(TEST_SUITE, adminContextOf(TEST_SUITE));
-  console.log(`Entering ${season.matches.length} matches of ${season.name} ${season.season}…`);
-  const outcome = await readOutcome(TEST_SUITE, editor, await enterSeason(editor, season));
+  console.log(`Entering ${season.name} ${season.season}…`);
+  const outcome = await replaySeason(TEST_SUITE, season);
   await writeFile(outcomePath, `${JSON.stringify(outcome, null, 2)}\n`);
   console.log(`Wrote ${outcomePath}`);
 });

@@ -1,17 +1,33 @@
-import { deleteApp } from "firebase/app";
 import pMap from "p-map";
-import { competitionSource, standingsSource } from "../../src/football/competitions/queries.js";
+import {
+  bracketSource,
+  competitionSource,
+  standingsSource,
+} from "../../src/football/competitions/queries.js";
 import { readFromServer } from "../../src/lib/firestore.js";
-import { createEmulatedFirebase } from "../emulatedFirebase.js";
-import { LOOPBACK } from "../emulators/suites.js";
+import { inOtherOrder, planIdOf, tiesOf } from "./knockouts.js";
 
-async function readTable(suite, competitionId) {
-  const { db } = createEmulatedFirebase({ ...suite, host: LOOPBACK });
-  const { teams } = await readFromServer(competitionSource(competitionId).target(db));
+async function readTable(db, competitionId, teams) {
   const { table } = await readFromServer(standingsSource(competitionId).target(db));
-  await deleteApp(db.app);
   return table.map(({ teamId, played, won, drawn, lost, gf, ga, points }) => {
     return { team: teams[teamId].name, played, won, drawn, lost, gf, ga, points };
+  });
+}
+
+/** The ties of a competition's bracket, by id. */
+export async function readBracketTies(db, competitionId) {
+  const bracket = await readFromServer(bracketSource(competitionId).target(db));
+  const ties = (bracket?.stages ?? []).flatMap(({ rounds }) => rounds).flatMap((one) => one.ties);
+  return new Map(ties.map((tie) => [tie.id, tie]));
+}
+
+async function readTies(db, season, competitionId, teams) {
+  const bracketTies = await readBracketTies(db, competitionId);
+  const nameOf = (teamId) => teams[teamId]?.name ?? null;
+  return tiesOf(season).map((tie) => {
+    const { sides, winnerId } = bracketTies.get(planIdOf(season, tie.id));
+    const names = sides.map(({ teamId }) => nameOf(teamId));
+    return { id: tie.id, teams: inOtherOrder(tie, names), winner: nameOf(winnerId) };
   });
 }
 
@@ -22,10 +38,12 @@ async function readPlayer(editor, { id, team, player }) {
   return { team, player, appearances, goals, penalties, minutes };
 }
 
-/** Reads an entered season back as the app does. */
-export async function readOutcome(suite, editor, { competitionId, players }) {
+/** Reads an entered season back as the app does. `db` is a phone's Firestore client. */
+export async function readOutcome({ editor, db }, season, { competitionId, players }) {
+  const { teams } = await readFromServer(competitionSource(competitionId).target(db));
   return {
-    table: await readTable(suite, competitionId),
+    table: await readTable(db, competitionId, teams),
     players: await pMap(players, (player) => readPlayer(editor, player), { concurrency: 4 }),
+    ties: await readTies(db, season, competitionId, teams),
   };
 }

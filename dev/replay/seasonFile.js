@@ -6,6 +6,7 @@ export async function readSeasonFile(path) {
   try {
     const season = JSON.parse(await readFile(path, "utf8"));
     if (!Array.isArray(season?.teams)) throw new Error("it has no list of teams.");
+    if (season.knockouts) season.matches ??= [];
     if (!Array.isArray(season.matches)) throw new Error("it has no list of matches.");
     return season;
   } catch (error) {
@@ -21,8 +22,8 @@ export function dayOfMatch(season, { date, matchday }) {
   return date ?? earliest;
 }
 
-/** Each `{ team, player, position }` that the season names. A player is known by team and name. */
-export function playersOf(season) {
+/** Each `{ team, player, position }` that these matches name. A player is known by team and name. */
+export function playersOf(matches) {
   const players = new Map();
 
   function add(team, player, position = null) {
@@ -31,7 +32,7 @@ export function playersOf(season) {
     players.set(key, { team, player, position: players.get(key)?.position ?? position });
   }
 
-  for (const match of season.matches) {
+  for (const match of matches) {
     for (const [side, lineup] of Object.entries(match.lineups ?? {})) {
       for (const { player, position } of lineup ?? []) add(match[side], player, position);
     }

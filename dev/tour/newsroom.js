@@ -1,4 +1,4 @@
-import { create, randomId, send } from "../newsroomCalls.js";
+import { addStages, create, randomId, send } from "../newsroomCalls.js";
 
 const SPARE_MATCHDAY = 80;
 
@@ -34,6 +34,29 @@ async function tourFixtures({ desk, colleague, competition, match }) {
   await desk.call("newsroom.deleteMatch", { id: matchId });
 }
 
+async function tourStages({ desk, competition, match }) {
+  const { category, season } = competition;
+  const { teamIds, day, time } = match;
+  const fields = { name: "Supercoppa", formula: "cup", category, season, liveCovered: false };
+  const competitionId = await create(desk, "Competition", { ...fields, teamIds });
+
+  const dates = [{ day, time }];
+  const sides = teamIds.map((teamId) => ({ type: "team", teamId }));
+  const places = [1, 2].map((place) => ({ type: "place", place, groupId: "group" }));
+  const groups = [{ id: "group", name: "Girone A", sides }];
+  const rules = { legs: 1, extraPeriodLength: 15, ifLevel: "shootOut" };
+  const rounds = [
+    { id: "last", name: "Finale", rules, dates, ties: [{ id: "final", sides: places }] },
+  ];
+  await addStages(desk, competitionId, {
+    stages: [
+      { id: "first", name: "Gironi", kind: "groups", dates, groups },
+      { id: "second", name: "Fase finale", kind: "knockOut", rounds },
+    ],
+  });
+  await desk.call("newsroom.clearDisputedMatches", { competitionId, id: "final" });
+}
+
 async function tourClubs({ desk, colleague, competition }) {
   const { category, season } = competition;
   const teamId = await create(desk, "Team", { name: "Nuova Società", category });
@@ -53,5 +76,5 @@ async function tourClubs({ desk, colleague, competition }) {
 }
 
 export async function tourNewsroom(scene) {
-  for (const tour of [tourPlayers, tourFixtures, tourClubs]) await tour(scene);
+  for (const tour of [tourPlayers, tourFixtures, tourStages, tourClubs]) await tour(scene);
 }

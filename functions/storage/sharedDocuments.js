@@ -66,5 +66,8 @@ export async function refreshStaleSummaries(context) {
     const stale = await db.collection(collection).where("stale", "==", true).select().get();
     paths.push(...stale.docs.map(({ ref }) => ref.path));
   }
-  await pMap(paths, (path) => refreshSummary(context, path), { concurrency: 1, stopOnError: false });
+  await pMap(paths, (path) => refreshSummary(context, path), {
+    concurrency: 1,
+    stopOnError: false,
+  });
 }

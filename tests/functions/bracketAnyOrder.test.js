@@ -34,7 +34,12 @@ function expectedTiesOf(competition, matches) {
   const ties = [];
 
   function play(id, legCount, rows) {
-    const tie = { id, teamIds: rows.map((row) => row?.teamId ?? null), hostIds: [], winnerId: null };
+    const tie = {
+      id,
+      teamIds: rows.map((row) => row?.teamId ?? null),
+      hostIds: [],
+      winnerId: null,
+    };
     ties.push(tie);
     if (rows.includes(null)) return null;
 

@@ -41,7 +41,9 @@ test("a cup's scorers are those of its stages", async () => {
 
   await send(desk, (await cup.findMatch("Aurora–Borgo")).id, oneNil);
 
-  expect((await server.read(`standings/${cup.id}`)).scorers).toMatchObject([{ playerId, goals: 1 }]);
+  expect((await server.read(`standings/${cup.id}`)).scorers).toMatchObject([
+    { playerId, goals: 1 },
+  ]);
 });
 
 test("a team has figures in a cup, and no position or points", async () => {

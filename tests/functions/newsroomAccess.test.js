@@ -61,6 +61,8 @@ const OWNER_INPUTS = {
   setPlayerHidden: async () => ({ playerId: await anOwnedPlayer(), hidden: true }),
   listLookalikes: async () => ({ playerId: await anOwnedPlayer() }),
   listArticlesToReview: async () => ({ playerId: await anOwnedPlayer() }),
+  saveStages: async () => ({ ...saving((await aSmallLeague()).id, { stages: [] }), version: 0 }),
+  clearDisputedMatches: async () => ({ competitionId: (await aSmallLeague()).id, id: "final" }),
   startSeason: async () => ({ competitionId: (await aSmallLeague()).id }),
 };
 

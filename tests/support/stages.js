@@ -68,7 +68,8 @@ export async function aStagedCompetition(server, editor, fields) {
   return {
     ...competition,
     readMatches,
-    savePlan: (plan) => editor.call("newsroom.saveStages", { id, version: 0, formId, fields: plan }),
+    savePlan: (plan) =>
+      editor.call("newsroom.saveStages", { id, version: 0, formId, fields: plan }),
     readBracket: () => server.read(`brackets/${id}`),
     /** The matches of its stages that are still to be played, as "Aurora–Borgo". */
     readFixtures: async () => (await readStageMatches()).filter(isUnplayed).map(titleOf),

@@ -26,7 +26,15 @@ function matchSummaryOf(match) {
   const { homeTeamId, homeTeam, awayTeamId, awayTeam } = match;
   const sides = { homeTeamId, homeTeam, awayTeamId, awayTeam };
   const outcome = { status, homeScore, awayScore, awarded, voidReason };
-  return { id, competition, matchday, day, ...(match.stage && { stage: match.stage }), ...outcome, ...sides };
+  return {
+    id,
+    competition,
+    matchday,
+    day,
+    ...(match.stage && { stage: match.stage }),
+    ...outcome,
+    ...sides,
+  };
 }
 
 function namedGoalsOf({ match, record }) {

@@ -140,7 +140,9 @@ const fieldsSchema = z.object({
   zones: z.array(zoneSchema).max(MAX_ZONES, `Al massimo ${MAX_ZONES} zone.`).default([]),
 });
 
-export const competitionSchema = fieldsSchema.superRefine(checkTeamsAndZones).superRefine(checkExceptions);
+export const competitionSchema = fieldsSchema
+  .superRefine(checkTeamsAndZones)
+  .superRefine(checkExceptions);
 
 /** What a new competition holds besides its fields. `seriesId` stays the same across seasons. */
 export function newCompetition(id, ownerId) {

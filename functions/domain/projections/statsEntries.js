@@ -11,7 +11,8 @@ function entriesOn(state, side) {
 
   const performance = teamPerformanceOf(state, side);
   // A play-off counts in careers, and in none of its league's figures.
-  if (!match.stage?.followsLeague) entries[teamStatsPath(match.competitionId, teamId)] = performance;
+  if (!match.stage?.followsLeague)
+    entries[teamStatsPath(match.competitionId, teamId)] = performance;
   for (const { playerId, tally } of performance.players) {
     entries[playerStatsPath(playerId)] = { ...teamMatch, team: { id: teamId, name }, tally };
   }

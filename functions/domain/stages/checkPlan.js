@@ -25,12 +25,15 @@ function sideFaultOf(side, competition, earlierById) {
   }
   const group = earlierById.get(side.groupId);
   if (!group || group.round) return "dipende da un girone che non la precede";
-  return side.place <= group.sides.length ? null : `${group.name} non ha una ${side.place}ª squadra`;
+  return side.place <= group.sides.length
+    ? null
+    : `${group.name} non ha una ${side.place}ª squadra`;
 }
 
 function contestFaultOf({ sides, keptTeamIds, round }, competition, earlierById) {
   if (round && keptTeamIds?.length > 2) return "una sfida ha due squadre";
-  const usesPlaces = round?.pointsGap || [round?.host, round?.rules.ifLevel].includes("betterPlaced");
+  const usesPlaces =
+    round?.pointsGap || [round?.host, round?.rules.ifLevel].includes("betterPlaced");
   const followsGroups = [...earlierById.values()].some((earlier) => !earlier.round);
   if (usesPlaces && !hasLeague(competition) && !followsGroups) {
     return "senza una classifica non c'è una meglio piazzata";
@@ -46,7 +49,8 @@ function requireEachSideOnce(plan, competition) {
       const scope = side.type === "team" ? (round ?? stage) : stage;
       const key = `${scope.id} ${sideKeyOf(side)}`;
       if (seen.has(key)) {
-        const name = competition.teams[side.teamId]?.name ?? sideLabelOf(side, contestNamesOf(plan));
+        const name =
+          competition.teams[side.teamId]?.name ?? sideLabelOf(side, contestNamesOf(plan));
         throw invalidInput(`${scope.name}: «${name}» compare due volte.`);
       }
       seen.add(key);

@@ -15,7 +15,8 @@ const CUP = aCompetitionOf(TEAM_IDS, "cup");
 const PAIR = [team("A"), team("B")];
 
 const aFinal = (sides, settings) => aKnockOut(aRound("Finale", { final: sides }, settings));
-const aFullGroup = (id) => aGroupStage(`stage-${id}`, { [id]: TEAM_IDS.map(team) }, { meetings: 2 });
+const aFullGroup = (id) =>
+  aGroupStage(`stage-${id}`, { [id]: TEAM_IDS.map(team) }, { meetings: 2 });
 
 test.each([
   ["Finale: una squadra non è iscritta alla competizione.", [aFinal([team("A"), team("Z")])]],

@@ -69,7 +69,8 @@ function followGroup(group, setting, known) {
     .filter(({ groupId }) => groupId === id)
     .map(({ place }) => place);
   const shown = { id, name, sides: shownSidesOf(group, members.teamIds, known), qualifyingPlaces };
-  if (members.teamIds.includes(null)) return { shown: { ...shown, table: [] }, fixtures: [], tasks };
+  if (members.teamIds.includes(null))
+    return { shown: { ...shown, table: [] }, fixtures: [], tasks };
 
   const table = tableOf(setting.stage, members.teamIds, matches, known);
   known.tables.set(id, { ...table, name, stageId: setting.stage.id });

@@ -13,6 +13,11 @@ export function standingsSource(competitionId) {
   return documentSource("standings", competitionId);
 }
 
+/** A competition's stages as readers see them: the `bracket` of `followPlan`. */
+export function bracketSource(competitionId) {
+  return documentSource("brackets", competitionId);
+}
+
 /** `{ matches }`, which holds a `scheduleEntryOf` by match id; null until there is a match. */
 export function scheduleSource(competitionId) {
   return documentSource("schedules", competitionId);
