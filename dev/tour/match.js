@@ -23,7 +23,9 @@ export async function tourMatch({ desk, colleague, reader, competition, match, r
     event: { type: "goal", teamId, playerId, minute: 30 },
     newResult: { homeScore: match.homeScore + 1, awayScore: match.awayScore },
   };
-  await send(desk, matchId, { type: "reopen" }, missedGoal, { type: "close" });
+  await send(desk, matchId, { type: "reopen" }, missedGoal);
+  const commands = [{ id: randomId(), type: "close" }];
+  await desk.call("matches.applyToMatches", { matches: [{ matchId, commands }] });
   await tourProposal(desk, colleague, match);
 
   await reader.call("stats.getBoxScore", { matchId });

@@ -47,8 +47,9 @@ function sumOf(documents, field) {
   return documents.reduce((total, document) => total + (valueIn(document) ?? 0), 0);
 }
 
-// Both are queued at once, so that no change of signal comes between them.
-function reconnect(db) {
+/** Gives every listener a new connection, which bills each one's whole query. */
+export function reconnect(db) {
+  // Both are queued at once, so that no change of signal comes between them.
   return Promise.all([disableNetwork(db), enableNetwork(db)]);
 }
 

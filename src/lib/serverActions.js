@@ -4,6 +4,7 @@ import { tagsOf } from "./queryKeys.js";
 /** The kinds of data that each action changes. An action that is read as a query is in queryKeys.js. */
 export const ACTION_TAGS = {
   "matches.applyCommands": ["matches"],
+  "matches.applyToMatches": ["matches"],
   "matches.restore": ["matches", "reports"],
 
   "proposals.send": ["proposals"],

@@ -54,6 +54,15 @@ test("a failed payment says so, and can be tried again", async () => {
   expect(await findActiveStatus()).toBeOnTheScreen();
 });
 
+test("a payment unlocks the app though its listeners have gone silent", async () => {
+  const phone = await aPhoneAtThePaywall();
+  phone.silenceListeners();
+
+  await tap(SUBSCRIBE);
+
+  expect(await findActiveStatus()).toBeOnTheScreen();
+});
+
 test("a cancelled payment leaves the Paywall as it was", async () => {
   const phone = await aPhoneAtThePaywall({ outcome: "cancel" });
   const purchase = jest.spyOn(phone.services.billing, "purchase");

@@ -19,15 +19,26 @@ export function aReply(id, record) {
   return { match: { id }, record: { ...EMPTY_RECORD, ...record }, serverTime: Date.now() };
 }
 
-/** Like the real server, it takes all of a call or none, and each id once. */
+/** Like the real server, it takes all of a match's commands or none, and each id once. */
 export function aServer(settings) {
   const server = { taken: [], fault: null, losesReplies: false, ...settings };
-  server.call = jest.fn(async (name, { id, matchId, commands = id ? [{ id }] : [] }) => {
-    if (server.fault) throw server.fault;
+
+  function take({ id, matchId, commands = id ? [{ id }] : [] }) {
     if (commands.some(({ isWrong }) => isWrong)) throw notPossibleNow("Non si può.");
     server.taken = [...new Set([...server.taken, ...commands.map((command) => command.id)])];
-    if (server.losesReplies) throw new Unreachable();
     return aReply(matchId, { revision: server.taken.length });
+  }
+
+  function takeEach({ matches }) {
+    const right = matches.filter(({ commands }) => !commands.some(({ isWrong }) => isWrong));
+    return { appliedIds: right.map((input) => take(input).match.id) };
+  }
+
+  server.call = jest.fn(async (name, input) => {
+    if (server.fault) throw server.fault;
+    const reply = name === "matches.applyToMatches" ? takeEach(input) : take(input);
+    if (server.losesReplies) throw new Unreachable();
+    return reply;
   });
   return server;
 }

@@ -6,6 +6,7 @@ import { changeMatch } from "../../storage/changeMatch.js";
 import { withoutAliases } from "../../storage/playerAliases.js";
 
 const MAX_COMMANDS = 100;
+const MAX_MATCHES = 10;
 
 const inputSchema = z.object({
   matchId: idSchema,
@@ -13,6 +14,10 @@ const inputSchema = z.object({
     .array(commandSchema)
     .min(1, "Non c'è niente da salvare.")
     .max(MAX_COMMANDS, `Al massimo ${MAX_COMMANDS} operazioni alla volta.`),
+});
+
+const groupSchema = z.object({
+  matches: z.array(inputSchema).max(MAX_MATCHES, `Al massimo ${MAX_MATCHES} partite alla volta.`),
 });
 
 /** Applies all of the commands or none, and replies with `{ match, record, serverTime }`. */
@@ -36,4 +41,19 @@ export async function applyCommands(context, request) {
   // The role record is read with the match: a goal costs one read trip and one write trip.
   const state = await changeMatch(context, matchId, change, [roleRef(db, editorId), ...playerRefs]);
   return { ...state, serverTime: now() };
+}
+
+/**
+ * `applyCommands` for several matches, each on its own. It replies with the ids of those that took
+ * their commands. The phone sends any other again alone, which gives the reason and logs a fault.
+ */
+export async function applyToMatches(context, request) {
+  requireEditorClaim(request);
+  const { matches } = parseInput(groupSchema, request.data);
+
+  const outcomes = await Promise.allSettled(
+    request.data.matches.map((data) => applyCommands(context, { ...request, data })),
+  );
+  const applied = matches.filter((match, index) => outcomes[index].status === "fulfilled");
+  return { appliedIds: applied.map(({ matchId }) => matchId) };
 }

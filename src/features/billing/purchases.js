@@ -2,6 +2,7 @@ import { Refusal, notPossibleNow } from "../../../functions/domain/refusal.js";
 import { billingError } from "../../lib/billingError.js";
 import { callServer } from "../../lib/callServer.js";
 import { isFinalAnswer } from "../../lib/errors.js";
+import { reconnect } from "../../lib/firestore.js";
 import { ensureUserId } from "../account/ensureUser.js";
 import { forgetPending, rememberPending } from "./pendingPayments.js";
 
@@ -34,6 +35,8 @@ async function report({ firebase, billing, storage }, action, transaction) {
   await forgetPending(storage, transaction.checkoutId);
   // The reader has what they paid for even if this fails, and the next launch finishes it.
   await billing.finish(transaction).catch(() => {});
+  // What was bought arrives through listeners, and one that has gone silent would answer a read too.
+  if (outcome === "granted") await reconnect(firebase.db);
   return outcome;
 }
 

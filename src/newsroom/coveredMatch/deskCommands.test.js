@@ -66,13 +66,32 @@ test("a result for a match that has changed hands is reported as proposed", asyn
 });
 
 describe("a matchday's results", () => {
-  test("go side by side, in one call each", async () => {
-    const call = jest.fn(() => new Promise(() => {}));
+  test("go in one call", async () => {
+    const server = aServer();
 
-    saveMatchday(await anOutbox({ server: { call } }));
-    await settle();
+    await saveMatchday(await anOutbox({ server }));
 
-    expect(call.mock.calls.map(([name]) => name)).toEqual(Array(9).fill("matches.applyCommands"));
+    expect(server.call).toHaveBeenCalledTimes(1);
+    expect(server.taken).toHaveLength(9);
+  });
+
+  test("go one by one when that call is refused as a whole", async () => {
+    const server = aServer();
+    server.call.mockRejectedValueOnce(REFUSAL);
+
+    const outcomes = await saveMatchday(await anOutbox({ server }));
+
+    expect(outcomes).toEqual(Array(9).fill({ isSent: true }));
+  });
+
+  test("leave only the refused one on the phone, with its reason", async () => {
+    const outbox = await anOutbox();
+    const right = aTap("right", { matchId: "a", at: undefined });
+    const wrong = aTap("wrong", { matchId: "b", at: undefined, isWrong: true });
+
+    await tap(outbox, right, wrong);
+
+    expect(outbox.getSnapshot().entries).toMatchObject([{ id: "wrong", refusal: "Non si può." }]);
   });
 
   test("do not push out a match that is kept for the pitch", async () => {

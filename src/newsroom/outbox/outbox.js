@@ -2,6 +2,7 @@ import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { isFault, isFinalAnswer } from "../../lib/errors.js";
 import { cameTooLate, isDeskEntry, isProposable, matchIdsOf, nextBatch } from "./entries.js";
+import { createGroupSender } from "./groupSender.js";
 import { createOutboxStore, entriesOfMatch, matchStateIn } from "./outboxStore.js";
 import { commandInServerTime, correctedOffset, stateInPhoneTime } from "./phoneTime.js";
 import { createScheduler } from "./scheduler.js";
@@ -21,6 +22,7 @@ export function createOutbox({ storage, logger, userId, call, onSent, onProposed
   const keptState = (matchId) => matchStateIn(store.getSnapshot(), matchId);
   const nextBatchOf = (matchId) => nextBatch(entriesOfMatch(store.getSnapshot(), matchId));
   const callAsOwner = (name, input) => call(name, input, { asUserId: userId });
+  const sendInGroup = createGroupSender(callAsOwner);
   const proposedIds = new Set();
   let isRunning = false;
 
@@ -57,8 +59,8 @@ export function createOutbox({ storage, logger, userId, call, onSent, onProposed
     const clockOffset = batch.every(isDeskEntry) ? 0 : await clockOffsetFor(matchId);
     const commands = batch.map(({ command }) => commandInServerTime(command, clockOffset));
     // A matchday's results must not push out the matches that are kept for the pitch.
-    const callServer = keptState(matchId) ? callForState : callAsOwner;
-    return callServer("matches.applyCommands", { matchId, commands });
+    if (!keptState(matchId)) return sendInGroup({ matchId, commands });
+    return callForState("matches.applyCommands", { matchId, commands });
   }
 
   /** Sends all that waits for a match as one proposal, and gives those entries. */
