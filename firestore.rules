@@ -33,7 +33,7 @@ service cloud.firestore {
     }
 
     match /competitions/{id} { allow get; allow list: if listsAtMost(300); }
-    match /teams/{id} { allow get; allow list: if listsAtMost(100); }
+    match /teams/{id} { allow get; allow list: if listsAtMost(300); }
     match /players/{id} { allow get; allow list: if listsAtMost(200); }
     match /matches/{id} { allow get; allow list: if listsAtMost(1000); }
     match /matches/{id}/events/{eventId} { allow get; allow list: if listsAtMost(500); }

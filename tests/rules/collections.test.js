@@ -11,7 +11,7 @@ const LIST_LIMITS = {
   "matches/derby/events": 500,
   media: 100,
   players: 200,
-  teams: 100,
+  teams: 300,
 };
 const NEVER_LISTED = ["calendarWeeks", "matchRevisions", "schedules", "stagePlans", "standings"];
 const PUBLIC = [...Object.keys(LIST_LIMITS), ...NEVER_LISTED];

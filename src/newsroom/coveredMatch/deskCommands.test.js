@@ -5,7 +5,6 @@ import {
   anOutbox,
   aServer,
   aTap,
-  settle,
   tap,
   waitForRetry,
   waitingIds,

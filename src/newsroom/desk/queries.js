@@ -1,5 +1,4 @@
 import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
-import { MAX_TEAMS } from "../../../functions/domain/competitions/competition.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 import { searchTermFor } from "../../../functions/domain/search.js";
 import { addDays, kickoffOf } from "../../../functions/domain/time.js";
@@ -8,6 +7,7 @@ import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 // The agenda opens three lists of matches at once.
 const MATCHES_PER_PAGE = 20;
 const ENTITIES_PER_PAGE = 40;
+const MAX_LISTED_TEAMS = 300;
 
 function matchConstraintsOf(list, day) {
   const dayStart = kickoffOf(day, "00:00");
@@ -74,7 +74,7 @@ export function archivedEntrantsSource(competitionId) {
         collection(db, "teams"),
         where("competitionIds", "array-contains", competitionId),
         where("archived", "==", true),
-        limit(MAX_TEAMS),
+        limit(MAX_LISTED_TEAMS),
       ),
   };
 }
