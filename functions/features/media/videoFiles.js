@@ -3,7 +3,7 @@ import { partsOf } from "../../domain/shop/media.js";
 import { erase, erasuresIn } from "../../domain/video/erasures.js";
 import { inspectVideo } from "../../domain/video/inspectVideo.js";
 
-const PARTS_AT_ONCE = 8;
+const PARTS_AT_ONCE = 4;
 
 // It follows from the video's own key, so a copy that was cut off can be found and removed.
 function cleanKeyOf(key) {
