@@ -8,7 +8,7 @@ import { aServer } from "../support/server.js";
 const LAST_WEEK = { from: Date.now() - 7 * DAY, to: Date.now() };
 const THROTTLED = { status: 429, body: { errorCode: 4290000 } };
 
-const server = aServer({ stores: {} });
+const server = aServer({ stores: {}, sandboxUntil: 0 });
 let apple;
 
 beforeEach(async () => {
@@ -169,6 +169,24 @@ describe("with the server", () => {
     await notify("SUBSCRIBED", await payFor(reader));
 
     expect(await hasAccess(server.context, reader)).toBe(true);
+  });
+
+  test("a TestFlight subscription unlocks nothing while no date is set", async () => {
+    const reader = await server.aReader();
+
+    await notify("SUBSCRIBED", await payFor(reader, { environment: "Sandbox" }));
+
+    expect(await hasAccess(server.context, reader)).toBe(false);
+  });
+
+  test("a photo paid for with no checkout is a credit for whoever holds its proof", async () => {
+    const reader = await server.aReader();
+    const sold = apple.sellPhoto();
+    const transaction = { ...sold, store: "apple", proof: await apple.sign(sold) };
+
+    const reply = await reader.call("billing.confirmPurchase", transaction);
+
+    expect(reply).toEqual({ outcome: "credited" });
   });
 
   test("an old notification that arrives after the refund grants nothing", async () => {

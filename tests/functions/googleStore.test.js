@@ -6,7 +6,7 @@ import { aServer } from "../support/server.js";
 
 const LAST_WEEK = { from: Date.now() - 7 * DAY, to: Date.now() };
 
-const server = aServer({ stores: {} });
+const server = aServer({ stores: {}, sandboxUntil: 0 });
 let google;
 
 beforeEach(async () => {
@@ -204,6 +204,24 @@ describe("with the server", () => {
 
     expect(await notify(sold)).toBe(200);
     expect(sold.sale.acknowledgementState).toBe("ACKNOWLEDGEMENT_STATE_PENDING");
+  });
+
+  test("a licence tester's subscription unlocks nothing while no date is set", async () => {
+    const reader = await server.aReader();
+
+    await notify(await payFor(reader, { testPurchase: {} }));
+
+    expect(await server.read(`entitlements/${reader.id}`)).toMatchObject({ active: false });
+  });
+
+  test("a photo paid for with no checkout is a credit for whoever holds its token", async () => {
+    const reader = await server.aReader();
+    const { token } = google.sellPhoto();
+    const transaction = { store: "google", productId: "photos_1", transactionId: token };
+
+    const reply = await reader.call("billing.confirmPurchase", { ...transaction, proof: token });
+
+    expect(reply).toEqual({ outcome: "credited" });
   });
 
   test("a payment promised in cash and never made leaves no Entitlement", async () => {

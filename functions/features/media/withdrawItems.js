@@ -76,16 +76,16 @@ export async function withdrawItems(context, request) {
 export async function removeForEveryone(context, request) {
   const choice = await parseAsOwner(context, request, choiceSchema);
 
-  const affected = await commitTransaction(context, async (store) => {
+  await commitTransaction(context, async (store) => {
     const { items, originals, purchases } = await readChosen(store, choice);
     deleteWithFiles(store, items, originals);
     for (const { id } of originals.filter(({ kind }) => kind === "photo")) {
       store.writer.set(removedPhotoRef(store.db, id), { removedAt: store.now() });
     }
     for (const purchase of purchases) replaceWithCredits(store, purchase, choice.mediaIds);
-    return purchases;
+    // Part of the commit step, so that buyers are told even if the file server fails.
+    store.refreshAfterCommit("buyers", () => tellBuyers(context, purchases));
   });
-  await tellBuyers(context, affected);
 }
 
 /** The items of a match that are off sale, and that buyers still hold. */

@@ -57,6 +57,7 @@ export default function MediaUploadScreen({ route }) {
             icon="ban-outline"
             color={colors.red}
             title="Rimuovi il video per tutti"
+            trailing={null}
             disabled={isBusy}
             onPress={() => removeForEveryone([video.id])}
           />
