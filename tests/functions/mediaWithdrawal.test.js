@@ -153,6 +153,15 @@ test("a photo that is already off sale can be removed for everyone", async () =>
   expect(await canDownload(buyer, mediaId)).toBe(false);
 });
 
+test("a match cannot be deleted while buyers hold a photo that is off sale", async () => {
+  const { shop, mediaId } = await aSale();
+  await shop.withdraw([mediaId]);
+
+  const deleting = shop.editor.call("newsroom.deleteMatch", { id: shop.matchId });
+
+  await expect(deleting).rejects.toThrow("La partita ha foto o video");
+});
+
 test("a takedown gives a refunded buyer nothing to spend", async () => {
   const { shop, buyer, payment, mediaId } = await aSale();
   await shopper.refund(server.context, payment);
