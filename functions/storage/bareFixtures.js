@@ -15,7 +15,10 @@ async function readIfBare({ db, reader }, matchId) {
 
 /** Of up to `MAX_QUERY_VALUES` matches, the states of those on which nobody has worked or is to work. */
 export async function readBareFixtures(store, matchIds) {
-  const media = store.db.collection("mediaOriginals").where("matchId", "in", matchIds).select("matchId");
+  const media = store.db
+    .collection("mediaOriginals")
+    .where("matchId", "in", matchIds)
+    .select("matchId");
   const { docs: items } = await store.reader.get(media);
   const withoutMedia = matchIds.filter((id) => !items.some((item) => item.get("matchId") === id));
   const found = await Promise.all(withoutMedia.map((id) => readIfBare(store, id)));

@@ -1,4 +1,5 @@
 import { Refusal, notPossibleNow } from "../../../functions/domain/refusal.js";
+import { isPlan } from "../../../functions/domain/shop/products.js";
 import { billingError } from "../../lib/billingError.js";
 import { callServer } from "../../lib/callServer.js";
 import { isFinalAnswer } from "../../lib/errors.js";
@@ -72,13 +73,15 @@ export async function buyProduct(services, { productId, orderId = null, ...items
 }
 
 /** Reports each payment that is still unfinished. One that fails does not hold up the others. */
-export async function confirmUnfinished(services) {
+export async function confirmUnfinished(services, { isSignedOut = false } = {}) {
   const result = { isAnyGranted: false, isAnyCredited: false, isAnyWaiting: false };
   // Leaving the store's sheet brings the app to the front, and that payment reports itself.
   if (storesAtCheckout.has(services.billing)) return result;
 
   const unfinished = await services.billing.getTransactions();
   for (const transaction of unfinished.filter(({ isPending }) => !isPending)) {
+    // A subscription was bought by some other account, and comes to this phone by a restore.
+    if (isSignedOut && isPlan(transaction.productId)) continue;
     try {
       await ensureUserId(services.firebase);
       const outcome = await report(services, "billing.confirmPurchase", transaction);

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { isPlan } from "../../../functions/domain/shop/products.js";
 import { SECOND } from "../../../functions/domain/time.js";
+import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
 import { keyOf } from "../../lib/queryKeys.js";
 import { readPendingPayments } from "./pendingPayments.js";
@@ -21,7 +22,10 @@ function usePendingPayments() {
 
 /** The open payment for a subscription, as `readPendingPayments` describes one, or null. */
 export function usePendingPlan() {
-  return usePendingPayments().find(({ productId }) => isPlan(productId)) ?? null;
+  const { userId } = useAccount();
+  const payment = usePendingPayments().find(({ productId }) => isPlan(productId));
+  // It will unlock the account that made it, so it promises nothing after signing out.
+  return userId !== null && payment ? payment : null;
 }
 
 /** The open payments for photos and video. */

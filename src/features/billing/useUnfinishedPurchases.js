@@ -24,7 +24,7 @@ export function useUnfinishedPurchases() {
   const { userId } = useAccount();
 
   async function confirmAndTell() {
-    const result = await confirmUnfinished(services);
+    const result = await confirmUnfinished(services, { isSignedOut: userId === null });
     if (result.isAnyGranted || result.isAnyCredited) {
       toast(result.isAnyCredited ? CREDITED : "Pagamento confermato.");
       refreshAfter(queryClient, "billing.confirmPurchase");
