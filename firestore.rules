@@ -51,6 +51,7 @@ service cloud.firestore {
     match /entitlements/{userId} { allow get: if isUser(userId); }
     match /credits/{id} { allow read: if isUser(resource.data.userId); }
     match /purchases/{id} { allow read: if isUser(resource.data.userId); }
+    match /staleCopies/{id} { allow read: if isUser(resource.data.editorId); }
     match /proposals/{id} { allow read: if request.auth.uid in resource.data.readerIds; }
 
     match /users/{userId} {

@@ -2,6 +2,10 @@ import { chunksOf } from "../domain/chunks.js";
 
 const WRITES_PER_BATCH = 400;
 
+function refreshAll(context, refreshes) {
+  return Promise.all([...refreshes.values()].map((refresh) => refresh(context)));
+}
+
 /**
  * Calls `write(store)`, commits what it wrote, and then refreshes what that made stale. The store
  * is the context with a `reader`, a `writer` and `refreshAfterCommit(path, refresh)`, which the
@@ -15,7 +19,19 @@ async function commit(context, runAtomically, write) {
     const result = await write({ ...context, reader, writer, refreshAfterCommit });
     return { result, refreshes };
   });
-  await Promise.all([...refreshes.values()].map((refresh) => refresh(context)));
+  if (context.joinedRefreshes) {
+    for (const [path, refresh] of refreshes) context.joinedRefreshes.set(path, refresh);
+  } else {
+    await refreshAll(context, refreshes);
+  }
+  return result;
+}
+
+/** Runs `work(context)`, and only then refreshes what its many commits made stale, each path once. */
+export async function withRefreshesJoined(context, work) {
+  const joinedRefreshes = new Map();
+  const result = await work({ ...context, joinedRefreshes });
+  await refreshAll(context, joinedRefreshes);
   return result;
 }
 

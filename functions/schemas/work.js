@@ -37,10 +37,15 @@ export const storedAlertLog = z.strictObject({
 });
 
 export const storedStaleCopies = z.strictObject({
-  kind: z.enum(["competition", "team", "player"]),
+  kind: z.string(),
   id: idSchema,
-  changeCount: z.int(),
-  formerIds: z.array(idSchema).optional(),
+  // A note that release 1.0.0 left has a `changeCount`, and no title or editor.
+  changeCount: z.int().optional(),
+  title: z.string().optional(),
+  editorId: idSchema.optional(),
+  progress: z.number().optional(),
+  formerId: idSchema.optional(),
+  playerIds: z.array(idSchema).optional(),
   discardedPictureUrls: texts.optional(),
 });
 

@@ -5,8 +5,9 @@ import { teamSummaryOf } from "../domain/teams/team.js";
 import { commitTransaction } from "../lib/commit.js";
 import { readEntity } from "../lib/entities.js";
 import { randomId } from "../lib/randomId.js";
+import { pictureUrlsOf } from "./pictures.js";
 import { passIdsOn } from "./playerAliases.js";
-import { markCopiesStale, markIdStale, refreshCopiesAfterCommit } from "./staleCopies.js";
+import { markCopiesStale } from "./staleCopies.js";
 import { storeCompetition, storePlayer, storeTeam } from "./storeEntities.js";
 
 // How each kind is stored, and the part of it that other documents hold a copy of.
@@ -25,31 +26,30 @@ const KINDS = {
   },
   player: {
     write: (store, before, player) => storePlayer(store, player),
-    copiedPartOf: (player) => [playerSummaryOf(player), player.teamId],
+    copiedPartOf: playerSummaryOf,
   },
 };
 
-function pictureUrlOf(entity) {
-  return entity.crestUrl ?? entity.photoUrl ?? null;
-}
-
 function noteWhatIsStale(store, kind, before, after) {
   const { copiedPartOf } = KINDS[kind];
-  const discardedUrl = pictureUrlOf(before) === pictureUrlOf(after) ? null : pictureUrlOf(before);
-  if (discardedUrl || !isDeepStrictEqual(copiedPartOf(before), copiedPartOf(after))) {
-    markCopiesStale(store, kind, after.id, discardedUrl);
-  } else {
-    // A save that is sent again finishes the copies that its first call left.
-    refreshCopiesAfterCommit(store, kind, after.id);
+  const discardedPictureUrls = pictureUrlsOf(before).filter(
+    (url) => !pictureUrlsOf(after).includes(url),
+  );
+  const hasChanged = !isDeepStrictEqual(copiedPartOf(before), copiedPartOf(after));
+  if (hasChanged || discardedPictureUrls.length > 0) {
+    markCopiesStale(store, kind, after, { discardedPictureUrls });
+  }
+  if (kind === "player" && before.teamId !== after.teamId) {
+    markCopiesStale(store, "squad", { ...after, id: before.teamId }, { playerIds: [after.id] });
   }
 }
 
 /**
- * Makes `heir` stand for `player` from now on: the commit turns the player's matches, columns and
- * followers to the heir, and a tap that names the player still arrives. Gives the heir to store.
+ * Makes `heir` stand for `player` from now on: the player's matches, columns and followers
+ * are turned to the heir, and a tap that names the player still arrives. Gives the heir to store.
  */
 export function replacePlayer(store, player, heir) {
-  markIdStale(store, heir.id, player.id);
+  markCopiesStale(store, "formerId", heir, { formerId: player.id });
   return passIdsOn(store, player, heir);
 }
 
@@ -60,7 +60,7 @@ function withSafeId(store, entity) {
 }
 
 /**
- * Writes an entity and has the commit refresh its copies. `before` is null for a new one. Gives
+ * Writes an entity and has its copies refreshed later. `before` is null for a new one. Gives
  * what it stored, since a hidden player may get a new id.
  */
 export function storeEntity(store, kind, before, entity) {

@@ -1,16 +1,19 @@
 import { isDeepStrictEqual } from "node:util";
 import { playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
+import { chunksOf } from "../domain/chunks.js";
 import { copiedInto, matchOwnersOf } from "../domain/match/fixture.js";
 import { namedPlayerIds, withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
 import { teamSummaryOf } from "../domain/teams/team.js";
-import { commitInBatches, commitTransaction } from "../lib/commit.js";
+import { commitTransaction } from "../lib/commit.js";
 import { readAll, readQuery } from "../lib/documents.js";
 import { entityRef } from "../lib/entities.js";
 import { mapConcurrently } from "../lib/mapConcurrently.js";
-import { changeMatch } from "./changeMatch.js";
+import { matchSteps, readUrgencies, URGENCY_FIELDS } from "./matchSteps.js";
 import { coverageRef } from "./readMatches.js";
 import { storeCompetition, storePlayer } from "./storeEntities.js";
+
+const FOLLOWS_PER_STEP = 100;
 
 // Each copy is written in a transaction that reads its source, so an older value never wins.
 // A copy whose source is gone stays as it is, and the recount reports it.
@@ -38,22 +41,9 @@ export async function recordWithCopies({ db, reader = db }, record) {
   return { ...record, people };
 }
 
-/** Passes over a match that is gone. One that fails does not keep the change from the others. */
-async function changeEachMatch(context, matches, change, alsoRead) {
-  const failures = [];
-  await mapConcurrently(matches, async ({ id }) => {
-    try {
-      await changeMatch(context, id, change, alsoRead);
-    } catch (error) {
-      if (error.code !== "not-found") failures.push(error);
-    }
-  });
-  if (failures.length > 0) throw failures[0];
-}
-
-function copyIntoMatches(context, matches) {
+function stepsIntoMatches(context, matches) {
   const { db } = context;
-  return changeEachMatch(context, matches, async (state, { transaction }) => {
+  return matchSteps(context, matches, async (state, { transaction }) => {
     const [competition, coverage] = await readAll(transaction, [
       entityRef(db, "competition", state.match.competitionId),
       coverageRef(db, state.match.id),
@@ -64,17 +54,18 @@ function copyIntoMatches(context, matches) {
 }
 
 /** Carries a competition's summary, teams, exclusions and owner into its matches. */
-export async function copyCompetition(context, competitionId) {
+export async function planCompetition(context, { id }) {
   const { db } = context;
-  const [competition] = await readAll(db, [entityRef(db, "competition", competitionId)]);
-  if (!competition) return;
-  const matches = db.collection("matches").where("competitionId", "==", competitionId);
+  const [competition] = await readAll(db, [entityRef(db, "competition", id)]);
+  if (!competition) return [];
+  const matches = db.collection("matches").where("competitionId", "==", id);
   const outdated = (await readQuery(matches)).filter((match) => !isUpToDate(match, competition));
-  await copyIntoMatches(context, outdated);
+  return [stepsIntoMatches(context, outdated)];
 }
 
-function copyIntoCompetition({ db }, teamId, competitionId) {
-  return commitTransaction({ db }, async (store) => {
+function copyIntoCompetition(context, teamId, competitionId) {
+  const { db } = context;
+  return commitTransaction(context, async (store) => {
     const [team, competition] = await readAll(store.reader, [
       entityRef(db, "team", teamId),
       entityRef(db, "competition", competitionId),
@@ -96,55 +87,61 @@ function copyIntoPlayer({ db }, teamId, playerId) {
 }
 
 /** Carries a team's names, crest and category into its competitions, matches and players. */
-export async function copyTeam(context, teamId) {
+export async function planTeam(context, { id: teamId }) {
   const { db } = context;
-  const listing = (collection) =>
-    readQuery(db.collection(collection).where("teamIds", "array-contains", teamId).select());
+  const listing = (name) => db.collection(name).where("teamIds", "array-contains", teamId);
   const roster = db.collection("playerDetails").where("teamId", "==", teamId).select();
 
-  // Matches take their copy from the competition, so that goes first.
-  const competitions = await listing("competitions");
+  // A match takes its copy from the competition, so none that is made after this can be outdated.
+  const competitions = await readQuery(listing("competitions").select());
   await mapConcurrently(competitions, ({ id }) => copyIntoCompetition(context, teamId, id));
-  await copyIntoMatches(context, await listing("matches"));
-  await mapConcurrently(await readQuery(roster), ({ id }) => copyIntoPlayer(context, teamId, id));
+
+  const matches = await readQuery(listing("matches").select(...URGENCY_FIELDS));
+  const players = await readQuery(roster);
+  const intoPlayers = players.map((player) => () => copyIntoPlayer(context, teamId, player.id));
+  return [[...stepsIntoMatches(context, matches), ...intoPlayers]];
 }
 
 /** Carries a player's current name, year and position into each of their matches that lacks them. */
-async function refreshPlayerInMatches(context, player) {
+export async function planPlayer(context, { id }) {
   const { db } = context;
-  const records = db.collection("matchRecords").where("playerIds", "array-contains", player.id);
-  const outdated = (await readQuery(records.select("people"))).filter(
-    ({ people }) => !isDeepStrictEqual(people[player.id], playerSummaryOf(player)),
-  );
+  const playerRef = entityRef(db, "player", id);
+  const [player] = await readAll(db, [playerRef]);
+  if (!player) return [];
+
+  const records = db.collection("matchRecords").where("playerIds", "array-contains", id);
+  const outdatedIds = (await readQuery(records.select("people")))
+    .filter(({ people }) => !isDeepStrictEqual(people[id], playerSummaryOf(player)))
+    .map((record) => record.id);
 
   function change(state, { snapshots: [playerSnapshot] }) {
     if (!playerSnapshot.exists) return state;
-    const people = { ...state.record.people, [player.id]: playerSummaryOf(playerSnapshot.data()) };
+    const people = { ...state.record.people, [id]: playerSummaryOf(playerSnapshot.data()) };
     return withRecord(state, { people });
   }
 
-  await changeEachMatch(context, outdated, change, [entityRef(db, "player", player.id)]);
+  return [matchSteps(context, await readUrgencies(db, outdatedIds), change, [playerRef])];
 }
 
-/** After a transfer, turns a player's followers to the new team. It is safe to run again. */
-async function refreshPlayerInFollows({ db }, player) {
-  const topics = playerTopicsOf(player);
-  const follows = await db
-    .collection("follows")
-    .where("topics", "array-contains", topicOf("player", player.id))
-    .get();
-  const outdated = follows.docs.filter(
-    (follow) => !isDeepStrictEqual(follow.get("topics"), topics),
-  );
-  await commitInBatches({ db }, outdated, ({ writer }, follow) =>
-    writer.update(follow.ref, { topics }),
-  );
+function turnFollows(db, followRefs) {
+  return db.runTransaction(async (transaction) => {
+    const follows = (await readAll(transaction, followRefs)).filter(Boolean);
+    const playerIds = [...new Set(follows.map(({ targetId }) => targetId))];
+    const playerRefs = playerIds.map((id) => entityRef(db, "player", id));
+    for (const player of (await readAll(transaction, playerRefs)).filter(Boolean)) {
+      for (const { id } of follows.filter(({ targetId }) => targetId === player.id)) {
+        transaction.update(db.collection("follows").doc(id), { topics: playerTopicsOf(player) });
+      }
+    }
+  });
 }
 
-/** Carries a player's summary into their matches, and their team into their followers' lists. */
-export async function copyPlayer(context, playerId) {
-  const [player] = await readAll(context.db, [entityRef(context.db, "player", playerId)]);
-  if (!player) return;
-  await refreshPlayerInMatches(context, player);
-  await refreshPlayerInFollows(context, player);
+/** Turns the followers of the players who have left a team to those players' new teams. */
+export async function planSquad({ db }, { id: teamId, playerIds }) {
+  const topic = topicOf("squad", teamId);
+  const { docs } = await db.collection("follows").where("topics", "array-contains", topic).get();
+  const references = docs
+    .filter((follow) => playerIds.includes(follow.get("targetId")))
+    .map(({ ref }) => ref);
+  return [chunksOf(references, FOLLOWS_PER_STEP).map((chunk) => () => turnFollows(db, chunk))];
 }

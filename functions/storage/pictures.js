@@ -9,3 +9,7 @@ export function publishPicture({ fileStore }, bytes) {
 export async function deletePicture({ fileStore }, url) {
   if (url) await fileStore.unpublish(url.split("/").at(-1));
 }
+
+export function pictureUrlsOf({ crestUrl, photoUrl }) {
+  return [crestUrl, photoUrl].filter(Boolean);
+}

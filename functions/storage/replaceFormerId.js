@@ -2,8 +2,7 @@ import { followIdOf, playerTopicsOf, topicOf } from "../domain/alerts/follow.js"
 import { recordWithoutAliases, withNewIds } from "../domain/players/aliases.js";
 import { playerStatsPath } from "../domain/projections/statsPaths.js";
 import { readQuery } from "../lib/documents.js";
-import { mapConcurrently } from "../lib/mapConcurrently.js";
-import { changeMatch } from "./changeMatch.js";
+import { matchSteps, readUrgencies } from "./matchSteps.js";
 import { readPlayersByAlias } from "./playerAliases.js";
 
 async function readIdsListing(collection, field, value) {
@@ -11,7 +10,7 @@ async function readIdsListing(collection, field, value) {
   return found.map(({ id }) => id);
 }
 
-async function replaceInMatches(context, formerId) {
+async function stepsInMatches(context, formerId) {
   const { db } = context;
 
   async function change({ match, record }, { transaction }) {
@@ -20,11 +19,10 @@ async function replaceInMatches(context, formerId) {
   }
 
   const matchIds = await readIdsListing(db.collection("matchRecords"), "playerIds", formerId);
-  for (const matchId of matchIds) await changeMatch(context, matchId, change);
-  await db.doc(playerStatsPath(formerId)).delete();
+  return matchSteps(context, await readUrgencies(db, matchIds), change);
 }
 
-async function replaceInColumns(db, formerId, player) {
+async function stepsInColumns(db, formerId, player) {
   const newIds = new Map([
     [formerId, player.id],
     [topicOf("player", formerId), topicOf("player", player.id)],
@@ -39,13 +37,13 @@ async function replaceInColumns(db, formerId, player) {
     });
   }
 
-  for (const field of ["published.playerIds", "fields.playerIds"]) {
-    const columnIds = await readIdsListing(db.collection("columnDrafts"), field, formerId);
-    await mapConcurrently(columnIds, replaceInColumn);
-  }
+  const drafts = db.collection("columnDrafts");
+  const published = await readIdsListing(drafts, "published.playerIds", formerId);
+  const unpublished = await readIdsListing(drafts, "fields.playerIds", formerId);
+  return [...new Set([...published, ...unpublished])].map((id) => () => replaceInColumn(id));
 }
 
-async function replaceInFollows(db, formerId, player) {
+async function stepsInFollows(db, formerId, player) {
   const follows = db.collection("follows");
 
   // A transaction, since the follower's phone may be changing or ending the follow just now.
@@ -62,14 +60,19 @@ async function replaceInFollows(db, formerId, player) {
   }
 
   const followIds = await readIdsListing(follows, "topics", topicOf("player", formerId));
-  await mapConcurrently(followIds, moveFollow);
+  return followIds.map((id) => () => moveFollow(id));
 }
 
-/** Puts a player's id wherever their former one is stored. It is safe to run again. */
-export async function replaceFormerId(context, formerId) {
+/** Puts a player's id wherever their `formerId` is stored. */
+export async function planFormerId(context, { formerId }) {
+  const { db } = context;
   const [player] = await readPlayersByAlias(context, [formerId]);
-  if (!player) return;
-  await replaceInFollows(context.db, formerId, player);
-  await replaceInColumns(context.db, formerId, player);
-  await replaceInMatches(context, formerId);
+  if (!player) return [];
+
+  const steps = await Promise.all([
+    stepsInFollows(db, formerId, player),
+    stepsInColumns(db, formerId, player),
+    stepsInMatches(context, formerId),
+  ]);
+  return [steps.flat(), [() => db.doc(playerStatsPath(formerId)).delete()]];
 }

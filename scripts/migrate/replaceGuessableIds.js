@@ -1,5 +1,6 @@
 import { readQuery } from "../../functions/lib/documents.js";
 import { changePlayer } from "../../functions/storage/changeEntities.js";
+import { finishCopies } from "../../functions/storage/refreshCopies.js";
 
 /**
  * Stores each hidden player whose id can be guessed again, which gives them a new one. It is the last
@@ -10,4 +11,5 @@ export async function replaceGuessableIds(context) {
   for (const { id } of await readQuery(hidden.where("hasGuessableId", "==", true).select())) {
     await changePlayer(context, id, (player) => player);
   }
+  await finishCopies(context, (note) => note.get("kind") === "formerId");
 }

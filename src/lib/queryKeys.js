@@ -81,6 +81,7 @@ export const QUERY_TAGS = {
 
   // No action of the app changes these.
   role: [],
+  staleCopies: [],
   "accounts.checkApp": [],
   "newsroom.listStaff": [],
   store: [],

@@ -72,18 +72,24 @@ export const ACTION_TAGS = {
   "alerts.detachPhone": [],
 };
 
-/** A change at the desk, such as a rename, replies only once it has reached a season's matches. */
+/** The kinds of data of which other documents hold copies. The server refreshes those later. */
+export const COPIED_TAGS = ["competitions", "teams", "players"];
+
+/** A change at the desk, such as the season's end, may write thousands of documents. */
 export function timeoutOf(action) {
   const isDeskChange = action.startsWith("newsroom.") && action in ACTION_TAGS;
   return isDeskChange ? 2 * MINUTE : undefined;
 }
 
 /**
- * Marks what an action changes as out of date: the screen in front reads it again now, and the
- * others when they come back. `filters` are those of React Query's `invalidateQueries`.
+ * Marks some kinds of data as out of date: the screen in front reads them again now, and the others
+ * when they come back. `filters` are those of React Query's `invalidateQueries`.
  */
-export function refreshAfter(queryClient, action, filters) {
-  const changed = ACTION_TAGS[action] ?? [];
-  const predicate = ({ queryKey }) => tagsOf(queryKey).some((tag) => changed.includes(tag));
+export function refreshTagged(queryClient, tags, filters) {
+  const predicate = ({ queryKey }) => tagsOf(queryKey).some((tag) => tags.includes(tag));
   queryClient.invalidateQueries({ ...filters, predicate });
+}
+
+export function refreshAfter(queryClient, action, filters) {
+  refreshTagged(queryClient, ACTION_TAGS[action] ?? [], filters);
 }

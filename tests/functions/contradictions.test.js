@@ -1,4 +1,4 @@
-import { refreshStaleCopies } from "../../functions/storage/staleCopies.js";
+import { finishCopies } from "../../functions/storage/refreshCopies.js";
 import { findContradictions } from "../../scripts/recount/findContradictions.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aLineup, aPlayer, send } from "../support/league.js";
@@ -77,11 +77,11 @@ describe("the job that refreshes copies", () => {
     ["player", "playerDetails", "matches"],
   ])("finishes a %s's note (%s) when one of %s is gone", async (kind, collection, gone) => {
     const note = server.db.doc(`staleCopies/${kind}-${ids[collection]}`);
-    await note.set({ kind, id: ids[collection], changeCount: 1 });
+    await note.set({ kind, id: ids[collection] });
     await server.db.doc(pathIn("playerDetails")).update({ lastName: "Rosi" });
     await lose(gone);
 
-    await refreshStaleCopies(server.context);
+    await finishCopies(server.context);
 
     expect(await server.read(note.path)).toBeUndefined();
   });

@@ -1,6 +1,6 @@
 import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { readQuery } from "../../functions/lib/documents.js";
-import { refreshStaleCopies } from "../../functions/storage/staleCopies.js";
+import { finishCopies } from "../../functions/storage/refreshCopies.js";
 import { migrate } from "../../scripts/migrate/migrate.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { follow } from "../support/follows.js";
@@ -57,20 +57,12 @@ describe("an imported player", () => {
 describe("a player with a guessable id who is hidden", () => {
   let server, owner, league, teamId, oldId, matchId;
 
-  async function hide() {
-    const { id } = await owner.call("newsroom.setPlayerHidden", { playerId: oldId, hidden: true });
+  async function hide(caller = owner) {
+    const { id } = await caller.call("newsroom.setPlayerHidden", { playerId: oldId, hidden: true });
     return id;
   }
 
-  async function hideAndDie() {
-    const runTransaction = server.db.runTransaction.bind(server.db);
-    jest
-      .spyOn(server.db, "runTransaction")
-      .mockImplementationOnce(runTransaction)
-      .mockRejectedValueOnce(new Error("Killed."));
-    await expect(hide()).rejects.toThrow("Killed.");
-    return (await owner.call("newsroom.getPlayer", { playerId: oldId })).id;
-  }
+  const hideAndDie = () => hide(owner.withoutTriggers);
 
   async function readScorers() {
     return (await server.read(`standings/${league.id}`)).scorers;
@@ -110,7 +102,7 @@ describe("a player with a guessable id who is hidden", () => {
     test("is moved by the schedule if the server died", async () => {
       const playerId = await hideAndDie();
 
-      await refreshStaleCopies(server.context);
+      await finishCopies(server.context);
 
       expect(await readScorers()).toMatchObject([{ playerId, name: "M. R." }]);
     });

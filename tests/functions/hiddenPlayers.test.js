@@ -1,5 +1,5 @@
 import { upload } from "../../dev/mediaCalls.js";
-import { refreshStaleCopies } from "../../functions/storage/staleCopies.js";
+import { finishCopies } from "../../functions/storage/refreshCopies.js";
 import { aGemAbout, edit } from "../support/forms.js";
 import { aLeague, aLineup, anEvent, aPlayer } from "../support/league.js";
 import { aJpeg, statusOf } from "../support/media.js";
@@ -118,22 +118,12 @@ test("hiding takes the photo down", async () => {
   expect(await statusOf(photoUrl)).toBe(404);
 });
 
-test("the schedule takes the photo down if the file store did not answer", async () => {
+test("a second try takes the photo down if the file store did not answer", async () => {
   const photoUrl = await aPhotoUrl();
   jest.spyOn(server.context.fileStore, "unpublish").mockRejectedValueOnce(new Error("No answer."));
-  await expect(setHidden(true)).rejects.toThrow("No answer.");
+  await expect(setHidden(true)).rejects.toMatchObject({ errors: [{ message: "No answer." }] });
 
-  await refreshStaleCopies(server.context);
-
-  expect(await statusOf(photoUrl)).toBe(404);
-});
-
-test("hiding again takes the photo down if the file store did not answer", async () => {
-  const photoUrl = await aPhotoUrl();
-  jest.spyOn(server.context.fileStore, "unpublish").mockRejectedValueOnce(new Error("No answer."));
-  await expect(setHidden(true)).rejects.toThrow("No answer.");
-
-  await setHidden(true);
+  await finishCopies(server.context);
 
   expect(await statusOf(photoUrl)).toBe(404);
 });

@@ -119,6 +119,12 @@ test.each(["purchases", "credits"])("only their buyer can list an account's %s",
   expect(await whoMay(list)).toEqual(["guest"]);
 });
 
+test("only the editor who made a change sees how far it has got", async () => {
+  const list = (db) => db.collection("staleCopies").where("editorId", "==", "owner").get();
+
+  expect(await whoMay(list)).toEqual(["owner"]);
+});
+
 test("nobody can make themselves an editor", async () => {
   expect(await whoMay((db, userId) => db.doc(`roles/${userId}`).set({ role: "editor" }))).toEqual(
     [],

@@ -1,6 +1,6 @@
 import { adminContextOf } from "../../dev/emulators/adminContext.js";
 import { TEST_SUITE } from "../../dev/emulators/suites.js";
-import { localCaller } from "../../dev/localCaller.js";
+import { callerWithoutTriggers, localCaller } from "../../dev/localCaller.js";
 import { setRole } from "../../functions/features/accounts/roles.js";
 import { dumpDatabase, subscribe } from "./database.js";
 import { randomId } from "./league.js";
@@ -8,6 +8,7 @@ import { randomId } from "./league.js";
 /**
  * The server's handlers, run in this process on an empty project of the emulators. Calls can run
  * side by side, as they do in production. No trigger fires: a test calls a trigger's handler itself.
+ * Only copies are refreshed before a call returns, unless it is made by `user.withoutTriggers`.
  * `services` replaces parts of the handlers' context. `uncheckedDb` is for storing damaged or older
  * data: no schema is held against what it writes.
  */
@@ -23,10 +24,12 @@ export function aServer(services = {}, { ports } = global.firestoreMeter?.suite 
 
   async function aUser(login, token) {
     const { uid } = await context.auth.createUser(login);
+    const auth = { uid, token: { ...login, ...token } };
     return {
       id: uid,
       ...login,
-      call: localCaller(context, { uid, token: { ...login, ...token } }),
+      call: localCaller(context, auth),
+      withoutTriggers: { call: callerWithoutTriggers(context, auth) },
     };
   }
 

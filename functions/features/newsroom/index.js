@@ -1,4 +1,4 @@
-import { refreshStaleCopies } from "../../storage/staleCopies.js";
+import { refreshNotedCopies, refreshStaleCopies } from "../../storage/refreshCopies.js";
 import { deleteCompetition } from "./competitions/deleteCompetition.js";
 import { saveCompetition } from "./competitions/saveCompetition.js";
 import { startSeason } from "./competitions/startSeason.js";
@@ -46,7 +46,10 @@ export const newsroom = {
     saveStages,
     clearDisputedMatches,
   },
-  schedules: { refreshStaleCopies: { schedule: "every 5 minutes", handler: refreshStaleCopies } },
+  triggers: {
+    refreshCopies: { on: "created", document: "staleCopies/{noteId}", handler: refreshNotedCopies },
+  },
+  schedules: { refreshStaleCopies: { schedule: "every 2 minutes", handler: refreshStaleCopies } },
   // A rename or a handover rewrites each match of a season.
   options: { timeoutSeconds: 300 },
 };

@@ -8,6 +8,7 @@ import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 const MATCHES_PER_PAGE = 20;
 const ENTITIES_PER_PAGE = 40;
 const MAX_LISTED_TEAMS = 300;
+const MAX_NOTES = 5;
 
 function matchConstraintsOf(list, day) {
   const dayStart = kickoffOf(day, "00:00");
@@ -76,5 +77,14 @@ export function archivedEntrantsSource(competitionId) {
         where("archived", "==", true),
         limit(MAX_LISTED_TEAMS),
       ),
+  };
+}
+
+/** Some of the editor's changes that have not reached all of their copies yet. */
+export function staleCopiesSource(userId) {
+  return {
+    key: userKeyOf(userId, "staleCopies"),
+    target: (db) =>
+      query(collection(db, "staleCopies"), where("editorId", "==", userId), limit(MAX_NOTES)),
   };
 }

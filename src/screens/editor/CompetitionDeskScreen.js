@@ -9,6 +9,7 @@ import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { CompetitionMatches } from "../../newsroom/competitionDesk/CompetitionMatches.js";
 import { CompetitionSettings } from "../../newsroom/competitionDesk/CompetitionSettings.js";
 import { CompetitionTeams } from "../../newsroom/competitionDesk/CompetitionTeams.js";
+import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
 
@@ -40,7 +41,12 @@ export default function CompetitionDeskScreen({ route }) {
       title={competition.name}
       subtitle={subtitleOf(competition, CATEGORY_LABELS[competition.category], competition.season)}
       query={query}
-      toolbar={<Segments options={SECTIONS} value={section} onChange={setSection} />}
+      toolbar={
+        <>
+          <CopiesProgress />
+          <Segments options={SECTIONS} value={section} onChange={setSection} />
+        </>
+      }
     >
       <Content competition={competition} />
     </Page>

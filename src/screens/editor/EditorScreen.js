@@ -3,6 +3,7 @@ import { IconButton } from "../../components/Button.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { Page } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
+import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { EditorMatches } from "../../newsroom/home/EditorMatches.js";
 import { OWNED_KINDS } from "../../newsroom/home/ownedKinds.js";
 import { OwnedList } from "../../newsroom/home/OwnedList.js";
@@ -41,6 +42,7 @@ export default function EditorScreen({ navigation }) {
       <OutboxNotice />
       <ProposalsNotice />
       <UploadsNotice />
+      <CopiesProgress />
       <Segments options={SECTIONS} value={section} onChange={setSection} />
     </>
   );

@@ -3,6 +3,7 @@ import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
 import { useAccount } from "../../hooks/useAccount.js";
+import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
 import { PlayerDesk } from "../../newsroom/playerDesk/PlayerDesk.js";
@@ -24,6 +25,7 @@ export default function PlayerDeskScreen({ route }) {
       subtitle={player && subtitleOf(player, player.teamName, CATEGORY_LABELS[player.category])}
       query={query}
     >
+      <CopiesProgress />
       <QueryState query={query} missing={DELETED}>
         {() =>
           isOwner ? <PlayerDesk player={player} /> : <OwnerNotice ownerId={player.ownerId} />

@@ -4,6 +4,7 @@ import { QueryState } from "../../components/QueryState.js";
 import { teamSource } from "../../football/teams/queries.js";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
+import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { TeamDesk } from "../../newsroom/teamDesk/TeamDesk.js";
 
@@ -19,6 +20,7 @@ export default function TeamDeskScreen({ route }) {
       query={query}
       onRefresh={refresh}
     >
+      <CopiesProgress />
       <QueryState query={query} missing={DELETED}>
         {() => <TeamDesk team={team} />}
       </QueryState>

@@ -4,6 +4,7 @@ import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
+import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { deleteAliases } from "../../../storage/playerAliases.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 
@@ -29,6 +30,6 @@ export async function deletePlayer(context, request) {
 
     deleteDocuments(store, PLAYER_COLLECTIONS, id);
     deleteAliases(store, player);
-    markCopiesStale(store, "player", id, player.photoUrl);
+    markCopiesStale(store, "player", player, { discardedPictureUrls: pictureUrlsOf(player) });
   });
 }

@@ -6,6 +6,7 @@ import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readEntity, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
+import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 import { unindexText } from "../../../storage/textIndex.js";
@@ -51,6 +52,6 @@ export async function deleteTeam(context, request) {
     }
     deleteDocuments(store, TEAM_COLLECTIONS, id);
     unindexText(store, "analysis", id);
-    markCopiesStale(store, "team", id, team.crestUrl);
+    markCopiesStale(store, "team", team, { discardedPictureUrls: pictureUrlsOf(team) });
   });
 }
