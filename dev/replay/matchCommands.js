@@ -1,5 +1,6 @@
 import { isGoal } from "../../functions/domain/match/events.js";
 import { otherSide } from "../../functions/domain/match/sides.js";
+import { USUAL_EXTRA_PERIOD } from "../../functions/domain/match/tie.js";
 import { inPlayingOrder } from "./eventOrder.js";
 
 const isAwarded = (match) => Boolean(match.awarded || match.bothLose);
@@ -22,8 +23,14 @@ function eventCommand(event, earlierEvents, ids) {
   };
 }
 
-function resultCommand({ homeScore, awayScore }) {
-  return { type: "recordResult", homeScore, awayScore };
+function resultCommand({ homeScore, awayScore, extraTime, shootOut }) {
+  return {
+    type: "recordResult",
+    homeScore,
+    awayScore,
+    extraTime: Boolean(extraTime),
+    shootOut: shootOut ? { homeScore: shootOut[0], awayScore: shootOut[1] } : null,
+  };
 }
 
 function tellsEveryGoal({ events, homeScore, awayScore }) {
@@ -34,23 +41,38 @@ function tellsEveryGoal({ events, homeScore, awayScore }) {
   return goalsFor("home") === homeScore && goalsFor("away") === awayScore;
 }
 
+// A file has the score of a shoot-out, and not its kicks.
 function closingCommand(match) {
-  if (isAwarded(match) || tellsEveryGoal(match)) return { type: "finish" };
+  if (isAwarded(match) || (tellsEveryGoal(match) && !match.shootOut)) return { type: "finish" };
   return hasScore(match) ? resultCommand(match) : { type: "suspend" };
+}
+
+/** Each period, with the minute `after` which it is played and the `whistles` that lead to it. */
+function periodsOf({ extraTime }, halfLength) {
+  const halves = [
+    { after: -Infinity, whistles: ["start"] },
+    { after: halfLength, whistles: ["endFirstHalf", "startSecondHalf"] },
+  ];
+  const extraHalves = [
+    { after: 2 * halfLength, whistles: ["endRegularTime", "startExtraTime"] },
+    {
+      after: 2 * halfLength + USUAL_EXTRA_PERIOD,
+      whistles: ["endFirstExtraHalf", "startSecondExtraHalf"],
+    },
+  ];
+  return extraTime ? [...halves, ...extraHalves] : halves;
 }
 
 function liveCommands(match, halfLength, ids) {
   const events = inPlayingOrder(match.events);
   const commands = events.map((event, index) => eventCommand(event, events.slice(0, index), ids));
-  const isInSecondHalf = ({ event }) => event.minute > halfLength;
-  return [
-    { type: "start" },
-    ...commands.filter((command) => !isInSecondHalf(command)),
-    { type: "endFirstHalf" },
-    { type: "startSecondHalf" },
-    ...commands.filter(isInSecondHalf),
-    closingCommand(match),
-  ];
+  const periods = periodsOf(match, halfLength);
+  const periodOf = ({ event }) => periods.findLast(({ after }) => (event.minute ?? 0) > after);
+  const played = periods.flatMap((period) => [
+    ...period.whistles.map((type) => ({ type })),
+    ...commands.filter((command) => periodOf(command) === period),
+  ]);
+  return [...played, closingCommand(match)];
 }
 
 function lineupCommands({ lineups }, ids) {

@@ -1,7 +1,7 @@
 import { appearancesOf } from "../../functions/domain/match/pitch.js";
 import { resultOf } from "../../functions/domain/standings/result.js";
 import { matchTalliesOf } from "../../functions/domain/stats/matchTallies.js";
-import { aScheduledMatch, play } from "../../tests/support/matchState.js";
+import { aScheduledLeg, aScheduledMatch, play } from "../../tests/support/matchState.js";
 import { commandsOfMatch } from "./matchCommands.js";
 
 const IDS = {
@@ -23,9 +23,9 @@ function aChange(minute, player, playerOut) {
   return { ...anEvent("substitution", minute, player), playerOut };
 }
 
-function replay(fields) {
+function replay(fields, start = aScheduledMatch()) {
   const match = { homeScore: 0, awayScore: 0, lineups: LINEUPS, ...fields };
-  return play(aScheduledMatch(), ...commandsOfMatch(match, 45, IDS));
+  return play(start, ...commandsOfMatch(match, 45, IDS));
 }
 
 function minutesAfter(...events) {
@@ -90,4 +90,13 @@ test("an awarded match leaves its players what they did on the pitch", () => {
 
   expect(resultOf(state.match)).toMatchObject({ homeScore: 0, awayScore: 3 });
   expect(matchTalliesOf(state, "home").rossi).toMatchObject({ goals: 1, minutes: 90 });
+});
+
+test("a leg is played through its extra time to its shoot-out", () => {
+  const leg = { extraTime: true, shootOut: [4, 2], events: [aChange(95, "verdi", "rossi")] };
+
+  const state = replay(leg, aScheduledLeg());
+
+  expect(state.match.shootOut).toMatchObject({ homeScore: 4, awayScore: 2 });
+  expect(appearancesOf(state).map(({ minutesPlayed }) => minutesPlayed)).toEqual([95, 25]);
 });

@@ -4,19 +4,28 @@ import { PARTS } from "../domain/match/coverage.js";
 // Only what someone entered is listed here. Whatever holds a player's name follows from it.
 const RESULT_FIELDS = ["status", "homeScore", "awayScore", "awarded"];
 const KICKOFF_FIELDS = ["day", "time", "kickoff", "venue", "isRecovery"];
-export const RESTORED_FIELDS = [...RESULT_FIELDS, ...KICKOFF_FIELDS, "clock", "reopened"];
+const COURSE_FIELDS = ["clock", "reopened", "extraTime", "shootOut"];
+export const RESTORED_FIELDS = [...RESULT_FIELDS, ...KICKOFF_FIELDS, ...COURSE_FIELDS];
 export const PAIRING_FIELDS = ["competitionId", "homeTeamId", "awayTeamId"];
 const OTHER_FIELDS = ["matchday", "reportPublishedAt", "competitionOwnerId", ...PARTS];
 
 const MATCH_FIELDS = [...RESTORED_FIELDS, ...PAIRING_FIELDS, ...OTHER_FIELDS];
-const RECORD_FIELDS = ["doubledGoals", "lineups", "referee", "minutesOverrides", "ratings"];
+const RECORD_FIELDS = [
+  "doubledEvents",
+  "lineups",
+  "referee",
+  "minutesOverrides",
+  "ratings",
+  "postponedFrom",
+];
 
+/** A field that the object lacks is null, which Firestore can store. */
 export function pick(object, fields) {
-  return Object.fromEntries(fields.map((field) => [field, object[field]]));
+  return Object.fromEntries(fields.map((field) => [field, object[field] ?? null]));
 }
 
 function differing(fields, first, second) {
-  return fields.filter((field) => !isDeepStrictEqual(first[field], second[field]));
+  return fields.filter((field) => !isDeepStrictEqual(first[field] ?? null, second[field] ?? null));
 }
 
 function onlyIn(state, other) {

@@ -1,13 +1,14 @@
 import { competitionSchema, exclusionReasonSchema } from "../domain/competitions/competition.js";
 import {
   awardSchema,
+  kickFields,
   lineupSchema,
   minutesPlayedSchema,
   refereeSchema,
 } from "../domain/match/commandSchema.js";
 import { assigneesSchema } from "../domain/match/coverage.js";
 import { PLAY_TYPES, WHISTLE_TYPES } from "../domain/match/events.js";
-import { stageFixtureSchema } from "../domain/match/fixture.js";
+import { stageFixtureSchema, daySchema, timeSchema } from "../domain/match/fixture.js";
 import { ratingsSchema } from "../domain/match/rating.js";
 import { STATUSES, UNDER_WAY_STATUSES } from "../domain/match/status.js";
 import { matchTieSchema } from "../domain/match/tie.js";
@@ -18,7 +19,7 @@ import { teamSummary } from "./entities.js";
 import { flag, ids, instant, orNull, versionFields } from "./fields.js";
 
 const status = z.enum(STATUSES);
-const period = z.literal([1, 2]);
+const period = z.literal([1, 2, 3, 4]);
 const count = z.int().nonnegative();
 const clock = z.strictObject({ period, startedAt: instant, stoppedAt: orNull(instant) });
 
@@ -36,6 +37,12 @@ const event = z.strictObject({
   happenedAt: instant,
   createdBy: idSchema,
   createdAt: instant,
+});
+
+const shootOut = z.strictObject({
+  homeScore: count,
+  awayScore: count,
+  kicks: z.array(z.strictObject({ id: idSchema, ...kickFields })),
 });
 
 const latestEvent = event
@@ -95,6 +102,8 @@ export const storedMatch = z
     status,
     homeScore: orNull(count),
     awayScore: orNull(count),
+    extraTime: z.boolean().optional(),
+    shootOut: shootOut.optional(),
     awarded: orNull(z.strictObject({ ...awardSchema.shape, statusBefore: status })),
     clock: orNull(clock),
     reopened: flag,
@@ -134,11 +143,12 @@ export const storedMatchRevision = z.strictObject({ matchId: idSchema, revision:
 
 export const storedMatchRecord = z.strictObject({
   events: z.array(event).default([]),
-  doubledGoals: z.array(event.extend({ twinId: idSchema })).default([]),
+  doubledEvents: z.array(event.extend({ twinId: idSchema })).default([]),
   lineups: z.strictObject({ home: orNull(lineupSchema), away: orNull(lineupSchema) }).prefault({}),
   referee: refereeSchema,
   minutesOverrides: z.record(idSchema, minutesPlayedSchema).default({}),
   ratings: ratingsSchema.default({}),
+  postponedFrom: z.strictObject({ day: daySchema, time: timeSchema, isRecovery: flag }).nullish(),
   people: z.record(idSchema, playerSummary).default({}),
   playerIds: ids.default([]),
   handledIds: ids.default([]),

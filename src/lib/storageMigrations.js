@@ -43,8 +43,8 @@ async function toVersion2(storage) {
   await changeObjects(storage, "matchStates:", addCompetitionOwner);
 }
 
-function addDoubledGoals(record) {
-  return record.handledIds ? { doubledGoals: [], ...record } : record;
+function addDoubledEvents(record) {
+  return record.handledIds ? { doubledEvents: [], ...record } : record;
 }
 
 function addTieOrders(competition) {
@@ -53,7 +53,7 @@ function addTieOrders(competition) {
 
 async function toVersion3(storage) {
   await changeCachedObjects(storage, addTieOrders);
-  await changeObjects(storage, "matchStates:", addDoubledGoals);
+  await changeObjects(storage, "matchStates:", addDoubledEvents);
 }
 
 /**

@@ -241,10 +241,10 @@ describe("a waiting tap that the server refuses", () => {
   });
 
   test("lets the later ones through once it is dropped", async () => {
-    await tapEach("Fine 1° tempo", "Inizio 2° tempo");
+    await tapEach("Cronometro", "Regola il cronometro", "Fine 1° tempo", "Inizio 2° tempo");
     await game.send(HALF_TIME);
     await phone.setSignal("good");
-    await screen.findByText(/non puoi chiudere il primo tempo/);
+    await screen.findByText(/non puoi regolare il cronometro/);
 
     await tap("Scarta");
     await untilAllIsSent();

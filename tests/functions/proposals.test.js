@@ -123,3 +123,20 @@ test("it follows its match to a new owner", async () => {
 
   expect((await readProposal(id)).readerIds).toEqual([reporter.id, colleague.id, desk.id]);
 });
+
+test("a declined proposal keeps no player's name", async () => {
+  const id = await proposeNewScorer();
+
+  await desk.call("proposals.decline", { id });
+
+  expect(JSON.stringify(await readProposal(id))).not.toContain("Deiana");
+});
+
+test("accepted after all, it stores its new player's goal with no scorer", async () => {
+  const id = await proposeNewScorer();
+  await desk.call("proposals.decline", { id });
+
+  await accept(id);
+
+  expect(await readEvents()).toMatchObject([{ minute: 10, playerId: null }]);
+});

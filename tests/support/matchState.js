@@ -10,6 +10,7 @@ import { EMPTY_RECORD } from "../../functions/domain/match/matchRecord.js";
 import { parseInput } from "../../functions/domain/schema.js";
 import { DAY, kickoffOf, MINUTE } from "../../functions/domain/time.js";
 import { randomId } from "./league.js";
+import { aTie } from "./ties.js";
 
 const KICKOFF = { day: "2026-10-18", time: "15:00" };
 
@@ -72,4 +73,30 @@ export function aLiveMatch(...commands) {
 
 export function aFinishedMatch(...commands) {
   return aLiveMatch(...commands, { id: "final", type: "finish", at: afterMinutes(110) });
+}
+
+export function aScheduledLeg(tieFields) {
+  const { match, record } = aScheduledMatch();
+  return { match: { ...match, tie: aTie(tieFields) }, record };
+}
+
+const whistles = (...types) => types.map((type) => ({ id: type, type }));
+
+export const TO_SECOND_HALF = whistles("start", "endFirstHalf", "startSecondHalf");
+export const TO_EXTRA_TIME = [...TO_SECOND_HALF, ...whistles("endRegularTime", "startExtraTime")];
+export const TO_LAST_PERIOD = [
+  ...TO_EXTRA_TIME,
+  ...whistles("endFirstExtraHalf", "startSecondExtraHalf"),
+];
+export const TO_SHOOT_OUT = [...TO_LAST_PERIOD, ...whistles("startShootOut")];
+
+/** A shoot-out's taps, the home side first: in "ox ox", o is scored and x is missed. */
+export function someKicks(outcomes) {
+  return [...outcomes.replaceAll(" ", "")].map((outcome, index) => ({
+    id: randomId(),
+    type: "addKick",
+    side: index % 2 === 0 ? "home" : "away",
+    number: Math.floor(index / 2) + 1,
+    isScored: outcome === "o",
+  }));
 }

@@ -1,5 +1,7 @@
 import { formatMinute } from "../match/clock.js";
+import { fullScoreOf } from "../match/deciders.js";
 import { goalsOf, isGoal, scoringTeamId } from "../match/events.js";
+import { aggregateNoteOf, formatFullScore, verdictNoteOf } from "../match/resultLabels.js";
 import { sideOf, teamOn } from "../match/sides.js";
 import { isLive, UNDER_WAY_STATUSES } from "../match/status.js";
 import { CATEGORY_LABELS } from "../teams/categories.js";
@@ -18,13 +20,18 @@ function fixtureLine({ homeTeam, awayTeam }) {
   return `${homeTeam.shortName} – ${awayTeam.shortName}`;
 }
 
-function scoreLine(match, { homeScore, awayScore } = match) {
-  return `${match.homeTeam.shortName} ${homeScore}–${awayScore} ${match.awayTeam.shortName}`;
+function scoreLine(match, score = fullScoreOf(match)) {
+  return `${match.homeTeam.shortName} ${formatFullScore(score)} ${match.awayTeam.shortName}`;
+}
+
+function occasionOf({ competition, stage }) {
+  return joined([competition.name, stage?.round]);
 }
 
 function startText({ match }) {
   if (!isLive(match)) return null;
-  return { title: "Si comincia", body: `${fixtureLine(match)} · ${match.competition.name}` };
+  const parts = [fixtureLine(match), aggregateNoteOf(match), occasionOf(match)];
+  return { title: "Si comincia", body: joined(parts) };
 }
 
 function startCorrectionText({ match }) {
@@ -54,8 +61,10 @@ function goalText(state, eventId) {
   const scored = describeGoal(state, eventId);
   if (!scored) return null;
 
-  const score = scoreLine(state.match, scoreAfter(scored.goal, state));
-  return { title: `Gol ${scored.teamName}!`, body: joined([score, scored.details]) };
+  const score = scoreAfter(scored.goal, state);
+  const aggregate = aggregateNoteOf({ ...state.match, ...score });
+  const body = joined([scoreLine(state.match, score), scored.details, aggregate]);
+  return { title: `Gol ${scored.teamName}!`, body };
 }
 
 // It gives the present score, since the alerts of later goals counted the wrong one in theirs.
@@ -71,14 +80,20 @@ function goalCorrectionText(state, eventId) {
 }
 
 function finalText({ match }) {
-  const { status, awarded, competition } = match;
+  const { status, awarded } = match;
   if (status !== "finished") return null;
 
   const result = awarded?.bothLose
     ? `${fixtureLine(match)}: persa da entrambe`
-    : scoreLine(match, awarded ?? match);
+    : scoreLine(match, awarded ?? fullScoreOf(match));
   const title = awarded ? "Risultato a tavolino" : "Risultato finale";
-  const parts = [result, match.voidReason && "Non vale per la classifica", competition.name];
+  const parts = [
+    result,
+    verdictNoteOf(match),
+    aggregateNoteOf(match),
+    match.voidReason && "Non vale per la classifica",
+    occasionOf(match),
+  ];
   return { title, body: joined(parts) };
 }
 

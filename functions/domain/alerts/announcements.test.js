@@ -1,4 +1,9 @@
-import { afterMinutes, aScheduledMatch, play } from "../../../tests/support/matchState.js";
+import {
+  afterMinutes,
+  aScheduledLeg,
+  aScheduledMatch,
+  play,
+} from "../../../tests/support/matchState.js";
 import { HOUR, MINUTE } from "../time.js";
 import { messageOfAlert } from "./alertMessages.js";
 import { alertsRaisedBy } from "./alerts.js";
@@ -175,4 +180,30 @@ test.each([
   match.enter(REOPEN, aGoal());
 
   expect(match.onScreen()).toEqual([STARTED, text]);
+});
+
+describe("a tie's result", () => {
+  const aShootOut = (homeScore, awayScore) => ({
+    ...aResult(1, 1),
+    shootOut: { homeScore, awayScore },
+  });
+
+  function onScreenAfter(...commands) {
+    const match = aFollowedMatch();
+    match.become(aScheduledLeg());
+    match.enter(...commands);
+    return match.onScreen();
+  }
+
+  test("says who goes through, and why", () => {
+    expect(onScreenAfter(aShootOut(4, 2))).toEqual([
+      "Risultato finale | Aurora 1–1 (4–2 d.c.r.) Borgo · Passa Aurora ai rigori · Girone A",
+    ]);
+  });
+
+  test("is replaced when only its shoot-out is corrected", () => {
+    expect(onScreenAfter(aShootOut(4, 2), aShootOut(2, 4))).toEqual([
+      "Risultato corretto | Aurora 1–1 (2–4 d.c.r.) Borgo · Passa Borgo ai rigori · Girone A",
+    ]);
+  });
 });

@@ -1,4 +1,7 @@
+import { fullScoreOf } from "../match/deciders.js";
 import { isGoal, scoringTeamId } from "../match/events.js";
+import { formatDeciders } from "../match/resultLabels.js";
+import { decideTie } from "../match/tie.js";
 import { resultOf } from "../standings/result.js";
 
 const NOTHING = { fact: null, scorerId: null };
@@ -10,8 +13,9 @@ function startClaimOf({ match }) {
 function finalClaimOf({ match }) {
   const result = resultOf(match);
   if (!result) return NOTHING;
-  const fact = result.bothLose ? "bothLose" : `${result.homeScore}-${result.awayScore}`;
-  return { fact, scorerId: null };
+  const score = result.bothLose ? "bothLose" : `${result.homeScore}-${result.awayScore}`;
+  const parts = [score, formatDeciders(fullScoreOf(match)), decideTie(match)?.winnerId];
+  return { fact: parts.filter(Boolean).join(" "), scorerId: null };
 }
 
 function goalClaimOf({ match, record }, eventId) {

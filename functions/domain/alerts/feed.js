@@ -1,3 +1,4 @@
+import { decidersOf } from "../match/deciders.js";
 import { isGoal, publicTimelineOf, scoringTeamId } from "../match/events.js";
 import { topicOf } from "./follow.js";
 
@@ -25,7 +26,15 @@ function matchSummaryOf(match) {
     match;
   const { homeTeamId, homeTeam, awayTeamId, awayTeam } = match;
   const sides = { homeTeamId, homeTeam, awayTeamId, awayTeam };
-  const outcome = { status, homeScore, awayScore, awarded, voidReason };
+  const outcome = {
+    status,
+    homeScore,
+    awayScore,
+    awarded,
+    voidReason,
+    ...decidersOf(match),
+    ...(match.tie && { tie: match.tie }),
+  };
   return {
     id,
     competition,

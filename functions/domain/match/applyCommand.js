@@ -1,6 +1,6 @@
-import { notFound } from "../refusal.js";
+import { notFound, Refusal } from "../refusal.js";
 import { playerIdsNamedBy } from "./commandSchema.js";
-import { settleDoubledGoal } from "./doubledGoals.js";
+import { settleDoubledEvent } from "./doubledEvents.js";
 import { addEvent, editEvent, removeEvent } from "./eventCommands.js";
 import { overrideMinutes, setLineup, setReferee } from "./lineupCommands.js";
 import {
@@ -14,25 +14,36 @@ import {
   undoPostponement,
 } from "./resultCommands.js";
 import { recomputeMatch, withRecord } from "./matchRecord.js";
+import { isOvertakenResult } from "./resultEntry.js";
+import { addKick } from "./shootOut.js";
 import { requireAgreedResult } from "./statedResult.js";
 import {
-  endFirstHalf,
+  endPeriod,
+  endRegularTime,
   finish,
   resume,
   setClock,
   start,
-  startSecondHalf,
+  startPeriod,
+  startShootOut,
   suspend,
+  wasAlreadyBlown,
 } from "./whistleCommands.js";
 
 const REMEMBERED_COMMANDS = 2000;
 
-const EVENT_COMMANDS = { addEvent, editEvent, removeEvent, settleDoubledGoal };
+const EVENT_COMMANDS = { addEvent, editEvent, removeEvent, settleDoubledEvent };
 
 const COMMANDS = {
   start,
-  endFirstHalf,
-  startSecondHalf,
+  endFirstHalf: endPeriod,
+  startSecondHalf: startPeriod,
+  endRegularTime,
+  startExtraTime: startPeriod,
+  endFirstExtraHalf: endPeriod,
+  startSecondExtraHalf: startPeriod,
+  startShootOut,
+  addKick,
   finish,
   setClock,
   suspend,
@@ -53,6 +64,11 @@ const COMMANDS = {
 
 export function wasHandled(command, { handledIds, events }) {
   return handledIds.includes(command.id) || events.some(({ id }) => id === command.id);
+}
+
+function withHandled(state, { id }) {
+  const handledIds = [...state.record.handledIds, id].slice(-REMEMBERED_COMMANDS);
+  return withRecord(state, { handledIds });
 }
 
 /**
@@ -76,21 +92,31 @@ export function applyCommand(state, command, { editorId, now, people = {} }) {
     stampedCommand,
   );
 
-  const handledIds = [...changed.record.handledIds, command.id].slice(-REMEMBERED_COMMANDS);
-  const after = recomputeMatch(withRecord(changed, { handledIds }));
+  const after = recomputeMatch(withHandled(changed, command));
   if (command.type in EVENT_COMMANDS) requireAgreedResult(state, after, command.newResult);
   return after;
 }
 
+// The phone checked it against the match that it knew, which another phone may have moved on.
+function applyArrived(state, command, circumstances) {
+  if (wasHandled(command, state.record)) return state;
+  if (wasAlreadyBlown(command, state)) return withHandled(state, command);
+  if (isOvertakenResult(command, state.match)) {
+    const message = "La partita è cambiata dopo che hai scritto questo risultato.";
+    throw new Refusal("failed-precondition", message, {}, "matchChanged");
+  }
+  return applyCommand(state, command, circumstances);
+}
+
 /**
  * Applies a phone's commands in order. The phone has checked them, so when they do not fit a match
- * that was already finished, they were made before it knew: the refusal's reason is "matchFinished".
+ * that was already finished, they were made before it knew: the refusal's reason is "matchChanged".
  */
 export function applyAll(state, commands, circumstances) {
   try {
-    return commands.reduce((next, command) => applyCommand(next, command, circumstances), state);
+    return commands.reduce((next, command) => applyArrived(next, command, circumstances), state);
   } catch (error) {
     const isLate = error.code === "failed-precondition" && state.match.status === "finished";
-    throw isLate ? Object.assign(error, { reason: "matchFinished" }) : error;
+    throw isLate ? Object.assign(error, { reason: "matchChanged" }) : error;
   }
 }

@@ -7,6 +7,7 @@ import { SIDES } from "./sides.js";
 const MAX_GOALS = 50;
 export const MAX_STARTERS = 11;
 const MAX_LISTED_PLAYERS = 30;
+export const MAX_EVENTS = 250;
 
 const optionalId = idSchema.nullable().default(null);
 
@@ -72,16 +73,28 @@ export const awardSchema = z
     error: "Una sconfitta per entrambe non può essere un pareggio.",
   });
 
+const shootOutScoreSchema = wholeNumber("Rigori", 0, MAX_GOALS);
+
+export const shootOutSchema = z
+  .object({ homeScore: shootOutScoreSchema, awayScore: shootOutScoreSchema })
+  .refine(({ homeScore, awayScore }) => homeScore !== awayScore, {
+    path: ["awayScore"],
+    error: "I rigori non possono finire in parità.",
+  });
+
+export const kickFields = {
+  side: z.enum(SIDES, "Scegli la squadra."),
+  number: wholeNumber("Rigore", 1, MAX_GOALS),
+  isScored: z.boolean("Indica se il rigore è stato segnato."),
+};
+
 const scorersSchema = z
   .array(z.object({ type: z.enum(GOAL_TYPES).default("goal"), playerId: optionalId }))
   .max(MAX_GOALS, "Troppi marcatori.");
 
 // The score that the owner agreed to, when a change of events moves a stated result.
 const newResult = z.object({ homeScore: scoreSchema, awayScore: scoreSchema }).nullish();
-const seenGoalIds = z
-  .array(idSchema)
-  .max(2 * MAX_GOALS, "Troppi gol.")
-  .nullish();
+const seenEventIds = z.array(idSchema).max(MAX_EVENTS, "Troppi eventi.").nullish();
 
 // `id` is made by the phone, and `at` is the instant of the tap.
 function command(type, fields = {}) {
@@ -95,11 +108,17 @@ export const commandSchema = z.discriminatedUnion(
     command("start"),
     command("endFirstHalf"),
     command("startSecondHalf"),
+    command("endRegularTime"),
+    command("startExtraTime"),
+    command("endFirstExtraHalf"),
+    command("startSecondExtraHalf"),
+    command("startShootOut"),
+    command("addKick", kickFields),
     command("finish", { endMinute: minuteSchema.nullish() }),
     command("setClock", { minute: minuteSchema }),
     command("suspend"),
     command("resume"),
-    command("addEvent", { event: eventSchema, seenGoalIds, newResult }),
+    command("addEvent", { event: eventSchema, seenEventIds, newResult }),
     command("editEvent", {
       eventId: idSchema,
       event: eventSchema,
@@ -107,11 +126,14 @@ export const commandSchema = z.discriminatedUnion(
       newResult,
     }),
     command("removeEvent", { eventId: idSchema, newResult }),
-    command("settleDoubledGoal", { eventId: idSchema, isSameGoal: z.boolean(), newResult }),
+    command("settleDoubledEvent", { eventId: idSchema, isSameEvent: z.boolean(), newResult }),
     command("recordResult", {
       homeScore: scoreSchema,
       awayScore: scoreSchema,
       scorers: z.object({ home: scorersSchema, away: scorersSchema }).nullish(),
+      extraTime: z.boolean().nullish(),
+      shootOut: shootOutSchema.nullish(),
+      seenResult: z.string().max(400, "Risultato non valido.").nullish(),
     }),
     command("award", { awarded: awardSchema.nullable() }),
     command("reopen"),

@@ -1,15 +1,15 @@
 import { invalidInput, notFound, notPossibleNow } from "../refusal.js";
-import { includingDoubledGoals, twinOf } from "./doubledGoals.js";
+import { MAX_EVENTS } from "./commandSchema.js";
+import { includingDoubledEvents, twinOf } from "./doubledEvents.js";
 import { isWhistle, newEvent } from "./events.js";
 import { requireNothingImpossible } from "./impossibleEvents.js";
 import { withRecord } from "./matchRecord.js";
 import { editedFields } from "./mergeEdits.js";
 import { placeEvent } from "./placeEvent.js";
+import { undoKick } from "./shootOut.js";
 import { withCountedEvent } from "./statedResult.js";
 import { requireOpenEvents } from "./status.js";
 import { undoWhistle } from "./whistleCommands.js";
-
-const MAX_EVENTS = 250;
 
 function requirePlayingTeam(match, teamId) {
   if (!match.teamIds.includes(teamId)) {
@@ -20,16 +20,20 @@ function requirePlayingTeam(match, teamId) {
 export function addEvent(state, command) {
   requireOpenEvents(state.match);
   requirePlayingTeam(state.match, command.event.teamId);
-  const { events, doubledGoals } = state.record;
-  if (events.length + doubledGoals.length >= MAX_EVENTS) {
+  const { events, doubledEvents } = state.record;
+  if (events.length + doubledEvents.length >= MAX_EVENTS) {
     throw notPossibleNow(`Una partita può avere al massimo ${MAX_EVENTS} eventi.`);
   }
   const placed = placeEvent(command.event, { match: state.match, at: command.at });
   const event = newEvent(command, placed);
-  requireNothingImpossible(state.record, [...events, event]);
-  const twin = twinOf(event, command.seenGoalIds, state);
-  if (!twin) return withCountedEvent(state, event);
-  return withRecord(state, { doubledGoals: [...doubledGoals, { ...event, twinId: twin.id }] });
+  const twin = twinOf(event, command.seenEventIds, state);
+  if (!twin) {
+    requireNothingImpossible(state.record, [...events, event]);
+    return withCountedEvent(state, event);
+  }
+  // The same two players cannot have changed twice, so there is nothing to ask.
+  if (event.type === "substitution") return state;
+  return withRecord(state, { doubledEvents: [...doubledEvents, { ...event, twinId: twin.id }] });
 }
 
 function withCorrectedEvent(state, command) {
@@ -42,12 +46,13 @@ function withCorrectedEvent(state, command) {
   const circumstances = { match: state.match, at: command.at, stored: edited };
   const corrected = placeEvent({ ...edited, ...editedFields(edited, command) }, circumstances);
   const events = state.record.events.map((event) => (event === edited ? corrected : event));
-  requireNothingImpossible(state.record, events);
   return withRecord(state, { events });
 }
 
 export function editEvent(state, command) {
-  return includingDoubledGoals(state, (whole) => withCorrectedEvent(whole, command));
+  const corrected = includingDoubledEvents(state, (whole) => withCorrectedEvent(whole, command));
+  requireNothingImpossible(state.record, corrected.record.events);
+  return corrected;
 }
 
 function withoutEvent(state, eventId) {
@@ -62,5 +67,7 @@ function withoutEvent(state, eventId) {
 }
 
 export function removeEvent(state, { eventId }) {
-  return includingDoubledGoals(state, (whole) => withoutEvent(whole, eventId));
+  const kick = state.match.shootOut?.kicks.find(({ id }) => id === eventId);
+  if (kick) return undoKick(state, kick);
+  return includingDoubledEvents(state, (whole) => withoutEvent(whole, eventId));
 }

@@ -41,15 +41,20 @@ export function scoreFrom(events, match) {
   };
 }
 
+/** The score as a period ended. Null while a goal has no minute. */
+export function scoreAfterPeriod(period, match, events) {
+  const goals = events.filter(isGoal);
+  if (goals.some((goal) => goal.period === null)) return null;
+
+  const goalsSoFar = goals.filter((goal) => goal.period <= period);
+  return scoreFrom(goalsSoFar, match);
+}
+
 /** Null until the first half is over, and while a goal has no minute. */
 export function halfTimeScoreOf(match, events) {
   const wasEnteredAfterwards = match.homeScore !== null && match.clock === null;
   const isHalfOver = wasEnteredAfterwards || events.some(({ type }) => type === "periodEnd");
-  const goals = events.filter(isGoal);
-  if (!isHalfOver || goals.some(({ period }) => period === null)) return null;
-
-  const firstHalfGoals = goals.filter(({ period }) => period === 1);
-  return scoreFrom(firstHalfGoals, match);
+  return isHalfOver ? scoreAfterPeriod(1, match, events) : null;
 }
 
 /**

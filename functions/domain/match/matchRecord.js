@@ -12,7 +12,7 @@ const LATEST_EVENT_COUNT = 3;
  */
 export const EMPTY_RECORD = {
   events: [],
-  doubledGoals: [],
+  doubledEvents: [],
   lineups: { home: null, away: null },
   referee: null,
   minutesOverrides: {},
@@ -24,8 +24,8 @@ export const EMPTY_RECORD = {
   unfiledChanges: [],
 };
 
-export function namedPlayerIds({ events, doubledGoals, lineups }) {
-  const inEvents = [...events, ...doubledGoals].flatMap((event) => [
+export function namedPlayerIds({ events, doubledEvents, lineups }) {
+  const inEvents = [...events, ...doubledEvents].flatMap((event) => [
     event.playerId,
     event.playerOutId,
   ]);
@@ -55,6 +55,11 @@ function latestEventsOf(record) {
     });
 }
 
+// Most matches have neither, and their documents stay without the fields.
+function withoutEmptyDeciders({ extraTime, shootOut, ...match }) {
+  return { ...match, ...(extraTime && { extraTime }), ...(shootOut && { shootOut }) };
+}
+
 /** Works out again all that follows from a record, so that nothing is ever counted up or down. */
 export function recomputeMatch({ match, record }) {
   requirePlayersOnTheirSides({ match, record });
@@ -64,7 +69,7 @@ export function recomputeMatch({ match, record }) {
   return {
     record: { ...record, playerIds, people },
     match: {
-      ...match,
+      ...withoutEmptyDeciders(match),
       ...(match.homeScore !== null && scoreFrom(record.events, match)),
       latestEvents: latestEventsOf(record),
       hasLineups: appearances.length > 0,

@@ -1,10 +1,21 @@
+import { USUAL_EXTRA_PERIOD } from "./tie.js";
+
 /** Up to here, a minute typed past a period's end is taken for its stoppage. */
 export const MAX_USUAL_STOPPAGE = 10;
 
-/** The last minute of each period. Periods are numbered from 1. */
+/** The last minute of each period. Periods are numbered from 1, and extra time is 3 and 4. */
 export function periodEndsOf(match) {
   const { matchLength } = match.competition;
-  return [matchLength / 2, matchLength];
+  const halfEnds = [matchLength / 2, matchLength];
+  if (!match.extraTime) return halfEnds;
+
+  const extraLength = match.tie?.rules.extraPeriodLength ?? USUAL_EXTRA_PERIOD;
+  return [...halfEnds, matchLength + extraLength, matchLength + 2 * extraLength];
+}
+
+/** The minutes of a match that is played to its end, with its extra time if it has any. */
+export function fullLengthOf(match) {
+  return periodEndsOf(match).at(-1);
 }
 
 export function lastPeriodOf(match) {

@@ -1,7 +1,7 @@
 import { invalidInput } from "../refusal.js";
 import { formatMinute, minuteAt } from "./clock.js";
 import { isSendingOff, timelineOf } from "./events.js";
-import { periodEndsOf } from "./periods.js";
+import { fullLengthOf, periodEndsOf } from "./periods.js";
 import { byShirtNumber } from "./shirts.js";
 import { SIDES, teamIdOn } from "./sides.js";
 
@@ -23,13 +23,13 @@ function playersImpliedBy(events) {
   return [...hasStarted].map(([playerId, starter]) => ({ playerId, starter }));
 }
 
-/** The competition's length, unless the match ended early, or was abandoned and then awarded. */
+/** The full length, unless the match ended early, or was abandoned and then awarded. */
 export function playedLengthOf({ match, record }) {
   const wasAbandoned = match.awarded?.statusBefore === "suspended";
   if (wasAbandoned) return minuteAt(match, match.clock.stoppedAt).minute;
 
   const earlyWhistle = record.events.find(({ endedEarly }) => endedEarly);
-  return earlyWhistle?.minute ?? match.competition.matchLength;
+  return earlyWhistle?.minute ?? fullLengthOf(match);
 }
 
 /** The minutes played before an event. Stoppage adds none, and a card with no minute takes none. */

@@ -1,5 +1,6 @@
 import { invalidInput, notPossibleNow } from "../refusal.js";
 import { versionAfter } from "../versioning.js";
+import { hasExtraTimeEvents, requirePossibleDeciders } from "./deciders.js";
 import { goalsOf, newEvent } from "./events.js";
 import { kickoffFieldsOf, NOT_PLAYED } from "./fixture.js";
 import { withMatch, withRecord } from "./matchRecord.js";
@@ -29,6 +30,16 @@ function untimedGoalsFor(side, { match, record }, command) {
   });
 }
 
+/** The kicks that were tapped are kept, since the rest of them may still arrive. */
+function resultStatedBy({ homeScore, awayScore, extraTime, shootOut }, { match, record }) {
+  return {
+    homeScore,
+    awayScore,
+    extraTime: extraTime ?? hasExtraTimeEvents(record),
+    shootOut: shootOut && { ...shootOut, kicks: match.shootOut?.kicks ?? [] },
+  };
+}
+
 export function recordResult(state, command) {
   const { match, record } = state;
   requireStatus(match, ["scheduled", ...UNDER_WAY_STATUSES, "finished"], "inserire il risultato");
@@ -38,12 +49,13 @@ export function recordResult(state, command) {
   const wasCoveredLive = match.clock !== null;
   if (wasCoveredLive) requireOpenEvents(match);
 
+  const result = resultStatedBy(command, state);
+  requirePossibleDeciders(state, result);
   const events = [
     ...record.events.filter((event) => !isUntimedGoal(event)),
     ...SIDES.flatMap((side) => untimedGoalsFor(side, state, command)),
   ];
-  const { homeScore, awayScore } = command;
-  return withMatch(withRecord(state, { events }), { status: "finished", homeScore, awayScore });
+  return withMatch(withRecord(state, { events }), { status: "finished", ...result });
 }
 
 export function award(state, { awarded }) {
@@ -73,8 +85,8 @@ export function close(state) {
 
 function cleared(state) {
   return withMatch(
-    withRecord(state, { events: [], doubledGoals: [], minutesOverrides: {}, ratings: {} }),
-    NOT_PLAYED,
+    withRecord(state, { events: [], doubledEvents: [], minutesOverrides: {}, ratings: {} }),
+    { ...NOT_PLAYED, extraTime: false, shootOut: null },
   );
 }
 
@@ -88,11 +100,16 @@ export function postpone(state) {
   return withMatch(state, { status: "postponed" });
 }
 
-/** A postponed match is to be played on its day again. One that has a new day is no recovery. */
+/** A postponed match is to be played on its day again. Format 1 did not keep a recovery's. */
 export function undoPostponement(state) {
-  const { match } = state;
+  const { match, record } = state;
   if (match.status === "scheduled" && match.isRecovery) {
-    return withMatch(state, { isRecovery: false });
+    const earlier = record.postponedFrom ?? { ...match, isRecovery: false };
+    return withMatch(withRecord(state, { postponedFrom: null }), {
+      ...kickoffFieldsOf(earlier),
+      ...versionAfter(match),
+      isRecovery: earlier.isRecovery,
+    });
   }
   requireStatus(match, ["postponed"], "annullarne il rinvio");
   return withMatch(state, { status: "scheduled" });
@@ -105,5 +122,7 @@ export function reschedule(state, command) {
   const goesOn = match.status === "suspended" && !command.fromStart;
   const isRecovery = match.isRecovery || command.day !== match.day;
   const changes = { ...kickoffFieldsOf(command), isRecovery, ...versionAfter(match) };
-  return withMatch(goesOn ? state : cleared(state), changes);
+  const earlier = { day: match.day, time: match.time, isRecovery: match.isRecovery };
+  const postponedFrom = match.status === "postponed" ? earlier : null;
+  return withMatch(withRecord(goesOn ? state : cleared(state), { postponedFrom }), changes);
 }

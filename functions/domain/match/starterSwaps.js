@@ -42,11 +42,14 @@ function withSwap(record, { wrongId, rightId }) {
     return Object.fromEntries(entries);
   }
 
+  function withNewIds(event) {
+    return { ...event, playerId: idOf(event.playerId), playerOutId: idOf(event.playerOutId) };
+  }
+
   return {
     ...record,
-    events: record.events.map((event) => {
-      return { ...event, playerId: idOf(event.playerId), playerOutId: idOf(event.playerOutId) };
-    }),
+    events: record.events.map(withNewIds),
+    doubledEvents: record.doubledEvents.map(withNewIds),
     ratings: passed(record.ratings),
     minutesOverrides: passed(record.minutesOverrides),
   };

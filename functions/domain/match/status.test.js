@@ -111,10 +111,21 @@ test("an undone postponement leaves the match as it was, with no «Recupero»", 
   expect(match).toMatchObject({ status: "scheduled", day: "2026-10-18", isRecovery: false });
 });
 
-test("a postponement can still be undone once the match has a new day", () => {
+test("a postponement undone after its new day was set gives the match its old day back", () => {
   const { match } = play(IN_STATUS.postponed(), RESCHEDULE, { type: "undoPostponement" });
 
-  expect(match.isRecovery).toBe(false);
+  expect(match).toMatchObject({ day: "2026-10-18", time: "15:00", isRecovery: false });
+});
+
+test("a recovery whose old day is unknown only stops being one", () => {
+  const { match, record } = aScheduledMatch();
+
+  const undone = play(
+    { match: { ...match, isRecovery: true }, record },
+    { type: "undoPostponement" },
+  );
+
+  expect(undone.match).toMatchObject({ day: "2026-10-18", isRecovery: false });
 });
 
 test("a match that is put off to later the same day is no recovery", () => {

@@ -1,17 +1,25 @@
 import { applyCommand, wasHandled } from "../match/applyCommand.js";
-import { areClose } from "../match/doubledGoals.js";
+import { fullScoreOf } from "../match/deciders.js";
+import { areClose } from "../match/doubledEvents.js";
 import { isGoal } from "../match/events.js";
 import { recomputeMatch, withMatch, withRecord } from "../match/matchRecord.js";
-import { minutesBeforePeriod, periodOf } from "../match/periods.js";
-import { haveSameScore, scoreOf } from "../match/statedResult.js";
+import { haveSameFullScore } from "../match/resultLabels.js";
+import { haveSameScore } from "../match/statedResult.js";
+import { PERIOD_WHISTLES, wasAlreadyBlown } from "../match/whistleCommands.js";
 import { notPossibleNow, Refusal } from "../refusal.js";
-import { MINUTE } from "../time.js";
+import {
+  reachesTheEnd,
+  withEarlyEnd,
+  withFittingDeciders,
+  withSendersDeciders,
+  withTappedExtraTime,
+} from "./endings.js";
 
 // A finished match has no use for these.
 const COURSE_TYPES = [
-  "start",
-  "endFirstHalf",
-  "startSecondHalf",
+  ...Object.keys(PERIOD_WHISTLES),
+  "startShootOut",
+  "addKick",
   "finish",
   "setClock",
   "suspend",
@@ -39,7 +47,7 @@ export function netCommandsOf({ commands }, record) {
   return commands.filter((command) => !wasHandled(command, record)).reduce(withNetCommand, []);
 }
 
-// A card entered by two editors would make a sending-off. Goals have their own check.
+// Cards that the owner entered too would each be a question. A goal is worth one.
 function requireNotEnteredByOther({ record }, { type, event, at }, senderId) {
   if (type !== "addEvent" || isGoal(event)) return;
   const isSame = (stored) =>
@@ -51,6 +59,7 @@ function requireNotEnteredByOther({ record }, { type, event, at }, senderId) {
 
 // The owner agrees to the score of a whole outcome, not to that of each step.
 function applyWhateverTheScore(state, command, circumstances) {
+  if (wasAlreadyBlown(command, state)) return state;
   requireNotEnteredByOther(state, command, circumstances.editorId);
   try {
     return applyCommand(state, command, circumstances);
@@ -76,18 +85,6 @@ function applyWhatFits(start, commands, circumstances, check = () => {}) {
   return outcome;
 }
 
-// Of all the whistles only an early final tells something that a result does not: players' minutes.
-function withEarlyEnd(state, commands, circumstances) {
-  const { match, record } = state;
-  const finish = commands.find(({ type, endMinute }) => type === "finish" && endMinute);
-  if (!finish || match.awarded || record.events.some(({ type }) => type === "final")) return state;
-
-  const period = periodOf(match, finish.endMinute);
-  const startedAt = finish.at - (finish.endMinute - minutesBeforePeriod(match, period)) * MINUTE;
-  const clock = { period, startedAt, stoppedAt: null };
-  return applyCommand(withMatch(state, { status: "live", clock }), finish, circumstances);
-}
-
 function applyToFinished(state, commands, circumstances, check = () => {}) {
   // Named goals go first, so that each fills the stated goal that has its scorer.
   const isUnnamedGoal = ({ type, event }) =>
@@ -109,10 +106,15 @@ function exceeds(score, stored) {
   return score.homeScore > stored.homeScore || score.awayScore > stored.awayScore;
 }
 
+function haveSameResult(first, second) {
+  return haveSameFullScore(fullScoreOf(first), fullScoreOf(second));
+}
+
 /** The proposal's details under the stored result. */
 function outcomeKeepingResult(state, commands, proposal, circumstances) {
-  const outcome = applyToFinished(state, commands, circumstances, (match, { type }) => {
-    const isOtherResult = type === "recordResult" && !haveSameScore(match, state.match);
+  const fitting = withFittingDeciders(state, commands);
+  const outcome = applyToFinished(fitting, commands, circumstances, (match, { type }) => {
+    const isOtherResult = type === "recordResult" && !haveSameResult(match, fitting.match);
     if (isOtherResult || exceeds(match, state.match)) {
       throw notPossibleNow("Non rientra nel risultato salvato.");
     }
@@ -120,14 +122,14 @@ function outcomeKeepingResult(state, commands, proposal, circumstances) {
   if (haveSameScore(outcome.state.match, state.match)) return outcome;
 
   // A goal that the sender took back leaves its place to one with no minute.
-  const result = { id: proposal.id, type: "recordResult", ...scoreOf(state.match) };
+  const result = { id: proposal.id, type: "recordResult", ...fullScoreOf(fitting.match) };
   return { ...outcome, state: applyToFinished(outcome.state, [result], circumstances).state };
 }
 
 /** Takes out the stored goals that the sender neither entered nor saw. */
 function withSendersGoals(after, before, { commands, senderId }) {
-  const seenIds = commands.flatMap(({ seenGoalIds }) => seenGoalIds ?? []);
-  const twinIds = after.record.doubledGoals.map(({ twinId }) => twinId);
+  const seenIds = commands.flatMap(({ seenEventIds }) => seenEventIds ?? []);
+  const twinIds = after.record.doubledEvents.map(({ twinId }) => twinId);
   const isSenders = ({ id, minute, createdBy }) =>
     seenIds.includes(id) || twinIds.includes(id) || (minute !== null && createdBy === senderId);
   const others = before.record.events.filter((event) => isGoal(event) && !isSenders(event));
@@ -135,18 +137,27 @@ function withSendersGoals(after, before, { commands, senderId }) {
   return recomputeMatch(withRecord(after, { events }));
 }
 
-/** The proposal with the score that its sender had, if that contradicts the stored one; or null. */
-function outcomeChangingResult(state, commands, proposal, circumstances) {
-  const outcome = applyToFinished(state, commands, circumstances);
-  const statesResult = commands.some(({ type, newResult }) => type === "recordResult" || newResult);
-  if (statesResult) return haveSameScore(outcome.state.match, state.match) ? null : outcome;
+/** The proposal with the result that its sender had. Null if that may only be a part of the stored. */
+function outcomeOfSender(state, commands, proposal, circumstances) {
+  const outcome = applyToFinished(withTappedExtraTime(state, commands), commands, circumstances);
+  if (commands.some(({ type, newResult }) => type === "recordResult" || newResult)) return outcome;
 
   const counted = withSendersGoals(outcome.state, state, proposal);
   // Taps that stop before the final whistle may well lack goals.
-  const contradicts = commands.some(({ type }) => type === "finish")
-    ? !haveSameScore(counted.match, state.match)
-    : exceeds(counted.match, state.match);
-  return contradicts ? { ...outcome, state: counted } : null;
+  if (!reachesTheEnd(state, commands) && !exceeds(counted.match, state.match)) return null;
+  return { ...outcome, state: withSendersDeciders(counted, state.match, commands) };
+}
+
+/** A player who was deleted, or dropped with a declined proposal, leaves their events unnamed. */
+function withKnownPlayers({ event, lineup, scorers, ...command }, people) {
+  const isKnown = ({ playerId }) => playerId in people;
+  const named = (entry) => (isKnown(entry) ? entry : { ...entry, playerId: null });
+  return {
+    ...command,
+    event: event && (event.type === "substitution" ? event : named(event)),
+    lineup: lineup && { ...lineup, players: lineup.players.filter(isKnown) },
+    scorers: scorers && { home: scorers.home.map(named), away: scorers.away.map(named) },
+  };
 }
 
 /**
@@ -156,10 +167,14 @@ function outcomeChangingResult(state, commands, proposal, circumstances) {
  */
 export function outcomesOf(state, proposal, { now, people }) {
   const circumstances = { editorId: proposal.senderId, now, people };
-  const commands = netCommandsOf(proposal, state.record);
+  const knownPeople = { ...state.record.people, ...people };
+  const commands = netCommandsOf(proposal, state.record).map((command) =>
+    withKnownPlayers(command, knownPeople),
+  );
   if (state.match.status !== "finished") return [applyWhatFits(state, commands, circumstances)];
 
-  return [outcomeKeepingResult, outcomeChangingResult]
-    .map((outcomeOf) => outcomeOf(state, commands, proposal, circumstances))
-    .filter(Boolean);
+  const kept = outcomeKeepingResult(state, commands, proposal, circumstances);
+  const senders = outcomeOfSender(state, commands, proposal, circumstances);
+  const contradicts = senders && !haveSameResult(senders.state.match, kept.state.match);
+  return contradicts ? [kept, senders] : [kept];
 }

@@ -1,13 +1,20 @@
 import { aLineup, anEvent, aResult, randomId } from "../../../tests/support/league.js";
 import {
+  aFinishedMatch,
   afterMinutes,
   aLiveMatch,
+  aScheduledLeg,
   aScheduledMatch,
   play,
+  someKicks,
+  TO_LAST_PERIOD,
+  TO_SHOOT_OUT,
 } from "../../../tests/support/matchState.js";
 import { commandSchema } from "../match/commandSchema.js";
+import { fullScoreOf } from "../match/deciders.js";
 import { inMatchOrder, isGoal } from "../match/events.js";
 import { appearancesOf } from "../match/pitch.js";
+import { formatFullScore } from "../match/resultLabels.js";
 import { outcomesOf } from "./outcomes.js";
 
 const START = { type: "start" };
@@ -16,7 +23,7 @@ const PEOPLE = { riva: { name: "riva" }, neri: { name: "neri" } };
 
 function aGoal(teamId, minute, playerId) {
   const command = anEvent("goal", teamId, { minute, playerId });
-  return { ...command, at: afterMinutes(minute), seenGoalIds: [] };
+  return { ...command, at: afterMinutes(minute), seenEventIds: [] };
 }
 
 const TWO_ONE = [aGoal("aurora", 10, "riva"), aGoal("borgo", 20), aGoal("aurora", 30, "neri")];
@@ -31,7 +38,7 @@ function outcomesFor(state, ...taps) {
 }
 
 function scoresOf(outcomes) {
-  return outcomes.map(({ state: { match } }) => `${match.homeScore}–${match.awayScore}`);
+  return outcomes.map(({ state }) => formatFullScore(fullScoreOf(state.match)));
 }
 
 function goalsIn({ state }) {
@@ -122,4 +129,64 @@ test("a card that the new owner entered too is left out", () => {
   const [{ leftOut }] = outcomesFor(aLiveMatch(aCard()), card);
 
   expect(leftOut).toEqual({ [card.id]: "C'era già." });
+});
+
+test("an early whistle sets the minutes of a match that the owner had whistled too", () => {
+  const finished = aFinishedMatch(aLineup("home", ["riva"]));
+
+  const [{ state }] = outcomesFor(finished, { ...FINISH, endMinute: 30 });
+
+  expect(appearancesOf(state)).toMatchObject([{ minutesPlayed: 30 }]);
+});
+
+test("a goal whose scorer is gone still counts", () => {
+  expect(outcomesFor(aLiveMatch(), aGoal("aurora", 10, "gone")).map(goalsIn)).toEqual([
+    ["10 null"],
+  ]);
+});
+
+describe("late taps of a tie", () => {
+  const FOUR_TWO = someKicks("oo oo ox ox");
+  const statedShootOut = (homeScore, awayScore) => ({
+    ...aResult(0, 0),
+    extraTime: true,
+    shootOut: { homeScore, awayScore },
+  });
+
+  test("give a stated 1–0 its extra time", () => {
+    const stated = play(aScheduledLeg(), aResult(1, 0));
+
+    const outcomes = outcomesFor(stated, ...TO_LAST_PERIOD, aGoal("aurora", 112), FINISH);
+
+    expect(scoresOf(outcomes)).toEqual(["1–0 d.t.s."]);
+  });
+
+  test("complete the kicks of a stated shoot-out", () => {
+    const stated = play(
+      aScheduledLeg(),
+      ...TO_SHOOT_OUT,
+      ...FOUR_TWO.slice(0, 3),
+      statedShootOut(4, 2),
+    );
+
+    const outcomes = outcomesFor(stated, ...FOUR_TWO.slice(3), FINISH);
+
+    expect(outcomes.map(({ state }) => state.match.shootOut.kicks.length)).toEqual([8]);
+  });
+
+  test("offer both shoot-outs when they differ", () => {
+    const stated = play(aScheduledLeg(), statedShootOut(2, 4));
+
+    const outcomes = outcomesFor(stated, ...TO_SHOOT_OUT, ...FOUR_TWO, FINISH);
+
+    expect(scoresOf(outcomes)).toEqual(["0–0 (2–4 d.c.r.)", "0–0 (4–2 d.c.r.)"]);
+  });
+
+  test("offer a win in normal time without the stated shoot-out", () => {
+    const stated = play(aScheduledLeg(), statedShootOut(2, 4));
+
+    const outcomes = outcomesFor(stated, START, aGoal("aurora", 10), FINISH);
+
+    expect(scoresOf(outcomes)).toEqual(["0–0 (2–4 d.c.r.)", "1–0"]);
+  });
 });

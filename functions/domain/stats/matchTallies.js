@@ -35,6 +35,7 @@ function tallyWithAppearance(deeds, { starter, minutesPlayed, rating }, state, s
     minutes: minutesPlayed,
     goalsInAppearances: deeds.goals,
     wins: Number(!match.voidReason && resultFor(side, match.awarded ?? match).outcome === "won"),
+    voidAppearances: Number(Boolean(match.voidReason)),
     longAppearances: Number(playedHalf),
     cleanSheets: Number(playedHalf && resultFor(side, match).ga === 0),
     appearancesWithCard: Number(deeds.yellows + deeds.reds > 0),

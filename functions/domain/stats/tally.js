@@ -3,7 +3,8 @@ import { percentOf, ratioOf, sumOf } from "./arithmetic.js";
 
 // A tally is what a player did in one match or in many: these counts, and `ratings`.
 // Those after `appearances` come only from matches whose line-up puts the player on the pitch.
-// A long appearance lasts at least half of the match, as a clean sheet must.
+// A long appearance lasts at least half of the match, as a clean sheet must. A void one is in a
+// match that counts for nobody, and so can be neither won nor lost.
 const COUNTS = [
   "goals",
   "penalties",
@@ -17,6 +18,7 @@ const COUNTS = [
   "minutes",
   "goalsInAppearances",
   "wins",
+  "voidAppearances",
   "longAppearances",
   "cleanSheets",
   "appearancesWithCard",
@@ -34,7 +36,8 @@ export function sumTallies(tallies) {
 
 /** The totals and ratios of some tallies, as readers see them. What is unknown is null, not zero. */
 export function figuresOf(tallies) {
-  const { ratings, wins, longAppearances, appearancesWithCard, ...totals } = sumTallies(tallies);
+  const { ratings, wins, voidAppearances, longAppearances, appearancesWithCard, ...totals } =
+    sumTallies(tallies);
   const { appearances, starts, minutes, goalsInAppearances, cleanSheets } = totals;
   const isTimeUnknown = appearances === 0 && totals.matchesWithoutLineup > 0;
   return {
@@ -45,7 +48,7 @@ export function figuresOf(tallies) {
     goalsPerMatch: ratioOf(goalsInAppearances, appearances),
     goalsPer90: ratioOf(90 * goalsInAppearances, minutes),
     startShare: percentOf(starts, appearances),
-    winShare: percentOf(wins, appearances),
+    winShare: percentOf(wins, appearances - voidAppearances),
     cleanSheetShare: percentOf(cleanSheets, longAppearances),
     fairPlayShare: percentOf(appearances - appearancesWithCard, appearances),
   };

@@ -150,3 +150,10 @@ test.each([
 test("a match awarded without being played gives nobody an appearance", () => {
   expect(matchTalliesOf(play(aScheduledMatch(), STARTS, AWARD), "home")).toEqual({});
 });
+
+test("a void match is no part of the share of matches won", () => {
+  const won = aFinishedMatch(STARTS, byRossi("goal"));
+  const voided = { ...won, match: { ...won.match, voidReason: "withdrawn" } };
+
+  expect(figuresOfRossi(won, voided)).toMatchObject({ appearances: 2, winShare: 100 });
+});

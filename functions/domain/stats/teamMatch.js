@@ -1,3 +1,4 @@
+import { decidersOf } from "../match/deciders.js";
 import { goalsOf, timelineOf } from "../match/events.js";
 import { otherSide, teamIdOn, teamOn } from "../match/sides.js";
 import { isLive } from "../match/status.js";
@@ -21,7 +22,11 @@ export function teamMatchOf(match, side) {
     side,
     opponent: { id, name, crestUrl },
     status: isLive(match) ? "live" : match.status,
-    result: result && { ...resultFor(side, result), isAwarded: match.awarded !== null },
+    result: result && {
+      ...resultFor(side, result),
+      ...decidersOf(match),
+      isAwarded: match.awarded !== null,
+    },
   };
 }
 

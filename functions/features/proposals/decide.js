@@ -1,5 +1,6 @@
-import { scoreSchema } from "../../domain/match/commandSchema.js";
-import { haveSameScore, scoreOf } from "../../domain/match/statedResult.js";
+import { scoreSchema, shootOutSchema } from "../../domain/match/commandSchema.js";
+import { fullScoreOf } from "../../domain/match/deciders.js";
+import { haveSameFullScore } from "../../domain/match/resultLabels.js";
 import { netCommandsOf, outcomesOf } from "../../domain/proposals/outcomes.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
@@ -14,7 +15,12 @@ import { readProposedPeople } from "./people.js";
 
 const idInputSchema = z.object({ id: idSchema });
 const acceptSchema = idInputSchema.extend({
-  score: z.object({ homeScore: scoreSchema.nullable(), awayScore: scoreSchema.nullable() }),
+  score: z.object({
+    homeScore: scoreSchema.nullable(),
+    awayScore: scoreSchema.nullable(),
+    extraTime: z.boolean().nullish(),
+    shootOut: shootOutSchema.nullish(),
+  }),
 });
 
 function proposalRef(db, id) {
@@ -23,6 +29,11 @@ function proposalRef(db, id) {
 
 function proposalFrom(snapshot) {
   return requireData(snapshot, "Questa proposta non esiste più.");
+}
+
+// A player's name is kept only where hiding the player reaches it.
+function withoutNames(newPlayers) {
+  return newPlayers.map((player) => ({ ...player, fields: null }));
 }
 
 /**
@@ -42,8 +53,8 @@ export async function preview(context, request) {
   return {
     commands: netCommandsOf(proposal, record),
     record: { events: record.events, people: { ...record.people, ...people } },
-    score: scoreOf(match),
-    outcomes: outcomes.map(({ state, leftOut }) => ({ score: scoreOf(state.match), leftOut })),
+    score: fullScoreOf(match),
+    outcomes: outcomes.map(({ state, leftOut }) => ({ score: fullScoreOf(state.match), leftOut })),
   };
 }
 
@@ -67,21 +78,21 @@ export async function accept(context, request) {
 
     const people = await readProposedPeople(source, proposal);
     const outcomes = outcomesOf(state, proposal, { now: now(), people });
-    const chosen = outcomes.find((outcome) => haveSameScore(outcome.state.match, score));
+    const chosen = outcomes.find((outcome) =>
+      haveSameFullScore(fullScoreOf(outcome.state.match), score),
+    );
     if (!chosen || proposal.newPlayers.length !== newPlayers.length) {
       throw notPossibleNow("Nel frattempo qualcosa è cambiato: ricontrolla la proposta.");
     }
-    // A player's name is kept only where hiding the player reaches it.
-    const added = newPlayers.map((player) => ({ ...player, fields: null }));
     const decision = { status: "accepted", decidedBy: editorId, decidedAt: now() };
-    transaction.update(reference, { ...decision, newPlayers: added });
+    transaction.update(reference, { ...decision, newPlayers: withoutNames(newPlayers) });
     return chosen.state;
   }
 
   await changeMatch({ ...context, cause: "proposal" }, matchId, change, [reference]);
 }
 
-/** The match's owner may still accept it later. */
+/** The match's owner may still accept it later, without its new players. */
 export async function decline(context, request) {
   const { db, now } = context;
   const editorId = await requireEditor(context, request);
@@ -89,9 +100,10 @@ export async function decline(context, request) {
   const reference = proposalRef(db, id);
 
   await db.runTransaction(async (transaction) => {
-    const { matchId, status } = proposalFrom(await transaction.get(reference));
+    const { matchId, status, newPlayers } = proposalFrom(await transaction.get(reference));
     await readOwned({ db, reader: transaction }, "match", matchId, editorId);
     if (status === "accepted") throw notPossibleNow("La proposta è già stata accettata.");
-    transaction.update(reference, { status: "declined", decidedBy: editorId, decidedAt: now() });
+    const decision = { status: "declined", decidedBy: editorId, decidedAt: now() };
+    transaction.update(reference, { ...decision, newPlayers: withoutNames(newPlayers) });
   });
 }

@@ -1,13 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { formatDeciders, formatFullScore } from "../../../functions/domain/match/resultLabels.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { resultFor, resultOf } from "../../../functions/domain/standings/result.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { isLoser } from "../../football/matches/isLoser.js";
 import { scoreNoteOf, formatMatchday, scorelineOf } from "../../football/matches/labels.js";
+import { TieNotes } from "../../football/matches/TieNotes.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { useToday } from "../../hooks/useNow.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
@@ -40,8 +43,8 @@ function ReportCard({ match }) {
 
 function Side({ item: { match, goals }, side }) {
   const team = teamOn(match, side);
-  const { gf, outcome } = resultFor(side, resultOf(match));
-  const color = outcome === "lost" ? colors.secondary : colors.text;
+  const { gf } = resultFor(side, resultOf(match));
+  const color = isLoser(side, match) ? colors.secondary : colors.text;
   const scorers = match.awarded ? "" : scorerLineOf(goals, team.id);
   return (
     <Row gap={space.medium}>
@@ -84,6 +87,8 @@ function FeedResultCard({ item }) {
           <Side key={side} item={item} side={side} />
         ))}
       </Stack>
+      {formatDeciders(match) && <Text variant="pill">{formatFullScore(match)}</Text>}
+      <TieNotes match={match} />
       {note ? <Text variant="meta">{note}</Text> : null}
     </Card>
   );

@@ -3,8 +3,8 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { aggregateNoteOf, verdictNoteOf } from "../../../functions/domain/match/resultLabels.js";
 import { sideOf, SIDES, teamOn } from "../../../functions/domain/match/sides.js";
-import { resultFor, resultOf } from "../../../functions/domain/standings/result.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { Divider, Row, Stack } from "../../components/Layout.js";
@@ -15,8 +15,11 @@ import { colors, sizes, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { Crest } from "../teams/Crest.js";
 import { EventIcon } from "./EventIcon.js";
-import { eventLabelOf, resumptionNoteOf, scorelineOf } from "./labels.js";
+import { isLoser } from "./isLoser.js";
+import { eventLabelOf, formatScore, resumptionNoteOf, scorelineOf } from "./labels.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
+import { ShootOutKicks } from "./ShootOutKicks.js";
+import { TieNotes } from "./TieNotes.js";
 import { useStatusLabel } from "./useStatusLabel.js";
 
 const SCORE_WIDTH = 96;
@@ -30,8 +33,7 @@ const EVENT_NOTES = {
 
 function Side({ match, side }) {
   const team = teamOn(match, side);
-  const result = resultOf(match);
-  const hasLost = result !== null && resultFor(side, result).outcome === "lost";
+  const hasLost = isLoser(side, match);
   return (
     <Row>
       <Crest team={team} size={26} />
@@ -78,6 +80,9 @@ function spokenLabelOf(match, statusLabel, caption) {
     scorelineOf(match),
     match.status === "scheduled" && !isCalledOff(match) && match.time,
     statusLabel,
+    match.status === "live" && match.shootOut && formatScore(match.shootOut),
+    aggregateNoteOf(match),
+    verdictNoteOf(match),
     caption,
     match.reportPublishedAt && "con cronaca",
   ];
@@ -143,6 +148,8 @@ export const MatchRow = memo(function MatchRow({ match, showEvents, onPress, ...
           style={[styles.score, { width: SCORE_WIDTH * textScale }]}
         />
       </Row>
+      <TieNotes match={match} />
+      {showEvents && <ShootOutKicks match={match} />}
       {showEvents && <LatestEvents match={match} />}
     </Card>
   );

@@ -1,9 +1,11 @@
 import { StyleSheet } from "react-native";
+import { decidersOf } from "../../../functions/domain/match/deciders.js";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { formatDeciders } from "../../../functions/domain/match/resultLabels.js";
 import { Stack } from "../../components/Layout.js";
 import { Pill } from "../../components/Pill.js";
 import { Text } from "../../components/Text.js";
-import { colors } from "../../theme/tokens.js";
+import { colors, space } from "../../theme/tokens.js";
 import { scoreLabelOf } from "./labels.js";
 
 const STATUS_COLORS = {
@@ -38,11 +40,17 @@ function Status({ match, label }) {
 /** The score, or the time of a match still to play, in the text `variant`, over its status. */
 export function ScoreOrTime({ match, statusLabel, variant, style }) {
   const figure = isToBePlayed(match) ? match.time : scoreLabelOf(match);
+  const deciders = formatDeciders(decidersOf(match));
   return (
     <Stack gap={0} style={[styles.column, style]}>
       {figure && (
         <Text variant={variant} maxFontSizeMultiplier={1.15} color={figureColorOf(match)}>
           {figure}
+        </Text>
+      )}
+      {deciders && (
+        <Text variant="pill" align="center" maxFontSizeMultiplier={1.15} style={styles.deciders}>
+          {deciders}
         </Text>
       )}
       {statusLabel && <Status match={match} label={statusLabel} />}
@@ -52,4 +60,5 @@ export function ScoreOrTime({ match, statusLabel, variant, style }) {
 
 const styles = StyleSheet.create({
   column: { alignItems: "center", justifyContent: "center" },
+  deciders: { marginTop: -space.tiny, marginBottom: space.tiny },
 });

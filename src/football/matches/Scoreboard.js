@@ -9,6 +9,8 @@ import { space } from "../../theme/tokens.js";
 import { Crest } from "../teams/Crest.js";
 import { scoreLabelOf } from "./labels.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
+import { ShootOutKicks } from "./ShootOutKicks.js";
+import { TieNotes } from "./TieNotes.js";
 import { useStatusLabel } from "./useStatusLabel.js";
 
 const CREST_BAND_HEIGHT = 84;
@@ -64,6 +66,8 @@ export function Scoreboard({ match, compact, children }) {
         />
         <Team team={teamOn(match, "away")} competitionId={match.competitionId} />
       </Row>
+      <TieNotes match={match} align="center" />
+      <ShootOutKicks match={match} />
       {children}
     </Card>
   );

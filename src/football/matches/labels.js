@@ -1,8 +1,16 @@
 import { formatMinute, minuteAt } from "../../../functions/domain/match/clock.js";
+import { fullScoreOf } from "../../../functions/domain/match/deciders.js";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import {
+  formatFullScore,
+  formatScore,
+  verdictNoteOf,
+} from "../../../functions/domain/match/resultLabels.js";
 import { isLive } from "../../../functions/domain/match/status.js";
 import { HOUR } from "../../../functions/domain/time.js";
 import { capitalize, formatLongDay, formatShortDay } from "../../utils/dates.js";
+
+export { formatScore };
 
 export const TIME_UNKNOWN = "Orario da definire";
 
@@ -19,9 +27,22 @@ export const EVENT_LABELS = {
   yellow: "Ammonizione",
   red: "Espulsione",
   substitution: "Sostituzione",
-  periodStart: "Inizio tempo",
-  periodEnd: "Fine primo tempo",
   final: "Fischio finale",
+};
+
+const PERIOD_LABELS = {
+  periodStart: [
+    "Calcio d'inizio",
+    "Inizio secondo tempo",
+    "Inizio 1° supplementare",
+    "Inizio 2° supplementare",
+  ],
+  periodEnd: [
+    "Fine primo tempo",
+    "Fine tempi regolamentari",
+    "Fine 1° supplementare",
+    "Fine supplementari",
+  ],
 };
 
 const STATUS_LABELS = {
@@ -36,12 +57,15 @@ const VOID_NOTES = {
   outOfRanking: "Non dà punti: una squadra è fuori classifica",
 };
 
-/** Like `EVENT_LABELS`, but it tells the two kick-offs apart, and a second yellow from a first. */
+/** Like `EVENT_LABELS`, but it names a period's whistles, and tells a second yellow from a first. */
 export function eventLabelOf(event) {
   if (event.secondYellow) return "Doppia ammonizione";
   if (event.endedEarly) return `Fischio finale anticipato · ${formatMinute(event)}`;
-  if (event.type !== "periodStart") return EVENT_LABELS[event.type];
-  return event.period === 1 ? "Calcio d'inizio" : "Inizio secondo tempo";
+  return PERIOD_LABELS[event.type]?.[event.period - 1] ?? EVENT_LABELS[event.type];
+}
+
+export function kickOutcomeOf({ isScored }) {
+  return isScored ? "segnato" : "sbagliato";
 }
 
 /** "15ª giornata" */
@@ -59,11 +83,6 @@ export function formatKickoff({ day, time }, today) {
   return `${capitalize(formatShortDay(day, today))} · ${time ?? TIME_UNKNOWN}`;
 }
 
-/** "2–1" */
-export function formatScore({ homeScore, awayScore }) {
-  return `${homeScore}–${awayScore}`;
-}
-
 /** The score that counts, which is the awarded one if there is one; null before kick-off. */
 export function scoreLabelOf(match) {
   const score = match.awarded ?? match;
@@ -72,7 +91,9 @@ export function scoreLabelOf(match) {
 
 /** "Aurora 2–1 Borgo", or the title of a match with no score. */
 export function scorelineOf(match) {
-  return `${match.homeTeam.name} ${scoreLabelOf(match) ?? "–"} ${match.awayTeam.name}`;
+  const score = match.awarded ?? fullScoreOf(match);
+  const figures = score.homeScore === null ? "–" : formatFullScore(score);
+  return `${match.homeTeam.name} ${figures} ${match.awayTeam.name}`;
 }
 
 function clockLabelOf(match, now) {
@@ -84,7 +105,7 @@ function clockLabelOf(match, now) {
 export function statusLabelOf(match, now) {
   if (isCalledOff(match) && !isLive(match)) return "Annullata";
   if (match.awarded) return "A tavolino";
-  if (match.status === "live") return clockLabelOf(match, now);
+  if (match.status === "live") return match.shootOut ? "Rigori" : clockLabelOf(match, now);
   if (match.status !== "scheduled") return STATUS_LABELS[match.status];
   if (now >= match.kickoff + RESULT_DUE_AFTER) return "Risultato in attesa";
   return match.time === null ? TIME_UNKNOWN : null;
@@ -116,7 +137,10 @@ export function shareTextOf(match, now = Date.now()) {
       : statusLabelOf(match, now);
   return [
     `${scorelineOf(match)} (${status})`,
+    verdictNoteOf(match),
     `${match.competition.name}, ${formatMatchday(match.matchday)}`,
     `tribunetta://partita/${match.id}`,
-  ].join("\n");
+  ]
+    .filter(Boolean)
+    .join("\n");
 }

@@ -1,20 +1,30 @@
 import { StyleSheet } from "react-native";
-import { Row } from "../../components/Layout.js";
+import { formatDeciders } from "../../../functions/domain/match/resultLabels.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
-import { radius, space, tint } from "../../theme/tokens.js";
+import { colors, radius, space, tint } from "../../theme/tokens.js";
 import { OUTCOMES } from "./FormChips.js";
 import { formatResult } from "./labels.js";
 
 /** V, N or P with the score, for a match as one side lists it. */
 export function ResultChip({ match: { side, result } }) {
   const { letter, color } = OUTCOMES[result.outcome];
+  const { gf, ga } = result;
+  const deciders = formatDeciders(result);
   return (
-    <Row wrap gap={space.tiny} style={[styles.chip, { backgroundColor: tint(color, 0.14) }]}>
-      <Text variant="pill" color={color}>
-        {letter}
-      </Text>
-      <Text variant="keyCell">{formatResult(side, result)}</Text>
-    </Row>
+    <Stack gap={0} style={[styles.chip, { backgroundColor: tint(color, 0.14) }]}>
+      <Row wrap gap={space.tiny} style={styles.score}>
+        <Text variant="pill" color={color}>
+          {letter}
+        </Text>
+        <Text variant="keyCell">{formatResult(side, { gf, ga })}</Text>
+      </Row>
+      {deciders && (
+        <Text variant="tab" color={colors.secondary} align="center">
+          {deciders}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
@@ -26,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.small,
   },
+  score: { justifyContent: "center" },
 });

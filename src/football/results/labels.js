@@ -1,12 +1,12 @@
+import { formatFullScore } from "../../../functions/domain/match/resultLabels.js";
 import { capitalize, formatShortDay, partsOfDay } from "../../utils/dates.js";
-import { formatScore } from "../matches/labels.js";
 
 const VENUE_LABELS = { home: "Casa", away: "Trasferta" };
 
 /** One side's result with the home score first, as Italians write it. */
-export function formatResult(side, { gf, ga }) {
+export function formatResult(side, { gf, ga, extraTime, shootOut }) {
   const [homeScore, awayScore] = side === "home" ? [gf, ga] : [ga, gf];
-  return formatScore({ homeScore, awayScore });
+  return formatFullScore({ homeScore, awayScore, extraTime, shootOut });
 }
 
 /** "3ª", as a team's place is said. */

@@ -9,6 +9,7 @@ import { earlyKickoffQuestionOf } from "../coveredMatch/unlikely.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { KeepOpenNotice } from "../outbox/KeepOpenNotice.js";
 import { EventPad } from "./EventPad.js";
+import { ShootOutPad } from "./ShootOutPad.js";
 import { useCommandKey } from "./useCommandKey.js";
 
 function PlayButton({ type, ...button }) {
@@ -80,7 +81,7 @@ function FinishedControls() {
 /** The foot of the Console: what can be done to the match as it stands. */
 export function ConsoleControls() {
   const { match } = useCoveredMatch();
-  if (isLive(match)) return <EventPad />;
+  if (isLive(match)) return match.shootOut ? <ShootOutPad /> : <EventPad />;
   if (match.status === "scheduled") return <ScheduledControls />;
   if (match.status === "suspended") return <PlayButton type="resume" label="Riprendi la partita" />;
   if (match.status === "finished") return <FinishedControls />;

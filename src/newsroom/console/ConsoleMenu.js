@@ -2,22 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView } from "react-native";
 import { isLive } from "../../../functions/domain/match/status.js";
+import { SECOND } from "../../../functions/domain/time.js";
 import { IconButton } from "../../components/Button.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Sheet } from "../../components/Sheet.js";
+import { useNow } from "../../hooks/useNow.js";
 import { colors } from "../../theme/tokens.js";
-import {
-  finishQuestionOf,
-  SUSPEND_QUESTION,
-  TAKE_BACK_QUESTION,
-} from "../coveredMatch/questions.js";
+import { SUSPEND_QUESTION, TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { otherWhistlesOf } from "../coveredMatch/whistles.js";
 import { useCommandKey } from "./useCommandKey.js";
 
 function MenuSheet({ onClose }) {
   const { match, record } = useCoveredMatch();
   const navigation = useNavigation();
   const key = useCommandKey();
+  const whistles = otherWhistlesOf({ match, record }, useNow(5 * SECOND));
 
   function open(route) {
     onClose();
@@ -53,13 +53,14 @@ function MenuSheet({ onClose }) {
             onPress={() => act("suspend", SUSPEND_QUESTION)}
           />
         )}
-        {match.status === "live" && match.clock.period === 1 && (
+        {whistles.map(({ type, label, question }) => (
           <ListRow
+            key={type}
             icon="flag-outline"
-            title="Fischio finale anticipato"
-            onPress={() => act("finish", finishQuestionOf({ match, record }, Date.now()))}
+            title={label}
+            onPress={() => act(type, question)}
           />
-        )}
+        ))}
         {match.homeScore !== null && (
           <ListRow
             icon="trash-outline"

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { StyleSheet } from "react-native";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
-import { halfTimeScoreOf, isWhistle } from "../../../functions/domain/match/events.js";
+import { isWhistle, scoreAfterPeriod } from "../../../functions/domain/match/events.js";
 import { areEventsOpen } from "../../../functions/domain/match/status.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
@@ -64,7 +64,7 @@ function EventRow({ event }) {
 
 function WhistleRow({ event }) {
   const { match, record } = useCoveredMatch();
-  const score = event.type === "periodEnd" && halfTimeScoreOf(match, record.events);
+  const score = event.type === "periodEnd" && scoreAfterPeriod(event.period, match, record.events);
   return (
     <Text variant="label" align="center" style={styles.whistle}>
       {score ? `${eventLabelOf(event)} · ${formatScore(score)}` : eventLabelOf(event)}

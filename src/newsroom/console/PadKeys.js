@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { EventIcon } from "../../football/matches/EventIcon.js";
-import { EVENT_LABELS } from "../../football/matches/labels.js";
-import { colors, radius, space, tint } from "../../theme/tokens.js";
+import { EVENT_LABELS, kickOutcomeOf } from "../../football/matches/labels.js";
+import { colors, radius, sizes, space, tint } from "../../theme/tokens.js";
 
 // Solid and bright under navy text, to be read in the sun.
 const TEAM_KEY_COLORS = {
@@ -51,6 +51,24 @@ export function TeamKey({ type, team, onPress }) {
   );
 }
 
+export function KickKey({ team, isScored, ...touchable }) {
+  const outcome = kickOutcomeOf({ isScored });
+  return (
+    <Touchable
+      label={`Rigore ${outcome} ${team.name}`}
+      style={[styles.kickKey, isScored ? styles.scored : styles.missed]}
+      {...touchable}
+    >
+      <KeyText variant={isScored ? "figure" : "smallFigure"} color={colors.page}>
+        {outcome.toUpperCase()}
+      </KeyText>
+      <KeyText variant={isScored ? "cardTitle" : "pill"} color={colors.page} numberOfLines={1}>
+        {team.shortName}
+      </KeyText>
+    </Touchable>
+  );
+}
+
 /** A key of the bottom row: a `title`, over a `detail` that says what it acts on. */
 export function TextKey({ title, detail, color, onPress }) {
   const hue = { borderColor: tint(color, 0.5), backgroundColor: tint(color, 0.1) };
@@ -81,5 +99,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.hairline,
   },
   teamKey: { paddingHorizontal: space.small, paddingBottom: space.tiny },
+  kickKey: { paddingHorizontal: space.small, borderRadius: radius.control },
+  scored: { minHeight: 1.5 * sizes.button, backgroundColor: colors.green },
+  missed: { minHeight: sizes.button, backgroundColor: colors.red },
   textKey: { borderWidth: 1, paddingHorizontal: space.tiny },
 });

@@ -1,13 +1,13 @@
 import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { formatFullScore } from "../../../functions/domain/match/resultLabels.js";
 import { sideOf, teamOn } from "../../../functions/domain/match/sides.js";
-import { eventLabelOf, formatScore } from "../../football/matches/labels.js";
+import { PERIOD_WHISTLES } from "../../../functions/domain/match/whistleCommands.js";
+import { eventLabelOf, formatScore, kickOutcomeOf } from "../../football/matches/labels.js";
 import { formatLongDay } from "../../utils/dates.js";
 import { countOf } from "../../utils/numbers.js";
 
 const COMMAND_LABELS = {
-  start: "Calcio d'inizio",
-  endFirstHalf: "Fine primo tempo",
-  startSecondHalf: "Inizio secondo tempo",
+  startShootOut: "Inizio dei rigori",
   finish: "Fischio finale",
   setClock: "Cronometro",
   suspend: "Sospensione",
@@ -18,8 +18,19 @@ const COMMAND_LABELS = {
   postpone: "Rinvio",
   undoPostponement: "Rinvio annullato",
   setReferee: "Arbitro",
-  settleDoubledGoal: "Risposta sul gol doppio",
+  settleDoubledEvent: "Risposta su un evento doppio",
 };
+
+const ONE_OF_A_KIND = {
+  yellow: "un'ammonizione",
+  red: "un'espulsione",
+  penaltyMiss: "un rigore sbagliato",
+};
+
+/** "un gol", "un'ammonizione": what two phones may both have entered. */
+export function oneOfKindOf(doubledEvent) {
+  return ONE_OF_A_KIND[doubledEvent.type] ?? "un gol";
+}
 
 export function shortNameOf(match, teamId) {
   return teamOn(match, sideOf(match, teamId)).shortName;
@@ -31,9 +42,18 @@ export function describeEvent(event) {
   return hasMinute ? `${eventLabelOf(event)} ${formatMinute(event)}` : eventLabelOf(event);
 }
 
+/** "3° rigore segnato" */
+export function describeKick(kick) {
+  return `${kick.number}° rigore ${kickOutcomeOf(kick)}`;
+}
+
 /** What the outbox calls a command. It takes the state before the command, and the `people` after. */
 export function describeCommand(command, { match, record }, people) {
+  if (command.type in PERIOD_WHISTLES) return eventLabelOf(PERIOD_WHISTLES[command.type]);
+
   switch (command.type) {
+    case "addKick":
+      return `${describeKick(command)} · ${teamOn(match, command.side).shortName}`;
     case "addEvent":
       return `${describeEvent(command.event)} · ${shortNameOf(match, command.event.teamId)}`;
     case "editEvent":
@@ -43,7 +63,7 @@ export function describeCommand(command, { match, record }, people) {
       return removed ? `Annullamento di ${describeEvent(removed)}` : "Annullamento";
     }
     case "recordResult":
-      return `Risultato ${formatScore(command)}`;
+      return `Risultato ${formatFullScore(command)}`;
     case "award":
       return command.awarded ? `A tavolino ${formatScore(command.awarded)}` : "Decisione tolta";
     case "reschedule":
@@ -51,7 +71,7 @@ export function describeCommand(command, { match, record }, people) {
     case "setLineup":
       return `Distinta ${teamOn(match, command.side).shortName}`;
     case "overrideMinutes":
-      return `Minuti di ${record.people[command.playerId].name}`;
+      return `Minuti di ${record.people[command.playerId]?.name ?? "un giocatore"}`;
     default:
       return COMMAND_LABELS[command.type];
   }

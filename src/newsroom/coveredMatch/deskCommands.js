@@ -1,4 +1,5 @@
 import { commandSchema } from "../../../functions/domain/match/commandSchema.js";
+import { seenResultOf } from "../../../functions/domain/match/resultEntry.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { SECOND } from "../../../functions/domain/time.js";
@@ -27,13 +28,18 @@ function newEntry(match, input) {
 }
 
 function isRepeat(entry, lastEntry) {
-  return (
-    JSON.stringify({ ...entry.command, id: lastEntry.id }) === JSON.stringify(lastEntry.command)
-  );
+  const contentOf = ({ id, seenResult, ...content }) => JSON.stringify(content);
+  return contentOf(entry.command) === contentOf(lastEntry.command ?? {});
+}
+
+// The desk's match lacks what waits on this phone, so it tells nothing about a result behind that.
+function asFirstOfItsMatch(entry, match) {
+  if (entry.command.type !== "recordResult") return entry;
+  return { ...entry, command: { ...entry.command, seenResult: seenResultOf(match) } };
 }
 
 /** Puts an entry after all the others of its match. Returns the id under which it waits. */
-function enqueue(outbox, entry) {
+function enqueue(outbox, match, entry) {
   const earlier = entriesOfMatch(outbox.getSnapshot(), entry.matchId);
   const last = earlier.at(-1);
   const refused = earlier.find(({ refusal }) => refusal);
@@ -47,7 +53,8 @@ function enqueue(outbox, entry) {
   } else if (last && isRepeat(entry, last)) {
     return last.id;
   }
-  outbox.add([entry]);
+  const isFirst = earlier.every((other) => other === refused);
+  outbox.add([isFirst ? asFirstOfItsMatch(entry, match) : entry]);
   return entry.id;
 }
 
@@ -63,7 +70,7 @@ async function sendTwice(outbox, matchId) {
  * it waits on the phone. A command that is refused meanwhile is thrown back to its form.
  */
 export async function sendDeskCommand(outbox, match, input) {
-  const entryId = enqueue(outbox, newEntry(match, input));
+  const entryId = enqueue(outbox, match, newEntry(match, input));
   // Past the deadline the entry simply goes on waiting.
   await withDeadline(sendTwice(outbox, match.id), MAX_WAIT_FOR_ANSWER).catch(() => {});
 

@@ -1,5 +1,5 @@
 import { commandSchema, playerIdsNamedBy } from "../../../functions/domain/match/commandSchema.js";
-import { seenGoalIdsFor } from "../../../functions/domain/match/doubledGoals.js";
+import { seenEventIdsFor } from "../../../functions/domain/match/doubledEvents.js";
 import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
@@ -33,12 +33,12 @@ export function createRecorder(outbox, matchId) {
   }
 
   function check(state, input, players) {
-    const seenGoalIds = input.event && seenGoalIdsFor(input.event, state);
+    const seenEventIds = input.event && seenEventIdsFor(input.event, state);
     const command = parseInput(commandSchema, {
       id: newId(),
       at: Date.now(),
       ...input,
-      seenGoalIds,
+      seenEventIds,
     });
     const people = peopleNamedBy(command, players, state.record);
     const nextState = applyEntry(state, { command, people });

@@ -4,6 +4,7 @@ import { playedLengthOf } from "../../../functions/domain/match/pitch.js";
 import { dayOf } from "../../../functions/domain/time.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { formatLongDay } from "../../utils/dates.js";
+import { RESTARTS } from "./whistles.js";
 
 // What can be true and is more often a slip is asked about, never refused. Each gives null when
 // there is nothing to ask.
@@ -44,19 +45,22 @@ export function longMinutesQuestionOf(state, rows) {
   };
 }
 
-/** Nobody scores in the interval: either the goal or the start of the second half was missed. */
+/** Nobody scores in the interval: either the goal or the restart was missed. */
 export function intervalKickQuestionOf(match, command) {
   const { event } = command;
   if (match.status !== "halftime" || !isKick(event)) return null;
 
+  const { period } = match.clock;
+  const [before, after] =
+    period === 2 ? ["Nei regolamentari", "Nei supplementari"] : ["Nel primo", "Nel secondo"];
   const afterRestart = { ...command, event: { ...event, minute: event.minute + 1, addedTime: 0 } };
   return {
     title: "In quale tempo?",
     message:
       "La partita risulta all'intervallo. Se è già ripresa, il cronometro riparte ora: poi puoi regolarlo.",
     options: [
-      { label: "Nel primo", value: [command] },
-      { label: "Nel secondo", value: [{ type: "startSecondHalf" }, afterRestart] },
+      { label: before, value: [command] },
+      { label: after, value: [{ type: RESTARTS[period].type }, afterRestart] },
     ],
   };
 }

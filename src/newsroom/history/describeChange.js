@@ -4,7 +4,7 @@ import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { haveSameScore } from "../../../functions/domain/match/statedResult.js";
 import { formatScore } from "../../football/matches/labels.js";
 import { formatLongDay } from "../../utils/dates.js";
-import { describeEvent, shortNameOf } from "../coveredMatch/describe.js";
+import { describeEvent, describeKick, shortNameOf } from "../coveredMatch/describe.js";
 
 const CAUSE_LINES = { restore: "Ripristino", proposal: "Proposta accettata" };
 
@@ -63,16 +63,26 @@ function recordLines(before, after, match) {
     "referee" in after && `Arbitro: ${after.referee ?? "tolto"}`,
     after.minutesOverrides && "Minuti giocati",
     after.ratings && (Object.keys(after.ratings).length > 0 ? "Pagelle" : "Tolte le pagelle"),
-    after.doubledGoals &&
-      (after.doubledGoals.length > 0 ? "Gol doppio da chiarire" : "Gol doppio chiarito"),
+    after.doubledEvents &&
+      (after.doubledEvents.length > 0 ? "Evento doppio da chiarire" : "Evento doppio chiarito"),
   ];
+}
+
+function shootOutLine({ shootOut }) {
+  if (!shootOut) return "Tolti i rigori";
+  const lastKick = shootOut.kicks.at(-1);
+  return [`Rigori ${formatScore(shootOut)}`, lastKick && describeKick(lastKick)]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 function matchLines(before, after) {
   const has = (...fields) => fields.some((field) => field in after);
   const keepsStatus = before.status === after.status;
   return [
-    keepsStatus && has("clock") && "Cronometro",
+    has("extraTime") && (after.extraTime ? "Supplementari" : "Tolti i supplementari"),
+    has("shootOut") && shootOutLine(after),
+    keepsStatus && has("clock") && !has("shootOut") && "Cronometro",
     keepsStatus && has("reopened") && (after.reopened ? "Riaperta" : "Correzioni chiuse"),
     has("day") && `Spostata a ${formatLongDay(after.day)}`,
     has("time") && `Orario: ${after.time ?? "da definire"}`,

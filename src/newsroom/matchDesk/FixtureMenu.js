@@ -6,6 +6,7 @@ import { formatKickoff, matchTitleOf } from "../../football/matches/labels.js";
 import { useToday } from "../../hooks/useNow.js";
 import { colors } from "../../theme/tokens.js";
 import { TAKE_BACK_QUESTION } from "../coveredMatch/questions.js";
+import { useKeptMatch } from "../coveredMatch/useKeptMatch.js";
 import { HandOverRow } from "../desk/HandOverRow.js";
 import { DeleteRow } from "../desk/LifecycleRows.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
@@ -23,14 +24,56 @@ const NO_RECOVERY_QUESTION = {
   confirmLabel: "Togli",
 };
 
+function UndoPostponementRow({ match }) {
+  const today = useToday();
+  const send = useSendCommand(match);
+  const { state } = useKeptMatch(match.id);
+  const isPostponed = match.status === "postponed";
+  if (!isPostponed && !state) return null;
+
+  const earlier = isPostponed ? match : state.record.postponedFrom;
+  const row = {
+    icon: "arrow-undo-outline",
+    run: () => send({ type: "undoPostponement" }, "Rinvio annullato."),
+  };
+  // Release 1.0.0 did not keep the day that a recovery was put off from.
+  if (!earlier) {
+    const subtitle = "Se è stata rinviata per errore";
+    return (
+      <TaskRow
+        {...row}
+        title="Non è un recupero"
+        subtitle={subtitle}
+        question={NO_RECOVERY_QUESTION}
+      />
+    );
+  }
+
+  const message = `Torna in calendario: ${formatKickoff(earlier, today)}`;
+  const question = {
+    title: "Annullare il rinvio?",
+    message,
+    confirmLabel: "Sì",
+    cancelLabel: "No",
+  };
+  return (
+    <TaskRow
+      {...row}
+      title="Annulla il rinvio"
+      subtitle={message}
+      question={isPostponed ? undefined : question}
+    />
+  );
+}
+
 /** When, whether and by whom a match is played: what is decided at a desk, not on the pitch. */
 export function FixtureMenu({ match, editorId }) {
-  const today = useToday();
   const navigation = useNavigation();
   const send = useSendCommand(match);
   const params = { matchId: match.id };
   const isOwner = match.ownerId === editorId;
   const isDesk = match.competitionOwnerId === editorId;
+  const isPutOff = match.status === "postponed" || (isUnplayed(match) && match.isRecovery);
   const ownedCount = partsOwnedBy(editorId, match).length;
 
   return (
@@ -43,23 +86,7 @@ export function FixtureMenu({ match, editorId }) {
           params={params}
         />
       )}
-      {isOwner && match.status === "postponed" && (
-        <TaskRow
-          icon="arrow-undo-outline"
-          title="Annulla il rinvio"
-          subtitle={`Torna in calendario: ${formatKickoff(match, today)}`}
-          run={() => send({ type: "undoPostponement" }, "Rinvio annullato.")}
-        />
-      )}
-      {isOwner && match.status === "scheduled" && match.isRecovery && (
-        <TaskRow
-          icon="arrow-undo-outline"
-          title="Non è un recupero"
-          subtitle="Se è stata rinviata per errore"
-          question={NO_RECOVERY_QUESTION}
-          run={() => send({ type: "undoPostponement" }, "Rinvio annullato.")}
-        />
-      )}
+      {isOwner && isPutOff && <UndoPostponementRow match={match} />}
       {isOwner && (
         <LinkRow
           icon="create-outline"

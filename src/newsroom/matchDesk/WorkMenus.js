@@ -1,6 +1,8 @@
 import { PART_LABELS } from "../../../functions/domain/match/coverage.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
 import { colors } from "../../theme/tokens.js";
+import { capitalize } from "../../utils/dates.js";
+import { oneOfKindOf } from "../coveredMatch/describe.js";
 import { useKeptMatch } from "../coveredMatch/useKeptMatch.js";
 import { useToday } from "../../hooks/useNow.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
@@ -10,14 +12,15 @@ export function PitchMenu({ match }) {
   const params = { matchId: match.id };
   const isFinished = match.status === "finished";
   const { state } = useKeptMatch(match.id);
+  const doubled = state?.record.doubledEvents[0];
   return (
     <Menu label={PART_LABELS.ownerId}>
-      {state?.record.doubledGoals.length > 0 && (
+      {doubled && (
         <LinkRow
           icon="help-circle-outline"
           color={colors.amber}
-          title="Un gol o due?"
-          subtitle="Due telefoni hanno inserito un gol insieme"
+          title={`${capitalize(oneOfKindOf(doubled))} o due?`}
+          subtitle={`Due telefoni hanno inserito ${oneOfKindOf(doubled)} insieme`}
           to="MatchEvents"
           params={params}
         />

@@ -21,7 +21,7 @@ export function isProposable({ command, newPlayer }) {
 
 /** Whether a refusal means that the match has passed to another editor, or was finished elsewhere. */
 export function cameTooLate(error) {
-  return error.code === "permission-denied" || error.reason === "matchFinished";
+  return error.code === "permission-denied" || error.reason === "matchChanged";
 }
 
 export function matchIdsOf(entries) {

@@ -1,12 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
-import { haveSameScore } from "../../../functions/domain/match/statedResult.js";
+import {
+  formatFullScore,
+  haveSameFullScore,
+} from "../../../functions/domain/match/resultLabels.js";
 import { Button } from "../../components/Button.js";
 import { Stack } from "../../components/Layout.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
-import { formatScore } from "../../football/matches/labels.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useCall, useServerQuery } from "../../hooks/useServer.js";
 import { userKeyOf } from "../../lib/queryKeys.js";
@@ -16,15 +18,17 @@ import { ProposedCommands } from "./ProposedCommands.js";
 
 function Verdict({ score: stored, outcomes: [first, second] }) {
   if (second) {
-    const [kept, proposed] = [first.score, second.score].map(formatScore);
+    const [kept, proposed] = [first.score, second.score].map(formatFullScore);
     const sentence = `Il risultato salvato è ${kept}, la proposta dice ${proposed}. Com'è finita?`;
     return <Notice tone="warning">{sentence}</Notice>;
   }
-  if (haveSameScore(first.score, stored)) {
-    return stored.homeScore !== null && <Text>{`Il risultato resta ${formatScore(stored)}.`}</Text>;
+  if (haveSameFullScore(first.score, stored)) {
+    return (
+      stored.homeScore !== null && <Text>{`Il risultato resta ${formatFullScore(stored)}.`}</Text>
+    );
   }
   const [now, then] = [stored, first.score].map((score) =>
-    score.homeScore === null ? "da giocare" : formatScore(score),
+    score.homeScore === null ? "da giocare" : formatFullScore(score),
   );
   return <Notice>{`Adesso: ${now}. Con la proposta: ${then}.`}</Notice>;
 }
@@ -32,7 +36,7 @@ function Verdict({ score: stored, outcomes: [first, second] }) {
 // The key holds whatever changes the answer under the editor's eyes.
 function usePreview({ id, sentAt }, match) {
   const { userId } = useAccount();
-  const moment = [sentAt, match.status, formatScore(match)];
+  const moment = [sentAt, match.status, formatFullScore(match)];
   const queryKey = userKeyOf(userId, "proposals.preview", id, ...moment);
   return useServerQuery("proposals.preview", { id }, { queryKey });
 }
@@ -80,10 +84,12 @@ export function ProposalDecision({ proposal, match }) {
           <Stack gap={space.small}>
             {outcomes.map((outcome) => (
               <Button
-                key={formatScore(outcome.score)}
+                key={formatFullScore(outcome.score)}
                 compact
                 variant={outcomes.length > 1 ? "secondary" : "primary"}
-                label={outcomes.length > 1 ? `È finita ${formatScore(outcome.score)}` : "Accetta"}
+                label={
+                  outcomes.length > 1 ? `È finita ${formatFullScore(outcome.score)}` : "Accetta"
+                }
                 busy={accepting.isPending && accepting.variables === outcome.score}
                 disabled={isBusy}
                 onPress={() => accepting.mutate(outcome.score)}

@@ -1,13 +1,17 @@
 import { StyleSheet, View } from "react-native";
+import { allowsExtraTime } from "../../../functions/domain/match/deciders.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { IconButton } from "../../components/Button.js";
+import { Chip } from "../../components/Chips.js";
 import { Input } from "../../components/Input.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
+import { TieNotes } from "../../football/matches/TieNotes.js";
 import { colors, fonts, sizes, space, typography } from "../../theme/tokens.js";
 import { faultOf } from "./entries.js";
 import { RowNote, UnsentNote } from "./RowNote.js";
+import { asksForShootOut, hasScore, matchOfRow, SHOOT_OUT_FIELDS } from "./tieEntries.js";
 
 const BOX_WIDTH = 48;
 const GAP = space.tiny;
@@ -50,7 +54,58 @@ function ScoreBox({ editable, value, ...input }) {
   );
 }
 
-export function ResultRow({ row, boxPropsOf, isSaving, onScorers }) {
+function ShootOutBoxes({ row, boxPropsOf }) {
+  return (
+    <Row gap={GAP}>
+      <Stack grow>
+        <Text variant="label" color={colors.cyan}>
+          Rigori
+        </Text>
+      </Stack>
+      {SIDES.map((side) => (
+        <ScoreBox
+          key={side}
+          label={`Rigori ${teamOn(row.match, side).name}`}
+          editable={row.isOpen}
+          invalid={Boolean(row.error)}
+          {...boxPropsOf(row, SHOOT_OUT_FIELDS[side])}
+        />
+      ))}
+      <View style={styles.scorers} />
+    </Row>
+  );
+}
+
+/** What a leg adds to its score, and where that leaves its tie. */
+function TieFields({ row, boxPropsOf, onChange }) {
+  if (!hasScore(row.entry) || row.match.awarded) return <TieNotes match={row.match} />;
+
+  const saved = matchOfRow(row);
+  return (
+    <>
+      {asksForShootOut(row) && <ShootOutBoxes row={row} boxPropsOf={boxPropsOf} />}
+      <Row>
+        {allowsExtraTime(row.match) && (
+          <Chip
+            role="checkbox"
+            label="Supplementari"
+            aria-label={`Supplementari in ${matchTitleOf(row.match)}`}
+            aria-checked={saved.extraTime}
+            icon={saved.extraTime ? "checkbox" : "square-outline"}
+            selected={saved.extraTime}
+            disabled={!row.isOpen}
+            onPress={() => onChange({ ...row.entry, extraTime: !saved.extraTime })}
+          />
+        )}
+        <Stack grow>
+          <TieNotes match={saved} />
+        </Stack>
+      </Row>
+    </>
+  );
+}
+
+export function ResultRow({ row, boxPropsOf, isSaving, onChange, onScorers }) {
   const { match, entry, unsent, error, isOpen } = row;
   const takesScorers = isOpen && faultOf(entry) === null;
 
@@ -82,6 +137,7 @@ export function ResultRow({ row, boxPropsOf, isSaving, onScorers }) {
           style={styles.scorers}
         />
       </Row>
+      {match.tie && <TieFields row={row} boxPropsOf={boxPropsOf} onChange={onChange} />}
       {error ? (
         <Text variant="meta" role="alert" color={colors.red}>
           {error}

@@ -85,6 +85,7 @@ export function ResultsForm({ matches, ...page }) {
             row={row}
             boxPropsOf={boxPropsOf}
             isSaving={saving.isPending}
+            onChange={(entry) => change(row.match, entry)}
             onScorers={() => openScorers(row.match)}
           />
         ))}

@@ -1,17 +1,30 @@
 import { scoreSchema } from "../../../functions/domain/match/commandSchema.js";
 import { resultLockOf } from "../../../functions/domain/match/resultEntry.js";
+import { formatFullScore } from "../../../functions/domain/match/resultLabels.js";
 import { SIDES } from "../../../functions/domain/match/sides.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
+import { decideTie } from "../../../functions/domain/match/tie.js";
+import {
+  asksForShootOut,
+  matchOfRow,
+  resultOfRow,
+  SHOOT_OUT_FIELDS,
+  shootOutFaultOf,
+  tieFieldsOf,
+} from "./tieEntries.js";
 
 // An entry is one row of the grid: `{ home, away }` as typed, and `scorers` once they are edited.
 
+const BLANK_ENTRY = { home: "", away: "", scorers: null };
+
 function storedEntryOf(match) {
-  if (match.status !== "finished") return { home: "", away: "", scorers: null };
+  if (match.status !== "finished") return BLANK_ENTRY;
   const { homeScore, awayScore } = match.awarded ?? match;
-  return { home: String(homeScore), away: String(awayScore), scorers: null };
+  return { home: String(homeScore), away: String(awayScore), scorers: null, ...tieFieldsOf(match) };
 }
 
-function unsentEntryOf({ command: { homeScore, awayScore, scorers }, people }) {
+function unsentEntryOf({ command, people }) {
+  const { homeScore, awayScore, scorers } = command;
   const named = (side) =>
     scorers[side].map((scorer) => ({
       ...scorer,
@@ -21,6 +34,7 @@ function unsentEntryOf({ command: { homeScore, awayScore, scorers }, people }) {
     home: String(homeScore),
     away: String(awayScore),
     scorers: scorers ? { home: named("home"), away: named("away") } : null,
+    ...tieFieldsOf(command),
   };
 }
 
@@ -35,11 +49,12 @@ export function canEnterResult(editorId, match, today) {
 
 export function isChanged(row) {
   const saved = savedEntryOf(row);
-  const hasOtherScorers = JSON.stringify(row.entry.scorers) !== JSON.stringify(saved.scorers);
-  return hasOtherScorers || SIDES.some((side) => row.entry[side] !== saved[side]);
+  const commandWith = (entry) => JSON.stringify(commandOf({ ...row, entry }));
+  const isRetyped = (field) => textIn(row.entry, field) !== textIn(saved, field);
+  return fieldsOf(row).some(isRetyped) || commandWith(row.entry) !== commandWith(saved);
 }
 
-/** Why a changed entry cannot be saved, or null. */
+/** Why an entry's score cannot be saved, or null. */
 export function faultOf(entry) {
   const blankCount = SIDES.filter((side) => entry[side] === "").length;
   if (blankCount === 2) return "Per togliere un risultato apri la partita e azzerala.";
@@ -49,20 +64,28 @@ export function faultOf(entry) {
   return checks.find((check) => !check.success)?.error.issues[0].message ?? null;
 }
 
-/** An entry with one box retyped. A row that is emptied forgets its scorers. */
-export function withTyped(entry, side, text) {
-  const typed = { ...entry, [side]: text.replace(/\D/g, "").replace(/^0(?=\d)/, "") };
-  return SIDES.every((other) => typed[other] === "") ? { ...typed, scorers: null } : typed;
+/** Why a changed row cannot be saved, or null. */
+export function rowFaultOf(row) {
+  return faultOf(row.entry) ?? shootOutFaultOf(row);
 }
 
-export function commandOf({ home, away, scorers }) {
-  return { type: "recordResult", homeScore: Number(home), awayScore: Number(away), scorers };
+/** An entry with one box retyped. A row whose score is emptied forgets the rest. */
+export function withTyped(entry, field, text) {
+  const typed = { ...entry, [field]: text.replace(/\D/g, "").replace(/^0(?=\d)/, "") };
+  return SIDES.every((side) => typed[side] === "") ? BLANK_ENTRY : typed;
+}
+
+export function commandOf(row) {
+  return { type: "recordResult", ...resultOfRow(row), scorers: row.entry.scorers };
 }
 
 function doubtAbout(row) {
   const scoreline = scorelineOfRow(row);
   if (UNDER_WAY_STATUSES.includes(row.match.status)) {
     return `${scoreline}: la partita non è finita, e viene chiusa.`;
+  }
+  if (!rowFaultOf(row) && decideTie(matchOfRow(row))?.needs === "shootOut") {
+    return `${scoreline}: senza i rigori non passa nessuno.`;
   }
   // A digit meant to replace another makes a two-digit score.
   const hasTwoDigits = SIDES.some((side) => row.entry[side].length > 1);
@@ -80,21 +103,38 @@ export function confirmationOf(rows) {
   };
 }
 
-export function scorelineOfRow({ match, entry }) {
-  return `${match.homeTeam.shortName} ${entry.home}–${entry.away} ${match.awayTeam.shortName}`;
+export function scorelineOfRow(row) {
+  const { match, entry } = row;
+  const score = formatFullScore({
+    ...resultOfRow(row),
+    homeScore: entry.home,
+    awayScore: entry.away,
+  });
+  return `${match.homeTeam.shortName} ${score} ${match.awayTeam.shortName}`;
+}
+
+/** The fields of a row's entry that have a box. */
+function fieldsOf(row) {
+  return asksForShootOut(row) ? [...SIDES, ...Object.values(SHOOT_OUT_FIELDS)] : SIDES;
+}
+
+export function textIn(entry, field) {
+  return entry[field] ?? "";
 }
 
 /** The boxes that can be typed in, in reading order, as `{ key, text }`. */
 export function boxesOf(rows) {
+  const boxOf = ({ match, entry }, field) => ({
+    key: boxKeyOf(match, field),
+    text: textIn(entry, field),
+  });
   return rows
     .filter((row) => row.isOpen)
-    .flatMap(({ match, entry }) =>
-      SIDES.map((side) => ({ key: boxKeyOf(match, side), text: entry[side] })),
-    );
+    .flatMap((row) => fieldsOf(row).map((field) => boxOf(row, field)));
 }
 
-export function boxKeyOf(match, side) {
-  return `${match.id} ${side}`;
+export function boxKeyOf(match, field) {
+  return `${match.id} ${field}`;
 }
 
 /** Only an empty box is moved to, so that a digit never lands on a result already there. */

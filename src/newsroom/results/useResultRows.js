@@ -7,7 +7,7 @@ import { sendDeskCommand } from "../coveredMatch/deskCommands.js";
 import { lastEntryIfOfType } from "../outbox/entries.js";
 import { entriesOfMatch } from "../outbox/outboxStore.js";
 import { useOutbox, useOutboxSnapshot } from "../outbox/useOutbox.js";
-import { canEnterResult, commandOf, faultOf, isChanged, savedEntryOf } from "./entries.js";
+import { canEnterResult, commandOf, isChanged, rowFaultOf, savedEntryOf } from "./entries.js";
 
 function refusedRowsError(refusedCount, { sentCount, waitingCount }) {
   const refused = countOf(refusedCount, "risultato non salvato", "risultati non salvati");
@@ -55,7 +55,7 @@ export function useResultRows(matches) {
 
   async function saveRow({ match, entry }) {
     try {
-      const { isSent } = await sendDeskCommand(outbox, match, commandOf(entry));
+      const { isSent } = await sendDeskCommand(outbox, match, commandOf({ match, entry }));
       // Digits typed during the save are a new change.
       setTyped((entries) =>
         entries[match.id] === entry ? { ...entries, [match.id]: null } : entries,
@@ -69,8 +69,8 @@ export function useResultRows(matches) {
   }
 
   async function save() {
-    for (const { match, entry } of rowsToSave) setRow(match, entry, faultOf(entry));
-    if (rowsToSave.some(({ entry }) => faultOf(entry))) {
+    for (const row of rowsToSave) setRow(row.match, row.entry, rowFaultOf(row));
+    if (rowsToSave.some(rowFaultOf)) {
       throw invalidInput("Controlla le partite segnate in rosso.");
     }
 

@@ -1,28 +1,36 @@
 import { useState } from "react";
-import { boxesOf, boxKeyOf, nextEmptyBox, previousBox, withTyped } from "./entries.js";
+import { boxesOf, boxKeyOf, nextEmptyBox, previousBox, textIn, withTyped } from "./entries.js";
 
 /**
- * `propsOf(row, side)` for each score's input. A digit moves the focus on to the next empty box,
+ * `propsOf(row, field)` for each score's input. A digit moves the focus on to the next empty box,
  * and deleting in an empty box moves it back.
  */
 export function useScoreBoxes(rows, change) {
   const [inputs] = useState(() => new Map());
   const boxes = boxesOf(rows);
-  const [firstKey] = useState(() => boxes.find((box) => box.text === "")?.key);
-  const focus = (box) => inputs.get(box?.key)?.focus();
+  const [autoFocusKey, setAutoFocusKey] = useState(() => boxes.find((box) => box.text === "")?.key);
 
-  return function propsOf({ match, entry }, side) {
-    const key = boxKeyOf(match, side);
+  // A shoot-out's boxes appear only with the digit that levels the tie.
+  function focus(box) {
+    const input = inputs.get(box?.key);
+    if (input) input.focus();
+    else setAutoFocusKey(box?.key);
+  }
+
+  return function propsOf(row, field) {
+    const key = boxKeyOf(row.match, field);
+    const value = textIn(row.entry, field);
 
     function type(text) {
-      const next = withTyped(entry, side, text);
-      change(match, next);
-      const isLonger = text.length > entry[side].length;
-      if (isLonger && next[side] !== entry[side]) focus(nextEmptyBox(boxes, key));
+      const entry = withTyped(row.entry, field, text);
+      change(row.match, entry);
+      const typedRows = rows.map((other) => (other === row ? { ...row, entry } : other));
+      const isLonger = text.length > value.length;
+      if (isLonger && entry[field] !== value) focus(nextEmptyBox(boxesOf(typedRows), key));
     }
 
     function stepBack({ nativeEvent }) {
-      if (nativeEvent.key === "Backspace" && entry[side] === "") focus(previousBox(boxes, key));
+      if (nativeEvent.key === "Backspace" && value === "") focus(previousBox(boxes, key));
     }
 
     function remember(input) {
@@ -31,8 +39,8 @@ export function useScoreBoxes(rows, change) {
 
     return {
       ref: remember,
-      value: entry[side],
-      autoFocus: key === firstKey,
+      value,
+      autoFocus: key === autoFocusKey,
       onChangeText: type,
       onKeyPress: stepBack,
     };

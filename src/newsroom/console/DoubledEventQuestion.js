@@ -7,21 +7,22 @@ import { Row, Stack } from "../../components/Layout.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { colors, space, tint } from "../../theme/tokens.js";
-import { describeEvent, shortNameOf } from "../coveredMatch/describe.js";
+import { describeEvent, oneOfKindOf, shortNameOf } from "../coveredMatch/describe.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { useResultQuestion } from "./useResultQuestion.js";
 
-/** Two phones each entered a goal for one side at about the same time. It counts once meanwhile. */
-export function DoubledGoalQuestion({ goal }) {
+/** Two phones each entered such an event at about the same time. It counts once meanwhile. */
+export function DoubledEventQuestion({ event }) {
   const { match, record, enqueue } = useCoveredMatch();
   const askingAboutResult = useResultQuestion();
-  const scorer = record.people[goal.playerId];
-  const label = scorer ? `${describeEvent(goal)} di ${scorer.name}` : describeEvent(goal);
+  const player = record.people[event.playerId];
+  const label = player ? `${describeEvent(event)} di ${player.name}` : describeEvent(event);
+  const oneOfKind = oneOfKindOf(event);
 
   const answer = useMutation({
-    mutationFn: (isSameGoal) =>
+    mutationFn: (isSameEvent) =>
       askingAboutResult((newResult) =>
-        enqueue([{ type: "settleDoubledGoal", eventId: goal.id, isSameGoal, newResult }]),
+        enqueue([{ type: "settleDoubledEvent", eventId: event.id, isSameEvent, newResult }]),
       ),
   });
   const button = { compact: true, variant: "secondary", style: styles.answer };
@@ -30,9 +31,9 @@ export function DoubledGoalQuestion({ goal }) {
     <Card style={styles.card}>
       <Stack accessible role="alert" gap={space.tiny}>
         <Text variant="cardTitle" color={colors.amber}>
-          {shortNameOf(match, scoringTeamId(goal, match))}: un gol o due?
+          {shortNameOf(match, scoringTeamId(event, match))}: {oneOfKind} o due?
         </Text>
-        <Text>{`«${label}» per ora non conta: un altro telefono aveva appena inserito un gol della stessa squadra.`}</Text>
+        <Text>{`«${label}» per ora non conta: un altro telefono aveva appena inserito ${oneOfKind} della stessa squadra.`}</Text>
       </Stack>
       <ErrorNotice error={answer.error} />
       <Row wrap>
