@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { receiptIdOf } from "../../functions/features/billing/references.js";
 import { drawScene } from "../demo/drawScene.js";
-import { upload } from "../mediaCalls.js";
+import { startUpload, upload } from "../mediaCalls.js";
 import { aShopper } from "../standIns/store/shopper.js";
 
 function aPhoto(seed) {
@@ -41,6 +41,9 @@ export async function tourShop({ desk, reader, match, standInsUrl }) {
   const spareId = await upload(desk, "photo", match.id, await aPhoto(2));
   const spare = { matchId: match.id, mediaIds: [spareId] };
   await reader.call("media.spendCredit", { ...spare, creditId: await aCredit() });
+
+  const { id } = await startUpload(desk, "photo", match.id, 1000);
+  await desk.call("media.cancelUpload", { id });
 
   await desk.call("media.withdrawItems", items);
   await desk.call("media.listWithdrawn", { matchId: match.id });
