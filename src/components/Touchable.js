@@ -1,26 +1,19 @@
 import { Pressable, StyleSheet } from "react-native";
-import { SECOND } from "../../functions/domain/time.js";
 import { sizes } from "../theme/tokens.js";
 import { isDoubleTap } from "../utils/doubleTap.js";
 
 // Shared by all controls: a double tap's second touch lands on whatever the first one put there.
-let lastTouch = null;
 let lastTap = null;
 
-// The time is the touch's own, since a busy phone handles it late.
-function noteTouch({ nativeEvent, timeStamp }) {
-  const { pageX, pageY } = nativeEvent.changedTouches[0];
-  lastTouch = { x: pageX, y: pageY, at: timeStamp };
-}
-
-// A screen reader or a keyboard presses with no touch, and an old one must not stand in for it.
-function touchOf(press) {
-  return press?.timeStamp - lastTouch?.at < SECOND ? lastTouch : null;
+// The time is the touch's own, since a busy phone handles it late. A screen reader makes no touch.
+function touchOf({ nativeEvent = {}, timeStamp } = {}) {
+  const { pageX, pageY, pointerType } = nativeEvent;
+  if (pageX === undefined || pointerType === "mouse") return null;
+  return { x: pageX, y: pageY, at: timeStamp };
 }
 
 function pressOnce(event, { onPress, repeats }) {
   const touch = touchOf(event);
-  lastTouch = null;
   if (touch && lastTap && isDoubleTap(lastTap, touch)) return;
 
   lastTap = repeats ? null : touch;
@@ -37,7 +30,6 @@ export function Touchable({ role = "button", label, disabled, repeats, onPress, 
       role={role}
       aria-label={label}
       disabled={disabled}
-      onTouchStart={noteTouch}
       onPress={(event) => pressOnce(event, { onPress, repeats })}
       style={({ pressed }) => [
         styles.target,

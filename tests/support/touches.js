@@ -8,10 +8,8 @@ let clock = 0;
 export async function touch(name, { role = "button", after = MINUTE, y = 500 } = {}) {
   const control = await screen.findByRole(role, { name, disabled: false });
   clock += after;
-  const changedTouches = [{ pageX: 100, pageY: y }];
   await act(async () => {
-    fireEvent(control, "touchStart", { timeStamp: clock, nativeEvent: { changedTouches } });
-    fireEvent.press(control, { timeStamp: clock });
+    fireEvent.press(control, { timeStamp: clock, nativeEvent: { pageX: 100, pageY: y } });
   });
 }
 
