@@ -17,7 +17,7 @@ const APP_LAYERS = [
 ];
 const NEWSROOM_LAYERS = allWithin("./src/newsroom", [
   ["lineups", "matchDesk"],
-  ["proposals"],
+  ["proposals", "stages"],
   ["coveredMatch", "drafts", "forms"],
   ["desk", "uploads"],
   ["outbox"],

@@ -10,6 +10,7 @@ import { withIncidents } from "./incidents.js";
 import { firstYearOfSeasonAt } from "./kickoffs.js";
 import { addDemoMedia } from "./media.js";
 import { addDemoPress } from "./press.js";
+import { addDemoStages } from "./stages.js";
 import { storeRegion } from "./storeRegion.js";
 import { addDemoSubscription } from "./subscription.js";
 
@@ -25,8 +26,8 @@ const LEAGUES = [
     penalties: [{ teamId: "club-7-eccellenza", points: 1, reason: "Tesseramento irregolare" }],
     zones: [
       { kind: "promotion", from: 1, to: 1 },
-      { kind: "playoff", from: 2, to: 4 },
-      { kind: "playout", from: 10, to: 11 },
+      { kind: "playoff", from: 2, to: 5 },
+      { kind: "playout", from: 8, to: 11 },
       { kind: "relegation", from: 12, to: 12 },
     ],
   },
@@ -85,6 +86,7 @@ export async function fillWithDemoData(suite) {
     await storeRegion(context.db, region);
 
     const steps = [
+      addDemoStages,
       addDemoPress,
       addDemoMedia,
       addDemoSubscription,

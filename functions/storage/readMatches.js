@@ -1,4 +1,4 @@
-import { entriesIn } from "../domain/competitions/schedule.js";
+import { entriesIn, isLeagueMatchday } from "../domain/competitions/schedule.js";
 import { EMPTY_RECORD, namedPlayerIds } from "../domain/match/matchRecord.js";
 import { playerSummaryOf } from "../domain/players/player.js";
 import { entityRef, requireEntity } from "../lib/entities.js";
@@ -8,9 +8,17 @@ export function matchRefs(db, matchId) {
   return [db.collection("matches").doc(matchId), db.collection("matchRecords").doc(matchId)];
 }
 
+// A play-off match that had lost its stage would count in the league's table.
+function requirePlaceInStage({ id, matchday, stage, tie }) {
+  if (isLeagueMatchday(matchday)) return;
+  if (!stage) throw damagedDocument(`matches/${id}`, "stage");
+  if (!stage.group && !tie) throw damagedDocument(`matches/${id}`, "tie");
+}
+
 /** A `{ match, record }` that can be worked on. A match has no record until it first changes. */
 export function requireWholeState(storedMatch, storedRecord) {
   const match = requireWhole(`matches/${storedMatch.id}`, storedMatch);
+  requirePlaceInStage(match);
   const recordPath = `matchRecords/${match.id}`;
   const record = storedRecord ? requireWhole(recordPath, storedRecord) : EMPTY_RECORD;
 

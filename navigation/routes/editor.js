@@ -6,6 +6,8 @@ import CompetitionFormScreen from "../../src/screens/editor/CompetitionFormScree
 import ConsoleScreen from "../../src/screens/editor/ConsoleScreen.js";
 import EditorScreen from "../../src/screens/editor/EditorScreen.js";
 import EventFormScreen from "../../src/screens/editor/EventFormScreen.js";
+import GroupRulesFormScreen from "../../src/screens/editor/GroupRulesFormScreen.js";
+import GroupsFormScreen from "../../src/screens/editor/GroupsFormScreen.js";
 import ImportScreen from "../../src/screens/editor/ImportScreen.js";
 import LineupScreen from "../../src/screens/editor/LineupScreen.js";
 import MatchCoverageScreen from "../../src/screens/editor/MatchCoverageScreen.js";
@@ -26,10 +28,12 @@ import ReportFormScreen from "../../src/screens/editor/ReportFormScreen.js";
 import RescheduleFormScreen from "../../src/screens/editor/RescheduleFormScreen.js";
 import ResultFormScreen from "../../src/screens/editor/ResultFormScreen.js";
 import ResultsGridScreen from "../../src/screens/editor/ResultsGridScreen.js";
+import RoundFormScreen from "../../src/screens/editor/RoundFormScreen.js";
 import TableRulesFormScreen from "../../src/screens/editor/TableRulesFormScreen.js";
 import TeamAnalysisFormScreen from "../../src/screens/editor/TeamAnalysisFormScreen.js";
 import TeamDeskScreen from "../../src/screens/editor/TeamDeskScreen.js";
 import TeamFormScreen from "../../src/screens/editor/TeamFormScreen.js";
+import UsualStageFormScreen from "../../src/screens/editor/UsualStageFormScreen.js";
 
 export const EDITOR_ROUTES = [
   { name: "Editor", component: EditorScreen, tab: { label: "Redazione", icon: "create-outline" } },
@@ -50,6 +54,10 @@ export const EDITOR_ROUTES = [
   { name: "TeamAnalysisForm", component: TeamAnalysisFormScreen, modal: true },
   { name: "CompetitionForm", component: CompetitionFormScreen, modal: true },
   { name: "TableRulesForm", component: TableRulesFormScreen, modal: true },
+  { name: "UsualStageForm", component: UsualStageFormScreen, modal: true },
+  { name: "RoundForm", component: RoundFormScreen, modal: true },
+  { name: "GroupsForm", component: GroupsFormScreen, modal: true },
+  { name: "GroupRulesForm", component: GroupRulesFormScreen, modal: true },
   { name: "NewSeasonForm", component: NewSeasonFormScreen, modal: true },
   { name: "TeamForm", component: TeamFormScreen, modal: true },
   { name: "PlayerForm", component: PlayerFormScreen, modal: true },

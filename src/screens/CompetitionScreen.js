@@ -1,7 +1,8 @@
-import { useState } from "react";
+import { hasLeague } from "../../functions/domain/competitions/competition.js";
 import { Page, ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { Segments } from "../components/Segments.js";
+import { BracketTab } from "../features/competitions/BracketTab.js";
 import { MatchdaysTab } from "../features/competitions/MatchdaysTab.js";
 import { ScorersTab } from "../features/competitions/ScorersTab.js";
 import { TableTab } from "../features/competitions/TableTab.js";
@@ -9,11 +10,10 @@ import { FollowButton } from "../features/follows/FollowButton.js";
 import { competitionSource, standingsSource } from "../football/competitions/queries.js";
 import { useLiveQuery } from "../hooks/useFirestore.js";
 
-const TABS = [
-  { value: "table", label: "Classifica", Content: TableTab },
-  { value: "matchdays", label: "Giornate", Content: MatchdaysTab },
-  { value: "scorers", label: "Marcatori", Content: ScorersTab },
-];
+const TABLE = { value: "table", label: "Classifica", Content: TableTab };
+const BRACKET = { value: "bracket", label: "Tabellone", Content: BracketTab };
+const MATCHDAYS = { value: "matchdays", label: "Giornate", Content: MatchdaysTab };
+const SCORERS = { value: "scorers", label: "Marcatori", Content: ScorersTab };
 
 const MISSING = {
   icon: "trophy-outline",
@@ -21,9 +21,17 @@ const MISSING = {
   sentence: "Potrebbe essere stata eliminata dalla redazione.",
 };
 
-export default function CompetitionScreen({ route }) {
-  const { competitionId } = route.params;
-  const [tab, setTab] = useState("table");
+function tabsOf(competition) {
+  const { stageNames = [] } = competition;
+  if (!hasLeague(competition)) return [BRACKET, { ...MATCHDAYS, label: "Partite" }, SCORERS];
+  if (stageNames.length === 0) return [TABLE, MATCHDAYS, SCORERS];
+
+  const label = ["Play-off", "Play-out"].find((name) => stageNames.includes(name)) ?? "Fasi";
+  return [TABLE, { ...BRACKET, label }, MATCHDAYS, SCORERS];
+}
+
+export default function CompetitionScreen({ navigation, route }) {
+  const { competitionId, tab } = route.params;
   const query = useLiveQuery(competitionSource(competitionId));
   const standings = useLiveQuery(standingsSource(competitionId));
   const competition = query.data;
@@ -35,14 +43,16 @@ export default function CompetitionScreen({ route }) {
       </ScrollPage>
     );
   }
-  const { Content } = TABS.find(({ value }) => value === tab);
+  const tabs = tabsOf(competition);
+  const { Content, value } = tabs.find((option) => option.value === tab) ?? tabs[0];
+  const choose = (chosen) => navigation.setParams({ tab: chosen });
   return (
     <Page
       title={competition.name}
       subtitle={`Stagione ${competition.season}`}
       actions={<FollowButton targetType="competition" target={competition} />}
       query={standings}
-      toolbar={<Segments options={TABS} value={tab} onChange={setTab} />}
+      toolbar={<Segments options={tabs} value={value} onChange={choose} />}
     >
       <Content key={competitionId} competition={competition} standings={standings} />
     </Page>

@@ -2,7 +2,7 @@ import { IconButton } from "../components/Button.js";
 import { Page, ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { MatchTabs } from "../features/matches/MatchTabs.js";
-import { formatKickoff, formatMatchday, shareTextOf } from "../football/matches/labels.js";
+import { formatKickoff, formatRound, shareTextOf } from "../football/matches/labels.js";
 import { useMatch } from "../football/matches/useMatch.js";
 import { useAccount } from "../hooks/useAccount.js";
 import { useToday } from "../hooks/useNow.js";
@@ -40,11 +40,11 @@ export default function MatchScreen({ navigation, route }) {
       <IconButton icon="share-outline" label="Condividi" onPress={share} />
     </>
   );
-  const matchday = formatMatchday(match.matchday);
+  const round = formatRound(match);
 
   return (
     <Page
-      title={match.isRecovery ? `Recupero ${matchday}` : matchday}
+      title={match.isRecovery ? `Recupero ${round}` : round}
       subtitle={formatKickoff(match, today)}
       actions={actions}
       query={query}

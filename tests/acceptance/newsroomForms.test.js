@@ -1,10 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { screen } from "@testing-library/react-native";
 import { readQuery } from "../../functions/lib/documents.js";
 import { aUniqueWord, backend } from "../support/backend.js";
 import { aGemAbout, edit } from "../support/forms.js";
 import { aLeague, aPlayer, aTeam } from "../support/league.js";
-import { openDesk, openMatchDesk, typeResult } from "../support/newsroom.js";
+import { openDesk, openMatchDesk, pickInstant, typeResult } from "../support/newsroom.js";
 import { aPhone, openTab, tap, type, untilGone } from "../support/phone.js";
 
 // The phone's date picker is native code.
@@ -18,12 +17,6 @@ beforeEach(async () => {
 
 const storedIn = (collection) =>
   readQuery(backend.db.collection(collection).where("ownerId", "==", desk.id));
-
-async function pickInstant(label, instant) {
-  await tap(label);
-  fireEvent(screen.getByTestId("phonePicker"), "valueChange", {}, new Date(instant));
-  if (Platform.OS === "ios") await tap("Conferma");
-}
 
 async function save() {
   await tap("Salva");

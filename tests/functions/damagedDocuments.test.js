@@ -20,8 +20,9 @@ const EMPTY_IN_RECORD = [
   "handledIds",
   "revision",
 ];
+const ONLY_IN_STAGES = ["stage", "tie", "extraTime", "shootOut"];
 const NEEDED_IN_MATCH = Object.keys(storedMatch.shape).filter(
-  (field) => !EMPTY_IN_MATCH.includes(field),
+  (field) => !EMPTY_IN_MATCH.includes(field) && !ONLY_IN_STAGES.includes(field),
 );
 
 const fieldsOf = (collection, fields) => fields.map((field) => [collection, field]);

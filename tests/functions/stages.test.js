@@ -1,3 +1,4 @@
+import { FieldValue } from "firebase-admin/firestore";
 import { withContest } from "../../functions/domain/stages/plan.js";
 import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
@@ -242,3 +243,14 @@ test("the match of a tie cannot be deleted by hand", async () => {
 
   await expect(desk.call("newsroom.deleteMatch", { id })).rejects.toThrow("prevista dal tabellone");
 });
+
+test.each(["stage", "tie"])(
+  "the match of a tie takes no result once it has lost its %s",
+  async (field) => {
+    await addPlayOff();
+    const { id } = await league.findMatch("Aurora–Dora");
+    await server.uncheckedDb.doc(`matches/${id}`).update(field, FieldValue.delete());
+
+    await expect(send(desk, id, aResult(1, 0))).rejects.toThrow(`«${field}» di matches/${id}`);
+  },
+);

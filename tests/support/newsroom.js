@@ -1,3 +1,5 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { openTab, tap, type } from "./phone.js";
 
 /** From the tabs. `list` is "Agenda", "Senza risultato", "Giocate" or "Rinviate". */
@@ -24,4 +26,11 @@ export async function openResultsGrid(competitionName) {
 export async function typeResult(homeTeamName, homeScore, awayTeamName, awayScore) {
   await type(`Gol ${homeTeamName}`, String(homeScore));
   await type(`Gol ${awayTeamName}`, String(awayScore));
+}
+
+/** Picks a day or a time in the field with this label. */
+export async function pickInstant(label, instant) {
+  await tap(label);
+  fireEvent(screen.getByTestId("phonePicker"), "valueChange", {}, new Date(instant));
+  if (Platform.OS === "ios") await tap("Conferma");
 }

@@ -1,9 +1,9 @@
 import { sideOf, teamOn } from "./sides.js";
 import { decideTie } from "./tie.js";
 
-const PRIZE_VERBS = { nextRound: "Passa", title: "Vince", safety: "Si salva" };
+export const PRIZE_VERBS = { nextRound: "Passa", title: "Vince", safety: "Si salva" };
 
-const REASON_PHRASES = {
+export const REASON_PHRASES = {
   awayGoals: "per i gol in trasferta",
   extraTime: "ai supplementari",
   shootOut: "ai rigori",

@@ -146,7 +146,9 @@ function followTie(tie, setting, known) {
     needs === "shootOut" && { type: "shootOut", id: stored.at(-1).id, name, teamIds },
   ];
   const sides = shownSidesOf(tie, teamIds, known).map((side, index) => {
-    return { ...side, place: places[index], fromTieId: tie.sides[index].tieId ?? null };
+    const { type, tieId } = tie.sides[index];
+    const place = known.followsLeague ? places[index] : null;
+    return { ...side, place, winnerOf: type === "winner" ? tieId : null };
   });
   const legs = stored.flatMap((match, index) => {
     if (!isToBePlayed && !begun.includes(match)) return [];

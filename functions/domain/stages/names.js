@@ -1,5 +1,7 @@
 import { contestsOf } from "./plan.js";
 
+export const KNOCK_OUT_NAME = "Eliminazione diretta";
+
 // By the number of ties: what a round is usually called, and one of its ties.
 const USUAL_NAMES = {
   1: { round: "Finale", tie: "Finale" },
@@ -9,8 +11,13 @@ const USUAL_NAMES = {
   16: { round: "Sedicesimi di finale", tie: "Sedicesimo" },
 };
 
-export function usualRoundName(tieCount, roundNumber) {
-  return USUAL_NAMES[tieCount]?.round ?? `${roundNumber}° turno`;
+/** "Semifinali" for two ties, or null for a number that has no such name. */
+export function usualRoundName(tieCount) {
+  return USUAL_NAMES[tieCount]?.round ?? null;
+}
+
+export function numberedRoundName(number) {
+  return `${number}° turno`;
 }
 
 /** "Semifinale 1", "Finale" or "1° turno, gara 3" */

@@ -51,7 +51,14 @@ function Matchday({ competition, schedule, onRefresh }) {
     <QueryList
       query={matches}
       onRefresh={onRefresh}
-      header={<MatchdayStepper matchdays={matchdays} value={matchday} onChange={setMatchday} />}
+      header={
+        <MatchdayStepper
+          matchdays={matchdays}
+          entries={entries}
+          value={matchday}
+          onChange={setMatchday}
+        />
+      }
       renderItem={renderMatch}
       empty={NO_MATCHES}
       footer={

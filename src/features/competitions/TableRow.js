@@ -74,14 +74,15 @@ function spokenRowOf(row, team, zone) {
   return `${figures.filter(Boolean).join(", ")}. ${spokenFormOf(row.form)}`;
 }
 
-export function TableHeadings({ columns }) {
+/** A table that stands among others has a `name`. */
+export function TableHeadings({ name, columns }) {
   return (
-    <Row aria-hidden gap={0} style={styles.headings}>
-      <Text variant="label" style={styles.name}>
-        Squadra
+    <Row aria-hidden={!name} gap={0} style={styles.headings}>
+      <Text variant={name ? "cardTitle" : "label"} style={styles.name}>
+        {name ?? "Squadra"}
       </Text>
       {columns.map(({ title, width }) => (
-        <Text key={title} variant="label" align="center" style={{ width }}>
+        <Text key={title} aria-hidden variant="label" align="center" style={{ width }}>
           {title}
         </Text>
       ))}

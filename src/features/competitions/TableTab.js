@@ -12,6 +12,7 @@ import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js"
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { space } from "../../theme/tokens.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
+import { Forecast } from "./Forecast.js";
 import { legendOf, tableNotesOf, tieOrderNotesOf, zoneAt } from "./tableNotes.js";
 import { TableHeadings, TableRow, useTableColumns } from "./TableRow.js";
 
@@ -97,6 +98,7 @@ export function TableTab({ competition, standings }) {
       <QueryState query={standings}>
         {(data) => <Table competition={competition} results={data?.results ?? []} />}
       </QueryState>
+      <Forecast stages={standings.data?.forecast} teams={competition.teams} />
       <CompetitionLinks competitionId={competition.id} toCalendar toLeaderboard />
     </ScrollArea>
   );

@@ -9,7 +9,7 @@ import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { isLoser } from "../../football/matches/isLoser.js";
-import { scoreNoteOf, formatMatchday, scorelineOf } from "../../football/matches/labels.js";
+import { scoreNoteOf, formatRound, scorelineOf } from "../../football/matches/labels.js";
 import { TieNotes } from "../../football/matches/TieNotes.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { useToday } from "../../hooks/useNow.js";
@@ -33,7 +33,7 @@ function ReportCard({ match }) {
             Cronaca
           </Text>
           <Text variant="cardTitle">{`Com'è andata ${match.homeTeam.shortName} – ${match.awayTeam.shortName}`}</Text>
-          <Text variant="meta">{`${match.competition.name} · ${formatMatchday(match.matchday)}`}</Text>
+          <Text variant="meta">{`${match.competition.name} · ${formatRound(match)}`}</Text>
         </Stack>
         <Icon name="chevron-forward" color={colors.secondary} size={16} />
       </Row>

@@ -1,3 +1,4 @@
+import { spellKeyOf } from "../../../functions/domain/stats/career.js";
 import { Card } from "../../components/Card.js";
 import { DataTable } from "../../components/DataTable.js";
 import { Text } from "../../components/Text.js";
@@ -20,10 +21,10 @@ function cellsOf(figures) {
 
 function rowsOfSeason({ season, spells, figures }) {
   const rows = [...spells].reverse().map((spell) => ({
-    key: `${spell.team.id} ${spell.competition.id}`,
+    key: spellKeyOf(spell),
     title: season,
     spokenTitle: `${season}, ${spell.team.name}`,
-    above: <SpellLinks team={spell.team} competition={spell.competition} />,
+    above: <SpellLinks team={spell.team} competition={spell.competition} stage={spell.stage} />,
     cells: cellsOf(spell.figures),
   }));
   const total = { title: `Totale ${season}`, cells: cellsOf(figures), isStrong: true };

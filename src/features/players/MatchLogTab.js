@@ -61,11 +61,11 @@ function MatchLogRow({ match, showsRating }) {
 }
 
 function SpellLog({ matches }) {
-  const [{ competition, team }] = matches;
+  const [{ competition, team, stage }] = matches;
   const isRated = matches.some(({ tally }) => tally.ratings.length > 0);
   return (
     <ListCard>
-      <SpellLinks team={team} competition={competition} />
+      <SpellLinks team={team} competition={competition} stage={stage} />
       {matches.map((match) => (
         <MatchLogRow key={match.matchId} match={match} showsRating={isRated} />
       ))}

@@ -5,8 +5,8 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors, space } from "../../theme/tokens.js";
 
-/** The team that a player played for, and the competition in which they did. */
-export function SpellLinks({ team, competition }) {
+/** The team that a player played for, and the competition or stage in which they did. */
+export function SpellLinks({ team, competition, stage }) {
   const navigation = useNavigation();
   const competitionId = competition.id;
   return (
@@ -20,11 +20,13 @@ export function SpellLinks({ team, competition }) {
         </Text>
       </Touchable>
       <Touchable
-        onPress={() => navigation.navigate("Competition", { competitionId })}
+        onPress={() =>
+          navigation.navigate("Competition", { competitionId, tab: stage && "bracket" })
+        }
         style={styles.competition}
       >
         <Text variant="meta" align="right">
-          {competition.name}
+          {stage ? `${competition.name} · ${stage.name}` : competition.name}
         </Text>
       </Touchable>
     </Row>

@@ -75,7 +75,10 @@ function GoalBandsCard({ timing }) {
 }
 
 function HomeAndAwayCard({ records, isPenalised }) {
-  const rows = VENUE_FIGURES.map(({ name, title, decimals = 0 }) => {
+  const figures = VENUE_FIGURES.filter(
+    ({ name }) => name !== "points" || records.overall.points !== null,
+  );
+  const rows = figures.map(({ name, title, decimals = 0 }) => {
     const cells = VENUE_COLUMNS.map(({ record }) => formatDecimal(records[record][name], decimals));
     return { title, cells };
   });

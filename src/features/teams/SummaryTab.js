@@ -4,6 +4,7 @@ import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { Card } from "../../components/Card.js";
 import { rankTicksFor } from "../../components/charts/geometry.js";
 import { TrendChart } from "../../components/charts/TrendChart.js";
+import { DataTable } from "../../components/DataTable.js";
 import { Row } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { Notice } from "../../components/Notice.js";
@@ -22,13 +23,24 @@ import { countOf, UNKNOWN } from "../../utils/numbers.js";
 
 const POSITION_TITLE = "Posizione in classifica";
 
-function tilesOf({ records, positions }) {
+const STAGE_COLUMNS = [
+  { heading: "G", spoken: "giocate", width: 26, isKey: true },
+  { heading: "V", spoken: "vinte", width: 26 },
+  { heading: "N", spoken: "pareggiate", width: 26 },
+  { heading: "P", spoken: "perse", width: 26 },
+  { heading: "Reti", width: 48 },
+];
+
+function tilesOf({ records, positions, hasTable }) {
   const { position, points, played, won, drawn, lost } = records.overall;
   const hasSeasonStarted = positions.length > 0;
-  return [
+  const tableTiles = [
     { label: "Posizione", value: hasSeasonStarted ? formatPosition(position) : UNKNOWN },
     { label: "Punti", value: points },
     { label: "Giocate", value: played },
+  ];
+  return [
+    ...(hasTable ? tableTiles : []),
     { label: "Vittorie", value: won },
     { label: "Pareggi", value: drawn },
     { label: "Sconfitte", value: lost },
@@ -83,6 +95,18 @@ function LastFiveCard({ matches }) {
   );
 }
 
+function StagesCard({ stages }) {
+  if (stages.length === 0) return null;
+  const rows = stages.map(({ id, name, played, won, drawn, lost, gf, ga }) => {
+    return { key: id, title: name, cells: [played, won, drawn, lost, `${gf}:${ga}`] };
+  });
+  return (
+    <Card>
+      <DataTable heading="Fase" columns={STAGE_COLUMNS} rows={rows} />
+    </Card>
+  );
+}
+
 function Standing({ season }) {
   return (
     <>
@@ -92,8 +116,11 @@ function Standing({ season }) {
           {`${countOf(points, "punto", "punti")} di penalizzazione: ${reason}`}
         </Notice>
       ))}
+      <StagesCard stages={season.stages} />
       <LastFiveCard matches={season.lastFive} />
-      <PositionCard positions={season.positions} teamCount={season.teamCount} />
+      {season.hasTable && (
+        <PositionCard positions={season.positions} teamCount={season.teamCount} />
+      )}
     </>
   );
 }

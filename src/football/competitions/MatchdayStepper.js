@@ -10,11 +10,18 @@ import { Touchable } from "../../components/Touchable.js";
 import { colors, space } from "../../theme/tokens.js";
 import { formatMatchday } from "../matches/labels.js";
 
-/** Moves among `matchdays`, which are numbers in order: a step at a time, or straight to any. */
-export function MatchdayStepper({ matchdays, value, onChange }) {
+/**
+ * Moves among `matchdays`, which are numbers in order: a step at a time, or straight to any. Those
+ * of a stage take their names from the schedule's `entries`.
+ */
+export function MatchdayStepper({ matchdays, entries = [], value, onChange }) {
   const [isListOpen, setIsListOpen] = useState(false);
-  const label = formatMatchday(value);
-  const options = matchdays.map((matchday) => ({ value: matchday, label: `${matchday}ª` }));
+  const roundOf = (matchday) => entries.find((entry) => entry.matchday === matchday)?.round;
+  const label = roundOf(value) ?? formatMatchday(value);
+  const options = matchdays.map((matchday) => ({
+    value: matchday,
+    label: roundOf(matchday) ?? `${matchday}ª`,
+  }));
 
   function stepBy(steps) {
     const matchday = matchdays[matchdays.indexOf(value) + steps];

@@ -8,7 +8,7 @@ export function competitionSource(competitionId) {
   return documentSource("competitions", competitionId);
 }
 
-/** `{ matchday, table, scorers, results }` */
+/** `{ matchday, table, scorers, results }`, and a `forecast` where there are stages. */
 export function standingsSource(competitionId) {
   return documentSource("standings", competitionId);
 }

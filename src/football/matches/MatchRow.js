@@ -68,6 +68,7 @@ function Caption({ text, hasReport }) {
 function captionOf(match, today, { showCompetition, showDay }) {
   const parts = [
     showDay && capitalize(formatShortDay(match.day, today)),
+    match.stage?.group?.name,
     match.isRecovery && (resumptionNoteOf(match) ?? "Recupero"),
     VOID_CAPTIONS[match.voidReason],
     showCompetition && match.competition.name,

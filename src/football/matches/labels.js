@@ -73,6 +73,11 @@ export function formatMatchday(matchday) {
   return `${matchday}ª giornata`;
 }
 
+/** "15ª giornata", or "Play-off · Semifinali" for the match of a stage. */
+export function formatRound({ matchday, stage }) {
+  return stage?.round ?? formatMatchday(matchday);
+}
+
 /** "Aurora – Borgo" */
 export function matchTitleOf(match) {
   return `${match.homeTeam.name} – ${match.awayTeam.name}`;
@@ -138,7 +143,7 @@ export function shareTextOf(match, now = Date.now()) {
   return [
     `${scorelineOf(match)} (${status})`,
     verdictNoteOf(match),
-    `${match.competition.name}, ${formatMatchday(match.matchday)}`,
+    `${match.competition.name}, ${formatRound(match)}`,
     `tribunetta://partita/${match.id}`,
   ]
     .filter(Boolean)

@@ -7,15 +7,15 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useNow, useToday } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
-import { formatMatchday, statusLabelOf } from "../matches/labels.js";
+import { formatRound, statusLabelOf } from "../matches/labels.js";
 import { CrestLink } from "../teams/CrestLink.js";
 import { OUTCOMES } from "./FormChips.js";
 import { formatDayAndVenue, formatResult } from "./labels.js";
 import { ResultChip } from "./ResultChip.js";
 
-function remarksOn({ matchday, isRecovery, voidReason, result }) {
+function remarksOn({ matchday, stage, isRecovery, voidReason, result }) {
   const remarks = [
-    isRecovery && `Recupero ${formatMatchday(matchday)}`,
+    isRecovery ? `Recupero ${formatRound({ matchday, stage })}` : stage?.round,
     result?.isAwarded && "A tavolino",
     voidReason && "Non vale per la classifica",
   ];

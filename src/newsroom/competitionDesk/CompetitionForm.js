@@ -3,12 +3,14 @@ import {
   withoutRulesOfLeavers,
 } from "../../../functions/domain/competitions/competition.js";
 import { z } from "../../../functions/domain/schema.js";
-import { SwitchField } from "../../components/forms/ChoiceField.js";
+import { ChoiceField, optionsOf, SwitchField } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { TextField } from "../../components/forms/TextField.js";
 import { CategoryField } from "../forms/CategoryField.js";
 import { EntrantsField } from "./EntrantsField.js";
 import { useCompetitionForm } from "./useCompetitionForm.js";
+
+const FORMULAS = optionsOf({ league: "Campionato", cup: "Coppa o più fasi" });
 
 // This form does not show penalties, so those of a team that it takes out go with the team.
 const schema = z.preprocess(withoutRulesOfLeavers, competitionSchema);
@@ -31,6 +33,7 @@ export function CompetitionForm({ competition, ...page }) {
         keyboardType="numbers-and-punctuation"
         maxLength={7}
       />
+      <ChoiceField name="formula" label="Formula" options={FORMULAS} />
       <SwitchField
         name="liveCovered"
         label="Partite in diretta"

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { hasLeague } from "../../../functions/domain/competitions/competition.js";
 import {
   currentMatchday,
   entriesIn,
+  isLeagueMatchday,
   matchdaysOf,
 } from "../../../functions/domain/competitions/schedule.js";
 import { Button } from "../../components/Button.js";
@@ -27,7 +29,14 @@ const NO_MATCHES = {
   sentence: "Importa il calendario: le squadre che mancano vengono create e iscritte.",
 };
 
-function WaysToAdd({ competitionId, matchday }) {
+const NOT_DRAWN = {
+  ...NO_MATCHES,
+  sentence: "Inserisci sorteggio e date in «Fasi»: le partite nascono da lì.",
+};
+
+function WaysToAdd({ competition, matchday }) {
+  const competitionId = competition.id;
+  if (competition.archived || !hasLeague(competition) || !isLeagueMatchday(matchday)) return null;
   return (
     <Menu>
       <LinkRow
@@ -59,7 +68,12 @@ function Matchday({ competition, entries }) {
 
   const header = (
     <>
-      <MatchdayStepper matchdays={matchdays} value={matchday} onChange={setChosen} />
+      <MatchdayStepper
+        matchdays={matchdays}
+        entries={entries}
+        value={matchday}
+        onChange={setChosen}
+      />
       <Row>
         <Button
           compact
@@ -93,7 +107,7 @@ function Matchday({ competition, entries }) {
         />
       )}
       empty={NO_MATCHES}
-      footer={!competition.archived && <WaysToAdd {...params} />}
+      footer={<WaysToAdd competition={competition} matchday={matchday} />}
     />
   );
 }
@@ -108,8 +122,8 @@ export function CompetitionMatches({ competition }) {
       <QueryState query={schedule}>
         {() => (
           <>
-            <EmptyState {...NO_MATCHES} />
-            {!competition.archived && <WaysToAdd competitionId={competition.id} matchday={1} />}
+            <EmptyState {...(hasLeague(competition) ? NO_MATCHES : NOT_DRAWN)} />
+            <WaysToAdd competition={competition} matchday={1} />
           </>
         )}
       </QueryState>

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { hasLeague } from "../../../functions/domain/competitions/competition.js";
 import { seasonAfter } from "../../../functions/domain/competitions/season.js";
 import { ScrollArea } from "../../components/Page.js";
 import { useToast } from "../../components/Toast.js";
@@ -9,6 +10,7 @@ import { countOf } from "../../utils/numbers.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
+import { AddStageMenu } from "../stages/AddStageMenu.js";
 
 const DELETE_QUESTION = {
   message:
@@ -79,7 +81,11 @@ export function CompetitionSettings({ competition }) {
         <LinkRow
           icon="podium-outline"
           title="Regole della classifica"
-          subtitle="Penalizzazioni, ritiri, zone, parità e durata"
+          subtitle={
+            hasLeague(competition)
+              ? "Penalizzazioni, ritiri, zone, parità e durata"
+              : "Parità nei gironi e durata"
+          }
           to="TableRulesForm"
           params={params}
         />
@@ -92,8 +98,11 @@ export function CompetitionSettings({ competition }) {
         />
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Competition" params={params} />
       </Menu>
+      {hasLeague(competition) && (
+        <AddStageMenu label="Dopo il campionato" competition={competition} />
+      )}
       <LifecycleMenu kind="competition" entity={competition} />
-      <FixturesMenu competition={competition} />
+      {hasLeague(competition) && <FixturesMenu competition={competition} />}
     </ScrollArea>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useController, useFormContext } from "react-hook-form";
-import { entrantsOf } from "../../../functions/domain/competitions/competition.js";
+import { useController, useFormContext, useWatch } from "react-hook-form";
+import { entrantsOf, hasLeague } from "../../../functions/domain/competitions/competition.js";
 import { Button, IconButton } from "../../components/Button.js";
 import { Field } from "../../components/forms/Field.js";
 import { TeamRow } from "../../football/pickers/EntityRows.js";
@@ -14,6 +14,7 @@ const IMPORT_HINT = "Puoi lasciarle vuote: importando il calendario si iscrivono
 export function EntrantsField({ storedTeams }) {
   const form = useFormContext();
   const { field, fieldState } = useController({ name: "teamIds" });
+  const formula = useWatch({ name: "formula" });
   const [knownTeams, setKnownTeams] = useState(storedTeams);
   const [isPicking, setIsPicking] = useState(false);
   const entrants = entrantsOf({ teams: knownTeams }).filter(({ id }) => field.value.includes(id));
@@ -41,7 +42,7 @@ export function EntrantsField({ storedTeams }) {
   return (
     <Field
       label={entrants.length > 0 ? `Squadre (${entrants.length})` : "Squadre"}
-      hint={entrants.length === 0 ? IMPORT_HINT : null}
+      hint={entrants.length === 0 && hasLeague({ formula }) ? IMPORT_HINT : null}
       error={fieldState.error?.message}
     >
       <Button

@@ -1,140 +1,29 @@
-import { useFieldArray } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
   competitionSchema,
-  MAX_PENALTIES,
-  MAX_TIE_ORDERS,
+  hasLeague,
   MAX_ZONES,
 } from "../../../functions/domain/competitions/competition.js";
 import { defaultMatchLength } from "../../../functions/domain/teams/categories.js";
-import { Button, IconButton } from "../../components/Button.js";
-import { Card } from "../../components/Card.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
-import { NumberField, TextField } from "../../components/forms/TextField.js";
-import { Row, Stack } from "../../components/Layout.js";
-import { SectionLabel } from "../../components/SectionLabel.js";
-import { Text } from "../../components/Text.js";
-import { colors, space } from "../../theme/tokens.js";
-import { EntrantField } from "../forms/EntrantField.js";
-import { TeamOrderField } from "./TeamOrderField.js";
+import { NumberField } from "../../components/forms/TextField.js";
+import { Row } from "../../components/Layout.js";
+import { space } from "../../theme/tokens.js";
+import { RuleList } from "../forms/RuleList.js";
+import { TableExceptionFields } from "../forms/TableExceptionFields.js";
 import { useCompetitionForm } from "./useCompetitionForm.js";
 
 const TIE_BREAKS = optionsOf({
   goalDifference: "Differenza reti",
   headToHead: "Classifica avulsa",
 });
-const EXCLUSION_REASONS = optionsOf({ withdrawn: "Ritirata", outOfRanking: "Fuori classifica" });
-const TIE_ORDER_REASONS = optionsOf({ lots: "Sorteggio", decider: "Spareggio" });
 const ZONE_KINDS = optionsOf({
   promotion: "Promozione",
   playoff: "Play-off",
   playout: "Play-out",
   relegation: "Retrocessione",
 });
-
-/** A form's list of up to `maxCount` like rules, a card each. `children(path)` gives one rule's fields. */
-function RuleList({ name, label, hint, noun, blank, maxCount, children }) {
-  const { fields: rules, append, remove } = useFieldArray({ name });
-
-  return (
-    <>
-      <SectionLabel>{label}</SectionLabel>
-      <Text variant="meta">{hint}</Text>
-      {rules.map((rule, index) => (
-        <Card key={rule.id}>
-          <Row>
-            <Stack grow>
-              <Text variant="cardTitle">{`${noun} ${index + 1}`}</Text>
-            </Stack>
-            <IconButton
-              icon="trash-outline"
-              color={colors.red}
-              label={`Togli ${noun.toLowerCase()} ${index + 1}`}
-              onPress={() => remove(index)}
-              style={styles.remove}
-            />
-          </Row>
-          {children(`${name}.${index}`)}
-        </Card>
-      ))}
-      {rules.length < maxCount && (
-        <Button
-          variant="secondary"
-          compact
-          icon="add"
-          label={`Aggiungi ${noun.toLowerCase()}`}
-          onPress={() => append(blank, { shouldFocus: false })}
-        />
-      )}
-    </>
-  );
-}
-
-function Penalties({ competition }) {
-  return (
-    <RuleList
-      name="penalties"
-      label="Penalizzazioni"
-      hint="Il motivo compare sotto la classifica."
-      noun="Penalizzazione"
-      blank={{ teamId: null, points: null, reason: "" }}
-      maxCount={MAX_PENALTIES}
-    >
-      {(path) => (
-        <>
-          <EntrantField
-            name={`${path}.teamId`}
-            label="Squadra penalizzata"
-            competition={competition}
-          />
-          <NumberField name={`${path}.points`} label="Punti tolti" maxLength={2} />
-          <TextField name={`${path}.reason`} label="Motivo" />
-        </>
-      )}
-    </RuleList>
-  );
-}
-
-function Exclusions({ competition }) {
-  return (
-    <RuleList
-      name="exclusions"
-      label="Ritirate e fuori classifica"
-      hint="Le partite contro queste squadre non contano per nessuno."
-      noun="Esclusione"
-      blank={{ teamId: null, reason: "withdrawn" }}
-      maxCount={competition.teamIds.length}
-    >
-      {(path) => (
-        <>
-          <EntrantField name={`${path}.teamId`} label="Squadra esclusa" competition={competition} />
-          <ChoiceField name={`${path}.reason`} label="Perché" options={EXCLUSION_REASONS} />
-        </>
-      )}
-    </RuleList>
-  );
-}
-
-function TieOrders({ competition }) {
-  return (
-    <RuleList
-      name="tieOrders"
-      label="Sorteggi e spareggi"
-      hint="Lo spareggio ordina squadre a pari punti, il sorteggio squadre pari in tutto."
-      noun="Verdetto"
-      blank={{ reason: "lots", teamIds: [] }}
-      maxCount={MAX_TIE_ORDERS}
-    >
-      {(path) => (
-        <>
-          <ChoiceField name={`${path}.reason`} label="Deciso da" options={TIE_ORDER_REASONS} />
-          <TeamOrderField name={`${path}.teamIds`} competition={competition} />
-        </>
-      )}
-    </RuleList>
-  );
-}
 
 function Zones() {
   return (
@@ -178,10 +67,12 @@ export function TableRulesForm({ title, competition }) {
         hint="La somma dei due tempi: per 2×35 scrivi 70."
         maxLength={3}
       />
-      <Penalties competition={competition} />
-      <Exclusions competition={competition} />
-      <TieOrders competition={competition} />
-      <Zones />
+      {hasLeague(competition) && (
+        <>
+          <TableExceptionFields competition={competition} />
+          <Zones />
+        </>
+      )}
     </FormPage>
   );
 }
@@ -189,5 +80,4 @@ export function TableRulesForm({ title, competition }) {
 const styles = StyleSheet.create({
   range: { alignItems: "flex-start" },
   end: { flex: 1 },
-  remove: { margin: -space.medium },
 });

@@ -6,6 +6,7 @@ function blankCompetition() {
     name: "",
     category: null,
     season: seasonOf(Date.now()),
+    formula: "league",
     liveCovered: false,
     teamIds: [],
     matchLength: null,

@@ -1,3 +1,4 @@
+import { numberInStage } from "../../../functions/domain/competitions/schedule.js";
 import { PARTS } from "../../../functions/domain/match/coverage.js";
 import { inMatchOrder, isWhistle } from "../../../functions/domain/match/events.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
@@ -6,7 +7,11 @@ import { formatScore } from "../../football/matches/labels.js";
 import { formatLongDay } from "../../utils/dates.js";
 import { describeEvent, describeKick, shortNameOf } from "../coveredMatch/describe.js";
 
-const CAUSE_LINES = { restore: "Ripristino", proposal: "Proposta accettata" };
+const CAUSE_LINES = {
+  restore: "Ripristino",
+  proposal: "Proposta accettata",
+  bracket: "Dal tabellone",
+};
 
 const STATUS_LINES = {
   scheduled: "Da giocare",
@@ -87,7 +92,8 @@ function matchLines(before, after) {
     has("day") && `Spostata a ${formatLongDay(after.day)}`,
     has("time") && `Orario: ${after.time ?? "da definire"}`,
     has("venue") && `Campo: ${after.venue ?? "da definire"}`,
-    has("matchday") && `Giornata: ${after.matchday} (era ${before.matchday})`,
+    has("matchday") &&
+      `Giornata: ${numberInStage(after.matchday)} (era ${numberInStage(before.matchday)})`,
     has("homeTeamId", "awayTeamId") && "Squadre cambiate",
     has("competitionId") && "Competizione cambiata",
     has("competitionOwnerId", ...PARTS) && "Cambiato chi la segue",

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { fixtureSchema } from "../../../functions/domain/match/fixture.js";
+import { fixtureSchema, stageFixtureSchema } from "../../../functions/domain/match/fixture.js";
 import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { Notice } from "../../components/Notice.js";
 import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
-import { formatMatchday, matchTitleOf } from "../../football/matches/labels.js";
+import { formatRound, matchTitleOf } from "../../football/matches/labels.js";
 import { CompetitionRow } from "../../football/pickers/EntityRows.js";
 import { PickerSheet } from "../../football/pickers/PickerSheet.js";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -18,6 +18,7 @@ import { EntrantField } from "../forms/EntrantField.js";
 import { PickerField } from "../forms/PickerField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
 import { fixtureWarningsOf } from "./fixtureWarnings.js";
+import { GroupMatchFields } from "./GroupMatchFields.js";
 import { KickoffFields } from "./KickoffFields.js";
 
 const BLANK = {
@@ -68,14 +69,18 @@ function WhenAndWhereFields() {
   );
 }
 
-function ReporterForm({ title, match }) {
-  const { form, save } = useEntityForm("newsroom.saveMatch", fixtureSchema, BLANK, match);
-  const subtitle = `${matchTitleOf(match)} · ${formatMatchday(match.matchday)}`;
+/** For a reporter, and for the match of a stage: neither chooses the teams. */
+function FixedTeamsForm({ title, match, isDesk }) {
+  const { form, save } = useEntityForm("newsroom.saveMatch", stageFixtureSchema, BLANK, match);
+  const subtitle = `${matchTitleOf(match)} · ${formatRound(match)}`;
   return (
     <FormPage title={title} subtitle={subtitle} form={form} onSave={save}>
       <WhenAndWhereFields />
+      {isDesk && match.stage.group && <GroupMatchFields match={match} />}
       <Notice icon="lock-closed-outline">
-        Squadre e giornata le cambia chi cura la competizione.
+        {isDesk
+          ? "Le squadre si cambiano dal sorteggio, in «Fasi»."
+          : "Squadre e giornata le cambia chi cura la competizione."}
       </Notice>
     </FormPage>
   );
@@ -122,6 +127,6 @@ function DeskForm({ title, match, preset }) {
 export function MatchForm({ title, match, preset }) {
   const { userId } = useAccount();
   const isDesk = match === null || match.competitionOwnerId === userId;
-  const Form = isDesk ? DeskForm : ReporterForm;
-  return <Form title={title} match={match} preset={preset} />;
+  const Form = isDesk && !match?.stage ? DeskForm : FixedTeamsForm;
+  return <Form title={title} match={match} preset={preset} isDesk={isDesk} />;
 }

@@ -7,7 +7,7 @@ import { Field } from "../../components/forms/Field.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Notice } from "../../components/Notice.js";
-import { formatMatchday, formatScore, matchTitleOf } from "../../football/matches/labels.js";
+import { formatRound, formatScore, matchTitleOf } from "../../football/matches/labels.js";
 import { lastEntryIfOfType } from "../outbox/entries.js";
 import { useUnsentEntries } from "../outbox/useOutbox.js";
 import { KickoffFields } from "./KickoffFields.js";
@@ -54,7 +54,7 @@ export function RescheduleForm({ title, match }) {
       {match.status === "suspended" ? (
         <RestartField match={match} />
       ) : (
-        <Notice>Il recupero conta per la {formatMatchday(match.matchday)}.</Notice>
+        <Notice>Il recupero resta nel suo turno: {formatRound(match)}.</Notice>
       )}
       <KickoffFields />
     </FormPage>

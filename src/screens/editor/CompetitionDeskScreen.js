@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { hasLeague } from "../../../functions/domain/competitions/competition.js";
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Page, ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
@@ -12,9 +13,11 @@ import { CompetitionTeams } from "../../newsroom/competitionDesk/CompetitionTeam
 import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
+import { CompetitionStages } from "../../newsroom/stages/CompetitionStages.js";
 
 const SECTIONS = [
   { value: "matches", label: "Partite", Content: CompetitionMatches },
+  { value: "stages", label: "Fasi", Content: CompetitionStages },
   { value: "teams", label: "Squadre", Content: CompetitionTeams },
   { value: "settings", label: "Gestione", Content: CompetitionSettings },
 ];
@@ -22,7 +25,7 @@ const SECTIONS = [
 export default function CompetitionDeskScreen({ route }) {
   const { userId } = useAccount();
   const query = useLiveQuery(competitionSource(route.params.competitionId));
-  const [section, setSection] = useState("matches");
+  const [chosen, setSection] = useState(route.params.section);
   const competition = query.data;
 
   if (!competition || competition.ownerId !== userId) {
@@ -35,7 +38,12 @@ export default function CompetitionDeskScreen({ route }) {
     );
   }
 
-  const { Content } = SECTIONS.find(({ value }) => value === section);
+  const hasStages = competition.stageNames?.length > 0;
+  const awaitsDraw = !hasLeague(competition) && !hasStages;
+  if (awaitsDraw && !chosen) setSection("stages");
+
+  const sections = SECTIONS.filter(({ value }) => value !== "stages" || hasStages || awaitsDraw);
+  const { Content, value: section } = sections.find(({ value }) => value === chosen) ?? sections[0];
   return (
     <Page
       title={competition.name}
@@ -44,7 +52,7 @@ export default function CompetitionDeskScreen({ route }) {
       toolbar={
         <>
           <CopiesProgress />
-          <Segments options={SECTIONS} value={section} onChange={setSection} />
+          <Segments options={sections} value={section} onChange={setSection} />
         </>
       }
     >

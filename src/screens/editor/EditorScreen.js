@@ -9,6 +9,7 @@ import { OWNED_KINDS } from "../../newsroom/home/ownedKinds.js";
 import { OwnedList } from "../../newsroom/home/OwnedList.js";
 import { OutboxNotice } from "../../newsroom/outbox/OutboxNotice.js";
 import { ProposalsNotice } from "../../newsroom/proposals/ProposalsNotice.js";
+import { BracketNotice } from "../../newsroom/stages/BracketNotice.js";
 import { UploadsNotice } from "../../newsroom/uploads/UploadsNotice.js";
 
 const SECTIONS = optionsOf({
@@ -41,6 +42,7 @@ export default function EditorScreen({ navigation }) {
     <>
       <OutboxNotice />
       <ProposalsNotice />
+      <BracketNotice />
       <UploadsNotice />
       <CopiesProgress />
       <Segments options={SECTIONS} value={section} onChange={setSection} />

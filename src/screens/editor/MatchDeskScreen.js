@@ -1,14 +1,13 @@
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
-import { formatMatchday } from "../../football/matches/labels.js";
+import { formatRound } from "../../football/matches/labels.js";
 import { useMatch } from "../../football/matches/useMatch.js";
 import { DELETED } from "../../newsroom/desk/labels.js";
 import { MatchDesk } from "../../newsroom/matchDesk/MatchDesk.js";
 
 export default function MatchDeskScreen({ route }) {
   const query = useMatch(route.params.matchId);
-  const subtitle =
-    query.data && `${query.data.competition.name} · ${formatMatchday(query.data.matchday)}`;
+  const subtitle = query.data && `${query.data.competition.name} · ${formatRound(query.data)}`;
 
   return (
     <ScrollPage title="Gestisci la partita" subtitle={subtitle} query={query}>

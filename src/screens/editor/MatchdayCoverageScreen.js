@@ -1,3 +1,4 @@
+import { isLeagueMatchday } from "../../../functions/domain/competitions/schedule.js";
 import { formatMatchday } from "../../football/matches/labels.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useMatchday } from "../../newsroom/competitionDesk/useMatchday.js";
@@ -12,13 +13,15 @@ export default function MatchdayCoverageScreen({ route }) {
 
   return (
     <FormLoader
-      title={`Affida la ${formatMatchday(matchday)}`}
+      title={
+        isLeagueMatchday(matchday) ? `Affida la ${formatMatchday(matchday)}` : "Affida il turno"
+      }
       query={useMatchday(competitionId, matchday)}
     >
       {(matches, title) => (
         <CoverageForm
           title={title}
-          subtitle={matches[0]?.competition.name}
+          subtitle={matches[0]?.stage?.round ?? matches[0]?.competition.name}
           matches={matches}
           onAssign={assign}
         />

@@ -1,3 +1,4 @@
+import { isLeagueMatchday } from "../../../functions/domain/competitions/schedule.js";
 import { formatMatchday } from "../../football/matches/labels.js";
 import { useMatchday } from "../../newsroom/competitionDesk/useMatchday.js";
 import { FormLoader } from "../../newsroom/forms/FormLoader.js";
@@ -7,11 +8,15 @@ export default function ResultsGridScreen({ route }) {
   const { competitionId, matchday } = route.params;
   return (
     <FormLoader
-      title={`Risultati, ${formatMatchday(matchday)}`}
+      title={isLeagueMatchday(matchday) ? `Risultati, ${formatMatchday(matchday)}` : "Risultati"}
       query={useMatchday(competitionId, matchday)}
     >
       {(matches, title) => (
-        <ResultsForm title={title} subtitle={matches[0]?.competition.name} matches={matches} />
+        <ResultsForm
+          title={title}
+          subtitle={matches[0]?.stage?.round ?? matches[0]?.competition.name}
+          matches={matches}
+        />
       )}
     </FormLoader>
   );

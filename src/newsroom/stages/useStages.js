@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { planSchema } from "../../../functions/domain/stages/plan.js";
+import { bracketSource } from "../../football/competitions/queries.js";
+import { useLiveQuery } from "../../hooks/useFirestore.js";
+import { useCall } from "../../hooks/useServer.js";
+import { newId } from "../../lib/newId.js";
+import { stagePlanSource } from "./queries.js";
+
+const NO_PLAN = { ...planSchema.parse({}), version: 0 };
+const NO_BRACKET = { stages: [], tasks: [], missingLeagueResults: 0 };
+
+export function usePlan(competitionId) {
+  return useLiveQuery(stagePlanSource(competitionId), { select: (plan) => plan ?? NO_PLAN });
+}
+
+export function useBracket(competitionId) {
+  return useLiveQuery(bracketSource(competitionId), { select: (bracket) => bracket ?? NO_BRACKET });
+}
+
+/** Gives `save(fields)`, which the server refuses if the plan has changed since `plan` was read. */
+export function useSavePlan(competition, plan) {
+  const call = useCall();
+  const [formId] = useState(newId);
+  return (fields) =>
+    call("newsroom.saveStages", { id: competition.id, version: plan.version, formId, fields });
+}

@@ -1,0 +1,83 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { backend } from "../support/backend.js";
+import { aResult, send } from "../support/league.js";
+import { openDesk, pickInstant, typeResult } from "../support/newsroom.js";
+import { aPhone, openTab, tap, tapEach, type, untilGone } from "../support/phone.js";
+import { aFinishedLeague, aPlayOff, aStagedCompetition } from "../support/stages.js";
+
+test("the usual play-off is added in one form, and fills itself up to its final", async () => {
+  const editor = await backend.anEditor();
+  const teamNames = ["Aurora", "Borgo", "Colle", "Dora", "Erta"];
+  const league = await aFinishedLeague(backend, editor, { teamNames });
+  await league.savePlan({ league: { meetings: 1 } });
+  await aPhone({ user: editor });
+
+  await openDesk("Competizioni", league.fields.name);
+  await tap("Gestione", "tab");
+  await tap("Aggiungi play-off");
+  await type("Forbice", "9");
+  await pickInstant("Giorno semifinali", "2026-05-10T12:00Z");
+  await tap("Salva");
+  await untilGone("Salva");
+
+  await tap("Partite", "tab");
+  await screen.findByText("Play-off · Semifinali");
+  await tap("Risultati");
+  await typeResult("Colle", 0, "Dora", 1);
+  await tap("Salva");
+  await untilGone("Salva");
+
+  await tap("Gestione", "tab");
+  await tap("Vedi come i lettori");
+  expect(await screen.findByLabelText(/^4° Dora, 3 punti/)).toBeOnTheScreen();
+  await tap("Play-off", "tab");
+  expect(
+    await screen.findByLabelText("Finale: Borgo contro Dora, Data da definire"),
+  ).toBeOnTheScreen();
+  await tap("Semifinali", "radio");
+  expect(screen.getByText("Passa Borgo senza giocare: 9 punti di distacco")).toBeOnTheScreen();
+});
+
+test("a cup is drawn with one tap a team: a group of three, whose winner meets a late entrant", async () => {
+  const editor = await backend.anEditor();
+  const teamNames = ["Aurora", "Borgo", "Colle", "Dora"];
+  const cup = await aStagedCompetition(backend, editor, {
+    name: "Coppa",
+    formula: "cup",
+    teamNames,
+  });
+  await aPhone({ user: editor });
+
+  await openDesk("Competizioni", cup.fields.name);
+  await tapEach("Aggiungi gironi", "Inserisci il sorteggio", "Colle", "Aurora", "Borgo", "Fatto");
+  await pickInstant("1ª giornata", "2025-09-07T12:00Z");
+  await tap("Salva");
+  await untilGone("Salva");
+  await tapEach("Aggiungi un tabellone", "Inserisci il sorteggio", "Dora", "1ª Girone A", "Fatto");
+  await tap("Salva");
+  await untilGone("Salva");
+
+  await tap("Gestione", "tab");
+  await tap("Vedi come i lettori");
+  await tap("Finale", "radio");
+  expect(screen.getByLabelText(/^Finale: Dora contro 1ª Girone A/)).toBeOnTheScreen();
+  expect(await cup.readFixtures()).toEqual(["Colle–Aurora", "Aurora–Borgo", "Borgo–Colle"]);
+});
+
+test("a correction that reaches a match already played is put to the owner in Redazione", async () => {
+  const editor = await backend.anEditor();
+  const league = await aFinishedLeague(backend, editor);
+  await league.savePlan({ league: { meetings: 1 }, stages: [aPlayOff()] });
+  await send(editor, (await league.findMatch("Aurora–Dora")).id, aResult(1, 0));
+  await send(editor, league.matchIds["Colle–Dora"], aResult(0, 1));
+  await aPhone({ user: editor });
+
+  await openTab("Redazione");
+  await tap("Un tabellone ti aspetta");
+  expect(await screen.findByText(/toccherebbe a Aurora e Colle/)).toBeOnTheScreen();
+  await tap("Segui la correzione");
+
+  await waitFor(async () => {
+    expect(await league.readFixtures()).toEqual(["Aurora–Colle", "Borgo–Dora"]);
+  });
+});
