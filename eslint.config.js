@@ -28,7 +28,12 @@ const APP_FEATURE_LAYERS = allWithin("./src/features", [
   ["account"],
   ["alerts"],
 ]);
-const FOOTBALL_LAYERS = allWithin("./src/football", [["matches"], ["search", "teams"]]);
+const FOOTBALL_LAYERS = allWithin("./src/football", [
+  ["search"],
+  ["competitions"],
+  ["matches"],
+  ["teams"],
+]);
 const SERVER_LAYERS = within("./functions", [
   ["features"],
   ["storage"],

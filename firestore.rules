@@ -33,6 +33,10 @@ service cloud.firestore {
     }
 
     match /competitions/{id} { allow get; allow list: if listsAtMost(300); }
+    match /directories/{id} { allow get; }
+    match /seasons/{id} { allow get; allow list: if listsAtMost(100); }
+    match /grounds/{id} { allow get; allow list: if listsAtMost(100); }
+    match /clubs/{id} { allow get; allow list: if listsAtMost(100); }
     match /teams/{id} { allow get; allow list: if listsAtMost(300); }
     match /players/{id} { allow get; allow list: if listsAtMost(200); }
     match /matches/{id} { allow get; allow list: if listsAtMost(1000); }

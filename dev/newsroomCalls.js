@@ -4,7 +4,7 @@ export function randomId() {
   return randomUUID().replaceAll("-", "").slice(0, 24);
 }
 
-/** Creates a "Competition", "Team", "Player" or "Match" as its form does, and gives its id. */
+/** Creates a "Competition", "Ground", "Team", "Player" or "Match" as its form does, and gives its id. */
 export async function create(editor, kind, fields) {
   const id = randomId();
   await editor.call(`newsroom.save${kind}`, { id, version: 0, formId: randomId(), fields });

@@ -25,8 +25,8 @@ async function editorWith(context, email) {
   return user;
 }
 
-function describe({ competition, match, team, player, column }) {
-  return `competitions ${competition}, matches ${match}, teams ${team}, players ${player}, columns ${column}`;
+function describe({ competition, match, club, team, player, ground, column }) {
+  return `competitions ${competition}, matches ${match}, clubs ${club}, teams ${team}, players ${player}, grounds ${ground}, columns ${column}`;
 }
 
 async function describeEditor({ auth }, { id, displayName, email }) {

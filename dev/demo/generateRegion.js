@@ -5,10 +5,12 @@ import {
 } from "../../functions/domain/competitions/competition.js";
 import { matchWith, newMatch } from "../../functions/domain/match/fixture.js";
 import { newPlayer, playerWith } from "../../functions/domain/players/player.js";
-import { newTeam, teamWith } from "../../functions/domain/teams/team.js";
+import { clubWith, foundClub } from "../../functions/domain/teams/club.js";
+import { groundSummaryOf, groundWith, newGround } from "../../functions/domain/teams/ground.js";
+import { newTeamOf } from "../../functions/domain/teams/team.js";
 import { seasonStartingIn } from "../../functions/domain/time.js";
 import { firstYearOfSeasonAt, kickoffOfFixture } from "./kickoffs.js";
-import { clubNumber, FIRST_NAMES, LAST_NAMES, somePersonName } from "./names.js";
+import { clubNumber, FIRST_NAMES, groundNumber, LAST_NAMES, somePersonName } from "./names.js";
 import { playMatch } from "./playMatch.js";
 import { createRandom } from "./random.js";
 import { doubleRoundRobin } from "./roundRobin.js";
@@ -39,16 +41,30 @@ export function generateRegion({
   pastLineupsEvery = 1,
 }) {
   const random = createRandom(seed);
+  const grounds = [];
+  const clubs = new Map();
   const teams = new Map();
   const squads = new Map();
   const competitions = [];
   const matches = [];
 
-  function teamOf(club, category) {
-    const id = `club-${club}-${category}`;
-    const { name, town } = clubNumber(club);
-    if (!teams.has(id))
-      teams.set(id, teamWith(newTeam(id, ownerId), { name, shortName: town, category }));
+  function clubOf(number) {
+    const id = `club-${number}`;
+    if (clubs.has(id)) return clubs.get(id);
+
+    const { name, town } = clubNumber(number);
+    const ground = groundWith(newGround(`ground-${number}`, ownerId), groundNumber(number));
+    const club = foundClub({ id, ownerId, name, shortName: town });
+    const fields = { ...club, town, groundId: ground.id };
+    grounds.push(ground);
+    clubs.set(id, clubWith(club, fields, groundSummaryOf(ground)));
+    return clubs.get(id);
+  }
+
+  function teamOf(number, category) {
+    const club = clubOf(number);
+    const id = `${club.id}-${category}`;
+    if (!teams.has(id)) teams.set(id, newTeamOf(club, { id, ownerId, name: club.name, category }));
     return teams.get(id);
   }
 
@@ -104,7 +120,6 @@ export function generateRegion({
           matchday: round + 1,
           homeTeamId: home.team.id,
           awayTeamId: away.team.id,
-          venue: `Comunale di ${home.team.shortName}`,
           ...kickoffOfFixture({ league, seasonsAgo, round, roundCount: rounds.length, slot, now }),
         };
         const match = matchWith(
@@ -124,5 +139,12 @@ export function generateRegion({
     for (const league of leagues) addSeason(league, seasonsAgo);
   }
   const players = [...squads.values()].flatMap((squad) => squad.players);
-  return { competitions, teams: [...teams.values()], players, matches };
+  return {
+    competitions,
+    grounds,
+    clubs: [...clubs.values()],
+    teams: [...teams.values()],
+    players,
+    matches,
+  };
 }

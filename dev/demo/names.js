@@ -28,6 +28,14 @@ export function clubNumber(number) {
   return { town, name: CLUB_STYLES[number % CLUB_STYLES.length].replace("%", town) };
 }
 
+/** The fields of that club's ground. */
+export function groundNumber(number) {
+  const { name, town } = clubNumber(number);
+  const address = `Via dello Sport ${number + 1}, ${town}`;
+  const surface = number % 3 === 0 ? "synthetic" : "grass";
+  return { name: `Comunale di ${town}`, address, surface, note: name };
+}
+
 export function somePersonName(random) {
   return `${random.pick(FIRST_NAMES)} ${random.pick(LAST_NAMES)}`;
 }

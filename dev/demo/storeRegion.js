@@ -3,8 +3,14 @@ import { hasSummary, summariesOf } from "../../functions/domain/projections/summ
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
 import { commitInBatches } from "../../functions/lib/commit.js";
 import { markDataCurrent } from "../../functions/lib/dataFormat.js";
+import { storeListing } from "../../functions/storage/directories.js";
 import { storeSummaries } from "../../functions/storage/sharedDocuments.js";
-import { storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
+import {
+  storeClub,
+  storeGround,
+  storePlayer,
+  storeTeam,
+} from "../../functions/storage/storeEntities.js";
 
 // Merging each match's entries one by one, as the server does, would take minutes for a region.
 function sharedDocumentsOf({ competitions, matches }) {
@@ -23,8 +29,9 @@ function sharedDocumentsOf({ competitions, matches }) {
   return [...shared];
 }
 
-function storeCompetitionAlone({ db, writer }, competition) {
-  writer.set(db.collection("competitions").doc(competition.id), competition);
+function storeCompetitionAlone(store, competition) {
+  store.writer.set(store.db.collection("competitions").doc(competition.id), competition);
+  storeListing(store, null, competition);
 }
 
 function storeMatchDocuments({ db, writer }, state) {
@@ -41,6 +48,8 @@ export async function storeRegion(db, region) {
   await markDataCurrent(db);
   await Promise.all([
     commitInBatches({ db }, region.competitions, storeCompetitionAlone),
+    commitInBatches({ db }, region.grounds, storeGround),
+    commitInBatches({ db }, region.clubs, storeClub),
     commitInBatches({ db }, region.teams, storeTeam),
     commitInBatches({ db }, region.players, storePlayer, 200),
     commitInBatches({ db }, region.matches, storeMatchDocuments, 20),

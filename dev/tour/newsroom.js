@@ -57,7 +57,23 @@ async function tourStages({ desk, competition, match }) {
   await desk.call("newsroom.clearDisputedMatches", { competitionId, id: "final" });
 }
 
-async function tourClubs({ desk, colleague, competition }) {
+async function tourClubs({ desk, reader, competition }) {
+  const ground = { name: "Comunale", address: "Via Alta 1", surface: "grass", note: "Alba" };
+  const groundId = await create(desk, "Ground", ground);
+  const id = await create(desk, "Team", { name: "Alba", category: competition.category });
+  const form = { id, version: 1, formId: randomId() };
+  const formerNames = [{ name: "Sera", shortName: null, lastSeason: "2020/21" }];
+  const fields = { town: "Portalba", spellings: ["Alba 1921"], formerNames };
+  await desk.call("newsroom.saveClub", { ...form, fields });
+  await reader.call("alerts.followClub", { clubId: id });
+
+  const clubId = await create(desk, "Team", { name: "Aurora", category: competition.category });
+  await desk.call("newsroom.saveTeam", { ...form, fields: { clubId, suffix: "sq.B" } });
+  await desk.call("newsroom.deleteClub", { id });
+  await desk.call("newsroom.deleteGround", { id: groundId });
+}
+
+async function tourCompetitions({ desk, colleague, competition }) {
   const { category, season } = competition;
   const teamId = await create(desk, "Team", { name: "Nuova Società", category });
   const id = await create(desk, "Competition", {
@@ -76,5 +92,6 @@ async function tourClubs({ desk, colleague, competition }) {
 }
 
 export async function tourNewsroom(scene) {
-  for (const tour of [tourPlayers, tourFixtures, tourStages, tourClubs]) await tour(scene);
+  for (const tour of [tourPlayers, tourFixtures, tourStages, tourClubs, tourCompetitions])
+    await tour(scene);
 }

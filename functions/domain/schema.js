@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { Refusal } from "./refusal.js";
+import { firstYearOf, seasonStartingIn } from "./time.js";
 
 function defaultMessage(issue) {
   const isMissing = issue.input === undefined || issue.input === null || issue.input === "";
@@ -43,6 +44,14 @@ export function wholeNumber(label, minimum, maximum) {
   const message = `${label}: serve un numero intero da ${minimum} a ${maximum}.`;
   return z.int(message).min(minimum, message).max(maximum, message);
 }
+
+const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
+
+export const seasonSchema = z
+  .string(SEASON_MESSAGE)
+  .trim()
+  .regex(/^(19|20)\d\d\/\d\d$/, SEASON_MESSAGE)
+  .refine((season) => season === seasonStartingIn(firstYearOf(season)), SEASON_MESSAGE);
 
 export function hasNoRepeats(values) {
   return new Set(values).size === values.length;

@@ -6,6 +6,8 @@ import { requireOwner } from "./guards.js";
 // For each kind of entity, the collection that says who owns it.
 const KINDS = {
   competition: { collection: "competitions", missing: "Questa competizione non esiste più." },
+  ground: { collection: "grounds", missing: "Questo campo non esiste più." },
+  club: { collection: "clubs", missing: "Questa società non esiste più." },
   team: { collection: "teams", missing: "Questa squadra non esiste più." },
   player: { collection: "playerDetails", missing: "Questo giocatore non esiste più." },
   match: { collection: "matches", missing: "Questa partita non esiste più." },
@@ -38,9 +40,9 @@ export async function readOwned(source, kind, id, editorId) {
   return entity;
 }
 
-/** For a team or competition that a form's `field` picks anew. */
+/** For an entity that a form's `field` picks anew. */
 export function requirePickable(entity, field) {
   if (entity.archived) {
-    throw invalidInput(`«${entity.name}» è in archivio: ripristinala per usarla.`, field);
+    throw invalidInput(`«${entity.name}» è in archivio: ripristina la scheda per usarla.`, field);
   }
 }

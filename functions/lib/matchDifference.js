@@ -3,7 +3,7 @@ import { PARTS } from "../domain/match/coverage.js";
 
 // Only what someone entered is listed here. Whatever holds a player's name follows from it.
 const RESULT_FIELDS = ["status", "homeScore", "awayScore", "awarded"];
-const KICKOFF_FIELDS = ["day", "time", "kickoff", "venue", "isRecovery"];
+const KICKOFF_FIELDS = ["day", "time", "kickoff", "groundId", "venue", "isRecovery"];
 const COURSE_FIELDS = ["clock", "reopened", "extraTime", "shootOut"];
 export const RESTORED_FIELDS = [...RESULT_FIELDS, ...KICKOFF_FIELDS, ...COURSE_FIELDS];
 export const PAIRING_FIELDS = ["competitionId", "homeTeamId", "awayTeamId"];

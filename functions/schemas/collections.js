@@ -12,6 +12,8 @@ import * as writing from "./writing.js";
 export const TRUTH_SCHEMAS = {
   competitions: entities.storedCompetition,
   stagePlans: entities.storedStagePlan,
+  clubs: entities.storedClub,
+  grounds: entities.storedGround,
   teams: entities.storedTeam,
   playerDetails: entities.storedPlayer,
   playerAliases: entities.storedPlayerAlias,
@@ -53,6 +55,8 @@ export const TRUTH_SCHEMAS = {
 /** The collections that follow from those. scripts/migrate/rebuildSteps.js rebuilds each. */
 export const DERIVED_COLLECTIONS = [
   "players",
+  "directories",
+  "seasons",
   "events",
   "schedules",
   "calendarWeeks",

@@ -1,8 +1,10 @@
-import { competitionSchema, seasonSchema } from "../domain/competitions/competition.js";
+import { competitionSchema } from "../domain/competitions/competition.js";
 import { playerSchema } from "../domain/players/player.js";
-import { idSchema, z } from "../domain/schema.js";
+import { idSchema, seasonSchema, z } from "../domain/schema.js";
 import { planSchema } from "../domain/stages/plan.js";
 import { categorySchema } from "../domain/teams/categories.js";
+import { clubSchema } from "../domain/teams/club.js";
+import { groundSchema } from "../domain/teams/ground.js";
 import { teamSchema } from "../domain/teams/team.js";
 import { flag, ids, orNull, texts, versionFields } from "./fields.js";
 
@@ -13,6 +15,13 @@ const entityFields = {
   sortName: z.string(),
   ...versionFields,
 };
+
+const searchFields = { searchTerms: texts, searchWords: z.record(z.string(), z.literal(true)) };
+
+export const groundSummary = z.strictObject({
+  id: idSchema,
+  ...groundSchema.omit({ note: true }).shape,
+});
 
 export const teamSummary = z.strictObject({
   name: z.string(),
@@ -26,7 +35,8 @@ export const storedCompetition = z.strictObject({
   seriesId: idSchema,
   teamIds: ids,
   teams: z.record(idSchema, teamSummary),
-  searchTerms: texts,
+  grounds: z.record(idSchema, groundSummary).default({}),
+  ...searchFields,
   // From its plan, once it has one.
   stageNames: texts.optional(),
 });
@@ -38,18 +48,38 @@ export const storedStagePlan = z.strictObject({
   ...versionFields,
 });
 
+export const storedGround = z.strictObject({
+  ...entityFields,
+  ...groundSchema.shape,
+  ...searchFields,
+});
+
+export const storedClub = z.strictObject({
+  ...entityFields,
+  ...clubSchema.shape,
+  crestUrl: orNull(z.string()),
+  ground: orNull(groundSummary),
+  ...searchFields,
+});
+
+const teamNames = { name: z.string(), shortName: orNull(z.string()) };
+
 export const storedTeam = z.strictObject({
   ...entityFields,
   ...teamSchema.shape,
+  ...teamNames,
+  formerNames: z.array(z.strictObject({ ...teamNames, lastSeason: seasonSchema })).default([]),
   competitionIds: ids,
   crestUrl: orNull(z.string()),
-  searchTerms: texts,
+  ground: orNull(groundSummary),
+  ...searchFields,
 });
 
 export const storedPlayer = z.strictObject({
   ...entityFields,
   ...playerSchema.shape,
   teamName: z.string(),
+  clubId: orNull(idSchema),
   category: categorySchema,
   photoUrl: orNull(z.string()),
   // No default: a guess could publish a minor's name.

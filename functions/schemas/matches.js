@@ -15,7 +15,7 @@ import { matchTieSchema } from "../domain/match/tie.js";
 import { playerSchema } from "../domain/players/player.js";
 import { PROPOSAL_STATUSES, proposalSchema } from "../domain/proposals/proposal.js";
 import { idSchema, z } from "../domain/schema.js";
-import { teamSummary } from "./entities.js";
+import { groundSummary, teamSummary } from "./entities.js";
 import { flag, ids, instant, orNull, versionFields } from "./fields.js";
 
 const status = z.enum(STATUSES);
@@ -94,6 +94,7 @@ export const storedMatch = z
     teamIds: ids,
     homeTeam: teamSummary,
     awayTeam: teamSummary,
+    ground: orNull(groundSummary),
     competitionOwnerId: idSchema,
     ownerId: idSchema,
     reportOwnerId: idSchema,

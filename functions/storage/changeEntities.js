@@ -1,14 +1,24 @@
 import { isDeepStrictEqual } from "node:util";
 import { competitionSummaryOf } from "../domain/competitions/competition.js";
 import { playerSummaryOf } from "../domain/players/player.js";
-import { teamSummaryOf } from "../domain/teams/team.js";
+import { groundSummaryOf } from "../domain/teams/ground.js";
 import { commitTransaction } from "../lib/commit.js";
 import { readEntity } from "../lib/entities.js";
 import { randomId } from "../lib/randomId.js";
 import { pictureUrlsOf } from "./pictures.js";
 import { passIdsOn } from "./playerAliases.js";
 import { markCopiesStale } from "./staleCopies.js";
-import { storeCompetition, storePlayer, storeTeam } from "./storeEntities.js";
+import {
+  storeClub,
+  storeCompetition,
+  storeGround,
+  storePlayer,
+  storeTeam,
+} from "./storeEntities.js";
+
+function givenByClub({ name, shortName, formerNames, crestUrl, ground }) {
+  return [name, shortName, formerNames, crestUrl, ground];
+}
 
 // How each kind is stored, and the part of it that other documents hold a copy of.
 const KINDS = {
@@ -20,9 +30,17 @@ const KINDS = {
       competition.exclusions,
     ],
   },
+  ground: {
+    write: (store, before, ground) => storeGround(store, ground),
+    copiedPartOf: groundSummaryOf,
+  },
+  club: {
+    write: (store, before, club) => storeClub(store, club),
+    copiedPartOf: givenByClub,
+  },
   team: {
     write: (store, before, team) => storeTeam(store, team),
-    copiedPartOf: (team) => [teamSummaryOf(team), team.category],
+    copiedPartOf: (team) => [givenByClub(team), team.clubId, team.category],
   },
   player: {
     write: (store, before, player) => storePlayer(store, player),
@@ -32,9 +50,9 @@ const KINDS = {
 
 function noteWhatIsStale(store, kind, before, after) {
   const { copiedPartOf } = KINDS[kind];
-  const discardedPictureUrls = pictureUrlsOf(before).filter(
-    (url) => !pictureUrlsOf(after).includes(url),
-  );
+  // A team's crest is its club's, and stays there when the team leaves.
+  const ownUrls = kind === "team" ? [] : pictureUrlsOf(before);
+  const discardedPictureUrls = ownUrls.filter((url) => !pictureUrlsOf(after).includes(url));
   const hasChanged = !isDeepStrictEqual(copiedPartOf(before), copiedPartOf(after));
   if (hasChanged || discardedPictureUrls.length > 0) {
     markCopiesStale(store, kind, after, { discardedPictureUrls });

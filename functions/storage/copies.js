@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from "node:util";
 import { playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
 import { chunksOf } from "../domain/chunks.js";
+import { withTeamCopied } from "../domain/competitions/competition.js";
 import { copiedInto, matchOwnersOf } from "../domain/match/fixture.js";
 import { namedPlayerIds, withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
-import { teamSummaryOf } from "../domain/teams/team.js";
 import { commitTransaction } from "../lib/commit.js";
 import { readAll, readQuery } from "../lib/documents.js";
 import { entityRef } from "../lib/entities.js";
 import { mapConcurrently } from "../lib/mapConcurrently.js";
-import { matchSteps, readUrgencies, URGENCY_FIELDS } from "./matchSteps.js";
+import { matchSteps, readUrgencies } from "./matchSteps.js";
 import { coverageRef } from "./readMatches.js";
 import { storeCompetition, storePlayer } from "./storeEntities.js";
 
@@ -70,9 +70,10 @@ function copyIntoCompetition(context, teamId, competitionId) {
       entityRef(db, "team", teamId),
       entityRef(db, "competition", competitionId),
     ]);
-    if (!team || !competition?.teamIds.includes(teamId)) return;
-    const teams = { ...competition.teams, [teamId]: teamSummaryOf(team) };
-    storeCompetition(store, competition, { ...competition, teams });
+    if (!team || !competition?.teamIds.includes(teamId)) return competition;
+    const copied = withTeamCopied(competition, team);
+    if (!isDeepStrictEqual(competition, copied)) storeCompetition(store, competition, copied);
+    return copied;
   });
 }
 
@@ -86,17 +87,21 @@ function copyIntoPlayer({ db }, teamId, playerId) {
   });
 }
 
-/** Carries a team's names, crest and category into its competitions, matches and players. */
+/** Carries a team's names, crest, ground and category into its competitions, matches and players. */
 export async function planTeam(context, { id: teamId }) {
   const { db } = context;
   const listing = (name) => db.collection(name).where("teamIds", "array-contains", teamId);
   const roster = db.collection("playerDetails").where("teamId", "==", teamId).select();
 
   // A match takes its copy from the competition, so none that is made after this can be outdated.
-  const competitions = await readQuery(listing("competitions").select());
-  await mapConcurrently(competitions, ({ id }) => copyIntoCompetition(context, teamId, id));
+  const entered = await readQuery(listing("competitions").select());
+  const competitions = await mapConcurrently(entered, ({ id }) =>
+    copyIntoCompetition(context, teamId, id),
+  );
 
-  const matches = await readQuery(listing("matches").select(...URGENCY_FIELDS));
+  const isOutdated = (match) =>
+    !competitions.some((copied) => copied?.id === match.competitionId && isUpToDate(match, copied));
+  const matches = (await readQuery(listing("matches"))).filter(isOutdated);
   const players = await readQuery(roster);
   const intoPlayers = players.map((player) => () => copyIntoPlayer(context, teamId, player.id));
   return [[...stepsIntoMatches(context, matches), ...intoPlayers]];

@@ -3,6 +3,7 @@ import pMap from "p-map";
 import { chunksOf } from "../domain/chunks.js";
 import { MINUTE } from "../domain/time.js";
 import { withRefreshesJoined } from "../lib/commit.js";
+import { planClub, planGround } from "./clubCopies.js";
 import { planCompetition, planPlayer, planSquad, planTeam } from "./copies.js";
 import { deletePicture } from "./pictures.js";
 import { planFormerId } from "./replaceFormerId.js";
@@ -14,6 +15,8 @@ const ABANDONED_AFTER = MINUTE;
 // of a list side by side, the most urgent first. A step takes the context and is safe to repeat.
 const PLANNERS = {
   competition: planCompetition,
+  ground: planGround,
+  club: planClub,
   team: planTeam,
   player: planPlayer,
   squad: planSquad,

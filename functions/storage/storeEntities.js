@@ -2,6 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { likenessKeysOf } from "../domain/players/namesakes.js";
 import { publicPlayerOf } from "../domain/players/player.js";
 import { tableRulesOf } from "../domain/standings/table.js";
+import { storeListing } from "./directories.js";
 import { storeShared } from "./sharedDocuments.js";
 
 /** `before` is null for a new competition. */
@@ -18,7 +19,16 @@ export function storeCompetition(store, before, competition) {
   for (const teamId of teamIdsBefore.filter((candidate) => !teamIds.includes(candidate))) {
     writer.update(teamRef(teamId), { competitionIds: FieldValue.arrayRemove(id) });
   }
+  storeListing(store, before, competition);
   storeShared(store, `ledgers/${id}`, { fields: { rules: tableRulesOf(competition) } });
+}
+
+export function storeGround({ db, writer }, ground) {
+  writer.set(db.collection("grounds").doc(ground.id), ground);
+}
+
+export function storeClub({ db, writer }, club) {
+  writer.set(db.collection("clubs").doc(club.id), club);
 }
 
 export function storeTeam({ db, writer }, team) {

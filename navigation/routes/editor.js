@@ -1,11 +1,15 @@
 import ArticlesToReviewScreen from "../../src/screens/editor/ArticlesToReviewScreen.js";
 import AwardFormScreen from "../../src/screens/editor/AwardFormScreen.js";
+import ClubDeskScreen from "../../src/screens/editor/ClubDeskScreen.js";
+import ClubFormScreen from "../../src/screens/editor/ClubFormScreen.js";
 import ColumnFormScreen from "../../src/screens/editor/ColumnFormScreen.js";
 import CompetitionDeskScreen from "../../src/screens/editor/CompetitionDeskScreen.js";
 import CompetitionFormScreen from "../../src/screens/editor/CompetitionFormScreen.js";
 import ConsoleScreen from "../../src/screens/editor/ConsoleScreen.js";
 import EditorScreen from "../../src/screens/editor/EditorScreen.js";
 import EventFormScreen from "../../src/screens/editor/EventFormScreen.js";
+import GroundDeskScreen from "../../src/screens/editor/GroundDeskScreen.js";
+import GroundFormScreen from "../../src/screens/editor/GroundFormScreen.js";
 import GroupRulesFormScreen from "../../src/screens/editor/GroupRulesFormScreen.js";
 import GroupsFormScreen from "../../src/screens/editor/GroupsFormScreen.js";
 import ImportScreen from "../../src/screens/editor/ImportScreen.js";
@@ -19,7 +23,9 @@ import MatchHistoryScreen from "../../src/screens/editor/MatchHistoryScreen.js";
 import MediaUploadScreen from "../../src/screens/editor/MediaUploadScreen.js";
 import MinutesScreen from "../../src/screens/editor/MinutesScreen.js";
 import MyColumnsScreen from "../../src/screens/editor/MyColumnsScreen.js";
+import NewNameFormScreen from "../../src/screens/editor/NewNameFormScreen.js";
 import NewSeasonFormScreen from "../../src/screens/editor/NewSeasonFormScreen.js";
+import OwnedListScreen from "../../src/screens/editor/OwnedListScreen.js";
 import PlayerDeskScreen from "../../src/screens/editor/PlayerDeskScreen.js";
 import PlayerFormScreen from "../../src/screens/editor/PlayerFormScreen.js";
 import ProposalsScreen from "../../src/screens/editor/ProposalsScreen.js";
@@ -42,6 +48,9 @@ export const EDITOR_ROUTES = [
   { name: "CompetitionDesk", component: CompetitionDeskScreen },
   { name: "MatchDesk", component: MatchDeskScreen },
   { name: "PlayerDesk", component: PlayerDeskScreen },
+  { name: "OwnedList", component: OwnedListScreen },
+  { name: "GroundDesk", component: GroundDeskScreen },
+  { name: "ClubDesk", component: ClubDeskScreen },
   { name: "TeamDesk", component: TeamDeskScreen },
   { name: "Console", component: ConsoleScreen },
   { name: "MatchEvents", component: MatchEventsScreen },
@@ -59,6 +68,9 @@ export const EDITOR_ROUTES = [
   { name: "GroupsForm", component: GroupsFormScreen, modal: true },
   { name: "GroupRulesForm", component: GroupRulesFormScreen, modal: true },
   { name: "NewSeasonForm", component: NewSeasonFormScreen, modal: true },
+  { name: "GroundForm", component: GroundFormScreen, modal: true },
+  { name: "ClubForm", component: ClubFormScreen, modal: true },
+  { name: "NewNameForm", component: NewNameFormScreen, modal: true },
   { name: "TeamForm", component: TeamFormScreen, modal: true },
   { name: "PlayerForm", component: PlayerFormScreen, modal: true },
   { name: "MatchForm", component: MatchFormScreen, modal: true },

@@ -1,5 +1,6 @@
 import AlertsIntroScreen from "../../src/screens/AlertsIntroScreen.js";
 import CalendarScreen from "../../src/screens/CalendarScreen.js";
+import ClubScreen from "../../src/screens/ClubScreen.js";
 import ColumnScreen from "../../src/screens/ColumnScreen.js";
 import ColumnsScreen from "../../src/screens/ColumnsScreen.js";
 import CompareScreen from "../../src/screens/CompareScreen.js";
@@ -58,6 +59,7 @@ export const READER_ROUTES = [
   { name: "Competition", component: CompetitionScreen, path: "competizione/:competitionId" },
   { name: "Column", component: ColumnScreen, path: "rubrica/:columnId" },
   { name: "Player", component: PlayerScreen, path: "giocatore/:playerId" },
+  { name: "Club", component: ClubScreen, path: "societa/:clubId" },
   { name: "Team", component: TeamScreen, path: "squadra/:teamId" },
   { name: "Compare", component: CompareScreen },
   { name: "Leaderboard", component: LeaderboardScreen },

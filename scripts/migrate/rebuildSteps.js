@@ -4,15 +4,24 @@ import { competitionWith } from "../../functions/domain/competitions/competition
 import { EMPTY_RECORD, recomputeMatch } from "../../functions/domain/match/matchRecord.js";
 import { playerIn, sortNameOf } from "../../functions/domain/players/player.js";
 import { documentsOf, entriesOf } from "../../functions/domain/projections/matchProjections.js";
-import { teamWith } from "../../functions/domain/teams/team.js";
+import { clubWith } from "../../functions/domain/teams/club.js";
+import { groundWith } from "../../functions/domain/teams/ground.js";
 import { publicColumnOf } from "../../functions/domain/writing/column.js";
 import { readAll } from "../../functions/lib/documents.js";
 import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
 import { requireWhole } from "../../functions/schemas/damage.js";
+import { teamWithCopies, withGroundCopied } from "../../functions/storage/clubCopies.js";
 import { matchWithCopies, recordWithCopies } from "../../functions/storage/copies.js";
+import { storeListing } from "../../functions/storage/directories.js";
 import { requireWholeState } from "../../functions/storage/readMatches.js";
 import { storeStagePlan } from "../../functions/storage/stagePlans.js";
-import { storeCompetition, storePlayer, storeTeam } from "../../functions/storage/storeEntities.js";
+import {
+  storeClub,
+  storeCompetition,
+  storeGround,
+  storePlayer,
+  storeTeam,
+} from "../../functions/storage/storeEntities.js";
 import { storeMatch } from "../../functions/storage/storeMatch.js";
 import { indexDraft } from "../../functions/storage/textIndex.js";
 
@@ -46,9 +55,19 @@ function removeUnless(isNeeded) {
   };
 }
 
-function rebuildTeam(snapshot, tools) {
-  const team = snapshot.data();
-  storeTeam(storeOf(tools), requireWhole(snapshot.ref.path, teamWith(team, team)));
+function rebuildGround(snapshot, tools) {
+  const ground = snapshot.data();
+  storeGround(storeOf(tools), requireWhole(snapshot.ref.path, groundWith(ground, ground)));
+}
+
+async function rebuildClub(snapshot, tools) {
+  const club = await withGroundCopied(tools, snapshot.data());
+  storeClub(storeOf(tools), requireWhole(snapshot.ref.path, clubWith(club, club, club.ground)));
+}
+
+async function rebuildTeam(snapshot, tools) {
+  const team = await teamWithCopies(tools, snapshot.data());
+  storeTeam(storeOf(tools), requireWhole(snapshot.ref.path, team));
 }
 
 async function rebuildPlayer(snapshot, tools) {
@@ -68,6 +87,7 @@ async function rebuildCompetition(snapshot, tools) {
   const teams = { ...stored.teams, ...rebuilt.teams };
   const competition = requireWhole(snapshot.ref.path, { ...rebuilt, teams });
   storeCompetition(storeOf(tools), competition, competition);
+  storeListing(storeOf(tools), null, competition);
 }
 
 function rebuildStagePlan(snapshot, tools) {
@@ -81,7 +101,8 @@ async function readRecordWithCopies({ db, read }, matchId) {
 }
 
 async function rebuildMatch(snapshot, tools) {
-  const stored = { ...snapshot.data(), id: snapshot.id };
+  const found = { ...snapshot.data(), id: snapshot.id };
+  const stored = await withGroundCopied(tools, found, found.groundId ?? found.ground?.id);
   const [competition, coverage, record] = await Promise.all([
     tools.read(`competitions/${stored.competitionId}`),
     tools.read(`coverages/${stored.id}`),
@@ -131,6 +152,15 @@ async function removeLeftoverEntries(snapshot, { batch, read }) {
   else batch.delete(snapshot.ref);
 }
 
+async function removeLeftoverListings(snapshot, { db, batch }) {
+  const { season, competitions: listings = {} } = snapshot.data();
+  const listed = await readExisting(db, "competitions", Object.keys(listings));
+  const kept = listed.filter((competition) => competition.season === season);
+  const competitions = Object.fromEntries(kept.map(({ id }) => [id, listings[id]]));
+  if (kept.length > 0) batch.set(snapshot.ref, { season, competitions });
+  else batch.delete(snapshot.ref);
+}
+
 async function isEventOfItsMatch({ ref }, read) {
   return ref.path in (await readProjection(read, ref.parent.parent.id, documentsOf));
 }
@@ -155,6 +185,8 @@ function existsIn(collection) {
  */
 export const REBUILD_STEPS = [
   ...PRIVATE_COLLECTIONS.map((collection) => ({ collection, change: remove })),
+  { collection: "grounds", change: rebuildGround },
+  { collection: "clubs", change: rebuildClub },
   { collection: "teams", change: rebuildTeam },
   { collection: "playerDetails", change: rebuildPlayer, pageSize: 200 },
   { collection: "competitions", change: rebuildCompetition },
@@ -164,6 +196,8 @@ export const REBUILD_STEPS = [
   { collection: "columnDrafts", change: indexAs("column") },
   { collection: "reports", change: indexAs("report") },
   { collection: "teamAnalyses", change: indexAs("analysis") },
+  { collection: "directories", change: removeLeftoverListings, pageSize: 1 },
+  { collection: "seasons", change: removeUnless(existsIn("directories")) },
   { collection: "schedules", change: removeLeftoverEntries, pageSize: 1 },
   { collection: "calendarWeeks", change: removeLeftoverEntries, pageSize: 1 },
   { collection: "events", change: removeUnless(isEventOfItsMatch), pageSize: 400 },

@@ -3,6 +3,14 @@ import eventPeriods from "./003-eventPeriods.js";
 import ordersAndCredits from "./004-ordersAndCredits.js";
 import guessableIds from "./005-guessableIds.js";
 import videos from "./006-videos.js";
+import clubs from "./007-clubs.js";
 
 /** In order. docs/upgrading.md tells how to add one. */
-export const MIGRATIONS = [matchRecords, eventPeriods, ordersAndCredits, guessableIds, videos];
+export const MIGRATIONS = [
+  matchRecords,
+  eventPeriods,
+  ordersAndCredits,
+  guessableIds,
+  videos,
+  clubs,
+];

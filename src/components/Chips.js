@@ -19,8 +19,11 @@ export function Chip({ label, icon, selected, style, ...props }) {
   );
 }
 
-/** One choice among `options`, each `{ value, label }`. They scroll sideways unless they `wrap`. */
-export function Chips({ label, options, value, onChange, wrap }) {
+/**
+ * One choice among `options`, each `{ value, label }`. They scroll sideways unless they `wrap`.
+ * Children follow the options.
+ */
+export function Chips({ label, options, value, onChange, wrap, children }) {
   const { stripProps, measure } = useChoiceStrip(value);
   const chips = (
     <Row wrap={wrap} role="radiogroup" aria-label={label}>
@@ -35,6 +38,7 @@ export function Chips({ label, options, value, onChange, wrap }) {
           onPress={() => onChange(option.value)}
         />
       ))}
+      {children}
     </Row>
   );
   if (wrap) return chips;

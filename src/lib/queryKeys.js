@@ -18,6 +18,7 @@ export const QUERY_TAGS = {
   liveOfTeams: MATCHES,
   liveOfCompetitions: MATCHES,
   news: [...MATCHES, "columns"],
+  clubMatches: MATCHES,
   calendarDay: MATCHES,
   calendarWeek: ["matches"],
   neighbouringDay: ["matches"],
@@ -29,7 +30,7 @@ export const QUERY_TAGS = {
   "proposals.preview": MATCHES,
 
   competitions: COMPETITIONS,
-  seasonCompetitions: COMPETITIONS,
+  directories: COMPETITIONS,
   teamCompetitions: COMPETITIONS,
   outermostSeason: COMPETITIONS,
   latestSeason: COMPETITIONS,
@@ -39,6 +40,10 @@ export const QUERY_TAGS = {
   waitingBrackets: MATCHES,
   schedules: ["matches", "competitions"],
 
+  // A team holds copies of its club and its ground, so the three share a tag.
+  grounds: ["teams"],
+  clubs: ["teams"],
+  clubTeams: ["teams"],
   teams: ["teams"],
   archivedEntrants: ["teams"],
   players: PLAYERS,

@@ -21,6 +21,10 @@ export const ACTION_TAGS = {
   "newsroom.startSeason": ["competitions", "teams", "players"],
   "newsroom.saveStages": ["competitions", "matches"],
   "newsroom.clearDisputedMatches": ["matches"],
+  "newsroom.saveGround": ["teams"],
+  "newsroom.deleteGround": ["teams"],
+  "newsroom.saveClub": ["teams"],
+  "newsroom.deleteClub": ["teams"],
   "newsroom.saveTeam": ["teams"],
   "newsroom.deleteTeam": ["teams", "competitions"],
   "newsroom.savePlayer": ["players"],
@@ -68,6 +72,7 @@ export const ACTION_TAGS = {
   "accounts.deleteAccount": [],
   // The follows have a listener for as long as they are shown.
   "alerts.startFollowing": [],
+  "alerts.followClub": [],
   "alerts.attachPhone": [],
   "alerts.detachPhone": [],
 };

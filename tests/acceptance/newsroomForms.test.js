@@ -89,13 +89,13 @@ test("a form saved over a newer version says so", async () => {
   await aPhone({ user: desk });
   await openDesk("Squadre", "Aurora");
   await tap("Modifica");
-  await type("Nome", "Alba");
-  await edit(backend, desk, "Team", teamId, { name: "Tramonto" });
+  await type("Sigla", "sq.B");
+  await edit(backend, desk, "Team", teamId, { category: "u15" });
 
   await tap("Salva");
 
   expect(await screen.findByText(/versione più recente/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Nome")).toHaveDisplayValue("Alba");
+  expect(screen.getByLabelText("Sigla")).toHaveDisplayValue("sq.B");
 });
 
 test("a match is postponed and given a new day, with its time still to be set", async () => {

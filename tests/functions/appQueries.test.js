@@ -8,7 +8,7 @@ import { withRules } from "../support/rules.js";
 
 const DAY = "2026-10-18";
 const TOPICS = ["team:aurora", "competition:eccellenza"];
-const COLLECTIONS = ["competitions", "teams", "players"];
+const COLLECTIONS = ["competitions", "grounds", "clubs", "teams", "players"];
 const MATCH_LISTS = ["today", "overdue", "upcoming", "withoutResult", "postponed", "played"];
 
 // The parameters that give each shape of a source's query. The others take plain ids.
@@ -31,10 +31,11 @@ const SHAPES = {
   liveSources: [["me", TOPICS]],
   nextMatchSources: [["me", TOPICS, []]],
   feedSources: [["me", TOPICS]],
-  searchSource: COLLECTIONS.flatMap((name) => [
-    [name, ""],
-    [name, "aur"],
-  ]),
+  searchSources: COLLECTIONS.flatMap((name) =>
+    ["", "aur u15"].map((typed) => [name, { typed, season: "2026/27", maxResults: 5 }]),
+  ),
+  wholeNameSource: [["clubs", "Aurora"]],
+  clubMatchesSource: [[["aurora"], DAY]],
   suggestionsSource: [
     ["competitions", "u15", 5],
     ["teams", "u15", 5],

@@ -8,7 +8,7 @@ import { aServer } from "../support/server.js";
 
 const EMPTY_IN_MATCH = [
   ...["id", "time", "venue", "version", "formId", "isRecovery", "awarded", "reopened"],
-  ...["reportPublishedAt", "reportCorrectedAt", "voidReason"],
+  ...["reportPublishedAt", "reportCorrectedAt", "voidReason", "groundId", "ground"],
   ...["latestEvents", "hasLineups", "hasRatings", "lineupTeamIds"],
 ];
 const EMPTY_IN_RECORD = [

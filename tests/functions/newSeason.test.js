@@ -86,12 +86,13 @@ describe("a new season", () => {
 
 describe("youth squads that move up", () => {
   const moveUp = (league) => startSeason(league, { moveSquadsUp: true });
-  const aYouthLeague = (category) => aLeague(editor, { category, teamNames: ["Aurora", "Borgo"] });
+  const aYouthLeague = (category, clubIds) =>
+    aLeague(editor, { category, clubIds, teamNames: ["Aurora", "Borgo"] });
   const teamIdOf = async (playerId) => (await server.read(`players/${playerId}`)).teamId;
 
   test("climb one category, in whichever order the seasons are started", async () => {
     const under14 = await aYouthLeague("u14");
-    const under15 = await aYouthLeague("u15");
+    const under15 = await aYouthLeague("u15", under14.teams);
     const playerId = await aPlayer(editor, under14.teams.Aurora);
 
     await moveUp(under14);
@@ -110,6 +111,16 @@ describe("youth squads that move up", () => {
       name: "Aurora",
       category: "u19",
     });
+  });
+
+  test("never join another club of the same name", async () => {
+    const under14 = await aYouthLeague("u14");
+    const namesakes = await aYouthLeague("u15");
+    const playerId = await aPlayer(editor, under14.teams.Aurora, { birthYear: 2013 });
+
+    await moveUp(under14);
+
+    expect(await teamIdOf(playerId)).not.toBe(namesakes.teams.Aurora);
   });
 
   test("leave behind a boy who is still young enough", async () => {
@@ -143,7 +154,7 @@ describe("youth squads that move up", () => {
 
   test("can follow a season that was prepared without them", async () => {
     const under14 = await aYouthLeague("u14");
-    const under15 = await aYouthLeague("u15");
+    const under15 = await aYouthLeague("u15", under14.teams);
     const playerId = await aPlayer(editor, under14.teams.Aurora);
     await startSeason(under14);
 

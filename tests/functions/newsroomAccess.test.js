@@ -1,6 +1,6 @@
 import { setRole } from "../../functions/features/accounts/roles.js";
 import { newsroom } from "../../functions/features/newsroom/index.js";
-import { aLeague, aPlayer, aTeam, randomId } from "../support/league.js";
+import { aLeague, aPlayer, aTeam, create, randomId } from "../support/league.js";
 import { aServer } from "../support/server.js";
 
 const server = aServer();
@@ -19,6 +19,7 @@ beforeAll(async () => {
 
 const aSmallLeague = () => aLeague(owner, { teamNames: ["Aurora", "Borgo"] });
 const anOwnedMatch = async () => (await aSmallLeague()).aMatch();
+const anOwnedGround = () => create(owner, "Ground", { name: "Comunale" });
 const anOwnedPlayer = async () => aPlayer(owner, await aTeam(owner));
 const saving = (id, fields) => ({ id, version: 1, formId: randomId(), fields });
 
@@ -28,7 +29,9 @@ const OWNER_INPUTS = {
     const { id, fields } = await aSmallLeague();
     return saving(id, fields);
   },
-  saveTeam: async () => saving(await aTeam(owner), { name: "Alba", category: "u15" }),
+  saveGround: async () => saving(await anOwnedGround(), { surface: "grass" }),
+  saveClub: async () => saving(await aTeam(owner), { name: "Alba" }),
+  saveTeam: async () => saving(await aTeam(owner), { category: "u15" }),
   savePlayer: async () =>
     saving(await anOwnedPlayer(), { lastName: "Neri", teamId: await aTeam(owner) }),
   async saveMatch() {
@@ -36,6 +39,12 @@ const OWNER_INPUTS = {
     return saving(id, await server.read(`matches/${id}`));
   },
   deleteCompetition: async () => ({ id: (await aSmallLeague()).id }),
+  deleteGround: async () => ({ id: await anOwnedGround() }),
+  async deleteClub() {
+    const id = await aTeam(owner);
+    await server.db.doc(`teams/${id}`).delete();
+    return { id };
+  },
   deleteTeam: async () => ({ id: await aTeam(owner) }),
   deletePlayer: async () => ({ id: await anOwnedPlayer() }),
   deleteMatch: async () => ({ id: await anOwnedMatch() }),

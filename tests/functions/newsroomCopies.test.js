@@ -41,11 +41,11 @@ describe("a change reaches every copy", () => {
     return { playerId, matchId };
   }
 
-  test("of a team's name", async () => {
-    await change("Team", league.teams.Aurora, { name: "Aurroa" });
+  test("of a club's name", async () => {
+    await change("Club", league.teams.Aurora, { name: "Aurroa" });
     const { playerId, matchId } = await aMatchWonBy();
 
-    await change("Team", league.teams.Aurora, { name: "Alba" });
+    await change("Club", league.teams.Aurora, { name: "Alba" });
 
     await expectNowhere("Aurroa");
     expect((await readMatch(matchId)).homeTeam.name).toBe("Alba");

@@ -38,10 +38,10 @@ describe("a handover", () => {
   test("lets the colleague change a team, and no longer its first owner", async () => {
     await handOver(desk, "team", league.teams.Aurora, reporter);
 
-    await edit(server, reporter, "Team", league.teams.Aurora, { name: "Alba" });
+    await edit(server, reporter, "Team", league.teams.Aurora, { suffix: "sq.B" });
 
     await expect(
-      edit(server, desk, "Team", league.teams.Aurora, { name: "Sera" }),
+      edit(server, desk, "Team", league.teams.Aurora, { suffix: "sq.C" }),
     ).rejects.toMatchObject(REFUSED);
     expect((await server.read(`teams/${league.teams.Aurora}`)).name).toBe("Alba");
   });

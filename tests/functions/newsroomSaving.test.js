@@ -46,8 +46,8 @@ describe("a form", () => {
   });
 
   test("saved over a newer version says so and changes nothing", async () => {
-    const saveOldForm = await aFormOf(server, "Team", league.teams.Aurora);
-    await change("Team", league.teams.Aurora, { name: "Alba" });
+    const saveOldForm = await aFormOf(server, "Club", league.teams.Aurora);
+    await change("Club", league.teams.Aurora, { name: "Alba" });
 
     await expect(saveOldForm(editor, { name: "Tramonto" })).rejects.toThrow("versione più recente");
     expect((await server.read(`teams/${league.teams.Aurora}`)).name).toBe("Alba");

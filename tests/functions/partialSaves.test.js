@@ -27,10 +27,10 @@ describe("a save that leaves a field out", () => {
     });
   });
 
-  test("keeps a team's short name", async () => {
+  test("keeps a club's short name", async () => {
     const id = await aTeam(editor, { shortName: "AUR" });
 
-    await save("newsroom.saveTeam", id, 1, { name: "Alba" });
+    await save("newsroom.saveClub", id, 1, { name: "Alba" });
 
     expect(await server.read(`teams/${id}`)).toMatchObject({ name: "Alba", shortName: "AUR" });
   });
@@ -71,7 +71,7 @@ describe("a save that leaves a field out", () => {
 test("a save empties a field that it sends as null", async () => {
   const id = await aTeam(editor, { shortName: "AUR" });
 
-  await save("newsroom.saveTeam", id, 1, { shortName: null });
+  await save("newsroom.saveClub", id, 1, { shortName: null });
 
   expect((await server.read(`teams/${id}`)).shortName).toBeNull();
 });

@@ -70,7 +70,7 @@ test("removing an editor says what they still hold", async () => {
   await aTeam(editor);
 
   expect(await run("remove", editor.email)).toContain(
-    "competitions 0, matches 0, teams 1, players 0, columns 0",
+    "competitions 0, matches 0, clubs 1, teams 1, players 0, grounds 0, columns 0",
   );
 });
 
@@ -88,7 +88,7 @@ test("a departed editor's documents and assignments all move to a colleague", as
   await run("move", departed.email, heir.email);
 
   expect(await run("remove", heir.email)).toContain(
-    "competitions 1, matches 2, teams 3, players 1, columns 1",
+    "competitions 1, matches 2, clubs 3, teams 3, players 1, grounds 0, columns 1",
   );
 });
 

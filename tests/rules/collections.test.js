@@ -4,16 +4,26 @@ const { store, whoMay } = withRules();
 
 const LIST_LIMITS = {
   brackets: 100,
+  clubs: 100,
   columns: 100,
   competitions: 300,
   feed: 100,
+  grounds: 100,
   matches: 1000,
   "matches/derby/events": 500,
   media: 100,
   players: 200,
+  seasons: 100,
   teams: 300,
 };
-const NEVER_LISTED = ["calendarWeeks", "matchRevisions", "schedules", "stagePlans", "standings"];
+const NEVER_LISTED = [
+  "calendarWeeks",
+  "directories",
+  "matchRevisions",
+  "schedules",
+  "stagePlans",
+  "standings",
+];
 const PUBLIC = [...Object.keys(LIST_LIMITS), ...NEVER_LISTED];
 const GRANTED = ["credits", "entitlements", "purchases", "roles"];
 const SERVER_ONLY = [

@@ -2,13 +2,15 @@ import { randomId } from "./league.js";
 
 const COLLECTIONS = {
   Competition: "competitions",
+  Ground: "grounds",
+  Club: "clubs",
   Team: "teams",
   Player: "playerDetails",
   Match: "matches",
 };
 
 /**
- * Opens the form of a stored "Competition", "Team", "Player" or "Match", and gives the function
+ * Opens the form of a stored entity, such as a "Team", and gives the function
  * `save(editor, changes)`. `server` is `aServer()` or the `backend`.
  */
 export async function aFormOf(server, kind, id) {

@@ -3,6 +3,7 @@ import { DAY, dayOf, firstYearOf, seasonOf } from "../../functions/domain/time.j
 
 export { create, randomId, send };
 
+/** With no `clubId` the team gets a club of its own, which has the same id. */
 export function aTeam(editor, fields = {}) {
   return create(editor, "Team", { name: "Aurora", category: "eccellenza", ...fields });
 }
@@ -14,15 +15,18 @@ export function aPlayer(editor, teamId, fields = {}) {
 /**
  * A competition with its teams, made through the editor's own calls. `teams` gives each id by name,
  * and `aMatch("Aurora", "Borgo", fields)` schedules a match and gives its id. Its day is 18 October
- * of the season, or today if that is still to come, so that it can have a result.
+ * of the season, or today if that is still to come, so that it can have a result. With `clubIds`,
+ * such as another league's `teams`, its teams are sides of those clubs.
  */
 export async function aLeague(
   editor,
-  { teamNames = ["Aurora", "Borgo", "Colle"], ...overrides } = {},
+  { teamNames = ["Aurora", "Borgo", "Colle"], clubIds = {}, ...overrides } = {},
 ) {
   const category = overrides.category ?? "eccellenza";
   const teams = {};
-  for (const name of teamNames) teams[name] = await aTeam(editor, { name, category });
+  for (const name of teamNames) {
+    teams[name] = await aTeam(editor, { name, category, clubId: clubIds[name] ?? null });
+  }
 
   const defaults = { name: "Eccellenza Girone A", category, season: "2026/27", liveCovered: true };
   const fields = { ...defaults, teamIds: Object.values(teams), ...overrides };

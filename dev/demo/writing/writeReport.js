@@ -59,7 +59,7 @@ export function writeReport(state, random) {
   const body = textOf(
     [
       angle.lead,
-      `Al ${match.venue} si giocava per la ${match.matchday}ª giornata del campionato ${match.competition.name}.`,
+      `Al ${match.ground.name} si giocava per la ${match.matchday}ª giornata del campionato ${match.competition.name}.`,
     ],
     [
       random.pick([

@@ -1,14 +1,17 @@
-import { hasNoRepeats, idSchema, requiredText, wholeNumber, z } from "../schema.js";
-import { compareNames, searchTermsOf, wordsOf } from "../search.js";
 import {
-  CATEGORIES,
-  CATEGORY_LABELS,
-  categorySchema,
-  defaultMatchLength,
-} from "../teams/categories.js";
+  hasNoRepeats,
+  idSchema,
+  optionalText,
+  requiredText,
+  seasonSchema,
+  wholeNumber,
+  z,
+} from "../schema.js";
+import { compareNames, searchFieldsOf, wordsOf } from "../search.js";
+import { categorySchema, defaultMatchLength } from "../teams/categories.js";
 import { chosenTeamSchema, teamSummaryOf } from "../teams/team.js";
-import { firstYearOf, seasonStartingIn } from "../time.js";
 import { FIRST_VERSION, versionAfter } from "../versioning.js";
+import { LEVELS, listOrderOf, qualifiersOf } from "./directory.js";
 
 export const MAX_TEAMS = 40;
 export const MAX_CUP_TEAMS = 256;
@@ -18,13 +21,6 @@ export const MAX_TIE_ORDERS = MAX_TEAMS / 2;
 
 const NOT_LISTED_MESSAGE = "La squadra non è iscritta a questa competizione.";
 const TOO_MANY_TEAMS_MESSAGE = `Un campionato ha al massimo ${MAX_TEAMS} squadre, una coppa ${MAX_CUP_TEAMS}.`;
-const SEASON_MESSAGE = "Scrivi la stagione come 2024/25.";
-
-export const seasonSchema = z
-  .string(SEASON_MESSAGE)
-  .trim()
-  .regex(/^(19|20)\d\d\/\d\d$/, SEASON_MESSAGE)
-  .refine((season) => season === seasonStartingIn(firstYearOf(season)), SEASON_MESSAGE);
 
 const penaltySchema = z.object({
   teamId: chosenTeamSchema,
@@ -121,6 +117,8 @@ function checkTeamsAndZones(fields, { addIssue }) {
 const fieldsSchema = z.object({
   name: requiredText("Nome", 80),
   category: categorySchema,
+  level: z.enum(LEVELS, "Livello non riconosciuto.").nullable().default(null),
+  province: optionalText("Provincia", 40),
   season: seasonSchema,
   formula: z.enum(["league", "cup"], "Scegli tra campionato e coppa.").default("league"),
   liveCovered: z.boolean("Indica se la competizione ha la diretta."),
@@ -151,13 +149,23 @@ export function newCompetition(id, ownerId) {
 
 /** A competition with its fields set. `teams` are the teams that `fields.teamIds` lists. */
 export function competitionWith(competition, fields, teams) {
+  const hosts = teams.filter((team) => team.ground);
   return {
     ...competition,
     ...fields,
-    teams: Object.fromEntries(teams.map((team) => [team.id, teamSummaryOf(team)])),
+    teams: Object.fromEntries(teams.map((team) => [team.id, teamSummaryOf(team, fields.season)])),
+    grounds: Object.fromEntries(hosts.map((team) => [team.id, team.ground])),
     sortName: wordsOf(fields.name).join(" "),
-    searchTerms: searchTermsOf(competitionSearchText(fields)),
+    ...searchFieldsOf({ names: [fields.name], qualifiers: qualifiersOf(fields) }),
   };
+}
+
+/** A competition with today's name, crest and ground of one of its teams. */
+export function withTeamCopied(competition, team) {
+  const teams = { ...competition.teams, [team.id]: teamSummaryOf(team, competition.season) };
+  const { [team.id]: formerGround, ...grounds } = competition.grounds;
+  if (team.ground) grounds[team.id] = team.ground;
+  return { ...competition, teams, grounds };
 }
 
 /** A competition's teams by name, each with its id. */
@@ -183,18 +191,21 @@ export function withoutRulesOfLeavers(competition) {
 
 export function withoutTeam(competition, teamId) {
   const { [teamId]: leaver, ...teams } = competition.teams;
+  const { [teamId]: leaversGround, ...grounds } = competition.grounds;
   const teamIds = competition.teamIds.filter((id) => id !== teamId);
-  return withoutRulesOfLeavers({ ...competition, teamIds, teams, ...versionAfter(competition) });
-}
-
-export function competitionSearchText({ name, category }) {
-  return `${name} ${CATEGORY_LABELS[category]}`;
+  return withoutRulesOfLeavers({
+    ...competition,
+    teamIds,
+    teams,
+    grounds,
+    ...versionAfter(competition),
+  });
 }
 
 /** The part of a competition that each of its matches carries. The Calendar sorts by `listOrder`. */
 export function competitionSummaryOf(competition) {
   const { name, category, season, seriesId, liveCovered } = competition;
   const matchLength = competition.matchLength ?? defaultMatchLength(category);
-  const listOrder = `${CATEGORIES.indexOf(category)} ${wordsOf(name).join(" ")}`;
+  const listOrder = listOrderOf(competition);
   return { name, category, season, seriesId, liveCovered, matchLength, listOrder };
 }

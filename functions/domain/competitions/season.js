@@ -2,8 +2,8 @@ import { idSchema, z } from "../schema.js";
 import { firstYearOf, seasonStartingIn } from "../time.js";
 
 // Under 19 has no next step: which of its players reach the first team is the club's choice.
-const NEXT_CATEGORIES = { u14: "u15", u15: "u16", u16: "u17", u17: "u19" };
-const AGE_LIMITS = { u14: 14, u15: 15, u16: 16, u17: 17 };
+const NEXT_CATEGORIES = { u14: "u15", u15: "u16", u16: "u17", u17: "u19", u18: "u19" };
+const AGE_LIMITS = { u14: 14, u15: 15, u16: 16, u17: 17, u18: 18 };
 
 export const newSeasonSchema = z.object({
   competitionId: idSchema,

@@ -1,9 +1,12 @@
 import { competitionSummaryOf, hasLeague } from "../competitions/competition.js";
 import { invalidInput } from "../refusal.js";
 import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
+import { nameKey } from "../search.js";
+import { chosenGroundSchema } from "../teams/ground.js";
 import { kickoffOf } from "../time.js";
 import { FIRST_VERSION } from "../versioning.js";
 
+const PLACE_FIELDS = ["homeTeamId", "groundId", "venue"];
 const DAY_MESSAGE = "Scegli una data valida.";
 const TIME_MESSAGE = "Scrivi l'orario come 15:30.";
 
@@ -26,6 +29,7 @@ export const fixtureSchema = z
     time: timeSchema,
     homeTeamId: z.string("Scegli la squadra di casa.").pipe(idSchema),
     awayTeamId: z.string("Scegli la squadra ospite.").pipe(idSchema),
+    groundId: chosenGroundSchema,
     venue: optionalText("Campo", 120),
   })
   .refine((fixture) => fixture.homeTeamId !== fixture.awayTeamId, {
@@ -65,6 +69,8 @@ export function newMatch(id, competition) {
     ...NOT_PLAYED,
     ...matchOwnersOf(competition.ownerId),
     ...FIRST_VERSION,
+    groundId: null,
+    ground: null,
     isRecovery: false,
     hasLineups: false,
     hasRatings: false,
@@ -85,18 +91,40 @@ export function voidReasonOf({ homeTeamId, awayTeamId }, { exclusions }) {
   return reasons.includes("withdrawn") ? "withdrawn" : (reasons[0] ?? null);
 }
 
+/**
+ * A match keeps a ground that was chosen for it, or on which it was played. Any other is at its
+ * home team's, unless its `venue` names some other place.
+ */
+export function groundOf(match, { grounds }) {
+  const isPlayed = typeof match.homeScore === "number";
+  if (match.ground && (match.groundId || isPlayed)) return match.ground;
+
+  const usual = grounds[match.homeTeamId] ?? null;
+  if (match.ground || !usual) return usual;
+  const isAtUsual = match.venue ? nameKey(match.venue) === nameKey(usual.name) : !isPlayed;
+  return isAtUsual ? usual : null;
+}
+
 /** What a match repeats of its competition. A stage has exclusions of its own. */
 export function copiedInto(match, competition) {
   return {
     competition: competitionSummaryOf(competition),
     homeTeam: competition.teams[match.homeTeamId] ?? match.homeTeam,
     awayTeam: competition.teams[match.awayTeamId] ?? match.awayTeam,
+    ground: groundOf(match, competition),
     voidReason: match.stage ? match.voidReason : voidReasonOf(match, competition),
   };
 }
 
-export function matchWith(match, fixture, competition) {
+/** A match with some fields changed. A `fixture` that gives a new `groundId` has its `ground` too. */
+function moved(match, fixture) {
   const changed = { ...match, ...fixture };
+  const staysPut = PLACE_FIELDS.every((field) => changed[field] === match[field]);
+  return staysPut || changed.groundId ? changed : { ...changed, ground: null };
+}
+
+export function matchWith(match, fixture, competition) {
+  const changed = moved(match, fixture);
   if (!changed.stage && !hasLeague(competition)) {
     throw invalidInput("Le partite di una coppa nascono dal sorteggio: inseriscilo in «Fasi».");
   }

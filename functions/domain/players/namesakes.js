@@ -1,12 +1,12 @@
 import { distance } from "fastest-levenshtein";
 import { nameKey, wordsOf } from "../search.js";
+import { SENIOR_CATEGORIES } from "../teams/categories.js";
 import { fullNameOf } from "./player.js";
 
-// These take anything that has a player's names, birth year, team and category.
+// These take anything that has a player's names, birth year, club and category.
 
 const MAX_TYPOS = 2;
 const CHILDREN_CATEGORIES = ["u14", "u15", "u16"];
-const SENIOR_CATEGORIES = ["eccellenza", "promozione"];
 
 function nameWordsOf(player) {
   return wordsOf(fullNameOf(player));
@@ -34,7 +34,7 @@ function hasSameName(first, second) {
 }
 
 function isSameClub(first, second) {
-  return nameKey(first.teamName) === nameKey(second.teamName);
+  return first.clubId === second.clubId;
 }
 
 function areYearsKnown(first, second) {
@@ -75,7 +75,7 @@ export function looksAlike(first, second) {
 function keysOf(player, words) {
   // A name's letters are the same however its words are ordered or spaced.
   const letters = [...nameKey(fullNameOf(player))].sort().join("");
-  return [letters, ...words.map((word) => `${nameKey(player.teamName)} ${word}`)];
+  return [letters, ...words.map((word) => `${player.clubId} ${word}`)];
 }
 
 /** Stored with a player, so that a query finds those who may look like them. */

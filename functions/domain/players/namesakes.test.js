@@ -4,10 +4,10 @@ const MARIO = {
   firstName: "Mario",
   lastName: "D'Alò",
   birthYear: 2012,
-  teamName: "Aurora",
+  clubId: "aurora",
   category: "u15",
 };
-const ELSEWHERE = { teamName: "Borgo" };
+const ELSEWHERE = { clubId: "borgo" };
 
 function mayBeMario(differences) {
   return mayBeOnePerson(MARIO, { ...MARIO, ...differences });

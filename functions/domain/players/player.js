@@ -1,6 +1,6 @@
 import { invalidInput } from "../refusal.js";
 import { optionalText, requiredText, wholeNumber, z } from "../schema.js";
-import { searchTermsOf, wordsOf } from "../search.js";
+import { searchFieldsOf, wordsOf } from "../search.js";
 import { chosenTeamSchema } from "../teams/team.js";
 import { inItaly } from "../time.js";
 import { FIRST_VERSION } from "../versioning.js";
@@ -51,7 +51,8 @@ export function newPlayer(id) {
 /** A player as a member of a team. One who joins it passes to its owner. */
 export function playerIn(player, team) {
   const { ownerId } = player.teamId === team.id ? player : team;
-  return { ...player, ownerId, teamId: team.id, teamName: team.name, category: team.category };
+  const { id: teamId, name: teamName, clubId, category } = team;
+  return { ...player, ownerId, teamId, teamName, clubId, category };
 }
 
 /** A player's private details with their fields set. `team` is the team that `fields` names. */
@@ -89,8 +90,12 @@ export function publicPlayerOf(player) {
   const { id, teamId, teamName, category, ownerId, archived, hidden } = player;
   const name = publicNameOf(player);
   const identity = hidden
-    ? { photoUrl: null, sortName: name.toLowerCase(), searchTerms: [] }
-    : { photoUrl: player.photoUrl, sortName: player.sortName, searchTerms: searchTermsOf(name) };
+    ? { photoUrl: null, sortName: name.toLowerCase(), ...searchFieldsOf({ names: [] }) }
+    : {
+        photoUrl: player.photoUrl,
+        sortName: player.sortName,
+        ...searchFieldsOf({ names: [name] }),
+      };
   return { id, name, teamId, teamName, category, ownerId, archived, hidden, ...identity };
 }
 

@@ -33,7 +33,7 @@ export function partsOf(size) {
 }
 
 /**
- * `targetId` is the match of a photo or video, the team of a crest, or the player of a photo.
+ * `targetId` is the match of a photo or video, the club of a crest, or the player of a photo.
  * `pickedAt` gives a photo its place in the gallery, and its `md5` spares sending a repeat.
  */
 export const uploadSchema = z

@@ -1,13 +1,13 @@
 import { parseInput } from "../schema.js";
 import { nameKey } from "../search.js";
-import { teamSchema } from "../teams/team.js";
+import { newTeamSchema } from "../teams/team.js";
 import { requireFilled, requireName } from "./cells.js";
 import { hasMixedCase, tidyPlaceName } from "./nameCells.js";
 
 export function readClub(text, what) {
   requireFilled(text, what);
   requireName("Squadra", text);
-  return parseInput(teamSchema.shape.name, text);
+  return parseInput(newTeamSchema.shape.name, text);
 }
 
 /** The best of the ways in which a spreadsheet spells each club, by `nameKey`. */

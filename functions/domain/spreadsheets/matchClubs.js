@@ -1,8 +1,11 @@
 import { distance } from "fastest-levenshtein";
-import { nameKey, wordsOf } from "../search.js";
+import { groupBy } from "../groupBy.js";
+import { nameKey, searchTermOf, wordsOf } from "../search.js";
 import { CATEGORY_LABELS } from "../teams/categories.js";
+import { namesOf } from "../teams/club.js";
+import { isSameSuffix, splitTeamName } from "../teams/team.js";
 
-const NEW_CLUB = "new";
+const NEW_CLUB = { value: "new", label: "No, è un'altra squadra" };
 const MAX_SUGGESTIONS = 3;
 const FILLER_WORDS =
   /^([a-z]|\d{4}|asd|ssd|usd|acd|fcd|gsd|ac|as|fc|gs|ss|us|srl|arl|pol|polisportiva|calcio|di)$/;
@@ -21,13 +24,18 @@ export function areNamesNear(first, second) {
   return isAbbreviation || distance(fewer.join(""), more.join("")) <= allowedTypos;
 }
 
-function suggestionsFor(name, teams) {
-  const isExact = (team) => nameKey(team.name) === nameKey(name);
-  const near = teams.filter((team) => areNamesNear(team.name, name));
-  return [...near.filter(isExact), ...near.filter((team) => !isExact(team))].slice(
-    0,
-    MAX_SUGGESTIONS,
-  );
+/** The clubs that are or were written like the club in a team's name, "A.S.D." aside. */
+function clubsNamedBy(name, clubsByTerm) {
+  const entries = clubsByTerm.get(searchTermOf(splitTeamName(name).clubName)) ?? [];
+  return [...new Set(entries.map(({ club }) => club))];
+}
+
+// A club's second team is never a spelling of its first.
+function suggestionsFor(name, teams, isExact) {
+  const { suffix } = splitTeamName(name);
+  const rivals = teams.filter((team) => isSameSuffix(splitTeamName(team.name).suffix, suffix));
+  const near = rivals.filter((team) => !isExact(team) && areNamesNear(team.name, name));
+  return [...rivals.filter(isExact), ...near].slice(0, MAX_SUGGESTIONS);
 }
 
 function describe(team, competition) {
@@ -36,40 +44,84 @@ function describe(team, competition) {
   return `${team.name} (${CATEGORY_LABELS[team.category]})`;
 }
 
+/** What a name may be: one of `teams`, or a new team of one of `clubs`, which bear that name. */
+function choicesFor(name, { teams, clubs, competition }) {
+  const isExact = (team) =>
+    nameKey(team.name) === nameKey(name) ||
+    clubs.some((club) => club.id === team.clubId && isWrittenAs(club, name));
+  const suggestions = suggestionsFor(name, teams, isExact);
+  const otherClubs = clubs.filter(({ id }) => !suggestions.some(({ clubId }) => clubId === id));
+  return [
+    ...suggestions.map((team) => ({
+      value: team.id,
+      label: describe(team, competition),
+      teamId: team.id,
+      isLikely: isExact(team),
+    })),
+    ...otherClubs.slice(0, MAX_SUGGESTIONS).map((club) => ({
+      value: `club-${club.id}`,
+      label: `Nuova squadra di ${[club.name, club.town].filter(Boolean).join(", ")}`,
+      clubId: club.id,
+      isLikely: isWrittenAs(club, name) && !suggestions.some(isExact),
+    })),
+  ];
+}
+
+function isWrittenAs(club, teamName) {
+  return namesOf(club).some((name) => nameKey(name) === clubKeyOf(teamName));
+}
+
+function clubKeyOf(teamName) {
+  return nameKey(splitTeamName(teamName).clubName);
+}
+
 /**
- * Finds the team of each club that the file names. A name that the competition does not list, but
- * that is near to one of `knownTeams` or of the file, raises a question, and counts as a new team
- * until `answers` says otherwise. Gives `teamIdByName`, the `newTeams` and the `questions`.
+ * Finds the team of each name in the file. A name that the competition does not list, but that is
+ * near to one of `knownTeams`, of `knownClubs` or of the file, raises a question. Gives
+ * `teamIdByName`, the `questions` and the `newTeams`, whose `clubId` is their own id for a new club.
  */
-export function matchClubs(names, { competition, knownTeams, answers, idFor }) {
-  const listed = competition.teamIds.map((id) => ({ id, name: competition.teams[id].name }));
+export function matchClubs(names, { competition, knownTeams, knownClubs, answers, idFor }) {
+  const clubIds = new Map(knownTeams.map(({ id, clubId }) => [id, clubId]));
+  const listed = competition.teamIds.map((id) => {
+    return { id, name: competition.teams[id].name, clubId: clubIds.get(id) };
+  });
   const others = knownTeams.filter(({ id }) => !competition.teamIds.includes(id));
+  const spellings = knownClubs.flatMap((club) => namesOf(club).map((name) => ({ club, name })));
+  const clubsByTerm = groupBy(spellings, ({ name }) => searchTermOf(name));
   const teamIdByName = new Map();
   const newTeams = [];
   const questions = [];
 
-  function ask(name, key, suggestions) {
-    const options = [
-      ...suggestions.map((team) => ({ value: team.id, label: describe(team, competition) })),
-      { value: NEW_CLUB, label: "No, è un'altra squadra" },
-    ];
-    const exact = suggestions.filter((team) => nameKey(team.name) === nameKey(name));
-    const given = options.find(({ value }) => value === answers[key])?.value;
-    const answer = given ?? (exact.length === 1 ? exact[0].id : null);
+  function ask(name, key) {
+    const teams = [...listed, ...newTeams, ...others];
+    const clubs = clubsNamedBy(name, clubsByTerm);
+    const choices = choicesFor(name, { teams, clubs, competition });
+    if (choices.length === 0) return NEW_CLUB;
+
+    const offered = [...choices, NEW_CLUB];
+    const likely = choices.filter(({ isLikely }) => isLikely);
+    const given = offered.find(({ value }) => value === answers[key]);
+    const chosen = given ?? (likely.length === 1 ? likely[0] : null);
+    const options = offered.map(({ value, label }) => ({ value, label }));
+    const answer = chosen?.value ?? null;
     questions.push({ key, name, title: `«${name}» è una di queste?`, options, answer });
-    return answer === NEW_CLUB ? null : answer;
+    return chosen ?? NEW_CLUB;
   }
 
   for (const name of names) {
-    // An earlier import gave the club this id, so it is found even if it was renamed since.
+    // An earlier import gave the team this id, so it is found even if it was renamed since.
     const ownId = idFor(`team ${nameKey(name)}`);
     const entered = listed.find(
       (team) => nameKey(team.name) === nameKey(name) || team.id === ownId,
     );
-    const suggestions = entered ? [] : suggestionsFor(name, [...listed, ...newTeams, ...others]);
-    const teamId = suggestions.length > 0 ? ask(name, ownId, suggestions) : entered?.id;
-    if (!teamId) newTeams.push({ id: ownId, name, isNew: true });
+    const { teamId, clubId } = entered ? { teamId: entered.id } : ask(name, ownId);
     teamIdByName.set(name, teamId ?? ownId);
+    if (teamId) continue;
+
+    const founder = newTeams.find(
+      (team) => team.clubId === team.id && clubKeyOf(team.name) === clubKeyOf(name),
+    );
+    newTeams.push({ id: ownId, name, clubId: clubId ?? founder?.id ?? ownId, isNew: true });
   }
   return { teamIdByName, newTeams, questions };
 }

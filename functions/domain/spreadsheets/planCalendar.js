@@ -124,6 +124,7 @@ export function stateAfter(step, before, { competition, editorId, now }) {
     homeTeamId,
     awayTeamId,
     venue,
+    groundId: venue === base.venue ? base.groundId : null,
   };
   const state = {
     match: matchWith(base, fixture, competition),

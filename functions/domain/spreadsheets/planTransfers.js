@@ -1,7 +1,6 @@
 import { hasOutgrown, nextCategoryOf } from "../competitions/season.js";
 import { groupBy } from "../groupBy.js";
 import { sortNameOf } from "../players/player.js";
-import { nameKey } from "../search.js";
 import { CATEGORY_LABELS } from "../teams/categories.js";
 
 const STAYS = { value: "stays", label: "Sì, ma resta dov'è" };
@@ -18,7 +17,7 @@ function sideOf(player) {
 
 function isMovingUp(player, step, season) {
   return (
-    nameKey(player.teamName) === nameKey(step.team) &&
+    player.clubId === step.clubId &&
     nextCategoryOf(player.category) !== null &&
     hasOutgrown(player, player.category, season)
   );

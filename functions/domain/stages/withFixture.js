@@ -14,8 +14,8 @@ function lineupsAfter({ match, record }, fixture) {
 /** A stage's `{ match, record }`, new or not, with the `fixture` that the plan now gives it. */
 export function withFixture(state, fixture, competition) {
   const { match, record } = state;
-  const venue = match.homeTeamId === fixture.homeTeamId ? match.venue : null;
-  const fields = { ...fixture, competitionId: competition.id, venue };
+  const { venue = null, groundId = null } = match.homeTeamId === fixture.homeTeamId ? match : {};
+  const fields = { ...fixture, competitionId: competition.id, venue, groundId };
   return recomputeMatch({
     match: matchWith(match, fields, competition),
     record: { ...record, lineups: lineupsAfter(state, fixture) },

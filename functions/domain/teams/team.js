@@ -1,36 +1,76 @@
-import { idSchema, optionalText, requiredText, z } from "../schema.js";
-import { searchTermsOf, wordsOf } from "../search.js";
+import { idSchema, optionalText, z } from "../schema.js";
+import { nameKey, searchFieldsOf, wordsOf } from "../search.js";
 import { FIRST_VERSION } from "../versioning.js";
-import { CATEGORY_LABELS, categorySchema } from "./categories.js";
+import { categoryNamesOf, categorySchema } from "./categories.js";
+import { nameFields } from "./club.js";
+import { chosenGroundSchema } from "./ground.js";
+
+// "sq.B", "Sq. C", "(squadra B)" or a bare "B".
+const NAME_AND_SUFFIX = /^(.*\S)\s+(\(?(?:sq(?:uadra)?\.? ?["“]?[a-e]|["“]?b)["”]?\)?)$/i;
 
 export const chosenTeamSchema = z.string("Scegli una squadra.").pipe(idSchema);
 
-// A team is one side of a club, so it has a category: a club fields many sides under one name.
+// A team is one side of a club, and has the club's name. A `suffix` tells two in a category apart.
 export const teamSchema = z.object({
-  name: requiredText("Nome", 80),
-  shortName: optionalText("Nome breve", 24),
+  clubId: z.string("Scegli una società.").pipe(idSchema),
   category: categorySchema,
+  suffix: optionalText("Sigla", 20),
+  groundId: chosenGroundSchema,
 });
 
-/** What a new team holds besides its fields. */
-export function newTeam(id, ownerId) {
-  return { id, ownerId, competitionIds: [], crestUrl: null, archived: false, ...FIRST_VERSION };
+/** What it takes to make a team. With no `clubId`, its club is made with it. */
+export const newTeamSchema = z.object({
+  ...nameFields,
+  category: categorySchema,
+  clubId: idSchema.nullable().default(null),
+});
+
+/** "Valdirana sq.B" is the team "sq.B" of the club "Valdirana". */
+export function splitTeamName(name) {
+  const [, clubName = name, suffix = null] = name.match(NAME_AND_SUFFIX) ?? [];
+  return { clubName, suffix };
 }
 
-export function teamWith(team, fields) {
+/** "sq.B" and "B" are the same team, and so are "sq.A" and none. */
+export function isSameSuffix(first, second) {
+  const keyOf = (suffix) => nameKey(suffix ?? "a").replace(/^sq(uadra)?/, "");
+  return keyOf(first) === keyOf(second);
+}
+
+function withSuffix({ name, shortName }, suffix) {
+  if (!suffix) return { name, shortName };
+  return { name: `${name} ${suffix}`, shortName: shortName && `${shortName} ${suffix}` };
+}
+
+/** A team with what its club gives it: its names, its crest and, unless it has its own, its ground. */
+export function teamIn(team, club) {
+  const current = withSuffix(club, team.suffix);
+  const formerNames = club.formerNames.map((former) => ({
+    ...former,
+    ...withSuffix(former, team.suffix),
+  }));
+  const names = [current, ...formerNames].flatMap(({ name, shortName }) => [name, shortName]);
   return {
     ...team,
-    ...fields,
-    sortName: wordsOf(fields.name).join(" "),
-    searchTerms: searchTermsOf(teamSearchText(fields)),
+    ...current,
+    formerNames,
+    clubId: club.id,
+    crestUrl: club.crestUrl,
+    ground: team.groundId ? team.ground : club.ground,
+    sortName: wordsOf(current.name).join(" "),
+    ...searchFieldsOf({ names: names.filter(Boolean), qualifiers: categoryNamesOf(team.category) }),
   };
 }
 
-export function teamSearchText({ name, category }) {
-  return `${name} ${CATEGORY_LABELS[category]}`;
+/** A new team of a club. Of its `name`, only a suffix such as "sq.B" is kept. */
+export function newTeamOf(club, { id, ownerId, name, category }) {
+  const suffix = nameKey(name) === nameKey(club.name) ? null : splitTeamName(name).suffix;
+  const blank = { groundId: null, competitionIds: [], archived: false, ...FIRST_VERSION };
+  return teamIn({ ...blank, id, ownerId, category, suffix }, club);
 }
 
-/** The part of a team that its competitions and matches carry. */
-export function teamSummaryOf(team) {
-  return { name: team.name, shortName: team.shortName ?? team.name, crestUrl: team.crestUrl };
+/** The part of a team that a season's competitions and matches carry. */
+export function teamSummaryOf({ formerNames = [], ...team }, season) {
+  const { name, shortName } = formerNames.find(({ lastSeason }) => season <= lastSeason) ?? team;
+  return { name, shortName: shortName ?? name, crestUrl: team.crestUrl };
 }

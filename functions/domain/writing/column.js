@@ -1,9 +1,8 @@
-import { seasonSchema } from "../competitions/competition.js";
 import { isPlayerGoal, timelineOf } from "../match/events.js";
 import { matchdaySchema } from "../match/fixture.js";
 import { bestFirst, performancesOf } from "../match/rating.js";
 import { sideOf, teamOn } from "../match/sides.js";
-import { hasNoRepeats, idSchema, z } from "../schema.js";
+import { hasNoRepeats, idSchema, seasonSchema, z } from "../schema.js";
 import { categorySchema } from "../teams/categories.js";
 import { bodySchema, titleSchema } from "./report.js";
 

@@ -1,9 +1,9 @@
 import { attachPhone, detachPhone } from "./phones.js";
 import { resumeAlerts, sendQueuedAlerts } from "./sendAlerts.js";
-import { startFollowing } from "./startFollowing.js";
+import { followClub, startFollowing } from "./startFollowing.js";
 
 export const alerts = {
-  actions: { startFollowing, attachPhone, detachPhone },
+  actions: { startFollowing, followClub, attachPhone, detachPhone },
   triggers: {
     sendQueuedAlerts: { on: "created", document: "alertJobs/{jobId}", handler: sendQueuedAlerts },
   },

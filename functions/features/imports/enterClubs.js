@@ -1,21 +1,36 @@
 import { competitionWith, entrantsOf, maxTeamsOf } from "../../domain/competitions/competition.js";
 import { invalidInput, notFound } from "../../domain/refusal.js";
+import { nameKey, searchTermOf } from "../../domain/search.js";
 import { matchClubs } from "../../domain/spreadsheets/matchClubs.js";
-import { newTeam, teamWith } from "../../domain/teams/team.js";
+import { SENIOR_CATEGORIES } from "../../domain/teams/categories.js";
+import { foundClub } from "../../domain/teams/club.js";
+import { newTeamOf, splitTeamName } from "../../domain/teams/team.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { derivedId } from "../../lib/derivedId.js";
-import { readAll, readQuery } from "../../lib/documents.js";
+import { readAll, readHoldingAny, readQuery } from "../../lib/documents.js";
+import { entityRef } from "../../lib/entities.js";
 import { requireOwner } from "../../lib/guards.js";
 import { changeEntity, storeEntity } from "../../storage/changeEntities.js";
 import { readPlayingTeamIds } from "../../storage/readMatches.js";
 
-// A first team goes up and down between these, and stays the same team.
-const SENIOR_CATEGORIES = ["eccellenza", "promozione"];
 const MAX_SPELLINGS_PER_TEAM = 3;
+const JUST_DELETED_MESSAGE = "Una delle squadre è appena stata eliminata: ripeti l'importazione.";
 
 function tooManyTeams(count, maxTeams) {
   return invalidInput(
     `Con questo foglio le squadre sarebbero ${count}: una competizione ne ha al massimo ${maxTeams}.`,
+  );
+}
+
+function readKnownClubs(db, names, competition) {
+  const listedKeys = entrantsOf(competition).map(({ name }) => nameKey(name));
+  const terms = names
+    .filter((name) => !listedKeys.includes(nameKey(name)))
+    .map((name) => searchTermOf(splitTeamName(name).clubName));
+  return readHoldingAny(
+    db.collection("clubs").where("archived", "==", false),
+    "searchTerms",
+    terms,
   );
 }
 
@@ -29,9 +44,10 @@ export async function planClubs({ db }, names, { competition, answers }) {
     .collection("teams")
     .where("category", "in", categories)
     .where("archived", "==", false);
-  const knownTeams = await readQuery(teams.select("name", "category"));
+  const knownTeams = await readQuery(teams.select("name", "category", "clubId"));
+  const knownClubs = await readKnownClubs(db, names, competition);
   const idFor = (description) => derivedId(competition.id, description);
-  const clubs = matchClubs(names, { competition, knownTeams, answers, idFor });
+  const clubs = matchClubs(names, { competition, knownTeams, knownClubs, answers, idFor });
 
   const teamCount = new Set([...competition.teamIds, ...clubs.teamIdByName.values()]).size;
   const undecidedCount = clubs.questions.filter(({ answer }) => answer === null).length;
@@ -46,6 +62,23 @@ export async function readIdleTeamNames(context, { competition, teamIdByName }) 
   return entrantsOf(competition)
     .filter(({ id }) => !playingIds.has(id) && !listedTeamIds.has(id))
     .map(({ name }) => name);
+}
+
+/** Stores new teams, and the clubs that they found. Gives the teams. */
+async function createTeams(store, newTeams, { ownerId, category }) {
+  const references = newTeams.map(({ clubId }) => entityRef(store.db, "club", clubId));
+  const stored = (await readAll(store.writer, references)).filter(Boolean);
+  const clubs = new Map(stored.map((club) => [club.id, club]));
+
+  return newTeams.map(({ id, name, clubId }) => {
+    if (clubId === id && !clubs.has(id)) {
+      const club = foundClub({ id, ownerId, name: splitTeamName(name).clubName });
+      clubs.set(id, storeEntity(store, "club", null, club));
+    }
+    if (!clubs.has(clubId)) throw notFound(JUST_DELETED_MESSAGE);
+    const team = newTeamOf(clubs.get(clubId), { id, ownerId, name, category });
+    return storeEntity(store, "team", null, team);
+  });
 }
 
 /** Creates the spreadsheet's new teams and lists all of its teams in the competition, which it returns. */
@@ -63,15 +96,9 @@ export async function enterClubs(context, { competition, editorId, teamIdByName,
         teamIds.map((id) => db.collection("teams").doc(id)),
       )
     ).filter(Boolean);
-    const created = newTeams
-      .filter(({ id }) => !found.some((team) => team.id === id))
-      .map(({ id, name }) =>
-        teamWith(newTeam(id, editorId), { name, shortName: null, category: stored.category }),
-      );
-    if (found.length + created.length < teamIds.length) {
-      throw notFound("Una delle squadre è appena stata eliminata: ripeti l'importazione.");
-    }
-    for (const team of created) storeEntity({ db, writer }, "team", null, team);
+    const missing = newTeams.filter(({ id }) => !found.some((team) => team.id === id));
+    if (found.length + missing.length < teamIds.length) throw notFound(JUST_DELETED_MESSAGE);
+    const created = await createTeams({ db, writer }, missing, stored);
 
     const fields = { ...stored, teamIds, ...versionAfter(stored) };
     return competitionWith(stored, fields, [...found, ...created]);

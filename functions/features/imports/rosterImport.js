@@ -32,23 +32,21 @@ async function readNamesakes(db, steps, editorId) {
   return found.flat().filter((player) => player.ownerId === editorId && !player.archived);
 }
 
-/** The name and category of each row's team, which the sheet may spell in its own way. */
-async function readTeamsOf(db, steps, competition) {
-  const teamIds = [...new Set(steps.map(({ teamId }) => teamId))];
-  const references = teamIds.map((teamId) => db.collection("teams").doc(teamId));
-  const stored = await readAll(db, references);
-  return steps.map(({ teamId, team: name }) => {
-    return stored[teamIds.indexOf(teamId)] ?? { id: teamId, name, category: competition.category };
-  });
+/** The `{ clubId, category }` of each team that the sheet names, by id. */
+async function readClubsOfTeams(db, { competition, teamIdByName, newTeams }) {
+  const references = [...teamIdByName.values()].map((id) => db.collection("teams").doc(id));
+  const stored = (await readAll(db, references)).filter(Boolean);
+  const planned = newTeams.map((team) => ({ ...team, category: competition.category }));
+  return new Map(
+    [...planned, ...stored].map(({ id, clubId, category }) => [id, { clubId, category }]),
+  );
 }
 
-async function withHiddenKeptHidden(db, steps, competition) {
-  const teams = await readTeamsOf(db, steps, competition);
-  const players = steps.map((step, index) => playerIn(step, teams[index]));
+async function withHiddenKeptHidden(db, steps) {
   const isNew = ({ outcome }) => outcome === "new";
-  const mayBeHidden = await readHiddenCheck(db, players.filter(isNew));
-  return steps.map((step, index) => {
-    const hidden = isNew(step) && mayBeHidden(players[index]);
+  const mayBeHidden = await readHiddenCheck(db, steps.filter(isNew));
+  return steps.map((step) => {
+    const hidden = isNew(step) && mayBeHidden(step);
     const detail = hidden ? `${step.detail} · Nascosto, come un suo omonimo` : step.detail;
     return { ...step, hidden, detail };
   });
@@ -60,11 +58,13 @@ function withBirthYearChecked(step, now) {
   return fault ? { ...step, outcome: "wrong", detail: fault } : step;
 }
 
-async function plan({ db, now }, rows, { competition, editorId, teamIdByName, answers }) {
+async function plan({ db, now }, rows, target) {
+  const { competition, editorId, teamIdByName, answers } = target;
+  const clubsOfTeams = await readClubsOfTeams(db, target);
   const rowsWithIds = rows.map((row) => {
     const teamId = teamIdByName.get(row.team);
     const id = derivedId(competition.id, "player", teamId, personKeyOf(row), row.birthYear);
-    return { ...row, id, teamId };
+    return { ...row, id, teamId, ...clubsOfTeams.get(teamId) };
   });
   const players = db.collection("playerDetails").select(...COMPARED_FIELDS, "aliases");
   const teamIds = [...new Set(teamIdByName.values())];
@@ -77,7 +77,7 @@ async function plan({ db, now }, rows, { competition, editorId, teamIdByName, an
   const namesakes = await readNamesakes(db, steps, editorId);
   const withTransfers = planTransfers(steps, namesakes, { season: competition.season, answers });
   const checked = withTransfers.map((step) => withBirthYearChecked(step, now()));
-  return withHiddenKeptHidden(db, checked, competition);
+  return withHiddenKeptHidden(db, checked);
 }
 
 async function carryOut(context, { newSteps, changedSteps }, { competition, editorId }) {

@@ -1,7 +1,9 @@
+import { groundOf } from "../../domain/match/fixture.js";
 import { namedPlayerIds, withMatch, withRecord } from "../../domain/match/matchRecord.js";
 import { notFound, notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { versionAfter } from "../../domain/versioning.js";
+import { readEntity } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import {
   differenceBetween,
@@ -11,6 +13,7 @@ import {
   stateBefore,
 } from "../../lib/matchDifference.js";
 import { changeMatch } from "../../storage/changeMatch.js";
+import { withGroundCopied } from "../../storage/clubCopies.js";
 import { readChanges } from "../../storage/matchHistory.js";
 import { readPeople } from "../../storage/readMatches.js";
 import { revisionSchema } from "./history.js";
@@ -50,6 +53,16 @@ function restored(state, earlier, editorId) {
   };
 }
 
+// The history holds which ground was chosen, and not its copy, which may have been corrected since.
+async function readGroundFields(source, match, current) {
+  if (match.groundId === current.groundId && match.venue === current.venue) return {};
+
+  const { ground } = await withGroundCopied(source, { ...match, ground: null });
+  if (ground) return { ground };
+  const competition = await readEntity(source, "competition", match.competitionId);
+  return { groundId: null, ground: groundOf({ ...match, ground: null }, competition) };
+}
+
 /** Puts a match back as it was before the change with `revision`. That is a change too. */
 export async function restore(context, request) {
   const { db } = context;
@@ -68,6 +81,7 @@ export async function restore(context, request) {
     if (playerIds.some((id) => !people[id])) {
       throw notFound("Uno dei giocatori di allora è stato eliminato.");
     }
-    return withMatch(withRecord(next, { people }), versionAfter(state.match));
+    const ground = await readGroundFields({ db, reader: transaction }, next.match, state.match);
+    return withMatch(withRecord(next, { people }), { ...ground, ...versionAfter(state.match) });
   });
 }

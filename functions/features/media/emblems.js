@@ -6,9 +6,9 @@ import { deletePicture, publishPicture } from "../../storage/pictures.js";
 import { processEmblem } from "./images.js";
 import { incomingKeyOf, uploadRef } from "./references.js";
 
-// An emblem is the small public picture that stands for a team or a player.
+// An emblem is the small public picture that stands for a club or a player.
 const EMBLEMS = {
-  crest: { entityKind: "team", field: "crestUrl" },
+  crest: { entityKind: "club", field: "crestUrl" },
   playerPhoto: { entityKind: "player", field: "photoUrl" },
 };
 

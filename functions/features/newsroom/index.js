@@ -5,6 +5,8 @@ import { startSeason } from "./competitions/startSeason.js";
 import { deleteFixtures } from "./fixtures/deleteFixtures.js";
 import { deleteMatch } from "./fixtures/deleteMatch.js";
 import { saveMatch } from "./fixtures/saveMatch.js";
+import { deleteGround } from "./grounds/deleteGround.js";
+import { saveGround } from "./grounds/saveGround.js";
 import { addPlayerAtPitch } from "./players/addPlayerAtPitch.js";
 import { listArticlesToReview } from "./players/articlesToReview.js";
 import { deletePlayer } from "./players/deletePlayer.js";
@@ -17,16 +19,22 @@ import { handOver } from "./staff/handOver.js";
 import { listStaff } from "./staff/staff.js";
 import { clearDisputedMatches } from "./stages/clearDisputedMatches.js";
 import { saveStages } from "./stages/saveStages.js";
+import { deleteClub } from "./teams/deleteClub.js";
 import { deleteTeam } from "./teams/deleteTeam.js";
+import { saveClub } from "./teams/saveClub.js";
 import { saveTeam } from "./teams/saveTeam.js";
 
 export const newsroom = {
   actions: {
     saveCompetition,
+    saveGround,
+    saveClub,
     saveTeam,
     savePlayer,
     saveMatch,
     deleteCompetition,
+    deleteGround,
+    deleteClub,
     deleteTeam,
     deletePlayer,
     deleteMatch,

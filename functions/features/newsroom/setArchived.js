@@ -3,7 +3,10 @@ import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { changeEntity } from "../../storage/changeEntities.js";
 
 const inputSchema = z.object({
-  kind: z.enum(["competition", "team", "player"], "Tipo di scheda non riconosciuto."),
+  kind: z.enum(
+    ["competition", "ground", "club", "team", "player"],
+    "Tipo di scheda non riconosciuto.",
+  ),
   id: idSchema,
   archived: z.boolean(),
 });

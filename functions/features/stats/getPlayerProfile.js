@@ -1,7 +1,6 @@
-import { seasonSchema } from "../../domain/competitions/competition.js";
 import { biographyOf, publicPlayerOf } from "../../domain/players/player.js";
 import { competitionStatsPath, playerStatsPath } from "../../domain/projections/statsPaths.js";
-import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { idSchema, parseInput, seasonSchema, z } from "../../domain/schema.js";
 import { figuresOfMatches, mainCompetitionOf, seasonsOf } from "../../domain/stats/career.js";
 import { entriesInOrder } from "../../domain/stats/entries.js";
 import { rankAmongPeers } from "../../domain/stats/percentiles.js";

@@ -17,7 +17,7 @@ export function IconDisc({ icon, color = colors.cyan, size }) {
 /** A crest, a face or a cup; a blank disc while there is no `target`. */
 export function TargetPicture({ targetType, target, size = 38 }) {
   if (!target) return <IconDisc color={colors.secondary} size={size} />;
-  if (targetType === "team") return <Crest team={target} size={size} />;
+  if (["club", "team"].includes(targetType)) return <Crest team={target} size={size} />;
   if (targetType === "player") {
     return <Avatar name={target.name} photoUrl={target.photoUrl} size={size} />;
   }

@@ -10,24 +10,25 @@ import { useFollowTarget } from "./useFollowTarget.js";
 
 function HeadedRow({ heading, ...row }) {
   return (
-    <View style={[styles.row, heading && styles.firstOfGroup]}>
+    <View style={[row.trailing && styles.row, heading && styles.firstOfGroup]}>
       {heading && <SectionLabel>{heading}</SectionLabel>}
       <ListRow {...row} />
     </View>
   );
 }
 
-/** A competition, team or player with its Follow button. It opens their page. */
+/** A competition, team or player with its Follow button, or a club. It opens their page. */
 export function TargetRow({ heading, targetType, target }) {
   const navigation = useNavigation();
   const { subtitleOf, routeOf } = TARGETS[targetType];
+  const button = <FollowButton targetType={targetType} target={target} />;
   return (
     <HeadedRow
       heading={heading}
       leading={<TargetPicture targetType={targetType} target={target} />}
       title={target.name}
       subtitle={subtitleOf(target)}
-      trailing={<FollowButton targetType={targetType} target={target} />}
+      trailing={targetType === "club" ? undefined : button}
       onPress={() => navigation.navigate(...routeOf(target))}
     />
   );

@@ -15,6 +15,13 @@ export const TARGETS = {
     subtitleOf: categoryAndSeasonOf,
     routeOf: ({ id }) => ["Competition", { competitionId: id }],
   },
+  // A club is only found here. Its page follows its teams.
+  club: {
+    collectionName: "clubs",
+    heading: "Società",
+    subtitleOf: ({ town }) => [town, "Tutte le squadre"].filter(Boolean).join(" · "),
+    routeOf: ({ id }) => ["Club", { clubId: id }],
+  },
   team: {
     collectionName: "teams",
     heading: "Squadre",

@@ -53,17 +53,27 @@ function followRef({ db }, follow) {
   return doc(db, "follows", followIdOf(follow));
 }
 
-/** A mutation that takes `{ targetType, target }`. */
-export function useStartFollowing() {
+function useNewFollows(action, inputOf) {
   const { firebase } = useServices();
   const call = useCall();
   const offerAlerts = useOfferAlerts();
 
-  return useFollowsChange(async ({ targetType, target }) => {
+  return useFollowsChange(async (wanted) => {
     await ensureUserId(firebase);
-    await call("alerts.startFollowing", { targetType, id: target.id });
+    await call(action, inputOf(wanted));
     await offerAlerts();
   });
+}
+
+/** A mutation that takes `{ targetType, target }`. */
+export function useStartFollowing() {
+  const inputOf = ({ targetType, target }) => ({ targetType, id: target.id });
+  return useNewFollows("alerts.startFollowing", inputOf);
+}
+
+/** A mutation that takes a club, and follows all its teams. */
+export function useFollowClub() {
+  return useNewFollows("alerts.followClub", (club) => ({ clubId: club.id }));
 }
 
 /** A mutation that takes a follow. */

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { halfTimeScoreOf } from "../../../functions/domain/match/events.js";
+import { placeOf } from "../../../functions/domain/teams/ground.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ScrollArea } from "../../components/Page.js";
@@ -28,7 +29,7 @@ const TABS = [
 /** The scoreboard, with the competition and the ground under it. */
 function MatchHeader({ match, events }) {
   const navigation = useNavigation();
-  const { competitionId, competition, venue } = match;
+  const { competitionId, competition } = match;
   const note = resumptionNoteOf(match) ?? scoreNoteOf(match);
   const halfTimeScore = events && match.status !== "halftime" && halfTimeScoreOf(match, events);
   return (
@@ -49,7 +50,7 @@ function MatchHeader({ match, events }) {
           role="link"
           icon="trophy-outline"
           title={competition.name}
-          subtitle={venue}
+          subtitle={placeOf(match)?.name}
           onPress={() => navigation.navigate("Competition", { competitionId })}
         />
       </View>

@@ -1,4 +1,5 @@
 import { Fragment } from "react";
+import { categoryAndAreaOf } from "../../../functions/domain/competitions/directory.js";
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Card } from "../../components/Card.js";
 import { Chips } from "../../components/Chips.js";
@@ -10,15 +11,15 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 
-function subtitleOf({ teamIds, liveCovered }) {
-  const teams = countOf(teamIds.length, "squadra", "squadre");
+function subtitleOf({ teamCount, liveCovered }) {
+  const teams = countOf(teamCount, "squadra", "squadre");
   return liveCovered ? `${teams} · con diretta` : teams;
 }
 
-function Category({ group, onPress }) {
+function Group({ group, onPress }) {
   return (
     <Stack gap={space.small}>
-      <SectionLabel>{CATEGORY_LABELS[group.id]}</SectionLabel>
+      <SectionLabel>{categoryAndAreaOf(group.competitions[0])}</SectionLabel>
       <Card list>
         {group.competitions.map((competition, index) => (
           <Fragment key={competition.id}>
@@ -40,11 +41,21 @@ function Category({ group, onPress }) {
 export function CompetitionFinder({ browser }) {
   const { seasons, season, chooseSeason, typed, setTyped } = browser;
   const options = seasons.map((value) => ({ value, label: value }));
+  const { categories, category, chooseCategory } = browser;
+  const categoryOptions = categories.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
   return (
     <>
       <SearchBox label="Cerca una competizione" value={typed} onChange={setTyped} />
       {seasons.length > 1 && (
         <Chips label="Stagione" options={options} value={season} onChange={chooseSeason} />
+      )}
+      {categories.length > 1 && (
+        <Chips
+          label="Categoria"
+          options={[{ value: null, label: "Tutte" }, ...categoryOptions]}
+          value={category}
+          onChange={chooseCategory}
+        />
       )}
     </>
   );
@@ -60,7 +71,7 @@ export function CompetitionList({ browser, onPress }) {
     <QueryList
       query={query}
       items={groups}
-      renderItem={({ item }) => <Category group={item} onPress={onPress} />}
+      renderItem={({ item }) => <Group group={item} onPress={onPress} />}
       empty={{ icon: "trophy-outline", title: "Nessuna competizione", sentence }}
     />
   );

@@ -1,8 +1,7 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { directoryIdOf } from "../../../functions/domain/competitions/directory.js";
 import { documentSource } from "../../lib/documentSource.js";
 import { keyOf } from "../../lib/queryKeys.js";
-
-const MAX_COMPETITIONS_OF_SEASON = 300;
 
 export function competitionSource(competitionId) {
   return documentSource("competitions", competitionId);
@@ -23,25 +22,16 @@ export function scheduleSource(competitionId) {
   return documentSource("schedules", competitionId);
 }
 
-/** A season's competitions in no order, archived ones too: their tables are the archive. */
-export function seasonCompetitionsSource(season) {
-  return {
-    key: keyOf("seasonCompetitions", season),
-    target: (db) =>
-      query(
-        collection(db, "competitions"),
-        where("season", "==", season),
-        limit(MAX_COMPETITIONS_OF_SEASON),
-      ),
-    keepOffline: true,
-  };
+/** A season's competitions, for `listingsIn`. Archived ones too: their tables are the archive. */
+export function directorySource(season) {
+  return documentSource("directories", directoryIdOf(season));
 }
 
-/** One competition of the first ("asc") or the last ("desc") season that has any. */
+/** A list that holds the first ("asc") or the last ("desc") `{ season }` with a competition. */
 export function firstOrLastSeasonSource(direction) {
   return {
     key: keyOf("outermostSeason", direction),
-    target: (db) => query(collection(db, "competitions"), orderBy("season", direction), limit(1)),
+    target: (db) => query(collection(db, "seasons"), orderBy("season", direction), limit(1)),
     keepOffline: true,
   };
 }

@@ -1,14 +1,10 @@
-import { CATEGORIES } from "../../../functions/domain/teams/categories.js";
 import { compareNames } from "../../../functions/domain/search.js";
-
-const categoryRankOf = (match) => CATEGORIES.indexOf(match.competition.category);
 
 /** By competition from the top category down, then by matchday and kick-off. */
 export function inListOrder(matches) {
   return [...matches].sort(
     (first, second) =>
-      categoryRankOf(first) - categoryRankOf(second) ||
-      compareNames(first.competition.name, second.competition.name) ||
+      compareNames(first.competition.listOrder, second.competition.listOrder) ||
       first.matchday - second.matchday ||
       first.kickoff - second.kickoff,
   );

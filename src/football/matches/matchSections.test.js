@@ -1,7 +1,9 @@
+import { listOrderOf } from "../../../functions/domain/competitions/directory.js";
 import { inListOrder, sectionedItemsOf } from "./matchSections.js";
 
 function aMatch(id, { category = "u17", name = "A", matchday = 1, kickoff = 0 } = {}) {
-  return { id, competitionId: name, competition: { category, name }, matchday, kickoff };
+  const competition = { listOrder: listOrderOf({ category, name }) };
+  return { id, competitionId: name, competition, matchday, kickoff };
 }
 
 const idsOf = (items) => items.map(({ id }) => id);

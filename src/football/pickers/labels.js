@@ -1,8 +1,15 @@
+import { categoryAndAreaOf } from "../../../functions/domain/competitions/directory.js";
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
+import { SURFACE_LABELS } from "../../../functions/domain/teams/ground.js";
 
-/** "Under 15 · 2026/27" */
-export function categoryAndSeasonOf({ category, season }) {
-  return `${CATEGORY_LABELS[category]} · ${season}`;
+/** "Under 15 provinciali, Trieste · 2026/27" */
+export function categoryAndSeasonOf(competition) {
+  return `${categoryAndAreaOf(competition)} · ${competition.season}`;
+}
+
+/** "Via Alta 1, Valdirana · Sintetico", as far as it is known. */
+export function groundDetailsOf({ address, surface, note }) {
+  return [address, SURFACE_LABELS[surface], note].filter(Boolean).join(" · ");
 }
 
 /** "Aurora · Under 15": a club fields many sides under one name. */

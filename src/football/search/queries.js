@@ -1,8 +1,11 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
-import { searchTermFor } from "../../../functions/domain/search.js";
+import { searchTermOf, searchWordsFor } from "../../../functions/domain/search.js";
+import { readingsOf } from "../../../functions/domain/teams/categories.js";
+import { firstYearOf, seasonStartingIn } from "../../../functions/domain/time.js";
 import { keyOf } from "../../lib/queryKeys.js";
+import { directorySource } from "../competitions/queries.js";
 
-export const RESULTS_OF_EACH_KIND = 10;
+const MAX_WHOLE_NAMES = 5;
 
 function listOf(collectionName, filters, maxResults) {
   const newestFirst = collectionName === "competitions" ? [orderBy("season", "desc")] : [];
@@ -17,22 +20,54 @@ function listOf(collectionName, filters, maxResults) {
     );
 }
 
-// A hidden player has no search terms, so only a list with no term has to leave them out.
-function filtersFor(collectionName, term) {
-  if (term) return [where("searchTerms", "array-contains", term)];
-  return collectionName === "players" ? [where("hidden", "==", false)] : [];
+/** The filters that ask for every typed word. A query with them takes no order but that of ids. */
+export function wordFiltersFor(typed) {
+  return searchWordsFor(typed).map((word) => where(`searchWords.${word}`, "==", true));
+}
+
+// A hidden player has nothing to be found by, so only this list has to leave them out.
+function firstByNameSource(collectionName, maxResults) {
+  const filters = collectionName === "players" ? [where("hidden", "==", false)] : [];
+  return {
+    key: keyOf("search", collectionName, "first", maxResults),
+    target: listOf(collectionName, filters, maxResults),
+  };
+}
+
+/** The documents whose whole name is what was typed. */
+export function wholeNameSource(collectionName, typed, maxResults = MAX_WHOLE_NAMES) {
+  const term = searchTermOf(typed);
+  return {
+    key: keyOf("search", collectionName, "name", term, maxResults),
+    target: listOf(collectionName, [where("searchTerms", "array-contains", term)], maxResults),
+  };
+}
+
+function everyWordSource(collectionName, typed, maxResults) {
+  const constraints = [...wordFiltersFor(typed), where("archived", "==", false), limit(maxResults)];
+  return {
+    key: keyOf("search", collectionName, "words", searchWordsFor(typed), maxResults),
+    target: (db) => query(collection(db, collectionName), ...constraints),
+  };
 }
 
 /**
- * The "competitions", "teams" or "players" that are not archived and may match what was typed.
- * With nothing typed, the first ones by name.
+ * What to read for the "competitions", "grounds", "clubs", "teams" or "players" that match what was
+ * typed and are not archived; with nothing typed, the first by name. `resultsOf` makes one list of it.
  */
-export function searchSource(collectionName, typed, maxResults = RESULTS_OF_EACH_KIND) {
-  const term = searchTermFor(typed);
-  return {
-    key: keyOf("search", collectionName, term, maxResults),
-    target: listOf(collectionName, filtersFor(collectionName, term), maxResults),
-  };
+export function searchSources(collectionName, { typed, season, maxResults }) {
+  if (searchWordsFor(typed).length === 0) return [firstByNameSource(collectionName, maxResults)];
+
+  // Old seasons would crowd a list that has no order, so the phone looks through the recent ones.
+  if (collectionName === "competitions") {
+    const recent = [1, 0, -1].map((years) => seasonStartingIn(firstYearOf(season) + years));
+    return [wholeNameSource(collectionName, typed), ...recent.map(directorySource)];
+  }
+  const readings = collectionName === "teams" ? readingsOf(typed, season) : [typed];
+  return readings.flatMap((reading) => [
+    wholeNameSource(collectionName, reading, maxResults),
+    everyWordSource(collectionName, reading, maxResults),
+  ]);
 }
 
 /** The first "competitions" or "teams" of a category. */

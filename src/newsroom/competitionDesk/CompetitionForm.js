@@ -1,7 +1,9 @@
+import { useWatch } from "react-hook-form";
 import {
   competitionSchema,
   withoutRulesOfLeavers,
 } from "../../../functions/domain/competitions/competition.js";
+import { LEVEL_LABELS } from "../../../functions/domain/competitions/directory.js";
 import { z } from "../../../functions/domain/schema.js";
 import { ChoiceField, optionsOf, SwitchField } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
@@ -15,6 +17,20 @@ const FORMULAS = optionsOf({ league: "Campionato", cup: "Coppa o più fasi" });
 // This form does not show penalties, so those of a team that it takes out go with the team.
 const schema = z.preprocess(withoutRulesOfLeavers, competitionSchema);
 
+const LEVELS = [...optionsOf(LEVEL_LABELS), { value: null, label: "Nessuno" }];
+
+function AreaFields() {
+  const [level, province] = useWatch({ name: ["level", "province"] });
+  return (
+    <>
+      <ChoiceField name="level" label="Livello" options={LEVELS} />
+      {(level === "provincial" || typeof province === "string") && (
+        <TextField name="province" label="Provincia" autoCapitalize="words" />
+      )}
+    </>
+  );
+}
+
 export function CompetitionForm({ competition, ...page }) {
   const { form, save } = useCompetitionForm(schema, competition);
 
@@ -27,6 +43,7 @@ export function CompetitionForm({ competition, ...page }) {
         autoCapitalize="words"
       />
       <CategoryField />
+      <AreaFields />
       <TextField
         name="season"
         label="Stagione"

@@ -1,6 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { nameKey } from "../../../functions/domain/search.js";
 import { Button } from "../../components/Button.js";
+import { Chips } from "../../components/Chips.js";
+import { Field } from "../../components/forms/Field.js";
 import { Icon } from "../../components/Icon.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { TeamRow } from "../../football/pickers/EntityRows.js";
@@ -11,17 +14,34 @@ import { useCall } from "../../hooks/useServer.js";
 import { newId } from "../../lib/newId.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
+import { clubOptionsOf, likelyClubOf, useNamesakeClubs } from "../forms/namesakeClubs.js";
 
 function NewTeamButton({ fields, onCreated }) {
   const call = useCall();
   const [id] = useState(newId);
+  const [choice, setChoice] = useState(null);
+  const namesakes = useNamesakeClubs(fields.name);
+  const clubs = namesakes.data ?? [];
+  const { clubId } = choice ?? { clubId: likelyClubOf(clubs, fields.name)?.id ?? null };
   const saveTeam = useMutation({
-    mutationFn: () => call("newsroom.saveTeam", { id, version: 0, formId: id, fields }),
+    mutationFn: () =>
+      call("newsroom.saveTeam", { id, version: 0, formId: id, fields: { ...fields, clubId } }),
     onSuccess: () => onCreated({ ...fields, id }),
   });
+  if (!namesakes.data) return <ErrorNotice error={namesakes.error} />;
 
   return (
     <>
+      {clubs.length > 0 && (
+        <Field label="Società">
+          <Chips
+            label="Società"
+            options={clubOptionsOf(clubs)}
+            value={clubId}
+            onChange={(value) => setChoice({ clubId: value })}
+          />
+        </Field>
+      )}
       <ErrorNotice error={saveTeam.error} />
       <Button
         variant="secondary"
@@ -40,7 +60,9 @@ export function EntrantsSheet({ category, teamIds, onAdd, onRemove, onClose }) {
   const found = search.query.data;
   const ofCategory = found?.filter((team) => team.category === category);
   const categoryFirst = found && [...new Set([...ofCategory, ...found])];
-  const isUnknown = name !== "" && search.isSettled && ofCategory?.length === 0;
+  // Search passes over words such as "Calcio", which may be all that tells two clubs apart.
+  const isAnother = (team) => !nameKey(team.name).includes(nameKey(name));
+  const isUnknown = name !== "" && search.isSettled && ofCategory?.every(isAnother);
 
   function rowPropsOf(team) {
     const isListed = teamIds.includes(team.id);

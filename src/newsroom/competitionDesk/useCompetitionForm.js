@@ -5,6 +5,8 @@ function blankCompetition() {
   return {
     name: "",
     category: null,
+    level: null,
+    province: null,
     season: seasonOf(Date.now()),
     formula: "league",
     liveCovered: false,

@@ -6,6 +6,8 @@ import { PickerTaskRow } from "./PickerTaskRow.js";
 
 const CONSEQUENCES = {
   competition: "Non potrai più modificare la competizione né le sue partite.",
+  ground: "Non potrai più modificare questo campo.",
+  club: "Non potrai più modificarne nome, stemma e campo. Le sue squadre restano a chi le cura.",
   team: "Non potrai più modificare la squadra né i suoi giocatori.",
   player: "Non potrai più modificare questo giocatore.",
   match: "Non potrai più lavorare alla tua parte di questa partita.",

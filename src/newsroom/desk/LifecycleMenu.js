@@ -3,7 +3,7 @@ import { HandOverRow } from "./HandOverRow.js";
 import { ArchiveRow, DeleteRow } from "./LifecycleRows.js";
 import { Menu } from "./Menu.js";
 
-/** What the owner of a "competition", "team" or "player" can do to be rid of it. */
+/** What the owner of an entity, such as a "team", can do to be rid of it. */
 export function LifecycleMenu({ kind, entity }) {
   const navigation = useNavigation();
   return (

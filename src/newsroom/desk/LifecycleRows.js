@@ -5,6 +5,8 @@ import { TaskRow } from "./Menu.js";
 
 const DELETE_ACTIONS = {
   competition: "newsroom.deleteCompetition",
+  ground: "newsroom.deleteGround",
+  club: "newsroom.deleteClub",
   team: "newsroom.deleteTeam",
   player: "newsroom.deletePlayer",
   match: "newsroom.deleteMatch",

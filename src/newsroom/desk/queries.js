@@ -1,7 +1,8 @@
 import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
-import { searchTermFor } from "../../../functions/domain/search.js";
+import { searchWordsFor } from "../../../functions/domain/search.js";
 import { addDays, kickoffOf } from "../../../functions/domain/time.js";
+import { wordFiltersFor } from "../../football/search/queries.js";
 import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
 // The agenda opens three lists of matches at once.
@@ -44,26 +45,26 @@ export function editorMatchesSource(userId, { list, day, teamId = null }) {
   };
 }
 
-/** An editor's "competitions", "teams" or "players". `shelf` is active, archived or hidden. */
+/** An editor's documents in a public collection. `shelf` is active, archived or hidden. */
 export function ownedSource(userId, collectionName, { typed = "", shelf = "active" } = {}) {
-  const term = searchTermFor(typed);
-  const isBySeason = collectionName === "competitions";
+  const words = searchWordsFor(typed);
+  const listedBy = collectionName === "competitions" ? ["season", "sortName"] : ["sortName"];
+  const sortFields = words.length === 0 ? listedBy : [];
   const constraints = [
     where("ownerId", "==", userId),
     shelf === "hidden"
       ? where("hidden", "==", true)
       : where("archived", "==", shelf === "archived"),
-    term && where("searchTerms", "array-contains", term),
-    isBySeason && orderBy("season", "desc"),
-    orderBy("sortName"),
+    ...wordFiltersFor(typed),
+    ...sortFields.map((field) => orderBy(field, field === "season" ? "desc" : "asc")),
     orderBy(documentId()),
-  ].filter(Boolean);
+  ];
   return {
-    key: userKeyOf(userId, "owned", collectionName, shelf, term),
+    key: userKeyOf(userId, "owned", collectionName, shelf, words.join(" ") || null),
     target: (db) => query(collection(db, collectionName), ...constraints),
     pageSize: ENTITIES_PER_PAGE,
-    cursorOf: ({ season, sortName, id }) => (isBySeason ? [season, sortName, id] : [sortName, id]),
-    keepOffline: term === null,
+    cursorOf: (entity) => [...sortFields, "id"].map((field) => entity[field]),
+    keepOffline: words.length === 0,
   };
 }
 

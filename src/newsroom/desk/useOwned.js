@@ -1,11 +1,11 @@
-import { narrowResults } from "../../football/search/useSearch.js";
+import { inNameOrder } from "../../football/search/results.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { usePagedQuery } from "../../hooks/useFirestore.js";
 import { ownedSource } from "./queries.js";
 
-/** The editor's own "competitions", "teams" or "players" that match what was `typed`. */
+/** The editor's own documents in a collection that match what was `typed`. */
 export function useOwned(collectionName, { typed, shelf }) {
   const source = ownedSource(useAccount().userId, collectionName, { typed, shelf });
-  const select = ({ pages }) => narrowResults(collectionName, pages.flat(), typed);
+  const select = ({ pages }) => inNameOrder(pages.flat());
   return usePagedQuery(source, { select });
 }

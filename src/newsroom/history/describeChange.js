@@ -91,7 +91,8 @@ function matchLines(before, after) {
     keepsStatus && has("reopened") && (after.reopened ? "Riaperta" : "Correzioni chiuse"),
     has("day") && `Spostata a ${formatLongDay(after.day)}`,
     has("time") && `Orario: ${after.time ?? "da definire"}`,
-    has("venue") && `Campo: ${after.venue ?? "da definire"}`,
+    has("groundId") && "Campo cambiato",
+    has("venue") && !has("groundId") && `Campo: ${after.venue ?? "da definire"}`,
     has("matchday") &&
       `Giornata: ${numberInStage(after.matchday)} (era ${numberInStage(before.matchday)})`,
     has("homeTeamId", "awayTeamId") && "Squadre cambiate",

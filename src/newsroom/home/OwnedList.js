@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Chips } from "../../components/Chips.js";
+import { Chip, Chips } from "../../components/Chips.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { QueryList } from "../../components/QueryList.js";
 import { SearchBox } from "../../components/SearchBox.js";
@@ -23,7 +23,7 @@ const EMPTY_SHELVES = {
 };
 
 export function OwnedList({ collectionName }) {
-  const { EntityRow, form, ...kind } = OWNED_KINDS[collectionName];
+  const { EntityRow, form, related = [], ...kind } = OWNED_KINDS[collectionName];
   const navigation = useNavigation();
   const [typed, setTyped] = useState("");
   const [shelf, setShelf] = useState("active");
@@ -43,7 +43,16 @@ export function OwnedList({ collectionName }) {
         value={isSearchable ? typed : ""}
         onChange={setTyped}
       />
-      <Chips label="Mostra" options={optionsOf(kind.shelves)} value={shelf} onChange={setShelf} />
+      <Chips label="Mostra" options={optionsOf(kind.shelves)} value={shelf} onChange={setShelf}>
+        {related.map((name) => (
+          <Chip
+            key={name}
+            label={OWNED_KINDS[name].title}
+            icon="chevron-forward"
+            onPress={() => navigation.navigate("OwnedList", { collectionName: name })}
+          />
+        ))}
+      </Chips>
     </>
   );
 

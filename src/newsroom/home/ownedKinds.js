@@ -1,4 +1,10 @@
-import { CompetitionRow, PlayerRow, TeamRow } from "../../football/pickers/EntityRows.js";
+import {
+  ClubRow,
+  CompetitionRow,
+  GroundRow,
+  PlayerRow,
+  TeamRow,
+} from "../../football/pickers/EntityRows.js";
 
 /** How the Editor tab lists each collection. */
 export const OWNED_KINDS = {
@@ -14,7 +20,34 @@ export const OWNED_KINDS = {
       sentence: "Creane una: poi importi calendario e rose da un foglio.",
     },
   },
+  grounds: {
+    title: "Campi",
+    EntityRow: GroundRow,
+    searchLabel: "Cerca tra i tuoi campi",
+    shelves: { active: "In uso", archived: "In archivio" },
+    routeOf: ({ id }) => ["GroundDesk", { groundId: id }],
+    form: { route: "GroundForm", label: "Nuovo campo" },
+    empty: {
+      icon: "location-outline",
+      title: "Nessun campo",
+      sentence: "Dai a una società il suo campo, e ogni partita in casa ne avrà l'indirizzo.",
+    },
+  },
+  clubs: {
+    title: "Società",
+    EntityRow: ClubRow,
+    searchLabel: "Cerca tra le tue società",
+    shelves: { active: "In uso", archived: "In archivio" },
+    routeOf: ({ id }) => ["ClubDesk", { clubId: id }],
+    form: { route: "TeamForm", label: "Nuova squadra" },
+    empty: {
+      icon: "shield-outline",
+      title: "Nessuna società",
+      sentence: "Ognuna nasce da sola con la sua prima squadra.",
+    },
+  },
   teams: {
+    related: ["clubs", "grounds"],
     EntityRow: TeamRow,
     searchLabel: "Cerca tra le tue squadre",
     shelves: { active: "In uso", archived: "In archivio" },

@@ -1,3 +1,4 @@
+import { placeOf } from "../../../functions/domain/teams/ground.js";
 import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { formatKickoff } from "../../football/matches/labels.js";
@@ -24,7 +25,7 @@ export function MatchDesk({ match }) {
       <OutboxProblems matchId={match.id} canRepair={isOwner} />
       <Scoreboard match={match} compact>
         <Text variant="meta" align="center">
-          {[formatKickoff(match, today), match.venue].filter(Boolean).join(" · ")}
+          {[formatKickoff(match, today), placeOf(match)?.name].filter(Boolean).join(" · ")}
         </Text>
       </Scoreboard>
       {hasUnsent && (

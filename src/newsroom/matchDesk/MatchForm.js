@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { fixtureSchema, stageFixtureSchema } from "../../../functions/domain/match/fixture.js";
 import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
 import { FormPage } from "../../components/forms/FormPage.js";
-import { NumberField, TextField } from "../../components/forms/TextField.js";
+import { NumberField } from "../../components/forms/TextField.js";
 import { Notice } from "../../components/Notice.js";
 import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
 import { formatRound, matchTitleOf } from "../../football/matches/labels.js";
@@ -20,6 +20,7 @@ import { useEntityForm } from "../forms/useEntityForm.js";
 import { fixtureWarningsOf } from "./fixtureWarnings.js";
 import { GroupMatchFields } from "./GroupMatchFields.js";
 import { KickoffFields } from "./KickoffFields.js";
+import { PlaceFields } from "./PlaceFields.js";
 
 const BLANK = {
   competitionId: null,
@@ -28,6 +29,7 @@ const BLANK = {
   time: null,
   homeTeamId: null,
   awayTeamId: null,
+  groundId: null,
   venue: null,
 };
 
@@ -64,7 +66,7 @@ function WhenAndWhereFields() {
   return (
     <>
       <KickoffFields />
-      <TextField name="venue" label="Campo" placeholder="Facoltativo" />
+      <PlaceFields />
     </>
   );
 }

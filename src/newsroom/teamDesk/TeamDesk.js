@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { QueryState } from "../../components/QueryState.js";
 import { PlayerRow } from "../../football/pickers/EntityRows.js";
 import { rosterSource } from "../../football/players/queries.js";
+import { clubSource } from "../../football/teams/queries.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
 import { OwnerNotice } from "../desk/OwnerNotice.js";
 import { PictureEditor } from "../uploads/PictureEditor.js";
+import { GroundLinkRow } from "./GroundLinkRow.js";
 
 function Roster({ team }) {
   const navigation = useNavigation();
@@ -40,26 +42,37 @@ function Roster({ team }) {
 }
 
 export function TeamDesk({ team }) {
-  const isOwner = team.ownerId === useAccount().userId;
+  const { userId } = useAccount();
+  const { data: club } = useFirestoreQuery(clubSource(team.clubId), {
+    enabled: Boolean(team.clubId),
+  });
+  const isOwner = team.ownerId === userId;
   const params = { teamId: team.id };
 
   return (
     <>
-      {isOwner ? (
-        <PictureEditor kind="crest" entity={team} />
-      ) : (
-        <OwnerNotice ownerId={team.ownerId} />
-      )}
+      {!isOwner && <OwnerNotice ownerId={team.ownerId} />}
+      {club?.ownerId === userId && <PictureEditor kind="crest" entity={club} />}
       <Menu>
         {isOwner && (
           <LinkRow
             icon="create-outline"
             title="Modifica"
-            subtitle="Nome e categoria"
+            subtitle="Società, categoria e campo"
             to="TeamForm"
             params={params}
           />
         )}
+        {club && (
+          <LinkRow
+            icon="shield-outline"
+            title="Società"
+            subtitle="Nome, stemma e tutte le squadre"
+            to="ClubDesk"
+            params={{ clubId: club.id }}
+          />
+        )}
+        {team.ground && <GroundLinkRow ground={team.ground} />}
         {isOwner && (
           <LinkRow
             icon="document-text-outline"

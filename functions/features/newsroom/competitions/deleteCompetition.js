@@ -6,6 +6,7 @@ import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
+import { storeListing } from "../../../storage/directories.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 
 const inputSchema = z.object({ id: idSchema });
@@ -45,6 +46,7 @@ export async function deleteCompetition(context, request) {
     for (const teamId of competition.teamIds) {
       writer.update(entityRef(db, "team", teamId), { competitionIds: FieldValue.arrayRemove(id) });
     }
+    storeListing(store, competition, null);
     deleteDocuments(store, COMPETITION_COLLECTIONS, id);
   });
 }

@@ -12,7 +12,7 @@ import {
 import { playerIn } from "../../../domain/players/player.js";
 import { notPossibleNow } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
-import { newTeam, teamWith } from "../../../domain/teams/team.js";
+import { isSameSuffix, newTeamOf } from "../../../domain/teams/team.js";
 import { versionAfter } from "../../../domain/versioning.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { derivedId } from "../../../lib/derivedId.js";
@@ -64,15 +64,18 @@ async function findOrStoreSeason(context, previous, season) {
 
 /** The id of the same club's side in another category, which is made if the club has none. */
 async function sideIdFor(db, team, category, { season, editorId }) {
-  const namesakes = await readQuery(db.collection("teams").where("sortName", "==", team.sortName));
-  const found = namesakes.find((side) => side.category === category && !side.archived);
+  const sides = await readQuery(db.collection("teams").where("clubId", "==", team.clubId));
+  const ofCategory = sides.filter((side) => side.category === category && !side.archived);
+  const sideWith = (suffix) => ofCategory.find((side) => isSameSuffix(side.suffix, suffix));
+  const found = sideWith(team.suffix) ?? sideWith(null);
   if (found) return found.id;
 
-  const id = derivedId(team.sortName, category, season);
-  const fields = { name: team.name, shortName: team.shortName, category };
+  const id = derivedId(team.clubId, category, season);
   await commitTransaction({ db }, async (store) => {
     const stored = dataOf(await store.reader.get(entityRef(db, "team", id)));
-    if (!stored) storeEntity(store, "team", null, teamWith(newTeam(id, editorId), fields));
+    const club = await readEntity(store, "club", team.clubId);
+    const side = newTeamOf(club, { id, ownerId: editorId, name: club.name, category });
+    if (!stored) storeEntity(store, "team", null, side);
   });
   return id;
 }

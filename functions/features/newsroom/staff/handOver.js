@@ -1,11 +1,13 @@
 import { partsOwnedBy } from "../../../domain/match/coverage.js";
 import { notAllowed } from "../../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { commitTransaction } from "../../../lib/commit.js";
 import { readQuery } from "../../../lib/documents.js";
 import { collectionOf, entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { mapConcurrently } from "../../../lib/mapConcurrently.js";
-import { changeEntity } from "../../../storage/changeEntities.js";
+import { changeEntity, storeEntity } from "../../../storage/changeEntities.js";
+import { readSoleClub } from "../teams/deleteClub.js";
 import { changeCoverage } from "./coverage.js";
 import { requireColleagues } from "./staff.js";
 
@@ -38,7 +40,12 @@ async function handOverSquad(context, teamId, move) {
 async function handOverTeam(context, id, move) {
   await readOwned(context, "team", id, move.fromEditorId);
   await handOverSquad(context, id, move);
-  await handOverEntity(context, "team", id, move);
+  await commitTransaction(context, async (store) => {
+    const team = await readOwned(store, "team", id, move.fromEditorId);
+    const club = await readSoleClub(store, team);
+    if (club) storeEntity(store, "club", club, { ...club, ownerId: move.toEditorId });
+    storeEntity(store, "team", team, { ...team, ownerId: move.toEditorId });
+  });
   await handOverSquad(context, id, move);
 }
 
@@ -63,6 +70,8 @@ export const HANDOVERS = {
   match: handOverMatch,
   player: handOverPlayer,
   team: handOverTeam,
+  club: (context, id, move) => handOverEntity(context, "club", id, move),
+  ground: (context, id, move) => handOverEntity(context, "ground", id, move),
   column: handOverColumn,
 };
 

@@ -6,10 +6,9 @@ import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readEntity, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
-import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
-import { markCopiesStale } from "../../../storage/staleCopies.js";
 import { unindexText } from "../../../storage/textIndex.js";
+import { readSoleClub, removeClub } from "./deleteClub.js";
 
 const inputSchema = z.object({ id: idSchema });
 
@@ -47,11 +46,12 @@ export async function deleteTeam(context, request) {
         "La squadra ha dei giocatori: trasferiscili o eliminali, oppure archiviala.",
       );
     }
+    const club = await readSoleClub(store, team);
+    if (club) removeClub(store, club);
     for (const competition of competitions) {
       storeEntity(store, "competition", competition, withoutTeam(competition, id));
     }
     deleteDocuments(store, TEAM_COLLECTIONS, id);
     unindexText(store, "analysis", id);
-    markCopiesStale(store, "team", team, { discardedPictureUrls: pictureUrlsOf(team) });
   });
 }

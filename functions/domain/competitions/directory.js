@@ -1,0 +1,57 @@
+import { matchesSearch, wordsOf } from "../search.js";
+import { CATEGORIES, CATEGORY_LABELS, categoryNamesOf, readingsOf } from "../teams/categories.js";
+import { firstYearOf } from "../time.js";
+
+/** From the highest level down. */
+export const LEVEL_LABELS = { elite: "Élite", regional: "Regionali", provincial: "Provinciali" };
+
+export const LEVELS = Object.keys(LEVEL_LABELS);
+
+/** "provinciali, Trieste", or "" for a competition that names neither level nor province. */
+export function areaOf({ level, province }) {
+  return [LEVEL_LABELS[level]?.toLowerCase(), province].filter(Boolean).join(", ");
+}
+
+/** "Under 15 provinciali, Trieste" */
+export function categoryAndAreaOf(competition) {
+  return `${CATEGORY_LABELS[competition.category]} ${areaOf(competition)}`.trim();
+}
+
+/** What a search may add to a competition's name. */
+export function qualifiersOf(competition) {
+  return [...categoryNamesOf(competition.category), areaOf(competition)];
+}
+
+/** A text that sorts competitions by category, level, province and name. */
+export function listOrderOf({ category, level, province, name }) {
+  const categoryRank = String(CATEGORIES.indexOf(category)).padStart(2, "0");
+  const levelRank = LEVELS.indexOf(level ?? (province ? "provincial" : "regional"));
+  return [categoryRank, levelRank, wordsOf(province ?? "").join(""), ...wordsOf(name)].join(" ");
+}
+
+/** A directory lists a season's competitions in one document. A season's name cannot be an id. */
+export function directoryIdOf(season) {
+  return String(firstYearOf(season));
+}
+
+/** What its season's directory says of a competition. */
+export function listingOf(competition) {
+  const { name, category, level, province, seriesId, liveCovered, archived } = competition;
+  const teamCount = competition.teamIds.length;
+  return { name, category, level, province, seriesId, liveCovered, archived, teamCount };
+}
+
+/** The listings of a directory, which may be null, in list order. Each has its id and season. */
+export function listingsIn(directory) {
+  const listings = Object.entries(directory?.competitions ?? {}).map(([id, listing]) => {
+    return { ...listing, id, season: directory.season, listOrder: listOrderOf(listing) };
+  });
+  return listings.sort((first, second) => (first.listOrder < second.listOrder ? -1 : 1));
+}
+
+export function listingsMatching(listings, typed) {
+  return listings.filter((listing) => {
+    const text = [listing.name, ...qualifiersOf(listing)].join(" ");
+    return readingsOf(typed, listing.season).some((reading) => matchesSearch(text, reading));
+  });
+}

@@ -1,0 +1,42 @@
+import { searchWordsFor } from "../../../functions/domain/search.js";
+import { searchSources, suggestionsSource } from "../../football/search/queries.js";
+import { resultsOf } from "../../football/search/results.js";
+import { TARGETS, underHeadings } from "./targets.js";
+
+const SUGGESTION_COUNTS = { competition: 10, team: 20 };
+const RESULT_COUNTS = { competition: 8, club: 3, team: 8, player: 8 };
+const RESULTS_OF_ONE_KIND = 30;
+
+export function isSearch(typed) {
+  return searchWordsFor(typed).length > 0;
+}
+
+/** What the Follow Picker reads, as `{ targetType, maxResults, sources }` for each kind. */
+export function candidateListsFor({ typed, onlyType, category, season }) {
+  const resultCounts = onlyType ? { [onlyType]: RESULTS_OF_ONE_KIND } : RESULT_COUNTS;
+  const counts = isSearch(typed) ? resultCounts : SUGGESTION_COUNTS;
+  return Object.entries(counts).map(([targetType, maxResults]) => {
+    const { collectionName } = TARGETS[targetType];
+    const sources = isSearch(typed)
+      ? searchSources(collectionName, { typed, season, maxResults })
+      : [suggestionsSource(collectionName, category, maxResults)];
+    return { targetType, maxResults, sources };
+  });
+}
+
+// Competitions come newest season first.
+function isLatestSeason({ seriesId }, index, targets) {
+  return !seriesId || targets.findIndex((other) => other.seriesId === seriesId) === index;
+}
+
+/** The rows of those lists. `answers` has the data of each of their sources, in the same order. */
+export function candidateRowsOf(lists, answers, typed) {
+  const unused = [...answers];
+  const rows = lists.flatMap(({ targetType, maxResults, sources }) =>
+    resultsOf(unused.splice(0, sources.length), typed)
+      .filter(isLatestSeason)
+      .slice(0, maxResults)
+      .map((target) => ({ id: `${targetType}:${target.id}`, targetType, target })),
+  );
+  return underHeadings(rows);
+}
