@@ -1,12 +1,16 @@
+import { hashKey } from "@tanstack/react-query";
 import { useState } from "react";
 import { competitionSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { FormLoader } from "../forms/FormLoader.js";
 import { useBracket, usePlan, useSavePlan } from "./useStages.js";
 
-function OpenForm({ Form, competition, latestPlan, ...props }) {
-  const [plan] = useState(latestPlan);
-  const save = useSavePlan(competition, plan);
+// A form changes one stage, so its save is refused only if that one has changed since it opened.
+function OpenForm({ Form, competition, plan, ...props }) {
+  const [openedOn] = useState(plan);
+  const hashOfStageIn = ({ stages }) => hashKey([stages.find(({ id }) => id === props.stageId)]);
+  const isStageUnchanged = hashOfStageIn(plan) === hashOfStageIn(openedOn);
+  const save = useSavePlan(competition, isStageUnchanged ? plan : openedOn);
   const saveStages = (stages) => save({ stages });
   return <Form competition={competition} plan={plan} saveStages={saveStages} {...props} />;
 }
@@ -25,7 +29,7 @@ export function PlanLoader({ title, competitionId, ...props }) {
           <OpenForm
             title={title}
             competition={competition.data}
-            latestPlan={latestPlan}
+            plan={latestPlan}
             bracket={bracket.data}
             {...props}
           />
