@@ -34,11 +34,16 @@ export function planOfSeason(season, teamIds) {
 
   function tieOf(tie) {
     if (tie.legs.length > 2) throw new SetupProblem(`Tie ${tie.id} has more than two legs.`);
+    if (tie.legs.length === 2 && tie.legs[0].homeSide === tie.legs[1].homeSide) {
+      throw new SetupProblem(`Tie ${tie.id} has the same home side in both legs.`);
+    }
     return { id: planIdOf(season, tie.id), sides: inOtherOrder(tie, tie.sides.map(sideOf)) };
   }
 
   // In a plan, all ties of a round have the same number of legs.
   function roundsOf(round) {
+    const legsPlayed = round.ties.flatMap(({ legs }) => legs);
+    const hasExtraTime = [round, ...legsPlayed].some(({ extraTime }) => extraTime);
     const byLegCount = groupBy(round.ties, ({ legs }) => (legs.length > 1 ? 2 : 1));
     return [...byLegCount].map(([legs, ties]) => ({
       id: `round-of-${planIdOf(season, ties[0].id)}`,
@@ -46,7 +51,7 @@ export function planOfSeason(season, teamIds) {
       rules: {
         legs,
         awayGoals: Boolean(round.awayGoals),
-        extraPeriodLength: round.extraTime ? USUAL_EXTRA_PERIOD : null,
+        extraPeriodLength: hasExtraTime ? USUAL_EXTRA_PERIOD : null,
         ifLevel: hasLeague ? round.ifLevel : "shootOut",
       },
       pointsGap: round.pointsGap ?? null,

@@ -91,7 +91,9 @@ export function FixtureMenu({ match, editorId }) {
         <LinkRow
           icon="create-outline"
           title="Modifica"
-          subtitle={isDesk ? "Giorno, orario, campo e squadre" : "Giorno, orario e campo"}
+          subtitle={
+            isDesk && !match.stage ? "Giorno, orario, campo e squadre" : "Giorno, orario e campo"
+          }
           to="MatchForm"
           params={params}
         />
