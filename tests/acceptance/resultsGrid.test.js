@@ -127,6 +127,21 @@ test("a result saved with no signal and refused later is found in its row, with 
   expect(screen.getByLabelText("Gol Aurora")).toHaveDisplayValue("2");
 });
 
+test("a result that waited while its match got another becomes a proposal", async () => {
+  const matchday = await aMatchday(["Aurora", "Borgo"]);
+  const phone = await openGrid(matchday);
+  await typeResult("Aurora", 2, "Borgo", 1);
+  await phone.setSignal("none");
+  await tap("Salva");
+  await screen.findByText(/^1 risultato è ancora sul telefono/);
+  await send(matchday.desk, matchday.matchIds[0], aResult(3, 1));
+
+  await phone.setSignal("good");
+
+  expect(await screen.findByText(/proposta/)).toBeOnTheScreen();
+  expect(await storedScoresOf(matchday)).toEqual(["3-1"]);
+});
+
 test("the desk takes a reporter's match back from the grid and enters its result", async () => {
   const matchday = await aMatchday(["Aurora", "Borgo"]);
   const reporter = await backend.anEditor("Dario Cronista");

@@ -101,11 +101,13 @@ export function applyCommand(state, command, { editorId, now, people = {} }) {
 function applyArrived(state, command, circumstances) {
   if (wasHandled(command, state.record)) return state;
   if (wasAlreadyBlown(command, state)) return withHandled(state, command);
+
+  const next = applyCommand(state, command, circumstances);
   if (isOvertakenResult(command, state.match)) {
     const message = "La partita è cambiata dopo che hai scritto questo risultato.";
     throw new Refusal("failed-precondition", message, {}, "matchChanged");
   }
-  return applyCommand(state, command, circumstances);
+  return next;
 }
 
 /**

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { fullScoreOf } from "../../../functions/domain/match/deciders.js";
+import { formatFullScore } from "../../../functions/domain/match/resultLabels.js";
 import { teamOn } from "../../../functions/domain/match/sides.js";
 import { Card } from "../../components/Card.js";
 import { Row } from "../../components/Layout.js";
@@ -7,7 +9,6 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { space } from "../../theme/tokens.js";
 import { Crest } from "../teams/Crest.js";
-import { scoreLabelOf } from "./labels.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
 import { ShootOutKicks } from "./ShootOutKicks.js";
 import { TieNotes } from "./TieNotes.js";
@@ -52,7 +53,7 @@ function CompactTeam({ team }) {
 export function Scoreboard({ match, compact, children }) {
   const statusLabel = useStatusLabel(match);
   // Only one digit a side fits large between the crests.
-  const isScoreLarge = !compact && scoreLabelOf(match)?.length === 3;
+  const isScoreLarge = !compact && formatFullScore(match.awarded ?? fullScoreOf(match)).length === 3;
   const Team = compact ? CompactTeam : TeamLink;
   return (
     <Card style={compact ? styles.compactCard : styles.card}>

@@ -12,7 +12,7 @@ import { UndoKey, WhistleKey } from "./WhistleKeys.js";
 
 function promptOf(match) {
   const { kicks } = match.shootOut;
-  if (kicks.length === 0) return "Segna il primo rigore, di chi comincia";
+  if (kicks.length === 0) return "1° rigore: chi comincia?";
   if (isShootOutOver(kicks))
     return verdictNoteOf({ ...match, status: "finished" }) ?? "Rigori finiti";
 
