@@ -2,7 +2,7 @@ import { aLeague, aPlayer, randomId } from "./league.js";
 
 const aForm = (fields) => ({ id: randomId(), version: 0, formId: randomId(), fields });
 
-/** Every command, in an order that leaves the match scheduled again. */
+/** A league match's commands, in an order that leaves the match scheduled again. */
 function everyCommand({ teamId, starterId, reserveId }) {
   const eventId = randomId();
   const players = [
@@ -32,7 +32,7 @@ function everyCommand({ teamId, starterId, reserveId }) {
     { type: "resume" },
     { type: "finish" },
     { type: "reopen" },
-    { type: "recordResult", homeScore: 2, awayScore: 1, scorers },
+    { type: "recordResult", homeScore: 2, awayScore: 1, scorers, extraTime: false },
     { type: "close" },
     { type: "overrideMinutes", playerId: starterId, minutes: 80 },
     { type: "award", awarded: { homeScore: 0, awayScore: 3, bothLose: true } },

@@ -1,4 +1,4 @@
-import { aLineup, anEvent } from "../../../tests/support/league.js";
+import { aLineup, anEvent, aResult } from "../../../tests/support/league.js";
 import {
   aScheduledLeg,
   play,
@@ -82,4 +82,25 @@ test("a suspended shoot-out resumes where it stopped", () => {
   const stopped = aShootOut(...someKicks("ox"));
 
   expect(play(stopped, { type: "suspend" }, { type: "resume" }).match).toEqual(stopped.match);
+});
+
+test("undoing the final whistle goes back to the last kick", () => {
+  const over = aShootOut(...someKicks("ox ox ox"));
+
+  expect(play(over, { ...FINISH, id: "final" }, anUndo("final")).match).toEqual(over.match);
+});
+
+test("undoing the final whistle drops a shoot-out that was typed after it", () => {
+  const playing = play(aScheduledLeg(), ...TO_LAST_PERIOD);
+  const typed = { ...aResult(0, 0), shootOut: { homeScore: 4, awayScore: 2 } };
+
+  const undone = play(
+    playing,
+    { ...FINISH, id: "final" },
+    { type: "reopen" },
+    typed,
+    anUndo("final"),
+  );
+
+  expect(undone.match).toEqual(playing.match);
 });

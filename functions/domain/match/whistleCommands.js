@@ -153,11 +153,20 @@ function lastWhistleOf(record) {
   return record.events.filter(isWhistle).at(-1);
 }
 
-function matchBefore(whistle, { match, record }) {
-  if (whistle.type === "final") {
-    if (match.awarded) throw notPossibleNow("Togli prima il risultato a tavolino.");
-    return { status: "live", reopened: false, clock: whistle.clockBefore };
+// Extra time or a shoot-out that was only typed in afterwards goes with the result.
+function matchBeforeFinal({ clockBefore: clock }, { match, record }) {
+  if (match.awarded) throw notPossibleNow("Togli prima il risultato a tavolino.");
+  if (!record.events.some(({ type }) => type === "periodStart")) {
+    throw notPossibleNow("La partita non è mai stata in diretta: torna indietro dalla Cronologia.");
   }
+  const shootOut = clock.stoppedAt && shootOutFrom(match.shootOut?.kicks ?? []);
+  return { status: "live", reopened: false, clock, extraTime: clock.period > 2, shootOut };
+}
+
+function matchBefore(whistle, state) {
+  if (whistle.type === "final") return matchBeforeFinal(whistle, state);
+
+  const { match, record } = state;
   requireStatus(match, LIVE_STATUSES, "annullare l'inizio o la fine di un tempo");
   if (whistle.type === "periodEnd") {
     if (match.shootOut?.kicks.length > 0)

@@ -139,6 +139,14 @@ test("an early whistle sets the minutes of a match that the owner had whistled t
   expect(appearancesOf(state)).toMatchObject([{ minutesPlayed: 30 }]);
 });
 
+test("an early whistle cannot be undone to put a typed result into Live", () => {
+  const [{ state }] = outcomesFor(STATED, { ...FINISH, id: "early", endMinute: 30 });
+
+  expect(() => play(state, { type: "removeEvent", eventId: "early" })).toThrow(
+    "mai stata in diretta",
+  );
+});
+
 test("a goal whose scorer is gone still counts", () => {
   expect(outcomesFor(aLiveMatch(), aGoal("aurora", 10, "gone")).map(goalsIn)).toEqual([
     ["10 null"],

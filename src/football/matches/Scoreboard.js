@@ -53,7 +53,8 @@ function CompactTeam({ team }) {
 export function Scoreboard({ match, compact, children }) {
   const statusLabel = useStatusLabel(match);
   // Only one digit a side fits large between the crests.
-  const isScoreLarge = !compact && formatFullScore(match.awarded ?? fullScoreOf(match)).length === 3;
+  const isScoreLarge =
+    !compact && formatFullScore(match.awarded ?? fullScoreOf(match)).length === 3;
   const Team = compact ? CompactTeam : TeamLink;
   return (
     <Card style={compact ? styles.compactCard : styles.card}>
