@@ -70,6 +70,7 @@ export function newMatch(id, competition) {
     ...matchOwnersOf(competition.ownerId),
     ...FIRST_VERSION,
     groundId: null,
+    venue: null,
     ground: null,
     isRecovery: false,
     hasLineups: false,

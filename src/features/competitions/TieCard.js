@@ -22,6 +22,12 @@ function legStatusOf({ status, day, time, isAwarded }, today) {
   return status === "scheduled" && time ? `${date} · ${time}` : date;
 }
 
+function figuresHeadingOf([first, second]) {
+  if (!first.scores) return second.scores && "Solo il ritorno";
+  if (!second.scores) return "Dopo l'andata";
+  return second.shootOut ? "And. Rit. Tot. Rig." : "And. Rit. Tot.";
+}
+
 function spokenTieOf({ name, sides, legs, winnerId }, note, teams, today) {
   const names = sides.map((side) => sideNameOf(side, teams));
   const results = legs.flatMap((leg) => [
@@ -82,7 +88,6 @@ export function TieCard({ tie, round, teams, isHighlighted }) {
   const today = useToday();
   const { legs } = tie;
   const onlyLeg = legs.length === 1 ? legs[0] : null;
-  const hasTwoResults = legs.filter(({ scores }) => scores).length > 1;
   const note = tieNoteOf(tie, round, teams);
   const linkTo = (leg) =>
     leg?.matchId
@@ -100,11 +105,7 @@ export function TieCard({ tie, round, teams, isHighlighted }) {
         <Row wrap gap={space.tiny} style={[styles.inset, styles.heading]}>
           <Text variant="label">{tie.name}</Text>
           {onlyLeg && <LegStatus leg={onlyLeg} />}
-          {hasTwoResults && (
-            <Text variant="meta">
-              {legs[1].shootOut ? "And. Rit. Tot. Rig." : "And. Rit. Tot."}
-            </Text>
-          )}
+          {legs.length > 1 && <Text variant="meta">{figuresHeadingOf(legs)}</Text>}
         </Row>
         <Sides tie={tie} teams={teams} />
         {note && (
