@@ -14,6 +14,7 @@ export function aCompetitionOf(teamIds, formula) {
     ...competitionSchema.parse({ ...fields, teamIds, formula }),
     id: "competition",
     ownerId: "desk",
+    grounds: {},
     teams: Object.fromEntries(teamIds.map((name) => [name, { name }])),
   };
 }
