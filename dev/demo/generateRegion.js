@@ -120,6 +120,7 @@ export function generateRegion({
           matchday: round + 1,
           homeTeamId: home.team.id,
           awayTeamId: away.team.id,
+          venue: null,
           ...kickoffOfFixture({ league, seasonsAgo, round, roundCount: rounds.length, slot, now }),
         };
         const match = matchWith(

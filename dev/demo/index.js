@@ -47,7 +47,8 @@ const LEAGUES = [
 ];
 
 function youthLeague(category, name, liveCovered) {
-  return { id: category, name, category, liveCovered, teamCount: 6, firstClub: 0 };
+  const level = liveCovered ? "elite" : "regional";
+  return { id: category, name, category, level, liveCovered, teamCount: 6, firstClub: 0 };
 }
 
 function demoRegion(ownerId, now) {

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { FieldValue } from "firebase-admin/firestore";
 
-const NAME_AND_SUFFIX = /^(.*\S)\s+(\(?(?:sq(?:uadra)?\.? ?["“]?[a-e]|["“]?b)["”]?\)?)$/i;
+const NAME_AND_SUFFIX = /^(.*?\S)\s+(\(?(?:sq(?:uadra)?\.? ?["“]?[a-e]|["“]?b)["”]?\)?)$/i;
 const SENIOR_CATEGORIES = ["eccellenza", "promozione"];
 const NEW_ENTITY = { archived: false, version: 1, formId: null };
 

@@ -84,6 +84,21 @@ test("a save whose reply is lost keeps what was typed, and saving again makes on
   ]);
 });
 
+test("a new team with a known club's name joins it with no further tap", async () => {
+  const name = aUniqueWord();
+  const clubId = await aTeam(desk, { name });
+  await aPhone({ user: desk });
+  await openTab("Redazione");
+  await tap("Squadre", "tab");
+  await tap("Nuova squadra");
+
+  await type("Nome", `${name} sq.B`);
+  await tap("Under 18", "radio");
+  await save();
+
+  expect(await storedIn("teams")).toMatchObject([{ clubId }, { clubId }]);
+});
+
 test("a form saved over a newer version says so", async () => {
   const teamId = await aTeam(desk);
   await aPhone({ user: desk });

@@ -43,7 +43,7 @@ describe("a handover", () => {
     await expect(
       edit(server, desk, "Team", league.teams.Aurora, { suffix: "sq.C" }),
     ).rejects.toMatchObject(REFUSED);
-    expect((await server.read(`teams/${league.teams.Aurora}`)).name).toBe("Alba");
+    expect((await server.read(`teams/${league.teams.Aurora}`)).name).toBe("Aurora sq.B");
   });
 
   test("of a team takes its owner's players along, and nobody else's", async () => {

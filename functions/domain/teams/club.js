@@ -45,13 +45,12 @@ export function namesOf({ name, formerNames, spellings }) {
 
 /** A club with its fields set. `ground` is the summary of the one that `fields` names, or null. */
 export function clubWith(club, fields, ground) {
-  const names = [...namesOf(fields), fields.shortName].filter(Boolean);
   return {
     ...club,
     ...fields,
     ground,
     sortName: wordsOf(fields.name).join(" "),
-    ...searchFieldsOf({ names, qualifiers: [fields.town] }),
+    ...searchFieldsOf({ names: namesOf(fields), qualifiers: [fields.shortName, fields.town] }),
   };
 }
 

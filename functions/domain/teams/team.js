@@ -6,7 +6,7 @@ import { nameFields } from "./club.js";
 import { chosenGroundSchema } from "./ground.js";
 
 // "sq.B", "Sq. C", "(squadra B)" or a bare "B".
-const NAME_AND_SUFFIX = /^(.*\S)\s+(\(?(?:sq(?:uadra)?\.? ?["“]?[a-e]|["“]?b)["”]?\)?)$/i;
+const NAME_AND_SUFFIX = /^(.*?\S)\s+(\(?(?:sq(?:uadra)?\.? ?["“]?[a-e]|["“]?b)["”]?\)?)$/i;
 
 export const chosenTeamSchema = z.string("Scegli una squadra.").pipe(idSchema);
 
@@ -49,7 +49,8 @@ export function teamIn(team, club) {
     ...former,
     ...withSuffix(former, team.suffix),
   }));
-  const names = [current, ...formerNames].flatMap(({ name, shortName }) => [name, shortName]);
+  const names = [current, ...formerNames].map(({ name }) => name);
+  const qualifiers = [current.shortName, ...categoryNamesOf(team.category)];
   return {
     ...team,
     ...current,
@@ -58,7 +59,7 @@ export function teamIn(team, club) {
     crestUrl: club.crestUrl,
     ground: team.groundId ? team.ground : club.ground,
     sortName: wordsOf(current.name).join(" "),
-    ...searchFieldsOf({ names: names.filter(Boolean), qualifiers: categoryNamesOf(team.category) }),
+    ...searchFieldsOf({ names, qualifiers }),
   };
 }
 

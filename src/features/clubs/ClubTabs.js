@@ -26,7 +26,7 @@ function FollowAllButton({ club, teams }) {
   return (
     <Button
       icon="star-outline"
-      label={teams.length === 1 ? "Segui la squadra" : `Segui tutte le ${teams.length} squadre`}
+      label={teams.length === 1 ? "Segui la squadra" : "Segui tutte le squadre"}
       busy={followClub.isPending}
       onPress={() => followClub.mutate(club)}
     />

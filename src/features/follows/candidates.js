@@ -29,14 +29,20 @@ function isLatestSeason({ seriesId }, index, targets) {
   return !seriesId || targets.findIndex((other) => other.seriesId === seriesId) === index;
 }
 
-/** The rows of those lists. `answers` has the data of each of their sources, in the same order. */
+/**
+ * The rows of those lists. `answers` has the data of each of their sources, in the same order. A
+ * kind in which a whole name was found comes first: the team Roma before the gironi of Roma.
+ */
 export function candidateRowsOf(lists, answers, typed) {
   const unused = [...answers];
-  const rows = lists.flatMap(({ targetType, maxResults, sources }) =>
-    resultsOf(unused.splice(0, sources.length), typed)
+  const groups = lists.map(({ targetType, maxResults, sources }) => {
+    const own = unused.splice(0, sources.length);
+    const rows = resultsOf(own, typed)
       .filter(isLatestSeason)
       .slice(0, maxResults)
-      .map((target) => ({ id: `${targetType}:${target.id}`, targetType, target })),
-  );
-  return underHeadings(rows);
+      .map((target) => ({ id: `${targetType}:${target.id}`, targetType, target }));
+    const isExact = sources.some(({ isWholeName }, index) => isWholeName && own[index].length > 0);
+    return { isExact, rows: underHeadings(rows) };
+  });
+  return groups.sort((first, second) => second.isExact - first.isExact).flatMap(({ rows }) => rows);
 }

@@ -40,6 +40,7 @@ export function wholeNameSource(collectionName, typed, maxResults = MAX_WHOLE_NA
   return {
     key: keyOf("search", collectionName, "name", term, maxResults),
     target: listOf(collectionName, [where("searchTerms", "array-contains", term)], maxResults),
+    isWholeName: true,
   };
 }
 

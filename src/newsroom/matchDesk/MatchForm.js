@@ -62,11 +62,11 @@ function OwnCompetitionPickerSheet(sheet) {
   );
 }
 
-function WhenAndWhereFields() {
+function WhenAndWhereFields({ match }) {
   return (
     <>
       <KickoffFields />
-      <PlaceFields />
+      <PlaceFields match={match} />
     </>
   );
 }
@@ -77,7 +77,7 @@ function FixedTeamsForm({ title, match, isDesk }) {
   const subtitle = `${matchTitleOf(match)} · ${formatRound(match)}`;
   return (
     <FormPage title={title} subtitle={subtitle} form={form} onSave={save}>
-      <WhenAndWhereFields />
+      <WhenAndWhereFields match={match} />
       {isDesk && match.stage.group && <GroupMatchFields match={match} />}
       <Notice icon="lock-closed-outline">
         {isDesk
@@ -120,7 +120,7 @@ function DeskForm({ title, match, preset }) {
       <EntrantField name="awayTeamId" label="Squadra ospite" {...teamField} />
       <NumberField name="matchday" label="Giornata" maxLength={2} />
       {competition && <FixtureNotice competition={competition} matchId={id} />}
-      <WhenAndWhereFields />
+      <WhenAndWhereFields match={match} />
     </FormPage>
   );
 }

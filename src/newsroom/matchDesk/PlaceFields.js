@@ -1,17 +1,17 @@
-import { useFormContext, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { TextField } from "../../components/forms/TextField.js";
 import { competitionSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { GroundField } from "../forms/GroundField.js";
 
-/** Inside the match form, its ground, and the place that a spreadsheet named if there is one. */
-export function PlaceFields() {
-  const { defaultValues } = useFormContext().formState;
+/** The match form's ground, and the place that a spreadsheet named if it is no known ground. */
+export function PlaceFields({ match }) {
   const { competitionId, homeTeamId, groundId, venue } = useWatch();
   const { data: competition } = useFirestoreQuery(competitionSource(competitionId), {
     enabled: competitionId !== null,
   });
-  const usual = !venue && competition?.grounds?.[homeTeamId];
+  const staysPut = match?.homeTeamId === homeTeamId && !match.groundId && match.venue === venue;
+  const usual = staysPut ? match.ground : !venue && competition?.grounds?.[homeTeamId];
 
   return (
     <>
@@ -19,7 +19,7 @@ export function PlaceFields() {
         placeholder={usual ? `Il solito: ${usual.name}` : "Scegli il campo"}
         hint="Serve solo se non è quello della squadra di casa."
       />
-      {defaultValues.venue && !groundId ? (
+      {match?.venue && !groundId && !(staysPut && usual) ? (
         <TextField
           name="venue"
           label="Campo indicato nel calendario"

@@ -36,7 +36,6 @@ export function TeamForm({ team, ...page }) {
         Picker={ClubPickerSheet}
         textOf={() => club?.name ?? "…"}
       />
-      <CategoryField />
       <TextField
         name="suffix"
         label="Sigla"
@@ -49,6 +48,7 @@ export function TeamForm({ team, ...page }) {
         placeholder={club?.ground ? `Della società: ${club.ground.name}` : "Scegli il campo"}
         hint="Vale per le partite in casa ancora da giocare."
       />
+      <CategoryField />
     </FormPage>
   );
 }

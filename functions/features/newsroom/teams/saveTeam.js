@@ -35,8 +35,8 @@ async function storeOwnClub(store, { id, ownerId, name, shortName }, form) {
   return storeEntity(store, "club", before, club);
 }
 
-async function teamMadeBy(store, form, { before, editorId }) {
-  const given = { ...fieldsToSave(newTeamSchema, null, form), id: form.id, ownerId: editorId };
+async function teamMadeBy(store, fields, { before, form, editorId }) {
+  const given = { ...fields, id: form.id, ownerId: editorId };
   const club = given.clubId
     ? await readChosenClub(store, given, before)
     : await storeOwnClub(store, given, form);
@@ -48,8 +48,7 @@ function holdsOnlyName(club) {
   return !club.crestUrl && !club.groundId && namesOf(club).length === 1;
 }
 
-async function teamChangedBy(store, form, { before }) {
-  const fields = fieldsToSave(teamSchema, before, form);
+async function teamChangedBy(store, fields, { before }) {
   const club = await readChosenClub(store, fields, before);
   const ground = await readChosenGround(store, fields, before);
   const emptiedClub = club.id !== before.clubId && (await readSoleClub(store, before));
@@ -60,13 +59,17 @@ async function teamChangedBy(store, form, { before }) {
 export async function saveTeam(context, request) {
   const editorId = await requireEditor(context, request);
   const form = parseInput(saveSchema, request.data);
-  const teamFrom = form.version === 0 ? teamMadeBy : teamChangedBy;
+  const isNew = form.version === 0;
+  const teamFrom = isNew ? teamMadeBy : teamChangedBy;
 
   await commitTransaction(context, async (store) => {
     const [before] = await readAll(store.reader, [entityRef(store.db, "team", form.id)]);
+    const fields = isNew
+      ? fieldsToSave(newTeamSchema, null, form)
+      : fieldsToSave(teamSchema, before, form);
     if (before) requireOwner(before.ownerId, editorId);
     const version = nextVersion(before, form);
-    const team = await teamFrom(store, form, { before, editorId });
+    const team = await teamFrom(store, fields, { before, form, editorId });
     storeEntity(store, "team", before, { ...team, ...version });
   });
   return { id: form.id };
