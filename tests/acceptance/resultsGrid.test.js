@@ -3,7 +3,7 @@ import { TextInput } from "react-native";
 import { backend } from "../support/backend.js";
 import { aLeague, anEvent, aPlayer, aResult, send } from "../support/league.js";
 import { openMatchDesk, openResultsGrid, typeResult } from "../support/newsroom.js";
-import { aPhone, tap, type, untilGone } from "../support/phone.js";
+import { aPhone, tap, tapEach, type, untilGone } from "../support/phone.js";
 
 /** A new desk's first matchday, in which the first team hosts the second, and so on. */
 async function aMatchday(teamNames = ["Aurora", "Borgo", "Colle", "Duomo"]) {
@@ -185,4 +185,40 @@ test("a result entered on the wrong match is taken back after a question", async
   await screen.findByText("La partita è di nuovo da giocare.");
   expect(phone.services.dialogs.confirm).toHaveBeenCalledTimes(1);
   expect(await storedScoresOf(matchday)).toEqual(["scheduled"]);
+});
+
+test("a scorer whom the roster lacks is added from the grid, with no signal too", async () => {
+  const matchday = await aMatchday(["Aurora", "Borgo"]);
+  const phone = await openGrid(matchday);
+  await typeResult("Aurora", 2, "Borgo", 0);
+  await phone.setSignal("none");
+
+  await tapEach("Marcatori di Aurora – Borgo", "Altro giocatore", "Nuovo giocatore");
+  await type("Cognome", "Deiana");
+  await tapEach(/aggiungi alla rosa/i, "Deiana", "Fatto");
+  await phone.setSignal("good");
+  await tap("Salva");
+
+  await screen.findByText("1 risultato salvato.");
+  const { scorers } = await backend.read(`standings/${matchday.league.id}`);
+  expect(scorers).toMatchObject([{ name: "Deiana", goals: 2 }]);
+});
+
+test("digits outlast a restart, and overwrite no result that was saved meanwhile", async () => {
+  const matchday = await aMatchday();
+  const phone = await openGrid(matchday);
+  await typeResult("Aurora", 2, "Borgo", 1);
+  await typeResult("Colle", 3, "Duomo", 3);
+  await phone.killApp();
+  await send(matchday.desk, matchday.matchIds[0], aResult(0, 1));
+  await phone.openApp();
+  await openResultsGrid(matchday.league.fields.name);
+  await screen.findByText(/ora è 0–1/);
+
+  await tap("Salva");
+  await screen.findByText("Controlla le partite segnate in rosso.");
+  await tapEach("Scarta il mio", "Salva");
+
+  await screen.findByText("1 risultato salvato.");
+  expect(await storedScoresOf(matchday)).toEqual(["0-1", "3-3"]);
 });

@@ -21,6 +21,8 @@ const COMMAND_LABELS = {
   settleDoubledEvent: "Risposta su un evento doppio",
 };
 
+const SCORER_NOTES = { goal: "", penaltyGoal: " (rig.)", ownGoal: " (aut.)" };
+
 const ONE_OF_A_KIND = {
   yellow: "un'ammonizione",
   red: "un'espulsione",
@@ -40,6 +42,11 @@ export function shortNameOf(match, teamId) {
 export function describeEvent(event) {
   const hasMinute = event.teamId !== null && event.minute !== null;
   return hasMinute ? `${eventLabelOf(event)} ${formatMinute(event)}` : eventLabelOf(event);
+}
+
+/** "Mario Rossi (rig.)" */
+export function describeScorer({ type, playerName }) {
+  return `${playerName ?? "Senza nome"}${SCORER_NOTES[type]}`;
 }
 
 /** "3° rigore segnato" */

@@ -1,5 +1,6 @@
 import { commandSchema } from "../../../functions/domain/match/commandSchema.js";
 import { seenResultOf } from "../../../functions/domain/match/resultEntry.js";
+import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { SECOND } from "../../../functions/domain/time.js";
@@ -8,14 +9,24 @@ import { withDeadline } from "../../lib/errors.js";
 import { newId } from "../../lib/newId.js";
 import { entriesOfMatch } from "../outbox/outboxStore.js";
 import { sendingStatusOf } from "../outbox/sendingStatus.js";
+import { withoutRepeats } from "./candidates.js";
 import { describeCommand } from "./describe.js";
 
 const MAX_WAIT_FOR_ANSWER = 15 * SECOND;
 
-function newEntry(match, input) {
+function scorersIn(input) {
+  return Object.values(input.scorers ?? {}).flat();
+}
+
+/** The scorers of a result whom no roster has yet, as `{ id, fields }`. */
+export function newPlayersIn(input) {
+  const added = scorersIn(input).filter(({ newPlayer }) => newPlayer);
+  return withoutRepeats(added.map(({ playerId, newPlayer }) => ({ id: playerId, fields: newPlayer })));
+}
+
+export function newDeskEntry(match, input) {
   const command = parseInput(commandSchema, { id: newId(), ...input });
-  const scorers = Object.values(input.scorers ?? {}).flat();
-  const names = scorers.map(({ playerId, playerName }) => [playerId, { name: playerName }]);
+  const names = scorersIn(input).map(({ playerId, playerName }) => [playerId, { name: playerName }]);
   return {
     id: command.id,
     matchId: match.id,
@@ -25,6 +36,11 @@ function newEntry(match, input) {
     command,
     people: Object.fromEntries(names.filter(([playerId]) => playerId)),
   };
+}
+
+function newPlayerEntry({ matchId, matchTitle }, { id, fields }) {
+  const label = `Nuovo giocatore ${fullNameOf(fields)}`;
+  return { id, matchId, matchTitle, label, refusal: null, newPlayer: fields };
 }
 
 function isRepeat(entry, lastEntry) {
@@ -39,7 +55,7 @@ function asFirstOfItsMatch(entry, match) {
 }
 
 /** Puts an entry after all the others of its match. Returns the id under which it waits. */
-function enqueue(outbox, match, entry) {
+function enqueue(outbox, match, entry, newPlayers) {
   const earlier = entriesOfMatch(outbox.getSnapshot(), entry.matchId);
   const last = earlier.at(-1);
   const refused = earlier.find(({ refusal }) => refusal);
@@ -54,7 +70,10 @@ function enqueue(outbox, match, entry) {
     return last.id;
   }
   const isFirst = earlier.every((other) => other === refused);
-  outbox.add([isFirst ? asFirstOfItsMatch(entry, match) : entry]);
+  const playerEntries = newPlayers
+    .filter(({ id }) => !earlier.some((other) => other.id === id))
+    .map((player) => newPlayerEntry(entry, player));
+  outbox.add([...playerEntries, isFirst ? asFirstOfItsMatch(entry, match) : entry]);
   return entry.id;
 }
 
@@ -70,7 +89,7 @@ async function sendTwice(outbox, matchId) {
  * it waits on the phone. A command that is refused meanwhile is thrown back to its form.
  */
 export async function sendDeskCommand(outbox, match, input) {
-  const entryId = enqueue(outbox, match, newEntry(match, input));
+  const entryId = enqueue(outbox, match, newDeskEntry(match, input), newPlayersIn(input));
   // Past the deadline the entry simply goes on waiting.
   await withDeadline(sendTwice(outbox, match.id), MAX_WAIT_FOR_ANSWER).catch(() => {});
 

@@ -10,7 +10,6 @@ import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { submitForm, useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Stack } from "../../components/Layout.js";
 import { ErrorNotice } from "../../components/Notice.js";
-import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { FoundPlayers } from "./FoundPlayers.js";
 import { playersNamedLike } from "./similarNames.js";
 import { useOtherPlayers } from "./useOtherPlayers.js";
@@ -19,8 +18,7 @@ const MAX_SIMILAR = 4;
 // The button and the foot of the sheet lie between the fields and the keyboard.
 const BUTTON_ROOM = 130;
 
-export function NewPlayerForm({ teamId, typedName, known, onPick }) {
-  const { addPlayer } = useCoveredMatch();
+export function NewPlayerForm({ teamId, typedName, known, addPlayer, onPick }) {
   const form = useSchemaForm(playerSchema, {
     teamId,
     lastName: typedName,

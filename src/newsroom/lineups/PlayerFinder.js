@@ -13,20 +13,22 @@ import { FoundPlayers } from "./FoundPlayers.js";
 import { NewPlayerForm } from "./NewPlayerForm.js";
 import { useOtherPlayers } from "./useOtherPlayers.js";
 
-/** The content of a tall Sheet: finds any player for a side, or adds one whom nobody has listed. */
-export function PlayerFinder({ side, onPick }) {
-  const { match, record, rosters } = useCoveredMatch();
+/**
+ * The content of a tall Sheet: finds any player for a team, starting with those who are `known`, or
+ * adds one whom nobody has listed. `addPlayer(fields)` gives the new player to pick.
+ */
+export function PlayerSearch({ teamId, known, addPlayer, onPick }) {
   const [typed, setTyped] = useState("");
   const [isAdding, setIsAdding] = useState(false);
-  const known = withoutRepeats([...listedPlayersOn(record, side), ...rosters[side]]);
   const { others, isOutOfReach } = useOtherPlayers(typed, known);
 
   if (isAdding) {
     return (
       <NewPlayerForm
-        teamId={teamIdOn(match, side)}
+        teamId={teamId}
         typedName={typed}
         known={known}
+        addPlayer={addPlayer}
         onPick={onPick}
       />
     );
@@ -62,4 +64,11 @@ export function PlayerFinder({ side, onPick }) {
       />
     </>
   );
+}
+
+/** The search for one side of the covered match. */
+export function PlayerFinder({ side, onPick }) {
+  const { match, record, rosters, addPlayer } = useCoveredMatch();
+  const known = withoutRepeats([...listedPlayersOn(record, side), ...rosters[side]]);
+  return <PlayerSearch teamId={teamIdOn(match, side)} known={known} addPlayer={addPlayer} onPick={onPick} />;
 }

@@ -10,7 +10,6 @@ import { matchTitleOf } from "../../football/matches/labels.js";
 import { TieNotes } from "../../football/matches/TieNotes.js";
 import { colors, fonts, sizes, space, typography } from "../../theme/tokens.js";
 import { faultOf } from "./entries.js";
-import { RowNote, UnsentNote } from "./RowNote.js";
 import { asksForShootOut, hasScore, matchOfRow, SHOOT_OUT_FIELDS } from "./tieEntries.js";
 
 const BOX_WIDTH = 48;
@@ -105,8 +104,9 @@ function TieFields({ row, boxPropsOf, onChange }) {
   );
 }
 
-export function ResultRow({ row, boxPropsOf, isSaving, onChange, onScorers }) {
-  const { match, entry, unsent, error, isOpen } = row;
+/** `children` are the notes under the row. */
+export function ResultRow({ row, boxPropsOf, onChange, onScorers, children }) {
+  const { match, entry, error, isOpen, isOvertaken } = row;
   const takesScorers = isOpen && faultOf(entry) === null;
 
   return (
@@ -124,7 +124,7 @@ export function ResultRow({ row, boxPropsOf, isSaving, onChange, onScorers }) {
             key={side}
             label={`Gol ${teamOn(match, side).name}`}
             editable={isOpen}
-            invalid={Boolean(error)}
+            invalid={Boolean(error) || isOvertaken}
             {...boxPropsOf(row, side)}
           />
         ))}
@@ -143,8 +143,7 @@ export function ResultRow({ row, boxPropsOf, isSaving, onChange, onScorers }) {
           {error}
         </Text>
       ) : null}
-      {unsent && !isSaving && <UnsentNote unsent={unsent} />}
-      <RowNote match={match} />
+      {children}
     </Stack>
   );
 }

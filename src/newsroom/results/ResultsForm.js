@@ -5,7 +5,7 @@ import { Keyboard } from "react-native";
 import { Button } from "../../components/Button.js";
 import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
-import { ErrorNotice } from "../../components/Notice.js";
+import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
 import { useIsOffline } from "../../hooks/useConnection.js";
@@ -14,6 +14,7 @@ import { countOf } from "../../utils/numbers.js";
 import { Menu } from "../desk/Menu.js";
 import { confirmationOf, isChanged } from "./entries.js";
 import { ColumnHeadings, ResultRow } from "./ResultRow.js";
+import { OvertakenNote, RowNote, UnsentNote } from "./RowNote.js";
 import { ScorersSheet } from "./ScorersSheet.js";
 import { useResultRows } from "./useResultRows.js";
 import { useScoreBoxes } from "./useScoreBoxes.js";
@@ -25,10 +26,13 @@ function stillWaitingText(count, isOffline) {
     : `${results} senza conferma del server. L'invio si ripete da solo, con l'app aperta.`;
 }
 
-/** The results of a matchday, or of one match, with one save. */
-export function ResultsForm({ matches, ...page }) {
+/**
+ * The results of a matchday, or of one match, with one save. Then it closes, unless it has a
+ * `nextStep` to show in the place of its button.
+ */
+export function ResultsForm({ matches, nextStep, ...page }) {
   const navigation = useNavigation();
-  const { rows, rowsToSave, change, save } = useResultRows(matches);
+  const { rows, rowsToSave, isRestored, change, keep, discard, save, forget } = useResultRows(matches);
   const boxPropsOf = useScoreBoxes(rows, change);
   const { dialogs } = useServices();
   const toast = useToast();
@@ -43,11 +47,14 @@ export function ResultsForm({ matches, ...page }) {
   const [scorersMatchId, setScorersMatchId] = useState(null);
   const scorersRow = rows.find(({ match }) => match.id === scorersMatchId);
 
-  useLeaveGuard(saving.isPending || rows.some(isChanged));
+  const isDone = saving.isSuccess && rowsToSave.length === 0;
+  const mustClose = isDone && !nextStep;
+
+  useLeaveGuard(saving.isPending || rows.some(isChanged), { onLeave: forget });
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
-    if (saving.isSuccess) navigation.goBack();
-  }, [saving.isSuccess, navigation]);
+    if (mustClose) navigation.goBack();
+  }, [mustClose, navigation]);
 
   async function startSaving() {
     const question = confirmationOf(rowsToSave);
@@ -72,7 +79,8 @@ export function ResultsForm({ matches, ...page }) {
   );
 
   return (
-    <FieldsPage closeLabel="Annulla" footer={footer} {...page}>
+    <FieldsPage closeLabel={isDone ? "Chiudi" : "Annulla"} footer={(isDone && nextStep) || footer} {...page}>
+      {isRestored && <Notice>Qui ci sono i risultati che non avevi ancora salvato.</Notice>}
       <Text variant="meta">
         Dopo ogni cifra passi alla casella successiva. Per 10 gol o più, tocca di nuovo la casella e
         aggiungi la seconda cifra. Il pallone apre i marcatori.
@@ -84,10 +92,13 @@ export function ResultsForm({ matches, ...page }) {
             key={row.match.id}
             row={row}
             boxPropsOf={boxPropsOf}
-            isSaving={saving.isPending}
             onChange={(entry) => change(row.match, entry)}
             onScorers={() => openScorers(row.match)}
-          />
+          >
+            {row.isOvertaken && <OvertakenNote match={row.match} onKeep={() => keep(row)} onDiscard={() => discard(row)} />}
+            {row.unsent && !saving.isPending && <UnsentNote unsent={row.unsent} />}
+            <RowNote match={row.match} />
+          </ResultRow>
         ))}
       </Menu>
       {scorersRow && (

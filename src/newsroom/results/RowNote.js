@@ -5,12 +5,12 @@ import { Button } from "../../components/Button.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
-import { formatScore } from "../../football/matches/labels.js";
+import { formatScore, scoreLabelOf } from "../../football/matches/labels.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
-import { colors } from "../../theme/tokens.js";
+import { colors, space } from "../../theme/tokens.js";
 import { useStaffNames } from "../desk/useStaff.js";
 import { RECLAIM_QUESTION } from "../matchDesk/CoverageMenu.js";
 import { DiscardButton } from "../outbox/DiscardButton.js";
@@ -86,6 +86,22 @@ export function UnsentNote({ unsent }) {
         onDiscard={() => outbox.drop([unsent.id])}
       />
     </Row>
+  );
+}
+
+/** Under digits that were typed before their match changed. */
+export function OvertakenNote({ match, onKeep, onDiscard }) {
+  const stored = scoreLabelOf(match);
+  return (
+    <Stack gap={space.tiny}>
+      <Text variant="meta" role="alert" color={colors.red}>
+        {stored ? `Dopo che l'hai scritto, la partita è cambiata: ora è ${stored}.` : "Dopo che l'hai scritto, la partita è cambiata."}
+      </Text>
+      <Row wrap>
+        <Button compact variant="secondary" label="Scarta il mio" onPress={onDiscard} />
+        <Button compact variant="plain" label="Tieni il mio" onPress={onKeep} />
+      </Row>
+    </Stack>
   );
 }
 
