@@ -16,6 +16,7 @@ const APP_LAYERS = [
   ["./src/theme", "./src/utils"],
 ];
 const NEWSROOM_LAYERS = allWithin("./src/newsroom", [
+  ["results"],
   ["lineups", "matchDesk"],
   ["proposals", "stages"],
   ["coveredMatch", "drafts", "forms"],
@@ -43,7 +44,7 @@ const SERVER_LAYERS = within("./functions", [
 ]);
 const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
   ["accounts"],
-  ["billing", "newsroom", "stats"],
+  ["billing", "correspondents", "newsroom", "stats"],
   ["media"],
   ["alerts", "columns", "imports", "matches", "reports"],
 ]);

@@ -13,6 +13,12 @@ export const LOGINS = {
     displayName: "Dario Ventura",
     password,
   },
+  correspondent: {
+    uid: "demo-correspondent",
+    email: "dirigente@tribunetta.test",
+    displayName: "Franco Galli",
+    password,
+  },
   subscriber: {
     uid: "demo-subscriber",
     email: "abbonato@tribunetta.test",

@@ -24,7 +24,7 @@ function printWelcome({ previewUrl, phoneHost, logFile }) {
   console.log(`  On a phone  ${onPhone}`);
   console.log(`  Server log  ${logFile}\n`);
   for (const [role, { email, password }] of Object.entries(LOGINS)) {
-    console.log(`  ${role.padEnd(11)} ${email.padEnd(27)} ${password}`);
+    console.log(`  ${role.padEnd(14)} ${email.padEnd(27)} ${password}`);
   }
 }
 

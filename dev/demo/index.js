@@ -3,6 +3,7 @@ import { adminContextOf } from "../emulators/adminContext.js";
 import { withoutTriggers } from "../emulators/triggers.js";
 import { localCaller } from "../localCaller.js";
 import { LOGINS } from "../logins.js";
+import { addDemoCorrespondent } from "./correspondents.js";
 import { addDemoCoverage } from "./coverage.js";
 import { addDemoFollows } from "./follows.js";
 import { generateRegion } from "./generateRegion.js";
@@ -80,6 +81,7 @@ export async function fillWithDemoData(suite) {
     const users = {
       desk: await createUser(context, LOGINS.desk, "editor"),
       reporter: await createUser(context, LOGINS.reporter, "editor"),
+      correspondent: await createUser(context, LOGINS.correspondent, "reader"),
       subscriber: await createUser(context, LOGINS.subscriber, "reader"),
       reader: await createUser(context, LOGINS.reader, "reader"),
     };
@@ -93,6 +95,7 @@ export async function fillWithDemoData(suite) {
       addDemoSubscription,
       addDemoFollows,
       addDemoCoverage,
+      addDemoCorrespondent,
     ];
     for (const step of steps) await step({ suite, context, region, users });
   });

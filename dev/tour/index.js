@@ -1,4 +1,5 @@
 import { tourAccounts } from "./accounts.js";
+import { tourCorrespondents } from "./correspondents.js";
 import { tourMatch } from "./match.js";
 import { tourNewsroom } from "./newsroom.js";
 import { tourShop } from "./shop.js";
@@ -12,8 +13,16 @@ import { tourWriting } from "./writing.js";
 export async function tourEveryAction({ region, users, standInsUrl }) {
   const [competition] = region.competitions;
   const played = region.matches.find(({ match }) => match.status === "finished");
-  const scene = { ...users, competition, ...played, standInsUrl };
+  const { clubId } = region.teams.find(({ id }) => id === played.match.homeTeamId);
+  const scene = { ...users, competition, ...played, clubId, standInsUrl };
 
-  for (const tour of [tourShop, tourWriting, tourMatch, tourNewsroom, tourAccounts])
+  for (const tour of [
+    tourShop,
+    tourWriting,
+    tourMatch,
+    tourCorrespondents,
+    tourNewsroom,
+    tourAccounts,
+  ])
     await tour(scene);
 }

@@ -1,3 +1,4 @@
+import { saturdayFor } from "../../functions/domain/match/weekend.js";
 import { randomId, send } from "../newsroomCalls.js";
 
 async function tourProposal(desk, colleague, { id: matchId, homeTeamId: teamId }) {
@@ -18,6 +19,7 @@ export async function tourMatch({ desk, colleague, reader, competition, match, r
   const [{ playerId }] = record.lineups.home.players;
 
   await desk.call("matches.getRecord", { matchId });
+  await desk.call("matches.getWeekend", { saturday: saturdayFor(match.day) });
   const missedGoal = {
     type: "addEvent",
     event: { type: "goal", teamId, playerId, minute: 30 },

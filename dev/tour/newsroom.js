@@ -83,6 +83,10 @@ async function tourCompetitions({ desk, colleague, competition }) {
     liveCovered: false,
     teamIds: [teamId],
   });
+  await desk.call("newsroom.assignSeason", {
+    competitionId: id,
+    assignees: { ownerId: colleague.id },
+  });
   await desk.call("newsroom.deleteFixtures", { competitionId: id });
   await desk.call("newsroom.deleteCompetition", { id });
   await desk.call("newsroom.listStaff", {});

@@ -2,6 +2,7 @@ import { accounts } from "./accounts/index.js";
 import { alerts } from "./alerts/index.js";
 import { billing } from "./billing/index.js";
 import { columns } from "./columns/index.js";
+import { correspondents } from "./correspondents/index.js";
 import { imports } from "./imports/index.js";
 import { matches } from "./matches/index.js";
 import { media } from "./media/index.js";
@@ -15,6 +16,7 @@ export const features = {
   alerts,
   billing,
   columns,
+  correspondents,
   imports,
   matches,
   media,

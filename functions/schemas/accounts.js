@@ -1,6 +1,6 @@
 import { ALERT_KINDS } from "../domain/alerts/follow.js";
 import { idSchema, z } from "../domain/schema.js";
-import { expiry, instant, texts } from "./fields.js";
+import { expiry, ids, instant, texts } from "./fields.js";
 
 const role = z.enum(["editor", "reader"]);
 const platform = z.enum(["android", "ios"]);
@@ -10,6 +10,16 @@ export const storedRole = z.strictObject({
   claimedRole: role.optional(),
   email: z.string(),
   displayName: z.string(),
+  // The clubs of which a reader is a correspondent.
+  clubIds: ids.optional(),
+});
+
+export const storedInvitation = z.strictObject({
+  id: idSchema,
+  clubId: idSchema,
+  code: z.string(),
+  usedBy: z.string().nullable(),
+  expiresAt: expiry,
 });
 
 export const storedGuestPass = z.strictObject({ secret: idSchema, expiresAt: expiry });

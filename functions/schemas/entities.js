@@ -1,4 +1,5 @@
 import { competitionSchema } from "../domain/competitions/competition.js";
+import { assigneesSchema } from "../domain/match/coverage.js";
 import { playerSchema } from "../domain/players/player.js";
 import { idSchema, seasonSchema, z } from "../domain/schema.js";
 import { planSchema } from "../domain/stages/plan.js";
@@ -39,6 +40,8 @@ export const storedCompetition = z.strictObject({
   ...searchFields,
   // From its plan, once it has one.
   stageNames: texts.optional(),
+  assignees: assigneesSchema.optional(),
+  agreedResultsAllowedBy: idSchema.nullish(),
 });
 
 export const storedStagePlan = z.strictObject({

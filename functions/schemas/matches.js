@@ -10,10 +10,11 @@ import { assigneesSchema } from "../domain/match/coverage.js";
 import { PLAY_TYPES, WHISTLE_TYPES } from "../domain/match/events.js";
 import { stageFixtureSchema, daySchema, timeSchema } from "../domain/match/fixture.js";
 import { ratingsSchema } from "../domain/match/rating.js";
+import { SIDES } from "../domain/match/sides.js";
 import { STATUSES, UNDER_WAY_STATUSES } from "../domain/match/status.js";
 import { matchTieSchema } from "../domain/match/tie.js";
 import { playerSchema } from "../domain/players/player.js";
-import { PROPOSAL_STATUSES, proposalSchema } from "../domain/proposals/proposal.js";
+import { PROPOSAL_KINDS, PROPOSAL_STATUSES, proposalSchema } from "../domain/proposals/proposal.js";
 import { idSchema, z } from "../domain/schema.js";
 import { groundSummary, teamSummary } from "./entities.js";
 import { flag, ids, instant, orNull, versionFields } from "./fields.js";
@@ -134,7 +135,7 @@ const change = z.strictObject({
   revision: count,
   editorId: idSchema.nullable(),
   at: instant,
-  cause: z.enum(["restore", "proposal", "bracket"]).nullable(),
+  cause: z.enum(["restore", "proposal", "agreement", "bracket"]).nullable(),
   before: changedPart,
   after: changedPart,
 });
@@ -161,6 +162,15 @@ export const storedCoverage = z.strictObject({ assignees: assigneesSchema.defaul
 
 export const storedProposal = z.strictObject({
   ...proposalSchema.shape,
+  kind: z.enum([...PROPOSAL_KINDS, "club"]),
+  club: z
+    .strictObject({
+      senderName: z.string(),
+      sides: z.array(z.enum(SIDES)),
+      teamIds: ids,
+      sentIds: ids,
+    })
+    .optional(),
   id: idSchema,
   newPlayers: z.array(z.strictObject({ id: idSchema, fields: playerSchema.nullable() })),
   senderId: idSchema,

@@ -3,12 +3,19 @@ import { coverageRef, matchRefs, stateFrom } from "./readMatches.js";
 import { storeMatches } from "./storeMatch.js";
 
 async function readIfBare({ db, reader }, matchId) {
-  const references = [...matchRefs(db, matchId), db.collection("reports").doc(matchId)];
-  const [matchSnapshot, recordSnapshot, report] = await reader.getAll(...references);
+  const references = [
+    ...matchRefs(db, matchId),
+    db.collection("reports").doc(matchId),
+    coverageRef(db, matchId),
+  ];
+  const [matchSnapshot, recordSnapshot, report, coverage] = await reader.getAll(...references);
   if (!matchSnapshot.exists || report.exists) return null;
 
   const { match, record } = stateFrom(matchSnapshot, recordSnapshot);
-  const isUnassigned = match.editorIds.every((id) => id === match.competitionOwnerId);
+  // Having a whole season is no claim on one of its matches.
+  const isUnassigned = Object.values(coverage.get("assignees") ?? {}).every(
+    (id) => !id || id === match.competitionOwnerId,
+  );
   const isBare = isUnassigned && isUnplayed(match) && record.playerIds.length === 0;
   return isBare ? { match, record } : null;
 }

@@ -27,6 +27,7 @@ const KINDS = {
     copiedPartOf: (competition) => [
       competitionSummaryOf(competition),
       competition.ownerId,
+      competition.assignees,
       competition.exclusions,
     ],
   },

@@ -1,7 +1,8 @@
+import { FieldValue } from "firebase-admin/firestore";
 import { withMatch } from "../domain/match/matchRecord.js";
 import { groundSummaryOf } from "../domain/teams/ground.js";
 import { teamIn } from "../domain/teams/team.js";
-import { commitTransaction } from "../lib/commit.js";
+import { commitInBatches, commitTransaction } from "../lib/commit.js";
 import { readAll, readQuery } from "../lib/documents.js";
 import { collectionOf, entityRef } from "../lib/entities.js";
 import { mapConcurrently } from "../lib/mapConcurrently.js";
@@ -48,8 +49,16 @@ async function planTeams(context, teams) {
     .map(([, step]) => step);
 }
 
-/** Carries a club's names, crest and ground into its teams. */
+async function releaseCorrespondents(db, clubId) {
+  const { docs } = await db.collection("roles").where("clubIds", "array-contains", clubId).get();
+  const change = { clubIds: FieldValue.arrayRemove(clubId) };
+  await commitInBatches({ db }, docs, ({ writer }, { ref }) => writer.update(ref, change));
+}
+
+/** Carries a club's names, crest and ground into its teams. A deleted one loses its correspondents. */
 export async function planClub(context, { id }) {
+  const club = await entityRef(context.db, "club", id).get();
+  if (!club.exists) await releaseCorrespondents(context.db, id);
   return [await planTeams(context, await readHolders(context.db, "team", "clubId", id))];
 }
 

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
 import { chunksOf } from "../domain/chunks.js";
 import { withTeamCopied } from "../domain/competitions/competition.js";
-import { copiedInto, matchOwnersOf } from "../domain/match/fixture.js";
+import { copiedInto, ownersIn } from "../domain/match/fixture.js";
 import { namedPlayerIds, withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
 import { commitTransaction } from "../lib/commit.js";
@@ -27,7 +27,7 @@ function isUpToDate(match, competition) {
 
 /** A match with the names and owners that its competition and its coverage, if any, now give it. */
 export function matchWithCopies(match, competition, coverage) {
-  const owners = matchOwnersOf(competition.ownerId, coverage?.assignees);
+  const owners = ownersIn(competition, coverage);
   return { ...match, ...copiedInto(match, competition), ...owners };
 }
 
@@ -53,13 +53,18 @@ function stepsIntoMatches(context, matches) {
   });
 }
 
-/** Carries a competition's summary, teams, exclusions and owner into its matches. */
+/** Carries a competition's summary, teams, exclusions and owners into its matches. */
 export async function planCompetition(context, { id }) {
   const { db } = context;
   const [competition] = await readAll(db, [entityRef(db, "competition", id)]);
   if (!competition) return [];
   const matches = db.collection("matches").where("competitionId", "==", id);
-  const outdated = (await readQuery(matches)).filter((match) => !isUpToDate(match, competition));
+  // Other owners than the season's may be right, but only the match's coverage can tell.
+  const hasOtherOwners = (match) =>
+    !isDeepStrictEqual(match, { ...match, ...ownersIn(competition) });
+  const outdated = (await readQuery(matches)).filter(
+    (match) => !isUpToDate(match, competition) || hasOtherOwners(match),
+  );
   return [stepsIntoMatches(context, outdated)];
 }
 

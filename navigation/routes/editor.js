@@ -6,6 +6,7 @@ import ColumnFormScreen from "../../src/screens/editor/ColumnFormScreen.js";
 import CompetitionDeskScreen from "../../src/screens/editor/CompetitionDeskScreen.js";
 import CompetitionFormScreen from "../../src/screens/editor/CompetitionFormScreen.js";
 import ConsoleScreen from "../../src/screens/editor/ConsoleScreen.js";
+import CorrespondentsScreen from "../../src/screens/editor/CorrespondentsScreen.js";
 import EditorScreen from "../../src/screens/editor/EditorScreen.js";
 import EventFormScreen from "../../src/screens/editor/EventFormScreen.js";
 import GroundDeskScreen from "../../src/screens/editor/GroundDeskScreen.js";
@@ -35,11 +36,13 @@ import RescheduleFormScreen from "../../src/screens/editor/RescheduleFormScreen.
 import ResultFormScreen from "../../src/screens/editor/ResultFormScreen.js";
 import ResultsGridScreen from "../../src/screens/editor/ResultsGridScreen.js";
 import RoundFormScreen from "../../src/screens/editor/RoundFormScreen.js";
+import SeasonCoverageScreen from "../../src/screens/editor/SeasonCoverageScreen.js";
 import TableRulesFormScreen from "../../src/screens/editor/TableRulesFormScreen.js";
 import TeamAnalysisFormScreen from "../../src/screens/editor/TeamAnalysisFormScreen.js";
 import TeamDeskScreen from "../../src/screens/editor/TeamDeskScreen.js";
 import TeamFormScreen from "../../src/screens/editor/TeamFormScreen.js";
 import UsualStageFormScreen from "../../src/screens/editor/UsualStageFormScreen.js";
+import WeekendScreen from "../../src/screens/editor/WeekendScreen.js";
 
 export const EDITOR_ROUTES = [
   { name: "Editor", component: EditorScreen, tab: { label: "Redazione", icon: "create-outline" } },
@@ -52,6 +55,8 @@ export const EDITOR_ROUTES = [
   { name: "GroundDesk", component: GroundDeskScreen },
   { name: "ClubDesk", component: ClubDeskScreen },
   { name: "TeamDesk", component: TeamDeskScreen },
+  { name: "Correspondents", component: CorrespondentsScreen },
+  { name: "Weekend", component: WeekendScreen },
   { name: "Console", component: ConsoleScreen },
   { name: "MatchEvents", component: MatchEventsScreen },
   { name: "MatchHistory", component: MatchHistoryScreen },
@@ -76,6 +81,7 @@ export const EDITOR_ROUTES = [
   { name: "MatchForm", component: MatchFormScreen, modal: true },
   { name: "MatchCoverage", component: MatchCoverageScreen, modal: true },
   { name: "MatchdayCoverage", component: MatchdayCoverageScreen, modal: true },
+  { name: "SeasonCoverage", component: SeasonCoverageScreen, modal: true },
   { name: "ResultsGrid", component: ResultsGridScreen, modal: true },
   { name: "ResultForm", component: ResultFormScreen, modal: true },
   { name: "RescheduleForm", component: RescheduleFormScreen, modal: true },

@@ -10,6 +10,7 @@ import DeleteAccountScreen from "../../src/screens/DeleteAccountScreen.js";
 import DisplayNameScreen from "../../src/screens/DisplayNameScreen.js";
 import FollowPickerScreen from "../../src/screens/FollowPickerScreen.js";
 import HomeScreen from "../../src/screens/HomeScreen.js";
+import JoinClubScreen from "../../src/screens/JoinClubScreen.js";
 import LeaderboardScreen from "../../src/screens/LeaderboardScreen.js";
 import LiveScreen from "../../src/screens/LiveScreen.js";
 import MatchScreen from "../../src/screens/MatchScreen.js";
@@ -72,6 +73,7 @@ export const READER_ROUTES = [
   { name: "Register", component: RegisterScreen, modal: true },
   { name: "PasswordReset", component: PasswordResetScreen, modal: true },
   { name: "DisplayName", component: DisplayNameScreen, modal: true },
+  { name: "JoinClub", component: JoinClubScreen, path: "invito/:code", modal: true },
   { name: "DeleteAccount", component: DeleteAccountScreen, modal: true },
   { name: "Paywall", component: PaywallScreen, modal: true },
 ];

@@ -9,9 +9,12 @@ export const SIGNED_OUT = {
   isEditor: false,
 };
 
-export const AccountContext = createContext(SIGNED_OUT);
+export const AccountContext = createContext({ ...SIGNED_OUT, clubIds: [] });
 
-/** Who is using the app. A guest has an anonymous account, and so a `userId` but no email. */
+/**
+ * Who is using the app. A guest has an anonymous account, and so a `userId` but no email. A
+ * correspondent has some `clubIds`.
+ */
 export function useAccount() {
   return useContext(AccountContext);
 }

@@ -26,6 +26,7 @@ export const QUERY_TAGS = {
   matchRevision: ["matches"],
   "matches.getRecord": MATCHES,
   "matches.getHistory": MATCHES,
+  "matches.getWeekend": MATCHES,
   proposals: ["proposals"],
   "proposals.preview": MATCHES,
 
@@ -53,6 +54,10 @@ export const QUERY_TAGS = {
   search: ENTITIES,
   suggestions: ENTITIES,
   owned: ENTITIES,
+
+  correspondentMatches: MATCHES,
+  "correspondents.listOfClub": ["correspondents"],
+  "correspondents.listOfTeams": ["correspondents", "teams"],
 
   "stats.getBoxScore": LOCKED_MATCHES,
   "stats.getLeaderboard": LOCKED_MATCHES,
@@ -84,7 +89,7 @@ export const QUERY_TAGS = {
   phoneAttachment: ["account"],
   unfinishedPurchases: ["account"],
 
-  // No action of the app changes these.
+  // No action of the app needs to refresh these.
   role: [],
   staleCopies: [],
   "accounts.checkApp": [],

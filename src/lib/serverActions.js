@@ -16,6 +16,7 @@ export const ACTION_TAGS = {
   "newsroom.deleteFixtures": ["matches"],
   "newsroom.assignMatch": ["matches"],
   "newsroom.assignMatchday": ["matches"],
+  "newsroom.assignSeason": ["competitions", "matches"],
   "newsroom.saveCompetition": ["competitions", "teams"],
   "newsroom.deleteCompetition": ["competitions", "teams"],
   "newsroom.startSeason": ["competitions", "teams", "players"],
@@ -37,6 +38,15 @@ export const ACTION_TAGS = {
 
   "imports.previewSpreadsheet": [],
   "imports.importSpreadsheet": ["competitions", "teams", "players", "matches"],
+
+  "correspondents.invite": ["correspondents"],
+  "correspondents.withdrawInvitation": ["correspondents"],
+  "correspondents.remove": ["correspondents"],
+  // The role record has a listener.
+  "correspondents.join": [],
+  "correspondents.sendResult": ["proposals", "matches"],
+  "correspondents.acceptUndisputed": ["proposals", "matches"],
+  "correspondents.setPublishing": ["competitions"],
 
   "reports.saveRatings": ["matches"],
   "reports.saveReport": ["reports"],

@@ -52,7 +52,7 @@ export default function DeleteAccountScreen({ navigation }) {
         <ListRow
           icon="person-remove-outline"
           title="Cancelliamo i tuoi dati"
-          subtitle="Profilo, email, chi segui e i telefoni che ricevono le notifiche."
+          subtitle="Profilo, email, chi segui, i tuoi invii da corrispondente e i telefoni che ricevono le notifiche."
         />
         <ListRow
           icon="images-outline"

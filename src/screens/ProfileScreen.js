@@ -10,8 +10,10 @@ import { LeaveCard } from "../features/account/LeaveCard.js";
 import { NotificationSettingsCard } from "../features/alerts/NotificationSettingsCard.js";
 import { SubscriptionCard } from "../features/billing/SubscriptionCard.js";
 import { MyMediaRow } from "../features/media/MyMediaRow.js";
+import { useAccount } from "../hooks/useAccount.js";
 
 export default function ProfileScreen({ navigation }) {
+  const { isEditor } = useAccount();
   return (
     <ScrollPage title="Profilo">
       <AccountCard />
@@ -26,6 +28,16 @@ export default function ProfileScreen({ navigation }) {
         <MyMediaRow />
       </Card>
       <NotificationSettingsCard />
+      {!isEditor && (
+        <Card list>
+          <ListRow
+            icon="key-outline"
+            title="Ho un codice d'invito"
+            subtitle="Per inviare i risultati della tua società"
+            onPress={() => navigation.navigate("JoinClub")}
+          />
+        </Card>
+      )}
       <LeaveCard />
       <LegalLinks />
       <Text variant="meta" align="center">

@@ -18,6 +18,7 @@ const SHAPES = {
     [DAY, "next"],
     [DAY, "previous"],
   ],
+  correspondentMatchesSource: [["me", ["aurora"]]],
   columnPlayersSource: [[["riva"]]],
   firstOrLastSeasonSource: [["asc"], ["desc"]],
   editorMatchesSource: MATCH_LISTS.flatMap((list) =>

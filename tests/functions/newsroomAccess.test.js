@@ -60,6 +60,10 @@ const OWNER_INPUTS = {
     await league.aMatch();
     return { competitionId: league.id, matchday: 1, assignees: { ownerId: otherEditor.id } };
   },
+  assignSeason: async () => ({
+    competitionId: (await aSmallLeague()).id,
+    assignees: { ownerId: otherEditor.id },
+  }),
   async addPlayerAtPitch() {
     const league = await aSmallLeague();
     const fields = { lastName: "Neri", teamId: league.teams.Aurora };

@@ -37,6 +37,7 @@ const SERVER_ONLY = [
   "dataFormat",
   "discardedFiles",
   "guestPasses",
+  "invitations",
   "ledgers",
   "matchChanges",
   "matchRecords",
@@ -56,6 +57,7 @@ const SERVER_ONLY = [
   "teamStats",
   "textIndex",
   "tombstones",
+  "weekends",
   "users/owner/anythingElse",
   "anythingElse",
 ];
@@ -139,6 +141,12 @@ test("nobody can make themselves an editor", async () => {
   expect(await whoMay((db, userId) => db.doc(`roles/${userId}`).set({ role: "editor" }))).toEqual(
     [],
   );
+});
+
+test("a correspondent cannot give themselves another club", async () => {
+  await store("roles/reader", { role: "reader", clubIds: ["aurora"] });
+
+  expect(await whoMay((db) => db.doc("roles/reader").update({ clubIds: ["borgo"] }))).toEqual([]);
 });
 
 test("nobody can make themselves a subscriber, or stay one for longer", async () => {

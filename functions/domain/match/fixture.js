@@ -62,12 +62,17 @@ export function matchOwnersOf(competitionOwnerId, { ownerId, reportOwnerId, medi
   return { competitionOwnerId, ...owners, editorIds };
 }
 
+/** The owners of a match of a competition: the season's, but for what its `coverage` says. */
+export function ownersIn(competition, coverage) {
+  return matchOwnersOf(competition.ownerId, { ...competition.assignees, ...coverage?.assignees });
+}
+
 /** What a new match holds besides its fixture. */
 export function newMatch(id, competition) {
   return {
     id,
     ...NOT_PLAYED,
-    ...matchOwnersOf(competition.ownerId),
+    ...ownersIn(competition),
     ...FIRST_VERSION,
     groundId: null,
     venue: null,

@@ -1,6 +1,7 @@
 import { feedDocumentsOf } from "../alerts/feed.js";
 import { scheduleEntryOf } from "../competitions/schedule.js";
 import { publicTimelineOf } from "../match/events.js";
+import { weekendEntryOf, weekendPathOf } from "../match/weekend.js";
 import { stageMatchOf } from "../stages/stageMatch.js";
 import { ledgerEntryOf } from "../standings/result.js";
 import { mondayOf } from "../time.js";
@@ -14,6 +15,7 @@ export const SHARED_COLLECTIONS = [
   "teamMatches",
   "teamStats",
   "playerStats",
+  "weekends",
 ];
 
 /** The documents that belong to one match and follow from its state, by path. */
@@ -37,6 +39,7 @@ export function entriesOf(state) {
     [`schedules/${match.competitionId}`]: scheduleEntryOf(match),
     [`calendarWeeks/${mondayOf(match.day)}`]: match.day,
     ...statsEntriesOf(state),
+    [weekendPathOf(match)]: weekendEntryOf(match),
   };
   const finished = ledgerEntryOf(state);
   const ledgerEntry = match.stage ? { ...finished, stageMatch: stageMatchOf(match) } : finished;

@@ -7,6 +7,7 @@ import { haveSameFullScore } from "../match/resultLabels.js";
 import { haveSameScore } from "../match/statedResult.js";
 import { PERIOD_WHISTLES, wasAlreadyBlown } from "../match/whistleCommands.js";
 import { notPossibleNow, Refusal } from "../refusal.js";
+import { fittedTo, hasOtherTeams, isFromClub, resultOf } from "./clubResults.js";
 import {
   reachesTheEnd,
   withEarlyEnd,
@@ -165,7 +166,11 @@ function withKnownPlayers({ event, lineup, scorers, ...command }, people) {
  * gives by id why a command did not fit. A finished match keeps its result in the first outcome,
  * and has a second if the sender's score contradicts it. The two are never added up.
  */
-export function outcomesOf(state, proposal, { now, people }) {
+export function outcomesOf(state, sent, { now, people }) {
+  if (isFromClub(sent) && hasOtherTeams(state.match, sent.club.teamIds)) {
+    return [{ state, leftOut: { [resultOf(sent).id]: "Le squadre sono cambiate dopo l'invio." } }];
+  }
+  const proposal = isFromClub(sent) ? fittedTo(state, sent) : sent;
   const circumstances = { editorId: proposal.senderId, now, people };
   const knownPeople = { ...state.record.people, ...people };
   const commands = netCommandsOf(proposal, state.record).map((command) =>

@@ -3,6 +3,7 @@ import { roleRef } from "../../lib/guards.js";
 import { leaveTombstone } from "../../lib/tombstones.js";
 import * as alerts from "../alerts/accountData.js";
 import * as billing from "../billing/accountData.js";
+import * as correspondents from "../correspondents/accountData.js";
 import * as media from "../media/accountData.js";
 
 // Each feature moves and erases what it holds for an account. Every step is safe to run again.
@@ -20,6 +21,8 @@ export async function eraseAccount(context, userId) {
   const { db, auth } = context;
   await leaveTombstone(context, userId);
   for (const holder of HOLDERS) await holder.eraseAccountData(context, userId);
+  // Only guests are moved, and no guest is a correspondent.
+  await correspondents.eraseAccountData(context, userId);
 
   const batch = db.batch();
   batch.delete(entitlementRef(db, userId));

@@ -1,3 +1,4 @@
+import { FieldValue } from "firebase-admin/firestore";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { STAFF_GRANT, STAFF_GRANT_ID } from "../../domain/shop/entitlement.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
@@ -5,7 +6,8 @@ import { roleRef } from "../../lib/guards.js";
 
 /**
  * Makes a user an "editor" or a "reader" again. The role record and the staff Entitlement change
- * together; the `syncRoleClaim` trigger then puts the role into the user's token.
+ * together; the `syncRoleClaim` trigger then puts the role into the user's token. Nobody is both an
+ * editor and a club's correspondent.
  */
 export async function setRole({ db, auth, now }, userId, role) {
   const { email, emailVerified, displayName } = await auth.getUser(userId);
@@ -16,7 +18,7 @@ export async function setRole({ db, auth, now }, userId, role) {
     const entitlement = await transaction.get(entitlementRef(db, userId));
     const grant = role === "editor" ? STAFF_GRANT : null;
     writeGrant(transaction, entitlement, { grantId: STAFF_GRANT_ID, grant, now: now() });
-    const record = { role, email, displayName: displayName ?? email };
+    const record = { role, email, displayName: displayName ?? email, clubIds: FieldValue.delete() };
     transaction.set(roleRef(db, userId), record, { merge: true });
   });
 }

@@ -1,11 +1,12 @@
 import { refreshStaleSummaries } from "../../storage/sharedDocuments.js";
 import { applyCommands, applyToMatches } from "./applyCommands.js";
 import { getRecord } from "./getRecord.js";
+import { getWeekend } from "./getWeekend.js";
 import { getHistory } from "./history.js";
 import { restore } from "./restore.js";
 
 export const matches = {
-  actions: { applyCommands, applyToMatches, getRecord, getHistory, restore },
+  actions: { applyCommands, applyToMatches, getRecord, getWeekend, getHistory, restore },
   urgentActions: ["applyCommands"],
   schedules: {
     refreshStaleSummaries: { schedule: "every 5 minutes", handler: refreshStaleSummaries },

@@ -14,7 +14,7 @@ import { listLookalikes, setPlayerHidden } from "./players/hiding.js";
 import { getPlayer, transferPlayer } from "./players/players.js";
 import { savePlayer } from "./players/savePlayer.js";
 import { setArchived } from "./setArchived.js";
-import { assignMatch, assignMatchday } from "./staff/coverage.js";
+import { assignMatch, assignMatchday, assignSeason } from "./staff/coverage.js";
 import { handOver } from "./staff/handOver.js";
 import { listStaff } from "./staff/staff.js";
 import { clearDisputedMatches } from "./stages/clearDisputedMatches.js";
@@ -44,6 +44,7 @@ export const newsroom = {
     handOver,
     assignMatch,
     assignMatchday,
+    assignSeason,
     addPlayerAtPitch,
     getPlayer,
     transferPlayer,

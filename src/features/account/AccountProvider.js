@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { onIdTokenChanged } from "firebase/auth";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { AccountContext, SIGNED_OUT } from "../../hooks/useAccount.js";
 import { useAppWideLiveQuery } from "../../hooks/useFirestore.js";
 import { useServices } from "../../hooks/useServices.js";
@@ -54,11 +54,8 @@ function useRememberedAccount() {
 }
 
 // A token carries a new claim only once it is refreshed. The role record says when that is due.
-function useRoleRefresh({ userId, email, isEditor }) {
+function useRoleRefresh({ isEditor }, { data, dataUpdatedAt }) {
   const { auth } = useServices().firebase;
-  const { data, dataUpdatedAt } = useAppWideLiveQuery(roleSource(userId), {
-    enabled: email !== null,
-  });
   const isTokenOutdated = Boolean(data) && (data.claimedRole === "editor") !== isEditor;
 
   useEffect(() => {
@@ -82,9 +79,13 @@ function useForgetOtherAccounts(account) {
 
 export function AccountProvider({ children }) {
   const account = useRememberedAccount();
-  useRoleRefresh(account ?? SIGNED_OUT);
+  const { userId, email } = account ?? SIGNED_OUT;
+  const role = useAppWideLiveQuery(roleSource(userId), { enabled: email !== null });
+  const clubIds = role.data?.clubIds;
+  const value = useMemo(() => ({ ...account, clubIds: clubIds ?? [] }), [account, clubIds]);
+  useRoleRefresh(account ?? SIGNED_OUT, role);
   useGuestAdoption(account ?? SIGNED_OUT);
   useForgetOtherAccounts(account);
 
-  return account && <AccountContext value={account}>{children}</AccountContext>;
+  return account && <AccountContext value={value}>{children}</AccountContext>;
 }

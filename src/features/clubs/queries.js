@@ -1,7 +1,7 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { daysAround } from "../../../functions/domain/match/weekend.js";
 import { kickoffOf } from "../../../functions/domain/time.js";
 import { keyOf } from "../../lib/queryKeys.js";
-import { daysAround } from "./weekend.js";
 
 const MAX_MATCHES = 100;
 

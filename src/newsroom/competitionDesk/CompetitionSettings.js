@@ -10,6 +10,7 @@ import { countOf } from "../../utils/numbers.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
+import { SeasonCoverage } from "./SeasonCoverage.js";
 import { AddStageMenu } from "../stages/AddStageMenu.js";
 
 const DELETE_QUESTION = {
@@ -101,6 +102,7 @@ export function CompetitionSettings({ competition }) {
       {hasLeague(competition) && (
         <AddStageMenu label="Dopo il campionato" competition={competition} />
       )}
+      <SeasonCoverage competition={competition} />
       <LifecycleMenu kind="competition" entity={competition} />
       {hasLeague(competition) && <FixturesMenu competition={competition} />}
     </ScrollArea>

@@ -21,12 +21,17 @@ function scorersIn(input) {
 /** The scorers of a result whom no roster has yet, as `{ id, fields }`. */
 export function newPlayersIn(input) {
   const added = scorersIn(input).filter(({ newPlayer }) => newPlayer);
-  return withoutRepeats(added.map(({ playerId, newPlayer }) => ({ id: playerId, fields: newPlayer })));
+  return withoutRepeats(
+    added.map(({ playerId, newPlayer }) => ({ id: playerId, fields: newPlayer })),
+  );
 }
 
 export function newDeskEntry(match, input) {
   const command = parseInput(commandSchema, { id: newId(), ...input });
-  const names = scorersIn(input).map(({ playerId, playerName }) => [playerId, { name: playerName }]);
+  const names = scorersIn(input).map(({ playerId, playerName }) => [
+    playerId,
+    { name: playerName },
+  ]);
   return {
     id: command.id,
     matchId: match.id,

@@ -10,6 +10,7 @@ import { describeEvent, describeKick, shortNameOf } from "../coveredMatch/descri
 const CAUSE_LINES = {
   restore: "Ripristino",
   proposal: "Proposta accettata",
+  agreement: "Risultato concorde delle due società",
   bracket: "Dal tabellone",
 };
 

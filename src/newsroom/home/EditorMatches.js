@@ -12,6 +12,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
+import { LinkRow, Menu } from "../desk/Menu.js";
 import { agendaRowsOf, nextAssignmentsOf, rowOf } from "./agenda.js";
 import { EditorMatchCard } from "./EditorMatchCard.js";
 import { useEditorMatches } from "./useEditorMatches.js";
@@ -126,6 +127,14 @@ export function EditorMatches() {
   };
   const header = (
     <>
+      <Menu>
+        <LinkRow
+          icon="grid-outline"
+          title="Il weekend"
+          subtitle="Che cosa manca, per girone"
+          to="Weekend"
+        />
+      </Menu>
       <TeamFilter team={team} onChange={setTeam} />
       <Chips label="Quali partite" options={LISTS} value={list} onChange={setList} />
     </>

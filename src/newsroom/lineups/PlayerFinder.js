@@ -70,5 +70,12 @@ export function PlayerSearch({ teamId, known, addPlayer, onPick }) {
 export function PlayerFinder({ side, onPick }) {
   const { match, record, rosters, addPlayer } = useCoveredMatch();
   const known = withoutRepeats([...listedPlayersOn(record, side), ...rosters[side]]);
-  return <PlayerSearch teamId={teamIdOn(match, side)} known={known} addPlayer={addPlayer} onPick={onPick} />;
+  return (
+    <PlayerSearch
+      teamId={teamIdOn(match, side)}
+      known={known}
+      addPlayer={addPlayer}
+      onPick={onPick}
+    />
+  );
 }

@@ -21,8 +21,8 @@ function assigneesOf(matches, deskId) {
   return Object.fromEntries(PARTS.map((part) => [part, assigneeOf(part)]));
 }
 
-/** "Affida", for one match or many. `onAssign` gets only the parts that were changed. */
-export function CoverageForm({ matches, onAssign, ...page }) {
+/** "Affida", for one match, many or a season. `onAssign` gets only the parts that were changed. */
+export function CoverageForm({ matches, onAssign, children, ...page }) {
   const { userId } = useAccount();
   const nameOf = useStaffNames();
   const [assigned] = useState(() => assigneesOf(matches, userId));
@@ -49,6 +49,7 @@ export function CoverageForm({ matches, onAssign, ...page }) {
           optional
         />
       ))}
+      {children}
     </FormPage>
   );
 }

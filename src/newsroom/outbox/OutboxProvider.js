@@ -63,19 +63,20 @@ function useForgetMatchesOnLeaving(editorId) {
   }, [storage, editorId]);
 }
 
-/** Sends the editor's waiting taps from any screen. */
+/** Sends an editor's waiting taps, or a correspondent's results, from any screen. */
 export function OutboxProvider({ children }) {
-  const { userId, isEditor } = useAccount();
+  const { userId, isEditor, clubIds } = useAccount();
   const editorId = isEditor ? userId : null;
-  const outbox = useOutboxOf(editorId);
+  const senderId = isEditor || clubIds.length > 0 ? userId : null;
+  const outbox = useOutboxOf(senderId);
   const isOffline = useIsOffline();
   const isAppInFront = useIsAppInFront();
   useForgetMatchesOnLeaving(editorId);
 
   useEffect(() => {
-    if (editorId) outbox.start();
+    if (senderId) outbox.start();
     return outbox.stop;
-  }, [outbox, editorId]);
+  }, [outbox, senderId]);
 
   useEffect(() => {
     if (!isOffline && isAppInFront) outbox.sendWaiting();

@@ -4,7 +4,8 @@ import { SECOND } from "../../../functions/domain/time.js";
 
 // An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with either a `command`
 // and the `people` whom it names, or the fields of a `newPlayer`, who takes the entry's id.
-// `refusal` is the server's reason, or null.
+// `refusal` is the server's reason, or null. A correspondent's result also has `clubResult`, the rest
+// of its call.
 
 const MAX_COMMANDS_A_CALL = 50;
 const CLEARING_TYPES = ["takeBack", "reschedule"];
@@ -15,8 +16,8 @@ export function isDeskEntry({ command }) {
   return Boolean(command) && !command.at;
 }
 
-export function isProposable({ command, newPlayer }) {
-  return Boolean(newPlayer) || canBeProposed(command);
+export function isProposable({ command, newPlayer, clubResult }) {
+  return !clubResult && (Boolean(newPlayer) || canBeProposed(command));
 }
 
 /** Whether a refusal means that the match has passed to another editor, or was finished elsewhere. */
@@ -31,7 +32,7 @@ export function matchIdsOf(entries) {
 /**
  * What one call can carry next of a match's entries. A new player goes first, since any command may
  * name them. A refused entry holds back the commands after it. A command that clears the match goes
- * alone, so that the history has what it cleared.
+ * alone, so that the history has what it cleared, and so does a correspondent's result.
  */
 export function nextBatch(entries) {
   const newPlayerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
@@ -40,8 +41,10 @@ export function nextBatch(entries) {
   const refusedIndex = entries.findIndex(({ refusal }) => refusal);
   const ready = refusedIndex === -1 ? entries : entries.slice(0, refusedIndex);
   const batch = ready.slice(0, MAX_COMMANDS_A_CALL);
-  const clearingIndex = batch.findIndex(({ command }) => CLEARING_TYPES.includes(command.type));
-  return clearingIndex === -1 ? batch : batch.slice(0, Math.max(1, clearingIndex));
+  const goesAlone = ({ command, clubResult }) =>
+    clubResult || CLEARING_TYPES.includes(command.type);
+  const loneIndex = batch.findIndex(goesAlone);
+  return loneIndex === -1 ? batch : batch.slice(0, Math.max(1, loneIndex));
 }
 
 /** Whether a tap has waited longer than a call takes. */

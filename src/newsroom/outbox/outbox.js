@@ -52,12 +52,15 @@ export function createOutbox({ storage, logger, userId, call, onSent, onProposed
   }
 
   async function deliver(batch) {
-    const [{ id, matchId, newPlayer }] = batch;
+    const [{ id, matchId, command, newPlayer, clubResult }] = batch;
+    if (clubResult) {
+      return callAsOwner("correspondents.sendResult", { matchId, command, ...clubResult });
+    }
     if (newPlayer) {
       return callAsOwner("newsroom.addPlayerAtPitch", { id, matchId, fields: newPlayer });
     }
     const clockOffset = batch.every(isDeskEntry) ? 0 : await clockOffsetFor(matchId);
-    const commands = batch.map(({ command }) => commandInServerTime(command, clockOffset));
+    const commands = batch.map((entry) => commandInServerTime(entry.command, clockOffset));
     // A matchday's results must not push out the matches that are kept for the pitch.
     if (!keptState(matchId)) return sendInGroup({ matchId, commands });
     return callForState("matches.applyCommands", { matchId, commands });

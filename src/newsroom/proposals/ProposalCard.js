@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { isFromClub } from "../../../functions/domain/proposals/clubResults.js";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
@@ -13,6 +14,7 @@ import { useNow } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { formatAge } from "../../utils/dates.js";
 import { useStaffNames } from "../desk/useStaff.js";
+import { correspondentNameOf, OtherClubResults } from "./ClubResults.js";
 import { ProposalDecision } from "./ProposalDecision.js";
 
 const STATUS_LOOKS = {
@@ -24,8 +26,9 @@ const STATUS_LOOKS = {
 function Answer({ proposal, match }) {
   const nameOf = useStaffNames();
   const now = useNow(MINUTE);
-  const sentence = proposal.decidedBy
-    ? `da ${nameOf(proposal.decidedBy)}, ${formatAge(proposal.decidedAt, now)}`
+  const decider = proposal.decidedBy ? `da ${nameOf(proposal.decidedBy)}` : "in automatico";
+  const sentence = proposal.decidedAt
+    ? `${decider}, ${formatAge(proposal.decidedAt, now)}`
     : `Decide ${nameOf(match.ownerId)}.`;
   return (
     <Row wrap>
@@ -48,7 +51,8 @@ export function ProposalCard({ proposal, namesMatch }) {
   const { status, senderId } = proposal;
   const mayDecide = [match.ownerId, match.competitionOwnerId].includes(userId);
   const isOpen = mayDecide && (status === "pending" || (status === "declined" && isReconsidered));
-  const origin = senderId === userId ? "La tua proposta" : `Proposta di ${nameOf(senderId)}`;
+  const sender = isFromClub(proposal) ? correspondentNameOf(proposal, match) : nameOf(senderId);
+  const origin = senderId === userId ? "La tua proposta" : `Proposta di ${sender}`;
 
   return (
     <Card style={{ borderTopColor: STATUS_LOOKS[status].color }}>
@@ -68,6 +72,7 @@ export function ProposalCard({ proposal, namesMatch }) {
           />
         )}
       </Row>
+      {isOpen && isFromClub(proposal) && <OtherClubResults proposal={proposal} match={match} />}
       {isOpen ? (
         <ProposalDecision proposal={proposal} match={match} />
       ) : (

@@ -73,6 +73,7 @@ export function ProposalDecision({ proposal, match }) {
           <ProposedCommands
             commands={commands}
             state={{ match, record }}
+            newPlayers={proposal.newPlayers}
             leftOut={outcomes[0].leftOut}
           />
           {!isOwner && (

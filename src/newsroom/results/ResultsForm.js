@@ -32,7 +32,8 @@ function stillWaitingText(count, isOffline) {
  */
 export function ResultsForm({ matches, nextStep, ...page }) {
   const navigation = useNavigation();
-  const { rows, rowsToSave, isRestored, change, keep, discard, save, forget } = useResultRows(matches);
+  const { rows, rowsToSave, isRestored, change, keep, discard, save, forget } =
+    useResultRows(matches);
   const boxPropsOf = useScoreBoxes(rows, change);
   const { dialogs } = useServices();
   const toast = useToast();
@@ -79,7 +80,11 @@ export function ResultsForm({ matches, nextStep, ...page }) {
   );
 
   return (
-    <FieldsPage closeLabel={isDone ? "Chiudi" : "Annulla"} footer={(isDone && nextStep) || footer} {...page}>
+    <FieldsPage
+      closeLabel={isDone ? "Chiudi" : "Annulla"}
+      footer={(isDone && nextStep) || footer}
+      {...page}
+    >
       {isRestored && <Notice>Qui ci sono i risultati che non avevi ancora salvato.</Notice>}
       <Text variant="meta">
         Dopo ogni cifra passi alla casella successiva. Per 10 gol o più, tocca di nuovo la casella e
@@ -95,7 +100,13 @@ export function ResultsForm({ matches, nextStep, ...page }) {
             onChange={(entry) => change(row.match, entry)}
             onScorers={() => openScorers(row.match)}
           >
-            {row.isOvertaken && <OvertakenNote match={row.match} onKeep={() => keep(row)} onDiscard={() => discard(row)} />}
+            {row.isOvertaken && (
+              <OvertakenNote
+                match={row.match}
+                onKeep={() => keep(row)}
+                onDiscard={() => discard(row)}
+              />
+            )}
             {row.unsent && !saving.isPending && <UnsentNote unsent={row.unsent} />}
             <RowNote match={row.match} />
           </ResultRow>

@@ -95,7 +95,9 @@ export function OvertakenNote({ match, onKeep, onDiscard }) {
   return (
     <Stack gap={space.tiny}>
       <Text variant="meta" role="alert" color={colors.red}>
-        {stored ? `Dopo che l'hai scritto, la partita è cambiata: ora è ${stored}.` : "Dopo che l'hai scritto, la partita è cambiata."}
+        {stored
+          ? `Dopo che l'hai scritto, la partita è cambiata: ora è ${stored}.`
+          : "Dopo che l'hai scritto, la partita è cambiata."}
       </Text>
       <Row wrap>
         <Button compact variant="secondary" label="Scarta il mio" onPress={onDiscard} />

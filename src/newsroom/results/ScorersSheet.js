@@ -82,7 +82,10 @@ function playerToAdd(fields) {
 /** A side's roster, then whoever else it has fielded or named as a scorer. */
 function playersOn(side, { record, roster = [], scorers }) {
   const isOwnGoal = ({ type }) => type === "ownGoal";
-  const named = [...scorers[side].filter((goal) => !isOwnGoal(goal)), ...scorers[otherSide(side)].filter(isOwnGoal)]
+  const named = [
+    ...scorers[side].filter((goal) => !isOwnGoal(goal)),
+    ...scorers[otherSide(side)].filter(isOwnGoal),
+  ]
     .filter(({ playerId }) => playerId)
     .map(({ playerId, playerName, newPlayer }) => ({ id: playerId, name: playerName, newPlayer }));
   return withoutRepeats([...roster, ...listedPlayersOn(record, side), ...named]);
@@ -92,7 +95,9 @@ function ScorersEditor({ state, entry, firstSide, onChange, onClose }) {
   const { match, record } = state;
   const scorers = entry.scorers ?? storedScorersOf(state);
   const roomOn = (side) => nameableCountOf(side, entry, state) - scorers[side].length;
-  const [side, setSide] = useState([firstSide, ...SIDES].find((other) => roomOn(other) > 0) ?? firstSide);
+  const [side, setSide] = useState(
+    [firstSide, ...SIDES].find((other) => roomOn(other) > 0) ?? firstSide,
+  );
   const [isSearching, setIsSearching] = useState(false);
   const [type, setType] = useState("goal");
   const playersSide = type === "ownGoal" ? otherSide(side) : side;
@@ -113,7 +118,14 @@ function ScorersEditor({ state, entry, firstSide, onChange, onClose }) {
   }
 
   if (isSearching) {
-    return <PlayerSearch teamId={teamIdOn(match, playersSide)} known={players} addPlayer={playerToAdd} onPick={add} />;
+    return (
+      <PlayerSearch
+        teamId={teamIdOn(match, playersSide)}
+        known={players}
+        addPlayer={playerToAdd}
+        onPick={add}
+      />
+    );
   }
   return (
     <>
@@ -137,7 +149,14 @@ function ScorersEditor({ state, entry, firstSide, onChange, onClose }) {
       />
       <NamedScorers scorers={scorers[side]} onChange={setScorers} />
       <Row>
-        <Button compact variant="secondary" label="Altro giocatore" disabled={roomOn(side) <= 0} onPress={() => setIsSearching(true)} style={styles.half} />
+        <Button
+          compact
+          variant="secondary"
+          label="Altro giocatore"
+          disabled={roomOn(side) <= 0}
+          onPress={() => setIsSearching(true)}
+          style={styles.half}
+        />
         <Button compact label="Fatto" onPress={onClose} style={styles.half} />
       </Row>
     </>

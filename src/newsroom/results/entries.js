@@ -29,6 +29,7 @@ function unsentEntryOf({ command, people }) {
     scorers[side].map((scorer) => ({
       ...scorer,
       playerName: people[scorer.playerId]?.name ?? null,
+      newPlayer: people[scorer.playerId]?.newPlayer,
     }));
   return {
     home: String(homeScore),

@@ -28,7 +28,9 @@ export function useTypedResults(anyMatch) {
   }
 
   function keepWithout(matchIds) {
-    const rows = Object.entries(typed).filter(([matchId, row]) => row && !matchIds.includes(matchId));
+    const rows = Object.entries(typed).filter(
+      ([matchId, row]) => row && !matchIds.includes(matchId),
+    );
     kept.keep(rows.length > 0 ? Object.fromEntries(rows) : null);
   }
 

@@ -68,6 +68,15 @@ export function ClubDesk({ club }) {
             params={params}
           />
         )}
+        {isOwner && (
+          <LinkRow
+            icon="megaphone-outline"
+            title="Corrispondenti"
+            subtitle="I dirigenti che ti inviano i risultati"
+            to="Correspondents"
+            params={{ club: { id: club.id, name: club.name } }}
+          />
+        )}
         {club.ground && <GroundLinkRow ground={club.ground} />}
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Club" params={params} />
       </Menu>

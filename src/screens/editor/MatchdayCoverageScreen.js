@@ -4,6 +4,7 @@ import { useCall } from "../../hooks/useServer.js";
 import { useMatchday } from "../../newsroom/competitionDesk/useMatchday.js";
 import { FormLoader } from "../../newsroom/forms/FormLoader.js";
 import { CoverageForm } from "../../newsroom/matchDesk/CoverageForm.js";
+import { WhoHasWhat } from "../../newsroom/matchDesk/WhoHasWhat.js";
 
 export default function MatchdayCoverageScreen({ route }) {
   const { competitionId, matchday } = route.params;
@@ -24,7 +25,9 @@ export default function MatchdayCoverageScreen({ route }) {
           subtitle={matches[0]?.stage?.round ?? matches[0]?.competition.name}
           matches={matches}
           onAssign={assign}
-        />
+        >
+          <WhoHasWhat matches={matches} />
+        </CoverageForm>
       )}
     </FormLoader>
   );

@@ -1,0 +1,11 @@
+import { commitInBatches } from "../../lib/commit.js";
+
+/** Their clubs go with their role record. The results that were accepted do not name them. */
+export async function eraseAccountData({ db }, userId) {
+  const sent = db
+    .collection("proposals")
+    .where("senderId", "==", userId)
+    .where("kind", "==", "club");
+  const { docs } = await sent.select().get();
+  await commitInBatches({ db }, docs, ({ writer }, { ref }) => writer.delete(ref));
+}

@@ -1,0 +1,8 @@
+import { MINUTE } from "../../../functions/domain/time.js";
+import { useServerQuery } from "../../hooks/useServer.js";
+
+/** The editor's matchdays around a Saturday, as `weekendProgressOf` gives them. */
+export function useWeekend(saturday) {
+  const options = { enabled: Boolean(saturday), refetchInterval: MINUTE };
+  return useServerQuery("matches.getWeekend", { saturday }, options);
+}
