@@ -1,0 +1,137 @@
+import { namesCompetition, scopeOf } from "../competitions/scope.js";
+import { isOfRound, preferring } from "./fixtures.js";
+import { scan } from "./mentions.js";
+import { aboutUnclearNames, bestNamed, fitsHeading, isFollowed } from "./officialRows.js";
+import { isNameLike, pairingsIn } from "./pairs.js";
+import { among, DOUBTS, readingOf, saysNothingSure } from "./readings.js";
+import { blanked, DATE, datesIn, daysBetween, TIME, timesIn } from "./text.js";
+import { isFiller } from "./words.js";
+
+// "A 2 R" or "23/01/2027 2 R" opens a row in most layouts, and "2R" closes it in another.
+const ROW_START = /^(?:(?<girone>[A-Z]\d?|\d\d?) |[\d/]{6,10} )?(?<number>\d\d?) ?(?<half>[AR])(?: |$)/;
+const ROW_END = /(?<=[:./]\d\d |\/\d{4} )(?<number>\d\d?) ?(?<half>[AR])$/;
+const FORMER = /\b(del|dal|dalle|delle|anzich[eé]'?|invece (di|che)|prevista( per)?)( (il|le|alle|ore))* $/i;
+const NO_NEW_DATE = /\b(da destinar(si|e)|rinv(iata)?)\b/i;
+const NOT_A_ROW = /^(pag\b|n°|gior|data\b|girone\b|ora\b|squadra\b)|comunicato|^\d+ \d+$/i;
+const KICKOFF_WORDS = /\b((alle )?ore|sabato|domenica|(luned|marted|mercoled|gioved|venerd)[iì]'?)$/gi;
+const SENTENCE = /\b(gara|anticipat|posticipat|disputer|giocher|spostat|anzich|invariat|accordo)/i;
+// What is left where a date or a time was.
+const BLANKS = / {5,}/;
+const MAX_WRAPPED_LINES = 7;
+const MAX_VENUE_LENGTH = 120;
+const NEARBY_DAYS = 21;
+
+/** A PDF breaks a table's row wherever a long name or ground wraps. This joins each again. */
+function rowsOf(lines, vocabulary) {
+  const rows = [];
+  for (const line of lines) {
+    const row = rows.at(-1);
+    const isNext = row?.heading === line.heading && row.lines.at(-1).row === line.row - 1;
+    const isOpen = isNext && ROW_START.test(row.text) && row.lines.length < MAX_WRAPPED_LINES;
+    if (isOpen && continues(row.text, line.text, vocabulary)) {
+      rows.splice(-1, 1, { ...row, text: `${row.text} ${line.text}`, lines: [...row.lines, line] });
+    } else {
+      rows.push({ ...line, lines: [line] });
+    }
+  }
+  return rows;
+}
+
+function continues(rowText, text, vocabulary) {
+  if (ROW_START.test(text) || NOT_A_ROW.test(text) || /[a-z]{3} [a-z]{2}/.test(text)) return false;
+  if (timesIn(rowText).length === 0 && !NO_NEW_DATE.test(rowText)) return true;
+  const hasKickoff = datesIn(text).length + timesIn(text).length > 0;
+  return !hasKickoff && pairingsIn(scan(text, vocabulary)).length === 0;
+}
+
+/** The dates or times that may be the new one. A row that opens with its date has the new first. */
+function newOnesOf(found, text, { listsFormerFirst }) {
+  const current = found.filter(({ index }) => !FORMER.test(text.slice(0, index)));
+  if (listsFormerFirst) return current.slice(-1);
+  return text.search(DATE) === 0 ? current.slice(0, 1) : current;
+}
+
+/** The ground: what follows the kick-off, or else what stands between it and the clubs. */
+function venueIn({ text, tokens }, pairing) {
+  const isNameTail = (token) => isFiller(token) && !/^(il|la|le|al|d\w*|pol\w*)$/.test(token.word);
+  const first = tokens.slice(pairing?.to ?? 0).find((token) => !isNameTail(token));
+  const [beforeKickoff, ...afterKickoff] = text.slice(first?.start ?? text.length).split(BLANKS);
+  const venue = [...afterKickoff.reverse(), pairing ? beforeKickoff : ""]
+    .map((part) => part.replace(KICKOFF_WORDS, "").replace(/^[\s,.-]+|[\s,-]+$/g, ""))
+    .find((part) => /\p{L}{3}/u.test(part));
+  return venue && !SENTENCE.test(text) ? venue.slice(0, MAX_VENUE_LENGTH).trim() : null;
+}
+
+function whatRowSays({ text, heading }, venue) {
+  const days = [...new Set(newOnesOf(datesIn(text), text, heading).map(({ day }) => day))];
+  const times = [...new Set(newOnesOf(timesIn(text), text, heading).map(({ time }) => time))];
+  const isOpenEnded = /destinar/i.test(text) || (NO_NEW_DATE.test(text) && days.length === 0);
+  if (isOpenEnded) return { statements: [{ kind: "postponed" }] };
+  if (days.length + times.length === 0 || days.includes(null)) {
+    return saysNothingSure(DOUBTS.unclearKickoff);
+  }
+  if (days.length === 0) days.push(heading.day);
+  if (times.length === 0) times.push(null);
+
+  const statements = days.flatMap((day) =>
+    times.map((time) => ({ kind: "change", day, time: time === "00:00" ? null : time, venue })),
+  );
+  return { statements, doubt: statements.length > 1 ? DOUBTS.unclearKickoff : null };
+}
+
+function whatRowIsAbout(pairing, { fits, round, day }) {
+  const fitting = preferring(pairing.fixtures.filter(fits), ({ status }) => status !== "finished");
+  const ofRound = round ? pairing.fixtures.filter((each) => fits(each) && isOfRound(each, round)) : [];
+  const fixtures = bestNamed(ofRound.length > 0 ? ofRound : fitting, pairing);
+  if (!fixtures.some((fixture) => pairing.namings.get(fixture).isClearBeforeGround)) return null;
+  if (ofRound.length > 0) return among(fixtures);
+
+  // Clubs that swap grounds are listed as in their return match, which is months away.
+  const distanceOf = (fixture) => Math.abs(daysBetween(fixture.day, day));
+  const reversed = pairing.reversed.filter(fits);
+  const isLikely = (fixture) =>
+    fixture.status === "postponed" ||
+    (reversed.every((other) => distanceOf(other) > distanceOf(fixture)) &&
+      (distanceOf(fixture) <= NEARBY_DAYS || (!round && fixture.day < day)));
+  return among(fixtures, fixtures.some(isLikely) ? null : DOUBTS.otherDay);
+}
+
+function scopeOfRow(lead, girone, heading) {
+  const own = scopeOf(`${lead} §`);
+  const scope = namesCompetition(own) ? own : heading.scope;
+  return { ...scope, girone: girone?.toLowerCase() ?? own.girone ?? scope.girone };
+}
+
+function readRow(row, { index, today }) {
+  const marks = row.text.match(ROW_START) ?? row.text.match(ROW_END);
+  const round = marks && { number: Number(marks.groups.number), half: marks.groups.half };
+  const names = [ROW_START, ROW_END, DATE, TIME].reduce(blanked, row.text);
+  if (names === row.text && !NO_NEW_DATE.test(names)) return [];
+
+  const scanned = scan(names, index.vocabulary);
+  // A row holds one match, and holds it first. The rest is its ground, whatever clubs it resembles.
+  const [pairing] = pairingsIn(scanned);
+  const lead = names.slice(0, pairing?.start ?? 0);
+  const isFirst = /\bgara\b/i.test(lead) || !scanned.tokens.some((token) => token.start < lead.length && isNameLike(token));
+  const scope = scopeOfRow(lead, marks?.groups.girone, row.heading);
+  if (!isFollowed(scope, index)) return [];
+
+  const says = whatRowSays(row, venueIn(scanned, isFirst ? pairing : null));
+  const day = says.statements[0].day ?? today;
+  const fits = (fixture) => fitsHeading(fixture.scope, scope);
+  const isPossible = (fixture) =>
+    fits(fixture) && (round ? isOfRound(fixture, round) : Math.abs(daysBetween(fixture.day, day)) <= 7);
+  const named = pairing && isFirst && whatRowIsAbout(pairing, { fits, round, day });
+  const [upToKickoff] = names.trimStart().split(BLANKS);
+  const about = named || aboutUnclearNames(scan(upToKickoff, index.vocabulary), isPossible);
+
+  const looksLikeRow = round || (about.candidates.length > 0 && timesIn(row.text).length > 0);
+  if (!named && !looksLikeRow) return [];
+  return [{ ...readingOf(says, about), lines: row.lines.map((line) => ({ row: line.row, text: line.text })) }];
+}
+
+/** The readings of a comunicato's changes of date, time and ground. */
+export function readChangeRows(lines, circumstances) {
+  const rows = rowsOf(lines, circumstances.index.vocabulary);
+  return rows.flatMap((row) => readRow(row, circumstances));
+}

@@ -1,0 +1,123 @@
+import { namesCompetition, scopeOf } from "../competitions/scope.js";
+import { scan } from "./mentions.js";
+import { readLoosely, readPairing } from "./messageMatch.js";
+import { CORRECTION, qualifiesResults, SCORERS_LABEL, scoresIn, whatIsSaid } from "./messageText.js";
+import { pairingsIn } from "./pairs.js";
+import { doubtful, DOUBTS } from "./readings.js";
+
+const MAX_HEADING_LENGTH = 60;
+const MAX_LINES_OF_ONE_MATCH = 8;
+
+/** The readings of a text that names one match or several. `heading` is what stood above it. */
+function readText({ scanned, pairings }, { heading, message }) {
+  const { text } = scanned;
+  const isList = pairings.length > 1;
+  const parts = pairings.map(({ end, between }, at) => ({
+    before: at === 0 ? text.slice(0, pairings[0].start) : "",
+    between,
+    after: text.slice(end, pairings[at + 1]?.start),
+  }));
+  const scopeFor = (own) => scopeOf(namesCompetition(scopeOf(own)) ? own : `${own} § ${heading}`);
+  const saidIn = (part) => whatIsSaid({ ...part, before: `${heading} § ${part.before}` });
+
+  if (pairings.length === 0) {
+    const says = saidIn({ before: "", between: "", after: `§${text}` });
+    const isNews = says && (scanned.mentions.length > 0 || scoresIn(text).length > 0);
+    return isNews ? [readLoosely({ scanned, says, scope: scopeFor(text), message })] : [];
+  }
+
+  // Between two matches of one line, a category or a score may be that of either.
+  const isMixed = isList && parts.some(({ after }) => namesCompetition(scopeOf(after)));
+  const hasScoresFirst = isList && scoresIn(parts[0].before).length > 0;
+  return pairings.flatMap((pairing, at) => {
+    const { between, after } = parts[at];
+    const said = saidIn({ before: parts[0].before, between, after });
+    if (!said) return [];
+    const says = hasScoresFirst ? { ...said, doubt: DOUBTS.unclearScore } : said;
+    const scope = scopeFor(isMixed ? "" : [parts[0].before, between, after].join(" § "));
+    return [readPairing(pairing, { scanned, says, scope, message })];
+  });
+}
+
+function scanLines(lines, { vocabulary }) {
+  const scanned = scan(lines.map(({ text }) => text).join("\n"), vocabulary);
+  return { lines, scanned, pairings: pairingsIn(scanned) };
+}
+
+/** A message's lines in groups: a match with its scorers, a heading, or anything else. */
+function entriesOf(message, index) {
+  const single = message.lines.map((line) => scanLines([line], index));
+  if (single.length === 1) return single;
+
+  const hasScore = ({ scanned }) => scoresIn(scanned.text).length > 0;
+  const isShort = message.lines.length <= MAX_LINES_OF_ONE_MATCH;
+  if (message.sender && isShort && single.filter(hasScore).length <= 1) {
+    const whole = scanLines(message.lines, index);
+    if (whole.pairings.length <= 1) return [whole];
+  }
+
+  const entries = [];
+  for (const entry of single) {
+    const previous = entries.at(-1);
+    const isScorers = entry.scanned.text.replace(/^\P{L}+/u, "").search(SCORERS_LABEL) === 0;
+    const goesOn = isScorers && previous?.pairings.length === 1 && previous.lines.length === 1;
+    if (goesOn) entries.splice(-1, 1, scanLines([...previous.lines, ...entry.lines], index));
+    else entries.push(entry);
+  }
+  return entries;
+}
+
+function readMessage(message, index) {
+  const readings = [];
+  let competition = "";
+  let qualifier = "";
+  for (const entry of entriesOf(message, index)) {
+    const { text } = entry.scanned;
+    const heading = `${competition} § ${qualifier}`;
+    const mayBeHeading =
+      entry.pairings.length === 0 && text.length <= MAX_HEADING_LENGTH && scoresIn(text).length === 0;
+    const scope = scopeOf(text);
+    if (mayBeHeading && namesCompetition(scope)) competition = text;
+    else if (mayBeHeading && scope.girone) competition = `${text} § ${competition.split("§").at(-1)}`;
+    else if (mayBeHeading && qualifiesResults(text)) qualifier = text;
+
+    const found = readText(entry, { heading: mayBeHeading ? "" : heading, message });
+    readings.push(...found.map((reading) => ({ ...reading, lines: entry.lines })));
+  }
+  return readings;
+}
+
+/** A sender's last sure result, as their next message corrects it or adds its scorers; or null. */
+function amended(earlier, message, readings) {
+  const text = message.lines.map((line) => line.text).join("\n");
+  const [fact] = earlier.facts;
+  const lines = [...earlier.lines, ...message.lines];
+  const scores = scoresIn(text).map(({ result }) => ({ ...fact, ...result }));
+  const namesNoMatch = readings.every(({ facts }) => facts.length === 0);
+  const isBareScore = !/\p{L}{2}/u.test(text.replace(/\b(final|finit)\w+|\bno\b|\bera\b/gi, ""));
+
+  if (namesNoMatch && scores.length > 0 && (isBareScore || CORRECTION.test(text))) {
+    return { ...doubtful(DOUBTS.contradiction, [fact, ...scores]), lines };
+  }
+  if (readings.length > 0 || text.search(SCORERS_LABEL) !== 0) return null;
+  return { ...earlier, facts: [{ ...fact, scorersText: text }], lines };
+}
+
+export function readChat(messages, index) {
+  const readings = [];
+  const lastResults = new Map();
+  for (const message of messages) {
+    const found = readMessage(message, index);
+    const senderAndDay = message.sender && `${message.sender} ${message.day}`;
+    const position = lastResults.get(senderAndDay);
+    const amendment = position !== undefined && amended(readings[position], message, found);
+    if (amendment) {
+      readings[position] = amendment;
+    } else if (found.length > 0) {
+      const isOneResult = found.length === 1 && !found[0].doubt && found[0].facts[0].kind === "result";
+      lastResults.set(senderAndDay, senderAndDay && isOneResult ? readings.length : undefined);
+      readings.push(...found);
+    }
+  }
+  return readings;
+}

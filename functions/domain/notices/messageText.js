@@ -1,0 +1,126 @@
+import { withoutScopeWords } from "../competitions/scope.js";
+import { DOUBTS, resultOf, saysNothingSure } from "./readings.js";
+import { blanked, DATE } from "./text.js";
+
+const GOALS = "(?<!\\d)([1-4]?\\d)(?![\\d'°^ª])";
+const SCORE = new RegExp(`${GOALS}(?: *[-/:] *| ?a ?)${GOALS}`, "gi");
+const LONE_NUMBER = new RegExp(GOALS, "g");
+const NAME_TAIL = "^(?:[\\s.:,'=-]|\\d{4}|calcio|a\\.?s\\.?d|s\\.?s\\.?d|s\\.?r\\.?l|f\\.?c)*";
+const NUMBER_FIRST = new RegExp(`${NAME_TAIL}${GOALS}(?: +${GOALS})?`, "i");
+
+const WEEKDAY = "(?:luned|marted|mercoled|gioved|venerd)[iì]'?|sabato|domenica";
+const NOT_SCORES = [
+  DATE,
+  /\b(?:[ad]+alle|alle|le|ore|h)\.? ?\d\d?(?:[:.,]\d\d)?(?: ?[-/] ?\d\d(?:[:.]\d\d)?)?/gi,
+  /(?<!\d)\d\d?[:.][0-5]\d(?!\d)/g,
+  new RegExp(`\\b(?:del|dell'|il|al|${WEEKDAY}) ?\\d\\d?/(?:0?[1-9]|1[0-2])(?!\\d)`, "gi"),
+  /(?<!\d)(?:\d\d?\/0[1-9]|(?:1[3-9]|[23]\d)\/(?:[1-9]|1[0-2]))(?!\d)/g,
+];
+const HALF = "(?:\\bp\\.? ?t\\b\\.?|\\b1 ?[°^º]? ?t\\b\\.?|(?:primo|1 ?[°^º]) ?tempo)";
+const HALF_TIME_SCORE = new RegExp(
+  `\\((?:${HALF}:? ?)?\\d\\d?-\\d\\d?(?: ?${HALF})?\\)|${HALF}:? ?\\d\\d? ?- ?\\d\\d?`,
+  "gi",
+);
+
+const FINAL = /\b(final[ei]|finit[ao]|finisce|terminata|fine (partita|gara))\b/i;
+const UNDER_WAY = new RegExp(
+  `${HALF}|\\b(parzial[ei]|intervallo|in corso|per ora|per adesso|al momento|finora|all'riposo|al riposo)\\b`,
+  "i",
+);
+const MAYBE_UNDER_WAY =
+  /\b(minut[oi]|min|manca(no)?|siamo|stiamo|sul|sullo|vantaggio|ripresa|tempo|s\.?t|ancora|inizi\w+|live|adesso|aggiornamento|raddoppi\w*|accorcia)\b|\d ?'|\ball?'? ?\d/i;
+const HEARSAY =
+  /\?|\b(forse|credo|pare|sembra|dicono|dovrebbe|potrebbe|non|se|conferma\w*|pronostic\w+|prevedo|spero|speriamo|secondo me|andata|scors[ao]|domani|finir[aà]|rischi\w+)(?![a-z])/i;
+const ONE_SIDED = /\b(vint[oa]|vince|vinciamo|vittoria|pers[oa]|perde|sconfitt\w+|batt\w+)\b/i;
+const FOR_SOMEONE = /^\W*(per|x|a favore|(abbiamo |ha |hanno )?(vint|pers)[oa]|vince)\b/i;
+const POSTPONED = /\b(rinv(iat[aeo]|io)?|rimandat[ae])\b/i;
+const UNFINISHED = /\b(sospes[ao]|interrott[ao]|annullata|tavolino|spostata|anticipata|posticipata)\b/i;
+const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-/i;
+const EXTRA_TIME = /\bd\.?t\.?s\b|\bsupplementari\b/i;
+
+export const SCORERS_LABEL = /\b(ret[ei]|marcator[ei]|gol|goal)\b(:| di\b)?/i;
+export const CORRECTION = /\b(scus\w+|correggo|correzione|rettific\w+|errore|anzi|sbagliat\w+|pardon)\b|^\*|\*$/i;
+
+function withoutOtherNumbers(text) {
+  return NOT_SCORES.reduce(blanked, withoutScopeWords(text));
+}
+
+export function scoresIn(text) {
+  return [...withoutOtherNumbers(text).matchAll(SCORE)].map((found) => ({
+    result: resultOf(found[1], found[2]),
+    end: found.index + found[0].length,
+  }));
+}
+
+/** Each score around two clubs, with where it `end`s in the text after them. */
+function scoresAround({ before, between, after }) {
+  const earlier = [...scoresIn(before), ...scoresIn(between)];
+  const scores = [...earlier.map(({ result }) => ({ result, end: 0 })), ...scoresIn(after)];
+
+  const loneNumbersOf = (text) => blanked(withoutOtherNumbers(text), SCORE);
+  const inBetween = loneNumbersOf(between).match(LONE_NUMBER) ?? [];
+  const upToScore = withoutOtherNumbers(after).replace(SCORE, "§");
+  const [leading, first, second] = upToScore.match(NUMBER_FIRST) ?? [];
+  // "Alba 2 Borgo 1", or "Alba Borgo 2 1".
+  if (inBetween.length === 1 && first) {
+    scores.push({ result: resultOf(inBetween[0], first), end: leading.length });
+  } else if (inBetween.length === 0 && second) {
+    scores.push({ result: resultOf(first, second), end: leading.length });
+  }
+  return { scores, hasStrayNumber: Boolean(first) || inBetween.length > 0 };
+}
+
+function finalScoresAround(parts) {
+  const atFullTime = scoresAround({ ...parts, after: blanked(parts.after, HALF_TIME_SCORE) });
+  if (atFullTime.scores.length === 0) return { ...scoresAround(parts), after: parts.after };
+  return { ...atFullTime, after: blanked(parts.after, HALF_TIME_SCORE) };
+}
+
+export function swapped(statement) {
+  const { kind, homeScore, awayScore } = statement;
+  return kind === "result" ? { ...statement, ...resultOf(awayScore, homeScore) } : statement;
+}
+
+export function eitherWay(statement) {
+  const isLevel = statement.homeScore === statement.awayScore;
+  return isLevel ? [statement] : [statement, swapped(statement)];
+}
+
+/**
+ * What a message says `before`, `between` and `after` two clubs: `{ statements, doubt, isFinal }`,
+ * or null if it says nothing to store.
+ */
+export function whatIsSaid(parts) {
+  const { scores, hasStrayNumber, after } = finalScoresAround(parts);
+  const lead = `${parts.before} ${parts.between}`;
+  const all = `${lead} ${after}`;
+  if (POSTPONED.test(all) && scores.length === 0) {
+    const doubt = HEARSAY.test(all.replace(/domani|non si gioca/gi, "")) ? DOUBTS.maybePostponed : null;
+    return { statements: [{ kind: "postponed" }], doubt };
+  }
+  if (UNFINISHED.test(all)) return saysNothingSure(DOUBTS.noScore);
+  if (scores.length === 0) return hasStrayNumber ? saysNothingSure(DOUBTS.unclearScore) : null;
+  if (SHOOT_OUT.test(all)) return saysNothingSure(DOUBTS.shootOut);
+
+  const isFinal = FINAL.test(all);
+  if (UNDER_WAY.test(all) && !isFinal && scores.length === 1) return null;
+
+  const [upToScore, rest] = [after.slice(0, scores[0].end), after.slice(scores[0].end)];
+  const details = { scorersText: rest, ...(EXTRA_TIME.test(all) && { extraTime: true }) };
+  const statements = scores.map(({ result }) => ({ ...result, ...details }));
+  if (statements.length > 1) return { statements, doubt: DOUBTS.unclearScore };
+  // Whoever says who won puts the winner's goals first.
+  if (ONE_SIDED.test(lead + upToScore) || FOR_SOMEONE.test(rest)) {
+    return { statements: eitherWay(statements[0]), doubt: DOUBTS.unclearScore };
+  }
+
+  const [comment] = all.split(/\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i);
+  const mayBeUnderWay = !isFinal && (MAYBE_UNDER_WAY.test(comment) || /\bgo+a?l\b/i.test(lead));
+  const isUnsure = mayBeUnderWay || [HEARSAY, UNDER_WAY, POSTPONED].some((words) => words.test(all));
+  return { statements, doubt: isUnsure ? DOUBTS.maybeNotFinal : null, isFinal };
+}
+
+/** Whether a line above a list of results changes what they are, as "Parziali" does. */
+export function qualifiesResults(text) {
+  return [UNDER_WAY, POSTPONED, FINAL, /pronostic|risultati/i].some((words) => words.test(text));
+}

@@ -1,0 +1,54 @@
+// A reading is what some lines say: `{ lines, facts, doubt }`. A sure one has no doubt and one
+// fact. A doubtful one has a fact for each thing that it may mean. A fact has its `fixture` and a
+// `kind`: "result", "postponed", "change", or "unknown" when only the match can be told.
+
+export const DOUBTS = {
+  manyMatches: "Più di una partita ha queste squadre.",
+  noMatch: "Nessuna partita di questi giorni ha queste squadre.",
+  unclearName: "Una squadra non è scritta come la conosciamo.",
+  reversed: "In calendario casa e trasferta sono invertite.",
+  otherDay: "In calendario la partita ha un'altra data o un'altra giornata.",
+  otherCompetition: "Queste squadre si incontrano in un'altra competizione.",
+  unclearScore: "Il punteggio si può leggere in più modi.",
+  maybeNotFinal: "Potrebbe non essere il risultato finale.",
+  maybePostponed: "Non è chiaro se la partita è rinviata.",
+  shootOut: "È finita ai rigori: serve anche il risultato prima dei rigori.",
+  noScore: "Non c'è un risultato da salvare così com'è.",
+  unclearKickoff: "Non è chiaro quale sia la nuova data o la nuova ora.",
+  contradiction: "Il testo dice cose diverse sulla stessa partita.",
+};
+
+const MAX_CANDIDATES = 8;
+
+export function sure(fact) {
+  return { facts: [fact], doubt: null };
+}
+
+export function doubtful(doubt, facts) {
+  return { facts: facts.slice(0, MAX_CANDIDATES), doubt };
+}
+
+/**
+ * Puts what a line `says`, its `{ statements, doubt }`, on the match that it is `about`: the
+ * `{ candidates, doubt }` that its clubs gave.
+ */
+export function readingOf(says, about) {
+  const facts = about.candidates.flatMap((candidate) =>
+    says.statements.map((statement) => ({ ...statement, ...candidate })),
+  );
+  const doubt = says.doubt ?? about.doubt ?? (facts.length > 1 && DOUBTS.manyMatches);
+  if (facts.length === 0) return doubtful(DOUBTS.noMatch, []);
+  return doubt ? doubtful(doubt, facts) : sure(facts[0]);
+}
+
+export function among(fixtures, doubt) {
+  return { candidates: fixtures.map((fixture) => ({ fixture })), doubt };
+}
+
+export function saysNothingSure(doubt) {
+  return { statements: [{ kind: "unknown" }], doubt };
+}
+
+export function resultOf(homeScore, awayScore) {
+  return { kind: "result", homeScore: Number(homeScore), awayScore: Number(awayScore) };
+}
