@@ -43,7 +43,7 @@ const SERVER_LAYERS = within("./functions", [
   ["domain"],
 ]);
 const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
-  ["accounts"],
+  ["accounts", "proposals"],
   ["billing", "correspondents", "newsroom", "stats"],
   ["media"],
   ["alerts", "columns", "imports", "matches", "reports"],

@@ -1,5 +1,6 @@
 import { tourAccounts } from "./accounts.js";
 import { tourCorrespondents } from "./correspondents.js";
+import { tourInbox } from "./inbox.js";
 import { tourMatch } from "./match.js";
 import { tourNewsroom } from "./newsroom.js";
 import { tourShop } from "./shop.js";
@@ -19,6 +20,7 @@ export async function tourEveryAction({ region, users, standInsUrl }) {
   for (const tour of [
     tourShop,
     tourWriting,
+    tourInbox,
     tourMatch,
     tourCorrespondents,
     tourNewsroom,

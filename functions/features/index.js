@@ -4,6 +4,7 @@ import { billing } from "./billing/index.js";
 import { columns } from "./columns/index.js";
 import { correspondents } from "./correspondents/index.js";
 import { imports } from "./imports/index.js";
+import { inbox } from "./inbox/index.js";
 import { matches } from "./matches/index.js";
 import { media } from "./media/index.js";
 import { newsroom } from "./newsroom/index.js";
@@ -18,6 +19,7 @@ export const features = {
   columns,
   correspondents,
   imports,
+  inbox,
   matches,
   media,
   newsroom,

@@ -135,7 +135,8 @@ const change = z.strictObject({
   revision: count,
   editorId: idSchema.nullable(),
   at: instant,
-  cause: z.enum(["restore", "proposal", "agreement", "bracket"]).nullable(),
+  cause: z.enum(["restore", "proposal", "agreement", "bracket", "inbox"]).nullable(),
+  acceptanceId: idSchema.optional(),
   before: changedPart,
   after: changedPart,
 });

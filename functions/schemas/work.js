@@ -51,6 +51,17 @@ export const storedStaleCopies = z.strictObject({
 
 export const storedDiscardedFiles = z.strictObject({ pictureUrls: texts, keys: texts });
 
+export const storedAcceptance = z.strictObject({
+  editorId: idSchema,
+  acceptedAt: instant,
+  expiresAt: expiry,
+  matchIds: z.array(idSchema).default([]),
+  proposals: z.array(z.strictObject({ id: idSchema, matchId: idSchema })).default([]),
+  spellings: z
+    .array(z.strictObject({ clubId: idSchema, text: z.string(), matchId: idSchema }))
+    .default([]),
+});
+
 export const storedDailyCount = z.strictObject({ count: z.int(), expiresAt: expiry });
 
 export const storedDataFormat = z.strictObject({

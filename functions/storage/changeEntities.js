@@ -36,7 +36,7 @@ const KINDS = {
     copiedPartOf: groundSummaryOf,
   },
   club: {
-    write: (store, before, club) => storeClub(store, club),
+    write: (store, before, club) => storeClub(store, club, before),
     copiedPartOf: givenByClub,
   },
   team: {

@@ -11,12 +11,14 @@ import { withCurrentIds } from "./playerAliases.js";
  * next one, and the owner's other phones notice the public score. Any other change is filed, and
  * announced to them in `matchRevisions`.
  */
-export function noteChange({ db, writer, now, callerId = null, cause = null }, before, after) {
+export function noteChange(store, before, after) {
+  const { db, writer, now, callerId = null, cause = null, acceptanceId } = store;
   const difference = differenceBetween(before, after);
   if (!difference) return after;
 
   const { match, record } = after;
-  const change = { revision: record.revision, editorId: callerId, at: now(), cause, ...difference };
+  const origin = { editorId: callerId, cause, ...(acceptanceId && { acceptanceId }) };
+  const change = { revision: record.revision, at: now(), ...origin, ...difference };
   const unfiledChanges = [...record.unfiledChanges, change];
   const isLiveGoal = isLive(match) && goalCountOf(match) > goalCountOf(before.match);
   if (isLiveGoal) return withRecord(after, { unfiledChanges });

@@ -4,6 +4,7 @@ import { publicPlayerOf } from "../domain/players/player.js";
 import { tableRulesOf } from "../domain/standings/table.js";
 import { storeListing } from "./directories.js";
 import { storeShared } from "./sharedDocuments.js";
+import { storeSpellings } from "./spellings.js";
 
 /** `before` is null for a new competition. */
 export function storeCompetition(store, before, competition) {
@@ -27,8 +28,10 @@ export function storeGround({ db, writer }, ground) {
   writer.set(db.collection("grounds").doc(ground.id), ground);
 }
 
-export function storeClub({ db, writer }, club) {
+/** `before` is needed only if the club may have lost spellings. */
+export function storeClub({ db, writer }, club, before = null) {
   writer.set(db.collection("clubs").doc(club.id), club);
+  storeSpellings({ db, writer }, before, club);
 }
 
 export function storeTeam({ db, writer }, team) {

@@ -14,6 +14,7 @@ import GroundFormScreen from "../../src/screens/editor/GroundFormScreen.js";
 import GroupRulesFormScreen from "../../src/screens/editor/GroupRulesFormScreen.js";
 import GroupsFormScreen from "../../src/screens/editor/GroupsFormScreen.js";
 import ImportScreen from "../../src/screens/editor/ImportScreen.js";
+import InboxScreen from "../../src/screens/editor/InboxScreen.js";
 import LineupScreen from "../../src/screens/editor/LineupScreen.js";
 import MatchCoverageScreen from "../../src/screens/editor/MatchCoverageScreen.js";
 import MatchdayCoverageScreen from "../../src/screens/editor/MatchdayCoverageScreen.js";
@@ -46,6 +47,7 @@ import WeekendScreen from "../../src/screens/editor/WeekendScreen.js";
 
 export const EDITOR_ROUTES = [
   { name: "Editor", component: EditorScreen, tab: { label: "Redazione", icon: "create-outline" } },
+  { name: "Inbox", component: InboxScreen },
   { name: "MyColumns", component: MyColumnsScreen },
   { name: "ArticlesToReview", component: ArticlesToReviewScreen },
   { name: "CompetitionDesk", component: CompetitionDeskScreen },

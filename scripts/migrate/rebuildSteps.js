@@ -33,6 +33,8 @@ const PRIVATE_COLLECTIONS = [
   "playerStats",
   "competitionStats",
   "textIndex",
+  "fixtureLists",
+  "spellings",
 ];
 
 // Tables are summed up once, at the very end, so readers never see one of half a season.

@@ -29,6 +29,7 @@ export const QUERY_TAGS = {
   "matches.getWeekend": MATCHES,
   proposals: ["proposals"],
   "proposals.preview": MATCHES,
+  "inbox.listAcceptances": ["acceptances"],
 
   competitions: COMPETITIONS,
   directories: COMPETITIONS,

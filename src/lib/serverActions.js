@@ -39,6 +39,9 @@ export const ACTION_TAGS = {
   "imports.previewSpreadsheet": [],
   "imports.importSpreadsheet": ["competitions", "teams", "players", "matches"],
 
+  "inbox.read": [],
+  "inbox.accept": ["acceptances", "matches", "proposals", "teams"],
+  "inbox.undo": ["acceptances", "matches", "proposals", "teams"],
   "correspondents.invite": ["correspondents"],
   "correspondents.withdrawInvitation": ["correspondents"],
   "correspondents.remove": ["correspondents"],

@@ -47,6 +47,7 @@ test("late taps reach the desk as one proposal, and one tap makes them the 2–1
 
   await aPhone({ user: game.editor });
   await openTab("Redazione");
+  await tap(/1 proposta in attesa/);
   await tap(/1 in attesa/);
   await tap("Accetta");
 

@@ -18,6 +18,7 @@ const WITHOUT_INPUT = [
   "accounts.checkApp",
   "accounts.issueGuestPass",
   "billing.refreshEntitlement",
+  "inbox.listAcceptances",
   "newsroom.listStaff",
 ];
 const ENGLISH = /\b(invalid|expected|required|received|undefined|null|must|cannot|the|object)\b/i;

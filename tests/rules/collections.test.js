@@ -27,6 +27,7 @@ const NEVER_LISTED = [
 const PUBLIC = [...Object.keys(LIST_LIMITS), ...NEVER_LISTED];
 const GRANTED = ["credits", "entitlements", "purchases", "roles"];
 const SERVER_ONLY = [
+  "acceptances",
   "alertJobs",
   "alertLogs",
   "checkouts",
@@ -36,6 +37,7 @@ const SERVER_ONLY = [
   "dailyCounts",
   "dataFormat",
   "discardedFiles",
+  "fixtureLists",
   "guestPasses",
   "invitations",
   "ledgers",
@@ -51,6 +53,7 @@ const SERVER_ONLY = [
   "pushTokens",
   "receipts",
   "reports",
+  "spellings",
   "staleCopies",
   "teamAnalyses",
   "teamMatches",

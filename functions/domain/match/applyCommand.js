@@ -6,6 +6,7 @@ import { overrideMinutes, setLineup, setReferee } from "./lineupCommands.js";
 import {
   award,
   close,
+  move,
   postpone,
   recordResult,
   reopen,
@@ -57,6 +58,7 @@ const COMMANDS = {
   postpone,
   undoPostponement,
   reschedule,
+  move,
   setLineup,
   setReferee,
   overrideMinutes,

@@ -1,7 +1,7 @@
 import { hasNoRepeats, idSchema, optionalText, wholeNumber, z } from "../schema.js";
 import { MAX_ADDED_TIME } from "./clock.js";
 import { GOAL_TYPES, PLAY_TYPES } from "./events.js";
-import { daySchema, timeSchema } from "./fixture.js";
+import { daySchema, fixtureSchema, timeSchema } from "./fixture.js";
 import { SIDES } from "./sides.js";
 
 const MAX_GOALS = 50;
@@ -92,6 +92,8 @@ const scorersSchema = z
   .array(z.object({ type: z.enum(GOAL_TYPES).default("goal"), playerId: optionalId }))
   .max(MAX_GOALS, "Troppi marcatori.");
 
+export const scorersBySideSchema = z.object({ home: scorersSchema, away: scorersSchema });
+
 // The score that the owner agreed to, when a change of events moves a stated result.
 const newResult = z.object({ homeScore: scoreSchema, awayScore: scoreSchema }).nullish();
 const seenEventIds = z.array(idSchema).max(MAX_EVENTS, "Troppi eventi.").nullish();
@@ -130,7 +132,7 @@ export const commandSchema = z.discriminatedUnion(
     command("recordResult", {
       homeScore: scoreSchema,
       awayScore: scoreSchema,
-      scorers: z.object({ home: scorersSchema, away: scorersSchema }).nullish(),
+      scorers: scorersBySideSchema.nullish(),
       extraTime: z.boolean().nullish(),
       shootOut: shootOutSchema.nullish(),
       seenResult: z.string().max(400, "Risultato non valido.").nullish(),
@@ -142,6 +144,7 @@ export const commandSchema = z.discriminatedUnion(
     command("postpone"),
     command("undoPostponement"),
     command("reschedule", { day: daySchema, time: timeSchema, fromStart: z.boolean().nullish() }),
+    command("move", { day: daySchema, time: timeSchema, venue: fixtureSchema.shape.venue }),
     command("setLineup", {
       side: z.enum(SIDES),
       lineup: lineupSchema,

@@ -126,3 +126,14 @@ export function reschedule(state, command) {
   const postponedFrom = match.status === "postponed" ? earlier : null;
   return withMatch(withRecord(goesOn ? state : cleared(state), { postponedFrom }), changes);
 }
+
+/** Gives a match another kick-off, and with a `venue` another place. A postponed one is recovered. */
+export function move(state, command) {
+  const { match } = state;
+  const { venue } = command;
+  const moved =
+    match.status === "postponed"
+      ? reschedule(state, command)
+      : withMatch(state, { ...kickoffFieldsOf(command), ...versionAfter(match) });
+  return venue ? withMatch(moved, { venue, groundId: null, ground: null }) : moved;
+}

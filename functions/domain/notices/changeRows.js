@@ -8,12 +8,15 @@ import { blanked, DATE, datesIn, daysBetween, TIME, timesIn } from "./text.js";
 import { isFiller } from "./words.js";
 
 // "A 2 R" or "23/01/2027 2 R" opens a row in most layouts, and "2R" closes it in another.
-const ROW_START = /^(?:(?<girone>[A-Z]\d?|\d\d?) |[\d/]{6,10} )?(?<number>\d\d?) ?(?<half>[AR])(?: |$)/;
+const ROW_START =
+  /^(?:(?<girone>[A-Z]\d?|\d\d?) |[\d/]{6,10} )?(?<number>\d\d?) ?(?<half>[AR])(?: |$)/;
 const ROW_END = /(?<=[:./]\d\d |\/\d{4} )(?<number>\d\d?) ?(?<half>[AR])$/;
-const FORMER = /\b(del|dal|dalle|delle|anzich[eé]'?|invece (di|che)|prevista( per)?)( (il|le|alle|ore))* $/i;
+const FORMER =
+  /\b(del|dal|dalle|delle|anzich[eé]'?|invece (di|che)|prevista( per)?)( (il|le|alle|ore))* $/i;
 const NO_NEW_DATE = /\b(da destinar(si|e)|rinv(iata)?)\b/i;
 const NOT_A_ROW = /^(pag\b|n°|gior|data\b|girone\b|ora\b|squadra\b)|comunicato|^\d+ \d+$/i;
-const KICKOFF_WORDS = /\b((alle )?ore|sabato|domenica|(luned|marted|mercoled|gioved|venerd)[iì]'?)$/gi;
+const KICKOFF_WORDS =
+  /\b((alle )?ore|sabato|domenica|(luned|marted|mercoled|gioved|venerd)[iì]'?)$/gi;
 const SENTENCE = /\b(gara|anticipat|posticipat|disputer|giocher|spostat|anzich|invariat|accordo)/i;
 // What is left where a date or a time was.
 const BLANKS = / {5,}/;
@@ -81,7 +84,9 @@ function whatRowSays({ text, heading }, venue) {
 
 function whatRowIsAbout(pairing, { fits, round, day }) {
   const fitting = preferring(pairing.fixtures.filter(fits), ({ status }) => status !== "finished");
-  const ofRound = round ? pairing.fixtures.filter((each) => fits(each) && isOfRound(each, round)) : [];
+  const ofRound = round
+    ? pairing.fixtures.filter((each) => fits(each) && isOfRound(each, round))
+    : [];
   const fixtures = bestNamed(ofRound.length > 0 ? ofRound : fitting, pairing);
   if (!fixtures.some((fixture) => pairing.namings.get(fixture).isClearBeforeGround)) return null;
   if (ofRound.length > 0) return among(fixtures);
@@ -112,7 +117,9 @@ function readRow(row, { index, today }) {
   // A row holds one match, and holds it first. The rest is its ground, whatever clubs it resembles.
   const [pairing] = pairingsIn(scanned);
   const lead = names.slice(0, pairing?.start ?? 0);
-  const isFirst = /\bgara\b/i.test(lead) || !scanned.tokens.some((token) => token.start < lead.length && isNameLike(token));
+  const isFirst =
+    /\bgara\b/i.test(lead) ||
+    !scanned.tokens.some((token) => token.start < lead.length && isNameLike(token));
   const scope = scopeOfRow(lead, marks?.groups.girone, row.heading);
   if (!isFollowed(scope, index)) return [];
 
@@ -120,14 +127,20 @@ function readRow(row, { index, today }) {
   const day = says.statements[0].day ?? today;
   const fits = (fixture) => fitsHeading(fixture.scope, scope);
   const isPossible = (fixture) =>
-    fits(fixture) && (round ? isOfRound(fixture, round) : Math.abs(daysBetween(fixture.day, day)) <= 7);
+    fits(fixture) &&
+    (round ? isOfRound(fixture, round) : Math.abs(daysBetween(fixture.day, day)) <= 7);
   const named = pairing && isFirst && whatRowIsAbout(pairing, { fits, round, day });
   const [upToKickoff] = names.trimStart().split(BLANKS);
   const about = named || aboutUnclearNames(scan(upToKickoff, index.vocabulary), isPossible);
 
   const looksLikeRow = round || (about.candidates.length > 0 && timesIn(row.text).length > 0);
   if (!named && !looksLikeRow) return [];
-  return [{ ...readingOf(says, about), lines: row.lines.map((line) => ({ row: line.row, text: line.text })) }];
+  return [
+    {
+      ...readingOf(says, about),
+      lines: row.lines.map((line) => ({ row: line.row, text: line.text })),
+    },
+  ];
 }
 
 /** The readings of a comunicato's changes of date, time and ground. */

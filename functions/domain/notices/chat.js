@@ -1,7 +1,13 @@
 import { namesCompetition, scopeOf } from "../competitions/scope.js";
 import { scan } from "./mentions.js";
 import { readLoosely, readPairing } from "./messageMatch.js";
-import { CORRECTION, qualifiesResults, SCORERS_LABEL, scoresIn, whatIsSaid } from "./messageText.js";
+import {
+  CORRECTION,
+  qualifiesResults,
+  SCORERS_LABEL,
+  scoresIn,
+  whatIsSaid,
+} from "./messageText.js";
 import { pairingsIn } from "./pairs.js";
 import { doubtful, DOUBTS } from "./readings.js";
 
@@ -75,10 +81,13 @@ function readMessage(message, index) {
     const { text } = entry.scanned;
     const heading = `${competition} § ${qualifier}`;
     const mayBeHeading =
-      entry.pairings.length === 0 && text.length <= MAX_HEADING_LENGTH && scoresIn(text).length === 0;
+      entry.pairings.length === 0 &&
+      text.length <= MAX_HEADING_LENGTH &&
+      scoresIn(text).length === 0;
     const scope = scopeOf(text);
     if (mayBeHeading && namesCompetition(scope)) competition = text;
-    else if (mayBeHeading && scope.girone) competition = `${text} § ${competition.split("§").at(-1)}`;
+    else if (mayBeHeading && scope.girone)
+      competition = `${text} § ${competition.split("§").at(-1)}`;
     else if (mayBeHeading && qualifiesResults(text)) qualifier = text;
 
     const found = readText(entry, { heading: mayBeHeading ? "" : heading, message });
@@ -114,7 +123,8 @@ export function readChat(messages, index) {
     if (amendment) {
       readings[position] = amendment;
     } else if (found.length > 0) {
-      const isOneResult = found.length === 1 && !found[0].doubt && found[0].facts[0].kind === "result";
+      const isOneResult =
+        found.length === 1 && !found[0].doubt && found[0].facts[0].kind === "result";
       lastResults.set(senderAndDay, senderAndDay && isOneResult ? readings.length : undefined);
       readings.push(...found);
     }

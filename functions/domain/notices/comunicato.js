@@ -9,7 +9,8 @@ const SECTION_TITLES = {
   changes:
     /^((altre )?variazion[ei]|modifiche al (programma|calendario)|(gare di |programma )?recuper[oi]|ripetizione gar[ae]|anticipi|posticipi|spostament[oi])\b/i,
   discipline: /^((decisioni del )?giudice sportivo|giustizia sportiva|provvedimenti disciplinari)/i,
-  other: /^(classific(a|he)|errata corrige|corte sportiva|tribunale|programma gare|prossimo turno)/i,
+  other:
+    /^(classific(a|he)|errata corrige|corte sportiva|tribunale|programma gare|prossimo turno)/i,
 };
 
 // A section that has no reader is passed over.
@@ -23,7 +24,8 @@ const ROW = /\d ?- ?\d\d?(?![\d/]| ?gior)|\S - .+ (- [A-Z]|RINV\.?)$/i;
 
 function titleOf(text) {
   const title = text.replace(/^[\d.\s)*-]+/, "");
-  const isSentence = /^[a-z]/.test(title) || (title.match(/\b[a-z]+/g) ?? []).length > MAX_OTHER_WORDS;
+  const isSentence =
+    /^[a-z]/.test(title) || (title.match(/\b[a-z]+/g) ?? []).length > MAX_OTHER_WORDS;
   return isSentence || title.length > MAX_HEADING_LENGTH ? "" : title;
 }
 
@@ -35,9 +37,12 @@ function sectionOpenedBy(text) {
 
 export function isComunicato(lines) {
   const isTitle = (text) => text === text.toUpperCase() || /\bgar[ae]\b/i.test(text);
-  const opensChanges = (text) => isTitle(text) && !ROW.test(text) && sectionOpenedBy(text) === "changes";
+  const opensChanges = (text) =>
+    isTitle(text) && !ROW.test(text) && sectionOpenedBy(text) === "changes";
   const official = /^(comunicato ufficiale|risultati ufficiali|giudice sportivo)\b/i;
-  return lines.some(({ text }) => official.test(text) || text.search(BLOCK) >= 0 || opensChanges(text));
+  return lines.some(
+    ({ text }) => official.test(text) || text.search(BLOCK) >= 0 || opensChanges(text),
+  );
 }
 
 /** The heading that holds after a line, or null if the line is no heading. */

@@ -11,7 +11,8 @@ export const INBOX_SECONDS = 540;
 export const TOO_MANY_LINES = "Il testo ha più di 30.000 righe: incolla solo quelle recenti.";
 
 export function requireFileSize(byteCount) {
-  if (byteCount > 20 * MEGABYTE) throw invalidInput("Il file supera i 20 MB: dividilo in più parti.");
+  if (byteCount > 20 * MEGABYTE)
+    throw invalidInput("Il file supera i 20 MB: dividilo in più parti.");
 }
 
 export function requireTextSize(length) {

@@ -31,7 +31,9 @@ export function nameFrom(text, { isSpelling = false } = {}) {
 export function vocabularyOf(names) {
   const entries = new Map();
   for (const name of names) {
-    const joined = name.words.slice(1).map(({ word }, at) => ({ word: name.words[at].word + word }));
+    const joined = name.words
+      .slice(1)
+      .map(({ word }, at) => ({ word: name.words[at].word + word }));
     for (const form of [...name.words, ...joined]) {
       if (!entries.has(form.word)) entries.set(form.word, { word: form.word, names: [] });
       const entry = entries.get(form.word);
@@ -76,7 +78,8 @@ function tailAt(from, tokens, name) {
   let year;
   for (const [offset, token] of tokens.slice(from, from + 5).entries()) {
     if (token.follows.includes("-")) break;
-    const isLetter = !token.isDotted && token.word !== "a" && ["b", name.suffix].includes(token.word);
+    const isLetter =
+      !token.isDotted && token.word !== "a" && ["b", name.suffix].includes(token.word);
     const suffix = token.suffix ?? (isLetter && token.word);
     if (suffix) return { suffix, year, to: from + offset + 1 };
 
@@ -94,7 +97,7 @@ function mentionsOf(name, from, tokens) {
   let isTold = false;
   let isShortened = false;
 
-  for (let at = from; at < tokens.length; ) {
+  for (let at = from; at < tokens.length;) {
     const token = tokens[at];
     const step = stepOf(tokens.slice(at, at + 2), left);
     if (!step && (at === from || !isFiller(token))) break;

@@ -94,7 +94,10 @@ export function readPairing(pairing, clues) {
 
   const statedAge = statedAgeOf(scanned.text, message.day);
   const fixtures = preferring(rivals, (fixture) => ageOf(fixture) === statedAge);
-  const reading = readingOf(says, among(fixtures, statedAge > RECENT_DAYS ? DOUBTS.otherDay : null));
+  const reading = readingOf(
+    says,
+    among(fixtures, statedAge > RECENT_DAYS ? DOUBTS.otherDay : null),
+  );
   const isEarly = !reading.doubt && !says.isFinal && wasSentDuringPlay(reading.facts[0], message);
   return isEarly ? doubtful(DOUBTS.maybeNotFinal, reading.facts) : reading;
 }

@@ -34,12 +34,14 @@ const HEARSAY =
 const ONE_SIDED = /\b(vint[oa]|vince|vinciamo|vittoria|pers[oa]|perde|sconfitt\w+|batt\w+)\b/i;
 const FOR_SOMEONE = /^\W*(per|x|a favore|(abbiamo |ha |hanno )?(vint|pers)[oa]|vince)\b/i;
 const POSTPONED = /\b(rinv(iat[aeo]|io)?|rimandat[ae])\b/i;
-const UNFINISHED = /\b(sospes[ao]|interrott[ao]|annullata|tavolino|spostata|anticipata|posticipata)\b/i;
+const UNFINISHED =
+  /\b(sospes[ao]|interrott[ao]|annullata|tavolino|spostata|anticipata|posticipata)\b/i;
 const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-/i;
 const EXTRA_TIME = /\bd\.?t\.?s\b|\bsupplementari\b/i;
 
 export const SCORERS_LABEL = /\b(ret[ei]|marcator[ei]|gol|goal)\b(:| di\b)?/i;
-export const CORRECTION = /\b(scus\w+|correggo|correzione|rettific\w+|errore|anzi|sbagliat\w+|pardon)\b|^\*|\*$/i;
+export const CORRECTION =
+  /\b(scus\w+|correggo|correzione|rettific\w+|errore|anzi|sbagliat\w+|pardon)\b|^\*|\*$/i;
 
 function withoutOtherNumbers(text) {
   return NOT_SCORES.reduce(blanked, withoutScopeWords(text));
@@ -95,7 +97,9 @@ export function whatIsSaid(parts) {
   const lead = `${parts.before} ${parts.between}`;
   const all = `${lead} ${after}`;
   if (POSTPONED.test(all) && scores.length === 0) {
-    const doubt = HEARSAY.test(all.replace(/domani|non si gioca/gi, "")) ? DOUBTS.maybePostponed : null;
+    const doubt = HEARSAY.test(all.replace(/domani|non si gioca/gi, ""))
+      ? DOUBTS.maybePostponed
+      : null;
     return { statements: [{ kind: "postponed" }], doubt };
   }
   if (UNFINISHED.test(all)) return saysNothingSure(DOUBTS.noScore);
@@ -116,7 +120,8 @@ export function whatIsSaid(parts) {
 
   const [comment] = all.split(/\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i);
   const mayBeUnderWay = !isFinal && (MAYBE_UNDER_WAY.test(comment) || /\bgo+a?l\b/i.test(lead));
-  const isUnsure = mayBeUnderWay || [HEARSAY, UNDER_WAY, POSTPONED].some((words) => words.test(all));
+  const isUnsure =
+    mayBeUnderWay || [HEARSAY, UNDER_WAY, POSTPONED].some((words) => words.test(all));
   return { statements, doubt: isUnsure ? DOUBTS.maybeNotFinal : null, isFinal };
 }
 

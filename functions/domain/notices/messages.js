@@ -35,7 +35,8 @@ export function messagesOf(lines, today) {
   const messages = [unstamped()];
   for (const { row, text } of lines) {
     const stamp = STAMPS.map((pattern) => text.match(pattern)).find(Boolean);
-    if (stamp) messages.push({ sender: stamp.groups.sender, ...sentAt(stamp.groups, today), lines: [] });
+    if (stamp)
+      messages.push({ sender: stamp.groups.sender, ...sentAt(stamp.groups, today), lines: [] });
     else if (text === "" && !messages.at(-1).sender) messages.push(unstamped());
 
     const said = text.slice(stamp?.[0].length ?? 0).trim();

@@ -8,7 +8,9 @@ const EVERYDAY_WORDS = new Set(
   `abbiamo anche batte buona buonasera buongiorno casa ciao col con contro domenica ecco fine finale
   finisce finita fuori gara giornata ieri loro mattina maschile mister noi oggi pareggiato pareggio
   partita per perde perso pomeriggio ragazzi recupero rinv rinviata risultati risultato sabato salve
-  sospesa stamattina stasera terminata tutti vince vinto vittoria campionato categoria`.split(/\s+/),
+  sospesa stamattina stasera terminata tutti vince vinto vittoria campionato categoria`.split(
+    /\s+/,
+  ),
 );
 
 /** Whether a token could be a word of some club that is not the one being read. */
@@ -79,7 +81,8 @@ function nextPairing(scanned, from) {
   if (pairs.length === 0) return null;
 
   const lengthOf = ({ first, second }) => second.to - first.from;
-  const gapOf = ({ first, second }) => text.slice(tokens[first.to - 1].end, tokens[second.from].start);
+  const gapOf = ({ first, second }) =>
+    text.slice(tokens[first.to - 1].end, tokens[second.from].start);
   const overlapping = pairs.filter(({ first }) => first.from < pairs[0].first.to);
   const longest = Math.max(...overlapping.map(lengthOf));
   const readings = preferring(

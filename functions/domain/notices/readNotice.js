@@ -34,16 +34,27 @@ function keyOf({ kind, homeScore, awayScore, day, time }) {
 /** The fact that has all that several tellings of it have. */
 function joined(facts) {
   const longestOf = (field) =>
-    facts.map((fact) => fact[field]).sort((one, other) => (other?.length ?? 0) - (one?.length ?? 0))[0];
-  return Object.assign({}, ...facts, { scorersText: longestOf("scorersText"), venue: longestOf("venue") });
+    facts
+      .map((fact) => fact[field])
+      .sort((one, other) => (other?.length ?? 0) - (one?.length ?? 0))[0];
+  return Object.assign({}, ...facts, {
+    scorersText: longestOf("scorersText"),
+    venue: longestOf("venue"),
+  });
 }
 
 /** One reading from all that speak of one match. */
 function merged(readings) {
   if (readings.length === 1) return readings[0];
   const lines = readings.flatMap((reading) => reading.lines);
-  const facts = [...groupBy(readings.flatMap((reading) => reading.facts), keyOf).values()].map(joined);
-  const isTold = (fact) => readings.some(({ doubt, facts: [own] }) => !doubt && keyOf(own) === keyOf(fact));
+  const facts = [
+    ...groupBy(
+      readings.flatMap((reading) => reading.facts),
+      keyOf,
+    ).values(),
+  ].map(joined);
+  const isTold = (fact) =>
+    readings.some(({ doubt, facts: [own] }) => !doubt && keyOf(own) === keyOf(fact));
   const { result, postponed, change } = Object.fromEntries(facts.map((fact) => [fact.kind, fact]));
 
   if (facts.every(isTold) && facts.length <= 2) {
@@ -67,7 +78,9 @@ function withoutRunningScores(readings) {
   const last = readings.at(-1);
   const [final] = last.facts;
   const leadsToFinal = ({ doubt, facts: [fact] }) =>
-    doubt === DOUBTS.maybeNotFinal && fact.homeScore <= final.homeScore && fact.awayScore <= final.awayScore;
+    doubt === DOUBTS.maybeNotFinal &&
+    fact.homeScore <= final.homeScore &&
+    fact.awayScore <= final.awayScore;
   return last.doubt ? readings : readings.filter((reading) => !leadsToFinal(reading));
 }
 
@@ -85,7 +98,10 @@ export function readNotice(text, { competitions, today }) {
   const found =
     kindOf(text) === "comunicato"
       ? readComunicato(allLines.filter(isShort), { index, today })
-      : readChat(messages.map((each) => ({ ...each, lines: each.lines.filter(isShort) })), index);
+      : readChat(
+          messages.map((each) => ({ ...each, lines: each.lines.filter(isShort) })),
+          index,
+        );
   const readings = [...groupBy(found, subjectOf).values()].map(withoutRunningScores).map(merged);
 
   const readRows = new Set(readings.flatMap(({ lines }) => lines.map(({ row }) => row)));

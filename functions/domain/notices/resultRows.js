@@ -11,7 +11,8 @@ const MARK = /^\((\d\d?)\) ?/;
 
 const SCORE = "(?<!\\d)(?<home>[1-4]?\\d) ?- ?(?<away>[1-4]?\\d)(?![\\d/:])";
 const ENDING = "\\(?(?<ending>d\\.?c\\.?r|d\\.?t\\.?s|D\\.?C\\.?R|D\\.?T\\.?S)\\.?\\)?";
-const CODES = "RINV(?:IATA)?\\.?|[Rr]inv(?:iata|\\.)|SOSP(?:ESA)?\\.?|S\\.I\\.[A-Z]\\.?|N\\.[DP]\\.?";
+const CODES =
+  "RINV(?:IATA)?\\.?|[Rr]inv(?:iata|\\.)|SOSP(?:ESA)?\\.?|S\\.I\\.[A-Z]\\.?|N\\.[DP]\\.?";
 const OUTCOME = new RegExp(
   `(?:${SCORE}(?: ?${ENDING})?(?: (?:- )?(?<sign>${CODES}|[A-Z*]))?|(?<code>${CODES})|- (?<letter>[A-Z]))(?= |$)`,
   "g",
@@ -62,7 +63,9 @@ function bandsOf(lines, { vocabulary }) {
     const band = bands.at(-1);
     band.blocks.push(...blocks);
     band.notes.push(...notes.map(([all, mark, text]) => ({ mark, text, column: columnOf(all) })));
-    band.rows.push(...cells.map((cell) => ({ ...cell, row: line.row, column: columnOf(cell.text) })));
+    band.rows.push(
+      ...cells.map((cell) => ({ ...cell, row: line.row, column: columnOf(cell.text) })),
+    );
   }
   return bands;
 }
@@ -79,7 +82,8 @@ function whatRowSays({ outcome }, footnotes) {
   const { home, away, ending = "", sign, code, letter } = outcome;
   const remark = footnotes.find(({ text }) => !/^disputata/i.test(text))?.text.trim();
   const unexplained = sign ?? code ?? letter ?? remark;
-  const doubt = unexplained && `Il comunicato scrive «${unexplained}»: controlla che cosa significa.`;
+  const doubt =
+    unexplained && `Il comunicato scrive «${unexplained}»: controlla che cosa significa.`;
   if (/^rinv/i.test(code)) return { statements: [{ kind: "postponed" }] };
   if (!home) return saysNothingSure(doubt ?? DOUBTS.noScore);
   if (/c/i.test(ending)) return saysNothingSure(DOUBTS.shootOut);
@@ -90,23 +94,29 @@ function readRow(row, band, { index, today }) {
   const { heading, blocks } = band;
   const footnotes = footnotesOf(row, band);
   const says = whatRowSays(row, footnotes);
-  const notedDays = [...new Set(footnotes.map(({ text }) => datesIn(text)[0]?.day))].filter(Boolean);
+  const notedDays = [...new Set(footnotes.map(({ text }) => datesIn(text)[0]?.day))].filter(
+    Boolean,
+  );
   const days = [...notedDays, heading.day].filter(Boolean);
 
   const scopes = blocks.map(({ girone, round }) => ({ ...heading.scope, girone, round }));
   if (scopes.length === 0) scopes.push(heading.scope);
   const scopesOf = (fixture) => scopes.filter((scope) => fitsHeading(fixture.scope, scope));
-  const isOfItsRound = (fixture) => scopesOf(fixture).some(({ round }) => round && isOfRound(fixture, round));
+  const isOfItsRound = (fixture) =>
+    scopesOf(fixture).some(({ round }) => round && isOfRound(fixture, round));
   function isOnItsDay(fixture) {
-    if (days.length > 0) return days.some((day) => Math.abs(daysBetween(fixture.day, day)) <= NEAR_DAYS);
+    if (days.length > 0)
+      return days.some((day) => Math.abs(daysBetween(fixture.day, day)) <= NEAR_DAYS);
     return fixture.day <= today && daysBetween(fixture.day, today) <= RECENT_DAYS;
   }
-  const isPossible = (fixture) => isOfItsRound(fixture) || (scopesOf(fixture).length > 0 && isOnItsDay(fixture));
+  const isPossible = (fixture) =>
+    isOfItsRound(fixture) || (scopesOf(fixture).length > 0 && isOnItsDay(fixture));
 
   function withDay(candidate) {
     const { fixture } = candidate;
     const wasMoved = !isOnItsDay(fixture) || fixture.status === "postponed" || fixture.day > today;
-    const day = notedDays.length === 1 ? notedDays[0] : notedDays.length === 0 && wasMoved && heading.day;
+    const day =
+      notedDays.length === 1 ? notedDays[0] : notedDays.length === 0 && wasMoved && heading.day;
     return day && day <= today ? { ...candidate, day } : candidate;
   }
 
@@ -117,7 +127,9 @@ function readRow(row, band, { index, today }) {
   if (about.candidates.length === 0 && !isOurs) return [];
 
   const candidates = about.candidates.map(withDay);
-  const isAhead = candidates.some(({ fixture, day = fixture.day }) => row.outcome.home && day > today);
+  const isAhead = candidates.some(
+    ({ fixture, day = fixture.day }) => row.outcome.home && day > today,
+  );
   const reading = readingOf(says, { candidates, doubt: isAhead ? DOUBTS.otherDay : about.doubt });
   return [{ ...reading, lines: [{ row: row.row, text: row.text }] }];
 }
@@ -133,7 +145,8 @@ function whatRowIsAbout(scanned, { isPossible, isOfItsRound, scopesOf }) {
   if (fixtures.some((fixture) => pairing.namings.get(fixture).isClear)) return among(fixtures);
 
   const onOtherDays = pairing.fixtures.filter((fixture) => scopesOf(fixture).length > 0);
-  if (fixtures.length > 0 || onOtherDays.length === 0) return aboutUnclearNames(scanned, isPossible);
+  if (fixtures.length > 0 || onOtherDays.length === 0)
+    return aboutUnclearNames(scanned, isPossible);
   return among(bestNamed(onOtherDays, pairing), DOUBTS.otherDay);
 }
 

@@ -2,13 +2,15 @@ import { otherSide, SIDES } from "../match/sides.js";
 import { nameKey, wordsOf } from "../search.js";
 import { SCORERS_LABEL } from "./messageText.js";
 
-const OTHER_NEWS = /\b(espuls|ammonit|arbitr|infortun|miglior|assist|salut|grazie|ciao|formazion|note\b)[^]*/i;
+const OTHER_NEWS =
+  /\b(espuls|ammonit|arbitr|infortun|miglior|assist|salut|grazie|ciao|formazion|note\b)[^]*/i;
 const SEPARATOR = /[,;\n](?![^(]*\))| e | - | \/ /;
 const PENALTY = /(?:(\d) )?\b(?:su )?(?:rig(?:or[ei])?\b|(?<=\()r(?=\.?\)))\.?/i;
 const OWN_GOAL = /\b(?:aut(?:ogol|orete)?|ag)\b\.?(?: di\b)?/i;
 const MINUTE = /\d+(?: ?\+ ?\d+)? ?['°]|\d{2,}/g;
 const MULTIPLES = { doppietta: 2, tripletta: 3, poker: 4 };
-const OTHER_WORDS = /\b(?:(?:doppietta|tripletta|poker)(?: di)?|al|[ps]\.?t|x(?= ?\d)|dts)(?![a-z])/gi;
+const OTHER_WORDS =
+  /\b(?:(?:doppietta|tripletta|poker)(?: di)?|al|[ps]\.?t|x(?= ?\d)|dts)(?![a-z])/gi;
 const MAX_NAME_WORDS = 4;
 
 function goalsIn(piece) {
@@ -18,7 +20,11 @@ function goalsIn(piece) {
   const stated = plain.replace(MINUTE, " ").match(/\d/)?.[0] ?? MULTIPLES[multiple];
   const count = Number(stated ?? plain.match(MINUTE)?.length ?? penalty?.[1] ?? 1);
   const penaltyCount = penalty ? Number(penalty[1] ?? 1) : 0;
-  const words = plain.replace(MINUTE, " ").replace(OTHER_WORDS, " ").match(/\p{L}[\p{L}'.]*/gu) ?? [];
+  const words =
+    plain
+      .replace(MINUTE, " ")
+      .replace(OTHER_WORDS, " ")
+      .match(/\p{L}[\p{L}'.]*/gu) ?? [];
   if (words.length > MAX_NAME_WORDS || (words.length === 0 && plain.search(MINUTE) < 0)) return [];
 
   const usualType = OWN_GOAL.test(piece) ? "ownGoal" : "goal";
@@ -45,7 +51,9 @@ function isCalled({ firstName, lastName }, name) {
   const givenNames = wordsOf(firstName ?? "");
   const others = ["", givenNames.join(""), ...givenNames];
   const initials = wordsOf(name).filter((word) => word === givenNames[0]?.[0]);
-  return [...others, ...initials].some((other) => [surname + other, other + surname].includes(typed));
+  return [...others, ...initials].some((other) =>
+    [surname + other, other + surname].includes(typed),
+  );
 }
 
 /**
@@ -66,7 +74,8 @@ export function placeScorers(result, rosters) {
       unknown.push(name);
     }
   }
-  const isList = SCORERS_LABEL.test(result.scorersText) || scorers.home.length + scorers.away.length > 0;
+  const isList =
+    SCORERS_LABEL.test(result.scorersText) || scorers.home.length + scorers.away.length > 0;
   for (const side of SIDES.filter((each) => scorers[each].length > result[`${each}Score`])) {
     unknown.push(...scorers[side].splice(0).map(({ name }) => name));
   }

@@ -1,6 +1,7 @@
 import { feedDocumentsOf } from "../alerts/feed.js";
 import { scheduleEntryOf } from "../competitions/schedule.js";
 import { publicTimelineOf } from "../match/events.js";
+import { fixtureEntryOf } from "../match/fixtureEntry.js";
 import { weekendEntryOf, weekendPathOf } from "../match/weekend.js";
 import { stageMatchOf } from "../stages/stageMatch.js";
 import { ledgerEntryOf } from "../standings/result.js";
@@ -10,6 +11,7 @@ import { statsEntriesOf } from "./statsEntries.js";
 /** Every collection that `entriesOf` writes to. */
 export const SHARED_COLLECTIONS = [
   "schedules",
+  "fixtureLists",
   "calendarWeeks",
   "ledgers",
   "teamMatches",
@@ -37,6 +39,7 @@ export function entriesOf(state) {
   const { match } = state;
   const entries = {
     [`schedules/${match.competitionId}`]: scheduleEntryOf(match),
+    [`fixtureLists/${match.competitionId}`]: fixtureEntryOf(state),
     [`calendarWeeks/${mondayOf(match.day)}`]: match.day,
     ...statsEntriesOf(state),
     [weekendPathOf(match)]: weekendEntryOf(match),

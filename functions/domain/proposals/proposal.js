@@ -5,7 +5,7 @@ import { idSchema, z } from "../schema.js";
 // A proposal is what someone knows about a match that they may not change. Whatever its `kind`, it
 // says so in the match's own commands, which take effect only if the match's owner accepts it.
 
-export const PROPOSAL_KINDS = ["taps"];
+export const PROPOSAL_KINDS = ["taps", "notice"];
 export const PROPOSAL_STATUSES = ["pending", "accepted", "declined"];
 
 const MAX_COMMANDS = 500;

@@ -77,3 +77,8 @@ export function withSpelling(club, spelling) {
   const spellings = [...club.spellings, spelling].slice(-MAX_SPELLINGS);
   return clubWith(club, { ...club, spellings, ...versionAfter(club) }, club.ground);
 }
+
+export function withoutSpelling(club, spelling) {
+  const spellings = club.spellings.filter((other) => other !== spelling);
+  return clubWith(club, { ...club, spellings, ...versionAfter(club) }, club.ground);
+}

@@ -21,7 +21,8 @@ async function pagesOf({ name, bytes }) {
     return (await extractText(pdf)).text;
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    const fault = error.name === "PasswordException" ? "è protetto da una password" : "è danneggiato";
+    const fault =
+      error.name === "PasswordException" ? "è protetto da una password" : "è danneggiato";
     throw invalidInput(`«${name}» ${fault}: aprilo, copia il testo e incollalo qui.`);
   } finally {
     await pdf?.destroy();
@@ -33,7 +34,9 @@ async function textOfPdf(file) {
   const text = pages.join("\n");
   requireTextSize(text.length);
   if (text.replace(/\P{L}/gu, "").length < MIN_LETTERS_A_PAGE * pages.length) {
-    throw invalidInput(`«${file.name}» è una scansione, senza testo da leggere: serve il PDF originale.`);
+    throw invalidInput(
+      `«${file.name}» è una scansione, senza testo da leggere: serve il PDF originale.`,
+    );
   }
   return text;
 }

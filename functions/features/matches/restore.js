@@ -63,25 +63,30 @@ async function readGroundFields(source, match, current) {
   return { groundId: null, ground: groundOf({ ...match, ground: null }, competition) };
 }
 
+/** The `{ match, record }` to store so that a match is as before the change with `revision`. */
+export async function readRestoredState(source, state, { revision, editorId }) {
+  const earlier = await readStateBefore(source.db, state, revision);
+  requireSamePairing(state.match, earlier.match);
+  const next = restored(state, earlier, editorId);
+  if (!differenceBetween(state, next)) return state;
+
+  const playerIds = namedPlayerIds(next.record);
+  const people = await readPeople(source, playerIds);
+  if (playerIds.some((id) => !people[id])) {
+    throw notFound("Uno dei giocatori di allora è stato eliminato.");
+  }
+  const ground = await readGroundFields(source, next.match, state.match);
+  return withMatch(withRecord(next, { people }), { ...ground, ...versionAfter(state.match) });
+}
+
 /** Puts a match back as it was before the change with `revision`. That is a change too. */
 export async function restore(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
   const { matchId, revision } = parseInput(inputSchema, request.data);
 
-  await changeMatch({ ...context, cause: "restore" }, matchId, async (state, { transaction }) => {
+  await changeMatch({ ...context, cause: "restore" }, matchId, (state, { transaction }) => {
     requireOwner(state.match.ownerId, editorId);
-    const earlier = await readStateBefore(db, state, revision);
-    requireSamePairing(state.match, earlier.match);
-    const next = restored(state, earlier, editorId);
-    if (!differenceBetween(state, next)) return state;
-
-    const playerIds = namedPlayerIds(next.record);
-    const people = await readPeople({ db, reader: transaction }, playerIds);
-    if (playerIds.some((id) => !people[id])) {
-      throw notFound("Uno dei giocatori di allora è stato eliminato.");
-    }
-    const ground = await readGroundFields({ db, reader: transaction }, next.match, state.match);
-    return withMatch(withRecord(next, { people }), { ...ground, ...versionAfter(state.match) });
+    return readRestoredState({ db, reader: transaction }, state, { revision, editorId });
   });
 }

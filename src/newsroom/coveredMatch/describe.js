@@ -75,6 +75,10 @@ export function describeCommand(command, { match, record }, people) {
       return command.awarded ? `A tavolino ${formatScore(command.awarded)}` : "Decisione tolta";
     case "reschedule":
       return `Recupero ${formatLongDay(command.day)}`;
+    case "move":
+      return [`Spostata a ${formatLongDay(command.day)}`, command.time, command.venue]
+        .filter(Boolean)
+        .join(" · ");
     case "setLineup":
       return `Distinta ${teamOn(match, command.side).shortName}`;
     case "overrideMinutes":

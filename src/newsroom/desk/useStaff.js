@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useServerQuery } from "../../hooks/useServer.js";
 
 /** Every editor, as `{ id, displayName, email }`. */
@@ -8,8 +9,11 @@ export function useStaff(options) {
 /** `nameOf(editorId)`, for the middle of a sentence. Offline, no name is known. */
 export function useStaffNames() {
   const { data: staff } = useStaff();
-  return function nameOf(editorId) {
-    if (!staff) return "un collega";
-    return staff.find(({ id }) => id === editorId)?.displayName ?? "un ex redattore";
-  };
+  return useCallback(
+    (editorId) => {
+      if (!staff) return "un collega";
+      return staff.find(({ id }) => id === editorId)?.displayName ?? "un ex redattore";
+    },
+    [staff],
+  );
 }

@@ -32,7 +32,7 @@ export function ProposedCommands({ commands, state, newPlayers, leftOut }) {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const matters = ({ id, type, event }) =>
     id in leftOut ||
-    ["recordResult", "removeEvent", "takeBack"].includes(type) ||
+    ["recordResult", "removeEvent", "takeBack", "postpone", "move"].includes(type) ||
     (event && isGoal(event));
   const shown = isUnfolded ? commands : commands.filter(matters);
 

@@ -7,8 +7,8 @@ import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { EditorMatches } from "../../newsroom/home/EditorMatches.js";
 import { OWNED_KINDS } from "../../newsroom/home/ownedKinds.js";
 import { OwnedList } from "../../newsroom/home/OwnedList.js";
+import { InboxRow } from "../../newsroom/inbox/InboxRow.js";
 import { OutboxNotice } from "../../newsroom/outbox/OutboxNotice.js";
-import { ProposalsNotice } from "../../newsroom/proposals/ProposalsNotice.js";
 import { BracketNotice } from "../../newsroom/stages/BracketNotice.js";
 import { UploadsNotice } from "../../newsroom/uploads/UploadsNotice.js";
 
@@ -40,8 +40,8 @@ export default function EditorScreen({ navigation }) {
   );
   const toolbar = (
     <>
+      <InboxRow />
       <OutboxNotice />
-      <ProposalsNotice />
       <BracketNotice />
       <UploadsNotice />
       <CopiesProgress />

@@ -19,6 +19,7 @@ const COMPETITION_COLLECTIONS = [
   "stagePlans",
   "brackets",
   "schedules",
+  "fixtureLists",
   "competitionStats",
 ];
 

@@ -5,6 +5,7 @@ import { hasAny, readAll } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { pictureUrlsOf } from "../../../storage/pictures.js";
+import { storeSpellings } from "../../../storage/spellings.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 
 const inputSchema = z.object({ id: idSchema });
@@ -22,6 +23,7 @@ export async function readSoleClub({ db, reader }, team) {
 
 export function removeClub(store, club) {
   store.writer.delete(entityRef(store.db, "club", club.id));
+  storeSpellings(store, club, null);
   markCopiesStale(store, "club", club, { discardedPictureUrls: pictureUrlsOf(club) });
 }
 

@@ -1,0 +1,118 @@
+import { SIDES } from "../../domain/match/sides.js";
+import { namedGoalsIn, placeScorers } from "../../domain/notices/scorers.js";
+import { commandsFor, standingOf, verdictOf } from "../../domain/notices/verdict.js";
+import { publicNameOf } from "../../domain/players/player.js";
+import { tidyPlaceName } from "../../domain/spreadsheets/nameCells.js";
+import { derivedId } from "../../lib/derivedId.js";
+import { readQuery } from "../../lib/documents.js";
+import { mapConcurrently } from "../../lib/mapConcurrently.js";
+
+/** The same fact gives a proposal the same commands, so that it is never proposed twice. */
+export function proposedIdOf(matchId, command) {
+  return derivedId(matchId, command);
+}
+
+/** By team. Only a hidden player's owner may learn that a name is theirs. */
+async function readRosters({ db }, facts, editorId) {
+  const withScorers = facts.filter(({ scorersText }) => namedGoalsIn(scorersText).length > 0);
+  const teamIds = new Set(withScorers.flatMap(({ fixture }) => [fixture.home.id, fixture.away.id]));
+  const players = db.collection("playerDetails").where("archived", "==", false);
+
+  async function readRoster(teamId) {
+    const ofTeam = players.where("teamId", "==", teamId);
+    const roster = await readQuery(ofTeam.select("firstName", "lastName", "hidden", "ownerId"));
+    return [teamId, roster.filter(({ hidden, ownerId }) => !hidden || ownerId === editorId)];
+  }
+
+  return new Map(await mapConcurrently([...teamIds], readRoster));
+}
+
+async function readProposedIds({ db }, editorId) {
+  const sent = db.collection("proposals").where("senderId", "==", editorId);
+  const pending = await readQuery(sent.where("status", "==", "pending").select("commands"));
+  return new Set(pending.flatMap(({ commands }) => commands.map(({ id }) => id)));
+}
+
+function resultFields(read, rosters) {
+  const { fixture, homeScore, awayScore, day = null, extraTime = false } = read;
+  const [home, away] = SIDES.map((side) => rosters.get(fixture[side].id) ?? []);
+  const { scorers, unknownNames } = placeScorers(read, { home, away });
+  const goals = [...scorers.home, ...scorers.away];
+  const idsOf = (side) => scorers[side].map(({ type, player }) => ({ type, playerId: player.id }));
+  const scorerIds = goals.length > 0 ? { home: idsOf("home"), away: idsOf("away") } : null;
+  return {
+    fact: { kind: "result", homeScore, awayScore, day, extraTime, scorers: scorerIds },
+    scorers: goals.map(({ type, player }) => ({ type, name: publicNameOf(player) })),
+    unknownNames,
+  };
+}
+
+function factFields(read, rosters) {
+  const { kind, fixture, day, time, venue, wasPostponed = false } = read;
+  if (kind === "result") return resultFields(read, rosters);
+  if (kind === "postponed") return { fact: { kind } };
+  if (kind === "unknown") return { fact: null };
+  const tidyVenue = venue ? tidyPlaceName(venue) : null;
+  return { fact: { kind, day: day ?? fixture.day, time, venue: tidyVenue, wasPostponed } };
+}
+
+/** One thing that some lines may mean, with its match as it is stored. */
+function optionOf(read, { editorId, rosters, proposedIds }) {
+  const { fixture, spelling = null } = read;
+  const { id, homeTeamId, awayTeamId, day, time, place, ownerId, competition } = fixture;
+  const { fact, ...names } = factFields(read, rosters);
+  const isProposed = (command) => proposedIds.has(proposedIdOf(id, command));
+  const wasProposed = fact && ownerId !== editorId && commandsFor(fact, fixture).some(isProposed);
+  const verdict = fact ? verdictOf(fact, fixture) : "byHand";
+  const match = {
+    id,
+    homeTeamId,
+    awayTeamId,
+    day,
+    time,
+    place,
+    ownerId,
+    homeName: fixture.home.name,
+    awayName: fixture.away.name,
+    competitionName: competition.name,
+    competitionOwnerId: competition.ownerId,
+    standing: wasProposed ? "proposta in attesa" : standingOf(fixture),
+  };
+  return { fact, ...names, spelling, match, verdict: wasProposed ? "known" : verdict };
+}
+
+function groupOf(doubt, options, editorId) {
+  const knownCount = options.filter(({ verdict }) => verdict === "known").length;
+  const matchCount = new Set(options.map(({ match }) => match.id)).size;
+  // A doubt between matches, one of which has that very result, was answered before.
+  if (knownCount > 0 && matchCount === options.length) return "known";
+  if (doubt) return "doubt";
+
+  const [{ verdict, match, fact }] = options;
+  if (verdict !== "new") return "different";
+  if (match.ownerId !== editorId) return "colleague";
+  return fact.kind === "result" ? "result" : "change";
+}
+
+/** The inbox's rows: each reading with its `group`, its `lines`, its `doubt` and its `options`. */
+export async function itemsOf(context, readings, editorId) {
+  const [rosters, proposedIds] = await Promise.all([
+    readRosters(
+      context,
+      readings.flatMap(({ facts }) => facts),
+      editorId,
+    ),
+    readProposedIds(context, editorId),
+  ]);
+  return readings.map(({ lines, doubt, facts }, index) => {
+    const options = facts.map((fact) => optionOf(fact, { editorId, rosters, proposedIds }));
+    const texts = [...new Set(lines.map(({ text }) => text))];
+    return {
+      id: `item-${index}`,
+      group: groupOf(doubt, options, editorId),
+      lines: texts,
+      doubt,
+      options,
+    };
+  });
+}

@@ -1,0 +1,140 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { groupBy } from "../../domain/groupBy.js";
+import { notPossibleNow, Refusal } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { withoutSpelling } from "../../domain/teams/club.js";
+import { withRefreshesJoined } from "../../lib/commit.js";
+import { readAll, readQuery } from "../../lib/documents.js";
+import { requireEditor, requireOwner } from "../../lib/guards.js";
+import { mapConcurrently } from "../../lib/mapConcurrently.js";
+import { acceptanceRef } from "../../storage/acceptances.js";
+import { changeEntity } from "../../storage/changeEntities.js";
+import { changeMatch } from "../../storage/changeMatch.js";
+import { readChanges } from "../../storage/matchHistory.js";
+import { readRestoredState } from "../matches/restore.js";
+import { assignMatch } from "../newsroom/staff/coverage.js";
+
+const MAX_LISTED = 10;
+
+const inputSchema = z.object({ id: idSchema, matchId: idSchema.nullish() });
+
+/** The editor's acceptances that can still be undone, the last one first. */
+export async function listAcceptances(context, request) {
+  const editorId = await requireEditor(context, request);
+  const latest = context.db
+    .collection("acceptances")
+    .where("editorId", "==", editorId)
+    .orderBy("acceptedAt", "desc")
+    .limit(MAX_LISTED);
+  const acceptances = (await readQuery(latest)).map(({ id, acceptedAt, matchIds, proposals }) => {
+    return { id, acceptedAt, matchCount: matchIds.length, proposalCount: proposals.length };
+  });
+  return acceptances.filter(({ matchCount, proposalCount }) => matchCount + proposalCount > 0);
+}
+
+/** Whether some work was done, or refused. */
+async function succeeds(work) {
+  try {
+    await work;
+    return true;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return false;
+  }
+}
+
+/** `changes` are those that the acceptance made to the match. */
+async function undoMatch(undoing, request, matchId, changes) {
+  const { db, callerId: editorId, acceptanceId } = undoing;
+  const [first] = changes.sort((one, other) => one.revision - other.revision);
+
+  await changeMatch(undoing, matchId, async (state, { transaction }) => {
+    const range = {
+      newest: state.record.revision,
+      oldest: first.revision,
+      count: changes.length + 1,
+    };
+    const since = await readChanges(db, state, range);
+    if (since.some((change) => change.acceptanceId !== acceptanceId)) {
+      throw notPossibleNow("Nel frattempo la partita è cambiata.");
+    }
+    // A match that is a colleague's again was undone before.
+    if (state.match.ownerId !== editorId) return state;
+    return readRestoredState({ db, reader: transaction }, state, {
+      revision: first.revision,
+      editorId,
+    });
+  });
+  const { ownerId } = first.before.match;
+  if (ownerId)
+    await assignMatch(undoing, { ...request, data: { matchId, assignees: { ownerId } } });
+}
+
+function withdrawProposal({ db }, { id }) {
+  const reference = db.collection("proposals").doc(id);
+  return db.runTransaction(async (transaction) => {
+    const status = (await transaction.get(reference)).get("status");
+    if (status === "accepted") throw notPossibleNow("La proposta è già stata accettata.");
+    if (status === "pending") transaction.delete(reference);
+  });
+}
+
+function forgetSpelling(context, { clubId, text }) {
+  return changeEntity(context, "club", clubId, (club) => {
+    requireOwner(club.ownerId, context.callerId);
+    return withoutSpelling(club, text);
+  });
+}
+
+async function readTitles(db, matchIds) {
+  const matches = await readAll(
+    db,
+    matchIds.map((id) => db.collection("matches").doc(id)),
+  );
+  return matches
+    .filter(Boolean)
+    .map(({ homeTeam, awayTeam }) => `${homeTeam.name} – ${awayTeam.name}`);
+}
+
+/**
+ * Takes an acceptance back, or only what it did to the match `matchId`. A match that has changed
+ * since stays as it is, and the reply names it among the `keptTitles`.
+ */
+export async function undo(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { id, matchId } = parseInput(inputSchema, request.data);
+  const snapshot = await acceptanceRef(db, id).get();
+  if (!snapshot.exists) return { keptTitles: [] };
+  const acceptance = snapshot.data();
+  requireOwner(acceptance.editorId, editorId);
+
+  const isUndone = (entry) => !matchId || entry.matchId === matchId;
+  const changes = await readQuery(db.collection("matchChanges").where("acceptanceId", "==", id));
+  const changesByMatch = groupBy(changes.filter(isUndone), (change) => change.matchId);
+  const keptIds = [];
+
+  await withRefreshesJoined({ ...context, cause: "restore", acceptanceId: id }, (undoing) =>
+    mapConcurrently(changesByMatch, async ([changedId, ofMatch]) => {
+      if (!(await succeeds(undoMatch(undoing, request, changedId, ofMatch))))
+        keptIds.push(changedId);
+    }),
+  );
+  await mapConcurrently(acceptance.proposals.filter(isUndone), async (proposal) => {
+    if (!(await succeeds(withdrawProposal(context, proposal)))) keptIds.push(proposal.matchId);
+  });
+  for (const spelling of acceptance.spellings.filter(isUndone)) {
+    await succeeds(forgetSpelling(context, spelling));
+  }
+
+  if (matchId) {
+    await snapshot.ref.update({
+      matchIds: FieldValue.arrayRemove(matchId),
+      proposals: acceptance.proposals.filter((proposal) => !isUndone(proposal)),
+      spellings: acceptance.spellings.filter((spelling) => !isUndone(spelling)),
+    });
+  } else {
+    await snapshot.ref.delete();
+  }
+  return { keptTitles: await readTitles(db, keptIds) };
+}

@@ -1,0 +1,43 @@
+import { useMutation } from "@tanstack/react-query";
+import { INBOX_SECONDS } from "../../../functions/domain/notices/limits.js";
+import { SECOND } from "../../../functions/domain/time.js";
+import { Button } from "../../components/Button.js";
+import { useToast } from "../../components/Toast.js";
+import { useCall } from "../../hooks/useServer.js";
+import { useServices } from "../../hooks/useServices.js";
+import { messageOf } from "../../lib/errors.js";
+
+const QUESTION = {
+  title: "Annullare tutto ciò che hai accettato?",
+  message: "Le partite tornano com'erano, tranne quelle cambiate nel frattempo.",
+  confirmLabel: "Annulla tutto",
+  cancelLabel: "Lascia com'è",
+  destructive: true,
+};
+
+/** Takes a whole acceptance back, after asking. `onUndone` gets the server's reply. */
+export function UndoButton({ acceptanceId, onUndone, ...button }) {
+  const { dialogs } = useServices();
+  const call = useCall();
+  const toast = useToast();
+  const undoing = useMutation({
+    mutationFn: () => call("inbox.undo", { id: acceptanceId }, { timeout: INBOX_SECONDS * SECOND }),
+    onSuccess: (reply) => onUndone(reply),
+    onError: (error) => toast(messageOf(error), "error"),
+  });
+
+  async function ask() {
+    if (await dialogs.confirm(QUESTION)) undoing.mutate();
+  }
+
+  return (
+    <Button
+      compact
+      variant="plain"
+      label="Annulla tutto"
+      busy={undoing.isPending}
+      onPress={ask}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { Icon } from "../../components/Icon.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { Pill } from "../../components/Pill.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useServices } from "../../hooks/useServices.js";
+import { colors, radius, space, tint } from "../../theme/tokens.js";
+import { detailsOf, factLabelOf, kickoffLabelOf, titleOf } from "./labels.js";
+
+function Fact({ fact }) {
+  if (!fact) return null;
+  if (fact.kind === "result")
+    return (
+      <Text variant="figure" align="right" style={styles.score}>
+        {factLabelOf(fact)}
+      </Text>
+    );
+  return (
+    <Pill label={factLabelOf(fact)} color={fact.kind === "change" ? colors.cyan : colors.amber} />
+  );
+}
+
+/** A match with what would be stored in it. Until that `isStored`, it warns of what would be lost. */
+export function OptionSummary({ option, today, isStored }) {
+  const { match, fact, verdict, unknownNames = [] } = option;
+  const showsStanding = !isStored && (fact ? verdict !== "new" : true);
+  return (
+    <Row grow gap={space.medium}>
+      <Stack grow gap={2}>
+        <Text variant="strong">{titleOf(match)}</Text>
+        <Text variant="meta">{`${match.competitionName} · ${kickoffLabelOf(match, today)}`}</Text>
+        {detailsOf(option, today).map((detail) => (
+          <Text key={detail} variant="meta" color={colors.text}>
+            {detail}
+          </Text>
+        ))}
+        {unknownNames.length > 0 && (
+          <Text variant="meta" color={colors.amber}>
+            {`Marcatori non riconosciuti: ${unknownNames.join(", ")}`}
+          </Text>
+        )}
+        {showsStanding && (
+          <Text variant="pill" color={fact && verdict !== "known" ? colors.red : colors.secondary}>
+            {`Da noi: ${match.standing}`}
+          </Text>
+        )}
+      </Stack>
+      <Fact fact={fact} />
+    </Row>
+  );
+}
+
+/** Gives what a tap on an option does: it accepts it, or opens a match that needs work by hand. */
+export function useChooseOption({ itemId, nameOf, onAccept }) {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const { userId } = useAccount();
+
+  return async function choose(option) {
+    const { match, verdict } = option;
+    if (verdict === "byHand") return navigation.navigate("MatchDesk", { matchId: match.id });
+    if (match.ownerId === userId || match.competitionOwnerId !== userId)
+      return onAccept([{ itemId, option }]);
+
+    const answer = await dialogs.choose({
+      title: `La partita è affidata a ${nameOf(match.ownerId)}`,
+      message: "Puoi mandare una proposta, oppure riprenderla e salvare subito.",
+      options: [
+        { label: "Proponi", value: "propose" },
+        { label: "Riprendi e salva", value: "takeBack" },
+      ],
+    });
+    return answer && onAccept([{ itemId, option, takesBack: answer === "takeBack" }]);
+  };
+}
+
+/** One of the things that a doubtful line may mean. */
+export function Candidate({ option, today, onPress }) {
+  const { match, fact, verdict } = option;
+  const what = verdict === "byHand" ? "apri la partita" : factLabelOf(fact);
+  return (
+    <Touchable
+      label={`${titleOf(match)}, ${match.competitionName}: ${what}`}
+      onPress={onPress}
+      style={styles.candidate}
+    >
+      <OptionSummary option={option} today={today} />
+      {verdict === "byHand" && <Icon name="chevron-forward" size={18} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { maxWidth: 88 },
+  candidate: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.small,
+    padding: space.medium,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: tint(colors.cyan, 0.35),
+    backgroundColor: tint(colors.cyan, 0.08),
+  },
+});
