@@ -19,7 +19,7 @@ const NEWSROOM_LAYERS = allWithin("./src/newsroom", [
   ["results"],
   ["lineups", "matchDesk"],
   ["proposals", "stages"],
-  ["coveredMatch", "drafts", "forms"],
+  ["coveredMatch", "drafts", "duplicates", "forms"],
   ["desk", "uploads"],
   ["outbox"],
 ]);

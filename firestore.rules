@@ -58,6 +58,10 @@ service cloud.firestore {
     match /staleCopies/{id} { allow read: if isUser(resource.data.editorId); }
     match /proposals/{id} { allow read: if request.auth.uid in resource.data.readerIds; }
 
+    match /recordRequests/{id} {
+      allow read: if isUser(resource.data.ownerId) || isUser(resource.data.askerId);
+    }
+
     match /users/{userId} {
       function isProfile() {
         return hasExactly(['email', 'displayName', 'createdAt'])

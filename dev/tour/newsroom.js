@@ -1,3 +1,4 @@
+import { seasonAfter } from "../../functions/domain/competitions/season.js";
 import { addStages, create, randomId, send } from "../newsroomCalls.js";
 
 const SPARE_MATCHDAY = 80;
@@ -92,10 +93,22 @@ async function tourCompetitions({ desk, colleague, competition }) {
   await desk.call("newsroom.listStaff", {});
   await desk.call("newsroom.handOver", { kind: "team", id: teamId, toEditorId: colleague.id });
   await colleague.call("newsroom.deleteTeam", { id: teamId });
-  await desk.call("newsroom.startSeason", { competitionId: competition.id, moveSquadsUp: false });
+}
+
+async function tourSeasonEnd({ desk, competition: { id, season, teamIds } }) {
+  await desk.call("newsroom.getSeasonEnd", { season });
+  await desk.call("newsroom.startSeason", { season, competitions: [{ id, teamIds }] });
+  await desk.call("newsroom.moveSquadsUp", { season: seasonAfter(season) });
 }
 
 export async function tourNewsroom(scene) {
-  for (const tour of [tourPlayers, tourFixtures, tourStages, tourClubs, tourCompetitions])
+  for (const tour of [
+    tourPlayers,
+    tourFixtures,
+    tourStages,
+    tourClubs,
+    tourCompetitions,
+    tourSeasonEnd,
+  ])
     await tour(scene);
 }

@@ -39,6 +39,8 @@ export const storedFollow = z.strictObject({
   targetId: idSchema,
   topics: texts,
   notify: z.record(z.enum(ALERT_KINDS), z.boolean()),
+  // The merges that moved it here, or joined another follow to it, by id.
+  merges: z.record(idSchema, z.enum(["moved", "joined"])).optional(),
   createdAt: instant,
 });
 

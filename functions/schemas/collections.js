@@ -1,4 +1,5 @@
 import * as accounts from "./accounts.js";
+import * as duplicates from "./duplicates.js";
 import * as entities from "./entities.js";
 import * as matches from "./matches.js";
 import * as shop from "./shop.js";
@@ -17,6 +18,9 @@ export const TRUTH_SCHEMAS = {
   teams: entities.storedTeam,
   playerDetails: entities.storedPlayer,
   playerAliases: entities.storedPlayerAlias,
+  merges: duplicates.storedMerge,
+  likelyPairs: duplicates.storedLikelyPair,
+  recordRequests: duplicates.storedRecordRequest,
   matches: matches.storedMatch,
   matchRecords: matches.storedMatchRecord,
   matchChanges: matches.storedMatchChange,

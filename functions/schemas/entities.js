@@ -19,6 +19,13 @@ const entityFields = {
 
 const searchFields = { searchTerms: texts, searchWords: z.record(z.string(), z.literal(true)) };
 
+const duplicateFields = {
+  likenessKeys: texts.default([]),
+  isCompared: flag,
+  // The records that were merged into this one.
+  mergedIds: ids.optional(),
+};
+
 export const groundSummary = z.strictObject({
   id: idSchema,
   ...groundSchema.omit({ note: true }).shape,
@@ -72,6 +79,8 @@ export const storedTeam = z.strictObject({
   ...teamSchema.shape,
   ...teamNames,
   formerNames: z.array(z.strictObject({ ...teamNames, lastSeason: seasonSchema })).default([]),
+  ...duplicateFields,
+  distinctFrom: ids.optional(),
   competitionIds: ids,
   crestUrl: orNull(z.string()),
   ground: orNull(groundSummary),
@@ -87,9 +96,9 @@ export const storedPlayer = z.strictObject({
   photoUrl: orNull(z.string()),
   // No default: a guess could publish a minor's name.
   hidden: z.boolean(),
-  // The hidden look-alikes in spite of whom the owner has shown this player.
+  // The look-alikes who, an editor has said, are somebody else.
   distinctFrom: ids.default([]),
-  likenessKeys: texts.default([]),
+  ...duplicateFields,
   aliases: ids.default([]),
   hasGuessableId: flag,
   importedInto: idSchema.optional(),

@@ -45,6 +45,8 @@ export const storedStaleCopies = z.strictObject({
   editorId: idSchema.optional(),
   progress: z.number().optional(),
   formerId: idSchema.optional(),
+  mergeId: idSchema.optional(),
+  competitionIds: z.array(idSchema).optional(),
   playerIds: z.array(idSchema).optional(),
   discardedPictureUrls: texts.optional(),
 });

@@ -40,11 +40,11 @@ const KINDS = {
     copiedPartOf: givenByClub,
   },
   team: {
-    write: (store, before, team) => storeTeam(store, team),
+    write: (store, before, team) => storeTeam(store, { ...team, isCompared: false }),
     copiedPartOf: (team) => [givenByClub(team), team.clubId, team.category],
   },
   player: {
-    write: (store, before, player) => storePlayer(store, player),
+    write: (store, before, player) => storePlayer(store, { ...player, isCompared: false }),
     copiedPartOf: playerSummaryOf,
   },
 };
@@ -67,8 +67,8 @@ function noteWhatIsStale(store, kind, before, after) {
  * Makes `heir` stand for `player` from now on: the player's matches, columns and followers
  * are turned to the heir, and a tap that names the player still arrives. Gives the heir to store.
  */
-export function replacePlayer(store, player, heir) {
-  markCopiesStale(store, "formerId", heir, { formerId: player.id });
+export function replacePlayer(store, player, heir, details) {
+  markCopiesStale(store, "formerId", heir, { ...details, formerId: player.id });
   return passIdsOn(store, player, heir);
 }
 
@@ -87,6 +87,13 @@ export function storeEntity(store, kind, before, entity) {
   if (before) noteWhatIsStale(store, kind, before, after);
   KINDS[kind].write(store, before, after);
   return after;
+}
+
+/** Writes players who have left `formerTeam`, and are otherwise the same. They share one note. */
+export function storeMovedSquad(store, formerTeam, players) {
+  if (players.length === 0) return;
+  for (const player of players) storePlayer(store, player);
+  markCopiesStale(store, "squad", formerTeam, { playerIds: players.map(({ id }) => id) });
 }
 
 /** `prepare(transaction)` reads, checks, and gives the `{ before, after }` to store. */

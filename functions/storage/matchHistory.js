@@ -48,5 +48,5 @@ export async function readChanges(db, { match, record }, { newest, oldest = 0, c
     .limit(count)
     .get();
   const changes = [...unfiled.reverse(), ...filed.docs.map((snapshot) => snapshot.data())];
-  return withCurrentIds({ db }, changes.slice(0, count));
+  return withCurrentIds({ db }, match, changes.slice(0, count));
 }

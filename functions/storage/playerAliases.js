@@ -7,6 +7,7 @@ import {
 import { playerSummaryOf } from "../domain/players/player.js";
 import { deleteDocuments, readAll } from "../lib/documents.js";
 import { entityRef, readOwned, requireEntity } from "../lib/entities.js";
+import { withTeamsOf } from "./merges.js";
 
 function aliasRef(db, alias) {
   return db.collection("playerAliases").doc(alias);
@@ -40,9 +41,10 @@ export async function readCurrentId(source, id) {
   return (await readNewIds(source, [id])).get(id) ?? id;
 }
 
-/** Commands or events that were stored or sent earlier, naming each player by today's id. */
-export async function withCurrentIds(source, data) {
-  return withNewIds(data, await readNewIds(source, playerIdsIn(data)));
+/** A match's commands or changes from earlier, naming each player and team by today's id. */
+export async function withCurrentIds(source, match, data) {
+  const newIds = await readNewIds(source, playerIdsIn(data));
+  return withTeamsOf(source, match, withNewIds(data, newIds));
 }
 
 /** An editor's own player, by id or alias. */
@@ -71,7 +73,7 @@ export async function withoutAliases(source, { state, commands }, playerSnapshot
   const players = [...found, ...(await readPlayersByAlias(source, otherIds))];
   return {
     state: { ...state, record: recordWithoutAliases(state.record, players) },
-    commands: withNewIds(commands, newIdsOf(players)),
+    commands: await withTeamsOf(source, state.match, withNewIds(commands, newIdsOf(players))),
     people: Object.fromEntries(players.map((player) => [player.id, playerSummaryOf(player)])),
   };
 }

@@ -6,7 +6,8 @@ import { withRefreshesJoined } from "../lib/commit.js";
 import { planClub, planGround } from "./clubCopies.js";
 import { planCompetition, planPlayer, planSquad, planTeam } from "./copies.js";
 import { deletePicture } from "./pictures.js";
-import { planFormerId } from "./replaceFormerId.js";
+import { planFormerId, planUnmergedPlayer } from "./replaceFormerId.js";
+import { planMergedTeam, planUnmergedTeam } from "./replaceTeam.js";
 
 const STEPS_AT_ONCE = 16;
 const ABANDONED_AFTER = MINUTE;
@@ -21,6 +22,9 @@ const PLANNERS = {
   player: planPlayer,
   squad: planSquad,
   formerId: planFormerId,
+  unmergedPlayer: planUnmergedPlayer,
+  mergedTeam: planMergedTeam,
+  unmergedTeam: planUnmergedTeam,
 };
 
 async function planOf(context, note) {

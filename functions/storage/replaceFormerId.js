@@ -1,78 +1,104 @@
-import { followIdOf, playerTopicsOf, topicOf } from "../domain/alerts/follow.js";
+import { topicOf } from "../domain/alerts/follow.js";
+import { SIDES } from "../domain/match/sides.js";
 import { recordWithoutAliases, withNewIds } from "../domain/players/aliases.js";
 import { playerStatsPath } from "../domain/projections/statsPaths.js";
-import { readQuery } from "../lib/documents.js";
+import { readAll, readQuery } from "../lib/documents.js";
+import { entityRef } from "../lib/entities.js";
 import { matchSteps, readUrgencies } from "./matchSteps.js";
-import { readPlayersByAlias } from "./playerAliases.js";
+import { mergeRef } from "./merges.js";
+import { stepsMovingFollows, stepsReturningFollows } from "./movedFollows.js";
+import { readCurrentId, readPlayersByAlias } from "./playerAliases.js";
+import { deleteIfEmpty } from "./sharedDocuments.js";
+import { indexDraft } from "./textIndex.js";
+
+// In each step, `readHeirs(source)` gives the players who now take the place of their `aliases`.
 
 async function readIdsListing(collection, field, value) {
   const found = await readQuery(collection.where(field, "array-contains", value).select());
   return found.map(({ id }) => id);
 }
 
-async function stepsInMatches(context, formerId) {
+export function readMatchIdsNaming(db, playerId) {
+  return readIdsListing(db.collection("matchRecords"), "playerIds", playerId);
+}
+
+export async function readColumnIdsListing(db, playerId) {
+  const listing = (field) => readIdsListing(db.collection("columnDrafts"), field, playerId);
+  const found = await Promise.all([listing("published.playerIds"), listing("fields.playerIds")]);
+  return [...new Set(found.flat())];
+}
+
+async function stepsInMatches(context, matchIds, readHeirs) {
   const { db } = context;
 
   async function change({ match, record }, { transaction }) {
-    const players = await readPlayersByAlias({ db, reader: transaction }, [formerId]);
-    return { match, record: recordWithoutAliases(record, players) };
+    const listed = SIDES.flatMap((side) => record.lineups[side]?.players ?? []);
+    const isListed = (id) => listed.some(({ playerId }) => playerId === id);
+    // Somebody has just put both in the line-ups, so each keeps what they have.
+    const canStepIn = ({ id, aliases }) => !(isListed(id) && aliases.some(isListed));
+    const heirs = (await readHeirs({ db, reader: transaction })).filter(canStepIn);
+    return { match, record: recordWithoutAliases(record, heirs) };
   }
 
-  const matchIds = await readIdsListing(db.collection("matchRecords"), "playerIds", formerId);
   return matchSteps(context, await readUrgencies(db, matchIds), change);
 }
 
-async function stepsInColumns(db, formerId, player) {
-  const newIds = new Map([
-    [formerId, player.id],
-    [topicOf("player", formerId), topicOf("player", player.id)],
-  ]);
-
-  function replaceInColumn(id) {
-    const paths = [`columnDrafts/${id}`, `columns/${id}`, `feed/column-${id}`];
-    return db.runTransaction(async (transaction) => {
-      for (const snapshot of await transaction.getAll(...paths.map((path) => db.doc(path)))) {
-        if (snapshot.exists) transaction.set(snapshot.ref, withNewIds(snapshot.data(), newIds));
+function stepsInColumns(db, columnIds, readHeirs) {
+  async function replaceInColumn(transaction, columnId) {
+    const newIds = new Map();
+    for (const { id, aliases } of await readHeirs({ db, reader: transaction })) {
+      for (const alias of aliases) {
+        newIds.set(alias, id).set(topicOf("player", alias), topicOf("player", id));
       }
-    });
+    }
+    const paths = [`columnDrafts/${columnId}`, `columns/${columnId}`, `feed/column-${columnId}`];
+    const snapshots = await transaction.getAll(...paths.map((path) => db.doc(path)));
+    const [draft] = snapshots;
+    if (!draft.exists) return;
+
+    for (const snapshot of snapshots.filter(({ exists }) => exists)) {
+      transaction.set(snapshot.ref, withNewIds(snapshot.data(), newIds));
+    }
+    indexDraft({ db, writer: transaction }, "column", columnId, withNewIds(draft.data(), newIds));
   }
 
-  const drafts = db.collection("columnDrafts");
-  const published = await readIdsListing(drafts, "published.playerIds", formerId);
-  const unpublished = await readIdsListing(drafts, "fields.playerIds", formerId);
-  return [...new Set([...published, ...unpublished])].map((id) => () => replaceInColumn(id));
-}
-
-async function stepsInFollows(db, formerId, player) {
-  const follows = db.collection("follows");
-
-  // A transaction, since the follower's phone may be changing or ending the follow just now.
-  function moveFollow(id) {
-    return db.runTransaction(async (transaction) => {
-      const old = await transaction.get(follows.doc(id));
-      if (!old.exists) return;
-
-      const follow = { ...old.data(), targetId: player.id, topics: playerTopicsOf(player) };
-      const current = await transaction.get(follows.doc(followIdOf(follow)));
-      if (!current.exists) transaction.set(current.ref, follow);
-      transaction.delete(old.ref);
-    });
-  }
-
-  const followIds = await readIdsListing(follows, "topics", topicOf("player", formerId));
-  return followIds.map((id) => () => moveFollow(id));
+  return columnIds.map((id) => () => db.runTransaction((reader) => replaceInColumn(reader, id)));
 }
 
 /** Puts a player's id wherever their `formerId` is stored. */
-export async function planFormerId(context, { formerId }) {
+export async function planFormerId(context, { id, formerId, mergeId }) {
   const { db } = context;
-  const [player] = await readPlayersByAlias(context, [formerId]);
-  if (!player) return [];
+  const readHeirs = (source) => readPlayersByAlias(source, [formerId]);
+  const steps = [
+    await stepsMovingFollows(db, { kind: "player", fromId: formerId, toId: id, mergeId }),
+    stepsInColumns(db, await readColumnIdsListing(db, formerId), readHeirs),
+    await stepsInMatches(context, await readMatchIdsNaming(db, formerId), readHeirs),
+  ];
+  return [steps.flat(), [() => deleteIfEmpty(db, playerStatsPath(formerId))]];
+}
 
-  const steps = await Promise.all([
-    stepsInFollows(db, formerId, player),
-    stepsInColumns(db, formerId, player),
-    stepsInMatches(context, formerId),
-  ]);
-  return [steps.flat(), [() => db.doc(playerStatsPath(formerId)).delete()]];
+async function readCurrentPlayer(source, id) {
+  const reference = entityRef(source.db, "player", await readCurrentId(source, id));
+  const [player] = await readAll(source.reader, [reference]);
+  return player;
+}
+
+/** Gives the player `id` back the follows, columns and matches that they brought to a merge. */
+export async function planUnmergedPlayer(context, { id, mergeId }) {
+  const { db } = context;
+  const { keptId, matchIds, columnIds } = (await mergeRef(db, mergeId).get()).data();
+  const fromId = await readCurrentId(context, keptId);
+
+  async function readHeirs(source) {
+    const kept = await readCurrentPlayer(source, keptId);
+    const restored = await readCurrentPlayer(source, id);
+    return kept && restored ? [{ ...restored, aliases: [kept.id, ...kept.aliases] }] : [];
+  }
+
+  const steps = [
+    await stepsReturningFollows(db, { kind: "player", fromId, toId: id, mergeId }),
+    stepsInColumns(db, columnIds, readHeirs),
+    await stepsInMatches(context, matchIds, readHeirs),
+  ];
+  return [steps.flat()];
 }

@@ -58,6 +58,14 @@ export function storeShared({ db, writer, refreshAfterCommit }, path, { entries 
   writeMapEntries(writer, db.doc(path), { map: "matches", entries, alsoSet });
 }
 
+/** Deletes a shared document in which no match has an entry any more. */
+export function deleteIfEmpty(db, path) {
+  return db.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(db.doc(path));
+    if (Object.keys(snapshot.get("matches") ?? {}).length === 0) transaction.delete(snapshot.ref);
+  });
+}
+
 /** Finishes the work of a function that died between storing a match and summing it up. */
 export async function refreshStaleSummaries(context) {
   const { db } = context;

@@ -2,6 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { likenessKeysOf } from "../domain/players/namesakes.js";
 import { publicPlayerOf } from "../domain/players/player.js";
 import { tableRulesOf } from "../domain/standings/table.js";
+import { teamLikenessKeyOf } from "../domain/teams/likeness.js";
 import { storeListing } from "./directories.js";
 import { storeShared } from "./sharedDocuments.js";
 import { storeSpellings } from "./spellings.js";
@@ -35,12 +36,13 @@ export function storeClub({ db, writer }, club, before = null) {
 }
 
 export function storeTeam({ db, writer }, team) {
-  writer.set(db.collection("teams").doc(team.id), team);
+  const likenessKeys = [teamLikenessKeyOf(team.name)];
+  writer.set(db.collection("teams").doc(team.id), { isCompared: false, ...team, likenessKeys });
 }
 
 // Rules cannot hide a field, so a player is stored as private details and a public document.
 export function storePlayer({ db, writer }, player) {
-  const details = { ...player, likenessKeys: likenessKeysOf(player) };
+  const details = { isCompared: false, ...player, likenessKeys: likenessKeysOf(player) };
   writer.set(db.collection("playerDetails").doc(player.id), details);
   writer.set(db.collection("players").doc(player.id), publicPlayerOf(player));
 }

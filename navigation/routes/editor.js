@@ -7,6 +7,7 @@ import CompetitionDeskScreen from "../../src/screens/editor/CompetitionDeskScree
 import CompetitionFormScreen from "../../src/screens/editor/CompetitionFormScreen.js";
 import ConsoleScreen from "../../src/screens/editor/ConsoleScreen.js";
 import CorrespondentsScreen from "../../src/screens/editor/CorrespondentsScreen.js";
+import DuplicatesScreen from "../../src/screens/editor/DuplicatesScreen.js";
 import EditorScreen from "../../src/screens/editor/EditorScreen.js";
 import EventFormScreen from "../../src/screens/editor/EventFormScreen.js";
 import GroundDeskScreen from "../../src/screens/editor/GroundDeskScreen.js";
@@ -23,21 +24,23 @@ import MatchEventsScreen from "../../src/screens/editor/MatchEventsScreen.js";
 import MatchFormScreen from "../../src/screens/editor/MatchFormScreen.js";
 import MatchHistoryScreen from "../../src/screens/editor/MatchHistoryScreen.js";
 import MediaUploadScreen from "../../src/screens/editor/MediaUploadScreen.js";
+import MergeScreen from "../../src/screens/editor/MergeScreen.js";
 import MinutesScreen from "../../src/screens/editor/MinutesScreen.js";
 import MyColumnsScreen from "../../src/screens/editor/MyColumnsScreen.js";
 import NewNameFormScreen from "../../src/screens/editor/NewNameFormScreen.js";
-import NewSeasonFormScreen from "../../src/screens/editor/NewSeasonFormScreen.js";
 import OwnedListScreen from "../../src/screens/editor/OwnedListScreen.js";
 import PlayerDeskScreen from "../../src/screens/editor/PlayerDeskScreen.js";
 import PlayerFormScreen from "../../src/screens/editor/PlayerFormScreen.js";
 import ProposalsScreen from "../../src/screens/editor/ProposalsScreen.js";
 import RatingsFormScreen from "../../src/screens/editor/RatingsFormScreen.js";
+import RecordRequestsScreen from "../../src/screens/editor/RecordRequestsScreen.js";
 import ReportFormScreen from "../../src/screens/editor/ReportFormScreen.js";
 import RescheduleFormScreen from "../../src/screens/editor/RescheduleFormScreen.js";
 import ResultFormScreen from "../../src/screens/editor/ResultFormScreen.js";
 import ResultsGridScreen from "../../src/screens/editor/ResultsGridScreen.js";
 import RoundFormScreen from "../../src/screens/editor/RoundFormScreen.js";
 import SeasonCoverageScreen from "../../src/screens/editor/SeasonCoverageScreen.js";
+import SeasonEndScreen from "../../src/screens/editor/SeasonEndScreen.js";
 import TableRulesFormScreen from "../../src/screens/editor/TableRulesFormScreen.js";
 import TeamAnalysisFormScreen from "../../src/screens/editor/TeamAnalysisFormScreen.js";
 import TeamDeskScreen from "../../src/screens/editor/TeamDeskScreen.js";
@@ -59,6 +62,10 @@ export const EDITOR_ROUTES = [
   { name: "TeamDesk", component: TeamDeskScreen },
   { name: "Correspondents", component: CorrespondentsScreen },
   { name: "Weekend", component: WeekendScreen },
+  { name: "Duplicates", component: DuplicatesScreen },
+  { name: "Merge", component: MergeScreen },
+  { name: "RecordRequests", component: RecordRequestsScreen },
+  { name: "SeasonEnd", component: SeasonEndScreen },
   { name: "Console", component: ConsoleScreen },
   { name: "MatchEvents", component: MatchEventsScreen },
   { name: "MatchHistory", component: MatchHistoryScreen },
@@ -74,7 +81,6 @@ export const EDITOR_ROUTES = [
   { name: "RoundForm", component: RoundFormScreen, modal: true },
   { name: "GroupsForm", component: GroupsFormScreen, modal: true },
   { name: "GroupRulesForm", component: GroupRulesFormScreen, modal: true },
-  { name: "NewSeasonForm", component: NewSeasonFormScreen, modal: true },
   { name: "GroundForm", component: GroundFormScreen, modal: true },
   { name: "ClubForm", component: ClubFormScreen, modal: true },
   { name: "NewNameForm", component: NewNameFormScreen, modal: true },

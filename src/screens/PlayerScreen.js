@@ -8,6 +8,7 @@ import { MentionsTab } from "../features/players/MentionsTab.js";
 import { PlayerHeading } from "../features/players/PlayerHeading.js";
 import { PlayerProfile } from "../features/players/PlayerProfile.js";
 import { usePlayerProfile } from "../features/players/usePlayerProfile.js";
+import { useTurnToHeir } from "../football/merged/useTurnToHeir.js";
 import { playerSource } from "../football/players/queries.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
 import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
@@ -28,7 +29,10 @@ const MISSING = {
 export default function PlayerScreen({ route, navigation }) {
   const { playerId, season = null } = route.params;
   const [tab, setTab] = useState("season");
-  const player = useFirestoreQuery(playerSource(playerId), { staleTime: 0 });
+  const player = useTurnToHeir(
+    "players",
+    useFirestoreQuery(playerSource(playerId), { staleTime: 0 }),
+  );
   const profile = usePlayerProfile(playerId, season, { placeholderData: keepPreviousData });
   const refresh = useRefreshScreen();
 

@@ -7,6 +7,7 @@ import { SquadTab } from "../features/teams/SquadTab.js";
 import { TeamHeading } from "../features/teams/TeamHeading.js";
 import { TeamProfile } from "../features/teams/TeamProfile.js";
 import { useTeamProfile } from "../features/teams/useTeamProfile.js";
+import { useTurnToHeir } from "../football/merged/useTurnToHeir.js";
 import { teamSource } from "../football/teams/queries.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
 import { useRefreshScreen } from "../hooks/useRefreshScreen.js";
@@ -27,7 +28,7 @@ const MISSING = {
 export default function TeamScreen({ route, navigation }) {
   const { teamId, competitionId = null } = route.params;
   const [tab, setTab] = useState("summary");
-  const team = useFirestoreQuery(teamSource(teamId));
+  const team = useTurnToHeir("teams", useFirestoreQuery(teamSource(teamId)));
   const profile = useTeamProfile(teamId, competitionId);
   const refresh = useRefreshScreen();
 

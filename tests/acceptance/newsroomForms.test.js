@@ -175,18 +175,6 @@ test("the table's exceptions are set in one form", async () => {
   });
 });
 
-test("Nuova stagione opens next season's competition", async () => {
-  const league = await aLeague(desk);
-  await aPhone({ user: desk });
-  await openDesk("Competizioni", league.fields.name);
-  await tap("Gestione", "tab");
-
-  await tap("Nuova stagione");
-  await tap("Crea la stagione 2027/28");
-
-  expect(await screen.findByText("Eccellenza · 2027/28")).toBeOnTheScreen();
-});
-
 test("a player is transferred to a team found by search", async () => {
   const name = aUniqueWord();
   await aPlayer(desk, await aTeam(desk));

@@ -13,6 +13,13 @@ const MATCH_LISTS = ["today", "overdue", "upcoming", "withoutResult", "postponed
 
 // The parameters that give each shape of a source's query. The others take plain ids.
 const SHAPES = {
+  heirSource: [
+    ["players", "riva"],
+    ["teams", "aurora"],
+  ],
+  namesakePlayersSource: ["Ugo", null].map((firstName) => [
+    { firstName, lastName: "Riva", teamId: "aurora" },
+  ]),
   calendarDaySource: [[DAY], [DAY, "eccellenza"]],
   neighbouringDaySource: [
     [DAY, "next"],

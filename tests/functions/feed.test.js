@@ -1,6 +1,7 @@
 import { readQuery } from "../../functions/lib/documents.js";
 import { follow, publishColumn, publishReport } from "../support/follows.js";
 import { aLeague, aLineup, aPlayer, aResult, send } from "../support/league.js";
+import { startNextSeason } from "../support/seasons.js";
 import { aServer } from "../support/server.js";
 
 let server;
@@ -67,7 +68,7 @@ test("a column is for the followers of its players and of their teams", async ()
 
 test("a competition's follow carries over into its next season", async () => {
   await follow(server, { id: "lia" }, "competition", league.id);
-  const next = await editor.call("newsroom.startSeason", { competitionId: league.id });
+  const next = await startNextSeason(server, editor, league.id);
   const openerId = await league.aMatch("Aurora", "Colle", {
     competitionId: next.id,
     day: "2027-09-12",

@@ -23,6 +23,13 @@ const anOwnedGround = () => create(owner, "Ground", { name: "Comunale" });
 const anOwnedPlayer = async () => aPlayer(owner, await aTeam(owner));
 const saving = (id, fields) => ({ id, version: 1, formId: randomId(), fields });
 
+async function aMerge() {
+  return { id: randomId(), kind: "team", keptId: await aTeam(owner), goneId: await aTeam(owner) };
+}
+
+// These work on whatever their caller owns, or on what is a colleague's.
+const FOR_ANY_EDITOR = ["listDuplicates", "askForRecord", "getSeasonEnd", "moveSquadsUp"];
+
 // For each action on a document, an input that its owner may send.
 const OWNER_INPUTS = {
   async saveCompetition() {
@@ -76,7 +83,23 @@ const OWNER_INPUTS = {
   listArticlesToReview: async () => ({ playerId: await anOwnedPlayer() }),
   saveStages: async () => ({ ...saving((await aSmallLeague()).id, { stages: [] }), version: 0 }),
   clearDisputedMatches: async () => ({ competitionId: (await aSmallLeague()).id, id: "final" }),
-  startSeason: async () => ({ competitionId: (await aSmallLeague()).id }),
+  async startSeason() {
+    const { id, fields } = await aSmallLeague();
+    return { season: fields.season, competitions: [{ id, teamIds: fields.teamIds }] };
+  },
+  previewMerge: aMerge,
+  merge: aMerge,
+  listMerges: async () => ({ kind: "team", id: await aTeam(owner) }),
+  async undoMerge() {
+    const merge = await aMerge();
+    await owner.call("newsroom.merge", merge);
+    return { id: merge.id };
+  },
+  markDistinct: async () => ({ kind: "team", id: await aTeam(owner), otherId: await aTeam(owner) }),
+  async answerRequest() {
+    const record = { kind: "team", id: await aTeam(owner) };
+    return { ...(await otherEditor.call("newsroom.askForRecord", record)), isGranted: true };
+  },
 };
 
 function outcomeOf(call) {
@@ -87,7 +110,7 @@ function outcomeOf(call) {
 }
 
 test("every action is tested here for who may call it", () => {
-  const tested = [...Object.keys(OWNER_INPUTS), "listStaff"];
+  const tested = [...Object.keys(OWNER_INPUTS), ...FOR_ANY_EDITOR, "listStaff"];
 
   expect(tested.sort()).toEqual(Object.keys(newsroom.actions).sort());
 });

@@ -3,6 +3,7 @@ import { aMigratedServer } from "../support/formats.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aLineup, aPlayer, aResult, send } from "../support/league.js";
 import { aHomeWinBy } from "../support/playedMatches.js";
+import { startNextSeason } from "../support/seasons.js";
 import { aServer } from "../support/server.js";
 
 let server;
@@ -88,7 +89,7 @@ describe("a draw of lots", () => {
   });
 
   test("does not carry over into the next season", async () => {
-    const { id } = await editor.call("newsroom.startSeason", { competitionId: league.id });
+    const { id } = await startNextSeason(server, editor, league.id);
 
     expect((await server.read(`competitions/${id}`)).tieOrders).toEqual([]);
   });

@@ -1,14 +1,14 @@
-import { idSchema, z } from "../schema.js";
 import { firstYearOf, seasonStartingIn } from "../time.js";
 
 // Under 19 has no next step: which of its players reach the first team is the club's choice.
 const NEXT_CATEGORIES = { u14: "u15", u15: "u16", u16: "u17", u17: "u19", u18: "u19" };
 const AGE_LIMITS = { u14: 14, u15: 15, u16: 16, u17: 17, u18: 18 };
 
-export const newSeasonSchema = z.object({
-  competitionId: idSchema,
-  moveSquadsUp: z.boolean().default(false),
-});
+/** The season that is to be closed on a day. A desk has until the end of September. */
+export function seasonEndingAround(day) {
+  const [year, month] = day.split("-").map(Number);
+  return seasonStartingIn(month >= 10 ? year : year - 1);
+}
 
 export function seasonAfter(season) {
   return seasonStartingIn(firstYearOf(season) + 1);
@@ -27,9 +27,9 @@ export function nextCategoryOf(category) {
 
 /**
  * Whether a player is too old for a youth category in a season: Under 15 in 2026/27 is for those
- * born in 2012 or later. One whose birth year is unknown is taken to be of their squad's age.
+ * born in 2012 or later. Of one whose birth year is unknown, it cannot be said.
  */
 export function hasOutgrown({ birthYear }, category, season) {
   const oldestBirthYear = firstYearOf(season) + 1 - AGE_LIMITS[category];
-  return birthYear === null || birthYear < oldestBirthYear;
+  return birthYear !== null && birthYear < oldestBirthYear;
 }

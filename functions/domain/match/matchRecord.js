@@ -46,6 +46,19 @@ function requirePlayersOnTheirSides({ match, record }) {
   }
 }
 
+// A tap or a change from before a merge may name both of the players who are now one.
+function requireNobodyTwice({ events, lineups, people }) {
+  const listed = SIDES.flatMap((side) => lineups[side]?.players ?? []);
+  const listedIds = listed.map(({ playerId }) => playerId);
+  const twice =
+    listed.find(({ playerId }, index) => listedIds.indexOf(playerId) < index) ??
+    events.find(({ playerId, playerOutId }) => playerId && playerId === playerOutId);
+  if (twice) {
+    const { name } = people[twice.playerId];
+    throw invalidInput(`${name} comparirebbe due volte: due schede sono state unite in una.`);
+  }
+}
+
 function latestEventsOf(record) {
   return publicTimelineOf(record)
     .filter((event) => !isWhistle(event) && event.minute !== null)
@@ -62,6 +75,7 @@ function withoutEmptyDeciders({ extraTime, shootOut, ...match }) {
 
 /** Works out again all that follows from a record, so that nothing is ever counted up or down. */
 export function recomputeMatch({ match, record }) {
+  requireNobodyTwice(record);
   requirePlayersOnTheirSides({ match, record });
   const playerIds = namedPlayerIds(record);
   const people = Object.fromEntries(playerIds.map((id) => [id, record.people[id]]));

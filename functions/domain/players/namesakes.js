@@ -72,6 +72,13 @@ export function looksAlike(first, second) {
   return sharesName(first, second) || typosBetween(first, second) <= MAX_TYPOS;
 }
 
+/** Whether an editor should be asked if two records are one player's. */
+export function isLikelySamePlayer(first, second) {
+  if (areYearsKnown(first, second) && first.birthYear !== second.birthYear) return false;
+  if (first.teamId === second.teamId) return looksAlike(first, second);
+  return Boolean(first.firstName || second.firstName) && isDuplicate(first, second);
+}
+
 function keysOf(player, words) {
   // A name's letters are the same however its words are ordered or spaced.
   const letters = [...nameKey(fullNameOf(player))].sort().join("");

@@ -94,6 +94,7 @@ export function publicPlayerOf(player) {
     : {
         photoUrl: player.photoUrl,
         sortName: player.sortName,
+        ...(player.mergedIds && { mergedIds: player.mergedIds }),
         ...searchFieldsOf({ names: [name] }),
       };
   return { id, name, teamId, teamName, category, ownerId, archived, hidden, ...identity };

@@ -1,19 +1,18 @@
 import { distance } from "fastest-levenshtein";
 import { groupBy } from "../groupBy.js";
-import { nameKey, searchTermOf, wordsOf } from "../search.js";
+import { nameKey, searchTermOf } from "../search.js";
 import { CATEGORY_LABELS } from "../teams/categories.js";
 import { namesOf } from "../teams/club.js";
+import { tellingWordsOf } from "../teams/likeness.js";
 import { isSameSuffix, splitTeamName } from "../teams/team.js";
 
 const NEW_CLUB = { value: "new", label: "No, è un'altra squadra" };
 const MAX_SUGGESTIONS = 3;
-const FILLER_WORDS =
-  /^([a-z]|\d{4}|asd|ssd|usd|acd|fcd|gsd|ac|as|fc|gs|ss|us|srl|arl|pol|polisportiva|calcio|di)$/;
 
 /** Whether two names could be one club: a typo apart, or the same but for "A.S.D." or a word. */
 export function areNamesNear(first, second) {
   const [fewer, more] = [first, second]
-    .map((name) => wordsOf(name).filter((word) => !FILLER_WORDS.test(word)))
+    .map(tellingWordsOf)
     .sort((some, others) => some.length - others.length);
   if (fewer.length === 0) return nameKey(first) === nameKey(second);
 

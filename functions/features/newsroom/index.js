@@ -1,7 +1,10 @@
 import { refreshNotedCopies, refreshStaleCopies } from "../../storage/refreshCopies.js";
 import { deleteCompetition } from "./competitions/deleteCompetition.js";
 import { saveCompetition } from "./competitions/saveCompetition.js";
-import { startSeason } from "./competitions/startSeason.js";
+import { compareRecords } from "./duplicates/compareRecords.js";
+import { listDuplicates, markDistinct } from "./duplicates/likelyPairs.js";
+import { listMerges, merge, previewMerge, undoMerge } from "./duplicates/merges.js";
+import { answerRequest, askForRecord } from "./duplicates/recordRequests.js";
 import { deleteFixtures } from "./fixtures/deleteFixtures.js";
 import { deleteMatch } from "./fixtures/deleteMatch.js";
 import { saveMatch } from "./fixtures/saveMatch.js";
@@ -13,6 +16,9 @@ import { deletePlayer } from "./players/deletePlayer.js";
 import { listLookalikes, setPlayerHidden } from "./players/hiding.js";
 import { getPlayer, transferPlayer } from "./players/players.js";
 import { savePlayer } from "./players/savePlayer.js";
+import { getSeasonEnd } from "./seasons/getSeasonEnd.js";
+import { moveSquadsUp } from "./seasons/moveSquadsUp.js";
+import { startSeason } from "./seasons/startSeason.js";
 import { setArchived } from "./setArchived.js";
 import { assignMatch, assignMatchday, assignSeason } from "./staff/coverage.js";
 import { handOver } from "./staff/handOver.js";
@@ -51,14 +57,27 @@ export const newsroom = {
     setPlayerHidden,
     listLookalikes,
     listArticlesToReview,
+    listDuplicates,
+    markDistinct,
+    previewMerge,
+    merge,
+    listMerges,
+    undoMerge,
+    askForRecord,
+    answerRequest,
+    getSeasonEnd,
     startSeason,
+    moveSquadsUp,
     saveStages,
     clearDisputedMatches,
   },
   triggers: {
     refreshCopies: { on: "created", document: "staleCopies/{noteId}", handler: refreshNotedCopies },
   },
-  schedules: { refreshStaleCopies: { schedule: "every 2 minutes", handler: refreshStaleCopies } },
+  schedules: {
+    refreshStaleCopies: { schedule: "every 2 minutes", handler: refreshStaleCopies },
+    compareRecords: { schedule: "every 15 minutes", handler: compareRecords },
+  },
   // A rename or a handover rewrites each match of a season.
   options: { timeoutSeconds: 300 },
 };

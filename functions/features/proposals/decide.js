@@ -44,10 +44,11 @@ export async function preview(context, request) {
   const { db, now } = context;
   const editorId = await requireEditor(context, request);
   const { id } = parseInput(idInputSchema, request.data);
-  const proposal = await withCurrentIds(context, proposalFrom(await proposalRef(db, id).get()));
-  const { match, record } = await readMatchState(db, proposal.matchId);
+  const stored = proposalFrom(await proposalRef(db, id).get());
+  const { match, record } = await readMatchState(db, stored.matchId);
   requireOwnerOrDesk(match, editorId);
 
+  const proposal = await withCurrentIds(context, match, stored);
   const people = await readProposedPeople(context, proposal);
   const outcomes = outcomesOf({ match, record }, proposal, { now: now(), people });
   return {
@@ -73,7 +74,7 @@ export async function accept(context, request) {
   async function change(state, { transaction, snapshots: [snapshot] }) {
     requireOwner(state.match.ownerId, editorId);
     const source = { db, reader: transaction };
-    const proposal = await withCurrentIds(source, proposalFrom(snapshot));
+    const proposal = await withCurrentIds(source, state.match, proposalFrom(snapshot));
     if (proposal.status === "accepted") return state;
 
     const people = await readProposedPeople(source, proposal);

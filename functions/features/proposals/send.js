@@ -6,6 +6,7 @@ import { derivedId } from "../../lib/derivedId.js";
 import { dataOf } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 import { differenceBetween } from "../../lib/matchDifference.js";
+import { withTeamsOf } from "../../storage/merges.js";
 import { withCurrentIds } from "../../storage/playerAliases.js";
 import { readMatchState } from "../../storage/readMatches.js";
 import { readProposedPeople } from "./people.js";
@@ -54,11 +55,12 @@ export async function send(context, request) {
   return db.runTransaction(async (transaction) => {
     const source = { db, now, reader: transaction };
     const state = await readMatchState(db, input.matchId, transaction);
-    if (input.newPlayers.some(({ fields }) => !state.match.teamIds.includes(fields.teamId))) {
+    const added = await withTeamsOf(source, state.match, input.newPlayers);
+    if (added.some(({ fields }) => !state.match.teamIds.includes(fields.teamId))) {
       throw invalidInput("La squadra non gioca questa partita.");
     }
     const { stored, reference } = await readSendersProposals(source, senderId, input);
-    const commands = await withCurrentIds(source, joined("commands", stored, input));
+    const commands = await withCurrentIds(source, state.match, joined("commands", stored, input));
     const newPlayers = joined("newPlayers", stored, input);
     const proposal = {
       ...parseInput(proposalSchema, { ...input, commands, newPlayers }),

@@ -92,10 +92,10 @@ export function CompetitionSettings({ competition }) {
         />
         <LinkRow
           icon="leaf-outline"
-          title="Nuova stagione"
-          subtitle={`Prepara la ${seasonAfter(competition.season)} con queste squadre`}
-          to="NewSeasonForm"
-          params={params}
+          title="Fine stagione"
+          subtitle={`Prepara la ${seasonAfter(competition.season)} di tutte le tue competizioni`}
+          to="SeasonEnd"
+          params={{ season: competition.season }}
         />
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Competition" params={params} />
       </Menu>

@@ -4,7 +4,7 @@ import { useCall } from "../../hooks/useServer.js";
 import { ColleaguePickerSheet } from "./ColleaguePickerSheet.js";
 import { PickerTaskRow } from "./PickerTaskRow.js";
 
-const CONSEQUENCES = {
+export const CONSEQUENCES = {
   competition: "Non potrai più modificare la competizione né le sue partite.",
   ground: "Non potrai più modificare questo campo.",
   club: "Non potrai più modificarne nome, stemma e campo. Le sue squadre restano a chi le cura.",

@@ -6,6 +6,7 @@ import { QueryList } from "../../components/QueryList.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { NOTHING_FOUND } from "../../football/pickers/PickerSheet.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
+import { LinkRow, Menu } from "../desk/Menu.js";
 import { useOwned } from "../desk/useOwned.js";
 import { OWNED_KINDS } from "./ownedKinds.js";
 
@@ -33,6 +34,7 @@ export function OwnedList({ collectionName }) {
   const text = isSearchable ? settled : "";
 
   const entities = useOwned(collectionName, { typed: text, shelf });
+  const showsTool = kind.tool && shelf === "active" && typed === "";
 
   const action = { label: form.label, onPress: () => navigation.navigate(form.route, {}) };
   const header = (
@@ -53,6 +55,7 @@ export function OwnedList({ collectionName }) {
           />
         ))}
       </Chips>
+      <Menu>{showsTool && <LinkRow {...kind.tool} />}</Menu>
     </>
   );
 

@@ -6,9 +6,12 @@ import {
   TeamRow,
 } from "../../football/pickers/EntityRows.js";
 
+const DUPLICATES = { icon: "copy-outline", title: "Possibili doppioni", to: "Duplicates" };
+
 /** How the Editor tab lists each collection. */
 export const OWNED_KINDS = {
   competitions: {
+    tool: { icon: "leaf-outline", title: "Fine stagione", to: "SeasonEnd" },
     EntityRow: CompetitionRow,
     searchLabel: "Cerca per nome",
     shelves: { active: "In uso", archived: "In archivio" },
@@ -47,6 +50,7 @@ export const OWNED_KINDS = {
     },
   },
   teams: {
+    tool: { ...DUPLICATES, params: { kind: "team" } },
     related: ["clubs", "grounds"],
     EntityRow: TeamRow,
     searchLabel: "Cerca tra le tue squadre",
@@ -60,6 +64,7 @@ export const OWNED_KINDS = {
     },
   },
   players: {
+    tool: { ...DUPLICATES, params: { kind: "player" } },
     EntityRow: PlayerRow,
     searchLabel: "Cerca tra i tuoi giocatori",
     shelves: { active: "In uso", archived: "In archivio", hidden: "Nascosti" },

@@ -10,6 +10,7 @@ import { PASSES_TO_COLLEAGUE } from "../desk/labels.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
+import { MergeMenu } from "../duplicates/MergeMenu.js";
 import { PictureEditor } from "../uploads/PictureEditor.js";
 
 const HIDE_ROW = {
@@ -113,6 +114,7 @@ export function PlayerDesk({ player }) {
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Player" params={params} />
       </Menu>
       <PrivacyMenu player={player} />
+      <MergeMenu kind="player" record={player} />
       <LifecycleMenu kind="player" entity={player} />
     </>
   );

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { playerSchema, POSITION_LABELS } from "../../../functions/domain/players/player.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
@@ -15,6 +15,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { sizes } from "../../theme/tokens.js";
 import { PASSES_TO_COLLEAGUE } from "../desk/labels.js";
+import { PlayerNamesakes } from "../duplicates/NamesakeNotices.js";
 import { PickerField } from "../forms/PickerField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
 
@@ -61,7 +62,7 @@ function StrengthsField() {
 
 /** `preset` holds the fields that a new player starts with. */
 export function PlayerForm({ player, preset, ...page }) {
-  const { form, save } = useEntityForm(
+  const { id, form, save } = useEntityForm(
     "newsroom.savePlayer",
     playerSchema,
     { ...BLANK, ...preset },
@@ -71,6 +72,8 @@ export function PlayerForm({ player, preset, ...page }) {
   const { data: team } = useFirestoreQuery(teamSource(teamId), { enabled: teamId !== null });
   const { userId } = useAccount();
   const joinsColleague = team && team.id !== player?.teamId && team.ownerId !== userId;
+  const { dirtyFields } = useFormState({ control: form.control });
+  const isNamedAnew = dirtyFields.lastName || dirtyFields.firstName;
   const toast = useToast();
 
   async function savePlayer(fields) {
@@ -83,6 +86,7 @@ export function PlayerForm({ player, preset, ...page }) {
     <FormPage form={form} onSave={savePlayer} {...page}>
       <TextField name="lastName" label="Cognome" {...NAME_INPUT} />
       <TextField name="firstName" label="Nome" placeholder="Facoltativo" {...NAME_INPUT} />
+      {isNamedAnew && <PlayerNamesakes id={id} />}
       <PickerField
         name="teamId"
         label="Squadra"

@@ -9,6 +9,7 @@ import { TextField } from "../../components/forms/TextField.js";
 import { useServices } from "../../hooks/useServices.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { readFromServer } from "../../lib/firestore.js";
+import { TeamNamesakes } from "../duplicates/NamesakeNotices.js";
 import { CategoryField } from "../forms/CategoryField.js";
 import {
   clubOptionsOf,
@@ -30,7 +31,7 @@ function clubIdFor(name, clubs, chosenId) {
 export function NewTeamForm({ club, ...page }) {
   const { db } = useServices().firebase;
   const blank = { name: club?.name ?? "", shortName: null, category: null };
-  const { form, save } = useEntityForm("newsroom.saveTeam", newTeamSchema, blank, null);
+  const { id, form, save } = useEntityForm("newsroom.saveTeam", newTeamSchema, blank, null);
   const [chosenId, choose] = useState(club?.id);
   const name = useSettledValue(useWatch({ control: form.control, name: "name" }));
   const { data: clubs = [] } = useNamesakeClubs(name);
@@ -65,6 +66,7 @@ export function NewTeamForm({ club, ...page }) {
       )}
       {shownId === null && <ShortNameField />}
       <CategoryField />
+      <TeamNamesakes id={id} />
     </FormPage>
   );
 }

@@ -4,6 +4,7 @@ import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { Page } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
 import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
+import { RequestsNotice } from "../../newsroom/duplicates/RequestsNotice.js";
 import { EditorMatches } from "../../newsroom/home/EditorMatches.js";
 import { OWNED_KINDS } from "../../newsroom/home/ownedKinds.js";
 import { OwnedList } from "../../newsroom/home/OwnedList.js";
@@ -44,6 +45,7 @@ export default function EditorScreen({ navigation }) {
       <OutboxNotice />
       <BracketNotice />
       <UploadsNotice />
+      <RequestsNotice />
       <CopiesProgress />
       <Segments options={SECTIONS} value={section} onChange={setSection} />
     </>

@@ -6,6 +6,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
+import { AskForRecord } from "../../newsroom/duplicates/AskForRecord.js";
 import { PlayerDesk } from "../../newsroom/playerDesk/PlayerDesk.js";
 import { useDeskPlayer } from "../../newsroom/playerDesk/useDeskPlayer.js";
 import { usePlayerDetails } from "../../newsroom/playerDesk/usePlayerDetails.js";
@@ -28,7 +29,14 @@ export default function PlayerDeskScreen({ route }) {
       <CopiesProgress />
       <QueryState query={query} missing={DELETED}>
         {() =>
-          isOwner ? <PlayerDesk player={player} /> : <OwnerNotice ownerId={player.ownerId} />
+          isOwner ? (
+            <PlayerDesk player={player} />
+          ) : (
+            <>
+              <OwnerNotice ownerId={player.ownerId} />
+              <AskForRecord kind="player" record={player} />
+            </>
+          )
         }
       </QueryState>
     </ScrollPage>

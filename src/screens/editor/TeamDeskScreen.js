@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
+import { useTurnToHeir } from "../../football/merged/useTurnToHeir.js";
 import { teamSource } from "../../football/teams/queries.js";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
@@ -9,7 +10,7 @@ import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { TeamDesk } from "../../newsroom/teamDesk/TeamDesk.js";
 
 export default function TeamDeskScreen({ route }) {
-  const query = useLiveQuery(teamSource(route.params.teamId));
+  const query = useTurnToHeir("teams", useLiveQuery(teamSource(route.params.teamId)));
   const refresh = useRefreshScreen();
   const team = query.data;
 

@@ -13,6 +13,7 @@ import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
 import { withHidingChecked } from "../../../storage/hiddenPlayers.js";
+import { withTeamsOf } from "../../../storage/merges.js";
 import { readCurrentId } from "../../../storage/playerAliases.js";
 
 const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSchema });
@@ -21,10 +22,11 @@ const inputSchema = z.object({ id: idSchema, matchId: idSchema, fields: playerSc
 export async function addPlayerAtPitch(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id, matchId, fields } = parseInput(inputSchema, request.data);
+  const { id, matchId, fields: sent } = parseInput(inputSchema, request.data);
 
   return commitTransaction(context, async (store) => {
     const match = await readOwned(store, "match", matchId, editorId);
+    const fields = await withTeamsOf(store, match, sent);
     if (!match.teamIds.includes(fields.teamId)) {
       throw invalidInput("La squadra non gioca questa partita.", "teamId");
     }

@@ -27,8 +27,11 @@ async function hide(context, player, lookalikes) {
 
 // Without `distinctFrom`, the next save would hide the player again for a hidden namesake's sake.
 function show(context, player, lookalikes) {
-  const distinctFrom = lookalikes.filter(({ hidden }) => hidden).map(({ id }) => id);
-  return changeOwnPlayer(context, player, (stored) => ({ ...stored, hidden: false, distinctFrom }));
+  const hiddenIds = lookalikes.filter(({ hidden }) => hidden).map(({ id }) => id);
+  return changeOwnPlayer(context, player, (stored) => {
+    const distinctFrom = [...new Set([...stored.distinctFrom, ...hiddenIds])];
+    return { ...stored, hidden: false, distinctFrom };
+  });
 }
 
 /** Hiding also hides the owner's duplicates. Replies with the player's `id`, which it may change. */

@@ -1,0 +1,90 @@
+import { playerStatsPath } from "../../../domain/projections/statsPaths.js";
+import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { commitTransaction } from "../../../lib/commit.js";
+import { readAll, readQuery } from "../../../lib/documents.js";
+import { entityRef } from "../../../lib/entities.js";
+import { requireEditor, requireOwner } from "../../../lib/guards.js";
+import { mapConcurrently } from "../../../lib/mapConcurrently.js";
+import { storeEntity } from "../../../storage/changeEntities.js";
+import { comparePage, editorsToAsk, likelyPairRef, uncomparedOf } from "./compareRecords.js";
+import { describeRecord, readRecord, recordKindSchema } from "./records.js";
+
+// More come into the list as these are settled.
+const MAX_LISTED = 20;
+
+const listSchema = z.object({ kind: recordKindSchema });
+const pairSchema = listSchema.extend({ id: idSchema, otherId: idSchema });
+
+async function havePlayedTogether(db, playerIds) {
+  const references = playerIds.map((id) => db.doc(playerStatsPath(id)));
+  const [first, second] = await readAll(db, references);
+  return Object.keys(first?.matches ?? {}).some((matchId) => second?.matches?.[matchId]);
+}
+
+/** A pair's two records, or null if the editor need no longer look at them. */
+async function readIfStillLikely(db, { kind, ids }, editorId) {
+  const references = ids.map((id) => entityRef(db, kind, id));
+  const records = await readAll(db, references);
+  const isRuledOut =
+    records.includes(null) || (kind === "player" && (await havePlayedTogether(db, ids)));
+  const editorIds = isRuledOut ? [] : editorsToAsk(kind, ...records);
+  if (editorIds.includes(editorId)) return records;
+
+  const reference = likelyPairRef(db, kind, ids);
+  await (editorIds.length > 0 ? reference.set({ kind, ids, editorIds }) : reference.delete());
+  return null;
+}
+
+async function readPairs(db, kind, editorId) {
+  const own = db.collection("likelyPairs").where("editorIds", "array-contains", editorId);
+  const stored = await readQuery(own.where("kind", "==", kind).limit(MAX_LISTED));
+  const found = await mapConcurrently(stored, (pair) => readIfStillLikely(db, pair, editorId));
+  const pairs = found.filter(Boolean);
+  return pairs.length === 0 && stored.length === MAX_LISTED ? readPairs(db, kind, editorId) : pairs;
+}
+
+function worthOf({ archived, firstName, birthYear, position, photoUrl, crestUrl }) {
+  return archived
+    ? -1
+    : [firstName, birthYear, position, photoUrl, crestUrl].filter(Boolean).length;
+}
+
+/**
+ * Some `pairs` of records that are likely to be one, each with the better one to keep first.
+ * `isPartial` says that not all of the editor's records have been compared yet.
+ */
+export async function listDuplicates(context, request) {
+  const { db } = context;
+  const editorId = await requireEditor(context, request);
+  const { kind } = parseInput(listSchema, request.data);
+
+  const isPartial = await comparePage(
+    db,
+    kind,
+    uncomparedOf(db, kind).where("ownerId", "==", editorId),
+  );
+  const pairs = (await readPairs(db, kind, editorId)).map((records) =>
+    records
+      .sort((first, second) => worthOf(second) - worthOf(first))
+      .map((record) => describeRecord(kind, record, editorId)),
+  );
+  return { pairs, isPartial };
+}
+
+/** Notes on the editor's own record that the other is somebody else. */
+export async function markDistinct(context, request) {
+  const editorId = await requireEditor(context, request);
+  const { kind, id, otherId } = parseInput(pairSchema, request.data);
+
+  await commitTransaction(context, async (store) => {
+    const record = await readRecord(store, kind, id);
+    requireOwner(record.ownerId, editorId);
+    const other = await readRecord(store, kind, otherId);
+    // A hidden namesake hides whoever may be them, and only their owner may say who is not.
+    if (other.hidden) requireOwner(other.ownerId, editorId);
+
+    const distinctFrom = [...new Set([...(record.distinctFrom ?? []), other.id])];
+    storeEntity(store, kind, record, { ...record, distinctFrom });
+    store.writer.delete(likelyPairRef(store.db, kind, [record.id, other.id]));
+  });
+}

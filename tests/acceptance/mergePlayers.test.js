@@ -1,0 +1,70 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { aUniqueWord, backend } from "../support/backend.js";
+import { aLeague, aPlayer, randomId, send } from "../support/league.js";
+import { aPhone, openTab, tap, type } from "../support/phone.js";
+import { aHomeWinBy } from "../support/playedMatches.js";
+
+let desk, league, lastName, keptId, goneId;
+
+async function expectGoals(goals) {
+  await waitFor(async () => {
+    const { scorers } = await backend.read(`standings/${league.id}`);
+    expect(scorers.map((scorer) => scorer.goals)).toEqual(goals);
+  });
+}
+
+async function openPlayers() {
+  await aPhone({ user: desk });
+  await openTab("Redazione");
+  await tap("Giocatori", "tab");
+}
+
+beforeEach(async () => {
+  desk = await backend.anEditor();
+  league = await aLeague(desk, { teamNames: ["Aurora", "Borgo"] });
+  lastName = aUniqueWord();
+  keptId = await aPlayer(desk, league.teams.Aurora, { lastName });
+  goneId = await aPlayer(desk, league.teams.Aurora, { firstName: null, lastName });
+});
+
+test("the desk merges a likely pair, and can take that back", async () => {
+  await send(desk, await league.aMatch(), aHomeWinBy(keptId, 3));
+  await send(desk, await league.aMatch("Aurora", "Borgo", { matchday: 2 }), aHomeWinBy(goneId, 2));
+  await openPlayers();
+  await tap("Possibili doppioni");
+
+  await tap("Confronta e unisci");
+  await screen.findByText("Una sola carriera: 2 partite e 5 gol");
+  await tap("Unisci le schede");
+
+  await screen.findByText("Nessun doppione in vista");
+  await expectGoals([5]);
+
+  await tap("Indietro");
+  await tap(`Mario ${lastName}`);
+  await tap("Annulla l'unione");
+
+  await screen.findByText("Le schede sono di nuovo due.");
+  await expectGoals([3, 2]);
+});
+
+test("a link to the record that went opens the one that stayed", async () => {
+  await desk.call("newsroom.merge", { id: randomId(), kind: "player", keptId, goneId });
+
+  await aPhone({ link: `tribunetta://giocatore/${goneId}` });
+
+  expect(await screen.findByText(`Mario ${lastName}`)).toBeOnTheScreen();
+});
+
+test("the form warns before a second player of the same name", async () => {
+  await openPlayers();
+  await screen.findByText(`Mario ${lastName}`);
+  await tap("Nuovo giocatore");
+
+  await type("Cognome", lastName);
+  await type("Nome", "mario");
+
+  expect(
+    await screen.findByText(/^Esiste già Mario \w+ \(Aurora · Eccellenza\)/),
+  ).toBeOnTheScreen();
+});
