@@ -29,7 +29,7 @@ export async function readPendingProposals({ db, reader }, matchId) {
 
 /** The match with the clubs' result and scorers, new players apart; null if the rules refuse it. */
 export async function withClubResults(source, state, proposals) {
-  const current = await withCurrentIds(source, proposals);
+  const current = await withCurrentIds(source, state.match, proposals);
   const people = await readPeople(source, playerIdsIn(current));
   let published = state;
   for (const proposal of current) {
