@@ -24,6 +24,7 @@ export const storedMerge = z.strictObject({
   playerIds: ids.optional(),
   club: storedClub.optional(),
   analysis: storedTeamAnalysis.nullish(),
+  correspondents: z.record(idSchema, z.enum(["moved", "joined"])).optional(),
   addedSpelling: z.string().nullish(),
 });
 

@@ -35,10 +35,11 @@ describe("likely duplicates", () => {
     expect(await readPairs("player")).toHaveLength(1);
   });
 
-  test("leave out two who have played together", async () => {
+  test("leave out two who played on one day", async () => {
     const league = await aLeague(editor, { teamNames: ["Borgo", "Colle"] });
     const ids = [await aPlayer(editor, teamId), await aPlayer(editor, teamId)];
-    await playThrough(editor, await league.aMatch(), aLineup("home", ids));
+    await playThrough(editor, await league.aMatch(), aLineup("home", [ids[0]]));
+    await playThrough(editor, await league.aMatch("Colle", "Borgo"), aLineup("home", [ids[1]]));
 
     expect(await readPairs("player")).toEqual([]);
   });

@@ -18,6 +18,12 @@ async function merge(ids) {
   return id;
 }
 
+async function aCorrespondentOf(clubId) {
+  const { id, email, displayName } = await server.aReader();
+  await server.db.doc(`roles/${id}`).set({ role: "reader", email, displayName, clubIds: [clubId] });
+  return async () => (await server.read(`roles/${id}`)).clubIds;
+}
+
 beforeEach(async () => {
   server = aServer();
   editor = await server.anEditor();
@@ -63,6 +69,14 @@ describe("a merge of two teams", () => {
       `squad:${keptId}`,
       `team:${keptId}`,
     ]);
+  });
+
+  test("moves the correspondent of the club that it empties", async () => {
+    const readClubIds = await aCorrespondentOf(goneId);
+
+    await merge();
+
+    expect(await readClubIds()).toEqual([keptId]);
   });
 
   test("lets a waiting tap arrive", async () => {
@@ -129,6 +143,14 @@ describe("undoing a merge of two teams", () => {
     expect((await server.read(`matches/${matchId}`)).homeTeam.name).toBe("Alba");
     expect((await readLeader(next)).teamId).toBe(keptId);
     expect(await findDifferences(server.db)).toEqual([]);
+  });
+
+  test("gives back the club's correspondent", async () => {
+    const readClubIds = await aCorrespondentOf(goneId);
+
+    await undo(await merge());
+
+    expect(await readClubIds()).toEqual([goneId]);
   });
 
   test("gives back the team's own players and followers", async () => {

@@ -1,3 +1,4 @@
+import { resumeAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { upload } from "../../dev/mediaCalls.js";
 import { aGemAbout, edit } from "../support/forms.js";
 import {
@@ -40,11 +41,11 @@ describe("deleting", () => {
     await remove("Team", league.teams.Aurora);
     await remove("Competition", league.id);
     await remove("Team", league.teams.Borgo);
+    await resumeAlerts(server.context);
 
     const ids = new RegExp([matchId, playerId, league.id, ...league.fields.teamIds].join("|"));
-    const left = Object.entries(await server.dump()).filter((entry) =>
-      ids.test(JSON.stringify(entry)),
-    );
+    const lasting = Object.entries(await server.dump()).filter(([, data]) => !data.expiresAt);
+    const left = lasting.filter((entry) => ids.test(JSON.stringify(entry)));
     expect(left).toEqual([]);
   });
 

@@ -1,5 +1,7 @@
 import { playerStatsPath } from "../../../domain/projections/statsPaths.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { entriesInOrder } from "../../../domain/stats/entries.js";
+import { dayOf } from "../../../domain/time.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { readAll, readQuery } from "../../../lib/documents.js";
 import { entityRef } from "../../../lib/entities.js";
@@ -15,10 +17,13 @@ const MAX_LISTED = 20;
 const listSchema = z.object({ kind: recordKindSchema });
 const pairSchema = listSchema.extend({ id: idSchema, otherId: idSchema });
 
-async function havePlayedTogether(db, playerIds) {
+async function havePlayedOnOneDay(db, playerIds) {
   const references = playerIds.map((id) => db.doc(playerStatsPath(id)));
-  const [first, second] = await readAll(db, references);
-  return Object.keys(first?.matches ?? {}).some((matchId) => second?.matches?.[matchId]);
+  const careers = await readAll(db, references);
+  const [days, otherDays] = careers.map((career) =>
+    entriesInOrder(career).map(({ kickoff }) => dayOf(kickoff)),
+  );
+  return days.some((day) => otherDays.includes(day));
 }
 
 /** A pair's two records, or null if the editor need no longer look at them. */
@@ -26,7 +31,7 @@ async function readIfStillLikely(db, { kind, ids }, editorId) {
   const references = ids.map((id) => entityRef(db, kind, id));
   const records = await readAll(db, references);
   const isRuledOut =
-    records.includes(null) || (kind === "player" && (await havePlayedTogether(db, ids)));
+    records.includes(null) || (kind === "player" && (await havePlayedOnOneDay(db, ids)));
   const editorIds = isRuledOut ? [] : editorsToAsk(kind, ...records);
   if (editorIds.includes(editorId)) return records;
 

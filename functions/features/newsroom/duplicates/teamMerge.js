@@ -1,15 +1,14 @@
 import { mayBeOnePerson } from "../../../domain/players/namesakes.js";
 import { hiddenPlayer, playerIn } from "../../../domain/players/player.js";
-import { clubWith, withSpelling } from "../../../domain/teams/club.js";
 import { teamIn } from "../../../domain/teams/team.js";
 import { versionAfter } from "../../../domain/versioning.js";
-import { dataOf, readAll } from "../../../lib/documents.js";
+import { dataOf } from "../../../lib/documents.js";
 import { collectionOf, entityRef, readEntity } from "../../../lib/entities.js";
 import { storeEntity, storeMovedSquad } from "../../../storage/changeEntities.js";
 import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 import { indexDraft, unindexText } from "../../../storage/textIndex.js";
-import { readSoleClub } from "../teams/deleteClub.js";
+import { joinClubs, splitClubs } from "./clubMerge.js";
 import { idsOf } from "./records.js";
 
 const analysisRef = (db, team) => db.collection("teamAnalyses").doc(team.id);
@@ -18,11 +17,6 @@ async function readRoster({ db, reader = db }, team) {
   const query = collectionOf(db, "player").where("teamId", "==", team.id);
   const { docs } = await (reader === db ? query.get() : reader.get(query));
   return docs.map(dataOf);
-}
-
-function readClubs({ db, reader = db }, ...teams) {
-  const references = teams.map(({ clubId }) => entityRef(db, "club", clubId));
-  return readAll(reader, references);
 }
 
 // It is no transfer, so a colleague's player stays theirs.
@@ -62,11 +56,10 @@ async function readHidingCheck(db, arrivals) {
 
 async function join(store, { id: mergeId, kept, gone }, { roster, analysis }) {
   const { db, writer } = store;
-  const [keptClub, club] = await readClubs(store, kept, gone);
-  const emptiedClub = await readSoleClub(store, gone);
   const residents = await readRoster(store, kept);
   const arrivals = roster.map((player) => movedTo(kept, player));
   const mustHide = await readHidingCheck(db, arrivals);
+  const ofClubs = await joinClubs(store, kept, gone);
 
   storeMovedSquad(
     store,
@@ -78,10 +71,6 @@ async function join(store, { id: mergeId, kept, gone }, { roster, analysis }) {
     if (mustHide(player)) storeEntity(store, "player", before, hiddenPlayer(player));
   }
 
-  // The next sheet that has the other name must not make the team again.
-  const spelled = keptClub.ownerId === kept.ownerId ? withSpelling(keptClub, club.name) : keptClub;
-  if (spelled !== keptClub) storeEntity(store, "club", keptClub, spelled);
-  if (emptiedClub) writer.delete(entityRef(db, "club", club.id));
   writer.delete(entityRef(db, "team", gone.id));
   writer.delete(analysisRef(db, gone));
   unindexText(store, "analysis", gone.id);
@@ -95,30 +84,19 @@ async function join(store, { id: mergeId, kept, gone }, { roster, analysis }) {
   });
   markCopiesStale(store, "mergedTeam", kept, { formerId: gone.id, competitionIds, mergeId });
 
-  const addedSpelling = spelled === keptClub ? null : club.name;
-  return { keptId: kept.id, playerIds: roster.map(({ id }) => id), club, addedSpelling, analysis };
+  return { ...ofClubs, keptId: kept.id, playerIds: roster.map(({ id }) => id), analysis };
 }
 
 async function split(store, merged, merge) {
   const { db, writer } = store;
-  const { gone, addedSpelling, analysis } = merge;
-  const [keptClub, storedClub] = await readClubs(store, merged, gone);
+  const { gone, analysis } = merge;
   const cameWithGone = (player) => idsOf(player).some((id) => merge.playerIds.includes(id));
   const roster = (await readRoster(store, merged)).filter(cameWithGone);
-
-  if (!storedClub) storeEntity(store, "club", null, { ...merge.club, ownerId: merged.ownerId });
-  if (keptClub.spellings.includes(addedSpelling)) {
-    const spellings = keptClub.spellings.filter((spelling) => spelling !== addedSpelling);
-    const fields = { ...keptClub, spellings, ...versionAfter(keptClub) };
-    storeEntity(store, "club", keptClub, clubWith(keptClub, fields, keptClub.ground));
-  }
+  const club = await splitClubs(store, merged, merge);
 
   const competitionIds = gone.competitionIds.filter((id) => merged.competitionIds.includes(id));
   const distinctFrom = [...(gone.distinctFrom ?? []), merged.id];
-  const restored = teamIn(
-    { ...gone, ownerId: merged.ownerId, competitionIds, distinctFrom },
-    storedClub ?? merge.club,
-  );
+  const restored = teamIn({ ...gone, ownerId: merged.ownerId, competitionIds, distinctFrom }, club);
   storeEntity(store, "team", null, restored);
   storeEntity(store, "team", merged, {
     ...merged,

@@ -1,0 +1,71 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { clubWith, withSpelling } from "../../../domain/teams/club.js";
+import { versionAfter } from "../../../domain/versioning.js";
+import { dataOf, readAll } from "../../../lib/documents.js";
+import { entityRef } from "../../../lib/entities.js";
+import { storeEntity } from "../../../storage/changeEntities.js";
+import { storeSpellings } from "../../../storage/spellings.js";
+import { readSoleClub } from "../teams/deleteClub.js";
+
+// What a merge of two teams does to their clubs. Each function reads and then writes, so it must be
+// its transaction's last to read.
+
+function readClubs({ db, reader }, teams) {
+  const references = teams.map(({ clubId }) => entityRef(db, "club", clubId));
+  return readAll(reader, references);
+}
+
+async function readCorrespondents({ db, reader }, club) {
+  const query = db.collection("roles").where("clubIds", "array-contains", club.id);
+  return (await reader.get(query)).docs.map(dataOf);
+}
+
+function storeClubIds({ db, writer }, correspondent, clubIds) {
+  writer.update(db.collection("roles").doc(correspondent.id), { clubIds });
+}
+
+function withClubReplaced({ clubIds }, club, heir) {
+  return [...new Set(clubIds.map((id) => (id === club.id ? heir.id : id)))];
+}
+
+/** Gives what `splitClubs` needs. A colleague's club stays as it is. */
+export async function joinClubs(store, kept, gone) {
+  const [keptClub, club] = await readClubs(store, [kept, gone]);
+  if (keptClub.ownerId !== kept.ownerId) return { club, addedSpelling: null, correspondents: {} };
+
+  const isEmptied = Boolean(await readSoleClub(store, gone));
+  const moved = isEmptied ? await readCorrespondents(store, club) : [];
+  if (isEmptied) {
+    // Its crest stays on the file server, in case the merge is undone.
+    store.writer.delete(entityRef(store.db, "club", club.id));
+    storeSpellings(store, club, null);
+  }
+  for (const one of moved) storeClubIds(store, one, withClubReplaced(one, club, keptClub));
+
+  // The next sheet that has the other name must not make the team again.
+  const spelled = withSpelling(keptClub, club.name);
+  if (spelled !== keptClub) storeEntity(store, "club", keptClub, spelled);
+
+  const marks = moved.map(({ id, clubIds }) => [
+    id,
+    clubIds.includes(keptClub.id) ? "joined" : "moved",
+  ]);
+  const addedSpelling = spelled === keptClub ? null : club.name;
+  return { club, addedSpelling, correspondents: Object.fromEntries(marks) };
+}
+
+/** Gives the club of the team that comes back. */
+export async function splitClubs(store, merged, { gone, club, addedSpelling, correspondents }) {
+  const [keptClub, stored] = await readClubs(store, [merged, gone]);
+  for (const one of await readCorrespondents(store, keptClub)) {
+    const mark = correspondents[one.id];
+    if (mark === "moved") storeClubIds(store, one, withClubReplaced(one, keptClub, club));
+    if (mark === "joined") storeClubIds(store, one, FieldValue.arrayUnion(club.id));
+  }
+  if (keptClub.spellings.includes(addedSpelling)) {
+    const spellings = keptClub.spellings.filter((spelling) => spelling !== addedSpelling);
+    const fields = { ...keptClub, spellings, ...versionAfter(keptClub) };
+    storeEntity(store, "club", keptClub, clubWith(keptClub, fields, keptClub.ground));
+  }
+  return stored ?? storeEntity(store, "club", null, { ...club, ownerId: merged.ownerId });
+}
