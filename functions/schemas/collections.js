@@ -1,6 +1,7 @@
 import * as accounts from "./accounts.js";
 import * as duplicates from "./duplicates.js";
 import * as entities from "./entities.js";
+import * as imports from "./imports.js";
 import * as matches from "./matches.js";
 import * as shop from "./shop.js";
 import * as work from "./work.js";
@@ -27,6 +28,8 @@ export const TRUTH_SCHEMAS = {
   matchRevisions: matches.storedMatchRevision,
   proposals: matches.storedProposal,
   coverages: matches.storedCoverage,
+  importedRows: imports.storedImportedRows,
+  columnNames: imports.storedColumnNames,
   reports: writing.storedReport,
   teamAnalyses: writing.storedTeamAnalysis,
   columnDrafts: writing.storedColumnDraft,

@@ -1,6 +1,6 @@
 import { competitionSchema } from "../domain/competitions/competition.js";
 import { assigneesSchema } from "../domain/match/coverage.js";
-import { playerSchema } from "../domain/players/player.js";
+import { playerSchema, positionSchema } from "../domain/players/player.js";
 import { idSchema, seasonSchema, z } from "../domain/schema.js";
 import { planSchema } from "../domain/stages/plan.js";
 import { categorySchema } from "../domain/teams/categories.js";
@@ -102,6 +102,8 @@ export const storedPlayer = z.strictObject({
   aliases: ids.default([]),
   hasGuessableId: flag,
   importedInto: idSchema.optional(),
+  // The position that a spreadsheet last gave.
+  importedPosition: positionSchema.optional(),
   movedUpFor: seasonSchema.optional(),
 });
 

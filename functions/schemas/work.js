@@ -1,5 +1,5 @@
 import { idSchema, z } from "../domain/schema.js";
-import { expiry, instant, texts } from "./fields.js";
+import { expiry, ids, instant, texts } from "./fields.js";
 
 const alert = z.strictObject({
   type: z.string(),
@@ -60,8 +60,14 @@ export const storedAcceptance = z.strictObject({
   matchIds: z.array(idSchema).default([]),
   proposals: z.array(z.strictObject({ id: idSchema, matchId: idSchema })).default([]),
   spellings: z
-    .array(z.strictObject({ clubId: idSchema, text: z.string(), matchId: idSchema }))
+    .array(z.strictObject({ clubId: idSchema, text: z.string(), matchId: idSchema.optional() }))
     .default([]),
+  // Where a calendar went, and what it made.
+  competitionIds: ids.default([]),
+  newCompetitionIds: ids.default([]),
+  newTeamIds: ids.default([]),
+  newGroundIds: ids.default([]),
+  newMatchIds: ids.default([]),
 });
 
 export const storedDailyCount = z.strictObject({ count: z.int(), expiresAt: expiry });

@@ -43,11 +43,11 @@ export const ACTION_TAGS = {
   "newsroom.handOver": ["competitions", "teams", "players", "matches", "columns"],
 
   "imports.previewSpreadsheet": [],
-  "imports.importSpreadsheet": ["competitions", "teams", "players", "matches"],
+  "imports.importSpreadsheet": ["acceptances", "competitions", "teams", "players", "matches"],
 
   "inbox.read": [],
   "inbox.accept": ["acceptances", "matches", "proposals", "teams"],
-  "inbox.undo": ["acceptances", "matches", "proposals", "teams"],
+  "inbox.undo": ["acceptances", "competitions", "matches", "proposals", "teams"],
   "correspondents.invite": ["correspondents"],
   "correspondents.withdrawInvitation": ["correspondents"],
   "correspondents.remove": ["correspondents"],

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { aUniqueWord, backend } from "../support/backend.js";
 import { aLeague } from "../support/league.js";
 import { openDesk } from "../support/newsroom.js";
-import { aPhone, tap } from "../support/phone.js";
+import { aPhone, openTab, tap, type } from "../support/phone.js";
 
 const CLUB = aUniqueWord();
 
@@ -25,6 +25,23 @@ test("a near-matching club is asked about, and then the file is imported", async
   await tap("Importa 1 riga");
 
   expect(await screen.findByText("1 partita aggiunta, 1 squadra nuova.")).toBeOnTheScreen();
+});
+
+test("cells with no header go from the inbox into a new competition, once their columns are confirmed", async () => {
+  await aPhone({ user: await backend.anEditor() });
+  await openTab("Redazione");
+  await tap(/In arrivo/);
+  const home = aUniqueWord();
+  const rowOf = (day) => [day, home, aUniqueWord(), "Under 14", "M"].join("\t");
+  await type("Testo da leggere", ["20/09/2026", "27/09/2026"].map(rowOf).join("\n"));
+  await tap("Leggi il testo");
+
+  await tap("Conferma le colonne");
+  await tap("Importa 2 righe");
+
+  expect(
+    await screen.findByText("2 partite aggiunte, 3 squadre nuove, 1 competizione nuova."),
+  ).toBeOnTheScreen();
 });
 
 test("a wrong row is named, and nothing can be imported", async () => {

@@ -40,6 +40,7 @@ describe("an imported player", () => {
     await importRossi();
     const [first] = await readPlayers();
     await owner.call("newsroom.deletePlayer", { id: first.id });
+    await server.db.doc(`importedRows/${league.id}`).delete();
 
     await importRossi();
 

@@ -1,4 +1,4 @@
-import { SENIOR_CATEGORIES } from "../teams/categories.js";
+import { CATEGORIES, SENIOR_CATEGORIES } from "../teams/categories.js";
 
 // A scope is what a heading or a message says about its competition, each part perhaps nothing:
 // `{ categories, level, girone, marks }`.
@@ -99,4 +99,11 @@ export function fitsScope(own, { categories, level, girone, marks }) {
     (!girone || !own.girone || girone === own.girone) &&
     marks.every((mark) => own.marks.includes(mark))
   );
+}
+
+/** The category to give a competition that has this scope, or null if it could be several. */
+export function categoryOf({ categories, marks }) {
+  if (marks.includes("women")) return "femminile";
+  if (categories.length !== 1) return null;
+  return CATEGORIES.includes(categories[0]) ? categories[0] : "other";
 }

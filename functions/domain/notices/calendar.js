@@ -1,7 +1,6 @@
-import { namesCompetition, scopeOf } from "../competitions/scope.js";
+import { categoryOf, namesCompetition, scopeOf } from "../competitions/scope.js";
 import { nameKey } from "../search.js";
 import { tidyPlaceName } from "../spreadsheets/nameCells.js";
-import { CATEGORIES } from "../teams/categories.js";
 import { addDays, mondayOf } from "../time.js";
 import { boxesOf, splitPairings, teamNamesOf } from "./calendarCells.js";
 import { datesIn, daysBetween, linesOf, timesIn } from "./text.js";
@@ -174,12 +173,6 @@ function withSides({ pairings, ...girone }) {
   const listedNames = girone.grounds.map(({ team }) => team);
   const sides = splitPairings(texts, listedNames);
   return { ...girone, pairings: pairings.map((each, index) => ({ ...each, sides: sides[index] })) };
-}
-
-function categoryOf({ categories, marks }) {
-  if (marks.includes("women")) return "femminile";
-  if (categories.length !== 1) return null;
-  return CATEGORIES.includes(categories[0]) ? categories[0] : "other";
 }
 
 /**

@@ -27,7 +27,7 @@ function typosBetween(first, second) {
   return distance(nameKey(fullNameOf(first)), nameKey(fullNameOf(second)));
 }
 
-function hasSameName(first, second) {
+export function hasSameName(first, second) {
   if (nameWordsOf(first).length === 0) return false;
   const hasSameWords = isNamedWithin(first, second) && isNamedWithin(second, first);
   return hasSameWords || typosBetween(first, second) === 0;

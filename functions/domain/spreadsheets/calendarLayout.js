@@ -1,115 +1,129 @@
-import { scoreSchema } from "../match/commandSchema.js";
 import { fixtureSchema, matchdaySchema } from "../match/fixture.js";
 import { invalidInput } from "../refusal.js";
 import { parseInput } from "../schema.js";
 import { nameKey } from "../search.js";
-import { isBlank, requireFilled, wrongCell } from "./cells.js";
-import { readClub } from "./clubs.js";
+import { groundSchema } from "../teams/ground.js";
+import { CALENDAR_COLUMNS } from "./calendarColumns.js";
+import { afterCalendarCaption, isSpreadCaption } from "./captions.js";
+import { isBlank, listOf, requireFilled, wrongCell } from "./cells.js";
+import { readClub, splitPairing } from "./clubs.js";
 import { readDate, readTime } from "./dateCells.js";
 import { tidyPlaceName } from "./nameCells.js";
+import { isScore, readResult, saysPostponed } from "./resultCells.js";
+import { isHalf, parseRound } from "./roundCells.js";
 
-const MATCHDAY = /^(?:giornata |g\.? ?)?(\d+)(?:[.,]0+| ?[ªa°º^.])?(?: giornata)?$/i;
-const RESULT = /^(0|[1-9]\d?) ?(?:[-–—−a]|:(?!\d\d)) ?(0|[1-9]\d?)$/i;
-const KICKOFF_TIME = /^\d\d?[:.][0-5][05](:00)?$/;
-const DATE_OR_TIME = /^(\d\d?[-/ ][a-z]{3}|[a-z]{3}[-/ ]\d|\d+[-/.]\d+[-/.]\d|\d+:\d\d|\d{5})/i;
+const NO_ROUND = { matchday: null, half: null, round: null };
+const NO_DATE = { day: null, time: null };
 
-function readMatchday(text) {
-  requireFilled(text, "la giornata");
-  if (!MATCHDAY.test(text)) throw wrongCell("Giornata", text, "serve il suo numero, come 12");
-  return parseInput(matchdaySchema, Number(text.match(MATCHDAY)[1]));
+function readRound({ matchday: text, half }, fields) {
+  if (fields.includes("matchday")) requireFilled(text, "la giornata");
+  const round = isBlank(text) ? NO_ROUND : parseRound(text);
+  if (!round) throw wrongCell("Giornata", text, "serve il suo numero, come 12");
+  if (round.matchday !== null) parseInput(matchdaySchema, round.matchday);
+  if (isBlank(half)) return round;
+
+  if (!isHalf(half)) throw wrongCell("A/R", half, "scrivi Andata o Ritorno");
+  return { ...round, half: round.half ?? parseRound(half).half };
 }
 
-function readVenue(text) {
-  if (isBlank(text)) return null;
-  if (RESULT.test(text))
-    throw wrongCell("Campo", text, "sembra un risultato, forse manca una cella");
-  return parseInput(fixtureSchema.shape.venue, tidyPlaceName(text));
-}
-
-function resultTextOf({ result, homeGoals, awayGoals }) {
-  if (isBlank(homeGoals) && isBlank(awayGoals)) return result;
-  const goals = `${homeGoals}-${awayGoals}`;
-  if (!isBlank(result) && result.replace(RESULT, "$1-$2") !== goals) {
-    throw wrongCell("Risultato", result, "le colonne dei gol ne danno un altro");
-  }
-  return goals;
-}
-
-function readResult(cells) {
-  const text = resultTextOf(cells);
-  if (isBlank(text)) return { homeScore: null, awayScore: null };
-
-  if (!RESULT.test(text)) {
-    const cause = DATE_OR_TIME.test(text)
-      ? "Excel lo ha trasformato in una data o in un orario. Imposta la colonna come Testo e riscrivilo"
-      : "scrivilo come 2-1, o lascia vuota la cella";
-    throw wrongCell("Risultato", text, cause);
-  }
-  const [homeScore, awayScore] = text
-    .match(RESULT)
-    .slice(1)
-    .map((goals) => parseInput(scoreSchema, Number(goals)));
-  return { homeScore, awayScore };
-}
-
-function readRow(cells) {
-  const matchday = readMatchday(cells.matchday);
-  const { day, time } = readDate(cells.day);
-  const home = readClub(cells.home, "la squadra di casa");
-  const away = readClub(cells.away, "la squadra ospite");
-  if (nameKey(home) === nameKey(away))
+function readTeams(cells) {
+  const names = isBlank(cells.pairing) ? [cells.home, cells.away] : splitPairing(cells.pairing);
+  if (!names) throw wrongCell("Partita", cells.pairing, "scrivi «vs» tra le due squadre");
+  const home = readClub(names[0], "la squadra di casa");
+  const away = readClub(names[1], "la squadra ospite");
+  if (nameKey(home) === nameKey(away)) {
     throw invalidInput(`${home} non può giocare contro sé stessa.`);
+  }
+  return { home, away };
+}
 
+/** A ground of which only the address is given is called by it. */
+function readPlace(cells) {
+  if (isScore(cells.venue)) {
+    throw wrongCell("Campo", cells.venue, "sembra un risultato, forse manca una cella");
+  }
+  const [name, address] = [cells.venue, cells.address].map((text) =>
+    isBlank(text) ? null : tidyPlaceName(text),
+  );
   return {
-    matchday,
-    day,
-    time: readTime(cells.time) ?? time,
-    home,
-    away,
-    venue: readVenue(cells.venue),
-    ...readResult(cells),
+    venue: parseInput(fixtureSchema.shape.venue, name ?? address),
+    ...(address && { address: parseInput(groundSchema.shape.address, address) }),
   };
 }
 
-/** Each column's headings are written as `nameKey` gives them; the first is the one to suggest. */
+/** A row's match, or none while its date is "da definire". */
+function readMatch(cells, fields) {
+  const round = readRound(cells, fields);
+  const isRecovery = !isBlank(cells.recoveryDay);
+  const dayText = isRecovery ? cells.recoveryDay : cells.day;
+  const { day, time } = isBlank(dayText) || saysPostponed(dayText) ? NO_DATE : readDate(dayText);
+  const teams = readTeams(cells);
+  const { isPostponed: hasNoScore, ...result } = readResult(cells);
+  const isPlayed = result.homeScore !== null || Boolean(result.afterShootOut);
+  const wasPostponed = hasNoScore || [cells.day, cells.time, cells.status].some(saysPostponed);
+  const isPostponed = wasPostponed && !isRecovery && !isPlayed;
+
+  if (day === null && fields.includes("day") && !isPlayed && !isPostponed) {
+    if (dayText === "") throw invalidInput("Manca la data.");
+    return [];
+  }
+  const kickoff = { day, time: saysPostponed(cells.time) ? null : (readTime(cells.time) ?? time) };
+  const match = { ...round, ...kickoff, ...teams, ...readPlace(cells), ...result };
+  return [isPostponed ? { ...match, isPostponed } : match];
+}
+
+/** Sheets differ on whose goals come first in the result of a return match that shares its row. */
+function readReturnMatch(cells, { matchday, round, home, away }) {
+  const { day, time } = readDate(cells.returnDay);
+  const isPlayed = isScore(cells.returnResult);
+  const note = `«${cells.returnResult}» va inserito a mano: non si sa quale squadra viene prima`;
+  return {
+    matchday,
+    half: "return",
+    round,
+    day,
+    time: readTime(cells.returnTime) ?? time,
+    home: away,
+    away: home,
+    venue: null,
+    homeScore: null,
+    awayScore: null,
+    ...(isPlayed && { note }),
+  };
+}
+
+function readRows(cells, fields) {
+  const matches = readMatch(cells, fields);
+  if (isBlank(cells.returnDay)) return matches;
+  return matches.flatMap((match) => [{ ...match, half: "first" }, readReturnMatch(cells, match)]);
+}
+
+/** Merged cells leave a matchday, and what goes with it, only in the first row of its block. */
+function inheritedFields(cells, fields) {
+  const continuesBlock = cells.matchday === "";
+  const ofMatchday = ["half", "day", "returnDay"].filter(
+    (field) => continuesBlock || !fields.includes(field),
+  );
+  return ["category", "girone", "matchday", ...ofMatchday];
+}
+
 export const calendarLayout = {
-  requiredColumns: {
-    matchday: ["giornata", "giorn", "gg", "g", "turno", "ngiornata"],
-    day: ["data", "datagara", "datapartita", "dataeora", "dataora"],
-    home: [
-      "casa",
-      "squadracasa",
-      "squadradicasa",
-      "incasa",
-      "ospitante",
-      "squadraospitante",
-      "locali",
-      "squadra1",
-    ],
-    away: ["ospite", "ospiti", "squadraospite", "trasferta", "fuoricasa", "squadra2"],
-  },
-  optionalColumns: {
-    time: ["ora", "orario", "ore", "orainizio", "oragara", "orariogara", "inizio"],
-    venue: ["campo", "campodigioco", "camposportivo", "impianto", "stadio", "luogo", "sede"],
-    result: ["risultato", "risultati", "ris", "punteggio", "risultatofinale", "esito"],
-    homeGoals: ["golcasa", "reticasa"],
-    awayGoals: ["golospite", "golospiti", "retiospite", "retiospiti", "goltrasferta"],
-  },
-  // How the cells of an optional column are recognised under a heading that is not listed.
-  lookalikes: [
-    {
-      heading: "Risultato",
-      readFrom: ["result", "homeGoals"],
-      isLike: (text) => RESULT.test(text),
-    },
-    { heading: "Ora", readFrom: ["time"], isLike: (text) => KICKOFF_TIME.test(text) },
-  ],
+  kind: "calendar",
+  columns: CALENDAR_COLUMNS,
+  idleWords: listOf(`di del della dell in e gioco gara partita incontro match inizio n nr num numero
+    number nome name denominazione squadra sq societa team`),
+  otherHeadings: listOf("n nr num numero id ngara numerogara matchnumber codice note arbitro"),
+  // The fields to look for by their cells, in order; the blind ones only where there is no header.
+  guesses: listOf(
+    "day half time result awayGoals matchday category girone address pairing home away",
+  ),
+  blindGuesses: listOf("homeGoals awayGoals venue"),
+  missingOf: (fields) =>
+    fields.includes("pairing") ? [] : ["home", "away"].filter((field) => !fields.includes(field)),
   clubFields: ["home", "away"],
-  readRow,
-  // What no two rows may share, and how to say that two do.
-  claimsOf: ({ matchday, home, away }) =>
-    [home, away].map((club) => ({
-      key: `${matchday} ${nameKey(club)}`,
-      clash: `${club} gioca già nella giornata ${matchday}`,
-    })),
+  nameFields: ["home", "away", "pairing"],
+  isCaption: (filled) => filled.length === 1 || isSpreadCaption(filled),
+  afterCaption: afterCalendarCaption,
+  inheritedFields,
+  readRows,
 };

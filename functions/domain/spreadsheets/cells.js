@@ -1,10 +1,16 @@
 import { invalidInput } from "../refusal.js";
 
 const MAX_QUOTE_LENGTH = 40;
+// Far longer than any field may be, so nothing that is cut is ever stored.
+const MAX_CELL_LENGTH = 500;
 
 /** Cells that people fill in to say that there is nothing to say. */
 export function isBlank(text) {
   return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (definire|destinar(e|si))|tbd|null)$/i.test(text);
+}
+
+export function isTotal(text) {
+  return /^(total[ei]\b|total:?$)/i.test(text);
 }
 
 /** The start of a text, cut between whole characters: an emoji takes several places in a string. */
@@ -29,7 +35,7 @@ export function requireName(label, text) {
 
 /** One line of plain text, without what spreadsheets add to keep a value from being converted. */
 export function cleanCell(text) {
-  return text
+  return shortened(text.trim(), MAX_CELL_LENGTH)
     .normalize("NFC")
     .replace(/[\u200b\u200e\u200f\ufeff]/g, "")
     .replace(/[’‘`´]/g, "'")
@@ -37,4 +43,14 @@ export function cleanCell(text) {
     .trim()
     .replace(/^=?"([^"]*)"$/, "$1")
     .replace(/^'(?=\d)/, "");
+}
+
+/** The words of a text, for writing a long list of them on a few lines. */
+export function listOf(text) {
+  return text.trim().split(/\s+/);
+}
+
+/** A test of a column: whether more than half of its different values pass `isLike`. */
+export function mostly(isLike) {
+  return ({ values }) => values.filter((value) => isLike(value)).length > values.length / 2;
 }

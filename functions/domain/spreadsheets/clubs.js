@@ -1,8 +1,11 @@
 import { parseInput } from "../schema.js";
 import { nameKey } from "../search.js";
-import { newTeamSchema } from "../teams/team.js";
+import { newTeamSchema, splitTeamName } from "../teams/team.js";
 import { requireFilled, requireName } from "./cells.js";
 import { hasMixedCase, tidyPlaceName } from "./nameCells.js";
+
+// From the surest down: a club's own name may have a dash in it.
+const PAIRING_SEPARATORS = [/ (?:vs?\.?|contro) /i, / [–—] /, / - /, /[-–—]/];
 
 export function readClub(text, what) {
   requireFilled(text, what);
@@ -10,12 +13,36 @@ export function readClub(text, what) {
   return parseInput(newTeamSchema.shape.name, text);
 }
 
-/** The best of the ways in which a spreadsheet spells each club, by `nameKey`. */
+/** The two names in "Aurora - Borgo", or null. */
+export function splitPairing(text) {
+  const separator = PAIRING_SEPARATORS.find((candidate) => candidate.test(text));
+  const names = separator ? text.split(separator).map((name) => name.trim()) : [];
+  return names.length === 2 && names.every((name) => /\p{L}{2}/u.test(name)) ? names : null;
+}
+
+/** "winner" or "loser" for what stands for a team in a cup, as "Vincente gara 1" does; else null. */
+export function standInTypeOf(name) {
+  if (/^(vinc(ente|itrice|itore)\b|vinc\.|winner\b)/i.test(name)) return "winner";
+  return /^(perdente\b|perd\.|loser\b)/i.test(name) ? "loser" : null;
+}
+
+function tidySuffix(suffix) {
+  return suffix.toUpperCase().replace(/SQ(UADRA)?/, (word) => word.toLowerCase());
+}
+
+/** The best of the ways in which a spreadsheet spells each team, by `nameKey`. */
 export function bestSpellings(names) {
-  const spellings = new Map();
-  for (const name of new Set(names)) {
-    const known = spellings.get(nameKey(name));
-    if (!known || (!hasMixedCase(known) && hasMixedCase(name))) spellings.set(nameKey(name), name);
+  const teams = [...new Set(names)].map((name) => ({ name, ...splitTeamName(name) }));
+  const clubNames = new Map();
+  for (const { clubName } of teams) {
+    const known = clubNames.get(nameKey(clubName));
+    const isBetter = !known || (!hasMixedCase(known) && hasMixedCase(clubName));
+    if (isBetter) clubNames.set(nameKey(clubName), clubName);
   }
-  return new Map([...spellings].map(([key, name]) => [key, tidyPlaceName(name)]));
+  return new Map(
+    teams.map(({ name, clubName, suffix }) => {
+      const club = tidyPlaceName(clubNames.get(nameKey(clubName)));
+      return [nameKey(name), suffix ? `${club} ${tidySuffix(suffix)}` : club];
+    }),
+  );
 }

@@ -19,6 +19,7 @@ const MONTH_STARTS = [
 
 const WEEKDAY =
   /^(lun|mar|mer|gio|ven|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-zì']*[.,]* (?=\d+\D+\w+\D+\d)/;
+const WEEKDAY_AFTER = /(?<=\d[-/.]\d{2,4}) \(?(lun|mar|mer|gio|ven|sab|dom)[a-zì']*\.?\)?/;
 const TIME_AFTER_DATE =
   /^(.*\d{2})(?:t|,? (?:- |ore )?)(\d{1,2}[:.]\d\d(?:[:.]\d\d)?(?: ?[ap]m)?)$/;
 const YEAR_FIRST = /^(?<year>\d{4})(?:[-/.](?<month>\d\d?)[-/.](?<day>\d\d?))$/;
@@ -40,15 +41,27 @@ function fullYearOf(year) {
   return Number(year) + (Number(year) < 40 ? 2000 : 1900);
 }
 
+function splitDate(text) {
+  const plainText = text.toLowerCase().replace(WEEKDAY, "").replace(WEEKDAY_AFTER, "");
+  const [, dateText = plainText, timeText = ""] = plainText.match(TIME_AFTER_DATE) ?? [];
+  const parts = DATE_SPELLINGS.find((spelling) => spelling.test(dateText))?.exec(dateText).groups;
+  return { parts, timeText };
+}
+
+/** Whether a text is written as a date. "15.30.00" is not. */
+export function isDate(text) {
+  const { parts } = splitDate(text);
+  const month = parts ? monthNumberOf(parts.month) : 0;
+  return month >= 1 && month <= MONTH_STARTS.length;
+}
+
 /** `{ day, time }` from a date as Italians write it, day first. `time` is null unless it follows. */
 export function readDate(text, label = "Data") {
   requireFilled(text, "la data");
   // A date cell that lost its format shows Excel's count of days.
   if (/^\d{5}$/.test(text)) return { day: addDays(EXCEL_DAY_ZERO, Number(text)), time: null };
 
-  const plainText = text.toLowerCase().replace(WEEKDAY, "");
-  const [, dateText = plainText, timeText = ""] = plainText.match(TIME_AFTER_DATE) ?? [];
-  const parts = DATE_SPELLINGS.find((spelling) => spelling.test(dateText))?.exec(dateText).groups;
+  const { parts, timeText } = splitDate(text);
   if (!parts) throw wrongCell(label, text, "scrivi giorno, mese e anno, come 20/09/2026");
 
   const date = DateTime.utc(fullYearOf(parts.year), monthNumberOf(parts.month), Number(parts.day));

@@ -1,61 +1,62 @@
 import { invalidInput } from "../refusal.js";
-import { isBlank } from "./cells.js";
-import { columnsOf } from "./header.js";
+import { isBlank, isTotal } from "./cells.js";
 
-// A line is `{ rawCells, cells }`: one row of a table, as it came and cleaned.
+// A line is `{ row, rawCells, cells, filled }`: one row of a table as it came, cleaned, and
+// without its blank cells.
 
-const CAPTION_WORDS = /^(ripos[ao]\b|total[ei]\b|total:?$)/i;
+const REST = /^\W*((turno di )?ripos[ao]\b|bye$)|\bripos[ao]\W*$/i;
 // What is left of an accented letter that was saved in one encoding and opened in another.
 const DAMAGED_TEXT = /[\ufffd\u0080-\u009f‚ƒ†‡ˆ‰•˜]|[ÃÂ]\P{ASCII}|â€|\p{L}[?·…“]|\p{Ll}[ŠŽ—]/u;
+const FEWEST_UNSPLIT_CELLS = 3;
 
 function knownColumnCountOf({ fields }) {
   return fields.filter(Boolean).length;
 }
 
-function filledCellsOf(cells) {
-  return cells.filter((cell) => !isBlank(cell));
+/** A whole row in one cell, because it is separated in another way than the header. */
+function isUnsplit({ rawCells, filled }, header) {
+  if (filled.length !== 1) return false;
+  const cellCount = rawCells.join("").split(/[,;\t]/).length;
+  return cellCount >= Math.max(FEWEST_UNSPLIT_CELLS, knownColumnCountOf(header));
 }
 
-/** A whole row in one cell, because it is separated in another way than the header. */
-function isUnsplit({ rawCells }, header) {
-  const [cell = "", ...others] = filledCellsOf(rawCells);
-  return others.length === 0 && cell.split(/[,;\t]/).length >= knownColumnCountOf(header);
+/** A title such as "Girone di ritorno", whatever stands beside it in columns that are not read. */
+export function isCaption(line, header, layout) {
+  const { cells, filled } = line;
+  const read = cells.filter((cell, index) => header.fields[index] && !isBlank(cell));
+  const saysSo = (texts) => layout.isCaption(texts, header.fields[cells.indexOf(texts[0])]);
+  return (read.length === 0 || saysSo(filled) || saysSo(read)) && !isUnsplit(line, header);
+}
+
+/** The header again, as on each page, or a line of dashes. */
+export function isHeaderAgain({ cells }, { headings }) {
+  return cells.every(
+    (cell, index) => isBlank(cell) || cell.toLowerCase() === headings[index]?.toLowerCase(),
+  );
 }
 
 // A match whose notes say "Riposa Borgo" is still a match.
-function isTotalOrRest({ cells }, { fields }, layout) {
-  const cellOf = (field) => cells[fields.indexOf(field)] ?? "";
-  const isComplete = Object.keys(layout.requiredColumns).every((field) => !isBlank(cellOf(field)));
-  const telling = isComplete ? layout.clubFields.map(cellOf) : cells;
-  return telling.some((cell) => CAPTION_WORDS.test(cell));
-}
-
-/** Titles such as "Girone di ritorno", totals, who rests, and the header again on each page. */
-export function isCaption(line, header, layout) {
-  const { cells } = line;
-  const filled = filledCellsOf(cells);
-  if (filled.length === 1) {
-    const isSurname = header.fields[cells.indexOf(filled[0])] === "lastName";
-    return !isSurname && !isUnsplit(line, header);
-  }
-  const isHeaderAgain = cells.every(
-    (cell, index) => isBlank(cell) || cell.toLowerCase() === header.headings[index]?.toLowerCase(),
+export function isTotalOrRest({ cells }, { fields }, layout) {
+  const names = fields.flatMap((field, index) =>
+    layout.nameFields.includes(field) ? (cells[index] ?? "") : [],
   );
-  return isHeaderAgain || isTotalOrRest(line, header, layout);
+  const telling = names.some(isBlank) ? cells : names;
+  return telling.some((cell) => isTotal(cell) || REST.test(cell));
 }
 
 /** Whether a line fills too many columns to be a title. */
-export function isMostlyFilled({ cells }, header) {
-  return filledCellsOf(cells).length > knownColumnCountOf(header) / 2;
+export function isMostlyFilled({ filled }, header) {
+  return filled.length > Math.max(1, knownColumnCountOf(header) / 2);
 }
 
-export function readLine(line, header, layout) {
-  const { rawCells, cells } = line;
+/** A line's cells by field. A field that has no column gets "". */
+export function cellsByField(line, header, layout) {
+  const { rawCells, cells, filled } = line;
   const { headings, fields } = header;
   if (isUnsplit(line, header)) {
     throw invalidInput("La riga usa un separatore diverso da quello dei nomi delle colonne.");
   }
-  if (filledCellsOf(cells).every((cell) => headings.includes(cell))) {
+  if (filled.every((cell) => headings.includes(cell))) {
     throw invalidInput("Da qui le colonne cambiano ordine: importa questa parte da sola.");
   }
   if (rawCells.some((cell, index) => fields[index] && DAMAGED_TEXT.test(cell))) {
@@ -66,9 +67,6 @@ export function readLine(line, header, layout) {
       "La riga ha più celle dei nomi di colonna: forse un nome contiene il separatore.",
     );
   }
-  const byField = Object.keys(columnsOf(layout)).map((field) => [
-    field,
-    cells[fields.indexOf(field)] ?? "",
-  ]);
-  return layout.readRow(Object.fromEntries(byField));
+  const cellOf = (field) => [field, cells[fields.indexOf(field)] ?? ""];
+  return Object.fromEntries(Object.keys(layout.columns).map(cellOf));
 }

@@ -1,27 +1,13 @@
-import { distance } from "fastest-levenshtein";
 import { groupBy } from "../groupBy.js";
 import { nameKey, searchTermOf } from "../search.js";
 import { CATEGORY_LABELS } from "../teams/categories.js";
 import { namesOf } from "../teams/club.js";
-import { tellingWordsOf } from "../teams/likeness.js";
 import { isSameSuffix, splitTeamName } from "../teams/team.js";
+import { areNamesNear } from "./nearNames.js";
+import { ask } from "./questions.js";
 
 const NEW_CLUB = { value: "new", label: "No, è un'altra squadra" };
 const MAX_SUGGESTIONS = 3;
-
-/** Whether two names could be one club: a typo apart, or the same but for "A.S.D." or a word. */
-export function areNamesNear(first, second) {
-  const [fewer, more] = [first, second]
-    .map(tellingWordsOf)
-    .sort((some, others) => some.length - others.length);
-  if (fewer.length === 0) return nameKey(first) === nameKey(second);
-
-  const allowedTypos = Math.min(2, Math.floor(fewer.join("").length / 5));
-  const isAbbreviation = fewer.every((word) =>
-    more.some((other) => other.startsWith(word) || word.startsWith(other)),
-  );
-  return isAbbreviation || distance(fewer.join(""), more.join("")) <= allowedTypos;
-}
 
 /** The clubs that are or were written like the club in a team's name, "A.S.D." aside. */
 function clubsNamedBy(name, clubsByTerm) {
@@ -76,51 +62,72 @@ function clubKeyOf(teamName) {
 
 /**
  * Finds the team of each name in the file. A name that the competition does not list, but that is
- * near to one of `knownTeams`, of `knownClubs` or of the file, raises a question. Gives
- * `teamIdByName`, the `questions` and the `newTeams`, whose `clubId` is their own id for a new club.
+ * near to one of `knownTeams`, of `knownClubs` or of the file, raises a question. Two names that
+ * `areRivals` are never one team. Gives `teamIdByName`, the `questions`, the `spellings` that the
+ * answers teach, and the `newTeams`, whose `clubId` is their own id for a new club.
  */
-export function matchClubs(names, { competition, knownTeams, knownClubs, answers, idFor }) {
+export function matchClubs(
+  names,
+  { competition, knownTeams, knownClubs, areRivals, answers, idOf },
+) {
   const clubIds = new Map(knownTeams.map(({ id, clubId }) => [id, clubId]));
   const listed = competition.teamIds.map((id) => {
     return { id, name: competition.teams[id].name, clubId: clubIds.get(id) };
   });
   const others = knownTeams.filter(({ id }) => !competition.teamIds.includes(id));
-  const spellings = knownClubs.flatMap((club) => namesOf(club).map((name) => ({ club, name })));
-  const clubsByTerm = groupBy(spellings, ({ name }) => searchTermOf(name));
-  const teamIdByName = new Map();
-  const newTeams = [];
-  const questions = [];
+  const clubNames = knownClubs.flatMap((club) => namesOf(club).map((name) => ({ club, name })));
+  const clubsByTerm = groupBy(clubNames, ({ name }) => searchTermOf(name));
+  // An earlier import gave the team this id, so it is found even if it was renamed since.
+  const ownIdOf = (name) => idOf(`team ${nameKey(name)}`);
+  const matched = { teamIdByName: new Map(), newTeams: [], questions: [], spellings: [] };
 
-  function ask(name, key) {
-    const teams = [...listed, ...newTeams, ...others];
+  function listedAs(name) {
+    const entered =
+      listed.find((team) => nameKey(team.name) === nameKey(name)) ??
+      listed.find(({ id }) => id === ownIdOf(name));
+    if (entered) return entered.id;
+
     const clubs = clubsNamedBy(name, clubsByTerm);
-    const choices = choicesFor(name, { teams, clubs, competition });
+    const choices = choicesFor(name, { teams: listed, clubs, competition });
+    return choices.find(({ teamId, isLikely }) => teamId && isLikely)?.teamId;
+  }
+
+  function choose(name) {
+    const rivalIds = [...matched.teamIdByName]
+      .filter(([other]) => areRivals(name, other))
+      .map(([, id]) => id);
+    const teams = [...listed, ...matched.newTeams, ...others].filter(
+      ({ id }) => !rivalIds.includes(id),
+    );
+    const choices = choicesFor(name, {
+      teams,
+      clubs: clubsNamedBy(name, clubsByTerm),
+      competition,
+    });
     if (choices.length === 0) return NEW_CLUB;
 
-    const offered = [...choices, NEW_CLUB];
     const likely = choices.filter(({ isLikely }) => isLikely);
-    const given = offered.find(({ value }) => value === answers[key]);
-    const chosen = given ?? (likely.length === 1 ? likely[0] : null);
-    const options = offered.map(({ value, label }) => ({ value, label }));
-    const answer = chosen?.value ?? null;
-    questions.push({ key, name, title: `«${name}» è una di queste?`, options, answer });
-    return chosen ?? NEW_CLUB;
+    const proposal = likely.length === 1 ? likely[0].value : null;
+    const options = [...choices, NEW_CLUB].map(({ value, label }) => ({ value, label }));
+    const title = `«${name}» è una di queste?`;
+    const question = ask({ key: ownIdOf(name), name, title, options, proposal }, answers);
+    matched.questions.push({ ...question, isRoutine: proposal !== null });
+    return choices.find(({ value }) => value === question.answer) ?? NEW_CLUB;
   }
 
   for (const name of names) {
-    // An earlier import gave the team this id, so it is found even if it was renamed since.
-    const ownId = idFor(`team ${nameKey(name)}`);
-    const entered = listed.find(
-      (team) => nameKey(team.name) === nameKey(name) || team.id === ownId,
-    );
-    const { teamId, clubId } = entered ? { teamId: entered.id } : ask(name, ownId);
-    teamIdByName.set(name, teamId ?? ownId);
+    const teamId = listedAs(name);
+    if (teamId) matched.teamIdByName.set(name, teamId);
+  }
+  for (const name of names.filter((candidate) => !matched.teamIdByName.has(candidate))) {
+    const { teamId, clubId, isLikely } = choose(name);
+    const id = teamId ?? ownIdOf(name);
+    matched.teamIdByName.set(name, id);
+    if (teamId && !isLikely) matched.spellings.push({ teamId, name });
     if (teamId) continue;
 
-    const founder = newTeams.find(
-      (team) => team.clubId === team.id && clubKeyOf(team.name) === clubKeyOf(name),
-    );
-    newTeams.push({ id: ownId, name, clubId: clubId ?? founder?.id ?? ownId, isNew: true });
+    const founder = matched.newTeams.find((team) => clubKeyOf(team.name) === clubKeyOf(name));
+    matched.newTeams.push({ id, name, clubId: clubId ?? founder?.clubId ?? id, isNew: true });
   }
-  return { teamIdByName, newTeams, questions };
+  return matched;
 }

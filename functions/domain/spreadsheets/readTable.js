@@ -1,64 +1,57 @@
 import { invalidInput, Refusal } from "../refusal.js";
-import { nameKey } from "../search.js";
 import { cleanCell, isBlank, shortened } from "./cells.js";
-import { bestSpellings } from "./clubs.js";
-import { findHeader, requireWholeHeader } from "./header.js";
-import { MAX_SPREADSHEET_ROWS, TOO_MANY_ROWS } from "./limits.js";
-import { isCaption, isMostlyFilled, readLine } from "./lines.js";
+import { cellsByField, isCaption, isHeaderAgain, isMostlyFilled, isTotalOrRest } from "./lines.js";
 
 const MAX_CAPTION_LENGTH = 80;
 
-function linesOf(table, firstRow) {
-  const lines = [];
-  for (const [index, rawCells] of table.entries()) {
-    if (rawCells.some((cell) => cell.trim() !== ""))
-      lines.push({ row: firstRow + index, rawCells });
-    if (lines.length > MAX_SPREADSHEET_ROWS) throw invalidInput(TOO_MANY_ROWS);
-  }
-  return lines.map((line) => ({ ...line, cells: line.rawCells.map(cleanCell) }));
+function cleaned(line) {
+  const cells = line.rawCells.map(cleanCell);
+  return { ...line, cells, filled: cells.filter((cell) => !isBlank(cell)) };
 }
 
-function claim(claims, rowByClaim, row) {
-  const taken = claims.find(({ key }) => rowByClaim.has(key));
-  if (taken) throw invalidInput(`${taken.clash}, alla riga ${rowByClaim.get(taken.key)}.`);
-  for (const { key } of claims) rowByClaim.set(key, row);
-}
+/** `above` has the cells that captions and earlier rows leave to a row's blank ones. */
+function readLines(lines, header, layout, titles) {
+  const { fields } = header;
+  const reading = { rows: [], errors: [], skippedRows: [] };
+  let above = titles;
 
-function withOneSpellingPerClub(rows, { clubFields }) {
-  const spellings = bestSpellings(rows.flatMap((row) => clubFields.map((field) => row[field])));
-  return rows.map((row) => {
-    const clubs = clubFields.map((field) => [field, spellings.get(nameKey(row[field]))]);
-    return { ...row, ...Object.fromEntries(clubs) };
-  });
-}
-
-function readLines(lines, header, layout) {
-  const rows = [];
-  const errors = [];
-  const skippedRows = [];
-  const rowByClaim = new Map();
-  for (const line of lines) {
-    const { row, cells } = line;
+  function rowsIn(line) {
+    if (isHeaderAgain(line, header)) return [];
     if (isCaption(line, header, layout)) {
-      skippedRows.push({ row, text: shortened(cells.join(" ").trim(), MAX_CAPTION_LENGTH) });
-      continue;
+      above = layout.afterCaption(above, line.filled.join(";"));
+      return [];
     }
+    const cells = cellsByField(line, header, layout);
+    for (const field of layout.inheritedFields(cells, fields)) cells[field] ||= above[field] ?? "";
+    // With no matchdays to mark the blocks, a blank date is a missing one.
+    const day = fields.includes("matchday") ? cells.day : above.day;
+    above = { ...cells, day, title: above.title, hasRows: true };
+    if (isTotalOrRest(line, header, layout)) return [];
+
+    const section = { title: above.title ?? "", category: cells.category, girone: cells.girone };
+    return layout.readRows(cells, fields).map((row) => ({ ...row, section }));
+  }
+
+  for (const { row, rawCells } of lines) {
+    const line = cleaned({ rawCells });
     try {
-      const understood = readLine(line, header, layout);
-      claim(layout.claimsOf(understood), rowByClaim, row);
-      rows.push({ row, ...understood });
+      const rows = rowsIn(line);
+      reading.rows.push(...rows.map((understood) => ({ row, ...understood })));
+      if (rows.length > 0) continue;
+      const text = shortened(line.cells.join(" ").trim(), MAX_CAPTION_LENGTH);
+      reading.skippedRows.push({ row, text });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      errors.push({ row, message: error.message });
+      reading.errors.push({ row, message: error.message });
     }
   }
-  return { rows: withOneSpellingPerClub(rows, layout), errors, skippedRows };
+  return reading;
 }
 
 // Sorting a spreadsheet with its header leaves rows above it, which must not pass for titles.
 function requireOnlyTitles(lines, header, layout) {
   const filledLines = lines.filter((line) => isMostlyFilled(line, header));
-  const [stray] = readLines(filledLines, header, layout).rows;
+  const [stray] = readLines(filledLines, header, layout, {}).rows;
   if (stray) {
     throw invalidInput(
       `Riga ${stray.row}: sta sopra i nomi delle colonne. Spostala sotto o toglila.`,
@@ -66,46 +59,17 @@ function requireOnlyTitles(lines, header, layout) {
   }
 }
 
-// Passing over a column of results would import played matches as still to be played.
-function requireNothingLost({ name, cells }, { fields }, layout) {
-  for (const { heading, readFrom, isLike } of layout.lookalikes) {
-    const isAlreadyRead = readFrom.some((field) => fields.includes(field));
-    if (!isAlreadyRead && cells.filter(isLike).length >= cells.length / 2) {
-      throw invalidInput(
-        `Non conosco la colonna «${name}»: se è «${heading}» chiamala così, altrimenti toglila.`,
-      );
-    }
-  }
-}
-
-/** Names the filled columns that are not read. One that looks like a missing column is refused. */
-function skipUnknownColumns(lines, header, layout) {
-  const unknown = [...header.fields.keys()]
-    .filter((index) => !header.fields[index])
-    .map((index) => ({
-      name: header.headings[index] || `${index + 1}ª, senza nome`,
-      cells: lines.map(({ cells }) => cells[index] ?? "").filter((cell) => !isBlank(cell)),
-    }))
-    .filter(({ cells }) => cells.length > 0);
-
-  for (const column of unknown) requireNothingLost(column, header, layout);
-  return unknown.map(({ name }) => name);
-}
-
 /**
- * Understands a table of texts as a `calendarLayout` or a `rosterLayout`. Gives the `rows` that it
- * understood, the `errors`, and what it passed over; `row` counts as a spreadsheet does.
+ * Understands a worksheet as a `calendarLayout` or a `rosterLayout`. Its `table` has the
+ * `{ row, rawCells }` of each line that is not empty, and its `header` is from `findColumns`. Gives
+ * the `rows` that it understood, each with its `section`, the `errors` and the `skippedRows`.
  */
-export function readTable(table, layout) {
-  const header = findHeader(table, layout);
-  requireWholeHeader(header, layout);
-  requireOnlyTitles(linesOf(table.slice(0, header.row - 1), 1), header, layout);
+export function readTable({ name, table, header }, layout) {
+  const titleLines = table.filter(({ row }) => row < header.row).map(cleaned);
+  requireOnlyTitles(titleLines, header, layout);
 
-  const lines = linesOf(table.slice(header.row), header.row + 1);
-  const skippedColumns = skipUnknownColumns(lines, header, layout);
-  const { rows, errors, skippedRows } = readLines(lines, header, layout);
-  if (rows.length + errors.length === 0) {
-    throw invalidInput("Sotto i nomi delle colonne non c'è nessuna riga da importare.");
-  }
-  return { rows, errors, skippedRows, skippedColumns };
+  const tab = /^[a-z]$/i.test(name) ? `Girone ${name}` : name;
+  const titles = [tab, ...titleLines.map(({ filled }) => filled.join(";"))];
+  const lines = table.filter(({ row }) => row > header.row);
+  return readLines(lines, header, layout, titles.reduce(layout.afterCaption, {}));
 }

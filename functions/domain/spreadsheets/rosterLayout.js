@@ -1,17 +1,18 @@
-import { birthYearSchema, fullNameOf, playerSchema } from "../players/player.js";
+import { birthYearSchema, playerSchema } from "../players/player.js";
 import { parseInput } from "../schema.js";
-import { nameKey, wordsOf } from "../search.js";
-import { isBlank, requireFilled, requireName, wrongCell } from "./cells.js";
+import { nameKey } from "../search.js";
+import { afterTitle } from "./captions.js";
+import { isBlank, listOf, requireFilled, requireName, shortened, wrongCell } from "./cells.js";
 import { readClub } from "./clubs.js";
 import { readDate } from "./dateCells.js";
+import { splitFullName } from "./fullNames.js";
 import { tidyPersonName } from "./nameCells.js";
+import { isStaffRole, positionOf } from "./positionCells.js";
+import { ROSTER_COLUMNS } from "./rosterColumns.js";
 
-const POSITION_WORDS = {
-  GK: ["p", "por", "portiere", "portieri", "gk"],
-  DF: ["d", "dif", "difensore", "difensori", "terzino", "df"],
-  MF: ["c", "cc", "cen", "centrocampista", "centrocampisti", "mediano", "mezzala", "regista", "mf"],
-  FW: ["a", "att", "attaccante", "attaccanti", "punta", "centravanti", "fw"],
-};
+const SURNAME_FIELDS = ["lastName", "surnameAndName", "nameAndSurname"];
+const SECTION = /^(portieri|difensori|centrocampisti|attaccanti|(under|girone) \w+)$/i;
+const MAX_ROLE_LENGTH = 30;
 
 // A year that a spreadsheet took for a quantity reads 2.012 or 2012,00.
 const YEAR = /^([12])[.,' ]?(\d{3})(?:[.,]0+)?$/;
@@ -24,17 +25,11 @@ function readBirthYear(text) {
   return parseInput(birthYearSchema, parseInt(year, 10));
 }
 
-function positionOf(text) {
-  const [firstWord] = wordsOf(text);
-  return Object.keys(POSITION_WORDS).find((key) => POSITION_WORDS[key].includes(firstWord));
-}
-
 function readPosition(text) {
-  if (isBlank(text)) return null;
+  if (isBlank(text)) return { position: null };
   const position = positionOf(text);
-  if (!position)
-    throw wrongCell("Ruolo", text, "usa Portiere, Difensore, Centrocampista o Attaccante");
-  return position;
+  const note = `Ruolo «${shortened(text, MAX_ROLE_LENGTH)}» lasciato vuoto`;
+  return position ? { position } : { position, note };
 }
 
 function readName(text, field, label) {
@@ -43,16 +38,26 @@ function readName(text, field, label) {
   return parseInput(playerSchema.shape[field], tidyPersonName(text));
 }
 
-function readRow(cells) {
-  const team = readClub(cells.team, "la squadra");
-  requireFilled(cells.lastName, "il cognome");
-  return {
+function namesOf({ lastName, firstName, surnameAndName, nameAndSurname }) {
+  const wholeName = surnameAndName || nameAndSurname;
+  if (!wholeName) return [lastName, firstName];
+  return splitFullName(wholeName, { isSurnameFirst: !nameAndSurname });
+}
+
+/** The coach's row gives no player. `team` is null where the spreadsheet has no such column. */
+function readRows(cells, fields) {
+  if (isStaffRole(cells.position)) return [];
+  const team = fields.includes("team") ? readClub(cells.team, "la squadra") : null;
+  const [lastName, firstName] = namesOf(cells);
+  requireFilled(lastName, "il cognome");
+  const player = {
     team,
-    lastName: readName(cells.lastName, "lastName", "Cognome"),
-    firstName: readName(cells.firstName, "firstName", "Nome"),
+    lastName: readName(lastName, "lastName", "Cognome"),
+    firstName: readName(firstName, "firstName", "Nome"),
     birthYear: readBirthYear(cells.birthYear) ?? readBirthYear(cells.birthDate),
-    position: readPosition(cells.position),
+    ...readPosition(cells.position),
   };
+  return [player];
 }
 
 export function personKeyOf({ lastName, firstName }) {
@@ -61,31 +66,20 @@ export function personKeyOf({ lastName, firstName }) {
 
 /** Described as `calendarLayout` is. */
 export const rosterLayout = {
-  requiredColumns: { team: ["squadra", "societa", "club"], lastName: ["cognome"] },
-  optionalColumns: {
-    firstName: ["nome", "nomeatleta", "nomegiocatore"],
-    birthYear: ["anno", "annodinascita", "annonascita", "annonasc", "classe", "annata", "leva"],
-    birthDate: ["datadinascita", "datanascita", "nascita", "natoil", "nato"],
-    position: ["ruolo", "posizione", "pos"],
-  },
-  lookalikes: [
-    {
-      heading: "Anno",
-      readFrom: ["birthYear", "birthDate"],
-      isLike: (text) => /^(19|20)\d\d$/.test(text),
-    },
-    {
-      heading: "Ruolo",
-      readFrom: ["position"],
-      isLike: (text) => text.length > 1 && Boolean(positionOf(text)),
-    },
-  ],
+  kind: "roster",
+  columns: ROSTER_COLUMNS,
+  idleWords: listOf("di del della e giocatore calciatore atleta"),
+  otherHeadings: listOf(`n nr numero maglia matricola tessera note scadenza tesseramento
+    datatesseramento genitore padre madre`),
+  guesses: listOf("birthYear position nameAndSurname surnameAndName"),
+  blindGuesses: listOf("birthDate firstName category team lastName"),
+  missingOf: (fields) =>
+    SURNAME_FIELDS.some((field) => fields.includes(field)) ? [] : ["lastName"],
   clubFields: ["team"],
-  readRow,
-  claimsOf: (row) => [
-    {
-      key: `${nameKey(row.team)} ${personKeyOf(row)} ${row.birthYear}`,
-      clash: `${fullNameOf(row)} compare già con la stessa squadra e lo stesso anno`,
-    },
-  ],
+  nameFields: ["team", ...SURNAME_FIELDS],
+  isCaption: ([first, ...others], firstField) =>
+    others.length === 0 && (!SURNAME_FIELDS.includes(firstField) || SECTION.test(first)),
+  afterCaption: afterTitle,
+  inheritedFields: () => ["category", "girone"],
+  readRows,
 };

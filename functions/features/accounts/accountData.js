@@ -4,6 +4,7 @@ import { leaveTombstone } from "../../lib/tombstones.js";
 import * as alerts from "../alerts/accountData.js";
 import * as billing from "../billing/accountData.js";
 import * as correspondents from "../correspondents/accountData.js";
+import { columnNamesRef } from "../imports/columnNames.js";
 import * as media from "../media/accountData.js";
 
 // Each feature moves and erases what it holds for an account. Every step is safe to run again.
@@ -29,6 +30,7 @@ export async function eraseAccount(context, userId) {
   batch.delete(roleRef(db, userId));
   batch.delete(db.collection("users").doc(userId));
   batch.delete(db.collection("guestPasses").doc(userId));
+  batch.delete(columnNamesRef(db, userId));
   await batch.commit();
 
   try {

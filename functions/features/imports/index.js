@@ -1,5 +1,6 @@
 import { IMPORT_SECONDS } from "../../domain/spreadsheets/limits.js";
-import { importSpreadsheet, previewSpreadsheet } from "./importSpreadsheet.js";
+import { importSpreadsheet } from "./importSpreadsheet.js";
+import { previewSpreadsheet } from "./previewSpreadsheet.js";
 
 export const imports = {
   actions: { previewSpreadsheet, importSpreadsheet },

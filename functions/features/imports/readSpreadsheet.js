@@ -1,32 +1,52 @@
 import { invalidInput } from "../../domain/refusal.js";
-import { calendarLayout } from "../../domain/spreadsheets/calendarLayout.js";
-import { requireSpreadsheetSize } from "../../domain/spreadsheets/limits.js";
-import { readTable } from "../../domain/spreadsheets/readTable.js";
-import { rosterLayout } from "../../domain/spreadsheets/rosterLayout.js";
-import { decodeText, tableOfText } from "./textTable.js";
-import { tableOfWorkbook } from "./workbookTable.js";
+import { settleMatchdays } from "../../domain/spreadsheets/matchdays.js";
+import { isKnockOut } from "../../domain/spreadsheets/parts.js";
+import { withRepeatsFound } from "../../domain/spreadsheets/planRoster.js";
+import { missingColumnsFaultOf } from "../../domain/spreadsheets/readWorksheets.js";
+import { readSource } from "./readSource.js";
 
-export const LAYOUTS = { calendar: calendarLayout, roster: rosterLayout };
+// With nothing stored, a team's name stands for its id.
 
-const ZIP_SIGNATURE = "504b0304";
-
-async function tableOfFile({ name, bytes }, layout) {
-  if (/\.(xls|ods|numbers|pdf|docx?|zip)$/i.test(name)) {
-    throw invalidInput("Questo tipo di file non si può leggere: salvalo come CSV o XLSX.");
-  }
-  // A file that came through a chat or a cloud drive may have lost its extension.
-  const isZip = bytes.toString("hex", 0, 4) === ZIP_SIGNATURE;
-  if (isZip || /\.xls[xm]$/i.test(name)) return tableOfWorkbook(bytes, layout);
-  return tableOfText(decodeText(bytes), layout);
+function settleCalendar(part) {
+  if (isKnockOut(part)) return part.rows;
+  const ofLeague = part.rows
+    .filter(({ round }) => !round)
+    .map((row) => ({ ...row, homeTeamId: row.home, awayTeamId: row.away }));
+  const settled = settleMatchdays(ofLeague, { entries: [], entrantIds: [] });
+  return [
+    ...settled.map(({ homeTeamId, awayTeamId, ...row }) => row),
+    ...part.rows.filter(({ round }) => round),
+  ];
 }
 
-/** Reads pasted `{ text }` or a file's `{ name, bytes }` as a "calendar" or a "roster". */
-export async function readSpreadsheet(kind, source) {
-  const layout = LAYOUTS[kind];
-  const byteCount = Buffer.byteLength(source.bytes ?? source.text);
-  requireSpreadsheetSize(byteCount);
-  if (byteCount === 0) throw invalidInput("Il foglio è vuoto.");
+function settleRoster({ rows }) {
+  const checked = withRepeatsFound(rows.map((row) => ({ ...row, teamId: row.team })));
+  return checked.map(({ teamId, ...row }) => row);
+}
 
-  const table = source.bytes ? await tableOfFile(source, layout) : tableOfText(source.text, layout);
-  return readTable(table, layout);
+const SETTLERS = { calendar: settleCalendar, roster: settleRoster };
+
+/**
+ * Reads a source as an import into empty competitions would, taking every proposal. Gives what
+ * `readSource` does, and all the `rows`. Where there are several parts, each row names its `competition`.
+ */
+export async function readSpreadsheet(kind, source) {
+  const reading = await readSource(source, { kind });
+  const fault = missingColumnsFaultOf(reading);
+  if (fault) throw invalidInput(fault);
+
+  const { parts } = reading;
+  const rows = parts.flatMap((part) =>
+    SETTLERS[kind](part).map((row) =>
+      parts.length > 1 ? { competition: part.name, ...row } : row,
+    ),
+  );
+  const faults = rows
+    .filter((row) => row.fault)
+    .map(({ row, worksheet, fault: message }) => ({ row, worksheet, message }));
+  return {
+    ...reading,
+    rows: rows.filter((row) => !row.fault),
+    errors: [...reading.errors, ...faults].sort((first, second) => first.row - second.row),
+  };
 }

@@ -37,7 +37,6 @@ describe("a roster", () => {
   });
 
   test.each([
-    ["Borgo;Riva;Luca;2012;Allenatore", "Ruolo «Allenatore»"],
     ["Borgo;#RIF!;Luca;2012;P", "Cognome «#RIF!»"],
     ["Borgo;Riva;2012", "Nome «2012»"],
   ])("names what is wrong in %s", async (line, cause) => {
@@ -52,9 +51,52 @@ describe("a roster", () => {
     expect(skippedRows).toEqual([{ row: 3, text: "Totale giocatori 1" }]);
   });
 
-  test("with birth years under an unknown heading is refused", async () => {
+  test("takes no coach for a player", async () => {
+    const { rows } = await readRoster("Borgo;Riva;Luca;2012;P", "Borgo;Neri;Ugo;1970;Allenatore");
+
+    expect(rows).toMatchObject([{ lastName: "Riva" }]);
+  });
+
+  test.each([
+    ["Ala", "FW"],
+    ["Trequartista", "MF"],
+    ["Esterno basso", "DF"],
+    ["Esterno d'attacco", "FW"],
+    ["Centrocampista offensivo", "MF"],
+    ["Esterno", null],
+    ["Jolly", null],
+  ])("gives the role %s the position %s", async (role, position) => {
+    expect((await readRoster(`Borgo;Riva;Luca;2012;${role}`)).rows).toMatchObject([{ position }]);
+  });
+
+  test("has birth years under an unknown heading confirmed", async () => {
     const text = "Squadra;Cognome;Millesimo\nBorgo;Riva;2012";
 
-    await expect(readSpreadsheet("roster", { text })).rejects.toThrow("«Millesimo»: se è «Anno»");
+    const { columns } = await readSpreadsheet("roster", { text });
+
+    expect(columns[2]).toMatchObject({ title: "Millesimo", field: "birthYear", isDoubt: true });
+  });
+
+  test.each([
+    ["Nome completo", "DI STEFANO GIAN LUCA", "Di Stefano", "Gian Luca"],
+    ["Nominativo", "SALA MONTI MATTEO", "Sala Monti", "Matteo"],
+    ["Giocatore", "Matteo La Rosa", "La Rosa", "Matteo"],
+    ["Giocatore", "Ousmane DIOP FALL", "Diop Fall", "Ousmane"],
+    ["Atleta", "Hoxha Marku, Erjon", "Hoxha Marku", "Erjon"],
+    ["Nome e cognome", "Erjon Hoxha", "Hoxha", "Erjon"],
+    ["Nome", "Riva Luca", "Riva", "Luca"],
+  ])("splits the %s %s", async (heading, name, lastName, firstName) => {
+    const { rows } = await readSpreadsheet("roster", { text: `${heading};Anno\n${name};2012` });
+
+    expect(rows).toMatchObject([{ lastName, firstName }]);
+  });
+
+  test("keeps neither a registration number nor a day of birth", async () => {
+    const text =
+      "Matricola;Nominativo;Disciplina;Data nascita\n7000002;RIVA LUCA;Calcio a 11;05/06/2012";
+
+    expect((await readSpreadsheet("roster", { text })).rows).toEqual([
+      { row: 2, team: null, lastName: "Riva", firstName: "Luca", birthYear: 2012, position: null },
+    ]);
   });
 });

@@ -1,5 +1,5 @@
 import iconv from "iconv-lite";
-import writeWorkbook from "write-excel-file/universal";
+import { aWorkbook, withRowsAdded } from "../../../tests/support/workbooks.js";
 import { readSpreadsheet } from "./readSpreadsheet.js";
 
 const CALENDAR = [
@@ -37,16 +37,6 @@ const aCsvFile = (text, encoding = "utf8", options) => ({
   name: "foglio.csv",
   bytes: iconv.encode(text, encoding, options),
 });
-
-async function aWorkbook(worksheets) {
-  const named = worksheets.map((data, index) => ({
-    data,
-    sheet: `Foglio${index + 1}`,
-    dateFormat: "dd/mm/yyyy",
-  }));
-  const blob = await writeWorkbook(named).toBlob();
-  return { name: "Foglio.XLSX", bytes: Buffer.from(await blob.arrayBuffer()) };
-}
 
 function calendarWith(column, cell) {
   return CALENDAR.with(1, CALENDAR[1].with(CALENDAR[0].indexOf(column), cell));
@@ -102,7 +92,7 @@ describe("a calendar", () => {
       new Date("1899-12-30T15:30Z"),
       ...CALENDAR[1].slice(3),
     ];
-    const workbook = await aWorkbook([[["Appunti"]], CALENDAR.with(1, typed)]);
+    const workbook = await aWorkbook({ Note: [["Appunti"]], Gare: CALENDAR.with(1, typed) });
 
     expect(await readSpreadsheet("calendar", workbook)).toMatchObject({
       rows: MATCHES,
@@ -158,7 +148,9 @@ describe("a calendar", () => {
   });
 
   test("names a result that a workbook holds as a date", async () => {
-    const workbook = await aWorkbook([calendarWith("Risultato", new Date("2026-01-03T00:00Z"))]);
+    const workbook = await aWorkbook({
+      Gare: calendarWith("Risultato", new Date("2026-01-03T00:00Z")),
+    });
 
     const { errors } = await readSpreadsheet("calendar", workbook);
 
@@ -202,21 +194,21 @@ describe("a calendar", () => {
   });
 
   test("says that it passed over a column with no heading", async () => {
-    const { skippedColumns } = await readSpreadsheet("calendar", withHeading("Campo", ""));
+    const { columns } = await readSpreadsheet("calendar", withHeading("Campo", ""));
 
-    expect(skippedColumns).toEqual(["6ª, senza nome"]);
+    expect(columns[5]).toMatchObject({ title: "6ª, senza nome", field: "ignored" });
   });
 
   test("numbers a workbook's rows as Excel does when it starts at C3", async () => {
     const shifted = [[], [], ...CALENDAR.map((cells) => [null, null, ...cells])];
 
-    const { rows } = await readSpreadsheet("calendar", await aWorkbook([shifted]));
+    const { rows } = await readSpreadsheet("calendar", await aWorkbook({ Gare: shifted }));
 
     expect(rows.map(({ row }) => row)).toEqual([4, 5]);
   });
 
   test("is read from a workbook whose name has no extension", async () => {
-    const { bytes } = await aWorkbook([CALENDAR]);
+    const { bytes } = await aWorkbook({ Gare: CALENDAR });
 
     expect((await readSpreadsheet("calendar", { name: "documento", bytes })).rows).toMatchObject(
       MATCHES,
@@ -240,30 +232,15 @@ describe("a whole spreadsheet is refused", () => {
       { text: textOf([CALENDAR[0], ...Array(20_001).fill(CALENDAR[1])]) },
       "più di 20.000 righe",
     ],
-    [
-      "with a column missing",
-      { text: textOf(CALENDAR.map((cells) => cells.slice(1))) },
-      "non trovo: «giornata»",
-    ],
-    [
-      "with a column twice",
-      { text: textOf(CALENDAR.map((cells) => [...cells, cells[1]])) },
-      "dicono la stessa cosa",
-    ],
-    [
-      "with results under an unknown heading",
-      withHeading("Risultato", "Score"),
-      "«Score»: se è «Risultato»",
-    ],
-    ["with times under no heading", withHeading("Ora", ""), "se è «Ora»"],
+    ["with no away teams", { text: "Data;Casa\n13/09/2026;Aurora" }, "non trovo: «Squadra ospite»"],
     [
       "with a match above the header",
       { text: textOf([CALENDAR[1], CALENDAR[0], CALENDAR[2]]) },
       "Riga 1: sta sopra",
     ],
     [
-      "with an open quote",
-      { text: textOf(calendarWith("Casa", '"Pro')) },
+      "as a file with an open quote",
+      aCsvFile(textOf(calendarWith("Casa", '"Pro'))),
       "Riga 2: ci sono virgolette",
     ],
     [
@@ -275,16 +252,47 @@ describe("a whole spreadsheet is refused", () => {
   ])("%s", async (_, source, cause) => {
     await expect(readSpreadsheet("calendar", source)).rejects.toThrow(cause);
   });
+});
 
-  test("with a stray cell far from the others", async () => {
-    const workbook = await aWorkbook([[...CALENDAR, [...Array(702).fill(null), "x"]]]);
+describe("a cell that starts with a quote", () => {
+  test.each(['"G. Verdi" sintetico', '"Il Poggio'])("is pasted as it is: %s", async (venue) => {
+    const text = textOf(calendarWith("Campo", venue), "\t");
 
-    await expect(readSpreadsheet("calendar", workbook)).rejects.toThrow("fino alla cella AAA4");
+    const { rows } = await readSpreadsheet("calendar", { text });
+
+    expect(rows.map((row) => row.venue)).toEqual([venue, null]);
   });
 
-  test("with two worksheets that could each be meant", async () => {
-    await expect(
-      readSpreadsheet("calendar", await aWorkbook([CALENDAR, CALENDAR])),
-    ).rejects.toThrow("«Foglio1», «Foglio2»");
+  test("may still hold a line break", async () => {
+    const text = textOf(calendarWith("Campo", '"Campo della\nPietà"'), "\t");
+
+    expect((await readSpreadsheet("calendar", { text })).rows).toMatchObject(MATCHES);
+  });
+});
+
+describe("a workbook", () => {
+  test("with a stray value at CZ99999 is read, and names that row", async () => {
+    const stray = '<row r="99999"><c r="CZ99999"><v>7</v></c></row>';
+    const workbook = withRowsAdded(await aWorkbook({ Gare: CALENDAR }), stray);
+
+    expect(await readSpreadsheet("calendar", workbook)).toMatchObject({
+      rows: MATCHES,
+      skippedRows: [{ row: 99999, text: "7" }],
+    });
+  });
+
+  test("with 26 MB of formatted empty rows is read", async () => {
+    const format = 's="1" customFormat="1" ht="15.75" customHeight="1" spans="1:7"';
+    const rowAt = (row) => `<row r="${row}" ${format}><c r="A${row}" s="1"/></row>`;
+    const rows = Array.from({ length: 260_000 }, (_, index) => rowAt(index + 4));
+    const workbook = withRowsAdded(await aWorkbook({ Gare: CALENDAR }), rows.join(""));
+
+    expect((await readSpreadsheet("calendar", workbook)).rows).toMatchObject(MATCHES);
+  });
+
+  test("names the worksheets that it passes over", async () => {
+    const workbook = await aWorkbook({ Note: [["Appunti"]], Gare: CALENDAR });
+
+    expect((await readSpreadsheet("calendar", workbook)).skippedWorksheets).toEqual(["Note"]);
   });
 });

@@ -2,12 +2,14 @@ import iconv from "iconv-lite";
 import { detect } from "jschardet";
 import Papa from "papaparse";
 import { invalidInput } from "../../domain/refusal.js";
+import { findColumns } from "../../domain/spreadsheets/columns.js";
 import { findHeader } from "../../domain/spreadsheets/header.js";
+import { MAX_SPREADSHEET_ROWS, TOO_MANY_ROWS } from "../../domain/spreadsheets/limits.js";
+import { LAYOUTS } from "../../domain/spreadsheets/readWorksheets.js";
 
 const detectEncodings = ["UTF-8", "windows-1252", "UTF-16LE", "UTF-16BE"];
-const DELIMITERS = [",", ";", "\t", "|"];
+const DELIMITERS = ["\t", ";", ",", "|"];
 const PREVIEW_ROWS = 50;
-const EMPTY_ROW = [];
 
 export function decodeText(bytes) {
   try {
@@ -17,29 +19,60 @@ export function decodeText(bytes) {
   }
 }
 
-// Excel can save a million empty rows under a spreadsheet, so they all share one array.
-function rowsOf(text, delimiter) {
-  const rows = [];
-  Papa.parse(text, {
-    delimiter,
-    step({ data: cells, errors }) {
-      if (errors.length > 0) {
-        throw invalidInput(`Riga ${rows.length + 1}: ci sono virgolette fuori posto o non chiuse.`);
-      }
-      rows.push(cells.some(Boolean) ? cells : EMPTY_ROW);
-    },
+/**
+ * A spreadsheet copies `"G. Verdi" sintetico` as it is, where a CSV parser expects its quotes to be
+ * escaped. In a file, a quote that is never closed stays an error: the file may have been cut short.
+ */
+function withOwnQuotesEscaped(text, delimiter, isPasted) {
+  const inside = delimiter === "\t" ? '[^"\\t]*' : '[^"]*';
+  const border = `${delimiter}\\n`;
+  const quoted = `"${inside}(?:""${inside})*" *(?![^${border}])`;
+  const startingWithQuote = new RegExp(`(?<![^${border}])(?:${quoted}|("[^${border}]*))`, "g");
+  return text.replace(startingWithQuote, (cell, unescaped) => {
+    const isOwn = unescaped && (isPasted || /^"[^"]+"/.test(cell));
+    return isOwn ? `"${cell.replaceAll('"', '""')}"` : cell;
   });
-  return rows;
 }
 
-/** The separator is the one under which the column names appear; a title would mislead a guess. */
-export function tableOfText(text, layout) {
+function startOf(text, delimiter) {
+  const { data } = Papa.parse(text, { delimiter, preview: PREVIEW_ROWS });
+  return data.map((rawCells, index) => ({ row: index + 1, rawCells }));
+}
+
+/** The one under which most headings appear, since a title would mislead a guess; else the commonest. */
+function delimiterOf(text) {
+  const trials = DELIMITERS.map((delimiter) => {
+    const table = startOf(text, delimiter);
+    const splits = table.flatMap(({ rawCells }) => rawCells).length - table.length;
+    const counts = Object.values(LAYOUTS).map((layout) => findHeader(table, layout).knownCount);
+    return { delimiter, knownCount: Math.max(...counts), splits };
+  });
+  trials.sort(
+    (first, second) => second.knownCount - first.knownCount || second.splits - first.splits,
+  );
+  return trials[0].delimiter;
+}
+
+export function hasCalendarHeader(text) {
+  return findColumns(startOf(text, delimiterOf(text)), LAYOUTS.calendar).isRecognised;
+}
+
+/** The `{ row, rawCells }` of each line that is not empty. */
+export function tableOfText(text, { isPasted }) {
   const lines = text.replace(/\r\n?/g, "\n");
-  const missingCount = (delimiter) => {
-    const { data } = Papa.parse(lines, { delimiter, preview: PREVIEW_ROWS });
-    return findHeader(data, layout).missing.length;
-  };
-  const counts = DELIMITERS.map(missingCount);
-  const delimiter = DELIMITERS[counts.indexOf(Math.min(...counts))];
-  return rowsOf(lines, delimiter);
+  const delimiter = delimiterOf(lines);
+  const table = [];
+  let row = 0;
+  Papa.parse(withOwnQuotesEscaped(lines, delimiter, isPasted), {
+    delimiter,
+    step({ data: rawCells, errors }) {
+      row += 1;
+      if (errors.length > 0) {
+        throw invalidInput(`Riga ${row}: ci sono virgolette fuori posto o non chiuse.`);
+      }
+      if (rawCells.some((cell) => cell.trim() !== "")) table.push({ row, rawCells });
+      if (table.length > MAX_SPREADSHEET_ROWS + PREVIEW_ROWS) throw invalidInput(TOO_MANY_ROWS);
+    },
+  });
+  return table;
 }

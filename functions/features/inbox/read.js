@@ -42,8 +42,8 @@ export async function read(context, request) {
   const text = isWorkbook ? null : (source.text ?? (await textOfFile(source)));
   if (text?.trim() === "") throw invalidInput("Il testo è vuoto.");
   const kind = isWorkbook ? "sheet" : kindOf(text);
-  if (kind === "sheet")
-    throw invalidInput("È un calendario o un foglio: importalo dalla sua competizione.");
+  // The import reads a spreadsheet's own file again, and of any other file the text.
+  if (kind === "sheet") return { kind, text: source.bytes ? text : null };
 
   const competitions = await readCompetitions(context);
   const { readings, passedOver } = readNotice(text, { competitions, today: dayOf(context.now()) });

@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { groupBy } from "../../domain/groupBy.js";
-import { notPossibleNow, Refusal } from "../../domain/refusal.js";
+import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { withoutSpelling } from "../../domain/teams/club.js";
 import { withRefreshesJoined } from "../../lib/commit.js";
@@ -13,6 +13,8 @@ import { changeMatch } from "../../storage/changeMatch.js";
 import { readChanges } from "../../storage/matchHistory.js";
 import { readRestoredState } from "../matches/restore.js";
 import { assignMatch } from "../newsroom/staff/coverage.js";
+import { succeeds } from "./succeeds.js";
+import { undoImport } from "./undoImport.js";
 
 const MAX_LISTED = 10;
 
@@ -26,21 +28,13 @@ export async function listAcceptances(context, request) {
     .where("editorId", "==", editorId)
     .orderBy("acceptedAt", "desc")
     .limit(MAX_LISTED);
-  const acceptances = (await readQuery(latest)).map(({ id, acceptedAt, matchIds, proposals }) => {
-    return { id, acceptedAt, matchCount: matchIds.length, proposalCount: proposals.length };
-  });
+  const acceptances = (await readQuery(latest)).map((acceptance) => ({
+    id: acceptance.id,
+    acceptedAt: acceptance.acceptedAt,
+    matchCount: acceptance.matchIds.length + acceptance.newMatchIds.length,
+    proposalCount: acceptance.proposals.length,
+  }));
   return acceptances.filter(({ matchCount, proposalCount }) => matchCount + proposalCount > 0);
-}
-
-/** Whether some work was done, or refused. */
-async function succeeds(work) {
-  try {
-    await work;
-    return true;
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return false;
-  }
 }
 
 /** `changes` are those that the acceptance made to the match. */
@@ -134,6 +128,7 @@ export async function undo(context, request) {
       spellings: acceptance.spellings.filter((spelling) => !isUndone(spelling)),
     });
   } else {
+    keptIds.push(...(await undoImport(context, request, acceptance)));
     await snapshot.ref.delete();
   }
   return { keptTitles: await readTitles(db, keptIds) };

@@ -3,17 +3,25 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { ScrollPage } from "../../components/Page.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
+import { UndoButton } from "../desk/UndoButton.js";
 
-export function DoneStep({ page, texts, outcome: { added, changed, newTeams } }) {
+export function DoneStep({ page, texts, undo, spreadsheetImport: { preview, saving } }) {
   const navigation = useNavigation();
+  const { added, changed, newTeams } = saving.data;
+  const newCompetitions = preview.newCompetitionNames.length;
   const counts = [
     countOf(added, ...texts.added),
     changed > 0 && countOf(changed, ...texts.changed),
     newTeams > 0 && countOf(newTeams, "squadra nuova", "squadre nuove"),
+    newCompetitions > 0 && countOf(newCompetitions, "competizione nuova", "competizioni nuove"),
   ];
 
   return (
-    <ScrollPage {...page} closeLabel="Chiudi">
+    <ScrollPage
+      {...page}
+      closeLabel="Chiudi"
+      footer={undo && preview.isUndoable && <UndoButton {...undo} />}
+    >
       <EmptyState
         icon="checkmark"
         color={colors.green}

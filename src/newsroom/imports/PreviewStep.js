@@ -1,26 +1,21 @@
 import { useState } from "react";
+import { isUnanswered } from "../../../functions/domain/spreadsheets/questions.js";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Chips } from "../../components/Chips.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { Page } from "../../components/Page.js";
-import { Pill } from "../../components/Pill.js";
 import { QueryList } from "../../components/QueryList.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
+import { ROW_OUTCOMES } from "./importTexts.js";
+import { PreviewRow } from "./PreviewRow.js";
+import { Questions } from "./Questions.js";
 
-/** In the order in which they need the editor's attention. */
-export const ROW_OUTCOMES = {
-  wrong: { singular: "errata", plural: "errate", color: colors.red },
-  kept: { singular: "protetta", plural: "protette", color: colors.amber },
-  changed: { singular: "modificata", plural: "modificate", color: colors.cyan },
-  new: { singular: "nuova", plural: "nuove", color: colors.green },
-  unchanged: { singular: "invariata", plural: "invariate", color: colors.secondary },
-  skipped: { singular: "ignorata", plural: "ignorate", color: colors.secondary },
-};
+const MOST_NAMES = 40;
 
 function rowsThatAre(outcome, { rows }) {
   return rows.filter((row) => row.outcome === outcome);
@@ -38,8 +33,12 @@ function outcomeOptionsOf(preview) {
 
 function obstacleTo(preview, workCount) {
   // Questions come first: until a club is recognised, its matches clash with the stored ones.
-  if (preview.questions.some(({ answer }) => answer === null)) {
-    return { tone: "warning", text: "Alcuni nomi somigliano ad altre squadre: indica quali sono." };
+  const openCount = preview.questions.filter(isUnanswered).length;
+  if (openCount > 0) {
+    return {
+      tone: "warning",
+      text: `Prima di importare, rispondi a ${countOf(openCount, "domanda", "domande")}.`,
+    };
   }
   if (rowsThatAre("wrong", preview).length > 0) {
     return {
@@ -52,77 +51,95 @@ function obstacleTo(preview, workCount) {
     : null;
 }
 
-function renderRow({ item: { row, outcome, title, detail } }) {
-  const number = <Pill label={`Riga ${row}`} color={ROW_OUTCOMES[outcome].color} />;
-  return <ListRow leading={number} title={title ?? detail} subtitle={title && detail} />;
+function listed(names) {
+  const restCount = names.length - MOST_NAMES;
+  const shown = names.slice(0, MOST_NAMES).join(", ");
+  return restCount > 0 ? `${shown} e altre ${restCount}` : shown;
 }
 
-function Question({ question, disabled, onAnswer }) {
+function Novelties({ names, singular, plural }) {
+  if (names.length === 0) return null;
   return (
-    <Card list role="radiogroup" title={question.title}>
-      {question.options.map(({ value, label }) => (
-        <ListRow
-          key={value}
-          role="radio"
-          aria-checked={value === question.answer}
-          icon={value === question.answer ? "radio-button-on" : "radio-button-off"}
-          title={label}
-          trailing={null}
-          disabled={disabled}
-          onPress={() => onAnswer(question.key, value)}
-        />
-      ))}
+    <Card title={countOf(names.length, singular, plural)}>
+      <Text color={colors.secondary}>{listed(names)}</Text>
     </Card>
   );
 }
 
-export function PreviewStep({ page, spreadsheetImport }) {
-  const { preview, error, isBusy, answer, save, startOver } = spreadsheetImport;
+function ColumnsRow({ preview: { columns, skippedColumns }, onPress }) {
+  if (columns.length === 0) return null;
+  const subtitle =
+    skippedColumns.length > 0 ? `Ignorate: ${listed(skippedColumns)}` : "Lette tutte";
+  return (
+    <Card list>
+      <ListRow icon="grid-outline" title="Colonne" subtitle={subtitle} onPress={onPress} />
+    </Card>
+  );
+}
+
+function Warnings({ preview: { strayTitle, skippedWorksheets, idleTeamNames }, isReady }) {
+  const texts = [
+    strayTitle &&
+      `Il foglio si intitola «${strayTitle}»: controlla che sia di questa competizione.`,
+    skippedWorksheets.length > 0 && `Fogli ignorati: ${skippedWorksheets.join(", ")}.`,
+    isReady &&
+      idleTeamNames.length > 0 &&
+      `Iscritte ma senza partite: ${listed(idleTeamNames)}. Se non partecipano, toglile dalla competizione.`,
+  ];
+  return texts.filter(Boolean).map((text) => (
+    <Notice key={text} tone="warning">
+      {text}
+    </Notice>
+  ));
+}
+
+export function PreviewStep({ page, spreadsheetImport, onOpenColumns, onClose }) {
+  const { preview, answers, isCurrent, checkError, saving, answer, checkAgain } = spreadsheetImport;
   const [chosen, setChosen] = useState(null);
   const options = outcomeOptionsOf(preview);
-  const { value: shown } = options.find(({ value }) => value === chosen) ?? options[0];
+  const shown = (options.find(({ value }) => value === chosen) ?? options[0])?.value;
   const workCount = rowsThatAre("new", preview).length + rowsThatAre("changed", preview).length;
   const obstacle = obstacleTo(preview, workCount);
+  const isChecking = !isCurrent && !checkError;
 
   const header = (
     <>
       {obstacle && <Notice tone={obstacle.tone}>{obstacle.text}</Notice>}
-      {preview.skippedColumns.length > 0 && (
-        <Notice>{`Colonne ignorate: ${preview.skippedColumns.join(", ")}.`}</Notice>
+      <Warnings preview={preview} isReady={!obstacle} />
+      <Questions questions={preview.questions} answers={answers} onAnswer={answer} />
+      <Novelties
+        names={preview.newCompetitionNames}
+        singular="competizione nuova"
+        plural="competizioni nuove"
+      />
+      <Novelties names={preview.newTeamNames} singular="squadra nuova" plural="squadre nuove" />
+      <ColumnsRow preview={preview} onPress={onOpenColumns} />
+      {shown && (
+        <>
+          <SectionLabel>Righe del foglio</SectionLabel>
+          <Chips label="Righe del foglio" options={options} value={shown} onChange={setChosen} />
+        </>
       )}
-      {!obstacle && preview.idleTeamNames.length > 0 && (
-        <Notice tone="warning">
-          {`Iscritte ma senza partite: ${preview.idleTeamNames.join(", ")}. Se non partecipano, toglile dalla competizione.`}
-        </Notice>
-      )}
-      {preview.questions.map((question) => (
-        <Question key={question.key} question={question} disabled={isBusy} onAnswer={answer} />
-      ))}
-      {preview.newTeamNames.length > 0 && (
-        <Card title={countOf(preview.newTeamNames.length, "squadra nuova", "squadre nuove")}>
-          <Text color={colors.secondary}>{preview.newTeamNames.join(" · ")}</Text>
-        </Card>
-      )}
-      <SectionLabel>Righe del foglio</SectionLabel>
-      <Chips label="Righe del foglio" options={options} value={shown} onChange={setChosen} />
     </>
   );
   const footer = (
     <>
-      <ErrorNotice error={error} />
-      {!obstacle && (
+      <ErrorNotice error={saving.error ?? checkError} />
+      {checkError && <Button label="Riprova" onPress={checkAgain} />}
+      {isChecking && <Button label="Controllo il foglio" busy />}
+      {isCurrent && !obstacle && (
         <Button
           label={`Importa ${countOf(workCount, "riga", "righe")}`}
-          busy={isBusy}
-          onPress={save}
+          busy={saving.isPending}
+          onPress={() => saving.mutate()}
         />
       )}
       <Button
         label="Cambia foglio"
-        variant={obstacle ? "secondary" : "plain"}
+        variant={obstacle && isCurrent ? "secondary" : "plain"}
         compact
-        disabled={isBusy}
-        onPress={startOver}
+        disabled={saving.isPending}
+        onPress={onClose}
       />
     </>
   );
@@ -132,9 +149,9 @@ export function PreviewStep({ page, spreadsheetImport }) {
       <QueryList
         divided
         query={{ data: rowsThatAre(shown, preview) }}
-        keyExtractor={({ row }) => String(row)}
+        keyExtractor={(_, index) => String(index)}
         header={header}
-        renderItem={renderRow}
+        renderItem={({ item }) => <PreviewRow item={item} answers={answers} onAnswer={answer} />}
       />
     </Page>
   );

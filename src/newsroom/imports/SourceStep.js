@@ -1,13 +1,17 @@
+import { useMutation } from "@tanstack/react-query";
 import { StyleSheet } from "react-native";
+import { requireSpreadsheetSize } from "../../../functions/domain/spreadsheets/limits.js";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Field } from "../../components/forms/Field.js";
 import { FieldsPage } from "../../components/forms/FieldsPage.js";
+import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
 import { Input } from "../../components/Input.js";
 import { Row } from "../../components/Layout.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { Pill } from "../../components/Pill.js";
 import { Text } from "../../components/Text.js";
+import { useServices } from "../../hooks/useServices.js";
 import { colors } from "../../theme/tokens.js";
 
 function ColumnNames({ label, names, color }) {
@@ -23,22 +27,34 @@ function ColumnNames({ label, names, color }) {
   );
 }
 
-export function SourceStep({ page, texts, spreadsheetImport, pastedText, onPaste }) {
-  const { error, isBusy, checkFile, checkText } = spreadsheetImport;
+export function SourceStep({ page, texts, pastedText, onPaste, onChoose }) {
+  const { spreadsheetPicker } = useServices();
   const hasText = pastedText.trim() !== "";
+  useLeaveGuard(hasText);
+
+  async function chooseFile() {
+    const file = await spreadsheetPicker.pick();
+    if (!file) return;
+    requireSpreadsheetSize(file.size);
+    onChoose({ name: file.name, base64: await file.readBase64() });
+  }
+
+  async function chooseText() {
+    requireSpreadsheetSize(pastedText.length);
+    onChoose({ text: pastedText });
+  }
+
+  const choosing = useMutation({ mutationFn: (choose) => choose() });
   const footer = (
     <>
-      <ErrorNotice error={error} />
-      {hasText && (
-        <Button label="Controlla le celle" busy={isBusy} onPress={() => checkText(pastedText)} />
-      )}
+      <ErrorNotice error={choosing.error} />
+      {hasText && <Button label="Controlla le celle" onPress={() => choosing.mutate(chooseText)} />}
       <Button
         label="Scegli un file CSV o XLSX"
         icon="document-attach-outline"
         variant={hasText ? "plain" : "primary"}
-        busy={isBusy && !hasText}
-        disabled={isBusy}
-        onPress={checkFile}
+        busy={choosing.isPending}
+        onPress={() => choosing.mutate(chooseFile)}
       />
     </>
   );

@@ -1,62 +1,53 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
-import {
-  IMPORT_SECONDS,
-  requireSpreadsheetSize,
-} from "../../../functions/domain/spreadsheets/limits.js";
+import { useEffect, useState } from "react";
+import { IMPORT_SECONDS } from "../../../functions/domain/spreadsheets/limits.js";
 import { MINUTE, SECOND } from "../../../functions/domain/time.js";
 import { useCall } from "../../hooks/useServer.js";
-import { useServices } from "../../hooks/useServices.js";
 
-/** The steps of an import: check a spreadsheet, answer the questions of its preview, then save it. */
-export function useSpreadsheetImport({ competitionId, kind }) {
-  const { spreadsheetPicker } = useServices();
+/**
+ * Keeps the preview of a spreadsheet in step with the editor's answers, and saves it. Answers that
+ * are given during a check all go with the next one.
+ */
+export function useSpreadsheetImport({
+  source,
+  competitionId = null,
+  kind = null,
+  acceptanceId = null,
+}) {
   const call = useCall();
+  const [choices, setChoices] = useState({ kind, answers: {} });
   const [checked, setChecked] = useState(null);
+  const inputWith = (chosen) => ({ source, competitionId, acceptanceId, ...chosen });
+
+  const checking = useMutation({
+    mutationFn: (chosen) =>
+      call("imports.previewSpreadsheet", inputWith(chosen), { timeout: 2 * MINUTE }),
+    onSuccess: (preview, chosen) => setChecked({ preview, choices: chosen }),
+  });
   const saving = useMutation({
-    mutationFn: (input) =>
-      call("imports.importSpreadsheet", input, { timeout: IMPORT_SECONDS * SECOND }),
+    mutationFn: () =>
+      call("imports.importSpreadsheet", inputWith(choices), { timeout: IMPORT_SECONDS * SECOND }),
   });
 
-  async function pickFile() {
-    const file = await spreadsheetPicker.pick();
-    if (!file) return null;
-    requireSpreadsheetSize(file.size);
-    return { name: file.name, base64: await file.readBase64() };
-  }
+  const { mutate: check, isPending: isChecking, variables: lastTried } = checking;
+  useEffect(() => {
+    if (!isChecking && lastTried !== choices) check(choices);
+  }, [check, choices, isChecking, lastTried]);
 
-  async function check({ source, answers = {} }) {
+  function choose(changes) {
+    if (saving.isPending) return;
     saving.reset();
-    const input = { competitionId, kind, answers, source: source ?? (await pickFile()) };
-    if (!input.source) return;
-    requireSpreadsheetSize(input.source.text?.length ?? 0);
-    setChecked({
-      input,
-      preview: await call("imports.previewSpreadsheet", input, { timeout: 2 * MINUTE }),
-    });
-  }
-
-  const checking = useMutation({ mutationFn: check });
-
-  function answer(key, value) {
-    const { source, answers } = checked.input;
-    checking.mutate({ source, answers: { ...answers, [key]: value } });
-  }
-
-  function startOver() {
-    saving.reset();
-    setChecked(null);
+    setChoices({ ...choices, ...changes });
   }
 
   return {
     preview: checked?.preview,
-    outcome: saving.data,
-    error: saving.error ?? checking.error,
-    isBusy: checking.isPending || saving.isPending,
-    checkFile: () => checking.mutate({}),
-    checkText: (text) => checking.mutate({ source: { text } }),
-    save: () => saving.mutate(checked.input),
-    answer,
-    startOver,
+    answers: choices.answers,
+    isCurrent: checked?.choices === choices,
+    checkError: checking.error,
+    saving,
+    answer: (answers) => choose({ answers: { ...choices.answers, ...answers } }),
+    chooseKind: (other) => choose({ kind: other }),
+    checkAgain: () => choose({}),
   };
 }

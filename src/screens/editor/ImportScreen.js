@@ -1,32 +1,37 @@
 import { useState } from "react";
-import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
 import { competitionSource } from "../../football/competitions/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { DoneStep } from "../../newsroom/imports/DoneStep.js";
 import { KIND_TEXTS } from "../../newsroom/imports/importTexts.js";
-import { PreviewStep } from "../../newsroom/imports/PreviewStep.js";
+import { SheetImport } from "../../newsroom/imports/SheetImport.js";
 import { SourceStep } from "../../newsroom/imports/SourceStep.js";
-import { useSpreadsheetImport } from "../../newsroom/imports/useSpreadsheetImport.js";
 
 export default function ImportScreen({ route }) {
-  const { data: competition } = useFirestoreQuery(competitionSource(route.params.competitionId));
-  const spreadsheetImport = useSpreadsheetImport(route.params);
+  const { competitionId, kind } = route.params;
+  const { data: competition } = useFirestoreQuery(competitionSource(competitionId));
   const [pastedText, setPastedText] = useState("");
-  const { preview, outcome } = spreadsheetImport;
-  useLeaveGuard(!outcome && (Boolean(preview) || pastedText !== ""));
+  const [source, setSource] = useState(null);
 
-  const texts = KIND_TEXTS[route.params.kind];
+  const texts = KIND_TEXTS[kind];
   const subtitle = competition && `${competition.name} · ${competition.season}`;
-  const page = { title: texts.title, subtitle, closeLabel: "Annulla" };
-  if (outcome) return <DoneStep page={page} texts={texts} outcome={outcome} />;
-  if (preview) return <PreviewStep page={page} spreadsheetImport={spreadsheetImport} />;
+  const frame = { subtitle, closeLabel: "Annulla" };
+  if (source) {
+    return (
+      <SheetImport
+        source={source}
+        competitionId={competitionId}
+        kind={kind}
+        frame={frame}
+        onClose={() => setSource(null)}
+      />
+    );
+  }
   return (
     <SourceStep
-      page={page}
+      page={{ title: texts.title, ...frame }}
       texts={texts}
-      spreadsheetImport={spreadsheetImport}
       pastedText={pastedText}
       onPaste={setPastedText}
+      onChoose={setSource}
     />
   );
 }

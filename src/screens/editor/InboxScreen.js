@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { SheetImport } from "../../newsroom/imports/SheetImport.js";
 import { Acceptances, UndoneNotice } from "../../newsroom/inbox/Acceptances.js";
 import { Review } from "../../newsroom/inbox/Review.js";
 import { SourcePage } from "../../newsroom/inbox/SourcePage.js";
@@ -21,6 +22,16 @@ export default function InboxScreen() {
     reader.startOver();
   }
 
+  if (reader.reading?.kind === "sheet") {
+    const { text: fileText, source } = reader.reading;
+    return (
+      <SheetImport
+        source={fileText ? { text: fileText } : source}
+        onClose={() => close({ isDone: false })}
+        onUndone={showUndone}
+      />
+    );
+  }
   if (reader.reading)
     return <Review reading={reader.reading} onClose={close} onUndone={showUndone} />;
 

@@ -21,6 +21,7 @@ const COMPETITION_COLLECTIONS = [
   "schedules",
   "fixtureLists",
   "competitionStats",
+  "importedRows",
 ];
 
 export async function deleteCompetition(context, request) {

@@ -4,6 +4,7 @@ import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
+import { noteDeletedPlayer } from "../../../storage/importMemory.js";
 import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { deleteAliases } from "../../../storage/playerAliases.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
@@ -28,6 +29,7 @@ export async function deletePlayer(context, request) {
       throw notPossibleNow("Una rubrica cita il giocatore: puoi solo archiviarlo.");
     }
 
+    await noteDeletedPlayer(store, player);
     deleteDocuments(store, PLAYER_COLLECTIONS, id);
     deleteAliases(store, player);
     markCopiesStale(store, "player", player, { discardedPictureUrls: pictureUrlsOf(player) });

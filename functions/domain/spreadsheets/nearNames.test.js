@@ -1,4 +1,4 @@
-import { areNamesNear } from "./matchClubs.js";
+import { areNamesNear } from "./nearNames.js";
 
 test.each([
   ["Atletico Pratolungo", "Atl. Pratolungo", true],
@@ -8,6 +8,14 @@ test.each([
   ["Atletico Pratolungo", "Atletico Portalba", false],
   ["Real Serralta", "Virtus Serralta", false],
   ["Alba", "Elba", false],
+  ["S. Fiorenzo", "San Fiorenzo", true],
+  ["Acquaviva del Poggio Acad", "Acquaviva del Poggio Academy", true],
+  ["San Luigi", "Sanvitese", false],
+  ["San Giorgio", "Sangiorgina", false],
+  ["Pro Serralta", "Prosecco", false],
+  ["Virtus", "Virtus Portalba", false],
+  ["Riva", "Rivabella", false],
+  ["Union 91", "Union 92", false],
 ])("%s and %s are near, in either order: %s", (first, second, areNear) => {
   expect([areNamesNear(first, second), areNamesNear(second, first)]).toEqual([areNear, areNear]);
 });

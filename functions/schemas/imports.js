@@ -1,0 +1,12 @@
+import { idSchema, z } from "../domain/schema.js";
+import { FACTS } from "../domain/spreadsheets/rowFacts.js";
+import { ids, texts } from "./fields.js";
+
+export const storedImportedRows = z.strictObject({
+  matches: z.record(idSchema, z.partialRecord(z.enum(FACTS), texts)).default({}),
+  deletedPlayers: ids.default([]),
+});
+
+export const storedColumnNames = z.strictObject({
+  columns: z.array(z.strictObject({ key: idSchema, field: z.string() })),
+});
