@@ -24,7 +24,7 @@ const NEWSROOM_LAYERS = allWithin("./src/newsroom", [
   ["outbox"],
 ]);
 const APP_FEATURE_LAYERS = allWithin("./src/features", [
-  ["boxScore", "columns", "compare", "media"],
+  ["boxScore", "columns", "compare", "matchList", "media"],
   ["billing", "follows"],
   ["account"],
   ["alerts"],

@@ -42,11 +42,13 @@ service cloud.firestore {
     match /matches/{id} { allow get; allow list: if listsAtMost(1000); }
     match /matches/{id}/events/{eventId} { allow get; allow list: if listsAtMost(500); }
     match /matchRevisions/{id} { allow get; }
-    match /standings/{id} { allow get; }
+    match /tables/{id} { allow get; }
+    match /scorerLists/{id} { allow get; }
     match /stagePlans/{id} { allow get; }
     match /brackets/{id} { allow get; allow list: if listsAtMost(100); }
     match /schedules/{id} { allow get; }
-    match /calendarWeeks/{id} { allow get; }
+    match /weeks/{id} { allow get; }
+    match /liveShards/{id} { allow get; allow list: if listsAtMost(100); }
     match /columns/{id} { allow get; allow list: if listsAtMost(100); }
     match /feed/{id} { allow get; allow list: if listsAtMost(100); }
     match /media/{id} { allow get; allow list: if listsAtMost(100); }

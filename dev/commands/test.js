@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
 import { fillWithDemoData } from "../demo/index.js";
-import { requireProgram } from "../emulators/prerequisites.js";
+import { requireChromium } from "../emulators/prerequisites.js";
 import { ROOT, runCommand, SetupProblem, startTool } from "../emulators/processes.js";
 import { startEmulators } from "../emulators/startEmulators.js";
 import { startExpo } from "../emulators/startExpo.js";
@@ -42,7 +42,7 @@ await runCommand(async () => {
     throw new SetupProblem(`No test file matches ${patterns.join(" or ")}.`);
   }
   const needsBrowser = forBrowser.length > 0;
-  const chromiumPath = needsBrowser && (process.env.CHROMIUM_PATH ?? requireProgram("chromium"));
+  const chromiumPath = needsBrowser && requireChromium();
   if (needsBrowser || forJest.some((file) => file.startsWith(`${ROOT}tests/`))) {
     await startEmulators(TEST_SUITE);
   }

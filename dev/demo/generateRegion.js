@@ -29,7 +29,8 @@ const STRENGTHS = {
  * `{ id, name, category, liveCovered, teamCount, firstClub }`, with any other field of a
  * competition; leagues with the same `firstClub` are sides of the same clubs, and their boys move
  * up a category each season. One that is `resultsOnly` has scorers but no line-ups; past seasons
- * have line-ups on one matchday in `pastLineupsEvery`. Matches are `{ match, record }`.
+ * have line-ups on one matchday in `pastLineupsEvery`. A fixture for which `kickoffOf` gives null is
+ * left out. Matches are `{ match, record }`.
  */
 export function generateRegion({
   seed,
@@ -39,6 +40,7 @@ export function generateRegion({
   seasonCount,
   squadSize = 18,
   pastLineupsEvery = 1,
+  kickoffOf = kickoffOfFixture,
 }) {
   const random = createRandom(seed);
   const grounds = [];
@@ -115,13 +117,22 @@ export function generateRegion({
     for (const [round, pairs] of rounds.entries()) {
       const resultsOnly = league.resultsOnly || (seasonsAgo > 0 && round % pastLineupsEvery > 0);
       for (const [slot, [home, away]] of pairs.entries()) {
+        const kickoff = kickoffOf({
+          league,
+          seasonsAgo,
+          round,
+          roundCount: rounds.length,
+          slot,
+          now,
+        });
+        if (!kickoff) continue;
         const fixture = {
           competitionId: id,
           matchday: round + 1,
           homeTeamId: home.team.id,
           awayTeamId: away.team.id,
           venue: null,
-          ...kickoffOfFixture({ league, seasonsAgo, round, roundCount: rounds.length, slot, now }),
+          ...kickoff,
         };
         const match = matchWith(
           newMatch(`${id}-${round + 1}-${slot + 1}`, competition),

@@ -6,7 +6,7 @@ import { SetupProblem } from "./processes.js";
 const PROGRAMS = {
   firebase: "the Firebase CLI 14 (npm install --global firebase-tools@14)",
   java: "Java 17 or later, which the Firestore emulator runs on",
-  chromium: "Chromium for the browser tests, or set CHROMIUM_PATH",
+  chromium: "Chromium for the browser tests and the benchmark, or set CHROMIUM_PATH",
 };
 
 /** The full path of a program that the README names as a prerequisite. */
@@ -15,6 +15,10 @@ export function requireProgram(name) {
   const found = folders.map((folder) => path.join(folder, name)).find(existsSync);
   if (!found) throw new SetupProblem(`"${name}" is not on your PATH: install ${PROGRAMS[name]}.`);
   return found;
+}
+
+export function requireChromium() {
+  return process.env.CHROMIUM_PATH ?? requireProgram("chromium");
 }
 
 export function requireFreePort(port, host) {

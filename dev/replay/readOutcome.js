@@ -1,14 +1,14 @@
 import pMap from "p-map";
-import {
-  bracketSource,
-  competitionSource,
-  standingsSource,
-} from "../../src/football/competitions/queries.js";
+import { hasLeague } from "../../functions/domain/competitions/competition.js";
+import { unpackTable } from "../../functions/domain/standings/publicTable.js";
+import { computeTable } from "../../functions/domain/standings/table.js";
+import { bracketSource, tableSource } from "../../src/football/competitions/queries.js";
 import { readFromServer } from "../../src/lib/firestore.js";
 import { inOtherOrder, planIdOf, tiesOf } from "./knockouts.js";
 
-async function readTable(db, competitionId, teams) {
-  const { table } = await readFromServer(standingsSource(competitionId).target(db));
+function tableOf(competition) {
+  const { teams, results } = competition;
+  const table = hasLeague(competition) ? computeTable(competition, results) : [];
   return table.map(({ teamId, played, won, drawn, lost, gf, ga, points }) => {
     return { team: teams[teamId].name, played, won, drawn, lost, gf, ga, points };
   });
@@ -40,10 +40,10 @@ async function readPlayer(editor, { id, team, player }) {
 
 /** Reads an entered season back as the app does. `db` is a phone's Firestore client. */
 export async function readOutcome({ editor, db }, season, { competitionId, players }) {
-  const { teams } = await readFromServer(competitionSource(competitionId).target(db));
+  const competition = unpackTable(await readFromServer(tableSource(competitionId).target(db)));
   return {
-    table: await readTable(db, competitionId, teams),
+    table: tableOf(competition),
     players: await pMap(players, (player) => readPlayer(editor, player), { concurrency: 4 }),
-    ties: await readTies(db, season, competitionId, teams),
+    ties: await readTies(db, season, competitionId, competition.teams),
   };
 }

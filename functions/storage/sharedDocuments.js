@@ -20,10 +20,14 @@ export function storeSummaries({ db, writer }, summaries) {
   }
 }
 
+function isEmpty({ stale, matches, ...fields }) {
+  return Object.keys({ ...matches, ...fields }).length === 0;
+}
+
 /**
  * Sums up the document at `path`, if it is stale. The precondition fails if a newer entry came in
  * meanwhile, so an older summary never wins. A ledger with a plan stays stale until the matches of
- * its stages follow from it.
+ * its stages follow from it. A document that is left with nothing is deleted.
  */
 export async function refreshSummary(context, path) {
   const { db } = context;
@@ -32,10 +36,13 @@ export async function refreshSummary(context, path) {
     if (!snapshot.get("stale")) return;
 
     const writer = db.batch();
-    writer.update(snapshot.ref, { stale: false }, { lastUpdateTime: snapshot.updateTime });
+    const data = snapshot.data();
+    const unchanged = { lastUpdateTime: snapshot.updateTime };
+    if (isEmpty(data)) writer.delete(snapshot.ref, unchanged);
+    else writer.update(snapshot.ref, { stale: false }, unchanged);
     try {
-      if (snapshot.get("plan") && (await advanceStages(context, snapshot))) continue;
-      storeSummaries({ db, writer }, summariesOf(path, snapshot.data()));
+      if (data.plan && (await advanceStages(context, snapshot))) continue;
+      storeSummaries({ db, writer }, summariesOf(path, data));
       await writer.commit();
       return;
     } catch (error) {

@@ -27,6 +27,7 @@ import { indexDraft } from "../../functions/storage/textIndex.js";
 
 // No phone reads these, so they can be emptied and filled again unseen.
 const PRIVATE_COLLECTIONS = [
+  "competitionWeeks",
   "ledgers",
   "teamMatches",
   "teamStats",
@@ -163,6 +164,18 @@ async function removeLeftoverListings(snapshot, { db, batch }) {
   else batch.delete(snapshot.ref);
 }
 
+async function removeIdleCompetitions(week, { batch, read }) {
+  const competitions = {};
+
+  async function keepIfPlaying([id, listing]) {
+    if (await read(`competitionWeeks/${week.id}.${id}`)) competitions[id] = listing;
+  }
+
+  await mapConcurrently(Object.entries(week.get("competitions") ?? {}), keepIfPlaying);
+  if (Object.keys(competitions).length > 0) batch.set(week.ref, { competitions });
+  else batch.delete(week.ref);
+}
+
 async function isEventOfItsMatch({ ref }, read) {
   return ref.path in (await readProjection(read, ref.parent.parent.id, documentsOf));
 }
@@ -201,11 +214,14 @@ export const REBUILD_STEPS = [
   { collection: "directories", change: removeLeftoverListings, pageSize: 1 },
   { collection: "seasons", change: removeUnless(existsIn("directories")) },
   { collection: "schedules", change: removeLeftoverEntries, pageSize: 1 },
-  { collection: "calendarWeeks", change: removeLeftoverEntries, pageSize: 1 },
+  { collection: "liveShards", change: removeLeftoverEntries, pageSize: 1 },
+  { collection: "weeks", change: removeIdleCompetitions, pageSize: 1 },
   { collection: "events", change: removeUnless(isEventOfItsMatch), pageSize: 400 },
   { collection: "feed", change: removeUnless(isCurrentNews) },
   { collection: "columns", change: removeUnless(isPublishedColumn) },
   { collection: "players", change: removeUnless(existsIn("playerDetails")), pageSize: 400 },
   { collection: "standings", change: removeUnless(existsIn("competitions")) },
+  { collection: "tables", change: removeUnless(existsIn("competitions")) },
+  { collection: "scorerLists", change: removeUnless(existsIn("competitions")) },
   { collection: "brackets", change: removeUnless(existsIn("stagePlans")) },
 ];

@@ -4,6 +4,7 @@ import ordersAndCredits from "./004-ordersAndCredits.js";
 import guessableIds from "./005-guessableIds.js";
 import videos from "./006-videos.js";
 import clubs from "./007-clubs.js";
+import weeksAndTables from "./008-weeksAndTables.js";
 
 /** In order. docs/upgrading.md tells how to add one. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   guessableIds,
   videos,
   clubs,
+  weeksAndTables,
 ];

@@ -1,18 +1,17 @@
 import { useIsFocused } from "@react-navigation/native";
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { SECOND } from "../../functions/domain/time.js";
-import { pageOf, readChecked, readFromServer } from "../lib/firestore.js";
+import { pageOf, readFromServer } from "../lib/firestore.js";
 import { useListeners } from "./useListeners.js";
 import { useServices } from "./useServices.js";
 
 // These hooks take a source, as each feature's queries.js makes them:
 // `{ key, target(db), keepOffline }`, and for a paged one `pageSize` and `cursorOf(item)`.
-// One with `checkedFields` is read with `readChecked`.
 // Its key comes from lib/queryKeys.js.
 
 /**
  * Options for a net under a listener: it notices a lost connection, and stands in for a listener
- * that has failed. Only a source with `checkedFields` also recovers from one that has gone silent.
+ * that has failed. One that has gone silent needs `useConnectionCheck`.
  */
 export const SAFETY_REFETCH = { refetchInterval: 30 * SECOND };
 
@@ -21,10 +20,7 @@ function optionsOf(source) {
 }
 
 export function readOptionsOf(db, source) {
-  const { target, checkedFields } = source;
-  const queryFn = () =>
-    checkedFields ? readChecked(target(db), checkedFields) : readFromServer(target(db));
-  return { ...optionsOf(source), queryFn };
+  return { ...optionsOf(source), queryFn: () => readFromServer(source.target(db)) };
 }
 
 /** What `useListeners` needs to keep a source's query up to date. */

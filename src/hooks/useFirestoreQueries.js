@@ -5,16 +5,16 @@ import { useListeners } from "./useListeners.js";
 import { useServices } from "./useServices.js";
 
 /** Like `useFirestoreQuery`, for a list of sources whose length may change. */
-export function useFirestoreQueries(sources) {
+export function useFirestoreQueries(sources, options) {
   const { db } = useServices().firebase;
   const enabled = useIsFocused();
-  const queries = sources.map((source) => ({ ...readOptionsOf(db, source), enabled }));
+  const queries = sources.map((source) => ({ ...readOptionsOf(db, source), ...options, enabled }));
   return useQueries({ queries });
 }
 
 /** Like `useLiveQuery`, for a list of sources whose length may change. */
-export function useLiveQueries(sources) {
+export function useLiveQueries(sources, options) {
   const queryClient = useQueryClient();
   useListeners(useIsFocused() ? sources.map((source) => watchOf(queryClient, source)) : []);
-  return useFirestoreQueries(sources);
+  return useFirestoreQueries(sources, options);
 }

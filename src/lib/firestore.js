@@ -1,8 +1,8 @@
 import {
   collection,
   disableNetwork,
+  doc,
   enableNetwork,
-  getAggregateFromServer,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -10,12 +10,12 @@ import {
   onSnapshot,
   query,
   startAfter,
-  sum,
 } from "firebase/firestore";
 import { SECOND } from "../../functions/domain/time.js";
 import { Unreachable, withDeadline } from "./errors.js";
 
 const READ_DEADLINE = 15 * SECOND;
+const CHECK_DEADLINE = 4 * SECOND;
 
 function documentData(snapshot) {
   return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
@@ -42,11 +42,6 @@ export async function readFromServer(target) {
   return dataOf(await answerTo(read(target)));
 }
 
-function sumOf(documents, field) {
-  const valueIn = (document) => field.split(".").reduce((value, key) => value?.[key], document);
-  return documents.reduce((total, document) => total + (valueIn(document) ?? 0), 0);
-}
-
 /** Gives every listener a new connection, which bills each one's whole query. */
 export function reconnect(db) {
   // Both are queued at once, so that no change of signal comes between them.
@@ -54,18 +49,18 @@ export function reconnect(db) {
 }
 
 /**
- * Reads a query that a listener holds. Firestore answers that from the listener, even one whose
- * connection has died in silence. Sums do reach the server, for one read: if those of
- * `checkedFields` differ, the listener is behind, and every listener gets a new connection.
+ * All listeners share one connection, which can die in silence, and reading what they hold is
+ * answered from the phone. So this asks that connection for a document that nobody listens to. An
+ * answer comes only once every listener is up to date; without one, they get a new connection.
  */
-export async function readChecked(target, checkedFields) {
-  const wanted = Object.fromEntries(checkedFields.map((field) => [field, sum(field)]));
-  const sums = (await answerTo(getAggregateFromServer(target, wanted))).data();
-  const documents = await readFromServer(target);
-  if (checkedFields.every((field) => sumOf(documents, field) === sums[field])) return documents;
-
-  await reconnect(target.firestore);
-  return readFromServer(target);
+export async function checkConnection(db) {
+  const ask = () => readFromServer(doc(db, "weeks", "none"));
+  try {
+    return await withDeadline(ask(), CHECK_DEADLINE);
+  } catch {
+    await reconnect(db);
+    return ask();
+  }
 }
 
 /** Calls `onData` with each state that the server confirms. Returns the function that stops it. */
@@ -101,7 +96,7 @@ export function networkSwitchOf(db) {
   return (isOnline) => {
     if (isOnline === isEnabled) return;
     isEnabled = isOnline;
-    // Enabling a network that `readChecked` has just enabled would open a second stream.
+    // Enabling a network that `checkConnection` has just enabled would open a second stream.
     if (isOnline) reconnect(db);
     else disableNetwork(db);
   };

@@ -33,7 +33,7 @@ test("saving a team refreshes the editor's own lists", () => {
   expect(isRefreshedAfter("newsroom.saveTeam", userKeyOf("anna", "owned", "teams"))).toBe(true);
 });
 
-test.each(["competitions", "standings", "matchday", "players"])(
+test.each(["competitions", "tables", "matchday", "players"])(
   "saving a team refreshes the query %s, which holds a copy of its name",
   (name) => {
     expect(isRefreshedAfter("newsroom.saveTeam", keyOf(name))).toBe(true);

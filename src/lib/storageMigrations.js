@@ -1,3 +1,5 @@
+import { inVersion4 } from "./cacheVersion4.js";
+
 function parseOrNull(text) {
   try {
     return JSON.parse(text);
@@ -6,23 +8,26 @@ function parseOrNull(text) {
   }
 }
 
+async function keysStarting(storage, prefix) {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 /** Gives `change` every object, however deep, that is stored under a key starting with `prefix`. */
 async function changeObjects(storage, prefix, change) {
   const changePart = (name, part) => (part && typeof part === "object" ? change(part) : part);
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  for (const key of keys) {
+  for (const key of await keysStarting(storage, prefix)) {
     const value = parseOrNull(await storage.getItem(key));
     const changedText = JSON.stringify(value, changePart);
     if (changedText !== JSON.stringify(value)) await storage.setItem(key, changedText);
   }
 }
 
-// The cache is only a copy, and by far the largest value: a full phone drops it rather than not open.
+// The cache is only a copy, and takes by far the most room: a full phone drops it rather than not open.
 async function changeCachedObjects(storage, change) {
   try {
     await changeObjects(storage, "offlineCache", change);
   } catch {
-    await storage.removeItem("offlineCache");
+    for (const key of await keysStarting(storage, "offlineCache")) await storage.removeItem(key);
   }
 }
 
@@ -56,6 +61,19 @@ async function toVersion3(storage) {
   await changeObjects(storage, "matchStates:", addDoubledEvents);
 }
 
+async function toVersion4(storage) {
+  const queries = parseOrNull(await storage.getItem("offlineCache"))?.clientState?.queries;
+  if (!queries) return;
+  try {
+    for (const query of inVersion4(queries)) {
+      await storage.setItem(`offlineCache:${query.queryHash}`, JSON.stringify(query));
+    }
+  } catch {
+    // A full phone keeps as much of its cache as fitted.
+  }
+  await storage.removeItem("offlineCache");
+}
+
 /**
  * Oldest first. After a cut they run again, so each changes only what has its old shape and passes
  * over all else. They spell out keys and shapes, since the app's own will move on.
@@ -63,4 +81,5 @@ async function toVersion3(storage) {
 export const STORAGE_MIGRATIONS = [
   { version: 2, migrate: toVersion2 },
   { version: 3, migrate: toVersion3 },
+  { version: 4, migrate: toVersion4 },
 ];

@@ -31,7 +31,7 @@ export default function CalendarScreen({ navigation }) {
       title="Calendario"
       subtitle={`${capitalize(month)} ${year}`}
       actions={actions}
-      query={calendar.query}
+      query={calendar.list.everything}
       toolbar={<CalendarToolbar calendar={calendar} />}
     >
       <CalendarList key={`${day} ${competition?.id}`} calendar={calendar} />

@@ -1,4 +1,5 @@
 import { hasLeague } from "../../functions/domain/competitions/competition.js";
+import { unpackTable } from "../../functions/domain/standings/publicTable.js";
 import { Page, ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { Segments } from "../components/Segments.js";
@@ -7,7 +8,7 @@ import { MatchdaysTab } from "../features/competitions/MatchdaysTab.js";
 import { ScorersTab } from "../features/competitions/ScorersTab.js";
 import { TableTab } from "../features/competitions/TableTab.js";
 import { FollowButton } from "../features/follows/FollowButton.js";
-import { competitionSource, standingsSource } from "../football/competitions/queries.js";
+import { tableSource } from "../football/competitions/queries.js";
 import { useLiveQuery } from "../hooks/useFirestore.js";
 
 const TABLE = { value: "table", label: "Classifica", Content: TableTab };
@@ -32,8 +33,7 @@ function tabsOf(competition) {
 
 export default function CompetitionScreen({ navigation, route }) {
   const { competitionId, tab } = route.params;
-  const query = useLiveQuery(competitionSource(competitionId));
-  const standings = useLiveQuery(standingsSource(competitionId));
+  const query = useLiveQuery(tableSource(competitionId), { select: unpackTable });
   const competition = query.data;
 
   if (!competition) {
@@ -51,10 +51,10 @@ export default function CompetitionScreen({ navigation, route }) {
       title={competition.name}
       subtitle={`Stagione ${competition.season}`}
       actions={<FollowButton targetType="competition" target={competition} />}
-      query={standings}
+      query={query}
       toolbar={<Segments options={tabs} value={value} onChange={choose} />}
     >
-      <Content key={competitionId} competition={competition} standings={standings} />
+      <Content key={competitionId} competition={competition} />
     </Page>
   );
 }

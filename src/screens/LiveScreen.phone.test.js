@@ -1,15 +1,30 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { FlatList, ScrollView } from "react-native";
+import {
+  competitionWeekIdOf,
+  weekEntryOf,
+  weekListingOf,
+} from "../../functions/domain/competitions/week.js";
 import { MINUTE, SECOND } from "../../functions/domain/time.js";
 import { anEvent } from "../../tests/support/league.js";
 import { letTimePass, showLoneScreen } from "../../tests/support/loneScreen.js";
 import { afterMinutes, aLiveMatch } from "../../tests/support/matchState.js";
+import { useFollows } from "../features/follows/useFollows.js";
 import { useStatusLabel } from "../football/matches/useStatusLabel.js";
-import { listenToServer, readChecked } from "../lib/firestore.js";
+import { checkConnection, listenToServer, readFromServer } from "../lib/firestore.js";
 import LiveScreen from "./LiveScreen.js";
 
 jest.mock("../lib/firestore.js");
+jest.mock("../features/follows/useFollows.js");
+
+// A target is its collection and its first filter, so that `answerTo` can read it.
+jest.mock("firebase/firestore", () => ({
+  ...jest.requireActual("firebase/firestore"),
+  collection: (db, name) => ({ name }),
+  doc: (db, name) => ({ name }),
+  where: (field, operator, value) => ({ field, value }),
+  query: ({ name }, { field, value }) => ({ name, field, value }),
+}));
 
 // A row calls this hook once each time it renders.
 jest.mock("../football/matches/useStatusLabel.js", () => {
@@ -23,25 +38,47 @@ const aMatch = (number, ...commands) => ({
   id: `match-${number}`,
 });
 
-async function showLive(matches) {
-  jest.clearAllMocks();
-  readChecked.mockResolvedValue(matches);
-  listenToServer.mockReturnValue(stopListening);
-  await showLoneScreen(LiveScreen);
+function inCompetition(name, category, match) {
+  const competition = { ...match.competition, name, category };
+  return { ...match, id: `${name}-${match.id}`, competitionId: name, competition };
 }
 
-// A list draws its rows a few at a time, once it knows how much room it has.
-async function drawEveryRow() {
-  const list = screen.UNSAFE_getByType(FlatList).findByType(ScrollView);
-  fireEvent(list, "layout", { nativeEvent: { layout: { width: 390, height: 10_000 } } });
-  fireEvent(list, "contentSizeChange", 390, 10_000);
-  for (let batch = 0; batch < 6; batch += 1) await letTimePass(100);
+function aBusySunday() {
+  const numbers = [...Array(9).keys()];
+  return [..."ABCDE"].flatMap((letter) =>
+    numbers.map((number) => inCompetition(`Girone ${letter}`, "u17", aMatch(number))),
+  );
+}
+
+function answerTo({ name, field, value }, matches) {
+  if (name === "liveShards") {
+    const entries = matches.map((match) => [match.id, competitionWeekIdOf(match)]);
+    return [{ matches: Object.fromEntries(entries) }];
+  }
+  if (name === "weeks") {
+    const listingOf = (match) => weekListingOf({ matches: { [match.id]: weekEntryOf(match) } });
+    const entries = matches.map((match) => [match.competitionId, listingOf(match)]);
+    return { competitions: Object.fromEntries(entries) };
+  }
+  if (field === "teamIds") return matches.filter(({ teamIds }) => teamIds.includes(value[0]));
+  return matches.filter(({ competitionId }) => competitionId === value);
+}
+
+async function showLive(matches, follows = []) {
+  jest.clearAllMocks();
+  useFollows.mockReturnValue({ data: follows });
+  readFromServer.mockImplementation(async (target) => answerTo(target, matches));
+  checkConnection.mockResolvedValue(null);
+  listenToServer.mockReturnValue(stopListening);
+  await showLoneScreen(LiveScreen);
+  // The shards lead to the week, and that to the matches.
+  await letTimePass(1);
+  await letTimePass(1);
 }
 
 test("one goal among fifty matches renders one row again", async () => {
   const fiftyMatches = () => Array.from({ length: 50 }, (_, number) => aMatch(number));
   await showLive(fiftyMatches());
-  await drawEveryRow();
   useStatusLabel.mockClear();
 
   const [, onData] = listenToServer.mock.lastCall;
@@ -66,19 +103,26 @@ test.each([
   ["in the background", () => focusManager.setFocused(false)],
 ])("%s, Live neither listens nor refetches", async (situation, enterSituation) => {
   await showLive([aMatch(1)]);
-  readChecked.mockClear();
+  readFromServer.mockClear();
 
   act(enterSituation);
   await letTimePass(2 * MINUTE);
 
-  expect(stopListening).toHaveBeenCalledTimes(1);
-  expect(readChecked).not.toHaveBeenCalled();
+  expect(stopListening).toHaveBeenCalledTimes(listenToServer.mock.calls.length);
+  expect(readFromServer).not.toHaveBeenCalled();
+  expect(checkConnection).not.toHaveBeenCalled();
+});
+
+test("the connection is checked every 30 seconds, however many competitions are open", async () => {
+  await showLive([aMatch(1), inCompetition("Allievi", "u17", aMatch(2))]);
+
+  await letTimePass(MINUTE);
+
+  expect(checkConnection).toHaveBeenCalledTimes(2);
 });
 
 test("choosing a category hides the others", async () => {
-  const senior = aMatch(1);
-  const competition = { ...senior.competition, category: "u17", name: "Allievi" };
-  await showLive([senior, { ...aMatch(2), competitionId: "allievi", competition }]);
+  await showLive([aMatch(1), inCompetition("Allievi", "u17", aMatch(2))]);
 
   fireEvent.press(screen.getByRole("radio", { name: "Under 17" }));
 
@@ -86,10 +130,24 @@ test("choosing a category hides the others", async () => {
   expect(screen.queryByText("Girone A")).not.toBeOnTheScreen();
 });
 
-test("a match whose competition has lost its live coverage is not listed", async () => {
-  const match = aMatch(1);
+describe("on a busy Sunday", () => {
+  test("only the competition that is unfolded has its matches read", async () => {
+    await showLive(aBusySunday());
 
-  await showLive([{ ...match, competition: { ...match.competition, liveCovered: false } }]);
+    fireEvent.press(screen.getByLabelText("Girone C, Under 17, 9 partite"));
+    await letTimePass(1);
 
-  expect(screen.getByText("Nessuna partita in corso")).toBeOnTheScreen();
+    const read = readFromServer.mock.calls.map(([{ name, value }]) => value ?? name);
+    expect(read).toEqual(["liveShards", "weeks", "Girone C"]);
+    expect(screen.getAllByText("0–0")).toHaveLength(9);
+  });
+
+  test("a followed team's match shows with nothing unfolded", async () => {
+    const own = inCompetition("Girone E", "u17", aMatch(9, anEvent("goal", "aurora")));
+    const matches = [...aBusySunday(), { ...own, teamIds: ["mine"] }];
+
+    await showLive(matches, [{ topics: ["team:mine"] }]);
+
+    expect(screen.getByText(/^\d–\d$/)).toHaveTextContent("1–0");
+  });
 });

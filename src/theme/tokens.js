@@ -36,7 +36,7 @@ export const space = { tiny: 4, small: 8, medium: 12, gutter: 16, large: 24, wid
 
 export const radius = { small: 8, control: 12, card: 16, pill: 20 };
 
-export const sizes = { target: 44, button: 52, icon: 20 };
+export const sizes = { target: 44, button: 52, row: 56, icon: 20 };
 
 export const fonts = {
   regular: "Inter_400Regular",

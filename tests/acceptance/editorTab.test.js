@@ -1,12 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { addDays } from "../../functions/domain/time.js";
 import { setRole } from "../../functions/features/accounts/roles.js";
-import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { today } from "../../src/utils/dates.js";
 import { aUniqueWord, backend } from "../support/backend.js";
 import { aCurrentLeague, aPlayer, aTeam } from "../support/league.js";
 import { openDesk } from "../support/newsroom.js";
 import { aPhone, openTab, tap, type, untilGone } from "../support/phone.js";
+import { savedCacheOf } from "../support/storage.js";
 
 async function aReporterWithAMatchToday() {
   const [desk, reporter] = await Promise.all([backend.anEditor(), backend.anEditor()]);
@@ -59,9 +59,7 @@ test("the agenda puts today's matches and missing results first", async () => {
 test("a reporter reaches the Console in one tap, also after a restart with no signal", async () => {
   const phone = await aPhone({ user: await aReporterWithAMatchToday() });
   await openTab("Redazione");
-  await waitFor(async () =>
-    expect(await phone.storage.getItem(OFFLINE_CACHE_KEY)).toContain('"roster"'),
-  );
+  await waitFor(() => expect(savedCacheOf(phone.storage)).toContain('"roster"'));
   await phone.setSignal("none");
   await phone.restartApp();
 

@@ -2,12 +2,12 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { DAY, HOUR } from "../../functions/domain/time.js";
 import { commitInBatches } from "../../functions/lib/commit.js";
-import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aClub, aFollowerOf, followFirst, search } from "../support/club.js";
 import { follow } from "../support/follows.js";
 import { anEvent, aPlayer, aResult, randomId, send } from "../support/league.js";
 import { aPhone, openTab, tap, untilGone } from "../support/phone.js";
+import { savedCacheOf } from "../support/storage.js";
 
 let editor;
 let club;
@@ -124,7 +124,7 @@ test("ending the last follow brings the prompt back", async () => {
 test("followed items open under the offline banner after a restart with no signal", async () => {
   const phone = await aPhone({ user: await aFollowerOf(club) });
   for (const saved of ['"kind":"result"', '"status":"scheduled"']) {
-    await waitFor(() => expect(phone.storage.entries.get(OFFLINE_CACHE_KEY)).toContain(saved));
+    await waitFor(() => expect(savedCacheOf(phone.storage)).toContain(saved));
   }
 
   await phone.setSignal("none");

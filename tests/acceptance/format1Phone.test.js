@@ -76,6 +76,17 @@ test("an analysis typed in format 1 opens", async () => {
   expect(await screen.findByLabelText("Analisi")).toHaveDisplayValue("Gioca tutto sulle fasce.");
 });
 
+test("a calendar saved in format 1 opens with no signal", async () => {
+  await aPhone({
+    signal: "none",
+    services: { storage: aStorage({ offlineCache: guestPhone.offlineCache }) },
+  });
+
+  await openTab("Calendario");
+
+  expect(await screen.findByRole("button", { name: /^Aurora \d–\d Colle/ })).toBeOnTheScreen();
+});
+
 test("a guest's pass of format 1 brings their follow to the account that signs in", async () => {
   const { pass, email } = JSON.parse(guestPhone.guestPass);
   const guestId = randomId();

@@ -1,12 +1,21 @@
 import { QueryClientProvider, timeoutManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { SECOND } from "../../functions/domain/time.js";
+import { aUniqueWord } from "../support/backend.js";
 import { anEvent } from "../support/league.js";
 import { aPhone, openTab, tap } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, tapGoalAt } from "../support/pitch.js";
 
 // Under Jest a list draws only its first rows, so this league sorts before those of other tests.
-const FIRST_LEAGUE = "Amichevoli";
+const aFirstLeagueName = () => `Amichevoli ${aUniqueWord()}`;
+
+// It starts folded if other tests have left enough matches live.
+async function openLiveOf(leagueName) {
+  await openTab("Diretta");
+  const name = new RegExp(`^${leagueName},`);
+  await screen.findByRole("button", { name });
+  if (screen.queryByRole("button", { name, expanded: false })) await tap(name);
+}
 
 async function untilNothingLoads() {
   const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
@@ -14,7 +23,8 @@ async function untilNothingLoads() {
 }
 
 test("a goal entered at minute 23 shows in Live as 1–0, with an entry at 23'", async () => {
-  const game = await aGameToday({ name: FIRST_LEAGUE, lastNames: ["Rossi"] });
+  const name = aFirstLeagueName();
+  const game = await aGameToday({ name, lastNames: ["Rossi"] });
   await aPhone({ user: game.editor });
 
   await openFromEditorTab(game, "Console diretta");
@@ -23,7 +33,7 @@ test("a goal entered at minute 23 shows in Live as 1–0, with an entry at 23'",
   await tap("Rossi");
   await tap("Indietro");
   await tap("Indietro");
-  await openTab("Diretta");
+  await openLiveOf(name);
 
   const scoreline = new RegExp(`^${game.home} 1–0 ${game.away}`);
   const row = await screen.findByRole("button", { name: scoreline });
@@ -34,18 +44,20 @@ test("a goal entered at minute 23 shows in Live as 1–0, with an entry at 23'",
 
 test("a goal that a silent connection missed shows at Live's 30-second refetch", async () => {
   const intervals = jest.spyOn(timeoutManager, "setInterval").mock.calls;
-  const game = await aGameToday({ name: FIRST_LEAGUE });
+  const name = aFirstLeagueName();
+  const game = await aGameToday({ name });
   await game.send({ type: "start" });
   const phone = await aPhone();
-  await openTab("Diretta");
+  await openLiveOf(name);
   const row = await screen.findByRole("button", { name: new RegExp(`^${game.home} 0–0`) });
   await untilNothingLoads();
   phone.silenceListeners();
   await game.send(anEvent("goal", game.homeId));
   expect(row).toHaveTextContent(/0–0/);
 
-  const [refetch] = intervals.findLast(([, delay]) => delay === 30 * SECOND);
-  act(refetch);
+  for (const [tick, delay] of [...intervals]) {
+    if (delay === 30 * SECOND) act(tick);
+  }
 
   await waitFor(() => expect(row).toHaveTextContent(/1–0/));
 });

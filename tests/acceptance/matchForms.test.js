@@ -1,11 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { addDays } from "../../functions/domain/time.js";
-import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { today } from "../../src/utils/dates.js";
 import { aLineup, anEvent, aResult, send } from "../support/league.js";
 import { openMatchDesk, typeResult } from "../support/newsroom.js";
 import { aPhone, tap, tapEach, type } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, untilAllIsSent, untilStored } from "../support/pitch.js";
+import { savedCacheOf } from "../support/storage.js";
 
 const REOPEN = { type: "reopen" };
 
@@ -37,7 +37,7 @@ describe("with no signal, a line-up that starts from the last one", () => {
     phone = await aPhone({ user: game.editor });
     await openMatchDesk(game.home);
     await untilStored(phone, `matchStates:${game.editor.id}`, Neri);
-    await untilStored(phone, OFFLINE_CACHE_KEY, Rossi);
+    await waitFor(() => expect(savedCacheOf(phone.storage)).toContain(Rossi));
     await phone.setSignal("none");
     await tapEach("Distinte", "Parti dall'ultima distinta");
   });

@@ -1,47 +1,44 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { MINUTE, addDays } from "../../functions/domain/time.js";
+import { competitionDaySource } from "../../src/features/calendar/queries.js";
 import { today } from "../../src/utils/dates.js";
-import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aFindableLeague, openCalendarOf } from "../support/calendar.js";
 import { aResult, send } from "../support/league.js";
 import { aPhotoOnSale } from "../support/media.js";
 import { aPhone, openTab, tap, untilGone } from "../support/phone.js";
+import { savedCacheOf } from "../support/storage.js";
 
 const ROW = "Aurora 2–1 Borgo, Finale";
+const DAY = addDays(today(), 20);
 let editor;
 let league;
 
 // Its match is played early, since in July the season has no past weeks.
 async function aLeagueWithAResult() {
   const created = await aFindableLeague(editor);
-  const matchId = await created.aMatch("Aurora", "Borgo", { day: addDays(today(), 20) });
+  const matchId = await created.aMatch("Aurora", "Borgo", { day: DAY });
   await send(editor, matchId, { type: "start" }, aResult(2, 1), { type: "reopen" });
   return { ...created, matchId };
 }
 
-// A match may be saved by another query before the Calendar's own pages are.
-function savedCalendarIdsOf({ storage }) {
-  const { queries } = JSON.parse(storage.entries.get(OFFLINE_CACHE_KEY)).clientState;
-  return queries.flatMap(({ state }) => state.data?.pages?.flat() ?? []).map(({ id }) => id);
-}
-
-async function aPhoneThatSaved({ name, matchId }) {
+async function aPhoneThatSaved({ id, name }) {
+  const { key } = competitionDaySource(DAY, id);
   const phone = await aPhone();
   await openCalendarOf(name);
   await screen.findByLabelText(ROW);
-  await waitFor(() => expect(savedCalendarIdsOf(phone)).toContain(matchId));
+  await waitFor(() => expect(savedCacheOf(phone.storage)).toContain(JSON.stringify(key)));
   return phone;
 }
 
-/** Opens the Calendar in a new run of the app. `alter` gives what became of the saved text. */
+/** Opens the Calendar in a new run of the app. `alter` gives what became of each saved text. */
 async function reopenCalendar(phone, { signal = "good", alter = (saved) => saved }) {
   await phone.killApp();
   await phone.setSignal(signal);
   // Altered as it is read: under Jest, the killed app's last delayed save still lands.
-  const { getItem } = phone.storage;
-  phone.storage.getItem = (key) =>
-    key === OFFLINE_CACHE_KEY ? getItem(key).then(alter) : getItem(key);
+  const { multiGet } = phone.storage;
+  phone.storage.multiGet = async (keys) =>
+    (await multiGet(keys)).map(([key, saved]) => [key, alter(saved)]);
   await phone.openApp();
   await openTab("Calendario");
 }

@@ -3,10 +3,10 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { remoteCaller } from "../../dev/emulators/remoteUsers.js";
 import { TEST_SUITE } from "../../dev/emulators/suites.js";
 import { MINUTE, SECOND } from "../../functions/domain/time.js";
-import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
 import { backend } from "../support/backend.js";
 import { aRatedMatch, shopper } from "../support/billing.js";
 import { aPhone, movePhoneClock, tap } from "../support/phone.js";
+import { savedCacheOf } from "../support/storage.js";
 
 const THE_RATING = '"rating":8.5';
 
@@ -95,11 +95,11 @@ test("the ratings leave memory at sign-out", async () => {
 
 test("the phone saves the match, and never its ratings", async () => {
   const phone = await aPhoneShowingRatings(await backend.aSubscriber());
-  const saved = () => phone.storage.entries.get(OFFLINE_CACHE_KEY);
-  await phone.storage.removeItem(OFFLINE_CACHE_KEY);
+  const saved = () => savedCacheOf(phone.storage);
 
-  await tap("Tabellino", "tab");
+  await tap("Media", "tab");
 
-  await waitFor(() => expect(saved()).toContain("Aurora"));
+  await waitFor(() => expect(saved()).toContain('["media"'));
+  expect(saved()).toContain("Aurora");
   expect(saved()).not.toContain(THE_RATING);
 });

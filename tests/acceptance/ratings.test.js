@@ -1,11 +1,11 @@
-import { screen } from "@testing-library/react-native";
-import { OFFLINE_CACHE_KEY } from "../../src/lib/offlineCache.js";
+import { screen, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/backend.js";
 import { aLineup, send } from "../support/league.js";
 import { openMatchDesk } from "../support/newsroom.js";
 import { aPhone, tap, untilGone } from "../support/phone.js";
-import { aGameToday, openFromEditorTab, untilAllIsSent, untilStored } from "../support/pitch.js";
+import { aGameToday, openFromEditorTab, untilAllIsSent } from "../support/pitch.js";
 import { aMatchToWriteAbout } from "../support/press.js";
+import { savedCacheOf } from "../support/storage.js";
 
 let editor, matchId, rossi, bianchi, neri;
 
@@ -41,7 +41,7 @@ test("a rating given in two taps outlasts a killed app, which reopens it with no
   await openRatingsForm();
   await tap("Mario Neri, senza voto");
   await tap("Voto 6,5", "radio");
-  await untilStored(phone, OFFLINE_CACHE_KEY, '"editorMatches","played"');
+  await waitFor(() => expect(savedCacheOf(phone.storage)).toContain('"editorMatches","played"'));
 
   await phone.setSignal("none");
   await phone.restartApp();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/backend.js";
 import { aFindableLeague, pickCompetition } from "../support/calendar.js";
-import { aPlayer, aResult, randomId, send } from "../support/league.js";
+import { anEvent, aPlayer, aResult, randomId, send } from "../support/league.js";
 import { openResultsGrid, typeResult } from "../support/newsroom.js";
 import { aPhone, openTab, tap, untilGone } from "../support/phone.js";
 
@@ -96,6 +96,22 @@ describe("a competition opened by its link, after Aurora 2–1 Borgo and Borgo 0
 
     expect(await screen.findByLabelText("Aurora 2–1 Borgo, Finale")).toBeOnTheScreen();
   });
+});
+
+test("a goal moves its team up the live table", async () => {
+  const editor = await backend.anEditor();
+  const league = await aFindableLeague(editor);
+  await send(editor, await league.aMatch("Aurora", "Borgo", FIRST_MATCHDAY), aResult(0, 0));
+  const matchId = await league.aMatch("Borgo", "Colle", SECOND_MATCHDAY);
+  await send(editor, matchId, { type: "start" });
+  await aPhone({ link: `tribunetta://competizione/${league.id}` });
+  await tap("In diretta", "radio");
+
+  await send(editor, matchId, anEvent("goal", league.teams.Colle));
+
+  expect(
+    await screen.findByLabelText(/^1° Colle, 3 punti, in campo, 1 a 0, guadagna 2 posizioni/),
+  ).toBeOnTheScreen();
 });
 
 describe("after Aurora 4–0 Borgo, a decision of the sporting judge", () => {

@@ -20,7 +20,8 @@ const SHAPES = {
   namesakePlayersSource: ["Ugo", null].map((firstName) => [
     { firstName, lastName: "Riva", teamId: "aurora" },
   ]),
-  calendarDaySource: [[DAY], [DAY, "eccellenza"]],
+  teamsDaySources: [[DAY, "me", ["aurora"]]],
+  liveOfTeamsSources: [["me", ["aurora"]]],
   neighbouringDaySource: [
     [DAY, "next"],
     [DAY, "previous"],

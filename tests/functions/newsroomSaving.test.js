@@ -1,3 +1,4 @@
+import { unpackTable } from "../../functions/domain/standings/publicTable.js";
 import { aFormOf, edit } from "../support/forms.js";
 import {
   aLeague,
@@ -176,7 +177,7 @@ describe("a match", () => {
 
     await change("Match", matchId, { matchday: 7 });
 
-    expect((await readStandings()).results).toMatchObject([
+    expect(unpackTable(await server.read(`tables/${league.id}`)).results).toMatchObject([
       { matchday: 7, homeScore: 2, awayScore: 1 },
     ]);
   });

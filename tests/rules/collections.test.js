@@ -9,6 +9,7 @@ const LIST_LIMITS = {
   competitions: 300,
   feed: 100,
   grounds: 100,
+  liveShards: 100,
   matches: 1000,
   "matches/derby/events": 500,
   media: 100,
@@ -17,12 +18,13 @@ const LIST_LIMITS = {
   teams: 300,
 };
 const NEVER_LISTED = [
-  "calendarWeeks",
   "directories",
   "matchRevisions",
   "schedules",
+  "scorerLists",
   "stagePlans",
-  "standings",
+  "tables",
+  "weeks",
 ];
 const PUBLIC = [...Object.keys(LIST_LIMITS), ...NEVER_LISTED];
 const GRANTED = ["credits", "entitlements", "purchases", "roles"];
@@ -34,6 +36,7 @@ const SERVER_ONLY = [
   "columnDrafts",
   "columnNames",
   "competitionStats",
+  "competitionWeeks",
   "coverages",
   "dailyCounts",
   "dataFormat",
@@ -59,6 +62,7 @@ const SERVER_ONLY = [
   "reports",
   "spellings",
   "staleCopies",
+  "standings",
   "teamAnalyses",
   "teamMatches",
   "teamStats",

@@ -1,18 +1,21 @@
 import { feedDocumentsOf } from "../alerts/feed.js";
 import { scheduleEntryOf } from "../competitions/schedule.js";
+import { competitionWeekIdOf, weekEntryOf } from "../competitions/week.js";
 import { publicTimelineOf } from "../match/events.js";
 import { fixtureEntryOf } from "../match/fixtureEntry.js";
 import { weekendEntryOf, weekendPathOf } from "../match/weekend.js";
+import { liveShardOf } from "../match/liveShards.js";
+import { isLive } from "../match/status.js";
 import { stageMatchOf } from "../stages/stageMatch.js";
 import { ledgerEntryOf } from "../standings/result.js";
-import { mondayOf } from "../time.js";
 import { statsEntriesOf } from "./statsEntries.js";
 
 /** Every collection that `entriesOf` writes to. */
 export const SHARED_COLLECTIONS = [
   "schedules",
   "fixtureLists",
-  "calendarWeeks",
+  "competitionWeeks",
+  "liveShards",
   "ledgers",
   "teamMatches",
   "teamStats",
@@ -37,13 +40,17 @@ export function documentsOf(state) {
  */
 export function entriesOf(state) {
   const { match } = state;
+  const weekId = competitionWeekIdOf(match);
   const entries = {
     [`schedules/${match.competitionId}`]: scheduleEntryOf(match),
     [`fixtureLists/${match.competitionId}`]: fixtureEntryOf(state),
-    [`calendarWeeks/${mondayOf(match.day)}`]: match.day,
+    [`competitionWeeks/${weekId}`]: weekEntryOf(match),
     ...statsEntriesOf(state),
     [weekendPathOf(match)]: weekendEntryOf(match),
   };
+  if (isLive(match) && match.competition.liveCovered) {
+    entries[`liveShards/${liveShardOf(match.competitionId)}`] = weekId;
+  }
   const finished = ledgerEntryOf(state);
   const ledgerEntry = match.stage ? { ...finished, stageMatch: stageMatchOf(match) } : finished;
   if (ledgerEntry) entries[`ledgers/${match.competitionId}`] = ledgerEntry;

@@ -1,16 +1,21 @@
+import { partsOfCompetitionWeek, weekListingOf } from "../competitions/week.js";
 import { followPlan } from "../stages/bracket.js";
 import { forecastOf } from "../stages/forecast.js";
+import { packScorers, packTable } from "../standings/publicTable.js";
 import { standingsOf } from "../standings/standings.js";
 import { squadOf } from "../stats/squads.js";
 import { competitionStatsPath, idsOfTeamStats } from "./statsPaths.js";
 
 function sumUpLedger(competitionId, ledger) {
-  const standings = standingsOf(ledger);
-  if (!ledger.plan) return { [`standings/${competitionId}`]: standings };
-  return {
-    [`standings/${competitionId}`]: { ...standings, forecast: forecastOf(ledger) },
-    [`brackets/${competitionId}`]: followPlan(ledger).bracket,
+  const { results, ...standings } = standingsOf(ledger);
+  const forecast = ledger.plan ? forecastOf(ledger) : [];
+  const summaries = {
+    [`standings/${competitionId}`]: standings,
+    [`tables/${competitionId}`]: { ...packTable(ledger.rules, results), forecast },
+    [`scorerLists/${competitionId}`]: packScorers(standings.scorers),
   };
+  if (ledger.plan) summaries[`brackets/${competitionId}`] = followPlan(ledger).bracket;
+  return summaries;
 }
 
 function sumUpTeamStats(teamStatsId, teamStats) {
@@ -18,9 +23,20 @@ function sumUpTeamStats(teamStatsId, teamStats) {
   return { [competitionStatsPath(competitionId)]: { squads: { [teamId]: squadOf(teamStats) } } };
 }
 
+function sumUpCompetitionWeek(competitionWeekId, competitionWeek) {
+  const { monday, competitionId } = partsOfCompetitionWeek(competitionWeekId);
+  return {
+    [`weeks/${monday}`]: { competitions: { [competitionId]: weekListingOf(competitionWeek) } },
+  };
+}
+
 // Both are by collection.
-const SUMMARIES = { ledgers: sumUpLedger, teamStats: sumUpTeamStats };
-const SHARED_MAPS = { competitionStats: "squads" };
+const SUMMARIES = {
+  ledgers: sumUpLedger,
+  teamStats: sumUpTeamStats,
+  competitionWeeks: sumUpCompetitionWeek,
+};
+const SHARED_MAPS = { competitionStats: "squads", weeks: "competitions" };
 
 export const SUMMED_COLLECTIONS = Object.keys(SUMMARIES);
 

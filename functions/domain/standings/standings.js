@@ -43,11 +43,7 @@ export function ownResultsOf(ledger) {
     .map(({ result }) => result);
 }
 
-/**
- * A competition's public standings from its ledger. They carry the results too, from which the
- * phone shows the table at any matchday, and at home or away, without another read. A cup has
- * only scorers.
- */
+/** A competition's table, scorers and results from its ledger. A cup has only scorers. */
 export function standingsOf(ledger) {
   const { rules } = ledger;
   const scorers = scorersOf(countedEntriesOf(ledger));

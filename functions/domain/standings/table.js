@@ -5,10 +5,12 @@ import { resultFor } from "./result.js";
 const POINTS = { won: 3, drawn: 1, lost: 0 };
 const FORM_LENGTH = 5;
 
-/** The part of a competition that its table and its bracket depend on. */
+/** The part of a competition that its table and its bracket depend on, or are shown with. */
 export function tableRulesOf(competition) {
   const { ownerId, formula, teams, tieBreak, penalties, exclusions, tieOrders } = competition;
-  return { ownerId, formula, teams, tieBreak, penalties, exclusions, tieOrders };
+  const { name, season, seriesId, liveCovered, zones, stageNames = [] } = competition;
+  const shown = { name, season, seriesId, liveCovered, zones, stageNames };
+  return { ownerId, formula, teams, tieBreak, penalties, exclusions, tieOrders, ...shown };
 }
 
 function emptyRow(teamId) {

@@ -5,11 +5,11 @@ import { Row } from "../../components/Layout.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { RestingTeam } from "../../football/competitions/RestingTeam.js";
-import { MatchList } from "../../football/matches/MatchList.js";
+import { inListOrder } from "../../football/matches/matchSections.js";
 import { useToday } from "../../hooks/useNow.js";
-import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { colors, space } from "../../theme/tokens.js";
 import { capitalize, formatLongDay, formatShortDay } from "../../utils/dates.js";
+import { MatchList } from "../matchList/MatchList.js";
 
 function DayOffer({ title, day, onChoose }) {
   const today = useToday();
@@ -64,17 +64,16 @@ function EmptyDay({ calendar }) {
 }
 
 export function CalendarList({ calendar }) {
-  const { query, competition, schedule } = calendar;
-  const refresh = useRefreshScreen();
+  const { list, competition, schedule } = calendar;
+  const lastMatches = inListOrder(list.sections.at(-1)?.query?.data ?? []);
   // The note closes the list, so it is about the last matchday shown. Nobody rests from a recovery.
-  const lastMatch = query.data?.filter((match) => !match.isRecovery).at(-1);
+  const lastMatch = lastMatches.filter((match) => !match.isRecovery).at(-1);
 
   return (
     <MatchList
-      query={query}
-      onRefresh={refresh}
+      list={list}
       ListEmptyComponent={
-        <QueryState query={query}>{() => <EmptyDay calendar={calendar} />}</QueryState>
+        <QueryState query={list.playing}>{() => <EmptyDay calendar={calendar} />}</QueryState>
       }
       footer={
         competition &&

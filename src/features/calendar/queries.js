@@ -1,38 +1,22 @@
-import { collection, doc, documentId, limit, orderBy, query, where } from "firebase/firestore";
-import { keyOf } from "../../lib/queryKeys.js";
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
+import { allMatchesWhere } from "../../football/matches/queries.js";
+import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
-const PAGE_SIZE = 40;
-
-/** A day's matches by competition, matchday and kick-off; one competition's, if it is given. */
-export function calendarDaySource(day, competitionId = null) {
-  const narrowing = competitionId
-    ? [where("competitionId", "==", competitionId)]
-    : [orderBy("competition.listOrder")];
-  return {
-    key: keyOf("calendarDay", day, competitionId),
-    target: (db) =>
-      query(
-        collection(db, "matches"),
-        where("day", "==", day),
-        ...narrowing,
-        orderBy("matchday"),
-        orderBy("kickoff"),
-        orderBy(documentId()),
-      ),
-    keepOffline: true,
-    pageSize: PAGE_SIZE,
-    cursorOf: ({ competition, matchday, kickoff, id }) =>
-      competitionId ? [matchday, kickoff, id] : [competition.listOrder, matchday, kickoff, id],
-  };
+export function competitionDaySource(day, competitionId) {
+  return allMatchesWhere(keyOf("competitionDay", day, competitionId), [
+    where("day", "==", day),
+    where("competitionId", "==", competitionId),
+  ]);
 }
 
-/** `{ matches }`, which holds each match's day by its id; null for a week that never had any. */
-export function calendarWeekSource(monday) {
-  return {
-    key: keyOf("calendarWeek", monday),
-    target: (db) => doc(db, "calendarWeeks", monday),
-    keepOffline: true,
-  };
+export function teamsDaySources(day, userId, teamIds) {
+  return chunksOf(teamIds, MAX_QUERY_VALUES).map((ids) =>
+    allMatchesWhere(userKeyOf(userId, "teamsDay", day, ids), [
+      where("day", "==", day),
+      where("teamIds", "array-contains-any", ids),
+    ]),
+  );
 }
 
 /** One match of the "previous" or the "next" day that has any. */

@@ -4,12 +4,19 @@ import {
   entriesIn,
   nearestDay,
 } from "../../../functions/domain/competitions/schedule.js";
+import {
+  competitionsIn,
+  daysPlayedBy,
+  playingOn,
+} from "../../../functions/domain/competitions/week.js";
 import { addDays, mondayOf } from "../../../functions/domain/time.js";
 import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
-import { useFirestoreQuery, useLivePagedQuery, useLiveQuery } from "../../hooks/useFirestore.js";
+import { weekSource } from "../../football/matches/queries.js";
+import { useFirestoreQuery, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useToday } from "../../hooks/useNow.js";
 import { joinQueries } from "../../lib/joinQueries.js";
-import { calendarDaySource, calendarWeekSource, neighbouringDaySource } from "./queries.js";
+import { useMatchList } from "../matchList/useMatchList.js";
+import { competitionDaySource, neighbouringDaySource, teamsDaySources } from "./queries.js";
 import { useCompetitionFilter } from "./useCompetitionFilter.js";
 
 // A week's days say nothing of the weeks around it, so the server is asked for what they lack.
@@ -42,18 +49,25 @@ export function useCalendar() {
   const schedule = useLiveQuery(scheduleSource(competitionId), { enabled: isFiltered });
   const scheduledDays = entriesIn(schedule.data).map((entry) => entry.day);
   const day = chosenDay ?? nearestDay(scheduledDays, today);
-  const week = useLiveQuery(calendarWeekSource(mondayOf(day)), { enabled: showsAll });
+  const week = useLiveQuery(weekSource(mondayOf(day)), {
+    enabled: showsAll,
+    select: competitionsIn,
+  });
 
-  // The week or the schedule says which days have matches, so an empty day is never read.
-  const days = showsAll ? week : schedule;
-  const daysWithMatches = showsAll ? entriesIn(week.data) : scheduledDays;
-  const hasMatches = daysWithMatches.includes(day);
-  const matches = useLivePagedQuery(calendarDaySource(day, competitionId), {
-    enabled: hasMatches,
+  // The week or the schedule says who plays, so an empty day is never read.
+  const matchCount = scheduledDays.filter((other) => other === day).length;
+  const chosen = competition.data && matchCount > 0 ? [{ ...competition.data, matchCount }] : [];
+  const playing = showsAll
+    ? joinQueries([week], () => playingOn(week.data, day))
+    : joinQueries([competition, schedule], () => chosen);
+  const list = useMatchList(playing, {
+    sourceOf: (id) => competitionDaySource(day, id),
+    teamSourcesOf: (userId, teamIds) => teamsDaySources(day, userId, teamIds),
     // Yesterday's results are still coming in, and a late match runs past midnight.
     isLive: day === today || day === addDays(today, -1),
   });
-  const looksBeyondWeek = showsAll && week.data !== undefined && !hasMatches;
+  const daysWithMatches = showsAll ? daysPlayedBy(week.data ?? []) : scheduledDays;
+  const looksBeyondWeek = showsAll && playing.data?.length === 0;
 
   return {
     day,
@@ -65,6 +79,6 @@ export function useCalendar() {
     competition: competition.data,
     schedule: schedule.data,
     chooseCompetition,
-    query: hasMatches ? matches : joinQueries([days], () => []),
+    list,
   };
 }

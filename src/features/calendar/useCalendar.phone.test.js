@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { Text } from "react-native";
+import { weekListingOf } from "../../../functions/domain/competitions/week.js";
 import { letTimePass, showLoneScreen } from "../../../tests/support/loneScreen.js";
-import { listenToServer, pageOf, readFromServer } from "../../lib/firestore.js";
+import { listenToServer, readFromServer } from "../../lib/firestore.js";
 import { today } from "../../utils/dates.js";
 import { useCalendar } from "./useCalendar.js";
 
@@ -11,14 +12,14 @@ jest.mock("./useCompetitionFilter.js", () => ({
 }));
 
 function MatchIds() {
-  return <Text>{useCalendar().query.data?.map(({ id }) => id)}</Text>;
+  const [section] = useCalendar().list.sections;
+  return <Text>{section?.query.data?.map(({ id }) => id)}</Text>;
 }
 
 describe("the whole calendar, in a week with no matches", () => {
   beforeEach(async () => {
-    const replies = { document: null, query: [], page: [{ id: "derby" }] };
+    const replies = { document: null, query: [] };
     jest.clearAllMocks();
-    pageOf.mockReturnValue({ type: "page" });
     readFromServer.mockImplementation(async ({ type }) => replies[type]);
     listenToServer.mockReturnValue(() => {});
     await showLoneScreen(MatchIds);
@@ -33,8 +34,11 @@ describe("the whole calendar, in a week with no matches", () => {
 
   test("shows a match that is added to today", async () => {
     const [[, onWeek]] = listenToServer.mock.calls;
+    readFromServer.mockResolvedValue([{ id: "derby" }]);
 
-    onWeek({ matches: { derby: today() } });
+    onWeek({
+      competitions: { eccellenza: weekListingOf({ matches: { derby: { day: today() } } }) },
+    });
 
     expect(await screen.findByText("derby")).toBeOnTheScreen();
   });

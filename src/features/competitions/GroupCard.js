@@ -11,7 +11,7 @@ const QUALIFYING = { label: "Qualificazione", color: colors.green };
 
 /** A group's table, or its sides while some are unknown. */
 export function GroupCard({ group, stage, competition }) {
-  const columns = useTableColumns(false);
+  const columns = useTableColumns("all");
   const { teams } = competition;
   const { name, sides, table, qualifyingPlaces } = group;
 

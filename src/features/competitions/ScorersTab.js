@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { unpackScorers } from "../../../functions/domain/standings/publicTable.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryList } from "../../components/QueryList.js";
 import { Text } from "../../components/Text.js";
+import { scorersSource } from "../../football/competitions/queries.js";
 import { CrestLink } from "../../football/teams/CrestLink.js";
+import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { colors, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
@@ -18,7 +21,7 @@ const NO_SCORERS = {
 function ScorerRow({ scorer, position, competition }) {
   const navigation = useNavigation();
   const { playerId, teamId, name, goals, penalties } = scorer;
-  // It is missing while a saved competition is older than its standings.
+  // It is missing while a saved competition is older than its scorers.
   const team = competition.teams[teamId];
   const details = [team?.name, penalties > 0 && countOf(penalties, "rigore", "rigori")].filter(
     Boolean,
@@ -58,14 +61,15 @@ function ScorerRow({ scorer, position, competition }) {
   );
 }
 
-/** `standings` is the query of the competition's standings. Equal scorers share a position. */
-export function ScorersTab({ competition, standings }) {
-  const scorers = standings.data?.scorers ?? [];
+/** Equal scorers share a position. */
+export function ScorersTab({ competition }) {
+  const query = useLiveQuery(scorersSource(competition.id), { select: unpackScorers });
+  const scorers = query.data ?? [];
   const positionOf = (scorer) => scorers.findIndex(({ goals }) => goals === scorer.goals) + 1;
   return (
     <QueryList
       divided
-      query={standings}
+      query={query}
       items={scorers}
       keyExtractor={(scorer) => scorer.playerId}
       header={<CompetitionLinks competitionId={competition.id} toLeaderboard />}

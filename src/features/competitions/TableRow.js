@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Icon } from "../../components/Icon.js";
 import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useTextScale } from "../../components/useTextScale.js";
-import { FormChips, spokenFormOf } from "../../football/results/FormChips.js";
+import { FormChips, OUTCOMES, spokenFormOf } from "../../football/results/FormChips.js";
 import { Crest } from "../../football/teams/Crest.js";
-import { colors, space } from "../../theme/tokens.js";
+import { colors, radius, space, tint } from "../../theme/tokens.js";
 import { countOf, formatSigned, UNKNOWN } from "../../utils/numbers.js";
 
 const MIN_FULL_TABLE_WIDTH = 350;
@@ -40,9 +41,34 @@ function Form({ row }) {
   return <FormChips form={row.form} />;
 }
 
+function Move({ row: { placesGained } }) {
+  if (placesGained === 0) return null;
+  const [icon, color] = placesGained > 0 ? ["caret-up", colors.green] : ["caret-down", colors.red];
+  return (
+    <Row gap={0}>
+      <Icon name={icon} color={color} size={12} />
+      <Text variant="pill" color={color}>
+        {Math.abs(placesGained)}
+      </Text>
+    </Row>
+  );
+}
+
+function LiveScore({ row: { liveResult } }) {
+  if (!liveResult) return null;
+  const { color } = OUTCOMES[liveResult.outcome];
+  return (
+    <View style={[styles.liveScore, { backgroundColor: tint(color, 0.14) }]}>
+      <Text variant="pill" color={color}>{`${liveResult.gf}–${liveResult.ga}`}</Text>
+    </View>
+  );
+}
+
+const MOVE = { title: "", width: 28, Cell: Move };
+const LIVE_SCORE = { title: "Ora", width: 46, Cell: LiveScore };
 const POINTS = { title: "Pt", width: 34, Cell: Points };
 const PLAYED = { title: "G", width: 24, Cell: Count, field: "played" };
-const OUTCOMES = [
+const OUTCOME_COUNTS = [
   { title: "V", width: 22, Cell: Count, field: "won" },
   { title: "N", width: 22, Cell: Count, field: "drawn" },
   { title: "P", width: 22, Cell: Count, field: "lost" },
@@ -50,16 +76,27 @@ const OUTCOMES = [
 const GOALS = { title: "Reti", width: 40, Cell: Goals };
 const FORM = { title: "Ultime 5", width: 130, Cell: Form };
 
-/** The columns after the team. With large text, some give way to its name. */
-export function useTableColumns(showsForm) {
+/** The columns after the team in a `view` of the table. With large text, some give way to its name. */
+export function useTableColumns(view) {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const scaled = (column) => ({ ...column, width: column.width * textScale });
   const hasRoom = width / textScale >= MIN_FULL_TABLE_WIDTH;
-  if (showsForm) return hasRoom ? [scaled(POINTS), FORM] : [FORM];
+  if (view === "form") return hasRoom ? [scaled(POINTS), FORM] : [FORM];
+  if (view === "live")
+    return [MOVE, LIVE_SCORE, POINTS, ...(hasRoom ? [PLAYED, GOALS] : [])].map(scaled);
 
-  const outcomes = hasRoom ? OUTCOMES : [];
+  const outcomes = hasRoom ? OUTCOME_COUNTS : [];
   return [POINTS, PLAYED, ...outcomes, GOALS].map(scaled);
+}
+
+function spokenLiveOf({ liveResult, placesGained }) {
+  const places = countOf(Math.abs(placesGained), "posizione", "posizioni");
+  return [
+    liveResult && `in campo, ${liveResult.gf} a ${liveResult.ga}`,
+    placesGained > 0 && `guadagna ${places}`,
+    placesGained < 0 && `perde ${places}`,
+  ];
 }
 
 function spokenRowOf(row, team, zone) {
@@ -67,6 +104,7 @@ function spokenRowOf(row, team, zone) {
   const figures = [
     `${row.position}° ${team.name}`,
     countOf(row.points, "punto", "punti"),
+    ...("placesGained" in row ? spokenLiveOf(row) : []),
     `giocate ${row.played}, vinte ${row.won}, pareggiate ${row.drawn}, perse ${row.lost}`,
     `gol fatti ${row.gf}, subiti ${row.ga}`,
     zone && `zona ${zone.label}`,
@@ -145,4 +183,5 @@ const styles = StyleSheet.create({
   position: { width: 24, textAlign: "center" },
   name: { flex: 1, marginLeft: 6 },
   cell: { alignItems: "center" },
+  liveScore: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.small },
 });

@@ -1,16 +1,23 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { liveMatchesIn } from "../../../functions/domain/match/liveShards.js";
+import { computeLiveTable } from "../../../functions/domain/standings/liveTable.js";
 import { computeTable } from "../../../functions/domain/standings/table.js";
 import { Card } from "../../components/Card.js";
 import { Chips } from "../../components/Chips.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Row } from "../../components/Layout.js";
 import { ScrollArea } from "../../components/Page.js";
+import { Pill } from "../../components/Pill.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js";
+import { liveOfCompetitionSource, liveShardSource } from "../../football/matches/queries.js";
+import { useIsOffline } from "../../hooks/useConnection.js";
+import { useConnectionCheck } from "../../hooks/useConnectionCheck.js";
+import { SAFETY_REFETCH, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
-import { space } from "../../theme/tokens.js";
+import { colors, space } from "../../theme/tokens.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
 import { Forecast } from "./Forecast.js";
 import { legendOf, tableNotesOf, tieOrderNotesOf, zoneAt } from "./tableNotes.js";
@@ -18,6 +25,7 @@ import { TableHeadings, TableRow, useTableColumns } from "./TableRow.js";
 
 const VIEWS = [
   { value: "all", label: "Totale", side: null },
+  { value: "live", label: "In diretta", side: null },
   { value: "home", label: "Casa", side: "home" },
   { value: "away", label: "Trasferta", side: "away" },
   { value: "form", label: "Forma", side: null },
@@ -37,26 +45,15 @@ function Legend({ zones }) {
   );
 }
 
-function Table({ competition, results }) {
-  const [view, setView] = useState("all");
-  const [chosenMatchday, setMatchday] = useState(null);
-  const columns = useTableColumns(view === "form");
-
-  const played = [...new Set(results.map((result) => result.matchday))];
-  const matchdays = played.sort((first, second) => first - second);
-  const matchday = matchdays.includes(chosenMatchday) ? chosenMatchday : matchdays.at(-1);
-  const { side } = VIEWS.find(({ value }) => value === view);
-  const { zones, penalties } = side ? { zones: [], penalties: [] } : competition;
-  const rows = computeTable(competition, results, { matchday, side });
-  const notes = [...tableNotesOf(competition, side), ...tieOrderNotesOf(competition, rows)];
+function Table({ competition, view, rows, heading }) {
+  const columns = useTableColumns(view.value);
+  const { zones, penalties } = view.side ? { zones: [], penalties: [] } : competition;
+  const notes = [...tableNotesOf(competition, view.side), ...tieOrderNotesOf(competition, rows)];
 
   return (
     <>
-      <Chips label="Vista della classifica" options={VIEWS} value={view} onChange={setView} />
-      <Card style={[styles.table, !matchday && styles.withoutStepper]}>
-        {matchday ? (
-          <MatchdayStepper matchdays={matchdays} value={matchday} onChange={setMatchday} />
-        ) : null}
+      <Card style={[styles.table, !heading && styles.withoutHeading]}>
+        {heading}
         <TableHeadings columns={columns} />
         {rows.map((row) => (
           <TableRow
@@ -79,8 +76,68 @@ function Table({ competition, results }) {
   );
 }
 
-/** `standings` is the query of the competition's standings. */
-export function TableTab({ competition, standings }) {
+function MatchdayTable({ competition, view }) {
+  const { results } = competition;
+  const [chosenMatchday, setMatchday] = useState(null);
+  const played = [...new Set(results.map((result) => result.matchday))];
+  const matchdays = played.sort((first, second) => first - second);
+  const matchday = matchdays.includes(chosenMatchday) ? chosenMatchday : matchdays.at(-1);
+  const rows = computeTable(competition, results, { matchday, side: view.side });
+  const heading = matchdays.length > 0 && (
+    <MatchdayStepper matchdays={matchdays} value={matchday} onChange={setMatchday} />
+  );
+
+  return <Table competition={competition} view={view} rows={rows} heading={heading} />;
+}
+
+function LiveTable({ competition, view }) {
+  const query = useLiveQuery(liveOfCompetitionSource(competition.id), SAFETY_REFETCH);
+  const isBehind = Boolean(useConnectionCheck({ enabled: true }) ?? query.error);
+  const heading = (
+    <Row wrap style={styles.liveHeading}>
+      {isBehind ? (
+        <Pill label="Non aggiornata" color={colors.amber} />
+      ) : (
+        <Pill label="In diretta" color={colors.red} pulsing />
+      )}
+      <Text variant="meta">Se le partite finissero ora</Text>
+    </Row>
+  );
+
+  function renderTable(matches) {
+    const rows = computeLiveTable(competition, competition.results, matches);
+    return <Table competition={competition} view={view} rows={rows} heading={heading} />;
+  }
+
+  return <QueryState query={query}>{renderTable}</QueryState>;
+}
+
+/** The live view is offered while a match is on, and its matches are read only once it is chosen. */
+function TableViews({ competition }) {
+  const { id, liveCovered } = competition;
+  const [chosen, setChosen] = useState("all");
+  const isOffline = useIsOffline();
+  const shard = useLiveQuery(liveShardSource(id), { enabled: liveCovered });
+  const isPlaying = liveMatchesIn(shard.data).some(({ competitionId }) => competitionId === id);
+  const views = VIEWS.filter(({ value }) => value !== "live" || (isPlaying && !isOffline));
+  const view = views.find(({ value }) => value === chosen) ?? views[0];
+  const Content = view.value === "live" ? LiveTable : MatchdayTable;
+
+  return (
+    <>
+      <Chips
+        label="Vista della classifica"
+        options={views}
+        value={view.value}
+        onChange={setChosen}
+      />
+      <Content competition={competition} view={view} />
+    </>
+  );
+}
+
+/** `competition` is what `unpackTable` gives. */
+export function TableTab({ competition }) {
   const refresh = useRefreshScreen();
   if (competition.teamIds.length === 0) {
     return (
@@ -95,10 +152,8 @@ export function TableTab({ competition, standings }) {
   }
   return (
     <ScrollArea onRefresh={refresh}>
-      <QueryState query={standings}>
-        {(data) => <Table competition={competition} results={data?.results ?? []} />}
-      </QueryState>
-      <Forecast stages={standings.data?.forecast} teams={competition.teams} />
+      <TableViews competition={competition} />
+      <Forecast stages={competition.forecast} teams={competition.teams} />
       <CompetitionLinks competitionId={competition.id} toCalendar toLeaderboard />
     </ScrollArea>
   );
@@ -106,7 +161,8 @@ export function TableTab({ competition, standings }) {
 
 const styles = StyleSheet.create({
   table: { padding: 0, paddingVertical: space.tiny, gap: 0, overflow: "hidden" },
-  withoutStepper: { paddingTop: space.medium },
+  withoutHeading: { paddingTop: space.medium },
+  liveHeading: { paddingHorizontal: space.medium, paddingVertical: space.small },
   legendEntry: { marginRight: space.medium },
   swatch: { width: 8, height: 8, borderRadius: 4 },
 });

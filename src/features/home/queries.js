@@ -3,7 +3,11 @@ import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js"
 import { idsIn } from "../../../functions/domain/alerts/follow.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { HOUR } from "../../../functions/domain/time.js";
-import { MAX_LISTED_MATCHES } from "../../football/matches/queries.js";
+import {
+  IDS_PER_LIVE_QUERY,
+  liveOfTeamsSources,
+  MAX_LISTED_MATCHES,
+} from "../../football/matches/queries.js";
 import { userKeyOf } from "../../lib/queryKeys.js";
 
 // Home's sources take `topics`, the `topicsOfFollows` of the reader's follows.
@@ -12,7 +16,6 @@ import { userKeyOf } from "../../lib/queryKeys.js";
 export const SHORTCUT_COUNT = 4;
 
 const FIRST_LIVE_OF_COMPETITIONS = 4;
-const IDS_PER_LIVE_QUERY = MAX_QUERY_VALUES / LIVE_STATUSES.length;
 const FEED_PAGE_SIZE = 10;
 // A match that nobody covers stays "scheduled" while it is played and until its result is in.
 const STAYS_NEXT_FOR = 6 * HOUR;
@@ -37,16 +40,6 @@ function matchesSource(key, constraintsAt) {
   };
 }
 
-function liveOfTeamsSources(userId, topics) {
-  return chunksOf(teamIdsIn(topics), IDS_PER_LIVE_QUERY).map((ids) =>
-    matchesSource(userKeyOf(userId, "liveOfTeams", ids), () => [
-      where("teamIds", "array-contains-any", ids),
-      where("status", "in", LIVE_STATUSES),
-      limit(MAX_LISTED_MATCHES),
-    ]),
-  );
-}
-
 /** The live matches of followed competitions: all of them, or `maxMatches` a source. */
 export function liveOfCompetitionsSources(userId, topics, maxMatches = null) {
   return chunksOf(seriesIdsIn(topics), IDS_PER_LIVE_QUERY).map((ids) => {
@@ -62,7 +55,7 @@ export function liveOfCompetitionsSources(userId, topics, maxMatches = null) {
 /** Every live match of a followed team or player, and the first few of followed competitions. */
 export function liveSources(userId, topics) {
   return [
-    ...liveOfTeamsSources(userId, topics),
+    ...liveOfTeamsSources(userId, teamIdsIn(topics)),
     ...liveOfCompetitionsSources(userId, topics, FIRST_LIVE_OF_COMPETITIONS),
   ];
 }

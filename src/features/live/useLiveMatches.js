@@ -1,10 +1,40 @@
-import { inListOrder } from "../../football/matches/matchSections.js";
-import { liveMatchesSource } from "../../football/matches/queries.js";
+import { competitionsIn } from "../../../functions/domain/competitions/week.js";
+import { groupBy } from "../../../functions/domain/groupBy.js";
+import { liveMatchesIn } from "../../../functions/domain/match/liveShards.js";
+import {
+  liveOfCompetitionSource,
+  liveOfTeamsSources,
+  liveShardsSource,
+  weekSource,
+} from "../../football/matches/queries.js";
 import { SAFETY_REFETCH, useLiveQuery } from "../../hooks/useFirestore.js";
+import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
+import { joinQueries } from "../../lib/joinQueries.js";
+import { useMatchList } from "../matchList/useMatchList.js";
 
-const coveredInOrder = (matches) =>
-  inListOrder(matches.filter((match) => match.competition.liveCovered));
+/** The shards say which matches are live, and those matches' weeks name their competitions. */
+function useLiveCompetitions() {
+  const shards = useLiveQuery(liveShardsSource(), SAFETY_REFETCH);
+  const matches = (shards.data ?? []).flatMap(liveMatchesIn);
+  const mondays = [...new Set(matches.map(({ monday }) => monday))];
+  const weeks = useLiveQueries(mondays.map(weekSource), {
+    ...SAFETY_REFETCH,
+    select: competitionsIn,
+  });
+
+  const listed = weeks.flatMap(({ data }) => data ?? []);
+  const competitions = [];
+  for (const [id, ofCompetition] of groupBy(matches, (match) => match.competitionId)) {
+    const competition = listed.find((other) => other.id === id);
+    if (competition) competitions.push({ ...competition, matchCount: ofCompetition.length });
+  }
+  return joinQueries([shards, ...weeks], () => competitions);
+}
 
 export function useLiveMatches() {
-  return useLiveQuery(liveMatchesSource(), { ...SAFETY_REFETCH, select: coveredInOrder });
+  return useMatchList(useLiveCompetitions(), {
+    sourceOf: liveOfCompetitionSource,
+    teamSourcesOf: liveOfTeamsSources,
+    isLive: true,
+  });
 }

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
+import { unpackTable } from "../../../functions/domain/standings/publicTable.js";
+import { computeTable } from "../../../functions/domain/standings/table.js";
 import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
-import { standingsSource } from "../../football/competitions/queries.js";
+import { tableSource } from "../../football/competitions/queries.js";
 import { FormChips } from "../../football/results/FormChips.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
@@ -35,7 +37,8 @@ function whyNothingHappened(match) {
 function MatchPreview({ match }) {
   const navigation = useNavigation();
   const { competitionId } = match;
-  const table = useFirestoreQuery(standingsSource(competitionId)).data?.table ?? [];
+  const competition = useFirestoreQuery(tableSource(competitionId), { select: unpackTable }).data;
+  const table = competition ? computeTable(competition, competition.results) : [];
   const sides = SIDES.map((side) => {
     const team = teamOn(match, side);
     return { team, row: table.find(({ teamId }) => teamId === team.id) };

@@ -7,9 +7,14 @@ export function competitionSource(competitionId) {
   return documentSource("competitions", competitionId);
 }
 
-/** `{ matchday, table, scorers, results }`, and a `forecast` where there are stages. */
-export function standingsSource(competitionId) {
-  return documentSource("standings", competitionId);
+/** A competition with its results, for `unpackTable`. */
+export function tableSource(competitionId) {
+  return documentSource("tables", competitionId);
+}
+
+/** For `unpackScorers`. */
+export function scorersSource(competitionId) {
+  return documentSource("scorerLists", competitionId);
 }
 
 /** A competition's stages as readers see them: the `bracket` of `followPlan`. */

@@ -9,6 +9,7 @@ import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { Divider, Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
 import { useTextScale } from "../../components/useTextScale.js";
 import { useToday } from "../../hooks/useNow.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
@@ -23,6 +24,7 @@ import { TieNotes } from "./TieNotes.js";
 import { useStatusLabel } from "./useStatusLabel.js";
 
 const SCORE_WIDTH = 96;
+const COMPACT_SCORE_WIDTH = 76;
 const MINUTE_WIDTH = 26;
 const VOID_CAPTIONS = { withdrawn: "Squadra ritirata", outOfRanking: "Fuori classifica" };
 const EVENT_NOTES = {
@@ -31,12 +33,12 @@ const EVENT_NOTES = {
   penaltyMiss: " (rig. sbagliato)",
 };
 
-function Side({ match, side }) {
+function Side({ match, side, compact }) {
   const team = teamOn(match, side);
   const hasLost = isLoser(side, match);
   return (
     <Row>
-      <Crest team={team} size={26} />
+      <Crest team={team} size={compact ? 20 : 26} />
       <Text variant="strong" color={hasLost ? colors.secondary : colors.text} style={styles.grow}>
         {team.name}
       </Text>
@@ -121,43 +123,67 @@ function LatestEvents({ match }) {
   );
 }
 
-/** A match in a list. `onPress(match)` replaces opening it. */
-export const MatchRow = memo(function MatchRow({ match, showEvents, onPress, ...shown }) {
+/** The last goal, missed penalty or sending-off, on one line. */
+function KeyEvent({ match }) {
+  const event = match.latestEvents
+    .filter(({ type, secondYellow }) => type !== "yellow" || secondYellow)
+    .at(-1);
+  if (!event) return null;
+  const team = teamOn(match, sideOf(match, event.teamId));
+  return (
+    <Row>
+      <EventIcon event={event} />
+      <Text variant="meta" numberOfLines={1} style={styles.grow}>
+        {formatMinute(event)} {eventSummaryOf(event)} · {team.shortName}
+      </Text>
+    </Row>
+  );
+}
+
+/**
+ * A match in a list: a card, or a `compact` row for a card that holds many. `onPress(match)`
+ * replaces opening it.
+ */
+export const MatchRow = memo(function MatchRow({ match, compact, showEvents, onPress, ...shown }) {
   const navigation = useNavigation();
-  const textScale = useTextScale();
+  const scoreWidth = (compact ? COMPACT_SCORE_WIDTH : SCORE_WIDTH) * useTextScale();
   const statusLabel = useStatusLabel(match);
   const caption = captionOf(match, useToday(), shown);
   const press = onPress ?? (() => navigation.navigate("Match", { matchId: match.id }));
+  const Frame = compact ? Touchable : Card;
+  const Events = compact ? KeyEvent : LatestEvents;
 
   return (
-    <Card
+    <Frame
       label={spokenLabelOf(match, statusLabel, caption)}
       onPress={() => press(match)}
-      style={styles.card}
+      style={compact ? styles.row : styles.card}
     >
       <Caption text={caption} hasReport={Boolean(match.reportPublishedAt)} />
       <Row>
-        <Stack grow gap={6}>
+        <Stack grow gap={compact ? 2 : 6}>
           {SIDES.map((side) => (
-            <Side key={side} match={match} side={side} />
+            <Side key={side} match={match} side={side} compact={compact} />
           ))}
         </Stack>
         <ScoreOrTime
           match={match}
           statusLabel={statusLabel}
-          variant={match.status === "scheduled" ? "smallFigure" : "figure"}
-          style={[styles.score, { width: SCORE_WIDTH * textScale }]}
+          compact={compact}
+          variant={compact || match.status === "scheduled" ? "smallFigure" : "figure"}
+          style={[!compact && styles.score, { width: scoreWidth }]}
         />
       </Row>
       <TieNotes match={match} />
       {showEvents && <ShootOutKicks match={match} />}
-      {showEvents && <LatestEvents match={match} />}
-    </Card>
+      {showEvents && <Events match={match} />}
+    </Frame>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: space.medium, gap: space.small },
+  row: { minHeight: sizes.row - 1, paddingHorizontal: space.medium, paddingVertical: 5, gap: 2 },
   grow: { flex: 1 },
   score: {
     alignSelf: "stretch",

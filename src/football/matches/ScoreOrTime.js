@@ -25,20 +25,27 @@ function figureColorOf(match) {
   return isToBePlayed(match) ? colors.cyan : colors.text;
 }
 
-function Status({ match, label }) {
+function Status({ match, label, compact }) {
   if (isToBePlayed(match)) {
     return (
-      <Text variant="meta" align="center">
+      <Text variant={compact ? "tab" : "meta"} color={colors.secondary} align="center">
         {label}
       </Text>
     );
   }
   const color = match.awarded || isCalledOff(match) ? colors.amber : STATUS_COLORS[match.status];
+  if (compact) {
+    return (
+      <Text variant="pill" color={color}>
+        {label}
+      </Text>
+    );
+  }
   return <Pill label={label} color={color} pulsing={match.status === "live"} />;
 }
 
 /** The score, or the time of a match still to play, in the text `variant`, over its status. */
-export function ScoreOrTime({ match, statusLabel, variant, style }) {
+export function ScoreOrTime({ match, statusLabel, variant, compact, style }) {
   const figure = isToBePlayed(match) ? match.time : scoreLabelOf(match);
   const deciders = formatDeciders(decidersOf(match));
   return (
@@ -53,7 +60,7 @@ export function ScoreOrTime({ match, statusLabel, variant, style }) {
           {deciders}
         </Text>
       )}
-      {statusLabel && <Status match={match} label={statusLabel} />}
+      {statusLabel && <Status match={match} label={statusLabel} compact={compact} />}
     </Stack>
   );
 }

@@ -1,10 +1,24 @@
 import { collection, doc, limit, query, where } from "firebase/firestore";
+import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
+import { LIVE_SHARD_COUNT, liveShardOf } from "../../../functions/domain/match/liveShards.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
-import { keyOf } from "../../lib/queryKeys.js";
+import { documentSource } from "../../lib/documentSource.js";
+import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
 // The most that firestore.rules lets one query list: more than a region's Sunday, or a match, holds.
 export const MAX_LISTED_MATCHES = 1000;
 const MAX_LISTED_EVENTS = 500;
+
+export const IDS_PER_LIVE_QUERY = MAX_QUERY_VALUES / LIVE_STATUSES.length;
+
+/** Every match that passes the `filters`, in no order. */
+export function allMatchesWhere(key, filters) {
+  return {
+    key,
+    target: (db) => query(collection(db, "matches"), ...filters, limit(MAX_LISTED_MATCHES)),
+    keepOffline: true,
+  };
+}
 
 export function matchSource(matchId) {
   return {
@@ -23,33 +37,44 @@ export function matchEventsSource(matchId) {
   };
 }
 
-/** The matches being played or at half-time, in no order. */
-export function liveMatchesSource() {
+/** The competitions that play in a week, for `competitionsIn`. */
+export function weekSource(monday) {
+  return documentSource("weeks", monday);
+}
+
+/** The documents that together say which matches are live, each for `liveMatchesIn`. */
+export function liveShardsSource() {
   return {
-    key: keyOf("liveMatches"),
-    target: (db) =>
-      query(
-        collection(db, "matches"),
-        where("status", "in", LIVE_STATUSES),
-        limit(MAX_LISTED_MATCHES),
-      ),
-    // Every goal moves the sum of a score, and every whistle that of the clock.
-    checkedFields: ["awayScore", "clock.startedAt", "clock.stoppedAt", "homeScore"],
+    key: keyOf("liveShards"),
+    target: (db) => query(collection(db, "liveShards"), limit(LIVE_SHARD_COUNT)),
     keepOffline: true,
   };
 }
 
-/** The matches of one matchday, in no order. */
+/** The one of those that lists a competition's matches. */
+export function liveShardSource(competitionId) {
+  return documentSource("liveShards", liveShardOf(competitionId));
+}
+
+export function liveOfCompetitionSource(competitionId) {
+  return allMatchesWhere(keyOf("liveOfCompetition", competitionId), [
+    where("competitionId", "==", competitionId),
+    where("status", "in", LIVE_STATUSES),
+  ]);
+}
+
+export function liveOfTeamsSources(userId, teamIds) {
+  return chunksOf(teamIds, IDS_PER_LIVE_QUERY).map((ids) =>
+    allMatchesWhere(userKeyOf(userId, "liveOfTeams", ids), [
+      where("teamIds", "array-contains-any", ids),
+      where("status", "in", LIVE_STATUSES),
+    ]),
+  );
+}
+
 export function matchdaySource(competitionId, matchday) {
-  return {
-    key: keyOf("matchday", competitionId, matchday),
-    target: (db) =>
-      query(
-        collection(db, "matches"),
-        where("competitionId", "==", competitionId),
-        where("matchday", "==", matchday),
-        limit(MAX_LISTED_MATCHES),
-      ),
-    keepOffline: true,
-  };
+  return allMatchesWhere(keyOf("matchday", competitionId, matchday), [
+    where("competitionId", "==", competitionId),
+    where("matchday", "==", matchday),
+  ]);
 }

@@ -16,6 +16,8 @@ const COMPETITION_COLLECTIONS = [
   "competitions",
   "ledgers",
   "standings",
+  "tables",
+  "scorerLists",
   "stagePlans",
   "brackets",
   "schedules",

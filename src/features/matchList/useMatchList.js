@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { idsIn, topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
+import { inListOrder } from "../../football/matches/matchSections.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useConnectionCheck } from "../../hooks/useConnectionCheck.js";
+import { SAFETY_REFETCH } from "../../hooks/useFirestore.js";
+import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
+import { joinQueries } from "../../lib/joinQueries.js";
+import { useFollows } from "../follows/useFollows.js";
+import { categoryFilterOf, sectionsOf } from "./sections.js";
+
+function distinctMatchesOf(queries) {
+  const matches = queries.flatMap(({ data }) => data ?? []);
+  return [...new Map(matches.map((match) => [match.id, match])).values()];
+}
+
+/**
+ * What a MatchList shows. `playing` is a query of the competitions to list, each with its
+ * `matchCount`. Matches are read only for those that are open, from `sourceOf(competitionId)`, and
+ * for the reader's teams, from `teamSourcesOf(userId, teamIds)`. `isLive` says that scores are moving.
+ */
+export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive }) {
+  const { userId } = useAccount();
+  const topics = topicsOfFollows(useFollows().data ?? []);
+  const [chosenCategory, chooseCategory] = useState(null);
+  const [choices, setChoices] = useState({});
+  const connectionError = useConnectionCheck({ enabled: isLive });
+  const options = isLive ? SAFETY_REFETCH : {};
+
+  const competitions = playing.data ?? [];
+  const filter = categoryFilterOf(competitions, chosenCategory);
+  const followedSeriesIds = idsIn(topics, ["competition"]);
+  const sections = sectionsOf(competitions, { category: filter.value, followedSeriesIds, choices });
+  const openIds = sections.filter(({ isOpen }) => isOpen).map(({ id }) => id);
+  const queries = useLiveQueries(openIds.map(sourceOf), options);
+
+  // Above a lone competition, the reader's matches would only be said twice.
+  const teamIds = sections.length > 1 ? idsIn(topics, ["team", "squad"]) : [];
+  const teamQueries = useLiveQueries(teamSourcesOf(userId, teamIds), options);
+  const isListed = (match) => sections.some(({ id }) => id === match.competitionId);
+
+  // The offline banner tells the age of the scores on screen, where there are any.
+  const scores = joinQueries([...queries, ...teamQueries]);
+  const everything = {
+    data: playing.data,
+    dataUpdatedAt: scores.dataUpdatedAt || playing.dataUpdatedAt,
+    error: playing.error ?? scores.error ?? connectionError,
+  };
+
+  return {
+    playing,
+    everything,
+    filter: { ...filter, choose: chooseCategory },
+    ownMatches: inListOrder(distinctMatchesOf(teamQueries).filter(isListed)),
+    sections: sections.map((section) => {
+      return { ...section, query: queries[openIds.indexOf(section.id)] };
+    }),
+    setOpen: (id, isOpen) => setChoices((earlier) => ({ ...earlier, [id]: isOpen })),
+  };
+}
