@@ -77,7 +77,8 @@ test("the desk finds a club's result in the inbox, with its sender and scorers",
   await aPhone({ user: desk });
 
   await openTab("Redazione");
-  await tap(/1 .*in attesa/);
+  await tap(/1 proposta in attesa/);
+  await tap(/1 in attesa/);
   await screen.findByText(/^Proposta di Franco Neri \(Aurora\)/);
   await screen.findByText("Aurora: Mario Rossi");
   await tap("Accetta");

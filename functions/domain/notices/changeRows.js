@@ -4,7 +4,7 @@ import { scan } from "./mentions.js";
 import { aboutUnclearNames, bestNamed, fitsHeading, isFollowed } from "./officialRows.js";
 import { isNameLike, pairingsIn } from "./pairs.js";
 import { among, DOUBTS, readingOf, saysNothingSure } from "./readings.js";
-import { blanked, DATE, datesIn, daysBetween, TIME, timesIn } from "./text.js";
+import { blanked, BLANKS, DATE, datesIn, daysBetween, TIME, timesIn } from "./text.js";
 import { isFiller } from "./words.js";
 
 // "A 2 R" or "23/01/2027 2 R" opens a row in most layouts, and "2R" closes it in another.
@@ -14,12 +14,12 @@ const ROW_END = /(?<=[:./]\d\d |\/\d{4} )(?<number>\d\d?) ?(?<half>[AR])$/;
 const FORMER =
   /\b(del|dal|dalle|delle|anzich[eé]'?|invece (di|che)|prevista( per)?)( (il|le|alle|ore))* $/i;
 const NO_NEW_DATE = /\b(da destinar(si|e)|rinv(iata)?)\b/i;
-const NOT_A_ROW = /^(pag\b|n°|gior|data\b|girone\b|ora\b|squadra\b)|comunicato|^\d+ \d+$/i;
+const NOT_A_ROW = /^(pag\b|n°|gior|data (?!da )|girone\b|ora\b|squadra\b)|comunicato|^\d+ \d+$/i;
 const KICKOFF_WORDS =
   /\b((alle )?ore|sabato|domenica|(luned|marted|mercoled|gioved|venerd)[iì]'?)$/gi;
 const SENTENCE = /\b(gara|anticipat|posticipat|disputer|giocher|spostat|anzich|invariat|accordo)/i;
-// What is left where a date or a time was.
-const BLANKS = / {5,}/;
+const STREET = /^(via|viale|piazza|piazzale|strada|corso|loc)\b/i;
+const UNFINISHED = /(,|\b(via|viale|piazza|di|de[il]\w*|al))$/i;
 const MAX_WRAPPED_LINES = 7;
 const MAX_VENUE_LENGTH = 120;
 const NEARBY_DAYS = 21;
@@ -27,11 +27,13 @@ const NEARBY_DAYS = 21;
 /** A PDF breaks a table's row wherever a long name or ground wraps. This joins each again. */
 function rowsOf(lines, vocabulary) {
   const rows = [];
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
     const row = rows.at(-1);
     const isNext = row?.heading === line.heading && row.lines.at(-1).row === line.row - 1;
     const isOpen = isNext && ROW_START.test(row.text) && row.lines.length < MAX_WRAPPED_LINES;
-    if (isOpen && continues(row.text, line.text, vocabulary)) {
+    const startsRow = (next) => next.heading === line.heading && ROW_START.test(next.text);
+    const isInTable = lines.slice(index + 1, index + MAX_WRAPPED_LINES).some(startsRow);
+    if (isOpen && continues(row.text, line.text, { isInTable, vocabulary })) {
       rows.splice(-1, 1, { ...row, text: `${row.text} ${line.text}`, lines: [...row.lines, line] });
     } else {
       rows.push({ ...line, lines: [line] });
@@ -40,11 +42,15 @@ function rowsOf(lines, vocabulary) {
   return rows;
 }
 
-function continues(rowText, text, vocabulary) {
-  if (ROW_START.test(text) || NOT_A_ROW.test(text) || /[a-z]{3} [a-z]{2}/.test(text)) return false;
-  if (timesIn(rowText).length === 0 && !NO_NEW_DATE.test(rowText)) return true;
-  const hasKickoff = datesIn(text).length + timesIn(text).length > 0;
-  return !hasKickoff && pairingsIn(scan(text, vocabulary)).length === 0;
+function continues(rowText, text, { isInTable, vocabulary }) {
+  if (ROW_START.test(text) || NOT_A_ROW.test(text) || /\b[a-z]{3,} [a-z]{2}/.test(text)) return false;
+  const hasKickoff = (part) => datesIn(part).length + timesIn(part).length > 0;
+  const hasPairing = (part) => pairingsIn(scan(part, vocabulary)).length > 0;
+  const isComplete = hasKickoff(rowText.replace(ROW_START, "")) || NO_NEW_DATE.test(rowText);
+  if (!isComplete) return !(hasPairing(rowText) && hasPairing(text));
+  if (hasKickoff(text)) return timesIn(rowText).length === 0 && /^\d/.test(text);
+  // After a table's last row may come any title, which is no part of its ground.
+  return isInTable || STREET.test(text) || UNFINISHED.test(rowText);
 }
 
 /** The dates or times that may be the new one. A row that opens with its date has the new first. */
@@ -88,17 +94,23 @@ function whatRowIsAbout(pairing, { fits, round, day }) {
     ? pairing.fixtures.filter((each) => fits(each) && isOfRound(each, round))
     : [];
   const fixtures = bestNamed(ofRound.length > 0 ? ofRound : fitting, pairing);
-  if (!fixtures.some((fixture) => pairing.namings.get(fixture).isClearBeforeGround)) return null;
-  if (ofRound.length > 0) return among(fixtures);
+  const isNamed = ({ isClearBeforeGround, isClear, isWhole }) =>
+    isClearBeforeGround && (ofRound.length > 0 || isClear || isWhole);
+  const isAnyNamed = fixtures.some((fixture) => isNamed(pairing.namings.get(fixture)));
+  if (isAnyNamed && ofRound.length > 0) return among(fixtures);
 
   // Clubs that swap grounds are listed as in their return match, which is months away.
   const distanceOf = (fixture) => Math.abs(daysBetween(fixture.day, day));
-  const reversed = pairing.reversed.filter(fits);
+  const isPostponed = ({ status }) => status === "postponed";
+  const isNearer = (other) => fixtures.every((own) => !isPostponed(own) && distanceOf(other) <= distanceOf(own));
+  const swapped = pairing.reversed.filter((other) => fits(other) && isNearer(other));
+  if (swapped.length > 0) {
+    const candidates = swapped.map((fixture) => ({ fixture, kind: "unknown" }));
+    return { candidates, doubt: DOUBTS.reversed };
+  }
   const isLikely = (fixture) =>
-    fixture.status === "postponed" ||
-    (reversed.every((other) => distanceOf(other) > distanceOf(fixture)) &&
-      (distanceOf(fixture) <= NEARBY_DAYS || (!round && fixture.day < day)));
-  return among(fixtures, fixtures.some(isLikely) ? null : DOUBTS.otherDay);
+    isPostponed(fixture) || distanceOf(fixture) <= NEARBY_DAYS || (!round && fixture.day < day);
+  return isAnyNamed ? among(fixtures, fixtures.some(isLikely) ? null : DOUBTS.otherDay) : null;
 }
 
 function scopeOfRow(lead, girone, heading) {

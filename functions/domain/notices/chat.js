@@ -6,6 +6,7 @@ import {
   qualifiesResults,
   SCORERS_LABEL,
   scoresIn,
+  spreadScoreIn,
   whatIsSaid,
 } from "./messageText.js";
 import { pairingsIn } from "./pairs.js";
@@ -13,6 +14,8 @@ import { doubtful, DOUBTS } from "./readings.js";
 
 const MAX_HEADING_LENGTH = 60;
 const MAX_LINES_OF_ONE_MATCH = 8;
+
+// Parts of a text are joined with "§", so that no pattern runs from one into the next.
 
 /** The readings of a text that names one match or several. `heading` is what stood above it. */
 function readText({ scanned, pairings }, { heading, message }) {
@@ -27,7 +30,7 @@ function readText({ scanned, pairings }, { heading, message }) {
   const saidIn = (part) => whatIsSaid({ ...part, before: `${heading} § ${part.before}` });
 
   if (pairings.length === 0) {
-    const says = saidIn({ before: "", between: "", after: `§${text}` });
+    const says = saidIn({ before: "", between: "", after: `§ ${spreadScoreIn(text)} § ${text}` });
     const isNews = says && (scanned.mentions.length > 0 || scoresIn(text).length > 0);
     return isNews ? [readLoosely({ scanned, says, scope: scopeFor(text), message })] : [];
   }

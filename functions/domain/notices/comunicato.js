@@ -1,7 +1,8 @@
 import { namesCompetition, scopeOf, withoutScopeWords } from "../competitions/scope.js";
 import { groupBy } from "../groupBy.js";
 import { readChangeRows } from "./changeRows.js";
-import { BLOCK, readResultRows } from "./resultRows.js";
+import { BLOCK } from "./resultColumns.js";
+import { readResultRows } from "./resultRows.js";
 import { datesIn, timesIn } from "./text.js";
 
 const SECTION_TITLES = {
@@ -16,11 +17,13 @@ const SECTION_TITLES = {
 // A section that has no reader is passed over.
 const SECTION_READERS = { results: readResultRows, changes: readChangeRows };
 
-const NO_SCOPE = scopeOf("");
 const MAX_HEADING_LENGTH = 90;
 const MAX_OTHER_WORDS = 5;
+const COLUMN_NAMES = /\bsquadra ?1|\bdata (orig|gara|var)/i;
+const FORMER_DATE_FIRST = /\bdata (orig|prev).*\b(data|nuova)\b/i;
 const DAY_HEADING = /\bgare del|^(\d+ ?giornata \w+ )?(sabato|domenica|\w+d[iì]'?) \d/i;
-const ROW = /\d ?- ?\d\d?(?![\d/]| ?gior)|\S - .+ (- [A-Z]|RINV\.?)$/i;
+const RESULT_ROW =
+  /(?<![\d/]|under |u\.?)\d\d? ?- ?\d\d?(?= |$)(?! gior| fase)| - .+ (- [A-Z]$|RINV)/i;
 
 function titleOf(text) {
   const title = text.replace(/^[\d.\s)*-]+/, "");
@@ -36,53 +39,55 @@ function sectionOpenedBy(text) {
 }
 
 export function isComunicato(lines) {
-  const isTitle = (text) => text === text.toUpperCase() || /\bgar[ae]\b/i.test(text);
+  const isTitle = (text) => /\b(gare|variazioni|modifiche)\b/i.test(text);
   const opensChanges = (text) =>
-    isTitle(text) && !ROW.test(text) && sectionOpenedBy(text) === "changes";
+    isTitle(text) && !RESULT_ROW.test(text) && sectionOpenedBy(text) === "changes";
   const official = /^(comunicato ufficiale|risultati ufficiali|giudice sportivo)\b/i;
   return lines.some(
     ({ text }) => official.test(text) || text.search(BLOCK) >= 0 || opensChanges(text),
   );
 }
 
-/** The heading that holds after a line, or null if the line is no heading. */
-function headingAfter(heading, text) {
-  const section = sectionOpenedBy(text) ?? heading.section;
-  const title = text.search(BLOCK) >= 0 ? text.slice(0, text.search(BLOCK)) : text;
-  const isRow = ROW.test(title) || timesIn(title).length > 0 || /^\(\d/.test(title);
-  if (/\bsquadra ?1|\bdata (orig|gara|var)/i.test(text) && !isRow) {
-    return { ...heading, listsFormerFirst: /\bdata (orig|prev).*\b(data|nuova)\b/i.test(text) };
-  }
-  if (isRow || titleOf(text) === "") return null;
-
+/** A title names a competition, or only adds a girone or a level to the one above. Else null. */
+function scopeAfter(current, title) {
   const scope = scopeOf(title);
   const otherWords = withoutScopeWords(title).match(/\p{L}{3,}/gu) ?? [];
-  const day = DAY_HEADING.test(title) ? datesIn(title)[0]?.day : null;
-  const isNewSection = section !== heading.section;
-  const next = { ...heading, section, day: day ?? (isNewSection ? null : heading.day) };
-  if (namesCompetition(scope) && (otherWords.length <= MAX_OTHER_WORDS || isNewSection)) {
-    const keepsDay = day || !heading.hasRows || section === "results";
-    return { ...next, scope, day: keepsDay ? next.day : null, hasRows: false, isScopeUsed: false };
-  }
-  // A competition's name goes on into a new section only if it stands right above its title.
-  if (isNewSection && heading.isScopeUsed && text.search(BLOCK) < 0) next.scope = NO_SCOPE;
-  if (scope.girone && otherWords.length <= 1) next.scope = { ...next.scope, girone: scope.girone };
-  const hasChanged = isNewSection || day || next.scope !== heading.scope;
-  return hasChanged ? { ...next, hasRows: false } : null;
+  if (namesCompetition(scope)) return otherWords.length <= MAX_OTHER_WORDS ? scope : null;
+  if (otherWords.length > 1 || !(scope.girone || (scope.level && otherWords.length === 0)))
+    return null;
+  return { ...current, girone: scope.girone, level: scope.level ?? current.level };
 }
 
-/** Gives each line that is no heading the `heading` that it stands under. */
+/** The heading that holds after a line, or null if the line is no heading. */
+function headingAfter(heading, text) {
+  const [title] = titleOf(text).split(BLOCK);
+  const [date] = datesIn(text);
+  const day = DAY_HEADING.test(text) && date?.day;
+  const section = sectionOpenedBy(text);
+  const isChangeRow =
+    timesIn(title).length > 0 || (heading.section === "changes" && date && !day && !section);
+  if (isChangeRow || RESULT_ROW.test(title) || title.startsWith("(")) return null;
+  if (COLUMN_NAMES.test(text))
+    return { ...heading, listsFormerFirst: FORMER_DATE_FIRST.test(text) };
+
+  // Each table of changes starts afresh, while blocks of results share their day.
+  const isNewSection = section && (section !== heading.section || section === "changes");
+  const base = isNewSection
+    ? { section, scope: { ...heading.scope, girone: null }, day: null }
+    : heading;
+  const scope = scopeAfter(base.scope, title);
+  if (!isNewSection && !scope && !day) return null;
+  return { ...base, scope: scope ?? base.scope, day: day || base.day };
+}
+
+/** Gives each line that is no heading the `{ section, scope, day }` that it stands under. */
 function underHeadings(lines) {
   const body = [];
-  let heading = { section: "results", scope: NO_SCOPE, day: null };
+  let heading = { section: "results", scope: scopeOf(""), day: null };
   for (const line of lines.filter(({ text }) => text !== "")) {
     const next = headingAfter(heading, line.text);
     heading = next ?? heading;
-    if (next && line.text.search(BLOCK) < 0) continue;
-    if (ROW.test(line.text) || timesIn(line.text).length > 0 || heading.section === "discipline") {
-      Object.assign(heading, { hasRows: true, isScopeUsed: true });
-    }
-    body.push({ ...line, heading });
+    if (!next || line.text.search(BLOCK) >= 0) body.push({ ...line, heading });
   }
   return body;
 }

@@ -1,5 +1,4 @@
 import { scopeOfCompetition } from "../competitions/scope.js";
-import { groupBy } from "../groupBy.js";
 import { nameFrom, vocabularyOf } from "./mentions.js";
 
 /**
@@ -45,5 +44,6 @@ export function isOfRound({ matchday, matchdaysInHalf }, { number, half }) {
 
 /** The items that pass a test, or all of them if none does. */
 export function preferring(items, isPreferred) {
-  return groupBy(items, (item) => Boolean(isPreferred(item))).get(true) ?? items;
+  const preferred = items.filter(isPreferred);
+  return preferred.length > 0 ? preferred : items;
 }

@@ -1,5 +1,6 @@
 import { withoutScopeWords } from "../competitions/scope.js";
 import { nameKey } from "../search.js";
+import { BLANKS } from "./text.js";
 import { isFiller, isMinor, isNumber, isYear, likenessOf, tokensOf } from "./words.js";
 
 // The federation prints 25 letters of a name, which may cut off its last word or its "sq.B".
@@ -12,7 +13,7 @@ export function nameFrom(text, { isSpelling = false } = {}) {
   const last = words.at(-1);
   const suffix = words.length > 1 && (last.suffix ?? (last.word === "b" && "b"));
   if (suffix) words.pop();
-  if (text.length > LONG_NAME && words.length > 0) words.at(-1).isDotted = true;
+  if (text.length >= LONG_NAME && words.length > 0) words.at(-1).isDotted = true;
 
   const major = words.filter((word) => !isMinor(word));
   const telling = major.length > 0 ? major : words;
@@ -90,15 +91,18 @@ function tailAt(from, tokens, name) {
   return { year, to: from };
 }
 
+/** Follows a name's words in order from one token, and gives a mention wherever it may stop. */
 function mentionsOf(name, from, tokens) {
   const mentions = [];
   const ownYear = name.words.find(isYear)?.word;
+  const matched = [];
   let left = name.words;
   let isTold = false;
   let isShortened = false;
 
   for (let at = from; at < tokens.length;) {
     const token = tokens[at];
+    if (at > from && (BLANKS.test(token.follows) || /[,;:]/.test(token.follows))) break;
     const step = stepOf(tokens.slice(at, at + 2), left);
     if (!step && (at === from || !isFiller(token))) break;
     at += step?.tokenCount ?? 1;
@@ -106,14 +110,15 @@ function mentionsOf(name, from, tokens) {
 
     const isTelling = step.words.some((word) => name.telling.includes(word));
     const isNickname = !token.isKnown && token.word.length >= SHORTEST_NICKNAME;
-    left = left.filter((word) => !step.words.includes(word));
+    matched.push(...step.words);
+    left = left.slice(left.indexOf(step.words.at(-1)) + 1);
     isTold ||= isTelling && (!step.isShort || isNickname);
     isShortened ||= Boolean(step.isShort) && isTelling && !token.isDotted;
 
-    const isWhole = !isShortened && !left.some((word) => name.needed.includes(word));
+    const isWhole = !isShortened && name.needed.every((word) => matched.includes(word));
     const { suffix, year, to } = tailAt(at, tokens, name);
     const isAnother = (suffix && suffix !== name.suffix) || (year && ownYear && year !== ownYear);
-    const endsName = step.words.some((word) => name.needed.includes(word));
+    const endsName = !isFiller(token) || step.words.some((word) => name.needed.includes(word));
     if (!isTold || !endsName || isAnother || (name.countsOnlyWhole && !isWhole)) continue;
 
     const lacksSuffix = !suffix && name.suffix !== "a";

@@ -1,6 +1,8 @@
 import { withoutScopeWords } from "../competitions/scope.js";
+import { isNameLike } from "./pairs.js";
 import { DOUBTS, resultOf, saysNothingSure } from "./readings.js";
 import { blanked, DATE } from "./text.js";
+import { tokensOf } from "./words.js";
 
 const GOALS = "(?<!\\d)([1-4]?\\d)(?![\\d'°^ª])";
 const SCORE = new RegExp(`${GOALS}(?: *[-/:] *| ?a ?)${GOALS}`, "gi");
@@ -24,11 +26,11 @@ const HALF_TIME_SCORE = new RegExp(
 
 const FINAL = /\b(final[ei]|finit[ao]|finisce|terminata|fine (partita|gara))\b/i;
 const UNDER_WAY = new RegExp(
-  `${HALF}|\\b(parzial[ei]|intervallo|in corso|per ora|per adesso|al momento|finora|all'riposo|al riposo)\\b`,
+  `${HALF}|\\b(parzial[ei]|intervallo|in corso|per ora|per adesso|al momento|finora|al riposo)\\b`,
   "i",
 );
 const MAYBE_UNDER_WAY =
-  /\b(minut[oi]|min|manca(no)?|siamo|stiamo|sul|sullo|vantaggio|ripresa|tempo|s\.?t|ancora|inizi\w+|live|adesso|aggiornamento|raddoppi\w*|accorcia)\b|\d ?'|\ball?'? ?\d/i;
+  /\b(minut[oi]|min|manca(no)?|dalla fine|siamo|stiamo|sul|sullo|vantaggio|ripresa|tempo|s\.?t|ancora|inizi\w+|live|adesso|aggiornamento|raddoppi\w*|accorcia)\b|\d ?'|\ball?'? ?\d/i;
 const HEARSAY =
   /\?|\b(forse|credo|pare|sembra|dicono|dovrebbe|potrebbe|non|se|conferma\w*|pronostic\w+|prevedo|spero|speriamo|secondo me|andata|scors[ao]|domani|finir[aà]|rischi\w+)(?![a-z])/i;
 const ONE_SIDED = /\b(vint[oa]|vince|vinciamo|vittoria|pers[oa]|perde|sconfitt\w+|batt\w+)\b/i;
@@ -39,6 +41,7 @@ const UNFINISHED =
 const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-/i;
 const EXTRA_TIME = /\bd\.?t\.?s\b|\bsupplementari\b/i;
 
+const SCORERS_LIST = /\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i;
 export const SCORERS_LABEL = /\b(ret[ei]|marcator[ei]|gol|goal)\b(:| di\b)?/i;
 export const CORRECTION =
   /\b(scus\w+|correggo|correzione|rettific\w+|errore|anzi|sbagliat\w+|pardon)\b|^\*|\*$/i;
@@ -72,10 +75,30 @@ function scoresAround({ before, between, after }) {
   return { scores, hasStrayNumber: Boolean(first) || inBetween.length > 0 };
 }
 
+/** As `scoresAround`, but without a half-time score that can have led to the other. */
 function finalScoresAround(parts) {
-  const atFullTime = scoresAround({ ...parts, after: blanked(parts.after, HALF_TIME_SCORE) });
-  if (atFullTime.scores.length === 0) return { ...scoresAround(parts), after: parts.after };
-  return { ...atFullTime, after: blanked(parts.after, HALF_TIME_SCORE) };
+  const after = blanked(parts.after, HALF_TIME_SCORE);
+  const atFullTime = scoresAround({ ...parts, after });
+  const [final] = atFullTime.scores;
+  const atHalfTime = (parts.after.match(HALF_TIME_SCORE) ?? []).flatMap(scoresIn);
+  if (final && atHalfTime.every(({ result }) => canLeadTo(result, final.result))) {
+    return { ...atFullTime, after };
+  }
+  return { ...scoresAround(parts), after: parts.after };
+}
+
+export function canLeadTo(earlier, later) {
+  return earlier.homeScore <= later.homeScore && earlier.awayScore <= later.awayScore;
+}
+
+/** "Aurora 2 Lupi 1" as "2-1", for a text whose clubs are not both known. Else "". */
+export function spreadScoreIn(text) {
+  const numbers = withoutOtherNumbers(text).match(LONE_NUMBER) ?? [];
+  return numbers.length === 2 && scoresIn(text).length === 0 ? numbers.join("-") : "";
+}
+
+function hasOtherWords(text) {
+  return tokensOf(withoutScopeWords(text)).some(isNameLike);
 }
 
 export function swapped(statement) {
@@ -106,22 +129,26 @@ export function whatIsSaid(parts) {
   if (scores.length === 0) return hasStrayNumber ? saysNothingSure(DOUBTS.unclearScore) : null;
   if (SHOOT_OUT.test(all)) return saysNothingSure(DOUBTS.shootOut);
 
+  // In a list of scorers, "12' pt" only tells when a goal was scored.
+  const [comment, ...scorers] = all.split(SCORERS_LIST);
+  const untimed = `${comment} ${scorers.join(" ").replace(new RegExp(HALF, "gi"), "")}`;
   const isFinal = FINAL.test(all);
-  if (UNDER_WAY.test(all) && !isFinal && scores.length === 1) return null;
+  const hasMinutes = /\d ?'/.test(comment);
+  if (UNDER_WAY.test(untimed) && !isFinal && !hasMinutes && scores.length === 1) return null;
 
   const [upToScore, rest] = [after.slice(0, scores[0].end), after.slice(scores[0].end)];
   const details = { scorersText: rest, ...(EXTRA_TIME.test(all) && { extraTime: true }) };
   const statements = scores.map(({ result }) => ({ ...result, ...details }));
-  if (statements.length > 1) return { statements, doubt: DOUBTS.unclearScore };
   // Whoever says who won puts the winner's goals first.
-  if (ONE_SIDED.test(lead + upToScore) || FOR_SOMEONE.test(rest)) {
+  if (statements.length === 1 && (ONE_SIDED.test(lead + upToScore) || FOR_SOMEONE.test(rest))) {
     return { statements: eitherWay(statements[0]), doubt: DOUBTS.unclearScore };
   }
+  const mayBeOfOthers = hasOtherWords(scoresIn(parts.before).length > 0 ? parts.before : upToScore);
+  if (statements.length > 1 || mayBeOfOthers) return { statements, doubt: DOUBTS.unclearScore };
 
-  const [comment] = all.split(/\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i);
   const mayBeUnderWay = !isFinal && (MAYBE_UNDER_WAY.test(comment) || /\bgo+a?l\b/i.test(lead));
   const isUnsure =
-    mayBeUnderWay || [HEARSAY, UNDER_WAY, POSTPONED].some((words) => words.test(all));
+    mayBeUnderWay || [HEARSAY, UNDER_WAY, POSTPONED].some((words) => words.test(untimed));
   return { statements, doubt: isUnsure ? DOUBTS.maybeNotFinal : null, isFinal };
 }
 

@@ -1,5 +1,6 @@
 import { nameKey } from "../search.js";
 import { preferring } from "./fixtures.js";
+import { BLANKS } from "./text.js";
 import { isFiller, isNumber } from "./words.js";
 
 const MAX_TOKENS_BETWEEN = 9;
@@ -8,7 +9,8 @@ const EVERYDAY_WORDS = new Set(
   `abbiamo anche batte buona buonasera buongiorno casa ciao col con contro domenica ecco fine finale
   finisce finita fuori gara giornata ieri loro mattina maschile mister noi oggi pareggiato pareggio
   partita per perde perso pomeriggio ragazzi recupero rinv rinviata risultati risultato sabato salve
-  sospesa stamattina stasera terminata tutti vince vinto vittoria campionato categoria`.split(
+  sospesa stamattina stasera terminata tutti vince vinto vittoria campionato categoria
+  alle ore punteggio conclusa`.split(
     /\s+/,
   ),
 );
@@ -25,12 +27,13 @@ function meetingsOf(first, second) {
   );
 }
 
-function pairsIn({ tokens, mentions }, from) {
+function pairsIn({ text, tokens, mentions }, from) {
   const pairs = [];
   for (const first of mentions.filter((mention) => mention.from >= from)) {
     for (const second of mentions) {
       if (second.from < first.to || second.from > first.to + MAX_TOKENS_BETWEEN) continue;
       if (tokens.slice(first.to, second.from).some(isNameLike)) continue;
+      if (BLANKS.test(text.slice(tokens[first.from].end, tokens[second.from].start))) continue;
 
       const covers = (other) => other.from <= first.from && other.to >= second.to;
       const isOneName = !(first.isWhole && second.isWhole) && mentions.some(covers);
@@ -69,7 +72,7 @@ function describePair({ first, second, isOneName }, scanned) {
   return {
     isClear: !isUnclear && !end.hasOtherWord,
     // In a row of changes the ground may come straight after the second club.
-    isClearBeforeGround: !isUnclear && !isOneName && (second.isWhole || !end.hasOtherWord),
+    isClearBeforeGround: !isUnclear && !isOneName,
     isWhole: first.isWhole && second.isWhole,
     isLiteral: key.includes(first.name.key + second.name.key),
   };
@@ -129,6 +132,11 @@ function spellingBeside(mention, side, { text, tokens, mentions }) {
   const end = rest.findIndex(endsRun);
   const run = (end < 0 ? rest : rest.slice(0, end)).sort((one, other) => one.start - other.start);
   if (!run.some(isNameLike) || run.length > MAX_SPELLING_WORDS) return null;
+
+  // Words beyond the score are its scorers, if the opponent stands on the other side.
+  const isBeyondScore = outwards.slice(0, outwards.length - rest.length).some(isNumber);
+  const otherSide = side === "away" ? tokens.slice(0, mention.from) : tokens.slice(mention.to);
+  if (isBeyondScore && otherSide.some(isNameLike)) return null;
 
   const named = run.filter(isNameLike).map((token) => tokens.indexOf(token));
   const isAClub = mentions.some(

@@ -6,6 +6,7 @@ import { isComunicato, readComunicato } from "./comunicato.js";
 import { indexFixtures } from "./fixtures.js";
 import { MAX_LINE_LENGTH, MAX_LINES, TOO_MANY_LINES } from "./limits.js";
 import { hasStamp, messagesOf } from "./messages.js";
+import { canLeadTo } from "./messageText.js";
 import { doubtful, DOUBTS, sure } from "./readings.js";
 import { linesOf } from "./text.js";
 
@@ -78,9 +79,7 @@ function withoutRunningScores(readings) {
   const last = readings.at(-1);
   const [final] = last.facts;
   const leadsToFinal = ({ doubt, facts: [fact] }) =>
-    doubt === DOUBTS.maybeNotFinal &&
-    fact.homeScore <= final.homeScore &&
-    fact.awayScore <= final.awayScore;
+    doubt === DOUBTS.maybeNotFinal && canLeadTo(fact, final);
   return last.doubt ? readings : readings.filter((reading) => !leadsToFinal(reading));
 }
 

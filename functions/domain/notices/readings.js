@@ -9,6 +9,7 @@ export const DOUBTS = {
   reversed: "In calendario casa e trasferta sono invertite.",
   otherDay: "In calendario la partita ha un'altra data o un'altra giornata.",
   otherCompetition: "Queste squadre si incontrano in un'altra competizione.",
+  otherLeague: "Le altre partite di questo girone non sono nel nostro calendario.",
   unclearScore: "Il punteggio si può leggere in più modi.",
   maybeNotFinal: "Potrebbe non essere il risultato finale.",
   maybePostponed: "Non è chiaro se la partita è rinviata.",

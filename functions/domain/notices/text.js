@@ -12,6 +12,9 @@ export const DATE = new RegExp(
 );
 export const TIME = /(?<![\d/:]|\d\.)([01]?\d|2[0-3])[:.,]([0-5]\d)(?::00)?(?![\d/]|\.\d)/g;
 
+// What `blanked` leaves where a date or a time was.
+export const BLANKS = / {5,}/;
+
 /** The lines of a text as `{ row, text }`, with one kind of space, dash and apostrophe. */
 export function linesOf(text) {
   return text
