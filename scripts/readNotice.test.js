@@ -27,11 +27,17 @@ function readNotice(content) {
   const [fixtures, file] = ["fixtures.json", "cu58.pdf"].map((name) => path.join(folder, name));
   writeFileSync(fixtures, JSON.stringify(SMALL_REGION));
   writeFileSync(file, content);
-  return spawnSync(process.execPath, ["scripts/readNotice.js", fixtures, file], { encoding: "utf8" });
+  return spawnSync(process.execPath, ["scripts/readNotice.js", fixtures, file], {
+    encoding: "utf8",
+  });
 }
 
 test("a comunicato's PDF gives its results", () => {
-  const lines = ["ECCELLENZA", "RISULTATI UFFICIALI GARE DEL 15/11/2026", "AURORA - BORGO 1920  2 - 1"];
+  const lines = [
+    "ECCELLENZA",
+    "RISULTATI UFFICIALI GARE DEL 15/11/2026",
+    "AURORA - BORGO 1920  2 - 1",
+  ];
 
   expect(JSON.parse(readNotice(aPdf(lines)).stdout)).toEqual([
     { kind: "result", match: "e1", homeScore: 2, awayScore: 1 },
@@ -43,5 +49,8 @@ test.each([
   ["ha 301 pagine", aPdf(["ECCELLENZA"], 301)],
   ["è danneggiato", "%PDF-1.4 and no more"],
 ])("a PDF is refused by its name: %s", (reason, content) => {
-  expect(readNotice(content)).toMatchObject({ status: 1, stderr: expect.stringContaining(`cu58.pdf» ${reason}`) });
+  expect(readNotice(content)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining(`cu58.pdf» ${reason}`),
+  });
 });

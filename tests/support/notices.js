@@ -37,7 +37,9 @@ export const SMALL_REGION = {
 };
 
 export function proposalsFor(text, { today, competitions } = SMALL_REGION) {
-  return readNotice(text, { today, competitions: competitionsFrom(competitions) }).readings.map(proposalOf);
+  return readNotice(text, { today, competitions: competitionsFrom(competitions) }).readings.map(
+    proposalOf,
+  );
 }
 
 /** What some lines give in the small region, as in "e2 2-1", "e2 postponed" or "doubt e1 r1". */

@@ -92,7 +92,10 @@ export function scopeOfCompetition({ name, category, level, province, formula })
 
 /** Whether nothing that a text says rules out the competition whose scope is `own`. */
 export function fitsScope(own, { categories, level, girone, marks }) {
-  const isCategoryOpen = categories.length === 0 || own.categories.length === 0;
+  // A cup may span categories, but "Under 17" alone never means the women's league.
+  const takesAny =
+    own.categories.length === 0 && own.marks.includes("women") === marks.includes("women");
+  const isCategoryOpen = categories.length === 0 || takesAny;
   return (
     (isCategoryOpen || own.categories.some((category) => categories.includes(category))) &&
     (!level || !own.level || level === own.level) &&

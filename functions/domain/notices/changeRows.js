@@ -43,7 +43,8 @@ function rowsOf(lines, vocabulary) {
 }
 
 function continues(rowText, text, { isInTable, vocabulary }) {
-  if (ROW_START.test(text) || NOT_A_ROW.test(text) || /\b[a-z]{3,} [a-z]{2}/.test(text)) return false;
+  if (ROW_START.test(text) || NOT_A_ROW.test(text) || /\b[a-z]{3,} [a-z]{2}/.test(text))
+    return false;
   const hasKickoff = (part) => datesIn(part).length + timesIn(part).length > 0;
   const hasPairing = (part) => pairingsIn(scan(part, vocabulary)).length > 0;
   const isComplete = hasKickoff(rowText.replace(ROW_START, "")) || NO_NEW_DATE.test(rowText);
@@ -102,7 +103,8 @@ function whatRowIsAbout(pairing, { fits, round, day }) {
   // Clubs that swap grounds are listed as in their return match, which is months away.
   const distanceOf = (fixture) => Math.abs(daysBetween(fixture.day, day));
   const isPostponed = ({ status }) => status === "postponed";
-  const isNearer = (other) => fixtures.every((own) => !isPostponed(own) && distanceOf(other) <= distanceOf(own));
+  const isNearer = (other) =>
+    fixtures.every((own) => !isPostponed(own) && distanceOf(other) <= distanceOf(own));
   const swapped = pairing.reversed.filter((other) => fits(other) && isNearer(other));
   if (swapped.length > 0) {
     const candidates = swapped.map((fixture) => ({ fixture, kind: "unknown" }));

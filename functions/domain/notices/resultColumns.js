@@ -39,7 +39,10 @@ function cellsOf(text, vocabulary) {
   const isRemark = cells.length > 0 && rest !== "" && !/ - |^ripos|^pag\b/i.test(rest);
   if (!isRemark) return cells;
   const last = cells.pop();
-  return [...cells, { ...last, text: `${last.text} ${rest}`, outcome: { ...last.outcome, sign: rest } }];
+  return [
+    ...cells,
+    { ...last, text: `${last.text} ${rest}`, outcome: { ...last.outcome, sign: rest } },
+  ];
 }
 
 /** The blocks that stand side by side, with their rows and their footnotes. */

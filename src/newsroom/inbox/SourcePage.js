@@ -23,6 +23,11 @@ const SOURCES = [
     title: "Comunicati",
     subtitle: "Risultati ufficiali e variazioni, anche in PDF",
   },
+  {
+    icon: "calendar-outline",
+    title: "Calendari e rose",
+    subtitle: "Il PDF della federazione, CSV, XLSX o celle copiate",
+  },
 ];
 
 /** Where a text is pasted or a file is picked. Its children stand under the text. */
