@@ -144,6 +144,20 @@ describe("accepting all that is undisputed", () => {
     expect(await acceptAll()).toEqual({ accepted: 0, left: 1 });
   });
 
+  test("takes a girone's results in one call, and its table counts them all", async () => {
+    const matchIds = [derby.matchId];
+    for (let matchday = 2; matchday <= 8; matchday += 1) {
+      const matchId = await derby.league.aMatch("Aurora", "Borgo", { matchday });
+      await derby.sendResult(derby.ofAurora, seen, { matchId });
+      matchIds.push(matchId);
+    }
+
+    await desk.call("correspondents.acceptUndisputed", { matchIds, seenCommandIds: [seen.id] });
+
+    const { table } = await server.read(`standings/${derby.league.id}`);
+    expect(table[0]).toMatchObject({ played: 8, points: 24 });
+  });
+
   test("leaves a colleague's match", async () => {
     expect(await acceptAll(await server.anEditor())).toEqual({ accepted: 0, left: 1 });
   });

@@ -25,7 +25,8 @@ export async function aDerbyWithCorrespondents(server, desk) {
   const league = await aCurrentLeague(desk, { teamNames: ["Aurora", "Borgo"] });
   const matchId = await league.aMatch("Aurora", "Borgo", { day: dayOf(Date.now()) });
   const teamIds = [league.teams.Aurora, league.teams.Borgo];
-  const [ofAurora, ofBorgo] = await Promise.all(teamIds.map((clubId) => aCorrespondent(clubId)));
+  const ofAurora = await aCorrespondent(league.teams.Aurora);
+  const ofBorgo = await aCorrespondent(league.teams.Borgo);
 
   async function aCorrespondent(...clubIds) {
     return asCorrespondent(await server.aReader("Franco Neri"), desk, ...clubIds);

@@ -3,7 +3,7 @@ import { areUndisputed, keepsStoredScorers, resultOf } from "../../domain/propos
 import { outcomesOf } from "../../domain/proposals/outcomes.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { withRefreshesJoined } from "../../lib/commit.js";
-import { dataOf } from "../../lib/documents.js";
+import { readAll } from "../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { randomId } from "../../lib/randomId.js";
@@ -22,9 +22,8 @@ const publishingSchema = z.object({
   publishes: z.boolean("Indica se pubblicare i risultati concordi."),
 });
 
-export async function readPendingProposals({ db, reader }, matchId) {
-  const { docs } = await reader.get(proposalsOf(db, matchId).where("status", "==", "pending"));
-  return docs.map(dataOf);
+export function pendingProposalsOf(db, matchId) {
+  return proposalsOf(db, matchId).where("status", "==", "pending");
 }
 
 /** The match with the clubs' result and scorers, new players apart; null if the rules refuse it. */
@@ -60,7 +59,12 @@ async function acceptIfUndisputed(context, matchId, { editorId, seenCommandIds }
 
   await changeMatch({ ...context, cause: "proposal" }, matchId, async (state, { transaction }) => {
     const source = { db, now, reader: transaction };
-    const pending = await readPendingProposals(source, matchId);
+    const { docs } = await pendingProposalsOf(db, matchId).select().get();
+    const stored = await readAll(
+      transaction,
+      docs.map(({ ref }) => ref),
+    );
+    const pending = stored.filter((proposal) => proposal?.status === "pending");
     const isOwn = state.match.ownerId === editorId;
     const isSure =
       isOwn &&

@@ -13,12 +13,12 @@ import { readerIdsOf } from "../../domain/proposals/proposal.js";
 import { parseInput } from "../../domain/schema.js";
 import { dayOf } from "../../domain/time.js";
 import { derivedId } from "../../lib/derivedId.js";
-import { readAll } from "../../lib/documents.js";
+import { dataOf, readAll } from "../../lib/documents.js";
 import { entityRef, readEntity } from "../../lib/entities.js";
 import { requireExistingUser, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { readPeople } from "../../storage/readMatches.js";
-import { readPendingProposals, storeAsPublished, withClubResults } from "./publish.js";
+import { pendingProposalsOf, storeAsPublished, withClubResults } from "./publish.js";
 
 const MAX_SENDS_A_MATCH = 20;
 
@@ -61,32 +61,32 @@ async function withSafeIds(source, senderId, { command, newPlayers }, earlier) {
   };
 }
 
-async function isAgreed(source, match, pending) {
-  if (!areUndisputed(pending, match)) return false;
+/** The proposals that make an agreement with this one, itself included; or null. */
+async function readAgreement(source, match, proposal) {
   const competition = await readEntity(source, "competition", match.competitionId);
-  if (!takesAgreedResult(match, competition)) return false;
+  if (!takesAgreedResult(match, competition)) return null;
+
+  // Read in the transaction, so that two results sent at the same moment still meet.
+  const { docs } = await source.reader.get(pendingProposalsOf(source.db, match.id));
+  const pending = [...docs.map(dataOf).filter(({ id }) => id !== proposal.id), proposal];
+  if (!areUndisputed(pending, match)) return null;
 
   const senderIds = pending.map(({ senderId }) => senderId);
-  return speakForBothClubs(await readSidesOf(source, senderIds, match));
+  return speakForBothClubs(await readSidesOf(source, senderIds, match)) ? pending : null;
 }
 
 /** Stores a new proposal. Gives the match, which changes only if that completes an agreement. */
 async function receive(source, state, proposal) {
+  const { db, reader: transaction } = source;
   if (addsNothingTo(state, proposal)) {
     storeAsPublished(source, [{ ...proposal, newPlayers: [] }], null);
     return state;
   }
-  const stored = await readPendingProposals(source, state.match.id);
-  const pending = [...stored.filter(({ id }) => id !== proposal.id), proposal];
-  const agreed =
-    (await isAgreed(source, state.match, pending)) &&
-    (await withClubResults(source, state, pending));
-  if (agreed) {
-    storeAsPublished(source, pending, null);
-    return agreed;
-  }
-  source.reader.set(source.db.collection("proposals").doc(proposal.id), proposal);
-  return state;
+  const agreement = await readAgreement(source, state.match, proposal);
+  const published = agreement && (await withClubResults(source, state, agreement));
+  if (published) storeAsPublished(source, agreement, null);
+  else transaction.set(db.collection("proposals").doc(proposal.id), proposal);
+  return published ?? state;
 }
 
 /** A correspondent has one proposal for a match, so a correction takes the place of their last. */
