@@ -15,10 +15,13 @@ const FORMER =
   /\b(del|dal|dalle|delle|anzich[eé]'?|invece (di|che)|prevista( per)?)( (il|le|alle|ore))* $/i;
 const NO_NEW_DATE = /\b(da destinar(si|e)|rinv(iata)?)\b/i;
 const NOT_A_ROW = /^(pag\b|n°|gior|data (?!da )|girone\b|ora\b|squadra\b)|comunicato|^\d+ \d+$/i;
-const KICKOFF_WORDS =
-  /\b((alle )?ore|sabato|domenica|(luned|marted|mercoled|gioved|venerd)[iì]'?)$/gi;
+const NOT_A_GROUND =
+  /\b((alle )?ore|a porte chiuse|inversione (di )?campo|sabato|domenica|(luned|marted|mercoled|gioved|venerd)[iì]'?)$/gi;
 const SENTENCE = /\b(gara|anticipat|posticipat|disputer|giocher|spostat|anzich|invariat|accordo)/i;
-const STREET = /^(via|viale|piazza|piazzale|strada|corso|loc)\b/i;
+const GROUND_WORDS =
+  /\b(via|viale|piazza(le)?|strada|loc|comunale|campo|stadio|oratorio|sint\w*)\b/i;
+const DAY_WITHOUT_YEAR =
+  /\b(sabato|domenica|[a-z]+[el]d[iì])(?![a-z])|\d\/\d|\d (gen|feb|mar|apr|mag|giu|set|ott|nov|dic)/i;
 const UNFINISHED = /(,|\b(via|viale|piazza|di|de[il]\w*|al))$/i;
 const MAX_WRAPPED_LINES = 7;
 const MAX_VENUE_LENGTH = 120;
@@ -51,7 +54,7 @@ function continues(rowText, text, { isInTable, vocabulary }) {
   if (!isComplete) return !(hasPairing(rowText) && hasPairing(text));
   if (hasKickoff(text)) return timesIn(rowText).length === 0 && /^\d/.test(text);
   // After a table's last row may come any title, which is no part of its ground.
-  return isInTable || STREET.test(text) || UNFINISHED.test(rowText);
+  return isInTable || GROUND_WORDS.test(text) || UNFINISHED.test(rowText);
 }
 
 /** The dates or times that may be the new one. A row that opens with its date has the new first. */
@@ -67,7 +70,7 @@ function venueIn({ text, tokens }, pairing) {
   const first = tokens.slice(pairing?.to ?? 0).find((token) => !isNameTail(token));
   const [beforeKickoff, ...afterKickoff] = text.slice(first?.start ?? text.length).split(BLANKS);
   const venue = [...afterKickoff.reverse(), pairing ? beforeKickoff : ""]
-    .map((part) => part.replace(KICKOFF_WORDS, "").replace(/^[\s,.-]+|[\s,-]+$/g, ""))
+    .map((part) => part.replace(NOT_A_GROUND, "").replace(/^[\s,.-]+|[\s,-]+$/g, ""))
     .find((part) => /\p{L}{3}/u.test(part));
   return venue && !SENTENCE.test(text) ? venue.slice(0, MAX_VENUE_LENGTH).trim() : null;
 }
@@ -77,7 +80,9 @@ function whatRowSays({ text, heading }, venue) {
   const times = [...new Set(newOnesOf(timesIn(text), text, heading).map(({ time }) => time))];
   const isOpenEnded = /destinar/i.test(text) || (NO_NEW_DATE.test(text) && days.length === 0);
   if (isOpenEnded) return { statements: [{ kind: "postponed" }] };
-  if (days.length + times.length === 0 || days.includes(null)) {
+  const hasUnreadDay = days.length === 0 && DAY_WITHOUT_YEAR.test(blanked(text, DATE));
+  const hasUnreadTime = times.length === 0 && /\bore \d/i.test(text);
+  if (days.length + times.length === 0 || days.includes(null) || hasUnreadDay || hasUnreadTime) {
     return saysNothingSure(DOUBTS.unclearKickoff);
   }
   if (days.length === 0) days.push(heading.day);

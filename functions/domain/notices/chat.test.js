@@ -50,6 +50,9 @@ test.each([
   ["Colle Union 2-1 per gli ospiti", "doubt e2"],
   ["Colle Union abbiamo vinto 2-1", "doubt e2"],
   ["Colle Union 2-1?", "doubt e2"],
+  ["Colle Union 14-30", "doubt e2"],
+  ["Colle Union 4-4-2", "doubt e2"],
+  ["Colle Union 5-4 rig.", "doubt e2"],
   ["Colle Union 1-0 pt 2-1 finale", "doubt e2"],
   ["Colle-Union alle 15, Lupi-Orsi 2-1", "doubt e2"],
   ["Lupi-Orsi 2-1, Colle-Union alle 15", "doubt e2"],
@@ -71,6 +74,7 @@ test.each([
 test.each([
   "Colle-Union fine primo tempo 0-0",
   "Colle-Union 1-0 all'intervallo",
+  "Colle-Union 1-0 parz.",
   "vi richiamo verso le 18-19",
   "Colle-Union domenica 15/11 alle 14.30",
   "il mio numero è 333-1234567",

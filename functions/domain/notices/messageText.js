@@ -4,6 +4,9 @@ import { DOUBTS, resultOf, saysNothingSure } from "./readings.js";
 import { blanked, DATE } from "./text.js";
 import { tokensOf } from "./words.js";
 
+// "14-30" is a time, and "12 10" are points: a losing side hardly scores this many.
+const UNLIKELY_GOALS = 8;
+
 const GOALS = "(?<!\\d)([1-4]?\\d)(?![\\d'°^ª])";
 const SCORE = new RegExp(`${GOALS}(?: *[-/:] *| ?a ?)${GOALS}`, "gi");
 const LONE_NUMBER = new RegExp(GOALS, "g");
@@ -26,19 +29,19 @@ const HALF_TIME_SCORE = new RegExp(
 
 const FINAL = /\b(final[ei]|finit[ao]|finisce|terminata|fine (partita|gara))\b/i;
 const UNDER_WAY = new RegExp(
-  `${HALF}|\\b(parzial[ei]|intervallo|in corso|per ora|per adesso|al momento|finora|al riposo)\\b`,
+  `${HALF}|\\b(parz(ial[ei])?|int|ht|met[aà] (gara|partita)|intervallo|in corso|per ora|per adesso|al momento|finora|al riposo)\\b`,
   "i",
 );
 const MAYBE_UNDER_WAY =
   /\b(minut[oi]|min|manca(no)?|dalla fine|siamo|stiamo|sul|sullo|vantaggio|ripresa|tempo|s\.?t|ancora|inizi\w+|live|adesso|aggiornamento|raddoppi\w*|accorcia)\b|\d ?'|\ball?'? ?\d/i;
 const HEARSAY =
-  /\?|\b(forse|credo|pare|sembra|dicono|dovrebbe|potrebbe|non|se|conferma\w*|pronostic\w+|prevedo|spero|speriamo|secondo me|andata|scors[ao]|domani|finir[aà]|rischi\w+)(?![a-z])/i;
+  /\?|\b(forse|credo|pare|sembra|dicono|dovrebbe|potrebbe|non|se|conferma\w*|pronostic\w+|prevedo|spero|speriamo|secondo me|classifica|andata|scors[ao]|domani|finir[aà]|rischi\w+)(?![a-z])/i;
 const ONE_SIDED = /\b(vint[oa]|vince|vinciamo|vittoria|pers[oa]|perde|sconfitt\w+|batt\w+)\b/i;
 const FOR_SOMEONE = /^\W*(per|x|a favore|(abbiamo |ha |hanno )?(vint|pers)[oa]|vince)\b/i;
 const POSTPONED = /\b(rinv(iat[aeo]|io)?|rimandat[ae])\b/i;
 const UNFINISHED =
   /\b(sospes[ao]|interrott[ao]|annullata|tavolino|spostata|anticipata|posticipata)\b/i;
-const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-/i;
+const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-|- ?\d+ rig/i;
 const EXTRA_TIME = /\bd\.?t\.?s\b|\bsupplementari\b/i;
 
 const SCORERS_LIST = /\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i;
@@ -144,7 +147,10 @@ export function whatIsSaid(parts) {
     return { statements: eitherWay(statements[0]), doubt: DOUBTS.unclearScore };
   }
   const mayBeOfOthers = hasOtherWords(scoresIn(parts.before).length > 0 ? parts.before : upToScore);
-  if (statements.length > 1 || mayBeOfOthers) return { statements, doubt: DOUBTS.unclearScore };
+  const [{ homeScore, awayScore }] = statements;
+  const mayBeNoScore = Math.min(homeScore, awayScore) >= UNLIKELY_GOALS || /^[-/]\d/.test(rest);
+  if (statements.length > 1 || mayBeOfOthers || mayBeNoScore)
+    return { statements, doubt: DOUBTS.unclearScore };
 
   const mayBeUnderWay = !isFinal && (MAYBE_UNDER_WAY.test(comment) || /\bgo+a?l\b/i.test(lead));
   const isUnsure =

@@ -25,9 +25,9 @@ function meetingsOf(first, second) {
   );
 }
 
-function pairsIn({ text, tokens, mentions }, from) {
+function pairsIn({ text, tokens, mentions }) {
   const pairs = [];
-  for (const first of mentions.filter((mention) => mention.from >= from)) {
+  for (const first of mentions) {
     for (const second of mentions) {
       if (second.from < first.to || second.from > first.to + MAX_TOKENS_BETWEEN) continue;
       if (tokens.slice(first.to, second.from).some(isNameLike)) continue;
@@ -76,11 +76,8 @@ function describePair({ first, second, isOneName }, scanned) {
   };
 }
 
-function nextPairing(scanned, from) {
+function firstPairingOf(pairs, scanned) {
   const { text, tokens } = scanned;
-  const pairs = pairsIn(scanned, from);
-  if (pairs.length === 0) return null;
-
   const lengthOf = ({ first, second }) => second.to - first.from;
   const gapOf = ({ first, second }) =>
     text.slice(tokens[first.to - 1].end, tokens[second.from].start);
@@ -113,8 +110,11 @@ function nextPairing(scanned, from) {
  */
 export function pairingsIn(scanned) {
   const pairings = [];
-  for (let next = nextPairing(scanned, 0); next; next = nextPairing(scanned, next.to)) {
-    pairings.push(next);
+  let pairs = pairsIn(scanned);
+  while (pairs.length > 0) {
+    const pairing = firstPairingOf(pairs, scanned);
+    pairings.push(pairing);
+    pairs = pairs.filter(({ first }) => first.from >= pairing.to);
   }
   return pairings;
 }

@@ -12,7 +12,7 @@ const ENDING = "\\(?(?<ending>d\\.?c\\.?r|d\\.?t\\.?s)\\.?\\)?";
 const CODES =
   "rinv(?:iata)?\\.?|sosp(?:esa)?\\.?|s\\.i\\.[a-z]\\.?|n\\.[dp]\\.?|(?:a )?tav(?:olino|\\.)|sub [ij]udice";
 const OUTCOME = new RegExp(
-  `(?:${SCORE}(?: ?${ENDING})?(?: (?:- )?(?<sign>${CODES}|[A-Z*]))?|(?<code>${CODES})|- (?<letter>[A-Z]))(?= |$)`,
+  `(?:${SCORE}(?: ?${ENDING})?(?: (?:- )?(?<sign>${CODES}|[A-Z*]))?|(?<code>${CODES})|(?<= )(?:- )?(?<letter>[A-Z]))(?= |$)`,
   "gi",
 );
 
@@ -28,7 +28,9 @@ function cellsOf(text, vocabulary) {
     const names = text.slice(start, index);
     const hasBothClubs =
       /\p{L}.*-.*\p{L}/u.test(names) || pairings.some(({ end }) => end > start && end <= index);
-    if (!hasBothClubs) continue;
+    // A letter with no dash may be the last of a name, unless the next row starts right after it.
+    const startsNext = (pairing) => /^ (\(\d+\) )?$/.test(text.slice(index + 1, pairing.start));
+    if (!hasBothClubs || (found.length === 1 && !pairings.some(startsNext))) continue;
     cells.push({ text: (names + found).trim(), names: names.trim(), outcome: groups });
     start = index + found.length;
   }
