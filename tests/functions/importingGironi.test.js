@@ -108,6 +108,17 @@ test("a sheet with no title goes to the competition that has its teams", async (
   expect(await matchesByCompetition()).toEqual(["Girone Y: Colle"]);
 });
 
+test("one club's own calendar is of the team that the editor picks", async () => {
+  const desk = await aDeskOf({ teamNames: ["Aurora"] });
+
+  await desk.saveAnswering(
+    ["Data;Avversario;Casa", "20/09/2026;Borgo;casa", "27/09/2026;Colle;trasferta"],
+    "Aurora",
+  );
+
+  expect(await desk.fixtures()).toEqual(["1 Aurora–Borgo", "2 Colle–Aurora"]);
+});
+
 describe("a ground with its address", () => {
   const SHEET = [`${HEADER};Campo;Indirizzo`, `${ONE};Dei Pini;Via Alta 4`];
   const GROUND = { name: "Dei Pini", address: "Via Alta 4" };

@@ -1,6 +1,6 @@
 import { namesCompetition, scopeOf, withoutScopeWords } from "../competitions/scope.js";
 import { listOf, mostly } from "./cells.js";
-import { splitPairing } from "./clubs.js";
+import { playsAtHome, splitPairing } from "./clubs.js";
 import { isDate } from "./dateCells.js";
 import { isResult, saysPostponed } from "./resultCells.js";
 import { isHalf, parseRound } from "./roundCells.js";
@@ -23,6 +23,19 @@ function halves({ values }) {
   return values.every(isHalf) && (values.length > 1 || values[0]?.length > 1);
 }
 
+function sides({ values }) {
+  return values.length > 0 && values.every((text) => playsAtHome(text) !== null);
+}
+
+const isFound = (field, columns) => columns.some((column) => column.field === field);
+
+/** The first of two columns of small numbers that follow a team's. */
+function startsGoals(column, columns) {
+  const index = columns.indexOf(column);
+  const pair = columns.slice(index, index + 2).filter((one) => !one.field && goals(one));
+  return pair.length === 2 && columns.slice(0, index).some(names) && !isFound("result", columns);
+}
+
 // "Aurora U15" is a team.
 function isCategory(text) {
   const title = text.replace(/^campionato /i, "");
@@ -31,7 +44,8 @@ function isCategory(text) {
 
 /**
  * A calendar's columns. Headings are written as `headingKeysOf` gives them. A vague one counts
- * only if the column `fits`, and a field is not looked for `unless` its rivals are missing too.
+ * only if the column `fits`, which also makes it the guess where there is no test `isLikely`. A field
+ * is not looked for `unless` its rivals are missing too.
  */
 export const CALENDAR_COLUMNS = {
   day: {
@@ -63,15 +77,15 @@ export const CALENDAR_COLUMNS = {
     headings: listOf(`casa squadracasa squadradicasa ospitante squadraospitante locale locali
       casalinga squadra1 squadraa societa1 team1 home hometeam`),
     vagueHeadings: listOf("squadra squadre societa team partita incontro gara"),
-    unless: ["pairing"],
+    unless: ["pairing", "opponent"],
     fits: (column) => names(column) && !mostly(splitPairing)(column),
   },
   away: {
     label: "Squadra ospite",
     headings: listOf(`ospite ospiti ospitata squadraospite trasferta squadratrasferta fuori
-      fuoricasa squadra2 squadrab societa2 team2 away awayteam visitor`),
+      fuoricasa squadra2 squadrab societa2 team2 away awayteam visitor avversario avversaria`),
     vagueHeadings: listOf("squadra societa team"),
-    unless: ["pairing"],
+    unless: ["pairing", "opponent"],
     fits: names,
   },
   pairing: {
@@ -79,6 +93,19 @@ export const CALENDAR_COLUMNS = {
     vagueHeadings: listOf("partita incontro gara squadre match"),
     unless: ["home", "away"],
     fits: mostly(splitPairing),
+  },
+  // One club's own calendar.
+  opponent: {
+    label: "Avversaria",
+    vagueHeadings: listOf("avversario avversaria avversari opponent"),
+    fits: (_, columns) => columns.some(sides),
+  },
+  side: {
+    label: "In casa o fuori",
+    vagueHeadings: listOf("casa casatrasferta casafuori ct cf dove sede campo luogo"),
+    fits: (column, columns) =>
+      sides(column) &&
+      columns.some(({ candidates }) => candidates.some(({ field }) => field === "opponent")),
   },
   result: {
     label: "Risultato",
@@ -93,6 +120,7 @@ export const CALENDAR_COLUMNS = {
       risultatocasa punteggiocasa gol1 reti1 gc homegoals homescore scorehome fthg`),
     vagueHeadings: listOf("gol goal reti risultato ris"),
     fits: goals,
+    isLikely: startsGoals,
   },
   awayGoals: {
     label: "Gol degli ospiti",
@@ -100,8 +128,8 @@ export const CALENDAR_COLUMNS = {
       goaltrasferta retitrasferta golfuori risultatoospite punteggioospite punteggiotrasferta gol2
       reti2 go gt awaygoals awayscore scoreaway ftag`),
     vagueHeadings: listOf("gol goal reti risultato ris"),
-    needs: "homeGoals",
     fits: goals,
+    isLikely: (column, columns) => goals(column) && isFound("homeGoals", columns),
   },
   status: {
     label: "Rinvio",

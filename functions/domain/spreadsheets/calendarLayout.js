@@ -6,7 +6,7 @@ import { groundSchema } from "../teams/ground.js";
 import { CALENDAR_COLUMNS } from "./calendarColumns.js";
 import { afterCalendarCaption, isSpreadCaption } from "./captions.js";
 import { isBlank, listOf, requireFilled, wrongCell } from "./cells.js";
-import { readClub, splitPairing } from "./clubs.js";
+import { playsAtHome, readClub, splitPairing } from "./clubs.js";
 import { readDate, readTime } from "./dateCells.js";
 import { tidyPlaceName } from "./nameCells.js";
 import { isScore, readResult, saysPostponed } from "./resultCells.js";
@@ -24,6 +24,15 @@ function readRound({ matchday: text, half }, fields) {
 
   if (!isHalf(half)) throw wrongCell("A/R", half, "scrivi Andata o Ritorno");
   return { ...round, half: round.half ?? parseRound(half).half };
+}
+
+/** The club whose own calendar this is, is null unless a column names it. */
+function readOwnTeams(cells) {
+  const own = isBlank(cells.home) ? null : readClub(cells.home, "la squadra");
+  const opponent = readClub(cells.opponent, "l'avversaria");
+  const isAtHome = playsAtHome(cells.side);
+  if (isAtHome === null) throw wrongCell("In casa", cells.side, "scrivi Casa o Trasferta");
+  return isAtHome ? { home: own, away: opponent } : { home: opponent, away: own };
 }
 
 function readTeams(cells) {
@@ -57,7 +66,7 @@ function readMatch(cells, fields) {
   const isRecovery = !isBlank(cells.recoveryDay);
   const dayText = isRecovery ? cells.recoveryDay : cells.day;
   const { day, time } = isBlank(dayText) || saysPostponed(dayText) ? NO_DATE : readDate(dayText);
-  const teams = readTeams(cells);
+  const teams = fields.includes("opponent") ? readOwnTeams(cells) : readTeams(cells);
   const { isPostponed: hasNoScore, ...result } = readResult(cells);
   const isPlayed = result.homeScore !== null || Boolean(result.afterShootOut);
   const wasPostponed = hasNoScore || [cells.day, cells.time, cells.status].some(saysPostponed);
@@ -107,6 +116,12 @@ function inheritedFields(cells, fields) {
   return ["category", "girone", "matchday", ...ofMatchday];
 }
 
+function missingOf(fields) {
+  if (fields.includes("pairing")) return [];
+  const needed = fields.includes("opponent") ? ["side"] : ["home", "away"];
+  return needed.filter((field) => !fields.includes(field));
+}
+
 export const calendarLayout = {
   kind: "calendar",
   columns: CALENDAR_COLUMNS,
@@ -115,13 +130,12 @@ export const calendarLayout = {
   otherHeadings: listOf("n nr num numero id ngara numerogara matchnumber codice note arbitro"),
   // The fields to look for by their cells, in order; the blind ones only where there is no header.
   guesses: listOf(
-    "day half time result awayGoals matchday category girone address pairing home away",
+    "day half time result homeGoals awayGoals matchday category girone address pairing home away",
   ),
-  blindGuesses: listOf("homeGoals awayGoals venue"),
-  missingOf: (fields) =>
-    fields.includes("pairing") ? [] : ["home", "away"].filter((field) => !fields.includes(field)),
+  blindGuesses: ["venue"],
+  missingOf,
   clubFields: ["home", "away"],
-  nameFields: ["home", "away", "pairing"],
+  nameFields: ["home", "away", "pairing", "opponent"],
   isCaption: (filled) => filled.length === 1 || isSpreadCaption(filled),
   afterCaption: afterCalendarCaption,
   inheritedFields,

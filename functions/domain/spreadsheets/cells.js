@@ -6,7 +6,9 @@ const MAX_CELL_LENGTH = 500;
 
 /** Cells that people fill in to say that there is nothing to say. */
 export function isBlank(text) {
-  return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (definire|destinar(e|si))|tbd|null)$/i.test(text);
+  return /^([-–—/?\s]*|n\.?\s?[da]\.?|n\/[da]|da (def(inire|\.)?|stabilire|confermare|destinar(e|si))|tb[ad]|null)$/i.test(
+    text,
+  );
 }
 
 export function isTotal(text) {

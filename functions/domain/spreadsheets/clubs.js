@@ -20,6 +20,12 @@ export function splitPairing(text) {
   return names.length === 2 && names.every((name) => /\p{L}{2}/u.test(name)) ? names : null;
 }
 
+/** Whether a text such as "Casa" or "T" says that a club plays at home; null if it says neither. */
+export function playsAtHome(text) {
+  if (/^((in )?casa|c|home|s[iì])$/i.test(text)) return true;
+  return /^((in )?trasferta|fuori( casa)?|[tf]|away|no)$/i.test(text) ? false : null;
+}
+
 /** "winner" or "loser" for what stands for a team in a cup, as "Vincente gara 1" does; else null. */
 export function standInTypeOf(name) {
   if (/^(vinc(ente|itrice|itore)\b|vinc\.|winner\b)/i.test(name)) return "winner";

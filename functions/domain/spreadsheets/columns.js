@@ -61,7 +61,7 @@ function takeHeadings(columns, layout) {
   for (const column of plainestFirst) {
     const fitting = column.candidates.find(
       ({ field, isVague }) =>
-        isOpen(field, columns, layout) && (!isVague || layout.columns[field].fits(column)),
+        isOpen(field, columns, layout) && (!isVague || layout.columns[field].fits(column, columns)),
     );
     if (fitting) Object.assign(column, { field: fitting.field, source: "heading" });
   }
@@ -74,10 +74,9 @@ function takeGuesses(columns, layout) {
   const hasHeader = columns.some(({ isNamed }) => isNamed);
 
   for (const field of hasHeader ? layout.guesses : [...layout.guesses, ...layout.blindGuesses]) {
-    const { fits, needs } = layout.columns[field];
-    const isDue = !needs || columns.some((column) => column.field === needs);
-    if (!isDue || !isOpen(field, columns, layout)) continue;
-    const column = unknown.find((candidate) => !candidate.field && fits(candidate));
+    const { fits, isLikely = fits } = layout.columns[field];
+    if (!isOpen(field, columns, layout)) continue;
+    const column = unknown.find((candidate) => !candidate.field && isLikely(candidate, columns));
     if (column) Object.assign(column, { field, source: "guess" });
   }
 }

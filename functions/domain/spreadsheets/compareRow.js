@@ -26,7 +26,11 @@ function differencesOf(row, match) {
     const [from, to] = [stored, wanted].map((facts) => formatFact(fact, facts[fact]) ?? "—");
     const text =
       fact === "fixture" ? describeFixture(row, match) : `${LABELS[fact]}: ${from} → ${to}`;
-    return { fact, written: written[fact], stored: stored[fact], text };
+    const heldText =
+      fact === "fixture"
+        ? "Giornata e campo restano i nostri"
+        : `${LABELS[fact]}: resta ${from}, il foglio dice ${to}`;
+    return { fact, written: written[fact], stored: stored[fact], text, heldText };
   });
 }
 
@@ -85,6 +89,7 @@ function heldOf(row, differences, state, options) {
 }
 
 const textOf = (differences) => differences.map(({ text }) => text).join(" · ");
+const heldTextOf = (differences) => differences.map(({ heldText }) => heldText).join(" · ");
 
 /**
  * What a row does to a stored match: its `outcome`, the `facts` to store, and whether the editor
@@ -100,16 +105,13 @@ export function compareWithMatch(row, state, options) {
 
   const facts = differences.map(({ fact }) => fact);
   const lock = lockOf(row, state, facts, options.editorId);
-  if (lock) return { outcome: "kept", detail: `${lock}: resta com'è. ${textOf(differences)}` };
+  if (lock) return { outcome: "kept", detail: `${lock}. ${heldTextOf(differences)}` };
 
   const held = heldOf(row, differences, state, options);
   const isHeld = ({ fact }) => !options.insists && held.facts.includes(fact);
   const applied = differences.filter((difference) => !isHeld(difference));
   const left = differences.filter(isHeld);
-  const details = [
-    textOf(applied),
-    left.length > 0 && `${held.reason}. Non si applica: ${textOf(left)}`,
-  ];
+  const details = [textOf(applied), left.length > 0 && `${held.reason}. ${heldTextOf(left)}`];
   return {
     outcome: applied.length > 0 ? "changed" : "kept",
     detail: details.filter(Boolean).join(". "),

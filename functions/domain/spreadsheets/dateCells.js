@@ -1,5 +1,5 @@
 import { DateTime } from "luxon";
-import { addDays } from "../time.js";
+import { addDays, ITALY } from "../time.js";
 import { isBlank, requireFilled, wrongCell } from "./cells.js";
 
 const MONTH_STARTS = [
@@ -22,6 +22,7 @@ const WEEKDAY =
 const WEEKDAY_AFTER = /(?<=\d[-/.]\d{2,4}) \(?(lun|mar|mer|gio|ven|sab|dom)[a-zì']*\.?\)?/;
 const TIME_AFTER_DATE =
   /^(.*\d{2})(?:t|,? (?:- |ore )?)(\d{1,2}[:.]\d\d(?:[:.]\d\d)?(?: ?[ap]m)?)$/;
+const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:?\d\d)$/;
 const YEAR_FIRST = /^(?<year>\d{4})(?:[-/.](?<month>\d\d?)[-/.](?<day>\d\d?))$/;
 const DIGITS_ONLY = /^(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)$/;
 const DAY_FIRST = /^(?<day>\d\d?)°?[-/. ]+(?<month>\d\d?|[a-z]+)[-/., ]+'?(?<year>\d{4}|\d\d)$/;
@@ -29,6 +30,7 @@ const MONTH_NAME_FIRST = /^(?<month>[a-z]+)\.? (?<day>\d\d?),? (?<year>\d{4})$/;
 const DATE_SPELLINGS = [DAY_FIRST, YEAR_FIRST, DIGITS_ONLY, MONTH_NAME_FIRST];
 
 const TIME = /^(?:ore |h\.? ?)?(\d\d?)(?:[:.,h] ?(\d\d|[03])(?:[:.]\d\d)?)? ?([ap]m)?$/;
+const END_TIME = / ?[-–] ?\d\d?[:.]\d\d$/;
 const EXCEL_DAY_ZERO = "1899-12-30";
 
 function monthNumberOf(month) {
@@ -41,8 +43,18 @@ function fullYearOf(year) {
   return Number(year) + (Number(year) < 40 ? 2000 : 1900);
 }
 
+/** A program writes a kick-off with its time zone, and a day with no time as its own midnight. */
+function onItalianClock(text) {
+  if (!INSTANT.test(text)) return text;
+  if (text.includes("T00:00")) return text.split("T")[0];
+  return DateTime.fromISO(text, { zone: ITALY }).toFormat("yyyy-MM-dd HH:mm");
+}
+
 function splitDate(text) {
-  const plainText = text.toLowerCase().replace(WEEKDAY, "").replace(WEEKDAY_AFTER, "");
+  const plainText = onItalianClock(text)
+    .toLowerCase()
+    .replace(WEEKDAY, "")
+    .replace(WEEKDAY_AFTER, "");
   const [, dateText = plainText, timeText = ""] = plainText.match(TIME_AFTER_DATE) ?? [];
   const parts = DATE_SPELLINGS.find((spelling) => spelling.test(dateText))?.exec(dateText).groups;
   return { parts, timeText };
@@ -74,7 +86,8 @@ export function readDate(text, label = "Data") {
 export function readTime(text) {
   if (isBlank(text)) return null;
 
-  const [, hourText, minuteText = "", halfOfDay] = text.toLowerCase().match(TIME) ?? [];
+  const [, hourText, minuteText = "", halfOfDay] =
+    text.toLowerCase().replace(END_TIME, "").match(TIME) ?? [];
   const minutes = minuteText.padEnd(2, "0");
   const afternoonHours = halfOfDay === "pm" ? 12 : 0;
   const hour = halfOfDay ? (Number(hourText) % 12) + afternoonHours : Number(hourText);

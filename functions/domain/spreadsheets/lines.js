@@ -4,7 +4,7 @@ import { isBlank, isTotal } from "./cells.js";
 // A line is `{ row, rawCells, cells, filled }`: one row of a table as it came, cleaned, and
 // without its blank cells.
 
-const REST = /^\W*((turno di )?ripos[ao]\b|bye$)|\bripos[ao]\W*$/i;
+const REST = /^\W*((turno di )?ripos[ao]\b|sosta\b|bye$)|\bripos[ao]\W*$/i;
 // What is left of an accented letter that was saved in one encoding and opened in another.
 const DAMAGED_TEXT = /[\ufffd\u0080-\u009f‚ƒ†‡ˆ‰•˜]|[ÃÂ]\P{ASCII}|â€|\p{L}[?·…“]|\p{Ll}[ŠŽ—]/u;
 const FEWEST_UNSPLIT_CELLS = 3;
@@ -41,7 +41,10 @@ export function isTotalOrRest({ cells }, { fields }, layout) {
     layout.nameFields.includes(field) ? (cells[index] ?? "") : [],
   );
   const telling = names.some(isBlank) ? cells : names;
-  return telling.some((cell) => isTotal(cell) || REST.test(cell));
+  return (
+    names.some((name) => /^-{2,}$/.test(name)) ||
+    telling.some((cell) => isTotal(cell) || REST.test(cell))
+  );
 }
 
 /** Whether a line fills too many columns to be a title. */

@@ -52,7 +52,7 @@ function judgeKnown(row, player, { editorId, answers }) {
   const edited = differences.filter(({ fact }) => wasEditedSince(fact, player, row));
   const held = insistsOn(row, answers) ? [] : edited;
   const applied = differences.filter((difference) => !held.includes(difference));
-  const heldText = held.length > 0 && `È stato corretto a mano. Non si applica: ${textOf(held)}`;
+  const heldText = held.length > 0 && `È stato corretto a mano e resta com'è (${textOf(held)})`;
   return {
     ...known,
     outcome: applied.length > 0 ? "changed" : "kept",

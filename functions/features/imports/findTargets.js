@@ -42,22 +42,23 @@ async function withCompetitions({ db, now }, parts, { given, editorId, answers }
   });
 }
 
-/** A roster that names no team is of the one that the editor picks. */
-function withTeamAsked(part, index, answers) {
+/** A roster, or one club's calendar, that does not name its team is of the one that the editor picks. */
+function withTeamAsked(part, index, { clubFields }, answers) {
   const { competition, rows } = part;
-  if (!competition || rows[0].team !== null) return part;
+  const unnamedFieldOf = (row) => clubFields.find((field) => row[field] === null);
+  if (!competition || !rows.some(unnamedFieldOf)) return part;
 
   const entrants = entrantsOf(competition);
   if (entrants.length === 0) {
     throw invalidInput(
-      `«${competition.name}» non ha squadre: iscrivi quella di questa rosa, o aggiungi la colonna Squadra.`,
+      `«${competition.name}» non ha squadre: iscrivi quella di questo foglio, o aggiungi la colonna Squadra.`,
     );
   }
   const [{ worksheet }] = rows;
   const question = ask(
     {
       key: `team-${index}`,
-      title: `Di quale squadra è ${worksheet ? `la rosa «${worksheet}»` : "questa rosa"}?`,
+      title: `Di quale squadra è ${worksheet ? `il foglio «${worksheet}»` : "questo foglio"}?`,
       options: entrants.map(({ id, name }) => ({ value: id, label: name })),
       proposal: entrants.find(({ name }) => searchTermOf(name) === searchTermOf(worksheet ?? ""))
         ?.id,
@@ -69,7 +70,7 @@ function withTeamAsked(part, index, answers) {
     ...part,
     questions: [...part.questions, question],
     competition: team ? competition : null,
-    rows: rows.map((row) => ({ ...row, team })),
+    rows: rows.map((row) => (unnamedFieldOf(row) ? { ...row, [unnamedFieldOf(row)]: team } : row)),
   };
 }
 
@@ -97,7 +98,7 @@ export async function findTargets(context, { kind, parts }, desk) {
     isKnockOut: makesMatches && isKnockOut(part),
   }));
   const placed = (await withCompetitions(context, described, desk)).map((part, index) =>
-    withTeamAsked(part, index, desk.answers),
+    withTeamAsked(part, index, layout, desk.answers),
   );
   const settled = placed.filter(({ competition }) => competition);
   const targets = [...groupBy(settled, ({ competition }) => competition.id).values()].map(

@@ -41,6 +41,18 @@ describe("columns", () => {
     expect(columns.filter(({ isDoubt }) => isDoubt)).toHaveLength(6);
   });
 
+  test("of two small numbers between the teams are proposed as their goals", async () => {
+    const { rows } = await read("Data;Casa;;;Ospite", "13/09/2026;Aurora;3;1;Borgo");
+
+    expect(rows).toMatchObject([{ homeScore: 3, awayScore: 1 }]);
+  });
+
+  test("with no header are not misled by a total", async () => {
+    const { rows } = await read("13/09/2026;Aurora;Borgo;2", "Totale;;;2");
+
+    expect(rows).toMatchObject([{ day: "2026-09-13" }]);
+  });
+
   test("with one heading twice leave the second to the editor", async () => {
     const { columns } = await read("Data;Casa;Ospite;Data", "13/09/2026;Aurora;Borgo;10/01/2027");
 
@@ -117,6 +129,8 @@ describe("a row", () => {
   test.each([
     "1;13/09/2026;Aurora;Turno di riposo;",
     "1;;Riposa: Aurora;;",
+    "1;13/09/2026;Aurora;---;",
+    "SOSTA;20/09/2026;;;",
     "1;da definire;Aurora;Borgo;",
   ])("such as %s is passed over", async (cells) => {
     expect((await readRow(cells)).skippedRows).toMatchObject([{ row: 3 }]);

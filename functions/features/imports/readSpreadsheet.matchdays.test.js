@@ -121,6 +121,12 @@ describe("a matchday comes from above", () => {
     expect(await matchdaysOf("Data;Casa;Ospite", caption, FIRSTS[0])).toEqual([7]);
   });
 
+  test("when its caption has a note beside it", async () => {
+    expect(await matchdaysOf("Data;Casa;Ospite;Note", "GIORNATA 7;;;derby", FIRSTS[0])).toEqual([
+      7,
+    ]);
+  });
+
   test("with its caption's date", async () => {
     const { rows } = await read("Casa;Ospite", "7ª giornata - domenica 13/09/2026", "Aurora;Borgo");
 

@@ -10,7 +10,7 @@ export function DoneStep({ page, texts, undo, spreadsheetImport: { preview, savi
   const { added, changed, newTeams } = saving.data;
   const newCompetitions = preview.newCompetitionNames.length;
   const counts = [
-    countOf(added, ...texts.added),
+    added > 0 && countOf(added, ...texts.added),
     changed > 0 && countOf(changed, ...texts.changed),
     newTeams > 0 && countOf(newTeams, "squadra nuova", "squadre nuove"),
     newCompetitions > 0 && countOf(newCompetitions, "competizione nuova", "competizioni nuove"),
@@ -26,7 +26,7 @@ export function DoneStep({ page, texts, undo, spreadsheetImport: { preview, savi
         icon="checkmark"
         color={colors.green}
         title="Importazione completata"
-        sentence={`${counts.filter(Boolean).join(", ")}.`}
+        sentence={`${counts.filter(Boolean).join(", ") || "Era già tutto salvato"}.`}
         action={{ label: "Fatto", onPress: () => navigation.goBack() }}
       />
     </ScrollPage>

@@ -77,8 +77,12 @@ function ColumnsRow({ preview: { columns, skippedColumns }, onPress }) {
   );
 }
 
-function Warnings({ preview: { strayTitle, skippedWorksheets, idleTeamNames }, isReady }) {
+function Warnings({ preview, isReady }) {
+  const { strayTitle, skippedWorksheets, idleTeamNames } = preview;
+  const keptCount = rowsThatAre("kept", preview).length;
   const texts = [
+    keptCount > 0 &&
+      `${countOf(keptCount, "riga protetta è diversa", "righe protette sono diverse")} dai nostri dati: guarda in fondo.`,
     strayTitle &&
       `Il foglio si intitola «${strayTitle}»: controlla che sia di questa competizione.`,
     skippedWorksheets.length > 0 && `Fogli ignorati: ${skippedWorksheets.join(", ")}.`,

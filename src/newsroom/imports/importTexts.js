@@ -18,7 +18,7 @@ export const KIND_TEXTS = {
     optional: ["Giornata", "Ora", "Campo", "Indirizzo", "Risultato", "Girone"],
     example: "Giornata;Data;Casa;Ospite\n1;20/09/2026;Aurora;Borgo",
     added: ["partita aggiunta", "partite aggiunte"],
-    changed: ["aggiornata", "aggiornate"],
+    changed: ["partita aggiornata", "partite aggiornate"],
   },
   roster: {
     title: "Importa le rose",
@@ -27,6 +27,6 @@ export const KIND_TEXTS = {
     optional: ["Squadra", "Nome", "Anno", "Ruolo"],
     example: "Squadra;Cognome;Nome;Anno\nAurora;Rossi;Mario;2012",
     added: ["giocatore aggiunto", "giocatori aggiunti"],
-    changed: ["aggiornato", "aggiornati"],
+    changed: ["giocatore aggiornato", "giocatori aggiornati"],
   },
 };
