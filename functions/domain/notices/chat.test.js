@@ -43,7 +43,7 @@ test.each([
   ["Colle - Union Sassi 2-1", "doubt e2"],
   ["Colle B - Union 91 2-1", "doubt e2"],
   ["Isolabella - Colle 4-0", "doubt r2"],
-  ["San Gemolo - Real Isolabella 1-0", expect.stringMatching(/^doubt/)],
+  ["San Gemolo - Real Isolabella 1-0", "doubt p2"],
   ["ecc. Aurora - Borgo 2005 1-0", "doubt e1"],
   ["Virtus Este - Fonte 3-1", "doubt e3"],
   ["Colle perde con Union 91 2-1", "doubt e2"],

@@ -148,9 +148,16 @@ function spellingBeside(mention, side, { text, tokens, mentions }) {
  * spelling }`. A `spelling` is `{ teamId, text }`: how the line would then be writing the other club.
  */
 export function looseCandidates(scanned, isPossible) {
-  const byLength = [...scanned.mentions].sort(
-    (one, other) => other.isWhole - one.isWhole || other.to - other.from - (one.to - one.from),
-  );
+  const { mentions } = scanned;
+  const isInLonger = ({ from, to }) =>
+    mentions.some(
+      (other) => other.from <= from && other.to >= to && other.to - other.from > to - from,
+    );
+  const byLength = mentions
+    .filter((mention) => !isInLonger(mention))
+    .sort(
+      (one, other) => other.isWhole - one.isWhole || other.to - other.from - (one.to - one.from),
+    );
   const fixtures = [...new Set(byLength.flatMap(({ name }) => name.fixtures.filter(isPossible)))];
   const candidates = fixtures.map((fixture) => {
     const [home, away] = [fixture.home, fixture.away].map((team) =>
