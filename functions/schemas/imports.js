@@ -3,8 +3,8 @@ import { FACTS } from "../domain/spreadsheets/rowFacts.js";
 import { ids, texts } from "./fields.js";
 
 export const storedImportedRows = z.strictObject({
-  matches: z.record(idSchema, z.partialRecord(z.enum(FACTS), texts)).default({}),
-  deletedPlayers: ids.default([]),
+  matches: z.record(idSchema, z.partialRecord(z.enum(FACTS), texts)).optional(),
+  deletedPlayers: ids.optional(),
 });
 
 export const storedColumnNames = z.strictObject({
