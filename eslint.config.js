@@ -51,7 +51,7 @@ const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
 const DOMAIN_LAYERS = allWithin("./functions/domain", [
   ["projections", "spreadsheets"],
   ["alerts", "shop", "stages", "stats", "writing"],
-  ["standings"],
+  ["discipline", "standings"],
   ["match"],
   ["competitions", "players"],
   ["teams"],

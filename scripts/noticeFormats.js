@@ -15,8 +15,7 @@ export function competitionsFrom(listed) {
   });
 }
 
-/** A reading as the command line prints it. */
-export function proposalOf({ doubt, facts, lines }) {
+function proposalOf({ doubt, facts, lines }) {
   if (doubt) {
     const candidates = [...new Set(facts.map(({ fixture }) => fixture.id))];
     const text = lines.map((line) => line.text).join("\n");
@@ -30,4 +29,29 @@ export function proposalOf({ doubt, facts, lines }) {
   }
   const scorers = SCORERS_LABEL.test(scorersText) ? namedGoalsIn(scorersText) : undefined;
   return { kind, match, homeScore, awayScore, date: day, extraTime, scorers };
+}
+
+function sanctionProposalOf({ doubt, sanction, candidates, lines }) {
+  if (doubt) {
+    const text = [...new Set(lines.map((line) => line.text))].join("\n");
+    const teams = candidates.map(({ team, competition }) => `${team.name}, ${competition.name}`);
+    return { kind: "doubt", text, candidates: [], teams, reason: doubt };
+  }
+  const [{ team, competition }] = candidates;
+  const { name: person, role, matches, until, yellowCount } = sanction;
+  const terms = { matches, until, isWarning: sanction.kind === "warning", yellowCount };
+  const stated = Object.fromEntries(Object.entries(terms).filter(([, value]) => value));
+  return {
+    kind: "sanction",
+    competition: competition.name,
+    team: team.name,
+    person,
+    role,
+    ...stated,
+  };
+}
+
+/** What `readNotice` gives, as the command line prints it. */
+export function proposalsOf({ readings, sanctions }) {
+  return [...readings.map(proposalOf), ...sanctions.map(sanctionProposalOf)];
 }

@@ -4,7 +4,7 @@ import { isCalendar, readCalendars } from "../functions/domain/notices/calendar.
 import { kindOf, readNotice } from "../functions/domain/notices/readNotice.js";
 import { Refusal } from "../functions/domain/refusal.js";
 import { textOfFile } from "../functions/features/inbox/fileText.js";
-import { competitionsFrom, proposalOf } from "./noticeFormats.js";
+import { competitionsFrom, proposalsOf } from "./noticeFormats.js";
 
 function fixturesOf({ name: competition, rows, errors }) {
   return [
@@ -21,8 +21,7 @@ async function proposalsFor(fixturesName, name) {
   const text = await textOfFile({ name, bytes: await read(name) });
   if (kindOf(text) === "sheet" && isCalendar(text)) return readCalendars(text).flatMap(fixturesOf);
 
-  const { readings } = readNotice(text, { today, competitions: competitionsFrom(competitions) });
-  return readings.map(proposalOf);
+  return proposalsOf(readNotice(text, { today, competitions: competitionsFrom(competitions) }));
 }
 
 const names = process.argv.slice(2);

@@ -11,6 +11,7 @@ import { withIncidents } from "./incidents.js";
 import { firstYearOfSeasonAt } from "./kickoffs.js";
 import { addDemoMedia } from "./media.js";
 import { addDemoPress } from "./press.js";
+import { addDemoSanctions } from "./sanctions.js";
 import { addDemoStages } from "./stages.js";
 import { storeRegion } from "./storeRegion.js";
 import { addDemoSubscription } from "./subscription.js";
@@ -95,6 +96,7 @@ export async function fillWithDemoData(suite) {
       addDemoSubscription,
       addDemoFollows,
       addDemoCoverage,
+      addDemoSanctions,
       addDemoCorrespondent,
     ];
     for (const step of steps) await step({ suite, context, region, users });

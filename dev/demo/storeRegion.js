@@ -1,3 +1,4 @@
+import { disciplinePath, disciplineRulesOf } from "../../functions/domain/discipline/entries.js";
 import { documentsOf, entriesOf } from "../../functions/domain/projections/matchProjections.js";
 import { hasSummary, summariesOf } from "../../functions/domain/projections/summaries.js";
 import { tableRulesOf } from "../../functions/domain/standings/table.js";
@@ -15,9 +16,9 @@ import {
 // Merging each match's entries one by one, as the server does, would take minutes for a region.
 function sharedDocumentsOf({ competitions, matches }) {
   const shared = new Map(
-    competitions.map((competition) => [
-      `ledgers/${competition.id}`,
-      { rules: tableRulesOf(competition), matches: {} },
+    competitions.flatMap((competition) => [
+      [`ledgers/${competition.id}`, { rules: tableRulesOf(competition), matches: {} }],
+      [disciplinePath(competition.id), { rules: disciplineRulesOf(competition), matches: {} }],
     ]),
   );
   for (const state of matches) {

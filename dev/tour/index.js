@@ -1,5 +1,6 @@
 import { tourAccounts } from "./accounts.js";
 import { tourCorrespondents } from "./correspondents.js";
+import { tourDiscipline } from "./discipline.js";
 import { tourDuplicates } from "./duplicates.js";
 import { tourInbox } from "./inbox.js";
 import { tourMatch } from "./match.js";
@@ -23,6 +24,7 @@ export async function tourEveryAction({ region, users, standInsUrl }) {
     tourWriting,
     tourInbox,
     tourMatch,
+    tourDiscipline,
     tourCorrespondents,
     tourDuplicates,
     tourNewsroom,

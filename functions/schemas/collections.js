@@ -3,6 +3,7 @@ import * as duplicates from "./duplicates.js";
 import * as entities from "./entities.js";
 import * as imports from "./imports.js";
 import * as matches from "./matches.js";
+import * as sanctions from "./sanctions.js";
 import * as shop from "./shop.js";
 import * as work from "./work.js";
 import * as writing from "./writing.js";
@@ -28,6 +29,7 @@ export const TRUTH_SCHEMAS = {
   matchRevisions: matches.storedMatchRevision,
   proposals: matches.storedProposal,
   coverages: matches.storedCoverage,
+  sanctions: sanctions.storedSanction,
   importedRows: imports.storedImportedRows,
   columnNames: imports.storedColumnNames,
   reports: writing.storedReport,
@@ -83,6 +85,7 @@ export const DERIVED_COLLECTIONS = [
   "playerStats",
   "weekends",
   "competitionStats",
+  "discipline",
   "columns",
   "textIndex",
   "feed",

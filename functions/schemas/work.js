@@ -58,6 +58,7 @@ export const storedAcceptance = z.strictObject({
   acceptedAt: instant,
   expiresAt: expiry,
   matchIds: z.array(idSchema).default([]),
+  sanctionIds: ids.default([]),
   proposals: z.array(z.strictObject({ id: idSchema, matchId: idSchema })).default([]),
   spellings: z
     .array(z.strictObject({ clubId: idSchema, text: z.string(), matchId: idSchema.optional() }))

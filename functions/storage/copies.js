@@ -11,6 +11,7 @@ import { entityRef } from "../lib/entities.js";
 import { mapConcurrently } from "../lib/mapConcurrently.js";
 import { matchSteps, readUrgencies } from "./matchSteps.js";
 import { coverageRef } from "./readMatches.js";
+import { stepsNamingSanctions } from "./sanctionCopies.js";
 import { storeCompetition, storePlayer } from "./storeEntities.js";
 
 const FOLLOWS_PER_STEP = 100;
@@ -112,7 +113,7 @@ export async function planTeam(context, { id: teamId }) {
   return [[...stepsIntoMatches(context, matches), ...intoPlayers]];
 }
 
-/** Carries a player's current name, year and position into each of their matches that lacks them. */
+/** Carries a player's current name, year and position into their matches and sanctions. */
 export async function planPlayer(context, { id }) {
   const { db } = context;
   const playerRef = entityRef(db, "player", id);
@@ -130,7 +131,10 @@ export async function planPlayer(context, { id }) {
     return withRecord(state, { people });
   }
 
-  return [matchSteps(context, await readUrgencies(db, outdatedIds), change, [playerRef])];
+  const intoMatches = matchSteps(context, await readUrgencies(db, outdatedIds), change, [
+    playerRef,
+  ]);
+  return [[...(await stepsNamingSanctions(db, player)), ...intoMatches]];
 }
 
 function turnFollows(db, followRefs) {

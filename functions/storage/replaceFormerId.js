@@ -8,6 +8,7 @@ import { matchSteps, readUrgencies } from "./matchSteps.js";
 import { mergeRef } from "./merges.js";
 import { stepsMovingFollows, stepsReturningFollows } from "./movedFollows.js";
 import { readCurrentId, readPlayersByAlias } from "./playerAliases.js";
+import { stepsMovingSanctions, stepsReturningSanctions } from "./sanctionCopies.js";
 import { deleteIfEmpty } from "./sharedDocuments.js";
 import { indexDraft } from "./textIndex.js";
 
@@ -71,6 +72,7 @@ export async function planFormerId(context, { id, formerId, mergeId }) {
   const readHeirs = (source) => readPlayersByAlias(source, [formerId]);
   const steps = [
     await stepsMovingFollows(db, { kind: "player", fromId: formerId, toId: id, mergeId }),
+    await stepsMovingSanctions(db, { formerId, mergeId }),
     stepsInColumns(db, await readColumnIdsListing(db, formerId), readHeirs),
     await stepsInMatches(context, await readMatchIdsNaming(db, formerId), readHeirs),
   ];
@@ -83,7 +85,7 @@ async function readCurrentPlayer(source, id) {
   return player;
 }
 
-/** Gives the player `id` back the follows, columns and matches that they brought to a merge. */
+/** Gives the player `id` back the follows, sanctions, columns and matches that they brought to a merge. */
 export async function planUnmergedPlayer(context, { id, mergeId }) {
   const { db } = context;
   const { keptId, matchIds, columnIds } = (await mergeRef(db, mergeId).get()).data();
@@ -97,6 +99,7 @@ export async function planUnmergedPlayer(context, { id, mergeId }) {
 
   const steps = [
     await stepsReturningFollows(db, { kind: "player", fromId, toId: id, mergeId }),
+    await stepsReturningSanctions(db, { playerId: id, mergeId }),
     stepsInColumns(db, columnIds, readHeirs),
     await stepsInMatches(context, matchIds, readHeirs),
   ];

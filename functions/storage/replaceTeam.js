@@ -10,6 +10,7 @@ import { entityRef } from "../lib/entities.js";
 import { noteChange } from "./matchHistory.js";
 import { stepsMovingFollows, stepsReturningFollows } from "./movedFollows.js";
 import { matchRefs, stateFrom } from "./readMatches.js";
+import { readSanctionsOfTeam, storeSanction } from "./sanctions.js";
 import { deleteIfEmpty } from "./sharedDocuments.js";
 import { stagePlanRef, storeStagePlan } from "./stagePlans.js";
 import { storeCompetition } from "./storeEntities.js";
@@ -41,6 +42,7 @@ function replaceInCompetition(context, competitionId, { id, formerId }) {
 
     const plan = (await store.reader.get(stagePlanRef(db, competitionId))).data();
     const states = await readStatesOf(store, formerId, schedule);
+    const sanctions = await readSanctionsOfTeam(store, { competitionId, teamId: formerId });
     const competition = withTeamCopied(withoutTeam(withNewTeamIds(stored, newIds), formerId), team);
 
     // No alert is raised: nothing has happened in the match.
@@ -59,6 +61,7 @@ function replaceInCompetition(context, competitionId, { id, formerId }) {
       });
     }
     storeMatches(store, states.map(changeOf));
+    for (const sanction of sanctions) storeSanction(store, sanction, { ...sanction, teamId: id });
   });
 }
 

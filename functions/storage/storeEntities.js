@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { disciplinePath, disciplineRulesOf } from "../domain/discipline/entries.js";
 import { likenessKeysOf } from "../domain/players/namesakes.js";
 import { publicPlayerOf } from "../domain/players/player.js";
 import { tableRulesOf } from "../domain/standings/table.js";
@@ -23,6 +24,7 @@ export function storeCompetition(store, before, competition) {
   }
   storeListing(store, before, competition);
   storeShared(store, `ledgers/${id}`, { fields: { rules: tableRulesOf(competition) } });
+  storeShared(store, disciplinePath(id), { fields: { rules: disciplineRulesOf(competition) } });
 }
 
 export function storeGround({ db, writer }, ground) {

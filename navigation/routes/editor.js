@@ -41,6 +41,8 @@ import ResultsGridScreen from "../../src/screens/editor/ResultsGridScreen.js";
 import RoundFormScreen from "../../src/screens/editor/RoundFormScreen.js";
 import SeasonCoverageScreen from "../../src/screens/editor/SeasonCoverageScreen.js";
 import SeasonEndScreen from "../../src/screens/editor/SeasonEndScreen.js";
+import SanctionFormScreen from "../../src/screens/editor/SanctionFormScreen.js";
+import SanctionsScreen from "../../src/screens/editor/SanctionsScreen.js";
 import TableRulesFormScreen from "../../src/screens/editor/TableRulesFormScreen.js";
 import TeamAnalysisFormScreen from "../../src/screens/editor/TeamAnalysisFormScreen.js";
 import TeamDeskScreen from "../../src/screens/editor/TeamDeskScreen.js";
@@ -58,6 +60,7 @@ export const EDITOR_ROUTES = [
   { name: "PlayerDesk", component: PlayerDeskScreen },
   { name: "OwnedList", component: OwnedListScreen },
   { name: "GroundDesk", component: GroundDeskScreen },
+  { name: "Sanctions", component: SanctionsScreen },
   { name: "ClubDesk", component: ClubDeskScreen },
   { name: "TeamDesk", component: TeamDeskScreen },
   { name: "Correspondents", component: CorrespondentsScreen },
@@ -77,6 +80,7 @@ export const EDITOR_ROUTES = [
   { name: "TeamAnalysisForm", component: TeamAnalysisFormScreen, modal: true },
   { name: "CompetitionForm", component: CompetitionFormScreen, modal: true },
   { name: "TableRulesForm", component: TableRulesFormScreen, modal: true },
+  { name: "SanctionForm", component: SanctionFormScreen, modal: true },
   { name: "UsualStageForm", component: UsualStageFormScreen, modal: true },
   { name: "RoundForm", component: RoundFormScreen, modal: true },
   { name: "GroupsForm", component: GroupsFormScreen, modal: true },

@@ -16,6 +16,7 @@ import LiveScreen from "../../src/screens/LiveScreen.js";
 import MatchScreen from "../../src/screens/MatchScreen.js";
 import MyFollowsScreen from "../../src/screens/MyFollowsScreen.js";
 import MyMediaScreen from "../../src/screens/MyMediaScreen.js";
+import OpponentScreen from "../../src/screens/OpponentScreen.js";
 import PasswordResetScreen from "../../src/screens/PasswordResetScreen.js";
 import PaywallScreen from "../../src/screens/PaywallScreen.js";
 import PhotoViewerScreen from "../../src/screens/PhotoViewerScreen.js";
@@ -24,6 +25,7 @@ import ProfileScreen from "../../src/screens/ProfileScreen.js";
 import PurchaseScreen from "../../src/screens/PurchaseScreen.js";
 import RegisterScreen from "../../src/screens/RegisterScreen.js";
 import SignInScreen from "../../src/screens/SignInScreen.js";
+import SuspensionsScreen from "../../src/screens/SuspensionsScreen.js";
 import TeamScreen from "../../src/screens/TeamScreen.js";
 import VideoScreen from "../../src/screens/VideoScreen.js";
 
@@ -63,6 +65,8 @@ export const READER_ROUTES = [
   { name: "Club", component: ClubScreen, path: "societa/:clubId" },
   { name: "Team", component: TeamScreen, path: "squadra/:teamId" },
   { name: "Compare", component: CompareScreen },
+  { name: "Opponent", component: OpponentScreen },
+  { name: "Suspensions", component: SuspensionsScreen },
   { name: "Leaderboard", component: LeaderboardScreen },
   { name: "PhotoViewer", component: PhotoViewerScreen },
   { name: "Purchase", component: PurchaseScreen },

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { columnItemOf } from "../../functions/domain/alerts/feed.js";
 import { competitionWith } from "../../functions/domain/competitions/competition.js";
 import { EMPTY_RECORD, recomputeMatch } from "../../functions/domain/match/matchRecord.js";
-import { playerIn, sortNameOf } from "../../functions/domain/players/player.js";
+import { playerIn, publicNameOf, sortNameOf } from "../../functions/domain/players/player.js";
 import { documentsOf, entriesOf } from "../../functions/domain/projections/matchProjections.js";
 import { clubWith } from "../../functions/domain/teams/club.js";
 import { groundWith } from "../../functions/domain/teams/ground.js";
@@ -14,6 +14,7 @@ import { teamWithCopies, withGroundCopied } from "../../functions/storage/clubCo
 import { matchWithCopies, recordWithCopies } from "../../functions/storage/copies.js";
 import { storeListing } from "../../functions/storage/directories.js";
 import { requireWholeState } from "../../functions/storage/readMatches.js";
+import { storeSanction } from "../../functions/storage/sanctions.js";
 import { storeStagePlan } from "../../functions/storage/stagePlans.js";
 import {
   storeClub,
@@ -33,6 +34,7 @@ const PRIVATE_COLLECTIONS = [
   "teamStats",
   "playerStats",
   "competitionStats",
+  "discipline",
   "textIndex",
   "fixtureLists",
   "spellings",
@@ -113,6 +115,13 @@ async function rebuildMatch(snapshot, tools) {
   ]);
   const match = competition ? matchWithCopies(stored, competition, coverage) : stored;
   storeMatch(storeOf(tools), null, recomputeMatch(requireWholeState(match, record)));
+}
+
+async function rebuildSanction(snapshot, tools) {
+  const sanction = requireWhole(snapshot.ref.path, snapshot.data());
+  const player = sanction.playerId && (await tools.read(`playerDetails/${sanction.playerId}`));
+  const name = player ? publicNameOf(player) : sanction.name;
+  storeSanction(storeOf(tools), null, { ...sanction, name });
 }
 
 async function rebuildColumn(snapshot, { db, batch, read }) {
@@ -207,6 +216,7 @@ export const REBUILD_STEPS = [
   { collection: "competitions", change: rebuildCompetition },
   { collection: "stagePlans", change: rebuildStagePlan },
   { collection: "matches", change: rebuildMatch, pageSize: 10 },
+  { collection: "sanctions", change: rebuildSanction },
   { collection: "columnDrafts", change: rebuildColumn },
   { collection: "columnDrafts", change: indexAs("column") },
   { collection: "reports", change: indexAs("report") },

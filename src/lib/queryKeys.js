@@ -26,12 +26,14 @@ export const QUERY_TAGS = {
   neighbouringDay: ["matches"],
   editorMatches: MATCHES,
   matchRevision: ["matches"],
-  "matches.getRecord": MATCHES,
+  "matches.getRecord": [...MATCHES, "sanctions"],
   "matches.getHistory": MATCHES,
   "matches.getWeekend": MATCHES,
   proposals: ["proposals"],
   "proposals.preview": MATCHES,
   "inbox.listAcceptances": ["acceptances"],
+  "newsroom.listSanctions": [...MATCHES, "sanctions"],
+  "newsroom.getSanction": ["sanctions"],
 
   competitions: COMPETITIONS,
   directories: COMPETITIONS,
@@ -72,7 +74,10 @@ export const QUERY_TAGS = {
 
   "stats.getBoxScore": LOCKED_MATCHES,
   "stats.getLeaderboard": LOCKED_MATCHES,
-  "stats.getPlayerProfile": LOCKED_MATCHES,
+  "stats.getMeetings": MATCHES,
+  "stats.getOpponents": [...LOCKED_MATCHES, "sanctions"],
+  "stats.getSuspensions": [...LOCKED_MATCHES, "sanctions"],
+  "stats.getPlayerProfile": [...LOCKED_MATCHES, "sanctions"],
   "stats.getTeamProfile": [...LOCKED_MATCHES, "analyses"],
 
   "reports.getRatings": LOCKED_MATCHES,

@@ -28,6 +28,8 @@ export const ACTION_TAGS = {
   "newsroom.answerRequest": ["requests", "teams", "players"],
   "newsroom.saveStages": ["competitions", "matches"],
   "newsroom.clearDisputedMatches": ["matches"],
+  "newsroom.saveSanction": ["sanctions"],
+  "newsroom.deleteSanction": ["sanctions"],
   "newsroom.saveGround": ["teams"],
   "newsroom.deleteGround": ["teams"],
   "newsroom.saveClub": ["teams"],
@@ -47,7 +49,8 @@ export const ACTION_TAGS = {
 
   "inbox.read": [],
   "inbox.accept": ["acceptances", "matches", "proposals", "teams"],
-  "inbox.undo": ["acceptances", "competitions", "matches", "proposals", "teams"],
+  "inbox.acceptSanctions": ["acceptances", "sanctions"],
+  "inbox.undo": ["acceptances", "sanctions", "competitions", "matches", "proposals", "teams"],
   "correspondents.invite": ["correspondents"],
   "correspondents.withdrawInvitation": ["correspondents"],
   "correspondents.remove": ["correspondents"],

@@ -6,6 +6,7 @@ import { FollowButton } from "../features/follows/FollowButton.js";
 import { SquadTab } from "../features/teams/SquadTab.js";
 import { TeamHeading } from "../features/teams/TeamHeading.js";
 import { TeamProfile } from "../features/teams/TeamProfile.js";
+import { TeamSuspensions } from "../features/teams/TeamSuspensions.js";
 import { useTeamProfile } from "../features/teams/useTeamProfile.js";
 import { useTurnToHeir } from "../football/merged/useTurnToHeir.js";
 import { teamSource } from "../football/teams/queries.js";
@@ -44,6 +45,9 @@ export default function TeamScreen({ route, navigation }) {
           <>
             <TeamHeading team={publicTeam} />
             <Segments options={TABS} value={tab} onChange={setTab} />
+            {tab === "squad" && profile.data?.competition && (
+              <TeamSuspensions teamId={teamId} competitionId={profile.data.competition.id} />
+            )}
             {tab === "squad" ? (
               <SquadTab teamId={teamId} profile={profile.data} />
             ) : (

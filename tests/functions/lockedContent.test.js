@@ -1,7 +1,16 @@
 import { setRole } from "../../functions/features/accounts/roles.js";
 import { features } from "../../functions/features/index.js";
 import { shopper } from "../support/billing.js";
-import { aLeague, aLineup, anEvent, aPlayer, aResult, randomId, send } from "../support/league.js";
+import {
+  aLeague,
+  aLineup,
+  anEvent,
+  aPlayer,
+  aResult,
+  create,
+  randomId,
+  send,
+} from "../support/league.js";
 import { withRules } from "../support/rules.js";
 import { aServer } from "../support/server.js";
 
@@ -12,6 +21,8 @@ const LOCKED_ACTIONS = [
   ["stats.getPlayerProfile", "strength"],
   ["stats.getTeamProfile", "teamAnalysis"],
   ["stats.getLeaderboard", "birthYear"],
+  ["stats.getSuspensions", "bannedCoach"],
+  ["stats.getOpponents", "bannedCoach"],
 ];
 
 // Each value is one that nothing else in the database has.
@@ -24,6 +35,7 @@ const SECRETS = {
   reportBody: "Il palo salva gli ospiti",
   reportAnalysis: "Pressing alto",
   teamAnalysis: "Difesa a tre",
+  bannedCoach: "Furlan Ettore",
 };
 
 const FOR_SUBSCRIBERS = {
@@ -78,6 +90,11 @@ async function writeAbout(editor, { matchId, teamId, playerId }) {
   await publish("reports.publishAnalysis", teamId, { body: SECRETS.teamAnalysis });
 }
 
+function banCoach(editor, { competitionId, teamId }) {
+  const coach = { competitionId, teamId, role: "coach", name: SECRETS.bannedCoach };
+  return create(editor, "Sanction", { ...coach, day: "2026-07-01", kind: "matches", matches: 2 });
+}
+
 async function aBuyer(laterEvent) {
   const user = await server.aReader();
   const transaction = await shopper.buy(user, "monthly");
@@ -94,6 +111,7 @@ beforeAll(async () => {
   users.refunded = await aBuyer("refund");
   ids = await aCoveredMatch(users.editor);
   await writeAbout(users.editor, ids);
+  ids.sanctionId = await banCoach(users.editor, ids);
 });
 
 describe.each(LOCKED_ACTIONS)("%s", (action, secret) => {
@@ -154,7 +172,7 @@ describe("everything within reach", () => {
     return Promise.all(calls.map((call) => call.catch(ignoreRefusal)));
   }
 
-  test("of a non-subscriber holds no rating, report, minutes, strength or analysis", async () => {
+  test("of a non-subscriber holds no rating, report, minutes, strength, analysis or ban", async () => {
     const reached = [await readableDocuments(), await repliesOfEveryAction(users.reader)];
 
     expect(valuesIn(reached)).toContain("Mario Rossi");

@@ -1,5 +1,5 @@
 import { readNotice } from "../../functions/domain/notices/readNotice.js";
-import { competitionsFrom, proposalOf } from "../../scripts/noticeFormats.js";
+import { competitionsFrom, proposalsOf } from "../../scripts/noticeFormats.js";
 
 function aCompetition(name, category, lines) {
   const matches = lines.map((line) => {
@@ -37,9 +37,7 @@ export const SMALL_REGION = {
 };
 
 export function proposalsFor(text, { today, competitions } = SMALL_REGION) {
-  return readNotice(text, { today, competitions: competitionsFrom(competitions) }).readings.map(
-    proposalOf,
-  );
+  return proposalsOf(readNotice(text, { today, competitions: competitionsFrom(competitions) }));
 }
 
 /** What some lines give in the small region, as in "e2 2-1", "e2 postponed" or "doubt e1 r1". */

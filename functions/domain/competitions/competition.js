@@ -11,6 +11,7 @@ import { compareNames, searchFieldsOf, wordsOf } from "../search.js";
 import { categorySchema, defaultMatchLength } from "../teams/categories.js";
 import { chosenTeamSchema, teamSummaryOf } from "../teams/team.js";
 import { FIRST_VERSION, versionAfter } from "../versioning.js";
+import { banYellowsSchema } from "./banYellows.js";
 import { LEVELS, listOrderOf, qualifiersOf } from "./directory.js";
 
 export const MAX_TEAMS = 40;
@@ -134,6 +135,8 @@ const fieldsSchema = z.object({
   tieBreak: z
     .enum(["goalDifference", "headToHead"], "Scegli il criterio di parità.")
     .default("goalDifference"),
+  leagueBanYellows: banYellowsSchema,
+  cupBanYellows: banYellowsSchema,
   ...exceptionFields,
   zones: z.array(zoneSchema).max(MAX_ZONES, `Al massimo ${MAX_ZONES} zone.`).default([]),
 });

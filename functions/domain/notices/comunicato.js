@@ -3,6 +3,7 @@ import { groupBy } from "../groupBy.js";
 import { readChangeRows } from "./changeRows.js";
 import { BLOCK } from "./resultColumns.js";
 import { readResultRows } from "./resultRows.js";
+import { isSanctionText, readSanctionRows } from "./sanctionRows.js";
 import { datesIn, timesIn } from "./text.js";
 
 const SECTION_TITLES = {
@@ -13,9 +14,6 @@ const SECTION_TITLES = {
   other:
     /^(classific(a|he)|errata corrige|corte sportiva|tribunale|programma gare|prossimo turno)/i,
 };
-
-// A section that has no reader is passed over.
-const SECTION_READERS = { results: readResultRows, changes: readChangeRows };
 
 const MAX_HEADING_LENGTH = 90;
 const MAX_OTHER_WORDS = 5;
@@ -42,9 +40,11 @@ export function isComunicato(lines) {
   const isTitle = (text) => /\b(gare|variazioni|modifiche)\b/i.test(text);
   const opensChanges = (text) =>
     isTitle(text) && !RESULT_ROW.test(text) && sectionOpenedBy(text) === "changes";
-  const official = /^(comunicato ufficiale|risultati ufficiali|giudice sportivo)\b/i;
+  const isOfficial = (text) =>
+    /^(comunicato ufficiale|risultati ufficiali)\b/i.test(text) ||
+    sectionOpenedBy(text) === "discipline";
   return lines.some(
-    ({ text }) => official.test(text) || text.search(BLOCK) >= 0 || opensChanges(text),
+    ({ text }) => isOfficial(text) || text.search(BLOCK) >= 0 || opensChanges(text),
   );
 }
 
@@ -60,6 +60,8 @@ function scopeAfter(current, title) {
 
 /** The heading that holds after a line, or null if the line is no heading. */
 function headingAfter(heading, text) {
+  if (heading.section === "discipline" && isSanctionText(text)) return null;
+
   const [title] = titleOf(text).split(BLOCK);
   const [date] = datesIn(text);
   const day = DAY_HEADING.test(text) && date?.day;
@@ -92,9 +94,21 @@ function underHeadings(lines) {
   return body;
 }
 
+function publicationDayOf(lines) {
+  const title = lines.find(({ text }) => /^comunicato ufficiale\b/i.test(text));
+  return datesIn(title?.text ?? "")[0]?.day ?? null;
+}
+
+/** What is `found` about matches, and the judge's `sanctions`. Any other section is passed over. */
 export function readComunicato(lines, circumstances) {
   const sections = groupBy(underHeadings(lines), ({ heading }) => heading.section);
-  return Object.entries(SECTION_READERS).flatMap(([section, read]) =>
-    read(sections.get(section) ?? [], circumstances),
-  );
+  const linesOf = (section) => sections.get(section) ?? [];
+  const publishedOn = publicationDayOf(lines);
+  return {
+    found: [
+      ...readResultRows(linesOf("results"), circumstances),
+      ...readChangeRows(linesOf("changes"), circumstances),
+    ],
+    sanctions: readSanctionRows(linesOf("discipline"), { ...circumstances, publishedOn }),
+  };
 }

@@ -85,7 +85,8 @@ function withoutRunningScores(readings) {
 
 /**
  * Matches a comunicato or a chat against the fixtures of some `competitions`, as `indexFixtures`
- * takes them. Gives its `readings`, a sure one at most for each match, and the lines `passedOver`.
+ * takes them. Gives its `readings`, a sure one at most for each match, the `sanctions` of
+ * `readSanctionRows`, and the lines `passedOver`.
  */
 export function readNotice(text, { competitions, today }) {
   const allLines = linesOf(text);
@@ -94,16 +95,16 @@ export function readNotice(text, { competitions, today }) {
   const isShort = (line) => line.text.length <= MAX_LINE_LENGTH;
   const messages = messagesOf(allLines, today);
 
-  const found =
+  const shortMessages = messages.map((each) => ({ ...each, lines: each.lines.filter(isShort) }));
+  const { found, sanctions } =
     kindOf(text) === "comunicato"
       ? readComunicato(allLines.filter(isShort), { index, today })
-      : readChat(
-          messages.map((each) => ({ ...each, lines: each.lines.filter(isShort) })),
-          index,
-        );
+      : { found: readChat(shortMessages, index), sanctions: [] };
   const readings = [...groupBy(found, subjectOf).values()].map(withoutRunningScores).map(merged);
 
-  const readRows = new Set(readings.flatMap(({ lines }) => lines.map(({ row }) => row)));
+  const readRows = new Set(
+    [...readings, ...sanctions].flatMap(({ lines }) => lines.map(({ row }) => row)),
+  );
   const passedOver = messages.flatMap(({ lines }) => lines).filter(({ row }) => !readRows.has(row));
-  return { readings, passedOver };
+  return { readings, sanctions, passedOver };
 }

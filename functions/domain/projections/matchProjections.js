@@ -1,6 +1,7 @@
 import { feedDocumentsOf } from "../alerts/feed.js";
 import { scheduleEntryOf } from "../competitions/schedule.js";
 import { competitionWeekIdOf, weekEntryOf } from "../competitions/week.js";
+import { disciplineEntryOf, disciplinePath } from "../discipline/entries.js";
 import { publicTimelineOf } from "../match/events.js";
 import { fixtureEntryOf } from "../match/fixtureEntry.js";
 import { weekendEntryOf, weekendPathOf } from "../match/weekend.js";
@@ -20,6 +21,7 @@ export const SHARED_COLLECTIONS = [
   "teamMatches",
   "teamStats",
   "playerStats",
+  "discipline",
   "weekends",
 ];
 
@@ -54,5 +56,7 @@ export function entriesOf(state) {
   const finished = ledgerEntryOf(state);
   const ledgerEntry = match.stage ? { ...finished, stageMatch: stageMatchOf(match) } : finished;
   if (ledgerEntry) entries[`ledgers/${match.competitionId}`] = ledgerEntry;
+  const disciplineEntry = disciplineEntryOf(state);
+  if (disciplineEntry) entries[disciplinePath(match.competitionId)] = disciplineEntry;
   return entries;
 }

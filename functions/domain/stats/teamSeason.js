@@ -72,23 +72,26 @@ function teamRecordOf(row, matches) {
   };
 }
 
+/** What some of a team's finished matches add up to. */
+export function totalsOf(matches) {
+  const results = matches.map(({ result }) => result);
+  const countOf = (wanted) => results.filter(({ outcome }) => outcome === wanted).length;
+  return {
+    played: results.length,
+    won: countOf("won"),
+    drawn: countOf("drawn"),
+    lost: countOf("lost"),
+    gf: sumOf(results, ({ gf }) => gf),
+    ga: sumOf(results, ({ ga }) => ga),
+  };
+}
+
 /** What a team did in each stage in which it has a result. */
 function stageRecordsOf(matches) {
   const inStages = matches.filter(({ stage }) => stage);
   return groupsOf(inStages, ({ stage }) => stage.id).map((stageMatches) => {
     const { id, name } = stageMatches.at(-1).stage;
-    const results = stageMatches.map(({ result }) => result);
-    const countOf = (wanted) => results.filter(({ outcome }) => outcome === wanted).length;
-    return {
-      id,
-      name,
-      played: results.length,
-      won: countOf("won"),
-      drawn: countOf("drawn"),
-      lost: countOf("lost"),
-      gf: sumOf(results, ({ gf }) => gf),
-      ga: sumOf(results, ({ ga }) => ga),
-    };
+    return { id, name, ...totalsOf(stageMatches) };
   });
 }
 

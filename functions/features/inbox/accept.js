@@ -92,7 +92,7 @@ async function carryOut(accepting, request, decision) {
   return { status: proposed.length > 0 ? "proposed" : "saved", isSpellingKept };
 }
 
-function asOutcome(error) {
+export function asOutcome(error) {
   if (!(error instanceof Refusal)) throw error;
   return { status: "refused", message: error.message };
 }

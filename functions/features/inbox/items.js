@@ -5,26 +5,18 @@ import { publicNameOf } from "../../domain/players/player.js";
 import { tidyPlaceName } from "../../domain/spreadsheets/nameCells.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readQuery } from "../../lib/documents.js";
-import { mapConcurrently } from "../../lib/mapConcurrently.js";
+import { readRosters } from "./rosters.js";
 
 /** The same fact gives a proposal the same commands, so that it is never proposed twice. */
 export function proposedIdOf(matchId, command) {
   return derivedId(matchId, command);
 }
 
-/** By team. Only a hidden player's owner may learn that a name is theirs. */
-async function readRosters({ db }, facts, editorId) {
-  const withScorers = facts.filter(({ scorersText }) => namedGoalsIn(scorersText).length > 0);
-  const teamIds = new Set(withScorers.flatMap(({ fixture }) => [fixture.home.id, fixture.away.id]));
-  const players = db.collection("playerDetails").where("archived", "==", false);
-
-  async function readRoster(teamId) {
-    const ofTeam = players.where("teamId", "==", teamId);
-    const roster = await readQuery(ofTeam.select("firstName", "lastName", "hidden", "ownerId"));
-    return [teamId, roster.filter(({ hidden, ownerId }) => !hidden || ownerId === editorId)];
-  }
-
-  return new Map(await mapConcurrently([...teamIds], readRoster));
+function teamIdsWithScorers(readings) {
+  return readings
+    .flatMap(({ facts }) => facts)
+    .filter(({ scorersText }) => namedGoalsIn(scorersText).length > 0)
+    .flatMap(({ fixture }) => [fixture.home.id, fixture.away.id]);
 }
 
 async function readProposedIds({ db }, editorId) {
@@ -97,11 +89,7 @@ function groupOf(doubt, options, editorId) {
 /** The inbox's rows: each reading with its `group`, its `lines`, its `doubt` and its `options`. */
 export async function itemsOf(context, readings, editorId) {
   const [rosters, proposedIds] = await Promise.all([
-    readRosters(
-      context,
-      readings.flatMap(({ facts }) => facts),
-      editorId,
-    ),
+    readRosters(context, teamIdsWithScorers(readings), editorId),
     readProposedIds(context, editorId),
   ]);
   return readings.map(({ lines, doubt, facts }, index) => {

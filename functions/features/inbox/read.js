@@ -7,6 +7,7 @@ import { requireEditor } from "../../lib/guards.js";
 import { readCompetitions } from "./competitions.js";
 import { textOfFile } from "./fileText.js";
 import { itemsOf } from "./items.js";
+import { sanctionItemsOf } from "./sanctionItems.js";
 
 const MAX_SHOWN_LENGTH = 200;
 
@@ -46,10 +47,17 @@ export async function read(context, request) {
   if (kind === "sheet") return { kind, text: source.bytes ? text : null };
 
   const competitions = await readCompetitions(context);
-  const { readings, passedOver } = readNotice(text, { competitions, today: dayOf(context.now()) });
+  const { readings, sanctions, passedOver } = readNotice(text, {
+    competitions,
+    today: dayOf(context.now()),
+  });
+  const items = await Promise.all([
+    itemsOf(context, readings, editorId),
+    sanctionItemsOf(context, sanctions, editorId),
+  ]);
   return {
     kind,
-    items: await itemsOf(context, readings, editorId),
+    items: items.flat(),
     passedOver: passedOver.map(({ row, text: line }) => ({
       row,
       text: line.slice(0, MAX_SHOWN_LENGTH).toWellFormed(),

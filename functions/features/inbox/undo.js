@@ -13,12 +13,17 @@ import { changeMatch } from "../../storage/changeMatch.js";
 import { readChanges } from "../../storage/matchHistory.js";
 import { readRestoredState } from "../matches/restore.js";
 import { assignMatch } from "../newsroom/staff/coverage.js";
+import { undoSanctions } from "./acceptSanctions.js";
 import { succeeds } from "./succeeds.js";
 import { undoImport } from "./undoImport.js";
 
 const MAX_LISTED = 10;
 
-const inputSchema = z.object({ id: idSchema, matchId: idSchema.nullish() });
+const inputSchema = z.object({
+  id: idSchema,
+  matchId: idSchema.nullish(),
+  sanctionId: idSchema.nullish(),
+});
 
 /** The editor's acceptances that can still be undone, the last one first. */
 export async function listAcceptances(context, request) {
@@ -33,8 +38,9 @@ export async function listAcceptances(context, request) {
     acceptedAt: acceptance.acceptedAt,
     matchCount: acceptance.matchIds.length + acceptance.newMatchIds.length,
     proposalCount: acceptance.proposals.length,
+    sanctionCount: acceptance.sanctionIds.length,
   }));
-  return acceptances.filter(({ matchCount, proposalCount }) => matchCount + proposalCount > 0);
+  return acceptances.filter((one) => one.matchCount + one.proposalCount + one.sanctionCount > 0);
 }
 
 /** `changes` are those that the acceptance made to the match. */
@@ -91,17 +97,24 @@ async function readTitles(db, matchIds) {
 }
 
 /**
- * Takes an acceptance back, or only what it did to the match `matchId`. A match that has changed
+ * Takes an acceptance back, or only what it did to `matchId` or to `sanctionId`. What has changed
  * since stays as it is, and the reply names it among the `keptTitles`.
  */
 export async function undo(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id, matchId } = parseInput(inputSchema, request.data);
+  const { id, matchId, sanctionId } = parseInput(inputSchema, request.data);
   const snapshot = await acceptanceRef(db, id).get();
   if (!snapshot.exists) return { keptTitles: [] };
   const acceptance = snapshot.data();
   requireOwner(acceptance.editorId, editorId);
+
+  if (sanctionId) {
+    const keptTitles = await undoSanctions(context, id, [sanctionId]);
+    await snapshot.ref.update({ sanctionIds: FieldValue.arrayRemove(sanctionId) });
+    return { keptTitles };
+  }
+  const keptNames = await undoSanctions(context, id, matchId ? [] : acceptance.sanctionIds);
 
   const isUndone = (entry) => !matchId || entry.matchId === matchId;
   const changes = await readQuery(db.collection("matchChanges").where("acceptanceId", "==", id));
@@ -131,5 +144,5 @@ export async function undo(context, request) {
     keptIds.push(...(await undoImport(context, request, acceptance)));
     await snapshot.ref.delete();
   }
-  return { keptTitles: await readTitles(db, keptIds) };
+  return { keptTitles: [...(await readTitles(db, keptIds)), ...keptNames] };
 }

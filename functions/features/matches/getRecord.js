@@ -1,10 +1,12 @@
 import { namedLineupOf } from "../../domain/match/namedLineup.js";
+import { isUnplayed } from "../../domain/match/resultEntry.js";
 import { otherSide, sideOf, SIDES, teamIdOn, teamOn } from "../../domain/match/sides.js";
 import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
 import { readMatchState, requireWholeState } from "../../storage/readMatches.js";
+import { readSuspensions } from "../../storage/sanctions.js";
 
 const inputSchema = z.object({ matchId: idSchema });
 
@@ -47,8 +49,17 @@ async function readLastLineups(db, state) {
   return { home, away };
 }
 
+/** Who is banned from the match. The Console asks often, so none once it has begun with both line-ups. */
+async function readBans(context, match) {
+  if (!isUnplayed(match) && match.lineupTeamIds.length === SIDES.length) return [];
+
+  const { id: matchId, competitionId, teamIds } = match;
+  const suspensions = await readSuspensions(context, { competitionId, matchId, teamIds });
+  return Object.values(suspensions).flatMap(({ bans }) => bans);
+}
+
 /**
- * A match's `{ match, record, lastLineups }`, for the editors who work on it. The last line-ups come
+ * A match's `{ match, record, lastLineups, bans }`, for the editors who work on it. The last two come
  * along because they are needed at the ground, where there may be no signal to ask for them.
  * `serverTime` tells the phone how far off its own clock is.
  */
@@ -60,6 +71,9 @@ export async function getRecord(context, request) {
   if (!state.match.editorIds.includes(editorId)) {
     throw notAllowed("Questa partita è affidata a un altro redattore.");
   }
-  const lastLineups = await readLastLineups(context.db, state);
-  return { ...state, lastLineups, serverTime: context.now() };
+  const [lastLineups, bans] = await Promise.all([
+    readLastLineups(context.db, state),
+    readBans(context, state.match),
+  ]);
+  return { ...state, lastLineups, bans, serverTime: context.now() };
 }

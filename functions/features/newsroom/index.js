@@ -16,6 +16,8 @@ import { deletePlayer } from "./players/deletePlayer.js";
 import { listLookalikes, setPlayerHidden } from "./players/hiding.js";
 import { getPlayer, transferPlayer } from "./players/players.js";
 import { savePlayer } from "./players/savePlayer.js";
+import { deleteSanction, getSanction, listSanctions } from "./sanctions/sanctions.js";
+import { saveSanction } from "./sanctions/saveSanction.js";
 import { getSeasonEnd } from "./seasons/getSeasonEnd.js";
 import { moveSquadsUp } from "./seasons/moveSquadsUp.js";
 import { startSeason } from "./seasons/startSeason.js";
@@ -70,6 +72,10 @@ export const newsroom = {
     moveSquadsUp,
     saveStages,
     clearDisputedMatches,
+    listSanctions,
+    getSanction,
+    saveSanction,
+    deleteSanction,
   },
   triggers: {
     refreshCopies: { on: "created", document: "staleCopies/{noteId}", handler: refreshNotedCopies },

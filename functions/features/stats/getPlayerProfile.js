@@ -7,6 +7,7 @@ import { rankAmongPeers } from "../../domain/stats/percentiles.js";
 import { playersOfSquads } from "../../domain/stats/squads.js";
 import { requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
+import { readSuspensionsOfPlayer } from "./playerSuspensions.js";
 
 const inputSchema = z.object({ playerId: idSchema, season: seasonSchema.nullish() });
 
@@ -44,5 +45,6 @@ export async function getPlayerProfile(context, request) {
     season: shown?.season ?? null,
     matches,
     peerRanking: mainCompetition && (await readPeerRanking(db, player.id, mainCompetition)),
+    suspensions: await readSuspensionsOfPlayer(context, player.id, statsSnapshot.data()),
   };
 }

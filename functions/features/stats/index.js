@@ -1,8 +1,19 @@
 import { getBoxScore } from "./getBoxScore.js";
 import { getLeaderboard } from "./getLeaderboard.js";
+import { getMeetings } from "./getMeetings.js";
+import { getOpponents } from "./getOpponents.js";
 import { getPlayerProfile } from "./getPlayerProfile.js";
+import { getSuspensions } from "./getSuspensions.js";
 import { getTeamProfile } from "./getTeamProfile.js";
 
 export const stats = {
-  actions: { getBoxScore, getPlayerProfile, getTeamProfile, getLeaderboard },
+  actions: {
+    getBoxScore,
+    getPlayerProfile,
+    getTeamProfile,
+    getLeaderboard,
+    getSuspensions,
+    getOpponents,
+    getMeetings,
+  },
 };

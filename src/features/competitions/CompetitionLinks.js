@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { Card } from "../../components/Card.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
+import { SUSPENSIONS_TITLE } from "../../football/discipline/labels.js";
 
 export function CompetitionLinks({ competitionId, toCalendar, toLeaderboard }) {
   const navigation = useNavigation();
@@ -9,7 +9,7 @@ export function CompetitionLinks({ competitionId, toCalendar, toLeaderboard }) {
     navigation.popTo("Tabs", { screen: "Calendar", params: { competitionId } });
 
   return (
-    <Card list>
+    <ListCard>
       {toCalendar && (
         <ListRow
           icon="calendar-outline"
@@ -18,7 +18,12 @@ export function CompetitionLinks({ competitionId, toCalendar, toLeaderboard }) {
           onPress={openCalendar}
         />
       )}
-      {toCalendar && toLeaderboard && <Divider />}
+      <ListRow
+        icon="hand-left-outline"
+        title={SUSPENSIONS_TITLE}
+        subtitle="Chi salta la prossima partita"
+        onPress={() => navigation.navigate("Suspensions", { competitionId })}
+      />
       {toLeaderboard && (
         <ListRow
           icon="podium-outline"
@@ -27,6 +32,6 @@ export function CompetitionLinks({ competitionId, toCalendar, toLeaderboard }) {
           onPress={() => navigation.navigate("Leaderboard", { competitionId })}
         />
       )}
-    </Card>
+    </ListCard>
   );
 }

@@ -1,17 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
-import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
-import { unpackTable } from "../../../functions/domain/standings/publicTable.js";
-import { computeTable } from "../../../functions/domain/standings/table.js";
-import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";
-import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
-import { tableSource } from "../../football/competitions/queries.js";
-import { FormChips } from "../../football/results/FormChips.js";
-import { Crest } from "../../football/teams/Crest.js";
-import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { countOf } from "../../utils/numbers.js";
+import { MatchPreview } from "./MatchPreview.js";
 import { Timeline } from "./Timeline.js";
 
 function whyNothingHappened(match) {
@@ -31,35 +21,6 @@ function whyNothingHappened(match) {
     ? "Gol e cartellini compariranno qui appena arrivano dal campo."
     : "Questa competizione non ha la diretta: il risultato arriva a fine partita.";
   return { icon: "time-outline", title: "Ancora nessun evento", sentence };
-}
-
-/** Where the two sides stand and their last results, once both have played. */
-function MatchPreview({ match }) {
-  const navigation = useNavigation();
-  const { competitionId } = match;
-  const competition = useFirestoreQuery(tableSource(competitionId), { select: unpackTable }).data;
-  const table = competition ? computeTable(competition, competition.results) : [];
-  const sides = SIDES.map((side) => {
-    const team = teamOn(match, side);
-    return { team, row: table.find(({ teamId }) => teamId === team.id) };
-  });
-  if (!sides.every(({ row }) => row?.played > 0)) return null;
-
-  return (
-    <Card list title="Come ci arrivano">
-      {sides.map(({ team, row }) => (
-        <ListRow
-          key={team.id}
-          role="link"
-          leading={<Crest team={team} />}
-          title={team.shortName}
-          subtitle={`${row.position}° · ${countOf(row.points, "punto", "punti")}`}
-          trailing={<FormChips form={row.form} />}
-          onPress={() => navigation.navigate("Team", { teamId: team.id, competitionId })}
-        />
-      ))}
-    </Card>
-  );
 }
 
 /** `events` is the query of the match's events. */

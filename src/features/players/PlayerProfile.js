@@ -8,6 +8,7 @@ import { Locked } from "../billing/Locked.js";
 import { CompareButton } from "../compare/CompareButton.js";
 import { CareerTab } from "./CareerTab.js";
 import { MatchLogTab } from "./MatchLogTab.js";
+import { PlayerSuspensions } from "./PlayerSuspensions.js";
 import { SeasonTab } from "./SeasonTab.js";
 import { StrengthsCard } from "./StrengthsCard.js";
 
@@ -32,6 +33,7 @@ function Figures({ query, tab, season, onChooseSeason }) {
   const Content = profile.season ? TAB_CONTENTS[tab] : NoMatchesYet;
   return (
     <>
+      {tab === "season" && <PlayerSuspensions suspensions={profile.suspensions} />}
       <Row>
         <Row grow>
           {profile.season && tab !== "career" && (

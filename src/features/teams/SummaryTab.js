@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { otherSide } from "../../../functions/domain/match/sides.js";
 import { Card } from "../../components/Card.js";
 import { rankTicksFor } from "../../components/charts/geometry.js";
 import { TrendChart } from "../../components/charts/TrendChart.js";
-import { DataTable } from "../../components/DataTable.js";
 import { Row } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
+import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { StatTiles } from "../../components/StatTiles.js";
 import { Text } from "../../components/Text.js";
@@ -14,6 +15,7 @@ import { Touchable } from "../../components/Touchable.js";
 import { AnalysisCard } from "../../football/articles/AnalysisCard.js";
 import { formatMatchday } from "../../football/matches/labels.js";
 import { formatDayAndMonth, formatPosition } from "../../football/results/labels.js";
+import { RecordsTable } from "../../football/results/RecordsTable.js";
 import { ResultChip } from "../../football/results/ResultChip.js";
 import { spokenResultOf, TeamMatchRow } from "../../football/results/TeamMatchRow.js";
 import { Crest } from "../../football/teams/Crest.js";
@@ -22,14 +24,6 @@ import { space } from "../../theme/tokens.js";
 import { countOf, UNKNOWN } from "../../utils/numbers.js";
 
 const POSITION_TITLE = "Posizione in classifica";
-
-const STAGE_COLUMNS = [
-  { heading: "G", spoken: "giocate", width: 26, isKey: true },
-  { heading: "V", spoken: "vinte", width: 26 },
-  { heading: "N", spoken: "pareggiate", width: 26 },
-  { heading: "P", spoken: "perse", width: 26 },
-  { heading: "Reti", width: 48 },
-];
 
 function tilesOf({ records, positions, hasTable }) {
   const { position, points, played, won, drawn, lost } = records.overall;
@@ -97,12 +91,9 @@ function LastFiveCard({ matches }) {
 
 function StagesCard({ stages }) {
   if (stages.length === 0) return null;
-  const rows = stages.map(({ id, name, played, won, drawn, lost, gf, ga }) => {
-    return { key: id, title: name, cells: [played, won, drawn, lost, `${gf}:${ga}`] };
-  });
   return (
     <Card>
-      <DataTable heading="Fase" columns={STAGE_COLUMNS} rows={rows} />
+      <RecordsTable heading="Fase" records={stages} />
     </Card>
   );
 }
@@ -129,16 +120,29 @@ function isAhead({ status, day }, today) {
   return status === "live" || (status === "scheduled" && day >= today);
 }
 
+function NextMatchCard({ match }) {
+  const navigation = useNavigation();
+  const openOpponent = () =>
+    navigation.navigate("Opponent", { matchId: match.matchId, side: otherSide(match.side) });
+  return (
+    <ListCard title={match.status === "live" ? "In campo adesso" : "Prossima partita"}>
+      <TeamMatchRow match={match} />
+      <ListRow
+        icon="clipboard-outline"
+        title="L'avversario"
+        subtitle="Probabili formazioni, squalificati e numeri"
+        onPress={openOpponent}
+      />
+    </ListCard>
+  );
+}
+
 export function SummaryTab({ profile: { season, analysis } }) {
   const today = useToday();
   const nextMatch = season.fixtures.find((match) => isAhead(match, today) && !isCalledOff(match));
   return (
     <>
-      {nextMatch && (
-        <ListCard title={nextMatch.status === "live" ? "In campo adesso" : "Prossima partita"}>
-          <TeamMatchRow match={nextMatch} />
-        </ListCard>
-      )}
+      {nextMatch && <NextMatchCard match={nextMatch} />}
       {!season.exclusion && <Standing season={season} />}
       <AnalysisCard analysis={analysis} players={season.players} />
     </>

@@ -84,10 +84,17 @@ export function CompetitionSettings({ competition }) {
           title="Regole della classifica"
           subtitle={
             hasLeague(competition)
-              ? "Penalizzazioni, ritiri, zone, parità e durata"
-              : "Parità nei gironi e durata"
+              ? "Penalizzazioni, ritiri, zone, parità, durata e diffide"
+              : "Parità nei gironi, durata e diffide"
           }
           to="TableRulesForm"
+          params={params}
+        />
+        <LinkRow
+          icon="hand-left-outline"
+          title="Squalificati e diffidati"
+          subtitle="Inserisci, riduci o revoca un provvedimento"
+          to="Sanctions"
           params={params}
         />
         <LinkRow

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { USUAL_BAN_YELLOWS } from "../../../functions/domain/competitions/banYellows.js";
 import {
   competitionSchema,
   hasLeague,
@@ -7,7 +8,7 @@ import {
 import { defaultMatchLength } from "../../../functions/domain/teams/categories.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
-import { NumberField } from "../../components/forms/TextField.js";
+import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { Row } from "../../components/Layout.js";
 import { space } from "../../theme/tokens.js";
 import { RuleList } from "../forms/RuleList.js";
@@ -48,6 +49,18 @@ function Zones() {
   );
 }
 
+function BanYellowsField({ name, label }) {
+  return (
+    <TextField
+      name={name}
+      label={label}
+      placeholder={USUAL_BAN_YELLOWS[name]}
+      hint="Le ammonizioni che squalificano. Dopo l'ultima si ripete l'ultimo intervallo."
+      keyboardType="numbers-and-punctuation"
+    />
+  );
+}
+
 export function TableRulesForm({ title, competition }) {
   const { form, save } = useCompetitionForm(competitionSchema, competition);
   const usualLength = defaultMatchLength(competition.category);
@@ -66,6 +79,13 @@ export function TableRulesForm({ title, competition }) {
         placeholder={`${usualLength}, come da categoria`}
         hint="La somma dei due tempi: per 2×35 scrivi 70."
         maxLength={3}
+      />
+      {hasLeague(competition) && (
+        <BanYellowsField name="leagueBanYellows" label="Ammonizioni in campionato" />
+      )}
+      <BanYellowsField
+        name="cupBanYellows"
+        label={hasLeague(competition) ? "Ammonizioni nei play-off e play-out" : "Ammonizioni"}
       />
       {hasLeague(competition) && (
         <>

@@ -13,6 +13,8 @@ function blankCompetition() {
     teamIds: [],
     matchLength: null,
     tieBreak: "goalDifference",
+    leagueBanYellows: null,
+    cupBanYellows: null,
     penalties: [],
     exclusions: [],
     tieOrders: [],

@@ -13,11 +13,20 @@ import { useKeptMatch } from "./useKeptMatch.js";
 import { useOtherPhones } from "./useOtherPhones.js";
 import { useRosters } from "./useRosters.js";
 
-function Provider({ state, entries, lastLineups, refresh, children }) {
+function Provider({ state, entries, lastLineups, bans, refresh, children }) {
   const recorder = createRecorder(useOutbox(), state.match.id);
   const { rosters, hasRosters } = useRosters(state.match, entries);
   useOtherPhones(state.match.id, refresh);
-  const covered = { ...state, ...recorder, entries, lastLineups, rosters, hasRosters, refresh };
+  const covered = {
+    ...state,
+    ...recorder,
+    entries,
+    lastLineups,
+    bans,
+    rosters,
+    hasRosters,
+    refresh,
+  };
   return <CoveredMatchContext value={covered}>{children}</CoveredMatchContext>;
 }
 
@@ -46,12 +55,18 @@ function whyClosed(query, state, userId) {
  */
 export function CoveredMatch({ matchId, whenClosed, children, ...page }) {
   const { userId } = useAccount();
-  const { query, state, entries, lastLineups } = useKeptMatch(matchId);
+  const { query, state, entries, lastLineups, bans } = useKeptMatch(matchId);
   const reason = whyClosed(query, state, userId);
 
   if (state && !reason) {
     return (
-      <Provider state={state} entries={entries} lastLineups={lastLineups} refresh={query.refetch}>
+      <Provider
+        state={state}
+        entries={entries}
+        lastLineups={lastLineups}
+        bans={bans}
+        refresh={query.refetch}
+      >
         {children}
       </Provider>
     );

@@ -4,7 +4,7 @@ export const CoveredMatchContext = createContext(null);
 
 /**
  * Inside a CoveredMatch: its `match` and `record` with the waiting taps applied, its outbox
- * `entries`, its `lastLineups`, what `useRosters` gives, and the recorder's `enqueue`, `repair` and
+ * `entries`, its `lastLineups` and `bans`, what `useRosters` gives, and the recorder's `enqueue`, `repair` and
  * `addPlayer`.
  */
 export function useCoveredMatch() {

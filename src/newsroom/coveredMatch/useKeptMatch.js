@@ -29,5 +29,6 @@ export function useKeptMatch(matchId) {
     entries,
     state: isAvailable ? withWaitingEntries(serverState, entries) : null,
     lastLineups: serverState?.lastLineups,
+    bans: serverState?.bans ?? [],
   };
 }

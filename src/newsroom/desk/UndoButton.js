@@ -9,7 +9,7 @@ import { messageOf } from "../../lib/errors.js";
 
 const QUESTION = {
   title: "Annullare tutto ciò che hai accettato?",
-  message: "Le partite tornano com'erano, tranne quelle cambiate nel frattempo.",
+  message: "Torna tutto com'era, tranne ciò che è cambiato nel frattempo.",
   confirmLabel: "Annulla tutto",
   cancelLabel: "Lascia com'è",
   destructive: true,

@@ -8,10 +8,11 @@ import { capitalize, formatAge } from "../../utils/dates.js";
 import { countOf } from "../../utils/numbers.js";
 import { UndoButton } from "../desk/UndoButton.js";
 
-function titleOf({ matchCount, proposalCount }) {
+function titleOf({ matchCount, proposalCount, sanctionCount }) {
   const counts = [
     matchCount > 0 && countOf(matchCount, "partita", "partite"),
     proposalCount > 0 && countOf(proposalCount, "proposta", "proposte"),
+    sanctionCount > 0 && countOf(sanctionCount, "provvedimento", "provvedimenti"),
   ];
   return counts.filter(Boolean).join(", ");
 }

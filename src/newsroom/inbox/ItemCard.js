@@ -10,7 +10,7 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
-import { factLabelOf, GROUPS, spellingNoteOf, titleOf } from "./labels.js";
+import { GROUPS, newsOf, spellingNoteOf, subjectOf } from "./labels.js";
 import { Candidate, OptionSummary, useChooseOption } from "./Option.js";
 import { isStored } from "./useAcceptance.js";
 
@@ -31,7 +31,7 @@ function Outcome({ outcome, nameOf, onUndo }) {
         compact
         variant="plain"
         label="Annulla"
-        aria-label={`Annulla ${titleOf(option.match)}`}
+        aria-label={`Annulla ${subjectOf(option)}`}
         onPress={() => onUndo(outcome)}
       />
     </Row>
@@ -41,14 +41,14 @@ function Outcome({ outcome, nameOf, onUndo }) {
 function SureItem({ item, outcome, today, nameOf, onAccept, onLeaveOut }) {
   const { userId } = useAccount();
   const [option] = item.options;
-  const { match, fact } = option;
+  const { match } = option;
   const isTaken = outcome?.status !== "leftOut";
   return (
     <>
       <Touchable
         role="checkbox"
         aria-checked={isTaken}
-        label={`${titleOf(match)}: ${factLabelOf(fact)}`}
+        label={`${subjectOf(option)}: ${newsOf(option, today)}`}
         onPress={() => onLeaveOut(item.id, isTaken)}
         style={styles.choice}
       >
@@ -92,13 +92,15 @@ function OpenQuestion({ item, today, nameOf, onAccept, onLeaveOut }) {
     );
   }
   const [option] = item.options;
-  const label =
-    option.verdict === "byHand" ? "Apri la partita" : `Salva ${factLabelOf(option.fact)}`;
+  const label = option.verdict === "byHand" ? "Apri la partita" : `Salva ${newsOf(option, today)}`;
   return (
     <>
       <Row>
         <OptionSummary option={option} today={today} />
       </Row>
+      {item.group === "notOwn" && (
+        <Text variant="meta">Può salvarlo solo chi gestisce la competizione.</Text>
+      )}
       {item.group === "different" && (
         <Row>
           <Button
@@ -156,7 +158,9 @@ function Refused({ outcome: { message, option } }) {
   return (
     <>
       <Notice tone="error">{`Non salvato. ${message}`}</Notice>
-      <Button compact variant="secondary" label="Apri la partita" onPress={open} />
+      {option.match && (
+        <Button compact variant="secondary" label="Apri la partita" onPress={open} />
+      )}
     </>
   );
 }

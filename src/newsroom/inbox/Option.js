@@ -8,7 +8,16 @@ import { Touchable } from "../../components/Touchable.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
 import { colors, radius, space, tint } from "../../theme/tokens.js";
-import { detailsOf, factLabelOf, kickoffLabelOf, titleOf } from "./labels.js";
+import {
+  competitionNameOf,
+  detailsOf,
+  factLabelOf,
+  kickoffLabelOf,
+  newsOf,
+  subjectOf,
+  titleOf,
+} from "./labels.js";
+import { SanctionSummary } from "./SanctionSummary.js";
 
 function Fact({ fact }) {
   if (!fact) return null;
@@ -24,7 +33,7 @@ function Fact({ fact }) {
 }
 
 /** A match with what would be stored in it. Until that `isStored`, it warns of what would be lost. */
-export function OptionSummary({ option, today, isStored }) {
+function MatchSummary({ option, today, isStored }) {
   const { match, fact, verdict, unknownNames = [] } = option;
   const showsStanding = !isStored && (fact ? verdict !== "new" : true);
   return (
@@ -53,6 +62,10 @@ export function OptionSummary({ option, today, isStored }) {
   );
 }
 
+export function OptionSummary(props) {
+  return props.option.sanction ? <SanctionSummary {...props} /> : <MatchSummary {...props} />;
+}
+
 /** Gives what a tap on an option does: it accepts it, or opens a match that needs work by hand. */
 export function useChooseOption({ itemId, nameOf, onAccept }) {
   const navigation = useNavigation();
@@ -62,7 +75,7 @@ export function useChooseOption({ itemId, nameOf, onAccept }) {
   return async function choose(option) {
     const { match, verdict } = option;
     if (verdict === "byHand") return navigation.navigate("MatchDesk", { matchId: match.id });
-    if (match.ownerId === userId || match.competitionOwnerId !== userId)
+    if (!match || match.ownerId === userId || match.competitionOwnerId !== userId)
       return onAccept([{ itemId, option }]);
 
     const answer = await dialogs.choose({
@@ -79,11 +92,11 @@ export function useChooseOption({ itemId, nameOf, onAccept }) {
 
 /** One of the things that a doubtful line may mean. */
 export function Candidate({ option, today, onPress }) {
-  const { match, fact, verdict } = option;
-  const what = verdict === "byHand" ? "apri la partita" : factLabelOf(fact);
+  const { verdict } = option;
+  const what = verdict === "byHand" ? "apri la partita" : newsOf(option, today);
   return (
     <Touchable
-      label={`${titleOf(match)}, ${match.competitionName}: ${what}`}
+      label={`${subjectOf(option)}, ${competitionNameOf(option)}: ${what}`}
       onPress={onPress}
       style={styles.candidate}
     >

@@ -22,7 +22,7 @@ const TITLES = { chat: "Messaggi", comunicato: "Comunicato" };
 const NOTHING_FOUND =
   "Nessuna riga parla di una partita in calendario. Se il calendario manca, importalo prima.";
 const QUESTION_GROUPS = ["doubt", "different"];
-const QUIET_GROUPS = ["known", "passedOver"];
+const QUIET_GROUPS = ["known", "notOwn", "passedOver"];
 
 function groupsOf({ items, passedOver }, outcomes) {
   const groups = groupBy(items, ({ id, group }) =>
@@ -93,7 +93,7 @@ export function Review({ reading, onClose, onUndone }) {
 
   const hasStored = Object.values(outcomes).some(isStored);
   const isSending = Object.values(outcomes).some(({ status }) => status === "sending");
-  const isUndecided = ({ id, group }) => group !== "known" && !outcomes[id]?.status;
+  const isUndecided = ({ id, group }) => !QUIET_GROUPS.includes(group) && !outcomes[id]?.status;
   useLeaveGuard(isSending || reading.items.some(isUndecided), {
     message: "Ciò che non hai ancora accettato non verrà salvato.",
   });

@@ -21,7 +21,7 @@ const SOURCES = [
   {
     icon: "document-text-outline",
     title: "Comunicati",
-    subtitle: "Risultati ufficiali e variazioni, anche in PDF",
+    subtitle: "Risultati, variazioni e squalifiche, anche in PDF",
   },
   {
     icon: "calendar-outline",

@@ -1,4 +1,5 @@
 import { formatFullScore } from "../../../functions/domain/match/resultLabels.js";
+import { formatTerms } from "../../football/discipline/labels.js";
 import { colors } from "../../theme/tokens.js";
 import { formatShortDay } from "../../utils/dates.js";
 import { countOf } from "../../utils/numbers.js";
@@ -9,9 +10,14 @@ export const GROUPS = {
   result: { words: ["risultato nuovo", "risultati nuovi"], color: colors.green, isSure: true },
   different: { words: ["diverso dal nostro", "diversi dai nostri"], color: colors.red },
   change: { words: ["variazione", "variazioni"], color: colors.cyan, isSure: true },
+  sanction: { words: ["provvedimento", "provvedimenti"], color: colors.cyan, isSure: true },
   doubt: { words: ["dubbio", "dubbi"], color: colors.amber },
   colleague: { words: ["per un collega", "per i colleghi"], color: colors.cyan, isSure: true },
   known: { words: ["già salvato", "già salvati"], color: colors.secondary },
+  notOwn: {
+    words: ["provvedimento di un collega", "provvedimenti dei colleghi"],
+    color: colors.secondary,
+  },
   passedOver: { words: ["riga ignorata", "righe ignorate"] },
 };
 
@@ -33,6 +39,20 @@ export function factLabelOf(fact) {
   if (fact.kind === "result") return formatFullScore(fact);
   if (fact.kind === "postponed") return "Rinviata";
   return fact.wasPostponed ? "Recupero" : "Spostata";
+}
+
+/** The match or the person that an option is about. */
+export function subjectOf({ match, sanction, birthYear }) {
+  return sanction ? [sanction.name, birthYear].filter(Boolean).join(" ") : titleOf(match);
+}
+
+/** What an option stores, in a few words. */
+export function newsOf({ fact, sanction }, today) {
+  return sanction ? formatTerms(sanction, today).toLowerCase() : factLabelOf(fact);
+}
+
+export function competitionNameOf(option) {
+  return (option.match ?? option).competitionName;
 }
 
 /** What an option stores besides its label, a line for each thing. */

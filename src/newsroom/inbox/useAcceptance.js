@@ -8,12 +8,16 @@ import { useToast } from "../../components/Toast.js";
 import { useCall } from "../../hooks/useServer.js";
 import { messageOf } from "../../lib/errors.js";
 import { newId } from "../../lib/newId.js";
+import { competitionNameOf } from "./labels.js";
 
 export function isStored(outcome) {
   return ["saved", "proposed"].includes(outcome?.status);
 }
 
-function decisionOf({ option: { match, fact, verdict, spelling }, takesBack = false }) {
+function decisionOf({ option, takesBack = false }) {
+  if (option.sanction) return { sanction: option.sanction, replaces: option.replaces };
+
+  const { match, fact, verdict, spelling } = option;
   const { id: matchId, homeTeamId, awayTeamId } = match;
   const replaces = verdict === "different" ? match.standing : null;
   return { matchId, homeTeamId, awayTeamId, fact, replaces, takesBack, spelling };
@@ -21,7 +25,15 @@ function decisionOf({ option: { match, fact, verdict, spelling }, takesBack = fa
 
 // A girone's matches travel together, so that its table is worked out once.
 function byCompetition(choices) {
-  return [...groupBy(choices, ({ option }) => option.match.competitionName).values()].flat();
+  return [...groupBy(choices, ({ option }) => competitionNameOf(option)).values()].flat();
+}
+
+/** The `{ action, chunk }` of each call that accepts some choices. */
+function callsFor(choices) {
+  const actionOf = ({ option }) => (option.sanction ? "inbox.acceptSanctions" : "inbox.accept");
+  return [...groupBy(byCompetition(choices), actionOf)].flatMap(([action, own]) =>
+    chunksOf(own, MAX_DECISIONS).map((chunk) => ({ action, chunk })),
+  );
 }
 
 /**
@@ -43,22 +55,26 @@ export function useAcceptance() {
   }, []);
 
   async function send(choices) {
-    const chunks = chunksOf(byCompetition(choices), MAX_DECISIONS);
+    const calls = callsFor(choices);
     try {
-      while (chunks.length > 0) {
-        const input = { id, decisions: chunks[0].map(decisionOf) };
-        const reply = await call("inbox.accept", input, { timeout: 2 * MINUTE });
-        note(chunks.shift(), (index) => reply.outcomes[index]);
+      while (calls.length > 0) {
+        const [{ action, chunk }] = calls;
+        const input = { id, decisions: chunk.map(decisionOf) };
+        const reply = await call(action, input, { timeout: 2 * MINUTE });
+        note(calls.shift().chunk, (index) => reply.outcomes[index]);
       }
     } finally {
-      note(chunks.flat(), () => ({ status: null }));
+      const unsent = calls.flatMap(({ chunk }) => chunk);
+      note(unsent, () => ({ status: null }));
     }
   }
 
   async function takeBack(outcome) {
-    const { keptTitles } = await call("inbox.undo", { id, matchId: outcome.option.match.id });
+    const { option, sanctionId } = outcome;
+    const part = sanctionId ? { sanctionId } : { matchId: option.match.id };
+    const { keptTitles } = await call("inbox.undo", { id, ...part });
     if (keptTitles.length > 0)
-      toast("La partita è cambiata nel frattempo: resta com'è.", "warning");
+      toast("Nel frattempo c'è stata una modifica: resta com'è.", "warning");
     else note([outcome], () => ({ status: outcome.isSure ? "leftOut" : null }));
   }
 

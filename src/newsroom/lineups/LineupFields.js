@@ -15,6 +15,7 @@ import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { LineupRow } from "./LineupRow.js";
 import { NoPlayers } from "./NoPlayers.js";
 import { PlayerFinder } from "./PlayerFinder.js";
+import { useBanOf } from "./useBanOf.js";
 
 const COPY_QUESTION = {
   title: "Ripartire dall'ultima distinta?",
@@ -67,6 +68,7 @@ function LastLineupButton({ side, onCopy }) {
 /** One side's part of the line-ups form. */
 export function LineupFields({ side }) {
   const { rosters } = useCoveredMatch();
+  const banOf = useBanOf(side);
   const { dialogs } = useServices();
   const { setValue } = useFormContext();
   const { value: players, onChange } = useController({ name: `${side}.players` }).field;
@@ -99,6 +101,7 @@ export function LineupFields({ side }) {
               key={row.id}
               name={row.name}
               listed={listed}
+              ban={banOf({ playerId: row.id, name: row.name })}
               hasWrongShirt={hasWrongShirt(listed, players)}
               onPlace={(starter) => onChange(withToggledPlace(players, row, starter))}
               onShirt={(shirtNumber) =>

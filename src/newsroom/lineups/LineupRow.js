@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { FigureInput, figureWidthOf } from "../../components/FigureInput.js";
-import { Row } from "../../components/Layout.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors, radius, sizes, space, tint } from "../../theme/tokens.js";
@@ -27,7 +27,7 @@ function PlaceKey({ place, playerName, isChosen, onPress }) {
 }
 
 /** A player who can be listed. `listed` is their entry in the line-up, if they have one. */
-export function LineupRow({ name, listed, hasWrongShirt, onPlace, onShirt }) {
+export function LineupRow({ name, listed, ban, hasWrongShirt, onPlace, onShirt }) {
   return (
     <Row style={styles.row}>
       {listed ? (
@@ -42,9 +42,16 @@ export function LineupRow({ name, listed, hasWrongShirt, onPlace, onShirt }) {
       ) : (
         <View style={styles.noShirt} />
       )}
-      <Text variant="strong" color={listed ? colors.text : colors.secondary} style={styles.name}>
-        {name}
-      </Text>
+      <Stack grow gap={0}>
+        <Text variant="strong" color={listed ? colors.text : colors.secondary}>
+          {name}
+        </Text>
+        {ban && (
+          <Text variant="pill" color={colors.red}>
+            {ban.isConfirmed ? "Squalificato" : "Squalifica da confermare"}
+          </Text>
+        )}
+      </Stack>
       {PLACES.map((place) => (
         <PlaceKey
           key={place.name}
@@ -68,7 +75,6 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderColor: tint(colors.text, 0.15),
   },
-  name: { flex: 1 },
   place: {
     minWidth: sizes.button,
     alignItems: "center",

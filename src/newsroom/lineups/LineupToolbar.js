@@ -7,12 +7,15 @@ import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
 import { describeLineup } from "../coveredMatch/describe.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { useBanOf } from "./useBanOf.js";
 
 /** Stays in sight over the long list: the side, its count, and what is wrong with either side. */
 export function LineupToolbar({ side, onChangeSide }) {
   const { match } = useCoveredMatch();
   const { errors } = useFormState();
   const { players } = useWatch()[side];
+  const banOf = useBanOf(side);
+  const bannedNames = players.filter(banOf).map(({ name }) => name);
   const isComplete = players.filter(({ starter }) => starter).length === MAX_STARTERS;
   const options = SIDES.map((value) => ({ value, label: teamOn(match, value).shortName }));
 
@@ -22,6 +25,11 @@ export function LineupToolbar({ side, onChangeSide }) {
       <Text variant="strong" align="center" color={isComplete ? colors.green : colors.secondary}>
         {describeLineup({ players })}
       </Text>
+      {bannedNames.length > 0 && (
+        <Notice tone="warning">
+          {`${bannedNames.length === 1 ? "Risulta squalificato" : "Risultano squalificati"}: ${bannedNames.join(", ")}`}
+        </Notice>
+      )}
       {options
         .filter(({ value }) => errors[value]?.players)
         .map(({ value, label }) => (

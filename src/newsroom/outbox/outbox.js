@@ -40,7 +40,7 @@ export function createOutbox({ storage, logger, userId, call, onSent, onProposed
     const reply = await callInPhoneTime(name, input);
     const kept = keptState(input.matchId);
     const isOvertaken = kept !== keptBefore && kept?.record.revision > reply.record.revision;
-    // Only a reading brings `lastLineups`, which must outlast the replies to commands.
+    // Only a reading brings `lastLineups` and `bans`, which must outlast the replies to commands.
     const state = isOvertaken ? { ...reply, ...kept } : { ...kept, ...reply };
     if (isRunning) store.keepMatchState(state);
     return state;

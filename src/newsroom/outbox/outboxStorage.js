@@ -56,12 +56,13 @@ export async function readMatchStates(storage, userId) {
 }
 
 // Most players are minors, and the pitch needs only their names.
-function storedPartOf({ match, record, lastLineups, clockOffset }) {
+function storedPartOf({ match, record, lastLineups, bans, clockOffset }) {
   const names = Object.entries(record.people).map(([playerId, { name }]) => [playerId, { name }]);
   return {
     match,
     record: { ...record, people: Object.fromEntries(names) },
     lastLineups,
+    bans,
     clockOffset,
   };
 }

@@ -13,7 +13,7 @@ export function entriesOfMatch({ entries }, matchId) {
 /**
  * What one account's outbox holds, in memory and on the phone: its `entries`, the `unreadable` items
  * found among them, and in `matchStates` the server's last `{ match, record, lastLineups,
- * clockOffset }` of the matches used last. `failures` is in memory only: by match, the
+ * bans, clockOffset }` of the matches used last. `failures` is in memory only: by match, the
  * `{ entryId, error }` of a call that failed and will be made again.
  */
 export function createOutboxStore({ storage, logger, userId }) {

@@ -23,6 +23,7 @@ const COMPETITION_COLLECTIONS = [
   "schedules",
   "fixtureLists",
   "competitionStats",
+  "discipline",
   "importedRows",
 ];
 
@@ -31,6 +32,7 @@ export async function deleteCompetition(context, request) {
   const editorId = await requireEditor(context, request);
   const { id } = parseInput(inputSchema, request.data);
   const columns = db.collection("columns").where("competitionId", "==", id);
+  const sanctions = db.collection("sanctions").where("competitionId", "==", id);
 
   await commitTransaction(context, async (store) => {
     const { reader, writer } = store;
@@ -40,6 +42,9 @@ export async function deleteCompetition(context, request) {
     }
     if (await hasAny(reader, columns)) {
       throw notPossibleNow("Una rubrica cita la competizione: puoi solo archiviarla.");
+    }
+    if (await hasAny(reader, sanctions)) {
+      throw notPossibleNow("La competizione ha dei provvedimenti: eliminali, oppure archiviala.");
     }
 
     // Results that were taken back leave empty statistics, also of teams that have since left.

@@ -25,6 +25,9 @@ export async function deletePlayer(context, request) {
     if (await hasAny(store.reader, naming("matchRecords"))) {
       throw notPossibleNow("Il giocatore compare in una partita: puoi solo archiviarlo.");
     }
+    if (await hasAny(store.reader, db.collection("sanctions").where("playerId", "==", id))) {
+      throw notPossibleNow("Il giocatore ha un provvedimento disciplinare: puoi solo archiviarlo.");
+    }
     if (await hasAny(store.reader, naming("columns"))) {
       throw notPossibleNow("Una rubrica cita il giocatore: puoi solo archiviarlo.");
     }

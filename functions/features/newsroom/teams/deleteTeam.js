@@ -46,6 +46,9 @@ export async function deleteTeam(context, request) {
         "La squadra ha dei giocatori: trasferiscili o eliminali, oppure archiviala.",
       );
     }
+    if (await hasAny(store.reader, db.collection("sanctions").where("teamId", "==", id))) {
+      throw notPossibleNow("La squadra ha dei provvedimenti: eliminali, oppure archiviala.");
+    }
     const club = await readSoleClub(store, team);
     if (club) removeClub(store, club);
     for (const competition of competitions) {

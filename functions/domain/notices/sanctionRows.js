@@ -1,0 +1,164 @@
+import { withoutScopeWords } from "../competitions/scope.js";
+import { haveSameTerms, isBan, termsOf } from "../discipline/sanction.js";
+import { groupBy } from "../groupBy.js";
+import { nameKey } from "../search.js";
+import { addDays } from "../time.js";
+import { teamsCalled } from "./sanctionTeams.js";
+import { opensTerms, termsIn } from "./sanctionTerms.js";
+
+// The judge's decisions are nested lists: who ("CALCIATORI ESPULSI"), then the terms ("SQUALIFICA PER
+// DUE GARE"), then people as "SURNAME NAME (CLUB)". A reason may follow each, and is never kept.
+
+const DOUBTS = {
+  unclearTerms: "Non è chiaro quanto dura la squalifica: inseriscila a mano.",
+  contradiction: "Il testo dice cose diverse sulla stessa persona.",
+};
+
+const ROLE_WORDS = {
+  player: /^(calciat(or|ric)[ei]|giocat(or|ric)[ei]|(non )?espuls[ie])\b/i,
+  coach: /^(allenat(or|ric)[ei]|tecnic[oi])\b/i,
+  official:
+    /^(dirigent|massaggiator|medic|assistent|collaborator|preparator|operator)[eio]\b|^societ[aà]/i,
+};
+const AT_THE_EXPENSE_OF = /^(provvedimenti )?a carico (d\w+ )?/i;
+
+const WORD = "\\p{Lu}[\\p{L}'.-]*";
+const PERSON = `(${WORD}(?: (?:e )?${WORD}){0,6}) ?\\(((?:[^()]|\\([^()]*\\))+)\\)`;
+const NO_CLUB = /\b(infr(azione)?|ammonizione|fase|turno|andata|ritorno)\b/i;
+const NO_PERSON = /^(gar[ae]|campionato) /i;
+const REASON = /^(Per |PER |[a-z])|[a-z]\.$/;
+const OPEN_BRACKET = /\([^)]{0,40}$/;
+const CUT_TITLE = / (in|per|al|il)$/i;
+// "SQUALIFICA PER TRE GARE - ROSSI MARIO (AURORA)" has both on one line.
+const AFTER_TERMS =
+  /(?: - |: |(?<=\bINFR\.?\)|EFFETTIV[AE](?:\/E)?|\/20\d\d) (?!PER\b))(?=\p{Lu})/u;
+
+const isInCapitals = (text) => text.slice(0, 6) === text.slice(0, 6).toUpperCase();
+
+/** The `{ name, club }` with which a text begins, one after the other. */
+function peopleIn(text) {
+  const hasOwnWords = (part) => /\p{L}/u.test(withoutScopeWords(part));
+  return [...text.matchAll(new RegExp(`[ ,;*•-]*(?:e )?${PERSON}`, "guy"))]
+    .filter(([, names, club]) => !NO_PERSON.test(names) && !NO_CLUB.test(club))
+    .filter(([, names, club]) => hasOwnWords(names) && hasOwnWords(club))
+    .flatMap(([, names, club]) => names.split(" e ").map((name) => ({ name, club: club.trim() })));
+}
+
+/** Whether a line is a person or a reason. Either may hold words such as "Coppa", and yet is no heading. */
+export function isSanctionText(text) {
+  return peopleIn(text).length > 0 || REASON.test(text);
+}
+
+/** A PDF's columns break a club's name, or a long title, over two lines. */
+function goesOn(text, next) {
+  if (OPEN_BRACKET.test(text)) return /^[^(]*\)/.test(next);
+  if (next.startsWith("(")) return !/[).]$/.test(text);
+  return opensTerms(text) && CUT_TITLE.test(text);
+}
+
+function withWrappedJoined(lines) {
+  const joined = [];
+  for (const line of lines) {
+    const last = joined.at(-1);
+    if (last && goesOn(last.text, line.text)) {
+      last.text += ` ${line.text}`;
+      last.rows.push(line.row);
+    } else {
+      joined.push({ ...line, rows: [line.row] });
+    }
+  }
+  return joined;
+}
+
+/** Null if the line does not say whom the next decisions are about. */
+function audienceIn(text) {
+  const title = text.replace(AT_THE_EXPENSE_OF, "");
+  const role = Object.keys(ROLE_WORDS).find((one) => ROLE_WORDS[one].test(title));
+  if (!role || isSanctionText(text)) return null;
+  return { role, isSentOff: /(?<!non )espuls/i.test(title) };
+}
+
+/** Each person, with the `audience`, the `title` and the `heading` that they stand under. */
+function listedPeople(lines) {
+  const people = [];
+  let above = {};
+  for (const { text, rows, heading } of withWrappedJoined(lines).filter(
+    (line) => !/^\p{Ll}/u.test(line.text),
+  )) {
+    if (heading !== above.heading) above = { heading };
+    const audience = audienceIn(text);
+    if (audience) above = { heading, audience };
+
+    // Under a title in capitals, "Squalifica aggravata perché…" is a reason.
+    const isReason = above.title && isInCapitals(above.title.text) && /^Squalifica /.test(text);
+    let listed = text;
+    if (opensTerms(text) && !isReason) {
+      const [title] = text.split(AFTER_TERMS);
+      above = { ...above, title: { text: title, rows } };
+      listed = text.slice(title.length).replace(/^:/, "");
+    }
+    people.push(...peopleIn(listed).map((person) => ({ ...above, ...person, rows })));
+  }
+  return people;
+}
+
+function readingsOf({ name, club, rows, title, audience, heading }, { index, today, publishedOn }) {
+  const terms = title && termsIn(title.text);
+  if (!terms) return [];
+  const { candidates, doubt } = teamsCalled(club, heading, {
+    index,
+    latestDay: publishedOn ?? today,
+  });
+  if (candidates.length === 0) return [];
+
+  const lines = [
+    ...title.rows.map((row) => ({ row, text: title.text })),
+    ...rows.map((row) => ({ row, text: `${name} (${club})` })),
+  ];
+  // Only a sending-off bans before the decision is published.
+  const awaitsNotice =
+    terms.kind === "yellows" || (audience?.role === "player" && !audience.isSentOff);
+  const startsOn = publishedOn && awaitsNotice ? addDays(publishedOn, 1) : null;
+  const sanction = { name, role: audience?.role ?? "player", ...termsOf({ ...terms, startsOn }) };
+  const isUnclear = terms.kind === "unknown" || candidates.some(({ day }) => terms.until <= day);
+  if (isUnclear) return [{ lines, sanction, candidates: [], doubt: DOUBTS.unclearTerms }];
+  return [{ lines, sanction, candidates, doubt }];
+}
+
+function caseOf({ sanction, candidates, lines }) {
+  const teams = candidates.map(({ competition, team, day }) => [competition.name, team.id, day]);
+  const about = teams.length > 0 ? teams : lines;
+  return JSON.stringify([nameKey(sanction.name), sanction.role, isBan(sanction), about]);
+}
+
+/** One match can bring a ban for a red card and another for the yellows, and they add up. */
+function merged(readings) {
+  const distinct = readings.filter(
+    ({ sanction }, at) =>
+      readings.findIndex((other) => haveSameTerms(other.sanction, sanction)) === at,
+  );
+  const lines = readings.flatMap((reading) => reading.lines);
+  if (distinct.length === 1) return [{ ...distinct[0], lines }];
+
+  const { matches, yellows } = Object.fromEntries(
+    distinct.map(({ sanction }) => [sanction.kind, sanction]),
+  );
+  if (distinct.length > 2 || !matches || !yellows) {
+    return distinct.map((reading) => ({ ...reading, doubt: DOUBTS.contradiction }));
+  }
+  const sum = {
+    ...yellows,
+    matches: matches.matches + yellows.matches,
+    startsOn: matches.startsOn,
+  };
+  return [{ ...distinct[0], lines, sanction: sum }];
+}
+
+/**
+ * A reading for each person who is banned or warned: its `lines`, its `sanction`, the `candidates`
+ * of `teamsCalled`, and a `doubt` or null. A club that no fixture has is passed over.
+ */
+export function readSanctionRows(lines, circumstances) {
+  const readings = listedPeople(lines).flatMap((person) => readingsOf(person, circumstances));
+  return [...groupBy(readings, caseOf).values()].flatMap(merged);
+}
