@@ -1,6 +1,9 @@
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
+import { SECOND } from "../../functions/domain/time.js";
+import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { fillWithDemoData } from "../demo/index.js";
+import { adminContextOf } from "../emulators/adminContext.js";
 import { runCommand, SetupProblem } from "../emulators/processes.js";
 import { startEmulators } from "../emulators/startEmulators.js";
 import { startExpo } from "../emulators/startExpo.js";
@@ -35,6 +38,12 @@ async function startFilledEmulators(host) {
   return emulators;
 }
 
+// The emulators run no scheduled function.
+function refreshLeaderboardsRegularly() {
+  const context = adminContextOf(DEV_SUITE);
+  setInterval(() => refreshLeaderboards(context).catch(console.error), 20 * SECOND).unref();
+}
+
 await runCommand(async () => {
   const { values } = parseArgs({ options: { phone: { type: "boolean" } } });
   const phoneHost = values.phone ? networkAddress() : undefined;
@@ -47,6 +56,7 @@ await runCommand(async () => {
     startExpo(DEV_SUITE, { phoneHost }),
   ]);
   reloadFunctionsOnChange();
+  refreshLeaderboardsRegularly();
   printWelcome({ previewUrl: expo.previewUrl, phoneHost, logFile: emulators.logFile });
   return Promise.race([emulators.exited, expo.exited]);
 });

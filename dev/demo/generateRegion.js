@@ -17,6 +17,9 @@ import { doubleRoundRobin } from "./roundRobin.js";
 
 const POSITION_BY_SHIRT = "GK DF DF DF DF MF MF MF FW FW FW GK DF DF MF MF FW FW".split(" ");
 const AGE_BY_CATEGORY = { u14: 13, u15: 14, u16: 15, u17: 16, u19: 17 };
+const ADULT_AGE = 18;
+// Each club gives one of these shirts to a boy who plays above his age.
+const YOUNGSTER_SHIRTS = [11, 7, 3, 16, 10];
 const STRENGTHS = {
   GK: ["Riflessi", "Uscite alte", "Gioco con i piedi", "Para i rigori"],
   DF: ["Anticipo", "Colpo di testa", "Marcatura", "Impostazione"],
@@ -84,7 +87,9 @@ export function generateRegion({
     const key = `club-${club}-${age ? year - age : team.category}`;
     if (!squads.has(key)) {
       const players = Array.from({ length: squadSize }, (_, shirtIndex) => {
-        const birthYear = year - (age ?? random.between(19, 33));
+        const usualAge = age ?? random.between(19, 33);
+        const playsUp = shirtIndex === YOUNGSTER_SHIRTS[club % YOUNGSTER_SHIRTS.length] - 1;
+        const birthYear = year - (playsUp ? (age ?? ADULT_AGE) - 1 : usualAge);
         const id = `${key}-shirt-${shirtIndex + 1}`;
         return somePlayer({ id, shirtIndex, team, birthYear, archived: seasonsAgo > 0 });
       });

@@ -1,8 +1,10 @@
 import { setRole, syncRoleClaim } from "../../functions/features/accounts/roles.js";
+import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { adminContextOf } from "../emulators/adminContext.js";
 import { withoutTriggers } from "../emulators/triggers.js";
 import { localCaller } from "../localCaller.js";
 import { LOGINS } from "../logins.js";
+import { addDemoCommentary } from "./commentary.js";
 import { addDemoCorrespondent } from "./correspondents.js";
 import { addDemoCoverage } from "./coverage.js";
 import { addDemoFollows } from "./follows.js";
@@ -46,6 +48,14 @@ const LEAGUES = [
   youthLeague("u16", "Under 16 Regionali", false),
   youthLeague("u15", "Under 15 Élite", true),
   youthLeague("u14", "Under 14 Regionali", false),
+  {
+    ...youthLeague("u14", "Under 14 Provinciali", false),
+    id: "u14-provinciali",
+    level: "provincial",
+    province: "Portalba",
+    firstClub: 12,
+    resultsOnly: true,
+  },
 ];
 
 function youthLeague(category, name, liveCovered) {
@@ -92,6 +102,7 @@ export async function fillWithDemoData(suite) {
     const steps = [
       addDemoStages,
       addDemoPress,
+      addDemoCommentary,
       addDemoMedia,
       addDemoSubscription,
       addDemoFollows,
@@ -100,5 +111,6 @@ export async function fillWithDemoData(suite) {
       addDemoCorrespondent,
     ];
     for (const step of steps) await step({ suite, context, region, users });
+    await refreshLeaderboards(context);
   });
 }

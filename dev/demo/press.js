@@ -3,6 +3,7 @@ import { HOUR, MINUTE, seasonOf } from "../../functions/domain/time.js";
 import { localCaller } from "../localCaller.js";
 import { createRandom } from "./random.js";
 import { writeGem, writeTop } from "./writing/writeColumns.js";
+import { writeRatingComment } from "./writing/writeRatingComment.js";
 import { writeReport } from "./writing/writeReport.js";
 import { writeTeamAnalysis } from "./writing/writeTeamAnalysis.js";
 
@@ -29,6 +30,15 @@ function kickoffOf({ matches }, matchday) {
   return matches.find(({ match }) => match.matchday === matchday).match.kickoff;
 }
 
+function addRatingComments({ users }, { match, record }) {
+  const comments = Object.entries(record.ratings).map(([playerId, rating], turn) => [
+    playerId,
+    writeRatingComment(rating, turn),
+  ]);
+  const input = { matchId: match.id, ratings: {}, comments: Object.fromEntries(comments) };
+  return users.desk.call("reports.saveRatings", input);
+}
+
 async function addReports(demo, { matches, matchdays }, random) {
   const latest = matches.filter(
     ({ match }) => match.status === "finished" && match.matchday >= matchdays[0],
@@ -37,6 +47,7 @@ async function addReports(demo, { matches, matchdays }, random) {
     const { id, kickoff } = state.match;
     const report = { id, fields: writeReport(state, random), at: kickoff + 3 * HOUR };
     await publish(demo, demo.users.desk, "reports.publishReport", report);
+    await addRatingComments(demo, state);
   }
 }
 

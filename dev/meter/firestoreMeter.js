@@ -95,15 +95,22 @@ const WATCHERS = {
 /**
  * Stands between Firestore's Node clients and a suite's emulator. `suite` is the one to connect to
  * instead, and `take()` gives what passed since the last time: modelled billed `reads`, `writes`,
- * transaction `retries`, the method of each of the round `trips`, and the `queries`. It cannot see
- * reads that security rules make. `onWrite` is given each Write that is sent.
+ * the `bytes` of the replies, transaction `retries`, the method of each of the round `trips`, and the
+ * `queries`. It cannot see reads that security rules make. `onWrite` is given each Write that is sent.
  */
 export async function startFirestoreMeter({ projectId, ports }, onWrite) {
-  const nothingYet = () => ({ reads: 0, writes: 0, retries: 0, trips: [], queries: [] });
+  const nothingYet = () => ({ reads: 0, bytes: 0, writes: 0, retries: 0, trips: [], queries: [] });
   const totals = nothingYet();
   const relay = await startGrpcRelay(ports.firestore, (method) => {
     totals.trips.push(method);
-    return { onRequest() {}, onReply() {}, ...WATCHERS[method]?.(totals, onWrite) };
+    const watcher = WATCHERS[method]?.(totals, onWrite);
+    return {
+      onRequest: (bytes) => watcher?.onRequest(bytes),
+      onReply(bytes) {
+        totals.bytes += bytes.length;
+        watcher?.onReply?.(bytes);
+      },
+    };
   });
 
   function take() {

@@ -30,9 +30,15 @@ export async function tourMatch({ desk, colleague, reader, competition, match, r
   await desk.call("matches.applyToMatches", { matches: [{ matchId, commands }] });
   await tourProposal(desk, colleague, match);
 
+  const fields = { minute: 45, addedTime: 1, text: "Un palo per parte." };
+  await desk.call("matches.saveUpdate", { matchId, id: randomId(), updateId: randomId(), fields });
+  await reader.call("matches.getUpdates", { matchId });
+
   await reader.call("stats.getBoxScore", { matchId });
   await reader.call("stats.getPlayerProfile", { playerId, season: competition.season });
   await reader.call("stats.getTeamProfile", { teamId, competitionId: competition.id });
+  const { season, category } = competition;
+  await reader.call("stats.getCategoryScorers", { season, category });
   await reader.call("stats.getLeaderboard", {
     competitionId: competition.id,
     metric: "minutes",

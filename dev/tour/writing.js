@@ -10,7 +10,11 @@ export async function tourWriting({ desk, reader, competition, match, record }) 
   const playerIds = appearancesOf({ match, record })
     .map(({ playerId }) => playerId)
     .slice(0, 6);
-  await desk.call("reports.saveRatings", { matchId, ratings: { [playerIds[0]]: 9.5 } });
+  await desk.call("reports.saveRatings", {
+    matchId,
+    ratings: { [playerIds[0]]: 9.5 },
+    comments: { [playerIds[0]]: "Para tutto." },
+  });
   await reader.call("reports.getRatings", { matchId });
 
   const report = aForm(matchId, TEXT);
@@ -30,6 +34,7 @@ export async function tourWriting({ desk, reader, competition, match, record }) 
   const filing = { competitionId, category, season, matchday: match.matchday };
   const column = aForm(randomId(), { kind: "top5plus1", ...filing, ...TEXT, playerIds });
   await desk.call("columns.suggestPlayers", filing);
+  await desk.call("columns.findMisfits", { ...filing, playerIds });
   await desk.call("columns.save", column);
   await desk.call("columns.getDraft", { id: column.id });
   await desk.call("columns.publish", column);

@@ -6,10 +6,11 @@ import {
   minutesPlayedSchema,
   refereeSchema,
 } from "../domain/match/commandSchema.js";
+import { updateSchema } from "../domain/match/commentary.js";
 import { assigneesSchema } from "../domain/match/coverage.js";
 import { PLAY_TYPES, WHISTLE_TYPES } from "../domain/match/events.js";
 import { stageFixtureSchema, daySchema, timeSchema } from "../domain/match/fixture.js";
-import { ratingsSchema } from "../domain/match/rating.js";
+import { ratingCommentsSchema, ratingsSchema } from "../domain/match/rating.js";
 import { SIDES } from "../domain/match/sides.js";
 import { STATUSES, UNDER_WAY_STATUSES } from "../domain/match/status.js";
 import { matchTieSchema } from "../domain/match/tie.js";
@@ -45,6 +46,8 @@ const shootOut = z.strictObject({
   awayScore: count,
   kicks: z.array(z.strictObject({ id: idSchema, ...kickFields })),
 });
+
+const commentary = z.strictObject({ count, version: count });
 
 const latestEvent = event
   .pick({ id: true, type: true, minute: true, addedTime: true, teamId: true, playerId: true })
@@ -109,6 +112,7 @@ export const storedMatch = z
     awarded: orNull(z.strictObject({ ...awardSchema.shape, statusBefore: status })),
     clock: orNull(clock),
     reopened: flag,
+    commentary: commentary.optional(),
     latestEvents: z.array(latestEvent).default([]),
     reportPublishedAt: orNull(instant),
     reportCorrectedAt: orNull(instant),
@@ -151,12 +155,20 @@ export const storedMatchRecord = z.strictObject({
   referee: refereeSchema,
   minutesOverrides: z.record(idSchema, minutesPlayedSchema).default({}),
   ratings: ratingsSchema.default({}),
+  ratingComments: ratingCommentsSchema.optional(),
+  commentaries: z.record(idSchema, commentary).optional(),
   postponedFrom: z.strictObject({ day: daySchema, time: timeSchema, isRecovery: flag }).nullish(),
   people: z.record(idSchema, playerSummary).default({}),
   playerIds: ids.default([]),
   handledIds: ids.default([]),
   revision: z.int().positive().default(1),
   unfiledChanges: z.array(change).default([]),
+});
+
+export const storedCommentary = z.strictObject({
+  matchId: idSchema,
+  updates: z.array(z.strictObject({ id: idSchema, kickoffId: idSchema, ...updateSchema.shape })),
+  handledIds: ids,
 });
 
 export const storedCoverage = z.strictObject({ assignees: assigneesSchema.default({}) });

@@ -44,7 +44,7 @@ const KINDS = {
     copiedPartOf: (team) => [givenByClub(team), team.clubId, team.category],
   },
   player: {
-    write: (store, before, player) => storePlayer(store, { ...player, isCompared: false }),
+    write: (store, before, player) => storePlayer(store, { ...player, isCompared: false }, before),
     copiedPartOf: playerSummaryOf,
   },
 };

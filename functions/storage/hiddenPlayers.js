@@ -8,6 +8,26 @@ import {
 import { hiddenPlayer } from "../domain/players/player.js";
 import { readHoldingAny } from "../lib/documents.js";
 import { collectionOf } from "../lib/entities.js";
+import { writeMapEntries } from "../lib/mapEntries.js";
+
+// One document has the aliases of every hidden player, by id.
+const HIDDEN_LIST_PATH = "hiddenPlayers/all";
+
+/** Call it in the commit that stores a player. Null is one who does not exist. */
+export function storeHiding({ db, writer }, before, after) {
+  const entries = {};
+  if (before?.hidden) entries[before.id] = null;
+  if (after?.hidden) entries[after.id] = after.aliases;
+  if (Object.keys(entries).length === 0) return;
+  writeMapEntries(writer, db.doc(HIDDEN_LIST_PATH), { map: "players", entries });
+}
+
+/** Every id by which a document that is not up to date may know a hidden player. */
+export async function readHiddenIds(db) {
+  const snapshot = await db.doc(HIDDEN_LIST_PATH).get();
+  const players = Object.entries(snapshot.get("players") ?? {});
+  return new Set(players.flatMap(([id, aliases]) => [id, ...aliases]));
+}
 
 /**
  * Gives `mayBeHidden(player)` for these players. No search finds a hidden minor, so sooner or later

@@ -4,17 +4,26 @@ import { isLive } from "../domain/match/status.js";
 import { differenceBetween } from "../lib/matchDifference.js";
 import { withCurrentIds } from "./playerAliases.js";
 
+function announceRevision({ db, writer }, { match, record }) {
+  const announcement = { matchId: match.id, revision: record.revision };
+  writer.set(db.collection("matchRevisions").doc(match.id), announcement);
+}
+
 /**
  * Adds a change to its match's history, and gives the state to store.
  *
  * A live goal writes no further document. Its change waits in the record's `unfiledChanges` for the
  * next one, and the owner's other phones notice the public score. Any other change is filed, and
- * announced to them in `matchRevisions`.
+ * announced to them in `matchRevisions`. The history holds no free text, so an update is only announced.
  */
 export function noteChange(store, before, after) {
   const { db, writer, now, callerId = null, cause = null, acceptanceId } = store;
   const difference = differenceBetween(before, after);
-  if (!difference) return after;
+  if (!difference) {
+    const hasNewText = before.match.commentary?.version !== after.match.commentary?.version;
+    if (hasNewText) announceRevision(store, after);
+    return after;
+  }
 
   const { match, record } = after;
   const origin = { editorId: callerId, cause, ...(acceptanceId && { acceptanceId }) };
@@ -27,10 +36,7 @@ export function noteChange(store, before, after) {
     const reference = db.collection("matchChanges").doc(`${match.id}-${unfiled.revision}`);
     writer.set(reference, { ...unfiled, matchId: match.id });
   }
-  writer.set(db.collection("matchRevisions").doc(match.id), {
-    matchId: match.id,
-    revision: record.revision,
-  });
+  announceRevision(store, after);
   return withRecord(after, { unfiledChanges: [] });
 }
 

@@ -15,8 +15,12 @@ const MAX_ATTEMPTS = 8;
 export function storeSummaries({ db, writer }, summaries) {
   for (const [path, data] of Object.entries(summaries)) {
     const map = sharedMapOf(path);
-    if (map) writeMapEntries(writer, db.doc(path), { map, entries: data[map] });
-    else writer.set(db.doc(path), data);
+    if (map) {
+      const { [map]: entries, ...alsoSet } = data;
+      writeMapEntries(writer, db.doc(path), { map, entries, alsoSet });
+    } else {
+      writer.set(db.doc(path), data);
+    }
   }
 }
 

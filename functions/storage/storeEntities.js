@@ -5,6 +5,8 @@ import { publicPlayerOf } from "../domain/players/player.js";
 import { tableRulesOf } from "../domain/standings/table.js";
 import { teamLikenessKeyOf } from "../domain/teams/likeness.js";
 import { storeListing } from "./directories.js";
+import { storeHiding } from "./hiddenPlayers.js";
+import { noteCompetitionChange } from "./leaderboards/refresh.js";
 import { storeShared } from "./sharedDocuments.js";
 import { storeSpellings } from "./spellings.js";
 
@@ -23,6 +25,7 @@ export function storeCompetition(store, before, competition) {
     writer.update(teamRef(teamId), { competitionIds: FieldValue.arrayRemove(id) });
   }
   storeListing(store, before, competition);
+  noteCompetitionChange(store, before, competition);
   storeShared(store, `ledgers/${id}`, { fields: { rules: tableRulesOf(competition) } });
   storeShared(store, disciplinePath(id), { fields: { rules: disciplineRulesOf(competition) } });
 }
@@ -43,8 +46,9 @@ export function storeTeam({ db, writer }, team) {
 }
 
 // Rules cannot hide a field, so a player is stored as private details and a public document.
-export function storePlayer({ db, writer }, player) {
+export function storePlayer({ db, writer }, player, before = null) {
   const details = { isCompared: false, ...player, likenessKeys: likenessKeysOf(player) };
   writer.set(db.collection("playerDetails").doc(player.id), details);
   writer.set(db.collection("players").doc(player.id), publicPlayerOf(player));
+  storeHiding({ db, writer }, before, player);
 }

@@ -3,8 +3,9 @@ import { documentsOf, entriesOf } from "../domain/projections/matchProjections.j
 import { commitInBatches } from "../lib/commit.js";
 import { changedEntries, changedFields } from "../lib/mapEntries.js";
 import { storeShared } from "./sharedDocuments.js";
+import { indexMatchTexts } from "./textIndex.js";
 
-const ATTACHED_COLLECTIONS = ["proposals", "matchChanges", "matchRevisions"];
+const ATTACHED_COLLECTIONS = ["proposals", "matchChanges", "matchRevisions", "commentaries"];
 
 function changesIn(project, { before, after }) {
   return changedEntries(before ? project(before) : {}, after ? project(after) : {});
@@ -44,6 +45,7 @@ export function storeMatches(store, changes) {
       if (data) writeDocument(writer, db.doc(path), data, storedVersionOf(data, change));
       else writer.delete(db.doc(path));
     }
+    indexMatchTexts(store, change);
     const { match } = change.after ?? change.before;
     for (const [path, entry] of changesIn(entriesOf, change)) {
       entriesByPath[path] ??= {};

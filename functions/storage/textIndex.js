@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+import { performancesOf } from "../domain/match/rating.js";
 import { termOfListed, termsOfText } from "../domain/writing/textTerms.js";
 import { readHoldingAny } from "../lib/documents.js";
 
@@ -25,6 +27,24 @@ export function indexDraft(store, kind, subjectId, { fields, published }) {
 
 export function unindexText({ db, writer }, kind, subjectId) {
   writer.delete(entryRef(db, kind, subjectId));
+}
+
+function ratingCommentsIn(state) {
+  if (!state?.record.ratingComments) return [];
+  return performancesOf(state)
+    .map(({ comment }) => comment)
+    .filter(Boolean);
+}
+
+/** Keeps the index in step with a change of a match. Null is one that does not exist. */
+export function indexMatchTexts(store, { before, after }) {
+  const { match, record } = after ?? before;
+  if (!after && record.commentaries) unindexText(store, "commentary", match.id);
+
+  const texts = ratingCommentsIn(after);
+  if (isDeepStrictEqual(texts, ratingCommentsIn(before))) return;
+  if (texts.length > 0) indexText(store, "ratings", match.id, { texts });
+  else unindexText(store, "ratings", match.id);
 }
 
 /** The `{ id, kind, subjectId }` of each text that has any of the terms. */

@@ -47,6 +47,7 @@ import TableRulesFormScreen from "../../src/screens/editor/TableRulesFormScreen.
 import TeamAnalysisFormScreen from "../../src/screens/editor/TeamAnalysisFormScreen.js";
 import TeamDeskScreen from "../../src/screens/editor/TeamDeskScreen.js";
 import TeamFormScreen from "../../src/screens/editor/TeamFormScreen.js";
+import UpdateFormScreen from "../../src/screens/editor/UpdateFormScreen.js";
 import UsualStageFormScreen from "../../src/screens/editor/UsualStageFormScreen.js";
 import WeekendScreen from "../../src/screens/editor/WeekendScreen.js";
 
@@ -99,6 +100,7 @@ export const EDITOR_ROUTES = [
   { name: "RescheduleForm", component: RescheduleFormScreen, modal: true },
   { name: "AwardForm", component: AwardFormScreen, modal: true },
   { name: "EventForm", component: EventFormScreen, modal: true },
+  { name: "UpdateForm", component: UpdateFormScreen, modal: true },
   { name: "Lineup", component: LineupScreen, modal: true },
   { name: "Minutes", component: MinutesScreen, modal: true },
   { name: "Import", component: ImportScreen, modal: true },

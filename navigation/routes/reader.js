@@ -1,5 +1,6 @@
 import AlertsIntroScreen from "../../src/screens/AlertsIntroScreen.js";
 import CalendarScreen from "../../src/screens/CalendarScreen.js";
+import CategoryScorersScreen from "../../src/screens/CategoryScorersScreen.js";
 import ClubScreen from "../../src/screens/ClubScreen.js";
 import ColumnScreen from "../../src/screens/ColumnScreen.js";
 import ColumnsScreen from "../../src/screens/ColumnsScreen.js";
@@ -67,7 +68,8 @@ export const READER_ROUTES = [
   { name: "Compare", component: CompareScreen },
   { name: "Opponent", component: OpponentScreen },
   { name: "Suspensions", component: SuspensionsScreen },
-  { name: "Leaderboard", component: LeaderboardScreen },
+  { name: "Leaderboard", component: LeaderboardScreen, path: "migliori" },
+  { name: "CategoryScorers", component: CategoryScorersScreen, path: "marcatori" },
   { name: "PhotoViewer", component: PhotoViewerScreen },
   { name: "Purchase", component: PurchaseScreen },
   { name: "MyMedia", component: MyMediaScreen, path: "acquisti" },

@@ -7,6 +7,7 @@ import {
   formatProblemOf,
   readDataFormat,
 } from "../../functions/lib/dataFormat.js";
+import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
 import { MIGRATIONS } from "../migrations/index.js";
 import { readInPages } from "../readInPages.js";
@@ -92,6 +93,7 @@ async function runSteps({ db, now = Date.now }, steps, { snapshot, report, wait 
   report("Summing up tables and statistics.");
   await refreshStaleSummaries({ db });
   await replaceGuessableIds({ db, now });
+  await refreshLeaderboards({ db });
   await save(db.batch(), { format: FORMAT, progress: null });
 }
 

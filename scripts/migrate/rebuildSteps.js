@@ -11,6 +11,7 @@ import { readAll } from "../../functions/lib/documents.js";
 import { mapConcurrently } from "../../functions/lib/mapConcurrently.js";
 import { requireWhole } from "../../functions/schemas/damage.js";
 import { teamWithCopies, withGroundCopied } from "../../functions/storage/clubCopies.js";
+import { indexCommentary } from "../../functions/storage/commentaries.js";
 import { matchWithCopies, recordWithCopies } from "../../functions/storage/copies.js";
 import { storeListing } from "../../functions/storage/directories.js";
 import { requireWholeState } from "../../functions/storage/readMatches.js";
@@ -38,6 +39,10 @@ const PRIVATE_COLLECTIONS = [
   "textIndex",
   "fixtureLists",
   "spellings",
+  "leaderboardIndex",
+  "leaderboardSquads",
+  "categoryScorers",
+  "hiddenPlayers",
 ];
 
 // Tables are summed up once, at the very end, so readers never see one of half a season.
@@ -143,6 +148,10 @@ function indexAs(kind) {
   return (snapshot, tools) => indexDraft(storeOf(tools), kind, snapshot.id, snapshot.data());
 }
 
+function indexUpdates(snapshot, tools) {
+  indexCommentary(storeOf(tools), snapshot.data());
+}
+
 async function readProjection(read, matchId, project) {
   const [match, record] = await Promise.all([
     read(`matches/${matchId}`),
@@ -221,6 +230,7 @@ export const REBUILD_STEPS = [
   { collection: "columnDrafts", change: indexAs("column") },
   { collection: "reports", change: indexAs("report") },
   { collection: "teamAnalyses", change: indexAs("analysis") },
+  { collection: "commentaries", change: indexUpdates },
   { collection: "directories", change: removeLeftoverListings, pageSize: 1 },
   { collection: "seasons", change: removeUnless(existsIn("directories")) },
   { collection: "schedules", change: removeLeftoverEntries, pageSize: 1 },

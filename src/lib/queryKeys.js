@@ -28,6 +28,7 @@ export const QUERY_TAGS = {
   matchRevision: ["matches"],
   "matches.getRecord": [...MATCHES, "sanctions"],
   "matches.getHistory": MATCHES,
+  "matches.getUpdates": LOCKED_MATCHES,
   "matches.getWeekend": MATCHES,
   proposals: ["proposals"],
   "proposals.preview": MATCHES,
@@ -72,6 +73,7 @@ export const QUERY_TAGS = {
   "correspondents.listOfClub": ["correspondents"],
   "correspondents.listOfTeams": ["correspondents", "teams"],
 
+  "stats.getCategoryScorers": MATCHES,
   "stats.getBoxScore": LOCKED_MATCHES,
   "stats.getLeaderboard": LOCKED_MATCHES,
   "stats.getMeetings": MATCHES,
@@ -94,6 +96,7 @@ export const QUERY_TAGS = {
   "columns.getDraft": ["columns"],
   "columns.listMine": COLUMNS,
   "columns.suggestPlayers": MATCHES,
+  "columns.findMisfits": MATCHES,
 
   media: ["media"],
   "media.listWithdrawn": ["media"],

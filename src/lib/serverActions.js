@@ -5,6 +5,7 @@ import { tagsOf } from "./queryKeys.js";
 export const ACTION_TAGS = {
   "matches.applyCommands": ["matches"],
   "matches.applyToMatches": ["matches"],
+  "matches.saveUpdate": ["matches"],
   "matches.restore": ["matches", "reports"],
 
   "proposals.send": ["proposals"],

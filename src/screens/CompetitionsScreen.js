@@ -1,4 +1,5 @@
 import { Page } from "../components/Page.js";
+import { RegionLinks } from "../features/leaderboards/RegionLinks.js";
 import { CompetitionFinder, CompetitionList } from "../football/competitions/CompetitionList.js";
 import { useCompetitionBrowser } from "../football/competitions/useCompetitionBrowser.js";
 
@@ -14,7 +15,13 @@ export default function CompetitionsScreen({ navigation }) {
       query={browser.query}
       toolbar={<CompetitionFinder browser={browser} />}
     >
-      <CompetitionList browser={browser} onPress={open} />
+      <CompetitionList
+        browser={browser}
+        header={
+          !browser.typed && <RegionLinks season={browser.season} category={browser.category} />
+        }
+        onPress={open}
+      />
     </Page>
   );
 }

@@ -1,48 +1,49 @@
-import { IconButton } from "../components/Button.js";
+import { Card } from "../components/Card.js";
 import { Page, ScrollArea } from "../components/Page.js";
 import { Locked } from "../features/billing/Locked.js";
 import { useEntitlement } from "../features/billing/useEntitlement.js";
+import { CompareBar, useTickedPlayers } from "../features/leaderboards/CompareBar.js";
 import { Leaderboard } from "../features/leaderboards/Leaderboard.js";
-import { LeaderboardFilters } from "../features/leaderboards/LeaderboardFilters.js";
+import { MetricTabs } from "../features/leaderboards/LeaderboardFilters.js";
 import { useLeaderboard } from "../features/leaderboards/useLeaderboard.js";
-import { competitionSource } from "../football/competitions/queries.js";
-import { useFirestoreQuery } from "../hooks/useFirestore.js";
+import { SeasonPicker } from "../football/players/SeasonPicker.js";
+import { CategoryScorersLink } from "../football/scorers/CategoryScorersLink.js";
 
-export default function LeaderboardScreen({ route, navigation }) {
-  const { competitionId } = route.params;
+export default function LeaderboardScreen({ route }) {
   const { isSubscribed } = useEntitlement();
-  const competition = useFirestoreQuery(competitionSource(competitionId)).data;
-  const { query, filters, changeFilters } = useLeaderboard(competitionId);
-  const birthYears = query.data?.birthYears;
+  const leaderboard = useLeaderboard(route.params);
+  const ticked = useTickedPlayers();
+  const { query, filters, changeFilters, seasons, season, changeSeason } = leaderboard;
 
-  return (
-    <Page
-      title="Classifiche giocatori"
-      subtitle={competition && `${competition.name} · ${competition.season}`}
-      query={query}
-      actions={
-        <IconButton
-          icon="trophy-outline"
-          label="Apri la competizione"
-          onPress={() => navigation.navigate("Competition", { competitionId })}
-        />
-      }
-      toolbar={
-        isSubscribed && (
-          <LeaderboardFilters filters={filters} birthYears={birthYears} onChange={changeFilters} />
-        )
-      }
-    >
-      {isSubscribed ? (
-        <Leaderboard query={query} filters={filters} changeFilters={changeFilters} />
-      ) : (
+  if (!isSubscribed) {
+    return (
+      <Page title="I migliori della regione">
         <ScrollArea>
           <Locked
             title="Le classifiche sono per gli abbonati"
-            sentence="Gol ogni 90 minuti, media voto e minuti giocati, per ruolo e anno di nascita."
+            sentence="Gol, media voto e minuti in tutti i gironi, per annata, ruolo e provincia. E chi gioca sotto età."
+            freeAlternative={
+              <Card list>
+                <CategoryScorersLink season={season} category={filters.category} />
+              </Card>
+            }
           />
         </ScrollArea>
-      )}
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title="I migliori"
+      subtitle="Spuntane due per confrontarli"
+      query={query}
+      actions={<SeasonPicker seasons={seasons} season={season} onChange={changeSeason} />}
+      toolbar={
+        <MetricTabs value={filters.metric} onChange={(metric) => changeFilters({ metric })} />
+      }
+      footer={ticked.players.length > 0 && <CompareBar ticked={ticked} season={season} />}
+    >
+      <Leaderboard leaderboard={leaderboard} ticked={ticked} />
     </Page>
   );
 }

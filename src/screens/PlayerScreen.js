@@ -17,7 +17,7 @@ const TABS = [
   { value: "season", label: "Scheda" },
   { value: "matches", label: "Partite" },
   { value: "career", label: "Carriera" },
-  { value: "mentions", label: "Citazioni" },
+  { value: "mentions", label: "Articoli" },
 ];
 
 const MISSING = {

@@ -32,6 +32,7 @@ export default function TeamScreen({ route, navigation }) {
   const team = useTurnToHeir("teams", useFirestoreQuery(teamSource(teamId)));
   const profile = useTeamProfile(teamId, competitionId);
   const refresh = useRefreshScreen();
+  const chooseCompetition = (id) => navigation.setParams({ competitionId: id });
 
   return (
     <ScrollPage
@@ -49,14 +50,14 @@ export default function TeamScreen({ route, navigation }) {
               <TeamSuspensions teamId={teamId} competitionId={profile.data.competition.id} />
             )}
             {tab === "squad" ? (
-              <SquadTab teamId={teamId} profile={profile.data} />
+              <SquadTab teamId={teamId} profile={profile} onChooseCompetition={chooseCompetition} />
             ) : (
               <TeamProfile
                 teamId={teamId}
                 query={profile}
                 tab={tab}
                 competitionId={competitionId}
-                onChooseCompetition={(id) => navigation.setParams({ competitionId: id })}
+                onChooseCompetition={chooseCompetition}
               />
             )}
           </>

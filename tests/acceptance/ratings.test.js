@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/backend.js";
 import { aLineup, send } from "../support/league.js";
 import { openMatchDesk } from "../support/newsroom.js";
-import { aPhone, tap, untilGone } from "../support/phone.js";
+import { aPhone, tap, type, untilGone } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, untilAllIsSent } from "../support/pitch.js";
 import { aMatchToWriteAbout } from "../support/press.js";
 import { savedCacheOf } from "../support/storage.js";
@@ -52,7 +52,7 @@ test("a rating given in two taps outlasts a killed app, which reopens it with no
   expect(await saveAndReadRatings()).toEqual({ [neri]: 6.5 });
 });
 
-test("a final whistle that is still on the phone is sent before the ratings", async () => {
+test("the Console leads on to the ratings, which wait for its final whistle to be sent", async () => {
   const game = await aGameToday({ lastNames: ["Rossi"] });
   await game.send(aLineup("home", [game.players.Rossi]), { type: "start" });
   await game.send({ type: "endFirstHalf" }, { type: "startSecondHalf" });
@@ -61,7 +61,6 @@ test("a final whistle that is still on the phone is sent before the ratings", as
   await untilAllIsSent();
   await phone.setSignal("none");
   await tap("Fischio finale");
-  await tap("Indietro");
   await tap("Pagelle");
   await tap("Voto 7", "radio");
 
@@ -99,4 +98,19 @@ test("a subscriber reads the ratings with commas, s.v. and the best player", asy
   await screen.findByText("Migliore in campo");
   const chips = screen.getAllByText(/^(6,5|8|s\.v\.)$/).map(({ props }) => props.children);
   expect(chips).toEqual(["8", "6,5", "s.v.", "8"]);
+});
+
+test("a comment written with a rating is read under it", async () => {
+  const phone = await aPhone({ user: editor });
+  await openRatingsForm();
+  await tap("Giudizio");
+  await type("Giudizio su Mario Rossi", "Decide lui.");
+  await tap("Fatto");
+  await tap("Voto 8", "radio");
+  await saveAndReadRatings();
+
+  await phone.restartApp({ link: `tribunetta://partita/${matchId}` });
+  await tap("Pagelle", "tab");
+
+  expect(await screen.findByText("Decide lui.")).toBeOnTheScreen();
 });

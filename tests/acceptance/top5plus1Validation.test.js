@@ -77,3 +77,14 @@ test("a Top 5+1 is published once a search has given it its sixth", async () => 
   expect(await backend.read(`columns/${id}`)).toMatchObject({ matchday: 1, playerIds });
   expect(await screen.findByText("Pubblicata")).toBeOnTheScreen();
 });
+
+test("a Top 5+1 warns of players who are not of its category", async () => {
+  await aPhone({ user: editor });
+  await writeTopOfFiveSuggestedPlayers();
+
+  await tap("Under 15", "radio");
+
+  expect(
+    await screen.findByText(/^Non risultano in Under 15: Mario Rossi \(Eccellenza\)/),
+  ).toBeOnTheScreen();
+});

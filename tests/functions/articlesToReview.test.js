@@ -1,6 +1,7 @@
 import { aMigratedServer } from "../support/formats.js";
 import { aGemAbout, publish } from "../support/forms.js";
-import { aLeague, aPlayer, aResult, aTeam, randomId, send } from "../support/league.js";
+import { aLeague, aLineup, aPlayer, aResult, aTeam, randomId, send } from "../support/league.js";
+import { anUpdate } from "../support/press.js";
 import { aServer } from "../support/server.js";
 
 describe("the articles to review", () => {
@@ -40,6 +41,30 @@ describe("the articles to review", () => {
     await owner.call("newsroom.transferPlayer", { playerId, teamId });
 
     expect(await articles()).toMatchObject([{ kind: "report", id: matchId }]);
+  });
+
+  test("include a team-mate's rating whose comment names him, until it is corrected", async () => {
+    const mateId = await aPlayer(owner, Aurora);
+    const comment = (text) =>
+      owner.call("reports.saveRatings", { matchId, ratings: {}, comments: { [mateId]: text } });
+    await send(owner, matchId, aLineup("home", [mateId]));
+
+    await comment("Serve l'assist ad Angiolillo.");
+    expect(await articles()).toMatchObject([{ kind: "ratings", id: matchId, isLikely: true }]);
+
+    await comment("Serve l'assist.");
+    expect(await articles()).toEqual([]);
+  });
+
+  test("include an update that names him, until it is removed", async () => {
+    const liveId = await league.aMatch("Borgo", "Aurora", { matchday: 2 });
+    await send(owner, liveId, { type: "start" });
+
+    await owner.call("matches.saveUpdate", anUpdate(liveId, "Palo di Angiolillo."));
+    expect(await articles()).toMatchObject([{ kind: "commentary", id: liveId, isLikely: true }]);
+
+    await owner.call("matches.saveUpdate", anUpdate(liveId, null));
+    expect(await articles()).toEqual([]);
   });
 
   test("include a draft", async () => {

@@ -47,7 +47,7 @@ beforeAll(async () => {
     id: "league",
     name: "Girone A",
     category: "u17",
-    liveCovered: false,
+    liveCovered: true,
     teamCount: 2,
     firstClub: 0,
   };

@@ -160,3 +160,30 @@ describe("suggestions", () => {
     expect(await suggestedNames(FILING)).toEqual(["Mario Rossi"]);
   });
 });
+
+describe("what does not fit a Top 5+1", () => {
+  const findMisfits = (fields) =>
+    editor.call("columns.findMisfits", { ...FILING, playerIds: [six[0]], ...fields });
+
+  test("is nothing for a played matchday and a player of the category", async () => {
+    await send(editor, await league.aMatch(), aHomeWinBy(six[1], 1));
+
+    expect(await findMisfits()).toEqual({ isMatchdayPlayed: true, outsiders: [] });
+  });
+
+  test("is the matchday and the player when it is filed under another category", async () => {
+    await send(editor, await league.aMatch(), aHomeWinBy(six[0], 1));
+
+    expect(await findMisfits({ category: "u17" })).toEqual({
+      isMatchdayPlayed: false,
+      outsiders: [{ name: "Mario Rossi", category: "eccellenza" }],
+    });
+  });
+
+  test("is not a player of another team who has played in the category", async () => {
+    const juniors = await aLeague(editor, { category: "u19", teamNames: ["Colle", "Dora"] });
+    await send(editor, await juniors.aMatch(), aHomeWinBy(six[0], 1));
+
+    expect((await findMisfits({ category: "u19" })).outsiders).toEqual([]);
+  });
+});

@@ -20,7 +20,7 @@ const EMPTY_IN_RECORD = [
   "handledIds",
   "revision",
 ];
-const ONLY_IN_STAGES = ["stage", "tie", "extraTime", "shootOut"];
+const ONLY_IN_STAGES = ["stage", "tie", "extraTime", "shootOut", "commentary"];
 const NEEDED_IN_MATCH = Object.keys(storedMatch.shape).filter(
   (field) => !EMPTY_IN_MATCH.includes(field) && !ONLY_IN_STAGES.includes(field),
 );

@@ -10,7 +10,8 @@ import { aLeague, aLineup, anEvent, aPlayer, send } from "../support/league.js";
 import { playThrough } from "../support/playedMatches.js";
 import { aServer } from "../support/server.js";
 
-const SERVER_ONLY = /^(playerAliases|playerDetails|textIndex|matchChanges|alertJobs)\//;
+const SERVER_ONLY =
+  /^(playerAliases|playerDetails|hiddenPlayers|textIndex|matchChanges|alertJobs)\//;
 
 async function otherPathsHolding(server, id) {
   return Object.entries(await server.dump())

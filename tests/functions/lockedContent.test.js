@@ -1,5 +1,6 @@
 import { setRole } from "../../functions/features/accounts/roles.js";
 import { features } from "../../functions/features/index.js";
+import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { shopper } from "../support/billing.js";
 import {
   aLeague,
@@ -11,11 +12,13 @@ import {
   randomId,
   send,
 } from "../support/league.js";
+import { anUpdate } from "../support/press.js";
 import { withRules } from "../support/rules.js";
 import { aServer } from "../support/server.js";
 
 const LOCKED_ACTIONS = [
   ["reports.getRatings", "rating"],
+  ["matches.getUpdates", "update"],
   ["reports.getReport", "reportBody"],
   ["stats.getBoxScore", "minutesPlayed"],
   ["stats.getPlayerProfile", "strength"],
@@ -28,6 +31,8 @@ const LOCKED_ACTIONS = [
 // Each value is one that nothing else in the database has.
 const SECRETS = {
   rating: 8.5,
+  ratingComment: "Un muro invalicabile",
+  update: "Traversa su punizione",
   minutesPlayed: 67,
   birthYear: 1987,
   strength: "Tiro a giro",
@@ -37,6 +42,8 @@ const SECRETS = {
   teamAnalysis: "Difesa a tre",
   bannedCoach: "Furlan Ettore",
 };
+
+const FILING = { season: "2026/27", category: "eccellenza" };
 
 const FOR_SUBSCRIBERS = {
   code: "permission-denied",
@@ -68,7 +75,13 @@ async function aCoveredMatch(editor) {
   const matchId = await league.aMatch();
   const change = { minute: SECRETS.minutesPlayed, playerOutId: playerId, playerId: substituteId };
 
-  await send(editor, matchId, aLineup("home", [playerId], [substituteId]), aResult(1, 0));
+  await send(
+    editor,
+    matchId,
+    aLineup("home", [playerId], [substituteId]),
+    { type: "start" },
+    aResult(1, 0),
+  );
   await send(
     editor,
     matchId,
@@ -85,7 +98,12 @@ async function writeAbout(editor, { matchId, teamId, playerId }) {
     editor.call(action, { id, version: 0, formId: randomId(), fields });
   const { reportTitle: title, reportBody: body, reportAnalysis: analysis } = SECRETS;
 
-  await editor.call("reports.saveRatings", { matchId, ratings: { [playerId]: SECRETS.rating } });
+  await editor.call("reports.saveRatings", {
+    matchId,
+    ratings: { [playerId]: SECRETS.rating },
+    comments: { [playerId]: SECRETS.ratingComment },
+  });
+  await editor.call("matches.saveUpdate", anUpdate(matchId, SECRETS.update));
   await publish("reports.publishReport", matchId, { title, body, analysis });
   await publish("reports.publishAnalysis", teamId, { body: SECRETS.teamAnalysis });
 }
@@ -112,6 +130,7 @@ beforeAll(async () => {
   ids = await aCoveredMatch(users.editor);
   await writeAbout(users.editor, ids);
   ids.sanctionId = await banCoach(users.editor, ids);
+  await refreshLeaderboards(server.context);
 });
 
 describe.each(LOCKED_ACTIONS)("%s", (action, secret) => {
@@ -167,7 +186,7 @@ describe("everything within reach", () => {
     const actions = Object.entries(features).flatMap(([name, feature]) =>
       Object.keys(feature.actions).map((action) => `${name}.${action}`),
     );
-    const inputs = Object.values(ids).map((id) => ({ ...ids, id }));
+    const inputs = Object.values(ids).map((id) => ({ ...ids, ...FILING, id }));
     const calls = actions.flatMap((action) => inputs.map((input) => user.call(action, input)));
     return Promise.all(calls.map((call) => call.catch(ignoreRefusal)));
   }
@@ -177,6 +196,14 @@ describe("everything within reach", () => {
 
     expect(valuesIn(reached)).toContain("Mario Rossi");
     expect(secretsIn(reached)).toEqual([]);
+  });
+
+  test("of a non-subscriber holds a category's scorers, and nothing else about them", async () => {
+    const { rows } = await users.reader.call("stats.getCategoryScorers", FILING);
+
+    expect(Object.keys(rows[0]).sort().join(" ")).toBe(
+      "competition goals name penalties playerId rank team",
+    );
   });
 
   test("of a subscriber holds all of them", async () => {

@@ -82,3 +82,35 @@ test("ratings belong to whoever is given the report, not to the match's owner", 
   await expect(rate(editor, { [rossi]: 4 })).rejects.toMatchObject({ code: "permission-denied" });
   expect(await storedRatings()).toEqual({ [rossi]: 7 });
 });
+
+describe("a rating's comment", () => {
+  const comment = (comments) =>
+    editor.call("reports.saveRatings", { matchId, ratings: {}, comments });
+  const readFirst = async () => (await editor.call("reports.getRatings", { matchId }))[0];
+
+  beforeEach(() => comment({ [rossi]: " Decide lui. " }));
+
+  test("outlasts a change of the rating", async () => {
+    await rate(editor, { [rossi]: 8 });
+
+    expect(await readFirst()).toMatchObject({ rating: 8, comment: "Decide lui." });
+  });
+
+  test("is taken away by a blank one", async () => {
+    await comment({ [rossi]: "" });
+
+    expect((await readFirst()).comment).toBeNull();
+  });
+
+  test("is refused for an unused substitute", async () => {
+    await expect(comment({ [verdi]: "Scalpita." })).rejects.toThrow("non è sceso in campo");
+  });
+
+  test("is not in the match's history", async () => {
+    await send(editor, matchId, { type: "takeBack" });
+
+    expect(JSON.stringify(await editor.call("matches.getHistory", { matchId }))).not.toContain(
+      "Decide",
+    );
+  });
+});

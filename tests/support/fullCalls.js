@@ -69,7 +69,8 @@ export async function fullCallsOf(editor) {
   const gem = { kind: "gemme", playerIds: [starterId], title: "Un talento", body: "Segna." };
   const calendar = "Giornata;Data;Casa;Ospite\n3;01/11/2026;Borgo;Aurora";
   const source = { name: "calendario.csv", base64: Buffer.from(calendar).toString("base64") };
-  const filters = { position: "FW", birthYear: 2008, includesYounger: true };
+  const filters = { position: "FW", birthYear: 2008, includesYounger: true, onlyUnderage: true };
+  const scope = { season: "2026/27", category: "u15", province: "Trieste" };
 
   return Object.entries({
     "matches.applyCommands": () => ({
@@ -80,6 +81,6 @@ export async function fullCallsOf(editor) {
     "newsroom.savePlayer": () => aForm(player),
     "columns.publish": () => aForm(gem),
     "imports.importSpreadsheet": () => ({ competitionId, kind: "calendar", source, answers: {} }),
-    "stats.getLeaderboard": () => ({ competitionId, ...filters }),
+    "stats.getLeaderboard": () => ({ ...scope, ...filters }),
   });
 }

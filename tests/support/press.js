@@ -52,3 +52,8 @@ export async function aMatchToWriteAbout(editor, homeName = "Aurora") {
   );
   return { league, teamId, matchId, rossi, bianchi, verdi, neri };
 }
+
+/** The input of `matches.saveUpdate`. Null for `text` removes the update. */
+export function anUpdate(matchId, text, updateId = "update") {
+  return { matchId, id: randomId(), updateId, fields: text === null ? null : { minute: 12, text } };
+}

@@ -1,5 +1,5 @@
 import { invalidInput } from "../refusal.js";
-import { isWhistle, publicTimelineOf, scoreFrom } from "./events.js";
+import { isWhistle, kickoffIdOf, publicTimelineOf, scoreFrom } from "./events.js";
 import { appearancesOf } from "./pitch.js";
 import { otherSide, sideOf, SIDES } from "./sides.js";
 
@@ -73,6 +73,11 @@ function withoutEmptyDeciders({ extraTime, shootOut, ...match }) {
   return { ...match, ...(extraTime && { extraTime }), ...(shootOut && { shootOut }) };
 }
 
+function withCommentaryCount({ commentary: outdated, ...match }, record) {
+  const commentary = record.commentaries?.[kickoffIdOf(record)];
+  return commentary ? { ...match, commentary } : match;
+}
+
 /** Works out again all that follows from a record, so that nothing is ever counted up or down. */
 export function recomputeMatch({ match, record }) {
   requireNobodyTwice(record);
@@ -83,7 +88,7 @@ export function recomputeMatch({ match, record }) {
   return {
     record: { ...record, playerIds, people },
     match: {
-      ...withoutEmptyDeciders(match),
+      ...withCommentaryCount(withoutEmptyDeciders(match), record),
       ...(match.homeScore !== null && scoreFrom(record.events, match)),
       latestEvents: latestEventsOf(record),
       hasLineups: appearances.length > 0,

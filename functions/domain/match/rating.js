@@ -1,5 +1,5 @@
 import { invalidInput } from "../refusal.js";
-import { idSchema, z } from "../schema.js";
+import { idSchema, optionalText, z } from "../schema.js";
 import { isPlayerGoal, isSendingOff, timelineOf } from "./events.js";
 import { withRecord } from "./matchRecord.js";
 import { appearancesOf } from "./pitch.js";
@@ -7,6 +7,7 @@ import { requireStatus } from "./status.js";
 
 const MIN_RATINGS_FOR_AVERAGE = 3;
 const MAX_RATINGS = 100;
+export const MAX_COMMENT_LENGTH = 200;
 
 /** Every rating there is: 1 to 10 in halves. No rating, "s.v.", is null. */
 export const RATINGS = Array.from({ length: 19 }, (_, index) => 1 + index / 2);
@@ -21,6 +22,18 @@ export const ratingsSchema = z
     `Al massimo ${MAX_RATINGS} voti alla volta.`,
   );
 
+/** The line of "giudizio" that goes with a rating, by player id. A blank one is null. */
+export const ratingCommentsSchema = z
+  .record(
+    idSchema,
+    optionalText("Giudizio", MAX_COMMENT_LENGTH),
+    "Serve un giudizio per ogni giocatore indicato.",
+  )
+  .refine(
+    (comments) => Object.keys(comments).length <= MAX_RATINGS,
+    `Al massimo ${MAX_RATINGS} giudizi alla volta.`,
+  );
+
 /** The mean of the ratings that are not null, rounded half up to 2 decimals; null under 3 of them. */
 export function averageRating(ratings) {
   const given = ratings.filter((rating) => rating !== null);
@@ -31,27 +44,34 @@ export function averageRating(ratings) {
   return Math.round(hundredths / given.length) / 100;
 }
 
-/** A match with the given players' ratings set, or taken away by null. The others keep theirs. */
-export function withRatings(state, changes) {
-  requireStatus(state.match, ["finished"], "dare i voti");
+function withChanges(state, byPlayer, changes) {
   const playedIds = appearancesOf(state).map(({ playerId }) => playerId);
-  const ratings = { ...state.record.ratings };
+  const changed = { ...byPlayer };
 
-  for (const [playerId, rating] of Object.entries(changes)) {
-    if (rating === null) {
-      delete ratings[playerId];
+  for (const [playerId, value] of Object.entries(changes)) {
+    if (value === null) {
+      delete changed[playerId];
     } else if (playedIds.includes(playerId)) {
-      ratings[playerId] = rating;
+      changed[playerId] = value;
     } else {
       const name = state.record.people[playerId]?.name ?? "Un giocatore";
       const message = `${name} non è sceso in campo: non può avere un voto.`;
       throw invalidInput(message, `ratings.${playerId}`);
     }
   }
-  return withRecord(state, { ratings });
+  return changed;
 }
 
-/** The Appearances of a finished match, each with the goals and cards that explain its rating. */
+/** A match with the given ratings and comments set, or taken away by null. The others stay. */
+export function withRatings(state, ratings, comments = {}) {
+  const { match, record } = state;
+  requireStatus(match, ["finished"], "dare i voti");
+  const rated = withRecord(state, { ratings: withChanges(state, record.ratings, ratings) });
+  if (Object.keys(comments).length === 0) return rated;
+  return withRecord(rated, { ratingComments: withChanges(state, record.ratingComments, comments) });
+}
+
+/** The Appearances of a finished match, each with the comment, goals and cards that explain its rating. */
 export function performancesOf(state) {
   if (state.match.status !== "finished") return [];
 
@@ -60,6 +80,7 @@ export function performancesOf(state) {
     const events = timeline.filter(({ playerId }) => playerId === appearance.playerId);
     return {
       ...appearance,
+      comment: state.record.ratingComments?.[appearance.playerId] ?? null,
       goals: events.filter(isPlayerGoal).length,
       booked: events.some(({ type }) => type === "yellow"),
       sentOff: events.some(isSendingOff),

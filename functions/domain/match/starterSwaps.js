@@ -51,6 +51,7 @@ function withSwap(record, { wrongId, rightId }) {
     events: record.events.map(withNewIds),
     doubledEvents: record.doubledEvents.map(withNewIds),
     ratings: passed(record.ratings),
+    ...(record.ratingComments && { ratingComments: passed(record.ratingComments) }),
     minutesOverrides: passed(record.minutesOverrides),
   };
 }

@@ -20,7 +20,9 @@ function sumUpLedger(competitionId, ledger) {
 
 function sumUpTeamStats(teamStatsId, teamStats) {
   const { competitionId, teamId } = idsOfTeamStats(teamStatsId);
-  return { [competitionStatsPath(competitionId)]: { squads: { [teamId]: squadOf(teamStats) } } };
+  // The flag asks for the region's leaderboards to be refreshed.
+  const summary = { squads: { [teamId]: squadOf(teamStats) }, stale: true };
+  return { [competitionStatsPath(competitionId)]: summary };
 }
 
 function sumUpCompetitionWeek(competitionWeekId, competitionWeek) {

@@ -1,8 +1,8 @@
-import { birthYearsOf, leaderboardFiltersSchema, leaderboardOf } from "./leaderboard.js";
+import { birthYearsOf, isInScope, leaderboardFiltersSchema, leaderboardOf } from "./leaderboard.js";
 
 function aPlayer(name, { birthYear = 2008, position = "FW", ...figures } = {}) {
   const defaults = { minutes: 900, goalsPer90: 0.5, averageRating: 6 };
-  return { name, birthYear, position, figures: { ...defaults, ...figures } };
+  return { name, birthYear, position, ...defaults, ...figures };
 }
 
 function boardOf(players, filters = {}) {
@@ -66,4 +66,37 @@ test("a leaderboard stops at 50, and says how many qualify", () => {
   const { rows, qualifiedCount } = boardOf(Array.from({ length: 60 }, () => aPlayer("Rossi")));
 
   expect([rows.length, qualifiedCount]).toEqual([50, 60]);
+});
+
+test("a list by goals has the scorers whose minutes are unknown", () => {
+  const players = [aPlayer("Bruni", { goals: 9, minutes: null })];
+
+  expect(namesIn(players, { metric: "goals" })).toEqual(["Bruni"]);
+});
+
+test.each([
+  ["u15", [2013, 2012], 2013],
+  ["u19", [2010, 2009], 2010],
+  ["eccellenza", [2008, 2007, null], 2008],
+])(
+  "in %s 2026/27, of those born in %j only %i plays above their age",
+  (category, years, underage) => {
+    const competition = { category, season: "2026/27" };
+    const players = years.map((birthYear) => aPlayer(birthYear, { birthYear, competition }));
+
+    expect(namesIn(players, { onlyUnderage: true })).toEqual([underage]);
+  },
+);
+
+test("a province is one however it was typed", () => {
+  const filters = leaderboardFiltersSchema.parse({ province: "Forlì" });
+
+  expect(isInScope({ province: "FORLI'" }, filters)).toBe(true);
+});
+
+test("a cup is ranked only when it is asked for", () => {
+  const cup = { id: "coppa", isCup: true };
+  const isRankedWith = (filters) => isInScope(cup, leaderboardFiltersSchema.parse(filters));
+
+  expect([isRankedWith({}), isRankedWith({ competitionId: "coppa" })]).toEqual([false, true]);
 });

@@ -21,8 +21,8 @@ export function playersOfSquads(squads = {}) {
     .flatMap(([teamId, squad]) => squad.map((player) => ({ ...player, teamId })))
     .sort((first, second) => first.kickoff - second.kickoff);
   return groupsOf(spells, ({ playerId }) => playerId).map((playerSpells) => {
-    const { playerId, name, birthYear, position, teamId } = playerSpells.at(-1);
+    const { playerId, name, birthYear, position, teamId, kickoff } = playerSpells.at(-1);
     const figures = figuresOf(playerSpells.map(({ tally }) => tally));
-    return { playerId, name, birthYear, position, teamId, figures };
+    return { playerId, name, birthYear, position, teamId, kickoff, figures };
   });
 }

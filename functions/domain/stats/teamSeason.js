@@ -142,8 +142,8 @@ export function teamSeasonOf(teamId, { matches, ledger, teamStats }) {
     positions: isRanked ? matchdaysWith(allResults).map(standingAt) : [],
     stages: stageRecordsOf(counted),
     goalTiming: goalTimingOf(detailed),
-    players: players.map(({ playerId, name, position, birthYear }) => {
-      return { id: playerId, name, position, birthYear };
+    players: players.map(({ playerId, name, position, birthYear, figures }) => {
+      return { id: playerId, name, position, birthYear, figures };
     }),
     scorers: scorersAmong(players),
     lastFive: counted.slice(-RECENT_MATCHES),

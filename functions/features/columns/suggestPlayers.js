@@ -6,24 +6,25 @@ import { requireEditor } from "../../lib/guards.js";
 
 const MAX_MATCHES = 100;
 
+/** The query of the finished matches that a Top 5+1 is filed under. */
+export function playedMatchesOf(db, { category, season, matchday, competitionId }) {
+  const played = db
+    .collection("matches")
+    .where("matchday", "==", matchday)
+    .where("status", "==", "finished");
+  if (competitionId) return played.where("competitionId", "==", competitionId);
+  return played
+    .where("competition.category", "==", category)
+    .where("competition.season", "==", season);
+}
+
 /** Candidates for a Top 5+1, from every girone of the category unless a competition is named. */
 export async function suggestPlayers(context, request) {
   const { db } = context;
   await requireEditor(context, request);
-  const { category, season, matchday, competitionId } = parseInput(filingSchema, request.data);
+  const filing = parseInput(filingSchema, request.data);
 
-  const played = db
-    .collection("matches")
-    .where("matchday", "==", matchday)
-    .where("status", "==", "finished")
-    .limit(MAX_MATCHES);
-  const matches = await readQuery(
-    competitionId
-      ? played.where("competitionId", "==", competitionId)
-      : played
-          .where("competition.category", "==", category)
-          .where("competition.season", "==", season),
-  );
+  const matches = await readQuery(playedMatchesOf(db, filing).limit(MAX_MATCHES));
   const recordRefs = matches.map(({ id }) => db.collection("matchRecords").doc(id));
   const records = await readAll(db, recordRefs);
   return suggestedPlayers(

@@ -5,6 +5,7 @@ import { notAllowed } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { readQuery } from "../../lib/documents.js";
 import { requireEditor } from "../../lib/guards.js";
+import { readUpdates } from "../../storage/commentaries.js";
 import { readMatchState, requireWholeState } from "../../storage/readMatches.js";
 import { readSuspensions } from "../../storage/sanctions.js";
 
@@ -59,8 +60,8 @@ async function readBans(context, match) {
 }
 
 /**
- * A match's `{ match, record, lastLineups, bans }`, for the editors who work on it. The last two come
- * along because they are needed at the ground, where there may be no signal to ask for them.
+ * A match's `{ match, record, updates, lastLineups, bans }`, for the editors who work on it. The last
+ * three come along because they are needed at the ground, where there may be no signal to ask for them.
  * `serverTime` tells the phone how far off its own clock is.
  */
 export async function getRecord(context, request) {
@@ -71,9 +72,10 @@ export async function getRecord(context, request) {
   if (!state.match.editorIds.includes(editorId)) {
     throw notAllowed("Questa partita è affidata a un altro redattore.");
   }
-  const [lastLineups, bans] = await Promise.all([
+  const [updates, lastLineups, bans] = await Promise.all([
+    readUpdates(context.db, state),
     readLastLineups(context.db, state),
     readBans(context, state.match),
   ]);
-  return { ...state, lastLineups, bans, serverTime: context.now() };
+  return { ...state, updates, lastLineups, bans, serverTime: context.now() };
 }

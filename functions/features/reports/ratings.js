@@ -1,4 +1,9 @@
-import { performancesOf, ratingsSchema, withRatings } from "../../domain/match/rating.js";
+import {
+  performancesOf,
+  ratingCommentsSchema,
+  ratingsSchema,
+  withRatings,
+} from "../../domain/match/rating.js";
 import { withNewIds } from "../../domain/players/aliases.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { requireEditor, requireEntitlement, requireOwner } from "../../lib/guards.js";
@@ -7,9 +12,13 @@ import { readNewIds } from "../../storage/playerAliases.js";
 import { readMatchState } from "../../storage/readMatches.js";
 
 const getSchema = z.object({ matchId: idSchema });
-const saveSchema = z.object({ matchId: idSchema, ratings: ratingsSchema });
+const saveSchema = z.object({
+  matchId: idSchema,
+  ratings: ratingsSchema,
+  comments: ratingCommentsSchema.default({}),
+});
 
-/** Everyone who played, home side first, with their rating or null. */
+/** Everyone who played, home side first, with their rating and comment or null. */
 export async function getRatings(context, request) {
   await requireEntitlement(context, request);
   const { matchId } = parseInput(getSchema, request.data);
@@ -20,12 +29,14 @@ export async function getRatings(context, request) {
 /** Changes only the players named, so an old form cannot undo ratings that it never touched. */
 export async function saveRatings(context, request) {
   const editorId = await requireEditor(context, request);
-  const { matchId, ratings } = parseInput(saveSchema, request.data);
+  const { matchId, ratings, comments } = parseInput(saveSchema, request.data);
 
   await changeMatch(context, matchId, async (state, { transaction }) => {
     requireOwner(state.match.reportOwnerId, editorId);
-    const unknownIds = Object.keys(ratings).filter((id) => !state.record.people[id]);
+    const unknownIds = Object.keys({ ...ratings, ...comments }).filter(
+      (id) => !state.record.people[id],
+    );
     const newIds = await readNewIds({ db: context.db, reader: transaction }, unknownIds);
-    return withRatings(state, withNewIds(ratings, newIds));
+    return withRatings(state, withNewIds(ratings, newIds), withNewIds(comments, newIds));
   });
 }

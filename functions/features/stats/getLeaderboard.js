@@ -1,33 +1,41 @@
-import { competitionStatsPath } from "../../domain/projections/statsPaths.js";
-import { idSchema, parseInput } from "../../domain/schema.js";
+import { playsAboveAge } from "../../domain/competitions/season.js";
+import { parseInput, seasonSchema } from "../../domain/schema.js";
 import {
   birthYearsOf,
   leaderboardFiltersSchema,
   leaderboardOf,
 } from "../../domain/stats/leaderboard.js";
-import { playersOfSquads } from "../../domain/stats/squads.js";
-import { requireEntity } from "../../lib/entities.js";
+import { seasonOf } from "../../domain/time.js";
+import { readEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
+import { readIndexedPlayers, withNames } from "../../storage/leaderboards/read.js";
 
-const inputSchema = leaderboardFiltersSchema.extend({ competitionId: idSchema });
+const inputSchema = leaderboardFiltersSchema.extend({ season: seasonSchema.nullish() });
 
+async function readDefaultSeason(context, competitionId) {
+  if (!competitionId) return seasonOf(context.now());
+  return (await readEntity(context, "competition", competitionId)).season;
+}
+
+function rowOf({ key, teamId, ...player }) {
+  const { playerId, name, birthYear, position, rank, team, competition, ...figures } = player;
+  const isUnderage = playsAboveAge(player, competition);
+  return { playerId, name, birthYear, position, rank, team, competition, isUnderage, figures };
+}
+
+/** The best of a season. A player has a row for each competition that they have played in. */
 export async function getLeaderboard(context, request) {
   const { db } = context;
   await requireEntitlement(context, request);
-  const { competitionId, ...filters } = parseInput(inputSchema, request.data);
+  const filters = parseInput(inputSchema, request.data);
+  const season = filters.season ?? (await readDefaultSeason(context, filters.competitionId));
 
-  const [competitionSnapshot, statsSnapshot] = await db.getAll(
-    db.collection("competitions").doc(competitionId),
-    db.doc(competitionStatsPath(competitionId)),
-  );
-  const { teams, season } = requireEntity("competition", competitionSnapshot);
-  const players = playersOfSquads(statsSnapshot.get("squads"));
-  const { rows, qualifiedCount } = leaderboardOf(players, filters);
+  async function readLeaderboard(reader) {
+    const players = await readIndexedPlayers({ db, reader }, season, filters);
+    const { rows, qualifiedCount } = leaderboardOf(players, filters);
+    const named = await withNames({ db, reader }, season, rows);
+    return { rows: named.map(rowOf), qualifiedCount, birthYears: birthYearsOf(players) };
+  }
 
-  return {
-    competition: { id: competitionId, season },
-    rows: rows.map((row) => ({ ...row, team: { id: row.teamId, ...teams[row.teamId] } })),
-    qualifiedCount,
-    birthYears: birthYearsOf(players),
-  };
+  return db.runTransaction(readLeaderboard, { readOnly: true });
 }

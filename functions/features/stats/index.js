@@ -1,4 +1,6 @@
+import { refreshLeaderboards } from "../../storage/leaderboards/refresh.js";
 import { getBoxScore } from "./getBoxScore.js";
+import { getCategoryScorers } from "./getCategoryScorers.js";
 import { getLeaderboard } from "./getLeaderboard.js";
 import { getMeetings } from "./getMeetings.js";
 import { getOpponents } from "./getOpponents.js";
@@ -12,8 +14,12 @@ export const stats = {
     getPlayerProfile,
     getTeamProfile,
     getLeaderboard,
+    getCategoryScorers,
     getSuspensions,
     getOpponents,
     getMeetings,
+  },
+  schedules: {
+    refreshLeaderboards: { schedule: "every 2 minutes", handler: refreshLeaderboards },
   },
 };

@@ -4,10 +4,12 @@ import { Text } from "../../components/Text.js";
 import { space } from "../../theme/tokens.js";
 
 const BENEFITS = [
-  { icon: "newspaper-outline", text: "Cronache, tabellini e pagelle" },
-  { icon: "trending-up-outline", text: "Profili e crescita dei giocatori" },
-  { icon: "shield-outline", text: "Statistiche e analisi delle squadre" },
-  { icon: "git-compare-outline", text: "Confronti e classifiche per annata" },
+  { icon: "newspaper-outline", text: "Cronache, tabellini, pagelle e giudizi" },
+  { icon: "chatbox-ellipses-outline", text: "Aggiornamenti in diretta dal campo" },
+  { icon: "clipboard-outline", text: "L'avversario, squalificati e diffidati" },
+  { icon: "podium-outline", text: "I migliori della regione e i sotto età" },
+  { icon: "trending-up-outline", text: "Profili e confronti dei giocatori" },
+  { icon: "shield-outline", text: "Numeri e analisi di squadre e rose" },
 ];
 
 export function Benefits() {

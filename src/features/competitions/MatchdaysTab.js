@@ -64,7 +64,7 @@ function Matchday({ competition, schedule, onRefresh }) {
       footer={
         <>
           <RestingTeam competition={competition} schedule={schedule} matchday={matchday} />
-          <CompetitionLinks competitionId={competition.id} toCalendar />
+          <CompetitionLinks competitionId={competition.id} />
         </>
       }
     />

@@ -154,7 +154,7 @@ export function TableTab({ competition }) {
     <ScrollArea onRefresh={refresh}>
       <TableViews competition={competition} />
       <Forecast stages={competition.forecast} teams={competition.teams} />
-      <CompetitionLinks competitionId={competition.id} toCalendar toLeaderboard />
+      <CompetitionLinks competitionId={competition.id} />
     </ScrollArea>
   );
 }

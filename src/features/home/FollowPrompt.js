@@ -28,6 +28,13 @@ export function FollowPrompt() {
           subtitle="Dall'Eccellenza all'Under 14"
           onPress={() => navigation.navigate("Competitions")}
         />
+        <Divider />
+        <ListRow
+          icon="podium-outline"
+          title="I migliori della regione"
+          subtitle="Per annata, ruolo e provincia"
+          onPress={() => navigation.navigate("Leaderboard")}
+        />
       </Card>
     </>
   );

@@ -8,6 +8,11 @@ export function HomePage(props) {
   const actions = (
     <>
       <IconButton
+        icon="podium-outline"
+        label="Classifiche dei giocatori"
+        onPress={() => navigation.navigate("Leaderboard")}
+      />
+      <IconButton
         icon="trophy-outline"
         label="Competizioni e classifiche"
         onPress={() => navigation.navigate("Competitions")}

@@ -1,46 +1,110 @@
 import { POSITION_LABELS } from "../../../functions/domain/players/player.js";
-import { LEADERBOARD_METRICS } from "../../../functions/domain/stats/leaderboard.js";
+import {
+  hasMinimumMinutes,
+  isInScope,
+  LEADERBOARD_METRICS,
+} from "../../../functions/domain/stats/leaderboard.js";
+import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
+import { Chip } from "../../components/Chips.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { Row } from "../../components/Layout.js";
 import { PickerChip } from "../../components/PickerChip.js";
 import { Segments } from "../../components/Segments.js";
 import { SwitchRow } from "../../components/SwitchRow.js";
+import { Text } from "../../components/Text.js";
+import { useDirectory } from "../../football/competitions/useDirectory.js";
 import { METRICS } from "../../football/players/metrics.js";
+import { categoriesIn, provincesIn } from "./scope.js";
 
 const METRIC_OPTIONS = LEADERBOARD_METRICS.map((value) => ({ value, label: METRICS[value].label }));
-const POSITION_OPTIONS = [{ value: null, label: "Tutti i ruoli" }, ...optionsOf(POSITION_LABELS)];
-const MINUTES_OPTIONS = [
-  { value: 0, label: "Nessun minimo" },
-  ...[90, 270, 450, 900, 1350].map((value) => ({ value, label: `Almeno ${value} minuti` })),
-];
+const MINUTES_OPTIONS = [90, 270, 450, 900, 1350].map((value) => {
+  return { value, label: `Almeno ${value} minuti` };
+});
 
-function yearLabelOf({ birthYear, includesYounger }) {
-  if (birthYear === null) return "Anno";
-  return includesYounger ? `Dal ${birthYear}` : String(birthYear);
+export function MetricTabs(props) {
+  return <Segments options={METRIC_OPTIONS} {...props} />;
 }
 
-export function LeaderboardFilters({ filters, birthYears = [], onChange }) {
-  const { metric, position, birthYear, includesYounger, minimumMinutes } = filters;
-  const setterOf = (name) => (value) => onChange({ [name]: value });
-  const yearOptions = birthYears.map((year) => ({ value: year, label: String(year) }));
+/** Reads `name` while its value is null, which its sheet offers as `anyLabel`. */
+function FilterChip({ name, title = name, anyLabel, options, value, ...picker }) {
+  if (options.length === 0 && value === null) return null;
+  return (
+    <PickerChip
+      title={title}
+      label={options.find((option) => option.value === value)?.label ?? name}
+      selected={value !== null}
+      options={[{ value: null, label: anyLabel }, ...options]}
+      value={value}
+      {...picker}
+    />
+  );
+}
+
+function ScopeChips({ season, filters: { category, province, competitionId }, onChange }) {
+  const { data: competitions = [] } = useDirectory(season);
+  const gironi = competitions.filter((listing) => isInScope(listing, { category, province }));
+  const offersGironi = competitionId !== null || (category !== null && gironi.length > 1);
 
   return (
     <>
-      <Segments options={METRIC_OPTIONS} value={metric} onChange={setterOf("metric")} />
-      <Row wrap>
-        <PickerChip
-          title="Ruolo"
-          label={POSITION_LABELS[position] ?? "Ruolo"}
-          selected={position !== null}
-          options={POSITION_OPTIONS}
-          value={position}
-          onChange={setterOf("position")}
+      <FilterChip
+        name="Categoria"
+        anyLabel="Tutte le categorie"
+        options={categoriesIn(competitions).map((value) => ({
+          value,
+          label: CATEGORY_LABELS[value],
+        }))}
+        value={category}
+        onChange={(chosen) => onChange({ category: chosen, competitionId: null })}
+      />
+      <FilterChip
+        name="Provincia"
+        title="Provincia del campionato"
+        anyLabel="Tutta la regione"
+        options={provincesIn(competitions).map((value) => ({ value, label: value }))}
+        value={province}
+        onChange={(chosen) => onChange({ province: chosen, competitionId: null })}
+      />
+      {offersGironi && (
+        <FilterChip
+          name="Girone"
+          title="Girone o coppa"
+          anyLabel="Tutti i gironi"
+          options={gironi.map(({ id, name, province: detail }) => ({
+            value: id,
+            label: name,
+            detail,
+          }))}
+          value={competitionId}
+          onChange={(chosen) => onChange({ competitionId: chosen })}
         />
-        <PickerChip
+      )}
+    </>
+  );
+}
+
+// The chosen year stays on offer in a category where nobody has it.
+function yearOptionsOf(birthYears, { birthYear, includesYounger }) {
+  const years = [...new Set([...birthYears, birthYear])].filter(Boolean);
+  return years.map((year) => ({
+    value: year,
+    label: `Nati ${includesYounger ? "dal" : "nel"} ${year}`,
+  }));
+}
+
+export function LeaderboardFilters({ season, filters, birthYears = [], onChange }) {
+  const { metric, position, birthYear, includesYounger, onlyUnderage, minimumMinutes } = filters;
+  const setterOf = (name) => (value) => onChange({ [name]: value });
+
+  return (
+    <>
+      <Row wrap>
+        <ScopeChips season={season} filters={filters} onChange={onChange} />
+        <FilterChip
+          name="Anno"
           title="Anno di nascita"
-          label={yearLabelOf(filters)}
-          selected={birthYear !== null}
-          options={[{ value: null, label: "Tutti gli anni" }, ...yearOptions]}
+          anyLabel="Tutti gli anni"
+          options={yearOptionsOf(birthYears, filters)}
           value={birthYear}
           onChange={setterOf("birthYear")}
         >
@@ -50,16 +114,32 @@ export function LeaderboardFilters({ filters, birthYears = [], onChange }) {
             value={includesYounger}
             onChange={setterOf("includesYounger")}
           />
-        </PickerChip>
-        <PickerChip
-          title="Minuti giocati"
-          label={minimumMinutes > 0 ? `Da ${minimumMinutes}'` : "Minuti"}
-          selected={minimumMinutes > 0}
-          options={MINUTES_OPTIONS}
-          value={minimumMinutes}
-          onChange={setterOf("minimumMinutes")}
+        </FilterChip>
+        <FilterChip
+          name="Ruolo"
+          anyLabel="Tutti i ruoli"
+          options={optionsOf(POSITION_LABELS)}
+          value={position}
+          onChange={setterOf("position")}
         />
+        <Chip
+          role="checkbox"
+          label="Sotto età"
+          aria-checked={onlyUnderage}
+          selected={onlyUnderage}
+          onPress={() => onChange({ onlyUnderage: !onlyUnderage })}
+        />
+        {hasMinimumMinutes(metric) && (
+          <FilterChip
+            name="Minuti giocati"
+            anyLabel="Nessun minimo"
+            options={MINUTES_OPTIONS}
+            value={minimumMinutes || null}
+            onChange={(chosen) => onChange({ minimumMinutes: chosen ?? 0 })}
+          />
+        )}
       </Row>
+      {onlyUnderage && <Text variant="meta">Chi gioca in una categoria sopra la sua età.</Text>}
     </>
   );
 }

@@ -72,6 +72,7 @@ function TeamRatings({ team, competitionId, performances }) {
         <Stack key={performance.playerId} gap={0}>
           <Divider />
           <PerformanceRow performance={performance} />
+          {performance.comment && <Text style={styles.comment}>{performance.comment}</Text>}
         </Stack>
       ))}
     </Card>
@@ -112,7 +113,7 @@ function Ratings({ match }) {
 export function RatingsTab({ match }) {
   const isRated = match.hasRatings && match.status === "finished";
   const teaser = isRated
-    ? "Il voto di ogni giocatore e il migliore in campo di questa partita."
+    ? "I voti, i giudizi e il migliore in campo di questa partita."
     : "Per questa partita non ci sono ancora. Con l'abbonamento vedi tutte quelle pubblicate.";
 
   return (
@@ -124,5 +125,6 @@ export function RatingsTab({ match }) {
 
 const styles = StyleSheet.create({
   shirt: { minWidth: CREST_SIZE },
+  comment: { marginLeft: CREST_SIZE + space.medium, paddingBottom: space.medium },
   award: { paddingTop: space.medium },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
+import { isUpdate } from "../../../functions/domain/match/commentary.js";
 import { isGoal } from "../../../functions/domain/match/events.js";
 import { teamOn } from "../../../functions/domain/match/sides.js";
 import { Card } from "../../components/Card.js";
@@ -9,7 +10,9 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { EventIcon } from "../../football/matches/EventIcon.js";
 import { colors, radius, sizes, space } from "../../theme/tokens.js";
+import { useLockedMatchQuery } from "../billing/useLockedQuery.js";
 import { timelineEntriesOf } from "./timelineEntries.js";
+import { MissingUpdates, Update } from "./Updates.js";
 
 function Whistle({ caption }) {
   return (
@@ -67,21 +70,29 @@ function Play({ match, event, side, caption }) {
   );
 }
 
-/** Goals, cards and whistles down the middle, with the home side on the left. */
+function Entry({ match, entry }) {
+  if (isUpdate(entry.event)) return <Update update={entry.event} />;
+  return entry.side ? <Play match={match} {...entry} /> : <Whistle caption={entry.caption} />;
+}
+
+/** Goals, cards and whistles down the middle, home on the left, and for subscribers the updates. */
 export function Timeline({ match, events }) {
+  const updateCount = match.commentary?.count ?? 0;
+  const query = useLockedMatchQuery("matches.getUpdates", match, { enabled: updateCount > 0 });
+  const updates = updateCount > 0 ? query.data : [];
+
   return (
-    <Card style={styles.card}>
-      <Stack gap={space.small}>
-        <View style={styles.spine} />
-        {timelineEntriesOf(match, events).map((entry) =>
-          entry.side ? (
-            <Play key={entry.event.id} match={match} {...entry} />
-          ) : (
-            <Whistle key={entry.event.id} caption={entry.caption} />
-          ),
-        )}
-      </Stack>
-    </Card>
+    <>
+      {!updates && <MissingUpdates count={updateCount} query={query} />}
+      <Card style={styles.card}>
+        <Stack gap={space.small}>
+          <View style={styles.spine} />
+          {timelineEntriesOf(match, events, updates).map((entry) => (
+            <Entry key={entry.event.id} match={match} entry={entry} />
+          ))}
+        </Stack>
+      </Card>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
+import { isUpdate, withUpdatesAmong } from "../../../functions/domain/match/commentary.js";
 import {
-  inMatchOrder,
   isGoal,
   isWhistle,
   scoreFrom,
@@ -10,13 +10,15 @@ import { eventLabelOf, formatScore } from "../../football/matches/labels.js";
 
 /**
  * A match's events in order, each as `{ event, side, caption }`. A whistle has no side, and an own
- * goal stands on the side that it counts for.
+ * goal stands on the side that it counts for. Each of the reporter's `updates` is only an `event`.
  */
-export function timelineEntriesOf(match, events) {
+export function timelineEntriesOf(match, events, updates = []) {
   // One goal with no minute makes every score along the way a guess.
   const isSequenceKnown = events.filter(isGoal).every((goal) => goal.minute !== null);
 
-  return inMatchOrder(events).map((event, index, inOrder) => {
+  return withUpdatesAmong(events, updates).map((event, index, inOrder) => {
+    if (isUpdate(event)) return { event };
+
     // The full label would push the score onto two lines.
     const label = event.type === "penaltyGoal" && isSequenceKnown ? "Rigore" : eventLabelOf(event);
     const showsScore = isSequenceKnown && (isGoal(event) || event.type === "periodEnd");

@@ -7,7 +7,7 @@ import { playerColumnsSource } from "../columns/queries.js";
 
 const NO_MENTIONS = {
   icon: "newspaper-outline",
-  title: "Ancora nessuna citazione",
+  title: "Ancora nessun articolo",
   sentence: "Qui trovi le Top 5+1 e le Gemme che parlano di questo giocatore.",
 };
 

@@ -62,7 +62,7 @@ function Percentiles({ position, ranking: { competition, peerCount, metrics } })
 
 export function PercentilesCard({ position, ranking }) {
   const navigation = useNavigation();
-  const competitionId = ranking.competition.id;
+  const { id: competitionId, season } = ranking.competition;
   return (
     <Card title="Tra i pari ruolo">
       {ranking.obstacle ? (
@@ -73,8 +73,8 @@ export function PercentilesCard({ position, ranking }) {
       <Button
         compact
         variant="secondary"
-        label="Classifiche giocatori"
-        onPress={() => navigation.navigate("Leaderboard", { competitionId })}
+        label="I migliori del girone"
+        onPress={() => navigation.navigate("Leaderboard", { season, competitionId })}
       />
     </Card>
   );

@@ -4,7 +4,7 @@ import { formatRating } from "../../football/ratings/ratingLook.js";
 import {
   formatDayAndMonth,
   formatDayAndVenue,
-  formatResult,
+  formatOwnResult,
 } from "../../football/results/labels.js";
 import { countOf } from "../../utils/numbers.js";
 
@@ -69,7 +69,7 @@ function matchPointOf({ day, opponent, side, result }, today) {
   return {
     label: formatDayAndMonth(day),
     name: opponent.name,
-    detail: `${formatDayAndVenue({ day, side }, today)} · ${formatResult(side, result)}`,
+    detail: `${formatDayAndVenue({ day, side }, today)} · ${formatOwnResult(side, result)}`,
   };
 }
 

@@ -3,11 +3,14 @@ import { Avatar } from "../../components/Avatar.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
-import { QueryState } from "../../components/QueryState.js";
-import { roleAndYearOf } from "../../football/players/metrics.js";
+import { ErrorNotice } from "../../components/Notice.js";
+import { Loading, QueryState } from "../../components/QueryState.js";
 import { rosterSource } from "../../football/players/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { countOf } from "../../utils/numbers.js";
+import { Locked } from "../billing/Locked.js";
+import { CompetitionBar } from "./CompetitionBar.js";
+import { SquadTable } from "./SquadTable.js";
 
 const NO_SQUAD = {
   icon: "people-outline",
@@ -15,31 +18,55 @@ const NO_SQUAD = {
   sentence: "I giocatori compaiono qui appena la redazione li inserisce.",
 };
 
-function roleAndYearIn(profile, playerId) {
-  const player = profile?.season?.players.find(({ id }) => id === playerId);
-  return player && roleAndYearOf(player);
+function Names({ title, players }) {
+  const navigation = useNavigation();
+  return (
+    <ListCard title={`${title} · ${countOf(players.length, "giocatore", "giocatori")}`}>
+      {players.map(({ id, name, photoUrl }) => (
+        <ListRow
+          key={id}
+          leading={<Avatar name={name} photoUrl={photoUrl} size={36} />}
+          title={name}
+          onPress={() => navigation.navigate("Player", { playerId: id })}
+        />
+      ))}
+    </ListCard>
+  );
 }
 
-/** A subscriber's `profile` adds the position and birth year of those who have played. */
-export function SquadTab({ teamId, profile }) {
-  const query = useFirestoreQuery(rosterSource(teamId));
-  const navigation = useNavigation();
-  if (query.data?.length === 0) return <EmptyState {...NO_SQUAD} />;
+function PlayedSquad({ profile: { competitions, competition, season }, roster = [], onChoose }) {
+  const others = roster.filter(({ id }) => !season.players.some((player) => player.id === id));
+  const hasFigures = season.players.length > 0;
   return (
-    <QueryState query={query}>
-      {(players) => (
-        <ListCard title={`Rosa attuale · ${countOf(players.length, "giocatore", "giocatori")}`}>
-          {players.map(({ id, name, photoUrl }) => (
-            <ListRow
-              key={id}
-              leading={<Avatar name={name} photoUrl={photoUrl} size={36} />}
-              title={name}
-              subtitle={roleAndYearIn(profile, id)}
-              onPress={() => navigation.navigate("Player", { playerId: id })}
-            />
-          ))}
-        </ListCard>
-      )}
-    </QueryState>
+    <>
+      <CompetitionBar competitions={competitions} chosen={competition} onChoose={onChoose} />
+      {hasFigures && <SquadTable players={season.players} season={competition.season} />}
+      <Names title={hasFigures ? "Oggi in rosa anche" : "Rosa attuale"} players={others} />
+      {!hasFigures && others.length === 0 && <EmptyState {...NO_SQUAD} />}
+    </>
+  );
+}
+
+/** Anyone gets the names, with no signal too. A subscriber's `profile` query adds the figures. */
+export function SquadTab({ teamId, profile, onChooseCompetition }) {
+  const roster = useFirestoreQuery(rosterSource(teamId));
+  if (profile.isLoading || roster.isLoading) return <Loading />;
+  if (profile.data?.season) {
+    return (
+      <PlayedSquad profile={profile.data} roster={roster.data} onChoose={onChooseCompetition} />
+    );
+  }
+  if (roster.data?.length === 0) return <EmptyState {...NO_SQUAD} />;
+  return (
+    <>
+      <ErrorNotice error={profile.error} />
+      <QueryState query={roster}>
+        {(players) => <Names title="Rosa attuale" players={players} />}
+      </QueryState>
+      <Locked
+        title="I numeri della rosa sono per gli abbonati"
+        sentence="Presenze, minuti, gol, cartellini e media voto di ognuno, ruolo per ruolo."
+      />
+    </>
   );
 }

@@ -1,20 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { EmptyState } from "../../components/EmptyState.js";
-import { Icon } from "../../components/Icon.js";
-import { Row } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { Notice } from "../../components/Notice.js";
-import { PickerChip } from "../../components/PickerChip.js";
 import { QueryPlaceholder, QueryState } from "../../components/QueryState.js";
-import { Text } from "../../components/Text.js";
-import { Touchable } from "../../components/Touchable.js";
 import { AnalysisCard } from "../../football/articles/AnalysisCard.js";
 import { teamCompetitionsSource } from "../../football/competitions/queries.js";
 import { CompetitionRow } from "../../football/pickers/EntityRows.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { colors, space } from "../../theme/tokens.js";
 import { Locked } from "../billing/Locked.js";
+import { CompetitionBar } from "./CompetitionBar.js";
 import { MatchesTab } from "./MatchesTab.js";
 import { StatisticsTab } from "./StatisticsTab.js";
 import { SummaryTab } from "./SummaryTab.js";
@@ -36,33 +30,6 @@ function NoMatchesYet({ analysis }) {
       />
       <AnalysisCard analysis={analysis} />
     </>
-  );
-}
-
-function CompetitionBar({ competitions, chosen, onChoose }) {
-  const navigation = useNavigation();
-  const options = competitions.map(({ id, name, season }) => {
-    return { value: id, label: season, detail: name };
-  });
-  return (
-    <Row gap={space.medium}>
-      <Touchable
-        onPress={() => navigation.navigate("Competition", { competitionId: chosen.id })}
-        style={styles.competition}
-      >
-        <Icon name="trophy-outline" />
-        <Text variant="strong" color={colors.cyan} style={styles.name}>
-          {chosen.name}
-        </Text>
-      </Touchable>
-      <PickerChip
-        title="Stagione"
-        label={chosen.season}
-        options={options}
-        value={chosen.id}
-        onChange={onChoose}
-      />
-    </Row>
   );
 }
 
@@ -126,8 +93,3 @@ export function TeamProfile(props) {
     </Locked>
   );
 }
-
-const styles = StyleSheet.create({
-  competition: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.small },
-  name: { flex: 1 },
-});

@@ -62,7 +62,7 @@ export function CompetitionFinder({ browser }) {
 }
 
 /** What a `useCompetitionBrowser` found. */
-export function CompetitionList({ browser, onPress }) {
+export function CompetitionList({ browser, header, onPress }) {
   const { query, groups, season, typed } = browser;
   const sentence = typed
     ? "Prova con un altro nome o con un'altra stagione."
@@ -71,6 +71,7 @@ export function CompetitionList({ browser, onPress }) {
     <QueryList
       query={query}
       items={groups}
+      header={header}
       renderItem={({ item }) => <Group group={item} onPress={onPress} />}
       empty={{ icon: "trophy-outline", title: "Nessuna competizione", sentence }}
     />

@@ -10,7 +10,7 @@ import { colors, space } from "../../theme/tokens.js";
 import { formatRound, statusLabelOf } from "../matches/labels.js";
 import { CrestLink } from "../teams/CrestLink.js";
 import { OUTCOMES } from "./FormChips.js";
-import { formatDayAndVenue, formatResult } from "./labels.js";
+import { formatDayAndVenue, formatOwnResult } from "./labels.js";
 import { ResultChip } from "./ResultChip.js";
 
 function remarksOn({ matchday, stage, isRecovery, voidReason, result }) {
@@ -25,7 +25,7 @@ function remarksOn({ matchday, stage, isRecovery, voidReason, result }) {
 /** "Borgo, vinta 2–1, Dom 18 ott · Casa" */
 export function spokenResultOf(match, today) {
   const { opponent, side, result } = match;
-  const outcome = `${OUTCOMES[result.outcome].word} ${formatResult(side, result)}`;
+  const outcome = `${OUTCOMES[result.outcome].word} ${formatOwnResult(side, result)}`;
   return [opponent.name, outcome, formatDayAndVenue(match, today), ...remarksOn(match)].join(", ");
 }
 

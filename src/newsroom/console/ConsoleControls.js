@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { isLive } from "../../../functions/domain/match/status.js";
 import { Button } from "../../components/Button.js";
+import { Row } from "../../components/Layout.js";
 import { Notice } from "../../components/Notice.js";
+import { Text } from "../../components/Text.js";
 import { sizes } from "../../theme/tokens.js";
 import { UNDO_FINAL_QUESTION } from "../coveredMatch/questions.js";
 import { earlyKickoffQuestionOf } from "../coveredMatch/unlikely.js";
@@ -39,6 +41,39 @@ function ScheduledControls() {
   );
 }
 
+/** What follows the final whistle. The step that is next stands out. */
+function WritingSteps() {
+  const { match } = useCoveredMatch();
+  const navigation = useNavigation();
+  if (match.reportOwnerId !== match.ownerId) {
+    return (
+      <Text variant="meta" align="center">
+        Pagelle e cronaca sono affidate a un collega.
+      </Text>
+    );
+  }
+  const areRatingsNext = match.hasLineups && !match.hasRatings;
+  const isReportNext = !areRatingsNext && !match.reportPublishedAt;
+  return (
+    <Row>
+      <Button
+        variant={areRatingsNext ? "primary" : "secondary"}
+        icon={match.hasRatings ? "checkmark" : "star-half-outline"}
+        label="Pagelle"
+        onPress={() => navigation.navigate("RatingsForm", { matchId: match.id })}
+        style={styles.half}
+      />
+      <Button
+        variant={isReportNext ? "primary" : "secondary"}
+        icon={match.reportPublishedAt ? "checkmark" : "newspaper-outline"}
+        label="Cronaca"
+        onPress={() => navigation.navigate("ReportForm", { matchId: match.id })}
+        style={styles.half}
+      />
+    </Row>
+  );
+}
+
 function FinishedControls() {
   const { match, record } = useCoveredMatch();
   const navigation = useNavigation();
@@ -69,11 +104,13 @@ function FinishedControls() {
         />
       )}
       <Button
-        variant="secondary"
+        compact
+        variant="plain"
         icon="create-outline"
         label={match.reopened ? "Continua le correzioni" : "Riapri per correggere"}
         onPress={correct}
       />
+      <WritingSteps />
     </>
   );
 }
@@ -94,4 +131,5 @@ export function ConsoleControls() {
 
 const styles = StyleSheet.create({
   play: { minHeight: 1.5 * sizes.button },
+  half: { flex: 1 },
 });

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { StyleSheet } from "react-native";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
-import { isWhistle, scoreAfterPeriod } from "../../../functions/domain/match/events.js";
+import { isUpdate, withUpdatesAmong } from "../../../functions/domain/match/commentary.js";
+import { isWhistle, scoreAfterPeriod, timelineOf } from "../../../functions/domain/match/events.js";
 import { areEventsOpen } from "../../../functions/domain/match/status.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
@@ -15,6 +16,7 @@ import { colors, sizes, space } from "../../theme/tokens.js";
 import { UNKNOWN } from "../../utils/numbers.js";
 import { describeEvent, shortNameOf } from "../coveredMatch/describe.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { useUpdates } from "./useUpdates.js";
 
 function playersOf({ type, playerName, playerOutName }) {
   if (type === "substitution") return `${playerName} per ${playerOutName}`;
@@ -72,15 +74,47 @@ function WhistleRow({ event }) {
   );
 }
 
-/** Events of the covered match's timeline. While they are open, a tap corrects one. */
-export function EventList({ events }) {
-  if (events.length === 0) return null;
+function UpdateRow({ update }) {
+  const { match, entries } = useCoveredMatch();
+  const navigation = useNavigation();
+  const isWaiting = entries.some(({ updateChange }) => updateChange?.updateId === update.id);
+  const spoken = [`Aggiornamento ${formatMinute(update)}`, update.text, isWaiting && "da inviare"];
+
+  return (
+    <Touchable
+      label={spoken.filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("UpdateForm", { matchId: match.id, updateId: update.id })}
+    >
+      <Row style={styles.row}>
+        <Text variant="smallFigure" color={colors.secondary} style={styles.minute}>
+          {formatMinute(update)}
+        </Text>
+        <Stack grow>
+          <Text>{update.text}</Text>
+        </Stack>
+        {isWaiting && <Icon name="cloud-upload-outline" color={colors.amber} size={18} />}
+        <Icon name="chevron-forward" color={colors.secondary} size={16} />
+      </Row>
+    </Touchable>
+  );
+}
+
+function ItemRow({ item }) {
+  if (isUpdate(item)) return <UpdateRow update={item} />;
+  return isWhistle(item) ? <WhistleRow event={item} /> : <EventRow event={item} />;
+}
+
+/** The covered match's timeline. A tap corrects an update, or an event while those are open. */
+export function EventList({ newestFirst }) {
+  const { record } = useCoveredMatch();
+  const items = withUpdatesAmong(timelineOf(record), useUpdates());
+  if (items.length === 0) return null;
   return (
     <Card list>
-      {events.map((event, index) => (
-        <Fragment key={event.id}>
+      {(newestFirst ? items.reverse() : items).map((item, index) => (
+        <Fragment key={item.id}>
           {index > 0 && <Divider />}
-          {isWhistle(event) ? <WhistleRow event={event} /> : <EventRow event={event} />}
+          <ItemRow item={item} />
         </Fragment>
       ))}
     </Card>

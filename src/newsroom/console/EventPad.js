@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { SIDES, teamIdOn, teamOn } from "../../../functions/domain/match/sides.js";
@@ -11,7 +12,7 @@ import { intervalKickQuestionOf } from "../coveredMatch/unlikely.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { momentOfTap } from "./moments.js";
 import { NamingSheet } from "./NamingSheet.js";
-import { TeamKey, TypeKey } from "./PadKeys.js";
+import { TeamKey, TypeKey, WriteKey } from "./PadKeys.js";
 import { SubstitutionSheet } from "./SubstitutionSheet.js";
 import { useCommandKey } from "./useCommandKey.js";
 import { UndoKey, WhistleKey } from "./WhistleKeys.js";
@@ -49,6 +50,7 @@ function TeamQuestion({ type, minHeight, onCancel }) {
 /** The two big keys score a goal, unless another kind of event was chosen just before. */
 export function EventPad() {
   const { match } = useCoveredMatch();
+  const navigation = useNavigation();
   const key = useCommandKey();
   const [type, setType] = useState("goal");
   const [tapped, setTapped] = useState(null);
@@ -97,6 +99,7 @@ export function EventPad() {
       </Row>
       <Row style={styles.lastRow}>
         <UndoKey />
+        <WriteKey onPress={() => navigation.navigate("UpdateForm", { matchId: match.id })} />
         <WhistleKey />
       </Row>
       {tapped && <TappedSheet key={tapped.id} event={tapped} onClose={() => setTapped(null)} />}

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { Icon } from "../../components/Icon.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { EventIcon } from "../../football/matches/EventIcon.js";
@@ -28,6 +29,19 @@ export function TypeKey({ type, onPress }) {
     <Touchable label={EVENT_LABELS[type]} onPress={onPress} style={[styles.key, styles.typeKey]}>
       <EventIcon event={{ type }} />
       <KeyText variant="pill">{EVENT_LABELS[type]}</KeyText>
+    </Touchable>
+  );
+}
+
+export function WriteKey({ onPress }) {
+  return (
+    <Touchable
+      label="Scrivi un aggiornamento"
+      onPress={onPress}
+      style={[styles.typeKey, styles.writeKey]}
+    >
+      <Icon name="chatbox-ellipses-outline" color={colors.text} />
+      <KeyText variant="pill">Scrivi</KeyText>
     </Touchable>
   );
 }
@@ -97,6 +111,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: tint(colors.text, 0.25),
     backgroundColor: colors.hairline,
+  },
+  writeKey: {
+    width: sizes.button,
+    alignSelf: "stretch",
+    alignItems: "center",
+    borderRadius: radius.control,
   },
   teamKey: { paddingHorizontal: space.small, paddingBottom: space.tiny },
   kickKey: { paddingHorizontal: space.small, borderRadius: radius.control },

@@ -28,7 +28,9 @@ export function OutboxProblems({ matchId, canRepair = true }) {
         <StoppedEntry
           entry={stoppedEntry}
           reason={stoppedEntry.refusal ?? explanation}
-          heldEntries={entries.filter((entry) => entry !== stoppedEntry)}
+          heldEntries={
+            stoppedEntry.updateChange ? [] : entries.filter((entry) => entry !== stoppedEntry)
+          }
           onRepair={form ? repair : undefined}
         />
       )}

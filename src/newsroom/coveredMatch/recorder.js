@@ -1,10 +1,20 @@
+import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { commandSchema, playerIdsNamedBy } from "../../../functions/domain/match/commandSchema.js";
+import {
+  requirePossibleUpdates,
+  updateChangeSchema,
+} from "../../../functions/domain/match/commentary.js";
 import { seenEventIdsFor } from "../../../functions/domain/match/doubledEvents.js";
 import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { newId } from "../../lib/newId.js";
-import { applyEntry, correctionsOf, withWaitingEntries } from "../outbox/entries.js";
+import {
+  applyEntry,
+  correctionsOf,
+  withWaitingEntries,
+  withWaitingUpdates,
+} from "../outbox/entries.js";
 import { entriesOfMatch, matchStateIn } from "../outbox/outboxStore.js";
 import { describeCommand } from "./describe.js";
 import { commandsToListSubstitute } from "./lineupDraft.js";
@@ -80,5 +90,15 @@ export function createRecorder(outbox, matchId) {
     return player;
   }
 
-  return { enqueue, repair, addPlayer };
+  /** Null `fields` remove the update. */
+  function saveUpdate(updateId, fields) {
+    const updateChange = parseInput(updateChangeSchema, { id: newId(), updateId, fields });
+    const label = fields ? `Aggiornamento ${formatMinute(fields)}` : "Aggiornamento tolto";
+    const entry = newEntry({ id: updateChange.id, label, updateChange });
+    const { record } = withWaitingEntries(serverState(), waiting());
+    requirePossibleUpdates(withWaitingUpdates(serverState(), [...waiting(), entry]), record);
+    outbox.add([entry]);
+  }
+
+  return { enqueue, repair, addPlayer, saveUpdate };
 }

@@ -22,6 +22,9 @@ export function StoppedEntry({ entry, reason, heldEntries, onRepair }) {
         </Text>
         <Text>{reason}</Text>
       </Stack>
+      {entry.updateChange?.fields && (
+        <Text selectable color={colors.secondary}>{`«${entry.updateChange.fields.text}»`}</Text>
+      )}
       <Row wrap>
         {onRepair && <Button compact label="Correggi" onPress={onRepair} style={styles.way} />}
         <Button compact variant="secondary" label="Riprova" onPress={retry} style={styles.way} />

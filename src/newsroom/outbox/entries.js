@@ -1,11 +1,12 @@
 import { applyCommand } from "../../../functions/domain/match/applyCommand.js";
+import { currentUpdatesOf, withUpdateChanged } from "../../../functions/domain/match/commentary.js";
 import { canBeProposed } from "../../../functions/domain/proposals/proposal.js";
 import { SECOND } from "../../../functions/domain/time.js";
 
-// An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with either a `command`
-// and the `people` whom it names, or the fields of a `newPlayer`, who takes the entry's id.
-// `refusal` is the server's reason, or null. A correspondent's result also has `clubResult`, the rest
-// of its call.
+// An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with one of: a `command`
+// and the `people` whom it names; the fields of a `newPlayer`, who takes the entry's id; or an
+// `updateChange` of the commentary. `refusal` is the server's reason, or null. A correspondent's
+// result also has `clubResult`, the rest of its call.
 
 const MAX_COMMANDS_A_CALL = 50;
 const CLEARING_TYPES = ["takeBack", "reschedule"];
@@ -16,8 +17,9 @@ export function isDeskEntry({ command }) {
   return Boolean(command) && !command.at;
 }
 
-export function isProposable({ command, newPlayer, clubResult }) {
-  return !clubResult && (Boolean(newPlayer) || canBeProposed(command));
+export function isProposable({ command, newPlayer, clubResult, updateChange }) {
+  if (clubResult || updateChange) return false;
+  return Boolean(newPlayer) || canBeProposed(command);
 }
 
 /** Whether a refusal means that the match has passed to another editor, or was finished elsewhere. */
@@ -30,11 +32,11 @@ export function matchIdsOf(entries) {
 }
 
 /**
- * What one call can carry next of a match's entries. A new player goes first, since any command may
- * name them. A refused entry holds back the commands after it. A command that clears the match goes
- * alone, so that the history has what it cleared, and so does a correspondent's result.
+ * A new player goes first, since any command may name them. A refused entry holds back the commands
+ * after it. A command that clears the match goes alone, so that the history has what it cleared, and
+ * so does a correspondent's result.
  */
-export function nextBatch(entries) {
+function nextTaps(entries) {
   const newPlayerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
   if (newPlayerEntry) return [newPlayerEntry];
 
@@ -45,6 +47,21 @@ export function nextBatch(entries) {
     clubResult || CLEARING_TYPES.includes(command.type);
   const loneIndex = batch.findIndex(goesAlone);
   return loneIndex === -1 ? batch : batch.slice(0, Math.max(1, loneIndex));
+}
+
+/**
+ * What one call can carry next of a match's entries. An update goes alone, and never holds back a
+ * goal: it waits for the taps before it, and lets later ones pass unless they clear the match.
+ */
+export function nextBatch(entries) {
+  const isTap = ({ updateChange }) => !updateChange;
+  const taps = nextTaps(entries.filter(isTap));
+  const update = entries.find(({ updateChange, refusal }) => updateChange && !refusal);
+  if (!update) return taps;
+
+  const followsTap = entries.slice(0, entries.indexOf(update)).some(isTap);
+  const letsPass = taps.length > 0 && !CLEARING_TYPES.includes(taps[0].command?.type);
+  return followsTap || letsPass ? taps : [update];
 }
 
 /** Whether a tap has waited longer than a call takes. */
@@ -87,4 +104,16 @@ export function withWaitingEntries(state, entries) {
   return entries
     .filter(({ command, refusal }) => command && !refusal)
     .reduce(applyIfPossible, state);
+}
+
+/** The same for its `updates`. One that waits belongs to the kick-off that was tapped before it. */
+export function withWaitingUpdates(state, entries) {
+  let { updates = [] } = state;
+  let current = state;
+  for (const entry of entries) {
+    current = withWaitingEntries(current, [entry]);
+    const isWaiting = entry.updateChange && !entry.refusal;
+    if (isWaiting) updates = withUpdateChanged(updates, entry.updateChange, current.record);
+  }
+  return currentUpdatesOf(updates, current.record);
 }

@@ -25,3 +25,26 @@ test("clearing a match is sent apart from the taps before and after it", () => {
   expect(nextBatch([goal, clearing, start])).toEqual([goal]);
   expect(nextBatch([clearing, start])).toEqual([clearing]);
 });
+
+describe("an update", () => {
+  const update = { updateChange: {} };
+  const [goal, clearing, start] = ["addEvent", "takeBack", "start"].map((type) => ({
+    command: { type },
+  }));
+
+  test("waits for the kick-off before it", () => {
+    expect(nextBatch([{ ...start, refusal: "No." }, update])).toEqual([]);
+  });
+
+  test("lets a later goal go first", () => {
+    expect(nextBatch([update, goal])).toEqual([goal]);
+  });
+
+  test("holds back no goal when it is refused", () => {
+    expect(nextBatch([{ ...update, refusal: "No." }, goal])).toEqual([goal]);
+  });
+
+  test("goes before the match is cleared", () => {
+    expect(nextBatch([update, clearing, start])).toEqual([update]);
+  });
+});

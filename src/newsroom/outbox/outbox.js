@@ -40,7 +40,7 @@ export function createOutbox({ storage, logger, userId, call, onSent, onProposed
     const reply = await callInPhoneTime(name, input);
     const kept = keptState(input.matchId);
     const isOvertaken = kept !== keptBefore && kept?.record.revision > reply.record.revision;
-    // Only a reading brings `lastLineups` and `bans`, which must outlast the replies to commands.
+    // A reply to commands brings no `updates`, `lastLineups` or `bans`, which must outlast it.
     const state = isOvertaken ? { ...reply, ...kept } : { ...kept, ...reply };
     if (isRunning) store.keepMatchState(state);
     return state;
@@ -52,7 +52,8 @@ export function createOutbox({ storage, logger, userId, call, onSent, onProposed
   }
 
   async function deliver(batch) {
-    const [{ id, matchId, command, newPlayer, clubResult }] = batch;
+    const [{ id, matchId, command, newPlayer, clubResult, updateChange }] = batch;
+    if (updateChange) return callForState("matches.saveUpdate", { matchId, ...updateChange });
     if (clubResult) {
       return callAsOwner("correspondents.sendResult", { matchId, command, ...clubResult });
     }

@@ -14,8 +14,9 @@ const entrySchema = z
     refusal: z.string().nullish(),
     command: z.object({}).optional(),
     newPlayer: z.object({}).optional(),
+    updateChange: z.object({}).optional(),
   })
-  .refine(({ command, newPlayer }) => command || newPlayer);
+  .refine(({ command, newPlayer, updateChange }) => command || newPlayer || updateChange);
 
 const matchStateSchema = z.object({
   match: z.object({ id: z.string() }),
@@ -56,10 +57,11 @@ export async function readMatchStates(storage, userId) {
 }
 
 // Most players are minors, and the pitch needs only their names.
-function storedPartOf({ match, record, lastLineups, bans, clockOffset }) {
+function storedPartOf({ match, record, updates, lastLineups, bans, clockOffset }) {
   const names = Object.entries(record.people).map(([playerId, { name }]) => [playerId, { name }]);
   return {
     match,
+    updates,
     record: { ...record, people: Object.fromEntries(names) },
     lastLineups,
     bans,

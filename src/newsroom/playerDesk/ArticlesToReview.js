@@ -11,6 +11,13 @@ import { Lookalikes } from "./Lookalikes.js";
 const KINDS = {
   column: { label: "Rubrica", icon: "diamond-outline", form: "ColumnForm", param: "columnId" },
   report: { label: "Cronaca", icon: "newspaper-outline", form: "ReportForm", param: "matchId" },
+  ratings: { label: "Pagelle", icon: "star-half-outline", form: "RatingsForm", param: "matchId" },
+  commentary: {
+    label: "Aggiornamenti dal campo",
+    icon: "chatbox-ellipses-outline",
+    form: "MatchEvents",
+    param: "matchId",
+  },
   analysis: {
     label: "Analisi",
     icon: "document-text-outline",

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SIDES, teamIdOn, teamOn } from "../../../functions/domain/match/sides.js";
+import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { useScrollProps } from "../../components/scrolling.js";
 import { Text } from "../../components/Text.js";
@@ -28,17 +29,18 @@ export function BoardHeadings({ match }) {
 }
 
 function PlayerTile({ performance, isChosen, ...props }) {
-  const { name, shirtNumber, rating } = performance;
+  const { name, shirtNumber, rating, comment } = performance;
   return (
     <Touchable
-      label={`${name}, ${spokenRating(rating).toLowerCase()}`}
+      label={`${name}, ${spokenRating(rating).toLowerCase()}${comment ? ", con giudizio" : ""}`}
       aria-selected={isChosen}
       style={[styles.tile, isChosen && styles.chosen]}
       {...props}
     >
-      <Text variant="meta" align="center" style={styles.shirt}>
-        {shirtNumber}
-      </Text>
+      <Stack gap={0} style={styles.shirt}>
+        <Text variant="meta">{shirtNumber}</Text>
+        {comment ? <Icon name="chatbox-ellipses" size={12} /> : null}
+      </Stack>
       <Text variant="pill" numberOfLines={3} style={styles.name}>
         {name}
       </Text>
@@ -99,6 +101,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.cyan, backgroundColor: tint(colors.cyan, 0.14) },
-  shirt: { minWidth: 18 },
+  shirt: { minWidth: 18, alignItems: "center" },
   name: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useToast } from "../../components/Toast.js";
 import { performanceSummaryOf } from "../../football/ratings/performanceLabels.js";
 import { colors } from "../../theme/tokens.js";
 import { useKeptWorkGuard } from "../drafts/useKeptWorkGuard.js";
+import { CommentButton } from "./CommentButton.js";
 import { BoardHeadings, RatingBoard } from "./RatingBoard.js";
 import { RatingPad } from "./RatingPad.js";
 import { useRatingsForm } from "./useRatingsForm.js";
@@ -42,7 +43,7 @@ export function RatingsForm({ match, stored, kept, onRefused, ...page }) {
   const toast = useToast();
 
   function closeSaved() {
-    kept.keep(null);
+    kept.forget();
     toast("Pagelle salvate.");
     close();
   }
@@ -52,11 +53,15 @@ export function RatingsForm({ match, stored, kept, onRefused, ...page }) {
       <ErrorNotice error={form.error} />
       <ChosenPlayer chosen={chosen} performances={performances} isUnsaved={kept.value !== null} />
       <RatingPad label={`Voto di ${chosen.name}`} value={chosen.rating} onRate={form.rate} />
-      <Button
-        label="Salva le pagelle"
-        busy={form.isSaving}
-        onPress={() => form.save({ onSuccess: closeSaved, onError: onRefused })}
-      />
+      <Row>
+        <CommentButton form={form} />
+        <Button
+          label="Salva le pagelle"
+          busy={form.isSaving}
+          onPress={() => form.save({ onSuccess: closeSaved, onError: onRefused })}
+          style={styles.save}
+        />
+      </Row>
     </>
   );
 
@@ -75,4 +80,5 @@ export function RatingsForm({ match, stored, kept, onRefused, ...page }) {
 
 const styles = StyleSheet.create({
   count: { alignItems: "flex-end" },
+  save: { flex: 1 },
 });

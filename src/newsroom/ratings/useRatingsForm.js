@@ -16,41 +16,62 @@ function useSaveRatings() {
 }
 
 /**
- * Rates the `stored` performances one after the other. `kept` holds the ratings that differ from
- * the stored ones; those of a player who has since left the line-up are not sent.
+ * Rates the `stored` performances one after the other. `kept` holds the ratings and comments that
+ * differ from the stored ones; those of a player who has since left the line-up are not sent.
  */
 export function useRatingsForm(matchId, stored, kept) {
   const saveRatings = useSaveRatings();
   const [selection, setSelection] = useState({ playerId: null, isTapped: false });
-  const changes = kept.value ?? {};
-  const isChanged = ({ playerId }) => playerId in changes;
+  const isChanged = (field, { playerId }) => playerId in (kept[field].value ?? {});
 
-  const performances = stored.map((performance) =>
-    isChanged(performance)
-      ? { ...performance, rating: changes[performance.playerId] }
-      : performance,
-  );
+  function valueOf(field, performance) {
+    return isChanged(field, performance)
+      ? kept[field].value[performance.playerId]
+      : performance[field];
+  }
+
+  const performances = stored.map((performance) => ({
+    ...performance,
+    rating: valueOf("rating", performance),
+    comment: valueOf("comment", performance) ?? "",
+  }));
   const chosen =
     performances.find(({ playerId }) => playerId === selection.playerId) ??
     performances.find(({ rating }) => rating === null) ??
     performances[0];
+  const index = performances.indexOf(chosen);
+  const next = performances[index + 1];
+
+  function change(field, value) {
+    const changes = { ...kept[field].value, [chosen.playerId]: value };
+    if ((value || null) === stored[index][field]) delete changes[chosen.playerId];
+    kept[field].keep(Object.keys(changes).length > 0 ? changes : null);
+  }
+
+  function moveOn() {
+    setSelection({ playerId: (next ?? chosen).playerId, isTapped: false });
+  }
 
   function rate(rating) {
     if (saveRatings.isPending) return;
+    change("rating", rating);
+    moveOn();
+  }
 
-    const index = performances.indexOf(chosen);
-    const nextChanges = { ...changes, [chosen.playerId]: rating };
-    if (rating === stored[index].rating) delete nextChanges[chosen.playerId];
-    kept.keep(Object.keys(nextChanges).length > 0 ? nextChanges : null);
+  function writeComment(text) {
+    if (!saveRatings.isPending) change("comment", text);
+  }
 
-    const next = performances[index + 1] ?? chosen;
-    setSelection({ playerId: next.playerId, isTapped: false });
+  function changesOf(field) {
+    const changed = performances.filter((performance) => isChanged(field, performance));
+    return Object.fromEntries(
+      changed.map((performance) => [performance.playerId, performance[field]]),
+    );
   }
 
   function save(callbacks) {
-    const changed = performances.filter(isChanged);
-    const ratings = Object.fromEntries(changed.map(({ playerId, rating }) => [playerId, rating]));
-    saveRatings.mutate({ matchId, ratings }, callbacks);
+    const changes = { ratings: changesOf("rating"), comments: changesOf("comment") };
+    saveRatings.mutate({ matchId, ...changes }, callbacks);
   }
 
   return {
@@ -59,6 +80,8 @@ export function useRatingsForm(matchId, stored, kept) {
     reachedId: selection.isTapped ? null : selection.playerId,
     choose: (playerId) => setSelection({ playerId, isTapped: true }),
     rate,
+    writeComment,
+    moveOn: next && moveOn,
     save,
     isSaving: saveRatings.isPending,
     error: saveRatings.error,

@@ -5,11 +5,13 @@ import { seasonOf } from "../../../functions/domain/time.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { Row } from "../../components/Layout.js";
+import { Notice } from "../../components/Notice.js";
 import { space } from "../../theme/tokens.js";
 import { ArticleFields } from "./ArticleFields.js";
 import { CompetitionField } from "./CompetitionField.js";
 import { PlayersField } from "./PlayersField.js";
 import { SuggestedPlayers } from "./SuggestedPlayers.js";
+import { useMisfitWarnings } from "./useMisfitWarnings.js";
 
 export function blankColumn(kind) {
   const filing =
@@ -28,6 +30,7 @@ export function blankColumn(kind) {
 }
 
 function Top5plus1Fields({ scrollTo }) {
+  const warnings = useMisfitWarnings();
   return (
     <>
       <ChoiceField name="category" label="Categoria" options={optionsOf(CATEGORY_LABELS)} />
@@ -35,8 +38,10 @@ function Top5plus1Fields({ scrollTo }) {
         <NumberField name="matchday" label="Giornata" style={styles.half} />
         <TextField name="season" label="Stagione" style={styles.half} />
       </Row>
+      {warnings.matchday && <Notice tone="warning">{warnings.matchday}</Notice>}
       <CompetitionField placeholder="Tutti i gironi" />
       <PlayersField ranked hint="Sei giocatori diversi: il sesto è il «+1»." scrollTo={scrollTo} />
+      {warnings.players && <Notice tone="warning">{warnings.players}</Notice>}
       <SuggestedPlayers />
     </>
   );

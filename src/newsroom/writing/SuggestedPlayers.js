@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { filingSchema, MAX_COLUMN_PLAYERS } from "../../../functions/domain/writing/column.js";
+import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/writing/column.js";
 import { Button } from "../../components/Button.js";
 import { Icon } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
@@ -9,9 +9,9 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { RatingChip } from "../../football/ratings/RatingChip.js";
 import { useServerQuery } from "../../hooks/useServer.js";
-import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { colors } from "../../theme/tokens.js";
 import { Menu } from "../desk/Menu.js";
+import { useFiling } from "./useFiling.js";
 
 const SHOWN_AT_FIRST = 8;
 
@@ -66,17 +66,13 @@ function Candidates({ candidates }) {
 
 /** The best-rated players and the scorers of the matchday that the Top 5+1 is filed under. */
 export function SuggestedPlayers() {
-  const [category, season, typedMatchday, competitionId] = useWatch({
-    name: ["category", "season", "matchday", "competitionId"],
-  });
-  const matchday = useSettledValue(typedMatchday);
-  const filing = filingSchema.safeParse({ category, season, matchday, competitionId });
-  const query = useServerQuery("columns.suggestPlayers", filing.data, { enabled: filing.success });
+  const filing = useFiling();
+  const query = useServerQuery("columns.suggestPlayers", filing, { enabled: Boolean(filing) });
 
   return (
     <>
       <SectionLabel>I migliori della giornata</SectionLabel>
-      {filing.success ? (
+      {filing ? (
         <QueryState query={query}>
           {(candidates) => <Candidates candidates={candidates} />}
         </QueryState>

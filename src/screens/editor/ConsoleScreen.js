@@ -1,5 +1,4 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { timelineOf } from "../../../functions/domain/match/events.js";
 import { ScrollPage } from "../../components/Page.js";
 import { ConsoleControls } from "../../newsroom/console/ConsoleControls.js";
 import { ConsoleMenu } from "../../newsroom/console/ConsoleMenu.js";
@@ -14,7 +13,7 @@ import { MatchProposals } from "../../newsroom/proposals/MatchProposals.js";
 const TITLE = "Console diretta";
 
 function Console() {
-  const { record, refresh } = useCoveredMatch();
+  const { refresh } = useCoveredMatch();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
@@ -26,7 +25,7 @@ function Console() {
     >
       <MatchHeading />
       <OffPitchQuestion />
-      <EventList events={timelineOf(record).reverse()} />
+      <EventList newestFirst />
       <LineupsCard />
     </ScrollPage>
   );

@@ -1,4 +1,4 @@
-import { isGoal, timelineOf } from "../../../functions/domain/match/events.js";
+import { isGoal } from "../../../functions/domain/match/events.js";
 import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { Notice } from "../../components/Notice.js";
 import { CorrectionControls } from "../../newsroom/console/CorrectionControls.js";
@@ -28,7 +28,7 @@ function MatchEvents() {
       {match.reopened && hasBlankGoals && (
         <Notice>Tocca un gol per indicare marcatore e minuto.</Notice>
       )}
-      <EventList events={timelineOf(record)} />
+      <EventList />
       <LineupsCard />
     </FieldsPage>
   );

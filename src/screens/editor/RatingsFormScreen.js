@@ -1,14 +1,12 @@
-import { performancesOf, ratingsSchema } from "../../../functions/domain/match/rating.js";
+import { performancesOf } from "../../../functions/domain/match/rating.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
 import { scorelineOf } from "../../football/matches/labels.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useKeptOnPhone } from "../../hooks/useKeptOnPhone.js";
 import { useKeptMatch } from "../../newsroom/coveredMatch/useKeptMatch.js";
 import { RatingsForm } from "../../newsroom/ratings/RatingsForm.js";
-
-const KEPT_RATINGS = { name: "ratings", schema: ratingsSchema };
+import { useKeptRatings } from "../../newsroom/ratings/useKeptRatings.js";
 
 function NobodyToRate({ match, navigation }) {
   const { userId } = useAccount();
@@ -35,8 +33,8 @@ function NobodyToRate({ match, navigation }) {
 export default function RatingsFormScreen({ navigation, route }) {
   const { matchId } = route.params;
   const { query, state } = useKeptMatch(matchId);
-  const kept = useKeptOnPhone(KEPT_RATINGS, matchId);
-  const isRead = state !== null && kept.value !== undefined;
+  const kept = useKeptRatings(matchId);
+  const isRead = state !== null && kept.isRead;
   const stored = isRead ? performancesOf(state) : [];
   const page = {
     title: "Pagelle",

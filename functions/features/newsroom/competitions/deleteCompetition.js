@@ -7,6 +7,7 @@ import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { storeListing } from "../../../storage/directories.js";
+import { removeFromLeaderboards } from "../../../storage/leaderboards/write.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 
 const inputSchema = z.object({ id: idSchema });
@@ -56,6 +57,7 @@ export async function deleteCompetition(context, request) {
       writer.update(entityRef(db, "team", teamId), { competitionIds: FieldValue.arrayRemove(id) });
     }
     storeListing(store, competition, null);
+    removeFromLeaderboards(store, competition);
     deleteDocuments(store, COMPETITION_COLLECTIONS, id);
   });
 }

@@ -36,6 +36,8 @@ function textOfMatch(ownerField) {
 const KINDS = {
   column: { entity: "column", describe: describeColumn },
   report: textOfMatch("reportOwnerId"),
+  ratings: textOfMatch("reportOwnerId"),
+  commentary: textOfMatch("ownerId"),
   analysis: { entity: "team", describe: describeTeam },
 };
 

@@ -4,6 +4,7 @@ import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
+import { storeHiding } from "../../../storage/hiddenPlayers.js";
 import { noteDeletedPlayer } from "../../../storage/importMemory.js";
 import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { deleteAliases } from "../../../storage/playerAliases.js";
@@ -35,6 +36,7 @@ export async function deletePlayer(context, request) {
     await noteDeletedPlayer(store, player);
     deleteDocuments(store, PLAYER_COLLECTIONS, id);
     deleteAliases(store, player);
+    storeHiding(store, player, null);
     markCopiesStale(store, "player", player, { discardedPictureUrls: pictureUrlsOf(player) });
   });
 }
