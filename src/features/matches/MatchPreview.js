@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { unpackTable } from "../../../functions/domain/standings/publicTable.js";
 import { computeTable } from "../../../functions/domain/standings/table.js";
@@ -53,7 +52,7 @@ function OpponentLink({ match }) {
       <ListRow
         icon={isSubscribed ? "clipboard-outline" : "lock-closed-outline"}
         title="L'avversario"
-        subtitle="Probabili formazioni, squalificati e numeri"
+        subtitle="Formazioni, squalificati e numeri"
         onPress={() => navigation.navigate("Opponent", { matchId: match.id })}
       />
     </Card>
@@ -81,14 +80,13 @@ function MatchSuspensions({ match }) {
     ));
 }
 
-export function MatchPreview({ match }) {
-  const isToBePlayed = match.status === "scheduled" && !isCalledOff(match);
+export function MatchPreview({ match, isToBePlayed }) {
   return (
     <>
       <FormCard match={match} />
       {isToBePlayed && <OpponentLink match={match} />}
-      <MeetingsCard match={match} />
       {isToBePlayed && <MatchSuspensions match={match} />}
+      <MeetingsCard match={match} />
     </>
   );
 }

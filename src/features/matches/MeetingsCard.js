@@ -2,33 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { otherSide, teamOn } from "../../../functions/domain/match/sides.js";
 import { HOUR } from "../../../functions/domain/time.js";
-import { Row, Stack } from "../../components/Layout.js";
+import { Figure } from "../../components/Figure.js";
+import { Row } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Text } from "../../components/Text.js";
 import { formatDayAndMonth, formatResult } from "../../football/results/labels.js";
 import { useServerQuery } from "../../hooks/useServer.js";
-import { colors, space } from "../../theme/tokens.js";
+import { space } from "../../theme/tokens.js";
 import { partsOfDay } from "../../utils/dates.js";
 
 function Totals({ match: { homeTeam, awayTeam }, totals: { won, drawn, lost } }) {
-  const figures = [
-    { label: `Vittorie ${homeTeam.shortName}`, count: won },
-    { label: "Pareggi", count: drawn },
-    { label: `Vittorie ${awayTeam.shortName}`, count: lost },
-  ];
   return (
     <Row style={styles.totals}>
-      {figures.map(({ label, count }, index) => (
-        <Stack key={index} grow gap={0} accessible aria-label={`${label}: ${count}`}>
-          <Text variant="figure" align="center">
-            {count}
-          </Text>
-          <Text variant="meta" color={colors.cyan} align="center">
-            {label}
-          </Text>
-        </Stack>
-      ))}
+      <Figure value={won} label={`Vittorie ${homeTeam.shortName}`} />
+      <Figure value={drawn} label="Pareggi" />
+      <Figure value={lost} label={`Vittorie ${awayTeam.shortName}`} />
     </Row>
   );
 }

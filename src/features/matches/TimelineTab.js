@@ -26,10 +26,13 @@ function whyNothingHappened(match) {
 /** `events` is the query of the match's events. */
 export function TimelineTab({ match, events }) {
   if (match.homeScore === null) {
+    const isToBePlayed = match.status === "scheduled" && !isCalledOff(match);
+    const explanation = <EmptyState {...whyNothingHappened(match)} />;
     return (
       <>
-        {!match.awarded && <MatchPreview match={match} />}
-        <EmptyState {...whyNothingHappened(match)} />
+        {!isToBePlayed && explanation}
+        {!match.awarded && <MatchPreview match={match} isToBePlayed={isToBePlayed} />}
+        {isToBePlayed && explanation}
       </>
     );
   }

@@ -4,6 +4,7 @@ import { GOAL_BANDS } from "../../../functions/domain/stats/goalBands.js";
 import { Card } from "../../components/Card.js";
 import { Meter } from "../../components/charts/Meter.js";
 import { PairedBarChart } from "../../components/charts/PairedBarChart.js";
+import { Figure } from "../../components/Figure.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
@@ -95,7 +96,10 @@ export function ChangesCard({ changes }) {
   const textScale = useTextScale();
   return (
     <Card title="Quando cambia">
-      <Text>{`Primo cambio, di solito: ${usualFirstMinute}'. Cambi a partita: ${formatDecimal(perMatch, 2)}.`}</Text>
+      <Row>
+        <Figure value={`${usualFirstMinute}'`} label="Primo cambio, di solito" />
+        <Figure value={formatDecimal(perMatch, 2)} label="Cambi a partita" />
+      </Row>
       <Stack gap={space.small}>
         {GOAL_BANDS.map((band, index) => (
           <Row

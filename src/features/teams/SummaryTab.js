@@ -130,7 +130,7 @@ function NextMatchCard({ match }) {
       <ListRow
         icon="clipboard-outline"
         title="L'avversario"
-        subtitle="Probabili formazioni, squalificati e numeri"
+        subtitle="Formazioni, squalificati e numeri"
         onPress={openOpponent}
       />
     </ListCard>

@@ -21,14 +21,12 @@ export function SuspensionRow({ suspension, title = suspension.name, onPress }) 
       <EventIcon event={{ type: kind === "warning" ? "yellow" : "red" }} />
       <Stack grow gap={2}>
         <Text variant="strong">{title}</Text>
-        <Text variant="meta">
-          {description}
-          {!isConfirmed && (
-            <Text variant="meta" color={colors.amber}>
-              {" · da\u00a0confermare"}
-            </Text>
-          )}
-        </Text>
+        <Text variant="meta">{description}</Text>
+        {!isConfirmed && (
+          <Text variant="meta" color={colors.amber}>
+            Da confermare
+          </Text>
+        )}
       </Stack>
     </>
   );

@@ -23,7 +23,7 @@ export function formatTerms({ kind, matches, remaining = matches, until }, today
   return remaining < matches ? `Ancora ${left} su ${matches}` : left;
 }
 
-/** "Allenatore · Squalificato fino al 18 febbraio", "Diffidato · 4 ammonizioni" */
+/** "Allenatore · Squalificato: fino al 18 febbraio", "Diffidato · 4 ammonizioni" */
 export function describeSuspension(suspension, today) {
   const { kind, role, yellowCount } = suspension;
   const terms = formatTerms(suspension, today);
