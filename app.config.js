@@ -4,6 +4,16 @@ const CYAN = "#00D4FF";
 // The store build's settings come from .env, which .env.example describes.
 const APP_ID = process.env.APP_ID || "it.tribunetta.app";
 const BUILD_NUMBER = process.env.BUILD_NUMBER || "1";
+const LINK_HOST = process.env.LINK_HOST || "";
+
+if (/[^\w.-]/.test(LINK_HOST)) throw new Error("Write LINK_HOST with no https:// and no path.");
+
+const LINK_FILTER = {
+  action: "VIEW",
+  autoVerify: true,
+  data: [{ scheme: "https", host: LINK_HOST }],
+  category: ["BROWSABLE", "DEFAULT"],
+};
 
 // Libraries ask for these, and the app uses none.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -89,8 +99,16 @@ const shared = sharedConfig("./assets");
 
 export default {
   ...shared,
-  ios: { ...shared.ios, googleServicesFile: process.env.GOOGLE_SERVICES_PLIST },
-  android: { ...shared.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
+  ios: {
+    ...shared.ios,
+    googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+    associatedDomains: [`applinks:${LINK_HOST}`],
+  },
+  android: {
+    ...shared.android,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    intentFilters: [LINK_FILTER],
+  },
   plugins: [
     ...shared.plugins,
     "./plugins/withCrashlytics.cjs",
@@ -99,6 +117,7 @@ export default {
   ],
   extra: {
     APP_ID,
+    LINK_HOST,
     FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
     FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
     FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,

@@ -80,11 +80,13 @@ service cloud.firestore {
     // The server creates a follow, since only it can count an account's.
     match /follows/{followId} {
       function isSwitches(notify) {
-        return notify.keys().hasOnly(['start', 'goal', 'final', 'report'])
+        return notify.keys().hasOnly(['change', 'start', 'goal', 'final', 'report', 'photos'])
+          && notify.change is bool
           && notify.start is bool
           && notify.goal is bool
           && notify.final is bool
-          && notify.report is bool;
+          && notify.report is bool
+          && notify.photos is bool;
       }
 
       function changesOnlySwitches() {

@@ -19,6 +19,7 @@ const services = {
   billing: createBilling({ packageName: settings.appId }),
   push: createPush(),
   gallery,
+  linkUrl: settings.linkUrl,
   legalLinks: settings.legalLinks,
   storeUrl: Platform.select(settings.storeUrls),
 };

@@ -5,7 +5,7 @@ import App from "../App.js";
 import { phoneServices } from "../src/services/phoneServices.js";
 import { BillingPanel } from "./BillingPanel.js";
 import { createEmulatedFirebase } from "./emulatedFirebase.js";
-import { standInsUrlOf, suiteOfProject } from "./emulators/suites.js";
+import { functionUrlOf, LOOPBACK, standInsUrlOf, suiteOfProject } from "./emulators/suites.js";
 import { createFakeBilling } from "./fakeBilling.js";
 import { createFakePush } from "./fakePush.js";
 import { previewGallery } from "./preview/previewFiles.js";
@@ -30,6 +30,7 @@ const services = {
   push: createFakePush({ url: `${standInsUrl}/push`, storage }),
   // expo-media-library throws as it loads in a browser.
   gallery: isPreview ? previewGallery : require("../src/services/gallery.js").gallery,
+  linkUrl: functionUrlOf(suite, "links").replace(LOOPBACK, host),
   legalLinks: { terms: `${standInsUrl}/store/terms`, privacy: `${standInsUrl}/store/privacy` },
   storeUrl: `${standInsUrl}/store/app`,
 };

@@ -6,8 +6,8 @@ import { cloudFunctionsOf } from "./lib/cloudFunctions.js";
 
 /**
  * Every Cloud Function, on the services that an entry point makes: `stores`, `sandboxUntil`,
- * `pushSender` and `fileStore`. They are made when an instance starts, since a deploy cannot read
- * the `secrets`.
+ * `pushSender`, `fileStore` and `apps`. They are made when an instance starts, since a deploy cannot
+ * read the `secrets`.
  */
 export function createFunctions({ app, createServices, secrets = [] }) {
   const context = { db: getFirestore(app), auth: getAuth(app), now: Date.now };

@@ -18,6 +18,9 @@ const OPTIONAL = {
   "App Store purchases": ["APP_STORE_ISSUER_ID", "APP_STORE_KEY_ID", "APP_STORE_PRIVATE_KEY"],
   "Google Play purchases": ["PLAY_SERVICE_ACCOUNT"],
   "iPhone alerts": ["APNS_TEAM_ID", "APNS_KEY_ID", "APNS_PRIVATE_KEY"],
+  "Links into the iPhone app": ["APNS_TEAM_ID"],
+  "Links into the Android app": ["ANDROID_CERT_SHA256"],
+  "Links to the App Store": ["APP_STORE_URL"],
 };
 
 export const SECRET_NAMES = [

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { withErrorBoundary } from "../src/components/ErrorBoundary.js";
 import { useAccount } from "../src/hooks/useAccount.js";
+import { useServices } from "../src/hooks/useServices.js";
 import { colors } from "../src/theme/tokens.js";
 import { createLinking } from "./linking.js";
 import { routesFor } from "./routes/index.js";
@@ -16,7 +17,8 @@ const THEME = {
 };
 
 export function Navigator() {
-  const [linking] = useState(createLinking);
+  const { linkUrl } = useServices();
+  const [linking] = useState(() => createLinking(linkUrl));
   const screens = routesFor(useAccount()).filter((route) => !route.tab);
 
   return (

@@ -1,4 +1,5 @@
 import { createURL } from "expo-linking";
+import { Linking } from "react-native";
 import { ROUTES } from "./routes/index.js";
 
 function pathsOf(routes) {
@@ -8,14 +9,28 @@ function pathsOf(routes) {
 }
 
 const LINK_PATTERNS = Object.values(pathsOf(ROUTES)).map(
-  (path) => new RegExp(`/${path.replace(/:\w+/g, "[A-Za-z0-9][\\w-]*")}/?$`),
+  (path) => new RegExp(`/${path.replace(/\/:\w+/g, "(/[A-Za-z0-9][\\w-]*)")}/?$`),
 );
 
-export function createLinking() {
+// Social networks add parameters of their own, and none from outside may reach a screen.
+function withoutParameters(url) {
+  return url?.split(/[?#]/)[0];
+}
+
+function subscribe(listener) {
+  const subscription = Linking.addEventListener("url", ({ url }) =>
+    listener(withoutParameters(url)),
+  );
+  return () => subscription.remove();
+}
+
+export function createLinking(linkUrl) {
   return {
-    prefixes: ["tribunetta://", createURL("/")],
+    prefixes: [linkUrl, "tribunetta://", createURL("/")],
+    getInitialURL: async () => withoutParameters(await Linking.getInitialURL()),
+    subscribe,
     // A link comes from outside: only a listed path with a well-formed id opens a screen.
-    filter: (url) => !url.includes("?") && LINK_PATTERNS.some((pattern) => pattern.test(url)),
+    filter: (url) => LINK_PATTERNS.some((pattern) => pattern.test(url)),
     config: {
       initialRouteName: "Tabs",
       screens: {

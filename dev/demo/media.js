@@ -24,6 +24,9 @@ export async function addDemoMedia({ context, users }) {
     await upload(users.desk, "photo", matchId, photo);
   }
 
-  await pMap(Array(PHOTO_COUNT).keys(), addPhoto, { concurrency: 4 });
+  // The first photo also changes the match, and others beside it would queue for that.
+  const [first, ...others] = Array(PHOTO_COUNT).keys();
+  await addPhoto(first);
+  await pMap(others, addPhoto, { concurrency: 4 });
   await upload(users.desk, "video", matchId, await readFile(CLIP));
 }

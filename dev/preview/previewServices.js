@@ -1,3 +1,4 @@
+import { captureRef } from "react-native-view-shot";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker.js";
 import { previewFiles } from "./previewFiles.js";
 import { previewSpreadsheetPicker } from "./previewSpreadsheetPicker.js";
@@ -10,6 +11,16 @@ const dialogs = {
     return number === null ? null : (options[Number(number || 1) - 1]?.value ?? null);
   },
   shareText: async (message) => window.alert(message),
+};
+
+const otherApps = {
+  showRoute: async (address) => window.alert(address),
+  searchMap: async (text) => window.alert(text),
+  subscribeCalendar: async (feedUrl) => window.open(feedUrl),
+  async sharePictureOf(view) {
+    const href = await captureRef(view, { result: "data-uri" });
+    Object.assign(document.createElement("a"), { href, download: "tribunetta.png" }).click();
+  },
 };
 
 // The emulators are on this computer, so the preview starts online even where there is no network.
@@ -28,6 +39,7 @@ const network = {
 export const previewServices = {
   dialogs,
   network,
+  otherApps,
   DateTimePicker: PreviewDateTimePicker,
   files: previewFiles,
   spreadsheetPicker: previewSpreadsheetPicker,

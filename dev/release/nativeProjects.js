@@ -22,6 +22,8 @@ const CRASHLYTICS_FILES = [
 ];
 const RELEASE_SETTINGS = [
   ["android/app/src/main/AndroidManifest.xml", /launchMode="singleTop"/],
+  ["android/app/src/main/AndroidManifest.xml", /autoVerify="true"/],
+  ["ios/Tribunetta/Tribunetta.entitlements", /applinks:/],
   ["android/app/build.gradle", /gms\.google-services.*firebase\.crashlytics/s],
   ["ios/Tribunetta/Info.plist", /UIApplicationSceneManifest/],
   ["ios/Tribunetta/Info.plist", /NSCameraUsageDescription<\/key>\s*<string>Tribunetta/],

@@ -8,6 +8,13 @@ export function createServerStandIns(standInsUrl) {
     fileStore: createFakeFileStore(`${standInsUrl}/files`),
     pushSender: createFakePushSender(`${standInsUrl}/push`),
     stores: createFakeStores(`${standInsUrl}/store`),
+    apps: {
+      appId: "it.tribunetta.app",
+      appleTeamId: "DEVTEAM",
+      androidFingerprints: ["DE:AD"],
+      appStoreUrl: `${standInsUrl}/store/app`,
+      playStoreUrl: `${standInsUrl}/store/app`,
+    },
     sandboxUntil: Infinity,
   };
 }

@@ -45,6 +45,7 @@ export async function tourShop({ desk, reader, match, standInsUrl }) {
   const { id } = await startUpload(desk, "photo", match.id, 1000);
   await desk.call("media.cancelUpload", { id });
 
+  await desk.call("media.listSales", { matchId: match.id });
   await desk.call("media.withdrawItems", items);
   await desk.call("media.listWithdrawn", { matchId: match.id });
   await desk.call("media.removeForEveryone", spare);

@@ -1,7 +1,7 @@
 import { Refusal } from "./refusal.js";
 
 /** The shape of stored documents and of calls that this code speaks. Each migration raises it. */
-export const FORMAT = 8;
+export const FORMAT = 9;
 
 /** Raise it when an older app would misread a reply or a public document. */
 export const MIN_APP_FORMAT = 2;

@@ -5,6 +5,7 @@ import { columns } from "./columns/index.js";
 import { correspondents } from "./correspondents/index.js";
 import { imports } from "./imports/index.js";
 import { inbox } from "./inbox/index.js";
+import { links } from "./links/index.js";
 import { matches } from "./matches/index.js";
 import { media } from "./media/index.js";
 import { newsroom } from "./newsroom/index.js";
@@ -20,6 +21,7 @@ export const features = {
   correspondents,
   imports,
   inbox,
+  links,
   matches,
   media,
   newsroom,

@@ -58,6 +58,7 @@ export const TRUTH_SCHEMAS = {
   discardedFiles: work.storedDiscardedFiles,
   acceptances: work.storedAcceptance,
   dailyCounts: work.storedDailyCount,
+  moveNotes: work.storedMoveNote,
   alertJobs: work.storedAlertJob,
   alertLogs: work.storedAlertLog,
   staleCopies: work.storedStaleCopies,

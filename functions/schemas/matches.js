@@ -71,6 +71,11 @@ const stageSummary = z.strictObject({
   group: z.strictObject({ id: idSchema, name: z.string(), meeting: count }).nullable(),
 });
 
+export const storedMove = z.strictObject({
+  when: z.strictObject({ status, day: daySchema, time: timeSchema }).nullable(),
+  place: z.string().nullable(),
+});
+
 // Null is the empty value of a score and a clock only until the match is played.
 function checkPlayedFields(match, { addIssue }) {
   const statusOnPitch = match.awarded?.statusBefore ?? match.status;
@@ -93,6 +98,7 @@ export const storedMatch = z
     tie: matchTieSchema.optional(),
     kickoff: instant,
     isRecovery: flag,
+    movedFrom: storedMove.optional(),
     voidReason: orNull(exclusionReasonSchema),
     competition: competitionSummary,
     teamIds: ids,
@@ -116,6 +122,7 @@ export const storedMatch = z
     latestEvents: z.array(latestEvent).default([]),
     reportPublishedAt: orNull(instant),
     reportCorrectedAt: orNull(instant),
+    photosPublishedAt: instant.optional(),
     hasLineups: flag,
     hasRatings: flag,
     lineupTeamIds: ids.default([]),

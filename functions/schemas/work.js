@@ -1,5 +1,6 @@
 import { idSchema, z } from "../domain/schema.js";
 import { expiry, ids, instant, texts } from "./fields.js";
+import { storedMove } from "./matches.js";
 
 const alert = z.strictObject({
   type: z.string(),
@@ -8,6 +9,16 @@ const alert = z.strictObject({
   revision: z.int().optional(),
   topics: texts,
   exceptTopics: texts.optional(),
+  change: z.strictObject({ move: storedMove, matchCount: z.int(), today: z.iso.date() }).optional(),
+});
+
+export const storedMoveNote = z.strictObject({
+  matchId: idSchema,
+  revision: z.int(),
+  kickoff: instant,
+  topics: texts,
+  move: storedMove,
+  notedAt: instant,
 });
 
 export const storedAlertJob = z.strictObject({

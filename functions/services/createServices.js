@@ -55,6 +55,17 @@ function sandboxEndFrom({ SANDBOX_PURCHASES_UNTIL: lastDay }) {
   return 0;
 }
 
+/** What a link needs to know of the two apps, to open them or lead to their stores. */
+function appsFrom(settings) {
+  return {
+    appId: settings.APP_ID,
+    appleTeamId: settings.APNS_TEAM_ID,
+    androidFingerprints: settings.ANDROID_CERT_SHA256?.toUpperCase().match(/[^\s,]+/g) ?? [],
+    appStoreUrl: settings.APP_STORE_URL,
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${settings.APP_ID}`,
+  };
+}
+
 /** The real file store, stores and push senders. `app` is the firebase-admin app. */
 export function createServices(app, environment) {
   const { settings, lacksByService } = readSettings(environment);
@@ -70,6 +81,7 @@ export function createServices(app, environment) {
       apple: unlessOff("App Store purchases", appleStoreFrom),
       google: unlessOff("Google Play purchases", googleStoreFrom),
     },
+    apps: appsFrom(settings),
     sandboxUntil: sandboxEndFrom(settings),
     pushSender: createPushSender({
       android: createFcmSender({ url: FCM_URL, projectId, credential }),

@@ -6,6 +6,7 @@ import { recomputeMatch, withRecord } from "../domain/match/matchRecord.js";
 import { commitTransaction } from "../lib/commit.js";
 import { firstDamageIn } from "../schemas/damage.js";
 import { noteChange } from "./matchHistory.js";
+import { noteMove } from "./moveNotes.js";
 import { readdressProposals } from "./proposals.js";
 import { matchRefs, stateFrom } from "./readMatches.js";
 import { storeMatch } from "./storeMatch.js";
@@ -26,7 +27,7 @@ function queueAlerts({ db, writer }, before, after, now) {
 /** Gives a change its revision, its place in the history and its alerts. Gives the state to store. */
 export function reviseMatch(store, before, changed) {
   const revised = withRecord(changed, { revision: before.record.revision + 1 });
-  const after = noteChange(store, before, revised);
+  const after = noteChange(store, before, noteMove(store, before, revised));
   queueAlerts(store, before, after, store.now());
   return after;
 }

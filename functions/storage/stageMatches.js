@@ -71,9 +71,9 @@ async function deleteStrays(context, ledger, strays) {
  * stale again, and its next refresh goes on from there. Fails with FAILED_PRECONDITION if it was
  * overtaken.
  */
-export async function advanceStages({ db, now = Date.now }, ledger) {
+export async function advanceStages({ db, now = Date.now, afterAction }, ledger) {
   // The history names no editor for these changes: nobody made them.
-  const context = { db, now, cause: "bracket" };
+  const context = { db, now, afterAction, cause: "bracket" };
   const { outdated, strays } = followPlan(ledger.data());
   if (outdated.length === 0) return deleteStrays(context, ledger, strays);
 

@@ -27,6 +27,7 @@ import PurchaseScreen from "../../src/screens/PurchaseScreen.js";
 import RegisterScreen from "../../src/screens/RegisterScreen.js";
 import SignInScreen from "../../src/screens/SignInScreen.js";
 import SuspensionsScreen from "../../src/screens/SuspensionsScreen.js";
+import TeamCalendarScreen from "../../src/screens/TeamCalendarScreen.js";
 import TeamScreen from "../../src/screens/TeamScreen.js";
 import VideoScreen from "../../src/screens/VideoScreen.js";
 
@@ -60,11 +61,16 @@ export const READER_ROUTES = [
   { name: "MyFollows", component: MyFollowsScreen },
   { name: "Match", component: MatchScreen, path: "partita/:matchId" },
   { name: "Competitions", component: CompetitionsScreen, path: "competizioni" },
-  { name: "Competition", component: CompetitionScreen, path: "competizione/:competitionId" },
+  {
+    name: "Competition",
+    component: CompetitionScreen,
+    path: "competizione/:competitionId/:matchday?",
+  },
   { name: "Column", component: ColumnScreen, path: "rubrica/:columnId" },
   { name: "Player", component: PlayerScreen, path: "giocatore/:playerId" },
   { name: "Club", component: ClubScreen, path: "societa/:clubId" },
   { name: "Team", component: TeamScreen, path: "squadra/:teamId" },
+  { name: "TeamCalendar", component: TeamCalendarScreen, path: "calendario/:teamId" },
   { name: "Compare", component: CompareScreen },
   { name: "Opponent", component: OpponentScreen },
   { name: "Suspensions", component: SuspensionsScreen },

@@ -5,6 +5,7 @@ import guessableIds from "./005-guessableIds.js";
 import videos from "./006-videos.js";
 import clubs from "./007-clubs.js";
 import weeksAndTables from "./008-weeksAndTables.js";
+import movesAndPhotos from "./009-movesAndPhotos.js";
 
 /** In order. docs/upgrading.md tells how to add one. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   videos,
   clubs,
   weeksAndTables,
+  movesAndPhotos,
 ];

@@ -1,10 +1,14 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { colors, radius, space } from "../theme/tokens.js";
+import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
 import { useChoiceStrip } from "./useChoiceStrip.js";
 
-/** The tabs within a screen. `options` are `{ value, label }`; they scroll if they do not fit. */
+/**
+ * The tabs within a screen, which scroll if they do not fit. `options` are `{ value, label }`. One
+ * with an `icon` has a `spokenLabel` that says what it means.
+ */
 export function Segments({ options, value, onChange }) {
   const { stripProps, measure } = useChoiceStrip(value);
   return (
@@ -16,23 +20,23 @@ export function Segments({ options, value, onChange }) {
     >
       {options.map((option) => {
         const isChosen = option.value === value;
+        const color = isChosen ? colors.page : colors.secondary;
         return (
           <Touchable
             key={String(option.value)}
             role="tab"
-            label={option.label}
+            label={option.spokenLabel ?? option.label}
             aria-selected={isChosen}
             onLayout={measure(option.value)}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isChosen && styles.chosen]}
           >
-            <Text
-              variant="pill"
-              color={isChosen ? colors.page : colors.secondary}
-              numberOfLines={1}
-            >
+            <Text variant="pill" color={color} numberOfLines={1}>
               {option.label}
             </Text>
+            {option.icon && (
+              <Icon name={option.icon} color={isChosen ? color : colors.cyan} size={13} />
+            )}
           </Touchable>
         );
       })}
@@ -50,7 +54,9 @@ const styles = StyleSheet.create({
   segments: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
+    flexDirection: "row",
     alignItems: "center",
+    gap: 3,
     paddingHorizontal: space.tiny,
     borderRadius: radius.control,
   },

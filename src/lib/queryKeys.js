@@ -21,6 +21,7 @@ export const QUERY_TAGS = {
   news: [...MATCHES, "columns"],
   clubMatches: MATCHES,
   competitionDay: MATCHES,
+  teamCalendar: MATCHES,
   teamsDay: MATCHES,
   weeks: ["matches", "competitions"],
   neighbouringDay: ["matches"],
@@ -99,6 +100,7 @@ export const QUERY_TAGS = {
   "columns.findMisfits": MATCHES,
 
   media: ["media"],
+  "media.listSales": ["media"],
   "media.listWithdrawn": ["media"],
   purchases: ["purchases"],
   credits: ["purchases"],

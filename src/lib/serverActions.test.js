@@ -13,7 +13,7 @@ function isRefreshedAfter(action, key) {
 const tagsIn = (table) => new Set(Object.values(table).flat());
 
 test("the server's actions are exactly those declared as a query or as a change", () => {
-  const actions = Object.entries(features).flatMap(([feature, { actions }]) =>
+  const actions = Object.entries(features).flatMap(([feature, { actions = {} }]) =>
     Object.keys(actions).map((action) => `${feature}.${action}`),
   );
   const queries = Object.keys(QUERY_TAGS).filter((name) => name.includes("."));

@@ -74,6 +74,16 @@ async function toVersion4(storage) {
   await storage.removeItem("offlineCache");
 }
 
+function addSwitches(follow) {
+  if (!follow.notify) return follow;
+  const isOn = follow.targetType !== "competition";
+  return { ...follow, notify: { change: isOn, photos: isOn, ...follow.notify } };
+}
+
+async function toVersion5(storage) {
+  await changeCachedObjects(storage, addSwitches);
+}
+
 /**
  * Oldest first. After a cut they run again, so each changes only what has its old shape and passes
  * over all else. They spell out keys and shapes, since the app's own will move on.
@@ -82,4 +92,5 @@ export const STORAGE_MIGRATIONS = [
   { version: 2, migrate: toVersion2 },
   { version: 3, migrate: toVersion3 },
   { version: 4, migrate: toVersion4 },
+  { version: 5, migrate: toVersion5 },
 ];

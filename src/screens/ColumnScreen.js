@@ -1,15 +1,25 @@
 import { COLUMN_LABELS } from "../../functions/domain/writing/column.js";
-import { IconButton } from "../components/Button.js";
 import { ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
+import { ShareButton } from "../components/sharing/ShareButton.js";
 import { ColumnArticle } from "../features/columns/ColumnArticle.js";
 import { ColumnCompetition } from "../features/columns/ColumnCompetition.js";
 import { columnShareTextOf } from "../features/columns/labels.js";
+import { TopPoster } from "../features/columns/TopPoster.js";
 import { useColumn } from "../features/columns/useColumn.js";
-import { useServices } from "../hooks/useServices.js";
+
+function ShareColumnButton({ column }) {
+  const renderTop = (format) => <TopPoster column={column} format={format} />;
+  return (
+    <ShareButton
+      text={columnShareTextOf(column)}
+      path={`rubrica/${column.id}`}
+      renderPoster={column.kind === "top5plus1" ? renderTop : null}
+    />
+  );
+}
 
 export default function ColumnScreen({ navigation, route }) {
-  const { dialogs } = useServices();
   const query = useColumn(route.params.columnId);
   const openPlayer = (playerId) => navigation.navigate("Player", { playerId });
   const openColumns = () => navigation.popTo("Tabs", { screen: "Columns" });
@@ -20,13 +30,7 @@ export default function ColumnScreen({ navigation, route }) {
     sentence: "La redazione lo ha ritirato, o il collegamento non è corretto.",
     action: { label: "Vai alle rubriche", variant: "secondary", onPress: openColumns },
   };
-  const share = query.data && (
-    <IconButton
-      icon="share-outline"
-      label="Condividi"
-      onPress={() => dialogs.shareText(columnShareTextOf(query.data))}
-    />
-  );
+  const share = query.data && <ShareColumnButton column={query.data} />;
 
   return (
     <ScrollPage title={COLUMN_LABELS[query.data?.kind] ?? "Rubrica"} query={query} actions={share}>

@@ -32,7 +32,7 @@ function tabsOf(competition) {
 }
 
 export default function CompetitionScreen({ navigation, route }) {
-  const { competitionId, tab } = route.params;
+  const { competitionId, matchday, tab = matchday && MATCHDAYS.value } = route.params;
   const query = useLiveQuery(tableSource(competitionId), { select: unpackTable });
   const competition = query.data;
 
@@ -54,7 +54,11 @@ export default function CompetitionScreen({ navigation, route }) {
       query={query}
       toolbar={<Segments options={tabs} value={value} onChange={choose} />}
     >
-      <Content key={competitionId} competition={competition} />
+      <Content
+        key={`${competitionId} ${matchday}`}
+        competition={competition}
+        firstMatchday={Number(matchday)}
+      />
     </Page>
   );
 }

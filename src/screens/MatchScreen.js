@@ -1,12 +1,13 @@
 import { IconButton } from "../components/Button.js";
 import { Page, ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
+import { ShareButton } from "../components/sharing/ShareButton.js";
+import { MatchPoster } from "../features/matches/MatchPoster.js";
 import { MatchTabs } from "../features/matches/MatchTabs.js";
 import { formatKickoff, formatRound, shareTextOf } from "../football/matches/labels.js";
 import { useMatch } from "../football/matches/useMatch.js";
 import { useAccount } from "../hooks/useAccount.js";
 import { useToday } from "../hooks/useNow.js";
-import { useServices } from "../hooks/useServices.js";
 
 const MISSING = {
   icon: "football-outline",
@@ -16,7 +17,6 @@ const MISSING = {
 
 export default function MatchScreen({ navigation, route }) {
   const { matchId, tab = "timeline" } = route.params;
-  const { dialogs } = useServices();
   const { userId, isEditor } = useAccount();
   const today = useToday();
   const query = useMatch(matchId);
@@ -31,13 +31,16 @@ export default function MatchScreen({ navigation, route }) {
   }
 
   const openDesk = () => navigation.navigate("MatchDesk", { matchId });
-  const share = () => dialogs.shareText(shareTextOf(match));
   const actions = (
     <>
       {isEditor && match.editorIds.includes(userId) && (
         <IconButton icon="create-outline" label="Gestisci la partita" onPress={openDesk} />
       )}
-      <IconButton icon="share-outline" label="Condividi" onPress={share} />
+      <ShareButton
+        text={shareTextOf(match)}
+        path={`partita/${matchId}`}
+        renderPoster={(format) => <MatchPoster match={match} format={format} />}
+      />
     </>
   );
   const round = formatRound(match);

@@ -3,6 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { dialogs } from "./dialogs.js";
 import { files } from "./files.js";
 import { logger } from "./logger.js";
+import { otherApps } from "./otherApps.js";
 import { PhoneDateTimePicker } from "./PhoneDateTimePicker.js";
 import { spreadsheetPicker } from "./spreadsheetPicker.js";
 
@@ -17,5 +18,6 @@ export const phoneServices = {
   dialogs,
   DateTimePicker: PhoneDateTimePicker,
   files,
+  otherApps,
   spreadsheetPicker,
 };

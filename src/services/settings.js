@@ -4,6 +4,7 @@ const REQUIRED = [
   "FIREBASE_APP_ID",
   "TERMS_URL",
   "PRIVACY_URL",
+  "LINK_HOST",
 ];
 
 /** The store build's settings, from the `extra` that app.config.js fills from .env. */
@@ -18,6 +19,7 @@ export function readSettings(extra) {
       apiKey: extra.FIREBASE_API_KEY,
       appId: extra.FIREBASE_APP_ID,
     },
+    linkUrl: `https://${extra.LINK_HOST}`,
     legalLinks: { terms: extra.TERMS_URL, privacy: extra.PRIVACY_URL },
     storeUrls: {
       ios: extra.APP_STORE_URL || "itms-apps://apps.apple.com",

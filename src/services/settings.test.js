@@ -6,6 +6,7 @@ const EXTRA = {
   FIREBASE_APP_ID: "app",
   TERMS_URL: "https://tribunetta.test/termini",
   PRIVACY_URL: "https://tribunetta.test/privacy",
+  LINK_HOST: "link.tribunetta.test",
 };
 
 test("the Firebase project comes from the settings", () => {

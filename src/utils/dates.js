@@ -1,38 +1,11 @@
-import { DateTime } from "luxon";
+import { capitalize, formatLongDay, partsOfDay } from "../../functions/domain/dayLabels.js";
 import { addDays, dayOf, HOUR, MINUTE, timeOf } from "../../functions/domain/time.js";
 import { countOf } from "./numbers.js";
 
-// Written out, since the phones' JavaScript engine has only part of Intl.
-const WEEKDAYS = ["lunedì", "martedì", "mercoledì", "giovedì", "venerdì", "sabato", "domenica"];
-const MONTHS = [
-  "gennaio",
-  "febbraio",
-  "marzo",
-  "aprile",
-  "maggio",
-  "giugno",
-  "luglio",
-  "agosto",
-  "settembre",
-  "ottobre",
-  "novembre",
-  "dicembre",
-];
+export { capitalize, formatLongDay, partsOfDay };
 
 export function today() {
   return dayOf(Date.now());
-}
-
-/** The Italian words and numbers of a day given as "2026-10-18". */
-export function partsOfDay(isoDay) {
-  const { weekday, day, month, year } = DateTime.fromISO(isoDay, { zone: "utc" });
-  return { weekday: WEEKDAYS[weekday - 1], day, month: MONTHS[month - 1], year };
-}
-
-/** "domenica 18 ottobre 2026" */
-export function formatLongDay(isoDay) {
-  const { weekday, day, month, year } = partsOfDay(isoDay);
-  return `${weekday} ${day} ${month} ${year}`;
 }
 
 /** "oggi", "domani", "ieri", "dom 18 ott", or "18 ott 2024" in another year. */
@@ -52,8 +25,4 @@ export function formatAge(instant, now) {
   if (age < MINUTE) return "poco fa";
   if (age < HOUR) return `${countOf(Math.floor(age / MINUTE), "minuto", "minuti")} fa`;
   return `${formatShortDay(dayOf(instant), dayOf(now))} alle ${timeOf(instant)}`;
-}
-
-export function capitalize(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

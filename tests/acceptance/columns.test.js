@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { aUniqueWord, backend } from "../support/backend.js";
 import { aTeam, randomId } from "../support/league.js";
-import { aPhone, openTab, tap } from "../support/phone.js";
+import { aPhone, LINK_URL, openTab, tap } from "../support/phone.js";
 import { aForm, aGem, aTop, somePlayers } from "../support/press.js";
 
 const TOP = { id: randomId(), title: aUniqueWord() };
@@ -78,9 +78,10 @@ test("sharing gives the title, where it is filed, and its link", async () => {
   const phone = await openTop();
 
   await tap("Condividi");
+  await tap("Invia il link");
 
   expect(phone.services.dialogs.shareText).toHaveBeenCalledWith(
-    `${TOP.title}\nTop 5+1 · Under 14 · 8ª giornata\ntribunetta://rubrica/${TOP.id}`,
+    `${TOP.title}\nTop 5+1 · Under 14 · 8ª giornata\n${LINK_URL}/rubrica/${TOP.id}`,
   );
 });
 

@@ -107,7 +107,14 @@ test("a follow's switch is stored", async () => {
 
   await waitFor(async () => {
     const { notify } = await backend.read(`follows/${reader.id}:team:${club.id}`);
-    expect(notify).toEqual({ start: true, goal: false, final: true, report: true });
+    expect(notify).toEqual({
+      change: true,
+      start: true,
+      goal: false,
+      final: true,
+      report: true,
+      photos: true,
+    });
   });
 });
 

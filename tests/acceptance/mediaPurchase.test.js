@@ -22,7 +22,7 @@ beforeAll(async () => {
 async function aPhoneOnMedia() {
   const services = { files: somePhoneFiles() };
   const phone = await aPhone({ link: `tribunetta://partita/${matchId}`, services });
-  await tap("Media", "tab");
+  await tap("Media, con foto", "tab");
   return phone;
 }
 
@@ -48,6 +48,19 @@ test("a 3-photo pack puts 3 photos in My Media, each shared at full resolution",
 
   expect(screen.getAllByText(/^Foto \d$/)).toHaveLength(3);
   expect(await Promise.all(shared.map(widthOf))).toEqual([2001, 2002, 2004]);
+});
+
+test("a pack's choice goes on while a photo is enlarged, and is kept", async () => {
+  await aPhoneOnMedia();
+  await tap(/^Acquista 3 foto/);
+  await tap("Foto 1", "checkbox");
+
+  await tap("Ingrandisci la foto 3");
+  await tap("Scegli questa foto");
+  await tap("Chiudi");
+
+  expect(screen.getByRole("checkbox", { name: "Foto 1" })).toBeChecked();
+  expect(screen.getByRole("checkbox", { name: "Foto 3" })).toBeChecked();
 });
 
 test("a photo bought from the viewer can be saved there", async () => {

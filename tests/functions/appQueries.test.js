@@ -39,6 +39,8 @@ const SHAPES = {
   liveOfCompetitionsSources: [["me", TOPICS]],
   liveSources: [["me", TOPICS]],
   nextMatchSources: [["me", TOPICS, []]],
+  unsettledSources: [["me", TOPICS]],
+  teamFixturesSource: [["aurora", DAY]],
   feedSources: [["me", TOPICS]],
   searchSources: COLLECTIONS.flatMap((name) =>
     ["", "aur u15"].map((typed) => [name, { typed, season: "2026/27", maxResults: 5 }]),

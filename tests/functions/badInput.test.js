@@ -11,7 +11,7 @@ import { oddValuesFor, partsOf, replaced, wrongValuesFor } from "../support/spoi
 
 const SEEDED = { seed: 1921, unbiased: true, endOnFailure: true };
 const RUNS_PER_PART = 3;
-const ACTIONS = Object.entries(features).flatMap(([feature, { actions }]) =>
+const ACTIONS = Object.entries(features).flatMap(([feature, { actions = {} }]) =>
   Object.keys(actions).map((action) => `${feature}.${action}`),
 );
 const WITHOUT_INPUT = [

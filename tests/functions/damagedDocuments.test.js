@@ -20,9 +20,17 @@ const EMPTY_IN_RECORD = [
   "handledIds",
   "revision",
 ];
-const ONLY_IN_STAGES = ["stage", "tie", "extraTime", "shootOut", "commentary"];
+const OPTIONAL_IN_MATCH = [
+  "stage",
+  "tie",
+  "extraTime",
+  "shootOut",
+  "commentary",
+  "movedFrom",
+  "photosPublishedAt",
+];
 const NEEDED_IN_MATCH = Object.keys(storedMatch.shape).filter(
-  (field) => !EMPTY_IN_MATCH.includes(field) && !ONLY_IN_STAGES.includes(field),
+  (field) => !EMPTY_IN_MATCH.includes(field) && !OPTIONAL_IN_MATCH.includes(field),
 );
 
 const fieldsOf = (collection, fields) => fields.map((field) => [collection, field]);

@@ -212,6 +212,13 @@ describe("readers", () => {
     ]);
   });
 
+  test("a player's follow hears of moved matches and photos, and a league's does not", async () => {
+    expect(await documentsOf(subscriber, "follows")).toMatchObject([
+      { targetType: "competition", notify: { change: false, photos: false } },
+      { targetType: "player", notify: { change: true, photos: true } },
+    ]);
+  });
+
   test.each(oldIdsIn("pushTokens"))("phone %s keeps its account", async (token) => {
     expect(await server.read(`pushTokens/${token}`)).toMatchObject(OLD[`pushTokens/${token}`]);
   });

@@ -34,6 +34,10 @@ test("a photo that is still on sale keeps its thumbnail", async () => {
   expect(await statusOf((await server.read(ORDERED_AND_ON_SALE)).thumbnailUrl)).toBe(200);
 });
 
+test("a match with photos on sale says so", async () => {
+  expect(await server.read(`matches/${bought.matchId}`)).toHaveProperty("photosPublishedAt");
+});
+
 test("an original that only an unpaid order kept is deleted", async () => {
   expect(await server.context.fileStore.sizeOf(unpaidOriginal.key)).toBeNull();
 });

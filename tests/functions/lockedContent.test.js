@@ -184,7 +184,7 @@ describe("everything within reach", () => {
 
   async function repliesOfEveryAction(user) {
     const actions = Object.entries(features).flatMap(([name, feature]) =>
-      Object.keys(feature.actions).map((action) => `${name}.${action}`),
+      Object.keys(feature.actions ?? {}).map((action) => `${name}.${action}`),
     );
     const inputs = Object.values(ids).map((id) => ({ ...ids, ...FILING, id }));
     const calls = actions.flatMap((action) => inputs.map((input) => user.call(action, input)));

@@ -12,6 +12,8 @@ import { aProxy } from "./proxy.js";
 import { randomId } from "./league.js";
 import { aStorage } from "./storage.js";
 
+export const LINK_URL = "https://link.tribunetta.test";
+
 const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
 const phones = [];
 const realNow = Date.now;
@@ -50,6 +52,7 @@ export async function aPhone({ user, link, signal, services: replacements } = {}
       firebase: createEmulatedFirebase({ ...connection, persistence, appName }),
       billing: createFakeBilling({ url: `${STAND_INS_URL}/store`, storage }),
       push: createFakePush({ url: `${STAND_INS_URL}/push`, storage }),
+      linkUrl: LINK_URL,
       legalLinks: { terms: `${STAND_INS_URL}/terms`, privacy: `${STAND_INS_URL}/privacy` },
       storeUrl: `${STAND_INS_URL}/store/app`,
       gallery: replacements?.files?.gallery,

@@ -1,6 +1,7 @@
 import { formatMinute } from "../match/clock.js";
 import { fullScoreOf } from "../match/deciders.js";
 import { goalsOf, isGoal, scoringTeamId } from "../match/events.js";
+import { describeMove } from "../match/moveLabels.js";
 import { aggregateNoteOf, formatFullScore, verdictNoteOf } from "../match/resultLabels.js";
 import { sideOf, teamOn } from "../match/sides.js";
 import { isLive, UNDER_WAY_STATUSES } from "../match/status.js";
@@ -57,7 +58,7 @@ function describeGoal({ match, record }, eventId) {
   return { goal, teamName: team.shortName, details: details.filter(Boolean).join(" ") };
 }
 
-function goalText(state, eventId) {
+function goalText(state, { eventId }) {
   const scored = describeGoal(state, eventId);
   if (!scored) return null;
 
@@ -68,7 +69,7 @@ function goalText(state, eventId) {
 }
 
 // It gives the present score, since the alerts of later goals counted the wrong one in theirs.
-function goalCorrectionText(state, eventId) {
+function goalCorrectionText(state, { eventId }) {
   const { match } = state;
   const score = match.homeScore === null ? fixtureLine(match) : scoreLine(match);
   const scored = describeGoal(state, eventId);
@@ -112,6 +113,22 @@ function reportText({ match }) {
   return { title: "Nuova cronaca", body: `${fixtureLine(match)} · ${match.competition.name}` };
 }
 
+function photosText({ match }) {
+  if (!match.photosPublishedAt) return null;
+  return { title: "Ci sono le foto", body: joined([fixtureLine(match), occasionOf(match)]) };
+}
+
+// Of several matches, it tells of the soonest.
+function changeText({ match }, { change: { move, matchCount, today } }) {
+  const isPlayed = isLive(match) || match.status === "finished";
+  const sentence = isPlayed ? "" : describeMove(move, match, today);
+  const news = sentence && joined([sentence, fixtureLine(match)]);
+  if (matchCount === 1) return news ? { title: "La partita è cambiata", body: news } : null;
+
+  const body = [news, "Le trovi tutte nel Calendario."].filter(Boolean).join(". ");
+  return { title: `${matchCount} partite sono cambiate`, body };
+}
+
 function correctionOf(kind, textOf) {
   return { kind, textOf, maxWait: 12 * HOUR, isCorrection: true };
 }
@@ -123,6 +140,8 @@ const ALERT_TYPES = {
   scorer: { kind: "goal", textOf: goalText, maxWait: 10 * MINUTE },
   final: { kind: "final", textOf: finalText, maxWait: HOUR },
   report: { kind: "report", textOf: reportText, maxWait: HOUR },
+  photos: { kind: "photos", textOf: photosText, maxWait: HOUR },
+  change: { kind: "change", textOf: changeText, maxWait: 12 * HOUR },
   startCorrection: correctionOf("start", startCorrectionText),
   goalCorrection: correctionOf("goal", goalCorrectionText),
   finalCorrection: correctionOf("final", finalCorrectionText),
@@ -165,7 +184,7 @@ function categoryOf({ competition: { category, name } }) {
  */
 export function messageOfAlert(alert, state) {
   const { kind, textOf } = ALERT_TYPES[alert.type];
-  const text = textOf(state, alert.eventId);
+  const text = textOf(state, alert);
   if (!text) return null;
 
   const matchId = state.match.id;

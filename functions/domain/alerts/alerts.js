@@ -11,6 +11,7 @@ import { topicOf } from "./follow.js";
 const LIVE_NEWS_LASTS = 5 * MINUTE;
 const RESULT_NEWS_LASTS = 12 * HOUR;
 const REPORT_NEWS_LASTS = 7 * DAY;
+const PHOTOS_NEWS_LASTS = 30 * DAY;
 
 function isUnderWay({ match }) {
   return UNDER_WAY_STATUSES.includes(match.status);
@@ -88,6 +89,12 @@ function reportAlerts(before, after, now) {
   return [{ type: "report", eventId: "report", topics: matchTopicsOf(after) }];
 }
 
+function photosAlerts(before, after, now) {
+  const arePublished = !before.match.photosPublishedAt && after.match.photosPublishedAt;
+  if (!arePublished || now - after.match.kickoff > PHOTOS_NEWS_LASTS) return [];
+  return [{ type: "photos", eventId: "photos", topics: matchTopicsOf(after) }];
+}
+
 // A correction has no topics of its own: it goes to whoever was told otherwise, if anybody was.
 function corrections(type, subjects, before, after) {
   const wasUntouched = before.record.handledIds.length === 0;
@@ -124,6 +131,7 @@ const RULES = [
   finalCorrections,
   finalAlerts,
   reportAlerts,
+  photosAlerts,
 ];
 
 /**

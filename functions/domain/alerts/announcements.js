@@ -29,8 +29,8 @@ export function announce({ alert, revision, queuedAt }, state, log) {
     return { alert: sent, log: { startedIds: [...log.startedIds, alertIdOf(sent)], claims } };
   }
 
-  // A scorer's alert is for followers who have been told nothing yet.
-  if (told.length === 0 || alert.type === "scorer") {
+  // A scorer's alert is for followers who have been told nothing yet, and each move is news.
+  if (told.length === 0 || ["scorer", "change"].includes(alert.type)) {
     const isNews = !isCorrection(alert) && !log.startedIds.includes(alertIdOf(alert));
     return isNews ? sending(alert) : null;
   }

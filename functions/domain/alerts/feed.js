@@ -8,6 +8,11 @@ export function fixtureTopicsOf(match) {
   return [topicOf("competition", match.competition.seriesId), ...teamTopics];
 }
 
+/** The same, and those of the teams' players. No event changes them. */
+export function squadTopicsOf(match) {
+  return [...fixtureTopicsOf(match), ...match.teamIds.map((teamId) => topicOf("squad", teamId))];
+}
+
 /**
  * Everyone whom a match concerns. Line-ups are for subscribers, so a player counts as part of
  * their team's squad, or when the public timeline names them.
@@ -15,8 +20,7 @@ export function fixtureTopicsOf(match) {
 export function matchTopicsOf({ match, record }) {
   const namedIds = publicTimelineOf(record).map(({ playerId }) => playerId);
   return [
-    ...fixtureTopicsOf(match),
-    ...match.teamIds.map((teamId) => topicOf("squad", teamId)),
+    ...squadTopicsOf(match),
     ...[...new Set(namedIds)].filter(Boolean).map((playerId) => topicOf("player", playerId)),
   ];
 }
@@ -75,17 +79,33 @@ function reportItemOf(state) {
   };
 }
 
+/** It has no score, so that a goal does not write it again. */
+function photosItemOf({ match }) {
+  const { id, competition, matchday, stage, homeTeam, awayTeam } = match;
+  return {
+    kind: "photos",
+    at: match.photosPublishedAt,
+    topics: squadTopicsOf(match),
+    match: { id, competition, matchday, ...(stage && { stage }), homeTeam, awayTeam },
+  };
+}
+
 export function feedPathsOf(matchId) {
-  return { result: `feed/result-${matchId}`, report: `feed/report-${matchId}` };
+  return {
+    result: `feed/result-${matchId}`,
+    report: `feed/report-${matchId}`,
+    photos: `feed/photos-${matchId}`,
+  };
 }
 
 /** The feed items that follow from a match's `{ match, record }`, by path. */
 export function feedDocumentsOf(state) {
-  const { id, status, reportPublishedAt } = state.match;
+  const { id, status, reportPublishedAt, photosPublishedAt } = state.match;
   const paths = feedPathsOf(id);
   const documents = {};
   if (status === "finished") documents[paths.result] = resultItemOf(state);
   if (reportPublishedAt) documents[paths.report] = reportItemOf(state);
+  if (photosPublishedAt) documents[paths.photos] = photosItemOf(state);
   return documents;
 }
 

@@ -1,11 +1,15 @@
 export const MAX_FOLLOWS = 200;
 
-export const ALERT_KINDS = ["start", "goal", "final", "report"];
+export const ALERT_KINDS = ["change", "start", "goal", "final", "report", "photos"];
 
-const EVERY_ALERT = { start: true, goal: true, final: true, report: true };
+function switchesWith(kindsOn) {
+  return Object.fromEntries(ALERT_KINDS.map((kind) => [kind, kindsOn.includes(kind)]));
+}
+
+const EVERY_ALERT = switchesWith(ALERT_KINDS);
 
 // A league has dozens of kick-offs and goals in one afternoon.
-const RESULTS_ONLY = { start: false, goal: false, final: true, report: false };
+const RESULTS_ONLY = switchesWith(["final"]);
 
 /**
  * Follows, feed items and alerts meet by topic. Its subject is a "competition", a "team", a

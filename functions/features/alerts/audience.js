@@ -8,7 +8,7 @@ export const FOLLOWS_PER_PAGE = 480;
 
 /** The alert, also for followers of those who play the match for a team that is not their own. */
 export async function withBorrowedPlayers(db, alert, { match, record }) {
-  if (kindOf(alert) === "goal") return alert;
+  if (["goal", "change"].includes(kindOf(alert))) return alert;
   const references = record.playerIds.map((playerId) => db.collection("players").doc(playerId));
   const borrowedTopics = (await readAll(db, references))
     .filter((player) => player && !match.teamIds.includes(player.teamId))

@@ -1,5 +1,6 @@
 import { deleteDiscardedFiles } from "./discardedFiles.js";
 import { getOriginal, getThumbnail } from "./getOriginal.js";
+import { listSales } from "./listSales.js";
 import { placeOrder } from "./placeOrder.js";
 import { removeEmblem } from "./removeEmblem.js";
 import { spendCredit } from "./spendCredit.js";
@@ -15,6 +16,7 @@ export const media = {
     withdrawItems,
     removeForEveryone,
     listWithdrawn,
+    listSales,
     removeEmblem,
     placeOrder,
     spendCredit,

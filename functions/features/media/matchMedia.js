@@ -1,8 +1,10 @@
 import { notPossibleNow } from "../../domain/refusal.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { derivedId } from "../../lib/derivedId.js";
-import { readQuery } from "../../lib/documents.js";
+import { hasAny, readQuery } from "../../lib/documents.js";
 import { readEntity } from "../../lib/entities.js";
-import { requireOwner } from "../../lib/guards.js";
+import { requireEditor, requireOwner } from "../../lib/guards.js";
+import { changeMatch } from "../../storage/changeMatch.js";
 
 /** The same file always gets the same id, so it cannot be on sale, or be paid for, twice. */
 export function photoIdOf(matchId, md5) {
@@ -23,4 +25,27 @@ export function alreadyHasVideo() {
 export async function requireMediaOwner(db, matchId, editorId) {
   const match = await readEntity({ db }, "match", matchId);
   requireOwner(match.mediaOwnerId, editorId);
+}
+
+export const matchSchema = z.object({ matchId: idSchema });
+
+export async function parseAsOwner(context, request, schema) {
+  const editorId = await requireEditor(context, request);
+  const input = parseInput(schema, request.data);
+  await requireMediaOwner(context.db, input.matchId, editorId);
+  return input;
+}
+
+export function purchasesOfMatch(db, matchId) {
+  return db.collection("purchases").where("matchId", "==", matchId);
+}
+
+/** Makes a match say whether it has photos on sale, and since when. */
+export function refreshPhotosPublishedAt(context, matchId) {
+  const items = context.db.collection("media").where("matchId", "==", matchId);
+  return changeMatch(context, matchId, async (state, { transaction }) => {
+    const { photosPublishedAt = context.now(), ...match } = state.match;
+    const hasPhotos = await hasAny(transaction, items.where("kind", "==", "photo"));
+    return { ...state, match: hasPhotos ? { ...match, photosPublishedAt } : match };
+  });
 }

@@ -8,7 +8,7 @@ import { readEntity } from "../../lib/entities.js";
 import { publishPicture } from "../../storage/pictures.js";
 import { discardFiles } from "./discardedFiles.js";
 import { processPhoto } from "./images.js";
-import { alreadyHasVideo, photoIdOf, videoIdOf } from "./matchMedia.js";
+import { alreadyHasVideo, photoIdOf, refreshPhotosPublishedAt, videoIdOf } from "./matchMedia.js";
 import { incomingKeyOf, itemRef, originalRef, removedPhotoRef, uploadRef } from "./references.js";
 import { isKept, uploadExpired, videoKeyOf } from "./transfers.js";
 import { withoutLocation } from "./videoFiles.js";
@@ -19,8 +19,8 @@ async function readStored(store, { id, targetId }, mediaId) {
   const references = [uploadRef(db, id), itemRef(db, mediaId), originalRef(db, mediaId)];
   const [upload, item, original] = await readAll(reader, references);
   if (!isKept(upload, store.now())) throw uploadExpired();
-  await readEntity(store, "match", targetId);
-  return { upload, item, original };
+  const match = await readEntity(store, "match", targetId);
+  return { upload, item, original, match };
 }
 
 /** Writes an item, and its original in place of any that buyers hold under that id. */
@@ -70,6 +70,9 @@ export async function putPhotoOnSale(context, upload) {
     }
     if (stored.upload.isFinished || stored.item) discardPhotoFiles(store, photo);
     else storeItem(store, stored, photo);
+    if (!stored.match.photosPublishedAt) {
+      store.refreshAfterCommit("photos", () => refreshPhotosPublishedAt(context, upload.targetId));
+    }
     return { mediaId: photo.id, isRepeat: stored.item !== null && !stored.upload.isFinished };
   }
 

@@ -1,10 +1,13 @@
-import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { mediaIdsSchema } from "../../domain/shop/media.js";
 import { commitTransaction } from "../../lib/commit.js";
 import { dataOf, readAll, readQuery } from "../../lib/documents.js";
-import { requireEditor } from "../../lib/guards.js";
 import { discardFiles } from "./discardedFiles.js";
-import { requireMediaOwner } from "./matchMedia.js";
+import {
+  matchSchema,
+  parseAsOwner,
+  purchasesOfMatch,
+  refreshPhotosPublishedAt,
+} from "./matchMedia.js";
 import {
   itemRef,
   originalRef,
@@ -14,19 +17,7 @@ import {
 } from "./references.js";
 import { replaceWithCredits, tellBuyers } from "./takedown.js";
 
-const matchSchema = z.object({ matchId: idSchema });
 const choiceSchema = matchSchema.extend({ mediaIds: mediaIdsSchema });
-
-async function parseAsOwner(context, request, schema) {
-  const editorId = await requireEditor(context, request);
-  const input = parseInput(schema, request.data);
-  await requireMediaOwner(context.db, input.matchId, editorId);
-  return input;
-}
-
-function purchasesOfMatch(db, matchId) {
-  return db.collection("purchases").where("matchId", "==", matchId);
-}
 
 /** Those of the chosen items that are on sale, their originals, and the purchases that hold any. */
 async function readChosen({ db, reader }, { matchId, mediaIds }) {
@@ -50,6 +41,9 @@ function deleteWithFiles(store, items, originals) {
     pictureUrls: items.flatMap((item) => [item.previewUrl, item.thumbnailUrl]).filter(Boolean),
     keys: originals.flatMap(({ id, key }) => [key, thumbnailKeyOf(id)]),
   });
+  for (const { matchId } of items) {
+    store.refreshAfterCommit("photos", (context) => refreshPhotosPublishedAt(context, matchId));
+  }
 }
 
 function forgetPublicPictures({ db, writer }, purchase, mediaIds) {

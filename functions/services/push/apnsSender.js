@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import apn from "@parse/node-apn";
 import { SECOND } from "../../domain/time.js";
-import { outcomeOf, SECONDS_TO_DELIVER } from "./failures.js";
+import { outcomeOf, secondsToDeliver } from "./failures.js";
 
 export const APNS_SERVERS = {
   production: { address: "api.push.apple.com", port: 443 },
@@ -14,7 +14,7 @@ function notificationOf({ id, tag, kind, matchId, title, body }, bundleId) {
   return new apn.Notification({
     topic: bundleId,
     pushType: "alert",
-    expiry: Math.floor(Date.now() / SECOND) + SECONDS_TO_DELIVER,
+    expiry: Math.floor(Date.now() / SECOND) + secondsToDeliver(kind),
     // APNs takes 64 bytes here, and a tag can be longer.
     collapseId: createHash("sha256").update(tag).digest("base64url"),
     threadId: matchId,

@@ -1,7 +1,10 @@
 import * as logger from "firebase-functions/logger";
+import { DAY, HOUR, SECOND } from "../../domain/time.js";
 
-/** A phone that is off for longer gets nothing: by then the score is old news. */
-export const SECONDS_TO_DELIVER = 2 * 60 * 60;
+/** How long an alert waits for a phone that is off. A score is soon old news; a new time is not. */
+export function secondsToDeliver(kind) {
+  return (["change", "photos"].includes(kind) ? DAY : 2 * HOUR) / SECOND;
+}
 
 function isPassing({ status }) {
   return !Number.isInteger(status) || status === 429 || status >= 500;

@@ -1,7 +1,7 @@
 import pMap from "p-map";
 import { ALERT_CHANNEL_ID } from "../../domain/alerts/alertMessages.js";
 import { SECOND } from "../../domain/time.js";
-import { outcomeOf, SECONDS_TO_DELIVER } from "./failures.js";
+import { outcomeOf, secondsToDeliver } from "./failures.js";
 
 export const FCM_URL = "https://fcm.googleapis.com";
 
@@ -15,7 +15,7 @@ function fcmMessageOf({ id, tag, kind, matchId, title, body }, token) {
   return {
     token,
     data: { title, message: body, tag, channelId: ALERT_CHANNEL_ID, body: forApp },
-    android: { priority: "high", ttl: `${SECONDS_TO_DELIVER}s` },
+    android: { priority: "high", ttl: `${secondsToDeliver(kind)}s` },
   };
 }
 

@@ -3,6 +3,8 @@ import { useEffect } from "react";
 import { idSchema } from "../../../functions/domain/schema.js";
 import { useServices } from "../../hooks/useServices.js";
 
+const TABS = { report: "report", photos: "media" };
+
 function isShowing(navigation, matchId) {
   const { name, params } = navigation.getState().routes.at(-1);
   return name === "Match" && params.matchId === matchId;
@@ -19,7 +21,7 @@ export function useOpenTappedAlerts() {
         return;
       }
       if (!idSchema.safeParse(matchId).success) return;
-      const params = kind === "report" ? { matchId, tab: "report" } : { matchId };
+      const params = { matchId, tab: TABS[kind] };
       if (isShowing(navigation, matchId)) navigation.navigate("Match", params);
       else navigation.push("Match", params);
     });

@@ -10,6 +10,7 @@ import { useCompetitionBrowser } from "../../football/competitions/useCompetitio
 import { useServices } from "../../hooks/useServices.js";
 import { space } from "../../theme/tokens.js";
 import { DayStrip } from "./DayStrip.js";
+import { TeamCalendarButton } from "./TeamCalendarButton.js";
 
 /** `onChoose` gets a competition's id, or null for all of them. */
 function CompetitionFilterSheet({ isFiltered, onChoose, onClose }) {
@@ -94,6 +95,7 @@ export function CalendarToolbar({ calendar }) {
     <>
       <Row gap={0} style={styles.controls}>
         <CompetitionFilter calendar={calendar} />
+        <TeamCalendarButton />
         <IconButton repeats icon="chevron-back" label="Settimana precedente" onPress={moveBy(-7)} />
         <DayPickerButton day={day} onChange={chooseDay} />
         <IconButton

@@ -8,8 +8,8 @@ export function filingLabelOf({ kind, category, matchday }) {
   return parts.length > 0 ? parts.join(" · ") : COLUMN_LABELS[kind];
 }
 
-/** A message that makes sense in a chat, also to whoever cannot open its link. */
+/** A message that makes sense in a chat, also to whoever does not open its link. */
 export function columnShareTextOf(column) {
   const labels = new Set([COLUMN_LABELS[column.kind], filingLabelOf(column)]);
-  return [column.title, [...labels].join(" · "), `tribunetta://rubrica/${column.id}`].join("\n");
+  return [column.title, [...labels].join(" · ")].join("\n");
 }

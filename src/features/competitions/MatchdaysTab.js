@@ -10,9 +10,11 @@ import { ScrollArea } from "../../components/Page.js";
 import { QueryList } from "../../components/QueryList.js";
 import { QueryState } from "../../components/QueryState.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
+import { ShareButton } from "../../components/sharing/ShareButton.js";
 import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js";
 import { scheduleSource } from "../../football/competitions/queries.js";
 import { RestingTeam } from "../../football/competitions/RestingTeam.js";
+import { formatRound } from "../../football/matches/labels.js";
 import { MatchRow } from "../../football/matches/MatchRow.js";
 import { inListOrder } from "../../football/matches/matchSections.js";
 import { matchdaySource } from "../../football/matches/queries.js";
@@ -22,6 +24,7 @@ import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { space } from "../../theme/tokens.js";
 import { formatLongDay } from "../../utils/dates.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
+import { MatchdayPoster } from "./MatchdayPoster.js";
 
 const NO_MATCHES = {
   icon: "calendar-clear-outline",
@@ -29,10 +32,22 @@ const NO_MATCHES = {
   sentence: "Il calendario non è ancora stato pubblicato.",
 };
 
-function Matchday({ competition, schedule, onRefresh }) {
+function ShareMatchdayButton({ matches }) {
+  const [first] = matches;
+  return (
+    <ShareButton
+      label="Condividi la giornata"
+      text={`${first.competition.name}, ${formatRound(first)}`}
+      path={`competizione/${first.competitionId}/${first.matchday}`}
+      renderPoster={(format) => <MatchdayPoster matches={matches} format={format} />}
+    />
+  );
+}
+
+function Matchday({ competition, schedule, firstMatchday, onRefresh }) {
   const entries = entriesIn(schedule);
   const today = useToday();
-  const [chosen, setMatchday] = useState(null);
+  const [chosen, setMatchday] = useState(firstMatchday);
   const matchdays = matchdaysOf(entries).map((entry) => entry.matchday);
   const matchday = matchdays.includes(chosen) ? chosen : currentMatchday(entries, today);
   const matches = useLiveQuery(matchdaySource(competition.id, matchday), { select: inListOrder });
@@ -64,6 +79,7 @@ function Matchday({ competition, schedule, onRefresh }) {
       footer={
         <>
           <RestingTeam competition={competition} schedule={schedule} matchday={matchday} />
+          {matches.data?.length > 0 && <ShareMatchdayButton matches={matches.data} />}
           <CompetitionLinks competitionId={competition.id} />
         </>
       }
@@ -72,11 +88,18 @@ function Matchday({ competition, schedule, onRefresh }) {
 }
 
 /** One whole matchday at a time, over however many days it is played. */
-export function MatchdaysTab({ competition }) {
+export function MatchdaysTab({ competition, firstMatchday }) {
   const refresh = useRefreshScreen();
   const schedule = useFirestoreQuery(scheduleSource(competition.id));
   if (entriesIn(schedule.data).length > 0) {
-    return <Matchday competition={competition} schedule={schedule.data} onRefresh={refresh} />;
+    return (
+      <Matchday
+        competition={competition}
+        schedule={schedule.data}
+        firstMatchday={firstMatchday}
+        onRefresh={refresh}
+      />
+    );
   }
   return (
     <ScrollArea onRefresh={refresh}>

@@ -10,8 +10,10 @@ import { Row } from "../../components/Layout.js";
 import { ScrollArea } from "../../components/Page.js";
 import { Pill } from "../../components/Pill.js";
 import { QueryState } from "../../components/QueryState.js";
+import { ShareButton } from "../../components/sharing/ShareButton.js";
 import { Text } from "../../components/Text.js";
 import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js";
+import { formatMatchday } from "../../football/matches/labels.js";
 import { liveOfCompetitionSource, liveShardSource } from "../../football/matches/queries.js";
 import { useIsOffline } from "../../hooks/useConnection.js";
 import { useConnectionCheck } from "../../hooks/useConnectionCheck.js";
@@ -21,6 +23,7 @@ import { colors, space } from "../../theme/tokens.js";
 import { CompetitionLinks } from "./CompetitionLinks.js";
 import { Forecast } from "./Forecast.js";
 import { legendOf, tableNotesOf, tieOrderNotesOf, zoneAt } from "./tableNotes.js";
+import { TablePoster } from "./TablePoster.js";
 import { TableHeadings, TableRow, useTableColumns } from "./TableRow.js";
 
 const VIEWS = [
@@ -45,9 +48,14 @@ function Legend({ zones }) {
   );
 }
 
+// Zones and penalties belong to the whole table only.
+function markingsOf({ zones, penalties }, view) {
+  return view.side ? { zones: [], penalties: [] } : { zones, penalties };
+}
+
 function Table({ competition, view, rows, heading }) {
   const columns = useTableColumns(view.value);
-  const { zones, penalties } = view.side ? { zones: [], penalties: [] } : competition;
+  const { zones, penalties } = markingsOf(competition, view);
   const notes = [...tableNotesOf(competition, view.side), ...tieOrderNotesOf(competition, rows)];
 
   return (
@@ -87,7 +95,29 @@ function MatchdayTable({ competition, view }) {
     <MatchdayStepper matchdays={matchdays} value={matchday} onChange={setMatchday} />
   );
 
-  return <Table competition={competition} view={view} rows={rows} heading={heading} />;
+  const sideLabel = view.side && `in ${view.label.toLowerCase()}`;
+  const title = ["Classifica", sideLabel, matchday && `· ${formatMatchday(matchday)}`]
+    .filter(Boolean)
+    .join(" ");
+
+  return (
+    <>
+      <Table competition={competition} view={view} rows={rows} heading={heading} />
+      <ShareButton
+        label="Condividi la classifica"
+        text={`Classifica di ${competition.name}`}
+        path={`competizione/${competition.id}`}
+        renderPoster={(format) => (
+          <TablePoster
+            competition={{ ...competition, ...markingsOf(competition, view) }}
+            rows={rows}
+            title={title}
+            format={format}
+          />
+        )}
+      />
+    </>
+  );
 }
 
 function LiveTable({ competition, view }) {

@@ -33,7 +33,7 @@ function Switches({ follow }) {
   );
 }
 
-/** A follow's four switches. */
+/** A follow's switches. */
 export function FollowAlertsSheet({ follow, name, onClose }) {
   const settings = useAlertSettings();
   return (

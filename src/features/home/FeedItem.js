@@ -9,7 +9,12 @@ import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { isLoser } from "../../football/matches/isLoser.js";
-import { scoreNoteOf, formatRound, scorelineOf } from "../../football/matches/labels.js";
+import {
+  scoreNoteOf,
+  formatRound,
+  matchTitleOf,
+  scorelineOf,
+} from "../../football/matches/labels.js";
 import { TieNotes } from "../../football/matches/TieNotes.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { useToday } from "../../hooks/useNow.js";
@@ -19,25 +24,51 @@ import { ColumnCard } from "../columns/ColumnCard.js";
 import { IconDisc } from "../follows/TargetPicture.js";
 import { scorerLineOf } from "./scorerLine.js";
 
-function ReportCard({ match }) {
+/** News that there is more to see in a `tab` of a match. */
+function MatchNewsCard({ match, tab, icon, heading, title, label }) {
   const navigation = useNavigation();
   return (
-    <Card
-      label={`Cronaca: ${scorelineOf(match)}`}
-      onPress={() => navigation.navigate("Match", { matchId: match.id, tab: "report" })}
-    >
+    <Card label={label} onPress={() => navigation.navigate("Match", { matchId: match.id, tab })}>
       <Row gap={space.medium}>
-        <IconDisc icon="newspaper-outline" size={sizes.target} />
+        <IconDisc icon={icon} size={sizes.target} />
         <Stack grow gap={2}>
           <Text variant="label" color={colors.cyan}>
-            Cronaca
+            {heading}
           </Text>
-          <Text variant="cardTitle">{`Com'è andata ${match.homeTeam.shortName} – ${match.awayTeam.shortName}`}</Text>
+          <Text variant="cardTitle">{title}</Text>
           <Text variant="meta">{`${match.competition.name} · ${formatRound(match)}`}</Text>
         </Stack>
         <Icon name="chevron-forward" color={colors.secondary} size={16} />
       </Row>
     </Card>
+  );
+}
+
+const fixtureOf = ({ homeTeam, awayTeam }) => `${homeTeam.shortName} – ${awayTeam.shortName}`;
+
+function ReportCard({ match }) {
+  return (
+    <MatchNewsCard
+      match={match}
+      tab="report"
+      icon="newspaper-outline"
+      heading="Cronaca"
+      title={`Com'è andata ${fixtureOf(match)}`}
+      label={`Cronaca: ${scorelineOf(match)}`}
+    />
+  );
+}
+
+function PhotosCard({ match }) {
+  return (
+    <MatchNewsCard
+      match={match}
+      tab="media"
+      icon="camera-outline"
+      heading="Foto"
+      title={`Le foto di ${fixtureOf(match)}`}
+      label={`Foto: ${matchTitleOf(match)}`}
+    />
   );
 }
 
@@ -97,6 +128,7 @@ function FeedResultCard({ item }) {
 export const FeedItem = memo(function FeedItem({ item }) {
   if (item.kind === "result") return <FeedResultCard item={item} />;
   if (item.kind === "report") return <ReportCard match={item.match} />;
+  if (item.kind === "photos") return <PhotosCard match={item.match} />;
   return item.kind === "column" ? <ColumnCard column={item.column} /> : null;
 });
 

@@ -2,7 +2,7 @@ import { QueryList } from "../../components/QueryList.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
 import { FeedItem } from "./FeedItem.js";
 import { FollowShortcuts } from "./FollowShortcuts.js";
-import { LiveNow, NextMatches } from "./HomeMatches.js";
+import { FoldedMatches, LiveNow } from "./HomeMatches.js";
 import { HomePage } from "./HomePage.js";
 import { useHome } from "./useHome.js";
 
@@ -17,12 +17,13 @@ function renderItem({ item }) {
 }
 
 export function FollowedHome({ follows }) {
-  const { liveNow, nextMatches, feed, everything } = useHome(follows);
+  const { liveNow, agenda, feed, everything } = useHome(follows);
   const header = (
     <>
       <FollowShortcuts follows={follows} />
       <LiveNow {...liveNow} />
-      <NextMatches matches={nextMatches} />
+      <FoldedMatches title="Prossime partite" matches={agenda.next} />
+      <FoldedMatches title="In sospeso" matches={agenda.pending} />
       <SectionLabel>Ultime notizie</SectionLabel>
     </>
   );

@@ -7,7 +7,7 @@ import { SectionLabel } from "../../components/SectionLabel.js";
 import { MatchRow } from "../../football/matches/MatchRow.js";
 import { space } from "../../theme/tokens.js";
 
-const NEXT_MATCHES_SHOWN = 3;
+const SHOWN_WHEN_FOLDED = 3;
 
 function Heading({ title, action }) {
   return (
@@ -35,20 +35,20 @@ export function LiveNow({ matches, mayHaveMore, showAll }) {
   );
 }
 
-export function NextMatches({ matches }) {
+export function FoldedMatches({ title, matches }) {
   const [areAllShown, setAreAllShown] = useState(false);
   if (matches.length === 0) return null;
 
-  const shown = areAllShown ? matches : matches.slice(0, NEXT_MATCHES_SHOWN);
-  const action = matches.length > NEXT_MATCHES_SHOWN && {
+  const shown = areAllShown ? matches : matches.slice(0, SHOWN_WHEN_FOLDED);
+  const action = matches.length > SHOWN_WHEN_FOLDED && {
     label: areAllShown ? "Mostra meno" : `Mostra tutte (${matches.length})`,
     onPress: () => setAreAllShown(!areAllShown),
   };
   return (
     <>
-      <Heading title="Prossime partite" action={action} />
+      <Heading title={title} action={action} />
       {shown.map((match) => (
-        <MatchRow key={match.id} match={match} showCompetition showDay />
+        <MatchRow key={match.id} match={match} showCompetition showDay showPlace />
       ))}
     </>
   );

@@ -2,7 +2,7 @@ import { collection, documentId, limit, orderBy, query, where } from "firebase/f
 import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
 import { idsIn } from "../../../functions/domain/alerts/follow.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
-import { HOUR } from "../../../functions/domain/time.js";
+import { addDays, DAY, dayOf, HOUR } from "../../../functions/domain/time.js";
 import {
   IDS_PER_LIVE_QUERY,
   liveOfTeamsSources,
@@ -19,6 +19,9 @@ const FIRST_LIVE_OF_COMPETITIONS = 4;
 const FEED_PAGE_SIZE = 10;
 // A match that nobody covers stays "scheduled" while it is played and until its result is in.
 const STAYS_NEXT_FOR = 6 * HOUR;
+const AWAITS_RESULT_FOR = 14 * DAY;
+const AWAITS_DATE_FOR = 90 * DAY;
+const MAX_UNSETTLED = 30;
 
 export const teamIdsIn = (topics) => idsIn(topics, ["team", "squad"]);
 const seriesIdsIn = (topics) => idsIn(topics, ["competition"]);
@@ -28,14 +31,15 @@ export function newsKey(userId) {
   return userKeyOf(userId, "news");
 }
 
-export function nextMatchesKey(userId) {
-  return [...newsKey(userId), "nextMatch"];
+// A read is free only while it is the very query that a listener holds.
+function thisHour() {
+  return Math.floor(Date.now() / HOUR) * HOUR;
 }
 
 function matchesSource(key, constraintsAt) {
   return {
     key,
-    target: (db) => query(collection(db, "matches"), ...constraintsAt(Date.now())),
+    target: (db) => query(collection(db, "matches"), ...constraintsAt(thisHour())),
     keepOffline: true,
   };
 }
@@ -61,7 +65,7 @@ export function liveSources(userId, topics) {
 }
 
 function nextMatchSource(userId, field, operator, id) {
-  return matchesSource([...nextMatchesKey(userId), field, id], (now) => [
+  return matchesSource([...newsKey(userId), "nextMatch", field, id], (now) => [
     where(field, operator, id),
     where("status", "==", "scheduled"),
     where("kickoff", ">=", now - STAYS_NEXT_FOR),
@@ -79,6 +83,38 @@ export function nextMatchSources(userId, topics, liveMatches) {
     .filter((id) => !liveMatches.some(({ competition }) => competition.seriesId === id))
     .map((id) => nextMatchSource(userId, "competition.seriesId", "==", id));
   return [...ofTeams, ...ofCompetitions];
+}
+
+const UNSETTLED_FILTERS = {
+  awaitingResult: (now) => [
+    where("status", "==", "scheduled"),
+    where("kickoff", ">=", now - AWAITS_RESULT_FOR),
+    where("kickoff", "<", now),
+    orderBy("kickoff", "desc"),
+  ],
+  awaitingDate: (now) => [
+    where("status", "in", ["postponed", "suspended"]),
+    where("kickoff", ">=", now - AWAITS_DATE_FOR),
+    orderBy("kickoff", "desc"),
+  ],
+  movedAway: (now) => [
+    where("movedFrom.when.day", ">=", dayOf(now)),
+    where("movedFrom.when.day", "<=", addDays(dayOf(now), 7)),
+    orderBy("movedFrom.when.day"),
+  ],
+};
+
+/** Followed teams' matches that lack a result or a new date, or were to be played within a week. */
+export function unsettledSources(userId, topics) {
+  return chunksOf(teamIdsIn(topics), IDS_PER_LIVE_QUERY).flatMap((ids) =>
+    Object.entries(UNSETTLED_FILTERS).map(([name, filtersAt]) =>
+      matchesSource([...newsKey(userId), name, ids], (now) => [
+        where("teamIds", "array-contains-any", ids),
+        ...filtersAt(now),
+        limit(MAX_UNSETTLED),
+      ]),
+    ),
+  );
 }
 
 /** Paged sources that together hold the feed, newest first. Several of them read shorter pages. */

@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useListeners } from "../../hooks/useListeners.js";
 import { pageOf } from "../../lib/firestore.js";
 import { changesFirstPage } from "./merging.js";
-import { feedSources, nextMatchesKey } from "./queries.js";
+import { feedSources } from "./queries.js";
 
 /**
  * Reads the feed again when its first page changes. Most matches are never live, and a phone may
@@ -12,21 +12,12 @@ import { feedSources, nextMatchesKey } from "./queries.js";
 export function useFeedListeners(userId, topics) {
   const queryClient = useQueryClient();
 
-  function renewNextMatchesAmong(items) {
-    const isPlayed = ({ id }) => items.some(({ match }) => match?.id === id);
-    const predicate = ({ state }) => Boolean(state.data?.some(isPlayed));
-    const filters = { queryKey: nextMatchesKey(userId), predicate };
-    queryClient.invalidateQueries(filters, { cancelRefetch: false });
-  }
-
   function watchOf(source) {
     const readAgain = () => queryClient.invalidateQueries({ queryKey: source.key });
 
     function onData(items) {
       const firstPage = queryClient.getQueryData(source.key)?.pages[0].items;
-      if (!firstPage || !changesFirstPage(firstPage, source, items)) return;
-      readAgain();
-      renewNextMatchesAmong(items);
+      if (firstPage && changesFirstPage(firstPage, source, items)) readAgain();
     }
 
     const target = (db) => pageOf(db, source, null);

@@ -1,8 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
+import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useFirestoreQueries, useLiveQueries } from "../../hooks/useFirestoreQueries.js";
+import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
+import { useToday } from "../../hooks/useNow.js";
 import { joinQueries } from "../../lib/joinQueries.js";
 import { mergeMatches, withTeamsFirst } from "./merging.js";
 import {
@@ -11,6 +13,7 @@ import {
   newsKey,
   nextMatchSources,
   teamIdsIn,
+  unsettledSources,
 } from "./queries.js";
 import { useFeed } from "./useFeed.js";
 import { useFeedListeners } from "./useFeedListeners.js";
@@ -51,6 +54,25 @@ function useLiveNow(userId, topics) {
   };
 }
 
+/** The matches from today on, the earlier ones that are still `pending`, and their `queries`. */
+function useAgenda(userId, topics, liveMatches) {
+  const today = useToday();
+  const nextQueries = useLiveQueries(nextMatchSources(userId, topics, liveMatches));
+  const unsettledQueries = useLiveQueries(unsettledSources(userId, topics));
+  const matchesOf = (queries) => queries.flatMap(({ data }) => data ?? []);
+  const unsettled = matchesOf(unsettledQueries).filter((match) => !isCalledOff(match));
+  const isLive = ({ id }) => liveMatches.some((match) => match.id === id);
+  const matches = mergeMatches([unsettled, matchesOf(nextQueries)]).filter(
+    (match) => !isLive(match),
+  );
+
+  return {
+    queries: [...nextQueries, ...unsettledQueries],
+    next: matches.filter(({ day }) => day >= today),
+    pending: matches.filter(({ day }) => day < today).reverse(),
+  };
+}
+
 /** What Home shows for one or more follows. `everything` is all of its queries as one. */
 export function useHome(follows) {
   const { userId } = useAccount();
@@ -62,10 +84,8 @@ export function useHome(follows) {
   useNewsOfEndedMatches(userId, liveNow.matches);
 
   const isLiveKnown = !liveQueries.some(({ isLoading, isFetched }) => isLoading && !isFetched);
-  const nextSources = isLiveKnown ? nextMatchSources(userId, topics, liveNow.matches) : [];
-  const nextQueries = useFirestoreQueries(nextSources);
-  const nextMatches = mergeMatches(nextQueries.map(({ data }) => data ?? []));
+  const agenda = useAgenda(userId, isLiveKnown ? topics : [], liveNow.matches);
 
-  const everything = { ...joinQueries([feed, ...liveQueries, ...nextQueries]), data: feed.data };
-  return { liveNow, nextMatches, feed, everything };
+  const everything = { ...joinQueries([feed, ...liveQueries, ...agenda.queries]), data: feed.data };
+  return { liveNow, agenda, feed, everything };
 }

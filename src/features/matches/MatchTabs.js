@@ -4,16 +4,24 @@ import { halfTimeScoreOf } from "../../../functions/domain/match/events.js";
 import { placeOf } from "../../../functions/domain/teams/ground.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
 import { ScrollArea } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
 import { Text } from "../../components/Text.js";
-import { scoreNoteOf, formatScore, resumptionNoteOf } from "../../football/matches/labels.js";
+import {
+  scoreNoteOf,
+  formatScore,
+  moveNoteOf,
+  resumptionNoteOf,
+} from "../../football/matches/labels.js";
 import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { useMatchEvents } from "../../football/matches/useMatch.js";
+import { useToday } from "../../hooks/useNow.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { colors, space } from "../../theme/tokens.js";
 import { BoxScoreTab } from "../boxScore/BoxScoreTab.js";
 import { MediaTab } from "../media/MediaTab.js";
+import { GroundRow } from "./GroundRow.js";
 import { RatingsTab } from "./RatingsTab.js";
 import { ReportTab } from "./ReportTab.js";
 import { TimelineTab } from "./TimelineTab.js";
@@ -23,13 +31,15 @@ const TABS = [
   { value: "report", label: "Cronaca" },
   { value: "boxScore", label: "Tabellino" },
   { value: "ratings", label: "Pagelle" },
-  { value: "media", label: "Media" },
 ];
+const MEDIA = { value: "media", label: "Media" };
+const MEDIA_WITH_PHOTOS = { ...MEDIA, icon: "camera", spokenLabel: "Media, con foto" };
 
 /** The scoreboard, with the competition and the ground under it. */
 function MatchHeader({ match, events }) {
   const navigation = useNavigation();
   const { competitionId, competition } = match;
+  const place = placeOf(match);
   const note = resumptionNoteOf(match) ?? scoreNoteOf(match);
   const halfTimeScore = events && match.status !== "halftime" && halfTimeScoreOf(match, events);
   return (
@@ -50,9 +60,10 @@ function MatchHeader({ match, events }) {
           role="link"
           icon="trophy-outline"
           title={competition.name}
-          subtitle={placeOf(match)?.name}
           onPress={() => navigation.navigate("Competition", { competitionId })}
         />
+        {place && <Divider />}
+        {place && <GroundRow place={place} homeTeam={match.homeTeam} />}
       </View>
     </Scoreboard>
   );
@@ -62,10 +73,17 @@ export function MatchTabs({ match, tab, onChange }) {
   const refresh = useRefreshScreen();
   // Held here, so that coming back from another tab does not read every event again.
   const events = useMatchEvents(match);
+  const moveNote = moveNoteOf(match, useToday());
+  const tabs = [...TABS, match.photosPublishedAt ? MEDIA_WITH_PHOTOS : MEDIA];
   const header = (
     <>
+      {moveNote ? (
+        <Notice tone="warning" icon="swap-horizontal">
+          {moveNote}
+        </Notice>
+      ) : null}
       <MatchHeader match={match} events={events.data} />
-      <Segments options={TABS} value={tab} onChange={onChange} />
+      <Segments options={tabs} value={tab} onChange={onChange} />
     </>
   );
 

@@ -12,6 +12,7 @@ import { Touchable } from "../../components/Touchable.js";
 import { useTextScale } from "../../components/useTextScale.js";
 import { colors, radius, sizes, space } from "../../theme/tokens.js";
 import { useStorePrices } from "../billing/useStorePrices.js";
+import { EnlargedPhotoSheet } from "./EnlargedPhotoSheet.js";
 import { packLabelOf } from "./labels.js";
 import { PayButton } from "./PayButton.js";
 import { PhotoGrid } from "./PhotoGrid.js";
@@ -70,6 +71,7 @@ export function PhotoCheckout({ matchId, firstPack, firstIds = [], owned, buying
   const awaitedIds = useAwaitedIds();
   const [pack, setPack] = useState(firstPack);
   const [pickedIds, setPickedIds] = useState(firstIds);
+  const [enlargedIndex, setEnlargedIndex] = useState(null);
   const chosen = pickedIds
     .map((id) => photos.data?.find((photo) => photo.id === id))
     .filter((photo) => photo && !owned.ids.has(photo.id))
@@ -105,8 +107,19 @@ export function PhotoCheckout({ matchId, firstPack, firstIds = [], owned, buying
         awaitedIds={awaitedIds}
         chosenIds={chosenIds}
         onPress={toggle}
+        onEnlarge={setEnlargedIndex}
         empty={{ icon: "images-outline", title: "Queste foto non sono più in vendita" }}
       />
+      {enlargedIndex !== null && enlargedIndex < photos.data.length && (
+        <EnlargedPhotoSheet
+          photos={photos}
+          index={enlargedIndex}
+          choice={{ chosenIds, count: pack.count, ownedIds: owned.ids, awaitedIds }}
+          onIndexChange={setEnlargedIndex}
+          onToggle={toggle}
+          onClose={() => setEnlargedIndex(null)}
+        />
+      )}
     </Page>
   );
 }

@@ -30,20 +30,35 @@ function Tick({ isChosen }) {
   );
 }
 
-function Tile({ url, number, size, mark, isChosen, onPress }) {
+function Tile({ url, number, size, mark, isChosen, onPress, onEnlarge }) {
   const isChoosing = isChosen !== undefined;
   return (
-    <Touchable
-      role={isChoosing ? "checkbox" : "button"}
-      label={mark ? `Foto ${number}, ${mark.spoken}` : `Foto ${number}`}
-      aria-checked={isChosen}
-      disabled={isChoosing && mark !== null}
-      onPress={onPress}
-    >
-      <Thumbnail url={url} size={size} />
-      {mark && <Pill label={mark.label} icon={mark.icon} color={mark.color} style={styles.mark} />}
-      {isChoosing && !mark && <Tick isChosen={isChosen} />}
-    </Touchable>
+    <View>
+      <Touchable
+        role={isChoosing ? "checkbox" : "button"}
+        label={mark ? `Foto ${number}, ${mark.spoken}` : `Foto ${number}`}
+        aria-checked={isChosen}
+        disabled={isChoosing && mark !== null}
+        onPress={onPress}
+      >
+        <Thumbnail url={url} size={size} />
+        {mark && (
+          <Pill label={mark.label} icon={mark.icon} color={mark.color} style={styles.mark} />
+        )}
+        {isChoosing && !mark && <Tick isChosen={isChosen} />}
+      </Touchable>
+      {onEnlarge && (
+        <Touchable
+          label={`Ingrandisci la foto ${number}`}
+          onPress={onEnlarge}
+          style={styles.enlarge}
+        >
+          <View style={styles.lens}>
+            <Icon name="expand" color={colors.text} size={16} />
+          </View>
+        </Touchable>
+      )}
+    </View>
   );
 }
 
@@ -58,9 +73,18 @@ function useSeenIds() {
 
 /**
  * A QueryList of photos, three across, which calls `onPress(photo, index)`. With `chosenIds` each
- * photo is a checkbox. `loadsAhead` also downloads the next screenful, for whoever checks them all.
+ * photo is a checkbox, and with `onEnlarge(index)` it has a second button. `loadsAhead` also downloads
+ * the next screenful, for whoever checks them all.
  */
-export function PhotoGrid({ ownedIds, awaitedIds, chosenIds, loadsAhead, onPress, ...list }) {
+export function PhotoGrid({
+  ownedIds,
+  awaitedIds,
+  chosenIds,
+  loadsAhead,
+  onPress,
+  onEnlarge,
+  ...list
+}) {
   const { width } = useWindowDimensions();
   const { seenIds, noteSeen } = useSeenIds();
   const size = (width - 2 * space.gutter - (COLUMNS - 1) * GAP) / COLUMNS;
@@ -86,6 +110,7 @@ export function PhotoGrid({ ownedIds, awaitedIds, chosenIds, loadsAhead, onPress
           mark={markOf(item)}
           isChosen={chosenIds?.includes(item.id)}
           onPress={() => onPress(item, index)}
+          onEnlarge={onEnlarge && (() => onEnlarge(index))}
         />
       )}
       {...list}
@@ -97,6 +122,8 @@ const styles = StyleSheet.create({
   row: { gap: GAP },
   rowGap: { height: GAP },
   mark: { position: "absolute", top: 6, right: 6, backgroundColor: colors.page },
+  enlarge: { position: "absolute", left: 0, bottom: 0, alignItems: "center" },
+  lens: { padding: 6, borderRadius: radius.small, backgroundColor: colors.backdrop },
   chosenFrame: { borderWidth: 3, borderColor: colors.cyan, borderRadius: radius.small },
   tick: {
     position: "absolute",

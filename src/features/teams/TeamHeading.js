@@ -8,8 +8,19 @@ import { Touchable } from "../../components/Touchable.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { colors, space } from "../../theme/tokens.js";
 
-export function TeamHeading({ team }) {
+function Link({ label, route }) {
   const navigation = useNavigation();
+  return (
+    <Touchable role="link" onPress={() => navigation.navigate(...route)} style={styles.link}>
+      <Text variant="strong" color={colors.cyan}>
+        {label}
+      </Text>
+      <Icon name="chevron-forward" size={14} />
+    </Touchable>
+  );
+}
+
+export function TeamHeading({ team }) {
   return (
     <Row gap={space.gutter}>
       <Crest team={team} size={72} />
@@ -18,18 +29,12 @@ export function TeamHeading({ team }) {
           {team.name}
         </Text>
         <Text color={colors.secondary}>{CATEGORY_LABELS[team.category]}</Text>
-        {team.clubId && (
-          <Touchable
-            role="link"
-            onPress={() => navigation.navigate("Club", { clubId: team.clubId })}
-            style={styles.link}
-          >
-            <Text variant="strong" color={colors.cyan}>
-              Vai alla società
-            </Text>
-            <Icon name="chevron-forward" size={14} />
-          </Touchable>
-        )}
+        <Row wrap gap={space.gutter}>
+          <Link label="Calendario" route={["TeamCalendar", { teamId: team.id }]} />
+          {team.clubId && (
+            <Link label="Vai alla società" route={["Club", { clubId: team.clubId }]} />
+          )}
+        </Row>
       </Stack>
     </Row>
   );

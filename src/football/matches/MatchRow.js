@@ -5,6 +5,7 @@ import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { aggregateNoteOf, verdictNoteOf } from "../../../functions/domain/match/resultLabels.js";
 import { sideOf, SIDES, teamOn } from "../../../functions/domain/match/sides.js";
+import { placeOf } from "../../../functions/domain/teams/ground.js";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
 import { Divider, Row, Stack } from "../../components/Layout.js";
@@ -17,7 +18,7 @@ import { capitalize, formatShortDay } from "../../utils/dates.js";
 import { Crest } from "../teams/Crest.js";
 import { EventIcon } from "./EventIcon.js";
 import { isLoser } from "./isLoser.js";
-import { eventLabelOf, formatScore, resumptionNoteOf, scorelineOf } from "./labels.js";
+import { eventLabelOf, formatScore, moveNoteOf, resumptionNoteOf, scorelineOf } from "./labels.js";
 import { ScoreOrTime } from "./ScoreOrTime.js";
 import { ShootOutKicks } from "./ShootOutKicks.js";
 import { TieNotes } from "./TieNotes.js";
@@ -46,23 +47,44 @@ function Side({ match, side, compact }) {
   );
 }
 
-function Caption({ text, hasReport }) {
-  if (!text && !hasReport) return null;
+function marksOf(match, isMoved) {
+  const marks = [
+    isMoved && { icon: "swap-horizontal", label: "Cambiata", color: colors.amber },
+    match.photosPublishedAt && { icon: "camera-outline", label: "Foto" },
+    match.reportPublishedAt && { icon: "newspaper-outline", label: "Cronaca" },
+  ];
+  return marks.filter(Boolean);
+}
+
+function Caption({ text, marks }) {
+  if (!text && marks.length === 0) return null;
   return (
-    <Row gap={space.tiny}>
+    <Row>
       {text ? (
         <Text variant="meta" numberOfLines={1} style={styles.grow}>
           {text}
         </Text>
       ) : null}
-      {hasReport && (
-        <>
-          <Icon name="newspaper-outline" size={13} />
-          <Text variant="pill" color={colors.cyan}>
-            Cronaca
+      {marks.map(({ icon, label, color = colors.cyan }) => (
+        <Row key={label} gap={space.tiny}>
+          <Icon name={icon} color={color} size={13} />
+          <Text variant="pill" color={color}>
+            {label}
           </Text>
-        </>
-      )}
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+function Footnote({ icon, color = colors.secondary, text }) {
+  if (!text) return null;
+  return (
+    <Row gap={6}>
+      <Icon name={icon} color={color} size={14} />
+      <Text variant="meta" color={color} style={styles.grow}>
+        {text}
+      </Text>
     </Row>
   );
 }
@@ -78,7 +100,7 @@ function captionOf(match, today, { showCompetition, showDay }) {
   return parts.filter(Boolean).join(" · ");
 }
 
-function spokenLabelOf(match, statusLabel, caption) {
+function spokenLabelOf(match, statusLabel, notes) {
   const parts = [
     scorelineOf(match),
     match.status === "scheduled" && !isCalledOff(match) && match.time,
@@ -86,7 +108,8 @@ function spokenLabelOf(match, statusLabel, caption) {
     match.status === "live" && match.shootOut && formatScore(match.shootOut),
     aggregateNoteOf(match),
     verdictNoteOf(match),
-    caption,
+    ...notes,
+    match.photosPublishedAt && "con foto",
     match.reportPublishedAt && "con cronaca",
   ];
   return parts.filter(Boolean).join(", ");
@@ -148,18 +171,21 @@ export const MatchRow = memo(function MatchRow({ match, compact, showEvents, onP
   const navigation = useNavigation();
   const scoreWidth = (compact ? COMPACT_SCORE_WIDTH : SCORE_WIDTH) * useTextScale();
   const statusLabel = useStatusLabel(match);
-  const caption = captionOf(match, useToday(), shown);
+  const today = useToday();
+  const caption = captionOf(match, today, shown);
+  const moveNote = moveNoteOf(match, today);
+  const placeName = shown.showPlace && match.status === "scheduled" && placeOf(match)?.name;
   const press = onPress ?? (() => navigation.navigate("Match", { matchId: match.id }));
   const Frame = compact ? Touchable : Card;
   const Events = compact ? KeyEvent : LatestEvents;
 
   return (
     <Frame
-      label={spokenLabelOf(match, statusLabel, caption)}
+      label={spokenLabelOf(match, statusLabel, [caption, placeName, moveNote])}
       onPress={() => press(match)}
       style={compact ? styles.row : styles.card}
     >
-      <Caption text={caption} hasReport={Boolean(match.reportPublishedAt)} />
+      <Caption text={caption} marks={marksOf(match, compact && moveNote)} />
       <Row>
         <Stack grow gap={compact ? 2 : 6}>
           {SIDES.map((side) => (
@@ -175,6 +201,8 @@ export const MatchRow = memo(function MatchRow({ match, compact, showEvents, onP
         />
       </Row>
       <TieNotes match={match} />
+      <Footnote icon="location-outline" text={placeName} />
+      {!compact && <Footnote icon="swap-horizontal" color={colors.amber} text={moveNote} />}
       {showEvents && <ShootOutKicks match={match} />}
       {showEvents && <Events match={match} />}
     </Frame>

@@ -112,11 +112,11 @@ describe("an awarded result", () => {
 });
 
 describe("a shared match", () => {
-  test("carries its score, its minute and its link", () => {
+  test("carries its score, its minute and its competition", () => {
     const { match } = aLiveMatch(anEvent("goal", "borgo"));
 
     expect(shareTextOf(match, afterMinutes(22))).toBe(
-      "Aurora 0–1 Borgo (23')\nGirone A, 1ª giornata\ntribunetta://partita/match",
+      "Aurora 0–1 Borgo (23')\nGirone A, 1ª giornata",
     );
   });
 

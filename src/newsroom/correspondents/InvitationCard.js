@@ -23,18 +23,18 @@ function expiryOf({ expiresAt }) {
   return `Vale una volta sola, fino a ${formatLongDay(dayOf(expiresAt))} alle ${timeOf(expiresAt)}.`;
 }
 
-function messageOf(club, invitation) {
+function messageOf(club, invitation, linkUrl) {
   return [
     `La redazione di Tribunetta ti invita a inviare i risultati di ${club.name}.`,
     `Nell'app apri Profilo, tocca «Ho un codice d'invito» e scrivi ${formatCode(invitation.code)}`,
     expiryOf(invitation),
-    `tribunetta://invito/${invitation.code}`,
+    `${linkUrl}/invito/${invitation.code}`,
   ].join("\n");
 }
 
 export function InvitationCard({ club, invitation }) {
   const call = useCall();
-  const { dialogs } = useServices();
+  const { dialogs, linkUrl } = useServices();
   const withdrawal = useMutation({
     mutationFn: () =>
       call("correspondents.withdrawInvitation", { id: invitation.id, clubId: club.id }),
@@ -68,7 +68,7 @@ export function InvitationCard({ club, invitation }) {
           variant="secondary"
           icon="share-outline"
           label="Condividi"
-          onPress={() => dialogs.shareText(messageOf(club, invitation))}
+          onPress={() => dialogs.shareText(messageOf(club, invitation, linkUrl))}
           style={styles.half}
         />
         <Button

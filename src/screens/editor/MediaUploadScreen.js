@@ -12,6 +12,7 @@ import { matchSource } from "../../football/matches/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { AddMediaCard } from "../../newsroom/uploads/AddMediaCard.js";
 import { CheckButtons } from "../../newsroom/uploads/CheckButtons.js";
+import { SalesCard } from "../../newsroom/uploads/SalesCard.js";
 import { isUnderWay } from "../../newsroom/uploads/uploadStatus.js";
 import { UploadsCard } from "../../newsroom/uploads/UploadsCard.js";
 import { useMatchUploads } from "../../newsroom/uploads/useMatchUploads.js";
@@ -38,6 +39,7 @@ export default function MediaUploadScreen({ route }) {
     <>
       <AddMediaCard picking={picking} hasVideo={Boolean(video)} isSendingVideo={isSendingVideo} />
       {uploads.length > 0 && <UploadsCard uploads={uploads} queue={queue} />}
+      <SalesCard matchId={matchId} />
       <WithdrawnCard matchId={matchId} disabled={isBusy} onRemove={removeForEveryone} />
       {(video || photos.data?.length > 0) && <SectionLabel>In vendita</SectionLabel>}
       {match && <CheckButtons match={match} video={video} hasPhotos={photos.data?.length > 0} />}

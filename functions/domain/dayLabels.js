@@ -1,0 +1,34 @@
+import { DateTime } from "luxon";
+
+// Written out, since the phones' JavaScript engine has only part of Intl.
+const WEEKDAYS = ["lunedì", "martedì", "mercoledì", "giovedì", "venerdì", "sabato", "domenica"];
+const MONTHS = [
+  "gennaio",
+  "febbraio",
+  "marzo",
+  "aprile",
+  "maggio",
+  "giugno",
+  "luglio",
+  "agosto",
+  "settembre",
+  "ottobre",
+  "novembre",
+  "dicembre",
+];
+
+/** The Italian words and numbers of a day given as "2026-10-18". */
+export function partsOfDay(isoDay) {
+  const { weekday, day, month, year } = DateTime.fromISO(isoDay, { zone: "utc" });
+  return { weekday: WEEKDAYS[weekday - 1], day, month: MONTHS[month - 1], year };
+}
+
+/** "domenica 18 ottobre 2026" */
+export function formatLongDay(isoDay) {
+  const { weekday, day, month, year } = partsOfDay(isoDay);
+  return `${weekday} ${day} ${month} ${year}`;
+}
+
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

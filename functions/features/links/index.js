@@ -1,0 +1,3 @@
+import { serveLink } from "./serveLink.js";
+
+export const links = { endpoints: { links: serveLink } };
