@@ -82,6 +82,16 @@ describe("a hidden player", () => {
     expect(await readNames()).toEqual(["M. R."]);
   });
 
+  test("takes his sanction to his new id", async () => {
+    await scene.aSanction();
+    await server.db.doc(`playerDetails/${scene.playerId}`).update({ hasGuessableId: true });
+
+    const { id } = await hide(scene.playerId);
+
+    expect(id).not.toBe(scene.playerId);
+    expect(await readBans()).toMatchObject([{ playerId: id, remaining: 2 }]);
+  });
+
   test("loses the name in a sanction that was saved before he was entered", async () => {
     await scene.aSanction(BY_NAME);
 
