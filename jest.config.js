@@ -1,5 +1,10 @@
+import { ON_BOTH_PRESETS } from "./tests/onBothPresets.js";
+
+const ROOT = import.meta.dirname.replace(/\W/g, "\\$&");
+
 // Packages that ship ES modules or React Native sources, which Jest has to compile.
 const ES_MODULE_PACKAGES = "@aws/lambda-invoke-store/|iconv-lite/|jose/|p-map/|uuid/";
+const SERVER_PACKAGES = "express/|firebase-admin/|sharp/";
 const PHONE_PACKAGES =
   "@?firebase/|(jest-)?(react-native|expo)|@react-native|@expo|@react-navigation|@gorhom|standard-navigation";
 
@@ -12,17 +17,11 @@ const importsOnly = [
   },
 ];
 
+// The server's code keeps no state of a test's, so a worker loads it once for all its files.
+const loadOnce = "<rootDir>/tests/support/loadOnce.cjs";
+
 // Looking up a global is slow in Jest's sandbox, and React does it for each element.
-const sandboxInjectedGlobals = [
-  "Array",
-  "Error",
-  "Map",
-  "Math",
-  "Object",
-  "Reflect",
-  "Set",
-  "Symbol",
-];
+const sandboxInjectedGlobals = ["Array", "Error", "Map", "Math", "Object", "Reflect", "Set"];
 
 const onNode = {
   testEnvironment: "node",
@@ -31,20 +30,38 @@ const onNode = {
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
-function onPhone(platform) {
+function onPhone(platform, acceptanceFiles) {
+  // Without the engine, Expo's preset also rewrites the classes and async functions that Hermes runs.
+  const caller = { name: "metro", bundler: "jest", engine: "hermes", platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/tests/acceptance/**/*.test.js", "<rootDir>/src/**/*.phone.test.js"],
+    testMatch: [
+      `<rootDir>/tests/acceptance/**/${acceptanceFiles}.test.js`,
+      "<rootDir>/src/**/*.phone.test.js",
+    ],
     resolver: "react-native-worklets/jest/resolver.js",
     sandboxInjectedGlobals,
-    transform: { "\\.mjs$|/node_modules/@?firebase/.+\\.js$": importsOnly },
-    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${PHONE_PACKAGES})`],
+    testEnvironment: "<rootDir>/tests/support/environment.cjs",
+    testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
+    transform: {
+      [`${ROOT}/(dev/emulators/|functions/(?!domain/))`]: loadOnce,
+      [`/node_modules/(${SERVER_PACKAGES})`]: loadOnce,
+      "\\.mjs$|/node_modules/@?firebase/.+\\.js$": importsOnly,
+      "\\.[jt]sx?$": ["babel-jest", { configFile: "./tests/babel.config.cjs", caller }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES}|${PHONE_PACKAGES}|${SERVER_PACKAGES})`,
+      "/lib/commonjs/.+\\.js$",
+    ],
     setupFiles: [
       "react-native-gesture-handler/jestSetup.js",
       "<rootDir>/tests/support/phoneGlobals.js",
     ],
-    setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/tests/support/adminCleanUp.js",
+      "<rootDir>/tests/support/phoneSetup.js",
+    ],
   };
 }
 
@@ -70,10 +87,20 @@ export default {
       ...onNode,
       displayName: "server",
       testMatch: ["<rootDir>/tests/{rules,functions}/**/*.test.js"],
+      testEnvironment: "<rootDir>/tests/support/environment.cjs",
+      transform: {
+        [`${ROOT}/(dev|functions|scripts)/`]: loadOnce,
+        [`/node_modules/(${SERVER_PACKAGES})`]: loadOnce,
+        ...onNode.transform,
+      },
+      transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${SERVER_PACKAGES})`],
       setupFiles: ["<rootDir>/tests/support/serverGlobals.cjs"],
-      setupFilesAfterEnv: ["<rootDir>/tests/support/serverSetup.js"],
+      setupFilesAfterEnv: [
+        "<rootDir>/tests/support/adminCleanUp.js",
+        "<rootDir>/tests/support/serverSetup.js",
+      ],
     },
-    onPhone("ios"),
-    onPhone("android"),
+    onPhone("ios", "*"),
+    onPhone("android", `{${ON_BOTH_PRESETS.join()}}`),
   ],
 };

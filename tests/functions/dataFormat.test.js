@@ -9,8 +9,6 @@ import { aLeague, anEvent, aTeam, send } from "../support/league.js";
 import { serve } from "../support/loopbackApi.js";
 import { aServer } from "../support/server.js";
 
-jest.mock("firebase-functions/logger");
-
 // The first release keeps its waiting taps only on "internal" and "unauthenticated".
 const TOO_OLD = { code: "internal", details: { reason: "appTooOld" } };
 const UPGRADING = { code: "internal", reason: "serverUpgrading" };

@@ -8,6 +8,7 @@ import { BoxScoreTab } from "./BoxScoreTab.js";
 
 jest.mock("../../lib/callServer.js");
 jest.mock("../billing/useEntitlement.js");
+jest.mock("../billing/usePendingPayments.js");
 jest.mock("../billing/useStorePrices.js", () => ({ useStorePlans: () => ({}) }));
 
 function showTab({ isSubscribed, lineupTeamIds = [] }) {
