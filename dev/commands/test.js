@@ -7,6 +7,9 @@ import { startEmulators } from "../emulators/startEmulators.js";
 import { startExpo } from "../emulators/startExpo.js";
 import { TEST_SUITE } from "../emulators/suites.js";
 
+// Java's default collector spends processor time on keeping its pauses short, which no test needs.
+const EMULATOR_ENVIRONMENT = { JAVA_TOOL_OPTIONS: "-XX:+UseParallelGC -Xms2g" };
+
 const patterns = process.argv.slice(2);
 
 function jestFiles() {
@@ -21,6 +24,10 @@ function browserFiles() {
     .filter((name) => name.endsWith(".spec.js"))
     .map((name) => `tests/browser/${name}`)
     .filter((file) => patterns.length === 0 || isWanted(file));
+}
+
+function isPlainUnitTest(file) {
+  return !file.startsWith(`${ROOT}tests/`) && !file.endsWith(".phone.test.js");
 }
 
 function runJest() {
@@ -43,8 +50,8 @@ await runCommand(async () => {
   }
   const needsBrowser = forBrowser.length > 0;
   const chromiumPath = needsBrowser && requireChromium();
-  if (needsBrowser || forJest.some((file) => file.startsWith(`${ROOT}tests/`))) {
-    await startEmulators(TEST_SUITE);
+  if (needsBrowser || !forJest.every(isPlainUnitTest)) {
+    await startEmulators(TEST_SUITE, { env: EMULATOR_ENVIRONMENT });
   }
 
   const jestExitCode = forJest.length > 0 ? await runJest() : 0;

@@ -5,7 +5,10 @@ module.exports = class extends TestEnvironment {
   constructor(...parameters) {
     super(...parameters);
     this.global.requireOnceInWorker = require;
-    // Firestore refuses a transaction unless its promise is an instance of the worker's own class.
+
+    // A test file has built-in classes of its own, and Firestore's SDKs use instanceof: the server's
+    // on a test's promises, and the app's on the server's arrays.
     Object.setPrototypeOf(this.global.Promise.prototype, Promise.prototype);
+    Object.defineProperty(this.global.Array, Symbol.hasInstance, { value: Array.isArray });
   }
 };
