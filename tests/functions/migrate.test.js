@@ -2,6 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { FIRST_FORMAT, FORMAT } from "../../functions/domain/format.js";
 import { dataFormatRef, FORMAT_TRUSTED_FOR } from "../../functions/lib/dataFormat.js";
 import { DERIVED_COLLECTIONS } from "../../functions/schemas/collections.js";
+import { decompress } from "../../functions/storage/leaderboards/layout.js";
 import { migrate } from "../../scripts/migrate/migrate.js";
 import { MIGRATIONS } from "../../scripts/migrations/index.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
@@ -9,6 +10,10 @@ import { aServerWithFormat } from "../support/formats.js";
 import { aTeam } from "../support/league.js";
 import { runScript } from "../support/scripts.js";
 import { aServer } from "../support/server.js";
+
+function decompressed(key, value) {
+  return value?.type === "Buffer" ? decompress(Buffer.from(value.data)) : value;
+}
 
 /** Every document by path. `server.dump()` would ask each one for its subcollections. */
 async function documentsIn(db) {
@@ -19,7 +24,7 @@ async function documentsIn(db) {
     documents.map((snapshot) => [snapshot.ref.path, snapshot.data()]),
   );
   // Each copy of the data has a file server of its own, and draws its own ids for hidden players.
-  let text = JSON.stringify(byPath).replace(/http:\/\/[\d.:]+/g, "");
+  let text = JSON.stringify(byPath, decompressed).replace(/http:\/\/[\d.:]+/g, "");
   for (const alias of documents.filter(({ ref }) => ref.parent.id === "playerAliases")) {
     text = text.replaceAll(alias.get("playerId"), `was-${alias.id}`);
   }
