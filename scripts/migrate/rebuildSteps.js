@@ -38,6 +38,7 @@ const PRIVATE_COLLECTIONS = [
   "discipline",
   "textIndex",
   "fixtureLists",
+  "weekends",
   "spellings",
   "leaderboardIndex",
   "leaderboardSquads",
