@@ -7,9 +7,10 @@ let lastTap = null;
 
 // The time is the touch's own, since a busy phone handles it late. A screen reader makes no touch.
 function touchOf({ nativeEvent = {}, timeStamp } = {}) {
-  const { pageX, pageY, pointerType } = nativeEvent;
-  if (pageX === undefined || pointerType === "mouse") return null;
-  return { x: pageX, y: pageY, at: timeStamp };
+  const { pageX, pageY, pointerType, detail: clickCount } = nativeEvent;
+  if (pageX === undefined) return null;
+  const isSingleClick = pointerType === "mouse" && clickCount < 2;
+  return { x: pageX, y: pageY, at: timeStamp, isSingleClick };
 }
 
 function pressOnce(event, { onPress, repeats }) {

@@ -55,3 +55,15 @@ test("a screen reader's press is never half of a double tap", async () => {
 
   expect(pressed).toEqual(["Rossi", "Neri"]);
 });
+
+test.each([
+  ["a mouse's double click presses once", [1, 2], ["Rossi"]],
+  ["a mouse's two single clicks both count", [1, 1], ["Rossi", "Rossi"]],
+])("%s", (_, clickCounts, expected) => {
+  for (const detail of clickCounts) {
+    const nativeEvent = { pageX: 9, pageY: 9, pointerType: "mouse", detail };
+    fireEvent.press(screen.getByRole("button", { name: "Rossi" }), { timeStamp: 0, nativeEvent });
+  }
+
+  expect(pressed).toEqual(expected);
+});

@@ -2,8 +2,8 @@ import { Refusal } from "../../functions/domain/refusal.js";
 
 /** No answer came. The server may have acted all the same, so whatever is sent again must be safe. */
 export class Unreachable extends Error {
-  constructor(cause) {
-    super("Il server non risponde. Controlla la connessione e riprova.", { cause });
+  constructor(cause, message = "Il server non risponde. Controlla la connessione e riprova.") {
+    super(message, { cause });
     this.name = "Unreachable";
   }
 }

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { backend } from "../support/backend.js";
-import { aLineup, aTeam } from "../support/league.js";
-import { aPhone, tap, type } from "../support/phone.js";
+import { aLineup, aPlayer, aTeam, randomId } from "../support/league.js";
+import { aPhone, openTab, tap, tapEach, type } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, tapGoalAt, untilAllIsSent } from "../support/pitch.js";
+import { aForm, aGem } from "../support/press.js";
 import { doubleTap, touch } from "../support/touches.js";
 
 describe("in the Console", () => {
@@ -73,4 +74,18 @@ test("a double tap on Segui leaves the team followed", async () => {
 
   await touch(/^Notifiche di/);
   expect(screen.getByRole("switch", { name: "Gol" })).toBeChecked();
+});
+
+test("a double tap on Pubblica opens no new form", async () => {
+  const editor = await backend.anEditor();
+  const gem = aGem([await aPlayer(editor, await aTeam(editor))], { title: "Una bozza" });
+  await editor.call("columns.save", aForm(randomId(), gem));
+  await aPhone({ user: editor });
+  await openTab("Rubriche");
+  await tapEach("Le mie rubriche", "Una bozza");
+
+  await doubleTap("Pubblica", "Nuova Top 5+1");
+
+  expect(await screen.findByText("Pubblicata")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Salva bozza" })).not.toBeOnTheScreen();
 });

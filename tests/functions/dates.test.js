@@ -2,6 +2,7 @@ import { kickoffOf } from "../../functions/domain/time.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aPlayer, aResult, create, randomId, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { aKnockOut, aRound, aStagedCompetition, place } from "../support/stages.js";
 
 const TODAY = "2026-10-18";
 const TOMORROW = "2026-10-19";
@@ -44,6 +45,17 @@ describe("a day outside the season is refused", () => {
     const moving = change("Match", await aMatchOn(TODAY), { competitionId });
 
     await expect(moving).rejects.toThrow("fuori dalla stagione 2025/26");
+  });
+
+  test("for a play-off that has no match yet, when its league changes season", async () => {
+    const staged = await aStagedCompetition(server, editor);
+    await staged.savePlan({
+      stages: [aKnockOut(aRound("Finale", { final: [place(1), place(2)] }))],
+    });
+
+    const changing = change("Competition", staged.id, { season: "2026/27" });
+
+    await expect(changing).rejects.toThrow("resterebbe fuori dalla stagione 2026/27");
   });
 
   test("when the competition changes its season", async () => {

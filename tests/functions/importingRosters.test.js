@@ -111,3 +111,11 @@ describe("an unchanged roster", () => {
     expect(await readPlayers()).toEqual([]);
   });
 });
+
+test("no question tells where a colleague's hidden player plays", async () => {
+  const colleague = await server.anEditor();
+  const playerId = await aPlayer(colleague, await anotherSideOf(colleague), { birthYear: 2010 });
+  await colleague.call("newsroom.setPlayerHidden", { playerId, hidden: true });
+
+  expect((await desk.preview(SHEET)).questions).toEqual([]);
+});

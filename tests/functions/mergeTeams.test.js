@@ -1,8 +1,10 @@
+import { upload } from "../../dev/mediaCalls.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { follow } from "../support/follows.js";
-import { edit } from "../support/forms.js";
+import { edit, publish } from "../support/forms.js";
 import { aLeague, anEvent, aPlayer, aResult, aTeam, randomId, send } from "../support/league.js";
+import { aJpeg, statusOf } from "../support/media.js";
 import { aServer } from "../support/server.js";
 import { aKnockOut, aRound, aStagedCompetition, team } from "../support/stages.js";
 
@@ -22,6 +24,13 @@ async function aCorrespondentOf(clubId) {
   const { id, email, displayName } = await server.aReader();
   await server.db.doc(`roles/${id}`).set({ role: "reader", email, displayName, clubIds: [clubId] });
   return async () => (await server.read(`roles/${id}`)).clubIds;
+}
+
+const readCrest = async (teamId) => (await server.read(`teams/${teamId}`)).crestUrl;
+
+async function aCrestOf(teamId) {
+  await upload(editor, "crest", teamId, await aJpeg());
+  return readCrest(teamId);
 }
 
 beforeEach(async () => {
@@ -123,6 +132,22 @@ describe("a merge of two teams", () => {
     expect(await readQuery(server.db.collection("players"))).toMatchObject([{ teamId: keptId }]);
   });
 
+  test("gives the crest of the club that it empties to one that has none", async () => {
+    const crestUrl = await aCrestOf(goneId);
+
+    await merge();
+
+    expect([await readCrest(keptId), await statusOf(crestUrl)]).toEqual([crestUrl, 200]);
+  });
+
+  test("deletes a second crest", async () => {
+    const crestUrls = [await aCrestOf(keptId), await aCrestOf(goneId)];
+
+    await merge();
+
+    expect(await Promise.all(crestUrls.map((url) => statusOf(url)))).toEqual([200, 404]);
+  });
+
   test("is refused for two teams of one competition", async () => {
     await expect(merge({ keptId: league.teams.Borgo })).rejects.toThrow(
       "Sono iscritte tutte e due",
@@ -143,6 +168,24 @@ describe("undoing a merge of two teams", () => {
     expect((await server.read(`matches/${matchId}`)).homeTeam.name).toBe("Alba");
     expect((await readLeader(next)).teamId).toBe(keptId);
     expect(await findDifferences(server.db)).toEqual([]);
+  });
+
+  test("gives back the crest that it had passed on", async () => {
+    const crestUrl = await aCrestOf(goneId);
+
+    await undo(await merge());
+
+    expect([await readCrest(keptId), await readCrest(goneId)]).toEqual([null, crestUrl]);
+    expect(await statusOf(crestUrl)).toBe(200);
+  });
+
+  test("does not publish its analysis again, which may name a player who is now hidden", async () => {
+    const fields = { body: "Tutto passa da Mario Rossi." };
+    await publish(editor, "reports.publishAnalysis", fields, goneId);
+
+    await undo(await merge());
+
+    expect(await server.read(`teamAnalyses/${goneId}`)).toMatchObject({ fields, published: null });
   });
 
   test("gives back the club's correspondent", async () => {

@@ -85,6 +85,18 @@ test("a score that the owner has not seen is not stored", async () => {
   await expect(accept(id)).rejects.toThrow("ricontrolla la proposta");
 });
 
+test("taps for a cleared match wait until it has a result again", async () => {
+  await send(desk, matchId, { type: "takeBack" });
+  const id = await propose();
+  const score = { homeScore: null, awayScore: null };
+  await expect(desk.call("proposals.accept", { id, score })).rejects.toThrow("ripristinala");
+
+  await send(desk, matchId, aResult(1, 0));
+  await accept(id);
+
+  expect(await readEvents()).toMatchObject([{ minute: 10 }]);
+});
+
 test("a player added at the pitch joins the roster with the proposal", async () => {
   await accept(await proposeNewScorer());
 

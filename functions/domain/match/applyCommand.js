@@ -15,7 +15,7 @@ import {
   undoPostponement,
 } from "./resultCommands.js";
 import { recomputeMatch, withRecord } from "./matchRecord.js";
-import { isOvertakenResult } from "./resultEntry.js";
+import { isOvertakenResult, isUnplayed } from "./resultEntry.js";
 import { addKick } from "./shootOut.js";
 import { requireAgreedResult } from "./statedResult.js";
 import {
@@ -32,6 +32,8 @@ import {
 } from "./whistleCommands.js";
 
 const REMEMBERED_COMMANDS = 2000;
+const PREPARING_TYPES = ["setLineup", "setReferee"];
+const OPENING_TYPES = ["start", "recordResult"];
 
 const EVENT_COMMANDS = { addEvent, editEvent, removeEvent, settleDoubledEvent };
 
@@ -112,15 +114,22 @@ function applyArrived(state, command, circumstances) {
   return next;
 }
 
+function areTapsOfStartedMatch(commands) {
+  const first = commands.find(({ type }) => !PREPARING_TYPES.includes(type));
+  return Boolean(first?.at) && !OPENING_TYPES.includes(first.type);
+}
+
 /**
  * Applies a phone's commands in order. The phone has checked them, so when they do not fit a match
- * that was already finished, they were made before it knew: the refusal's reason is "matchChanged".
+ * that was finished or cleared, they were made before it knew: the refusal's reason is "matchChanged".
  */
 export function applyAll(state, commands, circumstances) {
   try {
     return commands.reduce((next, command) => applyArrived(next, command, circumstances), state);
   } catch (error) {
-    const isLate = error.code === "failed-precondition" && state.match.status === "finished";
+    const wasCleared = isUnplayed(state.match) && areTapsOfStartedMatch(commands);
+    const hasMovedOn = wasCleared || state.match.status === "finished";
+    const isLate = hasMovedOn && error.code === "failed-precondition";
     throw isLate ? Object.assign(error, { reason: "matchChanged" }) : error;
   }
 }

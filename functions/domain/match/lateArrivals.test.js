@@ -46,3 +46,12 @@ test.each([
 ])("a result that waited while its match %s is stored", (_, seen, stored) => {
   expect(arrive(stored, aResultTypedOn(seen)).match).toMatchObject({ homeScore: 2, awayScore: 1 });
 });
+
+test.each([
+  ["a goal", anEvent("goal", "aurora")],
+  ["a whistle", { type: "endFirstHalf" }],
+])("%s that waited while its match was cleared is late, and so is proposed", (_, tap) => {
+  expect(() => arrive(aLiveMatch({ type: "takeBack" }), { ...tap, at: afterMinutes(45) })).toThrow(
+    expect.objectContaining({ reason: "matchChanged" }),
+  );
+});

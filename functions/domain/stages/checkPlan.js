@@ -3,7 +3,7 @@ import { seasonFaultOf } from "../match/dates.js";
 import { invalidInput } from "../refusal.js";
 import { hasNoRepeats } from "../schema.js";
 import { contestNamesOf, sideLabelOf } from "./names.js";
-import { contestsOf, sideKeyOf } from "./plan.js";
+import { contestsOf, plannedDaysOf, sideKeyOf } from "./plan.js";
 
 // They all have an entry in one document, the competition's ledger.
 export const MAX_STAGE_MATCHES = 600;
@@ -78,8 +78,8 @@ export function requirePlayablePlan(plan, competition) {
   }
   requireEachSideOnce(plan, competition);
 
-  for (const { day } of [...plan.stages, ...rounds].flatMap(({ dates = [] }) => dates)) {
-    const fault = day && seasonFaultOf(day, competition.season);
+  for (const day of plannedDaysOf(plan)) {
+    const fault = seasonFaultOf(day, competition.season);
     if (fault) throw invalidInput(fault);
   }
 }

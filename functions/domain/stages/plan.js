@@ -145,3 +145,9 @@ export function withContest(stages, id, changes) {
     return { ...stage, rounds };
   });
 }
+
+export function plannedDaysOf({ stages }) {
+  const rounds = stages.flatMap((stage) => stage.rounds ?? []);
+  const dates = [...stages, ...rounds].flatMap((part) => part.dates ?? []);
+  return dates.map(({ day }) => day).filter(Boolean);
+}

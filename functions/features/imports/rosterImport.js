@@ -78,7 +78,9 @@ export async function planPlayers({ db, now }, target) {
 
   const keys = steps.filter(isNew).flatMap(likenessKeysOf);
   const lookalikes = await readHoldingAny(collectionOf(db, "player"), "likenessKeys", keys);
-  const asked = askAboutSamePeople(steps, lookalikes, setting);
+  // To anyone but its owner, the question would say whose a hidden name is.
+  const mayBeNamed = ({ hidden, ownerId }) => !hidden || ownerId === editorId;
+  const asked = askAboutSamePeople(steps, lookalikes.filter(mayBeNamed), setting);
   const checked = asked.map((step) => withBirthYearChecked(step, now()));
   return { steps: await withHiddenKeptHidden(db, checked), idleTeamNames: [] };
 }

@@ -1,5 +1,6 @@
 import { scoreSchema, shootOutSchema } from "../../domain/match/commandSchema.js";
 import { fullScoreOf } from "../../domain/match/deciders.js";
+import { isUnplayed } from "../../domain/match/resultEntry.js";
 import { haveSameFullScore } from "../../domain/match/resultLabels.js";
 import { netCommandsOf, outcomesOf } from "../../domain/proposals/outcomes.js";
 import { notPossibleNow } from "../../domain/refusal.js";
@@ -59,6 +60,14 @@ export async function preview(context, request) {
   };
 }
 
+// Accepted on a match that was cleared, the taps would all be left out, and gone for good.
+function requirePlayedMatch({ kind }, { state, leftOut }) {
+  if (kind !== "taps" || !isUnplayed(state.match) || Object.keys(leftOut).length === 0) return;
+  throw notPossibleNow(
+    "La partita risulta da giocare: prima ripristinala dalla Cronologia, o inseriscine il risultato.",
+  );
+}
+
 /** The match's owner takes the outcome that has `score`, so no score is stored that they did not see. */
 export async function accept(context, request) {
   const { db, now } = context;
@@ -85,6 +94,7 @@ export async function accept(context, request) {
     if (!chosen || proposal.newPlayers.length !== newPlayers.length) {
       throw notPossibleNow("Nel frattempo qualcosa è cambiato: ricontrolla la proposta.");
     }
+    requirePlayedMatch(proposal, chosen);
     const decision = { status: "accepted", decidedBy: editorId, decidedAt: now() };
     transaction.update(reference, { ...decision, newPlayers: withoutNames(newPlayers) });
     return chosen.state;

@@ -1,5 +1,6 @@
 import { signInAnonymously } from "firebase/auth";
 import { askAuth } from "./authErrors.js";
+import { signInInTime } from "./signInInTime.js";
 
 const guestsBeingMade = new WeakMap();
 
@@ -13,7 +14,8 @@ export async function ensureUserId({ auth }) {
 
   // Two quick taps must not make two guests.
   if (!guestsBeingMade.has(auth)) {
-    const guest = askAuth(signInAnonymously(auth)).finally(() => guestsBeingMade.delete(auth));
+    const signingIn = signInInTime(auth, signInAnonymously(auth));
+    const guest = signingIn.finally(() => guestsBeingMade.delete(auth));
     guestsBeingMade.set(auth, guest);
   }
   const { user } = await guestsBeingMade.get(auth);

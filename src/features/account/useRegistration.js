@@ -8,6 +8,7 @@ import { invalidInput } from "../../../functions/domain/refusal.js";
 import { useServices } from "../../hooks/useServices.js";
 import { isFinalAnswer } from "../../lib/errors.js";
 import { askAuth, EMAIL_IN_USE, SESSION_ENDED, WRONG_LOGIN } from "./authErrors.js";
+import { signInInTime } from "./signInInTime.js";
 import { useAccountActions } from "./useAccountActions.js";
 
 const OTHER_PASSWORD = invalidInput(
@@ -25,7 +26,7 @@ export function useRegistration() {
     const user = auth.currentUser;
     return user?.isAnonymous
       ? askAuth(linkWithCredential(user, EmailAuthProvider.credential(email, password)))
-      : askAuth(createUserWithEmailAndPassword(auth, email, password));
+      : signInInTime(auth, createUserWithEmailAndPassword(auth, email, password));
   }
 
   // The interrupted try may have made the login. Signing in proves that it has this password.

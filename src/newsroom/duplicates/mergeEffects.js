@@ -61,7 +61,7 @@ function effectsOnTeams({ kept, gone, effects }) {
     effects.dropsAnalysis && {
       icon: "document-text-outline",
       title: "L'analisi sparisce con la sua scheda",
-      subtitle: "Torna se annulli l'unione.",
+      subtitle: "Torna come bozza se annulli l'unione.",
       isWarning: true,
     },
   ];

@@ -6,6 +6,7 @@ import {
 import { isInSeason } from "../../../domain/competitions/season.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
+import { plannedDaysOf } from "../../../domain/stages/plan.js";
 import { spelledOut } from "../../../domain/time.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
 import { dataOf, readAll } from "../../../lib/documents.js";
@@ -13,6 +14,7 @@ import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
 import { readPlayingTeamIds, readSchedule } from "../../../storage/readMatches.js";
+import { stagePlanRef } from "../../../storage/stagePlans.js";
 
 async function requirePlayingTeamsStay(source, competition, teamIds) {
   const leavingIds = competition.teamIds.filter((teamId) => !teamIds.includes(teamId));
@@ -31,7 +33,9 @@ async function requirePlayingTeamsStay(source, competition, teamIds) {
 async function requireSeasonOfItsMatches(source, competition, season) {
   if (season === competition.season) return;
 
-  const days = (await readSchedule(source, competition.id)).map(({ day }) => day).sort();
+  const matchDays = (await readSchedule(source, competition.id)).map(({ day }) => day);
+  const plan = await source.reader.get(stagePlanRef(source.db, competition.id));
+  const days = [...matchDays, ...(plan.exists ? plannedDaysOf(plan.data()) : [])].sort();
   const daysOutside = (candidate) => days.filter((day) => !isInSeason(day, candidate));
   const strays = daysOutside(season);
   if (strays.length > 0 && strays.length >= daysOutside(competition.season).length) {

@@ -1,11 +1,11 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { clubWith, withSpelling } from "../../../domain/teams/club.js";
-import { versionAfter } from "../../../domain/versioning.js";
+import { withoutSpelling, withSpelling } from "../../../domain/teams/club.js";
 import { dataOf, readAll } from "../../../lib/documents.js";
 import { entityRef } from "../../../lib/entities.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
-import { storeSpellings } from "../../../storage/spellings.js";
-import { readSoleClub } from "../teams/deleteClub.js";
+import { markCopiesStale } from "../../../storage/staleCopies.js";
+import { storeClub } from "../../../storage/storeEntities.js";
+import { readSoleClub, removeClub } from "../teams/deleteClub.js";
 
 // What a merge of two teams does to their clubs. Each function reads and then writes, so it must be
 // its transaction's last to read.
@@ -28,6 +28,10 @@ function withClubReplaced({ clubIds }, club, heir) {
   return [...new Set(clubIds.map((id) => (id === club.id ? heir.id : id)))];
 }
 
+function withoutCrest(club) {
+  return { ...club, crestUrl: null };
+}
+
 /** Gives what `splitClubs` needs. A colleague's club stays as it is. */
 export async function joinClubs(store, kept, gone) {
   const [keptClub, club] = await readClubs(store, [kept, gone]);
@@ -35,16 +39,14 @@ export async function joinClubs(store, kept, gone) {
 
   const isEmptied = Boolean(await readSoleClub(store, gone));
   const moved = isEmptied ? await readCorrespondents(store, club) : [];
-  if (isEmptied) {
-    // Its crest stays on the file server, in case the merge is undone.
-    store.writer.delete(entityRef(store.db, "club", club.id));
-    storeSpellings(store, club, null);
-  }
+  const crestUrl = keptClub.crestUrl ?? (isEmptied ? club.crestUrl : null);
+  // A crest that passes to the other club must not be discarded.
+  if (isEmptied) removeClub(store, crestUrl === club.crestUrl ? withoutCrest(club) : club);
   for (const one of moved) storeClubIds(store, one, withClubReplaced(one, club, keptClub));
 
   // The next sheet that has the other name must not make the team again.
   const spelled = withSpelling(keptClub, club.name);
-  if (spelled !== keptClub) storeEntity(store, "club", keptClub, spelled);
+  storeEntity(store, "club", keptClub, { ...spelled, crestUrl });
 
   const marks = moved.map(({ id, clubIds }) => [
     id,
@@ -62,10 +64,12 @@ export async function splitClubs(store, merged, { gone, club, addedSpelling, cor
     if (mark === "moved") storeClubIds(store, one, withClubReplaced(one, keptClub, club));
     if (mark === "joined") storeClubIds(store, one, FieldValue.arrayUnion(club.id));
   }
-  if (keptClub.spellings.includes(addedSpelling)) {
-    const spellings = keptClub.spellings.filter((spelling) => spelling !== addedSpelling);
-    const fields = { ...keptClub, spellings, ...versionAfter(keptClub) };
-    storeEntity(store, "club", keptClub, clubWith(keptClub, fields, keptClub.ground));
-  }
-  return stored ?? storeEntity(store, "club", null, { ...club, ownerId: merged.ownerId });
+  const wasSpelled = keptClub.spellings.includes(addedSpelling);
+  const unspelled = wasSpelled ? withoutSpelling(keptClub, addedSpelling) : keptClub;
+  const returnsCrest = !stored && keptClub.crestUrl === club.crestUrl;
+  storeClub(store, returnsCrest ? withoutCrest(unspelled) : unspelled, keptClub);
+  if (returnsCrest && club.crestUrl) markCopiesStale(store, "club", keptClub);
+
+  const restored = { ...(returnsCrest ? club : withoutCrest(club)), ownerId: merged.ownerId };
+  return stored ?? storeEntity(store, "club", null, restored);
 }

@@ -7,11 +7,10 @@ import { requireData } from "../../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { mergeRef, readMergesOf } from "../../../storage/merges.js";
 import { playerMerge } from "./playerMerge.js";
-import { describeRecord, idsOf, readRecord, recordKindSchema } from "./records.js";
+import { describeRecord, idsOf, readRecord, recordKindSchema, requireSettled } from "./records.js";
 import { teamMerge } from "./teamMerge.js";
 
 const UNDO_PERIOD = 400 * DAY;
-const ID_CHANGES = ["formerId", "unmergedPlayer", "mergedTeam", "unmergedTeam"];
 
 // `survey(source, kept, gone)` gives a merge's `obstacle` or null, its `effects`, and what `join` needs.
 // `join` stores the merge, and gives what `split` will need to undo it.
@@ -45,14 +44,6 @@ export async function previewMerge(context, request) {
   };
 }
 
-// Until a record's matches all have its id, it cannot be told which they are.
-async function requireSettled(db, ids) {
-  const notes = await db.collection("staleCopies").where("kind", "in", ID_CHANGES).get();
-  const moving = notes.docs.find((note) => ids.includes(note.get("id")));
-  if (moving)
-    throw notPossibleNow(`Sto ancora aggiornando «${moving.get("title")}». Riprova tra poco.`);
-}
-
 /** The phone makes the merge's `id`. Replies with `keptId`, which hiding may have changed. */
 export async function merge(context, request) {
   const { db, now } = context;
@@ -65,7 +56,7 @@ export async function merge(context, request) {
 
     const { kept, gone } = await readPair(store, { kind, ...ids });
     for (const { ownerId } of [kept, gone]) requireOwner(ownerId, editorId);
-    await requireSettled(db, [...idsOf(kept), ...idsOf(gone)]);
+    await requireSettled(db, [kept, gone]);
     const survey = await KINDS[kind].survey(store, kept, gone);
     if (survey.obstacle) throw notPossibleNow(survey.obstacle);
 

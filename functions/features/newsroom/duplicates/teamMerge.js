@@ -2,6 +2,7 @@ import { mayBeOnePerson } from "../../../domain/players/namesakes.js";
 import { hiddenPlayer, playerIn } from "../../../domain/players/player.js";
 import { teamIn } from "../../../domain/teams/team.js";
 import { versionAfter } from "../../../domain/versioning.js";
+import { withdrawnDraft } from "../../../domain/writing/draft.js";
 import { dataOf } from "../../../lib/documents.js";
 import { collectionOf, entityRef, readEntity } from "../../../lib/entities.js";
 import { storeEntity, storeMovedSquad } from "../../../storage/changeEntities.js";
@@ -109,8 +110,10 @@ async function split(store, merged, merge) {
     roster.map((player) => movedTo(restored, player)),
   );
   if (analysis) {
-    writer.set(analysisRef(db, gone), analysis);
-    indexDraft(store, "analysis", gone.id, analysis);
+    // It may name a player who was hidden while no review could find it.
+    const draft = withdrawnDraft(analysis);
+    writer.set(analysisRef(db, gone), draft);
+    indexDraft(store, "analysis", gone.id, draft);
   }
   const details = { formerId: merged.id, competitionIds, mergeId: merge.id };
   markCopiesStale(store, "unmergedTeam", restored, details);
