@@ -51,6 +51,7 @@ export const TRUTH_SCHEMAS = {
   mediaOriginals: shop.storedMediaOriginal,
   mediaUploads: shop.storedMediaUpload,
   removedPhotos: shop.storedRemovedPhoto,
+  unhashedPhotos: shop.storedUnhashedPhoto,
   uncheckedVideos: shop.storedUncheckedVideo,
   mediaOrders: shop.storedMediaOrder,
   purchases: shop.storedPurchase,

@@ -94,6 +94,8 @@ export const storedMediaUpload = z.strictObject({
 
 export const storedRemovedPhoto = z.strictObject({ removedAt: instant });
 
+export const storedUnhashedPhoto = z.strictObject({ matchId: idSchema, size: z.int() });
+
 export const storedUncheckedVideo = z.strictObject({ key: z.string() });
 
 const named = z.strictObject({ name: z.string() });

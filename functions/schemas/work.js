@@ -9,6 +9,7 @@ const alert = z.strictObject({
   revision: z.int().optional(),
   topics: texts,
   exceptTopics: texts.optional(),
+  isQuiet: z.boolean().optional(),
   change: z.strictObject({ move: storedMove, matchCount: z.int(), today: z.iso.date() }).optional(),
 });
 

@@ -31,6 +31,13 @@ async function noteVideo(original, { db, batch }) {
   } else {
     batch.set(db.doc(`discardedFiles/original-${original.id}`), { pictureUrls: [], keys: [key] });
     batch.delete(original.ref);
+    batch.delete(db.doc(`media/${original.id}`));
+  }
+}
+
+function notePhotos(items, { db, batch }) {
+  for (const { id, matchId, size } of items.filter(({ kind }) => kind === "photo")) {
+    batch.set(db.doc(`unhashedPhotos/${id}`), { matchId, size });
   }
 }
 
@@ -42,10 +49,13 @@ function letUploadExpire(upload, { batch }) {
 
 export default {
   format: 6,
-  title: "buyers get a match's latest video, which is to be cleaned of its location",
+  title:
+    "buyers get a match's latest video, to be cleaned of its location; photos are noted by size",
   steps: [
     { collection: "purchases", change: giveLatestVideo },
     { collection: "mediaOriginals", change: noteVideo },
     { collection: "mediaUploads", change: letUploadExpire },
+    { collection: "media", change: (item, tools) => notePhotos([item.data()], tools) },
+    { collection: "purchases", change: (bought, tools) => notePhotos(bought.get("items"), tools) },
   ],
 };

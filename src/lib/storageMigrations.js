@@ -42,10 +42,18 @@ function addCompetitionOwner(match) {
   return { ...match, competitionOwnerId: match.editorIds[0] };
 }
 
+const LATE_REFUSAL =
+  /^(Solo il redattore|Questa partita è affidata|La partita (è terminata|non è ancora iniziata))/;
+
+function markLate(entry) {
+  return LATE_REFUSAL.test(entry.refusal) ? { ...entry, refusal: null, isLate: true } : entry;
+}
+
 async function toVersion2(storage) {
   await changeCachedObjects(storage, addCompetitionOwner);
   await changeObjects(storage, "matchStates:", renameSheet);
   await changeObjects(storage, "matchStates:", addCompetitionOwner);
+  await changeObjects(storage, "outbox:", markLate);
 }
 
 function addDoubledEvents(record) {

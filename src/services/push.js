@@ -1,6 +1,10 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
-import { ALERT_CHANNEL_ID } from "../../functions/domain/alerts/alertMessages.js";
+import {
+  ALERT_CHANNEL_ID,
+  channelIdOf,
+  QUIET_CHANNEL_ID,
+} from "../../functions/domain/alerts/alertMessages.js";
 
 function permissionOf({ granted, canAskAgain }) {
   if (granted) return "granted";
@@ -8,11 +12,15 @@ function permissionOf({ granted, canAskAgain }) {
 }
 
 // Android 13 shows its prompt only to an app that has a channel.
-async function createChannel() {
+async function createChannels() {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
     name: "Partite che segui",
     importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync(QUIET_CHANNEL_ID, {
+    name: "Rettifiche senza suono",
+    importance: Notifications.AndroidImportance.LOW,
   });
 }
 
@@ -21,13 +29,13 @@ async function getPermission() {
 }
 
 async function requestPermission() {
-  await createChannel();
+  await createChannels();
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
 // Older Androids grant the permission unasked, so the channel may not be there yet.
 async function getToken() {
-  await createChannel();
+  await createChannels();
   return (await Notifications.getDevicePushTokenAsync()).data;
 }
 
@@ -80,7 +88,7 @@ function showDataMessage({ request: { identifier, content, trigger } }) {
   Notifications.scheduleNotificationAsync({
     identifier,
     content: { title, body, data },
-    trigger: { channelId: ALERT_CHANNEL_ID },
+    trigger: { channelId: channelIdOf(data ?? {}) },
   });
 }
 
@@ -90,10 +98,11 @@ function showAlertsWhileInFront() {
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
       const isShown = isFirst(notification);
+      const rings = isShown && !notification.request.content.data?.isQuiet;
       return {
-        shouldShowBanner: isShown,
+        shouldShowBanner: rings,
         shouldShowList: isShown,
-        shouldPlaySound: isShown,
+        shouldPlaySound: rings,
         shouldSetBadge: false,
       };
     },

@@ -120,11 +120,19 @@ describe("the real Push alone", () => {
     expect(banners.map(({ title }) => title)).toEqual(["Gol Aurora!", "Risultato finale"]);
   });
 
-  test("has made Android's channel by the time it asks", async () => {
+  test("shows no banner for a quiet alert", async () => {
+    const { deliver, banners } = onExpoNotifications();
+
+    for (const message of [{ ...GOAL, isQuiet: true }, FINAL]) await deliver(message);
+
+    expect(banners.map(({ title }) => title)).toEqual(["Risultato finale"]);
+  });
+
+  test("has made Android's channels by the time it asks", async () => {
     const { push, channelsAtPrompt } = onExpoNotifications();
 
     await push.requestPermission();
 
-    expect(channelsAtPrompt()).toEqual(Platform.OS === "android" ? ["matches"] : []);
+    expect(channelsAtPrompt()).toEqual(Platform.OS === "android" ? ["matches", "corrections"] : []);
   });
 });

@@ -6,8 +6,8 @@ import { aStorage } from "../support/storage.js";
 
 let reporter, outbox;
 
-async function startStoredOutbox({ id, call }) {
-  const storage = aStorage(readFormatFile(1, "reporterPhone"));
+async function startStoredOutbox({ id, call }, texts = readFormatFile(1, "reporterPhone")) {
+  const storage = aStorage(texts);
   await migrateStorage({ storage, logger: aLogger() });
   return anOutbox({ storage, userId: id, server: { call } });
 }
@@ -62,4 +62,20 @@ test("if the desk has entered the result meanwhile, its taps fill it as a propos
     "Mario Rossi",
     "Deiana",
   ]);
+});
+
+test("taps that it had marked as refused for being late become one proposal", async () => {
+  const server = await aMigratedServer(1);
+  const texts = readFormatFile(1, "reporterPhone");
+  const refusal = "Solo il redattore che ne è responsabile può fare questa modifica.";
+  const refused = JSON.parse(texts["outbox:reporter"])
+    .filter(({ matchId }) => matchId === "aurora-colle")
+    .map((entry) => ({ ...entry, refusal }));
+  texts["outbox:reporter"] = JSON.stringify(refused);
+
+  (await startStoredOutbox(server.users.reporter, texts)).stop();
+
+  const [proposal] = (await server.db.collection("proposals").get()).docs;
+  const { commands, newPlayers } = proposal.data();
+  expect([...commands, ...newPlayers]).toHaveLength(refused.length);
 });

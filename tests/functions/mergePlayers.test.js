@@ -114,6 +114,15 @@ describe("a merge of two players", () => {
     await expect(merge({ goneId: thirdId })).rejects.toThrow("Sto ancora aggiornando");
   });
 
+  test("keeps the one from being deleted before the other's goals have reached him", async () => {
+    await score(goneId, 2);
+
+    await merge({}, editor.withoutTriggers);
+
+    const deleting = editor.withoutTriggers.call("newsroom.deletePlayer", { id: keptId });
+    await expect(deleting).rejects.toThrow("Sto ancora aggiornando");
+  });
+
   test("is refused to an editor who owns only one", async () => {
     const { id: toEditorId } = await server.anEditor();
     await editor.call("newsroom.handOver", { kind: "player", id: goneId, toEditorId });

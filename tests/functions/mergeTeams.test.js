@@ -148,6 +148,15 @@ describe("a merge of two teams", () => {
     expect(await Promise.all(crestUrls.map((url) => statusOf(url)))).toEqual([200, 404]);
   });
 
+  test("keeps the one from being deleted before the other's matches have reached it", async () => {
+    const caller = editor.withoutTriggers;
+
+    await caller.call("newsroom.merge", { id: randomId(), kind: "team", keptId, goneId });
+
+    const deleting = caller.call("newsroom.deleteTeam", { id: keptId });
+    await expect(deleting).rejects.toThrow("Sto ancora aggiornando");
+  });
+
   test("is refused for two teams of one competition", async () => {
     await expect(merge({ keptId: league.teams.Borgo })).rejects.toThrow(
       "Sono iscritte tutte e due",

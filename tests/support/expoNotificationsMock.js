@@ -6,7 +6,7 @@ import { Platform } from "react-native";
 
 let system;
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { LOW: 4, HIGH: 6 };
 
 function subscribe(eventName, listener) {
   const { events } = system;

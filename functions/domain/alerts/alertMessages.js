@@ -8,8 +8,13 @@ import { isLive, UNDER_WAY_STATUSES } from "../match/status.js";
 import { CATEGORY_LABELS } from "../teams/categories.js";
 import { HOUR, MINUTE } from "../time.js";
 
-/** The Android channel that the app makes and the server names. */
+/** The Android channels that the app makes and the server names. */
 export const ALERT_CHANNEL_ID = "matches";
+export const QUIET_CHANNEL_ID = "corrections";
+
+export function channelIdOf({ isQuiet }) {
+  return isQuiet ? QUIET_CHANNEL_ID : ALERT_CHANNEL_ID;
+}
 
 const GOAL_NOTES = { penaltyGoal: "su rigore", ownGoal: "(autogol)" };
 
@@ -190,5 +195,7 @@ export function messageOfAlert(alert, state) {
   const matchId = state.match.id;
   const id = `${matchId}:${alertIdOf(alert)}`;
   const title = joined([categoryOf(state.match), text.title]);
-  return { id, tag: `${matchId}:${subjectOf(alert)}`, kind, matchId, title, body: text.body };
+  const tag = `${matchId}:${subjectOf(alert)}`;
+  const message = { id, tag, kind, matchId, title, body: text.body };
+  return alert.isQuiet ? { ...message, isQuiet: true } : message;
 }

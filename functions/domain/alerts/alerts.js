@@ -134,6 +134,13 @@ const RULES = [
   photosAlerts,
 ];
 
+// Clearing or restoring a match replaces each of its alerts, and only the last is worth a ring.
+function ringingOnce(alerts) {
+  if (!alerts.some(({ type }) => type === "startCorrection")) return alerts;
+  const staysQuiet = (alert) => isCorrection(alert) && alert !== alerts.at(-1);
+  return alerts.map((alert) => (staysQuiet(alert) ? { ...alert, isQuiet: true } : alert));
+}
+
 /**
  * What followers should hear of a change in a match's `{ match, record }`, in order. An alert is
  * `{ type, eventId, topics }`, and leaves out whoever hears of it through `exceptTopics`.
@@ -144,5 +151,6 @@ export function alertsRaisedBy(before, after, now) {
   const newsSubjects = alerts
     .filter((alert) => !isCorrection(alert) && !alert.exceptTopics)
     .map(subjectOf);
-  return alerts.filter((alert) => !isCorrection(alert) || !newsSubjects.includes(subjectOf(alert)));
+  const isNeeded = (alert) => !isCorrection(alert) || !newsSubjects.includes(subjectOf(alert));
+  return ringingOnce(alerts.filter(isNeeded));
 }

@@ -126,6 +126,17 @@ test("a phone shows the truth after a cleared match is restored", () => {
   ]);
 });
 
+test("a phone rings once for a cleared match, however many alerts it replaces", () => {
+  const match = aFollowedMatch();
+  match.enter(START, aGoal(), FINISH);
+  const count = match.received.length;
+
+  match.enter(CLEAR);
+
+  const ringing = match.received.slice(count).filter(({ isQuiet }) => !isQuiet);
+  expect(ringing).toMatchObject([{ title: "Eccellenza · Risultato annullato" }]);
+});
+
 test("the follower of a wrong scorer hears that the goal was then undone", () => {
   const match = aFollowedMatch("player:verdi");
 

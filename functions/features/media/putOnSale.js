@@ -11,6 +11,7 @@ import { processPhoto } from "./images.js";
 import { alreadyHasVideo, photoIdOf, refreshPhotosPublishedAt, videoIdOf } from "./matchMedia.js";
 import { incomingKeyOf, itemRef, originalRef, removedPhotoRef, uploadRef } from "./references.js";
 import { isKept, uploadExpired, videoKeyOf } from "./transfers.js";
+import { unhashedIdOf } from "./unhashedPhotos.js";
 import { withoutLocation } from "./videoFiles.js";
 
 // While the file was worked on, its upload may have been cancelled or its match deleted.
@@ -41,11 +42,12 @@ async function storePhotoFiles(context, upload) {
   const { fileStore } = context;
   const bytes = await fileStore.read(incomingKeyOf(upload.id), { start: 0, length: upload.size });
   const { original, width, height, preview, thumbnail } = await processPhoto(bytes);
+  const earlierId = await unhashedIdOf(context, upload.targetId, original);
 
   const key = `originals/${randomUUID()}.jpg`;
   await fileStore.write(key, original);
   return {
-    id: photoIdOf(upload.targetId, createHash("md5").update(bytes).digest("hex")),
+    id: earlierId ?? photoIdOf(upload.targetId, createHash("md5").update(bytes).digest("hex")),
     key,
     productId: PHOTO_PACKS[0].id,
     previewUrl: await publishPicture(context, preview),

@@ -10,7 +10,7 @@ export const APNS_SERVERS = {
 
 const GONE = 410;
 
-function notificationOf({ id, tag, kind, matchId, title, body }, bundleId) {
+function notificationOf({ id, tag, kind, matchId, title, body, isQuiet }, bundleId) {
   return new apn.Notification({
     topic: bundleId,
     pushType: "alert",
@@ -19,9 +19,9 @@ function notificationOf({ id, tag, kind, matchId, title, body }, bundleId) {
     collapseId: createHash("sha256").update(tag).digest("base64url"),
     threadId: matchId,
     alert: { title, body },
-    sound: "default",
+    ...(isQuiet ? { interruptionLevel: "passive" } : { sound: "default" }),
     // expo-notifications hands the app only what is under "body".
-    payload: { body: { id, kind, matchId } },
+    payload: { body: { id, kind, matchId, isQuiet } },
   });
 }
 

@@ -93,6 +93,13 @@ test("an alert is sent to the device, for our app, with its match under body", a
   });
 });
 
+test("a quiet alert makes no sound and lights no screen", async () => {
+  await sender.send({ ...MESSAGE, isQuiet: true }, ["alive"]);
+
+  const { aps } = requests[0].payload;
+  expect([aps.sound, aps["interruption-level"]]).toEqual([undefined, "passive"]);
+});
+
 test("a request is signed with the team's key", async () => {
   await sender.send(MESSAGE, ["alive"]);
 

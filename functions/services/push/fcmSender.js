@@ -1,5 +1,5 @@
 import pMap from "p-map";
-import { ALERT_CHANNEL_ID } from "../../domain/alerts/alertMessages.js";
+import { channelIdOf } from "../../domain/alerts/alertMessages.js";
 import { SECOND } from "../../domain/time.js";
 import { outcomeOf, secondsToDeliver } from "./failures.js";
 
@@ -10,11 +10,11 @@ const REQUEST_DEADLINE = 10 * SECOND;
 
 // FCM keeps only the last "notification" message for a phone that is out of reach, but every data
 // message. expo-notifications draws an alert from these keys, and hands the app what is under "body".
-function fcmMessageOf({ id, tag, kind, matchId, title, body }, token) {
-  const forApp = JSON.stringify({ id, kind, matchId });
+function fcmMessageOf({ id, tag, kind, matchId, title, body, isQuiet }, token) {
+  const forApp = JSON.stringify({ id, kind, matchId, isQuiet });
   return {
     token,
-    data: { title, message: body, tag, channelId: ALERT_CHANNEL_ID, body: forApp },
+    data: { title, message: body, tag, channelId: channelIdOf({ isQuiet }), body: forApp },
     android: { priority: "high", ttl: `${secondsToDeliver(kind)}s` },
   };
 }

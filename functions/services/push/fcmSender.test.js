@@ -112,3 +112,9 @@ test.each(["malformed", "foreign", "wrongProject"])(
     expect(await sender.send(MESSAGE, [token])).toEqual({ deadTokens: [], failedTokens: [] });
   },
 );
+
+test("a quiet alert names the channel that makes no sound", async () => {
+  await sender.send({ ...MESSAGE, isQuiet: true }, ["alive"]);
+
+  expect(requests[0].message.data.channelId).toBe("corrections");
+});

@@ -6,7 +6,7 @@ import { SECOND } from "../../../functions/domain/time.js";
 // An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with one of: a `command`
 // and the `people` whom it names; the fields of a `newPlayer`, who takes the entry's id; or an
 // `updateChange` of the commentary. `refusal` is the server's reason, or null. A correspondent's
-// result also has `clubResult`, the rest of its call.
+// result also has `clubResult`, the rest of its call. One that `isLate` is only ever proposed.
 
 const MAX_COMMANDS_A_CALL = 50;
 const CLEARING_TYPES = ["takeBack", "reschedule"];
@@ -22,7 +22,7 @@ export function isProposable({ command, newPlayer, clubResult, updateChange }) {
   return Boolean(newPlayer) || canBeProposed(command);
 }
 
-/** Whether a refusal means that the match has passed to another editor, or was finished elsewhere. */
+/** Whether a refusal means that the match has changed hands, or was finished or cleared elsewhere. */
 export function cameTooLate(error) {
   return error.code === "permission-denied" || error.reason === "matchChanged";
 }

@@ -87,6 +87,7 @@ export function createOutbox({ storage, logger, userId, call, onSent, onProposed
 
   /** Gives the entries that have reached the server, one way or the other. */
   async function deliverOrPropose(batch) {
+    if (batch.some(({ isLate }) => isLate) && batch.every(isProposable)) return propose(batch[0]);
     try {
       await deliver(batch);
       return batch;

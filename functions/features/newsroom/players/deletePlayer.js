@@ -9,6 +9,7 @@ import { noteDeletedPlayer } from "../../../storage/importMemory.js";
 import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { deleteAliases } from "../../../storage/playerAliases.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
+import { requireSettled } from "../duplicates/records.js";
 
 const inputSchema = z.object({ id: idSchema });
 
@@ -23,6 +24,7 @@ export async function deletePlayer(context, request) {
 
   await commitTransaction(context, async (store) => {
     const player = await readOwned(store, "player", id, editorId);
+    await requireSettled(db, [player]);
     if (await hasAny(store.reader, naming("matchRecords"))) {
       throw notPossibleNow("Il giocatore compare in una partita: puoi solo archiviarlo.");
     }

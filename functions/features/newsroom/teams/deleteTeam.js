@@ -8,6 +8,7 @@ import { requireEditor } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 import { unindexText } from "../../../storage/textIndex.js";
+import { requireSettled } from "../duplicates/records.js";
 import { readSoleClub, removeClub } from "./deleteClub.js";
 
 const inputSchema = z.object({ id: idSchema });
@@ -40,6 +41,7 @@ export async function deleteTeam(context, request) {
 
   await commitTransaction(context, async (store) => {
     const team = await readOwned(store, "team", id, editorId);
+    await requireSettled(db, [team]);
     const competitions = await readCompetitionsToLeave(store, team);
     if (await hasAny(store.reader, players)) {
       throw notPossibleNow(
