@@ -4,7 +4,6 @@ import { dataOf, readAll } from "../../../lib/documents.js";
 import { entityRef } from "../../../lib/entities.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
-import { storeClub } from "../../../storage/storeEntities.js";
 import { readSoleClub, removeClub } from "../teams/deleteClub.js";
 
 // What a merge of two teams does to their clubs. Each function reads and then writes, so it must be
@@ -64,10 +63,11 @@ export async function splitClubs(store, merged, { gone, club, addedSpelling, cor
     if (mark === "moved") storeClubIds(store, one, withClubReplaced(one, keptClub, club));
     if (mark === "joined") storeClubIds(store, one, FieldValue.arrayUnion(club.id));
   }
-  const wasSpelled = keptClub.spellings.includes(addedSpelling);
-  const unspelled = wasSpelled ? withoutSpelling(keptClub, addedSpelling) : keptClub;
   const returnsCrest = !stored && keptClub.crestUrl === club.crestUrl;
-  storeClub(store, returnsCrest ? withoutCrest(unspelled) : unspelled, keptClub);
+  // A crest that goes back must not be discarded.
+  const left = returnsCrest ? withoutCrest(keptClub) : keptClub;
+  const wasSpelled = left.spellings.includes(addedSpelling);
+  storeEntity(store, "club", left, wasSpelled ? withoutSpelling(left, addedSpelling) : left);
   if (returnsCrest && club.crestUrl) markCopiesStale(store, "club", keptClub);
 
   const restored = { ...(returnsCrest ? club : withoutCrest(club)), ownerId: merged.ownerId };
