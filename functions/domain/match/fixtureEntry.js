@@ -17,6 +17,7 @@ export function fixtureEntryOf({ match, record }) {
     homeTeamId,
     awayTeamId,
     isRecovery,
+    wasMoved: Boolean(match.movedFrom),
     ownerId,
     place: place && [place.name, place.address].filter(Boolean).join(", "),
     status: isLive(match) ? "live" : match.status,

@@ -1,10 +1,16 @@
 import { namesCompetition, scopeOf } from "../competitions/scope.js";
 import { isOfRound, preferring } from "./fixtures.js";
 import { scan } from "./mentions.js";
-import { aboutUnclearNames, bestNamed, fitsHeading, isFollowed } from "./officialRows.js";
+import {
+  aboutUnclearNames,
+  bestNamed,
+  fitsHeading,
+  isFollowed,
+  isOfAnotherSeason,
+} from "./officialRows.js";
 import { isNameLike, pairingsIn } from "./pairs.js";
 import { among, DOUBTS, readingOf, saysNothingSure } from "./readings.js";
-import { blanked, BLANKS, DATE, datesIn, daysBetween, TIME, timesIn } from "./text.js";
+import { blanked, BLANKS, DATE, datesIn, daysBetween, TIME, timesIn, withYears } from "./text.js";
 import { isFiller } from "./words.js";
 
 // "A 2 R" or "23/01/2027 2 R" opens a row in most layouts, and "2R" closes it in another.
@@ -22,6 +28,8 @@ const GROUND_WORDS =
   /\b(via|viale|piazza(le)?|strada|loc|comunale|campo|stadio|oratorio|sint\w*)\b/i;
 const DAY_WITHOUT_YEAR =
   /\b(sabato|domenica|[a-z]+[el]d[iì])(?![a-z])|\d\/\d|\d (gen|feb|mar|apr|mag|giu|set|ott|nov|dic)/i;
+const MOVED_TO_WEEKDAY = /\ba (sabato|domenica|[a-z]+[el]d[iì])(?!'? {5})/i;
+const REVOKED = /\b(annullat[ao]|revocat[ao]|non si)\b/i;
 const UNFINISHED = /(,|\b(via|viale|piazza|di|de[il]\w*|al))$/i;
 const MAX_WRAPPED_LINES = 7;
 const MAX_VENUE_LENGTH = 120;
@@ -45,13 +53,16 @@ function rowsOf(lines, vocabulary) {
   return rows;
 }
 
+function hasPairing(text, vocabulary) {
+  return pairingsIn(scan(text, vocabulary)).length > 0;
+}
+
 function continues(rowText, text, { isInTable, vocabulary }) {
   if (ROW_START.test(text) || NOT_A_ROW.test(text) || /\b[a-z]{3,} [a-z]{2}/.test(text))
     return false;
   const hasKickoff = (part) => datesIn(part).length + timesIn(part).length > 0;
-  const hasPairing = (part) => pairingsIn(scan(part, vocabulary)).length > 0;
   const isComplete = hasKickoff(rowText.replace(ROW_START, "")) || NO_NEW_DATE.test(rowText);
-  if (!isComplete) return !(hasPairing(rowText) && hasPairing(text));
+  if (!isComplete) return ![rowText, text].every((part) => hasPairing(part, vocabulary));
   if (hasKickoff(text)) return timesIn(rowText).length === 0 && /^\d/.test(text);
   // After a table's last row may come any title, which is no part of its ground.
   return isInTable || GROUND_WORDS.test(text) || UNFINISHED.test(rowText);
@@ -75,17 +86,43 @@ function venueIn({ text, tokens }, pairing) {
   return venue && !SENTENCE.test(text) ? venue.slice(0, MAX_VENUE_LENGTH).trim() : null;
 }
 
-function whatRowSays({ text, heading }, venue) {
-  const days = [...new Set(newOnesOf(datesIn(text), text, heading).map(({ day }) => day))];
-  const times = [...new Set(newOnesOf(timesIn(text), text, heading).map(({ time }) => time))];
+/** The `days` and `times` that may be a row's new ones. A sentence gives the time after its day. */
+function kickoffsIn({ text, heading }) {
+  const dates = newOnesOf(datesIn(text), text, heading);
+  const followsItsDay = ({ index }) => SENTENCE.test(text) && index > dates[0]?.index;
+  const times = preferring(newOnesOf(timesIn(text), text, heading), followsItsDay);
+  return {
+    days: [...new Set(dates.map(({ day }) => day))],
+    times: [...new Set(times.map(({ time }) => time))],
+  };
+}
+
+/** The days of a row that gives no new one. A null leaves the match on its own. */
+function unchangedDaysOf({ text, heading }) {
+  const named = [...new Set(datesIn(text).map(({ day }) => day))];
+  return heading.day || named.length === 0 ? [heading.day] : named;
+}
+
+function whatRowSays(row, venue) {
+  const { text, isBesideStrayDay } = row;
+  const { days, times } = kickoffsIn(row);
   const isOpenEnded = /destinar/i.test(text) || (NO_NEW_DATE.test(text) && days.length === 0);
   if (isOpenEnded) return { statements: [{ kind: "postponed" }] };
-  const hasUnreadDay = days.length === 0 && DAY_WITHOUT_YEAR.test(blanked(text, DATE));
+  if (NO_NEW_DATE.test(text.slice(datesIn(text).at(-1)?.index))) {
+    return { statements: [{ kind: "postponed" }], doubt: DOUBTS.maybePostponed };
+  }
+  if (REVOKED.test(text)) return saysNothingSure(DOUBTS.unclearKickoff);
+
+  const undated = blanked(text, DATE);
+  const hasUnreadDay =
+    days.length === 0
+      ? isBesideStrayDay || DAY_WITHOUT_YEAR.test(undated)
+      : MOVED_TO_WEEKDAY.test(undated);
   const hasUnreadTime = times.length === 0 && /\bore \d/i.test(text);
   if (days.length + times.length === 0 || days.includes(null) || hasUnreadDay || hasUnreadTime) {
     return saysNothingSure(DOUBTS.unclearKickoff);
   }
-  if (days.length === 0) days.push(heading.day);
+  if (days.length === 0) days.push(...unchangedDaysOf(row));
   if (times.length === 0) times.push(null);
 
   const statements = days.flatMap((day) =>
@@ -103,7 +140,9 @@ function whatRowIsAbout(pairing, { fits, round, day }) {
   const isNamed = ({ isClearBeforeGround, isClear, isWhole }) =>
     isClearBeforeGround && (ofRound.length > 0 || isClear || isWhole);
   const isAnyNamed = fixtures.some((fixture) => isNamed(pairing.namings.get(fixture)));
-  if (isAnyNamed && ofRound.length > 0) return among(fixtures);
+  if (isAnyNamed && ofRound.length > 0) {
+    return among(fixtures, isOfAnotherSeason(fixtures[0], day) ? DOUBTS.otherDay : null);
+  }
 
   // Clubs that swap grounds are listed as in their return match, which is months away.
   const distanceOf = (fixture) => Math.abs(daysBetween(fixture.day, day));
@@ -162,8 +201,22 @@ function readRow(row, { index, today }) {
   ];
 }
 
+/** A day on a line that is neither a heading nor a match may be that of the rows around it. */
+function hasStrayDay(text, vocabulary) {
+  if ([ROW_START, ROW_END, NOT_A_ROW].some((pattern) => pattern.test(text))) return false;
+  const hasDay = datesIn(text).length > 0 || DAY_WITHOUT_YEAR.test(text);
+  return hasDay && !hasPairing(text, vocabulary);
+}
+
 /** The readings of a comunicato's changes of date, time and ground. */
 export function readChangeRows(lines, circumstances) {
-  const rows = rowsOf(lines, circumstances.index.vocabulary);
-  return rows.flatMap((row) => readRow(row, circumstances));
+  const { vocabulary } = circumstances.index;
+  const rows = rowsOf(lines, vocabulary);
+  const strays = rows.filter(({ text }) => hasStrayDay(text, vocabulary));
+  const unsureDays = new Set(strays.map(({ heading }) => heading.day));
+  return rows.flatMap((row) => {
+    const text = withYears(row.text, circumstances.today);
+    const isBesideStrayDay = unsureDays.has(row.heading.day);
+    return readRow({ ...row, text, isBesideStrayDay }, circumstances);
+  });
 }

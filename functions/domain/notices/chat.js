@@ -1,9 +1,13 @@
-import { namesCompetition, scopeOf } from "../competitions/scope.js";
+import { fitsScope, namesCompetition, scopeOf } from "../competitions/scope.js";
 import { scan } from "./mentions.js";
 import { readLoosely, readPairing } from "./messageMatch.js";
 import {
+  announcesUnfinished,
+  canLeadTo,
   CORRECTION,
+  namesOnlyCompetition,
   qualifiesResults,
+  retractsResult,
   SCORERS_LABEL,
   scoresIn,
   spreadScoreIn,
@@ -14,6 +18,7 @@ import { doubtful, DOUBTS } from "./readings.js";
 
 const MAX_HEADING_LENGTH = 60;
 const MAX_LINES_OF_ONE_MATCH = 8;
+const HEADING_LASTS_MINUTES = 10;
 
 // Parts of a text are joined with "§", so that no pattern runs from one into the next.
 
@@ -99,28 +104,60 @@ function readMessage(message, index) {
   return readings;
 }
 
+const textOf = ({ lines }) => lines.map((line) => line.text).join("\n");
+
+/** A message under its sender's `previous` one, if that was a heading such as "Juniores". */
+function underHeading(message, previous, { vocabulary }) {
+  if (!previous || message.minutes - previous.minutes > HEADING_LASTS_MINUTES) return message;
+  const text = textOf(previous);
+  if (text.length > MAX_HEADING_LENGTH || scoresIn(text).length > 0) return message;
+
+  const isQualifier = announcesUnfinished(text) && scan(text, vocabulary).mentions.length === 0;
+  if (!isQualifier && !namesOnlyCompetition(text)) return message;
+  return { ...message, lines: [...previous.lines, ...message.lines] };
+}
+
+/** Whether a text such as "3-0 Rossi" tells of the goal that follows a result. */
+function tellsOfNextGoal(text, fact) {
+  const goalsOf = ({ homeScore, awayScore }) => homeScore + awayScore;
+  const isNext = ({ result }) => canLeadTo(fact, result) && goalsOf(result) === goalsOf(fact) + 1;
+  return /^\W*(\d|go+a?l\b)/i.test(text) && scoresIn(text).some(isNext);
+}
+
 /** A sender's last sure result, as their next message corrects it or adds its scorers; or null. */
 function amended(earlier, message, readings) {
-  const text = message.lines.map((line) => line.text).join("\n");
+  const text = textOf(message);
   const [fact] = earlier.facts;
   const lines = [...earlier.lines, ...message.lines];
   const scores = scoresIn(text).map(({ result }) => ({ ...fact, ...result }));
   const namesNoMatch = readings.every(({ facts }) => facts.length === 0);
   const isBareScore = !/\p{L}{2}/u.test(text.replace(/\b(final|finit)\w+|\bno\b|\bera\b/gi, ""));
+  const isCorrection = namesNoMatch && scores.length > 0 && (isBareScore || CORRECTION.test(text));
+  const namesBothClubs = readings.some(({ facts }) => facts.some(({ isGuess }) => !isGuess));
 
-  if (namesNoMatch && scores.length > 0 && (isBareScore || CORRECTION.test(text))) {
+  if (isCorrection || (!namesBothClubs && tellsOfNextGoal(text, fact))) {
     return { ...doubtful(DOUBTS.contradiction, [fact, ...scores]), lines };
   }
-  if (readings.length > 0 || text.search(SCORERS_LABEL) !== 0) return null;
-  return { ...earlier, facts: [{ ...fact, scorersText: text }], lines };
+  if (readings.length > 0) return null;
+  if (text.search(SCORERS_LABEL) === 0) {
+    const facts = earlier.facts.map((each) => ({ ...each, scorersText: text }));
+    return { ...earlier, facts, lines };
+  }
+  if (namesOnlyCompetition(text) && !fitsScope(fact.fixture.scope, scopeOf(text))) {
+    return { ...doubtful(DOUBTS.otherCompetition, earlier.facts), lines };
+  }
+  const isRetracted = scores.length === 0 && retractsResult(text);
+  return isRetracted ? { ...doubtful(DOUBTS.maybeNotFinal, earlier.facts), lines } : null;
 }
 
 export function readChat(messages, index) {
   const readings = [];
   const lastResults = new Map();
+  const lastMessages = new Map();
   for (const message of messages) {
-    const found = readMessage(message, index);
     const senderAndDay = message.sender && `${message.sender} ${message.day}`;
+    const found = readMessage(underHeading(message, lastMessages.get(senderAndDay), index), index);
+    lastMessages.set(senderAndDay, message);
     const position = lastResults.get(senderAndDay);
     const amendment = position !== undefined && amended(readings[position], message, found);
     if (amendment) {

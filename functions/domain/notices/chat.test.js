@@ -9,6 +9,7 @@ test.each([
   ["Dune vs Union 2/1", "e2 2-1"],
   ["colle 2 union 91 1 ⚽", "e2 2-1"],
   ["Colle 2-1 Union 91", "e2 2-1"],
+  ["Colle Union 2️⃣-1️⃣", "e2 2-1"],
   ["2-1 colle union91", "e2 2-1"],
   ["Buonasera, risultato Colle – Union 91: 2 – 1. Grande vittoria!", "e2 2-1"],
   ["Colle-Union 2-1 (1-0)", "e2 2-1"],
@@ -49,6 +50,11 @@ test.each([
   ["Colle perde con Union 91 2-1", "doubt e2"],
   ["Colle Union 2-1 per gli ospiti", "doubt e2"],
   ["Colle Union abbiamo vinto 2-1", "doubt e2"],
+  ["Colle ko con Union 2-1", "doubt e2"],
+  ["Colle Union 2-1 loro", "doubt e2"],
+  ["Colle Union 2-1 Union", "doubt e2"],
+  ["Colle Union 2-1, vittoria esterna", "doubt e2"],
+  ["Colle Union rinviata di mezz'ora", "doubt e2"],
   ["Colle Union 2-1?", "doubt e2"],
   ["Colle Union 14-30", "doubt e2"],
   ["Colle Union 4-4-2", "doubt e2"],
@@ -103,10 +109,32 @@ test("a heading holds for the lines of its message only", () => {
   ).toBe("e2 2-1; e1 1-0; doubt e1 r1 p1");
 });
 
+test("a stamp that has the month first is not taken for today's", () => {
+  expect(outcomeOf("9/20/26, 6:00 PM - Gino: Colle-Union 2-1")).toBe("doubt");
+});
+
+test.each([
+  ["in its own message", [from("Gino", "Eccellenza"), from("Gino", "Aurora-Borgo 1-0")]],
+  ["above an empty line", ["ECCELLENZA", "", "Aurora-Borgo 1-0"]],
+])("a heading %s holds for what follows it", (_, lines) => {
+  expect(outcomeOf(...lines)).toBe("e1 1-0");
+});
+
 test("a list headed as half-time scores gives no result", () => {
   expect(
     outcomeOf(from("Gino", "Parziali Eccellenza"), "Colle-Union 2-1", "Aurora-Borgo 1-0"),
   ).toBe("");
+});
+
+test("a number that can be nobody's goals tells two clubs apart", () => {
+  const match = { matchday: 1, date: "2026-11-15", away: "Borgo" };
+  const matches = ["Fonte 3", "Real Fonte"].map((home) => ({ ...match, id: home, home }));
+  const region = {
+    today: "2026-11-15",
+    competitions: [{ name: "Girone A", category: "u15", matches }],
+  };
+
+  expect(proposalsFor("Fonte 3 - Borgo 2-1", region)).toMatchObject([{ match: "Fonte 3" }]);
 });
 
 test("a club on each line is one result", () => {
@@ -129,9 +157,25 @@ test("a sender's correction puts their last result in doubt", () => {
   );
 });
 
-test("a score sent twenty minutes after kick-off is a doubt", () => {
-  expect(outcomeOf(from("Gino", "Colle-Union 1-0", "15:20"))).toBe("doubt e2");
+test.each(["no, ho sbagliato", "fine primo tempo", "per loro", "?", "juniores", "3-1 Rossi"])(
+  "«%s» puts its sender's last result in doubt",
+  (text) => {
+    expect(outcomeOf(from("Gino", "Colle-Union 2-1"), from("Gino", text))).toBe("doubt e2");
+  },
+);
+
+test("an apology for being late leaves a result sure", () => {
+  expect(outcomeOf(from("Gino", "Colle-Union 2-1"), from("Gino", "scusate il ritardo"))).toBe(
+    "e2 2-1",
+  );
 });
+
+test.each(["15:20", "16:30"])(
+  "a score sent at %s, before its match can have ended, is a doubt",
+  (time) => {
+    expect(outcomeOf(from("Gino", "Colle-Union 1-0", time))).toBe("doubt e2");
+  },
+);
 
 test("a running score gives way to the final one", () => {
   expect(outcomeOf(from("Gino", "Colle-Union 1-0", "15:20"), from("Gino", "Colle-Union 2-1"))).toBe(

@@ -4,7 +4,7 @@ import { readChangeRows } from "./changeRows.js";
 import { BLOCK } from "./resultColumns.js";
 import { readResultRows } from "./resultRows.js";
 import { isSanctionText, readSanctionRows } from "./sanctionRows.js";
-import { datesIn, timesIn } from "./text.js";
+import { DATE, datesIn, timesIn, withYears } from "./text.js";
 
 const SECTION_TITLES = {
   results: /^risultati\b/i,
@@ -20,6 +20,8 @@ const MAX_OTHER_WORDS = 5;
 const COLUMN_NAMES = /\bsquadra ?1|\bdata (orig|gara|var)/i;
 const FORMER_DATE_FIRST = /\bdata (orig|prev).*\b(data|nuova)\b/i;
 const DAY_HEADING = /\bgare del|^(\d+ ?giornata \w+ )?(sabato|domenica|\w+d[iì]'?) \d/i;
+const WORDS_OF_A_DAY =
+  /\b(campionato|gare|giornata|andata|ritorno|d[ae]l|sabato|domenica|\w+[el]d[iì])/gi;
 const RESULT_ROW =
   /(?<![\d/]|under |u\.?)\d\d? ?- ?\d\d?(?= |$)(?! gior| fase)| - .+ (- [A-Z]$|RINV)/i;
 
@@ -58,6 +60,12 @@ function scopeAfter(current, title) {
   return { ...current, girone: scope.girone, level: scope.level ?? current.level };
 }
 
+/** Whether a line has nothing but a competition and its days, as "Eccellenza - 23/01/2027". */
+function isDatedTitle(title) {
+  const rest = withoutScopeWords(title.replace(DATE, "")).replace(WORDS_OF_A_DAY, "");
+  return namesCompetition(scopeOf(title)) && !/\p{L}{3}/u.test(rest);
+}
+
 /** The heading that holds after a line, or null if the line is no heading. */
 function headingAfter(heading, text) {
   if (heading.section === "discipline" && isSanctionText(text)) return null;
@@ -66,8 +74,8 @@ function headingAfter(heading, text) {
   const [date] = datesIn(text);
   const day = DAY_HEADING.test(text) && date?.day;
   const section = sectionOpenedBy(text);
-  const isChangeRow =
-    timesIn(title).length > 0 || (heading.section === "changes" && date && !day && !section);
+  const isDatedInChanges = heading.section === "changes" && date && !day && !section;
+  const isChangeRow = timesIn(title).length > 0 || (isDatedInChanges && !isDatedTitle(title));
   if (isChangeRow || RESULT_ROW.test(title) || title.startsWith("(")) return null;
   if (COLUMN_NAMES.test(text))
     return { ...heading, listsFormerFirst: FORMER_DATE_FIRST.test(text) };
@@ -79,15 +87,16 @@ function headingAfter(heading, text) {
     : heading;
   const scope = scopeAfter(base.scope, title);
   if (!isNewSection && !scope && !day) return null;
-  return { ...base, scope: scope ?? base.scope, day: day || base.day };
+  const titleDay = isDatedInChanges && !/\bdal\b/i.test(title) && date.day;
+  return { ...base, scope: scope ?? base.scope, day: day || titleDay || base.day };
 }
 
 /** Gives each line that is no heading the `{ section, scope, day }` that it stands under. */
-function underHeadings(lines) {
+function underHeadings(lines, { today }) {
   const body = [];
   let heading = { section: "results", scope: scopeOf(""), day: null };
   for (const line of lines.filter(({ text }) => text !== "")) {
-    const next = headingAfter(heading, line.text);
+    const next = headingAfter(heading, withYears(line.text, today));
     heading = next ?? heading;
     if (!next || line.text.search(BLOCK) >= 0) body.push({ ...line, heading });
   }
@@ -101,7 +110,7 @@ function publicationDayOf(lines) {
 
 /** What is `found` about matches, and the judge's `sanctions`. Any other section is passed over. */
 export function readComunicato(lines, circumstances) {
-  const sections = groupBy(underHeadings(lines), ({ heading }) => heading.section);
+  const sections = groupBy(underHeadings(lines, circumstances), ({ heading }) => heading.section);
   const linesOf = (section) => sections.get(section) ?? [];
   const publishedOn = publicationDayOf(lines);
   return {

@@ -59,6 +59,12 @@ describe("official results", () => {
     );
   });
 
+  test("last season's result of the same matchday is a doubt", () => {
+    expect(
+      outcomeOf("ECCELLENZA", RESULTS.replace("2026", "2025"), BLOCK, "AURORA - BORGO 1 - 0"),
+    ).toBe("doubt e1");
+  });
+
   test("a score in the judge's decisions is passed over", () => {
     expect(
       outcomeOf(RESULTS, "GIUDICE SPORTIVO", "ECCELLENZA", "COLLE - DUNE - UNION 91 0 - 3"),
@@ -90,7 +96,25 @@ describe("changes", () => {
     ["A 4 A UNION 91 VIRTUS ESTE DATA DA DESTINARSI", "e6 postponed"],
     ["A 4 A UNION 91 VIRTUS ESTE 22/11/2026 21/11/2026 18:00", "doubt e6"],
     ["UNION 91 VIRTUS ESTE 21/11/2026 18:00 A PORTE CHIUSE", "e6 2026-11-21 18:00"],
-    ["UNION 91 VIRTUS ESTE sabato 21/11 ore 18:00", "doubt e6"],
+    ["UNION 91 VIRTUS ESTE sabato 21/11 ore 18:00", "e6 2026-11-21 18:00"],
+    ["A 4 A UNION 91 VIRTUS ESTE 06/01 ore 18:00", "e6 2027-01-06 18:00"],
+    ["UNION 91 VIRTUS ESTE 21/11/2026 18:00 VIA 4 NOVEMBRE", "e6 2026-11-21 18:00 VIA 4 NOVEMBRE"],
+    [
+      "La gara Union 91 - Virtus Este del 22/11/2026 ore 15.00 è anticipata a sabato 21 novembre ore 18.00",
+      "e6 2026-11-21 18:00",
+    ],
+    [
+      "La gara Union 91 - Virtus Este si gioca alle ore 18.00 del 21/11/2026",
+      "e6 2026-11-21 18:00",
+    ],
+    ["UNION 91 VIRTUS ESTE sabato ore 18:00", "doubt e6"],
+    [
+      "Gara Union 91 - Virtus Este di domenica 22/11/2026 anticipata a sabato ore 18.00",
+      "doubt e6",
+    ],
+    ["A 4 A UNION 91 VIRTUS ESTE 22/11/2026 15:00 RINVIATA", "doubt e6"],
+    ["A 4 A UNION 91 VIRTUS ESTE 21/11/2026 18:00 ANNULLATA", "doubt e6"],
+    ["A 4 A UNION 91 VIRTUS ESTE 22/11/2025 18:00", "doubt e6"],
     ["A 4 A UNION 91 VIRTUS ESTE 21/11/2026 ore 18", "doubt e6"],
     ["A 4 A UNION 91 VIRTUS ESTE 31/11/2026 18:00", "doubt e6"],
     ["A 4 A VIRTUS ESTE UNION 91 22/11/2026 15:00", "doubt e6"],
@@ -120,6 +144,30 @@ describe("changes", () => {
         "ECC UNION 91 – VIRTUS ESTE 14:30",
       ),
     ).toBe("e6 2026-11-21 14:30");
+  });
+
+  test("a title with a date changes both the competition and the day", () => {
+    expect(
+      outcomeOf(
+        "ANTICIPI GARE",
+        "ECCELLENZA",
+        "UNDER 15 - 28/11/2026",
+        "UNION 91 VIRTUS ESTE 14:30",
+      ),
+    ).toBe("r3 2026-11-28 14:30");
+  });
+
+  test("a heading's day needs no year", () => {
+    expect(outcomeOf("RECUPERO GARE", "Mercoledì 2 dicembre", "COLLE - DUNE UNION 91 20:30")).toBe(
+      "e2 2026-12-02 20:30",
+    );
+  });
+
+  test.each([
+    ["02/12/2026", "COLLE - DUNE UNION 91 20:30"],
+    ["La gara Colle - Union 91 del 15/11/2026 ore 14.30", "si disputerà il 02/12/2026"],
+  ])("a change whose day may be on another line is a doubt: «%s», «%s»", (first, second) => {
+    expect(outcomeOf("RECUPERO GARE", first, second)).toBe("doubt e2");
   });
 
   test("with no heading or matchday, clubs that meet in two competitions are a doubt", () => {

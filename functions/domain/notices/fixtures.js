@@ -1,6 +1,12 @@
 import { scopeOfCompetition } from "../competitions/scope.js";
 import { nameFrom, vocabularyOf } from "./mentions.js";
 
+function addHomeFixture({ homeFixturesByGuest }, fixture) {
+  for (const guest of fixture.away.names) {
+    homeFixturesByGuest.set(guest, [...(homeFixturesByGuest.get(guest) ?? []), fixture]);
+  }
+}
+
 /**
  * What lines are matched against. A competition has its `teams` by id, each with a `name` and
  * perhaps other `spellings`, and its `fixtures`, each an id with what `fixtureEntryOf` gives.
@@ -10,7 +16,10 @@ export function indexFixtures(competitions) {
 
   function nameOf(text, isSpelling) {
     const key = `${isSpelling} ${text}`;
-    if (!names.has(key)) names.set(key, { ...nameFrom(text, { isSpelling }), fixtures: [] });
+    if (!names.has(key)) {
+      const name = nameFrom(text, { isSpelling });
+      names.set(key, { ...name, fixtures: [], homeFixturesByGuest: new Map() });
+    }
     return names.get(key);
   }
 
@@ -28,6 +37,7 @@ export function indexFixtures(competitions) {
       if (!home || !away) continue;
       const fixture = { ...entry, home, away, competition, scope, matchdaysInHalf };
       for (const name of new Set([...home.names, ...away.names])) name.fixtures.push(fixture);
+      for (const name of home.names) addHomeFixture(name, fixture);
     }
     return scope;
   }

@@ -1,15 +1,17 @@
 import { fitsScope } from "../competitions/scope.js";
+import { defaultMatchLength } from "../teams/categories.js";
 import { mondayOf } from "../time.js";
 import { preferring } from "./fixtures.js";
 import { eitherWay, swapped } from "./messageText.js";
 import { looseCandidates } from "./pairs.js";
 import { among, doubtful, DOUBTS, readingOf } from "./readings.js";
 import { datesIn, daysBetween } from "./text.js";
+import { isNumber } from "./words.js";
 
 const RECENT_DAYS = 6;
 const FRESH_DAYS = 4;
 const NEARBY_DAYS = 21;
-const SHORTEST_MATCH_MINUTES = 70;
+const SHORTEST_INTERVAL_MINUTES = 10;
 const QUICKEST_MINUTES_A_GOAL = 12;
 
 /** How many days before a message its text says that the match was, or null. */
@@ -37,7 +39,21 @@ function wasSentDuringPlay({ fixture, kind, homeScore, awayScore }, { day, minut
   const [hour, minute] = fixture.time.split(":").map(Number);
   const played = minutes - 60 * hour - minute;
   const isPossible = homeScore + awayScore <= 1 + played / QUICKEST_MINUTES_A_GOAL;
-  return played > 0 && played < SHORTEST_MATCH_MINUTES && isPossible;
+  const { matchLength, category } = fixture.competition;
+  const lasts = (matchLength ?? defaultMatchLength(category)) + SHORTEST_INTERVAL_MINUTES;
+  return played > 0 && played < lasts && isPossible;
+}
+
+// "Alba-Borgo 2-1 Borgo" has the winner's goals first.
+function endsWithLoser({ fixture, homeScore, awayScore }, pairing, { tokens, mentions }) {
+  if (homeScore === awayScore) return false;
+  const loser = homeScore > awayScore ? fixture.away : fixture.home;
+  const followsScore = ({ from }) =>
+    from > pairing.to && isNumber(tokens[from - 1]) && tokens[from].follows === " ";
+  return mentions.some(
+    (mention) =>
+      mention.to === tokens.length && followsScore(mention) && loser.names.includes(mention.name),
+  );
 }
 
 /** A message whose clubs are not both clear. Unless it has two names in order, so is its score. */
@@ -98,6 +114,10 @@ export function readPairing(pairing, clues) {
     says,
     among(fixtures, statedAge > RECENT_DAYS ? DOUBTS.otherDay : null),
   );
-  const isEarly = !reading.doubt && !says.isFinal && wasSentDuringPlay(reading.facts[0], message);
+  if (reading.doubt) return reading;
+
+  const [fact] = reading.facts;
+  if (endsWithLoser(fact, pairing, scanned)) return doubtful(DOUBTS.unclearScore, eitherWay(fact));
+  const isEarly = !says.isFinal && !statedAge && wasSentDuringPlay(fact, message);
   return isEarly ? doubtful(DOUBTS.maybeNotFinal, reading.facts) : reading;
 }

@@ -1,4 +1,4 @@
-import { withoutScopeWords } from "../competitions/scope.js";
+import { namesCompetition, scopeOf, withoutScopeWords } from "../competitions/scope.js";
 import { isNameLike } from "./pairs.js";
 import { DOUBTS, resultOf, saysNothingSure } from "./readings.js";
 import { blanked, DATE } from "./text.js";
@@ -36,9 +36,12 @@ const MAYBE_UNDER_WAY =
   /\b(minut[oi]|min|manca(no)?|dalla fine|siamo|stiamo|sul|sullo|vantaggio|ripresa|tempo|s\.?t|ancora|inizi\w+|live|adesso|aggiornamento|raddoppi\w*|accorcia)\b|\d ?'|\ball?'? ?\d/i;
 const HEARSAY =
   /\?|\b(forse|credo|pare|sembra|dicono|dovrebbe|potrebbe|non|se|conferma\w*|pronostic\w+|prevedo|spero|speriamo|secondo me|classifica|andata|scors[ao]|domani|finir[aà]|rischi\w+)(?![a-z])/i;
-const ONE_SIDED = /\b(vint[oa]|vince|vinciamo|vittoria|pers[oa]|perde|sconfitt\w+|batt\w+)\b/i;
-const FOR_SOMEONE = /^\W*(per|x|a favore|(abbiamo |ha |hanno )?(vint|pers)[oa]|vince)\b/i;
+const ONE_SIDED =
+  /\b(vint[oa]|vince|vinciamo|vittoria|pers[oa]|perde|sconfitt\w+|batt\w+|k\.?o)\b/i;
+const FOR_SOMEONE =
+  /^\W*(per|x|a favore|noi|loro|ospiti|(abbiamo |ha |hanno )?(vint|pers)[oa]|vince|vittoria (de|ospit|estern)\w+)\b/i;
 const POSTPONED = /\b(rinv(iat[aeo]|io)?|rimandat[ae])\b/i;
+const DELAYED = /\binizio\b|\bdi (\d|mezz|un|qualche|poc)|(rinvi|rimand)at[ao] alle\b/i;
 const UNFINISHED =
   /\b(sospes[ao]|interrott[ao]|annullata|tavolino|spostata|anticipata|posticipata)\b/i;
 const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-|- ?\d+ rig/i;
@@ -123,10 +126,8 @@ export function whatIsSaid(parts) {
   const lead = `${parts.before} ${parts.between}`;
   const all = `${lead} ${after}`;
   if (POSTPONED.test(all) && scores.length === 0) {
-    const doubt = HEARSAY.test(all.replace(/domani|non si gioca/gi, ""))
-      ? DOUBTS.maybePostponed
-      : null;
-    return { statements: [{ kind: "postponed" }], doubt };
+    const isUnsure = HEARSAY.test(all.replace(/domani|non si gioca/gi, "")) || DELAYED.test(all);
+    return { statements: [{ kind: "postponed" }], doubt: isUnsure ? DOUBTS.maybePostponed : null };
   }
   if (UNFINISHED.test(all)) return saysNothingSure(DOUBTS.noScore);
   if (scores.length === 0) return hasStrayNumber ? saysNothingSure(DOUBTS.unclearScore) : null;
@@ -158,7 +159,23 @@ export function whatIsSaid(parts) {
   return { statements, doubt: isUnsure ? DOUBTS.maybeNotFinal : null, isFinal };
 }
 
+/** Whether a message with no score casts doubt on the one before it, as "era il primo tempo" does. */
+export function retractsResult(text) {
+  if (/ritardo|disturbo/i.test(text)) return false;
+  return [CORRECTION, UNDER_WAY, FOR_SOMEONE, /^\?+$/].some((words) => words.test(text));
+}
+
+export function namesOnlyCompetition(text) {
+  return namesCompetition(scopeOf(text)) && !hasOtherWords(text) && scoresIn(text).length === 0;
+}
+
+export function announcesUnfinished(text) {
+  return UNDER_WAY.test(text) || /pronostic/i.test(text);
+}
+
 /** Whether a line above a list of results changes what they are, as "Parziali" does. */
 export function qualifiesResults(text) {
-  return [UNDER_WAY, POSTPONED, FINAL, /pronostic|risultati/i].some((words) => words.test(text));
+  return (
+    announcesUnfinished(text) || [POSTPONED, FINAL, /risultati/i].some((words) => words.test(text))
+  );
 }

@@ -18,7 +18,10 @@ export function hasStamp({ text }) {
 
 function sentAt({ day, month, year, hour, minute, half }, today) {
   const thisYear = Number(today.slice(0, 4));
-  const days = (year ? [year] : [thisYear, thisYear - 1]).map((each) => dayFrom(day, month, each));
+  // A phone that is set to American English writes the month first.
+  const days = year
+    ? [dayFrom(day, month, year), dayFrom(month, day, year)]
+    : [thisYear, thisYear - 1].map((each) => dayFrom(day, month, each));
   const hours = half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
   return {
     day: days.find((each) => each && each <= today) ?? today,

@@ -2,6 +2,9 @@ import { fitsScope, namesCompetition } from "../competitions/scope.js";
 import { preferring } from "./fixtures.js";
 import { looseCandidates } from "./pairs.js";
 import { DOUBTS } from "./readings.js";
+import { daysBetween } from "./text.js";
+
+const LONGEST_MOVE_DAYS = 240;
 
 /** A comunicato's heading is complete: one that names no cup is not a cup's. */
 export function fitsHeading(own, heading) {
@@ -19,6 +22,11 @@ export function bestNamed(fixtures, { namings }) {
   const whole = preferring(fixtures, (fixture) => namings.get(fixture).isWhole);
   const isOneCompetition = new Set(whole.map(({ competition }) => competition)).size === 1;
   return preferring(whole, (fixture) => isOneCompetition && namings.get(fixture).isLiteral);
+}
+
+/** Two clubs can meet on the same matchday two years running. */
+export function isOfAnotherSeason(fixture, day) {
+  return Math.abs(daysBetween(fixture.day, day)) > LONGEST_MOVE_DAYS;
 }
 
 export function aboutUnclearNames(scanned, isPossible) {

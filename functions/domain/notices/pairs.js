@@ -5,6 +5,7 @@ import { isFiller, isNumber } from "./words.js";
 
 const MAX_TOKENS_BETWEEN = 9;
 const MAX_SPELLING_WORDS = 5;
+const SCORE_FIRST = /^[ :]+\d\d? ?[-/a] ?\d\d?(?![\d/])/;
 const EVERYDAY_WORDS = new Set(
   `abbiamo anche batte buona buonasera buongiorno casa ciao col con contro domenica ecco fine finale
   finisce finita fuori gara giornata ieri loro mattina maschile mister noi oggi pareggiato pareggio
@@ -20,9 +21,7 @@ export function isNameLike(token) {
 }
 
 function meetingsOf(first, second) {
-  return first.name.fixtures.filter(
-    ({ home, away }) => home.names.includes(first.name) && away.names.includes(second.name),
-  );
+  return first.name.homeFixturesByGuest.get(second.name) ?? [];
 }
 
 function pairsIn({ text, tokens, mentions }) {
@@ -83,10 +82,16 @@ function firstPairingOf(pairs, scanned) {
     text.slice(tokens[first.to - 1].end, tokens[second.from].start);
   const overlapping = pairs.filter(({ first }) => first.from < pairs[0].first.to);
   const longest = Math.max(...overlapping.map(lengthOf));
-  const readings = preferring(
+  // In "Alba 3 - Borgo 2-1" the 3 can be nobody's goals, so it is part of a name.
+  const leavesNumberOver = (pair) =>
+    /^ \d\d?\D+$/.test(gapOf(pair)) && SCORE_FIRST.test(text.slice(tokens[pair.second.to - 1].end));
+  const complete = preferring(
     overlapping.filter((pair) => lengthOf(pair) === longest),
-    (pair) => / - |\bvs\b/i.test(gapOf(pair)),
-  ).sort((one, other) => gapOf(one).length - gapOf(other).length);
+    (pair) => !leavesNumberOver(pair),
+  );
+  const readings = preferring(complete, (pair) => / - |\bvs\b/i.test(gapOf(pair))).sort(
+    (one, other) => gapOf(one).length - gapOf(other).length,
+  );
 
   const described = readings
     .map((pair) => ({ ...pair, ...describePair(pair, scanned) }))

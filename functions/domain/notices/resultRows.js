@@ -1,6 +1,12 @@
 import { isOfRound, preferring } from "./fixtures.js";
 import { scan } from "./mentions.js";
-import { aboutUnclearNames, bestNamed, fitsHeading, isFollowed } from "./officialRows.js";
+import {
+  aboutUnclearNames,
+  bestNamed,
+  fitsHeading,
+  isFollowed,
+  isOfAnotherSeason,
+} from "./officialRows.js";
 import { isNameLike, pairingsIn } from "./pairs.js";
 import { among, doubtful, DOUBTS, readingOf, resultOf, saysNothingSure } from "./readings.js";
 import { resultColumnsOf } from "./resultColumns.js";
@@ -73,11 +79,13 @@ function readRow(printed, { index, today }) {
     const day = playedDayOf(candidate.fixture, row);
     return day ? { ...candidate, day } : candidate;
   });
-  const isAhead =
-    row.outcome.home && candidates.some(({ fixture, day = fixture.day }) => day > today);
+  const hasImpossibleDay = candidates.some(
+    ({ fixture, day = fixture.day }) =>
+      (row.outcome.home && day > today) || isOfAnotherSeason(fixture, day),
+  );
   const reading = readingOf(whatRowSays(row), {
     candidates,
-    doubt: isAhead ? DOUBTS.otherDay : about.doubt,
+    doubt: hasImpossibleDay ? DOUBTS.otherDay : about.doubt,
   });
 
   const isInOurBlock = row.scopes.every((scope) => scope.round && isFollowed(scope, index));

@@ -1,6 +1,7 @@
 import { DateTime } from "luxon";
 import { DAY } from "../time.js";
 
+const HALF_YEAR_DAYS = 182;
 const MONTHS = "gen feb mar apr mag giu lug ago set ott nov dic".split(" ");
 const MONTH_NAME =
   "gennaio|febbraio|marzo|aprile|maggio|giugno|luglio|agosto|settembre|ottobre|novembre|dicembre";
@@ -12,6 +13,13 @@ export const DATE = new RegExp(
 );
 export const TIME = /(?<![\d/:]|\d\.)([01]?\d|2[0-3])[:.,]([0-5]\d)(?::00)?(?![\d/]|\.\d)/g;
 
+// "Via 4 Novembre" and "Via Roma 12/1" are no days, so one must be announced or have a time.
+const DAY_ANNOUNCED = "(?<=\\b(?:sabato|domenica|[a-z]+[el]d[iì]'?|il|al|gar[ae] del) )";
+const DAY_AND_MONTH = new RegExp(
+  `${DAY_ANNOUNCED}\\d\\d?(?:/\\d\\d?|°? (?:${MONTH_NAME}))(?![\\d/]| 20\\d\\d)|(?<![\\d/])\\d\\d/\\d\\d(?= (?:alle )?ore \\d)`,
+  "gi",
+);
+
 // What `blanked` leaves where a date or a time was.
 export const BLANKS = / {5,}/;
 
@@ -19,7 +27,7 @@ export const BLANKS = / {5,}/;
 export function linesOf(text) {
   return text
     .normalize("NFC")
-    .replace(/\p{Cf}/gu, "")
+    .replace(/\p{Cf}|\p{Variation_Selector}|\p{Enclosing_Mark}/gu, "")
     .replace(/[‐-―−]/g, "-")
     .replace(/[‘’`´′]/g, "'")
     .split(/\r\n|[\n\r\f\u2028]/)
@@ -37,6 +45,17 @@ export function datesIn(text) {
     const [, day, month, year, monthName, yearAfterName] = found;
     const monthNumber = month ?? MONTHS.indexOf(monthName.slice(0, 3).toLowerCase()) + 1;
     return { day: dayFrom(day, monthNumber, year ?? yearAfterName), index: found.index };
+  });
+}
+
+/** A text in which a day such as "sabato 23/01" has the year that puts it nearest to `today`. */
+export function withYears(text, today) {
+  const thisYear = Number(today.slice(0, 4));
+  const isNear = (date) => Math.abs(daysBetween(datesIn(date)[0]?.day, today)) <= HALF_YEAR_DAYS;
+  return text.replace(DAY_AND_MONTH, (found) => {
+    const separator = found.includes("/") ? "/" : " ";
+    const dates = [thisYear, thisYear + 1, thisYear - 1].map((year) => found + separator + year);
+    return dates.find(isNear) ?? found;
   });
 }
 

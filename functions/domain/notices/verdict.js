@@ -12,10 +12,11 @@ const STATUS_LABELS = {
 };
 
 /** What is stored of a match, in a few words. */
-export function standingOf({ status, score, awarded, isRecovery }) {
+export function standingOf({ status, score, awarded, isRecovery, wasMoved }) {
   if (awarded) return `${formatScore(awarded)} a tavolino`;
   if (score) return formatFullScore(score);
-  return status === "scheduled" && isRecovery ? "recupero già fissato" : STATUS_LABELS[status];
+  if (status === "scheduled" && isRecovery) return "recupero già fissato";
+  return status === "scheduled" && wasMoved ? "già spostata" : STATUS_LABELS[status];
 }
 
 function isSamePlace(venue, place) {
@@ -75,7 +76,9 @@ const KINDS = {
   change: {
     commandsFor: changeCommands,
     isPossible: (fact, { status }) => ["scheduled", "postponed"].includes(status),
-    contradicts: (fact, entry) => entry.status === "postponed" && fact.day <= entry.day,
+    // Nothing tells whether a text is older or newer than the move that is stored.
+    contradicts: (fact, entry) =>
+      entry.status === "postponed" ? fact.day <= entry.day : entry.wasMoved || entry.isRecovery,
   },
 };
 

@@ -4,7 +4,16 @@ import { DAY, dayOf, seasonOf } from "../../domain/time.js";
 import { readAll, readQuery } from "../../lib/documents.js";
 import { spellingsRef } from "../../storage/spellings.js";
 
-const FIELDS = ["name", "category", "level", "province", "formula", "ownerId", "teams"];
+const FIELDS = [
+  "name",
+  "category",
+  "level",
+  "province",
+  "formula",
+  "matchLength",
+  "ownerId",
+  "teams",
+];
 
 function withSpellings(team, spellingsByClubName) {
   const { clubName, suffix } = splitTeamName(team.name);
