@@ -38,6 +38,19 @@ test("undoing a calendar keeps and names a match that has changed since", async 
   expect(await inbox.fixtures()).toEqual(["1 Colle–Dora"]);
 });
 
+test.each([
+  ["a swap of home and away", "1;21/09/2025;Dora;Colle"],
+  ["a new matchday", "2;21/09/2025;Colle;Dora"],
+])("undoing a sheet takes back %s", async (_, row) => {
+  await anImporter(server, editor).save(CALENDAR);
+  const { changed } = await inbox.save([TITLE, "Giornata;Data;Casa;Ospite", row]);
+
+  await undo();
+
+  expect(changed).toBe(1);
+  expect(await inbox.fixtures()).toEqual(["1 Aurora–Borgo", "1 Colle–Dora"]);
+});
+
 describe("a sheet of results that was undone", () => {
   beforeEach(async () => {
     await anImporter(server, editor).save(CALENDAR);

@@ -6,8 +6,8 @@ import { groundSchema } from "../teams/ground.js";
 import { CALENDAR_COLUMNS } from "./calendarColumns.js";
 import { afterCalendarCaption, isSpreadCaption } from "./captions.js";
 import { isBlank, listOf, requireFilled, wrongCell } from "./cells.js";
-import { playsAtHome, readClub, splitPairing } from "./clubs.js";
-import { readDate, readTime } from "./dateCells.js";
+import { playsAtHome, readClub, splitByClubs, splitPairing } from "./clubs.js";
+import { readDate, readTime, withYearOf } from "./dateCells.js";
 import { tidyPlaceName } from "./nameCells.js";
 import { isScore, readResult, saysPostponed } from "./resultCells.js";
 import { isHalf, parseRound } from "./roundCells.js";
@@ -35,8 +35,10 @@ function readOwnTeams(cells) {
   return isAtHome ? { home: own, away: opponent } : { home: opponent, away: own };
 }
 
-function readTeams(cells) {
-  const names = isBlank(cells.pairing) ? [cells.home, cells.away] : splitPairing(cells.pairing);
+function readTeams(cells, clubKeys) {
+  const names = isBlank(cells.pairing)
+    ? [cells.home, cells.away]
+    : (splitPairing(cells.pairing) ?? splitByClubs(cells.pairing, clubKeys));
   if (!names) throw wrongCell("Partita", cells.pairing, "scrivi «vs» tra le due squadre");
   const home = readClub(names[0], "la squadra di casa");
   const away = readClub(names[1], "la squadra ospite");
@@ -61,12 +63,12 @@ function readPlace(cells) {
 }
 
 /** A row's match, or none while its date is "da definire". */
-function readMatch(cells, fields) {
+function readMatch(cells, fields, { season, clubKeys }) {
   const round = readRound(cells, fields);
   const isRecovery = !isBlank(cells.recoveryDay);
-  const dayText = isRecovery ? cells.recoveryDay : cells.day;
+  const dayText = withYearOf(season, isRecovery ? cells.recoveryDay : cells.day);
   const { day, time } = isBlank(dayText) || saysPostponed(dayText) ? NO_DATE : readDate(dayText);
-  const teams = fields.includes("opponent") ? readOwnTeams(cells) : readTeams(cells);
+  const teams = fields.includes("opponent") ? readOwnTeams(cells) : readTeams(cells, clubKeys);
   const { isPostponed: hasNoScore, ...result } = readResult(cells);
   const isPlayed = result.homeScore !== null || Boolean(result.afterShootOut);
   const wasPostponed = hasNoScore || [cells.day, cells.time, cells.status].some(saysPostponed);
@@ -82,8 +84,8 @@ function readMatch(cells, fields) {
 }
 
 /** Sheets differ on whose goals come first in the result of a return match that shares its row. */
-function readReturnMatch(cells, { matchday, round, home, away }) {
-  const { day, time } = readDate(cells.returnDay);
+function readReturnMatch(cells, { matchday, round, home, away }, { season }) {
+  const { day, time } = readDate(withYearOf(season, cells.returnDay));
   const isPlayed = isScore(cells.returnResult);
   const note = `«${cells.returnResult}» va inserito a mano: non si sa quale squadra viene prima`;
   return {
@@ -101,10 +103,14 @@ function readReturnMatch(cells, { matchday, round, home, away }) {
   };
 }
 
-function readRows(cells, fields) {
-  const matches = readMatch(cells, fields);
+/** The `clues` to an unclear cell are the `season`, and the `clubKeys` of the other rows. */
+function readRows(cells, fields, clues) {
+  const matches = readMatch(cells, fields, clues);
   if (isBlank(cells.returnDay)) return matches;
-  return matches.flatMap((match) => [{ ...match, half: "first" }, readReturnMatch(cells, match)]);
+  return matches.flatMap((match) => [
+    { ...match, half: "first" },
+    readReturnMatch(cells, match, clues),
+  ]);
 }
 
 /** Merged cells leave a matchday, and what goes with it, only in the first row of its block. */

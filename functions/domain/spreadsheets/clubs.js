@@ -20,6 +20,19 @@ export function splitPairing(text) {
   return names.length === 2 && names.every((name) => /\p{L}{2}/u.test(name)) ? names : null;
 }
 
+/** The `nameKey` of each club in those of some cells that are plainly two names. */
+export function clubKeysIn(pairings) {
+  return new Set(pairings.flatMap((text) => splitPairing(text) ?? []).map(nameKey));
+}
+
+/** The two names in "Colle - Dune - Borgo", if only one way to split it gives a known club; or null. */
+export function splitByClubs(text, clubKeys) {
+  const splits = [...text.matchAll(/ - /g)]
+    .map(({ 0: dash, index }) => [text.slice(0, index), text.slice(index + dash.length)])
+    .filter((names) => names.some((name) => clubKeys.has(nameKey(name))));
+  return splits.length === 1 ? splits[0] : null;
+}
+
 /** Whether a text such as "Casa" or "T" says that a club plays at home; null if it says neither. */
 export function playsAtHome(text) {
   if (/^((in )?casa|c|home|s[iì])$/i.test(text)) return true;

@@ -1,5 +1,5 @@
 import { DateTime } from "luxon";
-import { addDays, ITALY } from "../time.js";
+import { addDays, firstYearOf, ITALY } from "../time.js";
 import { isBlank, requireFilled, wrongCell } from "./cells.js";
 
 const MONTH_STARTS = [
@@ -28,6 +28,9 @@ const DIGITS_ONLY = /^(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)$/;
 const DAY_FIRST = /^(?<day>\d\d?)°?[-/. ]+(?<month>\d\d?|[a-z]+)[-/., ]+'?(?<year>\d{4}|\d\d)$/;
 const MONTH_NAME_FIRST = /^(?<month>[a-z]+)\.? (?<day>\d\d?),? (?<year>\d{4})$/;
 const DATE_SPELLINGS = [DAY_FIRST, YEAR_FIRST, DIGITS_ONLY, MONTH_NAME_FIRST];
+const WITHOUT_YEAR =
+  /^(?:\p{L}+['.,]* )?\d\d?(?:\/(\d\d?)|°?[-/ ](\p{L}{3,}))(?=$|,? (?:ore )?\d\d?[:.]\d\d$)/iu;
+const FIRST_MONTH_OF_SEASON = 7;
 
 const TIME = /^(?:ore |h\.? ?)?(\d\d?)(?:[:.,h] ?(\d\d|[03])(?:[:.]\d\d)?)? ?([ap]m)?$/;
 const END_TIME = / ?[-–] ?\d\d?[:.]\d\d$/;
@@ -65,6 +68,14 @@ export function isDate(text) {
   const { parts } = splitDate(text);
   const month = parts ? monthNumberOf(parts.month) : 0;
   return month >= 1 && month <= MONTH_STARTS.length;
+}
+
+/** A date such as "20/09" or "dom 20 set" with its year in a `season`. Any other text as it is. */
+export function withYearOf(season, text) {
+  return text.replace(WITHOUT_YEAR, (found, number, name) => {
+    const isInFirstYear = monthNumberOf(number ?? name.toLowerCase()) >= FIRST_MONTH_OF_SEASON;
+    return `${found} ${firstYearOf(season) + (isInFirstYear ? 0 : 1)}`;
+  });
 }
 
 /** `{ day, time }` from a date as Italians write it, day first. `time` is null unless it follows. */

@@ -1,5 +1,6 @@
 import { invalidInput, Refusal } from "../refusal.js";
 import { cleanCell, isBlank, shortened } from "./cells.js";
+import { clubKeysIn } from "./clubs.js";
 import { cellsByField, isCaption, isHeaderAgain, isMostlyFilled, isTotalOrRest } from "./lines.js";
 
 const MAX_CAPTION_LENGTH = 80;
@@ -10,8 +11,10 @@ function cleaned(line) {
 }
 
 /** `above` has the cells that captions and earlier rows leave to a row's blank ones. */
-function readLines(lines, header, layout, titles) {
+function readLines(lines, header, layout, { titles, season }) {
   const { fields } = header;
+  const pairings = lines.flatMap(({ rawCells }) => rawCells[fields.indexOf("pairing")] ?? []);
+  const clues = { season, clubKeys: clubKeysIn(pairings.map(cleanCell)) };
   const reading = { rows: [], errors: [], skippedRows: [] };
   let above = titles;
 
@@ -29,7 +32,7 @@ function readLines(lines, header, layout, titles) {
     if (isTotalOrRest(line, header, layout)) return [];
 
     const section = { title: above.title ?? "", category: cells.category, girone: cells.girone };
-    return layout.readRows(cells, fields).map((row) => ({ ...row, section }));
+    return layout.readRows(cells, fields, clues).map((row) => ({ ...row, section }));
   }
 
   for (const { row, rawCells } of lines) {
@@ -49,9 +52,9 @@ function readLines(lines, header, layout, titles) {
 }
 
 // Sorting a spreadsheet with its header leaves rows above it, which must not pass for titles.
-function requireOnlyTitles(lines, header, layout) {
+function requireOnlyTitles(lines, header, layout, season) {
   const filledLines = lines.filter((line) => isMostlyFilled(line, header));
-  const [stray] = readLines(filledLines, header, layout, {}).rows;
+  const [stray] = readLines(filledLines, header, layout, { titles: {}, season }).rows;
   if (stray) {
     throw invalidInput(
       `Riga ${stray.row}: sta sopra i nomi delle colonne. Spostala sotto o toglila.`,
@@ -64,12 +67,15 @@ function requireOnlyTitles(lines, header, layout) {
  * `{ row, rawCells }` of each line that is not empty, and its `header` is from `findColumns`. Gives
  * the `rows` that it understood, each with its `section`, the `errors` and the `skippedRows`.
  */
-export function readTable({ name, table, header }, layout) {
+export function readTable({ name, table, header }, layout, season) {
   const titleLines = table.filter(({ row }) => row < header.row).map(cleaned);
-  requireOnlyTitles(titleLines, header, layout);
+  requireOnlyTitles(titleLines, header, layout, season);
 
   const tab = /^[a-z]$/i.test(name) ? `Girone ${name}` : name;
   const titles = [tab, ...titleLines.map(({ filled }) => filled.join(";"))];
   const lines = table.filter(({ row }) => row > header.row);
-  return readLines(lines, header, layout, titles.reduce(layout.afterCaption, {}));
+  return readLines(lines, header, layout, {
+    titles: titles.reduce(layout.afterCaption, {}),
+    season,
+  });
 }

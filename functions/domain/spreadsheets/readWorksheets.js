@@ -46,13 +46,13 @@ function columnsOf(worksheets) {
   return [...byKey.values()].map((column) => ({ ...column, isDoubt: doubtKeys.has(column.key) }));
 }
 
-function readAll(worksheets, layout) {
+function readAll(worksheets, layout, season) {
   const lines = worksheets.flatMap(({ table, header }) =>
     table.filter(({ row }) => row > header.row),
   );
   if (lines.length > MAX_SPREADSHEET_ROWS) throw invalidInput(TOO_MANY_ROWS);
 
-  const readings = worksheets.map((worksheet) => readTable(worksheet, layout));
+  const readings = worksheets.map((worksheet) => readTable(worksheet, layout, season));
   const listed = (list) =>
     readings.flatMap((reading, index) => {
       if (worksheets.length === 1) return reading[list];
@@ -69,9 +69,9 @@ function readAll(worksheets, layout) {
  * Understands a spreadsheet's `{ name, table }` worksheets. With no `kind`, the columns tell it.
  * Gives the `kind`, the `columns`, the `missingColumns` and, if none is missing, the `parts`, the
  * `errors` and what it passed over. A row's number is the spreadsheet's own, and where several
- * worksheets are read it also has its `worksheet`.
+ * worksheets are read it also has its `worksheet`. A date with no year is of the `season`.
  */
-export function readWorksheets(worksheets, { kind, answers, remembered }) {
+export function readWorksheets(worksheets, { kind, answers, remembered, season }) {
   const filled = worksheets.filter(({ table }) => table.length > 0);
   if (filled.length === 0) throw invalidInput("Il foglio è vuoto.");
 
@@ -85,7 +85,9 @@ export function readWorksheets(worksheets, { kind, answers, remembered }) {
     columns: columnsOf(headed),
     missingColumns: missing.map((field) => layout.columns[field].label),
     skippedWorksheets: filled.map(({ name }) => name).filter((name) => !readNames.includes(name)),
-    ...(missing.length > 0 ? { parts: [], errors: [], skippedRows: [] } : readAll(headed, layout)),
+    ...(missing.length > 0
+      ? { parts: [], errors: [], skippedRows: [] }
+      : readAll(headed, layout, season)),
   };
 }
 

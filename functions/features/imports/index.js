@@ -4,6 +4,6 @@ import { previewSpreadsheet } from "./previewSpreadsheet.js";
 
 export const imports = {
   actions: { previewSpreadsheet, importSpreadsheet },
-  // A large spreadsheet takes most of an instance's memory.
-  options: { timeoutSeconds: IMPORT_SECONDS, concurrency: 1, maxInstances: 5 },
+  // A large spreadsheet takes nearly all of the default memory.
+  options: { memory: "1GiB", timeoutSeconds: IMPORT_SECONDS, concurrency: 1, maxInstances: 5 },
 };

@@ -1,6 +1,7 @@
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, requiredText, z } from "../../domain/schema.js";
 import { isUnanswered } from "../../domain/spreadsheets/questions.js";
+import { seasonOf } from "../../domain/time.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
@@ -90,7 +91,8 @@ export async function planImport(context, request) {
   );
   const given = await readGiven(context, competitionId, editorId);
   const remembered = await readColumnNames(context.db, editorId);
-  const reading = await readSource(source, { kind, answers, remembered });
+  const season = given?.season ?? seasonOf(context.now());
+  const reading = await readSource(source, { kind, answers, remembered, season });
 
   const found = await findTargets(context, reading, { given, editorId, answers });
   // From the inbox, where anybody's spreadsheet may arrive, no stored result changes unasked.

@@ -142,3 +142,25 @@ describe("a row", () => {
     expect(rows[1]).toMatchObject({ home: "Aurora", away: "Aurora sq.B" });
   });
 });
+
+test.each([
+  ["20/09", "2025-09-20"],
+  ["Dom 21/9 ore 10:30", "2025-09-21"],
+  ["27-set", "2025-09-27"],
+  ["17 Gennaio", "2026-01-17"],
+])("the date «%s» gets its year from the season", async (date, day) => {
+  const text = `Data;Casa;Ospite\n${date};Aurora;Borgo`;
+
+  expect((await readSpreadsheet("calendar", { text }, "2025/26")).rows).toMatchObject([{ day }]);
+});
+
+test("in one column of both teams, the other rows tell which dash is part of a name", async () => {
+  const { rows } = await read(
+    "Giornata;Data;Partita",
+    "1;13/09/2026;Aurora - Borgo",
+    "2;20/09/2026;Este - Aurora",
+    "2;20/09/2026;Borgo - Colle - Dune",
+  );
+
+  expect(rows.at(-1)).toMatchObject({ home: "Borgo", away: "Colle - Dune" });
+});

@@ -3,6 +3,7 @@ import { settleMatchdays } from "../../domain/spreadsheets/matchdays.js";
 import { isKnockOut } from "../../domain/spreadsheets/parts.js";
 import { withRepeatsFound } from "../../domain/spreadsheets/planRoster.js";
 import { missingColumnsFaultOf } from "../../domain/spreadsheets/readWorksheets.js";
+import { seasonOf } from "../../domain/time.js";
 import { readSource } from "./readSource.js";
 
 // With nothing stored, a team's name stands for its id.
@@ -30,8 +31,8 @@ const SETTLERS = { calendar: settleCalendar, roster: settleRoster };
  * Reads a source as an import into empty competitions would, taking every proposal. Gives what
  * `readSource` does, and all the `rows`. Where there are several parts, each row names its `competition`.
  */
-export async function readSpreadsheet(kind, source) {
-  const reading = await readSource(source, { kind });
+export async function readSpreadsheet(kind, source, season = seasonOf(Date.now())) {
+  const reading = await readSource(source, { kind, season });
   const fault = missingColumnsFaultOf(reading);
   if (fault) throw invalidInput(fault);
 

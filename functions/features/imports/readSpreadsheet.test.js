@@ -131,7 +131,7 @@ describe("a calendar", () => {
   test.each([
     ["Data", "31/02/2027", "questa data non esiste"],
     ["Data", "09/13/2026", "prima il giorno, poi il mese"],
-    ["Data", "13-set", "scrivi giorno, mese e anno"],
+    ["Data", "settembre", "scrivi giorno, mese e anno"],
     ["Ora", "25:00", "scrivila come 15:30"],
     ["Ora", "9,5", "scrivila come 15:30"],
     ["Ospite", "PRO RIVABELLA", "contro sé stessa"],

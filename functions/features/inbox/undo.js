@@ -1,12 +1,16 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { groupBy } from "../../domain/groupBy.js";
+import { matchWith } from "../../domain/match/fixture.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { withoutSpelling } from "../../domain/teams/club.js";
+import { versionAfter } from "../../domain/versioning.js";
 import { withRefreshesJoined } from "../../lib/commit.js";
 import { readAll, readQuery } from "../../lib/documents.js";
+import { readEntity } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
+import { stateBefore } from "../../lib/matchDifference.js";
 import { acceptanceRef } from "../../storage/acceptances.js";
 import { changeEntity } from "../../storage/changeEntities.js";
 import { changeMatch } from "../../storage/changeMatch.js";
@@ -43,6 +47,16 @@ export async function listAcceptances(context, request) {
   return acceptances.filter((one) => one.matchCount + one.proposalCount + one.sanctionCount > 0);
 }
 
+/** A restore leaves the matchday and the sides as they are, but a spreadsheet can change both. */
+async function withFixtureOf(source, state, { matchday, homeTeamId, awayTeamId }) {
+  const { match } = state;
+  if (matchday === match.matchday && homeTeamId === match.homeTeamId) return state;
+
+  const competition = await readEntity(source, "competition", match.competitionId);
+  const fixture = { matchday, homeTeamId, awayTeamId, day: match.day, time: match.time };
+  return { ...state, match: { ...matchWith(match, fixture, competition), ...versionAfter(match) } };
+}
+
 /** `changes` are those that the acceptance made to the match. */
 async function undoMatch(undoing, request, matchId, changes) {
   const { db, callerId: editorId, acceptanceId } = undoing;
@@ -60,10 +74,10 @@ async function undoMatch(undoing, request, matchId, changes) {
     }
     // A match that is a colleague's again was undone before.
     if (state.match.ownerId !== editorId) return state;
-    return readRestoredState({ db, reader: transaction }, state, {
-      revision: first.revision,
-      editorId,
-    });
+
+    const source = { db, reader: transaction };
+    const paired = await withFixtureOf(source, state, since.reduce(stateBefore, state).match);
+    return readRestoredState(source, paired, { revision: first.revision, editorId });
   });
   const { ownerId } = first.before.match;
   if (ownerId)
