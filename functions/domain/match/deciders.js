@@ -22,7 +22,7 @@ export function allowsShootOut(match) {
 }
 
 /** What a tie still needs if its match ends with a `{ homeScore, awayScore, extraTime }`. */
-export function needsAfter(match, result) {
+function needsAfter(match, result) {
   const ended = { ...match, ...result, status: "finished", awarded: null, shootOut: null };
   return decideTie(ended)?.needs ?? null;
 }

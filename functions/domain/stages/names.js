@@ -21,7 +21,7 @@ export function numberedRoundName(number) {
 }
 
 /** "Semifinale 1", "Finale" or "1° turno, gara 3" */
-export function tieNameOf(round, tieId) {
+function tieNameOf(round, tieId) {
   if (round.ties.length === 1) return round.name;
   const number = round.ties.findIndex(({ id }) => id === tieId) + 1;
   const usual = Object.values(USUAL_NAMES).find((names) => names.round === round.name);

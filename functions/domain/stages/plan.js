@@ -5,8 +5,8 @@ import { idSchema, requiredText, wholeNumber, z } from "../schema.js";
 
 const MAX_STAGES = 8;
 const MAX_ROUNDS = 20;
-export const MAX_TIES = 128;
-export const MAX_GROUPS = 85;
+const MAX_TIES = 128;
+const MAX_GROUPS = 85;
 export const MAX_GROUP_SIZE = 20;
 
 const SIDE_MESSAGE = "Scegli chi gioca.";

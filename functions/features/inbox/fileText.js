@@ -6,7 +6,7 @@ import { decodeText } from "../imports/textTable.js";
 // A scanner may stamp a page's number on it as text.
 const MIN_LETTERS_A_PAGE = 12;
 
-export function isPdf({ name, bytes }) {
+function isPdf({ name, bytes }) {
   return bytes.subarray(0, 1024).includes("%PDF-") || /\.pdf$/i.test(name);
 }
 
