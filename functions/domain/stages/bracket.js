@@ -6,6 +6,7 @@ import { followKnockOut } from "./knockOut.js";
 import { contestNamesOf } from "./names.js";
 import { placesOf, rowAt } from "./places.js";
 import { contestsOf } from "./plan.js";
+import { staysEmpty } from "./sides.js";
 import { keyOf } from "./stageMatch.js";
 
 const FOLLOWERS = { groups: followGroups, knockOut: followKnockOut };
@@ -48,6 +49,17 @@ function lotsToDraw({ tables, wantedPlaces }) {
   });
 }
 
+/** The ties and groups that would wait for ever for one of their sides. */
+function vacanciesOf(plan, known) {
+  return contestsOf(plan)
+    .filter(({ id, keptTeamIds }) => !keptTeamIds && !known.outcomes.get(id)?.winnerId)
+    .filter(({ sides }) => sides.some((side) => staysEmpty(side, known)))
+    .map(({ id, stage, round }) => {
+      const name = known.names.get(id);
+      return { type: "vacancy", id, name, stageId: stage.id, roundId: round?.id ?? null };
+    });
+}
+
 /** Whether `stored` has every value that `wanted` has, at any depth. */
 function holds(stored, wanted) {
   if (wanted === null || typeof wanted !== "object") return stored === wanted;
@@ -73,6 +85,7 @@ export function followPlan(ledger) {
   const tasks = [
     ...stages.flatMap((stage) => stage.tasks),
     ...lotsToDraw(known),
+    ...vacanciesOf(ledger.plan, known),
     ...strays.map(({ id, stage, homeTeamId, awayTeamId }) => {
       return { type: "stray", id, name: stage.round, teamIds: [homeTeamId, awayTeamId] };
     }),

@@ -1,5 +1,6 @@
 import { aCupOf } from "../../../tests/support/bracketInMemory.js";
 import { aGroupStage, aKnockOut, aRound, place, team } from "../../../tests/support/stages.js";
+import { withContest } from "./plan.js";
 import { roundRobinOf } from "./roundRobin.js";
 
 const TEAMS = ["A", "B", "C", "D", "E", "F"];
@@ -58,6 +59,30 @@ test("lots give level teams their places", () => {
   playGroup(cup, "ABC", [1, 1]);
 
   expect(cup.sidesOf("final")[0]).toBe("C");
+});
+
+describe("after a withdrawal", () => {
+  const exclusions = [{ teamId: "B", reason: "withdrawn" }];
+  const PAIR = aGroupStage("autumn", { X: [team("A"), team("B")] }, { exclusions });
+  const SECONDS_FINAL = aKnockOut(aRound("Finale", { final: [place(2, "X"), team("C")] }));
+
+  test("the one team that is left wins its group", () => {
+    const final = aKnockOut(aRound("Finale", { final: [place(1, "X"), team("C")] }));
+
+    expect(aCupOf(TEAMS, PAIR, final).sidesOf("final")).toEqual(["A", "C"]);
+  });
+
+  test("the owner is told of a tie that waits for the place left empty", () => {
+    const cup = aCupOf(TEAMS, PAIR, SECONDS_FINAL);
+
+    expect(cup.tasks()).toMatchObject([{ type: "vacancy", name: "Finale" }]);
+  });
+
+  test("that tie is settled by sending its other side through", () => {
+    const stages = withContest([PAIR, SECONDS_FINAL], "final", { awardedTo: "C" });
+
+    expect(aCupOf(TEAMS, ...stages).tasks()).toEqual([]);
+  });
 });
 
 describe("spring gironi", () => {

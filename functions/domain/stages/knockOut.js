@@ -166,7 +166,8 @@ function followRound(setting, known) {
   const { stage, round } = setting;
   const ties = round.ties.map((tie) => {
     const followed = followTie(tie, setting, known);
-    known.outcomes.set(tie.id, { winnerId: followed.shown.winnerId, loserId: followed.loserId });
+    const { winnerId, reason } = followed.shown;
+    known.outcomes.set(tie.id, { winnerId, loserId: followed.loserId, reason });
     return followed;
   });
   const { id, name, rules, host, pointsGap } = round;

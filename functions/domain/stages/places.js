@@ -20,7 +20,7 @@ export function placesOf(rules, results, { meetings, isFinal }) {
   const rows = computeTable(rules, results);
   const rankedIds = rows.filter(({ position }) => position !== null).map(({ teamId }) => teamId);
   const { dueResults, missingResults } = countMissing(rankedIds, results, meetings);
-  const isOver = isFinal || (dueResults > 0 && missingResults === 0);
+  const isOver = isFinal || (rows.length > 1 && missingResults === 0);
   const levelIds = isOver ? levelTeamIdsOf(rules, results, rows) : [];
   return { rows, dueResults, missingResults, isOver, levelIds };
 }

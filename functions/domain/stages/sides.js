@@ -14,6 +14,14 @@ function teamIdOf(side, known) {
   return side.type === "winner" ? winnerId : loserId;
 }
 
+/** Whether no result will ever give a side its team, as with the last place after a withdrawal. */
+export function staysEmpty(side, { rules, tables, outcomes }) {
+  if (side.type === "team") return !rules.teams[side.teamId];
+  if (side.type !== "place") return outcomes.get(side.tieId).reason === "bothLose";
+  const table = tables.get(side.groupId);
+  return Boolean(table?.isOver) && rowAt(table, side.place) === null;
+}
+
 /** The team that is due on each side of a tie or a group, or null while it is unknown. */
 export function dueTeamIdsOf({ sides, keptTeamIds }, known) {
   const teamIds = keptTeamIds ?? sides.map((side) => teamIdOf(side, known));

@@ -23,6 +23,11 @@ const LINKS = {
     to: stageId ? "GroupRulesForm" : "TableRulesForm",
     params: { stageId },
   }),
+  vacancy: ({ stageId, roundId }) => ({
+    title: `Manca una squadra: ${roundId ? "scegli chi passa" : "cambia il sorteggio"}`,
+    to: roundId ? "RoundForm" : "GroupsForm",
+    params: { stageId, roundId },
+  }),
   shootOut: ({ id }) => ({ title: "Mancano i rigori", to: "MatchDesk", params: { matchId: id } }),
   stray: ({ id }) => ({
     title: "Non è più prevista, ma è ancora in calendario",
