@@ -1,4 +1,5 @@
 import { addDays, dayOf } from "../../functions/domain/time.js";
+import { edit } from "../support/forms.js";
 import { aCurrentLeague, aPlayer, aResult, randomId, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
 
@@ -133,6 +134,19 @@ describe("a colleague's match", () => {
     await reporter.call("proposals.accept", { id, score: { homeScore: null, awayScore: null } });
 
     expect(await readMatch()).toMatchObject({ day: addDays(TODAY, 1) });
+  });
+
+  test("does not take the proposed result once its teams have swapped sides", async () => {
+    await assignToReporter();
+    await readAndAccept("Aurora-Borgo 2-1");
+    await desk.call("newsroom.assignMatch", { matchId, assignees: { ownerId: null } });
+    const swapped = { homeTeamId: league.teams.Borgo, awayTeamId: league.teams.Aurora };
+    await edit(server, desk, "Match", matchId, swapped);
+
+    const [{ id }] = (await server.db.collection("proposals").get()).docs;
+    const { outcomes } = await desk.call("proposals.preview", { id });
+
+    expect(outcomes).toMatchObject([{ score: { homeScore: null, awayScore: null } }]);
   });
 
   test("is not proposed twice", async () => {

@@ -136,6 +136,8 @@ export const commandSchema = z.discriminatedUnion(
       extraTime: z.boolean().nullish(),
       shootOut: shootOutSchema.nullish(),
       seenResult: z.string().max(400, "Risultato non valido.").nullish(),
+      // Home and away as the sender saw them. A bracket may change them while a proposal waits.
+      teamIds: z.array(idSchema).length(2, "Una partita ha due squadre.").nullish(),
     }),
     command("award", { awarded: awardSchema.nullable() }),
     command("reopen"),

@@ -30,6 +30,7 @@ const COURSE_TYPES = [
   "takeBack",
 ];
 const OUTLIVE_TAKE_BACK = ["setLineup", "setReferee"];
+const OTHER_TEAMS = "Le squadre sono cambiate dopo l'invio.";
 
 function withNetCommand(earlier, command) {
   if (command.type === "takeBack") {
@@ -61,6 +62,9 @@ function requireNotEnteredByOther({ record }, { type, event, at }, senderId) {
 // The owner agrees to the score of a whole outcome, not to that of each step.
 function applyWhateverTheScore(state, command, circumstances) {
   if (wasAlreadyBlown(command, state)) return state;
+  if (command.teamIds && hasOtherTeams(state.match, command.teamIds)) {
+    throw notPossibleNow(OTHER_TEAMS);
+  }
   requireNotEnteredByOther(state, command, circumstances.editorId);
   try {
     return applyCommand(state, command, circumstances);
@@ -168,7 +172,7 @@ function withKnownPlayers({ event, lineup, scorers, ...command }, people) {
  */
 export function outcomesOf(state, sent, { now, people }) {
   if (isFromClub(sent) && hasOtherTeams(state.match, sent.club.teamIds)) {
-    return [{ state, leftOut: { [resultOf(sent).id]: "Le squadre sono cambiate dopo l'invio." } }];
+    return [{ state, leftOut: { [resultOf(sent).id]: OTHER_TEAMS } }];
   }
   const proposal = isFromClub(sent) ? fittedTo(state, sent) : sent;
   const circumstances = { editorId: proposal.senderId, now, people };

@@ -48,9 +48,10 @@ async function takeBack(accepting, request, decision) {
   if (commands.length > 0) await assignMatch(accepting, { ...request, data });
 }
 
-async function propose(accepting, request, matchId, commands) {
+async function propose(accepting, request, { matchId, homeTeamId, awayTeamId }, commands) {
+  const teamIds = [homeTeamId, awayTeamId];
   const stamped = commands.map((command) => {
-    return { ...command, id: proposedIdOf(matchId, command), at: accepting.now() };
+    return { ...command, id: proposedIdOf(matchId, command), at: accepting.now(), teamIds };
   });
   const data = { matchId, kind: "notice", commands: stamped };
   const { id } = await send(accepting, { ...request, data });
@@ -85,7 +86,7 @@ async function carryOut(accepting, request, decision) {
     return applyAll(state, commands, { editorId, now: now(), people });
   });
   const proposed = stored.match.ownerId === editorId ? [] : commandsOf(decision, stored);
-  if (proposed.length > 0) await propose(accepting, request, decision.matchId, proposed);
+  if (proposed.length > 0) await propose(accepting, request, decision, proposed);
 
   const namesATeam = stored.match.teamIds.includes(decision.spelling?.teamId);
   const isSpellingKept = namesATeam && (await rememberSpelling(accepting, decision));

@@ -49,14 +49,15 @@ function newPlayerEntry({ matchId, matchTitle }, { id, fields }) {
 }
 
 function isRepeat(entry, lastEntry) {
-  const contentOf = ({ id, seenResult, ...content }) => JSON.stringify(content);
+  const contentOf = ({ id, seenResult, teamIds, ...content }) => JSON.stringify(content);
   return contentOf(entry.command) === contentOf(lastEntry.command ?? {});
 }
 
 // The desk's match lacks what waits on this phone, so it tells nothing about a result behind that.
 function asFirstOfItsMatch(entry, match) {
   if (entry.command.type !== "recordResult") return entry;
-  return { ...entry, command: { ...entry.command, seenResult: seenResultOf(match) } };
+  const seen = { seenResult: seenResultOf(match), teamIds: [match.homeTeamId, match.awayTeamId] };
+  return { ...entry, command: { ...entry.command, ...seen } };
 }
 
 /** Puts an entry after all the others of its match. Returns the id under which it waits. */
