@@ -1,9 +1,16 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/backend.js";
-import { aResult, send } from "../support/league.js";
+import { anEvent, aResult, send } from "../support/league.js";
 import { openDesk, pickInstant, typeResult } from "../support/newsroom.js";
 import { aPhone, openTab, tap, tapEach, type, untilGone } from "../support/phone.js";
-import { aFinishedLeague, aPlayOff, aStagedCompetition } from "../support/stages.js";
+import {
+  aFinishedLeague,
+  aKnockOut,
+  aPlayOff,
+  aRound,
+  aStagedCompetition,
+  team,
+} from "../support/stages.js";
 
 test("the usual play-off is added in one form, and fills itself up to its final", async () => {
   const editor = await backend.anEditor();
@@ -62,6 +69,22 @@ test("a cup is drawn with one tap a team: a group of three, whose winner meets a
   await tap("Finale", "radio");
   expect(screen.getByLabelText(/^Finale: Dora contro 1ª Girone A/)).toBeOnTheScreen();
   expect(await cup.readFixtures()).toEqual(["Colle–Aurora", "Aurora–Borgo", "Borgo–Colle"]);
+});
+
+test("a goal in a live tie reaches the open bracket", async () => {
+  const editor = await backend.anEditor();
+  const fields = { formula: "cup", teamNames: ["Aurora", "Borgo"] };
+  const cup = await aStagedCompetition(backend, editor, fields);
+  const final = [team(cup.teams.Aurora), team(cup.teams.Borgo)];
+  await cup.savePlan({ stages: [aKnockOut(aRound("Finale", { final }))] });
+  const { id } = await cup.findMatch("Aurora–Borgo");
+  await send(editor, id, { type: "start" });
+  await aPhone({ link: `tribunetta://competizione/${cup.id}` });
+  await screen.findByLabelText("Finale: Aurora contro Borgo, In corso, 0 a 0");
+
+  await send(editor, id, anEvent("goal", cup.teams.Borgo));
+
+  expect(await screen.findByLabelText(/In corso, 0 a 1$/)).toBeOnTheScreen();
 });
 
 test("a correction that reaches a match already played is put to the owner in Redazione", async () => {

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { isLive } from "../../../functions/domain/match/status.js";
 import { Card } from "../../components/Card.js";
 import { Row } from "../../components/Layout.js";
 import { Pill } from "../../components/Pill.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { useMatch } from "../../football/matches/useMatch.js";
 import { useToday } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { capitalize, formatShortDay } from "../../utils/dates.js";
@@ -24,13 +26,14 @@ function legStatusOf({ status, day, time, isAwarded }, today) {
 
 function figuresHeadingOf([first, second]) {
   if (!first.scores) return second.scores && "Solo il ritorno";
-  if (!second.scores) return "Dopo l'andata";
+  if (!second.scores) return first.status === "live" ? "Andata" : "Dopo l'andata";
   return second.shootOut ? "And. Rit. Tot. Rig." : "And. Rit. Tot.";
 }
 
 function spokenTieOf({ name, sides, legs, winnerId }, note, teams, today) {
   const names = sides.map((side) => sideNameOf(side, teams));
   const results = legs.flatMap((leg) => [
+    leg.scores && STATUS_LABELS[leg.status],
     leg.scores?.join(" a ") ?? legStatusOf(leg, today),
     leg.shootOut && `rigori ${leg.shootOut.join(" a ")}`,
   ]);
@@ -82,8 +85,7 @@ function Sides({ tie: { sides, legs, winnerId, reason }, teams }) {
   });
 }
 
-/** A tie, with the side that goes through in bold. It opens its match, or each leg has a button. */
-export function TieCard({ tie, round, teams, isHighlighted }) {
+function ShownTie({ tie, round, teams, isHighlighted }) {
   const navigation = useNavigation();
   const today = useToday();
   const { legs } = tie;
@@ -131,6 +133,24 @@ export function TieCard({ tie, round, teams, isHighlighted }) {
       )}
     </Card>
   );
+}
+
+// A bracket has only final scores, so that a goal need not write it.
+function LiveTie({ tie, liveLeg, ...card }) {
+  const { data: match } = useMatch(liveLeg.matchId);
+  if (!match || !isLive(match)) return <ShownTie tie={tie} {...card} />;
+
+  const inOrder = ({ homeScore, awayScore }) =>
+    match.homeTeamId === tie.sides[0].teamId ? [homeScore, awayScore] : [awayScore, homeScore];
+  const figures = { scores: inOrder(match), shootOut: match.shootOut && inOrder(match.shootOut) };
+  const legs = tie.legs.map((leg) => (leg === liveLeg ? { ...leg, ...figures } : leg));
+  return <ShownTie tie={{ ...tie, legs }} {...card} />;
+}
+
+/** A tie, with the side that goes through in bold. It opens its match, or each leg has a button. */
+export function TieCard(card) {
+  const liveLeg = card.tie.legs.find(({ status }) => status === "live");
+  return liveLeg ? <LiveTie {...card} liveLeg={liveLeg} /> : <ShownTie {...card} />;
 }
 
 const styles = StyleSheet.create({
