@@ -6,7 +6,7 @@ import { matchSource } from "../../src/football/matches/queries.js";
 import { readFromServer } from "../../src/lib/firestore.js";
 import { SetupProblem } from "../emulators/processes.js";
 import { addStages, create, randomId, send } from "../newsroomCalls.js";
-import { planIdOf, planOfSeason, tiesOf } from "./knockouts.js";
+import { guestsOf, legsOf, planIdOf, planOfSeason, tiesOf } from "./knockouts.js";
 import { commandsOfMatch } from "./matchCommands.js";
 import { readBracketTies } from "./readOutcome.js";
 import { dayOfMatch, playerKey, playersOf } from "./seasonFile.js";
@@ -47,7 +47,7 @@ async function sendOrWarn(editor, matchId, title, command) {
 
 async function enterTeams(editor, season) {
   const teamIds = new Map();
-  for (const name of season.teams) {
+  for (const name of new Set([...season.teams, ...guestsOf(season)])) {
     teamIds.set(name, await createNamed(editor, "Team", name, { name, category: season.category }));
   }
   return teamIds;
@@ -75,6 +75,9 @@ function enterCompetition(editor, season, teamIds) {
     liveCovered: true,
     teamIds: [...teamIds.values()],
     tieBreak: season.tieBreak ?? "goalDifference",
+    exclusions: guestsOf(season).map((team) => {
+      return { teamId: teamIds.get(team), reason: "outOfRanking" };
+    }),
     penalties: (season.deductions ?? []).map(({ team, points }) => {
       return { teamId: teamIds.get(team), points, reason: "Decisione del giudice sportivo" };
     }),
@@ -125,7 +128,7 @@ async function enterKnockouts(replay) {
 
   for (const tie of tiesOf(season)) {
     const { legs } = (await readBracketTies(db, competitionId)).get(planIdOf(season, tie.id));
-    for (const [index, leg] of tie.legs.entries()) {
+    for (const [index, leg] of legsOf(tie).entries()) {
       if (legs[index]?.matchId) await enterLeg(replay, legs[index].matchId, leg);
       else console.warn(`Left out of ${tie.id}: the results so far give it no match to play.`);
     }

@@ -1,4 +1,5 @@
 import { groupBy } from "../../functions/domain/groupBy.js";
+import { otherSide } from "../../functions/domain/match/sides.js";
 import { USUAL_EXTRA_PERIOD } from "../../functions/domain/match/tie.js";
 import { SetupProblem } from "../emulators/processes.js";
 import { dayOfMatch } from "./seasonFile.js";
@@ -21,6 +22,30 @@ export function inOtherOrder({ legs }, pair) {
   return legs[0]?.homeSide === 1 ? pair.toReversed() : pair;
 }
 
+/** The teams of other leagues that a league's knock-outs name. They stay out of its table. */
+export function guestsOf(season) {
+  if (season.matches.length === 0) return [];
+  const members = season.matches.flatMap(({ home, away }) => [home, away]);
+  const named = tiesOf(season).flatMap(({ sides }) => sides.flatMap(({ team }) => team ?? []));
+  return [...new Set(named)].filter((team) => !members.includes(team));
+}
+
+/** A tie's legs. A plan swaps home and away for the second, so one with the same host is turned. */
+export function legsOf({ legs }) {
+  const [first, second] = legs;
+  if (!second || second.homeSide !== first.homeSide) return legs;
+
+  const { homeScore, awayScore, shootOut, lineups, events } = second;
+  const turned = {
+    homeScore: awayScore,
+    awayScore: homeScore,
+    shootOut: shootOut?.toReversed(),
+    lineups: lineups && { home: lineups.away, away: lineups.home },
+    events: events?.map((event) => ({ ...event, side: otherSide(event.side) })),
+  };
+  return [first, { ...second, ...turned }];
+}
+
 /** A season file's knock-outs as the plan that an editor would save. `teamIds` are by name. */
 export function planOfSeason(season, teamIds) {
   const hasLeague = season.matches.length > 0;
@@ -34,27 +59,31 @@ export function planOfSeason(season, teamIds) {
 
   function tieOf(tie) {
     if (tie.legs.length > 2) throw new SetupProblem(`Tie ${tie.id} has more than two legs.`);
-    if (tie.legs.length === 2 && tie.legs[0].homeSide === tie.legs[1].homeSide) {
-      throw new SetupProblem(`Tie ${tie.id} has the same home side in both legs.`);
-    }
     return { id: planIdOf(season, tie.id), sides: inOtherOrder(tie, tie.sides.map(sideOf)) };
   }
 
-  // In a plan, all ties of a round have the same number of legs.
-  function roundsOf(round) {
-    const legsPlayed = round.ties.flatMap(({ legs }) => legs);
-    const hasExtraTime = [round, ...legsPlayed].some(({ extraTime }) => extraTime);
-    const byLegCount = groupBy(round.ties, ({ legs }) => (legs.length > 1 ? 2 : 1));
-    return [...byLegCount].map(([legs, ties]) => ({
-      id: `round-of-${planIdOf(season, ties[0].id)}`,
-      name: round.name.slice(0, MAX_NAME_LENGTH),
+  function settingsOf(round, { legs }) {
+    const hasExtraTime = [round, ...legs].some(({ extraTime }) => extraTime);
+    const goesByPlace = hasLeague && !legs.some(({ shootOut }) => shootOut);
+    const wasCancelled = hasLeague && legs.length === 0;
+    return {
       rules: {
-        legs,
+        legs: legs.length > 1 ? 2 : 1,
         awayGoals: Boolean(round.awayGoals),
         extraPeriodLength: hasExtraTime ? USUAL_EXTRA_PERIOD : null,
-        ifLevel: hasLeague ? round.ifLevel : "shootOut",
+        ifLevel: goesByPlace ? round.ifLevel : "shootOut",
       },
-      pointsGap: round.pointsGap ?? null,
+      pointsGap: round.pointsGap ?? (wasCancelled ? 1 : null),
+    };
+  }
+
+  // In a plan, all ties of a round have the same settings.
+  function roundsOf(round) {
+    const alike = groupBy(round.ties, (tie) => JSON.stringify(settingsOf(round, tie)));
+    return [...alike.values()].map((ties) => ({
+      id: `round-of-${planIdOf(season, ties[0].id)}`,
+      name: round.name.slice(0, MAX_NAME_LENGTH),
+      ...settingsOf(round, ties[0]),
       dates: [date, date],
       ties: ties.map(tieOf),
     }));

@@ -9,7 +9,8 @@ import { inOtherOrder, planIdOf, tiesOf } from "./knockouts.js";
 function tableOf(competition) {
   const { teams, results } = competition;
   const table = hasLeague(competition) ? computeTable(competition, results) : [];
-  return table.map(({ teamId, played, won, drawn, lost, gf, ga, points }) => {
+  const ranked = table.filter(({ position }) => position !== null);
+  return ranked.map(({ teamId, played, won, drawn, lost, gf, ga, points }) => {
     return { team: teams[teamId].name, played, won, drawn, lost, gf, ga, points };
   });
 }
