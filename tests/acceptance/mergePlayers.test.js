@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { aUniqueWord, backend } from "../support/backend.js";
-import { aLeague, aPlayer, randomId, send } from "../support/league.js";
+import { aLeague, aPlayer, aTeam, randomId, send } from "../support/league.js";
+import { openDesk } from "../support/newsroom.js";
 import { aPhone, openTab, tap, type } from "../support/phone.js";
 import { aHomeWinBy } from "../support/playedMatches.js";
 
@@ -54,6 +55,28 @@ test("a link to the record that went opens the one that stayed", async () => {
   await aPhone({ link: `tribunetta://giocatore/${goneId}` });
 
   expect(await screen.findByText(`Mario ${lastName}`)).toBeOnTheScreen();
+});
+
+test("a link to the team that went opens the one that stayed", async () => {
+  const name = aUniqueWord();
+  const pair = { keptId: await aTeam(desk, { name }), goneId: await aTeam(desk) };
+  await desk.call("newsroom.merge", { id: randomId(), kind: "team", ...pair });
+
+  await aPhone({ link: `tribunetta://squadra/${pair.goneId}` });
+
+  expect(await screen.findByText(name)).toBeOnTheScreen();
+});
+
+test("the form warns before a second team of the same name and category", async () => {
+  const name = aUniqueWord();
+  await aTeam(desk, { name });
+  await aPhone({ user: desk });
+  await openDesk("Squadre", "Nuova squadra");
+
+  await type("Nome", name);
+  await tap("Eccellenza", "radio");
+
+  expect(await screen.findByText(new RegExp(`^Esiste già ${name}`))).toBeOnTheScreen();
 });
 
 test("the form warns before a second player of the same name", async () => {
