@@ -12,11 +12,11 @@ function describe({ path, field, matchId, competitionId, sourcePath, gonePath, t
   return `${path} does not sum up ${sourcePath}`;
 }
 
-async function recountProject({ db }, shouldRepair) {
+async function recountProject({ db }, { shouldRepair, competitionId }) {
   const problem = formatProblemOf(await readDataFormat(db));
   if (problem) throw new Error(problem);
 
-  const differences = await findDifferences(db);
+  const differences = await findDifferences(db, competitionId);
   for (const difference of differences) console.log(describe(difference));
   if (differences.length === 0) console.log("Every score, table and total equals the recount.");
 
@@ -38,13 +38,15 @@ async function recountProject({ db }, shouldRepair) {
 
 const [projectId, ...options] = process.argv.slice(2);
 const shouldRepair = options.includes("--mend");
-if (!projectId || projectId.startsWith("-") || options.some((option) => option !== "--mend")) {
-  console.error("Usage: node scripts/recount.js PROJECT_ID [--mend]");
+const competitionId = options.find((option) => option.startsWith("--competition="))?.split("=")[1];
+const isKnown = (option) => /^--(mend|competition=[\w-]+)$/.test(option);
+if (!projectId || projectId.startsWith("-") || !options.every(isKnown)) {
+  console.error("Usage: node scripts/recount.js PROJECT_ID [--mend] [--competition=ID]");
   process.exit(2);
 }
 
 try {
-  await recountProject(connectToProject(projectId), shouldRepair);
+  await recountProject(connectToProject(projectId), { shouldRepair, competitionId });
 } catch (error) {
   console.error(`The recount stopped. ${error.message}`);
   process.exitCode = 2;

@@ -54,18 +54,28 @@ async function checkTableRules(db, competition) {
   return isRight ? [] : [{ path: ledger.ref.path, competitionId: competition.id }];
 }
 
+/** A collection, or only its documents whose `field` names the one competition that is counted. */
+function within(collection, field, competitionId) {
+  return competitionId ? collection.where(field, "==", competitionId) : collection;
+}
+
 /**
  * Counts every match again from its events, and holds the database against the outcome. A
  * difference is a `path`, with the `matchId` or `competitionId` that it is wrong about, the
  * `sourcePath` that it sums up wrongly, or the `field` that `findDamage` found in it. Those of
- * `findContradictions` come last.
+ * `findContradictions` come last. With a `competitionId` it counts that competition alone, and
+ * makes none of the searches that read a whole collection.
  */
-export async function findDifferences(db) {
-  const competitions = await readQuery(db.collection("competitions"));
-  if (competitions.length === 0) throw new Error("This project has no competitions.");
-  const misfits = await findDamage(db);
+export async function findDifferences(db, competitionId = null) {
+  const competitions = await readQuery(within(db.collection("competitions"), "id", competitionId));
+  if (competitions.length === 0) {
+    throw new Error(`This project has no ${competitionId ? "such competition" : "competitions"}.`);
+  }
+  const misfits = competitionId ? [] : await findDamage(db);
   const damage = new Map(misfits.map((misfit) => [`${misfit.path} ${misfit.field}`, misfit]));
   const lostPaths = new Set(misfits.filter(({ isLost }) => isLost).map(({ path }) => path));
+  const inScope = within(db.collection("matches"), "competitionId", competitionId);
+  const matchIds = new Set((await inScope.select().get()).docs.map(({ id }) => id));
   const uncountedIds = new Set();
 
   function checkRules(competition) {
@@ -89,7 +99,7 @@ export async function findDifferences(db) {
     }
   }
 
-  async function checkMatch({ id: matchId }) {
+  async function checkMatch(matchId) {
     const state = await readCountableState(matchId);
     if (!state) {
       uncountedIds.add(matchId);
@@ -106,8 +116,11 @@ export async function findDifferences(db) {
 
   async function checkSharedDocument(path) {
     const stored = (await db.doc(path).get()).data();
-    // What is stored of a match that cannot be counted is the best that is known of it.
-    const kept = Object.entries(stored?.matches ?? {}).filter(([id]) => uncountedIds.has(id));
+    const isOthers = (id) => competitionId && !path.includes(competitionId) && !matchIds.has(id);
+    // What is stored of a match that is not counted is the best that is known of it.
+    const kept = Object.entries(stored?.matches ?? {}).filter(
+      ([id]) => uncountedIds.has(id) || isOthers(id),
+    );
     const matches = { ...Object.fromEntries(kept), ...expectedEntries.get(path) };
     const wrongEntries = changedEntries(stored?.matches ?? {}, matches).map(([matchId]) => ({
       path,
@@ -120,10 +133,9 @@ export async function findDifferences(db) {
     return [...wrongEntries, ...wrongSummaries];
   }
 
-  const matches = await db.collection("matches").select().get();
-  const inMatches = await pMap(matches.docs, checkMatch, SIDE_BY_SIDE);
+  const inMatches = await pMap(matchIds, checkMatch, SIDE_BY_SIDE);
 
-  const storedShared = await pMap(SHARED_COLLECTIONS, (name) =>
+  const storedShared = await pMap(competitionId ? [] : SHARED_COLLECTIONS, (name) =>
     db.collection(name).listDocuments(),
   );
   const sharedPaths = new Set([
@@ -131,6 +143,6 @@ export async function findDifferences(db) {
     ...storedShared.flat().map(({ path }) => path),
   ]);
   const inShared = await pMap(sharedPaths, checkSharedDocument, SIDE_BY_SIDE);
-  const contradictions = await findContradictions(db);
+  const contradictions = competitionId ? [] : await findContradictions(db);
   return [...damage.values(), ...inRules, ...inMatches, ...inShared, ...contradictions].flat();
 }

@@ -110,7 +110,7 @@ describe("the recount", () => {
     };
     for (const [path, fields] of Object.entries(damage))
       await server.db.doc(path).set(fields, { merge: true });
-    return { server, intact, damagedPaths: Object.keys(damage) };
+    return { server, league, intact, damagedPaths: Object.keys(damage) };
   }
 
   test("names each damaged document, and exits with 1", async () => {
@@ -120,6 +120,17 @@ describe("the recount", () => {
 
     expect(stdout.match(/^\w+\/\S+/gm).sort()).toEqual(damagedPaths);
     expect(code).toBe(1);
+  });
+
+  test("of one competition names its damaged documents", async () => {
+    const { server, league, damagedPaths } = await aDamagedDatabase();
+    const option = `--competition=${league.id}`;
+
+    const { stdout } = await runScript(server, "recount", option).catch((failure) => failure);
+
+    expect(stdout.match(/^\w+\/\S+/gm).sort()).toEqual(
+      damagedPaths.filter((path) => !path.startsWith("playerStats/")),
+    );
   });
 
   test("repairs the database to what it was", async () => {

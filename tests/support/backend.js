@@ -10,6 +10,7 @@ const context = adminContextOf(TEST_SUITE);
  * Test files share it, so each one makes its own users and gives its clubs names of their own.
  */
 export const backend = {
+  suite: TEST_SUITE,
   context,
   db: context.db,
   read: async (path) => (await context.db.doc(path).get()).data(),
