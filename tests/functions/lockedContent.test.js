@@ -2,6 +2,7 @@ import { setRole } from "../../functions/features/accounts/roles.js";
 import { features } from "../../functions/features/index.js";
 import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { shopper } from "../support/billing.js";
+import { aClubResult, asCorrespondent } from "../support/correspondents.js";
 import {
   aLeague,
   aLineup,
@@ -41,6 +42,7 @@ const SECRETS = {
   reportAnalysis: "Pressing alto",
   teamAnalysis: "Difesa a tre",
   bannedCoach: "Furlan Ettore",
+  endOfPlayersBan: "2031-03-19",
 };
 
 const FILING = { season: "2026/27", category: "eccellenza" };
@@ -90,7 +92,7 @@ async function aCoveredMatch(editor) {
     anEvent("substitution", teamId, change),
     { type: "close" },
   );
-  return { competitionId: league.id, teamId, playerId, matchId };
+  return { competitionId: league.id, teamId, opponentId: league.teams.Borgo, playerId, matchId };
 }
 
 async function writeAbout(editor, { matchId, teamId, playerId }) {
@@ -113,6 +115,11 @@ function banCoach(editor, { competitionId, teamId }) {
   return create(editor, "Sanction", { ...coach, day: "2026-07-01", kind: "matches", matches: 2 });
 }
 
+function banPlayer(editor, { competitionId, teamId, playerId }) {
+  const terms = { day: "2026-07-01", kind: "until", until: SECRETS.endOfPlayersBan };
+  return create(editor, "Sanction", { competitionId, teamId, playerId, ...terms });
+}
+
 async function aBuyer(laterEvent) {
   const user = await server.aReader();
   const transaction = await shopper.buy(user, "monthly");
@@ -130,7 +137,9 @@ beforeAll(async () => {
   ids = await aCoveredMatch(users.editor);
   await writeAbout(users.editor, ids);
   ids.sanctionId = await banCoach(users.editor, ids);
+  await banPlayer(users.editor, ids);
   await refreshLeaderboards(server.context);
+  users.correspondent = await asCorrespondent(await server.aReader(), users.editor, ids.teamId);
 });
 
 describe.each(LOCKED_ACTIONS)("%s", (action, secret) => {
@@ -140,9 +149,12 @@ describe.each(LOCKED_ACTIONS)("%s", (action, secret) => {
     });
   });
 
-  test.each(["guest", "reader", "expired", "refunded"])("is refused: %s", async (who) => {
-    await expect(users[who].call(action, ids)).rejects.toMatchObject(FOR_SUBSCRIBERS);
-  });
+  test.each(["guest", "reader", "correspondent", "expired", "refunded"])(
+    "is refused: %s",
+    async (who) => {
+      await expect(users[who].call(action, ids)).rejects.toMatchObject(FOR_SUBSCRIBERS);
+    },
+  );
 
   test.each(["subscribed", "editor"])("is answered: %s", async (who) => {
     expect(secretsIn(await users[who].call(action, ids))).toContain(secret);
@@ -167,12 +179,14 @@ test("an editor who also pays keeps the ratings without the role", async () => {
 });
 
 describe("everything within reach", () => {
-  async function readableDocuments() {
+  async function readableDocuments(user) {
+    // The rules know the user as "reader", so that their own documents are within reach too.
+    const asReaders = (text) => text.replaceAll(user.id, "reader");
     const documents = Object.entries(await server.dump());
     const readable = documents.map(async ([path, data]) => {
       // The emulator's client takes only objects that were made in this test's realm.
-      await rules.store(path, JSON.parse(JSON.stringify(data)));
-      const snapshot = await rules.as.reader.doc(path).get().catch(ignoreRefusal);
+      await rules.store(asReaders(path), JSON.parse(asReaders(JSON.stringify(data))));
+      const snapshot = await rules.as.reader.doc(asReaders(path)).get().catch(ignoreRefusal);
       return snapshot?.data();
     });
     return (await Promise.all(readable)).filter(Boolean);
@@ -186,17 +200,22 @@ describe("everything within reach", () => {
     const actions = Object.entries(features).flatMap(([name, feature]) =>
       Object.keys(feature.actions ?? {}).map((action) => `${name}.${action}`),
     );
-    const inputs = Object.values(ids).map((id) => ({ ...ids, ...FILING, id }));
+    const teamIds = [ids.teamId, ids.opponentId];
+    const ofClub = { clubId: ids.teamId, teamIds, command: aClubResult(2, 1) };
+    const inputs = Object.values(ids).map((id) => ({ ...ids, ...FILING, ...ofClub, id }));
     const calls = actions.flatMap((action) => inputs.map((input) => user.call(action, input)));
     return Promise.all(calls.map((call) => call.catch(ignoreRefusal)));
   }
 
-  test("of a non-subscriber holds no rating, report, minutes, strength, analysis or ban", async () => {
-    const reached = [await readableDocuments(), await repliesOfEveryAction(users.reader)];
+  test.each(["reader", "correspondent"])(
+    "of a %s holds no rating, report, minutes, strength, analysis or ban",
+    async (who) => {
+      const reached = [await repliesOfEveryAction(users[who]), await readableDocuments(users[who])];
 
-    expect(valuesIn(reached)).toContain("Mario Rossi");
-    expect(secretsIn(reached)).toEqual([]);
-  });
+      expect(valuesIn(reached)).toContain("Mario Rossi");
+      expect(secretsIn(reached)).toEqual([]);
+    },
+  );
 
   test("of a non-subscriber holds a category's scorers, and nothing else about them", async () => {
     const { rows } = await users.reader.call("stats.getCategoryScorers", FILING);

@@ -100,7 +100,9 @@ export function personKeyOf({ playerId, teamId, name }) {
 export function isOfPerson(sanction, { teamId, playerId, name, role = "player" }) {
   if (sanction.playerId && playerId) return sanction.playerId === playerId;
   if (sanction.teamId !== teamId || sanction.role !== role) return false;
-  return [name, initialsOfName(name)].map(keyOfName).includes(keyOfName(sanction.name));
+  // A hidden player's own name is already initials, so they never mean a teammate who shares them.
+  const names = playerId ? [name] : [name, initialsOfName(name)];
+  return names.map(keyOfName).includes(keyOfName(sanction.name));
 }
 
 export function isSameRound(day, otherDay) {

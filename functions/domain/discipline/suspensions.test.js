@@ -60,6 +60,16 @@ describe("the judge's decision", () => {
     expect(after([RED], { sanctions }).bans).toMatchObject([{ playerId: "rossi", remaining: 2 }]);
   });
 
+  test.each([
+    ["falls on a hidden player who has them", "M. R.", "rossi"],
+    ["spares a teammate who shares them", "Marco Russo", null],
+  ])("that was saved by initials %s", (what, name, playerId) => {
+    const booked = { ...YELLOW, cards: [{ ...YELLOW.cards[0], name }] };
+    const sanctions = [{ playerId: null, name: "R. M.", kind: "matches", matches: 2 }];
+
+    expect(after([booked], { sanctions }).bans).toMatchObject([{ playerId }]);
+  });
+
   test("about an earlier match leaves a new red card unconfirmed", () => {
     const { bans } = after([RED, QUIET, RED], { sanctions: [{ kind: "matches", matches: 1 }] });
 

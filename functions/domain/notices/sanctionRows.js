@@ -12,6 +12,7 @@ import { opensTerms, termsIn } from "./sanctionTerms.js";
 const DOUBTS = {
   unclearTerms: "Non è chiaro quanto dura la squalifica: inseriscila a mano.",
   contradiction: "Il testo dice cose diverse sulla stessa persona.",
+  onlyMentioned: "Forse il testo cita questa persona senza sanzionarla.",
 };
 
 const ROLE_WORDS = {
@@ -24,9 +25,14 @@ const AT_THE_EXPENSE_OF = /^(provvedimenti )?a carico (d\w+ )?/i;
 
 const WORD = "\\p{Lu}[\\p{L}'.-]*";
 const PERSON = `(${WORD}(?: (?:e )?${WORD}){0,6}) ?\\(((?:[^()]|\\([^()]*\\))+)\\)`;
+const PEOPLE = new RegExp(`[ ,;*•-]*(?:e )?${PERSON}`, "guy");
 const NO_CLUB = /\b(infr(azione)?|ammonizione|fase|turno|andata|ritorno)\b/i;
 const NO_PERSON = /^(gar[ae]|campionato) /i;
 const REASON = /^(Per |PER |[a-z])|[a-z]\.$/;
+const MID_SENTENCE = /[\p{L},]$/u;
+const AWAITS_NAME =
+  /\b((calcia|gioca|allena)t(ore|rice)|avversari[oa]|compagn[oa]|dirigente|sig\.?|con|contro|verso|d[ai]|ad?)$/i;
+const BULLET = /^([*•-]|\d+(\.\d+)+|\d+[.)]|[a-z]\))\.? /i;
 const OPEN_BRACKET = /\([^)]{0,40}$/;
 const CUT_TITLE = / (in|per|al|il)$/i;
 // "SQUALIFICA PER TRE GARE - ROSSI MARIO (AURORA)" has both on one line.
@@ -34,11 +40,12 @@ const AFTER_TERMS =
   /(?: - |: |(?<=\bINFR\.?\)|EFFETTIV[AE](?:\/E)?|\/20\d\d) (?!PER\b))(?=\p{Lu})/u;
 
 const isInCapitals = (text) => text.slice(0, 6) === text.slice(0, 6).toUpperCase();
+const isInLowerCase = (text) => /^\p{Ll}/u.test(text);
 
 /** The `{ name, club }` with which a text begins, one after the other. */
 function peopleIn(text) {
   const hasOwnWords = (part) => /\p{L}/u.test(withoutScopeWords(part));
-  return [...text.matchAll(new RegExp(`[ ,;*•-]*(?:e )?${PERSON}`, "guy"))]
+  return [...text.matchAll(PEOPLE)]
     .filter(([, names, club]) => !NO_PERSON.test(names) && !NO_CLUB.test(club))
     .filter(([, names, club]) => hasOwnWords(names) && hasOwnWords(club))
     .flatMap(([, names, club]) => names.split(" e ").map((name) => ({ name, club: club.trim() })));
@@ -78,31 +85,54 @@ function audienceIn(text) {
   return { role, isSentOff: /(?<!non )espuls/i.test(title) };
 }
 
+function isTitle(text, { title, prose }) {
+  if (!opensTerms(text)) return false;
+  if (isInLowerCase(text)) return !MID_SENTENCE.test(prose) && !text.endsWith(".");
+  // Under a title in capitals, "Squalifica aggravata perché…" is a reason.
+  return !(title && isInCapitals(title.text) && /^Squalifica (?!(per|[fs]ino) [^.]*$)/.test(text));
+}
+
+/** A reason may name a victim, and a line may break just before that name. */
+function isWithinSentence(before, after) {
+  const goesOnAfter = after !== "" && !/^per /i.test(after);
+  return AWAITS_NAME.test(before) || (MID_SENTENCE.test(before) && goesOnAfter);
+}
+
 /** Each person, with the `audience`, the `title` and the `heading` that they stand under. */
 function listedPeople(lines) {
   const people = [];
+  const worded = withWrappedJoined(lines).filter(({ text }) => /\p{L}/u.test(text));
   let above = {};
-  for (const { text, rows, heading } of withWrappedJoined(lines).filter(
-    (line) => !/^\p{Ll}/u.test(line.text),
-  )) {
-    if (heading !== above.heading) above = { heading };
-    const audience = audienceIn(text);
-    if (audience) above = { heading, audience };
+  for (const [at, { rows, heading, ...line }] of worded.entries()) {
+    const text = line.text.replace(BULLET, "");
+    if (heading !== above.heading) above = { heading, prose: "" };
+    const endsReason = MID_SENTENCE.test(above.prose) && /[^)]\.$/.test(text);
+    const audience = !endsReason && audienceIn(text);
+    if (audience) {
+      above = { heading, audience, prose: "" };
+      continue;
+    }
 
-    // Under a title in capitals, "Squalifica aggravata perché…" is a reason.
-    const isReason = above.title && isInCapitals(above.title.text) && /^Squalifica /.test(text);
     let listed = text;
-    if (opensTerms(text) && !isReason) {
+    if (isTitle(text, above)) {
       const [title] = text.split(AFTER_TERMS);
-      above = { ...above, title: { text: title, rows } };
+      above = { heading, audience: above.audience, title: { text: title, rows }, prose: "" };
       listed = text.slice(title.length).replace(/^:/, "");
     }
-    people.push(...peopleIn(listed).map((person) => ({ ...above, ...person, rows })));
+    const prose = listed.replace(PEOPLE, "").trim();
+    const next = worded[at + 1]?.text ?? "";
+    const isMentioned =
+      above.isOtherList ||
+      isWithinSentence(above.prose, prose || (isInLowerCase(next) ? next : ""));
+    people.push(...peopleIn(listed).map((person) => ({ ...above, ...person, rows, isMentioned })));
+    // "Si revoca la squalifica di:" begins a list that the title above is not about.
+    above = { ...above, prose, isOtherList: above.isOtherList || / .*:$/.test(prose) };
   }
   return people;
 }
 
-function readingsOf({ name, club, rows, title, audience, heading }, { index, today, publishedOn }) {
+function readingsOf(person, { index, today, publishedOn }) {
+  const { name, club, rows, title, audience, heading, isMentioned } = person;
   const terms = title && termsIn(title.text);
   if (!terms) return [];
   const { candidates, doubt } = teamsCalled(club, heading, {
@@ -122,7 +152,7 @@ function readingsOf({ name, club, rows, title, audience, heading }, { index, tod
   const sanction = { name, role: audience?.role ?? "player", ...termsOf({ ...terms, startsOn }) };
   const isUnclear = terms.kind === "unknown" || candidates.some(({ day }) => terms.until <= day);
   if (isUnclear) return [{ lines, sanction, candidates: [], doubt: DOUBTS.unclearTerms }];
-  return [{ lines, sanction, candidates, doubt }];
+  return [{ lines, sanction, candidates, doubt: isMentioned ? DOUBTS.onlyMentioned : doubt }];
 }
 
 function caseOf({ sanction, candidates, lines }) {

@@ -65,6 +65,16 @@ test.each([
       "D'ANGIO' GIAN LUCA (UNION 91)",
     ],
   ],
+  [
+    "around a reason in capitals",
+    [
+      ONE_MATCH,
+      ROSSI,
+      "PER AVER SPINTO UN",
+      "CALCIATORE AVVERSARIO.",
+      "D'ANGIO' GIAN LUCA (UNION 91)",
+    ],
+  ],
 ])("people are read %s", (how, lines) => {
   expect(peopleIn(...lines)).toEqual([
     "ROSSI MARIO, Aurora Calcio",
@@ -87,6 +97,8 @@ test.each([
   "II AMMONIZIONE",
   "AMMENDA CON DIFFIDA",
   "CALCIATORI NON ESPULSI",
+  "DEPLORAZIONE",
+  "• AMMONIZIONE (I INFR)",
 ])("those under «%s» do not get the ban above", (title) => {
   expect(peopleIn(ONE_MATCH, ROSSI, title, "NERI UGO (BORGO)")).toEqual([
     "ROSSI MARIO, Aurora Calcio",
@@ -107,6 +119,39 @@ test.each([
   ["a ban with no length", ["SQUALIFICA FINO AL 31/11/2026", ROSSI]],
 ])("%s is a doubt", (what, lines) => {
   expect(read(...lines)).toMatchObject([{ kind: "doubt" }]);
+});
+
+test.each([
+  "PER DUE GARE",
+  "DUE GIORNATE DI SQUALIFICA",
+  "b) Squalifica per due gare",
+  "squalifica per due gare",
+])("«%s» is a title of its own", (title) => {
+  expect(read(ONE_MATCH, ROSSI, title, "NERI UGO (BORGO)")).toMatchObject([
+    { matches: 1 },
+    { matches: 2 },
+  ]);
+});
+
+test.each([
+  "PER AVER COLPITO CON UN PUGNO\nNERI UGO (BORGO) A GIOCO FERMO.",
+  "Per aver offeso\nNERI UGO (BORGO)\nal termine della gara.",
+  "Per aver spinto il dirigente\n12\nNERI UGO (BORGO)",
+  "Si revoca la squalifica inflitta per errore a:\nNERI UGO (BORGO)",
+  "RETTIFICA\nNERI UGO (BORGO)",
+  "SQUALIFICA RIDOTTA DA TRE GARE A DUE\nNERI UGO (BORGO)",
+])("the one named in %j is a doubt, and not banned", (text) => {
+  expect(read(ONE_MATCH, ROSSI, text)).toMatchObject([
+    { person: "ROSSI MARIO" },
+    { kind: "doubt" },
+  ]);
+});
+
+test("a reason with no full stop leaves the next person banned", () => {
+  expect(peopleIn(ONE_MATCH, ROSSI, "Per proteste", "NERI UGO (BORGO) Per proteste")).toEqual([
+    "ROSSI MARIO, Aurora Calcio",
+    "NERI UGO, Borgo 1920",
+  ]);
 });
 
 test("a ban for a red card and one for the yellows add up", () => {

@@ -6,8 +6,15 @@ const NUMBER_WORDS = "una due tre quattro cinque sei sette otto nove dieci undic
 );
 const ROMAN_DIGITS = { i: 1, v: 5, x: 10 };
 
-const OPENS_TERMS = /^(squalific|inibi|diffid|ammend|(\S+ )?ammoni(zion|t[ie]\b))/i;
+const OPENS_TERMS =
+  /^(squalific|inibi|diffid|ammend|deplorazione|censura|(\S+ )?ammoni(zion|t[ie]\b))/i;
 const IS_BAN = /^(squalific|inibi)/i;
+const ONLY_A_LENGTH = new RegExp(
+  `^(per )?(${NUMBER_WORDS.join("|")}|\\d+) (gar[ae]|giornat[ae])( effettiv[ae])?( di squalifica)?:?$`,
+  "i",
+);
+const OTHER_DECISION = /^(sospensione|radiazione|revoca|annullamento|rettifica|riduzione)\b/i;
+const IS_REVISED = /\b(ridott|revocat|annullat|sospes)[ae]\b|\banzich/i;
 const OF_A_CLUB = /^ammend|\bsqualifica del campo/i;
 const MATCHES = /\b([a-z]+|\d+)(?: \(\w+\))? (?:gar[ae]|giornat[ae]|turn[oi])\b/i;
 const UNTIL = /\b([fs]ino al?|a tutto)\b/i;
@@ -34,16 +41,18 @@ function banIn(title, yellowCount) {
 }
 
 export function opensTerms(text) {
-  return OPENS_TERMS.test(text);
+  return [OPENS_TERMS, ONLY_A_LENGTH, OTHER_DECISION].some((title) => title.test(text));
 }
 
 /**
  * What a title such as "SQUALIFICA PER DUE GARE" imposes on the people under it. Its kind is "unknown"
- * for a ban whose length cannot be read. Null for a fine or a plain booking, which bars nobody.
+ * for a ban whose length cannot be read, or a change to an earlier one. Null for a fine or a plain
+ * booking, which bars nobody.
  */
 export function termsIn(title) {
   if (OF_A_CLUB.test(title)) return null;
+  if (OTHER_DECISION.test(title) || IS_REVISED.test(title)) return { kind: "unknown" };
   const yellowCount = numberOf(title.match(YELLOW_COUNT)?.[1]);
-  if (IS_BAN.test(title)) return banIn(title, yellowCount);
+  if (IS_BAN.test(title) || ONLY_A_LENGTH.test(title)) return banIn(title, yellowCount);
   return /diffid/i.test(title) ? { kind: "warning", yellowCount } : null;
 }
