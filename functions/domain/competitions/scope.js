@@ -35,7 +35,7 @@ const LEVEL_WORDS = {
 
 // What sets a competition apart from the league in which the same two clubs also meet.
 const MARK_WORDS = {
-  cup: /\b(coppa|trofeo|torneo|memorial)\b/gi,
+  cup: /\b((super)?coppa|trofeo|torneo|memorial)\b/gi,
   women: /\b(femminil[ei]|femm|donne|allieve|giovanissime)\b/gi,
   futsal: /\b(calcio a ?(5|cinque|7|8)|futsal|c5)\b/gi,
   amateurs: /\b(amatori|veterani)\b/gi,

@@ -50,11 +50,20 @@ export function isComunicato(lines) {
   );
 }
 
+function hasOtherWords(title) {
+  return /\p{L}{3}/u.test(withoutScopeWords(title.replace(DATE, "")).replace(WORDS_OF_A_DAY, ""));
+}
+
+function namesUnknownCompetition(title) {
+  return /^gare del campionato\b/i.test(title) && hasOtherWords(title);
+}
+
 /** A title names a competition, or only adds a girone or a level to the one above. Else null. */
 function scopeAfter(current, title) {
   const scope = scopeOf(title);
   const otherWords = withoutScopeWords(title).match(/\p{L}{3,}/gu) ?? [];
   if (namesCompetition(scope)) return otherWords.length <= MAX_OTHER_WORDS ? scope : null;
+  if (namesUnknownCompetition(title)) return { ...current, isUnknown: true };
   if (otherWords.length > 1 || !(scope.girone || (scope.level && otherWords.length === 0)))
     return null;
   return { ...current, girone: scope.girone, level: scope.level ?? current.level };
@@ -62,8 +71,7 @@ function scopeAfter(current, title) {
 
 /** Whether a line has nothing but a competition and its days, as "Eccellenza - 23/01/2027". */
 function isDatedTitle(title) {
-  const rest = withoutScopeWords(title.replace(DATE, "")).replace(WORDS_OF_A_DAY, "");
-  return namesCompetition(scopeOf(title)) && !/\p{L}{3}/u.test(rest);
+  return namesCompetition(scopeOf(title)) && !hasOtherWords(title);
 }
 
 /** The heading that holds after a line, or null if the line is no heading. */
@@ -91,13 +99,23 @@ function headingAfter(heading, text) {
   return { ...base, scope: scope ?? base.scope, day: day || titleDay || base.day };
 }
 
+/** "COPPA ITALIA" with "PROMOZIONE" on the next line is one title, and no league's. */
+function withCupOf(titleAbove, heading, text) {
+  const { marks, categories } = scopeOf(titleAbove);
+  const goesOn = marks.includes("cup") && categories.length === 0 && !/campionato/i.test(text);
+  if (!goesOn || heading.scope.marks.length > 0) return heading;
+  return { ...heading, scope: { ...heading.scope, marks } };
+}
+
 /** Gives each line that is no heading the `{ section, scope, day }` that it stands under. */
 function underHeadings(lines, { today }) {
   const body = [];
   let heading = { section: "results", scope: scopeOf(""), day: null };
+  let titleAbove = "";
   for (const line of lines.filter(({ text }) => text !== "")) {
     const next = headingAfter(heading, withYears(line.text, today));
-    heading = next ?? heading;
+    if (next) heading = withCupOf(titleAbove, next, line.text);
+    titleAbove = next ? line.text : "";
     if (!next || line.text.search(BLOCK) >= 0) body.push({ ...line, heading });
   }
   return body;

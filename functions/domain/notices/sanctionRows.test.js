@@ -108,6 +108,8 @@ test.each([
 test.each([
   ["club", [ONE_MATCH, "NERI UGO (MONTENEVE)"]],
   ["competition", ["COPPA ITALIA (FASE REGIONALE)", ONE_MATCH, ROSSI]],
+  ["cup with a title on two lines", ["COPPA ITALIA", "ECCELLENZA", ONE_MATCH, ROSSI]],
+  ["super cup", ["SUPERCOPPA ECCELLENZA", ONE_MATCH, ROSSI]],
 ])("a %s that we do not follow is passed over", (what, lines) => {
   expect(read(...lines)).toEqual([]);
 });
@@ -116,6 +118,7 @@ test.each([
   ["a club that plays in two such leagues", ["UNDER 15", ONE_MATCH, ROSSI]],
   ["a club that only resembles ours", [ONE_MATCH, "NERI UGO (VIRTUS CORNO)"]],
   ["a day on which the team has no match", ["GARE DEL 11/11/2026", ONE_MATCH, ROSSI]],
+  ["a league of an unknown name", ["GARE DEL CAMPIONATO CARNICO", ONE_MATCH, "NERI UGO (BORGO)"]],
   ["a ban with no length", ["SQUALIFICA FINO AL 31/11/2026", ROSSI]],
 ])("%s is a doubt", (what, lines) => {
   expect(read(...lines)).toMatchObject([{ kind: "doubt" }]);

@@ -8,6 +8,7 @@ import { isNameLike } from "./pairs.js";
 
 const DOUBTS = {
   unclearName: "La squadra non è scritta come la conosciamo.",
+  unknownCompetition: "Non riconosciamo il campionato scritto nel titolo.",
   manyTeams: "Più di una squadra ha questo nome.",
   noMatch: "In calendario la squadra non ha una partita in quei giorni.",
 };
@@ -58,5 +59,6 @@ export function teamsCalled(club, { scope, day }, { index, latestDay }) {
     candidateOf(appearances, { day, latestDay }),
   );
   const candidates = preferring(all, ({ hasMatch }) => hasMatch);
+  if (scope.isUnknown) return { candidates, doubt: DOUBTS.unknownCompetition };
   return { candidates, doubt: doubtAbout(candidates, named[0]?.isClear) };
 }
