@@ -10,7 +10,7 @@ function aPhoto(seed) {
     .toBuffer();
 }
 
-export async function tourShop({ desk, reader, match, standInsUrl }) {
+export async function tourShop({ desk, reader, match, clubId, standInsUrl }) {
   const shopper = aShopper(`${standInsUrl}/store`);
 
   async function buy(productId, orderId) {
@@ -49,5 +49,5 @@ export async function tourShop({ desk, reader, match, standInsUrl }) {
   await desk.call("media.withdrawItems", items);
   await desk.call("media.listWithdrawn", { matchId: match.id });
   await desk.call("media.removeForEveryone", spare);
-  await desk.call("media.removeEmblem", { kind: "crest", targetId: match.homeTeamId });
+  await desk.call("media.removeEmblem", { kind: "crest", targetId: clubId });
 }
