@@ -53,11 +53,21 @@ test.each([
   ["pratolungo allievi", "club-0-u17"],
   ["pratolungo giovanissimi", "club-0-u15"],
   ["pratolungo 2013", "club-0-u14"],
+  ["Pratolungo classe 2013", "club-0-u14"],
   ["A.S.D. Atletico Pratolungo", "club-0"],
   ["juniores girone b", "u19-B-2026"],
   ["2012 girone c", "u15-C-2026"],
 ])("%s finds %s first", async (typed, id) => {
   expect(await firstIdFor(typed)).toBe(id);
+});
+
+test("with nothing typed, a category's competitions and then its teams are suggested", async () => {
+  const { targets } = await search("", "u15");
+
+  expect(targets.map(({ id }) => id)).toEqual([
+    ...["u15-A-2026", "u15-B-2026", "u15-C-2026"],
+    ...Array(6).fill(expect.stringMatching(/^club-\d+-u15$/)),
+  ]);
 });
 
 test("a whole name is found among many longer ones", async () => {

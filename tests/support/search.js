@@ -3,7 +3,7 @@ import { candidateListsFor, candidateRowsOf } from "../../src/features/follows/c
 import { readFromServer } from "../../src/lib/firestore.js";
 
 /**
- * Gives `search(typed)`, which makes the Follow Picker's queries on a phone's `db`. It answers with
+ * Gives `search(typed, category)`, which makes the Follow Picker's queries on a phone's `db`. It gives
  * the `targets` in the order of their rows, and the `reads` that Firestore bills with no cache.
  */
 export function aSearcher(db, season) {
@@ -14,8 +14,8 @@ export function aSearcher(db, season) {
     return readings.get(String(key));
   }
 
-  return async function search(typed) {
-    const lists = candidateListsFor({ typed, season });
+  return async function search(typed, category) {
+    const lists = candidateListsFor({ typed, category, season });
     const answers = await Promise.all(lists.flatMap(({ sources }) => sources).map(read));
     const reads = answers.reduce((sum, answer) => sum + (answer?.length || 1), 0);
     return { targets: candidateRowsOf(lists, answers, typed).map(({ target }) => target), reads };

@@ -60,7 +60,8 @@ const CATEGORIES_BY_AGE = {
 
 /** What a search may mean. In 2026/27 "Aurora 2012" is a name, or else Aurora's Under 15. */
 export function readingsOf(typed, season) {
-  const birthYear = typed.match(/\b20\d\d\b/g)?.at(-1);
+  const phrase = typed.match(/\b((classe|annata|leva) )?20\d\d\b/gi)?.at(-1);
+  const birthYear = phrase?.slice(-4);
   const categories = CATEGORIES_BY_AGE[firstYearOf(season) + 1 - birthYear] ?? [];
-  return [typed, ...categories.map((category) => typed.replace(birthYear, category))];
+  return [typed, ...categories.map((category) => typed.replace(phrase, category))];
 }

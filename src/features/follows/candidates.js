@@ -1,5 +1,5 @@
 import { searchWordsFor } from "../../../functions/domain/search.js";
-import { searchSources, suggestionsSource } from "../../football/search/queries.js";
+import { searchSources, suggestionSources } from "../../football/search/queries.js";
 import { resultsOf } from "../../football/search/results.js";
 import { TARGETS, underHeadings } from "./targets.js";
 
@@ -11,7 +11,7 @@ export function isSearch(typed) {
   return searchWordsFor(typed).length > 0;
 }
 
-/** What the Follow Picker reads, as `{ targetType, maxResults, sources }` for each kind. */
+/** What the Follow Picker reads, as `{ targetType, maxResults, sources, category }` for each kind. */
 export function candidateListsFor({ typed, onlyType, category, season }) {
   const resultCounts = onlyType ? { [onlyType]: RESULTS_OF_ONE_KIND } : RESULT_COUNTS;
   const counts = isSearch(typed) ? resultCounts : SUGGESTION_COUNTS;
@@ -19,8 +19,8 @@ export function candidateListsFor({ typed, onlyType, category, season }) {
     const { collectionName } = TARGETS[targetType];
     const sources = isSearch(typed)
       ? searchSources(collectionName, { typed, season, maxResults })
-      : [suggestionsSource(collectionName, category, maxResults)];
-    return { targetType, maxResults, sources };
+      : suggestionSources(collectionName, { category, season, maxResults });
+    return { targetType, maxResults, sources, category: isSearch(typed) ? null : category };
   });
 }
 
@@ -35,9 +35,10 @@ function isLatestSeason({ seriesId }, index, targets) {
  */
 export function candidateRowsOf(lists, answers, typed) {
   const unused = [...answers];
-  const groups = lists.map(({ targetType, maxResults, sources }) => {
+  const groups = lists.map(({ targetType, maxResults, sources, category }) => {
     const own = unused.splice(0, sources.length);
     const rows = resultsOf(own, typed)
+      .filter((target) => !category || target.category === category)
       .filter(isLatestSeason)
       .slice(0, maxResults)
       .map((target) => ({ id: `${targetType}:${target.id}`, targetType, target }));

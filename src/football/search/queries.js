@@ -52,6 +52,10 @@ function everyWordSource(collectionName, typed, maxResults) {
   };
 }
 
+function recentDirectorySources(season) {
+  return [1, 0, -1].map((years) => directorySource(seasonStartingIn(firstYearOf(season) + years)));
+}
+
 /**
  * What to read for the "competitions", "grounds", "clubs", "teams" or "players" that match what was
  * typed and are not archived; with nothing typed, the first by name. `resultsOf` makes one list of it.
@@ -61,8 +65,7 @@ export function searchSources(collectionName, { typed, season, maxResults }) {
 
   // Old seasons would crowd a list that has no order, so the phone looks through the recent ones.
   if (collectionName === "competitions") {
-    const recent = [1, 0, -1].map((years) => seasonStartingIn(firstYearOf(season) + years));
-    return [wholeNameSource(collectionName, typed), ...recent.map(directorySource)];
+    return [wholeNameSource(collectionName, typed), ...recentDirectorySources(season)];
   }
   const readings = collectionName === "teams" ? readingsOf(typed, season) : [typed];
   return readings.flatMap((reading) => [
@@ -71,10 +74,13 @@ export function searchSources(collectionName, { typed, season, maxResults }) {
   ]);
 }
 
-/** The first "competitions" or "teams" of a category. */
-export function suggestionsSource(collectionName, category, maxResults) {
-  return {
-    key: keyOf("suggestions", collectionName, category, maxResults),
-    target: listOf(collectionName, [where("category", "==", category)], maxResults),
-  };
+/** What holds the first "competitions" or "teams" of a category, and maybe those of others. */
+export function suggestionSources(collectionName, { category, season, maxResults }) {
+  if (collectionName === "competitions") return recentDirectorySources(season);
+  return [
+    {
+      key: keyOf("suggestions", collectionName, category, maxResults),
+      target: listOf(collectionName, [where("category", "==", category)], maxResults),
+    },
+  ];
 }
