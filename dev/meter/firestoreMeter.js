@@ -124,6 +124,8 @@ export async function startFirestoreMeter({ projectId, ports }, onWrite) {
     totals,
     take,
     silenceListeners: () => relay.silence("Listen"),
+    loseNextUpdate: () =>
+      relay.lose("Listen", (bytes) => decode("ListenResponse", bytes).documentChange),
     stop: relay.stop,
   };
 }

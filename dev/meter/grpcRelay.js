@@ -40,7 +40,8 @@ function relayCall(client, server) {
 /**
  * Passes gRPC calls on to a port on loopback, unchanged. `watchCall(method)` gives
  * `{ onRequest, onReply }`, which see the bytes of each message of that call. `silence(method)`
- * passes no more replies to that method's open calls.
+ * passes no more replies to that method's open calls. `lose(method, isLast)` drops the replies to
+ * its latest call, up to the one that `isLast`.
  */
 export async function startGrpcRelay(targetPort, watchCall) {
   const upstream = connect(`http://${LOOPBACK}:${targetPort}`, SESSION_OPTIONS);
@@ -51,7 +52,7 @@ export async function startGrpcRelay(targetPort, watchCall) {
   relay.on("session", (session) => sessions.push(session));
   relay.on("stream", (client, headers) => {
     const server = upstream.request(headers);
-    const call = { method: headers[":path"].split("/").at(-1), server };
+    const call = { method: headers[":path"].split("/").at(-1), client, server };
     openCalls.add(call);
     client.on("close", () => openCalls.delete(call));
 
@@ -68,10 +69,17 @@ export async function startGrpcRelay(targetPort, watchCall) {
     }
   }
 
+  async function lose(method, isLast) {
+    const { client, server } = [...openCalls].findLast((call) => call.method === method);
+    server.unpipe().resume();
+    await new Promise((resolve) => onMessages(server, (bytes) => isLast(bytes) && resolve()));
+    server.pipe(client);
+  }
+
   function stop() {
     relay.close();
     for (const session of [...sessions, upstream]) session.destroy();
   }
 
-  return { port: relay.address().port, silence, stop };
+  return { port: relay.address().port, silence, lose, stop };
 }

@@ -1,7 +1,6 @@
 import {
   collection,
   disableNetwork,
-  doc,
   enableNetwork,
   getCountFromServer,
   getDocFromServer,
@@ -50,11 +49,11 @@ export function reconnect(db) {
 
 /**
  * All listeners share one connection, which can die in silence, and reading what they hold is
- * answered from the phone. So this asks that connection for a document that nobody listens to. An
+ * answered from the phone. So this asks that connection for `targets` that nobody listens to. An
  * answer comes only once every listener is up to date; without one, they get a new connection.
  */
-export async function checkConnection(db) {
-  const ask = () => readFromServer(doc(db, "weeks", "none"));
+export async function checkConnection(db, targets) {
+  const ask = () => Promise.all(targets.map(readFromServer));
   try {
     return await withDeadline(ask(), CHECK_DEADLINE);
   } catch {

@@ -23,6 +23,8 @@ jest.mock("firebase/firestore", () => ({
   collection: (db, name) => ({ name }),
   doc: (db, name) => ({ name }),
   where: (field, operator, value) => ({ field, value }),
+  and: () => ({}),
+  or: () => ({}),
   query: ({ name }, { field, value }) => ({ name, field, value }),
 }));
 

@@ -5,6 +5,7 @@ import { ShareButton } from "../components/sharing/ShareButton.js";
 import { MatchPoster } from "../features/matches/MatchPoster.js";
 import { MatchTabs } from "../features/matches/MatchTabs.js";
 import { formatKickoff, formatRound, shareTextOf } from "../football/matches/labels.js";
+import { useConnectionCheck } from "../football/matches/useConnectionCheck.js";
 import { useMatch } from "../football/matches/useMatch.js";
 import { useAccount } from "../hooks/useAccount.js";
 import { useToday } from "../hooks/useNow.js";
@@ -21,6 +22,7 @@ export default function MatchScreen({ navigation, route }) {
   const today = useToday();
   const query = useMatch(matchId);
   const match = query.data;
+  const connectionError = useConnectionCheck(match ? [match] : []);
 
   if (!match) {
     return (
@@ -50,7 +52,7 @@ export default function MatchScreen({ navigation, route }) {
       title={match.isRecovery ? `Recupero ${round}` : round}
       subtitle={formatKickoff(match, today)}
       actions={actions}
-      query={query}
+      query={{ ...query, error: query.error ?? connectionError }}
     >
       <MatchTabs
         key={matchId}

@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 import { deleteApp, initializeApp } from "firebase/app";
 import { collection, connectFirestoreEmulator, getFirestore } from "firebase/firestore";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
+import { missedGoalTargets } from "../../src/football/matches/queries.js";
 import { pageOf, readFromServer } from "../../src/lib/firestore.js";
 import { missingIndexOf } from "../support/indexes.js";
 import { withRules } from "../support/rules.js";
@@ -47,10 +48,7 @@ const SHAPES = {
   ),
   wholeNameSource: [["clubs", "Aurora"]],
   clubMatchesSource: [[["aurora"], DAY]],
-  suggestionsSource: [
-    ["competitions", "u15", 5],
-    ["teams", "u15", 5],
-  ],
+  suggestionSources: [["teams", { category: "u15", maxResults: 5 }]],
 };
 
 const sourceMakers = readdirSync("src", { recursive: true })
@@ -85,6 +83,16 @@ test.each(sourceMakers)("%s passes the rules and has its indexes", async (name, 
 
   const queryTargets = targets.filter(({ type }) => type !== "document");
   expect(meter.take().queries.map(missingIndexOf)).toEqual(queryTargets.map(() => null));
+});
+
+test("the check for missed goals passes the rules and needs no index of its own", async () => {
+  const matches = Array.from({ length: 15 }, (_, index) => {
+    return { id: `match-${index}`, homeScore: index, awayScore: 0 };
+  });
+
+  await Promise.all(missedGoalTargets(db, matches).map(readFromServer));
+
+  expect(meter.take().queries.map(missingIndexOf)).toEqual([null]);
 });
 
 test("a query with no limit is noticed", async () => {

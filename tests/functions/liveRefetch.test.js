@@ -1,7 +1,7 @@
 import { deleteApp, initializeApp } from "firebase/app";
 import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
-import { liveOfCompetitionSource } from "../../src/football/matches/queries.js";
+import { liveOfCompetitionSource, missedGoalTargets } from "../../src/football/matches/queries.js";
 import { checkConnection, listenToServer, readFromServer } from "../../src/lib/firestore.js";
 import { aLeague, anEvent, randomId, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
@@ -13,6 +13,11 @@ let editor, league, matchId, db, liveMatches, heard, onHeard;
 const scoresOf = (matches) =>
   matches.map(({ homeScore, awayScore }) => `${homeScore}-${awayScore}`);
 const scoreFor = (teamName) => send(editor, matchId, anEvent("goal", league.teams[teamName]));
+
+async function check() {
+  const shown = await readFromServer(liveMatches);
+  await checkConnection(db, missedGoalTargets(db, shown));
+}
 
 function hear(matches) {
   heard = scoresOf(matches);
@@ -44,7 +49,7 @@ afterEach(() => deleteApp(db.app));
 test("checking a connection that works costs one read", async () => {
   const readsBefore = meter.totals.reads;
 
-  await checkConnection(db);
+  await check();
 
   expect(meter.totals.reads - readsBefore).toBe(1);
 });
@@ -60,17 +65,33 @@ describe("after a goal that a silent listener missed", () => {
   });
 
   test("the listener has it by the time that the check ends", async () => {
-    await checkConnection(db);
+    await check();
 
     expect(heard).toEqual(["1-0"]);
   });
 
   test("the listener hears the next goal by itself once the check has run", async () => {
-    await checkConnection(db);
+    await check();
     const next = untilHeard("1-1");
 
     await scoreFor("Borgo");
 
     expect(await next).toEqual(["1-1"]);
+  });
+});
+
+describe("after a goal whose update was lost on a connection that works", () => {
+  beforeEach(() => Promise.all([meter.loseNextUpdate(), scoreFor("Borgo")]));
+
+  test("a plain read misses it too", async () => {
+    expect(scoresOf(await readFromServer(liveMatches))).toEqual(["0-0"]);
+  });
+
+  test("the check brings it to the listener", async () => {
+    const next = untilHeard("0-1");
+
+    await check();
+
+    expect(await next).toEqual(["0-1"]);
   });
 });

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { feedPathOf } from "../../../functions/domain/links.js";
-import { isLive } from "../../../functions/domain/match/status.js";
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Button } from "../../components/Button.js";
 import { Page } from "../../components/Page.js";
@@ -10,7 +9,7 @@ import { ShareButton } from "../../components/sharing/ShareButton.js";
 import { Text } from "../../components/Text.js";
 import { useOtherApp } from "../../components/useOtherApp.js";
 import { MatchRow } from "../../football/matches/MatchRow.js";
-import { SAFETY_REFETCH, usePagedQuery } from "../../hooks/useFirestore.js";
+import { useLivePagedQuery } from "../../hooks/useFirestore.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useServices } from "../../hooks/useServices.js";
 import { teamFixturesSource, teamResultsSource } from "./queries.js";
@@ -38,10 +37,6 @@ const TABS = [
   },
 ];
 
-function whileOneIsLive({ state }) {
-  return state.data?.pages[0].some(isLive) ? SAFETY_REFETCH.refetchInterval : false;
-}
-
 function renderMatch({ item }) {
   return <MatchRow match={item} showDay showCompetition showPlace />;
 }
@@ -65,7 +60,7 @@ function Subscription({ teamId }) {
 export function TeamCalendar({ team }) {
   const [tab, setTab] = useState("fixtures");
   const { sourceOf, empty } = TABS.find(({ value }) => value === tab);
-  const matches = usePagedQuery(sourceOf(team.id, useToday()), { refetchInterval: whileOneIsLive });
+  const matches = useLivePagedQuery(sourceOf(team.id, useToday()), { isLive: true });
   const category = CATEGORY_LABELS[team.category];
 
   return (

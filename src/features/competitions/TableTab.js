@@ -15,8 +15,8 @@ import { Text } from "../../components/Text.js";
 import { MatchdayStepper } from "../../football/competitions/MatchdayStepper.js";
 import { formatMatchday } from "../../football/matches/labels.js";
 import { liveOfCompetitionSource, liveShardSource } from "../../football/matches/queries.js";
+import { useConnectionCheck } from "../../football/matches/useConnectionCheck.js";
 import { useIsOffline } from "../../hooks/useConnection.js";
-import { useConnectionCheck } from "../../hooks/useConnectionCheck.js";
 import { SAFETY_REFETCH, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { colors, space } from "../../theme/tokens.js";
@@ -122,7 +122,7 @@ function MatchdayTable({ competition, view }) {
 
 function LiveTable({ competition, view }) {
   const query = useLiveQuery(liveOfCompetitionSource(competition.id), SAFETY_REFETCH);
-  const isBehind = Boolean(useConnectionCheck({ enabled: true }) ?? query.error);
+  const isBehind = Boolean(useConnectionCheck(query.data ?? [], { enabled: true }) ?? query.error);
   const heading = (
     <Row wrap style={styles.liveHeading}>
       {isBehind ? (

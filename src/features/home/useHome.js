@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { useConnectionCheck } from "../../football/matches/useConnectionCheck.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
 import { useToday } from "../../hooks/useNow.js";
@@ -86,6 +87,8 @@ export function useHome(follows) {
   const isLiveKnown = !liveQueries.some(({ isLoading, isFetched }) => isLoading && !isFetched);
   const agenda = useAgenda(userId, isLiveKnown ? topics : [], liveNow.matches);
 
-  const everything = { ...joinQueries([feed, ...liveQueries, ...agenda.queries]), data: feed.data };
+  const connectionError = useConnectionCheck(liveNow.matches);
+  const joined = joinQueries([feed, ...liveQueries, ...agenda.queries]);
+  const everything = { ...joined, data: feed.data, error: joined.error ?? connectionError };
   return { liveNow, agenda, feed, everything };
 }

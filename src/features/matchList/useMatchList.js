@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { idsIn, topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
 import { inListOrder } from "../../football/matches/matchSections.js";
+import { useConnectionCheck } from "../../football/matches/useConnectionCheck.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useConnectionCheck } from "../../hooks/useConnectionCheck.js";
 import { SAFETY_REFETCH } from "../../hooks/useFirestore.js";
 import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
 import { joinQueries } from "../../lib/joinQueries.js";
@@ -24,7 +24,6 @@ export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive }) {
   const topics = topicsOfFollows(useFollows().data ?? []);
   const [chosenCategory, chooseCategory] = useState(null);
   const [choices, setChoices] = useState({});
-  const connectionError = useConnectionCheck({ enabled: isLive });
   const options = isLive ? SAFETY_REFETCH : {};
 
   const competitions = playing.data ?? [];
@@ -39,8 +38,11 @@ export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive }) {
   const teamQueries = useLiveQueries(teamSourcesOf(userId, teamIds), options);
   const isListed = (match) => sections.some(({ id }) => id === match.competitionId);
 
+  const matchQueries = [...queries, ...teamQueries];
+  const connectionError = useConnectionCheck(distinctMatchesOf(matchQueries), { enabled: isLive });
+
   // The offline banner tells the age of the scores on screen, where there are any.
-  const scores = joinQueries([...queries, ...teamQueries]);
+  const scores = joinQueries(matchQueries);
   const everything = {
     data: playing.data,
     dataUpdatedAt: scores.dataUpdatedAt || playing.dataUpdatedAt,

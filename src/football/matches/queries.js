@@ -1,5 +1,6 @@
-import { collection, doc, limit, query, where } from "firebase/firestore";
+import { and, collection, doc, limit, or, query, where } from "firebase/firestore";
 import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
+import { groupBy } from "../../../functions/domain/groupBy.js";
 import { LIVE_SHARD_COUNT, liveShardOf } from "../../../functions/domain/match/liveShards.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { documentSource } from "../../lib/documentSource.js";
@@ -8,6 +9,8 @@ import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 // The most that firestore.rules lets one query list: more than a region's Sunday, or a match, holds.
 export const MAX_LISTED_MATCHES = 1000;
 const MAX_LISTED_EVENTS = 500;
+
+const SCORE_FIELDS = ["homeScore", "awayScore"];
 
 export const IDS_PER_LIVE_QUERY = MAX_QUERY_VALUES / LIVE_STATUSES.length;
 
@@ -69,6 +72,27 @@ export function liveOfTeamsSources(userId, teamIds) {
       where("teamIds", "array-contains-any", ids),
       where("status", "in", LIVE_STATUSES),
     ]),
+  );
+}
+
+function hasOneMoreGoal(matches) {
+  const cases = SCORE_FIELDS.flatMap((field) =>
+    [...groupBy(matches, (match) => match[field])].map(([score, alike]) => {
+      const ids = alike.map(({ id }) => id);
+      return and(where("id", "in", ids), where(field, "==", score + 1));
+    }),
+  );
+  return or(...cases);
+}
+
+/**
+ * For `checkConnection`: those of `liveMatches` that have one goal more than the phone knows. What
+ * it finds, Firestore also hands to their listeners. Finding none costs one read for 15 matches.
+ */
+export function missedGoalTargets(db, liveMatches) {
+  if (liveMatches.length === 0) return [doc(db, "matches", "none")];
+  return chunksOf(liveMatches, MAX_QUERY_VALUES / SCORE_FIELDS.length).map((matches) =>
+    query(collection(db, "matches"), hasOneMoreGoal(matches), limit(matches.length)),
   );
 }
 
