@@ -37,7 +37,7 @@ const OPEN_BRACKET = /\([^)]{0,40}$/;
 const CUT_TITLE = / (in|per|al|il)$/i;
 // "SQUALIFICA PER TRE GARE - ROSSI MARIO (AURORA)" has both on one line.
 const AFTER_TERMS =
-  /(?: - |: |(?<=\bINFR\.?\)|EFFETTIV[AE](?:\/E)?|\/20\d\d) (?!PER\b))(?=\p{Lu})/u;
+  /(?: - |: |(?<=\bINFR\.?\)|EFFETTIV[AE](?:\/E)?|\/20\d\d) (?!PER\b))(?![FS]INO AL\b)(?=\p{Lu})/u;
 
 const isInCapitals = (text) => text.slice(0, 6) === text.slice(0, 6).toUpperCase();
 const isInLowerCase = (text) => /^\p{Ll}/u.test(text);
@@ -60,7 +60,7 @@ export function isSanctionText(text) {
 function goesOn(text, next) {
   if (OPEN_BRACKET.test(text)) return /^[^(]*\)/.test(next);
   if (next.startsWith("(")) return !/[).]$/.test(text);
-  return opensTerms(text) && CUT_TITLE.test(text);
+  return opensTerms(text) && (CUT_TITLE.test(text) || /^per recidiv/i.test(next));
 }
 
 function withWrappedJoined(lines) {
@@ -104,27 +104,28 @@ function listedPeople(lines) {
   const worded = withWrappedJoined(lines).filter(({ text }) => /\p{L}/u.test(text));
   let above = {};
   for (const [at, { rows, heading, ...line }] of worded.entries()) {
-    const text = line.text.replace(BULLET, "");
+    let text = line.text.replace(BULLET, "");
     if (heading !== above.heading) above = { heading, prose: "" };
     const endsReason = MID_SENTENCE.test(above.prose) && /[^)]\.$/.test(text);
     const audience = !endsReason && audienceIn(text);
     if (audience) {
       above = { heading, audience, prose: "" };
-      continue;
+      // "CALCIATORI DIFFIDATI" also says the terms.
+      text = text.replace(/^\S+ /, "");
+      if (!opensTerms(text)) continue;
     }
 
-    let listed = text;
     if (isTitle(text, above)) {
       const [title] = text.split(AFTER_TERMS);
       above = { heading, audience: above.audience, title: { text: title, rows }, prose: "" };
-      listed = text.slice(title.length).replace(/^:/, "");
+      text = text.slice(title.length).replace(/^:/, "");
     }
-    const prose = listed.replace(PEOPLE, "").trim();
+    const prose = text.replace(PEOPLE, "").trim();
     const next = worded[at + 1]?.text ?? "";
     const isMentioned =
       above.isOtherList ||
       isWithinSentence(above.prose, prose || (isInLowerCase(next) ? next : ""));
-    people.push(...peopleIn(listed).map((person) => ({ ...above, ...person, rows, isMentioned })));
+    people.push(...peopleIn(text).map((person) => ({ ...above, ...person, rows, isMentioned })));
     // "Si revoca la squalifica di:" begins a list that the title above is not about.
     above = { ...above, prose, isOtherList: above.isOtherList || / .*:$/.test(prose) };
   }

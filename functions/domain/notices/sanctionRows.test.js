@@ -30,6 +30,11 @@ test.each([
   ],
   ["A CARICO DI ALLENATORI\nSQUALIFICA PER UNA GARA", { role: "coach", matches: 1 }],
   ["AMMONIZIONE CON DIFFIDA (IX INFR)", { isWarning: true, yellowCount: 9 }],
+  ["INIBIZIONE A TEMPO OPPURE SQUALIFICA A GARE: FINO AL 3/ 1/2027", { until: "2027-01-03" }],
+  ["SQUALIFICA\nFINO AL 3/1/2027", { until: "2027-01-03" }],
+  [`${ONE_MATCH}\nPER RECIDIVITA' IN AMMONIZIONE (V INFR)`, { matches: 1, yellowCount: 5 }],
+  ["CALCIATORI DIFFIDATI", { isWarning: true }],
+  ["ENTRANO IN DIFFIDA", { isWarning: true }],
   ["I AMMONIZIONE DIFFIDA", { isWarning: true, yellowCount: 1 }],
 ])("«%s» gives %j", (title, terms) => {
   expect(read(title, ROSSI)).toEqual([
@@ -86,6 +91,10 @@ test("a player called Coppa opens no cup", () => {
   expect(peopleIn(ONE_MATCH, "COPPA UGO (BORGO)")).toEqual(["COPPA UGO, Borgo 1920"]);
 });
 
+test("a player called Ammendola opens no list of fines", () => {
+  expect(peopleIn(ONE_MATCH, "AMMENDOLA UGO (BORGO)")).toEqual(["AMMENDOLA UGO, Borgo 1920"]);
+});
+
 test("a club's name may be cut at 25 letters", () => {
   expect(peopleIn(ONE_MATCH, "NERI UGO (POLISPORTIVA SAN GEMOLO A)")).toEqual([
     "NERI UGO, Polisportiva San Gemolo Alto",
@@ -98,6 +107,7 @@ test.each([
   "AMMENDA CON DIFFIDA",
   "CALCIATORI NON ESPULSI",
   "DEPLORAZIONE",
+  "III INFRAZIONE",
   "• AMMONIZIONE (I INFR)",
 ])("those under «%s» do not get the ban above", (title) => {
   expect(peopleIn(ONE_MATCH, ROSSI, title, "NERI UGO (BORGO)")).toEqual([

@@ -6,9 +6,9 @@ const NUMBER_WORDS = "una due tre quattro cinque sei sette otto nove dieci undic
 );
 const ROMAN_DIGITS = { i: 1, v: 5, x: 10 };
 
-const OPENS_TERMS =
-  /^(squalific|inibi|diffid|ammend|deplorazione|censura|(\S+ )?ammoni(zion|t[ie]\b))/i;
-const IS_BAN = /^(squalific|inibi)/i;
+const IS_LESSER =
+  /^(((entra\w* )?in )?diffid|ammend[ae]\b|deplorazione|censura|(\S+ )?(ammoni(zion|t[ie]\b)|infr(azione)?\b))/i;
+const IS_BAN = /^(squalific|inibi|[fs]ino al \d)/i;
 const ONLY_A_LENGTH = new RegExp(
   `^(per )?(${NUMBER_WORDS.join("|")}|\\d+) (gar[ae]|giornat[ae])( effettiv[ae])?( di squalifica)?:?$`,
   "i",
@@ -41,7 +41,7 @@ function banIn(title, yellowCount) {
 }
 
 export function opensTerms(text) {
-  return [OPENS_TERMS, ONLY_A_LENGTH, OTHER_DECISION].some((title) => title.test(text));
+  return [IS_BAN, IS_LESSER, ONLY_A_LENGTH, OTHER_DECISION].some((title) => title.test(text));
 }
 
 /**
