@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { ON_BOTH_PRESETS } from "./tests/onBothPresets.js";
 
 const ROOT = import.meta.dirname.replace(/\W/g, "\\$&");
@@ -74,7 +75,8 @@ export default {
   testTimeout: 120_000,
   // Firebase's idle connections would keep Jest alive for 45 seconds.
   forceExit: true,
-  maxWorkers: "100%",
+  // One more than the cores, since a test often waits for a timer or a lock.
+  maxWorkers: availableParallelism() + 1,
   workerIdleMemoryLimit: "1500MB",
   projects: [
     {

@@ -11,6 +11,12 @@ import { aShopper } from "../standIns/store/shopper.js";
 import { run, scratchFolder } from "./scratch.js";
 import { REQUIRED_SERVER_SETTINGS } from "./serverSettings.js";
 
+// Its ports follow the tests' ten, so that CI can run both at once.
+const RELEASE_SUITE = {
+  projectId: "demo-tribunetta-release",
+  ports: Object.fromEntries(Object.entries(TEST_SUITE.ports).map(([name, port]) => [name, port + 10])),
+};
+
 function writeSettings(file, entries) {
   return writeFile(file, entries.map(([name, value]) => `${name}=${value}\n`).join(""));
 }
@@ -36,11 +42,11 @@ async function installCopy() {
 }
 
 export async function checkServer() {
-  await startEmulators(TEST_SUITE, { projectFolder: await installCopy(), source: "functions" });
-  const context = adminContextOf(TEST_SUITE);
-  const reader = await createRemoteReader(TEST_SUITE, context);
+  await startEmulators(RELEASE_SUITE, { projectFolder: await installCopy(), source: "functions" });
+  const context = adminContextOf(RELEASE_SUITE);
+  const reader = await createRemoteReader(RELEASE_SUITE, context);
 
-  const shopper = aShopper(`${standInsUrlOf(TEST_SUITE)}/store`);
+  const shopper = aShopper(`${standInsUrlOf(RELEASE_SUITE)}/store`);
   const transaction = await shopper.payAtStore({ productId: "monthly" });
   await assert.rejects(reader.call("billing.confirmPurchase", transaction), {
     code: "failed-precondition",

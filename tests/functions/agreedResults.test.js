@@ -1,6 +1,7 @@
 import { aClubResult, aDerbyWithCorrespondents } from "../support/correspondents.js";
 import { aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const server = aServer();
 let desk;
@@ -10,7 +11,7 @@ beforeAll(async () => {
   desk = await server.anEditor();
 });
 
-beforeEach(async () => {
+setUpOnce(server, async () => {
   derby = await aDerbyWithCorrespondents(server, desk);
 });
 

@@ -2,11 +2,12 @@ import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { aLeague, anEvent, send } from "../support/league.js";
 import { anUpdate } from "../support/press.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
-let server, editor, league, matchId;
+const server = aServer();
+let editor, league, matchId;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
   matchId = await league.aMatch();

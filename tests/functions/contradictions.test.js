@@ -4,14 +4,14 @@ import { edit } from "../support/forms.js";
 import { aLeague, aLineup, aPlayer, send } from "../support/league.js";
 import { runScript } from "../support/scripts.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
-let server;
+const server = aServer();
 let editor;
 let league;
 let ids;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
   const playerId = await aPlayer(editor, league.teams.Aurora);

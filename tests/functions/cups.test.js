@@ -2,14 +2,14 @@ import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { edit } from "../support/forms.js";
 import { aPlayer, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 import { aGroupStage, aStagedCompetition, team } from "../support/stages.js";
 
-let server;
+const server = aServer();
 let desk;
 let cup;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   desk = await server.anEditor();
   cup = await aStagedCompetition(server, desk, { formula: "cup" });
   await cup.savePlan({ stages: [aGroupStage("groups", { A: cup.fields.teamIds.map(team) })] });

@@ -3,16 +3,17 @@ import { edit } from "../support/forms.js";
 import { aLeague, aLineup, aPlayer, aTeam } from "../support/league.js";
 import { playThrough } from "../support/playedMatches.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
-let server, editor, teamId;
+const server = aServer();
+let editor, teamId;
 
 async function readPairs(kind, caller = editor) {
   const { pairs } = await caller.call("newsroom.listDuplicates", { kind });
   return pairs.map((pair) => pair.map(({ id }) => id));
 }
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   teamId = await aTeam(editor);
 });

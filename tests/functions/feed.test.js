@@ -3,16 +3,16 @@ import { follow, publishColumn, publishReport } from "../support/follows.js";
 import { aLeague, aLineup, aPlayer, aResult, send } from "../support/league.js";
 import { startNextSeason } from "../support/seasons.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
-let server;
+const server = aServer();
 let editor;
 let league;
 let matchId;
 
 const readFeed = () => readQuery(server.db.collection("feed"));
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   league = await aLeague(editor);
   matchId = await league.aMatch();

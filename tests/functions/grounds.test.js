@@ -2,6 +2,7 @@ import { placeOf } from "../../functions/domain/teams/ground.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aResult, create, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const GELSI = {
   name: "Comunale dei Gelsi",
@@ -20,7 +21,7 @@ beforeAll(async () => {
   editor = await server.anEditor();
 });
 
-beforeEach(async () => {
+setUpOnce(server, async () => {
   league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
   clubId = league.teams.Aurora;
   usualId = await create(editor, "Ground", GELSI);

@@ -1,13 +1,14 @@
 import { edit } from "../support/forms.js";
 import { aLeague, aPlayer, aTeam, randomId } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const NAME = { firstName: "Tancredi", lastName: "Angiolillo" };
 
-let server, owner, league, Aurora, Borgo, playerId;
+const server = aServer();
+let owner, league, Aurora, Borgo, playerId;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   owner = await server.anEditor();
   league = await aLeague(owner, { category: "u15", teamNames: ["Aurora", "Borgo"] });
   ({ Aurora, Borgo } = league.teams);

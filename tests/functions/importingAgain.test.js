@@ -2,19 +2,20 @@ import { edit } from "../support/forms.js";
 import { anImporter } from "../support/importing.js";
 import { aLeague, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const HEADER = "Giornata;Data;Ora;Casa;Ospite;Risultato";
 const SHEET = [HEADER, "1;21/09/2025;11:00;Aurora;Borgo;", "1;21/09/2025;11:00;Colle;Dora;"];
 const PLAYED = SHEET.with(1, `${SHEET[1]}2-1`);
 
-let server, editor, league, desk, matchId;
+const server = aServer();
+let editor, league, desk, matchId;
 
 const readMatch = () => server.read(`matches/${matchId}`);
 const move = (fields) => edit(server, editor, "Match", matchId, fields);
 const remove = () => editor.call("newsroom.deleteMatch", { id: matchId });
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   league = await aLeague(editor, { teamNames: [], season: "2025/26" });
   desk = anImporter(server, editor, { competitionId: league.id });

@@ -1,6 +1,7 @@
 import { anImporter } from "../support/importing.js";
 import { aLeague } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const HEADER = "Turno;Data;Casa;Ospite;Risultato";
 const DRAW = [
@@ -10,15 +11,15 @@ const DRAW = [
   "Finale;24/05/2026;Borgo;Vincente Colle-Dora;",
 ];
 
-let server, editor, cup, desk;
+const server = aServer();
+let editor, cup, desk;
 
 async function readTies() {
   const { stages } = await server.read(`brackets/${cup.id}`);
   return stages[0].rounds.flatMap(({ ties }) => ties);
 }
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   cup = await aLeague(editor, {
     name: "Coppa",

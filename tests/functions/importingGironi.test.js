@@ -2,13 +2,15 @@ import { anImporter } from "../support/importing.js";
 import { aLeague, aTeam } from "../support/league.js";
 import { aPrintedCalendar } from "../support/printedCalendar.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const HEADER = "Giornata;Data;Casa;Ospite";
 const [ONE, OTHER] = ["1;20/09/2026;Aurora;Borgo", "1;20/09/2026;Colle;Dora"];
 const TWO_GIRONI = [`${HEADER};Girone`, `${ONE};A`, `${OTHER};B`];
 const TWO_CATEGORIES = [`${HEADER};Categoria`, `${ONE};Under 15`, `${ONE};Under 17`];
 
-let server, editor, inbox;
+const server = aServer();
+let editor, inbox;
 
 async function matchesByCompetition() {
   const matches = await inbox.stored("matches");
@@ -20,8 +22,7 @@ async function aDeskOf(fields) {
   return anImporter(server, editor, { competitionId: id });
 }
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   inbox = anImporter(server, editor);
 });

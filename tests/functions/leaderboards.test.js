@@ -3,10 +3,12 @@ import { edit } from "../support/forms.js";
 import { aLeague, aLineup, aPlayer, send } from "../support/league.js";
 import { aHomeWinBy } from "../support/playedMatches.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const season = "2026/27";
 
-let server, editor, subscriber, gironeA, gironeB, rossi, verdi;
+const server = aServer();
+let editor, subscriber, gironeA, gironeB, rossi, verdi;
 
 async function score(league, playerId, goals, matchday = 1) {
   const matchId = await league.aMatch(undefined, undefined, { matchday });
@@ -24,8 +26,7 @@ async function readScorers(category = "u15") {
   return (await server.stranger.call("stats.getCategoryScorers", { season, category })).rows;
 }
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   subscriber = await server.aSubscriber();
   const category = "u15";

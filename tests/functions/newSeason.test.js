@@ -5,13 +5,13 @@ import { aLeague, aPlayer, aResult, send } from "../support/league.js";
 import { aHomeWinBy } from "../support/playedMatches.js";
 import { startNextSeason } from "../support/seasons.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 import { aFinishedLeague, aKnockOut, aRound, place } from "../support/stages.js";
 
-let server;
+const server = aServer();
 let editor;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
 });
 

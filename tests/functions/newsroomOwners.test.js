@@ -1,6 +1,7 @@
 import { aGemAbout, edit, publish } from "../support/forms.js";
 import { aLeague, aPlayer, aResult, aTeam, create, randomId, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const REFUSED = { code: "permission-denied" };
 
@@ -17,7 +18,7 @@ beforeAll(async () => {
   photographer = await server.anEditor("photographer");
 });
 
-beforeEach(async () => {
+setUpOnce(server, async () => {
   league = await aLeague(desk, { teamNames: ["Aurora", "Borgo"] });
   matchId = await league.aMatch();
 });

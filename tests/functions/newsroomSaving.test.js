@@ -11,6 +11,7 @@ import {
   send,
 } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const server = aServer();
 let editor;
@@ -20,7 +21,7 @@ beforeAll(async () => {
   editor = await server.anEditor();
 });
 
-beforeEach(async () => {
+setUpOnce(server, async () => {
   league = await aLeague(editor);
 });
 

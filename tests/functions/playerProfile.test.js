@@ -2,6 +2,7 @@ import { refreshLeaderboards } from "../../functions/storage/leaderboards/refres
 import { aLeague, aLineup, anEvent, aPlayer, send } from "../support/league.js";
 import { aHomeWinBy, playThrough } from "../support/playedMatches.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const server = aServer();
 let editor, subscriber, league, playerId;
@@ -11,7 +12,7 @@ beforeAll(async () => {
   subscriber = await server.aSubscriber();
 });
 
-beforeEach(async () => {
+setUpOnce(server, async () => {
   league = await aLeague(editor);
   const biography = { birthYear: 2008, position: "FW", strengths: ["Dribbling"] };
   playerId = await aPlayer(editor, league.teams.Aurora, biography);

@@ -1,11 +1,12 @@
 import { send } from "../support/league.js";
 import { aMatchToWriteAbout } from "../support/press.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
-let server, editor, matchId, rossi, bianchi, verdi;
+const server = aServer();
+let editor, matchId, rossi, bianchi, verdi;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   ({ matchId, rossi, bianchi, verdi } = await aMatchToWriteAbout(editor));
 });

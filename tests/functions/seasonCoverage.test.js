@@ -1,6 +1,7 @@
 import { handOverAll } from "../../functions/features/newsroom/staff/handOverAll.js";
 import { aLeague, create, randomId } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const server = aServer();
 let desk;
@@ -9,7 +10,7 @@ let ugo;
 let league;
 let matchId;
 
-beforeEach(async () => {
+setUpOnce(server, async () => {
   [desk, dario, ugo] = await Promise.all([1, 2, 3].map(() => server.anEditor()));
   league = await aLeague(desk, { teamNames: ["Aurora", "Borgo"] });
   matchId = await league.aMatch();

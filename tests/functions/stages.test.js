@@ -5,14 +5,14 @@ import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { edit } from "../support/forms.js";
 import { aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 import { aFinishedLeague, aPlayOff } from "../support/stages.js";
 
-let server;
+const server = aServer();
 let desk;
 let league;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   desk = await server.anEditor();
   league = await aFinishedLeague(server, desk);
 });

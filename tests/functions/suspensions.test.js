@@ -1,13 +1,14 @@
 import { aSendingOff } from "../support/discipline.js";
 import { aPlayer, aTeam, randomId, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const TWO_MATCHES = "SQUALIFICA PER DUE GARE EFFETTIVE";
 
-let server, desk, scene;
+const server = aServer();
+let desk, scene;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   desk = await server.anEditor();
   scene = await aSendingOff(desk);
 });

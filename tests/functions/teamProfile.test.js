@@ -11,6 +11,7 @@ import {
 } from "../support/league.js";
 import { playThrough } from "../support/playedMatches.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const server = aServer();
 let editor, subscriber, league, aurora;
@@ -20,7 +21,7 @@ beforeAll(async () => {
   subscriber = await server.aSubscriber();
 });
 
-beforeEach(async () => {
+setUpOnce(server, async () => {
   league = await aLeague(editor);
   aurora = league.teams.Aurora;
 });

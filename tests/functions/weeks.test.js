@@ -3,20 +3,21 @@ import { liveMatchesIn, liveShardOf } from "../../functions/domain/match/liveSha
 import { edit } from "../support/forms.js";
 import { aLeague, anEvent, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
+import { setUpOnce } from "../support/setUpOnce.js";
 
 const MONDAY = "2026-10-12";
 const SATURDAY = "2026-10-17";
 const SUNDAY = "2026-10-18";
 
-let server, editor, league, matchId;
+const server = aServer();
+let editor, league, matchId;
 
 const readWeek = async (monday) => competitionsIn(await server.read(`weeks/${monday}`));
 const shardPath = () => `liveShards/${liveShardOf(league.id)}`;
 const readLive = async () => liveMatchesIn(await server.read(shardPath()));
 const lastWriteTo = async (path) => (await server.db.doc(path).get()).updateTime;
 
-beforeEach(async () => {
-  server = aServer();
+setUpOnce(server, async () => {
   editor = await server.anEditor();
   league = await aLeague(editor, { teamNames: ["Aurora", "Borgo", "Colle", "Duomo"] });
   matchId = await league.aMatch("Aurora", "Borgo", { day: SUNDAY });

@@ -5,7 +5,9 @@ import { withRules } from "../support/rules.js";
 const { as, store, whoMay } = withRules();
 
 const target = { id: "aurora" };
-const FOLLOW = newFollow({ userId: "reader", targetType: "team", target, now: 1 });
+const follow = newFollow({ userId: "reader", targetType: "team", target, now: 1 });
+// The app's SDK refuses an object that was made outside the test file's sandbox.
+const FOLLOW = JSON.parse(JSON.stringify(follow));
 const PATH = `follows/${followIdOf(FOLLOW)}`;
 const { notify } = FOLLOW;
 
