@@ -14,7 +14,9 @@ import { REQUIRED_SERVER_SETTINGS } from "./serverSettings.js";
 // Its ports follow the tests' ten, so that CI can run both at once.
 const RELEASE_SUITE = {
   projectId: "demo-tribunetta-release",
-  ports: Object.fromEntries(Object.entries(TEST_SUITE.ports).map(([name, port]) => [name, port + 10])),
+  ports: Object.fromEntries(
+    Object.entries(TEST_SUITE.ports).map(([name, port]) => [name, port + 10]),
+  ),
 };
 
 function writeSettings(file, entries) {

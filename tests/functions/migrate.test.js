@@ -15,7 +15,7 @@ function decompressed(key, value) {
   return value?.type === "Buffer" ? decompress(Buffer.from(value.data)) : value;
 }
 
-/** Every document by path. `server.dump()` would ask each one for its subcollections. */
+/** Every document by path, without what differs between two copies of the data. */
 async function documentsIn(db) {
   const queries = [...(await db.listCollections()), db.collectionGroup("events")];
   const snapshots = await Promise.all(queries.map((query) => query.get()));

@@ -1,5 +1,6 @@
 import { setRole } from "../../functions/features/accounts/roles.js";
 import { newsroom } from "../../functions/features/newsroom/index.js";
+import { aSendingOff } from "../support/discipline.js";
 import { aLeague, aPlayer, aTeam, create, randomId } from "../support/league.js";
 import { aServer } from "../support/server.js";
 
@@ -21,6 +22,7 @@ const aSmallLeague = () => aLeague(owner, { teamNames: ["Aurora", "Borgo"] });
 const anOwnedMatch = async () => (await aSmallLeague()).aMatch();
 const anOwnedGround = () => create(owner, "Ground", { name: "Comunale" });
 const anOwnedPlayer = async () => aPlayer(owner, await aTeam(owner));
+const anOwnedSanction = async () => (await aSendingOff(owner)).aSanction();
 const saving = (id, fields) => ({ id, version: 1, formId: randomId(), fields });
 
 async function aMerge() {
@@ -87,6 +89,10 @@ const OWNER_INPUTS = {
     const { id, fields } = await aSmallLeague();
     return { season: fields.season, competitions: [{ id, teamIds: fields.teamIds }] };
   },
+  saveSanction: async () => saving(await anOwnedSanction(), { matches: 3 }),
+  getSanction: async () => ({ id: await anOwnedSanction() }),
+  deleteSanction: async () => ({ id: await anOwnedSanction() }),
+  listSanctions: async () => ({ competitionId: (await aSmallLeague()).id }),
   previewMerge: aMerge,
   merge: aMerge,
   listMerges: async () => ({ kind: "team", id: await aTeam(owner) }),

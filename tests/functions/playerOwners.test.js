@@ -69,6 +69,9 @@ describe("a player who joins a team that was handed over", () => {
     const form = { id: randomId(), version: 0, formId: randomId(), fields };
     await desk.call("newsroom.savePlayer", form);
 
-    await expect(desk.call("newsroom.savePlayer", form)).resolves.toEqual({ id: form.id, hidden: false });
+    await expect(desk.call("newsroom.savePlayer", form)).resolves.toEqual({
+      id: form.id,
+      hidden: false,
+    });
   });
 });
