@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer, request } from "node:http";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
+import { createDateCorrector } from "./documentDates.js";
 import { channelIdOf, removeTargets, resendTarget, targetsAddedBy } from "./emulatorListeners.js";
 
 async function forward({ url, method, headers, socket }, body, port) {
@@ -25,6 +26,7 @@ export async function aProxy(emulatorPorts) {
   const sockets = new Set();
   const listeners = new Set();
   const servers = [];
+  const correctDates = createDateCorrector();
 
   function accept(socket) {
     sockets.add(socket);
@@ -42,6 +44,10 @@ export async function aProxy(emulatorPorts) {
 
     const reply = await forward(incoming, body, emulatorPorts[emulator]);
     await Promise.all(targets.map(resendTarget));
+    if (channelId && incoming.method === "GET" && reply.status === 200) {
+      reply.body = correctDates(reply.body);
+      delete reply.headers["content-length"];
+    }
 
     if (silentChannelIds.includes(channelId)) return;
     if (signal === "oneWay" && emulator !== "firestore") response.destroy();
