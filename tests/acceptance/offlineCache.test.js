@@ -9,7 +9,7 @@ import { aPhotoOnSale } from "../support/media.js";
 import { aPhone, openTab, tap, untilGone } from "../support/phone.js";
 import { savedCacheOf } from "../support/storage.js";
 
-const ROW = "Aurora 2–1 Borgo, Finale";
+const ROW = /^Aurora 2–1 Borgo, Finale(, con foto)?$/;
 const DAY = addDays(today(), 20);
 let editor;
 let league;
