@@ -63,11 +63,11 @@ export function weekendProgressOf(entries, { editorId, today }) {
   });
 }
 
-/** Of a weekend's matchdays, the first after the given one that has results to enter, or null. */
+/** Of a weekend's matchdays, the next of another girone that has results to enter, or null. */
 export function nextToEnter(matchdays, { competitionId, matchday }) {
   const index = matchdays.findIndex(
     (other) => other.competitionId === competitionId && other.matchday === matchday,
   );
   const others = [...matchdays.slice(index + 1), ...matchdays.slice(0, Math.max(index, 0))];
-  return others.find(({ toEnter }) => toEnter > 0) ?? null;
+  return others.find((other) => other.competitionId !== competitionId && other.toEnter > 0) ?? null;
 }

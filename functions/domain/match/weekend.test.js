@@ -14,6 +14,11 @@ test.each([
   ["passes over a complete one", [aGirone("A", 2), aGirone("B", 0), aGirone("C", 1)], "C"],
   ["goes on from the top", [aGirone("B", 1), aGirone("A", 2)], "B"],
   ["is never the one just saved", [aGirone("B", 0), aGirone("A", 2)], undefined],
+  [
+    "is not its own other matchday",
+    [aGirone("A", 0), { ...aGirone("A", 2), matchday: 30 }],
+    undefined,
+  ],
 ])("the next girone %s", (_, gironi, nextId) => {
   expect(nextToEnter(gironi, aGirone("A"))?.competitionId).toBe(nextId);
 });
