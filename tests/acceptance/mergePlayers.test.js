@@ -30,7 +30,8 @@ beforeEach(async () => {
 
 test("the desk merges a likely pair, and can take that back", async () => {
   await send(desk, await league.aMatch(), aHomeWinBy(keptId, 3));
-  await send(desk, await league.aMatch("Aurora", "Borgo", { matchday: 2 }), aHomeWinBy(goneId, 2));
+  const anotherDay = { matchday: 2, day: "2026-10-25" };
+  await send(desk, await league.aMatch("Aurora", "Borgo", anotherDay), aHomeWinBy(goneId, 2));
   await openPlayers();
   await tap("Possibili doppioni");
 

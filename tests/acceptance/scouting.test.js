@@ -37,14 +37,6 @@ beforeAll(async () => {
   await play(adults, [prodigyId, await aForward(firstTeamId, VETERAN, 1995)], 2);
 });
 
-// The lists are the whole project's, and under Jest only their first rows are drawn.
-afterAll(async () => {
-  for (const { league, matchId } of played) {
-    await send(editor, matchId, { type: "takeBack" });
-    await rankCompetition(backend.db, league.id);
-  }
-});
-
 async function openProvince() {
   await aPhone({ user: scout });
   await tap("Classifiche dei giocatori");
@@ -60,64 +52,74 @@ async function expectRows(...names) {
   await waitFor(() => expect(namesShown()).toEqual(names));
 }
 
-test("from Home a scout sees the best of several categories, each with his league", async () => {
-  await openProvince();
+describe("the region's lists", () => {
+  // The lists are the whole project's, and under Jest only their first rows are drawn.
+  afterAll(async () => {
+    for (const { league, matchId } of played) {
+      await send(editor, matchId, { type: "takeBack" });
+      await rankCompetition(backend.db, league.id);
+    }
+  });
 
-  await expectRows(BOMBER, PRODIGY);
-  expect(screen.getByText("Under 15 · Girone C")).toBeOnTheScreen();
-});
+  test("from Home a scout sees the best of several categories, each with his league", async () => {
+    await openProvince();
 
-test("a birth year keeps only those born in it", async () => {
-  await openProvince();
+    await expectRows(BOMBER, PRODIGY);
+    expect(screen.getByText("Under 15 · Girone C")).toBeOnTheScreen();
+  });
 
-  await tap("Anno di nascita");
-  await tap(`Nati nel ${UNDER_15_YEAR}`, "radio");
+  test("a birth year keeps only those born in it", async () => {
+    await openProvince();
 
-  await expectRows(BOMBER);
-});
+    await tap("Anno di nascita");
+    await tap(`Nati nel ${UNDER_15_YEAR}`, "radio");
 
-test("«Sotto età» keeps the boy who plays with adults, with his minutes there", async () => {
-  await openProvince();
+    await expectRows(BOMBER);
+  });
 
-  await tap("Sotto età", "checkbox");
+  test("«Sotto età» keeps the boy who plays with adults, with his minutes there", async () => {
+    await openProvince();
 
-  await expectRows(PRODIGY);
-  expect(screen.getByText("Sotto età · 90 min")).toBeOnTheScreen();
-});
+    await tap("Sotto età", "checkbox");
 
-test("two ticked rows are compared", async () => {
-  await openProvince();
+    await expectRows(PRODIGY);
+    expect(screen.getByText("Sotto età · 90 min")).toBeOnTheScreen();
+  });
 
-  await tap(`Confronta ${BOMBER}`, "checkbox");
-  await tap(`Confronta ${PRODIGY}`, "checkbox");
-  await tap("Confronta");
+  test("two ticked rows are compared", async () => {
+    await openProvince();
 
-  expect(await screen.findByLabelText(`Cambia ${BOMBER}`)).toBeOnTheScreen();
-  expect(screen.getByLabelText(`Cambia ${PRODIGY}`)).toBeOnTheScreen();
-});
+    await tap(`Confronta ${BOMBER}`, "checkbox");
+    await tap(`Confronta ${PRODIGY}`, "checkbox");
+    await tap("Confronta");
 
-test("from Competizioni a free reader finds the leaderboards locked and the scorers open", async () => {
-  await aPhone({ link: "tribunetta://competizioni" });
-  await tap(/I migliori della regione/);
-  await screen.findByText("Le classifiche sono per gli abbonati");
+    expect(await screen.findByLabelText(`Cambia ${BOMBER}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Cambia ${PRODIGY}`)).toBeOnTheScreen();
+  });
 
-  await tap(/Marcatori di categoria/);
-  await tap("Under 15", "radio");
+  test("from Competizioni a free reader finds the leaderboards locked and the scorers open", async () => {
+    await aPhone({ link: "tribunetta://competizioni" });
+    await tap(/I migliori della regione/);
+    await screen.findByText("Le classifiche sono per gli abbonati");
 
-  expect(
-    await screen.findByLabelText(new RegExp(`${BOMBER}, 4 gol, Aurora, Girone C`)),
-  ).toBeOnTheScreen();
-});
+    await tap(/Marcatori di categoria/);
+    await tap("Under 15", "radio");
 
-test("a squad sorts by goals", async () => {
-  await aPhone({ user: scout, link: `tribunetta://squadra/${firstTeamId}` });
-  await tap("Rosa", "tab");
+    expect(
+      await screen.findByLabelText(new RegExp(`${BOMBER}, 4 gol, Aurora, Girone C`)),
+    ).toBeOnTheScreen();
+  });
 
-  await tap("Gol", "tab");
+  test("a squad sorts by goals", async () => {
+    await aPhone({ user: scout, link: `tribunetta://squadra/${firstTeamId}` });
+    await tap("Rosa", "tab");
 
-  const [first, second] = screen.getAllByLabelText(/: Presenze/);
-  expect(first).toHaveAccessibleName(
-    `${PRODIGY}: Presenze 1, Minuti 90, Gol 2, Cartellini 0/0, Voto —`,
-  );
-  expect(second).toHaveAccessibleName(new RegExp(`^${VETERAN}`));
+    await tap("Gol", "tab");
+
+    const [first, second] = screen.getAllByLabelText(/: Presenze/);
+    expect(first).toHaveAccessibleName(
+      `${PRODIGY}: Presenze 1, Minuti 90, Gol 2, Cartellini 0/0, Voto —`,
+    );
+    expect(second).toHaveAccessibleName(new RegExp(`^${VETERAN}`));
+  });
 });
