@@ -39,7 +39,8 @@ const MARK_WORDS = {
   women: /\b(femminil[ei]|femm|donne|allieve|giovanissime)\b/gi,
   futsal: /\b(calcio a ?(5|cinque|7|8)|futsal|c5)\b/gi,
   amateurs: /\b(amatori|veterani)\b/gi,
-  children: /\b(esordienti|pulcini|primi calci|piccoli amici)\b/gi,
+  beginners: /\besordienti\b/gi,
+  children: /\b(pulcini|primi calci|piccoli amici)\b/gi,
   friendly: /\bamichevol[ei]\b/gi,
   national: /\b(serie [a-d]\d?|nazionali)\b/gi,
 };
@@ -95,7 +96,9 @@ export function fitsScope(own, { categories, level, girone, marks }) {
   // A cup may span categories, but "Under 17" alone never means the women's league.
   const takesAny =
     own.categories.length === 0 && own.marks.includes("women") === marks.includes("women");
-  const isCategoryOpen = categories.length === 0 || takesAny;
+  const isForChildren = own.marks.includes("beginners") || own.marks.includes("children");
+  const isTooOld = isForChildren && categories.every((category) => CATEGORIES.includes(category));
+  const isCategoryOpen = categories.length === 0 || (takesAny && !isTooOld);
   return (
     (isCategoryOpen || own.categories.some((category) => categories.includes(category))) &&
     (!level || !own.level || level === own.level) &&

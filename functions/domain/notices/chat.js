@@ -1,4 +1,5 @@
 import { fitsScope, namesCompetition, scopeOf } from "../competitions/scope.js";
+import { birthYearsIn, withYearAsCategory } from "./birthYears.js";
 import { scan } from "./mentions.js";
 import { readLoosely, readPairing } from "./messageMatch.js";
 import {
@@ -26,6 +27,7 @@ const HEADING_LASTS_MINUTES = 10;
 function readText({ scanned, pairings }, { heading, message }) {
   const { text } = scanned;
   const isList = pairings.length > 1;
+  const clues = { scanned, message, years: birthYearsIn({ scanned, pairings }, message.day) };
   const parts = pairings.map(({ end, between }, at) => ({
     before: at === 0 ? text.slice(0, pairings[0].start) : "",
     between,
@@ -37,7 +39,7 @@ function readText({ scanned, pairings }, { heading, message }) {
   if (pairings.length === 0) {
     const says = saidIn({ before: "", between: "", after: `§ ${spreadScoreIn(text)} § ${text}` });
     const isNews = says && (scanned.mentions.length > 0 || scoresIn(text).length > 0);
-    return isNews ? [readLoosely({ scanned, says, scope: scopeFor(text), message })] : [];
+    return isNews ? [readLoosely({ ...clues, says, scope: scopeFor(text) })] : [];
   }
 
   // Between two matches of one line, a category or a score may be that of either.
@@ -49,7 +51,7 @@ function readText({ scanned, pairings }, { heading, message }) {
     if (!said) return [];
     const says = hasScoresFirst ? { ...said, doubt: DOUBTS.unclearScore } : said;
     const scope = scopeFor(isMixed ? "" : [parts[0].before, between, after].join(" § "));
-    return [readPairing(pairing, { scanned, says, scope, message })];
+    return [readPairing(pairing, { ...clues, says, scope })];
   });
 }
 
@@ -86,7 +88,7 @@ function readMessage(message, index) {
   let competition = "";
   let qualifier = "";
   for (const entry of entriesOf(message, index)) {
-    const { text } = entry.scanned;
+    const text = withYearAsCategory(entry.scanned.text, message.day);
     const heading = `${competition} § ${qualifier}`;
     const mayBeHeading =
       entry.pairings.length === 0 &&
@@ -109,7 +111,7 @@ const textOf = ({ lines }) => lines.map((line) => line.text).join("\n");
 /** A message under its sender's `previous` one, if that was a heading such as "Juniores". */
 function underHeading(message, previous, { vocabulary }) {
   if (!previous || message.minutes - previous.minutes > HEADING_LASTS_MINUTES) return message;
-  const text = textOf(previous);
+  const text = withYearAsCategory(textOf(previous), previous.day);
   if (text.length > MAX_HEADING_LENGTH || scoresIn(text).length > 0) return message;
 
   const isQualifier = announcesUnfinished(text) && scan(text, vocabulary).mentions.length === 0;
@@ -126,7 +128,7 @@ function tellsOfNextGoal(text, fact) {
 
 /** A sender's last sure result, as their next message corrects it or adds its scorers; or null. */
 function amended(earlier, message, readings) {
-  const text = textOf(message);
+  const text = withYearAsCategory(textOf(message), message.day);
   const [fact] = earlier.facts;
   const lines = [...earlier.lines, ...message.lines];
   const scores = scoresIn(text).map(({ result }) => ({ ...fact, ...result }));

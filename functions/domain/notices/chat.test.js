@@ -1,5 +1,6 @@
 import { outcomeOf, proposalsFor } from "../../../tests/support/notices.js";
 import { kindOf } from "./readNotice.js";
+import { DOUBTS } from "./readings.js";
 
 const from = (sender, text, time = "18:00") => `[15/11/26, ${time}:00] ${sender}: ${text}`;
 
@@ -176,6 +177,20 @@ test.each(["15:20", "16:30"])(
     expect(outcomeOf(from("Gino", "Colle-Union 1-0", time))).toBe("doubt e2");
   },
 );
+
+test.each([
+  ["11:00", "Colle-Union 3-1"],
+  ["14:59", "finale Colle-Union 3-1"],
+  ["15:00", "Colle-Union 0-0"],
+])("a score sent at %s, before any play, is a doubt: «%s»", (time, text) => {
+  expect(proposalsFor(from("Gino", text, time))).toMatchObject([
+    { kind: "doubt", candidates: ["e2"], reason: DOUBTS.beforeKickoff },
+  ]);
+});
+
+test("a postponement sent before the kick-off is sure", () => {
+  expect(outcomeOf(from("Gino", "Colle-Union rinviata", "11:00"))).toBe("e2 postponed");
+});
 
 test("a running score gives way to the final one", () => {
   expect(outcomeOf(from("Gino", "Colle-Union 1-0", "15:20"), from("Gino", "Colle-Union 2-1"))).toBe(

@@ -1,6 +1,7 @@
 import { fitsScope } from "../competitions/scope.js";
 import { defaultMatchLength } from "../teams/categories.js";
 import { mondayOf } from "../time.js";
+import { fitsBirthYear } from "./birthYears.js";
 import { preferring } from "./fixtures.js";
 import { eitherWay, swapped } from "./messageText.js";
 import { looseCandidates } from "./pairs.js";
@@ -33,15 +34,24 @@ function isRecentFor(says, { day }) {
   };
 }
 
-// More goals than the minutes allow mean that the match was played earlier than is stored.
-function wasSentDuringPlay({ fixture, kind, homeScore, awayScore }, { day, minutes }) {
-  if (kind !== "result" || fixture.day !== day || !fixture.time || minutes === null) return false;
+function fitsClues(fixture, { scope, years }) {
+  const fitsYear = (year) => !year.isClear || fitsBirthYear(fixture, year);
+  return fitsScope(fixture.scope, scope) && years.every(fitsYear);
+}
+
+/** How long after its match's kick-off, on the same day, a result was sent. Null if unknown. */
+function minutesPlayed({ fixture, kind }, { day, minutes }) {
+  if (kind !== "result" || fixture.day !== day || !fixture.time || minutes === null) return null;
   const [hour, minute] = fixture.time.split(":").map(Number);
-  const played = minutes - 60 * hour - minute;
+  return minutes - 60 * hour - minute;
+}
+
+// More goals than the minutes allow mean that the match was played earlier than is stored.
+function mayBeRunningScore({ fixture, homeScore, awayScore }, played) {
   const isPossible = homeScore + awayScore <= 1 + played / QUICKEST_MINUTES_A_GOAL;
   const { matchLength, category } = fixture.competition;
   const lasts = (matchLength ?? defaultMatchLength(category)) + SHORTEST_INTERVAL_MINUTES;
-  return played > 0 && played < lasts && isPossible;
+  return played < lasts && isPossible;
 }
 
 // "Alba-Borgo 2-1 Borgo" has the winner's goals first.
@@ -57,21 +67,25 @@ function endsWithLoser({ fixture, homeScore, awayScore }, pairing, { tokens, men
 }
 
 /** A message whose clubs are not both clear. Unless it has two names in order, so is its score. */
-export function readLoosely({ scanned, says, scope, message }) {
+export function readLoosely(clues) {
+  const { scanned, says, years, message } = clues;
   const isRecent = isRecentFor(says, message);
-  const isPossible = (fixture) => isRecent(fixture) && fitsScope(fixture.scope, scope);
+  const isPossible = (fixture) => isRecent(fixture) && fitsClues(fixture, clues);
   const facts = looseCandidates(scanned, isPossible).flatMap((candidate) => {
     const isInOrder = candidate.spelling || says.statements.length > 1;
     const statements = isInOrder ? says.statements : eitherWay(says.statements[0]);
-    return statements.map((statement) => ({ ...statement, ...candidate }));
+    // Remembered as a part of the club's name, a birth year would no longer tell the category.
+    const holdsYear = years.some(({ text }) => candidate.spelling?.text.includes(text));
+    const spelling = holdsYear ? undefined : candidate.spelling;
+    return statements.map((statement) => ({ ...statement, ...candidate, spelling }));
   });
   return doubtful(facts.length > 0 ? DOUBTS.unclearName : DOUBTS.noMatch, facts);
 }
 
 function readWithoutRecentMatch(pairing, clues) {
-  const { says, scope, message } = clues;
+  const { says, message } = clues;
   const isRecent = isRecentFor(says, message);
-  const fits = (fixture) => fitsScope(fixture.scope, scope);
+  const fits = (fixture) => fitsClues(fixture, clues);
 
   const reversed = pairing.reversed.filter((fixture) => fits(fixture) && isRecent(fixture));
   if (reversed.length > 0) {
@@ -92,10 +106,10 @@ function readWithoutRecentMatch(pairing, clues) {
   return readingOf(says, { candidates, doubt });
 }
 
-/** Places what a message `says` about a pairing, by its `scope` and the day of the `message`. */
+/** Places what a message `says` about a pairing, by its `scope`, its birth `years` and its day. */
 export function readPairing(pairing, clues) {
-  const { scanned, says, scope, message } = clues;
-  const fitting = pairing.fixtures.filter((fixture) => fitsScope(fixture.scope, scope));
+  const { scanned, says, years, message } = clues;
+  const fitting = pairing.fixtures.filter((fixture) => fitsClues(fixture, clues));
   const recent = fitting.filter(isRecentFor(says, message));
   if (recent.length === 0) return readWithoutRecentMatch(pairing, clues);
   if (!recent.some((fixture) => pairing.namings.get(fixture).isClear)) return readLoosely(clues);
@@ -118,6 +132,12 @@ export function readPairing(pairing, clues) {
 
   const [fact] = reading.facts;
   if (endsWithLoser(fact, pairing, scanned)) return doubtful(DOUBTS.unclearScore, eitherWay(fact));
-  const isEarly = !says.isFinal && !statedAge && wasSentDuringPlay(fact, message);
+  const isOfOthers = (year) => year.names.length === 0 && !fitsBirthYear(fact.fixture, year);
+  if (years.some(isOfOthers)) return doubtful(DOUBTS.otherBirthYear, reading.facts);
+
+  const played = minutesPlayed(fact, message);
+  if (played === null) return reading;
+  if (played <= 0) return doubtful(DOUBTS.beforeKickoff, reading.facts);
+  const isEarly = !says.isFinal && !statedAge && mayBeRunningScore(fact, played);
   return isEarly ? doubtful(DOUBTS.maybeNotFinal, reading.facts) : reading;
 }

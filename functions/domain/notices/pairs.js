@@ -11,7 +11,7 @@ const EVERYDAY_WORDS = new Set(
   finisce finita fuori gara giornata ieri loro mattina maschile mister noi oggi pareggiato pareggio
   partita per perde perso pomeriggio ragazzi recupero rinv rinviata risultati risultato sabato salve
   sospesa stamattina stasera terminata tutti vince vinto vittoria campionato categoria
-  alle ore punteggio conclusa`.split(/\s+/),
+  alle ore punteggio conclusa classe annata leva`.split(/\s+/),
 );
 
 /** Whether a token could be a word of some club that is not the one being read. */
