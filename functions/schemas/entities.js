@@ -87,6 +87,15 @@ export const storedTeam = z.strictObject({
   ...searchFields,
 });
 
+const playerFacts = z.record(z.string(), z.union([z.string(), z.int(), z.boolean(), z.null()]));
+
+const acceptedChange = z.strictObject({
+  acceptanceId: idSchema,
+  before: playerFacts,
+  after: playerFacts,
+  newAliases: ids,
+});
+
 export const storedPlayer = z.strictObject({
   ...entityFields,
   ...playerSchema.shape,
@@ -103,7 +112,10 @@ export const storedPlayer = z.strictObject({
   hasGuessableId: flag,
   importedInto: idSchema.optional(),
   // The position that a spreadsheet last gave.
-  importedPosition: positionSchema.optional(),
+  importedPosition: positionSchema.nullish(),
+  // The inbox's acceptances that made or changed the player, and what each changed.
+  acceptanceIds: ids.optional(),
+  acceptedChanges: z.array(acceptedChange).optional(),
   movedUpFor: seasonSchema.optional(),
 });
 

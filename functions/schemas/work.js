@@ -1,4 +1,5 @@
 import { idSchema, z } from "../domain/schema.js";
+import { planSchema } from "../domain/stages/plan.js";
 import { expiry, ids, instant, texts } from "./fields.js";
 import { storedMove } from "./matches.js";
 
@@ -75,12 +76,16 @@ export const storedAcceptance = z.strictObject({
   spellings: z
     .array(z.strictObject({ clubId: idSchema, text: z.string(), matchId: idSchema.optional() }))
     .default([]),
-  // Where a calendar went, and what it made.
+  // Where a spreadsheet went, and what it made.
   competitionIds: ids.default([]),
   newCompetitionIds: ids.default([]),
   newTeamIds: ids.default([]),
   newGroundIds: ids.default([]),
   newMatchIds: ids.default([]),
+  enteredTeams: z.array(z.strictObject({ competitionId: idSchema, teamId: idSchema })).default([]),
+  draws: z
+    .array(z.strictObject({ competitionId: idSchema, before: planSchema, after: planSchema }))
+    .default([]),
 });
 
 export const storedDailyCount = z.strictObject({ count: z.int(), expiresAt: expiry });

@@ -1,5 +1,6 @@
 import { FieldValue, Timestamp } from "firebase-admin/firestore";
 import { DAY } from "../domain/time.js";
+import { collectionOf } from "../lib/entities.js";
 import { requireOwner } from "../lib/guards.js";
 import { storedAcceptance } from "../schemas/work.js";
 
@@ -7,6 +8,11 @@ const UNDONE_WITHIN = 7 * DAY;
 
 export function acceptanceRef(db, id) {
   return db.collection("acceptances").doc(id);
+}
+
+/** The players whom an acceptance made or changed. They can be too many for its document to list. */
+export function playersOfAcceptance(db, id) {
+  return collectionOf(db, "player").where("acceptanceIds", "array-contains", id);
 }
 
 /**

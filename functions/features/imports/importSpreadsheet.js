@@ -1,6 +1,7 @@
 import { invalidInput } from "../../domain/refusal.js";
 import { isUnanswered } from "../../domain/spreadsheets/questions.js";
 import { missingColumnsFaultOf, rowLabelOf } from "../../domain/spreadsheets/readWorksheets.js";
+import { planSchema } from "../../domain/stages/plan.js";
 import { noteAccepted, openAcceptance } from "../../storage/acceptances.js";
 import { storeEntity } from "../../storage/changeEntities.js";
 import { rememberColumns } from "./columnNames.js";
@@ -13,6 +14,8 @@ import { storeCalendar } from "./storeCalendar.js";
 
 const STORERS = { calendar: storeCalendar, roster: storePlayers };
 
+const isWork = ({ outcome }) => outcome === "new" || outcome === "changed";
+
 function obstacleTo({ reading, steps, questions }) {
   const doubt = reading.columns.find(({ isDoubt }) => isDoubt);
   const wrong = steps.find(({ outcome }) => outcome === "wrong");
@@ -23,15 +26,28 @@ function obstacleTo({ reading, steps, questions }) {
   return open ? `Manca una risposta. ${open.title}` : null;
 }
 
-function acceptedIn({ competition, isNew, newTeams, steps }) {
-  const idsThatAre = (wanted) =>
-    steps.filter(({ outcome }) => outcome === wanted).map(({ id }) => id);
+function acceptedIn({ competition, isNew, newTeams, teamIdByName }) {
+  const competitionId = competition.id;
+  const newTeamIds = newTeams.map(({ id }) => id);
+  const isEntered = (id) => !competition.teamIds.includes(id) && !newTeamIds.includes(id);
+  const enteredIds = isNew ? [] : [...teamIdByName.values()].filter(isEntered);
   return {
-    competitionIds: [competition.id],
-    newCompetitionIds: isNew ? [competition.id] : [],
-    newTeamIds: newTeams.map(({ id }) => id),
-    newMatchIds: idsThatAre("new"),
-    matchIds: idsThatAre("changed"),
+    competitionIds: [competitionId],
+    newCompetitionIds: isNew ? [competitionId] : [],
+    newTeamIds,
+    enteredTeams: enteredIds.map((teamId) => ({ competitionId, teamId })),
+  };
+}
+
+function acceptedInCalendar({ competition, steps, plan, storedPlan }) {
+  const work = steps.filter(isWork);
+  // A tie's match comes and goes with its draw.
+  const makesMatch = ({ outcome, isOfTie }) => outcome === "new" && !isOfTie;
+  const before = planSchema.parse(storedPlan ?? {});
+  return {
+    newMatchIds: work.filter(makesMatch).map(({ id }) => id),
+    matchIds: work.filter((step) => !makesMatch(step)).map(({ id }) => id),
+    draws: plan ? [{ competitionId: competition.id, before, after: plan }] : [],
   };
 }
 
@@ -41,10 +57,11 @@ async function storeTarget(context, kind, target) {
     ...team,
     ground: usualGroundOf(team.id, steps),
   }));
-  const work = steps.filter(({ outcome }) => outcome === "new" || outcome === "changed");
+  const work = steps.filter(isWork);
   const noteForUndo = (lists) => context.acceptanceId && noteAccepted(context, lists);
 
   await noteForUndo(acceptedIn(target));
+  if (kind === "calendar") await noteForUndo(acceptedInCalendar(target));
   await createMissing(context, "competitions", isNew ? [competition] : [], (store, missing) => {
     for (const made of missing) storeEntity(store, "competition", null, made);
   });
@@ -61,8 +78,7 @@ export async function importSpreadsheet(context, request) {
   if (obstacle) throw invalidInput(obstacle);
 
   await rememberColumns(context.db, plan);
-  const isAcceptance = acceptanceId && plan.isUndoable;
-  const storing = isAcceptance ? await openAcceptance(context, acceptanceId, editorId) : context;
+  const storing = acceptanceId ? await openAcceptance(context, acceptanceId, editorId) : context;
   for (const target of targets) await storeTarget(storing, reading.kind, target);
   const countOf = (wanted) => steps.filter(({ outcome }) => outcome === wanted).length;
   return {

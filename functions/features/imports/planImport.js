@@ -107,8 +107,6 @@ export async function planImport(context, request) {
   return {
     ...setting,
     acceptanceId,
-    // A match has a history to go back along. A player and a cup's draw have none.
-    isUndoable: reading.kind === "calendar" && !steps.some(({ isOfTie }) => isOfTie),
     given,
     remembered,
     reading,

@@ -35,7 +35,6 @@ export async function previewSpreadsheet(context, request) {
     skippedColumns: columns.filter(({ field }) => field === IGNORED).map(({ title }) => title),
     skippedWorksheets,
     strayTitle: strayTitleOf(plan),
-    isUndoable: plan.isUndoable,
     questions: plan.questions,
     rows: plan.steps.map(shownRowOf),
     newCompetitionNames: targets

@@ -1,3 +1,4 @@
+import { withChangeNoted } from "../../domain/players/acceptedChanges.js";
 import { likenessKeysOf } from "../../domain/players/namesakes.js";
 import { birthYearFaultOf, newPlayer, playerWith } from "../../domain/players/player.js";
 import { planRoster } from "../../domain/spreadsheets/planRoster.js";
@@ -100,6 +101,7 @@ function createPlayers(context, newSteps, competitionId) {
         hidden,
         importedInto: competitionId,
         ...(position && { importedPosition: position }),
+        ...(store.acceptanceId && { acceptanceIds: [store.acceptanceId] }),
       };
       storeAliases(store, player);
       storeEntity(store, "player", null, playerWith(player, fields, teamOf(fields)));
@@ -134,7 +136,8 @@ function updatePlayer(context, step, editorId) {
       playerWith(player, { firstName, lastName }, team),
     );
     storeAliases(store, after);
-    storeEntity(store, "player", before, after);
+    const noted = store.acceptanceId ? withChangeNoted(before, after, store.acceptanceId) : after;
+    storeEntity(store, "player", before, noted);
   });
 }
 

@@ -6,12 +6,12 @@ import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { withoutSpelling } from "../../domain/teams/club.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { withRefreshesJoined } from "../../lib/commit.js";
-import { readAll, readQuery } from "../../lib/documents.js";
+import { dataOf, readAll, readQuery } from "../../lib/documents.js";
 import { readEntity } from "../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { stateBefore } from "../../lib/matchDifference.js";
-import { acceptanceRef } from "../../storage/acceptances.js";
+import { acceptanceRef, playersOfAcceptance } from "../../storage/acceptances.js";
 import { changeEntity } from "../../storage/changeEntities.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { readChanges } from "../../storage/matchHistory.js";
@@ -19,7 +19,9 @@ import { readRestoredState } from "../matches/restore.js";
 import { assignMatch } from "../newsroom/staff/coverage.js";
 import { undoSanctions } from "./acceptSanctions.js";
 import { succeeds } from "./succeeds.js";
+import { undoDraws } from "./undoDraws.js";
 import { undoImport } from "./undoImport.js";
+import { undoRoster } from "./undoRoster.js";
 
 const MAX_LISTED = 10;
 
@@ -29,6 +31,11 @@ const inputSchema = z.object({
   sanctionId: idSchema.nullish(),
 });
 
+async function countPlayers(db, { id, competitionIds }) {
+  const isOfSpreadsheet = competitionIds.length > 0;
+  return isOfSpreadsheet ? (await playersOfAcceptance(db, id).count().get()).data().count : 0;
+}
+
 /** The editor's acceptances that can still be undone, the last one first. */
 export async function listAcceptances(context, request) {
   const editorId = await requireEditor(context, request);
@@ -37,14 +44,17 @@ export async function listAcceptances(context, request) {
     .where("editorId", "==", editorId)
     .orderBy("acceptedAt", "desc")
     .limit(MAX_LISTED);
-  const acceptances = (await readQuery(latest)).map((acceptance) => ({
+  const acceptances = await mapConcurrently(await readQuery(latest), async (acceptance) => ({
     id: acceptance.id,
     acceptedAt: acceptance.acceptedAt,
     matchCount: acceptance.matchIds.length + acceptance.newMatchIds.length,
     proposalCount: acceptance.proposals.length,
     sanctionCount: acceptance.sanctionIds.length,
+    playerCount: await countPlayers(context.db, acceptance),
   }));
-  return acceptances.filter((one) => one.matchCount + one.proposalCount + one.sanctionCount > 0);
+  return acceptances.filter(
+    (one) => one.matchCount + one.proposalCount + one.sanctionCount + one.playerCount > 0,
+  );
 }
 
 /** A restore leaves the matchday and the sides as they are, but a spreadsheet can change both. */
@@ -120,7 +130,7 @@ export async function undo(context, request) {
   const { id, matchId, sanctionId } = parseInput(inputSchema, request.data);
   const snapshot = await acceptanceRef(db, id).get();
   if (!snapshot.exists) return { keptTitles: [] };
-  const acceptance = snapshot.data();
+  const acceptance = dataOf(snapshot);
   requireOwner(acceptance.editorId, editorId);
 
   if (sanctionId) {
@@ -155,6 +165,8 @@ export async function undo(context, request) {
       spellings: acceptance.spellings.filter((spelling) => !isUndone(spelling)),
     });
   } else {
+    keptNames.push(...(await undoDraws(context, acceptance)));
+    keptNames.push(...(await undoRoster(context, acceptance)));
     keptIds.push(...(await undoImport(context, request, acceptance)));
     await snapshot.ref.delete();
   }

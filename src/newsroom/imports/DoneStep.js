@@ -17,11 +17,7 @@ export function DoneStep({ page, texts, undo, spreadsheetImport: { preview, savi
   ];
 
   return (
-    <ScrollPage
-      {...page}
-      closeLabel="Chiudi"
-      footer={undo && preview.isUndoable && <UndoButton {...undo} />}
-    >
+    <ScrollPage {...page} closeLabel="Chiudi" footer={undo && <UndoButton {...undo} />}>
       <EmptyState
         icon="checkmark"
         color={colors.green}

@@ -38,7 +38,7 @@ function ReadingStep({ page, spreadsheetImport: { checkError, checkAgain }, onCl
 /**
  * The pages that take a `source` from its columns to its saving. With no `competitionId` or `kind`,
  * the spreadsheet tells them. `onClose` goes back to where the source was chosen. With `onUndone`,
- * a calendar that was saved can be taken back.
+ * what was saved can be taken back.
  */
 export function SheetImport({ source, competitionId, kind, frame, onClose, onUndone }) {
   const [acceptanceId] = useState(() => (onUndone ? newId() : null));

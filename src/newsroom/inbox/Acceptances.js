@@ -8,11 +8,14 @@ import { capitalize, formatAge } from "../../utils/dates.js";
 import { countOf } from "../../utils/numbers.js";
 import { UndoButton } from "../desk/UndoButton.js";
 
-function titleOf({ matchCount, proposalCount, sanctionCount }) {
+const MAX_NAMED = 20;
+
+function titleOf({ matchCount, proposalCount, sanctionCount, playerCount }) {
   const counts = [
     matchCount > 0 && countOf(matchCount, "partita", "partite"),
     proposalCount > 0 && countOf(proposalCount, "proposta", "proposte"),
     sanctionCount > 0 && countOf(sanctionCount, "provvedimento", "provvedimenti"),
+    playerCount > 0 && countOf(playerCount, "giocatore", "giocatori"),
   ];
   return counts.filter(Boolean).join(", ");
 }
@@ -37,9 +40,11 @@ export function Acceptances({ onUndone }) {
 
 export function UndoneNotice({ keptTitles }) {
   if (keptTitles.length === 0) return <Notice tone="success">È tornato tutto com&apos;era.</Notice>;
+  const named = keptTitles.slice(0, MAX_NAMED).join(", ");
+  const ending = keptTitles.length > MAX_NAMED ? `… (${keptTitles.length} in tutto).` : ".";
   return (
     <Notice tone="warning">
-      {`Annullato, tranne ciò che è cambiato nel frattempo: ${keptTitles.join(", ")}.`}
+      {`Annullato, tranne ciò che è cambiato nel frattempo: ${named}${ending}`}
     </Notice>
   );
 }

@@ -16,29 +16,38 @@ const inputSchema = z.object({ id: idSchema });
 // Each holds a document under the player's id.
 const PLAYER_COLLECTIONS = ["playerDetails", "players", "playerStats"];
 
+export async function requireUnusedPlayer(store, player) {
+  const { db } = store;
+  const { id } = player;
+  const naming = (collection) => db.collection(collection).where("playerIds", "array-contains", id);
+
+  await requireSettled(db, [player]);
+  if (await hasAny(store.reader, naming("matchRecords"))) {
+    throw notPossibleNow("Il giocatore compare in una partita: puoi solo archiviarlo.");
+  }
+  if (await hasAny(store.reader, db.collection("sanctions").where("playerId", "==", id))) {
+    throw notPossibleNow("Il giocatore ha un provvedimento disciplinare: puoi solo archiviarlo.");
+  }
+  if (await hasAny(store.reader, naming("columns"))) {
+    throw notPossibleNow("Una rubrica cita il giocatore: puoi solo archiviarlo.");
+  }
+}
+
+export function removePlayer(store, player) {
+  deleteDocuments(store, PLAYER_COLLECTIONS, player.id);
+  deleteAliases(store, player);
+  storeHiding(store, player, null);
+  markCopiesStale(store, "player", player, { discardedPictureUrls: pictureUrlsOf(player) });
+}
+
 export async function deletePlayer(context, request) {
-  const { db } = context;
   const editorId = await requireEditor(context, request);
   const { id } = parseInput(inputSchema, request.data);
-  const naming = (collection) => db.collection(collection).where("playerIds", "array-contains", id);
 
   await commitTransaction(context, async (store) => {
     const player = await readOwned(store, "player", id, editorId);
-    await requireSettled(db, [player]);
-    if (await hasAny(store.reader, naming("matchRecords"))) {
-      throw notPossibleNow("Il giocatore compare in una partita: puoi solo archiviarlo.");
-    }
-    if (await hasAny(store.reader, db.collection("sanctions").where("playerId", "==", id))) {
-      throw notPossibleNow("Il giocatore ha un provvedimento disciplinare: puoi solo archiviarlo.");
-    }
-    if (await hasAny(store.reader, naming("columns"))) {
-      throw notPossibleNow("Una rubrica cita il giocatore: puoi solo archiviarlo.");
-    }
-
+    await requireUnusedPlayer(store, player);
     await noteDeletedPlayer(store, player);
-    deleteDocuments(store, PLAYER_COLLECTIONS, id);
-    deleteAliases(store, player);
-    storeHiding(store, player, null);
-    markCopiesStale(store, "player", player, { discardedPictureUrls: pictureUrlsOf(player) });
+    removePlayer(store, player);
   });
 }
