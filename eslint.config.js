@@ -146,6 +146,10 @@ function forbidPackages(files, regex, message) {
   };
 }
 
+const REACT_RULES = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith("react"));
+
 export default defineConfig([
   { ignores: ["**/.expo/", "**/dist/", ".firebase/", "test-results/"] },
   expoConfig,
@@ -184,6 +188,11 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    // These hold no React, whose rules take most of the time.
+    files: ["{bench,functions,scripts}/**", "tests/{functions,rules}/**"],
+    rules: Object.fromEntries(REACT_RULES.map((name) => [name, "off"])),
   },
   forbidPackages(
     ["navigation/**", "src/{screens,components,theme,utils}/**"],
