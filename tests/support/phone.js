@@ -15,6 +15,8 @@ import { aStorage } from "./storage.js";
 export const LINK_URL = "https://link.tribunetta.test";
 
 const STAND_INS_URL = standInsUrlOf(TEST_SUITE);
+// With an empty cache, the first opening also compiles the app and React Native.
+const OPENING = { timeout: 240_000 };
 const phones = [];
 const realNow = Date.now;
 
@@ -73,7 +75,7 @@ export async function aPhone({ user, link, signal, services: replacements } = {}
       if (start.signal) proxy.setSignal(start.signal);
       Linking.getInitialURL.mockResolvedValue(start.link ?? null);
       view = render(<App services={phone.services} />);
-      await screen.findByTestId("tab-Profilo", { includeHiddenElements: true });
+      await screen.findByTestId("tab-Profilo", { includeHiddenElements: true }, OPENING);
     },
 
     async killApp() {
