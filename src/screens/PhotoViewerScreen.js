@@ -20,7 +20,7 @@ export default function PhotoViewerScreen({ route }) {
 
   const photos = boughtPhotos ?? gallery.data ?? [];
   const photoIds = photos.map(({ id }) => id);
-  useLeaveOnceLost(owned, photoIds);
+  useLeaveOnceLost(owned, photoIds, { wereBought: Boolean(boughtPhotos) });
 
   const index = Math.min(chosenIndex, photos.length - 1);
   const photo = photos[index];

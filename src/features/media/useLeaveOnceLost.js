@@ -2,11 +2,14 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useToast } from "../../components/Toast.js";
 
-/** Closes a viewer when a refund or a takedown takes one of its items from what is `owned`. */
-export function useLeaveOnceLost(owned, shownIds) {
+/**
+ * Closes a viewer when a refund or a takedown takes one of its items from what is `owned`. If they
+ * `wereBought` when it opened, that may happen before `owned` is first read.
+ */
+export function useLeaveOnceLost(owned, shownIds, { wereBought = false } = {}) {
   const navigation = useNavigation();
   const toast = useToast();
-  const [heldIds, setHeldIds] = useState([]);
+  const [heldIds, setHeldIds] = useState(wereBought ? shownIds : []);
 
   const gainedIds = shownIds.filter((id) => owned.ids.has(id) && !heldIds.includes(id));
   if (gainedIds.length > 0) setHeldIds([...heldIds, ...gainedIds]);

@@ -20,11 +20,13 @@ export function useMatchVideo(matchId) {
 export function useOwnedMedia(matchId) {
   const { userId } = useAccount();
   const source = matchPurchasesSource(userId, matchId);
-  const { data: purchases } = useLiveQuery(source, { enabled: userId !== null });
+  const { data: purchases, isFetchedAfterMount, isSuccess } = useLiveQuery(source, { enabled: userId !== null });
+  // What was read for an earlier screen may lack the latest purchase.
+  const isKnown = isFetchedAfterMount && isSuccess;
   return useMemo(() => {
     const items = ownedItemsOf(purchases ?? []);
-    return { items, ids: new Set(items.map((item) => item.id)), isKnown: purchases !== undefined };
-  }, [purchases]);
+    return { items, ids: new Set(items.map((item) => item.id)), isKnown };
+  }, [purchases, isKnown]);
 }
 
 /** The ids of the items that this phone is still paying for. */
