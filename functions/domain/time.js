@@ -21,8 +21,9 @@ export function timeOf(instant) {
   return inItaly(instant).toISOTime().slice(0, 5);
 }
 
+// Whole days need no time zone, and Date counts them many times faster than luxon.
 export function addDays(day, days) {
-  return DateTime.fromISO(day, { zone: "utc" }).plus({ days }).toISODate();
+  return new Date(Date.parse(day) + days * DAY).toJSON()?.slice(0, 10) ?? null;
 }
 
 /** "dom 18 ott 2026": in words, so that a day and a month that were swapped are noticed. */
@@ -31,7 +32,8 @@ export function spelledOut(day) {
 }
 
 export function mondayOf(day) {
-  return DateTime.fromISO(day, { zone: "utc" }).startOf("week").toISODate();
+  const daysSinceMonday = (new Date(day).getUTCDay() + 6) % 7;
+  return addDays(day, -daysSinceMonday);
 }
 
 /** A kick-off with no time yet sorts after the rest of its day. */

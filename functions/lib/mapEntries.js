@@ -19,12 +19,22 @@ export function changedEntries(before, after) {
     .map((key) => [key, after[key] ?? null]);
 }
 
+// A long list of ids that gains one at its end need not be sent whole.
+function updateOf(before, after) {
+  const last = Array.isArray(after) && after.at(-1);
+  const gainsOneId =
+    typeof last === "string" &&
+    isDeepStrictEqual(before, after.slice(0, -1)) &&
+    !before.includes(last);
+  return gainsOneId ? FieldValue.arrayUnion(last) : after;
+}
+
 /** The update that turns one version of a document into another. */
 export function changedFields(before, after) {
   return Object.fromEntries(
     changedEntries(before, after).map(([key, value]) => [
       key,
-      key in after ? value : FieldValue.delete(),
+      key in after ? updateOf(before[key], value) : FieldValue.delete(),
     ]),
   );
 }

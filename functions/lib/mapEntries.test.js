@@ -11,3 +11,16 @@ test("an update holds only the fields that differ", () => {
 test("an update deletes a field that is gone", () => {
   expect(changedFields({ venue: "Comunale" }, {})).toStrictEqual({ venue: FieldValue.delete() });
 });
+
+test("an update sends only the id that a list gains at its end", () => {
+  expect(changedFields({ ids: ["a"] }, { ids: ["a", "b"] })).toStrictEqual({
+    ids: FieldValue.arrayUnion("b"),
+  });
+});
+
+test.each([
+  ["repeats an id", ["a", "b", "a"]],
+  ["also loses one", ["b", "c"]],
+])("an update sends the whole of a list that %s", (_, ids) => {
+  expect(changedFields({ ids: ["a", "b"] }, { ids })).toStrictEqual({ ids });
+});

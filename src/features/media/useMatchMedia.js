@@ -20,7 +20,11 @@ export function useMatchVideo(matchId) {
 export function useOwnedMedia(matchId) {
   const { userId } = useAccount();
   const source = matchPurchasesSource(userId, matchId);
-  const { data: purchases, isFetchedAfterMount, isSuccess } = useLiveQuery(source, { enabled: userId !== null });
+  const {
+    data: purchases,
+    isFetchedAfterMount,
+    isSuccess,
+  } = useLiveQuery(source, { enabled: userId !== null });
   // What was read for an earlier screen may lack the latest purchase.
   const isKnown = isFetchedAfterMount && isSuccess;
   return useMemo(() => {
