@@ -48,6 +48,11 @@ const SERVER_FEATURE_LAYERS = allWithin("./functions/features", [
   ["media"],
   ["alerts", "columns", "imports", "matches", "reports"],
 ]);
+const SERVER_NEWSROOM_LAYERS = allWithin("./functions/features/newsroom", [
+  ["staff"],
+  ["teams"],
+  ["grounds"],
+]);
 const DOMAIN_LAYERS = allWithin("./functions/domain", [
   ["projections", "spreadsheets"],
   ["alerts", "shop", "stages", "stats", "writing"],
@@ -85,6 +90,7 @@ function zonesOf(layers) {
 const importZones = [
   ...[APP_LAYERS, NEWSROOM_LAYERS, APP_FEATURE_LAYERS, FOOTBALL_LAYERS].flatMap(zonesOf),
   ...[SERVER_LAYERS, SERVER_FEATURE_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
+  ...[SERVER_LAYERS, SERVER_NEWSROOM_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
   {
     target: "./functions/domain/*.js",
     from: DOMAIN_LAYERS.flat(),

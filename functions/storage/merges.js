@@ -1,5 +1,22 @@
+import { notPossibleNow } from "../domain/refusal.js";
 import { teamIdsIn, withNewTeamIds } from "../domain/teams/teamIds.js";
 import { readHoldingAny } from "../lib/documents.js";
+
+const ID_CHANGES = ["formerId", "unmergedPlayer", "mergedTeam", "unmergedTeam"];
+
+/** Every id that a player or team answers to. */
+export function idsOf({ id, aliases = [], mergedIds = [] }) {
+  return [...new Set([id, ...aliases, ...mergedIds])];
+}
+
+/** Until an entity's matches all have its id, it cannot be told which they are. */
+export async function requireSettled(db, entities) {
+  const ids = entities.flatMap(idsOf);
+  const notes = await db.collection("staleCopies").where("kind", "in", ID_CHANGES).get();
+  const moving = notes.docs.find((note) => ids.includes(note.get("id")));
+  if (!moving) return;
+  throw notPossibleNow(`Sto ancora aggiornando «${moving.get("title")}». Riprova tra poco.`);
+}
 
 export function mergeRef(db, id) {
   return db.collection("merges").doc(id);

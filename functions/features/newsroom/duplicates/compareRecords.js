@@ -4,7 +4,7 @@ import { isLikelySameTeam } from "../../../domain/teams/likeness.js";
 import { derivedId } from "../../../lib/derivedId.js";
 import { dataOf, readHoldingAny } from "../../../lib/documents.js";
 import { collectionOf } from "../../../lib/entities.js";
-import { idsOf } from "./records.js";
+import { idsOf } from "../../../storage/merges.js";
 
 // A record is compared once after each save, with the few that share one of its `likenessKeys`.
 

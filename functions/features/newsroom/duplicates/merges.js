@@ -5,9 +5,9 @@ import { DAY } from "../../../domain/time.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { requireData } from "../../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
-import { mergeRef, readMergesOf } from "../../../storage/merges.js";
+import { idsOf, mergeRef, readMergesOf, requireSettled } from "../../../storage/merges.js";
 import { playerMerge } from "./playerMerge.js";
-import { describeRecord, idsOf, readRecord, recordKindSchema, requireSettled } from "./records.js";
+import { describeRecord, readRecord, recordKindSchema } from "./records.js";
 import { teamMerge } from "./teamMerge.js";
 
 const UNDO_PERIOD = 400 * DAY;

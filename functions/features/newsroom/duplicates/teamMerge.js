@@ -10,7 +10,7 @@ import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 import { indexDraft, unindexText } from "../../../storage/textIndex.js";
 import { joinClubs, splitClubs } from "./clubMerge.js";
-import { idsOf } from "./records.js";
+import { idsOf } from "../../../storage/merges.js";
 
 const analysisRef = (db, team) => db.collection("teamAnalyses").doc(team.id);
 

@@ -9,7 +9,7 @@ import { noteDeletedPlayer } from "../../../storage/importMemory.js";
 import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { deleteAliases } from "../../../storage/playerAliases.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
-import { requireSettled } from "../duplicates/records.js";
+import { requireSettled } from "../../../storage/merges.js";
 
 const inputSchema = z.object({ id: idSchema });
 

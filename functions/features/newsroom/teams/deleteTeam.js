@@ -8,7 +8,7 @@ import { requireEditor } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 import { unindexText } from "../../../storage/textIndex.js";
-import { requireSettled } from "../duplicates/records.js";
+import { requireSettled } from "../../../storage/merges.js";
 import { readSoleClub, removeClub } from "./deleteClub.js";
 
 const inputSchema = z.object({ id: idSchema });
