@@ -89,8 +89,7 @@ function zonesOf(layers) {
 
 const importZones = [
   ...[APP_LAYERS, NEWSROOM_LAYERS, APP_FEATURE_LAYERS, FOOTBALL_LAYERS].flatMap(zonesOf),
-  ...[SERVER_LAYERS, SERVER_FEATURE_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
-  ...[SERVER_LAYERS, SERVER_NEWSROOM_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
+  ...[SERVER_LAYERS, SERVER_FEATURE_LAYERS, SERVER_NEWSROOM_LAYERS, DOMAIN_LAYERS].flatMap(zonesOf),
   {
     target: "./functions/domain/*.js",
     from: DOMAIN_LAYERS.flat(),
