@@ -52,8 +52,9 @@ function Champion({ page: { round }, teams }) {
 function Bracket({ competition, query, onRefresh }) {
   const { teams, teamIds } = competition;
   const pages = pagesOf(query.data);
-  // The page stays put when a result ends its round.
-  const [{ pageId, tieId }, setShown] = useState({ pageId: currentPageOf(pages).value });
+  const [{ pageId, tieId }, setShown] = useState({});
+  // The page stays put when a result ends its round, but a saved bracket may be rounds behind.
+  if (!pageId && query.isFetchedAfterMount) setShown({ pageId: currentPageOf(pages).value });
   const [typed, setTyped] = useState("");
   const page = pages.find(({ value }) => value === pageId) ?? currentPageOf(pages);
   const isSearching = typed.trim() !== "";
