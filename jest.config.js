@@ -31,15 +31,15 @@ const onNode = {
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
-function onPhone(platform, acceptanceFiles) {
+function onPhone(platform, names) {
   // Without the engine, Expo's preset also rewrites the classes and async functions that Hermes runs.
   const caller = { name: "metro", bundler: "jest", engine: "hermes", platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [
-      `<rootDir>/tests/acceptance/**/${acceptanceFiles}.test.js`,
-      "<rootDir>/src/**/*.phone.test.js",
+      `<rootDir>/tests/acceptance/**/${names}.test.js`,
+      `<rootDir>/src/**/${names}.phone.test.js`,
     ],
     resolver: "react-native-worklets/jest/resolver.js",
     sandboxInjectedGlobals,

@@ -31,7 +31,15 @@ const MAIN_JOURNEYS = [
   "twoPhones",
   "wholeSeason",
 ];
-const WITH_PLATFORM_CODE = ["alerts", "newsroomForms"];
+const WITH_PLATFORM_CODE = [
+  "billing",
+  "dialogs",
+  "PhoneDateTimePicker",
+  "phoneServices",
+  "push",
+  "Sheet",
+  "Toast",
+];
 
-/** The files of tests/acceptance that run on the Android preset as well as on the iOS one. */
+/** The acceptance and phone test files that run on the Android preset as well as on the iOS one. */
 export const ON_BOTH_PRESETS = [...ACCEPTANCE_CHECKS, ...MAIN_JOURNEYS, ...WITH_PLATFORM_CODE];

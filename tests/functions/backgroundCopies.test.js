@@ -23,10 +23,11 @@ beforeAll(async () => {
   editor = await server.anEditor();
   league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"], season: "2024/25" });
   playerId = await aPlayer(editor, league.teams.Aurora);
-  const matchdays = Array.from({ length: 20 }, (_, index) => index + 1);
-  matchIds = await mapConcurrently(matchdays, (matchday) =>
-    league.aMatch("Aurora", "Borgo", { matchday, day: addDays("2024-09-01", 7 * matchday) }),
-  );
+  matchIds = [];
+  for (let matchday = 1; matchday <= 20; matchday += 1) {
+    const day = addDays("2024-09-01", 7 * matchday);
+    matchIds.push(await league.aMatch("Aurora", "Borgo", { matchday, day }));
+  }
   const [oldestId, ...laterIds] = matchIds;
   await send(
     editor,

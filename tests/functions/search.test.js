@@ -72,9 +72,7 @@ test("with nothing typed, a category's competitions and then its teams are sugge
 
 test("a whole name is found among many longer ones", async () => {
   const teamId = region.teams[0].id;
-  await Promise.all(
-    [..."abcdefghil"].map((end) => aPlayer(editor, teamId, { lastName: `Re${end}` })),
-  );
+  for (const end of "abcdefghil") await aPlayer(editor, teamId, { lastName: `Re${end}` });
   const playerId = await aPlayer(editor, teamId, { lastName: "Re" });
 
   expect(await firstIdFor("Mario Re")).toBe(playerId);

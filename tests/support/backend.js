@@ -5,6 +5,17 @@ import { subscribe } from "./database.js";
 
 const context = adminContextOf(TEST_SUITE);
 
+// The Functions emulator starts a process for each call that finds the others busy.
+function callingInTurn(user) {
+  let previous = Promise.resolve();
+  function call(name, input) {
+    const reply = previous.then(() => user.call(name, input));
+    previous = Promise.allSettled([reply]);
+    return reply;
+  }
+  return { ...user, call };
+}
+
 /**
  * The project that the phones of the acceptance tests talk to, through the Functions emulator.
  * Test files share it, so each one makes its own users and gives its clubs names of their own.
@@ -14,8 +25,10 @@ export const backend = {
   context,
   db: context.db,
   read: async (path) => (await context.db.doc(path).get()).data(),
-  aReader: (displayName) => createRemoteReader(TEST_SUITE, context, displayName),
-  anEditor: (displayName) => createRemoteEditor(TEST_SUITE, context, displayName),
+  aReader: (displayName) =>
+    createRemoteReader(TEST_SUITE, context, displayName).then(callingInTurn),
+  anEditor: (displayName) =>
+    createRemoteEditor(TEST_SUITE, context, displayName).then(callingInTurn),
   async aSubscriber() {
     const reader = await backend.aReader();
     await subscribe(context, reader.id);
