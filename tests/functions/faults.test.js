@@ -1,6 +1,5 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import pMap from "p-map";
 import { createRandom } from "../../dev/demo/random.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
@@ -19,12 +18,10 @@ async function aSunday(matchCount) {
   const league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
   const { Aurora, Borgo } = league.teams;
   const playerId = await aPlayer(editor, Aurora);
-  const matchdays = Array.from({ length: matchCount }, (_, index) => index + 1);
-  const matchIds = await pMap(
-    matchdays,
-    (matchday) => league.aMatch("Aurora", "Borgo", { matchday }),
-    { concurrency: 4 },
-  );
+  const matchIds = [];
+  for (let matchday = 1; matchday <= matchCount; matchday += 1) {
+    matchIds.push(await league.aMatch("Aurora", "Borgo", { matchday }));
+  }
   const mistake = anEvent("goal", Borgo);
   const taps = [
     aLineup("home", [playerId]),
