@@ -108,12 +108,22 @@ export function movePhoneClock(milliseconds) {
   Date.now = () => realNow() + milliseconds;
 }
 
+function isOnScreen(element) {
+  return element.parent ? isOnScreen(element.parent) : element === screen.UNSAFE_root;
+}
+
+// A screen can be drawn anew while a query returns, and an element that is gone takes no event.
+async function actOn(find, fire) {
+  let element = await find();
+  while (!isOnScreen(element)) element = await find();
+  await act(async () => {
+    fire(element);
+  });
+}
+
 /** Waits for a control with this label or text to be usable, then presses it. */
 export async function tap(name, role = "button") {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => {
-    fireEvent.press(control);
-  });
+  await actOn(() => screen.findByRole(role, { name, disabled: false }), fireEvent.press);
 }
 
 export async function tapEach(...names) {
@@ -128,10 +138,10 @@ export async function openTab(label) {
 }
 
 export async function type(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => {
-    fireEvent.changeText(input, text);
-  });
+  await actOn(
+    () => screen.findByLabelText(label),
+    (input) => fireEvent.changeText(input, text),
+  );
 }
 
 export async function untilGone(text) {
