@@ -14,13 +14,14 @@ import { useOriginalPhoto } from "../features/media/useOriginalPhoto.js";
 export default function PhotoViewerScreen({ route }) {
   const { matchId, firstIndex, boughtPhotos, isSeller } = route.params;
   const gallery = useMatchPhotos(matchId, { enabled: !boughtPhotos });
-  const owned = useOwnedMedia(matchId);
+  const wereBought = Boolean(boughtPhotos);
+  const owned = useOwnedMedia(matchId, { mustBeFresh: wereBought });
   // The pager keeps its place when the gallery changes, so the buttons go by place too.
   const [chosenIndex, setChosenIndex] = useState(firstIndex);
 
   const photos = boughtPhotos ?? gallery.data ?? [];
   const photoIds = photos.map(({ id }) => id);
-  useLeaveOnceLost(owned, photoIds, { wereBought: Boolean(boughtPhotos) });
+  useLeaveOnceLost(owned, photoIds, { wereBought });
 
   const index = Math.min(chosenIndex, photos.length - 1);
   const photo = photos[index];

@@ -16,17 +16,15 @@ export function useMatchVideo(matchId) {
   return useFirestoreQuery(matchVideoSource(matchId), { select: firstOrNull });
 }
 
-/** What the reader owns of a match, as `{ items, ids, isKnown }`. */
-export function useOwnedMedia(matchId) {
+/**
+ * What the reader owns of a match, as `{ items, ids, isKnown }`. What was read for an earlier screen
+ * may lack the latest purchase, so with `mustBeFresh` it does not count as known.
+ */
+export function useOwnedMedia(matchId, { mustBeFresh = false } = {}) {
   const { userId } = useAccount();
-  const source = matchPurchasesSource(userId, matchId);
-  const {
-    data: purchases,
-    isFetchedAfterMount,
-    isSuccess,
-  } = useLiveQuery(source, { enabled: userId !== null });
-  // What was read for an earlier screen may lack the latest purchase.
-  const isKnown = isFetchedAfterMount && isSuccess;
+  const query = useLiveQuery(matchPurchasesSource(userId, matchId), { enabled: userId !== null });
+  const purchases = query.data;
+  const isKnown = mustBeFresh ? query.isFetchedAfterMount && query.isSuccess : Boolean(purchases);
   return useMemo(() => {
     const items = ownedItemsOf(purchases ?? []);
     return { items, ids: new Set(items.map((item) => item.id)), isKnown };
