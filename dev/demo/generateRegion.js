@@ -31,9 +31,9 @@ const STRENGTHS = {
  * An invented region, made by the same domain functions as a real one. Each league is
  * `{ id, name, category, liveCovered, teamCount, firstClub }`, with any other field of a
  * competition; leagues with the same `firstClub` are sides of the same clubs, and their boys move
- * up a category each season. One that is `resultsOnly` has scorers but no line-ups; past seasons
- * have line-ups on one matchday in `pastLineupsEvery`. A fixture for which `kickoffOf` gives null is
- * left out. Matches are `{ match, record }`.
+ * up a category each season. One that is `resultsOnly` has scorers but no line-ups, and so has a
+ * round for which `hasLineups` is false. A fixture for which `kickoffOf` gives null is left out.
+ * Matches are `{ match, record }`.
  */
 export function generateRegion({
   seed,
@@ -42,7 +42,7 @@ export function generateRegion({
   leagues,
   seasonCount,
   squadSize = 18,
-  pastLineupsEvery = 1,
+  hasLineups = () => true,
   kickoffOf = kickoffOfFixture,
 }) {
   const random = createRandom(seed);
@@ -120,7 +120,7 @@ export function generateRegion({
 
     const rounds = doubleRoundRobin(entrants);
     for (const [round, pairs] of rounds.entries()) {
-      const resultsOnly = league.resultsOnly || (seasonsAgo > 0 && round % pastLineupsEvery > 0);
+      const resultsOnly = league.resultsOnly || !hasLineups({ league, seasonsAgo, round });
       for (const [slot, [home, away]] of pairs.entries()) {
         const kickoff = kickoffOf({
           league,

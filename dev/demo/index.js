@@ -71,7 +71,7 @@ function demoRegion(ownerId, now) {
     leagues: LEAGUES,
     seasonCount: 3,
     // Line-ups are most of the time that a start takes.
-    pastLineupsEvery: 3,
+    hasLineups: ({ seasonsAgo, round }) => seasonsAgo === 0 || round % 3 === 0,
   });
   return withIncidents(region, { competitionId: `promozione-${firstYearOfSeasonAt(now)}`, now });
 }
