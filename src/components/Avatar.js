@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../theme/tokens.js";
+import { colors, tintedBox } from "../theme/tokens.js";
 import { Picture } from "./Picture.js";
 import { Text } from "./Text.js";
 
@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     overflow: "hidden",
     borderWidth: 1,
-    borderColor: tint(colors.cyan, 0.3),
-    backgroundColor: tint(colors.cyan, 0.1),
+    ...tintedBox(colors.cyan),
   },
 });

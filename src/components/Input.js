@@ -3,13 +3,8 @@ import { StyleSheet, TextInput } from "react-native";
 import { colors, fonts, radius, space, tint } from "../theme/tokens.js";
 import { MAX_TEXT_SCALE } from "./Text.js";
 
-export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
+export function Input({ label, invalid, style, onBlur, ...props }) {
   const [isFocused, setIsFocused] = useState(false);
-
-  function focus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function blur(event) {
     setIsFocused(false);
@@ -25,7 +20,7 @@ export function Input({ label, invalid, style, onFocus, onBlur, ...props }) {
       // iOS puts this key above a number pad, which has no return key to close it.
       inputAccessoryViewButtonLabel="Fine"
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      onFocus={focus}
+      onFocus={() => setIsFocused(true)}
       onBlur={blur}
       style={[
         styles.input,

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { messageOf } from "../lib/errors.js";
-import { colors, radius, space, tint } from "../theme/tokens.js";
+import { colors, radius, space, tintedBox } from "../theme/tokens.js";
 import { Icon } from "./Icon.js";
 import { Row } from "./Layout.js";
 import { Text } from "./Text.js";
@@ -14,9 +14,8 @@ const TONES = {
 
 export function Notice({ tone = "info", icon, children }) {
   const { color } = TONES[tone];
-  const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
   return (
-    <Row accessible role="alert" aria-live="polite" style={[styles.notice, hue]}>
+    <Row accessible role="alert" aria-live="polite" style={[styles.notice, tintedBox(color)]}>
       <Icon name={icon ?? TONES[tone].icon} color={color} />
       <Text style={styles.text}>{children}</Text>
     </Row>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
-import { colors, radius, space, tint } from "../theme/tokens.js";
+import { colors, radius, space, tintedBox } from "../theme/tokens.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 
@@ -24,9 +24,8 @@ function PulsingDot({ color }) {
 }
 
 export function Pill({ label, color = colors.cyan, icon, pulsing, style }) {
-  const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
   return (
-    <View style={[styles.pill, hue, style]}>
+    <View style={[styles.pill, tintedBox(color), style]}>
       {pulsing && <PulsingDot color={color} />}
       {icon && <Icon name={icon} color={color} size={13} />}
       <Text variant="pill" color={color} style={styles.label}>

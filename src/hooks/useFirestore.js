@@ -94,11 +94,11 @@ function pageWatchOf(queryClient, source, cursor) {
   return { key: [source.key, cursor], target, onData, onError: readAgain };
 }
 
-/** A paged query whose pages are kept up to date while `isLive` and its screen is in front. */
-export function useLivePagedQuery(source, { isLive, enabled = true }) {
+/** A paged query whose pages are kept up to date while its screen is in front. */
+export function useLivePagedQuery(source, { enabled = true } = {}) {
   const queryClient = useQueryClient();
-  const isWanted = useIsFocused() && enabled && isLive;
+  const isWanted = useIsFocused() && enabled;
   const cursors = queryClient.getQueryData(source.key)?.pageParams ?? [null];
   useListeners(isWanted ? cursors.map((cursor) => pageWatchOf(queryClient, source, cursor)) : []);
-  return usePagedQuery(source, { enabled, ...(isLive && SAFETY_REFETCH) });
+  return usePagedQuery(source, { enabled, ...SAFETY_REFETCH });
 }

@@ -17,7 +17,7 @@ function pageAfter(lastId) {
 }
 
 function Scores() {
-  const { data = [], fetchNextPage } = useLivePagedQuery(SOURCE, { isLive: true });
+  const { data = [], fetchNextPage } = useLivePagedQuery(SOURCE);
   return (
     <Text role="button" onPress={() => fetchNextPage()}>
       {data.map(({ id, goals }) => id + goals).join(" ")}

@@ -1,11 +1,13 @@
 import { useEffect, useState } from "react";
 
+const PAUSE = 250;
+
 /** A value once it has stopped changing, so that a search waits for a pause in the typing. */
-export function useSettledValue(value, pause = 250) {
+export function useSettledValue(value) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), pause);
+    const timer = setTimeout(() => setSettled(value), PAUSE);
     return () => clearTimeout(timer);
-  }, [value, pause]);
+  }, [value]);
   return settled;
 }

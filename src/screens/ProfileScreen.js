@@ -1,7 +1,6 @@
 import Constants from "expo-constants";
-import { Card } from "../components/Card.js";
-import { Divider } from "../components/Layout.js";
 import { LegalLinks } from "../components/LegalLinks.js";
+import { ListCard } from "../components/ListCard.js";
 import { ListRow } from "../components/ListRow.js";
 import { ScrollPage } from "../components/Page.js";
 import { Text } from "../components/Text.js";
@@ -18,25 +17,24 @@ export default function ProfileScreen({ navigation }) {
     <ScrollPage title="Profilo">
       <AccountCard />
       <SubscriptionCard />
-      <Card list>
+      <ListCard>
         <ListRow
           icon="star-outline"
           title="Chi seguo"
           onPress={() => navigation.navigate("MyFollows")}
         />
-        <Divider />
         <MyMediaRow />
-      </Card>
+      </ListCard>
       <NotificationSettingsCard />
       {!isEditor && (
-        <Card list>
+        <ListCard>
           <ListRow
             icon="key-outline"
             title="Ho un codice d'invito"
             subtitle="Per inviare i risultati della tua società"
             onPress={() => navigation.navigate("JoinClub")}
           />
-        </Card>
+        </ListCard>
       )}
       <LeaveCard />
       <LegalLinks />

@@ -1,11 +1,12 @@
 /** A "#RRGGBB" colour at an opacity from 0 to 1. */
 export function tint(color, opacity) {
-  return (
-    color +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, "0")
-  );
+  const alpha = Math.round(opacity * 255);
+  return color + alpha.toString(16).padStart(2, "0");
+}
+
+/** The faint fill and outline of a pill, a notice or a disc. */
+export function tintedBox(color) {
+  return { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
 }
 
 const WHITE = "#FFFFFF";

@@ -20,9 +20,18 @@ export function topicOf(subject, id) {
 }
 
 /** The ids that the topics hold for any of these subjects, each once. */
-export function idsIn(topics, subjects) {
+function idsIn(topics, subjects) {
   const pairs = topics.map((topic) => topic.split(":"));
   return [...new Set(pairs.filter(([subject]) => subjects.includes(subject)).map(([, id]) => id))];
+}
+
+/** The followed teams, and those of followed players. */
+export function teamIdsIn(topics) {
+  return idsIn(topics, ["team", "squad"]);
+}
+
+export function seriesIdsIn(topics) {
+  return idsIn(topics, ["competition"]);
 }
 
 export function playerTopicsOf(player) {

@@ -11,6 +11,10 @@ export function isCalledOff(match) {
   return match.voidReason === "withdrawn";
 }
 
+export function isToBePlayed(match) {
+  return match.status === "scheduled" && !isCalledOff(match);
+}
+
 /**
  * Why a match's score cannot be typed in `today`: "calledOff", "postponed", "early", "awarded" or
  * "coveredLive"; else null.

@@ -6,7 +6,7 @@ import {
   scorelineOf,
   statusLabelOf,
 } from "../../domain/match/matchLabels.js";
-import { isCalledOff } from "../../domain/match/resultEntry.js";
+import { isToBePlayed } from "../../domain/match/resultEntry.js";
 import {
   aggregateNoteOf,
   formatDeciders,
@@ -39,7 +39,7 @@ async function read(db, collection, id) {
 function figureOf(match) {
   const score = match.awarded ?? match;
   if (score.homeScore !== null) return formatScore(score);
-  return (match.status === "scheduled" && !isCalledOff(match) && match.time) || "–";
+  return (isToBePlayed(match) && match.time) || "–";
 }
 
 function lineOf(match, now) {

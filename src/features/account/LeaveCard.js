@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { Card } from "../../components/Card.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -45,18 +44,15 @@ export function LeaveCard() {
   return (
     <>
       <ErrorNotice error={signOut.error} />
-      <Card list>
+      <ListCard>
         {!isGuest && (
-          <>
-            <ListRow
-              icon="log-out-outline"
-              title="Esci"
-              trailing={null}
-              disabled={signOut.isPending}
-              onPress={leave}
-            />
-            <Divider />
-          </>
+          <ListRow
+            icon="log-out-outline"
+            title="Esci"
+            trailing={null}
+            disabled={signOut.isPending}
+            onPress={leave}
+          />
         )}
         <ListRow
           icon="trash-outline"
@@ -64,7 +60,7 @@ export function LeaveCard() {
           title={isGuest ? "Elimina i miei dati" : "Elimina account"}
           onPress={() => navigation.navigate("DeleteAccount")}
         />
-      </Card>
+      </ListCard>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { SwitchRow } from "../../components/SwitchRow.js";
@@ -13,7 +13,7 @@ import {
   useOpenPhoneSettings,
   useToggleAlerts,
 } from "./useAlertSettings.js";
-import { useHasAttachmentFailed } from "./usePhoneAttachment.js";
+import { useHasAttachmentFailed } from "./AlertsProvider.js";
 
 function Invitation({ sentence, label, icon, change }) {
   return (
@@ -51,15 +51,14 @@ function Granted({ isOn }) {
   const navigation = useNavigation();
   const toggleAlerts = useToggleAlerts();
   return (
-    <Card list title="Notifiche">
+    <ListCard title="Notifiche">
       <SwitchRow label="Notifiche su questo telefono" value={isOn} onChange={toggleAlerts.mutate} />
-      <Divider />
       <ListRow
         title="Scegli quali ricevere"
         subtitle="Per ogni competizione, squadra e giocatore"
         onPress={() => navigation.navigate("MyFollows")}
       />
-    </Card>
+    </ListCard>
   );
 }
 

@@ -5,7 +5,7 @@ import { Row } from "../../components/Layout.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { RestingTeam } from "../../football/competitions/RestingTeam.js";
-import { inListOrder } from "../../football/matches/matchSections.js";
+import { inListOrder } from "../../football/matches/inListOrder.js";
 import { useToday } from "../../hooks/useNow.js";
 import { colors, space } from "../../theme/tokens.js";
 import { capitalize, formatLongDay, formatShortDay } from "../../utils/dates.js";

@@ -60,7 +60,7 @@ function Subscription({ teamId }) {
 export function TeamCalendar({ team }) {
   const [tab, setTab] = useState("fixtures");
   const { sourceOf, empty } = TABS.find(({ value }) => value === tab);
-  const matches = useLivePagedQuery(sourceOf(team.id, useToday()), { isLive: true });
+  const matches = useLivePagedQuery(sourceOf(team.id, useToday()));
   const category = CATEGORY_LABELS[team.category];
 
   return (

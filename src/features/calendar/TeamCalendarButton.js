@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { idsIn, topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
+import { teamIdsIn, topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
 import { IconButton } from "../../components/Button.js";
 import { TeamRow } from "../../football/pickers/EntityRows.js";
 import { PickerSheet } from "../../football/pickers/PickerSheet.js";
@@ -23,7 +23,7 @@ const NOTHING_TYPED = {
 function TeamSheet(sheet) {
   const search = usePickerSearch("teams", { waitsForText: true });
   const { data: follows = [] } = useFollows();
-  const teamIds = idsIn(topicsOfFollows(follows), ["team", "squad"]).slice(0, MAX_SUGGESTED);
+  const teamIds = teamIdsIn(topicsOfFollows(follows)).slice(0, MAX_SUGGESTED);
   const teams = useFirestoreQueries(teamIds.map(teamSource));
   const followed = joinQueries(teams, (found) => found.filter(Boolean));
 

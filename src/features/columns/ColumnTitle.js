@@ -3,16 +3,15 @@ import { COLUMN_LABELS } from "../../../functions/domain/writing/column.js";
 import { Icon } from "../../components/Icon.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
-import { colors, radius, sizes, space, tint } from "../../theme/tokens.js";
+import { colors, radius, sizes, space, tintedBox } from "../../theme/tokens.js";
 import { filingLabelOf } from "./labels.js";
 
 const COLUMN_COLORS = { top5plus1: colors.cyan, gemme: colors.green };
 
 function ColumnBadge({ kind }) {
   const color = COLUMN_COLORS[kind];
-  const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
   return (
-    <View role="img" aria-label={COLUMN_LABELS[kind]} style={[styles.badge, hue]}>
+    <View role="img" aria-label={COLUMN_LABELS[kind]} style={[styles.badge, tintedBox(color)]}>
       {kind === "gemme" ? (
         <Icon name="diamond-outline" color={color} size={22} />
       ) : (

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Card } from "../../components/Card.js";
 import { SERIES_COLORS } from "../../components/charts/Legend.js";
-import { Meter } from "../../components/charts/Meter.js";
+import { Meter } from "../../components/Meter.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { basisOf, METRICS } from "../../football/players/metrics.js";

@@ -16,7 +16,7 @@ import { scheduleSource } from "../../football/competitions/queries.js";
 import { RestingTeam } from "../../football/competitions/RestingTeam.js";
 import { formatRound } from "../../football/matches/labels.js";
 import { MatchRow } from "../../football/matches/MatchRow.js";
-import { inListOrder } from "../../football/matches/matchSections.js";
+import { inListOrder } from "../../football/matches/inListOrder.js";
 import { matchdaySource } from "../../football/matches/queries.js";
 import { useFirestoreQuery, useLiveQuery } from "../../hooks/useFirestore.js";
 import { useToday } from "../../hooks/useNow.js";

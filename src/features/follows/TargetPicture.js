@@ -2,13 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar.js";
 import { Icon } from "../../components/Icon.js";
 import { Crest } from "../../football/teams/Crest.js";
-import { colors, tint } from "../../theme/tokens.js";
+import { colors, tintedBox } from "../../theme/tokens.js";
 
 export function IconDisc({ icon, color = colors.cyan, size }) {
   const circle = { width: size, height: size, borderRadius: size / 2 };
-  const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
   return (
-    <View style={[styles.disc, circle, hue]}>
+    <View style={[styles.disc, circle, tintedBox(color)]}>
       {icon && <Icon name={icon} color={color} size={size / 2} />}
     </View>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 
 export function FollowPrompt() {
@@ -14,28 +13,26 @@ export function FollowPrompt() {
         sentence="Segui squadre, giocatori e competizioni: qui trovi le loro partite, i risultati e le notizie. Non serve un account."
         action={{ label: "Scegli chi seguire", onPress: () => navigation.navigate("FollowPicker") }}
       />
-      <Card list>
+      <ListCard>
         <ListRow
           icon="radio-outline"
           title="Chi è in campo adesso"
           subtitle="Le partite minuto per minuto"
           onPress={() => navigation.navigate("Live")}
         />
-        <Divider />
         <ListRow
           icon="trophy-outline"
           title="Classifiche e marcatori"
           subtitle="Dall'Eccellenza all'Under 14"
           onPress={() => navigation.navigate("Competitions")}
         />
-        <Divider />
         <ListRow
           icon="podium-outline"
           title="I migliori della regione"
           subtitle="Per annata, ruolo e provincia"
           onPress={() => navigation.navigate("Leaderboard")}
         />
-      </Card>
+      </ListCard>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { collection, documentId, limit, orderBy, query, where } from "firebase/firestore";
 import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
-import { idsIn } from "../../../functions/domain/alerts/follow.js";
+import { seriesIdsIn, teamIdsIn } from "../../../functions/domain/alerts/follow.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { addDays, DAY, dayOf, HOUR } from "../../../functions/domain/time.js";
 import {
@@ -22,9 +22,6 @@ const STAYS_NEXT_FOR = 6 * HOUR;
 const AWAITS_RESULT_FOR = 14 * DAY;
 const AWAITS_DATE_FOR = 90 * DAY;
 const MAX_UNSETTLED = 30;
-
-export const teamIdsIn = (topics) => idsIn(topics, ["team", "squad"]);
-const seriesIdsIn = (topics) => idsIn(topics, ["competition"]);
 
 /** The start of the keys of what a final whistle or a report puts out of date. */
 export function newsKey(userId) {

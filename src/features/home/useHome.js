@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
-import { topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
+import { teamIdsIn, topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
 import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { useConnectionCheck } from "../../football/matches/useConnectionCheck.js";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -13,7 +13,6 @@ import {
   liveSources,
   newsKey,
   nextMatchSources,
-  teamIdsIn,
   unsettledSources,
 } from "./queries.js";
 import { useFeed } from "./useFeed.js";

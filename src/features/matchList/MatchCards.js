@@ -11,7 +11,7 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { formatRound } from "../../football/matches/labels.js";
 import { MatchRow } from "../../football/matches/MatchRow.js";
-import { inListOrder } from "../../football/matches/matchSections.js";
+import { inListOrder } from "../../football/matches/inListOrder.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 

@@ -1,6 +1,10 @@
 import { useState } from "react";
-import { idsIn, topicsOfFollows } from "../../../functions/domain/alerts/follow.js";
-import { inListOrder } from "../../football/matches/matchSections.js";
+import {
+  seriesIdsIn,
+  teamIdsIn,
+  topicsOfFollows,
+} from "../../../functions/domain/alerts/follow.js";
+import { inListOrder } from "../../football/matches/inListOrder.js";
 import { useConnectionCheck } from "../../football/matches/useConnectionCheck.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { SAFETY_REFETCH } from "../../hooks/useFirestore.js";
@@ -28,13 +32,13 @@ export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive }) {
 
   const competitions = playing.data ?? [];
   const filter = categoryFilterOf(competitions, chosenCategory);
-  const followedSeriesIds = idsIn(topics, ["competition"]);
+  const followedSeriesIds = seriesIdsIn(topics);
   const sections = sectionsOf(competitions, { category: filter.value, followedSeriesIds, choices });
   const openIds = sections.filter(({ isOpen }) => isOpen).map(({ id }) => id);
   const queries = useLiveQueries(openIds.map(sourceOf), options);
 
   // Above a lone competition, the reader's matches would only be said twice.
-  const teamIds = sections.length > 1 ? idsIn(topics, ["team", "squad"]) : [];
+  const teamIds = sections.length > 1 ? teamIdsIn(topics) : [];
   const teamQueries = useLiveQueries(teamSourcesOf(userId, teamIds), options);
   const isListed = (match) => sections.some(({ id }) => id === match.competitionId);
 

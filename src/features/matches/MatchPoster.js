@@ -3,7 +3,7 @@ import { groupBy } from "../../../functions/domain/groupBy.js";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { decidersOf } from "../../../functions/domain/match/deciders.js";
 import { isGoal, scoringTeamId } from "../../../functions/domain/match/events.js";
-import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { isToBePlayed } from "../../../functions/domain/match/resultEntry.js";
 import {
   aggregateNoteOf,
   formatDeciders,
@@ -65,8 +65,7 @@ function Scorers({ match, maxLines }) {
 }
 
 function Score({ match }) {
-  const isToBePlayed = match.status === "scheduled" && !isCalledOff(match);
-  const figure = (isToBePlayed ? match.time : scoreLabelOf(match)) ?? "–";
+  const figure = (isToBePlayed(match) ? match.time : scoreLabelOf(match)) ?? "–";
   return (
     <Row gap={0} style={styles.score}>
       <Crest team={match.homeTeam} size={76} />

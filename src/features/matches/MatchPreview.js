@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isToBePlayed } from "../../../functions/domain/match/resultEntry.js";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { unpackTable } from "../../../functions/domain/standings/publicTable.js";
 import { computeTable } from "../../../functions/domain/standings/table.js";
@@ -80,12 +81,12 @@ function MatchSuspensions({ match }) {
     ));
 }
 
-export function MatchPreview({ match, isToBePlayed }) {
+export function MatchPreview({ match }) {
   return (
     <>
       <FormCard match={match} />
-      {isToBePlayed && <OpponentLink match={match} />}
-      {isToBePlayed && <MatchSuspensions match={match} />}
+      {isToBePlayed(match) && <OpponentLink match={match} />}
+      {isToBePlayed(match) && <MatchSuspensions match={match} />}
       <MeetingsCard match={match} />
     </>
   );

@@ -21,7 +21,7 @@ import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { colors, space } from "../../theme/tokens.js";
 import { BoxScoreTab } from "../boxScore/BoxScoreTab.js";
 import { MediaTab } from "../media/MediaTab.js";
-import { GroundRow } from "./GroundRow.js";
+import { DirectionsRow } from "./DirectionsRow.js";
 import { RatingsTab } from "./RatingsTab.js";
 import { ReportTab } from "./ReportTab.js";
 import { TimelineTab } from "./TimelineTab.js";
@@ -63,7 +63,7 @@ function MatchHeader({ match, events }) {
           onPress={() => navigation.navigate("Competition", { competitionId })}
         />
         {place && <Divider />}
-        {place && <GroundRow place={place} homeTeam={match.homeTeam} />}
+        {place && <DirectionsRow place={place} homeTeam={match.homeTeam} />}
       </View>
     </Scoreboard>
   );

@@ -1,4 +1,4 @@
-import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { isCalledOff, isToBePlayed } from "../../../functions/domain/match/resultEntry.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { QueryState } from "../../components/QueryState.js";
 import { MatchPreview } from "./MatchPreview.js";
@@ -26,13 +26,12 @@ function whyNothingHappened(match) {
 /** `events` is the query of the match's events. */
 export function TimelineTab({ match, events }) {
   if (match.homeScore === null) {
-    const isToBePlayed = match.status === "scheduled" && !isCalledOff(match);
     const explanation = <EmptyState {...whyNothingHappened(match)} />;
     return (
       <>
-        {!isToBePlayed && explanation}
-        {!match.awarded && <MatchPreview match={match} isToBePlayed={isToBePlayed} />}
-        {isToBePlayed && explanation}
+        {!isToBePlayed(match) && explanation}
+        {!match.awarded && <MatchPreview match={match} />}
+        {isToBePlayed(match) && explanation}
       </>
     );
   }

@@ -9,10 +9,7 @@ const NOTHING_BOUGHT = { data: [] };
 /** A paged query of the reader's purchases, grouped by match, the latest first. */
 export function useMyMedia() {
   const { userId } = useAccount();
-  const query = useLivePagedQuery(purchasesSource(userId), {
-    enabled: userId !== null,
-    isLive: true,
-  });
+  const query = useLivePagedQuery(purchasesSource(userId), { enabled: userId !== null });
   const groups = useMemo(() => query.data && groupByMatch(query.data), [query.data]);
   return userId === null ? NOTHING_BOUGHT : { ...query, data: groups };
 }

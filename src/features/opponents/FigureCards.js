@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { GOAL_BANDS } from "../../../functions/domain/stats/goalBands.js";
 import { Card } from "../../components/Card.js";
-import { Meter } from "../../components/charts/Meter.js";
+import { Meter } from "../../components/Meter.js";
 import { PairedBarChart } from "../../components/charts/PairedBarChart.js";
 import { Figure } from "../../components/Figure.js";
 import { Row, Stack } from "../../components/Layout.js";

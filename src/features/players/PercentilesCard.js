@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { PEER_MINUTES } from "../../../functions/domain/stats/percentiles.js";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
-import { Meter } from "../../components/charts/Meter.js";
+import { Meter } from "../../components/Meter.js";
 import { NoChart } from "../../components/charts/NoChart.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";

@@ -1,9 +1,8 @@
-import { Fragment } from "react";
 import { categoryAndAreaOf } from "../../../functions/domain/competitions/directory.js";
 import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
-import { Card } from "../../components/Card.js";
 import { Chips } from "../../components/Chips.js";
-import { Divider, Stack } from "../../components/Layout.js";
+import { Stack } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { QueryList } from "../../components/QueryList.js";
 import { SearchBox } from "../../components/SearchBox.js";
@@ -20,19 +19,17 @@ function Group({ group, onPress }) {
   return (
     <Stack gap={space.small}>
       <SectionLabel>{categoryAndAreaOf(group.competitions[0])}</SectionLabel>
-      <Card list>
+      <ListCard>
         {group.competitions.map((competition, index) => (
-          <Fragment key={competition.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon="trophy-outline"
-              title={competition.name}
-              subtitle={subtitleOf(competition)}
-              onPress={() => onPress(competition)}
-            />
-          </Fragment>
+          <ListRow
+            key={competition.id}
+            icon="trophy-outline"
+            title={competition.name}
+            subtitle={subtitleOf(competition)}
+            onPress={() => onPress(competition)}
+          />
         ))}
-      </Card>
+      </ListCard>
     </Stack>
   );
 }

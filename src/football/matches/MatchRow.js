@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
-import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { isToBePlayed } from "../../../functions/domain/match/resultEntry.js";
 import { aggregateNoteOf, verdictNoteOf } from "../../../functions/domain/match/resultLabels.js";
 import { sideOf, SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { placeOf } from "../../../functions/domain/teams/ground.js";
@@ -103,7 +103,7 @@ function captionOf(match, today, { showCompetition, showDay }) {
 function spokenLabelOf(match, statusLabel, notes) {
   const parts = [
     scorelineOf(match),
-    match.status === "scheduled" && !isCalledOff(match) && match.time,
+    isToBePlayed(match) && match.time,
     statusLabel,
     match.status === "live" && match.shootOut && formatScore(match.shootOut),
     aggregateNoteOf(match),

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { decidersOf } from "../../../functions/domain/match/deciders.js";
-import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { isCalledOff, isToBePlayed } from "../../../functions/domain/match/resultEntry.js";
 import { formatDeciders } from "../../../functions/domain/match/resultLabels.js";
 import { Stack } from "../../components/Layout.js";
 import { Pill } from "../../components/Pill.js";
@@ -15,10 +15,6 @@ const STATUS_COLORS = {
   postponed: colors.amber,
   finished: colors.secondary,
 };
-
-function isToBePlayed(match) {
-  return match.status === "scheduled" && !isCalledOff(match);
-}
 
 function figureColorOf(match) {
   if (isCalledOff(match)) return colors.secondary;

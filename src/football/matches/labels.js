@@ -7,7 +7,7 @@ import {
   TIME_UNKNOWN,
 } from "../../../functions/domain/match/matchLabels.js";
 import { describeMove } from "../../../functions/domain/match/moveLabels.js";
-import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
+import { isToBePlayed } from "../../../functions/domain/match/resultEntry.js";
 import { formatScore, verdictNoteOf } from "../../../functions/domain/match/resultLabels.js";
 import { capitalize, formatLongDay, formatShortDay } from "../../utils/dates.js";
 
@@ -81,7 +81,7 @@ export function resumptionNoteOf(match) {
 
 /** What has changed of a match that is still to be played, or "". */
 export function moveNoteOf(match, today) {
-  const isShown = match.movedFrom && match.status === "scheduled" && !isCalledOff(match);
+  const isShown = match.movedFrom && isToBePlayed(match);
   return isShown ? describeMove(match.movedFrom, match, today) : "";
 }
 
@@ -97,10 +97,9 @@ export function scoreNoteOf(match) {
 
 /** A message that makes sense in a chat, also to whoever does not open its link. */
 export function shareTextOf(match, now = Date.now()) {
-  const status =
-    match.status === "scheduled" && !isCalledOff(match)
-      ? `${formatLongDay(match.day)}, ${match.time ?? TIME_UNKNOWN.toLowerCase()}`
-      : statusLabelOf(match, now);
+  const status = isToBePlayed(match)
+    ? `${formatLongDay(match.day)}, ${match.time ?? TIME_UNKNOWN.toLowerCase()}`
+    : statusLabelOf(match, now);
   return [
     `${scorelineOf(match)} (${status})`,
     verdictNoteOf(match),

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
-import { useSettledSearch } from "../search/useSearch.js";
+import { useSearch } from "../search/useSearch.js";
 
 const MAX_RESULTS = 30;
 
@@ -12,7 +12,7 @@ export function usePickerSearch(collectionName, { waitsForText = false } = {}) {
   const [typed, type] = useState("");
   const settled = useSettledValue(typed);
   const hasText = settled.trim() !== "";
-  const query = useSettledSearch(collectionName, settled, {
+  const query = useSearch(collectionName, settled, {
     maxResults: MAX_RESULTS,
     enabled: hasText || !waitsForText,
   });

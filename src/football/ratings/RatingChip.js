@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/Text.js";
-import { radius, space, tint } from "../../theme/tokens.js";
+import { radius, space, tintedBox } from "../../theme/tokens.js";
 import { colorOfRating, formatRating, spokenRating } from "./ratingLook.js";
 
-export function RatingChip({ rating, style }) {
+export function RatingChip({ rating }) {
   const color = colorOfRating(rating);
-  const hue = { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) };
   return (
-    <View accessible aria-label={spokenRating(rating)} style={[styles.chip, hue, style]}>
+    <View accessible aria-label={spokenRating(rating)} style={[styles.chip, tintedBox(color)]}>
       <Text variant="smallFigure" color={color} numberOfLines={1}>
         {formatRating(rating)}
       </Text>

@@ -5,8 +5,8 @@ import { joinQueries } from "../../lib/joinQueries.js";
 import { searchSources } from "./queries.js";
 import { resultsOf } from "./results.js";
 
-/** A query of the public documents that match what was typed, once that has stopped changing. */
-export function useSettledSearch(collectionName, typed, { maxResults = 10, enabled = true } = {}) {
+/** A query of the public documents that match `typed`, which should be a settled value. */
+export function useSearch(collectionName, typed, { maxResults = 10, enabled = true } = {}) {
   const season = seasonOf(useNow(HOUR));
   const sources = enabled ? searchSources(collectionName, { typed, season, maxResults }) : [];
   return joinQueries(useFirestoreQueries(sources), (answers) => resultsOf(answers, typed));

@@ -1,5 +1,5 @@
 import { nameKey } from "../../../functions/domain/search.js";
-import { useSettledSearch } from "../../football/search/useSearch.js";
+import { useSearch } from "../../football/search/useSearch.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
 
 const MIN_LETTERS = 2;
@@ -8,7 +8,7 @@ const MIN_LETTERS = 2;
 export function useOtherPlayers(typed, known) {
   const text = useSettledValue(typed);
   const enabled = nameKey(text).length >= MIN_LETTERS;
-  const { data, error, fetchStatus } = useSettledSearch("players", text, { enabled });
+  const { data, error, fetchStatus } = useSearch("players", text, { enabled });
   const found = (enabled && data) || [];
   return {
     others: found.filter(({ id }) => !known.some((player) => player.id === id)),

@@ -8,7 +8,7 @@ import { useOtherApp } from "../../components/useOtherApp.js";
 import { colors, space } from "../../theme/tokens.js";
 
 /** A match's `place`, which opens the phone's maps. */
-export function GroundRow({ place, homeTeam }) {
+export function DirectionsRow({ place, homeTeam }) {
   const { name, address, surface } = place;
   const details = [address, SURFACE_LABELS[surface]].filter(Boolean).join(" · ");
   // A name such as "Comunale" could be anywhere, so with no address the reader chooses on the map.

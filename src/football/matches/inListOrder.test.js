@@ -1,5 +1,5 @@
 import { listOrderOf } from "../../../functions/domain/competitions/directory.js";
-import { inListOrder } from "./matchSections.js";
+import { inListOrder } from "./inListOrder.js";
 
 function aMatch(id, { category = "u17", name = "A", matchday = 1, kickoff = 0 } = {}) {
   const competition = { listOrder: listOrderOf({ category, name }) };

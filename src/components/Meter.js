@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../theme/tokens.js";
+import { colors } from "../theme/tokens.js";
 
 /** A bar filled to a `share` from 0 to 1. It is decoration: the figure beside it is what is read. */
 export function Meter({ share, color = colors.cyan, fromRight }) {
