@@ -162,7 +162,7 @@ function onTransaction(listener) {
   return () => subscription.remove();
 }
 
-/** Billing on the App Store and Google Play, as docs/code/shop.md describes it. */
+/** Billing on the App Store and Google Play, as billing.phone.test.js describes it. */
 export function createBilling({ packageName }) {
   function manageSubscription(planId) {
     return deepLinkToSubscriptions({ skuAndroid: planId, packageNameAndroid: packageName });

@@ -5,7 +5,7 @@ function hintOf({ productId, transactionId }) {
   return { kind: purchaseKindOf(productId), transactionId };
 }
 
-/** The server's adapter for the stand-in store, as docs/code/shop.md describes one. */
+/** The server's adapter for the stand-in store, as docs/subsystems.md describes one. */
 export function createFakeStores(url) {
   const ask = storeClientOf(url);
   const find = (transactionId) => ask(`/purchases/${encodeURIComponent(transactionId)}`);
