@@ -14,6 +14,6 @@ export async function tourDuplicates({ desk, colleague, match }) {
   await desk.call("newsroom.undoMerge", { id });
   await desk.call("newsroom.markDistinct", { kind, id: keptId, otherId: goneId });
 
-  const request = await colleague.call("newsroom.askForRecord", { kind, id: goneId });
+  const request = await colleague.call("newsroom.askForHandOver", { kind, id: goneId });
   await desk.call("newsroom.answerRequest", { id: request.id, isGranted: false });
 }

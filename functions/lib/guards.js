@@ -26,18 +26,20 @@ export function roleRef(db, userId) {
   return db.collection("roles").doc(userId);
 }
 
-/** Half of `requireEditor`, for a handler that reads the role record with its other documents. */
+/** Half of `requireEditor`, for a handler that reads the stored role with its other documents. */
 export function requireEditorClaim(request) {
   const userId = requireUser(request);
   requireEditorRole(request.auth.token);
   return userId;
 }
 
-export function requireEditorRole(record) {
-  if (record?.role !== "editor") throw notAllowed("Questa funzione è riservata alla redazione.");
+export function requireEditorRole(tokenOrStoredRole) {
+  if (tokenOrStoredRole?.role !== "editor") {
+    throw notAllowed("Questa funzione è riservata alla redazione.");
+  }
 }
 
-/** A removed claim lives on in its token for up to an hour, so the role record is checked too. */
+/** A removed claim lives on in its token for up to an hour, so the stored role is checked too. */
 export async function requireEditor({ db }, request) {
   const editorId = requireEditorClaim(request);
   const roleSnapshot = await roleRef(db, editorId).get();

@@ -22,7 +22,7 @@ export const TRUTH_SCHEMAS = {
   playerAliases: entities.storedPlayerAlias,
   merges: duplicates.storedMerge,
   likelyPairs: duplicates.storedLikelyPair,
-  recordRequests: duplicates.storedRecordRequest,
+  recordRequests: duplicates.storedHandOverRequest,
   matches: matches.storedMatch,
   matchRecords: matches.storedMatchRecord,
   matchChanges: matches.storedMatchChange,

@@ -9,7 +9,7 @@ export const storedMerge = z.strictObject({
   id: idSchema,
   kind,
   keptId: idSchema,
-  // The record that the merge deleted, as it was.
+  // The player or team that the merge deleted, as it was.
   gone: z.union([storedPlayer, storedTeam]),
   // `keptId`, and every id that `gone` answered to.
   ids,
@@ -30,7 +30,7 @@ export const storedMerge = z.strictObject({
 
 export const storedLikelyPair = z.strictObject({ kind, ids, editorIds: ids });
 
-export const storedRecordRequest = z.strictObject({
+export const storedHandOverRequest = z.strictObject({
   kind,
   recordId: idSchema,
   askerId: idSchema,

@@ -22,7 +22,7 @@ const searchFields = { searchTerms: texts, searchWords: z.record(z.string(), z.l
 const duplicateFields = {
   likenessKeys: texts.default([]),
   isCompared: flag,
-  // The records that were merged into this one.
+  // The players or teams that were merged into this one.
   mergedIds: ids.optional(),
 };
 

@@ -31,7 +31,7 @@ export async function readHiddenIds(db) {
 
 /**
  * Gives `mayBeHidden(player)` for these players. No search finds a hidden minor, so sooner or later
- * somebody enters them again, and that second record must not publish the name.
+ * somebody enters them again, and that second player must not publish the name.
  */
 export async function readHiddenCheck(db, players) {
   const allHidden = collectionOf(db, "player").where("hidden", "==", true);

@@ -50,7 +50,7 @@ export function stepsMovingFollows(db, { mergeId, ...move }) {
   });
 }
 
-/** Gives back the follows that a merge moved. Whoever followed both records does so again. */
+/** Gives back the follows that a merge moved. Whoever followed both does so again. */
 export function stepsReturningFollows(db, { mergeId, ...move }) {
   return followSteps(db, move, (transaction, { snapshot, twin, copy }) => {
     const { [mergeId]: mark, ...merges } = copy.merges ?? {};

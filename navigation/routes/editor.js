@@ -33,7 +33,7 @@ import PlayerDeskScreen from "../../src/screens/editor/PlayerDeskScreen.js";
 import PlayerFormScreen from "../../src/screens/editor/PlayerFormScreen.js";
 import ProposalsScreen from "../../src/screens/editor/ProposalsScreen.js";
 import RatingsFormScreen from "../../src/screens/editor/RatingsFormScreen.js";
-import RecordRequestsScreen from "../../src/screens/editor/RecordRequestsScreen.js";
+import HandOverRequestsScreen from "../../src/screens/editor/HandOverRequestsScreen.js";
 import ReportFormScreen from "../../src/screens/editor/ReportFormScreen.js";
 import RescheduleFormScreen from "../../src/screens/editor/RescheduleFormScreen.js";
 import ResultFormScreen from "../../src/screens/editor/ResultFormScreen.js";
@@ -68,7 +68,7 @@ export const EDITOR_ROUTES = [
   { name: "Weekend", component: WeekendScreen },
   { name: "Duplicates", component: DuplicatesScreen },
   { name: "Merge", component: MergeScreen },
-  { name: "RecordRequests", component: RecordRequestsScreen },
+  { name: "HandOverRequests", component: HandOverRequestsScreen },
   { name: "SeasonEnd", component: SeasonEndScreen },
   { name: "Console", component: ConsoleScreen },
   { name: "MatchEvents", component: MatchEventsScreen },

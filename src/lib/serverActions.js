@@ -25,7 +25,7 @@ export const ACTION_TAGS = {
   "newsroom.merge": ["teams", "players", "columns"],
   "newsroom.undoMerge": ["teams", "players", "columns"],
   "newsroom.markDistinct": ["teams", "players"],
-  "newsroom.askForRecord": ["requests"],
+  "newsroom.askForHandOver": ["requests"],
   "newsroom.answerRequest": ["requests", "teams", "players"],
   "newsroom.saveStages": ["competitions", "matches"],
   "newsroom.clearDisputedMatches": ["matches"],

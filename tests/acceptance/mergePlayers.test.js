@@ -50,7 +50,7 @@ test("the desk merges a likely pair, and can take that back", async () => {
   await expectGoals([3, 2]);
 });
 
-test("a link to the record that went opens the one that stayed", async () => {
+test("a link to the player that went opens the one that stayed", async () => {
   await desk.call("newsroom.merge", { id: randomId(), kind: "player", keptId, goneId });
 
   await aPhone({ link: `tribunetta://giocatore/${goneId}` });

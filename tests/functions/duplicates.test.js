@@ -1,4 +1,4 @@
-import { compareRecords } from "../../functions/features/newsroom/duplicates/compareRecords.js";
+import { compareEntities } from "../../functions/features/newsroom/duplicates/compareEntities.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aLineup, aPlayer, aTeam } from "../support/league.js";
 import { playThrough } from "../support/playedMatches.js";
@@ -19,7 +19,7 @@ setUpOnce(server, async () => {
 });
 
 describe("likely duplicates", () => {
-  test("include a misspelt teammate, with the fuller record first", async () => {
+  test("include a misspelt teammate, with the fuller one first", async () => {
     const misspeltId = await aPlayer(editor, teamId, { lastName: "Rosi" });
     const fullerId = await aPlayer(editor, teamId, { birthYear: 2004 });
 
@@ -79,7 +79,7 @@ describe("likely duplicates", () => {
     for (const lastName of ["Bianchi", "Esposito", "Colombo", "Marangon"]) {
       await aPlayer(editor, teamId, { lastName });
     }
-    await compareRecords(server.context);
+    await compareEntities(server.context);
     const readsBefore = global.firestoreMeter.totals.reads;
 
     await readPairs("player");
@@ -88,10 +88,10 @@ describe("likely duplicates", () => {
   });
 });
 
-describe("a record that a colleague asks for", () => {
+describe("a team that a colleague asks for", () => {
   async function askAndAnswer(isGranted) {
     const colleague = await server.anEditor();
-    const { id } = await colleague.call("newsroom.askForRecord", { kind: "team", id: teamId });
+    const { id } = await colleague.call("newsroom.askForHandOver", { kind: "team", id: teamId });
     await editor.call("newsroom.answerRequest", { id, isGranted });
     const { ownerId } = await server.read(`teams/${teamId}`);
     return {

@@ -109,7 +109,7 @@ describe("a merge of two teams", () => {
     expect(await readLeader(league)).toMatchObject({ teamId: keptId, gf: 2 });
   });
 
-  test("hides a player who now shares a club with his hidden record", async () => {
+  test("hides a player who now shares a club with his hidden duplicate", async () => {
     const hiddenId = await aPlayer(editor, goneId);
     const surnameOnlyId = await aPlayer(editor, keptId, { firstName: null });
     await editor.call("newsroom.setPlayerHidden", { playerId: hiddenId, hidden: true });

@@ -30,7 +30,7 @@ async function aMerge() {
 }
 
 // These work on whatever their caller owns, or on what is a colleague's.
-const FOR_ANY_EDITOR = ["listDuplicates", "askForRecord", "getSeasonEnd", "moveSquadsUp"];
+const FOR_ANY_EDITOR = ["listDuplicates", "askForHandOver", "getSeasonEnd", "moveSquadsUp"];
 
 // For each action on a document, an input that its owner may send.
 const OWNER_INPUTS = {
@@ -103,8 +103,8 @@ const OWNER_INPUTS = {
   },
   markDistinct: async () => ({ kind: "team", id: await aTeam(owner), otherId: await aTeam(owner) }),
   async answerRequest() {
-    const record = { kind: "team", id: await aTeam(owner) };
-    return { ...(await otherEditor.call("newsroom.askForRecord", record)), isGranted: true };
+    const team = { kind: "team", id: await aTeam(owner) };
+    return { ...(await otherEditor.call("newsroom.askForHandOver", team)), isGranted: true };
   },
 };
 

@@ -7,7 +7,7 @@ const REQUEST = { askerId: "otherEditor", ownerId: "owner", isDeclined: false };
 
 beforeEach(() => store(PATH, REQUEST));
 
-test("a request for a record is read by who asks and who is asked, alone", async () => {
+test("a request for a handover is read by who asks and who is asked, alone", async () => {
   expect(await whoMay((db) => db.doc(PATH).get())).toEqual(["owner", "otherEditor"]);
 });
 

@@ -1,4 +1,4 @@
-// What an accepted roster did to a player is noted in their own private record, so a former name
+// What an accepted roster did to a player is noted in their own private details, so a former name
 // is nowhere else, and goes when they do.
 
 // The fields of one fact go back together, or not at all.

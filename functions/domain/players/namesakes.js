@@ -72,7 +72,7 @@ export function looksAlike(first, second) {
   return sharesName(first, second) || typosBetween(first, second) <= MAX_TYPOS;
 }
 
-/** Whether an editor should be asked if two records are one player's. */
+/** Whether an editor should be asked if two players are one person. */
 export function isLikelySamePlayer(first, second) {
   if (areYearsKnown(first, second) && first.birthYear !== second.birthYear) return false;
   if (first.teamId === second.teamId) return looksAlike(first, second);

@@ -1,10 +1,10 @@
 import { refreshNotedCopies, refreshStaleCopies } from "../../storage/refreshCopies.js";
 import { deleteCompetition } from "./competitions/deleteCompetition.js";
 import { saveCompetition } from "./competitions/saveCompetition.js";
-import { compareRecords } from "./duplicates/compareRecords.js";
+import { compareEntities } from "./duplicates/compareEntities.js";
 import { listDuplicates, markDistinct } from "./duplicates/likelyPairs.js";
 import { listMerges, merge, previewMerge, undoMerge } from "./duplicates/merges.js";
-import { answerRequest, askForRecord } from "./duplicates/recordRequests.js";
+import { answerRequest, askForHandOver } from "./duplicates/handOverRequests.js";
 import { deleteFixtures } from "./fixtures/deleteFixtures.js";
 import { deleteMatch } from "./fixtures/deleteMatch.js";
 import { saveMatch } from "./fixtures/saveMatch.js";
@@ -65,7 +65,7 @@ export const newsroom = {
     merge,
     listMerges,
     undoMerge,
-    askForRecord,
+    askForHandOver,
     answerRequest,
     getSeasonEnd,
     startSeason,
@@ -82,7 +82,7 @@ export const newsroom = {
   },
   schedules: {
     refreshStaleCopies: { schedule: "every 2 minutes", handler: refreshStaleCopies },
-    compareRecords: { schedule: "every 15 minutes", handler: compareRecords },
+    compareEntities: { schedule: "every 15 minutes", handler: compareEntities },
   },
   // A rename or a handover rewrites each match of a season.
   options: { timeoutSeconds: 300 },

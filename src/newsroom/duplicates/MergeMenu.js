@@ -5,11 +5,11 @@ import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { useCall, useServerQuery } from "../../hooks/useServer.js";
 import { Menu, TaskRow } from "../desk/Menu.js";
-import { RECORD_KINDS } from "./recordKinds.js";
+import { MERGEABLE_KINDS } from "./mergeableKinds.js";
 
 function UndoRow({ kind, merge: { id, gone, mergedAt }, isHidden }) {
   const call = useCall();
-  const facts = [gone.name, ...RECORD_KINDS[kind].factsOf(gone)].filter(Boolean).join(" · ");
+  const facts = [gone.name, ...MERGEABLE_KINDS[kind].factsOf(gone)].filter(Boolean).join(" · ");
   const consequences = [
     `«${gone.name}» torna una scheda a sé, con ciò che aveva prima.`,
     "Ciò che si è aggiunto dopo resta qui.",
@@ -32,10 +32,10 @@ function UndoRow({ kind, merge: { id, gone, mergedAt }, isHidden }) {
 }
 
 /** Lets the owner of a "player" or "team" merge it with another, and undo the merges into it. */
-export function MergeMenu({ kind, record: { id, hidden, mergedIds = [] } }) {
+export function MergeMenu({ kind, entity: { id, hidden, mergedIds = [] } }) {
   const navigation = useNavigation();
   const [isPicking, setIsPicking] = useState(false);
-  const { Picker } = RECORD_KINDS[kind];
+  const { Picker } = MERGEABLE_KINDS[kind];
   // A hidden player's public document does not tell.
   const mayBeMerged = Boolean(hidden) || mergedIds.length > 0;
   const query = useServerQuery("newsroom.listMerges", { kind, id }, { enabled: mayBeMerged });

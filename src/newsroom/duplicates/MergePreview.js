@@ -5,9 +5,9 @@ import { Notice } from "../../components/Notice.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { colors } from "../../theme/tokens.js";
 import { Menu } from "../desk/Menu.js";
-import { AskForRecord } from "./AskForRecord.js";
+import { AskForHandOver } from "./AskForHandOver.js";
 import { effectsOf } from "./mergeEffects.js";
-import { RecordRow } from "./RecordRow.js";
+import { DuplicateRow } from "./DuplicateRow.js";
 
 function Outcome({ kind, preview }) {
   const { userId } = useAccount();
@@ -20,7 +20,7 @@ function Outcome({ kind, preview }) {
         <Notice icon="lock-closed-outline">
           Per unire due schede devono essere tue tutte e due.
         </Notice>
-        <AskForRecord kind={kind} record={kept.ownerId === userId ? gone : kept} />
+        <AskForHandOver kind={kind} entity={kept.ownerId === userId ? gone : kept} />
       </>
     );
   }
@@ -41,10 +41,10 @@ export function MergePreview({ kind, preview, onSwap }) {
   return (
     <>
       <Menu label="Resta">
-        <RecordRow kind={kind} record={preview.kept} />
+        <DuplicateRow kind={kind} entity={preview.kept} />
       </Menu>
       <Menu label="Sparisce">
-        <RecordRow kind={kind} record={preview.gone} />
+        <DuplicateRow kind={kind} entity={preview.gone} />
       </Menu>
       <Button variant="plain" compact icon="swap-vertical" label="Tieni l'altra" onPress={onSwap} />
       <Outcome kind={kind} preview={preview} />

@@ -8,7 +8,7 @@ import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { namesakePlayersSource, namesakeTeamsSource } from "./queries.js";
 
-// These stand in a form, and warn of the records named like the one with `id` that it saves.
+// These stand in a form, and warn of the entities named like the one with `id` that it saves.
 
 const MAX_NAMED = 3;
 
@@ -16,12 +16,12 @@ function useSettledField(name) {
   return useSettledValue(useWatch({ name }));
 }
 
-function NamesakeNotice({ records, titleOf, advice }) {
-  if (records.length === 0) return null;
-  const titles = records
+function NamesakeNotice({ entities, titleOf, advice }) {
+  if (entities.length === 0) return null;
+  const titles = entities
     .slice(0, MAX_NAMED)
-    .map((record) => `${titleOf(record)}${record.archived ? ", in archivio" : ""}`);
-  const others = records.length > MAX_NAMED ? " e altri" : "";
+    .map((entity) => `${titleOf(entity)}${entity.archived ? ", in archivio" : ""}`);
+  const others = entities.length > MAX_NAMED ? " e altri" : "";
   return <Notice tone="warning">{`Esiste già ${titles.join("; ")}${others}. ${advice}`}</Notice>;
 }
 
@@ -34,7 +34,7 @@ export function PlayerNamesakes({ id }) {
   const teammatesFirst = (first, second) => (second.teamId === teamId) - (first.teamId === teamId);
   return (
     <NamesakeNotice
-      records={data.filter((player) => player.id !== id).sort(teammatesFirst)}
+      entities={data.filter((player) => player.id !== id).sort(teammatesFirst)}
       titleOf={(player) => `${player.name} (${teamTitleOfPlayer(player)})`}
       advice="Se è lui, usa la sua scheda: puoi trasferirlo."
     />
@@ -49,7 +49,7 @@ export function TeamNamesakes({ id }) {
   });
   return (
     <NamesakeNotice
-      records={data.filter((team) => team.id !== id && isSameSide(team, side))}
+      entities={data.filter((team) => team.id !== id && isSameSide(team, side))}
       titleOf={teamTitleOf}
       advice="Se è la stessa squadra, usa la sua scheda: vale per ogni stagione."
     />

@@ -7,14 +7,14 @@ import { ErrorNotice } from "../../components/Notice.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useCall } from "../../hooks/useServer.js";
 import { space } from "../../theme/tokens.js";
-import { RECORD_KINDS } from "./recordKinds.js";
-import { RecordRow } from "./RecordRow.js";
+import { MERGEABLE_KINDS } from "./mergeableKinds.js";
+import { DuplicateRow } from "./DuplicateRow.js";
 
-/** Two records that are likely to be one. The first is the better one to keep. */
+/** Two entities that are likely to be one. The first is the better one to keep. */
 export function PairCard({ kind, pair: [first, second] }) {
   const navigation = useNavigation();
   const call = useCall();
-  const { deskOf, distinctLabel } = RECORD_KINDS[kind];
+  const { deskOf, distinctLabel } = MERGEABLE_KINDS[kind];
   const [own, other] = first.ownerId === useAccount().userId ? [first, second] : [second, first];
   const dismissal = useMutation({
     mutationFn: () => call("newsroom.markDistinct", { kind, id: own.id, otherId: other.id }),
@@ -23,9 +23,9 @@ export function PairCard({ kind, pair: [first, second] }) {
 
   return (
     <Card list>
-      <RecordRow kind={kind} record={first} onPress={() => openDesk(first)} />
+      <DuplicateRow kind={kind} entity={first} onPress={() => openDesk(first)} />
       <Divider />
-      <RecordRow kind={kind} record={second} onPress={() => openDesk(second)} />
+      <DuplicateRow kind={kind} entity={second} onPress={() => openDesk(second)} />
       <Stack gap={space.tiny}>
         <ErrorNotice error={dismissal.error} />
         <Button

@@ -9,15 +9,15 @@ import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { useCall } from "../../hooks/useServer.js";
 import { CONSEQUENCES } from "../desk/HandOverRow.js";
 import { useStaffNames } from "../desk/useStaff.js";
-import { RECORD_KINDS } from "./recordKinds.js";
+import { MERGEABLE_KINDS } from "./mergeableKinds.js";
 
 /** A colleague's request for one of the editor's players or teams. */
 export function RequestCard({ request: { id, kind, recordId, askerId, ownerId } }) {
   const call = useCall();
   const nameOf = useStaffNames();
-  const { EntityRow, sourceOf } = RECORD_KINDS[kind];
-  const { data: record } = useFirestoreQuery(sourceOf(recordId), { staleTime: 0 });
-  const isLost = record !== undefined && record?.ownerId !== ownerId;
+  const { EntityRow, sourceOf } = MERGEABLE_KINDS[kind];
+  const { data: entity } = useFirestoreQuery(sourceOf(recordId), { staleTime: 0 });
+  const isLost = entity !== undefined && entity?.ownerId !== ownerId;
   const answer = useMutation({
     mutationFn: (isGranted) => call("newsroom.answerRequest", { id, isGranted }),
   });
@@ -31,12 +31,12 @@ export function RequestCard({ request: { id, kind, recordId, askerId, ownerId } 
 
   return (
     <Card title={`La chiede ${nameOf(askerId)}`}>
-      {record && <EntityRow entity={record} />}
+      {entity && <EntityRow entity={entity} />}
       <Text variant="meta">{isLost ? "Questa scheda non è più tua." : CONSEQUENCES[kind]}</Text>
       <ErrorNotice error={answer.error} />
       <Row>
         <Button variant="secondary" label={isLost ? "Chiudi" : "Rifiuta"} {...buttonFor(false)} />
-        {record && !isLost && <Button label="Passa" {...buttonFor(true)} />}
+        {entity && !isLost && <Button label="Passa" {...buttonFor(true)} />}
       </Row>
     </Card>
   );

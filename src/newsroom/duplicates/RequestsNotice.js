@@ -16,7 +16,7 @@ export function RequestsNotice() {
         leading={<Icon name="hand-left-outline" color={colors.amber} size={22} />}
         title="Schede richieste"
         subtitle={`${requests.length} in attesa`}
-        to="RecordRequests"
+        to="HandOverRequests"
       />
     </Card>
   );

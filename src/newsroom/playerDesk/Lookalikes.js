@@ -29,7 +29,7 @@ function LookalikeRow({ player }) {
   );
 }
 
-/** The other records through which a hidden player's name may still be public. */
+/** The other players through whom a hidden one's name may still be public. */
 export function Lookalikes({ playerId }) {
   const { data = [], error } = useServerQuery("newsroom.listLookalikes", { playerId });
   return (

@@ -114,7 +114,7 @@ export function PlayerDesk({ player }) {
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Player" params={params} />
       </Menu>
       <PrivacyMenu player={player} />
-      <MergeMenu kind="player" record={player} />
+      <MergeMenu kind="player" entity={player} />
       <LifecycleMenu kind="player" entity={player} />
     </>
   );

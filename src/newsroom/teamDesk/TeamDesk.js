@@ -8,7 +8,7 @@ import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu } from "../desk/Menu.js";
 import { OwnerNotice } from "../desk/OwnerNotice.js";
-import { AskForRecord } from "../duplicates/AskForRecord.js";
+import { AskForHandOver } from "../duplicates/AskForHandOver.js";
 import { MergeMenu } from "../duplicates/MergeMenu.js";
 import { PictureEditor } from "../uploads/PictureEditor.js";
 import { GroundLinkRow } from "./GroundLinkRow.js";
@@ -54,7 +54,7 @@ export function TeamDesk({ team }) {
   return (
     <>
       {!isOwner && <OwnerNotice ownerId={team.ownerId} />}
-      {!isOwner && <AskForRecord kind="team" record={team} />}
+      {!isOwner && <AskForHandOver kind="team" entity={team} />}
       {club?.ownerId === userId && <PictureEditor kind="crest" entity={club} />}
       <Menu>
         {isOwner && (
@@ -87,7 +87,7 @@ export function TeamDesk({ team }) {
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Team" params={params} />
       </Menu>
       <Roster team={team} />
-      {isOwner && <MergeMenu kind="team" record={team} />}
+      {isOwner && <MergeMenu kind="team" entity={team} />}
       {isOwner && <LifecycleMenu kind="team" entity={team} />}
     </>
   );

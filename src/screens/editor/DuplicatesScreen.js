@@ -16,7 +16,7 @@ const NO_PAIRS = {
   sentence: "Se ne conosci uno, apri la sua scheda e tocca «Unisci a un'altra scheda».",
 };
 
-// Each call compares a few more of the editor's new records.
+// Each call compares a few more of the editor's new players or teams.
 const UNTIL_COMPARED = {
   refetchInterval: ({ state }) => Boolean(state.data?.isPartial) && 3 * SECOND,
 };

@@ -6,7 +6,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { DELETED, subtitleOf } from "../../newsroom/desk/labels.js";
 import { OwnerNotice } from "../../newsroom/desk/OwnerNotice.js";
-import { AskForRecord } from "../../newsroom/duplicates/AskForRecord.js";
+import { AskForHandOver } from "../../newsroom/duplicates/AskForHandOver.js";
 import { PlayerDesk } from "../../newsroom/playerDesk/PlayerDesk.js";
 import { useDeskPlayer } from "../../newsroom/playerDesk/useDeskPlayer.js";
 import { usePlayerDetails } from "../../newsroom/playerDesk/usePlayerDetails.js";
@@ -34,7 +34,7 @@ export default function PlayerDeskScreen({ route }) {
           ) : (
             <>
               <OwnerNotice ownerId={player.ownerId} />
-              <AskForRecord kind="player" record={player} />
+              <AskForHandOver kind="player" entity={player} />
             </>
           )
         }

@@ -8,13 +8,13 @@ import { entityRef } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { mapConcurrently } from "../../../lib/mapConcurrently.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
-import { comparePage, editorsToAsk, likelyPairRef, uncomparedOf } from "./compareRecords.js";
-import { describeRecord, readRecord, recordKindSchema } from "./records.js";
+import { comparePage, editorsToAsk, likelyPairRef, uncomparedOf } from "./compareEntities.js";
+import { describeMergeable, readMergeable, mergeableKindSchema } from "./mergeable.js";
 
 // More come into the list as these are settled.
 const MAX_LISTED = 20;
 
-const listSchema = z.object({ kind: recordKindSchema });
+const listSchema = z.object({ kind: mergeableKindSchema });
 const pairSchema = listSchema.extend({ id: idSchema, otherId: idSchema });
 
 async function havePlayedOnOneDay(db, playerIds) {
@@ -26,14 +26,14 @@ async function havePlayedOnOneDay(db, playerIds) {
   return days.some((day) => otherDays.includes(day));
 }
 
-/** A pair's two records, or null if the editor need no longer look at them. */
+/** A pair's two entities, or null if the editor need no longer look at them. */
 async function readIfStillLikely(db, { kind, ids }, editorId) {
   const references = ids.map((id) => entityRef(db, kind, id));
-  const records = await readAll(db, references);
+  const entities = await readAll(db, references);
   const isRuledOut =
-    records.includes(null) || (kind === "player" && (await havePlayedOnOneDay(db, ids)));
-  const editorIds = isRuledOut ? [] : editorsToAsk(kind, ...records);
-  if (editorIds.includes(editorId)) return records;
+    entities.includes(null) || (kind === "player" && (await havePlayedOnOneDay(db, ids)));
+  const editorIds = isRuledOut ? [] : editorsToAsk(kind, ...entities);
+  if (editorIds.includes(editorId)) return entities;
 
   const reference = likelyPairRef(db, kind, ids);
   await (editorIds.length > 0 ? reference.set({ kind, ids, editorIds }) : reference.delete());
@@ -55,8 +55,8 @@ function worthOf({ archived, firstName, birthYear, position, photoUrl, crestUrl 
 }
 
 /**
- * Some `pairs` of records that are likely to be one, each with the better one to keep first.
- * `isPartial` says that not all of the editor's records have been compared yet.
+ * Some `pairs` of entities that are likely to be one, each with the better one to keep first.
+ * `isPartial` says that not all of the editor's entities have been compared yet.
  */
 export async function listDuplicates(context, request) {
   const { db } = context;
@@ -68,28 +68,28 @@ export async function listDuplicates(context, request) {
     kind,
     uncomparedOf(db, kind).where("ownerId", "==", editorId),
   );
-  const pairs = (await readPairs(db, kind, editorId)).map((records) =>
-    records
+  const pairs = (await readPairs(db, kind, editorId)).map((entities) =>
+    entities
       .sort((first, second) => worthOf(second) - worthOf(first))
-      .map((record) => describeRecord(kind, record, editorId)),
+      .map((entity) => describeMergeable(kind, entity, editorId)),
   );
   return { pairs, isPartial };
 }
 
-/** Notes on the editor's own record that the other is somebody else. */
+/** Notes on the editor's own entity that the other is somebody else. */
 export async function markDistinct(context, request) {
   const editorId = await requireEditor(context, request);
   const { kind, id, otherId } = parseInput(pairSchema, request.data);
 
   await commitTransaction(context, async (store) => {
-    const record = await readRecord(store, kind, id);
-    requireOwner(record.ownerId, editorId);
-    const other = await readRecord(store, kind, otherId);
+    const entity = await readMergeable(store, kind, id);
+    requireOwner(entity.ownerId, editorId);
+    const other = await readMergeable(store, kind, otherId);
     // A hidden namesake hides whoever may be them, and only their owner may say who is not.
     if (other.hidden) requireOwner(other.ownerId, editorId);
 
-    const distinctFrom = [...new Set([...(record.distinctFrom ?? []), other.id])];
-    storeEntity(store, kind, record, { ...record, distinctFrom });
-    store.writer.delete(likelyPairRef(store.db, kind, [record.id, other.id]));
+    const distinctFrom = [...new Set([...(entity.distinctFrom ?? []), other.id])];
+    storeEntity(store, kind, entity, { ...entity, distinctFrom });
+    store.writer.delete(likelyPairRef(store.db, kind, [entity.id, other.id]));
   });
 }

@@ -7,7 +7,7 @@ import { requireData } from "../../../lib/documents.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { idsOf, mergeRef, readMergesOf, requireSettled } from "../../../storage/merges.js";
 import { playerMerge } from "./playerMerge.js";
-import { describeRecord, readRecord, recordKindSchema } from "./records.js";
+import { describeMergeable, readMergeable, mergeableKindSchema } from "./mergeable.js";
 import { teamMerge } from "./teamMerge.js";
 
 const UNDO_PERIOD = 400 * DAY;
@@ -17,13 +17,13 @@ const UNDO_PERIOD = 400 * DAY;
 const KINDS = { player: playerMerge, team: teamMerge };
 
 const idInputSchema = z.object({ id: idSchema });
-const recordSchema = idInputSchema.extend({ kind: recordKindSchema });
-const pairSchema = z.object({ kind: recordKindSchema, keptId: idSchema, goneId: idSchema });
+const recordSchema = idInputSchema.extend({ kind: mergeableKindSchema });
+const pairSchema = z.object({ kind: mergeableKindSchema, keptId: idSchema, goneId: idSchema });
 const mergeSchema = pairSchema.extend({ id: idSchema });
 
 async function readPair(source, { kind, keptId, goneId }) {
-  const kept = await readRecord(source, kind, keptId);
-  const gone = await readRecord(source, kind, goneId);
+  const kept = await readMergeable(source, kind, keptId);
+  const gone = await readMergeable(source, kind, goneId);
   if (kept.id === gone.id) throw invalidInput("È una scheda sola: scegline un'altra da unire.");
   return { kept, gone };
 }
@@ -37,8 +37,8 @@ export async function previewMerge(context, request) {
 
   const { obstacle, effects } = await KINDS[kind].survey(context, kept, gone);
   return {
-    kept: describeRecord(kind, kept, editorId),
-    gone: describeRecord(kind, gone, editorId),
+    kept: describeMergeable(kind, kept, editorId),
+    gone: describeMergeable(kind, gone, editorId),
     obstacle,
     effects: kept.ownerId === gone.ownerId ? effects : null,
   };
@@ -82,24 +82,24 @@ function isBuried({ keptId }, merges) {
   );
 }
 
-/** The merges into a record that can be undone, newest first, as `{ id, mergedAt, gone }`. */
+/** The merges into an entity that can be undone, newest first, as `{ id, mergedAt, gone }`. */
 export async function listMerges(context, request) {
   const editorId = await requireEditor(context, request);
   const { kind, id } = parseInput(recordSchema, request.data);
-  const record = await readRecord(context, kind, id);
-  requireOwner(record.ownerId, editorId);
+  const entity = await readMergeable(context, kind, id);
+  requireOwner(entity.ownerId, editorId);
 
-  const merges = await readMergesOf(context.db, kind, idsOf(record));
+  const merges = await readMergesOf(context.db, kind, idsOf(entity));
   return merges
     .filter((one) => !one.undoneAt && !isBuried(one, merges))
     .sort((first, second) => second.mergedAt - first.mergedAt)
     .map((one) => {
-      const gone = describeRecord(kind, { ...one.gone, ownerId: editorId }, editorId);
+      const gone = describeMergeable(kind, { ...one.gone, ownerId: editorId }, editorId);
       return { id: one.id, mergedAt: one.mergedAt, gone };
     });
 }
 
-/** The record that went comes back with what it brought. What was added since stays with the other. */
+/** The entity that went comes back with what it brought. What was added since stays with the other. */
 export async function undoMerge(context, request) {
   const { db, now } = context;
   const editorId = await requireEditor(context, request);
@@ -114,7 +114,7 @@ export async function undoMerge(context, request) {
     if (isBuried(stored, await readMergesOf(db, kind, [keptId]))) {
       throw notPossibleNow("La scheda è stata poi unita a un'altra: annulla prima quell'unione.");
     }
-    const merged = await readRecord(store, kind, keptId);
+    const merged = await readMergeable(store, kind, keptId);
     requireOwner(merged.ownerId, editorId);
     await KINDS[kind].split(store, merged, stored);
     store.writer.update(snapshot.ref, { undoneAt: now() });

@@ -46,7 +46,7 @@ export async function setPlayerHidden(context, request) {
   return { id };
 }
 
-/** The other records that may be of the same person, but for those that a colleague has hidden. */
+/** The other players who may be the same person, but for those whom a colleague has hidden. */
 export async function listLookalikes(context, request) {
   const editorId = await requireEditor(context, request);
   const { playerId } = parseInput(playerInputSchema, request.data);

@@ -8,11 +8,11 @@ import { entityRef } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { HANDOVERS } from "../staff/handOver.js";
 import { requireColleagues } from "../staff/staff.js";
-import { readRecord, recordKindSchema } from "./records.js";
+import { readMergeable, mergeableKindSchema } from "./mergeable.js";
 
 const LIFETIME = 30 * DAY;
 
-const askSchema = z.object({ kind: recordKindSchema, id: idSchema });
+const askSchema = z.object({ kind: mergeableKindSchema, id: idSchema });
 const answerSchema = z.object({ id: idSchema, isGranted: z.boolean() });
 
 function requestRef(db, id) {
@@ -20,10 +20,10 @@ function requestRef(db, id) {
 }
 
 /** Asks the owner of a player or a team to hand it over. Replies with the request's `id`. */
-export async function askForRecord(context, request) {
+export async function askForHandOver(context, request) {
   const askerId = await requireEditor(context, request);
   const { kind, id } = parseInput(askSchema, request.data);
-  const { id: recordId, ownerId } = await readRecord(context, kind, id);
+  const { id: recordId, ownerId } = await readMergeable(context, kind, id);
   if (ownerId === askerId) throw notPossibleNow("Questa scheda è già tua.");
 
   const reference = requestRef(context.db, derivedId(kind, recordId, askerId));
@@ -42,8 +42,8 @@ export async function answerRequest(context, request) {
 
   const { kind, recordId, askerId, ownerId } = asked.data();
   requireOwner(ownerId, editorId);
-  const [record] = await readAll(db, [entityRef(db, kind, recordId)]);
-  const isStillOwn = record?.ownerId === editorId;
+  const [entity] = await readAll(db, [entityRef(db, kind, recordId)]);
+  const isStillOwn = entity?.ownerId === editorId;
   if (isStillOwn && !isGranted) {
     await asked.ref.update({ isDeclined: true });
     return;

@@ -6,7 +6,7 @@ import { dataOf, readHoldingAny } from "../../../lib/documents.js";
 import { collectionOf } from "../../../lib/entities.js";
 import { idsOf } from "../../../storage/merges.js";
 
-// A record is compared once after each save, with the few that share one of its `likenessKeys`.
+// An entity is compared once after each save, with the few that share one of its `likenessKeys`.
 
 const PAGE_SIZE = 200;
 const PAGES_PER_RUN = 25;
@@ -21,14 +21,14 @@ function isSaidToDiffer({ distinctFrom = [] }, other) {
   return idsOf(other).some((id) => distinctFrom.includes(id));
 }
 
-/** The editors who should look at two records: none, unless they are likely to be one. */
+/** The editors who should look at two entities: none, unless they are likely to be one. */
 export function editorsToAsk(kind, first, second) {
   const isSettled = isSaidToDiffer(first, second) || isSaidToDiffer(second, first);
   if (isSettled || (first.archived && second.archived)) return [];
   if (first.id === second.id || !LIKENESS[kind](first, second)) return [];
 
   // To anyone but its owner, the pair would give a hidden name away.
-  const hidden = [first, second].filter((record) => record.hidden);
+  const hidden = [first, second].filter((entity) => entity.hidden);
   const ownerIds = [...new Set([first.ownerId, second.ownerId])];
   return ownerIds.filter((id) => hidden.every(({ ownerId }) => ownerId === id));
 }
@@ -46,12 +46,12 @@ export async function comparePage(db, kind, uncompared) {
   const others = await readHoldingAny(collectionOf(db, kind), "likenessKeys", keys);
   const batch = db.batch();
   for (const snapshot of docs) {
-    const record = dataOf(snapshot);
+    const entity = dataOf(snapshot);
     const sharesKey = (other) =>
-      other.likenessKeys.some((key) => record.likenessKeys.includes(key));
+      other.likenessKeys.some((key) => entity.likenessKeys.includes(key));
     for (const other of others.filter(sharesKey)) {
-      const ids = [record.id, other.id];
-      const editorIds = editorsToAsk(kind, record, other);
+      const ids = [entity.id, other.id];
+      const editorIds = editorsToAsk(kind, entity, other);
       if (editorIds.length > 0) batch.set(likelyPairRef(db, kind, ids), { kind, ids, editorIds });
     }
     batch.update(snapshot.ref, { isCompared: true }, { lastUpdateTime: snapshot.updateTime });
@@ -68,7 +68,7 @@ export async function comparePage(db, kind, uncompared) {
 }
 
 /** Works off what imports and migrations leave, so that an editor's look finds little to do. */
-export async function compareRecords({ db }) {
+export async function compareEntities({ db }) {
   for (const kind of Object.keys(LIKENESS)) {
     for (let page = 0; page < PAGES_PER_RUN; page += 1) {
       if (!(await comparePage(db, kind, uncomparedOf(db, kind)))) break;

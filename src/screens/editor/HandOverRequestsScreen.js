@@ -11,7 +11,7 @@ const NO_REQUESTS = {
   sentence: "Se un collega chiede un tuo giocatore o una tua squadra, lo trovi qui.",
 };
 
-export default function RecordRequestsScreen() {
+export default function HandOverRequestsScreen() {
   const query = useLiveQuery(receivedRequestsSource(useAccount().userId));
   return (
     <Page title="Schede richieste" query={query}>

@@ -7,8 +7,8 @@ import { playerSource } from "../../football/players/queries.js";
 import { teamSource } from "../../football/teams/queries.js";
 import { countOf } from "../../utils/numbers.js";
 
-/** How the two kinds of record that can be merged are shown. */
-export const RECORD_KINDS = {
+/** How the two kinds of entity that can be merged are shown. */
+export const MERGEABLE_KINDS = {
   player: {
     EntityRow: PlayerRow,
     Picker: PlayerPickerSheet,

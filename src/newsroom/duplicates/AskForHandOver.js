@@ -7,7 +7,7 @@ import { useStaffNames } from "../desk/useStaff.js";
 import { sentRequestsSource } from "./queries.js";
 
 /** Lets an editor ask for a colleague's "player" or "team", and shows the answer. */
-export function AskForRecord({ kind, record: { id, ownerId } }) {
+export function AskForHandOver({ kind, entity: { id, ownerId } }) {
   const call = useCall();
   const owner = useStaffNames()(ownerId);
   const { data: requests = [] } = useLiveQuery(sentRequestsSource(useAccount().userId, id));
@@ -26,7 +26,7 @@ export function AskForRecord({ kind, record: { id, ownerId } }) {
           icon="hand-left-outline"
           title={sent ? "Chiedila di nuovo" : "Chiedi la scheda"}
           subtitle={sent ? `Richiesta rifiutata da ${owner}` : `Diventa tua se ${owner} accetta`}
-          run={() => call("newsroom.askForRecord", { kind, id })}
+          run={() => call("newsroom.askForHandOver", { kind, id })}
         />
       )}
     </Menu>
