@@ -4,7 +4,7 @@ import { Refusal } from "./refusal.js";
 export const FORMAT = 9;
 
 /** Raise it when an older app would misread a reply or a public document. */
-export const MIN_APP_FORMAT = 2;
+const MIN_APP_FORMAT = 2;
 
 /** The first release names no format, in its calls or in its database. */
 export const FIRST_FORMAT = 1;

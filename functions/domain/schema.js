@@ -17,6 +17,8 @@ export const idSchema = z
   .regex(/^[A-Za-z0-9][\w-]{0,127}$/, "Identificativo non valido.")
   .refine((id) => !(id in Object.prototype), "Identificativo non valido.");
 
+export const idInputSchema = z.object({ id: idSchema });
+
 // Firestore cannot store half of an emoji, which a text that was cut short can end with.
 const hasWholeCharacters = (text) => !/[\ud800-\udfff]/u.test(text);
 

@@ -2,8 +2,9 @@ const MAX_PREFIX_LENGTH = 12;
 const MAX_WORDS = 8;
 
 // People add or drop these freely, so they tell no name from another.
-const FILLER_WORD =
-  /^(asd|ssd|usd|acd|fcd|gsd|ac|as|fc|gs|ss|us|srl|arl|pol|polisportiva|calcio|sq|squadra|categoria)$/;
+export const CLUB_WORDS =
+  "asd ssd usd acd fcd gsd ac as fc gs ss us srl arl pol polisportiva calcio".split(" ");
+const FILLER_WORDS = [...CLUB_WORDS, "sq", "squadra", "categoria"];
 
 /** The words of a text without case, accents or punctuation: "D’Angiò" gives ["d", "angio"]. */
 export function wordsOf(text) {
@@ -33,7 +34,7 @@ function standardWordsOf(text) {
 
 function keywordsOf(text) {
   const words = standardWordsOf(text);
-  const telling = words.filter((word) => !FILLER_WORD.test(word));
+  const telling = words.filter((word) => !FILLER_WORDS.includes(word));
   return telling.length > 0 ? telling : words;
 }
 

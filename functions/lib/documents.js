@@ -19,8 +19,13 @@ export async function readAll(reader, references) {
   return snapshots.map(dataOf);
 }
 
-export async function readQuery(query) {
-  const snapshot = await query.get();
+export async function readOne(reader, reference) {
+  const [data] = await readAll(reader, [reference]);
+  return data;
+}
+
+export async function readQuery(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map(dataOf);
 }
 

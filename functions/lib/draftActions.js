@@ -1,5 +1,5 @@
 import { notFound } from "../domain/refusal.js";
-import { idSchema, parseInput, z } from "../domain/schema.js";
+import { idInputSchema, parseInput } from "../domain/schema.js";
 import { fieldsToSave, saveSchema } from "../domain/versioning.js";
 import {
   draftForOwner,
@@ -8,8 +8,6 @@ import {
   withdrawnDraft,
 } from "../domain/writing/draft.js";
 import { requireEditor } from "./guards.js";
-
-const idInputSchema = z.object({ id: idSchema });
 
 /**
  * The four actions of a kind of text that is drafted and then published. Each replies with the

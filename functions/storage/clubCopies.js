@@ -3,7 +3,7 @@ import { withMatch } from "../domain/match/matchRecord.js";
 import { groundSummaryOf } from "../domain/teams/ground.js";
 import { teamIn } from "../domain/teams/team.js";
 import { commitInBatches, commitTransaction } from "../lib/commit.js";
-import { readAll, readQuery } from "../lib/documents.js";
+import { readOne, readQuery } from "../lib/documents.js";
 import { collectionOf, entityRef } from "../lib/entities.js";
 import { mapConcurrently } from "../lib/mapConcurrently.js";
 import { planTeam } from "./copies.js";
@@ -15,13 +15,13 @@ import { storeClub, storeTeam } from "./storeEntities.js";
 /** A club, team or match with today's summary of the ground that `groundId` names, if any. */
 export async function withGroundCopied({ db, reader = db }, holder, groundId = holder.groundId) {
   if (!groundId) return holder;
-  const [ground] = await readAll(reader, [entityRef(db, "ground", groundId)]);
+  const ground = await readOne(reader, entityRef(db, "ground", groundId));
   return ground ? { ...holder, ground: groundSummaryOf(ground) } : holder;
 }
 
 /** A team with what its club and its own ground now give it. */
 export async function teamWithCopies({ db, reader = db }, team) {
-  const [club] = await readAll(reader, [entityRef(db, "club", team.clubId)]);
+  const club = await readOne(reader, entityRef(db, "club", team.clubId));
   return club ? teamIn(await withGroundCopied({ db, reader }, team), club) : team;
 }
 
@@ -38,7 +38,7 @@ async function planTeams(context, teams) {
   const { db } = context;
   for (const { id } of teams) {
     await commitTransaction({ db }, async (store) => {
-      const [team] = await readAll(store.reader, [entityRef(db, "team", id)]);
+      const team = await readOne(store.reader, entityRef(db, "team", id));
       if (team) storeTeam(store, await teamWithCopies(store, team));
     });
   }
@@ -69,7 +69,7 @@ export async function planGround(context, { id: groundId }) {
 
   for (const { id } of await readUsers("club")) {
     await commitTransaction({ db }, async (store) => {
-      const [club] = await readAll(store.reader, [entityRef(db, "club", id)]);
+      const club = await readOne(store.reader, entityRef(db, "club", id));
       if (club) storeClub(store, await withGroundCopied(store, club));
     });
   }

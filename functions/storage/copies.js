@@ -6,7 +6,7 @@ import { copiedInto, ownersIn } from "../domain/match/fixture.js";
 import { namedPlayerIds, withMatch, withRecord } from "../domain/match/matchRecord.js";
 import { playerIn, playerSummaryOf } from "../domain/players/player.js";
 import { commitTransaction } from "../lib/commit.js";
-import { readAll, readQuery } from "../lib/documents.js";
+import { readAll, readOne, readQuery } from "../lib/documents.js";
 import { entityRef } from "../lib/entities.js";
 import { mapConcurrently } from "../lib/mapConcurrently.js";
 import { matchSteps, readUrgencies } from "./matchSteps.js";
@@ -57,7 +57,7 @@ function stepsIntoMatches(context, matches) {
 /** Carries a competition's summary, teams, exclusions and owners into its matches. */
 export async function planCompetition(context, { id }) {
   const { db } = context;
-  const [competition] = await readAll(db, [entityRef(db, "competition", id)]);
+  const competition = await readOne(db, entityRef(db, "competition", id));
   if (!competition) return [];
   const matches = db.collection("matches").where("competitionId", "==", id);
   // Other owners than the season's may be right, but only the match's coverage can tell.
@@ -117,7 +117,7 @@ export async function planTeam(context, { id: teamId }) {
 export async function planPlayer(context, { id }) {
   const { db } = context;
   const playerRef = entityRef(db, "player", id);
-  const [player] = await readAll(db, [playerRef]);
+  const player = await readOne(db, playerRef);
   if (!player) return [];
 
   const records = db.collection("matchRecords").where("playerIds", "array-contains", id);

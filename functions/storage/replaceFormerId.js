@@ -2,7 +2,7 @@ import { topicOf } from "../domain/alerts/follow.js";
 import { SIDES } from "../domain/match/sides.js";
 import { recordWithoutAliases, withNewIds } from "../domain/players/aliases.js";
 import { playerStatsPath } from "../domain/projections/statsPaths.js";
-import { readAll, readQuery } from "../lib/documents.js";
+import { readOne, readQuery } from "../lib/documents.js";
 import { entityRef } from "../lib/entities.js";
 import { matchSteps, readUrgencies } from "./matchSteps.js";
 import { mergeRef } from "./merges.js";
@@ -81,7 +81,7 @@ export async function planFormerId(context, { id, formerId, mergeId }) {
 
 async function readCurrentPlayer(source, id) {
   const reference = entityRef(source.db, "player", await readCurrentId(source, id));
-  const [player] = await readAll(source.reader, [reference]);
+  const player = await readOne(source.reader, reference);
   return player;
 }
 

@@ -1,6 +1,6 @@
 import { surnameKeysOf } from "../domain/players/namesakes.js";
 import { commitTransaction } from "../lib/commit.js";
-import { readAll, readHoldingAny, readQuery } from "../lib/documents.js";
+import { readHoldingAny, readOne, readQuery } from "../lib/documents.js";
 import { sanctionRef, storeSanction, withPublicName } from "./sanctions.js";
 
 function readSanctionsOfPlayer(db, playerId) {
@@ -9,7 +9,7 @@ function readSanctionsOfPlayer(db, playerId) {
 
 function stepsChanging(db, sanctions, change) {
   async function changeOne(store, id) {
-    const [before] = await readAll(store.reader, [sanctionRef(db, id)]);
+    const before = await readOne(store.reader, sanctionRef(db, id));
     if (before) storeSanction(store, before, await withPublicName(store, change(before)));
   }
 

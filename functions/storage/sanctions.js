@@ -5,7 +5,7 @@ import { likenessKeysOf } from "../domain/players/namesakes.js";
 import { publicNameOf } from "../domain/players/player.js";
 import { playerStatsPath } from "../domain/projections/statsPaths.js";
 import { dayOf } from "../domain/time.js";
-import { dataOf, readAll } from "../lib/documents.js";
+import { dataOf, readOne } from "../lib/documents.js";
 import { readEntity } from "../lib/entities.js";
 import { writeMapEntries } from "../lib/mapEntries.js";
 import { readHiddenCheck } from "./hiddenPlayers.js";
@@ -23,7 +23,7 @@ export async function readSanctionsOfTeam({ db, reader }, { competitionId, teamI
 
 /** What `suspensionsOf` gives today, in one read. */
 export async function readSuspensions({ db, now }, { competitionId, matchId, teamIds }) {
-  const [discipline] = await readAll(db, [db.doc(disciplinePath(competitionId))]);
+  const discipline = await readOne(db, db.doc(disciplinePath(competitionId)));
   return suspensionsOf(discipline, { today: dayOf(now()), matchId, teamIds });
 }
 

@@ -22,10 +22,15 @@ export function qualifiersOf(competition) {
   return [...categoryNamesOf(competition.category), areaOf(competition)];
 }
 
+/** 0 for the highest level. With no level, a competition is provincial if it names a province. */
+export function levelRankOf({ level, province }) {
+  return LEVELS.indexOf(level ?? (province ? "provincial" : "regional"));
+}
+
 /** A text that sorts competitions by category, level, province and name. */
 export function listOrderOf({ category, level, province, name }) {
   const categoryRank = String(CATEGORIES.indexOf(category)).padStart(2, "0");
-  const levelRank = LEVELS.indexOf(level ?? (province ? "provincial" : "regional"));
+  const levelRank = levelRankOf({ level, province });
   return [categoryRank, levelRank, wordsOf(province ?? "").join(""), ...wordsOf(name)].join(" ");
 }
 

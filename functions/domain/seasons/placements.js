@@ -1,5 +1,5 @@
 import { hasLeague } from "../competitions/competition.js";
-import { LEVELS } from "../competitions/directory.js";
+import { levelRankOf } from "../competitions/directory.js";
 import { SENIOR_CATEGORIES } from "../teams/categories.js";
 
 // These take the competitions that `newsroom.getSeasonEnd` gives. One that has `next` already has its
@@ -11,10 +11,7 @@ const STEPS = { promotion: -1, wonPlayoff: -1, relegation: 1, lostPlayout: 1 };
 function rungOf({ category, level, province }) {
   const rank = SENIOR_CATEGORIES.indexOf(category);
   if (rank >= 0) return { ladder: "senior", rank };
-  return {
-    ladder: category,
-    rank: LEVELS.indexOf(level ?? (province ? "provincial" : "regional")),
-  };
+  return { ladder: category, rank: levelRankOf({ level, province }) };
 }
 
 /** The competitions to which a team of `origin` can go. A cup's teams can only stay or leave. */

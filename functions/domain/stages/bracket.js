@@ -7,7 +7,7 @@ import { contestNamesOf } from "./names.js";
 import { placesOf, rowAt } from "./places.js";
 import { contestsOf } from "./plan.js";
 import { staysEmpty } from "./sides.js";
-import { keyOf } from "./stageMatch.js";
+import { stageMatchKeyOf } from "./stageMatch.js";
 
 const FOLLOWERS = { groups: followGroups, knockOut: followKnockOut };
 
@@ -32,7 +32,7 @@ function knownAtStart(ledger) {
     wantedPlaces: contestsOf(plan)
       .flatMap(({ sides }) => sides)
       .filter(({ type }) => type === "place"),
-    matches: new Map(matches.map((match) => [keyOf(match), match])),
+    matches: new Map(matches.map((match) => [stageMatchKeyOf(match), match])),
     tables,
     outcomes: new Map(),
   };
@@ -80,8 +80,10 @@ export function followPlan(ledger) {
   });
 
   const fixtures = stages.flatMap((stage) => stage.fixtures).filter(({ day }) => day !== null);
-  const wantedKeys = new Set(fixtures.map(keyOf));
-  const strays = [...known.matches.values()].filter((match) => !wantedKeys.has(keyOf(match)));
+  const wantedKeys = new Set(fixtures.map(stageMatchKeyOf));
+  const strays = [...known.matches.values()].filter(
+    (match) => !wantedKeys.has(stageMatchKeyOf(match)),
+  );
   const tasks = [
     ...stages.flatMap((stage) => stage.tasks),
     ...lotsToDraw(known),
@@ -98,7 +100,7 @@ export function followPlan(ledger) {
       waitsFor: tasks.length > 0 ? ledger.rules.ownerId : null,
     },
     outdated: fixtures
-      .map((fixture) => ({ fixture, stored: known.matches.get(keyOf(fixture)) }))
+      .map((fixture) => ({ fixture, stored: known.matches.get(stageMatchKeyOf(fixture)) }))
       .filter(({ fixture, stored }) => !holds(stored, fixture)),
     strays,
   };

@@ -35,7 +35,7 @@ export function meetingKeyOf(groupId, teamIds, meeting) {
 }
 
 /** What tells a match from all others of its competition's stages. */
-export function keyOf({ tie, stage: { group }, homeTeamId, awayTeamId }) {
+export function stageMatchKeyOf({ tie, stage: { group }, homeTeamId, awayTeamId }) {
   if (tie) return legKeyOf(tie.id, tie.leg);
   return meetingKeyOf(group.id, [homeTeamId, awayTeamId], group.meeting);
 }

@@ -1,13 +1,14 @@
-import { nameKey, wordsOf } from "../search.js";
+import { CLUB_WORDS, nameKey, wordsOf } from "../search.js";
 import { SENIOR_CATEGORIES } from "./categories.js";
 import { isSameSuffix, splitTeamName } from "./team.js";
 
-const FILLER_WORDS =
-  /^([a-z]|\d{4}|asd|ssd|usd|acd|fcd|gsd|ac|as|fc|gs|ss|us|srl|arl|pol|polisportiva|calcio|di)$/;
+const INITIAL_YEAR_OR_DI = /^([a-z]|\d{4}|di)$/;
 
 /** The words that tell one club from another: "A.S.D. Aurora Calcio 1921" gives ["aurora"]. */
 export function tellingWordsOf(name) {
-  return wordsOf(name).filter((word) => !FILLER_WORDS.test(word));
+  return wordsOf(name).filter(
+    (word) => !CLUB_WORDS.includes(word) && !INITIAL_YEAR_OR_DI.test(word),
+  );
 }
 
 /** Stored with a team, so that a query finds those that are named like it. */
@@ -16,8 +17,8 @@ export function teamLikenessKeyOf(name) {
   return tellingWordsOf(clubName).join("") || nameKey(clubName);
 }
 
-/** Whether two teams that are named alike would be one side of one club. */
-export function isSameSide(first, second) {
+/** Whether two teams that are named alike would be one team of one club. */
+export function isSameTeamOfClub(first, second) {
   const areFirstTeams = [first, second].every(({ category }) =>
     SENIOR_CATEGORIES.includes(category),
   );
@@ -28,5 +29,5 @@ export function isSameSide(first, second) {
 /** For two teams that are named alike. */
 export function isLikelySameTeam(first, second) {
   const haveMet = first.competitionIds.some((id) => second.competitionIds.includes(id));
-  return isSameSide(first, second) && !haveMet;
+  return isSameTeamOfClub(first, second) && !haveMet;
 }

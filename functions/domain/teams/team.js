@@ -10,7 +10,7 @@ const NAME_AND_SUFFIX = /^(.*?\S)\s+(\(?(?:sq(?:uadra)?\.? ?["“]?[a-e]|["“]?
 
 export const chosenTeamSchema = z.string("Scegli una squadra.").pipe(idSchema);
 
-// A team is one side of a club, and has the club's name. A `suffix` tells two in a category apart.
+// A team has its club's name. A `suffix` tells two in a category apart.
 export const teamSchema = z.object({
   clubId: z.string("Scegli una società.").pipe(idSchema),
   category: categorySchema,

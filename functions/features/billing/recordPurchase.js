@@ -3,7 +3,7 @@ import { givesAccess, grantOf } from "../../domain/shop/entitlement.js";
 import { isPlan } from "../../domain/shop/products.js";
 import { isSandboxOpen } from "../../domain/shop/sandbox.js";
 import { DAY } from "../../domain/time.js";
-import { dataOf } from "../../lib/documents.js";
+import { readOne } from "../../lib/documents.js";
 import { entitlementRef, writeGrant } from "../../lib/entitlements.js";
 import { deliverPayment, readDelivery, updateProceeds } from "../media/payments.js";
 import { checkoutsOf, receiptRef } from "./references.js";
@@ -30,12 +30,12 @@ function latestOf(context, stored, purchase) {
 // The id comes from the store, but a phone chose it.
 async function readCheckout({ db, transaction }, checkoutId) {
   if (!idSchema.safeParse(checkoutId).success) return null;
-  return dataOf(await transaction.get(checkoutsOf(db).doc(checkoutId)));
+  return readOne(transaction, checkoutsOf(db).doc(checkoutId));
 }
 
 async function readPreviousReceipt({ db, transaction }, { store, previousId }) {
   if (!previousId) return null;
-  return dataOf(await transaction.get(receiptRef(db, store, previousId)));
+  return readOne(transaction, receiptRef(db, store, previousId));
 }
 
 /**

@@ -2,22 +2,20 @@ import { isDeepStrictEqual } from "node:util";
 import { columnItemOf } from "../../domain/alerts/feed.js";
 import { withNewIds } from "../../domain/players/aliases.js";
 import { invalidInput } from "../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { idInputSchema, parseInput } from "../../domain/schema.js";
 import { columnSchema, publicColumnOf } from "../../domain/writing/column.js";
-import { readAll } from "../../lib/documents.js";
+import { readAll, readOne } from "../../lib/documents.js";
 import { draftActionsOf } from "../../lib/draftActions.js";
 import { requireEditor, requireOwner } from "../../lib/guards.js";
 import { readNewIds } from "../../storage/playerAliases.js";
 import { indexDraft, unindexText } from "../../storage/textIndex.js";
-
-const removeSchema = z.object({ id: idSchema });
 
 function draftRef(db, columnId) {
   return db.collection("columnDrafts").doc(columnId);
 }
 
 async function readDraft({ db }, { id, editorId }, reader = db) {
-  const [draft] = await readAll(reader, [draftRef(db, id)]);
+  const draft = await readOne(reader, draftRef(db, id));
   if (draft) requireOwner(draft.ownerId, editorId);
   return draft;
 }
@@ -30,7 +28,7 @@ async function readSubjects(db, transaction, { playerIds, competitionId, categor
   if (competitionId === null) return { players, competition: null };
 
   const competitionRef = db.collection("competitions").doc(competitionId);
-  const [competition] = await readAll(transaction, [competitionRef]);
+  const competition = await readOne(transaction, competitionRef);
   if (!competition) throw invalidInput("La competizione non esiste più.", "competitionId");
   if (category && category !== competition.category) {
     throw invalidInput("La competizione è di un'altra categoria.", "competitionId");
@@ -78,7 +76,7 @@ export const columnActions = draftActionsOf({ fieldsSchema: columnSchema, readDr
 export async function remove(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(removeSchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
 
   await db.runTransaction(async (writer) => {
     const stored = await readDraft(context, { id, editorId }, writer);

@@ -11,7 +11,7 @@ import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { FIRST_VERSION, versionAfter } from "../../domain/versioning.js";
 import { commitTransaction } from "../../lib/commit.js";
-import { readAll } from "../../lib/documents.js";
+import { readOne } from "../../lib/documents.js";
 import { readEntity } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
@@ -82,7 +82,7 @@ export async function acceptSanctions(context, request) {
 /** Puts back what an acceptance did to some sanctions. Gives the names in those that have changed since. */
 export async function undoSanctions(context, acceptanceId, sanctionIds) {
   async function undoOne(store, id) {
-    const [sanction] = await readAll(store.reader, [sanctionRef(store.db, id)]);
+    const sanction = await readOne(store.reader, sanctionRef(store.db, id));
     if (!sanction) return [];
     const { ownerId } = await readEntity(store, "competition", sanction.competitionId);
     if (sanction.acceptanceId !== acceptanceId || ownerId !== store.callerId)

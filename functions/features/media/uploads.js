@@ -1,6 +1,6 @@
 import pMap from "p-map";
 import { invalidInput, notPossibleNow } from "../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { idInputSchema, parseInput } from "../../domain/schema.js";
 import { uploadSchema } from "../../domain/shop/media.js";
 import { DAY } from "../../domain/time.js";
 import { dataOf, readQuery } from "../../lib/documents.js";
@@ -21,8 +21,6 @@ const FINISHERS = {
   crest: showEmblem,
   playerPhoto: showEmblem,
 };
-
-const idOnlySchema = z.object({ id: idSchema });
 
 async function isOnSale(db, mediaId) {
   return (await itemRef(db, mediaId).get()).exists;
@@ -88,7 +86,7 @@ export async function startUpload(context, request) {
 /** Checks the file that arrived, then puts it on sale or on show. */
 export async function finishUpload(context, request) {
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(idOnlySchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
 
   const upload = await readUnlessExpired(context, id);
   if (!upload) throw uploadExpired();
@@ -106,7 +104,7 @@ export async function finishUpload(context, request) {
 
 export async function cancelUpload(context, request) {
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(idOnlySchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
 
   const upload = await readUnlessExpired(context, id);
   if (!upload) return;

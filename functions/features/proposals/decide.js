@@ -4,7 +4,7 @@ import { isUnplayed } from "../../domain/match/resultEntry.js";
 import { haveSameFullScore } from "../../domain/match/resultLabels.js";
 import { netCommandsOf, outcomesOf } from "../../domain/proposals/outcomes.js";
 import { notPossibleNow } from "../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../domain/schema.js";
+import { idInputSchema, parseInput, z } from "../../domain/schema.js";
 import { requireData } from "../../lib/documents.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner, requireOwnerOrDesk } from "../../lib/guards.js";
@@ -14,7 +14,6 @@ import { readMatchState } from "../../storage/readMatches.js";
 import { addPlayerAtPitch } from "../newsroom/players/addPlayerAtPitch.js";
 import { readProposedPeople } from "./people.js";
 
-const idInputSchema = z.object({ id: idSchema });
 const acceptSchema = idInputSchema.extend({
   score: z.object({
     homeScore: scoreSchema.nullable(),

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { nameKey } from "../../../functions/domain/search.js";
-import { isSameSide } from "../../../functions/domain/teams/likeness.js";
+import { isSameTeamOfClub } from "../../../functions/domain/teams/likeness.js";
 import { splitTeamName } from "../../../functions/domain/teams/team.js";
 import { Notice } from "../../components/Notice.js";
 import { teamTitleOf, teamTitleOfPlayer } from "../../football/pickers/labels.js";
@@ -43,13 +43,13 @@ export function PlayerNamesakes({ id }) {
 
 export function TeamNamesakes({ id }) {
   const name = useSettledField("name") ?? "";
-  const side = { category: useWatch({ name: "category" }), ...splitTeamName(name.trim()) };
+  const typed = { category: useWatch({ name: "category" }), ...splitTeamName(name.trim()) };
   const { data = [] } = useFirestoreQuery(namesakeTeamsSource(name), {
     enabled: nameKey(name) !== "",
   });
   return (
     <NamesakeNotice
-      entities={data.filter((team) => team.id !== id && isSameSide(team, side))}
+      entities={data.filter((team) => team.id !== id && isSameTeamOfClub(team, typed))}
       titleOf={teamTitleOf}
       advice="Se è la stessa squadra, usa la sua scheda: vale per ogni stagione."
     />

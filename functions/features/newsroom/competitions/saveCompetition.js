@@ -9,7 +9,7 @@ import { parseInput } from "../../../domain/schema.js";
 import { plannedDaysOf } from "../../../domain/stages/plan.js";
 import { spelledOut } from "../../../domain/time.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
-import { dataOf, readAll } from "../../../lib/documents.js";
+import { readAll, readOne } from "../../../lib/documents.js";
 import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
@@ -59,7 +59,7 @@ export async function saveCompetition(context, request) {
   const { id, ...form } = parseInput(saveSchema, request.data);
 
   await commitEntity(context, "competition", async (reader) => {
-    const before = dataOf(await reader.get(entityRef(db, "competition", id)));
+    const before = await readOne(reader, entityRef(db, "competition", id));
     const fields = fieldsToSave(competitionSchema, before, form);
     const base = before ?? newCompetition(id, editorId);
     requireOwner(base.ownerId, editorId);

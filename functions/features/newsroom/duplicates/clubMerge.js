@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { withoutSpelling, withSpelling } from "../../../domain/teams/club.js";
-import { dataOf, readAll } from "../../../lib/documents.js";
+import { readAll, readQuery } from "../../../lib/documents.js";
 import { entityRef } from "../../../lib/entities.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
@@ -14,9 +14,9 @@ function readClubs({ db, reader }, teams) {
   return readAll(reader, references);
 }
 
-async function readCorrespondents({ db, reader }, club) {
+function readCorrespondents({ db, reader }, club) {
   const query = db.collection("roles").where("clubIds", "array-contains", club.id);
-  return (await reader.get(query)).docs.map(dataOf);
+  return readQuery(query, reader);
 }
 
 function storeClubIds({ db, writer }, correspondent, clubIds) {

@@ -3,7 +3,7 @@ import { notPossibleNow } from "../../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
 import { DAY } from "../../../domain/time.js";
 import { derivedId } from "../../../lib/derivedId.js";
-import { readAll } from "../../../lib/documents.js";
+import { readOne } from "../../../lib/documents.js";
 import { entityRef } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { HANDOVERS } from "../staff/handOver.js";
@@ -42,7 +42,7 @@ export async function answerRequest(context, request) {
 
   const { kind, recordId, askerId, ownerId } = asked.data();
   requireOwner(ownerId, editorId);
-  const [entity] = await readAll(db, [entityRef(db, kind, recordId)]);
+  const entity = await readOne(db, entityRef(db, kind, recordId));
   const isStillOwn = entity?.ownerId === editorId;
   if (isStillOwn && !isGranted) {
     await asked.ref.update({ isDeclined: true });

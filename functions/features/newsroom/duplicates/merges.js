@@ -1,6 +1,6 @@
 import { Timestamp } from "firebase-admin/firestore";
 import { invalidInput, notPossibleNow } from "../../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { idInputSchema, idSchema, parseInput, z } from "../../../domain/schema.js";
 import { DAY } from "../../../domain/time.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { requireData } from "../../../lib/documents.js";
@@ -16,12 +16,11 @@ const UNDO_PERIOD = 400 * DAY;
 // `join` stores the merge, and gives what `split` will need to undo it.
 const KINDS = { player: playerMerge, team: teamMerge };
 
-const idInputSchema = z.object({ id: idSchema });
 const recordSchema = idInputSchema.extend({ kind: mergeableKindSchema });
 const pairSchema = z.object({ kind: mergeableKindSchema, keptId: idSchema, goneId: idSchema });
 const mergeSchema = pairSchema.extend({ id: idSchema });
 
-async function readPair(source, { kind, keptId, goneId }) {
+async function readPair(source, kind, { keptId, goneId }) {
   const kept = await readMergeable(source, kind, keptId);
   const gone = await readMergeable(source, kind, goneId);
   if (kept.id === gone.id) throw invalidInput("È una scheda sola: scegline un'altra da unire.");
@@ -32,7 +31,7 @@ async function readPair(source, { kind, keptId, goneId }) {
 export async function previewMerge(context, request) {
   const editorId = await requireEditor(context, request);
   const { kind, ...ids } = parseInput(pairSchema, request.data);
-  const { kept, gone } = await readPair(context, { kind, ...ids });
+  const { kept, gone } = await readPair(context, kind, ids);
   if (kept.ownerId !== editorId) requireOwner(gone.ownerId, editorId);
 
   const { obstacle, effects } = await KINDS[kind].survey(context, kept, gone);
@@ -54,7 +53,7 @@ export async function merge(context, request) {
     const earlier = await store.reader.get(mergeRef(db, id));
     if (earlier.exists) return { keptId: earlier.get("keptId") };
 
-    const { kept, gone } = await readPair(store, { kind, ...ids });
+    const { kept, gone } = await readPair(store, kind, ids);
     for (const { ownerId } of [kept, gone]) requireOwner(ownerId, editorId);
     await requireSettled(db, [kept, gone]);
     const survey = await KINDS[kind].survey(store, kept, gone);

@@ -3,21 +3,19 @@ import { hiddenPlayer, playerIn } from "../../../domain/players/player.js";
 import { teamIn } from "../../../domain/teams/team.js";
 import { versionAfter } from "../../../domain/versioning.js";
 import { withdrawnDraft } from "../../../domain/writing/draft.js";
-import { dataOf } from "../../../lib/documents.js";
+import { readQuery } from "../../../lib/documents.js";
 import { collectionOf, entityRef, readEntity } from "../../../lib/entities.js";
 import { storeEntity, storeMovedSquad } from "../../../storage/changeEntities.js";
 import { readHiddenCheck } from "../../../storage/hiddenPlayers.js";
+import { idsOf } from "../../../storage/merges.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 import { indexDraft, unindexText } from "../../../storage/textIndex.js";
 import { joinClubs, splitClubs } from "./clubMerge.js";
-import { idsOf } from "../../../storage/merges.js";
 
 const analysisRef = (db, team) => db.collection("teamAnalyses").doc(team.id);
 
-async function readRoster({ db, reader = db }, team) {
-  const query = collectionOf(db, "player").where("teamId", "==", team.id);
-  const { docs } = await (reader === db ? query.get() : reader.get(query));
-  return docs.map(dataOf);
+function readRoster({ db, reader }, team) {
+  return readQuery(collectionOf(db, "player").where("teamId", "==", team.id), reader);
 }
 
 // It is no transfer, so a colleague's player stays theirs.

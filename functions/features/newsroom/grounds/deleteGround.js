@@ -1,18 +1,16 @@
 import { notPossibleNow } from "../../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { idInputSchema, parseInput } from "../../../domain/schema.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { hasAny } from "../../../lib/documents.js";
 import { collectionOf, entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
-
-const inputSchema = z.object({ id: idSchema });
 
 const USERS = { club: "una società", team: "una squadra", match: "una partita" };
 
 export async function deleteGround(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(inputSchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
 
   await commitTransaction(context, async (store) => {
     await readOwned(store, "ground", id, editorId);

@@ -1,7 +1,7 @@
 import { parseInput } from "../../../domain/schema.js";
 import { groundSchema, groundWith, newGround } from "../../../domain/teams/ground.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
-import { dataOf } from "../../../lib/documents.js";
+import { readOne } from "../../../lib/documents.js";
 import { entityRef } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
@@ -11,7 +11,7 @@ export async function saveGround(context, request) {
   const { id, ...form } = parseInput(saveSchema, request.data);
 
   await commitEntity(context, "ground", async (reader) => {
-    const before = dataOf(await reader.get(entityRef(context.db, "ground", id)));
+    const before = await readOne(reader, entityRef(context.db, "ground", id));
     const fields = fieldsToSave(groundSchema, before, form);
     const base = before ?? newGround(id, editorId);
     requireOwner(base.ownerId, editorId);

@@ -1,5 +1,5 @@
 import { playerStatsPath } from "../../../domain/projections/statsPaths.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { parseInput } from "../../../domain/schema.js";
 import { entriesInOrder } from "../../../domain/stats/entries.js";
 import {
   fullNameTermsOf,
@@ -11,8 +11,7 @@ import { entityRef } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { readOwnedPlayer } from "../../../storage/playerAliases.js";
 import { findTexts } from "../../../storage/textIndex.js";
-
-const inputSchema = z.object({ playerId: idSchema });
+import { playerInputSchema } from "./players.js";
 
 function describeColumn({ ownerId, fields, published }, editorId) {
   const readable = ownerId === editorId ? fields : published;
@@ -54,7 +53,7 @@ async function readTeamIdsOf(db, player) {
 export async function listArticlesToReview(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { playerId } = parseInput(inputSchema, request.data);
+  const { playerId } = parseInput(playerInputSchema, request.data);
   const player = await readOwnedPlayer(context, playerId, editorId);
 
   const listedTerms = [player.id, ...player.aliases].map(termOfListed);

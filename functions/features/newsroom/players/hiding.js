@@ -1,12 +1,12 @@
 import { isDuplicate } from "../../../domain/players/namesakes.js";
 import { fullNameOf, hiddenPlayer } from "../../../domain/players/player.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { parseInput, z } from "../../../domain/schema.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { changePlayer } from "../../../storage/changeEntities.js";
 import { readLookalikes } from "../../../storage/hiddenPlayers.js";
 import { readOwnedPlayer } from "../../../storage/playerAliases.js";
+import { playerInputSchema } from "./players.js";
 
-const playerInputSchema = z.object({ playerId: idSchema });
 const hidingSchema = playerInputSchema.extend({ hidden: z.boolean() });
 
 function changeOwnPlayer(context, { id, ownerId }, change) {

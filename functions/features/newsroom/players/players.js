@@ -8,7 +8,7 @@ import { changePlayer } from "../../../storage/changeEntities.js";
 import { withHidingChecked } from "../../../storage/hiddenPlayers.js";
 import { readCurrentId, readOwnedPlayer } from "../../../storage/playerAliases.js";
 
-const playerInputSchema = z.object({ playerId: idSchema });
+export const playerInputSchema = z.object({ playerId: idSchema });
 const transferSchema = playerInputSchema.extend({ teamId: chosenTeamSchema });
 
 /** A player's private details, for their owner alone. */

@@ -8,7 +8,7 @@ import {
 import { invalidInput } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
-import { dataOf } from "../../../lib/documents.js";
+import { readOne } from "../../../lib/documents.js";
 import { entityRef, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { commitEntity } from "../../../storage/changeEntities.js";
@@ -26,7 +26,7 @@ export async function savePlayer(context, request) {
   const id = await readCurrentId(context, form.id);
 
   const saved = await commitEntity(context, "player", async (reader) => {
-    const before = dataOf(await reader.get(entityRef(db, "player", id)));
+    const before = await readOne(reader, entityRef(db, "player", id));
     const fields = fieldsToSave(playerSchema, before, form);
     // The save whose reply was lost may have passed the player to a colleague.
     if (wasSavedBefore(before, form, fields)) return { before, after: before };
@@ -35,7 +35,7 @@ export async function savePlayer(context, request) {
     const version = nextVersion(before, form);
     if (fields.birthYear !== base.birthYear) requirePossibleBirthYear(fields, context.now());
 
-    const team = dataOf(await reader.get(entityRef(db, "team", fields.teamId)));
+    const team = await readOne(reader, entityRef(db, "team", fields.teamId));
     if (!team) throw invalidInput("La squadra non esiste più.", "teamId");
     if (team.id !== base.teamId) requirePickable(team, "teamId");
     const entered = playerWith(base, fields, team);

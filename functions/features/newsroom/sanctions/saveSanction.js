@@ -4,7 +4,7 @@ import { invalidInput, notPossibleNow } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
 import { commitTransaction } from "../../../lib/commit.js";
-import { readAll } from "../../../lib/documents.js";
+import { readOne } from "../../../lib/documents.js";
 import { readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import {
@@ -33,7 +33,7 @@ export async function saveSanction(context, request) {
   const { id, ...form } = parseInput(saveSchema, request.data);
 
   await commitTransaction(context, async (store) => {
-    const [before] = await readAll(store.reader, [sanctionRef(store.db, id)]);
+    const before = await readOne(store.reader, sanctionRef(store.db, id));
     const fields = fieldsToSave(sanctionSchema, before, form);
     if (before && before.competitionId !== fields.competitionId) {
       throw invalidInput("Un provvedimento non può cambiare competizione.");

@@ -14,26 +14,26 @@ import { storeEntity, storeMovedSquad } from "../../../storage/changeEntities.js
 import { competitionsOf, seasonInputSchema } from "./getSeasonEnd.js";
 
 /** The club's team that a squad goes up to, if it has one. Few clubs field an Under 18. */
-function nextSideOf(team, sides) {
+function nextTeamOf(team, clubTeams) {
   const categories = team.category === "u17" ? ["u18", "u19"] : [nextCategoryOf(team.category)];
   const older = categories.flatMap((category) =>
-    sides.filter((side) => side.category === category && !side.archived),
+    clubTeams.filter((other) => other.category === category && !other.archived),
   );
-  const sideWith = (suffix) => older.find((side) => isSameSuffix(side.suffix, suffix));
-  return sideWith(team.suffix) ?? sideWith(null);
+  const olderWith = (suffix) => older.find((other) => isSameSuffix(other.suffix, suffix));
+  return olderWith(team.suffix) ?? olderWith(null);
 }
 
 /** Gives how many players moved. `move` is the `{ editorId, season, mustMove }` of the whole job. */
-function moveSquad(context, { team, sides, movers }, { editorId, season, mustMove }) {
+function moveSquad(context, { team, clubTeams, movers }, { editorId, season, mustMove }) {
   const { db } = context;
   const category = nextCategoryOf(team.category);
-  const id = nextSideOf(team, sides)?.id ?? derivedId(team.clubId, category, season);
+  const id = nextTeamOf(team, clubTeams)?.id ?? derivedId(team.clubId, category, season);
   const playerRefs = movers.map((player) => entityRef(db, "player", player.id));
 
-  async function foundSide(store) {
+  async function storeNextTeam(store) {
     const club = await readEntity(store, "club", team.clubId);
-    const side = newTeamOf(club, { id, ownerId: editorId, name: club.name, category });
-    return storeEntity(store, "team", null, side);
+    const nextTeam = newTeamOf(club, { id, ownerId: editorId, name: club.name, category });
+    return storeEntity(store, "team", null, nextTeam);
   }
 
   return commitTransaction(context, async (store) => {
@@ -41,11 +41,11 @@ function moveSquad(context, { team, sides, movers }, { editorId, season, mustMov
       entityRef(db, "team", id),
       ...playerRefs,
     ]);
-    const side = stored ?? (await foundSide(store));
+    const nextTeam = stored ?? (await storeNextTeam(store));
     const moved = players
       .filter((player) => player?.teamId === team.id && mustMove(player))
       .map((player) => ({
-        ...playerIn(player, side),
+        ...playerIn(player, nextTeam),
         ...versionAfter(player),
         movedUpFor: season,
       }));
@@ -56,7 +56,9 @@ function moveSquad(context, { team, sides, movers }, { editorId, season, mustMov
 
 async function moveClubUp(context, teams, move) {
   const { db } = context;
-  const sides = await readQuery(collectionOf(db, "team").where("clubId", "==", teams[0].clubId));
+  const clubTeams = await readQuery(
+    collectionOf(db, "team").where("clubId", "==", teams[0].clubId),
+  );
   const own = collectionOf(db, "player")
     .where("ownerId", "==", move.editorId)
     .where("archived", "==", false);
@@ -67,7 +69,7 @@ async function moveClubUp(context, teams, move) {
   let moved = 0;
   for (const [index, team] of teams.entries()) {
     const movers = rosters[index].filter(move.mustMove);
-    if (movers.length > 0) moved += await moveSquad(context, { team, sides, movers }, move);
+    if (movers.length > 0) moved += await moveSquad(context, { team, clubTeams, movers }, move);
   }
   return {
     moved,
@@ -86,7 +88,7 @@ async function readYouthTeams(db, season, editorId) {
 }
 
 /**
- * Moves the editor's players who outgrow a youth team after `season` to the club's next side. Each
+ * Moves the editor's players who outgrow a youth team after `season` to the club's next team. Each
  * notes the season, so nobody climbs twice. Those who were imported into the new season are already
  * where they belong. Replies with how many `moved`, and how many stay for being `ofUnknownAge`.
  */

@@ -1,14 +1,12 @@
 import { notPossibleNow } from "../../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { idInputSchema, parseInput } from "../../../domain/schema.js";
 import { commitTransaction } from "../../../lib/commit.js";
-import { hasAny, readAll } from "../../../lib/documents.js";
+import { hasAny, readOne } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { storeSpellings } from "../../../storage/spellings.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
-
-const inputSchema = z.object({ id: idSchema });
 
 function teamsOf(db, clubId) {
   return db.collection("teams").where("clubId", "==", clubId);
@@ -16,7 +14,7 @@ function teamsOf(db, clubId) {
 
 /** A team's club, if it has the same owner and no other team; else null. It shares the team's fate. */
 export async function readSoleClub({ db, reader }, team) {
-  const [club] = await readAll(reader, [entityRef(db, "club", team.clubId)]);
+  const club = await readOne(reader, entityRef(db, "club", team.clubId));
   const teams = await reader.get(teamsOf(db, team.clubId).select().limit(2));
   return club?.ownerId === team.ownerId && teams.size === 1 ? club : null;
 }
@@ -29,7 +27,7 @@ export function removeClub(store, club) {
 
 export async function deleteClub(context, request) {
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(inputSchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
 
   await commitTransaction(context, async (store) => {
     const club = await readOwned(store, "club", id, editorId);

@@ -1,6 +1,6 @@
 import { withoutTeam } from "../../../domain/competitions/competition.js";
 import { notPossibleNow } from "../../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { idInputSchema, parseInput } from "../../../domain/schema.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readEntity, readOwned } from "../../../lib/entities.js";
@@ -10,8 +10,6 @@ import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 import { unindexText } from "../../../storage/textIndex.js";
 import { requireSettled } from "../../../storage/merges.js";
 import { readSoleClub, removeClub } from "./deleteClub.js";
-
-const inputSchema = z.object({ id: idSchema });
 
 // Each holds a document under the team's id.
 const TEAM_COLLECTIONS = ["teams", "teamAnalyses", "teamMatches"];
@@ -36,7 +34,7 @@ async function readCompetitionsToLeave(source, team) {
 export async function deleteTeam(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(inputSchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
   const players = db.collection("playerDetails").where("teamId", "==", id);
 
   await commitTransaction(context, async (store) => {

@@ -9,7 +9,7 @@ import {
 } from "../../../domain/teams/team.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
 import { commitTransaction } from "../../../lib/commit.js";
-import { readAll } from "../../../lib/documents.js";
+import { readOne } from "../../../lib/documents.js";
 import { entityRef, readEntity, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
 import { storeEntity } from "../../../storage/changeEntities.js";
@@ -24,7 +24,7 @@ async function readChosenClub(store, { clubId }, team) {
 
 // The club takes its first team's id and form, so a form that is sent twice makes one of each.
 async function storeOwnClub(store, { id, ownerId, name, shortName }, form) {
-  const [before] = await readAll(store.reader, [entityRef(store.db, "club", id)]);
+  const before = await readOne(store.reader, entityRef(store.db, "club", id));
   const names = {
     name: splitTeamName(name).clubName,
     shortName: shortName && splitTeamName(shortName).clubName,
@@ -63,7 +63,7 @@ export async function saveTeam(context, request) {
   const teamFrom = isNew ? teamMadeBy : teamChangedBy;
 
   await commitTransaction(context, async (store) => {
-    const [before] = await readAll(store.reader, [entityRef(store.db, "team", form.id)]);
+    const before = await readOne(store.reader, entityRef(store.db, "team", form.id));
     const fields = isNew
       ? fieldsToSave(newTeamSchema, null, form)
       : fieldsToSave(teamSchema, before, form);
