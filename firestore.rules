@@ -46,7 +46,7 @@ service cloud.firestore {
     match /scorerLists/{id} { allow get; }
     match /stagePlans/{id} { allow get; }
     match /brackets/{id} { allow get; allow list: if listsAtMost(100); }
-    match /schedules/{id} { allow get; }
+    match /matchdayLists/{id} { allow get; }
     match /weeks/{id} { allow get; }
     match /liveShards/{id} { allow get; allow list: if listsAtMost(100); }
     match /columns/{id} { allow get; allow list: if listsAtMost(100); }

@@ -1,4 +1,5 @@
 import pMap from "p-map";
+import { unpackBracket } from "../../functions/domain/stages/publicBracket.js";
 import { hasLeague } from "../../functions/domain/competitions/competition.js";
 import { unpackTable } from "../../functions/domain/standings/publicTable.js";
 import { computeTable } from "../../functions/domain/standings/table.js";
@@ -17,8 +18,8 @@ function tableOf(competition) {
 
 /** The ties of a competition's bracket, by id. */
 export async function readBracketTies(db, competitionId) {
-  const bracket = await readFromServer(bracketSource(competitionId).target(db));
-  const ties = (bracket?.stages ?? []).flatMap(({ rounds }) => rounds).flatMap((one) => one.ties);
+  const { stages } = unpackBracket(await readFromServer(bracketSource(competitionId).target(db)));
+  const ties = stages.flatMap(({ rounds }) => rounds).flatMap((one) => one.ties);
   return new Map(ties.map((tie) => [tie.id, tie]));
 }
 

@@ -73,6 +73,7 @@ export const DERIVED_COLLECTIONS = [
   "seasons",
   "events",
   "schedules",
+  "matchdayLists",
   "fixtureLists",
   "spellings",
   "competitionWeeks",

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from "node:util";
 import { directoryIdOf, listingOf } from "../domain/competitions/directory.js";
 import { writeMapEntries } from "../lib/mapEntries.js";
 
@@ -28,7 +27,7 @@ function writeListing({ db, writer }, { id, season }, listing) {
 /** Keeps a competition listed in its season's directory. Null is one that does not exist. */
 export function storeListing(store, before, after) {
   const keepsSeason = before?.season === after?.season;
-  if (keepsSeason && isDeepStrictEqual(listingOf(before), listingOf(after))) return;
+  if (keepsSeason && listingOf(before) === listingOf(after)) return;
 
   if (after) writeListing(store, after, listingOf(after));
   if (before && !keepsSeason) {

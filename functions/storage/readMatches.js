@@ -1,4 +1,4 @@
-import { entriesIn, isLeagueMatchday } from "../domain/competitions/schedule.js";
+import { isLeagueMatchday } from "../domain/competitions/schedule.js";
 import { EMPTY_RECORD, namedPlayerIds } from "../domain/match/matchRecord.js";
 import { playerSummaryOf } from "../domain/players/player.js";
 import { entityRef, requireEntity } from "../lib/entities.js";
@@ -65,10 +65,10 @@ export function coverageRef(db, matchId) {
   return db.collection("coverages").doc(matchId);
 }
 
-/** The matchday, day and teams of each match of a competition, from one document. */
+/** The id, matchday, day and teams of each match of a competition, from one document. */
 export async function readSchedule({ db, reader = db }, competitionId) {
   const [schedule] = await reader.getAll(db.collection("schedules").doc(competitionId));
-  return entriesIn(schedule.data());
+  return Object.entries(schedule.get("matches") ?? {}).map(([id, entry]) => ({ ...entry, id }));
 }
 
 /** The teams that have a match in a competition. */

@@ -29,6 +29,7 @@ import { indexDraft } from "../../functions/storage/textIndex.js";
 
 // No phone reads these, so they can be emptied and filled again unseen.
 const PRIVATE_COLLECTIONS = [
+  "schedules",
   "competitionWeeks",
   "ledgers",
   "teamMatches",
@@ -234,7 +235,6 @@ export const REBUILD_STEPS = [
   { collection: "commentaries", change: indexUpdates },
   { collection: "directories", change: removeLeftoverListings, pageSize: 1 },
   { collection: "seasons", change: removeUnless(existsIn("directories")) },
-  { collection: "schedules", change: removeLeftoverEntries, pageSize: 1 },
   { collection: "liveShards", change: removeLeftoverEntries, pageSize: 1 },
   { collection: "weeks", change: removeIdleCompetitions, pageSize: 1 },
   { collection: "events", change: removeUnless(isEventOfItsMatch), pageSize: 400 },
@@ -244,5 +244,6 @@ export const REBUILD_STEPS = [
   { collection: "standings", change: removeUnless(existsIn("competitions")) },
   { collection: "tables", change: removeUnless(existsIn("competitions")) },
   { collection: "scorerLists", change: removeUnless(existsIn("competitions")) },
+  { collection: "matchdayLists", change: removeUnless(existsIn("schedules")) },
   { collection: "brackets", change: removeUnless(existsIn("stagePlans")) },
 ];

@@ -1,7 +1,7 @@
 // How storage version 4 changes the offline cache's queries. Shapes are spelled out, as in any migration.
 
 const DAY = 24 * 60 * 60 * 1000;
-const REPLACED = ["calendarDay", "calendarWeek", "standings"];
+const REPLACED = ["calendarDay", "calendarWeek", "schedules", "standings"];
 
 // An old week knew only the day of a match that the phone never listed.
 const UNREAD = {
@@ -55,6 +55,16 @@ function weekOf(calendarWeek, listedMatches) {
   return queryFrom(calendarWeek, ["weeks", monday], { id: monday, competitions });
 }
 
+function matchdayListOf(schedule) {
+  const [, id] = schedule.queryKey;
+  const entries = Object.values(schedule.state.data?.matches ?? {});
+  const teamIds = [...new Set(entries.flatMap((entry) => [entry.homeTeamId, entry.awayTeamId]))];
+  const days = entries.map(({ matchday, day, homeTeamId, awayTeamId }) => {
+    return [matchday, day, null, [[teamIds.indexOf(homeTeamId), teamIds.indexOf(awayTeamId)]]];
+  });
+  return queryFrom(schedule, ["matchdayLists", id], { id, teamIds, days: JSON.stringify(days) });
+}
+
 function tableAndScorersOf(standings, competitionQueries) {
   const [, id] = standings.queryKey;
   const competition = competitionQueries.find(({ queryKey }) => queryKey[1] === id)?.state.data;
@@ -86,6 +96,7 @@ export function inVersion4(queries) {
     ...oldestFirst.filter(({ queryKey }) => !REPLACED.includes(queryKey[0])),
     ...days.flatMap(competitionDaysOf),
     ...named("calendarWeek", queries).map((week) => weekOf(week, listedMatches)),
+    ...named("schedules", queries).map(matchdayListOf),
     ...named("standings", queries).flatMap((table) => tableAndScorersOf(table, competitions)),
   ];
 }

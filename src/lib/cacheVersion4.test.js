@@ -1,3 +1,4 @@
+import { unpackSchedule } from "../../functions/domain/competitions/matchdayList.js";
 import { competitionsIn } from "../../functions/domain/competitions/week.js";
 import { unpackScorers, unpackTable } from "../../functions/domain/standings/publicTable.js";
 import { computeTable } from "../../functions/domain/standings/table.js";
@@ -29,6 +30,13 @@ describe("standings saved by the first release", () => {
   test("give the same scorers", () => {
     expect(unpackScorers(migratedData("scorerLists", queries))).toEqual(standings.scorers);
   });
+});
+
+test("a schedule saved by the first release keeps all of its matches", () => {
+  const schedule = documents[`schedules/${ECCELLENZA}`];
+  const stored = migratedData("matchdayLists", [aQuery(["schedules", ECCELLENZA], schedule)]);
+
+  expect(unpackSchedule(stored)).toMatchObject(Object.values(schedule.matches));
 });
 
 test("a day whose matches were never read is not taken for a day of rest", () => {

@@ -47,7 +47,7 @@ export const QUERY_TAGS = {
   stagePlans: ["competitions"],
   brackets: MATCHES,
   waitingBrackets: MATCHES,
-  schedules: ["matches", "competitions"],
+  matchdayLists: ["matches", "competitions"],
 
   // A team holds copies of its club and its ground, so the three share a tag.
   grounds: ["teams"],

@@ -1,3 +1,4 @@
+import { unpackBracket } from "../../functions/domain/stages/publicBracket.js";
 import { anImporter } from "../support/importing.js";
 import { aLeague } from "../support/league.js";
 import { aServer } from "../support/server.js";
@@ -15,7 +16,7 @@ const server = aServer();
 let editor, cup, desk;
 
 async function readTies() {
-  const { stages } = await server.read(`brackets/${cup.id}`);
+  const { stages } = unpackBracket(await server.read(`brackets/${cup.id}`));
   return stages[0].rounds.flatMap(({ ties }) => ties);
 }
 

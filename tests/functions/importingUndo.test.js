@@ -170,7 +170,7 @@ describe("undoing a cup's draw", () => {
 
     expect(await undo()).toEqual({ keptTitles: [] });
     expect(await desk.fixtures()).toEqual([]);
-    expect(await desk.stored("brackets")).toMatchObject([{ stages: [] }]);
+    expect(await desk.stored("brackets")).toMatchObject([{ stages: "[]" }]);
     expect(await desk.stored("teams")).toMatchObject([{ name: "Borgo" }]);
   });
 

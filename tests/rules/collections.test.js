@@ -20,7 +20,7 @@ const LIST_LIMITS = {
 const NEVER_LISTED = [
   "directories",
   "matchRevisions",
-  "schedules",
+  "matchdayLists",
   "scorerLists",
   "stagePlans",
   "tables",
@@ -67,6 +67,7 @@ const SERVER_ONLY = [
   "receipts",
   "reports",
   "sanctions",
+  "schedules",
   "spellings",
   "staleCopies",
   "standings",

@@ -1,4 +1,5 @@
 import { isUnplayed } from "../../functions/domain/match/resultEntry.js";
+import { unpackBracket } from "../../functions/domain/stages/publicBracket.js";
 import { aLeague, aResult, randomId, send } from "./league.js";
 
 export const team = (teamId) => ({ type: "team", teamId });
@@ -70,7 +71,7 @@ export async function aStagedCompetition(server, editor, fields) {
     readMatches,
     savePlan: (plan) =>
       editor.call("newsroom.saveStages", { id, version: 0, formId, fields: plan }),
-    readBracket: () => server.read(`brackets/${id}`),
+    readBracket: async () => unpackBracket(await server.read(`brackets/${id}`)),
     /** The matches of its stages that are still to be played, as "Aurora–Borgo". */
     readFixtures: async () => (await readStageMatches()).filter(isUnplayed).map(titleOf),
     findMatch: async (title) => (await readStageMatches()).find((one) => titleOf(one) === title),

@@ -1,3 +1,4 @@
+import { packRows, unpackRows } from "../packing.js";
 import { matchesSearch, wordsOf } from "../search.js";
 import { CATEGORIES, CATEGORY_LABELS, categoryNamesOf, readingsOf } from "../teams/categories.js";
 import { firstYearOf } from "../time.js";
@@ -6,6 +7,17 @@ import { firstYearOf } from "../time.js";
 export const LEVEL_LABELS = { elite: "Élite", regional: "Regionali", provincial: "Provinciali" };
 
 export const LEVELS = Object.keys(LEVEL_LABELS);
+
+const LISTING_FIELDS = [
+  "name",
+  "category",
+  "level",
+  "province",
+  "seriesId",
+  "liveCovered",
+  "archived",
+  "teamCount",
+];
 
 /** "provinciali, Trieste", or "" for a competition that names neither level nor province. */
 export function areaOf({ level, province }) {
@@ -39,16 +51,15 @@ export function directoryIdOf(season) {
   return String(firstYearOf(season));
 }
 
-/** What its season's directory says of a competition. */
+/** What its season's directory says of a competition, packed. */
 export function listingOf(competition) {
-  const { name, category, level, province, seriesId, liveCovered, archived } = competition;
-  const teamCount = competition.teamIds.length;
-  return { name, category, level, province, seriesId, liveCovered, archived, teamCount };
+  return packRows([{ ...competition, teamCount: competition.teamIds.length }], LISTING_FIELDS);
 }
 
 /** The listings of a directory, which may be null, in list order. Each has its id and season. */
 export function listingsIn(directory) {
-  const listings = Object.entries(directory?.competitions ?? {}).map(([id, listing]) => {
+  const listings = Object.entries(directory?.competitions ?? {}).map(([id, text]) => {
+    const [listing] = unpackRows(text, LISTING_FIELDS);
     return { ...listing, id, season: directory.season, listOrder: listOrderOf(listing) };
   });
   return listings.sort((first, second) => (first.listOrder < second.listOrder ? -1 : 1));

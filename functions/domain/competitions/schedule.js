@@ -73,16 +73,9 @@ export function restingTeamIds(entries, { teamIds, exclusions }, matchday) {
   return idleIds.filter((teamId) => listedIds.includes(teamId));
 }
 
-/** The entries of a stored schedule, or the days of a calendar week; either may not exist. */
+/** The entries of a schedule, or of any document that matches share. It may not exist. */
 export function entriesIn(document) {
   return Object.values(document?.matches ?? {});
-}
-
-/** The entries of a stored schedule, without that of one match. */
-export function entriesBesides(schedule, matchId) {
-  return Object.entries(schedule?.matches ?? {})
-    .filter(([id]) => id !== matchId)
-    .map(([, entry]) => entry);
 }
 
 /** Of `days`, the last before `day` and the first after it; null where there is none. */

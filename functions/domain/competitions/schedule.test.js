@@ -1,7 +1,7 @@
+import { packSchedule, unpackSchedule } from "./matchdayList.js";
 import {
   currentMatchday,
   daysAround,
-  entriesIn,
   matchdaysOf,
   nearestDay,
   restingTeamIds,
@@ -9,6 +9,24 @@ import {
 
 const on = (matchday, ...days) => days.map((day) => ({ matchday, day }));
 const between = (homeTeamId, awayTeamId, matchday = 1) => ({ matchday, homeTeamId, awayTeamId });
+
+describe("a schedule that is packed for phones", () => {
+  const derby = { ...between("aurora", "borgo"), day: "2026-10-18" };
+  const recovery = { ...between("colle", "dora"), day: "2026-11-25" };
+  const final = { ...between("dora", "aurora", 101), day: "2027-05-16", round: "Finale" };
+
+  test("keeps each match's matchday, day, round and teams", () => {
+    const stored = packSchedule({ matches: { derby, final, recovery } });
+
+    expect(unpackSchedule(stored)).toMatchObject([derby, final, recovery]);
+  });
+
+  test("is the same in whatever order its matches were stored", () => {
+    expect(packSchedule({ matches: { recovery, derby } })).toEqual(
+      packSchedule({ matches: { derby, recovery } }),
+    );
+  });
+});
 
 describe("matchdays", () => {
   test("are in the order of their numbers", () => {
@@ -44,7 +62,7 @@ describe("the current matchday", () => {
   });
 
   test("is null while there is no schedule", () => {
-    expect(currentMatchday(entriesIn(null), "2026-08-01")).toBeNull();
+    expect(currentMatchday(unpackSchedule(null), "2026-08-01")).toBeNull();
   });
 });
 

@@ -1,6 +1,8 @@
+import { packSchedule } from "../competitions/matchdayList.js";
 import { partsOfCompetitionWeek, weekListingOf } from "../competitions/week.js";
 import { followPlan } from "../stages/bracket.js";
 import { forecastOf } from "../stages/forecast.js";
+import { packBracket } from "../stages/publicBracket.js";
 import { packScorers, packTable } from "../standings/publicTable.js";
 import { standingsOf } from "../standings/standings.js";
 import { squadOf } from "../stats/squads.js";
@@ -14,8 +16,12 @@ function sumUpLedger(competitionId, ledger) {
     [`tables/${competitionId}`]: { ...packTable(ledger.rules, results), forecast },
     [`scorerLists/${competitionId}`]: packScorers(standings.scorers),
   };
-  if (ledger.plan) summaries[`brackets/${competitionId}`] = followPlan(ledger).bracket;
+  if (ledger.plan) summaries[`brackets/${competitionId}`] = packBracket(followPlan(ledger).bracket);
   return summaries;
+}
+
+function sumUpSchedule(competitionId, schedule) {
+  return { [`matchdayLists/${competitionId}`]: packSchedule(schedule) };
 }
 
 function sumUpTeamStats(teamStatsId, teamStats) {
@@ -35,6 +41,7 @@ function sumUpCompetitionWeek(competitionWeekId, competitionWeek) {
 // Both are by collection.
 const SUMMARIES = {
   ledgers: sumUpLedger,
+  schedules: sumUpSchedule,
   teamStats: sumUpTeamStats,
   competitionWeeks: sumUpCompetitionWeek,
 };

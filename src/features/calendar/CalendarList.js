@@ -64,7 +64,7 @@ function EmptyDay({ calendar }) {
 }
 
 export function CalendarList({ calendar }) {
-  const { list, competition, schedule } = calendar;
+  const { list, competition, entries } = calendar;
   const lastMatches = inListOrder(list.sections.at(-1)?.query?.data ?? []);
   // The note closes the list, so it is about the last matchday shown. Nobody rests from a recovery.
   const lastMatch = lastMatches.filter((match) => !match.isRecovery).at(-1);
@@ -78,11 +78,7 @@ export function CalendarList({ calendar }) {
       footer={
         competition &&
         lastMatch && (
-          <RestingTeam
-            competition={competition}
-            schedule={schedule}
-            matchday={lastMatch.matchday}
-          />
+          <RestingTeam competition={competition} entries={entries} matchday={lastMatch.matchday} />
         )
       }
     />

@@ -1,9 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import {
-  daysAround,
-  entriesIn,
-  nearestDay,
-} from "../../../functions/domain/competitions/schedule.js";
+import { unpackSchedule } from "../../../functions/domain/competitions/matchdayList.js";
+import { daysAround, nearestDay } from "../../../functions/domain/competitions/schedule.js";
 import {
   competitionsIn,
   daysPlayedBy,
@@ -46,8 +43,12 @@ export function useCalendar() {
   const showsAll = competitionId === null;
 
   const competition = useFirestoreQuery(competitionSource(competitionId), { enabled: isFiltered });
-  const schedule = useLiveQuery(scheduleSource(competitionId), { enabled: isFiltered });
-  const scheduledDays = entriesIn(schedule.data).map((entry) => entry.day);
+  const schedule = useLiveQuery(scheduleSource(competitionId), {
+    enabled: isFiltered,
+    select: unpackSchedule,
+  });
+  const entries = schedule.data ?? [];
+  const scheduledDays = entries.map((entry) => entry.day);
   const day = chosenDay ?? nearestDay(scheduledDays, today);
   const week = useLiveQuery(weekSource(mondayOf(day)), {
     enabled: showsAll,
@@ -77,7 +78,7 @@ export function useCalendar() {
     daysAround: useDaysAround(daysWithMatches, day, { looksBeyondWeek }),
     isFiltered,
     competition: competition.data,
-    schedule: schedule.data,
+    entries,
     chooseCompetition,
     list,
   };

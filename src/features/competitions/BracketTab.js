@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { matchesSearch } from "../../../functions/domain/search.js";
+import { unpackBracket } from "../../../functions/domain/stages/publicBracket.js";
 import { Chips } from "../../components/Chips.js";
 import { EmptyState, Glyph } from "../../components/EmptyState.js";
 import { Stack } from "../../components/Layout.js";
@@ -111,7 +112,7 @@ function Bracket({ competition, query, onRefresh }) {
 /** A competition's stages, one round at a time. */
 export function BracketTab({ competition }) {
   const refresh = useRefreshScreen();
-  const query = useLiveQuery(bracketSource(competition.id));
+  const query = useLiveQuery(bracketSource(competition.id), { select: unpackBracket });
   if (query.data?.stages.length > 0) {
     return <Bracket competition={competition} query={query} onRefresh={refresh} />;
   }

@@ -1,9 +1,6 @@
 import { useState } from "react";
-import {
-  currentMatchday,
-  entriesIn,
-  matchdaysOf,
-} from "../../../functions/domain/competitions/schedule.js";
+import { unpackSchedule } from "../../../functions/domain/competitions/matchdayList.js";
+import { currentMatchday, matchdaysOf } from "../../../functions/domain/competitions/schedule.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Stack } from "../../components/Layout.js";
 import { ScrollArea } from "../../components/Page.js";
@@ -44,8 +41,7 @@ function ShareMatchdayButton({ matches }) {
   );
 }
 
-function Matchday({ competition, schedule, firstMatchday, onRefresh }) {
-  const entries = entriesIn(schedule);
+function Matchday({ competition, entries, firstMatchday, onRefresh }) {
   const today = useToday();
   const [chosen, setMatchday] = useState(firstMatchday);
   const matchdays = matchdaysOf(entries).map((entry) => entry.matchday);
@@ -78,7 +74,7 @@ function Matchday({ competition, schedule, firstMatchday, onRefresh }) {
       empty={NO_MATCHES}
       footer={
         <>
-          <RestingTeam competition={competition} schedule={schedule} matchday={matchday} />
+          <RestingTeam competition={competition} entries={entries} matchday={matchday} />
           {matches.data?.length > 0 && <ShareMatchdayButton matches={matches.data} />}
           <CompetitionLinks competitionId={competition.id} />
         </>
@@ -90,12 +86,12 @@ function Matchday({ competition, schedule, firstMatchday, onRefresh }) {
 /** One whole matchday at a time, over however many days it is played. */
 export function MatchdaysTab({ competition, firstMatchday }) {
   const refresh = useRefreshScreen();
-  const schedule = useFirestoreQuery(scheduleSource(competition.id));
-  if (entriesIn(schedule.data).length > 0) {
+  const schedule = useFirestoreQuery(scheduleSource(competition.id), { select: unpackSchedule });
+  if (schedule.data?.length > 0) {
     return (
       <Matchday
         competition={competition}
-        schedule={schedule.data}
+        entries={schedule.data}
         firstMatchday={firstMatchday}
         onRefresh={refresh}
       />

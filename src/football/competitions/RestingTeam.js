@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { entriesIn, restingTeamIds } from "../../../functions/domain/competitions/schedule.js";
+import { restingTeamIds } from "../../../functions/domain/competitions/schedule.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { colors } from "../../theme/tokens.js";
 
-/** Shows nothing when every team plays. */
-export function RestingTeam({ competition, schedule, matchday }) {
+/** Shows nothing when every team plays. `entries` are those of the competition's schedule. */
+export function RestingTeam({ competition, entries, matchday }) {
   const navigation = useNavigation();
-  return restingTeamIds(entriesIn(schedule), competition, matchday).map((teamId) => (
+  return restingTeamIds(entries, competition, matchday).map((teamId) => (
     <Touchable
       key={teamId}
       role="link"

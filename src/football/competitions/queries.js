@@ -17,14 +17,14 @@ export function scorersSource(competitionId) {
   return documentSource("scorerLists", competitionId);
 }
 
-/** A competition's stages as readers see them: the `bracket` of `followPlan`. */
+/** For `unpackBracket`. */
 export function bracketSource(competitionId) {
   return documentSource("brackets", competitionId);
 }
 
-/** `{ matches }`, which holds a `scheduleEntryOf` by match id; null until there is a match. */
+/** For `unpackSchedule`. */
 export function scheduleSource(competitionId) {
-  return documentSource("schedules", competitionId);
+  return documentSource("matchdayLists", competitionId);
 }
 
 /** A season's competitions, for `listingsIn`. Archived ones too: their tables are the archive. */

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { hasLeague } from "../../../functions/domain/competitions/competition.js";
+import { unpackSchedule } from "../../../functions/domain/competitions/matchdayList.js";
 import {
   currentMatchday,
-  entriesIn,
   isLeagueMatchday,
   matchdaysOf,
 } from "../../../functions/domain/competitions/schedule.js";
@@ -113,8 +113,8 @@ function Matchday({ competition, entries }) {
 }
 
 export function CompetitionMatches({ competition }) {
-  const schedule = useFirestoreQuery(scheduleSource(competition.id));
-  const entries = entriesIn(schedule.data);
+  const schedule = useFirestoreQuery(scheduleSource(competition.id), { select: unpackSchedule });
+  const entries = schedule.data ?? [];
   if (entries.length > 0) return <Matchday competition={competition} entries={entries} />;
 
   return (

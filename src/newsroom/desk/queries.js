@@ -6,7 +6,7 @@ import { wordFiltersFor } from "../../football/search/queries.js";
 import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 
 // The agenda opens three lists of matches at once.
-const MATCHES_PER_PAGE = 20;
+const MATCHES_PER_PAGE = 10;
 const ENTITIES_PER_PAGE = 40;
 const MAX_LISTED_TEAMS = 300;
 const MAX_NOTES = 5;

@@ -5,8 +5,9 @@ import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField } from "../../components/forms/TextField.js";
 import { Notice } from "../../components/Notice.js";
-import { competitionSource, scheduleSource } from "../../football/competitions/queries.js";
+import { competitionSource } from "../../football/competitions/queries.js";
 import { formatRound, matchTitleOf } from "../../football/matches/labels.js";
+import { matchdaySource } from "../../football/matches/queries.js";
 import { CompetitionRow } from "../../football/pickers/EntityRows.js";
 import { PickerSheet } from "../../football/pickers/PickerSheet.js";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -42,8 +43,11 @@ const NO_COMPETITIONS = {
 /** Inside the match form, what to check before saving. Usually nothing. */
 function FixtureNotice({ competition, matchId }) {
   const fixture = useWatch();
-  const { data: schedule } = useFirestoreQuery(scheduleSource(competition.id));
-  const warnings = fixtureWarningsOf(fixture, { competition, schedule, matchId });
+  const { data: matches = [] } = useFirestoreQuery(
+    matchdaySource(competition.id, fixture.matchday),
+    { enabled: Number.isInteger(fixture.matchday) },
+  );
+  const warnings = fixtureWarningsOf(fixture, { competition, matches, matchId });
   if (warnings.length === 0) return null;
   return <Notice tone="warning">{warnings.join("\n")}</Notice>;
 }

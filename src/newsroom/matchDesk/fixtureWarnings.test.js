@@ -5,7 +5,7 @@ const LEAGUE = {
   competition: {
     teams: { aurora: { name: "Aurora" }, borgo: { name: "Borgo" } },
   },
-  schedule: { matches: { derby: DERBY } },
+  matches: [{ ...DERBY, id: "derby" }],
 };
 
 test("a team that already plays on the matchday is named", () => {

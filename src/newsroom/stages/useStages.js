@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { planSchema } from "../../../functions/domain/stages/plan.js";
+import { unpackBracket } from "../../../functions/domain/stages/publicBracket.js";
 import { bracketSource } from "../../football/competitions/queries.js";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { useCall } from "../../hooks/useServer.js";
@@ -7,14 +8,13 @@ import { newId } from "../../lib/newId.js";
 import { stagePlanSource } from "./queries.js";
 
 const NO_PLAN = { ...planSchema.parse({}), version: 0 };
-const NO_BRACKET = { stages: [], tasks: [], missingLeagueResults: 0 };
 
 export function usePlan(competitionId) {
   return useLiveQuery(stagePlanSource(competitionId), { select: (plan) => plan ?? NO_PLAN });
 }
 
 export function useBracket(competitionId) {
-  return useLiveQuery(bracketSource(competitionId), { select: (bracket) => bracket ?? NO_BRACKET });
+  return useLiveQuery(bracketSource(competitionId), { select: unpackBracket });
 }
 
 /** Gives `save(fields)`, which the server refuses if the plan has changed since `plan` was read. */

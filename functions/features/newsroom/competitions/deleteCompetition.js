@@ -22,6 +22,7 @@ const COMPETITION_COLLECTIONS = [
   "stagePlans",
   "brackets",
   "schedules",
+  "matchdayLists",
   "fixtureLists",
   "competitionStats",
   "discipline",
