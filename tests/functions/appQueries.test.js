@@ -86,8 +86,9 @@ test.each(sourceMakers)("%s passes the rules and has its indexes", async (name, 
 });
 
 test("the check for missed goals passes the rules and needs no index of its own", async () => {
-  const matches = Array.from({ length: 15 }, (_, index) => {
-    return { id: `match-${index}`, homeScore: index, awayScore: 0 };
+  const leading = { homeTeamId: "aurora", latestEvents: [{ type: "goal", teamId: "aurora" }] };
+  const matches = Array.from({ length: 10 }, (_, index) => {
+    return { ...leading, id: `match-${index}`, homeScore: index + 1, awayScore: 0 };
   });
 
   await Promise.all(missedGoalTargets(db, matches).map(readFromServer));

@@ -95,3 +95,16 @@ describe("after a goal whose update was lost on a connection that works", () => 
     expect(await next).toEqual(["0-1"]);
   });
 });
+
+test("the check brings the undoing of a goal whose update was lost", async () => {
+  const scored = untilHeard("0-1");
+  const { record } = await scoreFor("Borgo");
+  await scored;
+  const undo = { type: "removeEvent", eventId: record.events.at(-1).id };
+  await Promise.all([meter.loseNextUpdate(), send(editor, matchId, undo)]);
+  const next = untilHeard("0-0");
+
+  await check();
+
+  expect(await next).toEqual(["0-0"]);
+});

@@ -1,7 +1,9 @@
 import { and, collection, doc, limit, or, query, where } from "firebase/firestore";
 import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
 import { groupBy } from "../../../functions/domain/groupBy.js";
+import { isGoal, scoringTeamId } from "../../../functions/domain/match/events.js";
 import { LIVE_SHARD_COUNT, liveShardOf } from "../../../functions/domain/match/liveShards.js";
+import { sideOf, SIDES } from "../../../functions/domain/match/sides.js";
 import { LIVE_STATUSES } from "../../../functions/domain/match/status.js";
 import { documentSource } from "../../lib/documentSource.js";
 import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
@@ -10,7 +12,7 @@ import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 export const MAX_LISTED_MATCHES = 1000;
 const MAX_LISTED_EVENTS = 500;
 
-const SCORE_FIELDS = ["homeScore", "awayScore"];
+const MAX_NEXT_SCORES = 3;
 
 export const IDS_PER_LIVE_QUERY = MAX_QUERY_VALUES / LIVE_STATUSES.length;
 
@@ -75,24 +77,36 @@ export function liveOfTeamsSources(userId, teamIds) {
   );
 }
 
-function hasOneMoreGoal(matches) {
-  const cases = SCORE_FIELDS.flatMap((field) =>
-    [...groupBy(matches, (match) => match[field])].map(([score, alike]) => {
-      const ids = alike.map(({ id }) => id);
-      return and(where("id", "in", ids), where(field, "==", score + 1));
-    }),
-  );
+/** Each `{ id, field, score }` that one lost update could hide: a goal, or the undoing of the last. */
+function nextScoresOf(match) {
+  const step = (side, goals) => {
+    const field = `${side}Score`;
+    return { id: match.id, field, score: match[field] + goals };
+  };
+  const scored = SIDES.map((side) => step(side, 1));
+  const lastGoal = match.latestEvents.filter(isGoal).at(-1);
+  if (!lastGoal) return scored;
+  return [...scored, step(sideOf(match, scoringTeamId(lastGoal, match)), -1)];
+}
+
+function hasNextScore(matches) {
+  const groups = groupBy(matches.flatMap(nextScoresOf), ({ field, score }) => `${field} ${score}`);
+  const cases = [...groups.values()].map((alike) => {
+    const [{ field, score }] = alike;
+    const ids = alike.map(({ id }) => id);
+    return and(where("id", "in", ids), where(field, "==", score));
+  });
   return or(...cases);
 }
 
 /**
- * For `checkConnection`: those of `liveMatches` that have one goal more than the phone knows. What
- * it finds, Firestore also hands to their listeners. Finding none costs one read for 15 matches.
+ * For `checkConnection`: those of `liveMatches` in which the phone has missed a goal or its undoing.
+ * What it finds, Firestore also hands to their listeners. Finding none costs one read for 10 matches.
  */
 export function missedGoalTargets(db, liveMatches) {
   if (liveMatches.length === 0) return [doc(db, "matches", "none")];
-  return chunksOf(liveMatches, MAX_QUERY_VALUES / SCORE_FIELDS.length).map((matches) =>
-    query(collection(db, "matches"), hasOneMoreGoal(matches), limit(matches.length)),
+  return chunksOf(liveMatches, MAX_QUERY_VALUES / MAX_NEXT_SCORES).map((matches) =>
+    query(collection(db, "matches"), hasNextScore(matches), limit(matches.length)),
   );
 }
 

@@ -10,8 +10,8 @@ import { missedGoalTargets } from "./queries.js";
 
 /**
  * Keeps the listeners of the screen in front from dying in silence, and its `matches` from missing
- * a goal. It runs every 30 seconds and when the screen is pulled down, by default only while one of
- * them is live. Gives the error of a check that failed, or null.
+ * a goal or its undoing. It runs every 30 seconds and when the screen is pulled down, by default
+ * only while one of them is live. Gives the error of a check that failed, or null.
  */
 export function useConnectionCheck(matches, { enabled = matches.some(isLive) } = {}) {
   const { db } = useServices().firebase;
