@@ -105,6 +105,15 @@ describe("undoing a roster", () => {
       expect(await undo()).toEqual({ keptTitles: ["Mario Rossi"] });
     });
 
+    test("removes his team-mates even if he must stay", async () => {
+      await desk.save([...ROSTER, "Aurora;Verdi;Luca;2010;D"]);
+      await send(editor, await league.aMatch(), aLineup("home", [playerId]));
+
+      await undo();
+
+      expect(await readPlayers()).toMatchObject([{ id: playerId }]);
+    });
+
     test("keeps him hidden if he was hidden since", async () => {
       await hide(playerId);
 

@@ -6,7 +6,6 @@ import { readOwned } from "../../../lib/entities.js";
 import { requireEditor } from "../../../lib/guards.js";
 import { storeHiding } from "../../../storage/hiddenPlayers.js";
 import { noteDeletedPlayer } from "../../../storage/importMemory.js";
-import { pictureUrlsOf } from "../../../storage/pictures.js";
 import { deleteAliases } from "../../../storage/playerAliases.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 import { requireSettled } from "../../../storage/merges.js";
@@ -16,16 +15,18 @@ const inputSchema = z.object({ id: idSchema });
 // Each holds a document under the player's id.
 const PLAYER_COLLECTIONS = ["playerDetails", "players", "playerStats"];
 
-export async function requireUnusedPlayer(store, player) {
+/** For up to `MAX_QUERY_VALUES` players. */
+export async function requireUnusedPlayers(store, players) {
   const { db } = store;
-  const { id } = player;
-  const naming = (collection) => db.collection(collection).where("playerIds", "array-contains", id);
+  const ids = players.map(({ id }) => id);
+  const naming = (collection) =>
+    db.collection(collection).where("playerIds", "array-contains-any", ids);
 
-  await requireSettled(db, [player]);
+  await requireSettled(db, players);
   if (await hasAny(store.reader, naming("matchRecords"))) {
     throw notPossibleNow("Il giocatore compare in una partita: puoi solo archiviarlo.");
   }
-  if (await hasAny(store.reader, db.collection("sanctions").where("playerId", "==", id))) {
+  if (await hasAny(store.reader, db.collection("sanctions").where("playerId", "in", ids))) {
     throw notPossibleNow("Il giocatore ha un provvedimento disciplinare: puoi solo archiviarlo.");
   }
   if (await hasAny(store.reader, naming("columns"))) {
@@ -37,7 +38,9 @@ export function removePlayer(store, player) {
   deleteDocuments(store, PLAYER_COLLECTIONS, player.id);
   deleteAliases(store, player);
   storeHiding(store, player, null);
-  markCopiesStale(store, "player", player, { discardedPictureUrls: pictureUrlsOf(player) });
+  if (player.photoUrl) {
+    markCopiesStale(store, "player", player, { discardedPictureUrls: [player.photoUrl] });
+  }
 }
 
 export async function deletePlayer(context, request) {
@@ -46,7 +49,7 @@ export async function deletePlayer(context, request) {
 
   await commitTransaction(context, async (store) => {
     const player = await readOwned(store, "player", id, editorId);
-    await requireUnusedPlayer(store, player);
+    await requireUnusedPlayers(store, [player]);
     await noteDeletedPlayer(store, player);
     removePlayer(store, player);
   });
