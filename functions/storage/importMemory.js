@@ -1,5 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { commitTransaction } from "../lib/commit.js";
+import { readSchedule } from "./readMatches.js";
 
 function memoryRef(db, competitionId) {
   return db.collection("importedRows").doc(competitionId);
@@ -47,7 +48,6 @@ export function forgetMatches(context, competitionId, matchIds) {
 
 /** Lets the next spreadsheet make a league's deleted matches again. A tie's entry has no fixture. */
 export async function forgetDeletedMatches(context, competitionId) {
-  const schedule = await context.db.collection("schedules").doc(competitionId).get();
-  const stored = schedule.get("matches") ?? {};
-  await keepOnly(context, competitionId, (id, { fixture }) => !fixture || id in stored);
+  const storedIds = new Set((await readSchedule(context, competitionId)).map(({ id }) => id));
+  await keepOnly(context, competitionId, (id, { fixture }) => !fixture || storedIds.has(id));
 }

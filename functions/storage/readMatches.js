@@ -1,3 +1,4 @@
+import { chunksOf } from "../domain/chunks.js";
 import { isLeagueMatchday } from "../domain/competitions/schedule.js";
 import { EMPTY_RECORD, namedPlayerIds } from "../domain/match/matchRecord.js";
 import { playerSummaryOf } from "../domain/players/player.js";
@@ -46,6 +47,15 @@ export function stateFrom(matchSnapshot, recordSnapshot) {
 export async function readMatchState(db, matchId, reader = db) {
   const [matchSnapshot, recordSnapshot] = await reader.getAll(...matchRefs(db, matchId));
   return stateFrom(matchSnapshot, recordSnapshot);
+}
+
+/** The states of those of the matches that exist, in one round trip. */
+export async function readMatchStates({ db, reader = db }, matchIds) {
+  if (matchIds.length === 0) return [];
+  const snapshots = await reader.getAll(...matchIds.flatMap((id) => matchRefs(db, id)));
+  return chunksOf(snapshots, 2)
+    .filter(([match]) => match.exists)
+    .map(([match, record]) => stateFrom(match, record));
 }
 
 /** By id, the summary that a record keeps of each of these players who exists. */

@@ -9,21 +9,18 @@ import { readAll } from "../lib/documents.js";
 import { entityRef } from "../lib/entities.js";
 import { noteChange } from "./matchHistory.js";
 import { stepsMovingFollows, stepsReturningFollows } from "./movedFollows.js";
-import { matchRefs, stateFrom } from "./readMatches.js";
+import { readMatchStates, readSchedule } from "./readMatches.js";
 import { readSanctionsOfTeam, storeSanction } from "./sanctions.js";
 import { deleteIfEmpty } from "./sharedDocuments.js";
 import { stagePlanRef, storeStagePlan } from "./stagePlans.js";
 import { storeCompetition } from "./storeEntities.js";
 import { storeMatches } from "./storeMatch.js";
 
-async function readStatesOf({ db, reader }, teamId, schedule) {
-  const references = Object.entries(schedule?.matches ?? {})
-    .filter(([, { homeTeamId, awayTeamId }]) => [homeTeamId, awayTeamId].includes(teamId))
-    .map(([matchId]) => matchRefs(db, matchId));
-  if (references.length === 0) return [];
-
-  const snapshots = await reader.getAll(...references.flat());
-  return references.map((_, index) => stateFrom(snapshots[2 * index], snapshots[2 * index + 1]));
+async function readStatesOf(source, { competitionId, teamId }) {
+  const matchIds = (await readSchedule(source, competitionId))
+    .filter(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId].includes(teamId))
+    .map(({ id }) => id);
+  return readMatchStates(source, matchIds);
 }
 
 // One transaction, so that no table or bracket is ever worked out from half of a team's results.
@@ -32,16 +29,15 @@ function replaceInCompetition(context, competitionId, { id, formerId }) {
   const newIds = new Map([[formerId, id]]);
 
   return commitTransaction(context, async (store) => {
-    const [team, stored, schedule] = await readAll(store.reader, [
+    const [team, stored] = await readAll(store.reader, [
       entityRef(db, "team", id),
       entityRef(db, "competition", competitionId),
-      db.collection("schedules").doc(competitionId),
     ]);
     const isStillDue = team?.competitionIds.includes(competitionId) && stored?.teams[formerId];
     if (!isStillDue || stored.teams[id]) return;
 
     const plan = (await store.reader.get(stagePlanRef(db, competitionId))).data();
-    const states = await readStatesOf(store, formerId, schedule);
+    const states = await readStatesOf(store, { competitionId, teamId: formerId });
     const sanctions = await readSanctionsOfTeam(store, { competitionId, teamId: formerId });
     const competition = withTeamCopied(withoutTeam(withNewTeamIds(stored, newIds), formerId), team);
 

@@ -1,5 +1,6 @@
 import { groupBy } from "../groupBy.js";
 import { packRows, unpackRows } from "../packing.js";
+import { entriesIn } from "./schedule.js";
 
 const FIELDS = ["matchday", "day", "round", "pairs"];
 
@@ -7,10 +8,8 @@ const FIELDS = ["matchday", "day", "round", "pairs"];
  * A competition's schedule for phones: a row for each day of each matchday, whose `pairs` name the
  * teams by their place in `teamIds`.
  */
-export function packSchedule({ matches = {} }) {
-  const entries = Object.keys(matches)
-    .sort()
-    .map((matchId) => matches[matchId]);
+export function packSchedule(schedule) {
+  const entries = entriesIn(schedule);
   const sidesOf = ({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId];
   const teamIds = [...new Set(entries.flatMap(sidesOf))];
   const pairOf = (entry) => sidesOf(entry).map((teamId) => teamIds.indexOf(teamId));

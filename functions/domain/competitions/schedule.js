@@ -73,9 +73,12 @@ export function restingTeamIds(entries, { teamIds, exclusions }, matchday) {
   return idleIds.filter((teamId) => listedIds.includes(teamId));
 }
 
-/** The entries of a schedule, or of any document that matches share. It may not exist. */
+/** The entries of a document that matches share, in the order of their ids. It may not exist. */
 export function entriesIn(document) {
-  return Object.values(document?.matches ?? {});
+  const matches = document?.matches ?? {};
+  return Object.keys(matches)
+    .sort()
+    .map((matchId) => matches[matchId]);
 }
 
 /** Of `days`, the last before `day` and the first after it; null where there is none. */

@@ -1,6 +1,7 @@
 import { groupBy } from "../groupBy.js";
 import { packRows, unpackRows } from "../packing.js";
 import { mondayOf } from "../time.js";
+import { entriesIn } from "./schedule.js";
 
 const LISTING_FIELDS = ["seriesId", "name", "category", "listOrder", "matchCounts"];
 
@@ -20,10 +21,8 @@ export function weekEntryOf({ day, competition: { seriesId, name, category, list
 }
 
 /** What the public week says of a competition, or undefined once it has no match there. */
-export function weekListingOf({ matches = {} }) {
-  const entries = Object.keys(matches)
-    .sort()
-    .map((matchId) => matches[matchId]);
+export function weekListingOf(competitionWeek) {
+  const entries = entriesIn(competitionWeek);
   if (entries.length === 0) return undefined;
 
   const days = [...groupBy(entries, ({ day }) => day)];

@@ -4,39 +4,21 @@ import { playingIdsIn } from "../../domain/spreadsheets/pairs.js";
 import { planCup } from "../../domain/spreadsheets/planCup.js";
 import { locateRows, planLeague } from "../../domain/spreadsheets/planLeague.js";
 import { readImportMemory } from "../../storage/importMemory.js";
-import { matchRefs, stateFrom } from "../../storage/readMatches.js";
+import { readMatchStates, readSchedule } from "../../storage/readMatches.js";
 import { stagePlanRef } from "../../storage/stagePlans.js";
 import { withGrounds } from "./grounds.js";
 
-async function readEntries(db, competitionId) {
-  const schedule = await db.collection("schedules").doc(competitionId).get();
-  return Object.entries(schedule.get("matches") ?? {}).map(([id, entry]) => ({ ...entry, id }));
-}
-
-async function readStates(db, entries) {
-  if (entries.length === 0) return [];
-  const snapshots = await db.getAll(...entries.flatMap(({ id }) => matchRefs(db, id)));
-  return entries
-    .map((_, index) => snapshots.slice(2 * index, 2 * index + 2))
-    .filter(([match]) => match.exists)
-    .map(([match, record]) => stateFrom(match, record));
-}
-
 export async function readStageStates(db, competitionId) {
-  const entries = await readEntries(db, competitionId);
-  return readStates(
-    db,
-    entries.filter(({ matchday }) => !isLeagueMatchday(matchday)),
-  );
+  const entries = await readSchedule({ db }, competitionId);
+  const ids = entries.filter(({ matchday }) => !isLeagueMatchday(matchday)).map(({ id }) => id);
+  return readMatchStates({ db }, ids);
 }
 
 async function planLeagueRows(db, rows, entries, setting) {
   const located = locateRows(rows, entries, setting);
   const ids = new Set(located.map(({ id }) => id));
-  const states = await readStates(
-    db,
-    entries.filter(({ id }) => ids.has(id)),
-  );
+  const storedIds = entries.map(({ id }) => id).filter((id) => ids.has(id));
+  const states = await readMatchStates({ db }, storedIds);
   const statesById = new Map(states.map((state) => [state.match.id, state]));
   return planLeague(located, { entries, statesById }, setting);
 }
@@ -68,7 +50,7 @@ export async function planCalendar({ db, now }, target) {
   });
   const [rows, entries, { saidById }] = await Promise.all([
     withGrounds(db, withTeams, competition),
-    readEntries(db, competition.id),
+    readSchedule({ db }, competition.id),
     readImportMemory(db, competition.id),
   ]);
   const setting = { ...target, saidById, now: now() };
