@@ -22,3 +22,19 @@ export function send(editor, matchId, ...commands) {
   const withIds = commands.map((command) => ({ id: randomId(), ...command }));
   return editor.call("matches.applyCommands", { matchId, commands: withIds });
 }
+
+/** Pastes some lines into the inbox, and accepts all that it finds in them. */
+export async function acceptInInbox(editor, ...lines) {
+  const id = randomId();
+  const { items } = await editor.call("inbox.read", { source: { text: lines.join("\n") } });
+  for (const { match, fact, verdict, sanction } of items.map(({ options }) => options[0])) {
+    if (sanction) {
+      await editor.call("inbox.acceptSanctions", { id, decisions: [{ sanction }] });
+    } else {
+      const { id: matchId, homeTeamId, awayTeamId } = match;
+      const replaces = verdict === "different" ? match.standing : null;
+      const decision = { matchId, homeTeamId, awayTeamId, fact, replaces };
+      await editor.call("inbox.accept", { id, decisions: [decision] });
+    }
+  }
+}

@@ -3,20 +3,23 @@ import { connectToProject } from "./connectToProject.js";
 import { findDifferences } from "./recount/findDifferences.js";
 import { repairDifferences } from "./recount/repairDifferences.js";
 
-function describe({ path, field, matchId, competitionId, sourcePath, gonePath, twinPath }) {
+function describe(difference) {
+  const { path, field, matchId, competitionId, rankedId, sourcePath, gonePath, twinPath } =
+    difference;
   if (gonePath) return `${path} refers to ${gonePath}, which is gone`;
   if (twinPath) return `${path} is the same fixture as ${twinPath}`;
   if (field) return `${path} has a missing or wrong "${field}"`;
   if (matchId) return `${path} is wrong about match ${matchId}`;
   if (competitionId) return `${path} is wrong about the rules of competition ${competitionId}`;
+  if (rankedId) return `${path} is wrong about the players of competition ${rankedId}`;
   return `${path} does not sum up ${sourcePath}`;
 }
 
-async function recountProject({ db }, { shouldRepair, competitionId }) {
+async function recountProject({ db }, { shouldRepair }) {
   const problem = formatProblemOf(await readDataFormat(db));
   if (problem) throw new Error(problem);
 
-  const differences = await findDifferences(db, competitionId);
+  const differences = await findDifferences(db);
   for (const difference of differences) console.log(describe(difference));
   if (differences.length === 0) console.log("Every score, table and total equals the recount.");
 
@@ -38,15 +41,13 @@ async function recountProject({ db }, { shouldRepair, competitionId }) {
 
 const [projectId, ...options] = process.argv.slice(2);
 const shouldRepair = options.includes("--mend");
-const competitionId = options.find((option) => option.startsWith("--competition="))?.split("=")[1];
-const isKnown = (option) => /^--(mend|competition=[\w-]+)$/.test(option);
-if (!projectId || projectId.startsWith("-") || !options.every(isKnown)) {
-  console.error("Usage: node scripts/recount.js PROJECT_ID [--mend] [--competition=ID]");
+if (!projectId || projectId.startsWith("-") || options.some((option) => option !== "--mend")) {
+  console.error("Usage: node scripts/recount.js PROJECT_ID [--mend]");
   process.exit(2);
 }
 
 try {
-  await recountProject(connectToProject(projectId), { shouldRepair, competitionId });
+  await recountProject(connectToProject(projectId), { shouldRepair });
 } catch (error) {
   console.error(`The recount stopped. ${error.message}`);
   process.exitCode = 2;

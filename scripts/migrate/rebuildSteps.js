@@ -14,6 +14,7 @@ import { teamWithCopies, withGroundCopied } from "../../functions/storage/clubCo
 import { indexCommentary } from "../../functions/storage/commentaries.js";
 import { matchWithCopies, recordWithCopies } from "../../functions/storage/copies.js";
 import { storeListing } from "../../functions/storage/directories.js";
+import { LEADERBOARD_COLLECTIONS } from "../../functions/storage/leaderboards/layout.js";
 import { requireWholeState } from "../../functions/storage/readMatches.js";
 import { storeSanction } from "../../functions/storage/sanctions.js";
 import { storeStagePlan } from "../../functions/storage/stagePlans.js";
@@ -41,10 +42,8 @@ const PRIVATE_COLLECTIONS = [
   "fixtureLists",
   "weekends",
   "spellings",
-  "leaderboardIndex",
-  "leaderboardSquads",
-  "categoryScorers",
   "hiddenPlayers",
+  ...LEADERBOARD_COLLECTIONS,
 ];
 
 // Tables are summed up once, at the very end, so readers never see one of half a season.

@@ -16,6 +16,7 @@ import { matchRefs, readMatchState } from "../../functions/storage/readMatches.j
 import { readLedgerFields } from "../../functions/storage/stagePlans.js";
 import { findContradictions } from "./findContradictions.js";
 import { findDamage } from "./findDamage.js";
+import { findWrongLeaderboards } from "./leaderboards.js";
 
 const SIDE_BY_SIDE = { concurrency: 10 };
 
@@ -54,28 +55,20 @@ async function checkTableRules(db, competition) {
   return isRight ? [] : [{ path: ledger.ref.path, competitionId: competition.id }];
 }
 
-/** A collection, or only its documents whose `field` names the one competition that is counted. */
-function within(collection, field, competitionId) {
-  return competitionId ? collection.where(field, "==", competitionId) : collection;
-}
-
 /**
  * Counts every match again from its events, and holds the database against the outcome. A
  * difference is a `path`, with the `matchId` or `competitionId` that it is wrong about, the
  * `sourcePath` that it sums up wrongly, or the `field` that `findDamage` found in it. Those of
- * `findContradictions` come last. With a `competitionId` it counts that competition alone, and
- * makes none of the searches that read a whole collection.
+ * `findWrongLeaderboards` and `findContradictions` come last.
  */
-export async function findDifferences(db, competitionId = null) {
-  const competitions = await readQuery(within(db.collection("competitions"), "id", competitionId));
-  if (competitions.length === 0) {
-    throw new Error(`This project has no ${competitionId ? "such competition" : "competitions"}.`);
-  }
-  const misfits = competitionId ? [] : await findDamage(db);
+export async function findDifferences(db) {
+  const competitions = await readQuery(db.collection("competitions"));
+  if (competitions.length === 0) throw new Error("This project has no competitions.");
+
+  const misfits = await findDamage(db);
   const damage = new Map(misfits.map((misfit) => [`${misfit.path} ${misfit.field}`, misfit]));
   const lostPaths = new Set(misfits.filter(({ isLost }) => isLost).map(({ path }) => path));
-  const inScope = within(db.collection("matches"), "competitionId", competitionId);
-  const matchIds = new Set((await inScope.select().get()).docs.map(({ id }) => id));
+  const matchIds = (await db.collection("matches").select().get()).docs.map(({ id }) => id);
   const uncountedIds = new Set();
 
   function checkRules(competition) {
@@ -116,11 +109,8 @@ export async function findDifferences(db, competitionId = null) {
 
   async function checkSharedDocument(path) {
     const stored = (await db.doc(path).get()).data();
-    const isOthers = (id) => competitionId && !path.includes(competitionId) && !matchIds.has(id);
     // What is stored of a match that is not counted is the best that is known of it.
-    const kept = Object.entries(stored?.matches ?? {}).filter(
-      ([id]) => uncountedIds.has(id) || isOthers(id),
-    );
+    const kept = Object.entries(stored?.matches ?? {}).filter(([id]) => uncountedIds.has(id));
     const matches = { ...Object.fromEntries(kept), ...expectedEntries.get(path) };
     const wrongEntries = changedEntries(stored?.matches ?? {}, matches).map(([matchId]) => ({
       path,
@@ -135,7 +125,7 @@ export async function findDifferences(db, competitionId = null) {
 
   const inMatches = await pMap(matchIds, checkMatch, SIDE_BY_SIDE);
 
-  const storedShared = await pMap(competitionId ? [] : SHARED_COLLECTIONS, (name) =>
+  const storedShared = await pMap(SHARED_COLLECTIONS, (name) =>
     db.collection(name).listDocuments(),
   );
   const sharedPaths = new Set([
@@ -143,6 +133,14 @@ export async function findDifferences(db, competitionId = null) {
     ...storedShared.flat().map(({ path }) => path),
   ]);
   const inShared = await pMap(sharedPaths, checkSharedDocument, SIDE_BY_SIDE);
-  const contradictions = competitionId ? [] : await findContradictions(db);
-  return [...damage.values(), ...inRules, ...inMatches, ...inShared, ...contradictions].flat();
+  const inLists = await findWrongLeaderboards(db, competitions, lostPaths);
+  const contradictions = await findContradictions(db);
+  return [
+    ...damage.values(),
+    ...inRules,
+    ...inMatches,
+    ...inShared,
+    ...inLists,
+    ...contradictions,
+  ].flat();
 }

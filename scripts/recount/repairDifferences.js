@@ -13,6 +13,7 @@ import { recordWithCopies } from "../../functions/storage/copies.js";
 import { matchRefs, stateFrom } from "../../functions/storage/readMatches.js";
 import { storeShared } from "../../functions/storage/sharedDocuments.js";
 import { readLedgerFields } from "../../functions/storage/stagePlans.js";
+import { repairLeaderboard } from "./leaderboards.js";
 
 /** What `project` gives for a match as it is now, by path. A match that is gone gives nothing. */
 async function readProjection({ db, reader }, matchId, project) {
@@ -69,10 +70,15 @@ export async function repairDifferences(db, differences) {
   for (const { path } of differences.filter(({ field, isLost }) => field && !isLost)) {
     await commitTransaction({ db }, (store) => fillMissingFields(store, path));
   }
-  const miscounted = differences.filter(({ field, isLost }) => !field && !isLost);
+  const miscounted = differences.filter(
+    ({ field, isLost, rankedId }) => !field && !isLost && !rankedId,
+  );
   for (const [path, inDocument] of groupBy(miscounted, pathToRepair)) {
     const isShared = SHARED_COLLECTIONS.includes(db.doc(path).parent.id);
     const repair = isShared ? repairSharedDocument : repairMatchDocument;
     await commitTransaction({ db }, (store) => repair(store, path, inDocument));
+  }
+  for (const difference of differences.filter(({ rankedId }) => rankedId)) {
+    await repairLeaderboard(db, difference);
   }
 }

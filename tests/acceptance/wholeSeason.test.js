@@ -1,11 +1,12 @@
-import { screen, waitFor } from "@testing-library/react-native";
-import { addStages } from "../../dev/newsroomCalls.js";
+import { screen } from "@testing-library/react-native";
+import { acceptInInbox, addStages } from "../../dev/newsroomCalls.js";
 import { seasonAfter } from "../../functions/domain/competitions/season.js";
 import { placementsOf, teamIdsPlacedIn } from "../../functions/domain/seasons/placements.js";
 import { addDays, dayOf, kickoffOf, seasonOf } from "../../functions/domain/time.js";
 import { readQuery } from "../../functions/lib/documents.js";
-import { aUniqueWord, backend } from "../support/backend.js";
+import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { aClubResult, asCorrespondent } from "../support/correspondents.js";
+import { anEmptyBackend } from "../support/emptyBackend.js";
 import { edit } from "../support/forms.js";
 import { anImporter } from "../support/importing.js";
 import { aResult, create, randomId, send } from "../support/league.js";
@@ -15,23 +16,26 @@ import { runScript } from "../support/scripts.js";
 import { startNextSeason } from "../support/seasons.js";
 import { aKnockOut, aRound, place, team, winnerOf } from "../support/stages.js";
 
-// One season of four teams, whose sixth and last matchday was yesterday. Each test is a step, and
-// goes on from the one before it.
+// One season of four teams, from an empty database. Its sixth and last matchday was yesterday. Each
+// test is a step, and goes on from the one before it.
 
-// An import takes a word with no vowel for initials.
-const aName = () => `${aUniqueWord()}a`;
-const [AURORA, BORGO, COLLE, DORA, STRIKER, NICKNAME] = Array.from({ length: 6 }, aName);
+const [AURORA, BORGO, COLLE, DORA] = ["Aurora", "Borgo", "Colle", "Dora"];
+const STRIKER = "Rossi";
+const NICKNAME = "Bomber";
 const TODAY = dayOf(Date.now());
 
 const dayOfMatchday = (matchday) => addDays(TODAY, 7 * (matchday - 6) - 1);
 const inItalian = (day) => day.split("-").reverse().join("/");
 
-let desk, subscriber, league, cupId;
+let backend, desk, subscriber, league, cupId;
 
 beforeAll(async () => {
+  backend = await anEmptyBackend();
   desk = await backend.anEditor();
   subscriber = await backend.aSubscriber();
 });
+
+afterAll(() => backend.close());
 
 function readWhere(collection, field, value) {
   return readQuery(backend.db.collection(collection).where(field, "==", value));
@@ -51,24 +55,12 @@ async function findPlayerId(lastName) {
   return player.id;
 }
 
-/** Pastes some lines into the inbox, and accepts all that it finds in them. */
-async function acceptInInbox(...lines) {
-  const id = randomId();
-  const { items } = await desk.call("inbox.read", { source: { text: lines.join("\n") } });
-  for (const { match, fact, verdict, sanction } of items.map(({ options }) => options[0])) {
-    if (sanction) {
-      await desk.call("inbox.acceptSanctions", { id, decisions: [{ sanction }] });
-    } else {
-      const { id: matchId, homeTeamId, awayTeamId } = match;
-      const replaces = verdict === "different" ? match.standing : null;
-      const decision = { matchId, homeTeamId, awayTeamId, fact, replaces };
-      await desk.call("inbox.accept", { id, decisions: [decision] });
-    }
-  }
+function open(path, user) {
+  return aPhone({ suite: backend.suite, user, link: `tribunetta://${path}` });
 }
 
 function openCompetition(id, user) {
-  return aPhone({ user, link: `tribunetta://competizione/${id}` });
+  return open(`competizione/${id}`, user);
 }
 
 function findRow(start) {
@@ -92,7 +84,7 @@ test("the federation's calendar makes the teams and their matches", async () => 
   await anImporter(backend, desk, { competitionId }).save([calendar]);
 
   league = await backend.read(`competitions/${competitionId}`);
-  await aPhone({ link: `tribunetta://competizione/${league.id}/6` });
+  await open(`competizione/${league.id}/6`);
   expect(await findRow(`${COLLE} .*${AURORA}`)).toBeOnTheScreen();
 });
 
@@ -101,7 +93,7 @@ test("a sheet of rosters fills a team's squad", async () => {
 
   await anImporter(backend, desk, { competitionId: league.id }).save(sheet);
 
-  await aPhone({ user: subscriber, link: `tribunetta://squadra/${idOf(AURORA)}` });
+  await open(`squadra/${idOf(AURORA)}`, subscriber);
   await tap("Rosa", "tab");
   expect(await screen.findByText(`Mario ${STRIKER}`)).toBeOnTheScreen();
 });
@@ -126,6 +118,7 @@ test("the results in a chat reach the table", async () => {
   const sent = `[${inItalian(dayOfMatchday(1))}, 19:30] Franco:`;
 
   await acceptInInbox(
+    desk,
     `${sent} ${BORGO} - ${COLLE} 1 a 1`,
     `${sent} ${AURORA} - ${DORA} 2-0`,
     `reti: 2 ${STRIKER}`,
@@ -155,6 +148,7 @@ test("a club's result is published with its new scorer once the desk accepts it"
 
 test("a comunicato corrects a result and bans a player", async () => {
   await acceptInInbox(
+    desk,
     "UNDER 19",
     `RISULTATI UFFICIALI GARE DEL ${inItalian(dayOfMatchday(1))}`,
     "GIRONE A - 1 Giornata - A",
@@ -176,9 +170,9 @@ test("a match that the federation moves says so on its page", async () => {
   const match = await findUnplayed(BORGO, DORA);
   const row = `A 3 R ${BORGO} ${DORA} ${inItalian(addDays(TODAY, 3))} 18:00`;
 
-  await acceptInInbox("VARIAZIONI AL PROGRAMMA GARE", "UNDER 19", row.toUpperCase());
+  await acceptInInbox(desk, "VARIAZIONI AL PROGRAMMA GARE", "UNDER 19", row.toUpperCase());
 
-  await aPhone({ link: `tribunetta://partita/${match.id}` });
+  await open(`partita/${match.id}`);
   expect(await screen.findByText(/^Posticipata a \S+ alle 18:00/)).toBeOnTheScreen();
 });
 
@@ -236,16 +230,10 @@ test("the next season starts from no points, without the team that withdrew", as
   expect(screen.queryByText(DORA)).toBeNull();
 });
 
-// Other test files are changing the rest of the project meanwhile.
-test("a recount of the league and of the cup finds no difference", async () => {
-  await waitFor(async () => {
-    expect(await readWhere("staleCopies", "editorId", desk.id)).toEqual([]);
-  });
+test("a recount of the whole project finds no difference", async () => {
+  await refreshLeaderboards(backend.context);
 
-  for (const id of [league.id, cupId]) {
-    const recount = runScript(backend, "recount", `--competition=${id}`);
-    const { stdout } = await recount.catch((failure) => failure);
+  const { stdout, stderr } = await runScript(backend, "recount").catch((failure) => failure);
 
-    expect(stdout).toBe("Every score, table and total equals the recount.\n");
-  }
+  expect(stdout || stderr).toBe("Every score, table and total equals the recount.\n");
 });

@@ -3,8 +3,6 @@ import { createRemoteEditor, createRemoteReader } from "../../dev/emulators/remo
 import { TEST_SUITE } from "../../dev/emulators/suites.js";
 import { subscribe } from "./database.js";
 
-const context = adminContextOf(TEST_SUITE);
-
 // The Functions emulator starts a process for each call that finds the others busy.
 function callingInTurn(user) {
   let previous = Promise.resolve();
@@ -16,25 +14,28 @@ function callingInTurn(user) {
   return { ...user, call };
 }
 
+export function backendOf(suite, context) {
+  const aReader = (name) => createRemoteReader(suite, context, name).then(callingInTurn);
+  return {
+    suite,
+    context,
+    db: context.db,
+    read: async (path) => (await context.db.doc(path).get()).data(),
+    aReader,
+    anEditor: (name) => createRemoteEditor(suite, context, name).then(callingInTurn),
+    async aSubscriber() {
+      const reader = await aReader();
+      await subscribe(context, reader.id);
+      return reader;
+    },
+  };
+}
+
 /**
  * The project that the phones of the acceptance tests talk to, through the Functions emulator.
  * Test files share it, so each one makes its own users and gives its clubs names of their own.
  */
-export const backend = {
-  suite: TEST_SUITE,
-  context,
-  db: context.db,
-  read: async (path) => (await context.db.doc(path).get()).data(),
-  aReader: (displayName) =>
-    createRemoteReader(TEST_SUITE, context, displayName).then(callingInTurn),
-  anEditor: (displayName) =>
-    createRemoteEditor(TEST_SUITE, context, displayName).then(callingInTurn),
-  async aSubscriber() {
-    const reader = await backend.aReader();
-    await subscribe(context, reader.id);
-    return reader;
-  },
-};
+export const backend = backendOf(TEST_SUITE, adminContextOf(TEST_SUITE));
 
 /** A word that no other test uses, such as "Kxbtqrmd", to put in a name. */
 export function aUniqueWord() {

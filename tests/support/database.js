@@ -1,4 +1,6 @@
+import { readFile } from "node:fs/promises";
 import { LOOPBACK, TEST_SUITE } from "../../dev/emulators/suites.js";
+import { httpBytes } from "../../dev/httpBytes.js";
 import { DAY } from "../../functions/domain/time.js";
 import { entitlementRef, writeGrant } from "../../functions/lib/entitlements.js";
 
@@ -6,14 +8,14 @@ const EMULATOR_URL = `http://${LOOPBACK}:${TEST_SUITE.ports.firestore}`;
 
 const documentsOf = (projectId) => `projects/${projectId}/databases/(default)/documents`;
 
-async function askEmulator(method, path, body) {
-  const response = await fetch(`${EMULATOR_URL}/${path}`, {
+async function askEmulator(method, path, data) {
+  const { status, body } = await httpBytes(`${EMULATOR_URL}/${path}`, {
     method,
-    headers: { authorization: "Bearer owner", connection: "close" },
-    body: JSON.stringify(body),
+    headers: { authorization: "Bearer owner" },
+    bytes: JSON.stringify(data),
   });
-  if (!response.ok) throw new Error(`${method} ${path}: ${await response.text()}`);
-  return response.json();
+  if (status !== 200) throw new Error(`${method} ${path}: ${body}`);
+  return JSON.parse(body);
 }
 
 /** Every document of a database, by path. The SDK has no query across all collections. */
@@ -34,6 +36,11 @@ export async function dumpDatabase(db) {
 
 export function emptyProject(projectId) {
   return askEmulator("DELETE", `emulator/v1/${documentsOf(projectId)}`);
+}
+
+export async function loadRules(projectId) {
+  const rules = { files: [{ content: await readFile("firestore.rules", "utf8") }] };
+  await askEmulator("PUT", `emulator/v1/projects/${projectId}:securityRules`, { rules });
 }
 
 /** Gives a user a month's subscription, with no store involved. */

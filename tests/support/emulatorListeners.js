@@ -3,11 +3,12 @@ import { LOOPBACK, TEST_SUITE } from "../../dev/emulators/suites.js";
 import { httpBytes } from "../../dev/httpBytes.js";
 
 const EMULATOR_URL = `http://${LOOPBACK}:${TEST_SUITE.ports.firestore}`;
-const DATABASE = `projects/${TEST_SUITE.projectId}/databases/(default)`;
 const CHANNEL_PATH = "/google.firestore.v1.Firestore/Listen/channel";
 
 // A channel skips as many messages as it has already had: up to two for each listener.
 const REPEATS = 3;
+
+const databaseOf = (projectId) => `projects/${projectId}/databases/(default)`;
 
 /** All of a phone's listeners share a channel. The request that opens one has no id yet. */
 export function channelIdOf(url) {
@@ -24,12 +25,15 @@ export function targetsAddedBy(url, body) {
 }
 
 // A `verify` changes nothing, but the emulator answers it as it does a write.
-async function verify(path, { exists }) {
-  const { status } = await httpBytes(`${EMULATOR_URL}/v1/${DATABASE}/documents:commit`, {
-    method: "POST",
-    headers: { authorization: "Bearer owner", "content-type": "application/json" },
-    bytes: JSON.stringify({ writes: [{ verify: path, currentDocument: { exists } }] }),
-  });
+async function verify(projectId, path, { exists }) {
+  const { status } = await httpBytes(
+    `${EMULATOR_URL}/v1/${databaseOf(projectId)}/documents:commit`,
+    {
+      method: "POST",
+      headers: { authorization: "Bearer owner", "content-type": "application/json" },
+      bytes: JSON.stringify({ writes: [{ verify: path, currentDocument: { exists } }] }),
+    },
+  );
   return status === 200;
 }
 
@@ -37,23 +41,24 @@ async function verify(path, { exists }) {
  * Unlike Firestore, the emulator can lose a write that lands while it sets a listener up. Once it
  * has answered the request that adds the target, this makes it send what the target now holds.
  */
-export async function resendTarget({ documents, query }) {
+export async function resendTarget(projectId, { documents, query }) {
   const path = query
     ? `${query.parent}/${query.structuredQuery.from[0].collectionId}/any`
     : documents.documents[0];
-  const isMissing = await verify(path, { exists: false });
-  if (!isMissing) await verify(path, { exists: true });
+  const isMissing = await verify(projectId, path, { exists: false });
+  if (!isMissing) await verify(projectId, path, { exists: true });
 }
 
 /**
  * The emulator never forgets the listeners of a phone that was cut off. It runs their queries again
  * at every write, so each test would slow down all the later ones.
  */
-export async function removeTargets(channelId, targetIds) {
+export async function removeTargets(projectId, channelId, targetIds) {
+  const database = databaseOf(projectId);
   const removals = Array(REPEATS).fill(targetIds).flat();
   const form = new URLSearchParams({ count: removals.length, ofs: 0 });
   for (const [index, removeTarget] of removals.entries()) {
-    form.append(`req${index}___data__`, JSON.stringify({ database: DATABASE, removeTarget }));
+    form.append(`req${index}___data__`, JSON.stringify({ database, removeTarget }));
   }
   const address = new URLSearchParams({ VER: 8, RID: 1, AID: 0, SID: channelId });
   await httpBytes(`${EMULATOR_URL}${CHANNEL_PATH}?${address}`, {

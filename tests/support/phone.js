@@ -31,8 +31,14 @@ afterEach(async () => {
  * it. Dialogs are agreed to, or given their first option, unless a test says otherwise through
  * `phone.services.dialogs`.
  */
-export async function aPhone({ user, link, signal, services: replacements } = {}) {
-  const proxy = await aProxy(TEST_SUITE.ports);
+export async function aPhone({
+  user,
+  link,
+  signal,
+  services: replacements,
+  suite = TEST_SUITE,
+} = {}) {
+  const proxy = await aProxy(suite);
   const storage = aStorage();
   const dialogs = {
     confirm: jest.fn(async () => true),
@@ -44,7 +50,7 @@ export async function aPhone({ user, link, signal, services: replacements } = {}
   let view = null;
 
   function createServices() {
-    const connection = { projectId: TEST_SUITE.projectId, host: LOOPBACK, ports: proxy.ports };
+    const connection = { projectId: suite.projectId, host: LOOPBACK, ports: proxy.ports };
     return {
       ...phoneServices,
       storage,

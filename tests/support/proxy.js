@@ -18,7 +18,7 @@ async function forward({ url, method, headers, socket }, body, port) {
  * "good"; "none", which the phone knows of; "dead", where nothing ever answers; or "oneWay", where
  * a call reaches the server and its reply is lost.
  */
-export async function aProxy(emulatorPorts) {
+export async function aProxy({ projectId, ports: emulatorPorts }) {
   let signal = "good";
   let silentChannelIds = [];
   const channelIds = new Set();
@@ -43,7 +43,7 @@ export async function aProxy(emulatorPorts) {
     for (const { targetId } of targets) targetIds.add(targetId);
 
     const reply = await forward(incoming, body, emulatorPorts[emulator]);
-    await Promise.all(targets.map(resendTarget));
+    await Promise.all(targets.map((target) => resendTarget(projectId, target)));
     if (channelId && incoming.method === "GET" && reply.status === 200) {
       reply.body = correctDates(reply.body);
       delete reply.headers["content-length"];
@@ -86,7 +86,7 @@ export async function aProxy(emulatorPorts) {
     const signalBefore = signal;
     setSignal("none");
     await deleteApp();
-    for (const channelId of channelIds) await removeTargets(channelId, [...targetIds]);
+    for (const channelId of channelIds) await removeTargets(projectId, channelId, [...targetIds]);
     channelIds.clear();
     setSignal(signalBefore);
   }

@@ -17,8 +17,10 @@ export function squadOf(teamStats) {
  * once, under their latest team.
  */
 export function playersOfSquads(squads = {}) {
-  const spells = Object.entries(squads)
-    .flatMap(([teamId, squad]) => squad.map((player) => ({ ...player, teamId })))
+  // Firestore gives a map's keys in no fixed order.
+  const spells = Object.keys(squads)
+    .sort()
+    .flatMap((teamId) => squads[teamId].map((player) => ({ ...player, teamId })))
     .sort((first, second) => first.kickoff - second.kickoff);
   return groupsOf(spells, ({ playerId }) => playerId).map((playerSpells) => {
     const { playerId, name, birthYear, position, teamId, kickoff } = playerSpells.at(-1);

@@ -10,6 +10,7 @@ const INDEX_SHARDS = 4;
 const SQUAD_SHARDS = 8;
 const KEY_LENGTH = 12;
 
+export const LEADERBOARD_COLLECTIONS = ["leaderboardIndex", "leaderboardSquads", "categoryScorers"];
 export const INDEX_FIELDS = ["key", "birthYear", "position", ...LEADERBOARD_METRICS];
 export const SQUAD_FIELDS = [
   "playerId",

@@ -1,10 +1,9 @@
 import pMap from "p-map";
 import { competitionStatsPath } from "../../domain/projections/statsPaths.js";
-import { playersOfSquads } from "../../domain/stats/squads.js";
 import { readAll } from "../../lib/documents.js";
 import { entityRef } from "../../lib/entities.js";
 import { readHiddenIds } from "../hiddenPlayers.js";
-import { removeFromLeaderboards, storeInLeaderboards } from "./write.js";
+import { leaderboardEntriesOf, removeFromLeaderboards, storeInLeaderboards } from "./write.js";
 
 /** The lists repeat a competition's name, place and teams. `before` is null for a new one. */
 export function noteCompetitionChange(store, before, after) {
@@ -23,11 +22,8 @@ export function rankCompetition(db, competitionId) {
     const [competition, stats] = await readAll(transaction, [competitionRef, statsRef]);
     if (!competition || !stats?.stale) return;
 
-    const hiddenIds = await readHiddenIds(db);
-    const players = playersOfSquads(stats.squads).filter(
-      ({ playerId }) => !hiddenIds.has(playerId),
-    );
-    storeInLeaderboards({ db, writer: transaction }, competition, players);
+    const entries = leaderboardEntriesOf(competition, stats.squads, await readHiddenIds(db));
+    storeInLeaderboards({ db, writer: transaction }, competitionId, entries);
     transaction.update(statsRef, { stale: false });
   });
 }

@@ -1,6 +1,7 @@
 import { hasLeague } from "../../domain/competitions/competition.js";
 import { groupBy } from "../../domain/groupBy.js";
 import { packRows } from "../../domain/packing.js";
+import { playersOfSquads } from "../../domain/stats/squads.js";
 import { writeMapEntries } from "../../lib/mapEntries.js";
 import {
   compress,
@@ -54,23 +55,27 @@ function scorersEntryOf(competition, squads) {
   return compress(scorers);
 }
 
-/** Replaces what the region's lists hold of a competition. `players` are from `playersOfSquads`. */
-export function storeInLeaderboards({ db, writer }, competition, players) {
+/** A competition's entry in each of the region's lists, by path. `tallies` are by team id. */
+export function leaderboardEntriesOf(competition, tallies = {}, hiddenIds = new Set()) {
   const { id, season } = competition;
+  const players = playersOfSquads(tallies).filter(({ playerId }) => !hiddenIds.has(playerId));
   const squads = squadsOf(competition, players);
   const squadPaths = squadPathsOf(season);
+  const squadsAt = (path) => squads.filter(({ team }) => shardOf(squadPaths, team.id) === path);
+  return {
+    [shardOf(indexPathsOf(season), id)]: indexEntryOf(competition, squads),
+    [scorersPathOf(competition)]: scorersEntryOf(competition, squads),
+    ...Object.fromEntries(squadPaths.map((path) => [path, squadsEntryOf(squadsAt(path))])),
+  };
+}
 
-  function write(path, entry) {
+/** Replaces what the region's lists hold of a competition with its `leaderboardEntriesOf`. */
+export function storeInLeaderboards({ db, writer }, id, entriesByPath) {
+  for (const [path, entry] of Object.entries(entriesByPath)) {
     writeMapEntries(writer, db.doc(path), { map: "competitions", entries: { [id]: entry } });
-  }
-
-  write(shardOf(indexPathsOf(season), id), indexEntryOf(competition, squads));
-  write(scorersPathOf(competition), scorersEntryOf(competition, squads));
-  for (const path of squadPaths) {
-    write(path, squadsEntryOf(squads.filter(({ team }) => shardOf(squadPaths, team.id) === path)));
   }
 }
 
 export function removeFromLeaderboards(store, competition) {
-  storeInLeaderboards(store, competition, []);
+  storeInLeaderboards(store, competition.id, leaderboardEntriesOf(competition));
 }
