@@ -1,15 +1,19 @@
+import { mkdir, writeFile } from "node:fs/promises";
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
-import { SECOND } from "../../functions/domain/time.js";
+import { MINUTE, SECOND } from "../../functions/domain/time.js";
 import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
+import { sampleChatOf, sampleComunicatoOf } from "../demo/inbox.js";
 import { fillWithDemoData } from "../demo/index.js";
-import { adminContextOf } from "../emulators/adminContext.js";
-import { runCommand, SetupProblem } from "../emulators/processes.js";
+import { playOneMinute } from "../demo/liveMatches.js";
+import { ROOT, runCommand, SetupProblem } from "../emulators/processes.js";
 import { startEmulators } from "../emulators/startEmulators.js";
 import { startExpo } from "../emulators/startExpo.js";
 import { DEV_SUITE, LOOPBACK } from "../emulators/suites.js";
 import { reloadFunctionsOnChange } from "../emulators/watchFunctions.js";
 import { LOGINS } from "../logins.js";
+
+const SAMPLES_FOLDER = `${ROOT}dev/samples`;
 
 function networkAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -25,7 +29,9 @@ function printWelcome({ previewUrl, phoneHost, logFile }) {
   console.log(`\nTribunetta is running. Ctrl-C stops it.\n`);
   console.log(`  Preview     ${previewUrl}`);
   console.log(`  On a phone  ${onPhone}`);
-  console.log(`  Server log  ${logFile}\n`);
+  console.log(`  Server log  ${logFile}`);
+  console.log(`  Samples     chat.txt and comunicato.txt in ${SAMPLES_FOLDER}`);
+  console.log(`              As the desk, paste or pick one in Redazione → In arrivo.\n`);
   for (const [role, { email, password }] of Object.entries(LOGINS)) {
     console.log(`  ${role.padEnd(14)} ${email.padEnd(27)} ${password}`);
   }
@@ -34,14 +40,19 @@ function printWelcome({ previewUrl, phoneHost, logFile }) {
 async function startFilledEmulators(host) {
   const emulators = await startEmulators(DEV_SUITE, { host });
   console.log("Filling the emulators with demo data…");
-  await fillWithDemoData(DEV_SUITE);
-  return emulators;
+  return { emulators, demo: await fillWithDemoData(DEV_SUITE) };
 }
 
-// The emulators run no scheduled function.
-function refreshLeaderboardsRegularly() {
-  const context = adminContextOf(DEV_SUITE);
-  setInterval(() => refreshLeaderboards(context).catch(console.error), 20 * SECOND).unref();
+async function writeSamples({ region }) {
+  await mkdir(SAMPLES_FOLDER, { recursive: true });
+  await writeFile(`${SAMPLES_FOLDER}/chat.txt`, sampleChatOf(region));
+  await writeFile(`${SAMPLES_FOLDER}/comunicato.txt`, sampleComunicatoOf(region));
+}
+
+function keepDemoGoing({ context, users }) {
+  setInterval(() => playOneMinute(context, users.desk).catch(console.error), MINUTE);
+  // The emulators run no scheduled function.
+  setInterval(() => refreshLeaderboards(context).catch(console.error), 20 * SECOND);
 }
 
 await runCommand(async () => {
@@ -51,12 +62,13 @@ await runCommand(async () => {
   process.env.STAND_INS_PUBLIC_HOST = phoneHost ?? LOOPBACK;
 
   console.log("Starting the emulators and Expo…");
-  const [emulators, expo] = await Promise.all([
+  const [{ emulators, demo }, expo] = await Promise.all([
     startFilledEmulators(phoneHost ? "0.0.0.0" : LOOPBACK),
     startExpo(DEV_SUITE, { phoneHost }),
   ]);
+  await writeSamples(demo);
   reloadFunctionsOnChange();
-  refreshLeaderboardsRegularly();
+  keepDemoGoing(demo);
   printWelcome({ previewUrl: expo.previewUrl, phoneHost, logFile: emulators.logFile });
   return Promise.race([emulators.exited, expo.exited]);
 });

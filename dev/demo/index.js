@@ -9,6 +9,7 @@ import { addDemoCorrespondent } from "./correspondents.js";
 import { addDemoCoverage } from "./coverage.js";
 import { addDemoFollows } from "./follows.js";
 import { generateRegion } from "./generateRegion.js";
+import { addDemoInbox } from "./inbox.js";
 import { withIncidents } from "./incidents.js";
 import { firstYearOfSeasonAt } from "./kickoffs.js";
 import { addDemoMedia } from "./media.js";
@@ -86,9 +87,10 @@ async function createUser(context, login, role) {
   return { id: uid, displayName, call: localCaller(context, { uid, token: { email, role } }) };
 }
 
-export async function fillWithDemoData(suite) {
+/** Gives the `{ suite, context, region, users }` that it made. */
+export function fillWithDemoData(suite) {
   const context = adminContextOf(suite);
-  await withoutTriggers(suite, async () => {
+  return withoutTriggers(suite, async () => {
     const users = {
       desk: await createUser(context, LOGINS.desk, "editor"),
       reporter: await createUser(context, LOGINS.reporter, "editor"),
@@ -109,8 +111,11 @@ export async function fillWithDemoData(suite) {
       addDemoCoverage,
       addDemoSanctions,
       addDemoCorrespondent,
+      addDemoInbox,
     ];
-    for (const step of steps) await step({ suite, context, region, users });
+    const demo = { suite, context, region, users };
+    for (const step of steps) await step(demo);
     await refreshLeaderboards(context);
+    return demo;
   });
 }

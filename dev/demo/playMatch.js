@@ -12,8 +12,10 @@ import { playerSummaryOf } from "../../functions/domain/players/player.js";
 import { MINUTE } from "../../functions/domain/time.js";
 import { somePersonName } from "./names.js";
 
-const INTERVAL = 15;
-const RESULT_COMES_AFTER = 150 * MINUTE;
+// It tells the demo's own commands from those of a person who is trying it.
+export const DEMO_COMMAND_PREFIX = "demo-";
+export const INTERVAL_MINUTES = 15;
+export const RESULT_COMES_AFTER = 150 * MINUTE;
 // Shirt numbers, each as often as its wearer scores.
 const SCORING_SHIRTS = [9, 9, 9, 9, 11, 11, 11, 10, 10, 7, 7, 8, 6, 5];
 
@@ -72,10 +74,10 @@ function liveCommands({ kickoff, competition }, events, minutesLate) {
   const commands = [
     { type: "start", at: after(0) },
     { type: "endFirstHalf", at: after(half + 1) },
-    { type: "startSecondHalf", at: after(half + INTERVAL) },
-    { type: "finish", at: after(2 * half + INTERVAL + 4) },
+    { type: "startSecondHalf", at: after(half + INTERVAL_MINUTES) },
+    { type: "finish", at: after(2 * half + INTERVAL_MINUTES + 4) },
     ...events.map((event) => {
-      const at = after(event.minute - 0.5 + (event.minute > half ? INTERVAL : 0));
+      const at = after(event.minute - 0.5 + (event.minute > half ? INTERVAL_MINUTES : 0));
       return { type: "addEvent", event, at };
     }),
   ];
@@ -148,7 +150,7 @@ export function playMatch(match, squads, { random, now, resultsOnly, minutesLate
     : coveredCommands(match, plans, { squads, random, minutesLate });
   const commands = planned
     .map((command, index) =>
-      commandSchema.parse({ id: `command-${index}`, at: match.kickoff, ...command }),
+      commandSchema.parse({ id: DEMO_COMMAND_PREFIX + index, at: match.kickoff, ...command }),
     )
     .filter(({ at }) => at <= now);
 
