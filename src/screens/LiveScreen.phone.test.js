@@ -78,6 +78,12 @@ async function showLive(matches, follows = []) {
   await letTimePass(1);
 }
 
+test("with no match in play, Live says so", async () => {
+  await showLive([]);
+
+  expect(screen.getByText("Nessuna partita in corso")).toBeOnTheScreen();
+});
+
 test("one goal among fifty matches renders one row again", async () => {
   const fiftyMatches = () => Array.from({ length: 50 }, (_, number) => aMatch(number));
   await showLive(fiftyMatches());

@@ -1,3 +1,4 @@
+import { edit } from "../support/forms.js";
 import { aLeague, aLineup, anEvent, aResult, randomId, send } from "../support/league.js";
 import { aMatchToWriteAbout } from "../support/press.js";
 import { aServer } from "../support/server.js";
@@ -177,6 +178,15 @@ describe("restoring", () => {
     const restoring = reporter.call("matches.restore", { matchId, revision: 1 });
 
     await expect(restoring).rejects.toThrow("a tavolino");
+  });
+
+  test("does not make a match live in a competition that is no longer covered", async () => {
+    const { league, matchId } = await aFixture();
+    await send(desk, matchId, { type: "start" });
+    await send(desk, matchId, { type: "finish" });
+    await edit(server, desk, "Competition", league.id, { liveCovered: false });
+
+    await expect(undoLastChange(matchId)).rejects.toThrow("non ha la diretta");
   });
 
   test("does not cross a change of opponent", async () => {

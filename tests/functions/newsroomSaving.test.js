@@ -97,6 +97,10 @@ describe("a match", () => {
     });
   });
 
+  test("is between two different teams", async () => {
+    await expect(league.aMatch("Aurora", "Aurora")).rejects.toThrow("contro sé stessa");
+  });
+
   test("is between teams of its competition", async () => {
     const awayTeamId = await aTeam(editor, { name: "Estranea" });
 

@@ -87,6 +87,19 @@ test("an adopted guest's id is left nowhere", async () => {
   expect(await pathsHolding(guest.id)).toEqual([]);
 });
 
+test("a guest's two teams are followed beside the account's own", async () => {
+  const [guest, reader] = await Promise.all([server.aGuest(), server.aReader()]);
+  await follow(server, guest, "team", day.Aurora);
+  await follow(server, guest, "team", day.Borgo);
+  await follow(server, reader, "player", day.rossi);
+
+  await adopt(guest, reader);
+
+  const follows = await readQuery(server.db.collection("follows").where("userId", "==", reader.id));
+  const followedIds = new Set(follows.map(({ targetId }) => targetId));
+  expect(followedIds).toEqual(new Set([day.Aurora, day.Borgo, day.rossi]));
+});
+
 test("a guest's follow does not overwrite the switches of the account that adopts it", async () => {
   const [guest, reader] = await Promise.all([server.aGuest(), server.aReader()]);
   await follow(server, guest, "team", day.Aurora);

@@ -73,3 +73,7 @@ test.each([
 
   expect(faultyPathsOf({ teamIds, tieOrders })).toEqual([`tieOrders.${index}.teamIds`]);
 });
+
+test.each(["prima", "seconda", "terza", "femminile", "u18"])("%s is a category", (category) => {
+  expect(competitionSchema.parse({ ...FIELDS, category }).category).toBe(category);
+});

@@ -8,12 +8,13 @@ const MAX_GOALS = 50;
 export const MAX_STARTERS = 11;
 const MAX_LISTED_PLAYERS = 30;
 export const MAX_EVENTS = 250;
+export const MAX_MINUTES_PLAYED = 120;
 
 const optionalId = idSchema.nullable().default(null);
 
 export const minuteSchema = wholeNumber("Minuto", 0, 130);
 export const scoreSchema = wholeNumber("Gol", 0, MAX_GOALS);
-export const minutesPlayedSchema = wholeNumber("Minuti giocati", 0, 120);
+export const minutesPlayedSchema = wholeNumber("Minuti giocati", 0, MAX_MINUTES_PLAYED);
 
 export const eventSchema = z
   .object({

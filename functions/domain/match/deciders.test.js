@@ -12,6 +12,7 @@ import { goalBandsOf } from "../stats/goalBands.js";
 import { teamPerformanceOf } from "../stats/teamMatch.js";
 import { formatMinute, minuteAt } from "./clock.js";
 import { fullScoreOf } from "./deciders.js";
+import { withMatch } from "./matchRecord.js";
 import { appearancesOf } from "./pitch.js";
 import { aggregateNoteOf, formatFullScore, verdictNoteOf } from "./resultLabels.js";
 
@@ -43,6 +44,16 @@ describe("extra time", () => {
 
   test("lasts as long as its round says", () => {
     expect(minutesWithChangeAt(95, { rules: { extraPeriodLength: 10 } })).toEqual([110, 95, 15]);
+  });
+
+  test("gives nobody more than 120 minutes, however long the match is set to be", () => {
+    const leg = aScheduledLeg();
+    const competition = { ...leg.match.competition, matchLength: 100 };
+    const commands = [aLineup("home", ["zoff"]), ...TO_LAST_PERIOD, FINISH];
+
+    const state = play(withMatch(leg, { competition }), ...commands);
+
+    expect(appearancesOf(state)).toMatchObject([{ minutesPlayed: 120 }]);
   });
 
   test("reads 102' in its twelfth minute", () => {

@@ -1,5 +1,6 @@
 import { invalidInput } from "../refusal.js";
 import { formatMinute, minuteAt } from "./clock.js";
+import { MAX_MINUTES_PLAYED } from "./commandSchema.js";
 import { isSendingOff, timelineOf } from "./events.js";
 import { fullLengthOf, periodEndsOf } from "./periods.js";
 import { byShirtNumber } from "./shirts.js";
@@ -93,7 +94,7 @@ function appearancesOn(state, side) {
     .sort(startersFirst)
     .map(({ playerId, shirtNumber, starter }) => {
       const played = spells.get(playerId).reduce((sum, { from, to }) => sum + to - from, 0);
-      const computedMinutes = Math.max(1, played);
+      const computedMinutes = Math.min(Math.max(1, played), MAX_MINUTES_PLAYED);
       return {
         matchId: match.id,
         teamId: teamIdOn(match, side),

@@ -21,7 +21,9 @@ const minutesAfter = (...events) => minutesIn(aFinishedMatch(LINEUP, ...events))
 
 test.each([
   [{ category: "u17" }, 90],
+  [{ category: "u16" }, 80],
   [{ category: "u15" }, 80],
+  [{ category: "u14" }, 80],
   [{ category: "u15", matchLength: 70 }, 70],
 ])("a starter in %j plays %i minutes", (competition, minutes) => {
   expect(minutesIn(play(aScheduledMatch(competition), LINEUP, aResult(0, 0))).neri).toBe(minutes);

@@ -24,6 +24,11 @@ export function requireStatus(match, allowedStatuses, action) {
   throw notPossibleNow(`La partita ${STATUS_PHRASES[match.status]}: non puoi ${action}.`);
 }
 
+export function requireLiveCoverage(match) {
+  if (match.competition.liveCovered) return;
+  throw notPossibleNow("Questa competizione non ha la diretta: inserisci il risultato finale.");
+}
+
 export function areEventsOpen(match) {
   return UNDER_WAY_STATUSES.includes(match.status) || match.reopened;
 }

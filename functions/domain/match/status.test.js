@@ -9,6 +9,7 @@ import {
 import { resultOf } from "../standings/result.js";
 import { DAY } from "../time.js";
 import { minuteAt } from "./clock.js";
+import { withMatch } from "./matchRecord.js";
 import { isLive } from "./status.js";
 
 const RESCHEDULE = { type: "reschedule", day: "2026-11-25", time: null };
@@ -54,6 +55,16 @@ test("only a live-covered competition can go live", () => {
   expect(() => play(aScheduledMatch({ liveCovered: false }), { type: "start" })).toThrow(
     "non ha la diretta",
   );
+});
+
+test.each([
+  ["suspended", { type: "resume" }],
+  ["finished", { type: "removeEvent", eventId: "final" }],
+])("a %s match does not go live again once its competition is not covered", (status, command) => {
+  const state = IN_STATUS[status]();
+  const competition = { ...state.match.competition, liveCovered: false };
+
+  expect(() => play(withMatch(state, { competition }), command)).toThrow("non ha la diretta");
 });
 
 test("a match that nobody has started is not in Live", () => {

@@ -6,7 +6,13 @@ import { NOT_PLAYED } from "./fixture.js";
 import { withEvent, withMatch, withRecord } from "./matchRecord.js";
 import { fullLengthOf, lastMinuteOf, lastPeriodOf, minutesBeforePeriod } from "./periods.js";
 import { isShootOutOver, shootOutFrom } from "./shootOut.js";
-import { isLive, LIVE_STATUSES, requireStatus, UNDER_WAY_STATUSES } from "./status.js";
+import {
+  isLive,
+  LIVE_STATUSES,
+  requireLiveCoverage,
+  requireStatus,
+  UNDER_WAY_STATUSES,
+} from "./status.js";
 
 /** The whistle that each of these commands blows. */
 export const PERIOD_WHISTLES = {
@@ -42,9 +48,7 @@ function stoppedClock(match, command) {
 
 export function start(state, command) {
   requireStatus(state.match, ["scheduled"], "darle inizio");
-  if (!state.match.competition.liveCovered) {
-    throw notPossibleNow("Questa competizione non ha la diretta: inserisci il risultato finale.");
-  }
+  requireLiveCoverage(state.match);
   const whistle = { type: "periodStart", period: 1, minute: 0 };
   const clock = runningClock(1, command);
   return blow(state, command, whistle, { status: "live", homeScore: 0, awayScore: 0, clock });
@@ -128,6 +132,7 @@ export function suspend(state, command) {
 
 export function resume(state, { at }) {
   requireStatus(state.match, ["suspended"], "riprenderla");
+  requireLiveCoverage(state.match);
   if (state.match.shootOut) return withMatch(state, { status: "live" });
   if (lastWhistleOf(state.record).type === "periodEnd") {
     return withMatch(state, { status: "halftime" });
@@ -159,6 +164,7 @@ function matchBeforeFinal({ clockBefore: clock }, { match, record }) {
   if (!record.events.some(({ type }) => type === "periodStart")) {
     throw notPossibleNow("La partita non è mai stata in diretta: torna indietro dalla Cronologia.");
   }
+  requireLiveCoverage(match);
   const shootOut = clock.stoppedAt && shootOutFrom(match.shootOut?.kicks ?? []);
   return { status: "live", reopened: false, clock, extraTime: clock.period > 2, shootOut };
 }

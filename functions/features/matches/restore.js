@@ -1,5 +1,6 @@
 import { groundOf } from "../../domain/match/fixture.js";
 import { namedPlayerIds, withMatch, withRecord } from "../../domain/match/matchRecord.js";
+import { isLive, requireLiveCoverage } from "../../domain/match/status.js";
 import { notFound, notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { versionAfter } from "../../domain/versioning.js";
@@ -67,6 +68,7 @@ async function readGroundFields(source, match, current) {
 export async function readRestoredState(source, state, { revision, editorId }) {
   const earlier = await readStateBefore(source.db, state, revision);
   requireSamePairing(state.match, earlier.match);
+  if (isLive(earlier.match)) requireLiveCoverage(state.match);
   const next = restored(state, earlier, editorId);
   if (!differenceBetween(state, next)) return state;
 
