@@ -84,12 +84,12 @@ describe("a match that was never live", () => {
     game = await aGameToday({ lastNames: ["Rossi"], liveCovered: false });
   });
 
-  test("gets its result, and is left open for its events", async () => {
+  test("gets its result, and is then opened for its events", async () => {
     await openForm("Console diretta");
-    await tap("Inserisci risultato ed eventi");
+    await tapEach("Inserisci risultato ed eventi", "Inserisci il risultato");
 
     await typeResult(game.home, 2, game.away, 1);
-    await tap("Salva il risultato");
+    await tapEach("Salva", "Riapri per correggere");
 
     const result = { status: "finished", homeScore: 2, awayScore: 1, reopened: true };
     await waitFor(async () => expect(await game.readMatch()).toMatchObject(result));

@@ -20,7 +20,7 @@ async function openRatingsForm() {
 }
 
 async function saveAndReadRatings() {
-  await tap("Salva le pagelle");
+  await tap("Salva");
   await screen.findByText("Pagelle salvate.");
   return (await backend.read(`matchRecords/${matchId}`)).ratings;
 }
@@ -64,11 +64,11 @@ test("the Console leads on to the ratings, which wait for its final whistle to b
   await tap("Pagelle");
   await tap("Voto 7", "radio");
 
-  await tap("Salva le pagelle");
+  await tap("Salva");
 
   expect(await screen.findByText(/«Fischio finale» è ancora da inviare/)).toBeOnTheScreen();
   await phone.setSignal("good");
-  await tap("Salva le pagelle");
+  await tap("Salva");
   await screen.findByText("Pagelle salvate.");
   expect((await game.readRecord()).ratings).toEqual({ [game.players.Rossi]: 7 });
 });
@@ -80,7 +80,7 @@ test("a rating for a player who turns out unused is refused, and the others are 
   await tap("Voto 6", "radio");
   await send(editor, matchId, aLineup("home", [rossi], [bianchi]));
 
-  await tap("Salva le pagelle");
+  await tap("Salva");
 
   expect(
     await screen.findByText("Mario Bianchi non è sceso in campo: non può avere un voto."),

@@ -1,4 +1,4 @@
-import { isKick, isSendingOff, timelineOf } from "./events.js";
+import { isSendingOff, isShot, timelineOf } from "./events.js";
 import { playedLengthOf, replayLineup } from "./pitch.js";
 import { SIDES, teamIdOn } from "./sides.js";
 
@@ -28,14 +28,14 @@ function doubtsOn(state, side) {
   function isDoubtful(event) {
     if (event.playerId === null) return false;
     if (!spells.has(event.playerId)) return true;
-    return isKick(event) && isOffPitch(event, spells.get(event.playerId), playedLengthOf(state));
+    return isShot(event) && isOffPitch(event, spells.get(event.playerId), playedLengthOf(state));
   }
 
   return timeline.filter(isDoubtful).map((event) => ({ event, cause: causeOf(event, timeline) }));
 }
 
 /**
- * The events of a player whom the line-up lacks, and the kicks of one who was not on the pitch, as
+ * The events of a player whom the line-up lacks, and the shots of one who was not on the pitch, as
  * `{ event, cause }`. They count all the same, since a change may have been missed.
  */
 export function doubtsOf(state) {

@@ -16,7 +16,7 @@ export function isPlayerGoal(event) {
 }
 
 /** What only a player on the pitch can do, while the ball is in play. */
-export function isKick(event) {
+export function isShot(event) {
   return isGoal(event) || event.type === "penaltyMiss";
 }
 

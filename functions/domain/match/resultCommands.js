@@ -5,10 +5,8 @@ import { goalsOf, newEvent } from "./events.js";
 import { kickoffFieldsOf, NOT_PLAYED } from "./fixture.js";
 import { withMatch, withRecord } from "./matchRecord.js";
 import { otherSide, SIDES, teamIdOn, teamOn } from "./sides.js";
-import { isUntimedGoal } from "./statedResult.js";
+import { isDescribedGoal, isUntimedGoal } from "./statedResult.js";
 import { requireOpenEvents, requireStatus, UNDER_WAY_STATUSES } from "./status.js";
-
-const saysWhoOrHow = (goal) => goal.playerId !== null || goal.type !== "goal";
 
 /** The goals with no minute that bring a side up to its score. What is known of them is kept. */
 function untimedGoalsFor(side, { match, record }, command) {
@@ -16,7 +14,7 @@ function untimedGoalsFor(side, { match, record }, command) {
   const team = teamOn(match, side);
   const stored = goalsOf(team.id, record.events, match);
   const timedCount = stored.filter((goal) => !isUntimedGoal(goal)).length;
-  const known = (command.scorers?.[side] ?? stored.filter(isUntimedGoal)).filter(saysWhoOrHow);
+  const known = (command.scorers?.[side] ?? stored.filter(isUntimedGoal)).filter(isDescribedGoal);
 
   const detailedCount = timedCount + known.length;
   if (detailedCount > command[scoreField]) {

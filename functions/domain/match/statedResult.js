@@ -1,9 +1,15 @@
 import { Refusal } from "../refusal.js";
 import { goalsOf, isGoal, scoringTeamId } from "./events.js";
 import { withEvent, withRecord } from "./matchRecord.js";
+import { formatScore } from "./resultLabels.js";
 
 export function isUntimedGoal(event) {
   return isGoal(event) && event.minute === null;
+}
+
+/** Whether a goal says who scored it, or how. */
+export function isDescribedGoal({ playerId, type }) {
+  return playerId !== null || type !== "goal";
 }
 
 export function scoreOf({ homeScore, awayScore }) {
@@ -58,9 +64,7 @@ export function requireAgreedResult(before, after, newResult) {
   if (haveSameScore(before.match, after.match) || !hasStatedResult(before)) return;
   if (newResult && haveSameScore(newResult, after.match)) return;
 
-  const [stated, counted] = [before, after].map(
-    ({ match }) => `${match.homeScore}–${match.awayScore}`,
-  );
+  const [stated, counted] = [before.match, after.match].map(formatScore);
   const message = `Il risultato salvato è ${stated}: così diventerebbe ${counted}.`;
   const refusal = new Refusal("failed-precondition", message);
   throw Object.assign(refusal, { newResult: scoreOf(after.match) });

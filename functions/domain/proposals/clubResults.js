@@ -5,7 +5,7 @@ import { EMPTY_RECORD } from "../match/matchRecord.js";
 import { resultLockOf } from "../match/resultEntry.js";
 import { haveSameFullScore } from "../match/resultLabels.js";
 import { SIDES, teamIdOn } from "../match/sides.js";
-import { isUntimedGoal } from "../match/statedResult.js";
+import { isDescribedGoal, isUntimedGoal } from "../match/statedResult.js";
 import { invalidInput, notPossibleNow } from "../refusal.js";
 import { idSchema, z } from "../schema.js";
 import { proposalSchema } from "./proposal.js";
@@ -78,7 +78,7 @@ function storedGoalsOn(side, { match, record }) {
   return {
     timed: goals.filter((goal) => !isUntimedGoal(goal)),
     named: goals
-      .filter((goal) => isUntimedGoal(goal) && (goal.playerId !== null || goal.type !== "goal"))
+      .filter((goal) => isUntimedGoal(goal) && isDescribedGoal(goal))
       .map(({ type, playerId }) => ({ type, playerId })),
   };
 }

@@ -8,11 +8,17 @@ export function optionsOf(labels) {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }
 
-export function ChoiceField({ name, label, hint, options }) {
+export function ChoiceField({ name, label, hint, options, wrap = true }) {
   const { field, fieldState } = useController({ name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Chips wrap label={label} options={options} value={field.value} onChange={field.onChange} />
+      <Chips
+        wrap={wrap}
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

@@ -1,6 +1,7 @@
 import { listingsIn, listingsMatching } from "../../../functions/domain/competitions/directory.js";
 import { compareNames } from "../../../functions/domain/search.js";
 import { CATEGORIES } from "../../../functions/domain/teams/categories.js";
+import { uniqueById } from "../../utils/uniqueById.js";
 
 /** Newest season first, then by name, then from the top category down. */
 export function inNameOrder(documents) {
@@ -19,5 +20,5 @@ export function resultsOf(answers, typed) {
       ? inNameOrder(answer)
       : listingsMatching(listingsIn(answer), typed).filter(({ archived }) => !archived),
   );
-  return found.filter(({ id }, index) => found.findIndex((other) => other.id === id) === index);
+  return uniqueById(found);
 }

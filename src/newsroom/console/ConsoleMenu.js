@@ -50,6 +50,7 @@ function MenuSheet({ onClose }) {
           <ListRow
             icon="pause-outline"
             title="Sospendi la partita"
+            trailing={null}
             onPress={() => act("suspend", SUSPEND_QUESTION)}
           />
         )}
@@ -58,15 +59,17 @@ function MenuSheet({ onClose }) {
             key={type}
             icon="flag-outline"
             title={label}
+            trailing={null}
             onPress={() => act(type, question)}
           />
         ))}
         {match.homeScore !== null && (
           <ListRow
-            icon="trash-outline"
+            icon="refresh-outline"
             color={colors.red}
             title="Azzera la partita"
             subtitle="Se è iniziata per errore, o non era questa."
+            trailing={null}
             onPress={() => act("takeBack", TAKE_BACK_QUESTION)}
           />
         )}

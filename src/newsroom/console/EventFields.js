@@ -1,45 +1,31 @@
-import { useState } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { isGoal, PLAY_TYPES, scoringTeamId } from "../../../functions/domain/match/events.js";
 import { Chips } from "../../components/Chips.js";
-import { Field, PickerButton } from "../../components/forms/Field.js";
+import { Field } from "../../components/forms/Field.js";
 import { NumberField } from "../../components/forms/TextField.js";
 import { Row } from "../../components/Layout.js";
 import { EVENT_LABELS } from "../../football/matches/labels.js";
 import { space } from "../../theme/tokens.js";
 import { shortNameOf } from "../coveredMatch/describe.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
+import { PickerField } from "../forms/PickerField.js";
 import { PlayerSheet } from "./PlayerSheet.js";
 import { useTypedMinute } from "./useTypedMinute.js";
 
 const TYPE_OPTIONS = PLAY_TYPES.map((value) => ({ value, label: EVENT_LABELS[value] }));
 
-function PlayerField({ name, label, event, nameOf, onPick }) {
-  const { field, fieldState } = useController({ name });
-  const [isOpen, setIsOpen] = useState(false);
-
-  function pick(player) {
-    onPick(player);
-    field.onChange(player.id);
-    setIsOpen(false);
-  }
-
+function PlayerField({ name, event, ...field }) {
   return (
-    <Field label={label} error={fieldState.error?.message}>
-      <PickerButton
-        label={label}
-        text={nameOf(field.value)}
-        placeholder={event.teamId ? "Da indicare" : "Scegli prima la squadra"}
-        disabled={!event.teamId}
-        invalid={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
-        onClear={() => field.onChange(null)}
-      />
-      {isOpen && (
-        <PlayerSheet event={event} field={name} onPick={pick} onClose={() => setIsOpen(false)} />
-      )}
-    </Field>
+    <PickerField
+      name={name}
+      placeholder={event.teamId ? "Da indicare" : "Scegli prima la squadra"}
+      disabled={!event.teamId}
+      Picker={PlayerSheet}
+      pickerProps={{ event, field: name }}
+      optional
+      {...field}
+    />
   );
 }
 
@@ -57,7 +43,7 @@ export function EventFields({ eventId, nameOf, onPickPlayer }) {
     event.type === "ownGoal" &&
     event.teamId &&
     `Il gol conta per ${shortNameOf(match, scoringTeamId(event, match))}.`;
-  const playerProps = { event, nameOf, onPick: onPickPlayer };
+  const playerProps = { event, textOf: nameOf, onPicked: onPickPlayer };
 
   function changeTeam(teamId) {
     if (teamId === event.teamId) return;

@@ -8,7 +8,7 @@ import { Text } from "../../components/Text.js";
 import { EVENT_LABELS } from "../../football/matches/labels.js";
 import { newId } from "../../lib/newId.js";
 import { sizes, space } from "../../theme/tokens.js";
-import { intervalKickQuestionOf } from "../coveredMatch/unlikely.js";
+import { intervalShotQuestionOf } from "../coveredMatch/unlikely.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { momentOfTap } from "./moments.js";
 import { NamingSheet } from "./NamingSheet.js";
@@ -64,7 +64,7 @@ export function EventPad() {
     const event = eventTappedNow(match, type, side);
     setType("goal");
     const command = { id: event.id, type: "addEvent", event };
-    const question = intervalKickQuestionOf(match, command);
+    const question = intervalShotQuestionOf(match, command);
     // A substitution is recorded only once both its players are known.
     if (type === "substitution") setTapped(event);
     else key.mutate({ command, question, onDone: (added) => setTapped(added.event) });

@@ -1,19 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { doubtsOf } from "../../../functions/domain/match/doubts.js";
 import { areEventsOpen } from "../../../functions/domain/match/status.js";
-import { Button } from "../../components/Button.js";
-import { Card } from "../../components/Card.js";
-import { Row, Stack } from "../../components/Layout.js";
-import { Text } from "../../components/Text.js";
-import { colors, space } from "../../theme/tokens.js";
 import { describeEvent } from "../coveredMatch/describe.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { MissedChangeSheet } from "./MissedChangeSheet.js";
+import { QuestionCard } from "./QuestionCard.js";
 import { useCommandKey } from "./useCommandKey.js";
 
-function QuestionCard({ doubt: { event, cause }, onMissedChange }) {
+function Question({ doubt: { event, cause }, onMissedChange }) {
   const { match } = useCoveredMatch();
   const navigation = useNavigation();
   const key = useCommandKey();
@@ -26,32 +21,16 @@ function QuestionCard({ doubt: { event, cause }, onMissedChange }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <Stack gap={0} accessible role="alert" aria-live="polite">
-        <Text variant="cardTitle" color={colors.amber}>
-          {cause ? "Era in campo?" : "Era entrato?"}
-        </Text>
-        <Text variant="meta" color={colors.text}>
-          {`${describeEvent(event)}: ${event.playerName} non risulta in campo${reason}.`}
-        </Text>
-      </Stack>
-      <Row>
-        <Button
-          compact
-          variant="secondary"
-          label={cause ? "Sì, correggi" : "Sì, era entrato"}
-          onPress={() => onceOpen(() => (cause ? correct(cause) : onMissedChange(event)))}
-          style={styles.answer}
-        />
-        <Button
-          compact
-          variant="secondary"
-          label="No, era un altro"
-          onPress={() => onceOpen(() => correct(event))}
-          style={styles.answer}
-        />
-      </Row>
-    </Card>
+    <QuestionCard
+      title={cause ? "Era in campo?" : "Era entrato?"}
+      sentence={`${describeEvent(event)}: ${event.playerName} non risulta in campo${reason}.`}
+      answers={[
+        cause
+          ? { label: "Sì, correggi", onPress: () => onceOpen(() => correct(cause)) }
+          : { label: "Sì, era entrato", onPress: () => onceOpen(() => onMissedChange(event)) },
+        { label: "No, era un altro", onPress: () => onceOpen(() => correct(event)) },
+      ]}
+    />
   );
 }
 
@@ -63,15 +42,10 @@ export function OffPitchQuestion() {
 
   return (
     <>
-      {doubt && <QuestionCard doubt={doubt} onMissedChange={setUnexplained} />}
+      {doubt && <Question doubt={doubt} onMissedChange={setUnexplained} />}
       {unexplained && (
         <MissedChangeSheet event={unexplained} onClose={() => setUnexplained(null)} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: space.medium, gap: space.small, borderTopColor: colors.amber },
-  answer: { flex: 1, alignSelf: "stretch", paddingHorizontal: space.tiny },
-});

@@ -20,8 +20,16 @@ const TEAM_KEY_COLORS = {
 // The pad must leave room for the score, and "Ammonizione" has a third of the screen.
 const MAX_KEY_TEXT_SCALE = 1.15;
 
+// A single line is cut in the middle: the names of a club's two teams differ only at the end.
 function KeyText(props) {
-  return <Text align="center" maxFontSizeMultiplier={MAX_KEY_TEXT_SCALE} {...props} />;
+  return (
+    <Text
+      align="center"
+      ellipsizeMode={props.numberOfLines === 1 ? "middle" : "tail"}
+      maxFontSizeMultiplier={MAX_KEY_TEXT_SCALE}
+      {...props}
+    />
+  );
 }
 
 export function TypeKey({ type, onPress }) {

@@ -1,5 +1,5 @@
 import { minuteAt } from "../../../functions/domain/match/clock.js";
-import { isKick } from "../../../functions/domain/match/events.js";
+import { isShot } from "../../../functions/domain/match/events.js";
 import {
   lastPeriodOf,
   MAX_USUAL_STOPPAGE,
@@ -19,7 +19,7 @@ export function momentOfTap(type, match, now) {
 
 function isOfClocksPeriod(event, match, now) {
   if (!UNDER_WAY_STATUSES.includes(match.status)) return false;
-  if (match.status === "halftime") return isKick(event);
+  if (match.status === "halftime") return isShot(event);
   const wasWhistleForgotten = minuteAt(match, now).addedTime > MAX_USUAL_STOPPAGE;
   return !wasWhistleForgotten;
 }

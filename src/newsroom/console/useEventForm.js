@@ -53,11 +53,15 @@ export function useEventForm({ eventId, refused }) {
     return askingAboutResult((newResult) => send({ event: values, newResult }));
   }
 
+  function remove() {
+    return askingAboutResult((newResult) => enqueue([{ type: "removeEvent", eventId, newResult }]));
+  }
+
   function nameOf(playerId) {
     return (players.find(({ id }) => id === playerId) ?? record.people[playerId])?.name;
   }
 
   const rememberPlayer = (player) => form.setValue("players", [...players, player]);
 
-  return { form, kept, save, nameOf, rememberPlayer };
+  return { form, kept, save, remove, nameOf, rememberPlayer };
 }

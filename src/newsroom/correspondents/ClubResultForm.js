@@ -1,6 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { Keyboard } from "react-native";
 import { SIDES, teamOn } from "../../../functions/domain/match/sides.js";
 import { clubResultSchema } from "../../../functions/domain/proposals/clubResults.js";
@@ -49,7 +48,6 @@ function ScorersMenu({ row: { match, entry }, onOpen }) {
 
 /** A correspondent's result. It goes into the outbox, in the place of one that still waits there. */
 export function ClubResultForm({ match: storedMatch, side, ...page }) {
-  const navigation = useNavigation();
   const { dialogs } = useServices();
   const outbox = useOutbox();
   // If the desk swaps the teams meanwhile, the digits must not change sides with them.
@@ -60,6 +58,7 @@ export function ClubResultForm({ match: storedMatch, side, ...page }) {
   const [scorersSide, setScorersSide] = useState(null);
   const row = { match, entry: typed ?? lastEntry, isOpen: true };
   const boxPropsOf = useScoreBoxes([row], (_, entry) => setTyped(entry));
+  const close = useLeaveGuard(typed !== null);
 
   const sending = useMutation({
     mutationFn() {
@@ -70,13 +69,8 @@ export function ClubResultForm({ match: storedMatch, side, ...page }) {
       outbox.drop(waiting.map(({ id }) => id));
       outbox.add([{ ...entry, clubResult }]);
     },
+    onSuccess: close,
   });
-
-  useLeaveGuard(typed !== null && !sending.isSuccess);
-  // Leaving waits for the render that lifts the guard.
-  useEffect(() => {
-    if (sending.isSuccess) navigation.goBack();
-  }, [sending.isSuccess, navigation]);
 
   async function send() {
     const question = confirmationOf([{ ...row, match: matchOfRow(row) }]);
@@ -111,6 +105,7 @@ export function ClubResultForm({ match: storedMatch, side, ...page }) {
           onScorers={() => openScorers(side)}
         />
       </Menu>
+      <Text variant="meta">Per 10 gol o più, tocca di nuovo la casella e aggiungi la cifra.</Text>
       <ScorersMenu row={row} onOpen={openScorers} />
       <Text variant="meta">
         {"Puoi inviarlo anche senza segnale: parte appena torna, con l'app aperta."}

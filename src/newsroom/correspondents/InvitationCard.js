@@ -23,7 +23,7 @@ function expiryOf({ expiresAt }) {
   return `Vale una volta sola, fino a ${formatLongDay(dayOf(expiresAt))} alle ${timeOf(expiresAt)}.`;
 }
 
-function messageOf(club, invitation, linkUrl) {
+function invitationTextOf(club, invitation, linkUrl) {
   return [
     `La redazione di Tribunetta ti invita a inviare i risultati di ${club.name}.`,
     `Nell'app apri Profilo, tocca «Ho un codice d'invito» e scrivi ${formatCode(invitation.code)}`,
@@ -68,7 +68,7 @@ export function InvitationCard({ club, invitation }) {
           variant="secondary"
           icon="share-outline"
           label="Condividi"
-          onPress={() => dialogs.shareText(messageOf(club, invitation, linkUrl))}
+          onPress={() => dialogs.shareText(invitationTextOf(club, invitation, linkUrl))}
           style={styles.half}
         />
         <Button

@@ -34,9 +34,9 @@ export function takesClubResult(match, today) {
 }
 
 function sectionOf(match, today, sent) {
+  if ([LOOKS.unsent, LOOKS.pending].includes(fateOf(match, sent)?.look)) return "sent";
   if (match.status === "finished") return "played";
   if (!takesClubResult(match, today)) return "upcoming";
-  if ([LOOKS.unsent, LOOKS.pending].includes(fateOf(match, sent)?.look)) return "sent";
   return isLive(match) ? "live" : "due";
 }
 

@@ -25,3 +25,11 @@ test("the results still to give come before those that were sent or are covered 
 
   expect(ids).toEqual(["due", "c", "sent", "b", "live", "a"]);
 });
+
+test("a result that disputes the published one stays among those that were sent", () => {
+  const matches = [{ ...finished(0, 1), id: "a" }];
+
+  const ids = clubAgendaOf(matches, TODAY, () => proposed("pending")).map(({ id }) => id);
+
+  expect(ids).toEqual(["sent", "a"]);
+});

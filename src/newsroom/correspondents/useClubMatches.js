@@ -5,7 +5,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useLiveQuery } from "../../hooks/useFirestore.js";
 import { useFirestoreQueries, useLiveQueries } from "../../hooks/useFirestoreQueries.js";
 import { joinQueries } from "../../lib/joinQueries.js";
-import { withoutRepeats } from "../coveredMatch/candidates.js";
+import { uniqueById } from "../../utils/uniqueById.js";
 import { useOutboxSnapshot } from "../outbox/useOutbox.js";
 import { correspondentMatchesSource, sentResultsSource } from "./queries.js";
 
@@ -22,7 +22,7 @@ export function useClubMatches() {
   return {
     clubNames: clubs.flatMap(({ data }) => data?.name ?? []),
     teamIds,
-    query: joinQueries([teams, ...lists], ([, ...matches]) => withoutRepeats(matches.flat())),
+    query: joinQueries([teams, ...lists], ([, ...matches]) => uniqueById(matches.flat())),
   };
 }
 

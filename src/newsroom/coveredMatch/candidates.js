@@ -4,12 +4,7 @@ import { withRecord } from "../../../functions/domain/match/matchRecord.js";
 import { byShirtNumber } from "../../../functions/domain/match/shirts.js";
 import { sideOf } from "../../../functions/domain/match/sides.js";
 import { Refusal } from "../../../functions/domain/refusal.js";
-
-export function withoutRepeats(players) {
-  return players.filter(
-    ({ id }, index) => players.findIndex((player) => player.id === id) === index,
-  );
-}
+import { uniqueById } from "../../utils/uniqueById.js";
 
 /** A side's line-up as `{ id, name, shirtNumber }`, by shirt number. */
 export function listedPlayersOn({ lineups, people }, side) {
@@ -27,7 +22,7 @@ function squadOf({ events, people }, teamId, roster) {
   const namedIds = events
     .filter((event) => event.teamId === teamId && event.playerId)
     .map(({ playerId }) => playerId);
-  return withoutRepeats([...roster, ...namedIds.map((id) => ({ id, name: people[id].name }))]);
+  return uniqueById([...roster, ...namedIds.map((id) => ({ id, name: people[id].name }))]);
 }
 
 /** Null when it cannot be told: the event has no minute, or a later change depends on it. */

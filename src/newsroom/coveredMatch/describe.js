@@ -64,7 +64,9 @@ export function describeCommand(command, { match, record }, people) {
     case "addEvent":
       return `${describeEvent(command.event)} · ${shortNameOf(match, command.event.teamId)}`;
     case "editEvent":
-      return `${describeEvent(command.event)} · ${people[command.event.playerId]?.name ?? "correzione"}`;
+      return [`Modifica di ${describeEvent(command.event)}`, people[command.event.playerId]?.name]
+        .filter(Boolean)
+        .join(" · ");
     case "removeEvent": {
       const removed = record.events.find(({ id }) => id === command.eventId);
       return removed ? `Annullamento di ${describeEvent(removed)}` : "Annullamento";

@@ -1,15 +1,14 @@
 import { commandSchema } from "../../../functions/domain/match/commandSchema.js";
 import { seenResultOf } from "../../../functions/domain/match/resultEntry.js";
-import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { notPossibleNow } from "../../../functions/domain/refusal.js";
 import { parseInput } from "../../../functions/domain/schema.js";
 import { SECOND } from "../../../functions/domain/time.js";
-import { matchTitleOf } from "../../football/matches/labels.js";
 import { withDeadline } from "../../lib/errors.js";
 import { newId } from "../../lib/newId.js";
+import { uniqueById } from "../../utils/uniqueById.js";
+import { newEntry, newPlayerEntry } from "../outbox/entries.js";
 import { entriesOfMatch } from "../outbox/outboxStore.js";
 import { sendingStatusOf } from "../outbox/sendingStatus.js";
-import { withoutRepeats } from "./candidates.js";
 import { describeCommand } from "./describe.js";
 
 const MAX_WAIT_FOR_ANSWER = 15 * SECOND;
@@ -21,9 +20,7 @@ function scorersIn(input) {
 /** The scorers of a result whom no roster has yet, as `{ id, fields }`. */
 export function newPlayersIn(input) {
   const added = scorersIn(input).filter(({ newPlayer }) => newPlayer);
-  return withoutRepeats(
-    added.map(({ playerId, newPlayer }) => ({ id: playerId, fields: newPlayer })),
-  );
+  return uniqueById(added.map(({ playerId, newPlayer }) => ({ id: playerId, fields: newPlayer })));
 }
 
 export function newDeskEntry(match, input) {
@@ -32,20 +29,12 @@ export function newDeskEntry(match, input) {
     playerId,
     { name: playerName },
   ]);
-  return {
+  return newEntry(match, {
     id: command.id,
-    matchId: match.id,
-    matchTitle: matchTitleOf(match),
     label: describeCommand(command, { match }),
-    refusal: null,
     command,
     people: Object.fromEntries(names.filter(([playerId]) => playerId)),
-  };
-}
-
-function newPlayerEntry({ matchId, matchTitle }, { id, fields }) {
-  const label = `Nuovo giocatore ${fullNameOf(fields)}`;
-  return { id, matchId, matchTitle, label, refusal: null, newPlayer: fields };
+  });
 }
 
 function isRepeat(entry, lastEntry) {
@@ -78,7 +67,7 @@ function enqueue(outbox, match, entry, newPlayers) {
   const isFirst = earlier.every((other) => other === refused);
   const playerEntries = newPlayers
     .filter(({ id }) => !earlier.some((other) => other.id === id))
-    .map((player) => newPlayerEntry(entry, player));
+    .map((player) => newPlayerEntry(match, player));
   outbox.add([...playerEntries, isFirst ? asFirstOfItsMatch(entry, match) : entry]);
   return entry.id;
 }

@@ -1,12 +1,5 @@
 // What the phone's own dialog asks before an act that readers would notice.
 
-export const REMOVE_EVENT_QUESTION = {
-  title: "Togliere l'evento?",
-  message: "Risultato, classifica e minuti giocati vengono ricalcolati.",
-  confirmLabel: "Togli",
-  destructive: true,
-};
-
 export const SUSPEND_QUESTION = {
   title: "Sospendere la partita?",
   message: "Il cronometro si ferma finché non la riprendi.",

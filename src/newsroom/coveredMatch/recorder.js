@@ -7,11 +7,12 @@ import {
 import { seenEventIdsFor } from "../../../functions/domain/match/doubledEvents.js";
 import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { parseInput } from "../../../functions/domain/schema.js";
-import { matchTitleOf } from "../../football/matches/labels.js";
 import { newId } from "../../lib/newId.js";
 import {
   applyEntry,
   correctionsOf,
+  newEntry,
+  newPlayerEntry,
   withWaitingEntries,
   withWaitingUpdates,
 } from "../outbox/entries.js";
@@ -38,10 +39,6 @@ export function createRecorder(outbox, matchId) {
   const serverState = () => matchStateIn(outbox.getSnapshot(), matchId);
   const waiting = () => entriesOfMatch(outbox.getSnapshot(), matchId);
 
-  function newEntry(fields) {
-    return { matchId, matchTitle: matchTitleOf(serverState().match), refusal: null, ...fields };
-  }
-
   function check(state, input, players) {
     const seenEventIds = input.event && seenEventIdsFor(input.event, state);
     const command = parseInput(commandSchema, {
@@ -53,7 +50,7 @@ export function createRecorder(outbox, matchId) {
     const people = peopleNamedBy(command, players, state.record);
     const nextState = applyEntry(state, { command, people });
     const label = describeCommand(command, state, nextState.record.people);
-    return { nextState, entry: newEntry({ id: command.id, label, command, people }) };
+    return { nextState, entry: newEntry(state.match, { id: command.id, label, command, people }) };
   }
 
   function entriesFor(commands, players, earlierEntries) {
@@ -83,18 +80,16 @@ export function createRecorder(outbox, matchId) {
   }
 
   function addPlayer(fields) {
-    const player = { id: newId(), name: fullNameOf(fields) };
-    outbox.add([
-      newEntry({ id: player.id, label: `Nuovo giocatore ${player.name}`, newPlayer: fields }),
-    ]);
-    return player;
+    const id = newId();
+    outbox.add([newPlayerEntry(serverState().match, { id, fields })]);
+    return { id, name: fullNameOf(fields) };
   }
 
   /** Null `fields` remove the update. */
   function saveUpdate(updateId, fields) {
     const updateChange = parseInput(updateChangeSchema, { id: newId(), updateId, fields });
     const label = fields ? `Aggiornamento ${formatMinute(fields)}` : "Aggiornamento tolto";
-    const entry = newEntry({ id: updateChange.id, label, updateChange });
+    const entry = newEntry(serverState().match, { id: updateChange.id, label, updateChange });
     const { record } = withWaitingEntries(serverState(), waiting());
     requirePossibleUpdates(withWaitingUpdates(serverState(), [...waiting(), entry]), record);
     outbox.add([entry]);

@@ -1,5 +1,5 @@
 import { minuteSchema } from "../../../functions/domain/match/commandSchema.js";
-import { isKick } from "../../../functions/domain/match/events.js";
+import { isShot } from "../../../functions/domain/match/events.js";
 import { playedLengthOf } from "../../../functions/domain/match/pitch.js";
 import { dayOf } from "../../../functions/domain/time.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
@@ -46,9 +46,9 @@ export function longMinutesQuestionOf(state, rows) {
 }
 
 /** Nobody scores in the interval: either the goal or the restart was missed. */
-export function intervalKickQuestionOf(match, command) {
+export function intervalShotQuestionOf(match, command) {
   const { event } = command;
-  if (match.status !== "halftime" || !isKick(event)) return null;
+  if (match.status !== "halftime" || !isShot(event)) return null;
 
   const { period } = match.clock;
   const [before, after] =

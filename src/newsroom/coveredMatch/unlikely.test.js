@@ -10,7 +10,7 @@ import {
 } from "../../../tests/support/matchState.js";
 import {
   earlyKickoffQuestionOf,
-  intervalKickQuestionOf,
+  intervalShotQuestionOf,
   lateMinuteQuestionOf,
   longMinutesQuestionOf,
 } from "./unlikely.js";
@@ -52,7 +52,7 @@ describe("in the interval", () => {
     ["Nel primo", 1, "halftime"],
     ["Nel secondo", 0, "live"],
   ])("a goal answered «%s» leaves %i–0 at half-time, and the match %s", (answer, goals, status) => {
-    const { options } = intervalKickQuestionOf(interval.match, tapped("goal"));
+    const { options } = intervalShotQuestionOf(interval.match, tapped("goal"));
 
     const { match, record } = play(
       interval,
@@ -64,6 +64,6 @@ describe("in the interval", () => {
   });
 
   test("a card is not asked about", () => {
-    expect(intervalKickQuestionOf(interval.match, tapped("red"))).toBeNull();
+    expect(intervalShotQuestionOf(interval.match, tapped("red"))).toBeNull();
   });
 });

@@ -1,14 +1,14 @@
 import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { rosterSource } from "../../football/players/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { withoutRepeats } from "./candidates.js";
+import { uniqueById } from "../../utils/uniqueById.js";
 
 function useRoster(teamId, entries) {
   const { data: stored } = useFirestoreQuery(rosterSource(teamId));
   const waiting = entries
     .filter(({ newPlayer }) => newPlayer?.teamId === teamId)
     .map(({ id, newPlayer }) => ({ id, name: fullNameOf(newPlayer) }));
-  return { isRead: Boolean(stored), players: withoutRepeats([...(stored ?? []), ...waiting]) };
+  return { isRead: Boolean(stored), players: uniqueById([...(stored ?? []), ...waiting]) };
 }
 
 /**

@@ -9,7 +9,7 @@ import { Text } from "../../components/Text.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useServices } from "../../hooks/useServices.js";
 import { formatShortDay } from "../../utils/dates.js";
-import { withoutRepeats } from "../coveredMatch/candidates.js";
+import { uniqueById } from "../../utils/uniqueById.js";
 import { withChangedPlayer, withPlayer, withToggledPlace } from "../coveredMatch/lineupDraft.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { LineupRow } from "./LineupRow.js";
@@ -75,7 +75,7 @@ export function LineupFields({ side }) {
   // The rows keep their order while the line-up changes, so none moves from under the thumb.
   const [topRows, setTopRows] = useState(() => rowsOf(players));
   const [isFinding, setIsFinding] = useState(false);
-  const rows = withoutRepeats([...topRows, ...rosters[side], ...rowsOf(players)]);
+  const rows = uniqueById([...topRows, ...rosters[side], ...rowsOf(players)]);
 
   async function copy(lineup) {
     if (players.length > 0 && !(await dialogs.confirm(COPY_QUESTION))) return;

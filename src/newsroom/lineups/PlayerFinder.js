@@ -7,7 +7,8 @@ import { Stack } from "../../components/Layout.js";
 import { SearchBox } from "../../components/SearchBox.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
-import { listedPlayersOn, withoutRepeats } from "../coveredMatch/candidates.js";
+import { uniqueById } from "../../utils/uniqueById.js";
+import { listedPlayersOn } from "../coveredMatch/candidates.js";
 import { useCoveredMatch } from "../coveredMatch/useCoveredMatch.js";
 import { FoundPlayers } from "./FoundPlayers.js";
 import { NewPlayerForm } from "./NewPlayerForm.js";
@@ -69,7 +70,7 @@ export function PlayerSearch({ teamId, known, addPlayer, onPick }) {
 /** The search for one side of the covered match. */
 export function PlayerFinder({ side, onPick }) {
   const { match, record, rosters, addPlayer } = useCoveredMatch();
-  const known = withoutRepeats([...listedPlayersOn(record, side), ...rosters[side]]);
+  const known = uniqueById([...listedPlayersOn(record, side), ...rosters[side]]);
   return (
     <PlayerSearch
       teamId={teamIdOn(match, side)}

@@ -1,9 +1,8 @@
-import { useController } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { formatMinute, minuteAt } from "../../../functions/domain/match/clock.js";
 import { daySchema, timeSchema } from "../../../functions/domain/match/fixture.js";
 import { z } from "../../../functions/domain/schema.js";
-import { Chips } from "../../components/Chips.js";
-import { Field } from "../../components/forms/Field.js";
+import { ChoiceField } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Notice } from "../../components/Notice.js";
@@ -16,17 +15,14 @@ import { useSendCommand } from "./useSendCommand.js";
 const kickoffSchema = z.object({ day: daySchema, time: timeSchema, fromStart: z.boolean() });
 
 function RestartField({ match }) {
-  const { value: fromStart, onChange } = useController({ name: "fromStart" }).field;
-  const label = "Da dove si riparte";
+  const fromStart = useWatch({ name: "fromStart" });
   const options = [
     { value: false, label: `Dal ${formatMinute(minuteAt(match, match.clock.stoppedAt))}` },
     { value: true, label: "Dall'inizio" },
   ];
   return (
     <>
-      <Field label={label}>
-        <Chips wrap label={label} options={options} value={fromStart} onChange={onChange} />
-      </Field>
+      <ChoiceField name="fromStart" label="Da dove si riparte" options={options} />
       {fromStart ? (
         <Notice tone="warning">
           Si rigioca da capo: gol e cartellini della partita sospesa non contano più.

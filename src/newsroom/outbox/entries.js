@@ -1,16 +1,27 @@
 import { applyCommand } from "../../../functions/domain/match/applyCommand.js";
 import { currentUpdatesOf, withUpdateChanged } from "../../../functions/domain/match/commentary.js";
+import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { canBeProposed } from "../../../functions/domain/proposals/proposal.js";
 import { SECOND } from "../../../functions/domain/time.js";
+import { matchTitleOf } from "../../football/matches/labels.js";
 
 // An entry of the outbox is `{ id, matchId, matchTitle, label, refusal }`, with one of: a `command`
 // and the `people` whom it names; the fields of a `newPlayer`, who takes the entry's id; or an
 // `updateChange` of the commentary. `refusal` is the server's reason, or null. A correspondent's
-// result also has `clubResult`, the rest of its call. One that `isLate` is only ever proposed.
+// result also has `clubResult`, the rest of its call. One that `isLate` was refused in format 1,
+// and is only ever proposed.
 
 const MAX_COMMANDS_A_CALL = 50;
 const CLEARING_TYPES = ["takeBack", "reschedule"];
 const USUAL_SENDING_TIME = 3 * SECOND;
+
+export function newEntry(match, fields) {
+  return { matchId: match.id, matchTitle: matchTitleOf(match), refusal: null, ...fields };
+}
+
+export function newPlayerEntry(match, { id, fields }) {
+  return newEntry(match, { id, label: `Nuovo giocatore ${fullNameOf(fields)}`, newPlayer: fields });
+}
 
 /** A desk's command has no `at`: it takes effect when it arrives, whatever the phone's clock says. */
 export function isDeskEntry({ command }) {

@@ -61,8 +61,8 @@ export function ProposalCard({ proposal, namesMatch }) {
           <Text variant="cardTitle" role="heading">
             {namesMatch ? matchTitleOf(match) : origin}
           </Text>
-          {namesMatch && <Text variant="meta">{match.competition.name}</Text>}
-          <Text variant="meta">{namesMatch ? `${origin}, ${age}` : `Arrivata ${age}`}</Text>
+          {namesMatch && <Text variant="meta">{`${match.competition.name} · ${age}`}</Text>}
+          <Text variant="meta">{namesMatch ? origin : `Arrivata ${age}`}</Text>
         </Stack>
         {namesMatch && (
           <IconButton

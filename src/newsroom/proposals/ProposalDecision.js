@@ -1,10 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
+import { StyleSheet } from "react-native";
 import {
   formatFullScore,
   haveSameFullScore,
 } from "../../../functions/domain/match/resultLabels.js";
+import { isFromClub, resultOf } from "../../../functions/domain/proposals/clubResults.js";
 import { Button } from "../../components/Button.js";
-import { Stack } from "../../components/Layout.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { QueryState } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
@@ -30,7 +32,41 @@ function Verdict({ score: stored, outcomes: [first, second] }) {
   const [now, then] = [stored, first.score].map((score) =>
     score.homeScore === null ? "da giocare" : formatFullScore(score),
   );
-  return <Notice>{`Adesso: ${now}. Con la proposta: ${then}.`}</Notice>;
+  return <Notice>{`Adesso: ${now}\nCon la proposta: ${then}`}</Notice>;
+}
+
+function DecisionButtons({ proposal, outcomes, accepting, declining, canDecline }) {
+  const disabled = accepting.isPending || declining.isPending;
+  const button = { compact: true, disabled, style: styles.half };
+  const isChoice = outcomes.length > 1;
+  // A club's proposal is only its result, so to leave that out is to decline it.
+  const takesNothing = ({ leftOut }) => isFromClub(proposal) && resultOf(proposal).id in leftOut;
+
+  const acceptButtons = outcomes
+    .filter((outcome) => !takesNothing(outcome))
+    .map(({ score }) => (
+      <Button
+        key={formatFullScore(score)}
+        variant={isChoice ? "secondary" : "primary"}
+        label={isChoice ? `È finita ${formatFullScore(score)}` : "Accetta"}
+        busy={accepting.isPending && accepting.variables === score}
+        onPress={() => accepting.mutate(score)}
+        {...button}
+      />
+    ));
+  const declineButton = canDecline && (
+    <Button variant="secondary" label="Rifiuta" onPress={() => declining.mutate()} {...button} />
+  );
+
+  return (
+    <Stack gap={space.small}>
+      {acceptButtons.length > 1 && <Row>{acceptButtons}</Row>}
+      <Row>
+        {declineButton}
+        {acceptButtons.length === 1 && acceptButtons}
+      </Row>
+    </Stack>
+  );
 }
 
 // The key holds whatever changes the answer under the editor's eyes.
@@ -41,7 +77,7 @@ function usePreview({ id, sentAt }, match) {
   return useServerQuery("proposals.preview", { id }, { queryKey });
 }
 
-/** What a proposal would change, and its owner's keys. The desk's key also takes the match back. */
+/** What a proposal would change, and its buttons. A desk that accepts also takes the match back. */
 export function ProposalDecision({ proposal, match }) {
   const { userId } = useAccount();
   const call = useCall();
@@ -63,13 +99,14 @@ export function ProposalDecision({ proposal, match }) {
     mutationFn: () => call("proposals.decline", { id: proposal.id }),
     onSuccess: () => toast("Proposta rifiutata. La ritrovi nella pagina della partita.", "info"),
   });
-  const isBusy = accepting.isPending || declining.isPending;
 
   return (
     <QueryState query={preview}>
       {({ score, outcomes, commands, record }) => (
         <>
-          <Verdict score={score} outcomes={outcomes} />
+          {(score.homeScore !== null || !isFromClub(proposal)) && (
+            <Verdict score={score} outcomes={outcomes} />
+          )}
           <ProposedCommands
             commands={commands}
             state={{ match, record }}
@@ -82,32 +119,19 @@ export function ProposalDecision({ proposal, match }) {
             </Text>
           )}
           <ErrorNotice error={accepting.error ?? declining.error} />
-          <Stack gap={space.small}>
-            {outcomes.map((outcome) => (
-              <Button
-                key={formatFullScore(outcome.score)}
-                compact
-                variant={outcomes.length > 1 ? "secondary" : "primary"}
-                label={
-                  outcomes.length > 1 ? `È finita ${formatFullScore(outcome.score)}` : "Accetta"
-                }
-                busy={accepting.isPending && accepting.variables === outcome.score}
-                disabled={isBusy}
-                onPress={() => accepting.mutate(outcome.score)}
-              />
-            ))}
-            {isOwner && proposal.status === "pending" && (
-              <Button
-                compact
-                variant="plain"
-                label="Rifiuta"
-                disabled={isBusy}
-                onPress={() => declining.mutate()}
-              />
-            )}
-          </Stack>
+          <DecisionButtons
+            proposal={proposal}
+            outcomes={outcomes}
+            accepting={accepting}
+            declining={declining}
+            canDecline={isOwner && proposal.status === "pending"}
+          />
         </>
       )}
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({
+  half: { flex: 1, alignSelf: "stretch" },
+});

@@ -11,7 +11,7 @@ import { spokenRating } from "../../football/ratings/ratingLook.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { colors, radius, sizes, space, tint } from "../../theme/tokens.js";
 
-const ROOM_ABOVE_CHOSEN = 2 * sizes.target;
+const ROOM_ABOVE_CHOSEN = sizes.target;
 
 export function BoardHeadings({ match }) {
   return (
@@ -41,7 +41,7 @@ function PlayerTile({ performance, isChosen, ...props }) {
         <Text variant="meta">{shirtNumber}</Text>
         {comment ? <Icon name="chatbox-ellipses" size={12} /> : null}
       </Stack>
-      <Text variant="pill" numberOfLines={3} style={styles.name}>
+      <Text variant="pill" numberOfLines={3} maxFontSizeMultiplier={1.15} style={styles.name}>
         {name}
       </Text>
       <RatingChip rating={rating} />

@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Row, Stack } from "../../components/Layout.js";
-import { ErrorNotice } from "../../components/Notice.js";
 import { Page } from "../../components/Page.js";
 import { Text } from "../../components/Text.js";
 import { useToast } from "../../components/Toast.js";
 import { performanceSummaryOf } from "../../football/ratings/performanceLabels.js";
+import { messageOf } from "../../lib/errors.js";
 import { colors } from "../../theme/tokens.js";
 import { useKeptWorkGuard } from "../drafts/useKeptWorkGuard.js";
 import { CommentButton } from "./CommentButton.js";
@@ -48,17 +48,22 @@ export function RatingsForm({ match, stored, kept, onRefused, ...page }) {
     close();
   }
 
+  // A notice in the footer would leave a small phone no room for the players.
+  function showFailure(error) {
+    toast(messageOf(error), "error");
+    onRefused();
+  }
+
   const footer = (
     <>
-      <ErrorNotice error={form.error} />
       <ChosenPlayer chosen={chosen} performances={performances} isUnsaved={kept.value !== null} />
       <RatingPad label={`Voto di ${chosen.name}`} value={chosen.rating} onRate={form.rate} />
       <Row>
         <CommentButton form={form} />
         <Button
-          label="Salva le pagelle"
+          label="Salva"
           busy={form.isSaving}
-          onPress={() => form.save({ onSuccess: closeSaved, onError: onRefused })}
+          onPress={() => form.save({ onSuccess: closeSaved, onError: showFailure })}
           style={styles.save}
         />
       </Row>

@@ -84,6 +84,5 @@ export function useRatingsForm(matchId, stored, kept) {
     moveOn: next && moveOn,
     save,
     isSaving: saveRatings.isPending,
-    error: saveRatings.error,
   };
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { goalsOf, timelineOf } from "../../../functions/domain/match/events.js";
 import { EMPTY_RECORD } from "../../../functions/domain/match/matchRecord.js";
 import { otherSide, SIDES, teamIdOn, teamOn } from "../../../functions/domain/match/sides.js";
+import { isDescribedGoal } from "../../../functions/domain/match/statedResult.js";
 import { fullNameOf } from "../../../functions/domain/players/player.js";
 import { Button } from "../../components/Button.js";
 import { Chip, Chips } from "../../components/Chips.js";
@@ -17,7 +18,8 @@ import { rosterSource } from "../../football/players/queries.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { newId } from "../../lib/newId.js";
-import { listedPlayersOn, withoutRepeats } from "../coveredMatch/candidates.js";
+import { uniqueById } from "../../utils/uniqueById.js";
+import { listedPlayersOn } from "../coveredMatch/candidates.js";
 import { describeScorer } from "../coveredMatch/describe.js";
 import { useMatchRecord } from "../coveredMatch/useMatchRecord.js";
 import { PlayerSearch } from "../lineups/PlayerFinder.js";
@@ -63,7 +65,7 @@ function goalsOn(side, { match, record }) {
 function storedScorersOf(state) {
   const scorersOn = (side) =>
     goalsOn(side, state)
-      .filter((goal) => goal.minute === null && (goal.playerId !== null || goal.type !== "goal"))
+      .filter((goal) => goal.minute === null && isDescribedGoal(goal))
       .map(({ type, playerId, playerName }) => ({ type, playerId, playerName }));
   return { home: scorersOn("home"), away: scorersOn("away") };
 }
@@ -88,7 +90,7 @@ function playersOn(side, { record, roster = [], scorers }) {
   ]
     .filter(({ playerId }) => playerId)
     .map(({ playerId, playerName, newPlayer }) => ({ id: playerId, name: playerName, newPlayer }));
-  return withoutRepeats([...roster, ...listedPlayersOn(record, side), ...named]);
+  return uniqueById([...roster, ...listedPlayersOn(record, side), ...named]);
 }
 
 function ScorersEditor({ state, entry, firstSide, onChange, onClose }) {

@@ -76,11 +76,11 @@ export function createUploadQueue({ storage, files, logger }, { userId, send, ab
     reportIfLast(upload);
   }
 
-  // An interrupted upload keeps its turn, so with no signal the others wait instead of failing.
+  // An interrupted upload keeps its slot, so with no signal the others wait instead of failing.
   function startWaiting() {
     if (!isRunning) return;
-    const freeTurns = Math.max(UPLOADS_AT_ONCE - withStatus("sending", "interrupted").length, 0);
-    for (const upload of withStatus("waiting").slice(0, freeTurns)) run(upload);
+    const freeSlots = Math.max(UPLOADS_AT_ONCE - withStatus("sending", "interrupted").length, 0);
+    for (const upload of withStatus("waiting").slice(0, freeSlots)) run(upload);
   }
 
   function sendAgain(isAffected) {

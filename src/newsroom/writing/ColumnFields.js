@@ -33,7 +33,12 @@ function Top5plus1Fields({ scrollTo }) {
   const warnings = useMisfitWarnings();
   return (
     <>
-      <ChoiceField name="category" label="Categoria" options={optionsOf(CATEGORY_LABELS)} />
+      <ChoiceField
+        name="category"
+        label="Categoria"
+        options={optionsOf(CATEGORY_LABELS)}
+        wrap={false}
+      />
       <Row gap={space.medium} style={styles.pair}>
         <NumberField name="matchday" label="Giornata" style={styles.half} />
         <TextField name="season" label="Stagione" style={styles.half} />

@@ -1,51 +1,37 @@
-import { useState } from "react";
-import { useController, useFormContext } from "react-hook-form";
-import { Field, PickerButton } from "../../components/forms/Field.js";
+import { useFormContext, useWatch } from "react-hook-form";
 import { competitionSource } from "../../football/competitions/queries.js";
 import { CompetitionPickerSheet } from "../../football/pickers/CompetitionPickerSheet.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { PickerField } from "../forms/PickerField.js";
 
 /** An entry's optional competition, which brings its category and season along. */
 export function CompetitionField({ placeholder, onClear }) {
   const { setValue } = useFormContext();
-  const { field, fieldState } = useController({ name: "competitionId" });
-  const [isPicking, setIsPicking] = useState(false);
-  const isChosen = field.value !== null;
-  const competition = useFirestoreQuery(competitionSource(field.value), { enabled: isChosen });
+  const competitionId = useWatch({ name: "competitionId" });
+  const { data: competition } = useFirestoreQuery(competitionSource(competitionId), {
+    enabled: competitionId !== null,
+  });
 
-  function pick({ id, category, season }) {
+  function fileUnder({ category, season }) {
     setValue("category", category);
     setValue("season", season, { shouldValidate: true });
-    field.onChange(id);
-    setIsPicking(false);
   }
 
   function clear() {
-    field.onChange(null);
+    setValue("competitionId", null, { shouldValidate: true });
     onClear?.();
   }
 
   return (
-    <Field
+    <PickerField
+      name="competitionId"
       label="Competizione"
       hint="Facoltativa: chi la segue trova l'articolo nella Home."
-      error={fieldState.error?.message}
-    >
-      <PickerButton
-        label="Competizione"
-        text={isChosen ? (competition.data?.name ?? "…") : null}
-        placeholder={placeholder}
-        invalid={fieldState.invalid}
-        onPress={() => setIsPicking(true)}
-        onClear={clear}
-      />
-      {isPicking && (
-        <CompetitionPickerSheet
-          title="Scegli la competizione"
-          onPick={pick}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </Field>
+      placeholder={placeholder}
+      Picker={CompetitionPickerSheet}
+      textOf={() => competition?.name ?? "…"}
+      onPicked={fileUnder}
+      onClear={clear}
+    />
   );
 }

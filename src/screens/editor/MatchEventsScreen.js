@@ -1,6 +1,6 @@
 import { isGoal } from "../../../functions/domain/match/events.js";
-import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { Notice } from "../../components/Notice.js";
+import { ScrollPage } from "../../components/Page.js";
 import { CorrectionControls } from "../../newsroom/console/CorrectionControls.js";
 import { EventList } from "../../newsroom/console/EventList.js";
 import { MatchHeading } from "../../newsroom/console/MatchHeading.js";
@@ -17,7 +17,7 @@ function MatchEvents() {
   const hasBlankGoals = record.events.some((event) => isGoal(event) && event.playerId === null);
 
   return (
-    <FieldsPage
+    <ScrollPage
       title={TITLE}
       footer={match.homeScore !== null && <CorrectionControls />}
       onRefresh={refresh}
@@ -30,7 +30,7 @@ function MatchEvents() {
       )}
       <EventList />
       <LineupsCard />
-    </FieldsPage>
+    </ScrollPage>
   );
 }
 

@@ -33,7 +33,7 @@ export default function MyColumnsScreen({ navigation }) {
   );
 
   return (
-    <Page title="Le mie rubriche" footer={footer}>
+    <Page title="Le mie rubriche" query={query} footer={footer}>
       <QueryList
         query={query}
         items={columns}
