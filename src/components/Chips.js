@@ -7,11 +7,20 @@ import { Touchable } from "./Touchable.js";
 import { useChoiceStrip } from "./useChoiceStrip.js";
 
 /** A small choice or filter. `icon` follows the label, as a chevron or a cross does. */
-export function Chip({ label, icon, selected, style, ...props }) {
+export function Chip({ label, icon, selected, wrap, style, ...props }) {
   const color = selected ? colors.cyan : colors.secondary;
   return (
-    <Touchable label={label} style={[styles.chip, selected && styles.selected, style]} {...props}>
-      <Text variant="strong" color={color} numberOfLines={1} style={styles.label}>
+    <Touchable
+      label={label}
+      style={[styles.chip, wrap && styles.wrapping, selected && styles.selected, style]}
+      {...props}
+    >
+      <Text
+        variant="strong"
+        color={color}
+        numberOfLines={wrap ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {icon && <Icon name={icon} color={color} size={16} />}
@@ -34,6 +43,7 @@ export function Chips({ label, options, value, onChange, wrap, children }) {
           label={option.label}
           aria-checked={option.value === value}
           selected={option.value === value}
+          wrap={wrap}
           onLayout={measure(option.value)}
           onPress={() => onChange(option.value)}
         />
@@ -60,6 +70,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.track,
   },
+  wrapping: { maxWidth: "100%", paddingVertical: space.small },
   selected: { borderColor: tint(colors.cyan, 0.5), backgroundColor: tint(colors.cyan, 0.1) },
   label: { flexShrink: 1 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },

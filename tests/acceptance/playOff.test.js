@@ -45,6 +45,43 @@ test("the usual play-off is added in one form, and fills itself up to its final"
   expect(screen.getByText("Passa Borgo senza giocare: 9 punti di distacco")).toBeOnTheScreen();
 });
 
+describe("a play-off is added only once", () => {
+  let league, phone;
+
+  beforeEach(async () => {
+    const editor = await backend.anEditor();
+    const teamNames = ["Aurora", "Borgo", "Colle", "Dora", "Erta"];
+    league = await aStagedCompetition(backend, editor, { teamNames });
+    phone = await aPhone({ user: editor });
+    await openDesk("Competizioni", league.fields.name);
+    await tap("Gestione", "tab");
+    await tap("Aggiungi play-off");
+    await screen.findByLabelText("Forbice");
+  });
+
+  test("if another phone has added it meanwhile", async () => {
+    await league.savePlan({ stages: [aPlayOff()] });
+    await screen.findByText("Fasi", { includeHiddenElements: true });
+
+    await tap("Salva");
+
+    expect(await screen.findByText(/versione più recente/)).toBeOnTheScreen();
+  });
+
+  test("if it is saved again after a lost reply", async () => {
+    await phone.setSignal("oneWay");
+    await tap("Salva");
+    await screen.findByText(/Il server non risponde/);
+    await phone.setSignal("good");
+    await screen.findByText("Fasi", { includeHiddenElements: true });
+
+    await tap("Salva");
+    await untilGone("Salva");
+
+    expect((await backend.read(`competitions/${league.id}`)).stageNames).toEqual(["Play-off"]);
+  });
+});
+
 test("a cup is drawn with one tap a team: a group of three, whose winner meets a late entrant", async () => {
   const editor = await backend.anEditor();
   const teamNames = ["Aurora", "Borgo", "Colle", "Dora"];

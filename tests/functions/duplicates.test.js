@@ -75,6 +75,15 @@ describe("likely duplicates", () => {
     expect((await readPairs("team")).flat().sort()).toEqual([teamId, doubleId].sort());
   });
 
+  test("have the team that plays in a competition first", async () => {
+    const { teams } = await aLeague(editor, { teamNames: ["Colle", "Dora"] });
+    const doubleId = await aTeam(editor, { name: "A.S.D. Colle" });
+    await readPairs("team");
+    await edit(server, editor, "Team", doubleId, { category: "promozione" });
+
+    expect(await readPairs("team")).toEqual([[teams.Colle, doubleId]]);
+  });
+
   test("cost no read of a player who has been compared", async () => {
     for (const lastName of ["Bianchi", "Esposito", "Colombo", "Marangon"]) {
       await aPlayer(editor, teamId, { lastName });

@@ -25,7 +25,7 @@ const TOO_MANY_TEAMS_MESSAGE = `Un campionato ha al massimo ${MAX_TEAMS} squadre
 
 const penaltySchema = z.object({
   teamId: chosenTeamSchema,
-  points: wholeNumber("Punti di penalizzazione", 1, 99),
+  points: wholeNumber("Punti tolti", 1, 99),
   reason: requiredText("Motivo", 200),
 });
 
@@ -49,8 +49,8 @@ const tieOrderSchema = z.object({
 const zoneSchema = z
   .object({
     kind: z.enum(["promotion", "playoff", "playout", "relegation"], "Scegli il tipo di zona."),
-    from: wholeNumber("Dalla posizione", 1, MAX_TEAMS),
-    to: wholeNumber("Alla posizione", 1, MAX_TEAMS),
+    from: wholeNumber("Dal posto", 1, MAX_TEAMS),
+    to: wholeNumber("Al posto", 1, MAX_TEAMS),
   })
   .refine((zone) => zone.from <= zone.to, {
     path: ["to"],

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Button } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
@@ -9,7 +8,7 @@ import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { Segments } from "../../components/Segments.js";
 import { GroundRow } from "../../football/pickers/EntityRows.js";
-import { teamTitleOf } from "../../football/pickers/labels.js";
+import { teamTitleOf, titleInClubOf } from "../../football/pickers/labels.js";
 import { FollowButton } from "../follows/FollowButton.js";
 import { useFollowClub } from "../follows/useFollowActions.js";
 import { findFollow, useFollows } from "../follows/useFollows.js";
@@ -41,7 +40,7 @@ function Teams({ club, teams }) {
         {teams.map((team) => (
           <ListRow
             key={team.id}
-            title={[CATEGORY_LABELS[team.category], team.suffix].filter(Boolean).join(" ")}
+            title={titleInClubOf(team)}
             subtitle={team.groundId && team.ground.name}
             trailing={
               <FollowButton targetType="team" target={{ ...team, name: teamTitleOf(team) }} />

@@ -17,6 +17,11 @@ export function teamTitleOf({ name, category }) {
   return `${name} · ${CATEGORY_LABELS[category]}`;
 }
 
+/** "Under 15 sq.B": what tells a team from the others of its club. */
+export function titleInClubOf({ category, suffix }) {
+  return [CATEGORY_LABELS[category], suffix].filter(Boolean).join(" ");
+}
+
 export function teamTitleOfPlayer({ teamName, category }) {
   return teamTitleOf({ name: teamName, category });
 }

@@ -9,6 +9,7 @@ import { ChoiceField, optionsOf, SwitchField } from "../../components/forms/Choi
 import { FormPage } from "../../components/forms/FormPage.js";
 import { TextField } from "../../components/forms/TextField.js";
 import { CategoryField } from "../forms/CategoryField.js";
+import { SeasonField } from "../forms/SeasonField.js";
 import { EntrantsField } from "./EntrantsField.js";
 import { useCompetitionForm } from "./useCompetitionForm.js";
 
@@ -44,12 +45,7 @@ export function CompetitionForm({ competition, ...page }) {
       />
       <CategoryField />
       <AreaFields />
-      <TextField
-        name="season"
-        label="Stagione"
-        keyboardType="numbers-and-punctuation"
-        maxLength={7}
-      />
+      <SeasonField name="season" label="Stagione" />
       <ChoiceField name="formula" label="Formula" options={FORMULAS} />
       <SwitchField
         name="liveCovered"

@@ -10,8 +10,8 @@ import { countOf } from "../../utils/numbers.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
-import { SeasonCoverage } from "./SeasonCoverage.js";
 import { AddStageMenu } from "../stages/AddStageMenu.js";
+import { SeasonCoverage } from "./SeasonCoverage.js";
 
 const DELETE_QUESTION = {
   message:
@@ -47,7 +47,7 @@ function FixturesMenu({ competition }) {
         icon="shield-outline"
         color={colors.red}
         title="Elimina quelle di una squadra"
-        subtitle="Se si è ritirata"
+        subtitle="Un ritiro va segnato anche in «Regole della classifica»"
         Picker={EntrantPickerSheet}
         pickerTitle="Di quale squadra?"
         pickerProps={{ competition }}

@@ -2,8 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { nameKey } from "../../../functions/domain/search.js";
 import { Button } from "../../components/Button.js";
-import { Chips } from "../../components/Chips.js";
-import { Field } from "../../components/forms/Field.js";
 import { Icon } from "../../components/Icon.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { TeamRow } from "../../football/pickers/EntityRows.js";
@@ -14,34 +12,23 @@ import { useCall } from "../../hooks/useServer.js";
 import { newId } from "../../lib/newId.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
-import { clubOptionsOf, likelyClubOf, useNamesakeClubs } from "../forms/namesakeClubs.js";
+import { ClubChoice, useClubChoice } from "../forms/ClubChoice.js";
 
 function NewTeamButton({ fields, onCreated }) {
   const call = useCall();
   const [id] = useState(newId);
-  const [choice, setChoice] = useState(null);
-  const namesakes = useNamesakeClubs(fields.name);
-  const clubs = namesakes.data ?? [];
-  const { clubId } = choice ?? { clubId: likelyClubOf(clubs, fields.name)?.id ?? null };
-  const saveTeam = useMutation({
-    mutationFn: () =>
-      call("newsroom.saveTeam", { id, version: 0, formId: id, fields: { ...fields, clubId } }),
-    onSuccess: () => onCreated({ ...fields, id }),
-  });
-  if (!namesakes.data) return <ErrorNotice error={namesakes.error} />;
+  const clubChoice = useClubChoice(fields.name);
+
+  async function save() {
+    const clubId = await clubChoice.readClubId(fields.name);
+    await call("newsroom.saveTeam", { id, version: 0, formId: id, fields: { ...fields, clubId } });
+  }
+
+  const saveTeam = useMutation({ mutationFn: save, onSuccess: () => onCreated({ ...fields, id }) });
 
   return (
     <>
-      {clubs.length > 0 && (
-        <Field label="Società">
-          <Chips
-            label="Società"
-            options={clubOptionsOf(clubs)}
-            value={clubId}
-            onChange={(value) => setChoice({ clubId: value })}
-          />
-        </Field>
-      )}
+      <ClubChoice choice={clubChoice} />
       <ErrorNotice error={saveTeam.error} />
       <Button
         variant="secondary"

@@ -67,6 +67,7 @@ export function TableRulesForm({ title, competition }) {
 
   return (
     <FormPage title={title} subtitle={competition.name} form={form} onSave={save}>
+      {hasLeague(competition) && <TableExceptionFields competition={competition} />}
       <ChoiceField
         name="tieBreak"
         label="A pari punti"
@@ -87,12 +88,7 @@ export function TableRulesForm({ title, competition }) {
         name="cupBanYellows"
         label={hasLeague(competition) ? "Ammonizioni nei play-off e play-out" : "Ammonizioni"}
       />
-      {hasLeague(competition) && (
-        <>
-          <TableExceptionFields competition={competition} />
-          <Zones />
-        </>
-      )}
+      {hasLeague(competition) && <Zones />}
     </FormPage>
   );
 }

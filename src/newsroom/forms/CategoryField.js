@@ -9,6 +9,6 @@ const OPTIONS = optionsOf({
   terza: "Terza",
 });
 
-export function CategoryField({ hint }) {
-  return <ChoiceField name="category" label="Categoria" hint={hint} options={OPTIONS} />;
+export function CategoryField() {
+  return <ChoiceField name="category" label="Categoria" options={OPTIONS} />;
 }

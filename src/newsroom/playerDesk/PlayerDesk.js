@@ -39,7 +39,7 @@ const SHOW_ROW = {
 
 const FIGURES_STAY = "Gol e presenze di prima restano alla squadra per cui li ha fatti.";
 
-function TransferRow({ playerId }) {
+function TransferRow({ player: { id: playerId, teamId } }) {
   const { userId } = useAccount();
   const call = useCall();
   const toast = useToast();
@@ -52,6 +52,7 @@ function TransferRow({ playerId }) {
     message: team.ownerId === userId ? FIGURES_STAY : `${FIGURES_STAY} ${PASSES_TO_COLLEAGUE}`,
     confirmLabel: "Trasferisci",
   });
+  const rowPropsOf = (team) => team.id === teamId && { subtitle: "Gioca già qui", onPress: null };
 
   return (
     <PickerTaskRow
@@ -60,6 +61,7 @@ function TransferRow({ playerId }) {
       subtitle="In un'altra società o categoria"
       Picker={TeamPickerSheet}
       pickerTitle="Trasferisci a"
+      pickerProps={{ rowPropsOf }}
       questionFor={questionFor}
       mutation={transfer}
     />
@@ -110,7 +112,7 @@ export function PlayerDesk({ player }) {
           to="PlayerForm"
           params={params}
         />
-        <TransferRow playerId={player.id} />
+        <TransferRow player={player} />
         <LinkRow icon="eye-outline" title="Vedi come i lettori" to="Player" params={params} />
       </Menu>
       <PrivacyMenu player={player} />

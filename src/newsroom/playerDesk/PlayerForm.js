@@ -1,22 +1,18 @@
-import { useState } from "react";
-import { useController, useFormState, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { useFormState, useWatch } from "react-hook-form";
 import { playerSchema, POSITION_LABELS } from "../../../functions/domain/players/player.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
-import { Field } from "../../components/forms/Field.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
-import { Input } from "../../components/Input.js";
 import { useToast } from "../../components/Toast.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
 import { TeamPickerSheet } from "../../football/pickers/TeamPickerSheet.js";
 import { teamSource } from "../../football/teams/queries.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
-import { sizes } from "../../theme/tokens.js";
 import { PASSES_TO_COLLEAGUE } from "../desk/labels.js";
 import { PlayerNamesakes } from "../duplicates/NamesakeNotices.js";
 import { PickerField } from "../forms/PickerField.js";
+import { TextListField } from "../forms/TextListField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
 
 const BLANK = {
@@ -29,36 +25,6 @@ const BLANK = {
 };
 const POSITIONS = [...optionsOf(POSITION_LABELS), { value: null, label: "Non noto" }];
 const NAME_INPUT = { autoCapitalize: "words", autoCorrect: false };
-
-const STRENGTHS_LABEL = "Punti di forza";
-
-/** Its value is a list, typed as one text with commas. */
-function StrengthsField() {
-  const { field, fieldState } = useController({ name: "strengths" });
-  const [typed, setTyped] = useState(field.value.join(", "));
-  // A fault is either the whole list's or one of its items'.
-  const [error] = [fieldState.error].flat().filter(Boolean);
-
-  function type(text) {
-    setTyped(text);
-    const strengths = text.split(/[,\n]/).map((strength) => strength.trim());
-    field.onChange([...new Set(strengths)].filter(Boolean));
-  }
-
-  return (
-    <Field label={STRENGTHS_LABEL} hint="Separali con una virgola." error={error?.message}>
-      <Input
-        label={STRENGTHS_LABEL}
-        placeholder="Dribbling, colpo di testa"
-        multiline
-        invalid={fieldState.invalid}
-        value={typed}
-        onChangeText={type}
-        style={styles.input}
-      />
-    </Field>
-  );
-}
 
 /** `preset` holds the fields that a new player starts with. */
 export function PlayerForm({ player, preset, ...page }) {
@@ -102,11 +68,13 @@ export function PlayerForm({ player, preset, ...page }) {
         maxLength={4}
       />
       <ChoiceField name="position" label="Ruolo" options={POSITIONS} />
-      <StrengthsField />
+      <TextListField
+        withCommas
+        name="strengths"
+        label="Punti di forza"
+        placeholder="Dribbling, colpo di testa"
+        hint="Separali con una virgola."
+      />
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 2 * sizes.target },
-});

@@ -1,3 +1,4 @@
+import { formatPosition } from "../../football/results/labels.js";
 import { colors } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 
@@ -16,7 +17,7 @@ export const LEAVES = { name: "exit-outline", color: colors.amber };
 
 /** "1ª, promossa", or "" for a team with no place. */
 export function standingOf({ position, fate }) {
-  return [position && `${position}ª`, FATE_LABELS[fate]].filter(Boolean).join(", ");
+  return [position && formatPosition(position), FATE_LABELS[fate]].filter(Boolean).join(", ");
 }
 
 /** Where a team comes from or goes to, as seen from `competition`. */

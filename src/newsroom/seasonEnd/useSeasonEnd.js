@@ -1,11 +1,15 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { nextCategoryOf, seasonAfter } from "../../../functions/domain/competitions/season.js";
+import { z } from "../../../functions/domain/schema.js";
 import { placementsOf, teamIdsPlacedIn } from "../../../functions/domain/seasons/placements.js";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
+import { useKeptOnPhone } from "../../hooks/useKeptOnPhone.js";
 import { useCall, useServerQuery } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { doubtsOf } from "./labels.js";
+
+const KEPT_CHOICES = { name: "seasonEnd", schema: z.record(z.string(), z.string().nullable()) };
 
 const EARLY_QUESTION = {
   title: "Alcuni verdetti sono provvisori",
@@ -32,9 +36,10 @@ export function useSeasonEnd(season) {
   const { dialogs } = useServices();
   const call = useCall();
   const query = useServerQuery("newsroom.getSeasonEnd", { season });
-  const [choices, setChoices] = useState({});
+  const kept = useKeptOnPhone(KEPT_CHOICES, season);
+  const choices = kept.value ?? {};
   const [skippedIds, setSkippedIds] = useState([]);
-  useLeaveGuard(Object.keys(choices).length > 0);
+  useLeaveGuard(Boolean(kept.value), { onLeave: () => kept.keep(null) });
 
   const competitions = query.data ?? [];
   const open = competitions.filter(({ id, next }) => !next && !skippedIds.includes(id));
@@ -52,7 +57,7 @@ export function useSeasonEnd(season) {
     const wanted = open.map((one) => ({ id: one.id, teamIds: teamIdsPlacedIn(one, placements) }));
     await call("newsroom.startSeason", { season, competitions: wanted });
     await query.refetch({ cancelRefetch: false });
-    setChoices({});
+    kept.keep(null);
   }
 
   const starting = useMutation({ mutationFn: storeSeason });
@@ -73,7 +78,7 @@ export function useSeasonEnd(season) {
     placements,
     hasYouth: youth.length > 0,
     want,
-    place: ({ key }, destinationId) => setChoices({ ...choices, [key]: destinationId }),
+    place: ({ key }, destinationId) => kept.keep({ ...choices, [key]: destinationId }),
     start,
     starting,
     moveSquadsUp,

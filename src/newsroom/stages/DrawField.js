@@ -79,7 +79,7 @@ function ContestCard({ contest, title, nameOf, error, canSwap, onAdd, onChange }
       </Row>
       {sides.map((side) => (
         <Row key={sideKeyOf(side)}>
-          <Stack grow>
+          <Stack grow style={styles.side}>
             <Text variant="strong">{nameOf(side)}</Text>
           </Stack>
           <IconButton
@@ -118,6 +118,7 @@ export function DrawField({ name, label, hint, entries, shape }) {
   const contests = field.value;
   const { error } = fieldState;
   const left = undrawn(entries, contests);
+  const isComplete = contests.length > 0 && left.length === 0;
   const inPlay = left.filter(({ isInPlay }) => isInPlay);
   const winners = inPlay.filter(({ side }) => side.type === "winner");
   const namesByKey = new Map(entries.map((entry) => [entry.id, entry.name]));
@@ -154,12 +155,14 @@ export function DrawField({ name, label, hint, entries, shape }) {
           onChange={(sides) => field.onChange(withSides(contests, contest, sides))}
         />
       ))}
-      <Button
-        variant="secondary"
-        icon="add"
-        label={contests.length > 0 ? "Continua il sorteggio" : "Inserisci il sorteggio"}
-        onPress={() => setDrawing({})}
-      />
+      {!isComplete && (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={contests.length > 0 ? "Continua il sorteggio" : "Inserisci il sorteggio"}
+          onPress={() => setDrawing({})}
+        />
+      )}
       {winners.length > 1 && (
         <Button
           compact
@@ -185,5 +188,6 @@ export function DrawField({ name, label, hint, entries, shape }) {
 const styles = StyleSheet.create({
   card: { paddingRight: space.tiny },
   heading: { minHeight: 36 },
+  side: { paddingVertical: space.small },
   error: { paddingBottom: space.small },
 });

@@ -5,12 +5,16 @@ import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { FormLoader } from "../forms/FormLoader.js";
 import { useBracket, usePlan, useSavePlan } from "./useStages.js";
 
-// A form changes one stage, so its save is refused only if that one has changed since it opened.
+/** What a form relies on: its own stage or, if it adds one, which stages there are. */
+function basisOf({ stages }, stageId) {
+  return hashKey(stageId ? stages.filter(({ id }) => id === stageId) : stages.map(({ id }) => id));
+}
+
+// A save is refused only if its basis has changed since the form opened.
 function OpenForm({ Form, competition, plan, ...props }) {
   const [openedOn] = useState(plan);
-  const hashOfStageIn = ({ stages }) => hashKey([stages.find(({ id }) => id === props.stageId)]);
-  const isStageUnchanged = hashOfStageIn(plan) === hashOfStageIn(openedOn);
-  const save = useSavePlan(competition, isStageUnchanged ? plan : openedOn);
+  const isUnchanged = basisOf(plan, props.stageId) === basisOf(openedOn, props.stageId);
+  const save = useSavePlan(competition, isUnchanged ? plan : openedOn);
   const saveStages = (stages) => save({ stages });
   return <Form competition={competition} plan={plan} saveStages={saveStages} {...props} />;
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { USUAL_EXTRA_PERIOD } from "../../../functions/domain/match/tie.js";
 import { z } from "../../../functions/domain/schema.js";
-import { legDatesSchema, roundSchema } from "../../../functions/domain/stages/plan.js";
+import { legDatesSchema, roundSchema, withItem } from "../../../functions/domain/stages/plan.js";
 import { usualPlacesOf, usualStageOf } from "../../../functions/domain/stages/usualStages.js";
 import { Card } from "../../components/Card.js";
 import { FormPage } from "../../components/forms/FormPage.js";
@@ -52,7 +52,7 @@ export function UsualStageForm({ title, zone, competition, plan, saveStages }) {
 
   async function save(settings) {
     const stage = usualStageOf(zone, competition, { id, ...settings });
-    await saveStages([...plan.stages, stage]);
+    await saveStages(withItem(plan.stages, stage));
     toast(`${stage.name} aggiunti: li trovi in «Fasi».`);
   }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
-import { TeamRow } from "../../football/pickers/EntityRows.js";
+import { titleInClubOf } from "../../football/pickers/labels.js";
 import { useClubTeams } from "../../football/teams/useClubTeams.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
@@ -26,9 +27,10 @@ function Teams({ club: { id, name, archived } }) {
             />
           )}
           {teams.map((team) => (
-            <TeamRow
+            <ListRow
               key={team.id}
-              entity={team}
+              icon="shield-outline"
+              title={titleInClubOf(team)}
               onPress={() => navigation.push("TeamDesk", { teamId: team.id })}
             />
           ))}

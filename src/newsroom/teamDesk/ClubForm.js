@@ -1,15 +1,13 @@
-import { useState } from "react";
-import { useController, useFieldArray, useFormState } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { useFieldArray, useFormState } from "react-hook-form";
 import { clubSchema } from "../../../functions/domain/teams/club.js";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
-import { Field } from "../../components/forms/Field.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { TextField } from "../../components/forms/TextField.js";
-import { Input } from "../../components/Input.js";
 import { Notice } from "../../components/Notice.js";
 import { GroundField } from "../forms/GroundField.js";
+import { SeasonField } from "../forms/SeasonField.js";
+import { TextListField } from "../forms/TextListField.js";
 import { useEntityForm } from "../forms/useEntityForm.js";
 import { NameFields, ShortNameField } from "./NameFields.js";
 
@@ -21,41 +19,6 @@ const BLANK = {
   spellings: [],
   formerNames: [],
 };
-
-const SPELLINGS_LABEL = "Altre grafie";
-
-/** Its value is a list, typed one item a line. */
-function SpellingsField() {
-  const { field, fieldState } = useController({ name: "spellings" });
-  const [typed, setTyped] = useState(field.value.join("\n"));
-  // A fault is either the whole list's or one of its items'.
-  const [error] = [fieldState.error].flat().filter(Boolean);
-
-  function type(text) {
-    setTyped(text);
-    const spellings = text.split("\n").map((spelling) => spelling.trim());
-    field.onChange([...new Set(spellings)].filter(Boolean));
-  }
-
-  return (
-    <Field
-      label={SPELLINGS_LABEL}
-      hint="Una per riga. Le riconoscono la ricerca e le importazioni."
-      error={error?.message}
-    >
-      <Input
-        label={SPELLINGS_LABEL}
-        placeholder="Facoltative"
-        multiline
-        autoCorrect={false}
-        invalid={fieldState.invalid}
-        value={typed}
-        onChangeText={type}
-        style={styles.spellings}
-      />
-    </Field>
-  );
-}
 
 function FormerNamesField() {
   const { fields, remove } = useFieldArray({ name: "formerNames" });
@@ -70,12 +33,7 @@ function FormerNamesField() {
             autoCapitalize="words"
           />
           <ShortNameField name={`formerNames.${index}.shortName`} label="Nome breve precedente" />
-          <TextField
-            name={`formerNames.${index}.lastSeason`}
-            label="Fino alla stagione"
-            keyboardType="numbers-and-punctuation"
-            maxLength={7}
-          />
+          <SeasonField name={`formerNames.${index}.lastSeason`} label="Fino alla stagione" />
           <Button compact variant="plain" label="Togli questo nome" onPress={() => remove(index)} />
         </Card>
       ))}
@@ -95,12 +53,14 @@ export function ClubForm({ club, ...page }) {
         placeholder="Scegli il campo"
         hint="Ci giocano in casa le squadre che non ne hanno uno loro."
       />
-      <SpellingsField />
+      <TextListField
+        name="spellings"
+        label="Altre grafie"
+        placeholder="Facoltative"
+        hint="Una per riga. Le riconoscono la ricerca e le importazioni."
+        autoCorrect={false}
+      />
       <FormerNamesField />
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({
-  spellings: { minHeight: 80 },
-});

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { newNameSchema, renamedFrom } from "../../../functions/domain/teams/club.js";
 import { inItaly, seasonStartingIn } from "../../../functions/domain/time.js";
 import { FormPage } from "../../components/forms/FormPage.js";
-import { TextField } from "../../components/forms/TextField.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { Notice } from "../../components/Notice.js";
 import { useCall } from "../../hooks/useServer.js";
 import { newId } from "../../lib/newId.js";
+import { SeasonField } from "../forms/SeasonField.js";
 import { NameFields } from "./NameFields.js";
 
 // Clubs change their names for the summer's entries.
@@ -28,12 +28,7 @@ export function NewNameForm({ club: latest, ...page }) {
   return (
     <FormPage subtitle={club.name} form={form} onSave={save} {...page}>
       <NameFields label="Nuovo nome" />
-      <TextField
-        name="season"
-        label="Dalla stagione"
-        keyboardType="numbers-and-punctuation"
-        maxLength={7}
-      />
+      <SeasonField name="season" label="Dalla stagione" />
       <Notice>
         Le stagioni precedenti restano a nome «{club.name}». Chi segue le squadre continua a
         seguirle, e la ricerca trova entrambi i nomi.

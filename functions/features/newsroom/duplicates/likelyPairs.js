@@ -14,6 +14,8 @@ import { describeMergeable, readMergeable, mergeableKindSchema } from "./mergeab
 // More come into the list as these are settled.
 const MAX_LISTED = 20;
 
+const OPTIONAL_FIELDS = ["firstName", "birthYear", "position", "photoUrl", "crestUrl"];
+
 const listSchema = z.object({ kind: mergeableKindSchema });
 const pairSchema = listSchema.extend({ id: idSchema, otherId: idSchema });
 
@@ -48,10 +50,10 @@ async function readPairs(db, kind, editorId) {
   return pairs.length === 0 && stored.length === MAX_LISTED ? readPairs(db, kind, editorId) : pairs;
 }
 
-function worthOf({ archived, firstName, birthYear, position, photoUrl, crestUrl }) {
-  return archived
-    ? -1
-    : [firstName, birthYear, position, photoUrl, crestUrl].filter(Boolean).length;
+/** How much would be lost, or have to move, if this were the one to go. */
+function worthOf({ archived, competitionIds = [], ...entity }) {
+  if (archived) return -1;
+  return competitionIds.length + OPTIONAL_FIELDS.filter((field) => entity[field]).length;
 }
 
 /**

@@ -16,7 +16,7 @@ const UNDO_PERIOD = 400 * DAY;
 // `join` stores the merge, and gives what `split` will need to undo it.
 const KINDS = { player: playerMerge, team: teamMerge };
 
-const recordSchema = idInputSchema.extend({ kind: mergeableKindSchema });
+const entitySchema = idInputSchema.extend({ kind: mergeableKindSchema });
 const pairSchema = z.object({ kind: mergeableKindSchema, keptId: idSchema, goneId: idSchema });
 const mergeSchema = pairSchema.extend({ id: idSchema });
 
@@ -84,7 +84,7 @@ function isBuried({ keptId }, merges) {
 /** The merges into an entity that can be undone, newest first, as `{ id, mergedAt, gone }`. */
 export async function listMerges(context, request) {
   const editorId = await requireEditor(context, request);
-  const { kind, id } = parseInput(recordSchema, request.data);
+  const { kind, id } = parseInput(entitySchema, request.data);
   const entity = await readMergeable(context, kind, id);
   requireOwner(entity.ownerId, editorId);
 
