@@ -3,7 +3,7 @@ import { readQuery } from "../../functions/lib/documents.js";
 import { backend } from "../support/backend.js";
 import { aLeague, aPlayer, aResult, send } from "../support/league.js";
 import { openDesk } from "../support/newsroom.js";
-import { aPhone, tap } from "../support/phone.js";
+import { aPhone, tap, tapEach } from "../support/phone.js";
 
 /** A league of two, whose first team has won both matches. */
 async function aDecidedLeague(desk, fields) {
@@ -14,12 +14,10 @@ async function aDecidedLeague(desk, fields) {
   return league;
 }
 
-async function openSeasonEnd(desk, competitionName) {
-  const phone = await aPhone({ user: desk });
+async function openSeasonEnd(competitionName) {
   await openDesk("Competizioni", competitionName);
   await tap("Gestione", "tab");
   await tap("Fine stagione");
-  return phone;
 }
 
 async function readNextTeamNames({ id }) {
@@ -48,7 +46,8 @@ test("the next season has the promoted, the relegated, and a team that the desk 
       { kind: "relegation", from: 2, to: 2 },
     ],
   });
-  await openSeasonEnd(desk, "Girone Alto");
+  await aPhone({ user: desk });
+  await openSeasonEnd("Girone Alto");
   await screen.findByText("Va in Girone Alto · 1ª, promossa");
 
   await tap("Dora");
@@ -60,13 +59,28 @@ test("the next season has the promoted, the relegated, and a team that the desk 
   expect(await readNextTeamNames(lower)).toEqual(["Borgo", "Dora"]);
 });
 
+test("a team that the desk has moved is still there after a restart", async () => {
+  const desk = await backend.anEditor();
+  await aLeague(desk, { name: "Girone Alto", teamNames: ["Aurora", "Borgo"] });
+  const phone = await aPhone({ user: desk });
+  await openSeasonEnd("Girone Alto");
+  await tapEach("Mostra chi resta (2)", "Borgo");
+  await tap("Nessuno dei miei gironi", "radio");
+
+  await phone.restartApp();
+  await openSeasonEnd("Girone Alto");
+
+  expect(await screen.findByText("Esce dai tuoi gironi")).toBeOnTheScreen();
+});
+
 test("youth squads move up only once the desk agrees, without those of unknown age", async () => {
   const desk = await backend.anEditor();
   const fields = { name: "Giovanissimi", category: "u15", teamNames: ["Aurora", "Borgo"] };
   const { teams } = await aDecidedLeague(desk, fields);
   await aPlayer(desk, teams.Aurora, { birthYear: 2011 });
   await aPlayer(desk, teams.Aurora, { lastName: "Verdi" });
-  const phone = await openSeasonEnd(desk, "Giovanissimi");
+  const phone = await aPhone({ user: desk });
+  await openSeasonEnd("Giovanissimi");
   phone.services.dialogs.confirm.mockResolvedValueOnce(false);
   await tap("Crea la stagione 2026/27");
   await waitFor(() => expect(phone.services.dialogs.confirm).toHaveBeenCalledTimes(1));

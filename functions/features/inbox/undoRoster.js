@@ -15,7 +15,7 @@ import { deleteAliases } from "../../storage/playerAliases.js";
 import { removePlayer, requireUnusedPlayers } from "../newsroom/players/deletePlayer.js";
 import { succeeds } from "./succeeds.js";
 
-// Without a hidden player's record, the next roster would publish the name.
+// Without a hidden player's details, the next roster would publish the name.
 function hasChanged({ hidden, photoUrl, version }) {
   return hidden || photoUrl || version !== FIRST_VERSION.version;
 }

@@ -10,6 +10,7 @@ import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
 import { Row } from "../../components/Layout.js";
+import { SectionLabel } from "../../components/SectionLabel.js";
 import { space } from "../../theme/tokens.js";
 import { RuleList } from "../forms/RuleList.js";
 import { TableExceptionFields } from "../forms/TableExceptionFields.js";
@@ -67,7 +68,12 @@ export function TableRulesForm({ title, competition }) {
 
   return (
     <FormPage title={title} subtitle={competition.name} form={form} onSave={save}>
-      {hasLeague(competition) && <TableExceptionFields competition={competition} />}
+      {hasLeague(competition) && (
+        <>
+          <TableExceptionFields competition={competition} />
+          <SectionLabel>Regolamento</SectionLabel>
+        </>
+      )}
       <ChoiceField
         name="tieBreak"
         label="A pari punti"

@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { Card } from "../../components/Card.js";
 import { Stack } from "../../components/Layout.js";
+import { Footer } from "../../components/Page.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { Text } from "../../components/Text.js";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -10,7 +10,10 @@ import { useSettledValue } from "../../hooks/useSettledValue.js";
 import { COPIED_TAGS, refreshTagged } from "../../lib/serverActions.js";
 import { staleCopiesSource } from "./queries.js";
 
-/** Shows how far the editor's last changes have got through the matches and tables that repeat them. */
+/**
+ * Shows how far the editor's last changes have got through the matches and tables that repeat them.
+ * It is a Page's last child, so that nothing moves under the thumb when it comes and goes.
+ */
 export function CopiesProgress() {
   const queryClient = useQueryClient();
   const { data: notes = [] } = useLiveQuery(staleCopiesSource(useAccount().userId));
@@ -29,7 +32,7 @@ export function CopiesProgress() {
   const heading = `Sto aggiornando «${title}»${hasOthers ? " e altre schede" : ""}`;
   const progress = notes.reduce((sum, note) => sum + (note.progress ?? 0), 0) / notes.length;
   return (
-    <Card>
+    <Footer>
       <Stack gap={2}>
         <Text variant="strong" numberOfLines={2}>
           {heading}
@@ -37,6 +40,6 @@ export function CopiesProgress() {
         <Text variant="meta">Prima le partite più recenti. Non serve aspettare.</Text>
       </Stack>
       <ProgressBar label={heading} progress={progress} />
-    </Card>
+    </Footer>
   );
 }

@@ -22,7 +22,7 @@ export function HandOverRow({ kind, id, onDone }) {
     mutationFn: (colleague) => call("newsroom.handOver", { kind, id, toEditorId: colleague.id }),
     onSuccess(reply, colleague) {
       toast(`Ora se ne occupa ${colleague.displayName}.`);
-      onDone?.();
+      onDone();
     },
   });
   const questionFor = (colleague) => ({

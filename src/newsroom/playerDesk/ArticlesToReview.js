@@ -57,7 +57,7 @@ export function ArticlesToReview({ playerId }) {
 
   function renderItem({ item, index }) {
     const startsGroup = item.isLikely !== articles.data[index - 1]?.isLikely;
-    const heading = item.isLikely ? "Testi che parlano di lui" : "Altri testi con il suo cognome";
+    const heading = item.isLikely ? "Testi che parlano di lui" : "Testi con lo stesso cognome";
     return (
       <>
         {startsGroup && <SectionLabel>{heading}</SectionLabel>}

@@ -9,7 +9,9 @@ import { useCall } from "../../hooks/useServer.js";
 import { PASSES_TO_COLLEAGUE } from "../desk/labels.js";
 import { LifecycleMenu } from "../desk/LifecycleMenu.js";
 import { LinkRow, Menu, TaskRow } from "../desk/Menu.js";
+import { OwnerNotice } from "../desk/OwnerNotice.js";
 import { PickerTaskRow } from "../desk/PickerTaskRow.js";
+import { AskForHandOver } from "../duplicates/AskForHandOver.js";
 import { MergeMenu } from "../duplicates/MergeMenu.js";
 import { PictureEditor } from "../uploads/PictureEditor.js";
 
@@ -92,9 +94,19 @@ function PrivacyMenu({ player: { id: playerId, hidden } }) {
   );
 }
 
-/** All that a player's owner can do. `player` is the public document. */
+/** `player` is the public document. */
 export function PlayerDesk({ player }) {
+  const isOwner = player.ownerId === useAccount().userId;
   const params = { playerId: player.id };
+  if (!isOwner) {
+    return (
+      <>
+        <OwnerNotice ownerId={player.ownerId} />
+        <AskForHandOver kind="player" entity={player} />
+      </>
+    );
+  }
+
   return (
     <>
       {player.hidden ? (

@@ -49,14 +49,10 @@ export default function CompetitionDeskScreen({ route }) {
       title={competition.name}
       subtitle={subtitleOf(competition, CATEGORY_LABELS[competition.category], competition.season)}
       query={query}
-      toolbar={
-        <>
-          <CopiesProgress />
-          <Segments options={sections} value={section} onChange={setSection} />
-        </>
-      }
+      toolbar={<Segments options={sections} value={section} onChange={setSection} />}
     >
       <Content competition={competition} />
+      <CopiesProgress />
     </Page>
   );
 }

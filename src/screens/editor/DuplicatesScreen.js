@@ -26,14 +26,11 @@ export default function DuplicatesScreen({ route, navigation }) {
   const query = useServerQuery("newsroom.listDuplicates", { kind }, UNTIL_COMPARED);
   const { pairs = [], isPartial } = query.data ?? {};
   const toolbar = (
-    <>
-      <CopiesProgress />
-      <Segments
-        options={KINDS}
-        value={kind}
-        onChange={(chosen) => navigation.setParams({ kind: chosen })}
-      />
-    </>
+    <Segments
+      options={KINDS}
+      value={kind}
+      onChange={(chosen) => navigation.setParams({ kind: chosen })}
+    />
   );
 
   return (
@@ -46,6 +43,7 @@ export default function DuplicatesScreen({ route, navigation }) {
         empty={isPartial ? null : NO_PAIRS}
         renderItem={({ item }) => <PairCard kind={kind} pair={item} />}
       />
+      <CopiesProgress />
     </Page>
   );
 }

@@ -46,7 +46,6 @@ export default function EditorScreen({ navigation }) {
       <BracketNotice />
       <UploadsNotice />
       <RequestsNotice />
-      <CopiesProgress />
       <Segments options={SECTIONS} value={section} onChange={setSection} />
     </>
   );
@@ -58,6 +57,7 @@ export default function EditorScreen({ navigation }) {
       ) : (
         <OwnedList key={section} collectionName={section} />
       )}
+      <CopiesProgress />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { competitionStatsPath, teamStatsPath } from "../../../domain/projections/statsPaths.js";
 import { notPossibleNow } from "../../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { idInputSchema, parseInput } from "../../../domain/schema.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { entityRef, readOwned } from "../../../lib/entities.js";
@@ -9,8 +9,6 @@ import { requireEditor } from "../../../lib/guards.js";
 import { storeListing } from "../../../storage/directories.js";
 import { removeFromLeaderboards } from "../../../storage/leaderboards/write.js";
 import { readPlayingTeamIds } from "../../../storage/readMatches.js";
-
-const inputSchema = z.object({ id: idSchema });
 
 // Each holds a document under the competition's id.
 const COMPETITION_COLLECTIONS = [
@@ -32,7 +30,7 @@ const COMPETITION_COLLECTIONS = [
 export async function deleteCompetition(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(inputSchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
   const columns = db.collection("columns").where("competitionId", "==", id);
   const sanctions = db.collection("sanctions").where("competitionId", "==", id);
 

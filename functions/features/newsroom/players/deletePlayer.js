@@ -1,5 +1,5 @@
 import { notPossibleNow } from "../../../domain/refusal.js";
-import { idSchema, parseInput, z } from "../../../domain/schema.js";
+import { idInputSchema, parseInput } from "../../../domain/schema.js";
 import { commitTransaction } from "../../../lib/commit.js";
 import { deleteDocuments, hasAny } from "../../../lib/documents.js";
 import { readOwned } from "../../../lib/entities.js";
@@ -9,8 +9,6 @@ import { noteDeletedPlayer } from "../../../storage/importMemory.js";
 import { deleteAliases } from "../../../storage/playerAliases.js";
 import { markCopiesStale } from "../../../storage/staleCopies.js";
 import { requireSettled } from "../../../storage/merges.js";
-
-const inputSchema = z.object({ id: idSchema });
 
 // Each holds a document under the player's id.
 const PLAYER_COLLECTIONS = ["playerDetails", "players", "playerStats"];
@@ -45,7 +43,7 @@ export function removePlayer(store, player) {
 
 export async function deletePlayer(context, request) {
   const editorId = await requireEditor(context, request);
-  const { id } = parseInput(inputSchema, request.data);
+  const { id } = parseInput(idInputSchema, request.data);
 
   await commitTransaction(context, async (store) => {
     const player = await readOwned(store, "player", id, editorId);
