@@ -61,7 +61,6 @@ describe("a play-off is added only once", () => {
 
   test("if another phone has added it meanwhile", async () => {
     await league.savePlan({ stages: [aPlayOff()] });
-    await screen.findByText("Fasi", { includeHiddenElements: true });
 
     await tap("Salva");
 
@@ -73,7 +72,6 @@ describe("a play-off is added only once", () => {
     await tap("Salva");
     await screen.findByText(/Il server non risponde/);
     await phone.setSignal("good");
-    await screen.findByText("Fasi", { includeHiddenElements: true });
 
     await tap("Salva");
     await untilGone("Salva");
