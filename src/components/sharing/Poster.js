@@ -6,6 +6,7 @@ import { Floodlights } from "./Floodlights.js";
 
 export const POSTER_WIDTH = 360;
 
+export const CUT_NOTE_HEIGHT = 18;
 const HEAD_HEIGHT = 54;
 const FOOT_HEIGHT = 44;
 
@@ -27,6 +28,17 @@ export function PosterText({ size, font = fonts.semibold, style, ...props }) {
 
 export function PosterPanel({ style, ...props }) {
   return <View style={[styles.panel, style]} {...props} />;
+}
+
+/** Under a list that is longer than the picture. `noun` is a plural, such as "partite". */
+export function CutNote({ shown, total, noun }) {
+  if (shown === total) return null;
+
+  return (
+    <PosterText size={9} color={colors.secondary} align="center" style={styles.cutNote}>
+      {`${shown} ${noun} su ${total}: le altre sono nell'app`}
+    </PosterText>
+  );
 }
 
 /** The frame of a picture to share, in one of the `POSTER_FORMATS`. */
@@ -61,6 +73,7 @@ const styles = StyleSheet.create({
   title: { letterSpacing: 0.5, textTransform: "uppercase" },
   content: { flex: 1, justifyContent: "center" },
   foot: { height: FOOT_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
+  cutNote: { marginTop: space.tiny },
   panel: {
     borderRadius: radius.control,
     borderWidth: 1,

@@ -3,17 +3,22 @@ import { decidersOf } from "../../../functions/domain/match/deciders.js";
 import { formatDeciders } from "../../../functions/domain/match/resultLabels.js";
 import { isLive } from "../../../functions/domain/match/status.js";
 import { Row } from "../../components/Layout.js";
-import { Poster, PosterPanel, PosterText } from "../../components/sharing/Poster.js";
+import {
+  CUT_NOTE_HEIGHT,
+  CutNote,
+  Poster,
+  PosterPanel,
+  PosterText,
+} from "../../components/sharing/Poster.js";
 import { isLoser } from "../../football/matches/isLoser.js";
 import { formatRound, scoreLabelOf } from "../../football/matches/labels.js";
 import { useStatusLabel } from "../../football/matches/useStatusLabel.js";
 import { Crest } from "../../football/teams/Crest.js";
-import { colors, fonts, space, tint } from "../../theme/tokens.js";
+import { colors, fonts, tint } from "../../theme/tokens.js";
 import { partsOfDay } from "../../utils/dates.js";
 
 const MAX_MATCHES = 11;
 const MAX_ROW_HEIGHT = 56;
-const NOTE_HEIGHT = 18;
 
 function dayLabelOf(match) {
   const { weekday, day, month } = partsOfDay(match.day);
@@ -65,7 +70,7 @@ function Name({ team, hasLost, align }) {
 export function MatchdayPoster({ matches, format }) {
   const { name, season } = matches[0].competition;
   const shown = matches.slice(0, MAX_MATCHES);
-  const height = Math.min(MAX_ROW_HEIGHT, (format.room - NOTE_HEIGHT) / shown.length);
+  const height = Math.min(MAX_ROW_HEIGHT, (format.room - CUT_NOTE_HEIGHT) / shown.length);
   const crestSize = Math.min(26, height - 6);
   return (
     <Poster format={format} kicker={`${name} · ${season}`} title={formatRound(matches[0])}>
@@ -80,11 +85,7 @@ export function MatchdayPoster({ matches, format }) {
           </Row>
         ))}
       </PosterPanel>
-      {shown.length < matches.length && (
-        <PosterText size={9} color={colors.secondary} align="center" style={styles.note}>
-          {`${shown.length} partite su ${matches.length}: le altre sono nell'app`}
-        </PosterText>
-      )}
+      <CutNote shown={shown.length} total={matches.length} noun="partite" />
     </Poster>
   );
 }
@@ -100,5 +101,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: tint(colors.cyan, 0.1),
   },
-  note: { marginTop: space.tiny },
 });

@@ -1,6 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { Row } from "../../components/Layout.js";
-import { Poster, PosterPanel, PosterText } from "../../components/sharing/Poster.js";
+import {
+  CUT_NOTE_HEIGHT,
+  CutNote,
+  Poster,
+  PosterPanel,
+  PosterText,
+} from "../../components/sharing/Poster.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { colors, fonts, space, tint } from "../../theme/tokens.js";
 import { formatSigned } from "../../utils/numbers.js";
@@ -53,8 +59,9 @@ function TeamLine({ row, competition: { teams, zones, penalties }, height }) {
 }
 
 export function TablePoster({ competition, rows, title, format }) {
-  const shown = rows.filter(({ position }) => position !== null).slice(0, MAX_ROWS);
-  const room = format.room - HEADINGS_HEIGHT - space.tiny;
+  const ranked = rows.filter(({ position }) => position !== null);
+  const shown = ranked.slice(0, MAX_ROWS);
+  const room = format.room - HEADINGS_HEIGHT - CUT_NOTE_HEIGHT;
   const height = Math.min(MAX_ROW_HEIGHT, room / shown.length);
   return (
     <Poster format={format} kicker={`${competition.name} · ${competition.season}`} title={title}>
@@ -70,6 +77,7 @@ export function TablePoster({ competition, rows, title, format }) {
           <TeamLine key={row.teamId} row={row} competition={competition} height={height} />
         ))}
       </PosterPanel>
+      <CutNote shown={shown.length} total={ranked.length} noun="squadre" />
     </Poster>
   );
 }

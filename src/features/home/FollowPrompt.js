@@ -26,12 +26,6 @@ export function FollowPrompt() {
           subtitle="Dall'Eccellenza all'Under 14"
           onPress={() => navigation.navigate("Competitions")}
         />
-        <ListRow
-          icon="podium-outline"
-          title="I migliori della regione"
-          subtitle="Per annata, ruolo e provincia"
-          onPress={() => navigation.navigate("Leaderboard")}
-        />
       </ListCard>
     </>
   );

@@ -2,16 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import { IconButton } from "../../components/Button.js";
 import { Page } from "../../components/Page.js";
 import { TAGLINE, Wordmark } from "../../components/Wordmark.js";
+import { useEntitlement } from "../billing/useEntitlement.js";
 
 export function HomePage(props) {
   const navigation = useNavigation();
+  const { isSubscribed } = useEntitlement();
   const actions = (
     <>
-      <IconButton
-        icon="podium-outline"
-        label="Classifiche dei giocatori"
-        onPress={() => navigation.navigate("Leaderboard")}
-      />
+      {isSubscribed && (
+        <IconButton
+          icon="podium-outline"
+          label="Classifiche dei giocatori"
+          onPress={() => navigation.navigate("Leaderboard")}
+        />
+      )}
       <IconButton
         icon="trophy-outline"
         label="Competizioni e classifiche"
