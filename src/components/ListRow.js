@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, space } from "../theme/tokens.js";
+import { colors, sizes, space } from "../theme/tokens.js";
 import { Icon } from "./Icon.js";
 import { Row, Stack } from "./Layout.js";
 import { Text } from "./Text.js";
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.medium,
-    minHeight: 56,
+    minHeight: sizes.row,
     paddingVertical: space.small,
   },
 });

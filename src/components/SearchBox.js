@@ -17,7 +17,7 @@ export function SearchBox({ label, value, onChange, ...props }) {
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
-        style={styles.input}
+        style={[styles.input, value !== "" && styles.besideClear]}
         {...props}
       />
       <View style={styles.lens}>
@@ -38,7 +38,8 @@ export function SearchBox({ label, value, onChange, ...props }) {
 
 const styles = StyleSheet.create({
   box: { justifyContent: "center" },
-  input: { paddingLeft: 40, paddingRight: sizes.target },
+  input: { paddingLeft: 40 },
+  besideClear: { paddingRight: sizes.target },
   lens: { position: "absolute", left: space.medium, pointerEvents: "none" },
   clear: { position: "absolute", right: 0 },
 });

@@ -17,7 +17,7 @@ export default function LiveScreen({ navigation }) {
 
   return (
     <Page title="Diretta" subtitle={subtitle} query={list.everything}>
-      <MatchList list={list} showEvents empty={empty} />
+      <MatchList list={list} showEvents showCategories empty={empty} />
     </Page>
   );
 }

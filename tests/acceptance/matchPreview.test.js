@@ -63,7 +63,7 @@ beforeAll(async () => {
 test("anyone sees position, form and the meetings of every season, but not «L'avversario»", async () => {
   await aPhone({ link });
 
-  expect(await screen.findByText("1° · 9 punti")).toBeOnTheScreen();
+  expect(await screen.findByText("1ª · 9 punti")).toBeOnTheScreen();
   expect(screen.getByLabelText("Ultime partite: vinta, vinta, vinta")).toBeOnTheScreen();
   expect(
     await screen.findByLabelText("Borgo – Aurora 4–2, 18 ott 2020 · Promozione"),

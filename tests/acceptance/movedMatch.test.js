@@ -80,6 +80,7 @@ describe("a followed team's calendar, with no subscription,", () => {
     club = await aClub(editor);
     await send(editor, await club.aMatchIn(-3 * DAY), aResult(4, 2));
     await aPhone({ user: await aFollowerOf(club), link: "tribunetta://calendario" });
+    await tap(/^Filtra per competizione/);
     await tap("Calendario di una squadra");
     await tap("Eccellenza");
   });

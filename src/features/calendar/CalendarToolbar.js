@@ -1,25 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { addDays, dayOf, kickoffOf } from "../../../functions/domain/time.js";
 import { Button, IconButton } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
 import { Chip } from "../../components/Chips.js";
 import { Row } from "../../components/Layout.js";
+import { ListRow } from "../../components/ListRow.js";
 import { Sheet } from "../../components/Sheet.js";
 import { CompetitionFinder, CompetitionList } from "../../football/competitions/CompetitionList.js";
 import { useCompetitionBrowser } from "../../football/competitions/useCompetitionBrowser.js";
 import { useServices } from "../../hooks/useServices.js";
 import { space } from "../../theme/tokens.js";
 import { DayStrip } from "./DayStrip.js";
-import { TeamCalendarButton } from "./TeamCalendarButton.js";
+import { TeamFinder } from "./TeamFinder.js";
+
+const TEAM_CALENDAR = "Calendario di una squadra";
 
 /** `onChoose` gets a competition's id, or null for all of them. */
 function CompetitionFilterSheet({ isFiltered, onChoose, onClose }) {
+  const navigation = useNavigation();
   const browser = useCompetitionBrowser();
+  const [isFindingTeam, setIsFindingTeam] = useState(false);
+
+  function openTeamCalendar(team) {
+    onClose();
+    navigation.navigate("TeamCalendar", { teamId: team.id });
+  }
+
+  if (isFindingTeam) {
+    return (
+      <Sheet tall title={TEAM_CALENDAR} onClose={onClose}>
+        <TeamFinder onPick={openTeamCalendar} />
+      </Sheet>
+    );
+  }
+
+  const teamLink = (
+    <Card list>
+      <ListRow icon="shirt-outline" title={TEAM_CALENDAR} onPress={() => setIsFindingTeam(true)} />
+    </Card>
+  );
   return (
     <Sheet tall title="Scegli la competizione" onClose={onClose}>
       <CompetitionFinder browser={browser} />
       <View style={styles.list}>
-        <CompetitionList browser={browser} onPress={(competition) => onChoose(competition.id)} />
+        <CompetitionList
+          browser={browser}
+          header={teamLink}
+          onPress={(competition) => onChoose(competition.id)}
+        />
       </View>
       {isFiltered && (
         <Button
@@ -95,7 +125,6 @@ export function CalendarToolbar({ calendar }) {
     <>
       <Row gap={0} style={styles.controls}>
         <CompetitionFilter calendar={calendar} />
-        <TeamCalendarButton />
         <IconButton repeats icon="chevron-back" label="Settimana precedente" onPress={moveBy(-7)} />
         <DayPickerButton day={day} onChange={chooseDay} />
         <IconButton

@@ -162,6 +162,7 @@ function TableViews({ competition }) {
         onChange={setChosen}
       />
       <Content competition={competition} view={view} />
+      {view.value === "all" && <Forecast stages={competition.forecast} teams={competition.teams} />}
     </>
   );
 }
@@ -183,7 +184,6 @@ export function TableTab({ competition }) {
   return (
     <ScrollArea onRefresh={refresh}>
       <TableViews competition={competition} />
-      <Forecast stages={competition.forecast} teams={competition.teams} />
       <CompetitionLinks competitionId={competition.id} />
     </ScrollArea>
   );

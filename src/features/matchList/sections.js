@@ -8,6 +8,10 @@ export function matchCountOf(competitions) {
   return competitions.reduce((total, { matchCount }) => total + matchCount, 0);
 }
 
+export function hasManyMatches(competitions) {
+  return matchCountOf(competitions) > MAX_MATCHES_UNFOLDED;
+}
+
 /** The `options` of the categories that play, and the `value` that applies: null once `choice` does not play. */
 export function categoryFilterOf(competitions, choice) {
   const playing = CATEGORIES.filter((value) =>
@@ -35,7 +39,7 @@ export function sectionsOf(competitions, { category, followedSeriesIds, choices 
       return { ...competition, isFollowed: followedSeriesIds.includes(competition.seriesId) };
     })
     .sort(followedThenListOrder);
-  const areAllOpen = shown.length === 1 || matchCountOf(competitions) <= MAX_MATCHES_UNFOLDED;
+  const areAllOpen = shown.length === 1 || !hasManyMatches(competitions);
 
   return shown.map((section, index) => {
     const startsOpen = areAllOpen || (section.isFollowed && index < MAX_FOLLOWED_UNFOLDED);

@@ -5,7 +5,7 @@ import { Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useOtherApp } from "../../components/useOtherApp.js";
-import { colors, space } from "../../theme/tokens.js";
+import { colors, sizes, space } from "../../theme/tokens.js";
 
 /** A match's `place`, which opens the phone's maps. */
 export function DirectionsRow({ place, homeTeam }) {
@@ -28,16 +28,10 @@ export function DirectionsRow({ place, homeTeam }) {
       <Stack grow gap={2}>
         <Text variant="strong">{name}</Text>
         {details ? <Text variant="meta">{details}</Text> : null}
+        <Text variant="pill" color={colors.cyan}>
+          {action}
+        </Text>
       </Stack>
-      <Text
-        variant="pill"
-        color={colors.cyan}
-        align="right"
-        maxFontSizeMultiplier={1.15}
-        style={styles.action}
-      >
-        {action}
-      </Text>
       <Icon name="navigate" size={16} />
     </Touchable>
   );
@@ -48,8 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.medium,
-    minHeight: 56,
+    minHeight: sizes.row,
     paddingVertical: space.small,
   },
-  action: { width: 74, marginHorizontal: -space.tiny },
 });

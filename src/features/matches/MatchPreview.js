@@ -9,6 +9,7 @@ import { ErrorNotice } from "../../components/Notice.js";
 import { tableSource } from "../../football/competitions/queries.js";
 import { SuspensionsCard } from "../../football/discipline/SuspensionsCard.js";
 import { FormChips } from "../../football/results/FormChips.js";
+import { formatPosition } from "../../football/results/labels.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { countOf } from "../../utils/numbers.js";
@@ -36,7 +37,7 @@ function FormCard({ match }) {
           role="link"
           leading={<Crest team={team} />}
           title={team.shortName}
-          subtitle={`${row.position}° · ${countOf(row.points, "punto", "punti")}`}
+          subtitle={`${formatPosition(row.position)} · ${countOf(row.points, "punto", "punti")}`}
           trailing={<FormChips form={row.form} />}
           onPress={() => navigation.navigate("Team", { teamId: team.id, competitionId })}
         />

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { halfTimeScoreOf } from "../../../functions/domain/match/events.js";
 import { placeOf } from "../../../functions/domain/teams/ground.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
@@ -8,12 +7,7 @@ import { Notice } from "../../components/Notice.js";
 import { ScrollArea } from "../../components/Page.js";
 import { Segments } from "../../components/Segments.js";
 import { Text } from "../../components/Text.js";
-import {
-  scoreNoteOf,
-  formatScore,
-  moveNoteOf,
-  resumptionNoteOf,
-} from "../../football/matches/labels.js";
+import { scoreNoteOf, moveNoteOf, resumptionNoteOf } from "../../football/matches/labels.js";
 import { Scoreboard } from "../../football/matches/Scoreboard.js";
 import { useMatchEvents } from "../../football/matches/useMatch.js";
 import { useToday } from "../../hooks/useNow.js";
@@ -35,20 +29,14 @@ const TABS = [
 const MEDIA = { value: "media", label: "Media" };
 const MEDIA_WITH_PHOTOS = { ...MEDIA, icon: "camera", spokenLabel: "Media, con foto" };
 
-/** The scoreboard, with the competition and the ground under it. */
-function MatchHeader({ match, events }) {
+/** The scoreboard, with the competition under it and, until kick-off, the ground. */
+function MatchHeader({ match }) {
   const navigation = useNavigation();
   const { competitionId, competition } = match;
-  const place = placeOf(match);
+  const place = match.homeScore === null && placeOf(match);
   const note = resumptionNoteOf(match) ?? scoreNoteOf(match);
-  const halfTimeScore = events && match.status !== "halftime" && halfTimeScoreOf(match, events);
   return (
     <Scoreboard match={match}>
-      {halfTimeScore && (
-        <Text variant="meta" align="center">
-          {`Primo tempo ${formatScore(halfTimeScore)}`}
-        </Text>
-      )}
       {note ? (
         <Text variant="pill" color={colors.amber} align="center">
           {note}
@@ -82,7 +70,7 @@ export function MatchTabs({ match, tab, onChange }) {
           {moveNote}
         </Notice>
       ) : null}
-      <MatchHeader match={match} events={events.data} />
+      <MatchHeader match={match} />
       <Segments options={tabs} value={tab} onChange={onChange} />
     </>
   );

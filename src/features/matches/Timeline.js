@@ -83,7 +83,6 @@ export function Timeline({ match, events }) {
 
   return (
     <>
-      {!updates && <MissingUpdates count={updateCount} query={query} />}
       <Card style={styles.card}>
         <Stack gap={space.small}>
           <View style={styles.spine} />
@@ -92,6 +91,7 @@ export function Timeline({ match, events }) {
           ))}
         </Stack>
       </Card>
+      {!updates && <MissingUpdates count={updateCount} query={query} />}
     </>
   );
 }

@@ -1,8 +1,20 @@
+import { halfTimeScoreOf } from "../../../functions/domain/match/events.js";
 import { isCalledOff, isToBePlayed } from "../../../functions/domain/match/resultEntry.js";
+import { placeOf } from "../../../functions/domain/teams/ground.js";
 import { EmptyState } from "../../components/EmptyState.js";
+import { ListCard } from "../../components/ListCard.js";
+import { ListRow } from "../../components/ListRow.js";
 import { QueryState } from "../../components/QueryState.js";
+import { formatScore } from "../../football/matches/labels.js";
+import { DirectionsRow } from "./DirectionsRow.js";
 import { MatchPreview } from "./MatchPreview.js";
 import { Timeline } from "./Timeline.js";
+
+const NO_EVENTS = {
+  icon: "football-outline",
+  title: "Nessun evento",
+  sentence: "Per questa partita non risultano gol né cartellini.",
+};
 
 function whyNothingHappened(match) {
   if (match.awarded) {
@@ -23,6 +35,20 @@ function whyNothingHappened(match) {
   return { icon: "time-outline", title: "Ancora nessun evento", sentence };
 }
 
+function Details({ match, events }) {
+  const halfTimeScore = events && halfTimeScoreOf(match, events);
+  const place = placeOf(match);
+
+  return (
+    <ListCard>
+      {halfTimeScore && (
+        <ListRow icon="time-outline" title={`Primo tempo ${formatScore(halfTimeScore)}`} />
+      )}
+      {place && <DirectionsRow place={place} homeTeam={match.homeTeam} />}
+    </ListCard>
+  );
+}
+
 /** `events` is the query of the match's events. */
 export function TimelineTab({ match, events }) {
   if (match.homeScore === null) {
@@ -35,16 +61,14 @@ export function TimelineTab({ match, events }) {
       </>
     );
   }
-  if (events.data?.length === 0) {
-    return (
-      <EmptyState
-        icon="football-outline"
-        title="Nessun evento"
-        sentence="Per questa partita non risultano gol né cartellini."
-      />
-    );
-  }
   return (
-    <QueryState query={events}>{(data) => <Timeline match={match} events={data} />}</QueryState>
+    <>
+      <QueryState query={events}>
+        {(data) =>
+          data.length > 0 ? <Timeline match={match} events={data} /> : <EmptyState {...NO_EVENTS} />
+        }
+      </QueryState>
+      <Details match={match} events={events.data} />
+    </>
   );
 }

@@ -169,7 +169,8 @@ function KeyEvent({ match }) {
  */
 export const MatchRow = memo(function MatchRow({ match, compact, showEvents, onPress, ...shown }) {
   const navigation = useNavigation();
-  const scoreWidth = (compact ? COMPACT_SCORE_WIDTH : SCORE_WIDTH) * useTextScale();
+  const minWidth = compact ? COMPACT_SCORE_WIDTH : SCORE_WIDTH;
+  const scoreWidth = { minWidth, maxWidth: minWidth * useTextScale() };
   const statusLabel = useStatusLabel(match);
   const today = useToday();
   const caption = captionOf(match, today, shown);
@@ -197,7 +198,7 @@ export const MatchRow = memo(function MatchRow({ match, compact, showEvents, onP
           statusLabel={statusLabel}
           compact={compact}
           variant={compact || match.status === "scheduled" ? "smallFigure" : "figure"}
-          style={[!compact && styles.score, { width: scoreWidth }]}
+          style={[!compact && styles.score, scoreWidth]}
         />
       </Row>
       <TieNotes match={match} />
