@@ -3,11 +3,18 @@ import { colors, radius, space } from "../theme/tokens.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
 
-/** With `onPress` the whole card is a button. A `list` card holds rows that bring their own room. */
-export function Card({ title, list, onPress, style, children, ...props }) {
+/**
+ * With `onPress` the whole card is a button. A `list` card holds rows that bring their own room, and
+ * the rows of a `flush` one run from edge to edge.
+ */
+export function Card({ title, list, flush, onPress, style, children, ...props }) {
   const Container = onPress ? Touchable : View;
   return (
-    <Container onPress={onPress} style={[styles.card, list && styles.list, style]} {...props}>
+    <Container
+      onPress={onPress}
+      style={[styles.card, list && styles.list, flush && styles.flush, style]}
+      {...props}
+    >
       {title ? (
         <Text variant="cardTitle" role="heading" style={list && styles.listTitle}>
           {title}
@@ -30,5 +37,6 @@ const styles = StyleSheet.create({
     gap: space.medium,
   },
   list: { paddingVertical: space.tiny, gap: 0 },
+  flush: { padding: 0, gap: 0, overflow: "hidden" },
   listTitle: { paddingTop: space.medium, paddingBottom: space.tiny },
 });

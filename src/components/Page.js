@@ -25,7 +25,7 @@ function Header({ title, subtitle, actions, closeLabel, isTab }) {
         <Text
           variant={isTab ? "title" : "heading"}
           role="heading"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.15}
         >
           {title}

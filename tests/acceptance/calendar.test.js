@@ -143,7 +143,7 @@ describe("the whole calendar, on a Wednesday between two Sundays of matches", ()
   });
 
   test("offers the next day with matches", async () => {
-    expect(await findRow("Prossime partite: domenica 21 marzo 1971")).toBeOnTheScreen();
+    expect(await findRow("Partite successive: domenica 21 marzo 1971")).toBeOnTheScreen();
   });
 
   test("leads back to the last matches, however many weeks ago", async () => {

@@ -10,7 +10,7 @@ beforeAll(async () => {
   editor = await backend.anEditor();
   const { teams, aMatch } = await aLeague(editor);
   const playerId = await aPlayer(editor, teams.Aurora);
-  const matchId = await aMatch();
+  const matchId = await aMatch("Aurora", "Borgo", { venue: "Oratorio" });
   const goal = anEvent("goal", teams.Aurora, { minute: 45, addedTime: 2, playerId });
   await send(editor, matchId, { type: "start" }, goal, { type: "finish" });
   link = `tribunetta://partita/${matchId}`;
@@ -21,6 +21,12 @@ test("a link opens a match with its score and its timeline", async () => {
 
   expect(await screen.findByText("1–0")).toBeOnTheScreen();
   expect(await screen.findByLabelText("45+2', Gol · 1–0, Mario Rossi, Aurora")).toBeOnTheScreen();
+});
+
+test("a match that has begun still leads to its ground", async () => {
+  await aPhone({ link });
+
+  expect(await screen.findByLabelText("Cerca sulla mappa, Oratorio")).toBeOnTheScreen();
 });
 
 test.each([

@@ -10,6 +10,7 @@ import {
   aRound,
   aStagedCompetition,
   team,
+  winnerOf,
 } from "../support/stages.js";
 
 test("the usual play-off is added in one form, and fills itself up to its final", async () => {
@@ -120,6 +121,39 @@ test("a goal in a live tie reaches the open bracket", async () => {
   await send(editor, id, anEvent("goal", cup.teams.Borgo));
 
   expect(await screen.findByLabelText(/In corso, 0 a 1$/)).toBeOnTheScreen();
+});
+
+describe("when a result ends the round that a bracket opened on,", () => {
+  let endSemiFinal;
+
+  beforeEach(async () => {
+    const editor = await backend.anEditor();
+    const fields = { formula: "cup", teamNames: ["Aurora", "Borgo", "Colle"] };
+    const cup = await aStagedCompetition(backend, editor, fields);
+    const semi = [team(cup.teams.Aurora), team(cup.teams.Borgo)];
+    const final = [winnerOf("semi"), team(cup.teams.Colle)];
+    const rounds = [aRound("Semifinale", { semi }), aRound("Finale", { final })];
+    await cup.savePlan({ stages: [aKnockOut(...rounds)] });
+    const { id } = await cup.findMatch("Aurora–Borgo");
+    endSemiFinal = () => send(editor, id, aResult(2, 0));
+    await aPhone({ link: `tribunetta://competizione/${cup.id}` });
+    await screen.findByRole("radio", { name: "Semifinale", checked: true });
+  });
+
+  test("it stays on that round, with the result", async () => {
+    await endSemiFinal();
+
+    expect(await screen.findByLabelText(/Aurora contro Borgo, 2 a 0/)).toBeOnTheScreen();
+  });
+
+  test("it opens on the next round the next time, though the phone's copy is behind", async () => {
+    await tap("Marcatori", "tab");
+    await endSemiFinal();
+
+    await tap("Tabellone", "tab");
+
+    expect(await screen.findByLabelText(/^Finale: Aurora contro Colle/)).toBeOnTheScreen();
+  });
 });
 
 test("a correction that reaches a match already played is put to the owner in Redazione", async () => {

@@ -71,6 +71,16 @@ test("a table's picture lists its teams in order", async () => {
   expect(names.map(({ props }) => props.children)).toEqual(["Aurora", "Colle", "Borgo"]);
 });
 
+test("a table too long for its picture says how many teams it shows", async () => {
+  const teamNames = Array.from({ length: 23 }, (_, index) => `Aurora ${1900 + index}`);
+  const { id } = await aLeague(editor, { teamNames });
+  await aPhone({ link: `${LINK_URL}/competizione/${id}` });
+
+  await tap("Condividi la classifica");
+
+  expect((await findPicture()).getByText(/^22 squadre su 23/)).toBeOnTheScreen();
+});
+
 test.each([
   [1, "Borgo"],
   [2, "Colle"],

@@ -57,7 +57,7 @@ function EmptyDay({ calendar }) {
       </View>
       <Row gap={space.medium} style={styles.offers}>
         <DayOffer title="Partite precedenti" day={daysAround.previous} onChoose={chooseDay} />
-        <DayOffer title="Prossime partite" day={daysAround.next} onChoose={chooseDay} />
+        <DayOffer title="Partite successive" day={daysAround.next} onChoose={chooseDay} />
       </Row>
     </View>
   );

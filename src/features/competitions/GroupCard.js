@@ -35,7 +35,7 @@ export function GroupCard({ group, stage, competition }) {
   const markedPlaces = qualifyingPlaces.length < table.length ? qualifyingPlaces : [];
 
   return (
-    <Card style={styles.table}>
+    <Card flush style={styles.table}>
       <TableHeadings name={name} columns={columns} />
       {table.map((row) => (
         <TableRow
@@ -57,6 +57,6 @@ export function GroupCard({ group, stage, competition }) {
 }
 
 const styles = StyleSheet.create({
-  table: { padding: 0, paddingTop: space.medium, gap: 0, overflow: "hidden" },
+  table: { paddingTop: space.medium },
   notes: { padding: space.medium },
 });

@@ -58,10 +58,10 @@ function Outcome({ match, height }) {
   );
 }
 
-function Name({ team, hasLost, align }) {
+function Name({ team, hasLost, size, align }) {
   const color = hasLost ? colors.secondary : colors.text;
   return (
-    <PosterText size={11} color={color} align={align} numberOfLines={2} style={styles.name}>
+    <PosterText size={size} color={color} align={align} numberOfLines={2} style={styles.name}>
       {team.shortName}
     </PosterText>
   );
@@ -72,16 +72,22 @@ export function MatchdayPoster({ matches, format }) {
   const shown = matches.slice(0, MAX_MATCHES);
   const height = Math.min(MAX_ROW_HEIGHT, (format.room - CUT_NOTE_HEIGHT) / shown.length);
   const crestSize = Math.min(26, height - 6);
+  const nameSize = Math.min(11, height / 3);
   return (
     <Poster format={format} kicker={`${name} · ${season}`} title={formatRound(matches[0])}>
       <PosterPanel>
         {shown.map((match, index) => (
           <Row key={match.id} gap={6} style={[styles.line, index > 0 && styles.ruled, { height }]}>
-            <Name team={match.homeTeam} hasLost={isLoser("home", match)} align="right" />
+            <Name
+              size={nameSize}
+              team={match.homeTeam}
+              hasLost={isLoser("home", match)}
+              align="right"
+            />
             <Crest team={match.homeTeam} size={crestSize} />
             <Outcome match={match} height={height} />
             <Crest team={match.awayTeam} size={crestSize} />
-            <Name team={match.awayTeam} hasLost={isLoser("away", match)} />
+            <Name size={nameSize} team={match.awayTeam} hasLost={isLoser("away", match)} />
           </Row>
         ))}
       </PosterPanel>

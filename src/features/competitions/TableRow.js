@@ -83,8 +83,10 @@ export function useTableColumns(view) {
   const scaled = (column) => ({ ...column, width: column.width * textScale });
   const hasRoom = width / textScale >= MIN_FULL_TABLE_WIDTH;
   if (view === "form") return hasRoom ? [scaled(POINTS), FORM] : [FORM];
-  if (view === "live")
-    return [MOVE, LIVE_SCORE, POINTS, ...(hasRoom ? [PLAYED, GOALS] : [])].map(scaled);
+  if (view === "live") {
+    const totals = hasRoom ? [PLAYED, GOALS] : [];
+    return [MOVE, LIVE_SCORE, POINTS, ...totals].map(scaled);
+  }
 
   const outcomes = hasRoom ? OUTCOME_COUNTS : [];
   return [POINTS, PLAYED, ...outcomes, GOALS].map(scaled);

@@ -60,7 +60,7 @@ function Table({ competition, view, rows, heading }) {
 
   return (
     <>
-      <Card style={[styles.table, !heading && styles.withoutHeading]}>
+      <Card flush style={[styles.table, !heading && styles.withoutHeading]}>
         {heading}
         <TableHeadings columns={columns} />
         {rows.map((row) => (
@@ -190,7 +190,7 @@ export function TableTab({ competition }) {
 }
 
 const styles = StyleSheet.create({
-  table: { padding: 0, paddingVertical: space.tiny, gap: 0, overflow: "hidden" },
+  table: { paddingVertical: space.tiny },
   withoutHeading: { paddingTop: space.medium },
   liveHeading: { paddingHorizontal: space.medium, paddingVertical: space.small },
   legendEntry: { marginRight: space.medium },

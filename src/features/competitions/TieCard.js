@@ -44,7 +44,11 @@ function spokenTieOf({ name, sides, legs, winnerId }, note, teams, today) {
 function LegStatus({ leg }) {
   const label = legStatusOf(leg, useToday());
   if (leg.status === "live") return <Pill label={label} color={colors.red} pulsing />;
-  return <Text variant="meta">{label}</Text>;
+  return (
+    <Text variant="meta" align="center">
+      {label}
+    </Text>
+  );
 }
 
 /** One side's goals so far: in each leg once both are played, in all, and in the shoot-out. */
@@ -98,7 +102,7 @@ function ShownTie({ tie, round, teams, isHighlighted }) {
   const Body = onlyLeg?.matchId ? Touchable : View;
 
   return (
-    <Card style={[styles.card, isHighlighted && styles.highlighted]}>
+    <Card flush style={[styles.card, isHighlighted && styles.highlighted]}>
       <Body
         {...linkTo(onlyLeg)}
         aria-label={spokenTieOf(tie, note, teams, today)}
@@ -154,7 +158,7 @@ export function TieCard(card) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 0, gap: 0, overflow: "hidden" },
+  card: { flexGrow: 1 },
   highlighted: { borderColor: colors.cyan, borderTopColor: colors.cyan },
   body: { paddingVertical: 10 },
   inset: { paddingHorizontal: space.medium },

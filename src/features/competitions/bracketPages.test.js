@@ -37,6 +37,15 @@ test("a bracket opens on the round that is being played", () => {
   expect(currentPageOf(PAGES).label).toBe("Semifinali");
 });
 
+test("a bracket that is over opens on its final, not on the play-out after it", () => {
+  const pages = [
+    { label: "Finale", isOver: true, round: { prize: "title" } },
+    { label: "Play-out", isOver: true, round: { prize: "safety" } },
+  ];
+
+  expect(currentPageOf(pages).label).toBe("Finale");
+});
+
 test("ties whose winners meet are shown together", () => {
   expect(idsOf(branchesOf(PAGES[0], PAGES))).toEqual(["AB+GH", "CD+EF"]);
 });

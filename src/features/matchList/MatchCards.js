@@ -79,7 +79,7 @@ export function CompetitionCard({ section, showEvents, setOpen }) {
   const tab = matches[0]?.stage && "bracket";
 
   return (
-    <Card style={styles.card}>
+    <Card flush>
       <Row gap={0}>
         <Heading section={section} round={onlyRound} onPress={() => setOpen(id, !isOpen)} />
         {isOpen && (
@@ -108,7 +108,7 @@ export function CompetitionCard({ section, showEvents, setOpen }) {
 
 export function OwnMatchesCard({ matches, showEvents }) {
   return (
-    <Card style={styles.card}>
+    <Card flush>
       <Row style={styles.heading}>
         <Icon name="star" size={16} />
         <Text variant="cardTitle" role="heading">
@@ -121,7 +121,6 @@ export function OwnMatchesCard({ matches, showEvents }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, overflow: "hidden" },
   grow: { flex: 1 },
   heading: {
     flexDirection: "row",

@@ -25,7 +25,7 @@ const MAX_SCORER_LINES = { post: 4, story: 7 };
 const GOAL_NOTES = { penaltyGoal: " rig.", ownGoal: " aut." };
 
 /** "Mario Rossi 12', 70' rig.", or "Mario Rossi (4)" when the minutes are unknown or too many. */
-function scorerLineOf(goals) {
+function describeScorer(goals) {
   const [{ playerName, type }] = goals;
   if (goals.length <= 2 && goals.every(({ minute }) => minute !== null)) {
     const minutes = goals.map((goal) => formatMinute(goal) + (GOAL_NOTES[goal.type] ?? ""));
@@ -40,7 +40,7 @@ function scorerLinesOf(side, { match, events }, maxLines) {
     .filter((event) => isGoal(event) && event.playerId)
     .filter((goal) => scoringTeamId(goal, match) === teamIdOn(match, side))
     .sort((first, second) => first.minute - second.minute || first.addedTime - second.addedTime);
-  const lines = [...groupBy(goals, ({ playerId }) => playerId).values()].map(scorerLineOf);
+  const lines = [...groupBy(goals, ({ playerId }) => playerId).values()].map(describeScorer);
   if (lines.length <= maxLines) return lines;
   return [...lines.slice(0, maxLines - 1), `e altri ${lines.length - maxLines + 1} marcatori`];
 }

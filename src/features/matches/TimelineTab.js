@@ -36,7 +36,8 @@ function whyNothingHappened(match) {
 }
 
 function Details({ match, events }) {
-  const halfTimeScore = events && halfTimeScoreOf(match, events);
+  // A match that was covered live has this score in its timeline, at the whistle.
+  const halfTimeScore = match.clock === null && events && halfTimeScoreOf(match, events);
   const place = placeOf(match);
 
   return (

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: space.small },
   compactCard: { padding: space.small },
   sides: { alignItems: "flex-start" },
-  wideSides: { marginHorizontal: -space.medium, gap: space.gutter },
+  wideSides: { marginHorizontal: -space.small, gap: space.gutter },
   team: { flex: 1, alignItems: "center", gap: space.tiny },
   compactTeam: { paddingTop: space.tiny },
   crestBand: { height: CREST_BAND_HEIGHT, justifyContent: "center" },
