@@ -1,8 +1,5 @@
 import { hashKey } from "@tanstack/react-query";
-
-function eachOnce(lists) {
-  return [...new Map(lists.flat().map((item) => [item.id, item])).values()];
-}
+import { uniqueById } from "../../utils/uniqueById.js";
 
 function compareIds(first, second) {
   return first.id < second.id ? -1 : 1;
@@ -10,7 +7,7 @@ function compareIds(first, second) {
 
 /** The matches of several lists, each once, by kick-off. */
 export function mergeMatches(lists) {
-  return eachOnce(lists).sort(
+  return uniqueById(lists.flat()).sort(
     (first, second) => first.kickoff - second.kickoff || compareIds(first, second),
   );
 }
@@ -29,7 +26,7 @@ export function isAboutAny(item, topics) {
  * `pageSize` is left for the next page, since another source may hold something newer than it.
  */
 export function mergeFeedPages(pages, pageSize) {
-  return eachOnce(pages)
+  return uniqueById(pages.flat())
     .sort((first, second) => second.at - first.at || compareIds(second, first))
     .slice(0, pageSize);
 }
@@ -37,5 +34,5 @@ export function mergeFeedPages(pages, pageSize) {
 /** Whether the feed's first page is out of date, now that one of its sources starts with `items`. */
 export function changesFirstPage(firstPage, { topics, pageSize }, items) {
   const ofOtherSources = firstPage.filter((item) => !isAboutAny(item, topics));
-  return hashKey(mergeFeedPages([ofOtherSources, items], pageSize)) !== hashKey(firstPage);
+  return hashKey(mergeFeedPages([items, ofOtherSources], pageSize)) !== hashKey(firstPage);
 }

@@ -44,7 +44,7 @@ function useLiveNow(userId, topics) {
   );
   const wholeSources = areAllWanted && isOneFull ? liveOfCompetitionsSources(userId, topics) : [];
   const wholeQueries = useLiveQueries(wholeSources);
-  const lists = [...wholeQueries, ...queries].map(({ data }) => data ?? []);
+  const lists = [...queries, ...wholeQueries].map(({ data }) => data ?? []);
 
   return {
     queries,
@@ -62,7 +62,7 @@ function useAgenda(userId, topics, liveMatches) {
   const matchesOf = (queries) => queries.flatMap(({ data }) => data ?? []);
   const unsettled = matchesOf(unsettledQueries).filter((match) => !isCalledOff(match));
   const isLive = ({ id }) => liveMatches.some((match) => match.id === id);
-  const matches = mergeMatches([unsettled, matchesOf(nextQueries)]).filter(
+  const matches = mergeMatches([matchesOf(nextQueries), unsettled]).filter(
     (match) => !isLive(match),
   );
 

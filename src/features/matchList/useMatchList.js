@@ -10,12 +10,12 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { SAFETY_REFETCH } from "../../hooks/useFirestore.js";
 import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
 import { joinQueries } from "../../lib/joinQueries.js";
+import { uniqueById } from "../../utils/uniqueById.js";
 import { useFollows } from "../follows/useFollows.js";
 import { categoryFilterOf, sectionsOf } from "./sections.js";
 
 function distinctMatchesOf(queries) {
-  const matches = queries.flatMap(({ data }) => data ?? []);
-  return [...new Map(matches.map((match) => [match.id, match])).values()];
+  return uniqueById(queries.flatMap(({ data }) => data ?? []));
 }
 
 /**
