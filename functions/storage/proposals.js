@@ -1,5 +1,9 @@
 import { readerIdsOf } from "../domain/proposals/proposal.js";
 
+export function proposalRef(db, id) {
+  return db.collection("proposals").doc(id);
+}
+
 export function proposalsOf(db, matchId) {
   return db.collection("proposals").where("matchId", "==", matchId);
 }

@@ -138,6 +138,36 @@ describe("a correspondent's result", () => {
   });
 });
 
+describe("a scorer whose name a correspondent typed", () => {
+  let typed;
+
+  async function acceptAs(homeScore, awayScore) {
+    const { id } = await derby.proposalOf(derby.ofAurora);
+    await desk.call("proposals.accept", { id, score: { homeScore, awayScore } });
+  }
+
+  beforeEach(async () => {
+    const newPlayers = [derby.aNewScorer("Zanutto")];
+    const result = aClubResult(1, 0, { home: [newPlayers[0].id] });
+    await derby.sendResult(derby.ofAurora, result, { newPlayers });
+    [typed] = (await derby.proposalOf(derby.ofAurora)).newPlayers;
+  });
+
+  test("is not published if the desk keeps another result", async () => {
+    await send(desk, derby.matchId, aResult(0, 1));
+
+    await acceptAs(0, 1);
+
+    expect((await server.db.doc(`players/${typed.id}`).get()).exists).toBe(false);
+  });
+
+  test("is not published by an acceptance that is refused", async () => {
+    await expect(acceptAs(2, 0)).rejects.toThrow("ricontrolla la proposta");
+
+    expect((await server.db.doc(`players/${typed.id}`).get()).exists).toBe(false);
+  });
+});
+
 describe("a correspondent", () => {
   test("sends nothing for other clubs' matches", async () => {
     const other = await aCurrentLeague(desk, { teamNames: ["Colle", "Duomo"] });

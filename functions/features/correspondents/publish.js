@@ -10,7 +10,7 @@ import { randomId } from "../../lib/randomId.js";
 import { changeEntity } from "../../storage/changeEntities.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { withCurrentIds } from "../../storage/playerAliases.js";
-import { proposalsOf } from "../../storage/proposals.js";
+import { proposalRef, proposalsOf } from "../../storage/proposals.js";
 import { readPeople } from "../../storage/readMatches.js";
 
 const MAX_ACCEPTED = 100;
@@ -46,7 +46,7 @@ export async function withClubResults(source, state, proposals) {
 export function storeAsPublished({ db, now, reader: transaction }, proposals, decidedBy) {
   for (const proposal of proposals) {
     const accepted = { ...proposal, status: "accepted", decidedBy, decidedAt: now() };
-    const reference = db.collection("proposals").doc(proposal.id);
+    const reference = proposalRef(db, proposal.id);
     transaction.set(reference, proposal.newPlayers.length > 0 ? proposal : accepted);
   }
 }

@@ -17,6 +17,7 @@ import { dataOf, readAll } from "../../lib/documents.js";
 import { entityRef, readEntity } from "../../lib/entities.js";
 import { requireExistingUser, roleRef } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
+import { proposalRef } from "../../storage/proposals.js";
 import { readPeople } from "../../storage/readMatches.js";
 import { pendingProposalsOf, storeAsPublished, withClubResults } from "./publish.js";
 
@@ -85,7 +86,7 @@ async function receive(source, state, proposal) {
   const agreement = await readAgreement(source, state.match, proposal);
   const published = agreement && (await withClubResults(source, state, agreement));
   if (published) storeAsPublished(source, agreement, null);
-  else transaction.set(db.collection("proposals").doc(proposal.id), proposal);
+  else transaction.set(proposalRef(db, proposal.id), proposal);
   return published ?? state;
 }
 
@@ -95,7 +96,7 @@ export async function sendResult(context, request) {
   const senderId = await requireExistingUser(context, request);
   const input = parseInput(clubResultSchema, request.data);
   const { matchId, teamIds, command } = input;
-  const reference = db.collection("proposals").doc(derivedId(senderId, matchId, "club"));
+  const reference = proposalRef(db, derivedId(senderId, matchId, "club"));
 
   async function change(state, { transaction, snapshots: [role, earlier] }) {
     const source = { db, now, reader: transaction };

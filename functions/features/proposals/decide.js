@@ -2,6 +2,7 @@ import { scoreSchema, shootOutSchema } from "../../domain/match/commandSchema.js
 import { fullScoreOf } from "../../domain/match/deciders.js";
 import { isUnplayed } from "../../domain/match/resultEntry.js";
 import { haveSameFullScore } from "../../domain/match/resultLabels.js";
+import { isFromClub } from "../../domain/proposals/clubResults.js";
 import { netCommandsOf, outcomesOf } from "../../domain/proposals/outcomes.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idInputSchema, parseInput, z } from "../../domain/schema.js";
@@ -10,9 +11,12 @@ import { readOwned } from "../../lib/entities.js";
 import { requireEditor, requireOwner, requireOwnerOrDesk } from "../../lib/guards.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { withCurrentIds } from "../../storage/playerAliases.js";
+import { proposalRef } from "../../storage/proposals.js";
 import { readMatchState } from "../../storage/readMatches.js";
 import { addPlayerAtPitch } from "../newsroom/players/addPlayerAtPitch.js";
 import { readProposedPeople } from "./people.js";
+
+const CHANGED_MEANWHILE = "Nel frattempo qualcosa è cambiato: ricontrolla la proposta.";
 
 const acceptSchema = idInputSchema.extend({
   score: z.object({
@@ -22,10 +26,6 @@ const acceptSchema = idInputSchema.extend({
     shootOut: shootOutSchema.nullish(),
   }),
 });
-
-function proposalRef(db, id) {
-  return db.collection("proposals").doc(id);
-}
 
 function proposalFrom(snapshot) {
   return requireData(snapshot, "Questa proposta non esiste più.");
@@ -67,36 +67,53 @@ function requirePlayedMatch({ kind }, { state, leftOut }) {
   );
 }
 
+async function readOutcomeWith(score, source, state, stored) {
+  const proposal = await withCurrentIds(source, state.match, stored);
+  const people = await readProposedPeople(source, proposal);
+  const chosen = outcomesOf(state, proposal, { now: source.now(), people }).find((outcome) =>
+    haveSameFullScore(fullScoreOf(outcome.state.match), score),
+  );
+  if (!chosen) throw notPossibleNow(CHANGED_MEANWHILE);
+  requirePlayedMatch(proposal, chosen);
+  return chosen;
+}
+
+/** Nobody is added if the outcome is refused, and a club's scorer only if it keeps their goal. */
+async function addNewPlayers(context, request, { proposal, score, editorId }) {
+  const { matchId } = proposal;
+  const typed = proposal.newPlayers.filter(({ fields }) => fields);
+  if (typed.length === 0) return;
+
+  const state = await readMatchState(context.db, matchId);
+  requireOwner(state.match.ownerId, editorId);
+  const outcome = await readOutcomeWith(score, context, state, proposal);
+  const isNamed = ({ id }) => outcome.state.record.playerIds.includes(id);
+  for (const player of isFromClub(proposal) ? typed.filter(isNamed) : typed) {
+    await addPlayerAtPitch(context, { ...request, data: { ...player, matchId } });
+  }
+}
+
 /** The match's owner takes the outcome that has `score`, so no score is stored that they did not see. */
 export async function accept(context, request) {
   const { db, now } = context;
   const editorId = await requireEditor(context, request);
   const { id, score } = parseInput(acceptSchema, request.data);
   const reference = proposalRef(db, id);
-  const { matchId, newPlayers } = proposalFrom(await reference.get());
-
-  for (const player of newPlayers.filter(({ fields }) => fields)) {
-    await addPlayerAtPitch(context, { ...request, data: { ...player, matchId } });
-  }
+  const proposal = proposalFrom(await reference.get());
+  const { matchId, newPlayers } = proposal;
+  await addNewPlayers(context, request, { proposal, score, editorId });
 
   async function change(state, { transaction, snapshots: [snapshot] }) {
     requireOwner(state.match.ownerId, editorId);
-    const source = { db, reader: transaction };
-    const proposal = await withCurrentIds(source, state.match, proposalFrom(snapshot));
-    if (proposal.status === "accepted") return state;
+    const current = proposalFrom(snapshot);
+    if (current.status === "accepted") return state;
+    if (current.sentAt !== proposal.sentAt) throw notPossibleNow(CHANGED_MEANWHILE);
 
-    const people = await readProposedPeople(source, proposal);
-    const outcomes = outcomesOf(state, proposal, { now: now(), people });
-    const chosen = outcomes.find((outcome) =>
-      haveSameFullScore(fullScoreOf(outcome.state.match), score),
-    );
-    if (!chosen || proposal.newPlayers.length !== newPlayers.length) {
-      throw notPossibleNow("Nel frattempo qualcosa è cambiato: ricontrolla la proposta.");
-    }
-    requirePlayedMatch(proposal, chosen);
+    const source = { db, now, reader: transaction };
+    const outcome = await readOutcomeWith(score, source, state, { ...current, newPlayers: [] });
     const decision = { status: "accepted", decidedBy: editorId, decidedAt: now() };
     transaction.update(reference, { ...decision, newPlayers: withoutNames(newPlayers) });
-    return chosen.state;
+    return outcome.state;
   }
 
   await changeMatch({ ...context, cause: "proposal" }, matchId, change, [reference]);

@@ -8,6 +8,7 @@ import { requireEditor } from "../../lib/guards.js";
 import { differenceBetween } from "../../lib/matchDifference.js";
 import { withTeamsOf } from "../../storage/merges.js";
 import { withCurrentIds } from "../../storage/playerAliases.js";
+import { proposalRef } from "../../storage/proposals.js";
 import { readMatchState } from "../../storage/readMatches.js";
 import { readProposedPeople } from "./people.js";
 
@@ -21,7 +22,7 @@ async function readSendersProposals({ db, reader }, senderId, { matchId, kind })
   const stored = [];
   while (true) {
     const id = derivedId(senderId, matchId, kind, stored.length);
-    const snapshot = await reader.get(db.collection("proposals").doc(id));
+    const snapshot = await reader.get(proposalRef(db, id));
     const proposal = dataOf(snapshot);
     if (proposal) stored.push(proposal);
     if (!proposal || proposal.status === "pending") return { stored, reference: snapshot.ref };
