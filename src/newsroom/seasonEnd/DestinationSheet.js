@@ -30,7 +30,7 @@ export function DestinationSheet({ placement, placements, open, onChoose, onClos
       onClose={onClose}
     >
       <FlatList
-        data={[...options, NOWHERE]}
+        data={[NOWHERE, ...options]}
         keyExtractor={({ id }) => String(id)}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: { id, ...texts } }) => (
