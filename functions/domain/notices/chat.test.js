@@ -209,3 +209,30 @@ test("scorers in the sender's next message join their result", () => {
 test("a list of results under its own title is no comunicato", () => {
   expect(kindOf("RECUPERO\nColle 2 Union 1")).toBe("chat");
 });
+
+describe("among clubs that share words", () => {
+  function read(text, ...titles) {
+    const matches = titles.map((id) => {
+      const [home, away] = id.split(" v ");
+      return { id, date: "2026-11-15", home, away };
+    });
+    const competitions = [{ name: "Eccellenza", category: "eccellenza", matches }];
+    return proposalsFor(text, { today: "2026-11-16", competitions });
+  }
+
+  test.each([
+    ["Gialloneri - Real Torre 2-1", "Real Alba v Virtus Torre"],
+    ["Real Torre finita 2-1", "Real Alba v Virtus Torre"],
+    ["Gialloneri - Real Torre 2-1", "Real v Torre"],
+  ])("«%s» is no result of %s", (text, other) => {
+    expect(read(text, other, "Lago v Real Torre")).toMatchObject([
+      { kind: "doubt", candidates: ["Lago v Real Torre"] },
+    ]);
+  });
+
+  test("Torre 1921 is not Torre, where both exist", () => {
+    expect(read("Torre 1921 - Lago 2-1", "Torre v Lago", "Torre 1921 v Alba")).toMatchObject([
+      { kind: "doubt" },
+    ]);
+  });
+});

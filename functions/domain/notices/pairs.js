@@ -1,7 +1,7 @@
 import { nameKey } from "../search.js";
 import { preferring } from "./fixtures.js";
 import { BLANKS } from "./text.js";
-import { isFiller, isNumber } from "./words.js";
+import { isFiller, isNumber, isYear } from "./words.js";
 
 const MAX_TOKENS_BETWEEN = 9;
 const MAX_SPELLING_WORDS = 5;
@@ -24,7 +24,15 @@ function meetingsOf(first, second) {
   return first.name.homeFixturesByGuest.get(second.name) ?? [];
 }
 
-function pairsIn({ text, tokens, mentions }) {
+// "Real Torre" is one club, even on the day when Real Alba plays Virtus Torre.
+function areOneName(first, second, { tokens, mentions }) {
+  const covers = (other) => other.from <= first.from && other.to >= second.to;
+  const hasOpponent = [tokens[first.from - 1], tokens[second.to]].filter(Boolean).some(isNameLike);
+  return mentions.some(covers) && (hasOpponent || !first.isWhole || !second.isWhole);
+}
+
+function pairsIn(scanned) {
+  const { text, tokens, mentions } = scanned;
   const pairs = [];
   for (const first of mentions) {
     for (const second of mentions) {
@@ -32,11 +40,9 @@ function pairsIn({ text, tokens, mentions }) {
       if (tokens.slice(first.to, second.from).some(isNameLike)) continue;
       if (BLANKS.test(text.slice(tokens[first.from].end, tokens[second.from].start))) continue;
 
-      const covers = (other) => other.from <= first.from && other.to >= second.to;
-      const isOneName = !(first.isWhole && second.isWhole) && mentions.some(covers);
       const [fixtures, reversed] = [meetingsOf(first, second), meetingsOf(second, first)];
-      if (fixtures.length + reversed.length > 0) {
-        pairs.push({ first, second, fixtures, reversed, isOneName });
+      if (fixtures.length + reversed.length > 0 && !areOneName(first, second, scanned)) {
+        pairs.push({ first, second, fixtures, reversed });
       }
     }
   }
@@ -58,18 +64,28 @@ function mayBeAnother(mention, { neighbourAt, separator }, { tokens, mentions })
   };
 }
 
-function describePair({ first, second, isOneName }, scanned) {
+// "Torre 1921" may be Torre with its year, unless another club has just that name.
+function hasYearOfAnother(mention, { tokens, mentions }) {
+  const last = tokens[mention.to - 1];
+  const hasYear = ({ name }) => name.words.some(({ word }) => word === last.word);
+  const isRival = (other) => other.isWhole && other.from === mention.from && hasYear(other);
+  return isYear(last) && !hasYear(mention) && mentions.some(isRival);
+}
+
+function describePair({ first, second }, scanned) {
   const { tokens } = scanned;
   const before = { neighbourAt: first.from - 1, separator: tokens[first.from].follows };
   const after = { neighbourAt: second.to, separator: tokens[second.to]?.follows };
   const [start, end] = [mayBeAnother(first, before, scanned), mayBeAnother(second, after, scanned)];
   const lacksSuffix = [first, second].some((side) => side.lacksSuffix && !side.name.isLong);
-  const isUnclear = start.isOutdone || start.hasOtherWord || end.isOutdone || lacksSuffix;
+  const hasOtherYear = [first, second].some((side) => hasYearOfAnother(side, scanned));
+  const isUnclear =
+    start.isOutdone || start.hasOtherWord || end.isOutdone || lacksSuffix || hasOtherYear;
   const key = nameKey(scanned.text);
   return {
     isClear: !isUnclear && !end.hasOtherWord,
     // In a row of changes the ground may come straight after the second club.
-    isClearBeforeGround: !isUnclear && !isOneName,
+    isClearBeforeGround: !isUnclear,
     isWhole: first.isWhole && second.isWhole,
     isLiteral: key.includes(first.name.key + second.name.key),
   };
@@ -158,10 +174,15 @@ export function looseCandidates(scanned, isPossible) {
     mentions.some(
       (other) => other.from <= from && other.to >= to && other.to - other.from > to - from,
     );
+  const key = nameKey(scanned.text);
+  const literalLengthOf = ({ name }) => (key.includes(name.key) ? name.key.length : 0);
   const byLength = mentions
     .filter((mention) => !isInLonger(mention))
     .sort(
-      (one, other) => other.isWhole - one.isWhole || other.to - other.from - (one.to - one.from),
+      (one, other) =>
+        other.isWhole - one.isWhole ||
+        other.to - other.from - (one.to - one.from) ||
+        literalLengthOf(other) - literalLengthOf(one),
     );
   const fixtures = [...new Set(byLength.flatMap(({ name }) => name.fixtures.filter(isPossible)))];
   const candidates = fixtures.map((fixture) => {
