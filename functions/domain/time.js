@@ -26,6 +26,10 @@ export function addDays(day, days) {
   return new Date(Date.parse(day) + days * DAY).toJSON()?.slice(0, 10) ?? null;
 }
 
+export function daysBetween(earlier, later) {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY;
+}
+
 /** "dom 18 ott 2026": in words, so that a day and a month that were swapped are noticed. */
 export function spelledOut(day) {
   return DateTime.fromISO(day, { zone: "utc", locale: "it" }).toFormat("ccc d LLL yyyy");

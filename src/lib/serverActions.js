@@ -1,4 +1,6 @@
-import { MINUTE } from "../../functions/domain/time.js";
+import { INBOX_SECONDS } from "../../functions/domain/notices/limits.js";
+import { IMPORT_SECONDS } from "../../functions/domain/spreadsheets/limits.js";
+import { MINUTE, SECOND } from "../../functions/domain/time.js";
 import { tagsOf } from "./queryKeys.js";
 
 /** The kinds of data that each action changes. An action that is read as a query is in queryKeys.js. */
@@ -111,10 +113,19 @@ export const ACTION_TAGS = {
 /** The kinds of data of which other documents hold copies. The server refreshes those later. */
 export const COPIED_TAGS = ["competitions", "teams", "players"];
 
+const LONG_TIMEOUTS = {
+  "imports.previewSpreadsheet": 2 * MINUTE,
+  "imports.importSpreadsheet": IMPORT_SECONDS * SECOND,
+  "inbox.read": 3 * MINUTE,
+  "inbox.accept": 3 * MINUTE,
+  "inbox.acceptSanctions": 2 * MINUTE,
+  "inbox.undo": INBOX_SECONDS * SECOND,
+};
+
 /** A change at the desk, such as the season's end, may write thousands of documents. */
 export function timeoutOf(action) {
   const isDeskChange = action.startsWith("newsroom.") && action in ACTION_TAGS;
-  return isDeskChange ? 2 * MINUTE : undefined;
+  return isDeskChange ? 2 * MINUTE : LONG_TIMEOUTS[action];
 }
 
 /**

@@ -1,5 +1,5 @@
 import { unpackBracket } from "../../functions/domain/stages/publicBracket.js";
-import { anImporter } from "../support/importing.js";
+import { anImporter, dumpWithoutAcceptances } from "../support/importing.js";
 import { aLeague } from "../support/league.js";
 import { aServer } from "../support/server.js";
 import { setUpOnce } from "../support/setUpOnce.js";
@@ -63,10 +63,10 @@ describe("a cup's sheet", () => {
   });
 
   test("asks and changes nothing the second time", async () => {
-    const before = await server.dump();
+    const before = await dumpWithoutAcceptances(server);
 
     expect(await desk.save(DRAW)).toMatchObject({ added: 0, changed: 0 });
-    expect(await server.dump()).toEqual(before);
+    expect(await dumpWithoutAcceptances(server)).toEqual(before);
   });
 
   test("is finished by a later one that names the finalist", async () => {

@@ -1,4 +1,4 @@
-import { anImporter } from "../support/importing.js";
+import { anImporter, dumpWithoutAcceptances } from "../support/importing.js";
 import { aLeague, aTeam } from "../support/league.js";
 import { aPrintedCalendar } from "../support/printedCalendar.js";
 import { aServer } from "../support/server.js";
@@ -58,11 +58,11 @@ describe("each girone goes to its own competition", () => {
 
   test("and the same sheet again changes nothing", async () => {
     await inbox.save(TWO_CATEGORIES);
-    const before = await server.dump();
+    const before = await dumpWithoutAcceptances(server);
 
     await inbox.save(TWO_CATEGORIES);
 
-    expect(await server.dump()).toEqual(before);
+    expect(await dumpWithoutAcceptances(server)).toEqual(before);
   });
 
   test("and is not offered another girone's", async () => {

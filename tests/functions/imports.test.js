@@ -1,3 +1,4 @@
+import { dumpWithoutAcceptances } from "../support/importing.js";
 import { aLeague, anEvent, aPlayer, aTeam, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
 
@@ -73,20 +74,21 @@ describe("a calendar", () => {
 
   test("imported again changes nothing", async () => {
     await save("calendar", [PLAYED, TO_PLAY]);
-    const before = await server.dump();
+    const before = await dumpWithoutAcceptances(server);
 
     expect(await save("calendar", [PLAYED, TO_PLAY])).toEqual({
       newTeams: 0,
       added: 0,
       changed: 0,
     });
-    expect(await server.dump()).toEqual(before);
+    expect(await dumpWithoutAcceptances(server)).toEqual(before);
   });
 
   test("that was cut off is finished by importing it again", async () => {
     const runTransaction = server.db.runTransaction.bind(server.db);
     jest
       .spyOn(server.db, "runTransaction")
+      .mockImplementationOnce(runTransaction)
       .mockImplementationOnce(runTransaction)
       .mockRejectedValueOnce(new Error("cut off"));
     await expect(save("calendar", [PLAYED, TO_PLAY])).rejects.toThrow("cut off");

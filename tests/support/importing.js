@@ -43,3 +43,9 @@ export function anImporter(server, editor, input = {}) {
     findMatch: async (title) => (await stored("matches")).find((match) => titleOf(match) === title),
   };
 }
+
+/** Every stored document but the acceptance that each import leaves for its undo. */
+export async function dumpWithoutAcceptances(server) {
+  const documents = Object.entries(await server.dump());
+  return Object.fromEntries(documents.filter(([path]) => !path.startsWith("acceptances/")));
+}

@@ -99,3 +99,8 @@ export function nearestDay(days, day) {
   const distanceTo = (other) => Math.abs(Date.parse(other) - Date.parse(day));
   return distanceTo(previous) < distanceTo(next) ? previous : next;
 }
+
+/** With an odd number of teams, each rests once. */
+export function matchdaysInHalfOf(teamCount) {
+  return teamCount - 1 + (teamCount % 2);
+}

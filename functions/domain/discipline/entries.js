@@ -47,8 +47,8 @@ export function sanctionEntryOf(sanction) {
   return { teamId, playerId, name, role, day, ...termsOf(sanction) };
 }
 
-/** The `matches` or the `sanctions` of a discipline document, each with its id, oldest first. */
-export function listOf(entries = {}) {
+/** The `matches` or the `sanctions` of a discipline document, each with its id. */
+export function oldestFirst(entries = {}) {
   return Object.keys(entries)
     .sort()
     .map((id) => ({ ...entries[id], id }))

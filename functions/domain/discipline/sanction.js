@@ -2,7 +2,7 @@ import { daySchema } from "../match/fixture.js";
 import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
 import { wordsOf } from "../search.js";
 import { chosenTeamSchema } from "../teams/team.js";
-import { DAY } from "../time.js";
+import { daysBetween } from "../time.js";
 
 // A sanction is a decision of the sporting judge about one person, after their team's match of
 // `day`. It bans for some "matches", for some matches because of "yellows", or "until" a day. Or it
@@ -13,7 +13,7 @@ const KINDS_WITH_MATCHES = ["matches", "yellows"];
 const KINDS_WITH_YELLOWS = ["yellows", "warning"];
 
 // A notice files Saturday's and Monday's matches under Sunday's date.
-const SAME_ROUND = 2 * DAY;
+const SAME_ROUND_DAYS = 2;
 
 const orNull = (schema) => schema.nullable().default(null);
 
@@ -106,7 +106,7 @@ export function isOfPerson(sanction, { teamId, playerId, name, role = "player" }
 }
 
 export function isSameRound(day, otherDay) {
-  return Math.abs(Date.parse(day) - Date.parse(otherDay)) <= SAME_ROUND;
+  return Math.abs(daysBetween(day, otherDay)) <= SAME_ROUND_DAYS;
 }
 
 /** The one of the `stored` sanctions that answers the same deed. A match can bring a ban and a warning. */

@@ -1,6 +1,6 @@
 import { groupBy } from "../groupBy.js";
 import { compareNames } from "../search.js";
-import { listOf } from "./entries.js";
+import { oldestFirst } from "./entries.js";
 import { followIncidents } from "./personRecord.js";
 import { isOfPerson, personKeyOf } from "./sanction.js";
 
@@ -53,8 +53,8 @@ function withMissedMatches(bans, calendar) {
  * how many of the `played` matches the cards were `recorded`. With no `teamIds` it gives every team.
  */
 export function suspensionsOf(discipline, { today, matchId = null, teamIds = null }) {
-  const matches = listOf(discipline?.matches);
-  const deeds = deedsOf(matches, listOf(discipline?.sanctions));
+  const matches = oldestFirst(discipline?.matches);
+  const deeds = deedsOf(matches, oldestFirst(discipline?.sanctions));
   // A past match with no result may have been postponed, so it serves no ban yet.
   const calendar = matches.filter(
     ({ id, day, isPlayed }) => isPlayed || day >= today || id === matchId,

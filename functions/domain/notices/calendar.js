@@ -1,9 +1,10 @@
+import { matchdaysInHalfOf } from "../competitions/schedule.js";
 import { categoryOf, namesCompetition, scopeOf } from "../competitions/scope.js";
 import { nameKey } from "../search.js";
 import { tidyPlaceName } from "../spreadsheets/nameCells.js";
-import { addDays, mondayOf } from "../time.js";
+import { addDays, daysBetween, mondayOf } from "../time.js";
 import { boxesOf, splitPairings, teamNamesOf } from "./calendarCells.js";
-import { datesIn, daysBetween, linesOf, timesIn } from "./text.js";
+import { datesIn, linesOf, timesIn } from "./text.js";
 
 const MATCHDAY = /(?<![\d:.])(\d\d?) ?[aª^°]? ?G ?I ?O ?R ?N ?A ?T ?A/gi;
 const FIRST_DAY = /(?:\bANDATA ?:?|\bA\.) ?(\d\d?[/.] ?\d\d?[/.]\d+)/gi;
@@ -146,7 +147,7 @@ function rowsOf(pairings, grounds, allPrinted) {
   const groundsByTeam = new Map(grounds.map((ground) => [nameKey(names.get(ground.team)), ground]));
   const teamCount = new Set(playing.map((name) => nameKey(names.get(name)))).size;
   const lastPrinted = Math.max(...pairings.map(({ matchday }) => matchday));
-  const matchdaysInHalf = Math.max(lastPrinted, teamCount - 1 + (teamCount % 2));
+  const matchdaysInHalf = Math.max(lastPrinted, matchdaysInHalfOf(teamCount));
 
   return pairings.flatMap(({ row, matchday, sides, legs }) =>
     legs.map(({ day, time }, half) => {

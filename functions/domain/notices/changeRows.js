@@ -1,4 +1,5 @@
 import { namesCompetition, scopeOf } from "../competitions/scope.js";
+import { daysBetween } from "../time.js";
 import { isOfRound, preferring } from "./fixtures.js";
 import { scan } from "./mentions.js";
 import {
@@ -10,7 +11,7 @@ import {
 } from "./officialRows.js";
 import { isNameLike, pairingsIn } from "./pairs.js";
 import { among, DOUBTS, readingOf, saysNothingSure } from "./readings.js";
-import { blanked, BLANKS, DATE, datesIn, daysBetween, TIME, timesIn, withYears } from "./text.js";
+import { blanked, BLANKS, DATE, datesIn, TIME, timesIn, withYears } from "./text.js";
 import { isFiller } from "./words.js";
 
 // "A 2 R" or "23/01/2027 2 R" opens a row in most layouts, and "2R" closes it in another.

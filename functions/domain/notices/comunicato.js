@@ -1,6 +1,7 @@
 import { namesCompetition, scopeOf, withoutScopeWords } from "../competitions/scope.js";
 import { groupBy } from "../groupBy.js";
 import { readChangeRows } from "./changeRows.js";
+import { readCorrections } from "./corrections.js";
 import { BLOCK } from "./resultColumns.js";
 import { readResultRows } from "./resultRows.js";
 import { isSanctionText, readSanctionRows } from "./sanctionRows.js";
@@ -11,8 +12,8 @@ const SECTION_TITLES = {
   changes:
     /^((altre )?variazion[ei]|modifiche al (programma|calendario)|(gare di |programma )?recuper[oi]|ripetizione gar[ae]|anticipi|posticipi|spostament[oi])\b/i,
   discipline: /^((decisioni del )?giudice sportivo|giustizia sportiva|provvedimenti disciplinari)/i,
-  other:
-    /^(classific(a|he)|errata corrige|corte sportiva|tribunale|programma gare|prossimo turno)/i,
+  corrections: /^errata.corrige/i,
+  other: /^(classific(a|he)|corte sportiva|tribunale|programma gare|prossimo turno)/i,
 };
 
 const MAX_HEADING_LENGTH = 90;
@@ -76,7 +77,8 @@ function isDatedTitle(title) {
 
 /** The heading that holds after a line, or null if the line is no heading. */
 function headingAfter(heading, text) {
-  if (heading.section === "discipline" && isSanctionText(text)) return null;
+  const listsSanctions = ["discipline", "corrections"].includes(heading.section);
+  if (listsSanctions && isSanctionText(text)) return null;
 
   const [title] = titleOf(text).split(BLOCK);
   const [date] = datesIn(text);
@@ -130,12 +132,14 @@ function publicationDayOf(lines) {
 export function readComunicato(lines, circumstances) {
   const sections = groupBy(underHeadings(lines, circumstances), ({ heading }) => heading.section);
   const linesOf = (section) => sections.get(section) ?? [];
-  const publishedOn = publicationDayOf(lines);
+  const published = { ...circumstances, publishedOn: publicationDayOf(lines) };
+  const corrections = readCorrections(linesOf("corrections"), published);
   return {
     found: [
       ...readResultRows(linesOf("results"), circumstances),
       ...readChangeRows(linesOf("changes"), circumstances),
+      ...corrections.found,
     ],
-    sanctions: readSanctionRows(linesOf("discipline"), { ...circumstances, publishedOn }),
+    sanctions: [...readSanctionRows(linesOf("discipline"), published), ...corrections.sanctions],
   };
 }

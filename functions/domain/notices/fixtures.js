@@ -1,3 +1,4 @@
+import { matchdaysInHalfOf } from "../competitions/schedule.js";
 import { scopeOfCompetition } from "../competitions/scope.js";
 import { nameFrom, vocabularyOf } from "./mentions.js";
 
@@ -31,7 +32,7 @@ export function indexFixtures(competitions) {
   function addFixtures(competition) {
     const scope = scopeOfCompetition(competition);
     const teams = new Map(Object.entries(competition.teams).map(withNames));
-    const matchdaysInHalf = teams.size - 1 + (teams.size % 2);
+    const matchdaysInHalf = matchdaysInHalfOf(teams.size);
     for (const entry of competition.fixtures) {
       const [home, away] = [teams.get(entry.homeTeamId), teams.get(entry.awayTeamId)];
       if (!home || !away) continue;

@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_PDF_PAGES = 300;
 export const MAX_LINES = 30_000;
 export const MAX_LINE_LENGTH = 600;
-export const MAX_DECISIONS = 50;
+export const MAX_DECISIONS = 1000;
 export const INBOX_SECONDS = 540;
 
 export const TOO_MANY_LINES = "Il testo ha più di 30.000 righe: incolla solo quelle recenti.";

@@ -1,12 +1,12 @@
 import { fitsScope } from "../competitions/scope.js";
 import { defaultMatchLength } from "../teams/categories.js";
-import { mondayOf } from "../time.js";
+import { daysBetween, mondayOf } from "../time.js";
 import { fitsBirthYear } from "./birthYears.js";
 import { preferring } from "./fixtures.js";
 import { eitherWay, swapped } from "./messageText.js";
 import { looseCandidates } from "./pairs.js";
 import { among, doubtful, DOUBTS, readingOf } from "./readings.js";
-import { datesIn, daysBetween } from "./text.js";
+import { datesIn } from "./text.js";
 import { isNumber } from "./words.js";
 
 const RECENT_DAYS = 6;

@@ -1,8 +1,8 @@
 import { fitsScope, namesCompetition } from "../competitions/scope.js";
+import { daysBetween } from "../time.js";
 import { preferring } from "./fixtures.js";
 import { looseCandidates } from "./pairs.js";
 import { DOUBTS } from "./readings.js";
-import { daysBetween } from "./text.js";
 
 const LONGEST_MOVE_DAYS = 240;
 

@@ -1,3 +1,4 @@
+import { daysBetween } from "../time.js";
 import { isOfRound, preferring } from "./fixtures.js";
 import { scan } from "./mentions.js";
 import {
@@ -10,7 +11,7 @@ import {
 import { isNameLike, pairingsIn } from "./pairs.js";
 import { among, doubtful, DOUBTS, readingOf, resultOf, saysNothingSure } from "./readings.js";
 import { resultColumnsOf } from "./resultColumns.js";
-import { datesIn, daysBetween } from "./text.js";
+import { datesIn } from "./text.js";
 
 const NEAR_DAYS = 3;
 const RECENT_DAYS = 9;

@@ -177,6 +177,27 @@ test("a decision that is printed twice counts once", () => {
   expect(read(ONE_MATCH, ROSSI, ...HEADING, ONE_MATCH, ROSSI)).toMatchObject([{ matches: 1 }]);
 });
 
+describe("an errata corrige", () => {
+  test("offers each sanction that it lists as a doubt, with its team", () => {
+    expect(read("ERRATA CORRIGE", ONE_MATCH, ROSSI)).toMatchObject([
+      { kind: "doubt", text: ROSSI },
+      { kind: "doubt", teams: ["Aurora Calcio, Eccellenza"] },
+    ]);
+  });
+
+  test("in prose is a doubt that quotes the line about our team", () => {
+    const line = `La squalifica di ${ROSSI} si intende revocata.`;
+
+    expect(read("ERRATA CORRIGE", "Nel C.U. n. 40 c'è un refuso.", line)).toMatchObject([
+      { kind: "doubt", text: line },
+    ]);
+  });
+
+  test("about other clubs is passed over", () => {
+    expect(read("ERRATA CORRIGE", ONE_MATCH, "NERI UGO (ZAMBRONE)")).toEqual([]);
+  });
+});
+
 describe("in a roster", () => {
   function place(name, ...players) {
     const roster = players.map((id) => ({

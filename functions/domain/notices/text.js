@@ -1,5 +1,5 @@
 import { DateTime } from "luxon";
-import { DAY } from "../time.js";
+import { daysBetween } from "../time.js";
 
 const HALF_YEAR_DAYS = 182;
 const MONTHS = "gen feb mar apr mag giu lug ago set ott nov dic".split(" ");
@@ -70,8 +70,4 @@ export function timesIn(text) {
 /** A text with spaces in place of what a global pattern finds. All else keeps its position. */
 export function blanked(text, pattern) {
   return text.replace(pattern, (found) => " ".repeat(found.length));
-}
-
-export function daysBetween(earlier, later) {
-  return (Date.parse(later) - Date.parse(earlier)) / DAY;
 }

@@ -123,7 +123,7 @@ export function matchClubs(
     const { teamId, clubId, isLikely } = choose(name);
     const id = teamId ?? ownIdOf(name);
     matched.teamIdByName.set(name, id);
-    if (teamId && !isLikely) matched.spellings.push({ teamId, name });
+    if (teamId && !isLikely) matched.spellings.push({ teamId, text: splitTeamName(name).clubName });
     if (teamId) continue;
 
     const founder = matched.newTeams.find((team) => clubKeyOf(team.name) === clubKeyOf(name));

@@ -1,4 +1,4 @@
-import { DAY } from "../time.js";
+import { daysBetween } from "../time.js";
 
 // These take rows, matches and schedule entries alike.
 
@@ -13,7 +13,7 @@ export function playingIdsIn(fixtures) {
 
 /** NaN if either has no day, so that every comparison with it fails. */
 export function daysApart(first, second) {
-  return Math.abs(Date.parse(first.day) - Date.parse(second.day)) / DAY;
+  return Math.abs(daysBetween(first.day, second.day));
 }
 
 export function inOrderOfDays(fixtures) {

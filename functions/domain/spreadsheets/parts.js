@@ -1,10 +1,10 @@
+import { matchdaysInHalfOf } from "../competitions/schedule.js";
 import { namesCompetition, scopeOf } from "../competitions/scope.js";
 import { groupBy } from "../groupBy.js";
 import { nameKey, searchTermOf } from "../search.js";
 import { isBlank, shortened } from "./cells.js";
 import { bestSpellings, standInTypeOf } from "./clubs.js";
 import { tidyPlaceName } from "./nameCells.js";
-import { matchdaysInHalfOf } from "./returnHalf.js";
 import { spellsRound } from "./roundCells.js";
 
 // A part is what a spreadsheet holds for one competition: `{ name, scope, rows }`.

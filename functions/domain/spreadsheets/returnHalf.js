@@ -1,13 +1,9 @@
-import { fixtureKeyOf } from "../competitions/schedule.js";
+import { fixtureKeyOf, matchdaysInHalfOf } from "../competitions/schedule.js";
 import { groupBy } from "../groupBy.js";
 import { daysApart, pairKeyOf, playingIdsIn } from "./pairs.js";
 
 // Further apart than this, two dates are not those of one match that was moved.
 const LONGEST_MOVE_DAYS = 14;
-
-export function matchdaysInHalfOf(teamCount) {
-  return teamCount - 1 + (teamCount % 2);
-}
 
 const lastMatchdayOf = (fixtures) => Math.max(0, ...fixtures.map(({ matchday }) => matchday));
 const meetingKeyOf = (fixture) => `${fixture.matchday} ${pairKeyOf(fixture)}`;

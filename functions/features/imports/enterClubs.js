@@ -1,12 +1,11 @@
 import { competitionWith } from "../../domain/competitions/competition.js";
 import { notFound } from "../../domain/refusal.js";
-import { clubWith, foundClub, withSpelling } from "../../domain/teams/club.js";
+import { clubWith, foundClub } from "../../domain/teams/club.js";
 import { newTeamOf, splitTeamName, teamIn } from "../../domain/teams/team.js";
 import { versionAfter } from "../../domain/versioning.js";
 import { commitTransaction } from "../../lib/commit.js";
 import { readAll } from "../../lib/documents.js";
-import { entityRef, readEntity, readOwned } from "../../lib/entities.js";
-import { mapConcurrently } from "../../lib/mapConcurrently.js";
+import { entityRef, readOwned } from "../../lib/entities.js";
 import { storeEntity } from "../../storage/changeEntities.js";
 import { requireGrounds } from "./grounds.js";
 
@@ -61,23 +60,4 @@ export async function enterClubs(context, { competition, editorId, teamIdByName 
       competitionWith(stored, fields, [...found, ...created]),
     );
   });
-}
-
-/**
- * The editor's own clubs learn how this spreadsheet spells them, so the next one asks nothing.
- * Gives the `{ clubId, text }` of each new spelling.
- */
-export async function rememberSpellings(context, { spellings, editorId }) {
-  const learnt = await mapConcurrently(spellings, ({ teamId, name }) =>
-    commitTransaction(context, async (store) => {
-      const { clubId } = await readEntity(store, "team", teamId);
-      const club = await readEntity(store, "club", clubId);
-      const text = splitTeamName(name).clubName;
-      const after = withSpelling(club, text);
-      if (club.ownerId !== editorId || after === club) return [];
-      storeEntity(store, "club", club, after);
-      return [{ clubId, text }];
-    }),
-  );
-  return learnt.flat();
 }

@@ -2,13 +2,15 @@ import { invalidInput } from "../../domain/refusal.js";
 import { isUnanswered } from "../../domain/spreadsheets/questions.js";
 import { missingColumnsFaultOf, rowLabelOf } from "../../domain/spreadsheets/readWorksheets.js";
 import { planSchema } from "../../domain/stages/plan.js";
+import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { noteAccepted, openAcceptance } from "../../storage/acceptances.js";
 import { storeEntity } from "../../storage/changeEntities.js";
 import { rememberColumns } from "./columnNames.js";
 import { createMissing } from "./createMissing.js";
-import { enterClubs, rememberSpellings } from "./enterClubs.js";
+import { enterClubs } from "./enterClubs.js";
 import { createGrounds, usualGroundOf } from "./grounds.js";
 import { planImport } from "./planImport.js";
+import { rememberSpelling } from "./rememberSpelling.js";
 import { storePlayers } from "./rosterImport.js";
 import { storeCalendar } from "./storeCalendar.js";
 
@@ -58,17 +60,17 @@ async function storeTarget(context, kind, target) {
     ground: usualGroundOf(team.id, steps),
   }));
   const work = steps.filter(isWork);
-  const noteForUndo = (lists) => context.acceptanceId && noteAccepted(context, lists);
 
-  await noteForUndo(acceptedIn(target));
-  if (kind === "calendar") await noteForUndo(acceptedInCalendar(target));
+  await noteAccepted(context, acceptedIn(target));
+  if (kind === "calendar") await noteAccepted(context, acceptedInCalendar(target));
   await createMissing(context, "competitions", isNew ? [competition] : [], (store, missing) => {
     for (const made of missing) storeEntity(store, "competition", null, made);
   });
   const newGroundIds = await createGrounds(context, [...newTeams, ...work], editorId);
+  await noteAccepted(context, { newGroundIds });
   await enterClubs(context, target, newTeams);
   await STORERS[kind](context, target);
-  await noteForUndo({ newGroundIds, spellings: await rememberSpellings(context, target) });
+  await mapConcurrently(target.spellings, (spelling) => rememberSpelling(context, spelling));
 }
 
 export async function importSpreadsheet(context, request) {
@@ -78,8 +80,8 @@ export async function importSpreadsheet(context, request) {
   if (obstacle) throw invalidInput(obstacle);
 
   await rememberColumns(context.db, plan);
-  const storing = acceptanceId ? await openAcceptance(context, acceptanceId, editorId) : context;
-  for (const target of targets) await storeTarget(storing, reading.kind, target);
+  const accepting = await openAcceptance(context, acceptanceId, editorId);
+  for (const target of targets) await storeTarget(accepting, reading.kind, target);
   const countOf = (wanted) => steps.filter(({ outcome }) => outcome === wanted).length;
   return {
     newTeams: targets.flatMap(({ newTeams }) => newTeams).length,

@@ -1,31 +1,26 @@
 import { notPossibleNow } from "../../domain/refusal.js";
-import { idSchema, parseInput, requiredText, z } from "../../domain/schema.js";
+import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { isUnanswered } from "../../domain/spreadsheets/questions.js";
 import { seasonOf } from "../../domain/time.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readOwned } from "../../lib/entities.js";
 import { requireEditor } from "../../lib/guards.js";
+import { randomId } from "../../lib/randomId.js";
 import { readColumnNames } from "./columnNames.js";
 import { findTargets } from "./findTargets.js";
 import { planCalendar } from "./planCalendar.js";
 import { planClubs } from "./planClubs.js";
 import { readSource } from "./readSource.js";
 import { planPlayers } from "./rosterImport.js";
+import { sourceSchema } from "./source.js";
 
 const PLANNERS = { calendar: planCalendar, roster: planPlayers };
-
-const fileSchema = z
-  .object({ name: requiredText("Nome del file", 255), base64: z.string() })
-  .transform(({ name, base64 }) => ({ name, bytes: Buffer.from(base64, "base64") }));
 
 const inputSchema = z.object({
   competitionId: idSchema.nullish(),
   kind: z.enum(Object.keys(PLANNERS), "Scegli se importare il calendario o le rose.").nullish(),
-  source: z.union(
-    [z.object({ text: z.string() }), fileSchema],
-    "Scegli un file o incolla le celle.",
-  ),
-  acceptanceId: idSchema.nullish(),
+  source: sourceSchema,
+  acceptanceId: idSchema.default(randomId),
   answers: z.record(idSchema, idSchema).default({}),
 });
 

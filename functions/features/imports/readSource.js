@@ -3,15 +3,9 @@ import { isCalendar, readCalendars } from "../../domain/notices/calendar.js";
 import { invalidInput } from "../../domain/refusal.js";
 import { requireSpreadsheetSize } from "../../domain/spreadsheets/limits.js";
 import { readWorksheets } from "../../domain/spreadsheets/readWorksheets.js";
+import { isWorkbook } from "./source.js";
 import { decodeText, hasCalendarHeader, tableOfText } from "./textTable.js";
 import { worksheetsOfWorkbook } from "./workbookTable.js";
-
-const ZIP_SIGNATURE = "504b0304";
-
-// A file that came through a chat or a cloud drive may have lost its extension.
-function isWorkbook({ name, bytes }) {
-  return bytes.toString("hex", 0, 4) === ZIP_SIGNATURE || /\.xls[xm]$/i.test(name);
-}
 
 function readFederationCalendar(text) {
   const gironi = readCalendars(text);

@@ -6,16 +6,14 @@ import { MAX_DECISIONS } from "../../domain/notices/limits.js";
 import { commandsFor, standingOf, verdictOf } from "../../domain/notices/verdict.js";
 import { notPossibleNow, Refusal } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
-import { withSpelling } from "../../domain/teams/club.js";
-import { commitTransaction, withRefreshesJoined } from "../../lib/commit.js";
-import { readEntity } from "../../lib/entities.js";
+import { withRefreshesJoined } from "../../lib/commit.js";
 import { requireEditor } from "../../lib/guards.js";
 import { mapConcurrently } from "../../lib/mapConcurrently.js";
 import { randomId } from "../../lib/randomId.js";
 import { noteAccepted, openAcceptance } from "../../storage/acceptances.js";
-import { storeEntity } from "../../storage/changeEntities.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { readMatchState, readPeople } from "../../storage/readMatches.js";
+import { rememberSpelling } from "../imports/rememberSpelling.js";
 import { assignMatch } from "../newsroom/staff/coverage.js";
 import { send } from "../proposals/send.js";
 import { proposedIdOf } from "./items.js";
@@ -59,24 +57,12 @@ async function propose(accepting, request, { matchId, homeTeamId, awayTeamId }, 
   await noteAccepted(accepting, { proposals: [{ id, matchId }] });
 }
 
-/** Says whether the club learnt the spelling. Only its owner can teach it one. */
-async function rememberSpelling(accepting, { matchId, spelling: { teamId, text } }) {
-  const clubId = await commitTransaction(accepting, async (store) => {
-    const team = await readEntity(store, "team", teamId);
-    const club = await readEntity(store, "club", team.clubId);
-    const spelled = withSpelling(club, text);
-    if (club.ownerId !== accepting.callerId || spelled === club) return null;
-    return storeEntity(store, "club", club, spelled).id;
-  });
-  if (clubId) await noteAccepted(accepting, { spellings: [{ clubId, text, matchId }] });
-  return clubId !== null;
-}
-
 async function carryOut(accepting, request, decision) {
   const { db, now, callerId: editorId } = accepting;
+  const { matchId, spelling } = decision;
   if (decision.takesBack) await takeBack(accepting, request, decision);
 
-  const stored = await changeMatch(accepting, decision.matchId, async (state, { transaction }) => {
+  const stored = await changeMatch(accepting, matchId, async (state, { transaction }) => {
     if (state.match.ownerId !== editorId) return state;
     const commands = commandsOf(decision, state).map((command) => ({ ...command, id: randomId() }));
     const people = await readPeople(
@@ -88,8 +74,9 @@ async function carryOut(accepting, request, decision) {
   const proposed = stored.match.ownerId === editorId ? [] : commandsOf(decision, stored);
   if (proposed.length > 0) await propose(accepting, request, decision, proposed);
 
-  const namesATeam = stored.match.teamIds.includes(decision.spelling?.teamId);
-  const isSpellingKept = namesATeam && (await rememberSpelling(accepting, decision));
+  const namesATeam = stored.match.teamIds.includes(spelling?.teamId);
+  const isSpellingKept =
+    namesATeam && (await rememberSpelling(accepting, { ...spelling, matchId }));
   return { status: proposed.length > 0 ? "proposed" : "saved", isSpellingKept };
 }
 

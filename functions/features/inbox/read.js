@@ -1,9 +1,10 @@
 import { requireFileSize, requireTextSize } from "../../domain/notices/limits.js";
 import { kindOf, readNotice } from "../../domain/notices/readNotice.js";
 import { invalidInput } from "../../domain/refusal.js";
-import { parseInput, requiredText, z } from "../../domain/schema.js";
+import { parseInput, z } from "../../domain/schema.js";
 import { dayOf } from "../../domain/time.js";
 import { requireEditor } from "../../lib/guards.js";
+import { isWorkbook, sourceSchema } from "../imports/source.js";
 import { readCompetitions } from "./competitions.js";
 import { textOfFile } from "./fileText.js";
 import { itemsOf } from "./items.js";
@@ -11,27 +12,18 @@ import { sanctionItemsOf } from "./sanctionItems.js";
 
 const MAX_SHOWN_LENGTH = 200;
 
-const fileSchema = z
-  .object({ name: requiredText("Nome del file", 255), base64: z.string() })
-  .transform(({ name, base64 }) => ({ name, bytes: Buffer.from(base64, "base64") }));
-
-const inputSchema = z.object({
-  source: z.union(
-    [z.object({ text: z.string() }), fileSchema],
-    "Scegli un file o incolla un testo.",
-  ),
-});
+const inputSchema = z.object({ source: sourceSchema });
 
 function isSpreadsheetFile({ name, bytes }) {
   if (/\.(zip|docx?)$/i.test(name)) {
     throw invalidInput(`«${name}» non si può leggere: aprilo, copia il testo e incollalo qui.`);
   }
-  return /\.(csv|tsv|xls[xm]?|ods)$/i.test(name) || bytes.toString("hex", 0, 4) === "504b0304";
+  return /\.(csv|tsv|xls|ods)$/i.test(name) || isWorkbook({ name, bytes });
 }
 
 /**
  * What a comunicato or some messages would change, as `items`, and the lines `passedOver`. It
- * stores nothing, and the text goes nowhere but back to its editor.
+ * stores nothing, and the text goes nowhere but back to its editor. A "sheet" is left to the import.
  */
 export async function read(context, request) {
   const editorId = await requireEditor(context, request);
@@ -39,12 +31,13 @@ export async function read(context, request) {
   requireFileSize(source.bytes?.length);
   requireTextSize(source.text?.length);
 
-  const isWorkbook = source.bytes && isSpreadsheetFile(source);
-  const text = isWorkbook ? null : (source.text ?? (await textOfFile(source)));
-  if (text?.trim() === "") throw invalidInput("Il testo è vuoto.");
-  const kind = isWorkbook ? "sheet" : kindOf(text);
-  // The import reads a spreadsheet's own file again, and of any other file the text.
-  if (kind === "sheet") return { kind, text: source.bytes ? text : null };
+  if (source.bytes && isSpreadsheetFile(source)) return { kind: "sheet" };
+
+  const text = source.text ?? (await textOfFile(source));
+  if (text.trim() === "") throw invalidInput("Il testo è vuoto.");
+  const kind = kindOf(text);
+  // The import reads no PDF, so a file's text becomes its source.
+  if (kind === "sheet") return source.bytes ? { kind, source: { text } } : { kind };
 
   const competitions = await readCompetitions(context);
   const { readings, sanctions, passedOver } = readNotice(text, {

@@ -1,4 +1,4 @@
-import { disciplinePath, listOf } from "../../domain/discipline/entries.js";
+import { disciplinePath, oldestFirst } from "../../domain/discipline/entries.js";
 import { findSameCase, haveSameTerms, termsOf } from "../../domain/discipline/sanction.js";
 import { placeSanction } from "../../domain/notices/sanctionPeople.js";
 import { playerSummaryOf } from "../../domain/players/player.js";
@@ -13,7 +13,7 @@ async function readStoredSanctions({ db }, candidates) {
     db,
     ids.map((id) => db.doc(disciplinePath(id))),
   );
-  return new Map(ids.map((id, index) => [id, listOf(documents[index]?.sanctions)]));
+  return new Map(ids.map((id, index) => [id, oldestFirst(documents[index]?.sanctions)]));
 }
 
 function verdictOf(sanction, stored) {

@@ -31,9 +31,18 @@ const inputSchema = z.object({
   sanctionId: idSchema.nullish(),
 });
 
-async function countPlayers(db, { id, competitionIds }) {
-  const isOfSpreadsheet = competitionIds.length > 0;
-  return isOfSpreadsheet ? (await playersOfAcceptance(db, id).count().get()).data().count : 0;
+async function summaryOf(db, acceptance) {
+  const { id, acceptedAt } = acceptance;
+  const isImport = acceptance.competitionIds.length > 0;
+  return {
+    id,
+    acceptedAt,
+    isImport,
+    matchCount: acceptance.matchIds.length + acceptance.newMatchIds.length,
+    proposalCount: acceptance.proposals.length,
+    sanctionCount: acceptance.sanctionIds.length,
+    playerCount: isImport ? (await playersOfAcceptance(db, id).count().get()).data().count : 0,
+  };
 }
 
 /** The editor's acceptances that can still be undone, the last one first. */
@@ -44,14 +53,9 @@ export async function listAcceptances(context, request) {
     .where("editorId", "==", editorId)
     .orderBy("acceptedAt", "desc")
     .limit(MAX_LISTED);
-  const acceptances = await mapConcurrently(await readQuery(latest), async (acceptance) => ({
-    id: acceptance.id,
-    acceptedAt: acceptance.acceptedAt,
-    matchCount: acceptance.matchIds.length + acceptance.newMatchIds.length,
-    proposalCount: acceptance.proposals.length,
-    sanctionCount: acceptance.sanctionIds.length,
-    playerCount: await countPlayers(context.db, acceptance),
-  }));
+  const acceptances = await mapConcurrently(await readQuery(latest), (acceptance) =>
+    summaryOf(context.db, acceptance),
+  );
   return acceptances.filter(
     (one) => one.matchCount + one.proposalCount + one.sanctionCount + one.playerCount > 0,
   );

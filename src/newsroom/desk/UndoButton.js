@@ -1,6 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { INBOX_SECONDS } from "../../../functions/domain/notices/limits.js";
-import { SECOND } from "../../../functions/domain/time.js";
 import { Button } from "../../components/Button.js";
 import { useToast } from "../../components/Toast.js";
 import { useCall } from "../../hooks/useServer.js";
@@ -21,7 +19,7 @@ export function UndoButton({ acceptanceId, onUndone, ...button }) {
   const call = useCall();
   const toast = useToast();
   const undoing = useMutation({
-    mutationFn: () => call("inbox.undo", { id: acceptanceId }, { timeout: INBOX_SECONDS * SECOND }),
+    mutationFn: () => call("inbox.undo", { id: acceptanceId }),
     onSuccess: (reply) => onUndone(reply),
     onError: (error) => toast(messageOf(error), "error"),
   });

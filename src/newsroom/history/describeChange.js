@@ -11,7 +11,7 @@ const CAUSE_LINES = {
   restore: "Ripristino",
   proposal: "Proposta accettata",
   agreement: "Risultato concorde delle due società",
-  inbox: "Accettato da In arrivo",
+  inbox: "Da un testo o da un foglio",
   bracket: "Dal tabellone",
 };
 

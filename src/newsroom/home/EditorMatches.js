@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Chips } from "../../components/Chips.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { PickerButton } from "../../components/forms/Field.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { QueryList } from "../../components/QueryList.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
 import { teamTitleOf } from "../../football/pickers/labels.js";
@@ -12,7 +14,6 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useRefreshScreen } from "../../hooks/useRefreshScreen.js";
 import { KeepForPitch } from "../coveredMatch/KeepForPitch.js";
-import { LinkRow, Menu } from "../desk/Menu.js";
 import { agendaRowsOf, nextAssignmentsOf, rowOf } from "./agenda.js";
 import { EditorMatchCard } from "./EditorMatchCard.js";
 import { useEditorMatches } from "./useEditorMatches.js";
@@ -92,10 +93,10 @@ function TeamFilter({ team, onChange }) {
   }
 
   return (
-    <>
+    <Stack grow gap={0}>
       <PickerButton
         label={TEAM_FILTER_LABEL}
-        placeholder={TEAM_FILTER_LABEL}
+        placeholder="Squadra"
         text={team ? teamTitleOf(team) : null}
         onPress={() => setIsPicking(true)}
         onClear={() => onChange(null)}
@@ -107,7 +108,7 @@ function TeamFilter({ team, onChange }) {
           onClose={() => setIsPicking(false)}
         />
       )}
-    </>
+    </Stack>
   );
 }
 
@@ -127,15 +128,19 @@ export function EditorMatches() {
   };
   const header = (
     <>
-      <Menu>
-        <LinkRow
-          icon="grid-outline"
-          title="Il weekend"
-          subtitle="Che cosa manca, per girone"
-          to="Weekend"
-        />
-      </Menu>
-      <TeamFilter team={team} onChange={setTeam} />
+      <Row>
+        {!team && (
+          <Button
+            compact
+            variant="secondary"
+            icon="grid-outline"
+            label="Il weekend"
+            onPress={() => navigation.navigate("Weekend")}
+            style={styles.weekend}
+          />
+        )}
+        <TeamFilter team={team} onChange={setTeam} />
+      </Row>
       <Chips label="Quali partite" options={LISTS} value={list} onChange={setList} />
     </>
   );
@@ -156,3 +161,7 @@ export function EditorMatches() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  weekend: { alignSelf: "stretch" },
+});

@@ -17,7 +17,7 @@ export function DoneStep({ page, texts, undo, spreadsheetImport: { preview, savi
   ];
 
   return (
-    <ScrollPage {...page} closeLabel="Chiudi" footer={undo && <UndoButton {...undo} />}>
+    <ScrollPage {...page} closeLabel="Chiudi" footer={<UndoButton {...undo} />}>
       <EmptyState
         icon="checkmark"
         color={colors.green}

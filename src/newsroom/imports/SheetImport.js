@@ -37,11 +37,10 @@ function ReadingStep({ page, spreadsheetImport: { checkError, checkAgain }, onCl
 
 /**
  * The pages that take a `source` from its columns to its saving. With no `competitionId` or `kind`,
- * the spreadsheet tells them. `onClose` goes back to where the source was chosen. With `onUndone`,
- * what was saved can be taken back.
+ * the spreadsheet tells them. `onClose` goes back to where the source was chosen.
  */
 export function SheetImport({ source, competitionId, kind, frame, onClose, onUndone }) {
-  const [acceptanceId] = useState(() => (onUndone ? newId() : null));
+  const [acceptanceId] = useState(newId);
   const spreadsheetImport = useSpreadsheetImport({ source, competitionId, kind, acceptanceId });
   const [wantsColumns, setWantsColumns] = useState(false);
   const { preview, saving } = spreadsheetImport;
@@ -52,7 +51,7 @@ export function SheetImport({ source, competitionId, kind, frame, onClose, onUnd
   const step = { page, spreadsheetImport, onClose };
   if (!preview) return <ReadingStep {...step} />;
   if (saving.isSuccess)
-    return <DoneStep {...step} texts={texts} undo={onUndone && { acceptanceId, onUndone }} />;
+    return <DoneStep {...step} texts={texts} undo={{ acceptanceId, onUndone }} />;
 
   const isUnsure =
     preview.missingColumns.length > 0 || preview.columns.some(({ isDoubt }) => isDoubt);

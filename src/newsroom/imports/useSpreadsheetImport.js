@@ -1,32 +1,23 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { IMPORT_SECONDS } from "../../../functions/domain/spreadsheets/limits.js";
-import { MINUTE, SECOND } from "../../../functions/domain/time.js";
 import { useCall } from "../../hooks/useServer.js";
 
 /**
  * Keeps the preview of a spreadsheet in step with the editor's answers, and saves it. Answers that
  * are given during a check all go with the next one.
  */
-export function useSpreadsheetImport({
-  source,
-  competitionId = null,
-  kind = null,
-  acceptanceId = null,
-}) {
+export function useSpreadsheetImport({ source, competitionId = null, kind = null, acceptanceId }) {
   const call = useCall();
   const [choices, setChoices] = useState({ kind, answers: {} });
   const [checked, setChecked] = useState(null);
   const inputWith = (chosen) => ({ source, competitionId, acceptanceId, ...chosen });
 
   const checking = useMutation({
-    mutationFn: (chosen) =>
-      call("imports.previewSpreadsheet", inputWith(chosen), { timeout: 2 * MINUTE }),
+    mutationFn: (chosen) => call("imports.previewSpreadsheet", inputWith(chosen)),
     onSuccess: (preview, chosen) => setChecked({ preview, choices: chosen }),
   });
   const saving = useMutation({
-    mutationFn: () =>
-      call("imports.importSpreadsheet", inputWith(choices), { timeout: IMPORT_SECONDS * SECOND }),
+    mutationFn: () => call("imports.importSpreadsheet", inputWith(choices)),
   });
 
   const { mutate: check, isPending: isChecking, variables: lastTried } = checking;

@@ -21,7 +21,7 @@ export function InboxRow() {
       <ListRow
         leading={<Icon name="file-tray-full-outline" color={color} size={22} />}
         title="In arrivo"
-        subtitle={counts.join(" · ") || "Messaggi, comunicati e calendari"}
+        subtitle={counts.join(" · ") || "Messaggi, comunicati, fogli"}
         onPress={() => navigation.navigate("Inbox")}
       />
     </Card>

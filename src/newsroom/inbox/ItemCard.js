@@ -10,7 +10,7 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
-import { GROUPS, newsOf, spellingNoteOf, subjectOf } from "./labels.js";
+import { factLabelOf, GROUPS, newsOf, spellingNoteOf, subjectOf } from "./labels.js";
 import { Candidate, OptionSummary, useChooseOption } from "./Option.js";
 import { isStored } from "./useAcceptance.js";
 
@@ -75,6 +75,11 @@ function SureItem({ item, outcome, today, nameOf, onAccept, onLeaveOut }) {
   );
 }
 
+function replaceLabelOf({ verdict, fact }) {
+  if (verdict === "byHand") return "Apri la partita";
+  return fact?.kind === "result" ? `Salva ${factLabelOf(fact)}` : "Salva questo";
+}
+
 function OpenQuestion({ item, today, nameOf, onAccept, onLeaveOut }) {
   const choose = useChooseOption({ itemId: item.id, nameOf, onAccept });
   const leaveOut = () => onLeaveOut(item.id, true);
@@ -92,7 +97,6 @@ function OpenQuestion({ item, today, nameOf, onAccept, onLeaveOut }) {
     );
   }
   const [option] = item.options;
-  const label = option.verdict === "byHand" ? "Apri la partita" : `Salva ${newsOf(option, today)}`;
   return (
     <>
       <Row>
@@ -113,7 +117,7 @@ function OpenQuestion({ item, today, nameOf, onAccept, onLeaveOut }) {
           <Button
             compact
             variant="secondary"
-            label={label}
+            label={replaceLabelOf(option)}
             onPress={() => choose(option)}
             style={styles.grow}
           />

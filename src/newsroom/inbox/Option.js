@@ -20,7 +20,6 @@ import {
 import { SanctionSummary } from "./SanctionSummary.js";
 
 function Fact({ fact }) {
-  if (!fact) return null;
   if (fact.kind === "result")
     return (
       <Text variant="figure" align="right" style={styles.score}>
@@ -35,30 +34,32 @@ function Fact({ fact }) {
 /** A match with what would be stored in it. Until that `isStored`, it warns of what would be lost. */
 function MatchSummary({ option, today, isStored }) {
   const { match, fact, verdict, unknownNames = [] } = option;
-  const showsStanding = !isStored && (fact ? verdict !== "new" : true);
+  const showsStanding = !isStored && verdict !== "new";
   return (
-    <Row grow gap={space.medium}>
-      <Stack grow gap={2}>
-        <Text variant="strong">{titleOf(match)}</Text>
-        <Text variant="meta">{`${match.competitionName} · ${kickoffLabelOf(match, today)}`}</Text>
-        {detailsOf(option, today).map((detail) => (
-          <Text key={detail} variant="meta" color={colors.text}>
-            {detail}
-          </Text>
-        ))}
-        {unknownNames.length > 0 && (
-          <Text variant="meta" color={colors.amber}>
-            {`Marcatori non riconosciuti: ${unknownNames.join(", ")}`}
-          </Text>
-        )}
-        {showsStanding && (
-          <Text variant="pill" color={fact && verdict !== "known" ? colors.red : colors.secondary}>
-            {`Da noi: ${match.standing}`}
-          </Text>
-        )}
-      </Stack>
-      <Fact fact={fact} />
-    </Row>
+    <Stack grow gap={2}>
+      <Row>
+        <Text variant="strong" style={styles.title}>
+          {titleOf(match)}
+        </Text>
+        {fact && <Fact fact={fact} />}
+      </Row>
+      <Text variant="meta">{`${match.competitionName} · ${kickoffLabelOf(match, today)}`}</Text>
+      {detailsOf(option, today).map((detail) => (
+        <Text key={detail} variant="meta" color={colors.text}>
+          {detail}
+        </Text>
+      ))}
+      {unknownNames.length > 0 && (
+        <Text variant="meta" color={colors.amber}>
+          {`Marcatori non riconosciuti: ${unknownNames.join(", ")}`}
+        </Text>
+      )}
+      {showsStanding && (
+        <Text variant="pill" color={fact && verdict !== "known" ? colors.red : colors.secondary}>
+          {`Da noi: ${match.standing}`}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
@@ -92,21 +93,23 @@ export function useChooseOption({ itemId, nameOf, onAccept }) {
 
 /** One of the things that a doubtful line may mean. */
 export function Candidate({ option, today, onPress }) {
-  const { verdict } = option;
-  const what = verdict === "byHand" ? "apri la partita" : newsOf(option, today);
+  const opensMatch = option.verdict === "byHand";
+  const what = opensMatch ? "apri la partita" : newsOf(option, today);
   return (
     <Touchable
       label={`${subjectOf(option)}, ${competitionNameOf(option)}: ${what}`}
       onPress={onPress}
       style={styles.candidate}
     >
+      {!opensMatch && <Icon name="radio-button-off" size={22} />}
       <OptionSummary option={option} today={today} />
-      {verdict === "byHand" && <Icon name="chevron-forward" size={18} />}
+      {opensMatch && <Icon name="chevron-forward" size={18} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   score: { maxWidth: 88 },
   candidate: {
     flexDirection: "row",

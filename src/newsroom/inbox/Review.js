@@ -33,7 +33,7 @@ function groupsOf({ items, passedOver }, outcomes) {
 }
 
 /** The one thing to do next: accept what is sure, go to the questions, or finish. */
-function NextStep({ items, acceptance, shown, onShow, onClose }) {
+function NextStep({ items, acceptance, shown, onShow, onDone }) {
   const { outcomes, accept } = acceptance;
   const open = items.filter(({ id }) => !outcomes[id]?.status);
   const sendingCount = items.filter(({ id }) => outcomes[id]?.status === "sending").length;
@@ -73,11 +73,11 @@ function NextStep({ items, acceptance, shown, onShow, onClose }) {
         onPress={() => onShow(next)}
       />
     );
-  return storedCount > 0 ? <Button label="Fatto" icon="checkmark" onPress={onClose} /> : null;
+  return items.length > 0 ? <Button label="Fatto" icon="checkmark" onPress={onDone} /> : null;
 }
 
-/** What a text would change, by group. `onClose` is told whether the text `isDone` with. */
-export function Review({ reading, onClose, onUndone }) {
+/** What a text would change, by group. */
+export function Review({ reading, onClose, onDone, onUndone }) {
   const today = useToday();
   const nameOf = useStaffNames();
   const acceptance = useAcceptance();
@@ -121,7 +121,7 @@ export function Review({ reading, onClose, onUndone }) {
         acceptance={acceptance}
         shown={shown}
         onShow={setChosen}
-        onClose={() => onClose({ isDone: true })}
+        onDone={onDone}
       />
       <Row style={styles.ways}>
         <Button
@@ -129,7 +129,7 @@ export function Review({ reading, onClose, onUndone }) {
           variant="plain"
           label="Torna al testo"
           disabled={isSending}
-          onPress={() => onClose({ isDone: false })}
+          onPress={onClose}
         />
         {hasStored && (
           <UndoButton acceptanceId={acceptance.id} disabled={isSending} onUndone={onUndone} />

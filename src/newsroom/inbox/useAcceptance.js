@@ -1,14 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
-import { chunksOf } from "../../../functions/domain/chunks.js";
-import { groupBy } from "../../../functions/domain/groupBy.js";
-import { MAX_DECISIONS } from "../../../functions/domain/notices/limits.js";
-import { MINUTE } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";
 import { useCall } from "../../hooks/useServer.js";
 import { messageOf } from "../../lib/errors.js";
 import { newId } from "../../lib/newId.js";
-import { competitionNameOf } from "./labels.js";
+import { callsFor } from "./calls.js";
+import { countLabelOf } from "./labels.js";
 
 export function isStored(outcome) {
   return ["saved", "proposed"].includes(outcome?.status);
@@ -21,19 +18,6 @@ function decisionOf({ option, takesBack = false }) {
   const { id: matchId, homeTeamId, awayTeamId } = match;
   const replaces = verdict === "different" ? match.standing : null;
   return { matchId, homeTeamId, awayTeamId, fact, replaces, takesBack, spelling };
-}
-
-// A girone's matches travel together, so that its table is worked out once.
-function byCompetition(choices) {
-  return [...groupBy(choices, ({ option }) => competitionNameOf(option)).values()].flat();
-}
-
-/** The `{ action, chunk }` of each call that accepts some choices. */
-function callsFor(choices) {
-  const actionOf = ({ option }) => (option.sanction ? "inbox.acceptSanctions" : "inbox.accept");
-  return [...groupBy(byCompetition(choices), actionOf)].flatMap(([action, own]) =>
-    chunksOf(own, MAX_DECISIONS).map((chunk) => ({ action, chunk })),
-  );
 }
 
 /**
@@ -56,16 +40,21 @@ export function useAcceptance() {
 
   async function send(choices) {
     const calls = callsFor(choices);
+    let refusedCount = 0;
     try {
       while (calls.length > 0) {
         const [{ action, chunk }] = calls;
         const input = { id, decisions: chunk.map(decisionOf) };
-        const reply = await call(action, input, { timeout: 2 * MINUTE });
+        const reply = await call(action, input);
         note(calls.shift().chunk, (index) => reply.outcomes[index]);
+        refusedCount += reply.outcomes.filter(({ status }) => status === "refused").length;
       }
     } finally {
       const unsent = calls.flatMap(({ chunk }) => chunk);
       note(unsent, () => ({ status: null }));
+    }
+    if (refusedCount > 0) {
+      toast(`${countLabelOf("refused", refusedCount)}: il motivo è nel primo gruppo.`, "error");
     }
   }
 

@@ -114,7 +114,7 @@ export function ResultRow({ row, boxPropsOf, onChange, onScorers, children }) {
       <Row gap={GAP}>
         <Stack grow gap={2}>
           {SIDES.map((side) => (
-            <Text key={side} variant={side === "home" ? "strong" : "body"} numberOfLines={2}>
+            <Text key={side} variant={side === "home" ? "strong" : "body"}>
               {teamOn(match, side).shortName}
             </Text>
           ))}

@@ -86,10 +86,6 @@ export function ResultsForm({ matches, nextStep, ...page }) {
       {...page}
     >
       {isRestored && <Notice>Qui ci sono i risultati che non avevi ancora salvato.</Notice>}
-      <Text variant="meta">
-        Dopo ogni cifra passi alla casella successiva. Per 10 gol o più, tocca di nuovo la casella e
-        aggiungi la seconda cifra. Il pallone apre i marcatori.
-      </Text>
       <Menu>
         <ColumnHeadings />
         {rows.map((row) => (
@@ -112,6 +108,10 @@ export function ResultsForm({ matches, nextStep, ...page }) {
           </ResultRow>
         ))}
       </Menu>
+      <Text variant="meta">
+        Dopo ogni cifra passi alla casella successiva. Per 10 gol o più, tocca di nuovo la casella e
+        aggiungi la seconda cifra. Il pallone apre i marcatori.
+      </Text>
       {scorersRow && (
         <ScorersSheet
           match={scorersRow.match}

@@ -4,10 +4,12 @@ import { Pill } from "../../components/Pill.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../theme/tokens.js";
+import { countOf } from "../../utils/numbers.js";
 
 export function WeekendTotal({ gironi }) {
   const sumOf = (count) => gironi.reduce((sum, girone) => sum + girone[count], 0);
   const [done, total, missing] = ["done", "total", "missing"].map(sumOf);
+  const toPlay = total - done - missing;
   if (total === 0) return null;
 
   return (
@@ -27,6 +29,9 @@ export function WeekendTotal({ gironi }) {
         )}
       </Row>
       <ProgressBar label="Risultati inseriti" progress={done / total} />
+      {toPlay > 0 && (
+        <Text variant="meta">{`${countOf(toPlay, "partita", "partite")} nei prossimi giorni`}</Text>
+      )}
     </Card>
   );
 }

@@ -1,39 +1,55 @@
 import { useState } from "react";
+import { requireFileSize } from "../../../functions/domain/notices/limits.js";
+import { useCall } from "../../hooks/useServer.js";
+import { UndoneNotice } from "../../newsroom/desk/UndoneNotice.js";
 import { SheetImport } from "../../newsroom/imports/SheetImport.js";
-import { Acceptances, UndoneNotice } from "../../newsroom/inbox/Acceptances.js";
+import { SourcePage } from "../../newsroom/imports/SourcePage.js";
+import { Acceptances } from "../../newsroom/inbox/Acceptances.js";
+import { InboxGuide } from "../../newsroom/inbox/InboxGuide.js";
 import { Review } from "../../newsroom/inbox/Review.js";
-import { SourcePage } from "../../newsroom/inbox/SourcePage.js";
-import { useReading } from "../../newsroom/inbox/useReading.js";
 import { ProposalsNotice } from "../../newsroom/proposals/ProposalsNotice.js";
 
+const LABELS = {
+  field: "Testo da leggere",
+  example:
+    "Incolla qui messaggi o un comunicato:\nu15 Aurora - Borgo 2-1\nreti: 2 Rossi, Neri (rig)",
+  hint: "Prima di salvare vedi che cosa cambia. Testo, mittenti e numeri non vengono conservati.",
+  textButton: "Leggi il testo",
+  fileButton: "Scegli un file",
+};
+
 export default function InboxScreen() {
-  const reader = useReading();
+  const call = useCall();
   const [text, setText] = useState("");
+  const [reading, setReading] = useState(null);
   const [undone, setUndone] = useState(null);
 
-  function close({ isDone }) {
-    if (isDone) setText("");
+  async function read(source) {
+    const reply = await call("inbox.read", { source });
     setUndone(null);
-    reader.startOver();
+    setReading({ source, ...reply });
+  }
+
+  function close() {
+    setReading(null);
+  }
+
+  function finish() {
+    setText("");
+    close();
   }
 
   function showUndone(reply) {
     setUndone(reply);
-    reader.startOver();
+    close();
   }
 
-  if (reader.reading?.kind === "sheet") {
-    const { text: fileText, source } = reader.reading;
-    return (
-      <SheetImport
-        source={fileText ? { text: fileText } : source}
-        onClose={() => close({ isDone: false })}
-        onUndone={showUndone}
-      />
-    );
+  if (reading?.kind === "sheet") {
+    return <SheetImport source={reading.source} onClose={close} onUndone={showUndone} />;
   }
-  if (reader.reading)
-    return <Review reading={reader.reading} onClose={close} onUndone={showUndone} />;
+  if (reading) {
+    return <Review reading={reading} onClose={close} onDone={finish} onUndone={showUndone} />;
+  }
 
   const notices = (
     <>
@@ -42,8 +58,18 @@ export default function InboxScreen() {
     </>
   );
   return (
-    <SourcePage reader={reader} text={text} onChangeText={setText} notices={notices}>
+    <SourcePage
+      title="In arrivo"
+      subtitle="Per tutte le competizioni insieme"
+      labels={LABELS}
+      text={text}
+      onChangeText={setText}
+      requireFileSize={requireFileSize}
+      onChoose={read}
+      notices={notices}
+    >
       <Acceptances onUndone={showUndone} />
+      <InboxGuide />
     </SourcePage>
   );
 }

@@ -1,4 +1,4 @@
-import { disciplinePath, listOf } from "../../../domain/discipline/entries.js";
+import { disciplinePath, oldestFirst } from "../../../domain/discipline/entries.js";
 import { suspensionsOf } from "../../../domain/discipline/suspensions.js";
 import { idSchema, parseInput, z } from "../../../domain/schema.js";
 import { dayOf } from "../../../domain/time.js";
@@ -33,7 +33,7 @@ export async function listSanctions(context, request) {
   const hasEnded = ({ id }) => !standing.some(({ sanctionId }) => sanctionId === id);
   return {
     teams,
-    ended: listOf(discipline?.sanctions).filter(hasEnded).slice(-MAX_ENDED).reverse(),
+    ended: oldestFirst(discipline?.sanctions).filter(hasEnded).slice(-MAX_ENDED).reverse(),
   };
 }
 
