@@ -66,10 +66,13 @@ function mayBeAnother(mention, { neighbourAt, separator }, { tokens, mentions })
 
 // "Torre 1921" may be Torre with its year, unless another club has just that name.
 function hasYearOfAnother(mention, { tokens, mentions }) {
-  const last = tokens[mention.to - 1];
-  const hasYear = ({ name }) => name.words.some(({ word }) => word === last.word);
-  const isRival = (other) => other.isWhole && other.from === mention.from && hasYear(other);
-  return isYear(last) && !hasYear(mention) && mentions.some(isRival);
+  const next = tokens[mention.to];
+  if (!next || !isYear(next)) return false;
+
+  const hasYear = ({ name }) => name.words.some(({ word }) => word === next.word);
+  const isNamesake = ({ from, to, isWhole }) =>
+    isWhole && from === mention.from && to === mention.to;
+  return !hasYear(mention) && mentions.filter(isNamesake).some(hasYear);
 }
 
 function describePair({ first, second }, scanned) {
