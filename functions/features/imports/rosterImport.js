@@ -1,3 +1,4 @@
+import { groupBy } from "../../domain/groupBy.js";
 import { withChangeNoted } from "../../domain/players/acceptedChanges.js";
 import { likenessKeysOf } from "../../domain/players/namesakes.js";
 import { birthYearFaultOf, newPlayer, playerWith } from "../../domain/players/player.js";
@@ -87,13 +88,11 @@ export async function planPlayers({ db, now }, target) {
 }
 
 // A row's id follows from the name, so it is only a private alias of the player whom it makes.
-function createPlayers(context, newSteps, competitionId) {
+function createPlayers(context, newSteps, { teamId, competitionId }) {
   return createMissing(context, "playerAliases", newSteps, async (store, steps) => {
     // Read in the transaction that stores its players, a team cannot be deleted under them.
-    const teamIds = new Set(steps.map(({ teamId }) => teamId));
-    const teams = await mapConcurrently(teamIds, (teamId) => readEntity(store, "team", teamId));
-    const teamOf = ({ teamId }) => teams.find(({ id }) => id === teamId);
-    for (const { id, teamId, firstName, lastName, birthYear, position, hidden } of steps) {
+    const team = await readEntity(store, "team", teamId);
+    for (const { id, firstName, lastName, birthYear, position, hidden } of steps) {
       const fields = { teamId, firstName, lastName, birthYear, position, strengths: [] };
       const player = {
         ...newPlayer(randomId()),
@@ -104,7 +103,7 @@ function createPlayers(context, newSteps, competitionId) {
         ...(store.acceptanceId && { acceptanceIds: [store.acceptanceId] }),
       };
       storeAliases(store, player);
-      storeEntity(store, "player", null, playerWith(player, fields, teamOf(fields)));
+      storeEntity(store, "player", null, playerWith(player, fields, team));
     }
   });
 }
@@ -142,7 +141,10 @@ function updatePlayer(context, step, editorId) {
 }
 
 export async function storePlayers(context, { competition, editorId, steps }) {
-  await createPlayers(context, steps.filter(isNew), competition.id);
+  const squads = groupBy(steps.filter(isNew), ({ teamId }) => teamId);
+  await mapConcurrently(squads, ([teamId, newSteps]) =>
+    createPlayers(context, newSteps, { teamId, competitionId: competition.id }),
+  );
   const changedSteps = steps.filter(({ outcome }) => outcome === "changed");
   await mapConcurrently(changedSteps, (step) => updatePlayer(context, step, editorId));
 }
