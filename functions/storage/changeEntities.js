@@ -32,19 +32,19 @@ const KINDS = {
     ],
   },
   ground: {
-    write: (store, before, ground) => storeGround(store, ground),
+    write: storeGround,
     copiedPartOf: groundSummaryOf,
   },
   club: {
-    write: (store, before, club) => storeClub(store, club, before),
+    write: storeClub,
     copiedPartOf: givenByClub,
   },
   team: {
-    write: (store, before, team) => storeTeam(store, { ...team, isCompared: false }),
+    write: (store, team) => storeTeam(store, { ...team, isCompared: false }),
     copiedPartOf: (team) => [givenByClub(team), team.clubId, team.category],
   },
   player: {
-    write: (store, before, player) => storePlayer(store, { ...player, isCompared: false }, before),
+    write: (store, player, before) => storePlayer(store, { ...player, isCompared: false }, before),
     copiedPartOf: playerSummaryOf,
   },
 };
@@ -85,7 +85,7 @@ function withSafeId(store, entity) {
 export function storeEntity(store, kind, before, entity) {
   const after = withSafeId(store, entity);
   if (before) noteWhatIsStale(store, kind, before, after);
-  KINDS[kind].write(store, before, after);
+  KINDS[kind].write(store, after, before);
   return after;
 }
 
@@ -110,8 +110,4 @@ export function changeEntity(context, kind, id, change) {
     const before = await readEntity({ db: context.db, reader: transaction }, kind, id);
     return { before, after: await change(before, transaction) };
   });
-}
-
-export function changePlayer(context, playerId, change) {
-  return changeEntity(context, "player", playerId, change);
 }

@@ -78,7 +78,7 @@ function copyIntoCompetition(context, teamId, competitionId) {
     ]);
     if (!team || !competition?.teamIds.includes(teamId)) return competition;
     const copied = withTeamCopied(competition, team);
-    if (!isDeepStrictEqual(competition, copied)) storeCompetition(store, competition, copied);
+    if (!isDeepStrictEqual(competition, copied)) storeCompetition(store, copied, competition);
     return copied;
   });
 }

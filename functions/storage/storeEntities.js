@@ -11,7 +11,7 @@ import { storeShared } from "./sharedDocuments.js";
 import { storeSpellings } from "./spellings.js";
 
 /** `before` is null for a new competition. */
-export function storeCompetition(store, before, competition) {
+export function storeCompetition(store, competition, before) {
   const { db, writer } = store;
   const { id, teamIds } = competition;
   const teamIdsBefore = before?.teamIds ?? [];

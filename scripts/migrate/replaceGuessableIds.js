@@ -1,5 +1,5 @@
 import { readQuery } from "../../functions/lib/documents.js";
-import { changePlayer } from "../../functions/storage/changeEntities.js";
+import { changeEntity } from "../../functions/storage/changeEntities.js";
 import { finishCopies } from "../../functions/storage/refreshCopies.js";
 
 /**
@@ -9,7 +9,7 @@ import { finishCopies } from "../../functions/storage/refreshCopies.js";
 export async function replaceGuessableIds(context) {
   const hidden = context.db.collection("playerDetails").where("hidden", "==", true);
   for (const { id } of await readQuery(hidden.where("hasGuessableId", "==", true).select())) {
-    await changePlayer(context, id, (player) => player);
+    await changeEntity(context, "player", id, (player) => player);
   }
   await finishCopies(context, (note) => note.get("kind") === "formerId");
 }

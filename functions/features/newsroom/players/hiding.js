@@ -2,7 +2,7 @@ import { isDuplicate } from "../../../domain/players/namesakes.js";
 import { fullNameOf, hiddenPlayer } from "../../../domain/players/player.js";
 import { parseInput, z } from "../../../domain/schema.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
-import { changePlayer } from "../../../storage/changeEntities.js";
+import { changeEntity } from "../../../storage/changeEntities.js";
 import { readLookalikes } from "../../../storage/hiddenPlayers.js";
 import { readOwnedPlayer } from "../../../storage/playerAliases.js";
 import { playerInputSchema } from "./players.js";
@@ -10,7 +10,7 @@ import { playerInputSchema } from "./players.js";
 const hidingSchema = playerInputSchema.extend({ hidden: z.boolean() });
 
 function changeOwnPlayer(context, { id, ownerId }, change) {
-  return changePlayer(context, id, (player) => {
+  return changeEntity(context, "player", id, (player) => {
     requireOwner(player.ownerId, ownerId);
     return change(player);
   });

@@ -4,7 +4,7 @@ import { chosenTeamSchema } from "../../../domain/teams/team.js";
 import { versionAfter } from "../../../domain/versioning.js";
 import { readEntity, requirePickable } from "../../../lib/entities.js";
 import { requireEditor, requireOwner } from "../../../lib/guards.js";
-import { changePlayer } from "../../../storage/changeEntities.js";
+import { changeEntity } from "../../../storage/changeEntities.js";
 import { withHidingChecked } from "../../../storage/hiddenPlayers.js";
 import { readCurrentId, readOwnedPlayer } from "../../../storage/playerAliases.js";
 
@@ -24,7 +24,7 @@ export async function transferPlayer(context, request) {
   const { playerId, teamId } = parseInput(transferSchema, request.data);
   const id = await readCurrentId(context, playerId);
 
-  await changePlayer(context, id, async (player, reader) => {
+  await changeEntity(context, "player", id, async (player, reader) => {
     // The transfer whose reply was lost may have passed the player to a colleague.
     if (player.teamId === teamId) return player;
     requireOwner(player.ownerId, editorId);
