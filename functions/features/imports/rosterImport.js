@@ -100,7 +100,7 @@ function createPlayers(context, newSteps, { teamId, competitionId }) {
         hidden,
         importedInto: competitionId,
         ...(position && { importedPosition: position }),
-        ...(store.acceptanceId && { acceptanceIds: [store.acceptanceId] }),
+        acceptanceIds: [store.acceptanceId],
       };
       storeAliases(store, player);
       storeEntity(store, "player", null, playerWith(player, fields, team));
@@ -135,8 +135,7 @@ function updatePlayer(context, step, editorId) {
       playerWith(player, { firstName, lastName }, team),
     );
     storeAliases(store, after);
-    const noted = store.acceptanceId ? withChangeNoted(before, after, store.acceptanceId) : after;
-    storeEntity(store, "player", before, noted);
+    storeEntity(store, "player", before, withChangeNoted(before, after, store.acceptanceId));
   });
 }
 
