@@ -12,6 +12,10 @@ function Gap() {
   return <View style={styles.gap} />;
 }
 
+export function readNextPage(query) {
+  if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+}
+
 // A list reports its end only once, so a read that was skipped or failed needs a button.
 function NextPage({ query }) {
   if (query.isFetching) return <ActivityIndicator color={colors.cyan} />;
@@ -37,10 +41,6 @@ export function QueryList({
   const list = useRef(null);
   useScrollToTop(list);
 
-  function readNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
-
   return (
     <FlatList
       ref={list}
@@ -62,7 +62,7 @@ export function QueryList({
           {footer}
         </Stack>
       }
-      onEndReached={readNextPage}
+      onEndReached={() => readNextPage(query)}
       onEndReachedThreshold={0.5}
       {...props}
     />

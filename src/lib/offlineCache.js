@@ -126,14 +126,17 @@ function paced(save) {
 }
 
 /** Only queries that ask for it are saved, so locked content never reaches the phone's storage. */
+export function isKeptOffline({ meta, state }) {
+  return Boolean(meta?.keepOffline) && state.data !== undefined;
+}
+
 export function offlineCacheOptions(storage) {
   const persister = createPersister(storage);
   return {
     persister: { ...persister, persistClient: paced(persister.persistClient) },
     maxAge: 30 * DAY,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        Boolean(meta?.keepOffline) && state.data !== undefined,
+      shouldDehydrateQuery: isKeptOffline,
       shouldDehydrateMutation: () => false,
     },
   };

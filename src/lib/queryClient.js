@@ -9,6 +9,7 @@ import { AppState } from "react-native";
 import { DAY, SECOND } from "../../functions/domain/time.js";
 import { isFault, Unreachable } from "./errors.js";
 import { isServerReachable, networkSwitchOf } from "./firestore.js";
+import { isKeptOffline } from "./offlineCache.js";
 
 // NetInfo says nothing when a dead connection comes back to life, so keep trying. Firestore paces
 // its own connections and can be asked again sooner: its first try as the signal returns may fail.
@@ -59,15 +60,14 @@ export function createQueryClient(logger) {
  * ever replaced by the server's answer, and stays as it is when none comes.
  */
 export async function renewQueries(queryClient) {
-  const isKept = ({ meta, state }) => Boolean(meta?.keepOffline) && state.data !== undefined;
   queryClient.removeQueries({
-    predicate: (query) => !isKept(query) && query.getObserversCount() === 0,
+    predicate: (query) => !isKeptOffline(query) && query.getObserversCount() === 0,
   });
   if (!onlineManager.isOnline()) return;
 
   const cache = queryClient.getQueryCache();
   const used = cache.findAll({
-    predicate: (query) => isKept(query) && cache.lastOptions.has(query),
+    predicate: (query) => isKeptOffline(query) && cache.lastOptions.has(query),
   });
   const reads = used.map((query) => {
     const options = { ...cache.lastOptions.get(query), staleTime: 0 };

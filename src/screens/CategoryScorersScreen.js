@@ -1,9 +1,8 @@
-import { CATEGORY_LABELS } from "../../functions/domain/teams/categories.js";
 import { Chips } from "../components/Chips.js";
 import { Page, ScrollArea } from "../components/Page.js";
 import { QueryPlaceholder } from "../components/QueryState.js";
 import { CategoryScorers } from "../features/leaderboards/CategoryScorers.js";
-import { categoriesIn, shownCategoryOf } from "../features/leaderboards/scope.js";
+import { categoryOptionsOf, shownCategoryOf } from "../features/leaderboards/scope.js";
 import { useDirectory } from "../football/competitions/useDirectory.js";
 import { useSeasonChoice } from "../football/competitions/useSeasonChoice.js";
 import { SeasonPicker } from "../football/players/SeasonPicker.js";
@@ -13,10 +12,7 @@ export default function CategoryScorersScreen({ route: { params = {} }, navigati
   const directory = useDirectory(season);
   const competitions = directory.data ?? [];
   const category = shownCategoryOf(competitions, params);
-  const options = categoriesIn(competitions).map((value) => ({
-    value,
-    label: CATEGORY_LABELS[value],
-  }));
+  const options = categoryOptionsOf(competitions);
   const choose = (chosen) => navigation.setParams({ category: chosen });
 
   return (

@@ -1,5 +1,5 @@
 import { Card } from "../components/Card.js";
-import { Page, ScrollArea } from "../components/Page.js";
+import { Page, ScrollPage } from "../components/Page.js";
 import { Locked } from "../features/billing/Locked.js";
 import { useEntitlement } from "../features/billing/useEntitlement.js";
 import { CompareBar, useTickedPlayers } from "../features/leaderboards/CompareBar.js";
@@ -17,19 +17,17 @@ export default function LeaderboardScreen({ route }) {
 
   if (!isSubscribed) {
     return (
-      <Page title="I migliori della regione">
-        <ScrollArea>
-          <Locked
-            title="Le classifiche sono per gli abbonati"
-            sentence="Gol, media voto e minuti in tutti i gironi, per annata, ruolo e provincia. E chi gioca sotto età."
-            freeAlternative={
-              <Card list>
-                <CategoryScorersLink season={season} category={filters.category} />
-              </Card>
-            }
-          />
-        </ScrollArea>
-      </Page>
+      <ScrollPage title="I migliori della regione">
+        <Locked
+          title="«I migliori» è per gli abbonati"
+          sentence="Gol, media voto e minuti in tutti i gironi, per annata, ruolo e provincia. E chi gioca sotto età."
+          freeAlternative={
+            <Card list>
+              <CategoryScorersLink season={season} category={filters.category} />
+            </Card>
+          }
+        />
+      </ScrollPage>
     );
   }
   return (

@@ -19,7 +19,8 @@ export default function MyMediaScreen({ navigation }) {
   useForgetRemovedPhotos(credits);
 
   const isAnyOpen = credits.length + payments.length > 0;
-  const header = (isAnyOpen || myMedia.data?.length > 0) && (
+  const isGuestBuyer = isGuest && myMedia.data?.length > 0;
+  const header = (isAnyOpen || isGuestBuyer) && (
     <>
       <CreditCards credits={credits} />
       <PendingPaymentsCard payments={payments} />

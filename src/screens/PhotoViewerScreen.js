@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { EmptyState } from "../components/EmptyState.js";
 import { Page } from "../components/Page.js";
+import { readNextPage } from "../components/QueryList.js";
 import { QueryState } from "../components/QueryState.js";
 import { BoughtPhotoActions } from "../features/media/BoughtPhoto.js";
 import { BuyPhotoButton } from "../features/media/BuyPhotoButton.js";
-import { describeItem } from "../features/media/labels.js";
+import { describeItem, PHOTOS_OFF_SALE } from "../features/media/labels.js";
 import { PhotoPager } from "../features/media/PhotoPager.js";
 import { useLeaveOnceLost } from "../features/media/useLeaveOnceLost.js";
 import { useMatchPhotos, useOwnedMedia } from "../features/media/useMatchMedia.js";
@@ -14,14 +15,13 @@ import { useOriginalPhoto } from "../features/media/useOriginalPhoto.js";
 export default function PhotoViewerScreen({ route }) {
   const { matchId, firstIndex, boughtPhotos, isSeller } = route.params;
   const gallery = useMatchPhotos(matchId, { enabled: !boughtPhotos });
-  const wereBought = Boolean(boughtPhotos);
-  const owned = useOwnedMedia(matchId, { mustBeFresh: wereBought });
+  const owned = useOwnedMedia(matchId);
   // The pager keeps its place when the gallery changes, so the buttons go by place too.
   const [chosenIndex, setChosenIndex] = useState(firstIndex);
 
   const photos = boughtPhotos ?? gallery.data ?? [];
   const photoIds = photos.map(({ id }) => id);
-  useLeaveOnceLost(owned, photoIds, { wereBought });
+  useLeaveOnceLost(owned, photoIds, { wereBought: Boolean(boughtPhotos) });
 
   const index = Math.min(chosenIndex, photos.length - 1);
   const photo = photos[index];
@@ -29,15 +29,9 @@ export default function PhotoViewerScreen({ route }) {
   if (!photo) {
     return (
       <Page title="Foto">
-        <QueryState query={gallery}>
-          {() => <EmptyState icon="images-outline" title="Queste foto non sono più in vendita" />}
-        </QueryState>
+        <QueryState query={gallery}>{() => <EmptyState {...PHOTOS_OFF_SALE} />}</QueryState>
       </Page>
     );
-  }
-
-  function readNextPage() {
-    if (!boughtPhotos && gallery.hasNextPage && !gallery.isFetching) gallery.fetchNextPage();
   }
 
   const getsOriginal = isSeller || boughtPhotos || owned.ids.has(photo.id);
@@ -56,7 +50,7 @@ export default function PhotoViewerScreen({ route }) {
         photos={photos}
         index={index}
         onIndexChange={setChosenIndex}
-        onEndReached={readNextPage}
+        onEndReached={boughtPhotos ? undefined : () => readNextPage(gallery)}
       />
     </Page>
   );

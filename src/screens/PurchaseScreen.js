@@ -15,7 +15,9 @@ export default function PurchaseScreen({ route }) {
   const outcome = outcomeOf(buying, owned.ids, usePendingMedia());
 
   if (outcome) return <PurchaseOutcome outcome={outcome} />;
-  if (product.kind === "video") return <VideoCheckout matchId={matchId} buying={buying} />;
+  if (product.kind === "video") {
+    return <VideoCheckout matchId={matchId} owned={owned} buying={buying} />;
+  }
   return (
     <PhotoCheckout
       matchId={matchId}

@@ -1,13 +1,13 @@
+import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import { ScrollPage } from "../components/Page.js";
 import { QueryState } from "../components/QueryState.js";
 import { Segments } from "../components/Segments.js";
+import { useLockedQuery } from "../features/billing/useLockedQuery.js";
 import { FollowButton } from "../features/follows/FollowButton.js";
 import { SquadTab } from "../features/teams/SquadTab.js";
 import { TeamHeading } from "../features/teams/TeamHeading.js";
 import { TeamProfile } from "../features/teams/TeamProfile.js";
-import { TeamSuspensions } from "../features/teams/TeamSuspensions.js";
-import { useTeamProfile } from "../features/teams/useTeamProfile.js";
 import { useTurnToHeir } from "../football/merged/useTurnToHeir.js";
 import { teamSource } from "../football/teams/queries.js";
 import { useFirestoreQuery } from "../hooks/useFirestore.js";
@@ -30,9 +30,13 @@ export default function TeamScreen({ route, navigation }) {
   const { teamId, competitionId = null } = route.params;
   const [tab, setTab] = useState("summary");
   const team = useTurnToHeir("teams", useFirestoreQuery(teamSource(teamId)));
-  const profile = useTeamProfile(teamId, competitionId);
+  const profile = useLockedQuery(
+    "stats.getTeamProfile",
+    { teamId, competitionId },
+    { placeholderData: keepPreviousData },
+  );
   const refresh = useRefreshScreen();
-  const chooseCompetition = (id) => navigation.setParams({ competitionId: id });
+  const Content = tab === "squad" ? SquadTab : TeamProfile;
 
   return (
     <ScrollPage
@@ -46,20 +50,13 @@ export default function TeamScreen({ route, navigation }) {
           <>
             <TeamHeading team={publicTeam} />
             <Segments options={TABS} value={tab} onChange={setTab} />
-            {tab === "squad" && profile.data?.competition && (
-              <TeamSuspensions teamId={teamId} competitionId={profile.data.competition.id} />
-            )}
-            {tab === "squad" ? (
-              <SquadTab teamId={teamId} profile={profile} onChooseCompetition={chooseCompetition} />
-            ) : (
-              <TeamProfile
-                teamId={teamId}
-                query={profile}
-                tab={tab}
-                competitionId={competitionId}
-                onChooseCompetition={chooseCompetition}
-              />
-            )}
+            <Content
+              teamId={teamId}
+              query={profile}
+              tab={tab}
+              competitionId={competitionId}
+              onChooseCompetition={(id) => navigation.setParams({ competitionId: id })}
+            />
           </>
         )}
       </QueryState>

@@ -1,4 +1,5 @@
 import { VideoView } from "expo-video";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../components/Button.js";
 import { ErrorNotice } from "../components/Notice.js";
@@ -11,10 +12,15 @@ import { VideoSpinner } from "../features/media/VideoSpinner.js";
 
 const FULL_SCREEN = { enable: true, orientation: "landscape" };
 
+// Drawing the view again can load its source again, which starts the video from the beginning.
+const PlayerView = memo(function PlayerView({ player }) {
+  return <VideoView player={player} fullscreenOptions={FULL_SCREEN} style={styles.video} />;
+});
+
 export default function VideoScreen({ route }) {
-  const { matchId, mediaId, title } = route.params;
+  const { matchId, mediaId, title, isSeller } = route.params;
   const { player, error, retry } = useBoughtVideo(mediaId);
-  useLeaveOnceLost(useOwnedMedia(matchId), [mediaId]);
+  useLeaveOnceLost(useOwnedMedia(matchId), [mediaId], { wereBought: !isSeller });
 
   const footer = error && (
     <>
@@ -24,7 +30,7 @@ export default function VideoScreen({ route }) {
   );
   return (
     <Page title={VIDEO_TITLE} subtitle={title} footer={footer}>
-      <VideoView player={player} fullscreenOptions={FULL_SCREEN} style={styles.video} />
+      <PlayerView player={player} />
       {!error && <VideoSpinner player={player} />}
     </Page>
   );

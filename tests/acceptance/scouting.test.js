@@ -100,7 +100,7 @@ describe("the region's lists", () => {
   test("from Competizioni a free reader finds the leaderboards locked and the scorers open", async () => {
     await aPhone({ link: "tribunetta://competizioni" });
     await tap(/I migliori della regione/);
-    await screen.findByText("Le classifiche sono per gli abbonati");
+    await screen.findByText("«I migliori» è per gli abbonati");
 
     await tap(/Marcatori di categoria/);
     await tap("Under 15", "radio");

@@ -1,4 +1,4 @@
-import { addDays } from "../../functions/domain/time.js";
+import { addDays, dayOf } from "../../functions/domain/time.js";
 import {
   aLeague,
   aLineup,
@@ -70,6 +70,32 @@ test("before the first result there are fixtures, in order of kick-off", async (
       { matchId: first, side: "home", opponent: { name: "Borgo" } },
       { matchId: second, side: "away", opponent: { name: "Colle" } },
     ],
+  });
+});
+
+describe("the next match", () => {
+  const inDays = (count) => addDays(dayOf(server.context.now()), count);
+
+  async function readNextMatchId() {
+    const input = { teamId: aurora, competitionId: league.id };
+    return (await subscriber.call("stats.getTeamProfile", input)).nextMatch.matchId;
+  }
+
+  test("may be of another competition than the one shown", async () => {
+    await league.aMatch("Aurora", "Borgo", { day: inDays(4) });
+    const competitionId = await create(editor, "Competition", { ...league.fields, name: "Torneo" });
+
+    const sooner = await league.aMatch("Colle", "Aurora", { competitionId, day: inDays(1) });
+
+    expect(await readNextMatchId()).toBe(sooner);
+  });
+
+  test("is not one whose day has passed without a result", async () => {
+    await league.aMatch("Aurora", "Borgo", { day: inDays(-1) });
+
+    const ahead = await league.aMatch("Colle", "Aurora", { matchday: 2, day: inDays(1) });
+
+    expect(await readNextMatchId()).toBe(ahead);
   });
 });
 

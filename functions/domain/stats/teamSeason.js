@@ -1,4 +1,5 @@
 import { hasLeague } from "../competitions/competition.js";
+import { isCalledOff } from "../match/resultEntry.js";
 import { ownResultsOf, topScorerFirst } from "../standings/standings.js";
 import { computeTable } from "../standings/table.js";
 import { firstYearOf } from "../time.js";
@@ -17,6 +18,13 @@ export function competitionsOf(matches) {
       (first, second) => startYearOf(second) - startYearOf(first) || second.length - first.length,
     )
     .map((group) => group.at(-1).competition);
+}
+
+/** The match that a team is playing or plays next, in any competition, or null. */
+export function nextMatchOf(matches, today) {
+  const isAhead = ({ status, day }) =>
+    status === "live" || (status === "scheduled" && day >= today);
+  return matches.find((match) => isAhead(match) && !isCalledOff(match)) ?? null;
 }
 
 function scorersAmong(players) {

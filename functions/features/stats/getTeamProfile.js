@@ -1,7 +1,8 @@
 import { teamMatchesPath, teamStatsPath } from "../../domain/projections/statsPaths.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
 import { entriesInOrder } from "../../domain/stats/entries.js";
-import { competitionsOf, teamSeasonOf } from "../../domain/stats/teamSeason.js";
+import { competitionsOf, nextMatchOf, teamSeasonOf } from "../../domain/stats/teamSeason.js";
+import { dayOf } from "../../domain/time.js";
 import { readAll } from "../../lib/documents.js";
 import { entityRef, requireEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
@@ -9,12 +10,12 @@ import { readPublishedAnalysis } from "../reports/teamAnalysis.js";
 
 const inputSchema = z.object({ teamId: idSchema, competitionId: idSchema.nullish() });
 
-async function readCompetitions(db, reader, { teamId, competitionId }) {
+async function readCompetitions({ db, now }, reader, { teamId, competitionId }) {
   const matchesSnapshot = await reader.get(db.doc(teamMatchesPath(teamId)));
   const allMatches = entriesInOrder(matchesSnapshot.data());
   if (allMatches.length === 0) {
     requireEntity("team", await reader.get(entityRef(db, "team", teamId)));
-    return { competitions: [], competition: null, season: null };
+    return { competitions: [], competition: null, season: null, nextMatch: null };
   }
 
   const competitions = competitionsOf(allMatches);
@@ -25,10 +26,10 @@ async function readCompetitions(db, reader, { teamId, competitionId }) {
     db.doc(teamStatsPath(competition.id, teamId)),
   ]);
   const season = teamSeasonOf(teamId, { matches, ledger, teamStats });
-  return { competitions, competition, season };
+  return { competitions, competition, season, nextMatch: nextMatchOf(allMatches, dayOf(now())) };
 }
 
-/** A team's analysis, and its season in `competitionId` or else in its latest competition. */
+/** A team's analysis and next match, and its season in `competitionId` or in its latest one. */
 export async function getTeamProfile(context, request) {
   const { db } = context;
   await requireEntitlement(context, request);
@@ -36,7 +37,7 @@ export async function getTeamProfile(context, request) {
 
   // A read-only transaction takes no lock, and sees its documents as of one instant.
   const [profile, analysis] = await Promise.all([
-    db.runTransaction((reader) => readCompetitions(db, reader, input), { readOnly: true }),
+    db.runTransaction((reader) => readCompetitions(context, reader, input), { readOnly: true }),
     readPublishedAnalysis(db, input.teamId),
   ]);
   return { ...profile, analysis };

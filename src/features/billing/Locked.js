@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
-import { Glyph } from "../../components/EmptyState.js";
-import { Stack } from "../../components/Layout.js";
+import { Icon } from "../../components/Icon.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { QueryPlaceholder } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
@@ -18,14 +17,16 @@ function Teaser({ title, sentence }) {
 
   return (
     <Card>
-      <Stack gap={space.small} style={styles.pitch}>
-        <Glyph icon="lock-closed-outline" />
-        <Text variant="heading" role="heading" align="center" style={styles.title}>
-          {title}
-        </Text>
-        <Text color={colors.secondary} align="center">
-          {sentence}
-        </Text>
+      <Stack gap={space.small}>
+        <Row>
+          <Icon name="lock-closed-outline" />
+          <Stack grow>
+            <Text variant="cardTitle" role="heading">
+              {title}
+            </Text>
+          </Stack>
+        </Row>
+        <Text color={colors.secondary}>{sentence}</Text>
       </Stack>
       <PendingPlanNotice />
       <Button label="Abbonati" onPress={() => navigation.navigate("Paywall")} />
@@ -51,8 +52,3 @@ export function Locked({ title, sentence, freeAlternative, children }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pitch: { alignItems: "center", paddingVertical: space.small },
-  title: { marginTop: space.small },
-});

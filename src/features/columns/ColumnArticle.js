@@ -1,7 +1,6 @@
-import { View } from "react-native";
 import { Avatar } from "../../components/Avatar.js";
-import { Card } from "../../components/Card.js";
-import { Divider, Row, Stack } from "../../components/Layout.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { Loading } from "../../components/QueryState.js";
@@ -28,26 +27,19 @@ function RankedPlayer({ player, index, onPress }) {
 
 /** An entry's players in the writer's order. One who was deleted since leaves their place empty. */
 function ColumnPlayers({ column, players, onOpenPlayer }) {
-  if (players.length === 0) return null;
-
   function renderPlayer(playerId, index) {
     const player = players.find(({ id }) => id === playerId);
     if (!player) return null;
 
     const onPress = onOpenPlayer && (() => onOpenPlayer(playerId));
-    return (
-      <View key={playerId}>
-        {index > 0 && <Divider />}
-        {column.kind === "top5plus1" ? (
-          <RankedPlayer player={player} index={index} onPress={onPress} />
-        ) : (
-          <PlayerRow entity={player} onPress={onPress} />
-        )}
-      </View>
+    return column.kind === "top5plus1" ? (
+      <RankedPlayer key={playerId} player={player} index={index} onPress={onPress} />
+    ) : (
+      <PlayerRow key={playerId} entity={player} onPress={onPress} />
     );
   }
 
-  return <Card list>{column.playerIds.map(renderPlayer)}</Card>;
+  return <ListCard>{column.playerIds.map(renderPlayer)}</ListCard>;
 }
 
 export function ColumnArticle({ article, onOpenPlayer }) {

@@ -4,16 +4,18 @@ import { Text } from "../../components/Text.js";
 import { colors, space } from "../../theme/tokens.js";
 
 /** A player's place in a Top 5+1: 1 to 5, and then the "+1". */
-export function Place({ index }) {
+export function placeAt(index) {
   const isPlusOne = index === MAX_COLUMN_PLAYERS - 1;
+  return isPlusOne
+    ? { label: "+1", color: colors.amber }
+    : { label: index + 1, color: colors.cyan };
+}
+
+export function Place({ index }) {
+  const { label, color } = placeAt(index);
   return (
-    <Text
-      variant="smallFigure"
-      color={isPlusOne ? colors.amber : colors.cyan}
-      align="center"
-      style={styles.place}
-    >
-      {isPlusOne ? "+1" : index + 1}
+    <Text variant="smallFigure" color={color} align="center" style={styles.place}>
+      {label}
     </Text>
   );
 }

@@ -5,19 +5,19 @@ import { Poster, PosterPanel, PosterText } from "../../components/sharing/Poster
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { colors, fonts, space, tint } from "../../theme/tokens.js";
 import { filingLabelOf } from "./labels.js";
+import { placeAt } from "./Place.js";
 import { columnPlayersSource } from "./queries.js";
 
 const GAP = 6;
 
 // No photo: a picture that has left the app cannot be taken back when a family asks.
 function PlayerLine({ player, index, height }) {
-  const isPlusOne = index === MAX_COLUMN_PLAYERS - 1;
-  const color = isPlusOne ? colors.amber : colors.cyan;
+  const { label, color } = placeAt(index);
   return (
     <PosterPanel style={[styles.line, { height, borderColor: tint(color, 0.3) }]}>
       <View style={[styles.place, { backgroundColor: color }]}>
         <PosterText size={30} font={fonts.figure} color={colors.page}>
-          {isPlusOne ? "+1" : index + 1}
+          {label}
         </PosterText>
       </View>
       <Stack grow gap={0}>

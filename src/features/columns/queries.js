@@ -11,19 +11,24 @@ export function columnSource(columnId) {
   };
 }
 
-/** The entries of a column, newest first. */
-export function latestColumnsSource(kind) {
+function newestFirst(filter) {
   return {
-    key: keyOf("columns", kind),
     target: (db) =>
       query(
         collection(db, "columns"),
-        where("kind", "==", kind),
+        filter,
         orderBy("publishedAt", "desc"),
         orderBy(documentId(), "desc"),
       ),
     pageSize: PAGE_SIZE,
     cursorOf: (column) => [column.publishedAt, column.id],
+  };
+}
+
+export function latestColumnsSource(kind) {
+  return {
+    key: keyOf("columns", kind),
+    ...newestFirst(where("kind", "==", kind)),
     keepOffline: true,
   };
 }
@@ -47,19 +52,10 @@ export function categoryTopsSource(category) {
   };
 }
 
-/** The entries that name a player, newest first. */
 export function playerColumnsSource(playerId) {
   return {
     key: keyOf("playerColumns", playerId),
-    target: (db) =>
-      query(
-        collection(db, "columns"),
-        where("playerIds", "array-contains", playerId),
-        orderBy("publishedAt", "desc"),
-        orderBy(documentId(), "desc"),
-      ),
-    pageSize: PAGE_SIZE,
-    cursorOf: (column) => [column.publishedAt, column.id],
+    ...newestFirst(where("playerIds", "array-contains", playerId)),
   };
 }
 

@@ -50,19 +50,18 @@ function ContenderCard({ player, teams, color, onChange }) {
   );
 }
 
-/** `queries` are the two players' profiles. `onReplace` takes a place, 0 or 1, and a player's id. */
-export function Duel({ queries, firstSeason, onReplace }) {
+/** `query` has the two players' profiles. `onReplace` takes a place, 0 or 1, and a player's id. */
+export function Duel({ query, firstSeason, onReplace }) {
   const [placeToFill, setPlaceToFill] = useState(null);
   const [chosenSeason, setChosenSeason] = useState(firstSeason);
-  const pending = queries.find((query) => query.data === undefined);
-  if (pending) return <QueryPlaceholder query={pending} />;
+  const profiles = query.data;
+  if (!profiles) return <QueryPlaceholder query={query} />;
 
   function fillPlace({ id }) {
     onReplace(placeToFill, id);
     setPlaceToFill(null);
   }
 
-  const profiles = queries.map((query) => query.data);
   const seasons = profiles.flatMap(seasonsPlayedBy);
   const season = seasons.includes(chosenSeason) ? chosenSeason : defaultSeasonOf(profiles);
   return (

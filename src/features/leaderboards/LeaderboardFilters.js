@@ -4,7 +4,6 @@ import {
   isInScope,
   LEADERBOARD_METRICS,
 } from "../../../functions/domain/stats/leaderboard.js";
-import { CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { Chip } from "../../components/Chips.js";
 import { optionsOf } from "../../components/forms/ChoiceField.js";
 import { Row } from "../../components/Layout.js";
@@ -14,7 +13,7 @@ import { SwitchRow } from "../../components/SwitchRow.js";
 import { Text } from "../../components/Text.js";
 import { useDirectory } from "../../football/competitions/useDirectory.js";
 import { METRICS } from "../../football/players/metrics.js";
-import { categoriesIn, provincesIn } from "./scope.js";
+import { categoryOptionsOf, provincesIn } from "./scope.js";
 
 const METRIC_OPTIONS = LEADERBOARD_METRICS.map((value) => ({ value, label: METRICS[value].label }));
 const MINUTES_OPTIONS = [90, 270, 450, 900, 1350].map((value) => {
@@ -50,10 +49,7 @@ function ScopeChips({ season, filters: { category, province, competitionId }, on
       <FilterChip
         name="Categoria"
         anyLabel="Tutte le categorie"
-        options={categoriesIn(competitions).map((value) => ({
-          value,
-          label: CATEGORY_LABELS[value],
-        }))}
+        options={categoryOptionsOf(competitions)}
         value={category}
         onChange={(chosen) => onChange({ category: chosen, competitionId: null })}
       />

@@ -1,10 +1,11 @@
 import { compareNames, nameKey } from "../../../functions/domain/search.js";
-import { CATEGORIES } from "../../../functions/domain/teams/categories.js";
+import { CATEGORIES, CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 
 // `competitions` are the listings of a season's directory.
 
-export function categoriesIn(competitions) {
-  return [...new Set(competitions.map(({ category }) => category))];
+export function categoryOptionsOf(competitions) {
+  const categories = new Set(competitions.map(({ category }) => category));
+  return [...categories].map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 }
 
 /** Each province once, however its name was typed. */

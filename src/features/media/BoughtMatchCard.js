@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Fragment } from "react";
-import { Card } from "../../components/Card.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Pill } from "../../components/Pill.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
@@ -24,36 +22,33 @@ export function BoughtMatchCard({ group }) {
   }
 
   return (
-    <Card list>
+    <ListCard>
       <ListRow
         title={matchTitleOf(match)}
         subtitle={`${match.competition.name} · ${formatShortDay(match.day, today)}`}
         onPress={() => navigation.navigate("Match", { matchId, tab: "media" })}
       />
       {videos.map((video) => (
-        <Fragment key={video.id}>
-          <Divider />
-          <VideoRow video={video}>
-            <WatchButton video={video} match={match} />
-          </VideoRow>
-        </Fragment>
+        <VideoRow key={video.id} video={video}>
+          <WatchButton video={video} match={match} />
+        </VideoRow>
       ))}
       {photos.map((photo, index) => (
-        <Fragment key={photo.id}>
-          <Divider />
-          <BoughtPhotoRow photo={photo} number={index + 1} onOpen={() => openPhoto(index)} />
-        </Fragment>
+        <BoughtPhotoRow
+          key={photo.id}
+          photo={photo}
+          number={index + 1}
+          onOpen={() => openPhoto(index)}
+        />
       ))}
       {refunds.map((purchase) => (
-        <Fragment key={purchase.id}>
-          <Divider />
-          <ListRow
-            title={productLabelOf(purchase.productId)}
-            leading={<Thumbnail icon="arrow-undo-outline" />}
-            trailing={<Pill label="Rimborsato" color={colors.secondary} />}
-          />
-        </Fragment>
+        <ListRow
+          key={purchase.id}
+          title={productLabelOf(purchase.productId)}
+          leading={<Thumbnail icon="arrow-undo-outline" />}
+          trailing={<Pill label="Rimborsato" color={colors.secondary} />}
+        />
       ))}
-    </Card>
+    </ListCard>
   );
 }

@@ -12,33 +12,34 @@ import { describeItem } from "./labels.js";
 import { PhotoThumbnail } from "./PhotoThumbnail.js";
 import { useOriginalPhoto } from "./useOriginalPhoto.js";
 
-function useHandOver(original) {
+const NO_ACCESS = "Per salvare, consenti l'accesso alle foto nelle impostazioni del telefono.";
+
+function useSaveOrShare(original) {
   const { files, gallery } = useServices();
   const toast = useToast();
-  const handOver = useMutation({
-    async mutationFn(give) {
+  const exporting = useMutation({
+    async mutationFn(saveOrShare) {
       const uri = await original.download();
-      if (uri) await give(uri);
+      if (uri) await saveOrShare(uri);
     },
     onError: (error) => toast(messageOf(error), "error"),
   });
 
   async function save(uri) {
     if (await gallery.savePhoto(uri)) toast("Foto salvata nella galleria.");
-    else
-      toast("Per salvare, consenti l'accesso alle foto nelle impostazioni del telefono.", "error");
+    else toast(NO_ACCESS, "error");
   }
 
   return {
-    isBusy: handOver.isPending,
-    share: () => handOver.mutate(files.sharePhoto),
-    save: () => handOver.mutate(save),
+    isBusy: exporting.isPending,
+    share: () => exporting.mutate(files.sharePhoto),
+    save: () => exporting.mutate(save),
   };
 }
 
 export function BoughtPhotoRow({ photo, number, onOpen }) {
   const original = useOriginalPhoto(photo);
-  const { isBusy, share, save } = useHandOver(original);
+  const { isBusy, share, save } = useSaveOrShare(original);
   const name = `la foto ${number}`;
 
   const actions = original.isDownloading ? (
@@ -76,7 +77,7 @@ export function BoughtPhotoRow({ photo, number, onOpen }) {
 /** The viewer's buttons for a bought photo. They start its download, so that it shows unmarked. */
 export function BoughtPhotoActions({ photo }) {
   const original = useOriginalPhoto(photo, { enabled: true });
-  const { isBusy, share, save } = useHandOver(original);
+  const { isBusy, share, save } = useSaveOrShare(original);
 
   if (original.error) {
     return (

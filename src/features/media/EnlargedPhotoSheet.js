@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button.js";
+import { readNextPage } from "../../components/QueryList.js";
 import { Sheet } from "../../components/Sheet.js";
 import { space } from "../../theme/tokens.js";
 import { PhotoPager } from "./PhotoPager.js";
@@ -20,11 +21,6 @@ function buttonFor({ id }, { chosenIds, count, ownedIds, awaitedIds }) {
 /** The `photos` query, large, over a pack's `choice`, which can go on from here. */
 export function EnlargedPhotoSheet({ photos, index, choice, onIndexChange, onToggle, onClose }) {
   const photo = photos.data[index];
-
-  function readNextPage() {
-    if (photos.hasNextPage && !photos.isFetching) photos.fetchNextPage();
-  }
-
   return (
     <Sheet
       tall
@@ -37,7 +33,7 @@ export function EnlargedPhotoSheet({ photos, index, choice, onIndexChange, onTog
           photos={photos.data}
           index={index}
           onIndexChange={onIndexChange}
-          onEndReached={readNextPage}
+          onEndReached={() => readNextPage(photos)}
         />
       </View>
       <Button {...buttonFor(photo, choice)} onPress={() => onToggle(photo)} />

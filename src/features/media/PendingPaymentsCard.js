@@ -1,6 +1,4 @@
-import { Fragment } from "react";
-import { Card } from "../../components/Card.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { matchSource } from "../../football/matches/queries.js";
@@ -28,15 +26,11 @@ function PendingRow({ payment }) {
 }
 
 export function PendingPaymentsCard({ payments }) {
-  if (payments.length === 0) return null;
   return (
-    <Card list title={payments.length === 1 ? "Pagamento in attesa" : "Pagamenti in attesa"}>
-      {payments.map((payment, index) => (
-        <Fragment key={payment.id}>
-          {index > 0 && <Divider />}
-          <PendingRow payment={payment} />
-        </Fragment>
+    <ListCard title={payments.length === 1 ? "Pagamento in attesa" : "Pagamenti in attesa"}>
+      {payments.map((payment) => (
+        <PendingRow key={payment.id} payment={payment} />
       ))}
-    </Card>
+    </ListCard>
   );
 }

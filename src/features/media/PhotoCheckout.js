@@ -13,7 +13,7 @@ import { useTextScale } from "../../components/useTextScale.js";
 import { colors, radius, sizes, space } from "../../theme/tokens.js";
 import { useStorePrices } from "../billing/useStorePrices.js";
 import { EnlargedPhotoSheet } from "./EnlargedPhotoSheet.js";
-import { packLabelOf } from "./labels.js";
+import { packLabelOf, PHOTOS_OFF_SALE } from "./labels.js";
 import { PayButton } from "./PayButton.js";
 import { PhotoGrid } from "./PhotoGrid.js";
 import { Thumbnail } from "./Thumbnail.js";
@@ -108,7 +108,7 @@ export function PhotoCheckout({ matchId, firstPack, firstIds = [], owned, buying
         chosenIds={chosenIds}
         onPress={toggle}
         onEnlarge={setEnlargedIndex}
-        empty={{ icon: "images-outline", title: "Queste foto non sono più in vendita" }}
+        empty={PHOTOS_OFF_SALE}
       />
       {enlargedIndex !== null && enlargedIndex < photos.data.length && (
         <EnlargedPhotoSheet

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "../../components/Button.js";
+import { Icon } from "../../components/Icon.js";
 import { Picture } from "../../components/Picture.js";
 import { colors, sizes, space } from "../../theme/tokens.js";
 import { useOriginalPhoto } from "./useOriginalPhoto.js";
@@ -12,6 +13,9 @@ function Photo({ photo, number, ...frame }) {
   const layers = [photo.thumbnailUrl, photo.previewUrl, original.uri].filter(Boolean);
   return (
     <View accessible role="img" aria-label={`Foto ${number}`} style={styles.photo}>
+      <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+        <Icon name="image-outline" color={colors.hint} size={48} />
+      </View>
       <ZoomFrame aspectRatio={photo.width / photo.height} {...frame}>
         {layers.map((uri) => (
           <Picture key={uri} uri={uri} contentFit="contain" style={styles.layer} />
@@ -97,6 +101,7 @@ export function PhotoPager({ photos, index, onIndexChange, onEndReached }) {
 const styles = StyleSheet.create({
   pager: { flex: 1 },
   photo: { overflow: "hidden" },
+  placeholder: { alignItems: "center", justifyContent: "center" },
   // A picture is decoded at the size of its view. This one is twice as large as it looks, for zooming.
   layer: {
     position: "absolute",

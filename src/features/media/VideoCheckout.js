@@ -1,7 +1,7 @@
 import { MATCH_VIDEO } from "../../../functions/domain/shop/products.js";
-import { Card } from "../../components/Card.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
+import { Notice } from "../../components/Notice.js";
 import { ScrollPage } from "../../components/Page.js";
 import { QueryState } from "../../components/QueryState.js";
 import { matchSource } from "../../football/matches/queries.js";
@@ -10,14 +10,28 @@ import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { describeItem, VIDEO_TITLE } from "./labels.js";
 import { PayButton } from "./PayButton.js";
 import { useMatchVideo } from "./useMatchMedia.js";
+import { WatchButton } from "./VideoRow.js";
 
 const OFF_SALE = { icon: "videocam-off-outline", title: "Il video non è più in vendita" };
 
-export function VideoCheckout({ matchId, buying }) {
+function PayOrWatch({ video, match, owned, buying }) {
+  const wasBoughtElsewhere = owned.ids.has(video.id) && !buying.isPending;
+  if (!wasBoughtElsewhere) {
+    return <PayButton product={MATCH_VIDEO} items={[video]} buying={buying} />;
+  }
+  return (
+    <>
+      <Notice tone="success">Questo video è già tuo.</Notice>
+      {match && <WatchButton video={video} match={match} />}
+    </>
+  );
+}
+
+export function VideoCheckout({ matchId, owned, buying }) {
   const { data: match } = useFirestoreQuery(matchSource(matchId));
   const query = useMatchVideo(matchId);
   const footer = query.data && (
-    <PayButton product={MATCH_VIDEO} items={[query.data]} buying={buying} />
+    <PayOrWatch video={query.data} match={match} owned={owned} buying={buying} />
   );
 
   return (
@@ -25,21 +39,19 @@ export function VideoCheckout({ matchId, buying }) {
       {match && <Scoreboard match={match} />}
       <QueryState query={query} missing={OFF_SALE}>
         {(video) => (
-          <Card list>
+          <ListCard>
             <ListRow icon="videocam-outline" title={VIDEO_TITLE} subtitle={describeItem(video)} />
-            <Divider />
             <ListRow
               icon="play-forward-outline"
               title="Vai dritto all'azione"
               subtitle="In streaming, anche a schermo intero"
             />
-            <Divider />
             <ListRow
               icon="infinite-outline"
               title="Paghi una volta sola"
               subtitle="Resta tra i tuoi acquisti, anche senza abbonamento"
             />
-          </Card>
+          </ListCard>
         )}
       </QueryState>
     </ScrollPage>

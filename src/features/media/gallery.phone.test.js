@@ -10,10 +10,12 @@ import { AccountContext } from "../../hooks/useAccount.js";
 import { listenToServer, pageOf, readFromServer } from "../../lib/firestore.js";
 import PhotoViewerScreen from "../../screens/PhotoViewerScreen.js";
 import PurchaseScreen from "../../screens/PurchaseScreen.js";
+import VideoScreen from "../../screens/VideoScreen.js";
 import { MediaTab } from "./MediaTab.js";
 import { matchPurchasesSource, matchVideoSource } from "./queries.js";
 
 jest.mock("../../lib/firestore.js");
+jest.mock("../../components/Toast.js", () => ({ useToast: () => mockToast }));
 jest.mock("./useCredits.js", () => ({ useCredits: () => [] }));
 jest.mock("../billing/usePendingPayments.js", () => ({ usePendingMedia: () => [] }));
 jest.mock("../billing/useStorePrices.js", () => ({
@@ -28,6 +30,7 @@ jest.mock("./queries.js", () => ({
 const { match } = aScheduledMatch();
 const VIEWPORT = { width: 390, height: 450 };
 const ROW_HEIGHT = 100;
+const mockToast = jest.fn();
 let photosOnSale;
 
 function numbersBetween(first, last) {
@@ -47,7 +50,7 @@ async function show(element, { photoCount = 0, videos = [], purchases = [] }) {
     const start = photosOnSale.findIndex(({ id }) => id === cursor?.at(-1)) + 1;
     return photosOnSale.slice(start, start + pageSize);
   });
-  readFromServer.mockImplementation(async (documents) => documents);
+  readFromServer.mockImplementation(async (target) => (target.type === "document" ? null : target));
   listenToServer.mockReturnValue(() => {});
   await showLoneScreen(() => <AccountContext value={{ userId: "anna" }}>{element}</AccountContext>);
 }
@@ -125,6 +128,27 @@ test("a buyer is not asked to pay for the video that replaced theirs", async () 
 
   expect(screen.getByText("Guarda")).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Acquista il video/)).not.toBeOnTheScreen();
+});
+
+test("a video that was bought on another phone is offered to watch, not to pay for", async () => {
+  const videos = [{ id: "film", kind: "video" }];
+  const params = { matchId: match.id, productId: "match_video" };
+
+  await show(<PurchaseScreen route={{ params }} />, {
+    videos,
+    purchases: [{ items: videos, refundedAt: null }],
+  });
+
+  expect(screen.getByText("Questo video è già tuo.")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Paga /)).not.toBeOnTheScreen();
+});
+
+test("the video viewer closes if the purchase was lost before it opened", async () => {
+  const params = { matchId: match.id, mediaId: "film" };
+
+  await show(<VideoScreen route={{ params }} />, { purchases: [] });
+
+  expect(mockToast).toHaveBeenCalledWith("Questo contenuto non è più tra i tuoi acquisti.", "info");
 });
 
 test("a chosen photo that goes off sale frees its place in the pack", async () => {

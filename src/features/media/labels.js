@@ -4,6 +4,11 @@ import { formatDecimal } from "../../utils/numbers.js";
 
 export const VIDEO_TITLE = "Video integrale";
 
+export const PHOTOS_OFF_SALE = {
+  icon: "images-outline",
+  title: "Queste foto non sono più in vendita",
+};
+
 /** "640 kB", "8,4 MB", "3,2 GB" */
 export function formatSize(bytes) {
   if (bytes >= GIGABYTE) return `${formatDecimal(bytes / GIGABYTE, 1)}\u00a0GB`;

@@ -6,7 +6,7 @@ import { useToast } from "../../components/Toast.js";
  * Closes a viewer when a refund or a takedown takes one of its items from what is `owned`. If they
  * `wereBought` when it opened, that may happen before `owned` is first read.
  */
-export function useLeaveOnceLost(owned, shownIds, { wereBought = false } = {}) {
+export function useLeaveOnceLost(owned, shownIds, { wereBought }) {
   const navigation = useNavigation();
   const toast = useToast();
   const [heldIds, setHeldIds] = useState(wereBought ? shownIds : []);

@@ -18,13 +18,13 @@ export function useMatchVideo(matchId) {
 
 /**
  * What the reader owns of a match, as `{ items, ids, isKnown }`. What was read for an earlier screen
- * may lack the latest purchase, so with `mustBeFresh` it does not count as known.
+ * may lack the latest purchase, so it does not count as known.
  */
-export function useOwnedMedia(matchId, { mustBeFresh = false } = {}) {
+export function useOwnedMedia(matchId) {
   const { userId } = useAccount();
   const query = useLiveQuery(matchPurchasesSource(userId, matchId), { enabled: userId !== null });
   const purchases = query.data;
-  const isKnown = mustBeFresh ? query.isFetchedAfterMount && query.isSuccess : Boolean(purchases);
+  const isKnown = query.isFetchedAfterMount && query.isSuccess;
   return useMemo(() => {
     const items = ownedItemsOf(purchases ?? []);
     return { items, ids: new Set(items.map((item) => item.id)), isKnown };

@@ -3,13 +3,13 @@ import { StyleSheet } from "react-native";
 import { GOAL_BANDS } from "../../../functions/domain/stats/goalBands.js";
 import { Card } from "../../components/Card.js";
 import { Meter } from "../../components/Meter.js";
-import { PairedBarChart } from "../../components/charts/PairedBarChart.js";
 import { Figure } from "../../components/Figure.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Text } from "../../components/Text.js";
 import { useTextScale } from "../../components/useTextScale.js";
+import { GoalBandsChart } from "../../football/results/GoalBandsChart.js";
 import { RecordsTable } from "../../football/results/RecordsTable.js";
 import { space } from "../../theme/tokens.js";
 import { countOf, formatDecimal } from "../../utils/numbers.js";
@@ -60,13 +60,9 @@ export function GoalBandsCard({ side: { team, figures } }) {
   const { goalBands } = figures;
   if (!goalBands) return null;
 
-  const series = [
-    { name: "Fatti", counts: goalBands.scored },
-    { name: "Subiti", counts: goalBands.conceded },
-  ];
   return (
     <Card title={`${team.shortName}: quando arrivano i gol`}>
-      <PairedBarChart labels={GOAL_BANDS} axisTitle="Minuto" series={series} />
+      <GoalBandsChart scored={goalBands.scored} conceded={goalBands.conceded} />
       <Basis figure={goalBands} having="con i minuti dei gol" />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { MIN_MATCHES } from "../../../functions/domain/stats/opponent.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
@@ -22,6 +23,7 @@ const FIGURE_NAMES = {
 
 /** How one `side` comes to a match, beside the `other`. */
 export function Opponent({ side, other }) {
+  const navigation = useNavigation();
   const { team, competition, suspensions, figures } = side;
   const sides = [side, other];
   const leftOut = Object.keys(FIGURE_NAMES).filter((name) => !figures[name]);
@@ -31,6 +33,9 @@ export function Opponent({ side, other }) {
         leading={<Crest team={team} size={40} />}
         title={team.name}
         subtitle={`I numeri sono di ${competition.name}`}
+        onPress={() =>
+          navigation.navigate("Team", { teamId: team.id, competitionId: competition.id })
+        }
       />
       {figures.eleven && <ElevenCard eleven={figures.eleven} />}
       <SuspensionsCard suspensions={suspensions} />

@@ -5,11 +5,13 @@ import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { Loading, QueryState } from "../../components/QueryState.js";
+import { SuspensionsCard } from "../../football/discipline/SuspensionsCard.js";
 import { rosterSource } from "../../football/players/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { countOf } from "../../utils/numbers.js";
 import { Locked } from "../billing/Locked.js";
-import { CompetitionBar } from "./CompetitionBar.js";
+import { useLockedQuery } from "../billing/useLockedQuery.js";
+import { CompetitionSection } from "./CompetitionSection.js";
 import { SquadTable } from "./SquadTable.js";
 
 const NO_SQUAD = {
@@ -34,12 +36,20 @@ function Names({ title, players }) {
   );
 }
 
-function PlayedSquad({ profile: { competitions, competition, season }, roster = [], onChoose }) {
+function TeamSuspensions({ teamId, competitionId }) {
+  const { data, error } = useLockedQuery("stats.getSuspensions", {
+    competitionId,
+    teamIds: [teamId],
+  });
+  return data ? <SuspensionsCard suspensions={data[teamId]} /> : <ErrorNotice error={error} />;
+}
+
+function PlayedSquad({ teamId, profile: { competition, season }, roster = [] }) {
   const others = roster.filter(({ id }) => !season.players.some((player) => player.id === id));
   const hasFigures = season.players.length > 0;
   return (
     <>
-      <CompetitionBar competitions={competitions} chosen={competition} onChoose={onChoose} />
+      <TeamSuspensions teamId={teamId} competitionId={competition.id} />
       {hasFigures && <SquadTable players={season.players} season={competition.season} />}
       <Names title={hasFigures ? "Oggi in rosa anche" : "Rosa attuale"} players={others} />
       {!hasFigures && others.length === 0 && <EmptyState {...NO_SQUAD} />}
@@ -47,19 +57,21 @@ function PlayedSquad({ profile: { competitions, competition, season }, roster = 
   );
 }
 
-/** Anyone gets the names, with no signal too. A subscriber's `profile` query adds the figures. */
-export function SquadTab({ teamId, profile, onChooseCompetition }) {
+/** Anyone gets the names, with no signal too. A subscriber's profile `query` adds the figures. */
+export function SquadTab({ teamId, query, ...choice }) {
   const roster = useFirestoreQuery(rosterSource(teamId));
-  if (profile.isLoading || roster.isLoading) return <Loading />;
-  if (profile.data?.season) {
+  if (query.isLoading || roster.isLoading) return <Loading />;
+  if (query.data?.season) {
     return (
-      <PlayedSquad profile={profile.data} roster={roster.data} onChoose={onChooseCompetition} />
+      <CompetitionSection query={query} {...choice}>
+        <PlayedSquad teamId={teamId} profile={query.data} roster={roster.data} />
+      </CompetitionSection>
     );
   }
   if (roster.data?.length === 0) return <EmptyState {...NO_SQUAD} />;
   return (
     <>
-      <ErrorNotice error={profile.error} />
+      <ErrorNotice error={query.error} />
       <QueryState query={roster}>
         {(players) => <Names title="Rosa attuale" players={players} />}
       </QueryState>

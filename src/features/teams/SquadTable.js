@@ -29,7 +29,7 @@ function cellOf(figures, column) {
     : readingOf(figures, column).value;
 }
 
-function PlayerLink({ player: { id, name, birthYear }, season }) {
+function PlayerLink({ player: { id, name }, season, detail }) {
   const navigation = useNavigation();
   return (
     <Touchable
@@ -38,7 +38,7 @@ function PlayerLink({ player: { id, name, birthYear }, season }) {
       style={styles.player}
     >
       <Text variant="keyCell">{name}</Text>
-      {birthYear && <Text variant="meta">{birthYear}</Text>}
+      {detail && <Text variant="meta">{detail}</Text>}
     </Touchable>
   );
 }
@@ -46,18 +46,17 @@ function PlayerLink({ player: { id, name, birthYear }, season }) {
 /** Those who have played for a team in one competition, by position. */
 export function SquadTable({ players, season }) {
   const [sortedBy, setSortedBy] = useState("appearances");
-  const namePlace = useTextScale() > MAX_SCALE_FOR_ONE_LINE ? "above" : "leading";
+  const isOneLine = useTextScale() <= MAX_SCALE_FOR_ONE_LINE;
   const columns = COLUMNS.map((column) => {
     return { ...column, spoken: column.label, isKey: column.value === sortedBy };
   });
 
   function rowOf(player) {
-    return {
-      key: player.id,
-      title: player.name,
-      [namePlace]: <PlayerLink player={player} season={season} />,
-      cells: COLUMNS.map(({ value }) => cellOf(player.figures, value)),
-    };
+    const cells = COLUMNS.map(({ value }) => cellOf(player.figures, value));
+    const row = { key: player.id, spokenTitle: player.name, cells };
+    const link = { player, season };
+    if (isOneLine) return { ...row, leading: <PlayerLink {...link} detail={player.birthYear} /> };
+    return { ...row, above: <PlayerLink {...link} />, title: player.birthYear };
   }
 
   return (
@@ -65,8 +64,12 @@ export function SquadTable({ players, season }) {
       <SectionLabel>Ordina per</SectionLabel>
       <Segments options={COLUMNS} value={sortedBy} onChange={setSortedBy} />
       {squadGroupsOf(players, sortedBy).map((group) => (
-        <Card key={group.title} style={styles.group}>
-          <DataTable heading={group.title} columns={columns} rows={group.players.map(rowOf)} />
+        <Card key={group.title} title={!isOneLine && group.title} style={styles.group}>
+          <DataTable
+            heading={isOneLine ? group.title : "Anno"}
+            columns={columns}
+            rows={group.players.map(rowOf)}
+          />
         </Card>
       ))}
       <Text variant="meta">

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { GOAL_BANDS } from "../../../functions/domain/stats/goalBands.js";
 import { Card } from "../../components/Card.js";
 import { Meter } from "../../components/Meter.js";
 import { NoChart } from "../../components/charts/NoChart.js";
-import { PairedBarChart } from "../../components/charts/PairedBarChart.js";
 import { DataTable } from "../../components/DataTable.js";
 import { Stack } from "../../components/Layout.js";
 import { ListCard } from "../../components/ListCard.js";
 import { StatTiles } from "../../components/StatTiles.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
+import { GoalBandsChart } from "../../football/results/GoalBandsChart.js";
 import { space } from "../../theme/tokens.js";
 import { countOf, formatDecimal, formatSigned } from "../../utils/numbers.js";
 
@@ -54,16 +53,13 @@ function leftOutOf({ scored, conceded, awardedMatches }) {
 }
 
 function GoalBandsCard({ timing }) {
-  const series = [
-    { name: "Fatti", counts: timing.scored.counts },
-    { name: "Subiti", counts: timing.conceded.counts },
-  ];
-  const hasTimedGoals = series.some(({ counts }) => counts.some((count) => count > 0));
+  const { scored, conceded } = timing;
+  const hasTimedGoals = [...scored.counts, ...conceded.counts].some((count) => count > 0);
   const leftOut = leftOutOf(timing);
   return (
     <Card title="Quando arrivano i gol">
       {hasTimedGoals ? (
-        <PairedBarChart labels={GOAL_BANDS} axisTitle="Minuto" series={series} />
+        <GoalBandsChart scored={scored.counts} conceded={conceded.counts} />
       ) : (
         <NoChart>Nessun gol ha ancora il minuto.</NoChart>
       )}

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { isCalledOff } from "../../../functions/domain/match/resultEntry.js";
 import { otherSide } from "../../../functions/domain/match/sides.js";
 import { Card } from "../../components/Card.js";
 import { rankTicksFor } from "../../components/charts/geometry.js";
@@ -20,7 +19,7 @@ import { ResultChip } from "../../football/results/ResultChip.js";
 import { spokenResultOf, TeamMatchRow } from "../../football/results/TeamMatchRow.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { useToday } from "../../hooks/useNow.js";
-import { space } from "../../theme/tokens.js";
+import { colors, space } from "../../theme/tokens.js";
 import { countOf, UNKNOWN } from "../../utils/numbers.js";
 
 const POSITION_TITLE = "Posizione in classifica";
@@ -116,17 +115,19 @@ function Standing({ season }) {
   );
 }
 
-function isAhead({ status, day }, today) {
-  return status === "live" || (status === "scheduled" && day >= today);
-}
-
-function NextMatchCard({ match }) {
+function NextMatchCard({ match, shownCompetitionId }) {
   const navigation = useNavigation();
   const openOpponent = () =>
     navigation.navigate("Opponent", { matchId: match.matchId, side: otherSide(match.side) });
   return (
     <ListCard title={match.status === "live" ? "In campo adesso" : "Prossima partita"}>
-      <TeamMatchRow match={match} />
+      <TeamMatchRow match={match}>
+        {match.competition.id !== shownCompetitionId && (
+          <Text variant="meta" color={colors.cyan}>
+            {match.competition.name}
+          </Text>
+        )}
+      </TeamMatchRow>
       <ListRow
         icon="clipboard-outline"
         title="L'avversario"
@@ -137,12 +138,12 @@ function NextMatchCard({ match }) {
   );
 }
 
-export function SummaryTab({ profile: { season, analysis } }) {
-  const today = useToday();
-  const nextMatch = season.fixtures.find((match) => isAhead(match, today) && !isCalledOff(match));
+export function SummaryTab({ profile: { competition, season, nextMatch, analysis } }) {
   return (
     <>
-      {nextMatch && <NextMatchCard match={nextMatch} />}
+      {nextMatch?.competition.season === competition.season && (
+        <NextMatchCard match={nextMatch} shownCompetitionId={competition.id} />
+      )}
       {!season.exclusion && <Standing season={season} />}
       <AnalysisCard analysis={analysis} players={season.players} />
     </>

@@ -31,9 +31,7 @@ export function TeamHeading({ team }) {
         <Text color={colors.secondary}>{CATEGORY_LABELS[team.category]}</Text>
         <Row wrap gap={space.gutter}>
           <Link label="Calendario" route={["TeamCalendar", { teamId: team.id }]} />
-          {team.clubId && (
-            <Link label="Vai alla società" route={["Club", { clubId: team.clubId }]} />
-          )}
+          {team.clubId && <Link label="Società" route={["Club", { clubId: team.clubId }]} />}
         </Row>
       </Stack>
     </Row>

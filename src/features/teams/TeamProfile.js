@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { EmptyState } from "../../components/EmptyState.js";
 import { ListCard } from "../../components/ListCard.js";
 import { Notice } from "../../components/Notice.js";
-import { QueryPlaceholder, QueryState } from "../../components/QueryState.js";
+import { QueryState } from "../../components/QueryState.js";
 import { AnalysisCard } from "../../football/articles/AnalysisCard.js";
 import { teamCompetitionsSource } from "../../football/competitions/queries.js";
 import { CompetitionRow } from "../../football/pickers/EntityRows.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { Locked } from "../billing/Locked.js";
-import { CompetitionBar } from "./CompetitionBar.js";
+import { CompetitionSection } from "./CompetitionSection.js";
 import { MatchesTab } from "./MatchesTab.js";
 import { StatisticsTab } from "./StatisticsTab.js";
 import { SummaryTab } from "./SummaryTab.js";
@@ -33,31 +33,17 @@ function NoMatchesYet({ analysis }) {
   );
 }
 
-function Season({ profile, tab }) {
+function Figures({ tab, ...section }) {
+  const profile = section.query.data;
+  if (!profile.competition) return <NoMatchesYet analysis={profile.analysis} />;
+
   const Content = TAB_CONTENTS[tab];
   const { exclusion } = profile.season;
   return (
-    <>
+    <CompetitionSection {...section}>
       {exclusion && <Notice>{EXCLUSIONS[exclusion]}</Notice>}
       <Content key={profile.competition.id} profile={profile} />
-    </>
-  );
-}
-
-function Figures({ query, tab, competitionId, onChooseCompetition }) {
-  const { competitions, competition, analysis } = query.data;
-  if (!competition) return <NoMatchesYet analysis={analysis} />;
-
-  const chosen = competitions.find(({ id }) => id === competitionId) ?? competition;
-  return (
-    <>
-      <CompetitionBar competitions={competitions} chosen={chosen} onChoose={onChooseCompetition} />
-      {query.isPlaceholderData ? (
-        <QueryPlaceholder query={query} />
-      ) : (
-        <Season profile={query.data} tab={tab} />
-      )}
-    </>
+    </CompetitionSection>
   );
 }
 
@@ -82,12 +68,12 @@ function CompetitionsCard({ teamId }) {
 }
 
 /** The locked tabs of a team's page: "summary", "matches" or "statistics". */
-export function TeamProfile(props) {
+export function TeamProfile({ teamId, ...props }) {
   return (
     <Locked
       title="La scheda è per gli abbonati"
       sentence="Risultati, andamento in classifica, marcatori, minuti dei gol e l'analisi della redazione."
-      freeAlternative={<CompetitionsCard teamId={props.teamId} />}
+      freeAlternative={<CompetitionsCard teamId={teamId} />}
     >
       <QueryState query={props.query}>{() => <Figures {...props} />}</QueryState>
     </Locked>

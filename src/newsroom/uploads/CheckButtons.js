@@ -13,7 +13,8 @@ export function CheckButtons({ match, video, hasPhotos }) {
   }
 
   function watch() {
-    navigation.navigate("Video", { matchId, mediaId: video.id, title: matchTitleOf(match) });
+    const title = matchTitleOf(match);
+    navigation.navigate("Video", { matchId, mediaId: video.id, title, isSeller: true });
   }
 
   if (!hasPhotos && !video) return null;
