@@ -40,6 +40,7 @@ export async function tourMatch({ desk, colleague, reader, competition, match, r
   const { season, category } = competition;
   await reader.call("stats.getCategoryScorers", { season, category });
   await reader.call("stats.getLeaderboard", {
+    season,
     competitionId: competition.id,
     metric: "minutes",
     minimumMinutes: 90,

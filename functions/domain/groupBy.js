@@ -8,3 +8,8 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+/** The lists of items that share a key, in the order in which each key first comes. */
+export function groupsOf(items, keyOf) {
+  return [...groupBy(items, keyOf).values()];
+}

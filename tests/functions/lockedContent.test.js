@@ -13,9 +13,11 @@ import {
   randomId,
   send,
 } from "../support/league.js";
+import { aPhotoOnSale } from "../support/media.js";
 import { anUpdate } from "../support/press.js";
 import { withRules } from "../support/rules.js";
 import { aServer } from "../support/server.js";
+import { aKnockOut, aRound, aStagedCompetition, team } from "../support/stages.js";
 
 const LOCKED_ACTIONS = [
   ["reports.getRatings", "rating"],
@@ -43,6 +45,9 @@ const SECRETS = {
   teamAnalysis: "Difesa a tre",
   bannedCoach: "Furlan Ettore",
   endOfPlayersBan: "2031-03-19",
+  cupRating: 3.5,
+  cupMinutesPlayed: 73,
+  folderOfSoldFiles: "originals/",
 };
 
 const FILING = { season: "2026/27", category: "eccellenza" };
@@ -55,7 +60,7 @@ const FOR_SUBSCRIBERS = {
 const server = aServer();
 const rules = withRules();
 const users = {};
-let ids;
+let ids, cupIds;
 
 function valuesIn(data) {
   return data && typeof data === "object" ? Object.values(data).flatMap(valuesIn) : [data];
@@ -68,14 +73,10 @@ function secretsIn(data) {
   return Object.keys(SECRETS).filter((name) => isFound(SECRETS[name]));
 }
 
-async function aCoveredMatch(editor) {
-  const league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
-  const teamId = league.teams.Aurora;
-  const biography = { birthYear: SECRETS.birthYear, strengths: [SECRETS.strength] };
-  const playerId = await aPlayer(editor, teamId, biography);
+/** The player scores the only goal, and goes off at that `minute`. */
+async function play(editor, { matchId, teamId, playerId }, minute) {
   const substituteId = await aPlayer(editor, teamId, { lastName: "Bianchi" });
-  const matchId = await league.aMatch();
-  const change = { minute: SECRETS.minutesPlayed, playerOutId: playerId, playerId: substituteId };
+  const change = { minute, playerOutId: playerId, playerId: substituteId };
 
   await send(
     editor,
@@ -92,7 +93,38 @@ async function aCoveredMatch(editor) {
     anEvent("substitution", teamId, change),
     { type: "close" },
   );
+}
+
+async function aCoveredMatch(editor) {
+  const league = await aLeague(editor, { teamNames: ["Aurora", "Borgo"] });
+  const teamId = league.teams.Aurora;
+  const biography = { birthYear: SECRETS.birthYear, strengths: [SECRETS.strength] };
+  const playerId = await aPlayer(editor, teamId, biography);
+  const matchId = await league.aMatch();
+
+  await play(editor, { matchId, teamId, playerId }, SECRETS.minutesPlayed);
   return { competitionId: league.id, teamId, opponentId: league.teams.Borgo, playerId, matchId };
+}
+
+async function aRatedCupMatch(editor) {
+  const fields = { name: "Coppa", formula: "cup", teamNames: ["Colle", "Dora"] };
+  const cup = await aStagedCompetition(server, editor, fields);
+  const final = aRound("Finale", { final: cup.fields.teamIds.map(team) });
+  await cup.savePlan({ stages: [aKnockOut(final)] });
+  const { id: matchId, homeTeamId: teamId } = await cup.findMatch("Colle–Dora");
+  const playerId = await aPlayer(editor, teamId, { lastName: "Verdi" });
+
+  await play(editor, { matchId, teamId, playerId }, SECRETS.cupMinutesPlayed);
+  await editor.call("reports.saveRatings", { matchId, ratings: { [playerId]: SECRETS.cupRating } });
+  return { competitionId: cup.id, teamId, playerId, matchId };
+}
+
+async function aSoldPhoto(editor, buyer, { matchId }) {
+  const mediaId = await aPhotoOnSale(editor, matchId, { width: 600, height: 400 });
+  const order = { matchId, productId: "photos_1", mediaIds: [mediaId] };
+  const { orderId } = await buyer.call("media.placeOrder", order);
+  await buyer.call("billing.confirmPurchase", await shopper.pay(buyer, "photos_1", orderId));
+  return mediaId;
 }
 
 async function writeAbout(editor, { matchId, teamId, playerId }) {
@@ -138,13 +170,17 @@ beforeAll(async () => {
   await writeAbout(users.editor, ids);
   ids.sanctionId = await banCoach(users.editor, ids);
   await banPlayer(users.editor, ids);
+  ids.mediaId = await aSoldPhoto(users.editor, users.subscribed, ids);
+  cupIds = await aRatedCupMatch(users.editor);
   await refreshLeaderboards(server.context);
   users.correspondent = await asCorrespondent(await server.aReader(), users.editor, ids.teamId);
 });
 
 describe.each(LOCKED_ACTIONS)("%s", (action, secret) => {
+  const callAs = (user) => user.call(action, { ...ids, ...FILING });
+
   test("is refused signed out", async () => {
-    await expect(server.stranger.call(action, ids)).rejects.toMatchObject({
+    await expect(callAs(server.stranger)).rejects.toMatchObject({
       code: "unauthenticated",
     });
   });
@@ -152,12 +188,12 @@ describe.each(LOCKED_ACTIONS)("%s", (action, secret) => {
   test.each(["guest", "reader", "correspondent", "expired", "refunded"])(
     "is refused: %s",
     async (who) => {
-      await expect(users[who].call(action, ids)).rejects.toMatchObject(FOR_SUBSCRIBERS);
+      await expect(callAs(users[who])).rejects.toMatchObject(FOR_SUBSCRIBERS);
     },
   );
 
   test.each(["subscribed", "editor"])("is answered: %s", async (who) => {
-    expect(secretsIn(await users[who].call(action, ids))).toContain(secret);
+    expect(secretsIn(await callAs(users[who]))).toContain(secret);
   });
 });
 
@@ -203,12 +239,13 @@ describe("everything within reach", () => {
     const teamIds = [ids.teamId, ids.opponentId];
     const ofClub = { clubId: ids.teamId, teamIds, command: aClubResult(2, 1) };
     const inputs = Object.values(ids).map((id) => ({ ...ids, ...FILING, ...ofClub, id }));
+    inputs.push({ ...cupIds, ...FILING, id: cupIds.matchId });
     const calls = actions.flatMap((action) => inputs.map((input) => user.call(action, input)));
     return Promise.all(calls.map((call) => call.catch(ignoreRefusal)));
   }
 
   test.each(["reader", "correspondent"])(
-    "of a %s holds no rating, report, minutes, strength, analysis or ban",
+    "of a %s holds no rating, report, minutes, strength, analysis, ban or sold file",
     async (who) => {
       const reached = [await repliesOfEveryAction(users[who]), await readableDocuments(users[who])];
 
@@ -225,7 +262,7 @@ describe("everything within reach", () => {
     );
   });
 
-  test("of a subscriber holds all of them", async () => {
+  test("of a subscriber who bought the photo holds all of them", async () => {
     expect(secretsIn(await repliesOfEveryAction(users.subscribed))).toEqual(Object.keys(SECRETS));
   });
 });

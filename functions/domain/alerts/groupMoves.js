@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupBy, groupsOf } from "../groupBy.js";
 
 /** The notes of one match as one: what it was before the first, and what it is after the last. */
 function joinNotes(notes) {
@@ -12,7 +12,7 @@ function joinNotes(notes) {
  * Gives each alert's `{ topics, notes }`, with one note a match, the soonest first.
  */
 export function groupMoves(allNotes) {
-  const notes = [...groupBy(allNotes, ({ matchId }) => matchId).values()]
+  const notes = groupsOf(allNotes, ({ matchId }) => matchId)
     .map(joinNotes)
     .sort((first, second) => first.kickoff - second.kickoff);
   const mentions = notes.flatMap((note) => note.topics.map((topic) => ({ topic, note })));
@@ -21,7 +21,7 @@ export function groupMoves(allNotes) {
   });
 
   const matchIdsOf = (audience) => audience.notes.map(({ matchId }) => matchId).join();
-  return [...groupBy(audiences, matchIdsOf).values()].map((alike) => {
+  return groupsOf(audiences, matchIdsOf).map((alike) => {
     return { topics: alike.map(({ topic }) => topic), notes: alike[0].notes };
   });
 }

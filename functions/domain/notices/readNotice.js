@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupBy, groupsOf } from "../groupBy.js";
 import { invalidInput } from "../refusal.js";
 import { isCalendar } from "./calendar.js";
 import { readChat } from "./chat.js";
@@ -100,7 +100,7 @@ export function readNotice(text, { competitions, today }) {
     kindOf(text) === "comunicato"
       ? readComunicato(allLines.filter(isShort), { index, today })
       : { found: readChat(shortMessages, index), sanctions: [] };
-  const readings = [...groupBy(found, subjectOf).values()].map(withoutRunningScores).map(merged);
+  const readings = groupsOf(found, subjectOf).map(withoutRunningScores).map(merged);
 
   const readRows = new Set(
     [...readings, ...sanctions].flatMap(({ lines }) => lines.map(({ row }) => row)),

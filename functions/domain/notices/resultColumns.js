@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupsOf } from "../groupBy.js";
 import { preferring } from "./fixtures.js";
 import { scan } from "./mentions.js";
 import { pairingsIn } from "./pairs.js";
@@ -101,6 +101,6 @@ export function resultColumnsOf(lines, index) {
       day: heading.day,
       scopes,
     }));
-    return [...groupBy(rows, ({ column }) => column).values()];
+    return groupsOf(rows, ({ column }) => column);
   });
 }

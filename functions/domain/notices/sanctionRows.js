@@ -1,6 +1,6 @@
 import { withoutScopeWords } from "../competitions/scope.js";
 import { haveSameTerms, isBan, termsOf } from "../discipline/sanction.js";
-import { groupBy } from "../groupBy.js";
+import { groupsOf } from "../groupBy.js";
 import { nameKey } from "../search.js";
 import { addDays } from "../time.js";
 import { teamsCalled } from "./sanctionTeams.js";
@@ -191,5 +191,5 @@ function merged(readings) {
  */
 export function readSanctionRows(lines, circumstances) {
   const readings = listedPeople(lines).flatMap((person) => readingsOf(person, circumstances));
-  return [...groupBy(readings, caseOf).values()].flatMap(merged);
+  return groupsOf(readings, caseOf).flatMap(merged);
 }

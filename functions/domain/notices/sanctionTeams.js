@@ -1,5 +1,5 @@
 import { isSameRound } from "../discipline/sanction.js";
-import { groupBy } from "../groupBy.js";
+import { groupsOf } from "../groupBy.js";
 import { nameKey } from "../search.js";
 import { preferring } from "./fixtures.js";
 import { scan } from "./mentions.js";
@@ -55,7 +55,7 @@ export function teamsCalled(club, { scope, day }, { index, latestDay }) {
     fitsHeading(fixture.scope, scope),
   );
   const named = preferring(inScope, ({ isClear }) => isClear);
-  const all = [...groupBy(named, ({ team }) => team).values()].map((appearances) =>
+  const all = groupsOf(named, ({ team }) => team).map((appearances) =>
     candidateOf(appearances, { day, latestDay }),
   );
   const candidates = preferring(all, ({ hasMatch }) => hasMatch);

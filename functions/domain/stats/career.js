@@ -1,6 +1,6 @@
+import { groupsOf } from "../groupBy.js";
 import { firstYearOf } from "../time.js";
 import { sumOf } from "./arithmetic.js";
-import { groupsOf } from "./entries.js";
 import { figuresOf } from "./tally.js";
 
 export function figuresOfMatches(matches) {

@@ -1,11 +1,11 @@
 import { playsAboveAge } from "../competitions/season.js";
+import { groupsOf } from "../groupBy.js";
 import { birthYearSchema, positionSchema } from "../players/player.js";
 import { idSchema, optionalText, wholeNumber, z } from "../schema.js";
 import { nameKey } from "../search.js";
 import { topScorerFirst } from "../standings/standings.js";
 import { categorySchema } from "../teams/categories.js";
 import { sumOf } from "./arithmetic.js";
-import { groupsOf } from "./entries.js";
 import { PEER_MINUTES } from "./percentiles.js";
 
 export const LEADERBOARD_METRICS = ["goals", "goalsPer90", "averageRating", "minutes"];

@@ -1,6 +1,6 @@
+import { groupsOf } from "../groupBy.js";
 import { MAX_STARTERS } from "../match/commandSchema.js";
 import { sumOf } from "./arithmetic.js";
-import { groupsOf } from "./entries.js";
 
 // What a match weighs beside the one after it.
 const FADING = 2 / 3;

@@ -1,4 +1,5 @@
-import { entriesInOrder, groupsOf } from "./entries.js";
+import { groupsOf } from "../groupBy.js";
+import { entriesInOrder } from "./entries.js";
 import { figuresOf, sumTallies, withoutZeros } from "./tally.js";
 
 /** Each player's tally for one team in one competition, with the `kickoff` of their latest match. */

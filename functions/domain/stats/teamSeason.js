@@ -1,10 +1,10 @@
 import { hasLeague } from "../competitions/competition.js";
+import { groupsOf } from "../groupBy.js";
 import { isCalledOff } from "../match/resultEntry.js";
 import { ownResultsOf, topScorerFirst } from "../standings/standings.js";
 import { computeTable } from "../standings/table.js";
 import { firstYearOf } from "../time.js";
 import { ratioOf, sumOf } from "./arithmetic.js";
-import { groupsOf } from "./entries.js";
 import { goalBandsOf } from "./goalBands.js";
 import { playersOfSquads, squadOf } from "./squads.js";
 

@@ -1,6 +1,6 @@
 import { invalidInput } from "../refusal.js";
 import { childrenOf } from "./boxes.js";
-import { chunksOf, handlerOf, tracksOf } from "./tracks.js";
+import { handlerOf, sampleRangesOf, tracksOf } from "./tracks.js";
 
 // Each camera has its own way to write where it filmed, so all metadata goes. It is overwritten where
 // it lies: no byte moves, and the offsets by which a player seeks stay right. An erasure is
@@ -31,7 +31,7 @@ function isDataTrack(box) {
 
 function erasuresWithin(parent) {
   return childrenOf(parent).flatMap((box) => {
-    if (isDataTrack(box)) return [...erasuresOfBox(box), ...chunksOf(box)];
+    if (isDataTrack(box)) return [...erasuresOfBox(box), ...sampleRangesOf(box)];
     if (CONTAINERS.includes(box.type)) return erasuresWithin(box);
     return METADATA.includes(box.type) && !isZeros(box.body) ? erasuresOfBox(box) : [];
   });

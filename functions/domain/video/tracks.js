@@ -30,7 +30,7 @@ function lengthOfSamples({ body }, firstSample, count) {
 }
 
 /** Where in the file a track's samples lie, as a list of `{ start, end }`. */
-export function chunksOf(track) {
+export function sampleRangesOf(track) {
   const tables = requireChild(requireChild(requireChild(track, "mdia"), "minf"), "stbl");
   const sampleLengths = requireChild(tables, "stsz");
   const offsets = requireChild(tables, "stco", "co64");

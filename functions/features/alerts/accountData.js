@@ -1,5 +1,6 @@
 import { followIdOf, MAX_FOLLOWS } from "../../domain/alerts/follow.js";
 import { commitInBatches } from "../../lib/commit.js";
+import { deleteEach } from "../../lib/queryWrites.js";
 import { forgetPhone } from "./phones.js";
 
 // Two full lists merge whole, but adopting guest after guest cannot grow one for ever.
@@ -30,8 +31,7 @@ export async function moveAccountData({ db }, fromUserId, toUserId) {
 }
 
 export async function eraseAccountData({ db }, userId) {
-  const follows = await readDocumentsOfUser(db, "follows", userId);
-  await commitInBatches({ db }, follows, ({ writer }, follow) => writer.delete(follow.ref));
+  await deleteEach(db, db.collection("follows").where("userId", "==", userId));
 
   // A guest is erased while their phone attaches itself to the account that adopted them.
   for (const { id: token } of await readDocumentsOfUser(db, "pushTokens", userId)) {

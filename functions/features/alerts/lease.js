@@ -32,14 +32,15 @@ export async function acquireLease({ db, now }, matchId) {
   const announced = { startedIds: log.get("startedIds") ?? [], claims: log.get("claims") ?? [] };
 
   // The precondition stops a function that was so slow that another has taken over.
-  async function commit(batch, busyUntil) {
+  async function save(batch) {
+    const busyUntil = now() + LEASE_DURATION;
     batch.update(log.ref, { busyUntil, ...announced }, { lastUpdateTime });
     lastUpdateTime = (await batch.commit()).at(-1).writeTime;
   }
 
   return {
     announced,
-    save: (batch) => commit(batch, now() + LEASE_DURATION),
+    save,
     release: () => log.ref.update({ busyUntil: 0 }, { lastUpdateTime }),
   };
 }

@@ -1,20 +1,8 @@
 import { entitlementFrom } from "../../domain/shop/entitlement.js";
-import { commitInBatches } from "../../lib/commit.js";
 import { readAll } from "../../lib/documents.js";
 import { entitlementRef } from "../../lib/entitlements.js";
+import { deleteEach, updateEach } from "../../lib/queryWrites.js";
 import { checkoutsOf, receiptsOf } from "./references.js";
-
-async function referencesOwnedBy(collection, userId) {
-  const { docs } = await collection.where("userId", "==", userId).select().get();
-  return docs.map((snapshot) => snapshot.ref);
-}
-
-async function updateOwned(db, collection, userId, fields) {
-  const references = await referencesOwnedBy(collection, userId);
-  await commitInBatches({ db }, references, ({ writer }, reference) =>
-    writer.update(reference, fields),
-  );
-}
 
 function moveGrants({ db, now }, fromUserId, toUserId) {
   const source = entitlementRef(db, fromUserId);
@@ -31,14 +19,15 @@ function moveGrants({ db, now }, fromUserId, toUserId) {
 /** In this order, a renewal that arrives halfway still ends up with the new account. */
 export async function moveAccountData(context, fromUserId, toUserId) {
   const { db } = context;
-  await updateOwned(db, checkoutsOf(db), fromUserId, { userId: toUserId });
-  await updateOwned(db, receiptsOf(db), fromUserId, { userId: toUserId });
+  for (const collection of [checkoutsOf(db), receiptsOf(db)]) {
+    await updateEach(db, collection.where("userId", "==", fromUserId), { userId: toUserId });
+  }
   await moveGrants(context, fromUserId, toUserId);
 }
 
 /** Receipts stay, as nobody's, for the accounts with the stores. */
 export async function eraseAccountData({ db }, userId) {
-  const checkouts = await referencesOwnedBy(checkoutsOf(db), userId);
-  await commitInBatches({ db }, checkouts, ({ writer }, reference) => writer.delete(reference));
-  await updateOwned(db, receiptsOf(db), userId, { userId: null, orderId: null });
+  await deleteEach(db, checkoutsOf(db).where("userId", "==", userId));
+  const receipts = receiptsOf(db).where("userId", "==", userId);
+  await updateEach(db, receipts, { userId: null, orderId: null });
 }

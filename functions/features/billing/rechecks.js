@@ -64,7 +64,7 @@ export async function recheckSubscriptions(context) {
 }
 
 export async function recheckRefunds(context) {
-  const stores = Object.entries(context.stores ?? {}).filter(([, store]) => store);
+  const stores = Object.entries(context.stores).filter(([, store]) => store);
 
   async function recheckStore([storeName, store]) {
     const hints = await store.listRefunds({ from: context.now() - 7 * DAY, to: context.now() });

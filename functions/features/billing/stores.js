@@ -2,7 +2,7 @@ import * as logger from "firebase-functions/logger";
 import { notPossibleNow, Refusal } from "../../domain/refusal.js";
 
 export function requireStore({ stores }, storeName) {
-  if (!Object.hasOwn(stores ?? {}, storeName) || !stores[storeName]) {
+  if (!Object.hasOwn(stores, storeName) || !stores[storeName]) {
     throw notPossibleNow("Gli acquisti da questo store non sono disponibili al momento.");
   }
   return stores[storeName];

@@ -1,4 +1,4 @@
-import { commitInBatches } from "../../lib/commit.js";
+import { deleteEach } from "../../lib/queryWrites.js";
 
 /** Their clubs go with their role record. The results that were accepted do not name them. */
 export async function eraseAccountData({ db }, userId) {
@@ -6,6 +6,5 @@ export async function eraseAccountData({ db }, userId) {
     .collection("proposals")
     .where("senderId", "==", userId)
     .where("kind", "==", "club");
-  const { docs } = await sent.select().get();
-  await commitInBatches({ db }, docs, ({ writer }, { ref }) => writer.delete(ref));
+  await deleteEach(db, sent);
 }

@@ -1,6 +1,6 @@
 import { entrantsOf, hasLeague } from "../../domain/competitions/competition.js";
 import { directoryIdOf, listingsIn } from "../../domain/competitions/directory.js";
-import { groupBy } from "../../domain/groupBy.js";
+import { groupsOf } from "../../domain/groupBy.js";
 import { invalidInput } from "../../domain/refusal.js";
 import { searchTermOf } from "../../domain/search.js";
 import { chooseCompetitions } from "../../domain/spreadsheets/chooseCompetitions.js";
@@ -101,13 +101,11 @@ export async function findTargets(context, { kind, parts }, desk) {
     withTeamAsked(part, index, layout, desk.answers),
   );
   const settled = placed.filter(({ competition }) => competition);
-  const targets = [...groupBy(settled, ({ competition }) => competition.id).values()].map(
-    (same) => {
-      const [{ competition, isNew = false }] = same;
-      const rows = same.flatMap(rowsOf);
-      return { competition, isNew, rows, teamNames: teamNamesIn(rows, layout) };
-    },
-  );
+  const targets = groupsOf(settled, ({ competition }) => competition.id).map((same) => {
+    const [{ competition, isNew = false }] = same;
+    const rows = same.flatMap(rowsOf);
+    return { competition, isNew, rows, teamNames: teamNamesIn(rows, layout) };
+  });
   return {
     targets,
     questions: placed.flatMap(({ questions }) => questions),

@@ -1,4 +1,4 @@
-import { groupBy } from "../../domain/groupBy.js";
+import { groupsOf } from "../../domain/groupBy.js";
 import { nameKey, searchTermOf } from "../../domain/search.js";
 import { groundSchema, groundSummaryOf, groundWith, newGround } from "../../domain/teams/ground.js";
 import { derivedId } from "../../lib/derivedId.js";
@@ -18,7 +18,7 @@ function isSamePlace(ground, { venue, address }) {
 /** Gives each row that has an address its `ground`: a stored one, or the one to make. */
 export async function withGrounds(db, rows, competition) {
   const addressed = rows.filter(({ address }) => address);
-  const places = [...groupBy(addressed, ({ venue, address }) => `${venue}\n${address}`).values()];
+  const places = groupsOf(addressed, ({ venue, address }) => `${venue}\n${address}`);
   const references = places.map(([row]) => entityRef(db, "ground", importedIdOf(row)));
   const imported = await readAll(db, references);
   const otherTerms = places.filter((_, index) => !imported[index]).map(([row]) => termOf(row));
@@ -46,7 +46,7 @@ export async function withGrounds(db, rows, competition) {
 /** The ground at which most of a team's home rows are, or undefined. */
 export function usualGroundOf(teamId, steps) {
   const hosted = steps.filter(({ homeTeamId }) => homeTeamId === teamId);
-  const usual = [...groupBy(hosted, ({ ground }) => ground?.id).values()].find(
+  const usual = groupsOf(hosted, ({ ground }) => ground?.id).find(
     ({ length }) => length > hosted.length / 2,
   );
   return usual?.[0].ground;

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { fixtureKeyOf } from "../../domain/competitions/schedule.js";
-import { groupBy } from "../../domain/groupBy.js";
+import { groupsOf } from "../../domain/groupBy.js";
 import { requirePossibleDates } from "../../domain/match/dates.js";
 import { withRecord } from "../../domain/match/matchRecord.js";
 import { notPossibleNow } from "../../domain/refusal.js";
@@ -107,7 +107,7 @@ async function storePlan(context, { competition: { id }, editorId, plan, storedP
 async function storeTies(context, steps, target) {
   if (steps.length === 0) return;
   await storePlan(context, target);
-  for (const ofLeg of groupBy(steps, ({ round, tie }) => `${round} ${tie?.leg}`).values()) {
+  for (const ofLeg of groupsOf(steps, ({ round, tie }) => `${round} ${tie?.leg}`)) {
     const states = await readStageStates(context.db, target.competition.id);
     const matchIds = new Map(states.map(({ match }) => [legIdOf(match), match.id]));
     await withRefreshesJoined(context, (joined) =>

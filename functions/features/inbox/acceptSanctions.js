@@ -5,7 +5,7 @@ import {
   termsOf,
   termsSchema,
 } from "../../domain/discipline/sanction.js";
-import { groupBy } from "../../domain/groupBy.js";
+import { groupsOf } from "../../domain/groupBy.js";
 import { MAX_DECISIONS } from "../../domain/notices/limits.js";
 import { notPossibleNow } from "../../domain/refusal.js";
 import { idSchema, parseInput, z } from "../../domain/schema.js";
@@ -69,7 +69,7 @@ export async function acceptSanctions(context, request) {
   }
 
   await mapConcurrently(
-    groupBy(decisions, ({ sanction }) => sanction.competitionId).values(),
+    groupsOf(decisions, ({ sanction }) => sanction.competitionId),
     storeInTurn,
   );
   const outcomes = decisions.map((decision) => outcomeOf.get(decision));

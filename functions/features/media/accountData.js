@@ -1,21 +1,15 @@
-import { commitInBatches } from "../../lib/commit.js";
+import { deleteEach, updateEach } from "../../lib/queryWrites.js";
 
-async function writeOwned(db, collections, userId, write) {
-  for (const collection of collections) {
-    const { docs } = await db.collection(collection).where("userId", "==", userId).get();
-    await commitInBatches({ db }, docs, ({ writer }, { ref }) => write(writer, ref));
+/** In this order, a takedown that comes halfway still credits the new account. */
+export async function moveAccountData({ db }, fromUserId, toUserId) {
+  for (const collection of ["mediaOrders", "purchases", "credits"]) {
+    const owned = db.collection(collection).where("userId", "==", fromUserId);
+    await updateEach(db, owned, { userId: toUserId });
   }
 }
 
-/** In this order, a takedown that comes halfway still credits the new account. */
-export function moveAccountData({ db }, fromUserId, toUserId) {
-  return writeOwned(db, ["mediaOrders", "purchases", "credits"], fromUserId, (writer, ref) =>
-    writer.update(ref, { userId: toUserId }),
-  );
-}
-
 /** What was paid for stays, as the stores' receipts need it, but belongs to nobody. */
-export async function eraseAccountData(context, userId) {
-  await writeOwned(context.db, ["mediaOrders"], userId, (writer, ref) => writer.delete(ref));
-  await moveAccountData(context, userId, null);
+export async function eraseAccountData({ db }, userId) {
+  await deleteEach(db, db.collection("mediaOrders").where("userId", "==", userId));
+  await moveAccountData({ db }, userId, null);
 }

@@ -1,4 +1,4 @@
-import { groupBy } from "../../domain/groupBy.js";
+import { groupsOf } from "../../domain/groupBy.js";
 import { isPaidFor } from "../../domain/shop/sandbox.js";
 import { readQuery } from "../../lib/documents.js";
 import { matchSchema, parseAsOwner, purchasesOfMatch } from "./matchMedia.js";
@@ -10,7 +10,7 @@ export async function listSales(context, request) {
   const purchases = await readQuery(purchasesOfMatch(context.db, matchId));
   const paid = purchases.filter((purchase) => isPaidFor(context, purchase));
   const copies = paid.flatMap((purchase) => purchase.items);
-  const sales = [...groupBy(copies, ({ id }) => id).values()]
+  const sales = groupsOf(copies, ({ id }) => id)
     .map((sold) => ({ item: sold[0], count: sold.length }))
     .sort((first, second) => second.count - first.count);
   return { purchaseCount: paid.length, sales };

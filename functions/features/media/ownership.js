@@ -1,4 +1,5 @@
 import { isPaidFor } from "../../domain/shop/sandbox.js";
+import { readQuery } from "../../lib/documents.js";
 
 /** `scope` is the context, with a `transaction` if the answer must hold until that commits. */
 export async function ownsAnyOf(scope, userId, mediaIds) {
@@ -6,6 +7,6 @@ export async function ownsAnyOf(scope, userId, mediaIds) {
     .collection("purchases")
     .where("userId", "==", userId)
     .where("mediaIds", "array-contains-any", mediaIds);
-  const { docs } = await (scope.transaction ? scope.transaction.get(query) : query.get());
-  return docs.some((purchase) => isPaidFor(scope, purchase.data()));
+  const purchases = await readQuery(query, scope.transaction);
+  return purchases.some((purchase) => isPaidFor(scope, purchase));
 }

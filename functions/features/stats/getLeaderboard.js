@@ -5,17 +5,10 @@ import {
   leaderboardFiltersSchema,
   leaderboardOf,
 } from "../../domain/stats/leaderboard.js";
-import { seasonOf } from "../../domain/time.js";
-import { readEntity } from "../../lib/entities.js";
 import { requireEntitlement } from "../../lib/guards.js";
 import { readIndexedPlayers, withNames } from "../../storage/leaderboards/read.js";
 
-const inputSchema = leaderboardFiltersSchema.extend({ season: seasonSchema.nullish() });
-
-async function readDefaultSeason(context, competitionId) {
-  if (!competitionId) return seasonOf(context.now());
-  return (await readEntity(context, "competition", competitionId)).season;
-}
+const inputSchema = leaderboardFiltersSchema.extend({ season: seasonSchema });
 
 function rowOf({ key, teamId, ...player }) {
   const { playerId, name, birthYear, position, rank, team, competition, ...figures } = player;
@@ -27,8 +20,7 @@ function rowOf({ key, teamId, ...player }) {
 export async function getLeaderboard(context, request) {
   const { db } = context;
   await requireEntitlement(context, request);
-  const filters = parseInput(inputSchema, request.data);
-  const season = filters.season ?? (await readDefaultSeason(context, filters.competitionId));
+  const { season, ...filters } = parseInput(inputSchema, request.data);
 
   async function readLeaderboard(reader) {
     const players = await readIndexedPlayers({ db, reader }, season, filters);

@@ -1,6 +1,6 @@
 import { FieldPath } from "firebase-admin/firestore";
+import { groupsOf } from "../../domain/groupBy.js";
 import { unpackRows } from "../../domain/packing.js";
-import { groupsOf } from "../../domain/stats/entries.js";
 import { isInScope } from "../../domain/stats/leaderboard.js";
 import { readHiddenIds } from "../hiddenPlayers.js";
 import {
