@@ -65,7 +65,7 @@ export function EventFields({ eventId, nameOf, onPickPlayer }) {
     <>
       <Field label="Evento">
         <Chips
-          wrap
+          wrap={!eventId}
           label="Evento"
           options={TYPE_OPTIONS}
           value={event.type}
