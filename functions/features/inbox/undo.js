@@ -15,6 +15,7 @@ import { acceptanceRef, playersOfAcceptance } from "../../storage/acceptances.js
 import { changeEntity } from "../../storage/changeEntities.js";
 import { changeMatch } from "../../storage/changeMatch.js";
 import { readChanges } from "../../storage/matchHistory.js";
+import { proposalRef } from "../../storage/proposals.js";
 import { readRestoredState } from "../matches/restore.js";
 import { assignMatch } from "../newsroom/staff/coverage.js";
 import { undoSanctions } from "./acceptSanctions.js";
@@ -99,7 +100,7 @@ async function undoMatch(undoing, request, matchId, changes) {
 }
 
 function withdrawProposal({ db }, { id }) {
-  const reference = db.collection("proposals").doc(id);
+  const reference = proposalRef(db, id);
   return db.runTransaction(async (transaction) => {
     const status = (await transaction.get(reference)).get("status");
     if (status === "accepted") throw notPossibleNow("La proposta è già stata accettata.");

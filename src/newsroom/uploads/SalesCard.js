@@ -1,12 +1,10 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { Card } from "../../components/Card.js";
 import { Stack } from "../../components/Layout.js";
-import { ErrorNotice } from "../../components/Notice.js";
 import { StatTiles } from "../../components/StatTiles.js";
 import { Text } from "../../components/Text.js";
 import { PhotoThumbnail } from "../../features/media/PhotoThumbnail.js";
 import { Thumbnail } from "../../features/media/Thumbnail.js";
-import { useServerQuery } from "../../hooks/useServer.js";
 import { space } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 
@@ -29,15 +27,11 @@ function SoldItem({ item, count }) {
   );
 }
 
-/** What was sold of a match, once anything was. */
-export function SalesCard({ matchId }) {
-  const { data, error } = useServerQuery("media.listSales", { matchId });
-  if (!data?.purchaseCount) return <ErrorNotice error={error} />;
-
+export function SalesCard({ purchaseCount, sales }) {
   const copiesOf = (kind) =>
-    data.sales.filter(({ item }) => item.kind === kind).reduce((sum, { count }) => sum + count, 0);
+    sales.filter(({ item }) => item.kind === kind).reduce((sum, { count }) => sum + count, 0);
   const tiles = [
-    { label: "Acquisti", value: data.purchaseCount },
+    { label: "Acquisti", value: purchaseCount },
     { label: "Foto", value: copiesOf("photo") },
     { label: "Video", value: copiesOf("video") },
   ];
@@ -45,7 +39,7 @@ export function SalesCard({ matchId }) {
     <Card title="Venduto">
       <StatTiles tiles={tiles} />
       <ScrollView horizontal contentContainerStyle={styles.items}>
-        {data.sales.map((sale) => (
+        {sales.map((sale) => (
           <SoldItem key={sale.item.id} {...sale} />
         ))}
       </ScrollView>

@@ -2,12 +2,10 @@ import { Fragment } from "react";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Divider, Row, Stack } from "../../components/Layout.js";
-import { ErrorNotice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { describeItem, VIDEO_TITLE } from "../../features/media/labels.js";
 import { PhotoThumbnail } from "../../features/media/PhotoThumbnail.js";
 import { Thumbnail } from "../../features/media/Thumbnail.js";
-import { useServerQuery } from "../../hooks/useServer.js";
 import { space } from "../../theme/tokens.js";
 
 // Large enough to tell who is in the photo.
@@ -31,9 +29,7 @@ function WithdrawnRow({ item, ...button }) {
 }
 
 /** What is off sale and still with its buyers, for when consent is withdrawn later. */
-export function WithdrawnCard({ matchId, disabled, onRemove }) {
-  const { data: items, error } = useServerQuery("media.listWithdrawn", { matchId });
-  if (!items?.length) return <ErrorNotice error={error} />;
+export function WithdrawnCard({ items, disabled, onRemove }) {
   return (
     <Card title="Fuori vendita">
       <Text variant="meta">Li vede ancora chi li ha acquistati.</Text>

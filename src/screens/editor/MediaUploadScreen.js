@@ -2,6 +2,7 @@ import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Divider } from "../../components/Layout.js";
 import { ListRow } from "../../components/ListRow.js";
+import { ErrorNotice } from "../../components/Notice.js";
 import { Page } from "../../components/Page.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
 import { PhotoGrid } from "../../features/media/PhotoGrid.js";
@@ -10,6 +11,7 @@ import { VideoRow } from "../../features/media/VideoRow.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { matchSource } from "../../football/matches/queries.js";
 import { useFirestoreQuery } from "../../hooks/useFirestore.js";
+import { useServerQuery } from "../../hooks/useServer.js";
 import { AddMediaCard } from "../../newsroom/uploads/AddMediaCard.js";
 import { CheckButtons } from "../../newsroom/uploads/CheckButtons.js";
 import { SalesCard } from "../../newsroom/uploads/SalesCard.js";
@@ -31,6 +33,8 @@ export default function MediaUploadScreen({ route }) {
   const { data: match } = useFirestoreQuery(matchSource(matchId));
   const { data: video } = useMatchVideo(matchId);
   const photos = useMatchPhotos(matchId);
+  const sold = useServerQuery("media.listSales", { matchId });
+  const withdrawn = useServerQuery("media.listWithdrawn", { matchId });
   const { uploads, queue, picking } = useMatchUploads(matchId, match);
   const { chosenIds, toggle, withdraw, removeForEveryone, isBusy } = useWithdrawal(matchId);
   const isSendingVideo = uploads.some((upload) => upload.kind === "video" && isUnderWay(upload));
@@ -39,8 +43,11 @@ export default function MediaUploadScreen({ route }) {
     <>
       <AddMediaCard picking={picking} hasVideo={Boolean(video)} isSendingVideo={isSendingVideo} />
       {uploads.length > 0 && <UploadsCard uploads={uploads} queue={queue} />}
-      <SalesCard matchId={matchId} />
-      <WithdrawnCard matchId={matchId} disabled={isBusy} onRemove={removeForEveryone} />
+      <ErrorNotice error={sold.error ?? withdrawn.error} />
+      {sold.data?.purchaseCount > 0 && <SalesCard {...sold.data} />}
+      {withdrawn.data?.length > 0 && (
+        <WithdrawnCard items={withdrawn.data} disabled={isBusy} onRemove={removeForEveryone} />
+      )}
       {(video || photos.data?.length > 0) && <SectionLabel>In vendita</SectionLabel>}
       {match && <CheckButtons match={match} video={video} hasPhotos={photos.data?.length > 0} />}
       {video && (
