@@ -103,7 +103,9 @@ test("a past season's table opens the team's page on that season", async () => {
   await tap("Girone Z");
   await tap(/^1° Colle/, "link");
 
-  expect(await screen.findByRole("button", { name: "Stagione: 2025/26" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Competizione e stagione: 2025/26" }),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText("Punti: 3")).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupsOf } from "../groupBy.js";
 import { CARD_TYPES, isSendingOff, timelineOf } from "../match/events.js";
 import { isCalledOff } from "../match/resultEntry.js";
 import { termsOf } from "./sanction.js";
@@ -37,7 +37,7 @@ export function disciplineEntryOf({ match, record }) {
   const shown = timelineOf(record).filter(
     ({ type, playerId }) => CARD_TYPES.includes(type) && playerId !== null,
   );
-  const cards = [...groupBy(shown, ({ playerId }) => playerId).values()].map(cardOf);
+  const cards = groupsOf(shown, ({ playerId }) => playerId).map(cardOf);
   const areKnown = cards.length > 0 || match.lineupTeamIds.length > 0;
   return { ...fixture, isPlayed: true, cards: areKnown ? cards : null };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupBy, groupsOf } from "../groupBy.js";
 import { compareNames } from "../search.js";
 import { oldestFirst } from "./entries.js";
 import { followIncidents } from "./personRecord.js";
@@ -59,7 +59,7 @@ export function suspensionsOf(discipline, { today, matchId = null, teamIds = nul
   const calendar = matches.filter(
     ({ id, day, isPlayed }) => isPlayed || day >= today || id === matchId,
   );
-  const records = [...groupBy(deeds, personKeyOf).values()].map((ofPerson) =>
+  const records = groupsOf(deeds, personKeyOf).map((ofPerson) =>
     followIncidents(incidentsOf(ofPerson), discipline.rules),
   );
 

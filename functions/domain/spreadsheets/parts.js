@@ -1,6 +1,6 @@
 import { matchdaysInHalfOf } from "../competitions/schedule.js";
 import { namesCompetition, scopeOf } from "../competitions/scope.js";
-import { groupBy } from "../groupBy.js";
+import { groupBy, groupsOf } from "../groupBy.js";
 import { nameKey, searchTermOf } from "../search.js";
 import { isBlank, shortened } from "./cells.js";
 import { bestSpellings, standInTypeOf } from "./clubs.js";
@@ -67,7 +67,7 @@ export function partsOf(rows, layout) {
     const fullName = isInName ? name : `${name} ${tab}`.trim();
     return { key: `${searchTermOf(name)} / ${tab}`, name: fullName, scope, rows: sectionRows };
   });
-  return [...groupBy(pieces, ({ key }) => key).values()].map((same) => ({
+  return groupsOf(pieces, ({ key }) => key).map((same) => ({
     name: same[0].name,
     scope: same[0].scope,
     rows: same.flatMap((piece) => piece.rows).map(({ section, ...row }) => row),

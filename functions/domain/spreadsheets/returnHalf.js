@@ -1,5 +1,5 @@
 import { fixtureKeyOf, matchdaysInHalfOf } from "../competitions/schedule.js";
-import { groupBy } from "../groupBy.js";
+import { groupBy, groupsOf } from "../groupBy.js";
 import { daysApart, pairKeyOf, playingIdsIn } from "./pairs.js";
 
 // Further apart than this, two dates are not those of one match that was moved.
@@ -11,7 +11,7 @@ const earliestDayOf = (fixtures) => fixtures.flatMap(({ day }) => day ?? []).sor
 
 /** The second time that two teams meet under one number, the other way round or months later. */
 function secondMeetingsIn(rows) {
-  const twice = [...groupBy(rows, meetingKeyOf).values()].filter(({ length }) => length === 2);
+  const twice = groupsOf(rows, meetingKeyOf).filter(({ length }) => length === 2);
   return twice.flatMap(([first, second]) => {
     const isReversed = first.homeTeamId !== second.homeTeamId;
     if (!isReversed && !(daysApart(first, second) > 2 * LONGEST_MOVE_DAYS)) return [];
@@ -24,7 +24,7 @@ function afterRestartIn(rows) {
   const last = lastMatchdayOf(rows);
   if (last < matchdaysInHalfOf(playingIdsIn(rows).size)) return [];
   const endOfHalf = earliestDayOf(rows.filter(({ matchday }) => matchday === last));
-  const later = [...groupBy(rows, ({ matchday }) => matchday).values()]
+  const later = groupsOf(rows, ({ matchday }) => matchday)
     .filter((ofMatchday) => earliestDayOf(ofMatchday) > endOfHalf)
     .flat();
   const restarts = [1, 2].every((number) => later.some(({ matchday }) => matchday === number));
@@ -61,10 +61,10 @@ function returnRowsIn(rows, entries) {
 
 /** How far apart the stored calendar puts the two meetings of most pairs, or undefined. */
 function usualGapIn(entries) {
-  const gaps = [...groupBy(entries, pairKeyOf).values()]
+  const gaps = groupsOf(entries, pairKeyOf)
     .filter(([first, second]) => second && first.id !== second.id)
     .map(([first, second]) => Math.abs(first.matchday - second.matchday));
-  const [commonest] = [...groupBy(gaps, (gap) => gap).values()].sort(
+  const [commonest] = groupsOf(gaps, (gap) => gap).sort(
     (some, others) => others.length - some.length,
   );
   return commonest?.[0];

@@ -1,4 +1,5 @@
 import { METRICS } from "../../football/players/metrics.js";
+import { uniqueById } from "../../utils/uniqueById.js";
 
 const UNKNOWN_FIGURES = Object.fromEntries(Object.keys(METRICS).map((metric) => [metric, null]));
 
@@ -17,7 +18,7 @@ export function defaultSeasonOf(profiles) {
 export function teamsOf({ player, seasons }, season) {
   const played = seasons.find((candidate) => candidate.season === season);
   if (!played) return [{ id: player.teamId, name: player.teamName }];
-  return [...new Map(played.spells.map(({ team }) => [team.id, team])).values()];
+  return uniqueById(played.spells.map(({ team }) => team));
 }
 
 /** One side of a comparison. In a season that the player missed, every figure is unknown. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { groupBy } from "../../../functions/domain/groupBy.js";
+import { groupsOf } from "../../../functions/domain/groupBy.js";
 import { formatMinute } from "../../../functions/domain/match/clock.js";
 import { decidersOf } from "../../../functions/domain/match/deciders.js";
 import { isGoal, scoringTeamId } from "../../../functions/domain/match/events.js";
@@ -40,7 +40,7 @@ function scorerLinesOf(side, { match, events }, maxLines) {
     .filter((event) => isGoal(event) && event.playerId)
     .filter((goal) => scoringTeamId(goal, match) === teamIdOn(match, side))
     .sort((first, second) => first.minute - second.minute || first.addedTime - second.addedTime);
-  const lines = [...groupBy(goals, ({ playerId }) => playerId).values()].map(describeScorer);
+  const lines = groupsOf(goals, ({ playerId }) => playerId).map(describeScorer);
   if (lines.length <= maxLines) return lines;
   return [...lines.slice(0, maxLines - 1), `e altri ${lines.length - maxLines + 1} marcatori`];
 }

@@ -1,10 +1,10 @@
 import { isNotRefunded } from "../../../functions/domain/shop/media.js";
+import { uniqueById } from "../../utils/uniqueById.js";
 
 /** What some purchases give access to: each item once, in the order of the gallery. */
 export function ownedItemsOf(purchases) {
   const items = purchases.filter(isNotRefunded).flatMap((purchase) => purchase.items);
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  return [...itemsById.values()].sort((first, second) => first.createdAt - second.createdAt);
+  return uniqueById(items).sort((first, second) => first.createdAt - second.createdAt);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { chunksOf } from "../../../functions/domain/chunks.js";
-import { groupBy } from "../../../functions/domain/groupBy.js";
+import { groupBy, groupsOf } from "../../../functions/domain/groupBy.js";
 import { MAX_DECISIONS } from "../../../functions/domain/notices/limits.js";
 import { competitionNameOf } from "./labels.js";
 
@@ -12,7 +12,7 @@ const CALLS = {
 
 // A girone's matches travel together, so that its table is worked out once.
 function byCompetition(choices) {
-  return [...groupBy(choices, ({ option }) => competitionNameOf(option)).values()].flat();
+  return groupsOf(choices, ({ option }) => competitionNameOf(option)).flat();
 }
 
 function callKindOf({ option }) {
