@@ -6,7 +6,8 @@ import { Refusal } from "../functions/domain/refusal.js";
 import { textOfFile } from "../functions/features/inbox/fileText.js";
 import { competitionsFrom, proposalsOf } from "./noticeFormats.js";
 
-function fixturesOf({ name: competition, rows, errors }) {
+function fixturesOf({ name, rows, errors }) {
+  const competition = name || null;
   return [
     ...rows.map(({ matchday, day: date, time, home, away, venue, address }) => {
       return { kind: "fixture", competition, matchday, date, time, home, away, venue, address };

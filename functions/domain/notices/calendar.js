@@ -1,5 +1,5 @@
 import { matchdaysInHalfOf } from "../competitions/schedule.js";
-import { categoryOf, namesCompetition, scopeOf } from "../competitions/scope.js";
+import { namesCompetition, scopeOf } from "../competitions/scope.js";
 import { nameKey } from "../search.js";
 import { tidyPlaceName } from "../spreadsheets/nameCells.js";
 import { addDays, daysBetween, mondayOf } from "../time.js";
@@ -177,8 +177,8 @@ function withSides({ pairings, ...girone }) {
 }
 
 /**
- * Each girone of a federation's calendar: its `name`, `category`, `level` and `girone` where they
- * are printed, the `rows` of both halves as a spreadsheet would give them, and the `errors`.
+ * Each girone of a federation's calendar: its `name`, which may be empty, the `rows` of
+ * both halves as a spreadsheet would give them, and the `errors`.
  */
 export function readCalendars(text) {
   const gironi = readGironi(linesOf(text)).map(withSides);
@@ -186,14 +186,10 @@ export function readCalendars(text) {
   const allPrinted = [...new Set(allPairings.flatMap(({ sides }) => sides ?? []))];
 
   return gironi.map(({ name, pairings, grounds }) => {
-    const scope = scopeOf(name);
     const sound = pairings.filter((pairing) => !faultOf(pairing));
     const rows = rowsOf(sound, grounds, allPrinted);
     return {
-      name: name || null,
-      category: categoryOf(scope),
-      level: scope.level,
-      girone: scope.girone,
+      name,
       rows: rows.sort((first, second) => first.matchday - second.matchday),
       errors: pairings.filter(faultOf).map((each) => ({ row: each.row, message: faultOf(each) })),
     };

@@ -10,7 +10,7 @@ import { worksheetsOfWorkbook } from "./workbookTable.js";
 function readFederationCalendar(text) {
   const gironi = readCalendars(text);
   if (gironi.length === 0) throw invalidInput("In questo calendario non trovo nessuna partita.");
-  const partOf = ({ name, rows }) => ({ name: name ?? "", scope: scopeOf(name ?? ""), rows });
+  const partOf = ({ name, rows }) => ({ name, scope: scopeOf(name), rows });
   return {
     kind: "calendar",
     columns: [],
