@@ -12,7 +12,6 @@ export function RivalPickerSheet({ player, ...sheet }) {
 
   return (
     <PickerSheet
-      autoFocus
       title="Con chi lo confronti?"
       subtitle={player.name}
       search={{ ...search, query }}

@@ -12,7 +12,6 @@ export const NOTHING_FOUND = {
 export function PickerSheet({
   search,
   searchLabel,
-  autoFocus,
   items,
   EntityRow,
   rowPropsOf,
@@ -23,12 +22,7 @@ export function PickerSheet({
 }) {
   return (
     <Sheet tall {...sheet}>
-      <SearchBox
-        autoFocus={autoFocus}
-        label={searchLabel}
-        value={search.typed}
-        onChange={search.type}
-      />
+      <SearchBox label={searchLabel} value={search.typed} onChange={search.type} />
       <SheetList
         query={search.query}
         items={items}
