@@ -1,9 +1,8 @@
+import { upcomingCoveredMatchesOf } from "./findInRegion.js";
+
 /** The reporter gets the next match to kick off, and the next Under 17 one. */
 export async function addDemoCoverage({ region, users: { desk, reporter } }) {
-  const upcoming = region.matches
-    .map(({ match }) => match)
-    .filter((match) => match.competition.liveCovered && match.status === "scheduled")
-    .sort((first, second) => first.kickoff - second.kickoff);
+  const upcoming = upcomingCoveredMatchesOf(region);
   const nextUnder17 = upcoming.find((match) => match.competition.category === "u17");
 
   const assignees = { ownerId: reporter.id, reportOwnerId: reporter.id };

@@ -1,11 +1,11 @@
 import { storeFollow } from "../follows.js";
+import { forwardsOf } from "./findInRegion.js";
 
 /** The reader is a parent, with a son and his club. The subscriber is a scout. */
 export async function addDemoFollows({ context, region, users }) {
   const latestSeasonOf = (seriesId) =>
     region.competitions.find((competition) => competition.seriesId === seriesId).id;
-  const strikerOf = (teamId) =>
-    region.players.find((player) => player.teamId === teamId && player.position === "FW").id;
+  const strikerOf = (teamId) => forwardsOf(region, teamId)[0].id;
 
   const follows = [
     [users.reader, "player", strikerOf("club-0-u17")],

@@ -8,10 +8,12 @@ import { randomId, send } from "../newsroomCalls.js";
 import { DEMO_COMMAND_PREFIX, INTERVAL_MINUTES } from "./playMatch.js";
 import { createRandom } from "./random.js";
 
-const MIN_LIVE_MATCHES = 6;
+const MIN_LIVE_MATCHES = 8;
 const STOPPAGE_MINUTES = 2;
 const MAX_SUBSTITUTIONS = 5;
-const EVENT_TYPES_IN_TURN = ["goal", "yellow", "substitution"];
+const EVENT_TYPES_IN_TURN = ["goal", "yellow", "goal", "substitution"];
+
+const random = createRandom(1921);
 
 function isUntouched({ record }) {
   return record.handledIds.every((id) => id.startsWith(DEMO_COMMAND_PREFIX));
@@ -31,7 +33,7 @@ function dueWhistleOf({ match }, now) {
 }
 
 /** The players of an event on one side, or null if it has none for that. */
-function somePlayersFor(type, state, side, random) {
+function somePlayersFor(type, state, side) {
   const { people, events } = state.record;
   const { onPitch, spells } = replayLineup(state, side);
   const outfield = [...spells.keys()].filter((id) => people[id].position !== "GK");
@@ -51,11 +53,10 @@ function somePlayersFor(type, state, side, random) {
 }
 
 async function reportSomeEvent(desk, inPlay, now) {
-  const random = createRandom(now);
   const type = EVENT_TYPES_IN_TURN[Math.floor(now / MINUTE) % EVENT_TYPES_IN_TURN.length];
   const state = random.pick(inPlay);
   const side = random.pick(SIDES);
-  const players = somePlayersFor(type, state, side, random);
+  const players = somePlayersFor(type, state, side);
   if (!players) return;
 
   const { match } = state;

@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 import pMap from "p-map";
 import sharp from "sharp";
-import { firstYearOf, seasonOf } from "../../functions/domain/time.js";
 import { upload } from "../mediaCalls.js";
 import { drawScene } from "./drawScene.js";
+import { firstYearOfSeasonAt } from "./kickoffs.js";
 
 const PHOTO_COUNT = 12;
 const PHOTO_WIDTH = 1800;
@@ -11,7 +11,7 @@ const CLIP = new URL("clip.mp4", import.meta.url);
 
 /** The first match of Eccellenza's 14th matchday, which the demo data has always played. */
 export function demoMediaMatchId(now) {
-  return `eccellenza-${firstYearOf(seasonOf(now))}-14-1`;
+  return `eccellenza-${firstYearOfSeasonAt(now)}-14-1`;
 }
 
 export async function addDemoMedia({ context, users }) {

@@ -1,19 +1,12 @@
 import { sideOf } from "../../functions/domain/match/sides.js";
 import { addDays } from "../../functions/domain/time.js";
 import { create } from "../newsroomCalls.js";
+import { lastPlayedBy, upcomingCoveredMatchesOf } from "./findInRegion.js";
 
 /** The home side of the next covered match has a starter and its coach banned by the judge. */
 export async function addDemoSanctions({ region, users: { desk } }) {
-  const inOrder = region.matches.toSorted(
-    (first, second) => first.match.kickoff - second.match.kickoff,
-  );
-  const next = inOrder.find(
-    ({ match }) => match.competition.liveCovered && match.status === "scheduled",
-  );
-  const { competitionId, homeTeamId: teamId } = next.match;
-  const { match, record } = inOrder.findLast(
-    (state) => state.match.status === "finished" && state.match.lineupTeamIds.includes(teamId),
-  );
+  const [{ competitionId, homeTeamId: teamId }] = upcomingCoveredMatchesOf(region);
+  const { match, record } = lastPlayedBy(region, teamId);
   const { players, coach } = record.lineups[sideOf(match, teamId)];
   const { playerId } = players.findLast(({ starter }) => starter);
 

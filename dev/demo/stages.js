@@ -3,6 +3,7 @@ import { usualStageOf } from "../../functions/domain/stages/usualStages.js";
 import { addDays, dayOf, seasonStartingIn } from "../../functions/domain/time.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { addStages, send } from "../newsroomCalls.js";
+import { forwardsOf } from "./findInRegion.js";
 import { firstYearOfSeasonAt } from "./kickoffs.js";
 
 // In the order of play: three matchdays of four groups, the quarter-finals, and two first legs.
@@ -56,11 +57,10 @@ function leaguePlanOf(league, days) {
   };
 }
 
-function resultOf(match, score, players) {
+function resultOf(match, score, region) {
   const [homeScore, awayScore] = score.split("-").map(Number);
   const goalsOf = (teamId, count) =>
-    players
-      .filter((player) => player.teamId === teamId && player.position === "FW")
+    forwardsOf(region, teamId)
       .slice(0, count)
       .map(({ id }) => ({ playerId: id }));
   const scorers = {
@@ -85,7 +85,7 @@ async function playMatchdays({ context, region, users }, competitionId, matchday
     const due = await readQuery(matches.where("matchday", "==", matchday));
     due.sort((first, second) => contestIdOf(first).localeCompare(contestIdOf(second)));
     for (const match of due) {
-      await send(users.desk, match.id, resultOf(match, scoresLeft.shift(), region.players));
+      await send(users.desk, match.id, resultOf(match, scoresLeft.shift(), region));
     }
   }
 }

@@ -1,7 +1,7 @@
+import { getDocumentAsync } from "expo-document-picker";
 import { captureRef } from "react-native-view-shot";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker.js";
 import { previewFiles } from "./previewFiles.js";
-import { previewSpreadsheetPicker } from "./previewSpreadsheetPicker.js";
 
 const dialogs = {
   confirm: async ({ title, message }) => window.confirm([title, message].join("\n\n")),
@@ -20,6 +20,15 @@ const otherApps = {
   async sharePictureOf(view) {
     const href = await captureRef(view, { result: "data-uri" });
     Object.assign(document.createElement("a"), { href, download: "tribunetta.png" }).click();
+  },
+};
+
+const spreadsheetPicker = {
+  async pick() {
+    const { assets } = await getDocumentAsync({ base64: true });
+    if (!assets) return null;
+    const [{ name, size, base64: dataUrl }] = assets;
+    return { name, size, readBase64: async () => dataUrl.split(",").at(-1) };
   },
 };
 
@@ -42,5 +51,5 @@ export const previewServices = {
   otherApps,
   DateTimePicker: PreviewDateTimePicker,
   files: previewFiles,
-  spreadsheetPicker: previewSpreadsheetPicker,
+  spreadsheetPicker,
 };

@@ -7,13 +7,15 @@ import {
   formatProblemOf,
   readDataFormat,
 } from "../../functions/lib/dataFormat.js";
+import { readQuery } from "../../functions/lib/documents.js";
+import { changeEntity } from "../../functions/storage/changeEntities.js";
 import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
+import { finishCopies } from "../../functions/storage/refreshCopies.js";
 import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
 import { MIGRATIONS } from "../migrations/index.js";
 import { readInPages } from "../readInPages.js";
 import { changePage } from "./changePage.js";
 import { REBUILD_STEPS } from "./rebuildSteps.js";
-import { replaceGuessableIds } from "./replaceGuessableIds.js";
 
 const PAGE_SIZE = 50;
 const LOST_RACE_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
@@ -61,6 +63,18 @@ function progressSaverOf(snapshot) {
       throw new Error(`Another run may be at work: ${cause.message}`, { cause });
     }
   };
+}
+
+/**
+ * Stores each hidden player whose id can be guessed again, which gives them a new one. It is the last
+ * thing that a migration does, so it also moves the follows that phones wrote meanwhile.
+ */
+async function replaceGuessableIds(context) {
+  const hidden = context.db.collection("playerDetails").where("hidden", "==", true);
+  for (const { id } of await readQuery(hidden.where("hasGuessableId", "==", true).select())) {
+    await changeEntity(context, "player", id, (player) => player);
+  }
+  await finishCopies(context, (note) => note.get("kind") === "formerId");
 }
 
 async function runSteps({ db, now = Date.now }, steps, { snapshot, report, wait }) {

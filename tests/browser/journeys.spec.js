@@ -1,8 +1,8 @@
 import { expect, test } from "@playwright/test";
+import { firstYearOfSeasonAt } from "../../dev/demo/kickoffs.js";
 import { LOGINS } from "../../dev/logins.js";
-import { firstYearOf, seasonOf } from "../../functions/domain/time.js";
 
-const LEAGUE = `eccellenza-${firstYearOf(seasonOf(Date.now()))}`;
+const LEAGUE = `eccellenza-${firstYearOfSeasonAt(Date.now())}`;
 
 const button = (page, name) => page.getByRole("button", { name }).last();
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
