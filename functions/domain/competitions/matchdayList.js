@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupsOf } from "../groupBy.js";
 import { packRows, unpackRows } from "../packing.js";
 import { entriesIn } from "./schedule.js";
 
@@ -13,8 +13,8 @@ export function packSchedule(schedule) {
   const sidesOf = ({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId];
   const teamIds = [...new Set(entries.flatMap(sidesOf))];
   const pairOf = (entry) => sidesOf(entry).map((teamId) => teamIds.indexOf(teamId));
-  const days = groupBy(entries, ({ matchday, day, round }) => `${matchday} ${day} ${round}`);
-  const rows = [...days.values()].map((ofDay) => ({ ...ofDay[0], pairs: ofDay.map(pairOf) }));
+  const days = groupsOf(entries, ({ matchday, day, round }) => `${matchday} ${day} ${round}`);
+  const rows = days.map((ofDay) => ({ ...ofDay[0], pairs: ofDay.map(pairOf) }));
   return { teamIds, days: packRows(rows, FIELDS) };
 }
 
