@@ -24,8 +24,7 @@ export function MediaTab({ match, header }) {
   const owned = useOwnedMedia(match.id);
   const awaitedIds = useAwaitedIds();
   const payments = usePendingMedia().filter(({ matchId }) => matchId === match.id);
-  // Whoever bought the video is not asked to pay again when the editor replaces it.
-  const video = owned.items.find((item) => item.kind === "video") ?? videoOnSale.data;
+  const video = owned.video ?? videoOnSale.data;
   const hasOffers = Boolean(videoOnSale.data) || photos.data?.length > 0;
 
   function openPhoto(photo, index) {

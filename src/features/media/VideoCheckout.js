@@ -15,14 +15,14 @@ import { WatchButton } from "./VideoRow.js";
 const OFF_SALE = { icon: "videocam-off-outline", title: "Il video non è più in vendita" };
 
 function PayOrWatch({ video, match, owned, buying }) {
-  const wasBoughtElsewhere = owned.ids.has(video.id) && !buying.isPending;
+  const wasBoughtElsewhere = owned.video && !buying.isPending;
   if (!wasBoughtElsewhere) {
     return <PayButton product={MATCH_VIDEO} items={[video]} buying={buying} />;
   }
   return (
     <>
       <Notice tone="success">Questo video è già tuo.</Notice>
-      {match && <WatchButton video={video} match={match} />}
+      {match && <WatchButton video={owned.video} match={match} />}
     </>
   );
 }

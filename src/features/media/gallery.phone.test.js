@@ -130,13 +130,15 @@ test("a buyer is not asked to pay for the video that replaced theirs", async () 
   expect(screen.queryByLabelText(/^Acquista il video/)).not.toBeOnTheScreen();
 });
 
-test("a video that was bought on another phone is offered to watch, not to pay for", async () => {
-  const videos = [{ id: "film", kind: "video" }];
+test.each([
+  ["the video", "film"],
+  ["the one that it replaced", "earlierFilm"],
+])("the checkout asks nothing of one who bought %s on another phone", async (_, boughtId) => {
   const params = { matchId: match.id, productId: "match_video" };
 
   await show(<PurchaseScreen route={{ params }} />, {
-    videos,
-    purchases: [{ items: videos, refundedAt: null }],
+    videos: [{ id: "film", kind: "video" }],
+    purchases: [{ items: [{ id: boughtId, kind: "video" }], refundedAt: null }],
   });
 
   expect(screen.getByText("Questo video è già tuo.")).toBeOnTheScreen();

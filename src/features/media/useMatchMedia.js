@@ -17,8 +17,9 @@ export function useMatchVideo(matchId) {
 }
 
 /**
- * What the reader owns of a match, as `{ items, ids, isKnown }`. What was read for an earlier screen
- * may lack the latest purchase, so it does not count as known.
+ * What the reader owns of a match, as `{ items, ids, video, isKnown }`. Their `video` stands in for
+ * one that has replaced it. What was read for an earlier screen may lack the latest purchase, so it
+ * does not count as known.
  */
 export function useOwnedMedia(matchId) {
   const { userId } = useAccount();
@@ -27,7 +28,8 @@ export function useOwnedMedia(matchId) {
   const isKnown = query.isFetchedAfterMount && query.isSuccess;
   return useMemo(() => {
     const items = ownedItemsOf(purchases ?? []);
-    return { items, ids: new Set(items.map((item) => item.id)), isKnown };
+    const video = items.find((item) => item.kind === "video");
+    return { items, ids: new Set(items.map((item) => item.id)), video, isKnown };
   }, [purchases, isKnown]);
 }
 
