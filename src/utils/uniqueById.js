@@ -1,4 +1,6 @@
+import { groupsOf } from "../../functions/domain/groupBy.js";
+
 /** The first item with each id, in order. */
 export function uniqueById(items) {
-  return items.filter(({ id }, index) => items.findIndex((item) => item.id === id) === index);
+  return groupsOf(items, ({ id }) => id).map(([first]) => first);
 }

@@ -20,7 +20,7 @@ function Group({ group, onPress }) {
     <Stack gap={space.small}>
       <SectionLabel>{categoryAndAreaOf(group.competitions[0])}</SectionLabel>
       <ListCard>
-        {group.competitions.map((competition, index) => (
+        {group.competitions.map((competition) => (
           <ListRow
             key={competition.id}
             icon="trophy-outline"

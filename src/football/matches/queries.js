@@ -1,6 +1,6 @@
 import { and, collection, doc, limit, or, query, where } from "firebase/firestore";
 import { chunksOf, MAX_QUERY_VALUES } from "../../../functions/domain/chunks.js";
-import { groupBy } from "../../../functions/domain/groupBy.js";
+import { groupsOf } from "../../../functions/domain/groupBy.js";
 import { isGoal, scoringTeamId } from "../../../functions/domain/match/events.js";
 import { LIVE_SHARD_COUNT, liveShardOf } from "../../../functions/domain/match/liveShards.js";
 import { sideOf, SIDES } from "../../../functions/domain/match/sides.js";
@@ -90,8 +90,8 @@ function nextScoresOf(match) {
 }
 
 function hasNextScore(matches) {
-  const groups = groupBy(matches.flatMap(nextScoresOf), ({ field, score }) => `${field} ${score}`);
-  const cases = [...groups.values()].map((alike) => {
+  const groups = groupsOf(matches.flatMap(nextScoresOf), ({ field, score }) => `${field} ${score}`);
+  const cases = groups.map((alike) => {
     const [{ field, score }] = alike;
     const ids = alike.map(({ id }) => id);
     return and(where("id", "in", ids), where(field, "==", score));

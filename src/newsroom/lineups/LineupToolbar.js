@@ -11,7 +11,7 @@ import { useBanOf } from "./useBanOf.js";
 
 // A Notice would leave no row in sight above the keyboard.
 function Problem(props) {
-  return <Text variant="pill" role="alert" align="center" {...props} />;
+  return <Text variant="pill" role="alert" aria-live="polite" align="center" {...props} />;
 }
 
 /** Stays in sight over the long list: the side, its count, and what is wrong with either side. */

@@ -48,8 +48,8 @@ export function matchIdsOf(entries) {
  * so does a correspondent's result.
  */
 function nextTaps(entries) {
-  const newPlayerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
-  if (newPlayerEntry) return [newPlayerEntry];
+  const playerEntry = entries.find(({ newPlayer, refusal }) => newPlayer && !refusal);
+  if (playerEntry) return [playerEntry];
 
   const refusedIndex = entries.findIndex(({ refusal }) => refusal);
   const ready = refusedIndex === -1 ? entries : entries.slice(0, refusedIndex);

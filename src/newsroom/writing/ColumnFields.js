@@ -3,10 +3,11 @@ import { StyleSheet } from "react-native";
 import { CATEGORIES, CATEGORY_LABELS } from "../../../functions/domain/teams/categories.js";
 import { seasonOf } from "../../../functions/domain/time.js";
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
-import { NumberField, TextField } from "../../components/forms/TextField.js";
+import { NumberField } from "../../components/forms/TextField.js";
 import { Row } from "../../components/Layout.js";
 import { Notice } from "../../components/Notice.js";
 import { space } from "../../theme/tokens.js";
+import { SeasonField } from "../forms/SeasonField.js";
 import { ArticleFields } from "./ArticleFields.js";
 import { CompetitionField } from "./CompetitionField.js";
 import { PlayersField } from "./PlayersField.js";
@@ -41,7 +42,7 @@ function Top5plus1Fields({ scrollTo }) {
       />
       <Row gap={space.medium} style={styles.pair}>
         <NumberField name="matchday" label="Giornata" style={styles.half} />
-        <TextField name="season" label="Stagione" style={styles.half} />
+        <SeasonField name="season" label="Stagione" style={styles.half} />
       </Row>
       {warnings.matchday && <Notice tone="warning">{warnings.matchday}</Notice>}
       <CompetitionField placeholder="Tutti i gironi" />

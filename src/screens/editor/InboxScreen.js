@@ -27,7 +27,8 @@ export default function InboxScreen() {
   async function read(source) {
     const reply = await call("inbox.read", { source });
     setUndone(null);
-    setReading({ source, ...reply });
+    // The import reads no PDF, so a calendar's file comes back as its text.
+    setReading({ ...reply, source: reply.source ?? source });
   }
 
   function close() {

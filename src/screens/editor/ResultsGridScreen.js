@@ -35,7 +35,7 @@ export default function ResultsGridScreen({ route }) {
         ) : (
           <ResultsForm
             title={title}
-            subtitle={matches[0]?.stage?.round ?? matches[0]?.competition.name}
+            subtitle={matches[0].stage?.round ?? matches[0].competition.name}
             matches={matches}
             nextStep={next && <NextGirone girone={next} />}
           />
