@@ -1,6 +1,7 @@
 import { MAX_COLUMN_PLAYERS } from "../../functions/domain/writing/column.js";
 import { HOUR, MINUTE, seasonOf } from "../../functions/domain/time.js";
 import { localCaller } from "../localCaller.js";
+import { readStandings } from "../readStandings.js";
 import { createRandom } from "./random.js";
 import { writeGem, writeTop } from "./writing/writeColumns.js";
 import { writeRatingComment } from "./writing/writeRatingComment.js";
@@ -22,7 +23,7 @@ function publish({ context }, editor, action, { id, fields, at }) {
 async function readLeague({ context, region }, competition) {
   const matches = region.matches.filter(({ match }) => match.competitionId === competition.id);
   const { matchday } = matches.find(({ match }) => match.status !== "finished").match;
-  const standings = (await context.db.collection("standings").doc(competition.id).get()).data();
+  const standings = await readStandings(context.db, competition.id);
   return { competition, matches, standings, matchdays: [matchday - 2, matchday - 1] };
 }
 

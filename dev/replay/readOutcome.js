@@ -1,18 +1,14 @@
 import pMap from "p-map";
 import { unpackBracket } from "../../functions/domain/stages/publicBracket.js";
-import { hasLeague } from "../../functions/domain/competitions/competition.js";
-import { unpackTable } from "../../functions/domain/standings/publicTable.js";
-import { computeTable } from "../../functions/domain/standings/table.js";
+import { rowsOf, unpackTable } from "../../functions/domain/standings/publicTable.js";
 import { bracketSource, tableSource } from "../../src/football/competitions/queries.js";
 import { readFromServer } from "../../src/lib/firestore.js";
 import { inOtherOrder, planIdOf, tiesOf } from "./knockouts.js";
 
 function tableOf(competition) {
-  const { teams, results } = competition;
-  const table = hasLeague(competition) ? computeTable(competition, results) : [];
-  const ranked = table.filter(({ position }) => position !== null);
+  const ranked = rowsOf(competition).filter(({ position }) => position !== null);
   return ranked.map(({ teamId, played, won, drawn, lost, gf, ga, points }) => {
-    return { team: teams[teamId].name, played, won, drawn, lost, gf, ga, points };
+    return { team: competition.teams[teamId].name, played, won, drawn, lost, gf, ga, points };
   });
 }
 

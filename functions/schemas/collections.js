@@ -80,7 +80,6 @@ export const DERIVED_COLLECTIONS = [
   "weeks",
   "liveShards",
   "ledgers",
-  "standings",
   "tables",
   "scorerLists",
   "brackets",

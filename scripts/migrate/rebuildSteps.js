@@ -240,7 +240,6 @@ export const REBUILD_STEPS = [
   { collection: "feed", change: removeUnless(isCurrentNews) },
   { collection: "columns", change: removeUnless(isPublishedColumn) },
   { collection: "players", change: removeUnless(existsIn("playerDetails")), pageSize: 400 },
-  { collection: "standings", change: removeUnless(existsIn("competitions")) },
   { collection: "tables", change: removeUnless(existsIn("competitions")) },
   { collection: "scorerLists", change: removeUnless(existsIn("competitions")) },
   { collection: "matchdayLists", change: removeUnless(existsIn("schedules")) },

@@ -5,5 +5,8 @@ function remove(snapshot, { batch }) {
 export default {
   format: 8,
   title: "the calendar, live matches and tables get smaller documents",
-  steps: [{ collection: "calendarWeeks", change: remove }],
+  steps: [
+    { collection: "calendarWeeks", change: remove },
+    { collection: "standings", change: remove },
+  ],
 };

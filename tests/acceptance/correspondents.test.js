@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { readStandings } from "../../dev/readStandings.js";
 import { dayOf } from "../../functions/domain/time.js";
 import { backend } from "../support/backend.js";
 import { aClubResult, anInvitation, asCorrespondent } from "../support/correspondents.js";
@@ -64,7 +65,7 @@ test("a result sent with no signal outlasts a restart, and its sender sees it pu
   await desk.call("proposals.accept", { id: docs[0].id, score: { homeScore: 1, awayScore: 0 } });
 
   expect(await screen.findByText("Pubblicato")).toBeOnTheScreen();
-  const { scorers } = await backend.read(`standings/${league.id}`);
+  const { scorers } = await readStandings(backend.db, league.id);
   expect(scorers).toMatchObject([{ name: "Mario Rossi", goals: 1 }]);
 });
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { readStandings } from "../../dev/readStandings.js";
 import { aUniqueWord, backend } from "../support/backend.js";
 import { aLeague, aPlayer, aTeam, randomId, send } from "../support/league.js";
 import { openDesk } from "../support/newsroom.js";
@@ -9,7 +10,7 @@ let desk, league, lastName, keptId, goneId;
 
 async function expectGoals(goals) {
   await waitFor(async () => {
-    const { scorers } = await backend.read(`standings/${league.id}`);
+    const { scorers } = await readStandings(backend.db, league.id);
     expect(scorers.map((scorer) => scorer.goals)).toEqual(goals);
   });
 }

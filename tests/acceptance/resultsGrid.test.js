@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
+import { readStandings } from "../../dev/readStandings.js";
 import { backend } from "../support/backend.js";
 import { aLeague, anEvent, aPlayer, aResult, send } from "../support/league.js";
 import { openMatchDesk, openResultsGrid, typeResult } from "../support/newsroom.js";
@@ -86,7 +87,7 @@ test("scorers named in the grid reach the scorers' list", async () => {
   await tap("Salva");
 
   await screen.findByText("1 risultato salvato.");
-  const { scorers } = await backend.read(`standings/${matchday.league.id}`);
+  const { scorers } = await readStandings(backend.db, matchday.league.id);
   expect(scorers).toMatchObject([{ name: "Mario Rossi", goals: 2, penalties: 1 }]);
 });
 
@@ -200,7 +201,7 @@ test("a scorer whom the roster lacks is added from the grid, with no signal too"
   await tap("Salva");
 
   await screen.findByText("1 risultato salvato.");
-  const { scorers } = await backend.read(`standings/${matchday.league.id}`);
+  const { scorers } = await readStandings(backend.db, matchday.league.id);
   expect(scorers).toMatchObject([{ name: "Deiana", goals: 1 }]);
 });
 

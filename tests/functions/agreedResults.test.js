@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { aClubResult, aDerbyWithCorrespondents } from "../support/correspondents.js";
 import { aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
@@ -155,7 +156,7 @@ describe("accepting all that is undisputed", () => {
 
     await desk.call("correspondents.acceptUndisputed", { matchIds, seenCommandIds: [seen.id] });
 
-    const { table } = await server.read(`standings/${derby.league.id}`);
+    const { table } = await readStandings(server.db, derby.league.id);
     expect(table[0]).toMatchObject({ played: 8, points: 24 });
   });
 

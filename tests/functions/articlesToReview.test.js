@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { aMigratedServer } from "../support/formats.js";
 import { aGemAbout, publish } from "../support/forms.js";
 import { aLeague, aLineup, aPlayer, aResult, aTeam, randomId, send } from "../support/league.js";
@@ -138,7 +139,7 @@ describe("the articles to review", () => {
 
 test("a text that the first release stored is found", async () => {
   const server = await aMigratedServer(1);
-  const [{ playerId }] = (await server.read("standings/u15-2025")).scorers;
+  const [{ playerId }] = (await readStandings(server.db, "u15-2025")).scorers;
 
   const articles = await server.users.desk.call("newsroom.listArticlesToReview", { playerId });
 

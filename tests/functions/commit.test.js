@@ -1,4 +1,5 @@
 import { GrpcStatus } from "firebase-admin/firestore";
+import { readStandings } from "../../dev/readStandings.js";
 import { commitInBatches, commitTransaction } from "../../functions/lib/commit.js";
 import { storeEntity } from "../../functions/storage/changeEntities.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
@@ -29,7 +30,7 @@ describe.each([
 
     await commit((store) => storeEntity(store, "competition", before, after));
 
-    const { table } = await server.read(`standings/${league.id}`);
+    const { table } = await readStandings(server.db, league.id);
     expect(table.at(-1)).toMatchObject({ teamId, points: -2 });
   });
 

@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { edit } from "../support/forms.js";
 import { aPlayer, aResult, send } from "../support/league.js";
@@ -41,9 +42,7 @@ test("a cup's scorers are those of its stages", async () => {
 
   await send(desk, (await cup.findMatch("Aurora–Borgo")).id, oneNil);
 
-  expect((await server.read(`standings/${cup.id}`)).scorers).toMatchObject([
-    { playerId, goals: 1 },
-  ]);
+  expect((await readStandings(server.db, cup.id)).scorers).toMatchObject([{ playerId, goals: 1 }]);
 });
 
 test("a team has figures in a cup, and no position or points", async () => {

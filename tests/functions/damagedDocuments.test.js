@@ -139,14 +139,14 @@ describe("the recount", () => {
     const { server, league, matchId, lose } = await aFinishedMatch();
     await lose(`teams/${league.teams.Borgo}`, "crestUrl");
     await lose(`matches/${matchId}`, "day");
-    await lose(`standings/${league.id}`, "scorers");
+    await lose(`scorerLists/${league.id}`, "scorers");
 
     const { code, stdout } = await runScript(server, "recount").catch((failure) => failure);
 
     expect(stdout.trim().split("\n")).toEqual([
       `teams/${league.teams.Borgo} has a missing or wrong "crestUrl"`,
       `matches/${matchId} has a missing or wrong "day"`,
-      `standings/${league.id} does not sum up ledgers/${league.id}`,
+      `scorerLists/${league.id} does not sum up ledgers/${league.id}`,
       "Differences found: 2. Run again with --mend to put them right.",
       `Correct these by hand, or restore them from a backup: matches/${matchId}.`,
     ]);

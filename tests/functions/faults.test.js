@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createRandom } from "../../dev/demo/random.js";
+import { readStandings } from "../../dev/readStandings.js";
 import { sendQueuedAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { compress } from "../../functions/storage/leaderboards/layout.js";
 import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
@@ -36,7 +37,7 @@ async function aSunday(matchCount) {
   ].map((command) => ({ id: randomId(), ...command }));
 
   async function expectEveryMatchCountedOnce() {
-    const { table, scorers } = await server.read(`standings/${league.id}`);
+    const { table, scorers } = await readStandings(server.db, league.id);
     expect(table[0]).toMatchObject({ won: matchCount, gf: 2 * matchCount, ga: matchCount });
     expect(scorers).toMatchObject([{ playerId, goals: matchCount }]);
     expect(await findDifferences(server.db)).toEqual([]);
@@ -107,7 +108,7 @@ describe("the recount", () => {
       [`matches/${matchId}`]: { homeScore: 7 },
       [`matches/${matchId}/events/stray`]: { type: "goal" },
       [`playerStats/${playerId}`]: { matches: { gone: { goals: 1 } } },
-      [`standings/${league.id}`]: { scorers: [] },
+      [`scorerLists/${league.id}`]: { scorers: "[]" },
     };
     for (const [path, fields] of Object.entries(damage))
       await server.db.doc(path).set(fields, { merge: true });

@@ -1,4 +1,5 @@
 import { httpBytes } from "../../dev/httpBytes.js";
+import { readStandings } from "../../dev/readStandings.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { aMigratedServer, readFormatFile } from "../support/formats.js";
 import { anEvent, send } from "../support/league.js";
@@ -80,7 +81,7 @@ describe("tables", () => {
   test.each(oldIdsIn("standings"))("%s keeps its table and scorers", async (id) => {
     const { table, scorers } = OLD[`standings/${id}`];
 
-    expect(await server.read(`standings/${id}`)).toMatchObject({
+    expect(await readStandings(server.db, id)).toMatchObject({
       table,
       scorers: scorers.map((scorer) => pick(scorer, ["name", "teamId", "goals", "penalties"])),
     });
@@ -139,7 +140,7 @@ describe("the hidden top scorer", () => {
   let playerId;
 
   beforeAll(async () => {
-    [{ playerId }] = (await server.read("standings/u15-2025")).scorers;
+    [{ playerId }] = (await readStandings(server.db, "u15-2025")).scorers;
   });
 
   test("keeps his goals, under his initials", async () => {
@@ -262,7 +263,7 @@ describe("once the live match has had a goal and its whistles", () => {
   });
 
   test("the table counts its goals from before and after the migration", async () => {
-    const { table } = await afterMatch.read(`standings/${ECCELLENZA}`);
+    const { table } = await readStandings(afterMatch.db, ECCELLENZA);
 
     expect(table[0]).toMatchObject({ teamId: "aurora", played: 3, gf: 5, ga: 2, points: 6 });
   });

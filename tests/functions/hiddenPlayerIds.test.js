@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { followIdOf, newFollow } from "../../functions/domain/alerts/follow.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { finishCopies } from "../../functions/storage/refreshCopies.js";
@@ -67,7 +68,7 @@ describe("a player with a guessable id who is hidden", () => {
   const hideAndDie = () => hide(owner.withoutTriggers);
 
   async function readScorers() {
-    return (await server.read(`standings/${league.id}`)).scorers;
+    return (await readStandings(server.db, league.id)).scorers;
   }
 
   const aGoalBy = (playerId, minute) => anEvent("goal", teamId, { playerId, minute });

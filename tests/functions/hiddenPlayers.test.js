@@ -1,4 +1,5 @@
 import { upload } from "../../dev/mediaCalls.js";
+import { readStandings } from "../../dev/readStandings.js";
 import { finishCopies } from "../../functions/storage/refreshCopies.js";
 import { aGemAbout, edit } from "../support/forms.js";
 import { aLeague, aLineup, anEvent, aPlayer } from "../support/league.js";
@@ -125,5 +126,5 @@ test("showing a player again brings the name back", async () => {
 
   await setHidden(false);
 
-  expect((await server.read(`standings/${league.id}`)).scorers[0].name).toBe("Tancredi Angiolillo");
+  expect((await readStandings(server.db, league.id)).scorers[0].name).toBe("Tancredi Angiolillo");
 });

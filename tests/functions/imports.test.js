@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { dumpWithoutAcceptances } from "../support/importing.js";
 import { aLeague, anEvent, aPlayer, aTeam, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
@@ -37,13 +38,11 @@ describe("a calendar", () => {
   test("creates its teams, matches and table", async () => {
     const outcome = await save("calendar", [PLAYED, TO_PLAY]);
 
-    const { table } = await server.read(`standings/${league.id}`);
+    const { table } = await readStandings(server.db, league.id);
+    const matches = await stored("matches");
     expect(outcome).toEqual({ newTeams: 2, added: 2, changed: 0 });
     expect(table.map(({ points }) => points)).toEqual([3, 0, 0]);
-    expect((await stored("matches")).map(({ status }) => status).sort()).toEqual([
-      "finished",
-      "scheduled",
-    ]);
+    expect(matches.map(({ status }) => status).sort()).toEqual(["finished", "scheduled"]);
   });
 
   test("is previewed row by row, and the preview stores nothing", async () => {

@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { addDays, dayOf } from "../../functions/domain/time.js";
 import { edit } from "../support/forms.js";
 import { aCurrentLeague, aPlayer, aResult, randomId, send } from "../support/league.js";
@@ -57,7 +58,7 @@ test("an accepted message reaches the table, with its scorers on their rosters' 
 
   await readAndAccept("aurora borgo 2-1\nreti: Neri (rig), 2 Rossi");
 
-  expect((await server.read(`standings/${league.id}`)).scorers).toMatchObject([
+  expect((await readStandings(server.db, league.id)).scorers).toMatchObject([
     { name: "Mario Rossi", teamId: league.teams.Aurora, goals: 2 },
     { name: "Mario Neri", teamId: league.teams.Borgo, penalties: 1 },
   ]);

@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aLineup, anEvent, aResult, randomId, send } from "../support/league.js";
 import { aMatchToWriteAbout } from "../support/press.js";
@@ -116,7 +117,7 @@ describe("restoring", () => {
     await undoLastChange(matchId);
 
     expect(await readRecord(matchId)).toMatchObject({ events, ratings: { [rossi]: 7.5 } });
-    const { table, scorers } = await server.read(`standings/${league.id}`);
+    const { table, scorers } = await readStandings(server.db, league.id);
     expect(table[0]).toMatchObject({ teamId, points: 3 });
     expect(scorers).toMatchObject([{ name: "Mario Rossi", goals: 1 }]);
   });
@@ -129,7 +130,7 @@ describe("restoring", () => {
 
     await desk.call("matches.restore", { matchId, revision });
 
-    const { scorers } = await server.read(`standings/${league.id}`);
+    const { scorers } = await readStandings(server.db, league.id);
     expect(scorers).toMatchObject([{ name: "M. R.", goals: 1 }]);
   });
 

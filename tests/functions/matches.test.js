@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { setRole } from "../../functions/features/accounts/roles.js";
 import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
 import { aLeague, aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
@@ -20,8 +21,8 @@ beforeEach(async () => {
   aurora = league.teams.Aurora;
 });
 
-const readStandings = () => server.read(`standings/${league.id}`);
-const playedCounts = async () => (await readStandings()).table.map(({ played }) => played);
+const playedCounts = async () =>
+  (await readStandings(server.db, league.id)).table.map(({ played }) => played);
 
 async function publicEvents() {
   const { docs } = await server.db.collection(`matches/${matchId}/events`).orderBy("minute").get();
@@ -82,7 +83,7 @@ test("no public document of a match names a player who only played", async () =>
   const published = JSON.stringify([
     await server.read(`matches/${matchId}`),
     await publicEvents(),
-    await readStandings(),
+    await readStandings(server.db, league.id),
   ]);
   expect(published).not.toMatch(new RegExp(`${playerOutId}|${playerId}`));
 });
@@ -111,7 +112,7 @@ test("a correction reaches the table and the scorers", async () => {
 
   await send(editor, matchId, { type: "reopen" }, anEvent("penaltyGoal", aurora, { playerId }));
 
-  expect(await readStandings()).toMatchObject({
+  expect(await readStandings(server.db, league.id)).toMatchObject({
     table: [
       { teamId: aurora, played: 1, points: 3 },
       { played: 1, points: 0 },
@@ -127,7 +128,12 @@ test("nine results at once give the right table", async () => {
 
   await Promise.all(matchIds.map((id) => send(editor, id, aResult(2, 1))));
 
-  expect((await readStandings()).table[0]).toMatchObject({ played: 9, points: 27, gf: 18, ga: 9 });
+  expect((await readStandings(server.db, league.id)).table[0]).toMatchObject({
+    played: 9,
+    points: 27,
+    gf: 18,
+    ga: 9,
+  });
 });
 
 test("a table that a dying function left behind is brought up to date by the schedule", async () => {
@@ -137,7 +143,10 @@ test("a table that a dying function left behind is brought up to date by the sch
 
   await refreshStaleSummaries(server.context);
 
-  expect((await readStandings()).table.at(-1)).toMatchObject({ teamId: aurora, points: -2 });
+  expect((await readStandings(server.db, league.id)).table.at(-1)).toMatchObject({
+    teamId: aurora,
+    points: -2,
+  });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { finishCopies } from "../../functions/storage/refreshCopies.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
@@ -21,7 +22,7 @@ async function merge(ids, caller = editor) {
 }
 
 async function readGoals() {
-  const { scorers } = await server.read(`standings/${league.id}`);
+  const { scorers } = await readStandings(server.db, league.id);
   return Object.fromEntries(scorers.map(({ playerId, goals }) => [playerId, goals]));
 }
 
@@ -207,7 +208,7 @@ describe("undoing a merge of two players", () => {
 
     await undo(id);
 
-    const [scorer] = (await server.read(`standings/${league.id}`)).scorers;
+    const [scorer] = (await readStandings(server.db, league.id)).scorers;
     expect(scorer.name).toBe("M. R.");
     expect([keptId, goneId]).not.toContain(scorer.playerId);
   });

@@ -1,4 +1,5 @@
 import { upload } from "../../dev/mediaCalls.js";
+import { readStandings } from "../../dev/readStandings.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { follow } from "../support/follows.js";
@@ -11,7 +12,7 @@ import { aKnockOut, aRound, aStagedCompetition, team } from "../support/stages.j
 let server, editor, league, keptId, goneId;
 
 const undo = (id) => editor.call("newsroom.undoMerge", { id });
-const readLeader = async ({ id }) => (await server.read(`standings/${id}`)).table[0];
+const readLeader = async ({ id }) => (await readStandings(server.db, id)).table[0];
 const readFollows = () => readQuery(server.db.collection("follows"));
 
 async function merge(ids) {

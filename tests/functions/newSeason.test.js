@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { readQuery } from "../../functions/lib/documents.js";
 import { follow } from "../support/follows.js";
 import { edit } from "../support/forms.js";
@@ -31,7 +32,7 @@ test("a transferred player is one scorer, with the goals for both clubs", async 
   );
 
   expect((await server.read(`players/${playerId}`)).teamName).toBe("Borgo");
-  expect((await server.read(`standings/${league.id}`)).scorers).toMatchObject([
+  expect((await readStandings(server.db, league.id)).scorers).toMatchObject([
     { playerId, goals: 8 },
   ]);
 });
@@ -232,10 +233,10 @@ describe("youth squads that move up", () => {
   test("leave the past season's table and scorers as they were", async () => {
     const playerId = await aBoyOf(under15, 2012);
     await send(editor, await under15.aMatch(), aHomeWinBy(playerId, 2));
-    const standings = await server.read(`standings/${under15.id}`);
+    const standings = await readStandings(server.db, under15.id);
 
     await moveUp();
 
-    expect(await server.read(`standings/${under15.id}`)).toEqual(standings);
+    expect(await readStandings(server.db, under15.id)).toEqual(standings);
   });
 });

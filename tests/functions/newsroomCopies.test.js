@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { edit } from "../support/forms.js";
 import { aLeague, aPlayer, send } from "../support/league.js";
 import { aHomeWinBy } from "../support/playedMatches.js";
@@ -17,7 +18,6 @@ beforeEach(async () => {
 
 const change = (kind, id, changes) => edit(server, editor, kind, id, changes);
 const readMatch = (matchId) => server.read(`matches/${matchId}`);
-const readStandings = () => server.read(`standings/${league.id}`);
 
 describe("a change reaches every copy", () => {
   async function expectNowhere(oldName) {
@@ -68,7 +68,7 @@ describe("a change reaches every copy", () => {
     await change("Player", playerId, { lastName: "Rossi" });
 
     await expectNowhere("Rosssi");
-    expect((await readStandings()).scorers[0].name).toBe("Mario Rossi");
+    expect((await readStandings(server.db, league.id)).scorers[0].name).toBe("Mario Rossi");
   });
 
   test("of the length of a competition's matches", async () => {

@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { resumeAlerts } from "../../functions/features/alerts/sendAlerts.js";
 import { upload } from "../../dev/mediaCalls.js";
 import { aGemAbout, edit } from "../support/forms.js";
@@ -101,7 +102,7 @@ describe("deleting", () => {
 
     await remove("Team", league.teams.Aurora);
 
-    expect((await server.read(`standings/${league.id}`)).table).toMatchObject([
+    expect((await readStandings(server.db, league.id)).table).toMatchObject([
       { teamId: league.teams.Borgo },
     ]);
     expect((await server.read(`competitions/${league.id}`)).penalties).toEqual([]);

@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { unpackTable } from "../../functions/domain/standings/publicTable.js";
 import { aFormOf, edit } from "../support/forms.js";
 import {
@@ -27,7 +28,6 @@ setUpOnce(server, async () => {
 
 const change = (kind, id, changes) => edit(server, editor, kind, id, changes);
 const readMatch = (matchId) => server.read(`matches/${matchId}`);
-const readStandings = () => server.read(`standings/${league.id}`);
 
 describe("a form", () => {
   test("saved twice makes one entity", async () => {
@@ -203,7 +203,7 @@ describe("a competition", () => {
     await change("Competition", league.id, { teamIds: [league.teams.Aurora, league.teams.Borgo] });
 
     expect((await server.read(`teams/${league.teams.Colle}`)).competitionIds).toEqual([]);
-    expect((await readStandings()).table).toHaveLength(2);
+    expect((await readStandings(server.db, league.id)).table).toHaveLength(2);
   });
 
   test("keeps a team that has a match", async () => {
@@ -220,7 +220,7 @@ describe("a competition", () => {
 
     await change("Competition", league.id, { penalties });
 
-    expect((await readStandings()).table[0]).toMatchObject({
+    expect((await readStandings(server.db, league.id)).table[0]).toMatchObject({
       teamId: league.teams.Aurora,
       points: 2,
     });
@@ -233,7 +233,7 @@ describe("a competition", () => {
       exclusions: [{ teamId: league.teams.Borgo, reason: "withdrawn" }],
     });
 
-    expect((await readStandings()).table[0]).toMatchObject({
+    expect((await readStandings(server.db, league.id)).table[0]).toMatchObject({
       teamId: league.teams.Aurora,
       points: 0,
       gf: 0,
@@ -248,5 +248,9 @@ test("a result that is saved twice counts once", async () => {
   await send(editor, matchId, aResult(2, 1));
   await send(editor, matchId, aResult(2, 1));
 
-  expect((await readStandings()).table[0]).toMatchObject({ played: 1, gf: 2, ga: 1 });
+  expect((await readStandings(server.db, league.id)).table[0]).toMatchObject({
+    played: 1,
+    gf: 2,
+    ga: 1,
+  });
 });

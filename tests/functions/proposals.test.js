@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { aLeague, anEvent, aResult, randomId, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
 
@@ -100,7 +101,7 @@ test("taps for a cleared match wait until it has a result again", async () => {
 test("a player added at the pitch joins the roster with the proposal", async () => {
   await accept(await proposeNewScorer());
 
-  const { scorers } = await server.read(`standings/${league.id}`);
+  const { scorers } = await readStandings(server.db, league.id);
   expect(scorers).toMatchObject([{ name: "Deiana", goals: 1 }]);
 });
 

@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { readStandings } from "../../dev/readStandings.js";
 import { withContest } from "../../functions/domain/stages/plan.js";
 import { refreshStaleSummaries } from "../../functions/storage/sharedDocuments.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
@@ -82,7 +83,7 @@ describe("a play-off win", () => {
   });
 
   test("adds nothing to the league's table or scorers", async () => {
-    const { table, scorers } = await server.read(`standings/${league.id}`);
+    const { table, scorers } = await readStandings(server.db, league.id);
 
     expect(table[0]).toMatchObject({ points: 9, played: 3 });
     expect(scorers).toMatchObject([{ goals: 1 }]);

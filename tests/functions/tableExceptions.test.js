@@ -1,3 +1,4 @@
+import { readStandings } from "../../dev/readStandings.js";
 import { findDifferences } from "../../scripts/recount/findDifferences.js";
 import { aMigratedServer } from "../support/formats.js";
 import { edit } from "../support/forms.js";
@@ -82,7 +83,7 @@ describe("a draw of lots", () => {
   });
 
   test("orders the stored table", async () => {
-    const { table } = await server.read(`standings/${league.id}`);
+    const { table } = await readStandings(server.db, league.id);
 
     const { Aurora, Borgo, Colle } = league.teams;
     expect(table.map(({ teamId }) => teamId)).toEqual([Borgo, Aurora, Colle]);

@@ -70,7 +70,6 @@ const SERVER_ONLY = [
   "schedules",
   "spellings",
   "staleCopies",
-  "standings",
   "teamAnalyses",
   "teamMatches",
   "teamStats",

@@ -1,20 +1,20 @@
+import { hasLeague } from "../competitions/competition.js";
 import { packSchedule } from "../competitions/matchdayList.js";
 import { partsOfCompetitionWeek, weekListingOf } from "../competitions/week.js";
 import { followPlan } from "../stages/bracket.js";
 import { forecastOf } from "../stages/forecast.js";
 import { packBracket } from "../stages/publicBracket.js";
 import { packScorers, packTable } from "../standings/publicTable.js";
-import { standingsOf } from "../standings/standings.js";
+import { ownResultsOf, scorersOf } from "../standings/standings.js";
 import { squadOf } from "../stats/squads.js";
 import { competitionStatsPath, idsOfTeamStats } from "./statsPaths.js";
 
 function sumUpLedger(competitionId, ledger) {
-  const { results, ...standings } = standingsOf(ledger);
+  const results = hasLeague(ledger.rules) ? ownResultsOf(ledger) : [];
   const forecast = ledger.plan ? forecastOf(ledger) : [];
   const summaries = {
-    [`standings/${competitionId}`]: standings,
     [`tables/${competitionId}`]: { ...packTable(ledger.rules, results), forecast },
-    [`scorerLists/${competitionId}`]: packScorers(standings.scorers),
+    [`scorerLists/${competitionId}`]: packScorers(scorersOf(ledger)),
   };
   if (ledger.plan) summaries[`brackets/${competitionId}`] = packBracket(followPlan(ledger).bracket);
   return summaries;

@@ -1,4 +1,6 @@
+import { hasLeague } from "../competitions/competition.js";
 import { packRows, unpackRows } from "../packing.js";
+import { computeTable } from "./table.js";
 
 const RESULT_FIELDS = ["matchday", "home", "away", "homeScore", "awayScore", "bothLose"];
 const SCORER_FIELDS = ["playerId", "name", "teamId", "goals", "penalties"];
@@ -38,6 +40,11 @@ export function unpackTable(stored) {
     }),
   );
   return { ...stored, teamIds, results };
+}
+
+/** The latest rows of an unpacked table. A cup has none. */
+export function rowsOf(table) {
+  return hasLeague(table) ? computeTable(table, table.results) : [];
 }
 
 export function packScorers(scorers) {

@@ -1,6 +1,5 @@
 import { hasLeague } from "../competitions/competition.js";
 import { compareNames } from "../search.js";
-import { computeTable } from "./table.js";
 
 /** Of two scorers level on goals, the one with fewer penalties comes first. */
 export function topScorerFirst(first, second) {
@@ -9,22 +8,6 @@ export function topScorerFirst(first, second) {
     first.penalties - second.penalties ||
     compareNames(first.name, second.name)
   );
-}
-
-/** A player who changed club is listed once, under the team of their latest goal. */
-function scorersOf(entries) {
-  const scorers = new Map();
-  for (const { playerId, name, teamId, isPenalty } of entries.flatMap(({ goals }) => goals)) {
-    const { goals, penalties } = scorers.get(playerId) ?? { goals: 0, penalties: 0 };
-    scorers.set(playerId, {
-      playerId,
-      name,
-      teamId,
-      goals: goals + 1,
-      penalties: isPenalty ? penalties + 1 : penalties,
-    });
-  }
-  return [...scorers.values()].sort(topScorerFirst);
 }
 
 /** The finished matches that make a competition's own figures: a league's, or all of a cup's. */
@@ -43,17 +26,19 @@ export function ownResultsOf(ledger) {
     .map(({ result }) => result);
 }
 
-/** A competition's table, scorers and results from its ledger. A cup has only scorers. */
-export function standingsOf(ledger) {
-  const { rules } = ledger;
-  const scorers = scorersOf(countedEntriesOf(ledger));
-  if (!hasLeague(rules)) return { matchday: 0, table: [], scorers, results: [] };
-
-  const results = ownResultsOf(ledger);
-  return {
-    matchday: Math.max(0, ...results.map(({ matchday }) => matchday)),
-    table: computeTable(rules, results),
-    scorers,
-    results,
-  };
+/** A ledger's scorers. One who changed club is listed once, under the team of their latest goal. */
+export function scorersOf(ledger) {
+  const entries = countedEntriesOf(ledger);
+  const scorers = new Map();
+  for (const { playerId, name, teamId, isPenalty } of entries.flatMap(({ goals }) => goals)) {
+    const { goals, penalties } = scorers.get(playerId) ?? { goals: 0, penalties: 0 };
+    scorers.set(playerId, {
+      playerId,
+      name,
+      teamId,
+      goals: goals + 1,
+      penalties: isPenalty ? penalties + 1 : penalties,
+    });
+  }
+  return [...scorers.values()].sort(topScorerFirst);
 }

@@ -1,4 +1,4 @@
-import { standingsOf } from "./standings.js";
+import { scorersOf } from "./standings.js";
 import { computeTable } from "./table.js";
 
 const RULES = {
@@ -114,7 +114,7 @@ test("a scorer who changed club within the league is listed once, with all his g
     early: { result: before, goals: goalsFor("A", 5) },
   };
 
-  expect(standingsOf({ rules: RULES, matches }).scorers).toEqual([
+  expect(scorersOf({ rules: RULES, matches })).toEqual([
     { playerId: "riva", name: "Riva", teamId: "B", goals: 8, penalties: 0 },
   ]);
 });

@@ -14,6 +14,7 @@ import {
   verdictNoteOf,
 } from "../../domain/match/resultLabels.js";
 import { isLive } from "../../domain/match/status.js";
+import { rowsOf, unpackTable } from "../../domain/standings/publicTable.js";
 import { CATEGORY_LABELS } from "../../domain/teams/categories.js";
 import { placeOf } from "../../domain/teams/ground.js";
 import { COLUMN_LABELS } from "../../domain/writing/column.js";
@@ -89,17 +90,14 @@ async function readMatchday({ db, now }, id, matchday) {
 }
 
 async function readTable({ db }, id) {
-  const [competition, standings] = await Promise.all([
-    read(db, "competitions", id),
-    read(db, "standings", id),
-  ]);
-  if (!competition) return null;
+  const table = unpackTable(await read(db, "tables", id));
+  if (!table) return null;
 
-  const { name, season, teams, penalties } = competition;
-  const rows = (standings?.table ?? [])
+  const { name, season, teams, penalties } = table;
+  const rows = rowsOf(table)
     .filter(({ position }) => position !== null)
     .map(({ teamId, position, points, played, gf, ga }) => {
-      return { team: teams[teamId]?.name, position, points, played, goals: `${gf}:${ga}` };
+      return { team: teams[teamId].name, position, points, played, goals: `${gf}:${ga}` };
     });
   return {
     title: name,

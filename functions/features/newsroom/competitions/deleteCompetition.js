@@ -14,7 +14,6 @@ import { readPlayingTeamIds } from "../../../storage/readMatches.js";
 const COMPETITION_COLLECTIONS = [
   "competitions",
   "ledgers",
-  "standings",
   "tables",
   "scorerLists",
   "stagePlans",
