@@ -190,6 +190,17 @@ describe("restoring", () => {
     await expect(undoLastChange(matchId)).rejects.toThrow("non ha la diretta");
   });
 
+  test("works within a live match whose competition is no longer covered", async () => {
+    const { league, teamId, matchId } = await aFixture();
+    await send(desk, matchId, { type: "start" });
+    await edit(server, desk, "Competition", league.id, { liveCovered: false });
+    await send(desk, matchId, anEvent("goal", teamId));
+
+    await undoLastChange(matchId);
+
+    expect(await server.read(`matches/${matchId}`)).toMatchObject({ status: "live", homeScore: 0 });
+  });
+
   test("does not cross a change of opponent", async () => {
     const { league, matchId } = await aFixture();
     await saveFixture(matchId, { awayTeamId: league.teams.Colle });

@@ -68,7 +68,7 @@ async function readGroundFields(source, match, current) {
 export async function readRestoredState(source, state, { revision, editorId }) {
   const earlier = await readStateBefore(source.db, state, revision);
   requireSamePairing(state.match, earlier.match);
-  if (isLive(earlier.match)) requireLiveCoverage(state.match);
+  if (isLive(earlier.match) && !isLive(state.match)) requireLiveCoverage(state.match);
   const next = restored(state, earlier, editorId);
   if (!differenceBetween(state, next)) return state;
 
