@@ -7,12 +7,12 @@ import {
   wholeNumber,
   z,
 } from "../schema.js";
-import { compareNames, searchFieldsOf, wordsOf } from "../search.js";
+import { compareNames, searchFieldsOf } from "../search.js";
 import { categorySchema, defaultMatchLength } from "../teams/categories.js";
 import { chosenTeamSchema, teamSummaryOf } from "../teams/team.js";
 import { FIRST_VERSION, versionAfter } from "../versioning.js";
 import { banYellowsSchema } from "./banYellows.js";
-import { LEVELS, listOrderOf, qualifiersOf } from "./directory.js";
+import { LEVELS, listOrderOf, nameOrderOf, qualifiersOf } from "./directory.js";
 
 export const MAX_TEAMS = 40;
 export const MAX_CUP_TEAMS = 256;
@@ -158,7 +158,7 @@ export function competitionWith(competition, fields, teams) {
     ...fields,
     teams: Object.fromEntries(teams.map((team) => [team.id, teamSummaryOf(team, fields.season)])),
     grounds: Object.fromEntries(hosts.map((team) => [team.id, team.ground])),
-    sortName: wordsOf(fields.name).join(" "),
+    sortName: nameOrderOf(fields.name),
     ...searchFieldsOf({ names: [fields.name], qualifiers: qualifiersOf(fields) }),
   };
 }

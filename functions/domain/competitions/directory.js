@@ -39,11 +39,17 @@ export function levelRankOf({ level, province }) {
   return LEVELS.indexOf(level ?? (province ? "provincial" : "regional"));
 }
 
+/** A text that sorts competitions by name, with "Girone 2" before "Girone 10". */
+export function nameOrderOf(name) {
+  const words = wordsOf(name).join(" ");
+  return words.replace(/\d+/g, (number) => number.padStart(4, "0"));
+}
+
 /** A text that sorts competitions by category, level, province and name. */
 export function listOrderOf({ category, level, province, name }) {
   const categoryRank = String(CATEGORIES.indexOf(category)).padStart(2, "0");
   const levelRank = levelRankOf({ level, province });
-  return [categoryRank, levelRank, wordsOf(province ?? "").join(""), ...wordsOf(name)].join(" ");
+  return [categoryRank, levelRank, wordsOf(province ?? "").join(""), nameOrderOf(name)].join(" ");
 }
 
 /** A directory lists a season's competitions in one document. A season's name cannot be an id. */

@@ -16,6 +16,12 @@ test("matches are listed from the top category down", () => {
   expect(idsOf(inListOrder(matches))).toEqual(["promozione", "u19", "u14", "other"]);
 });
 
+test("numbered gironi are listed by their number", () => {
+  const matches = ["Girone 10", "Girone 2"].map((name) => aMatch(name, { name }));
+
+  expect(idsOf(inListOrder(matches))).toEqual(["Girone 2", "Girone 10"]);
+});
+
 test("a matchday's matches are listed by kick-off", () => {
   const matches = [aMatch("late", { kickoff: 2 }), aMatch("early", { kickoff: 1 })];
 
