@@ -29,6 +29,17 @@ export function formatLongDay(isoDay) {
   return `${weekday} ${day} ${month} ${year}`;
 }
 
+/** "dom 18 ott" */
+export function formatBriefDay(isoDay) {
+  const { weekday, day, month } = partsOfDay(isoDay);
+  return `${weekday.slice(0, 3)} ${day} ${month.slice(0, 3)}`;
+}
+
+/** "dom 18 ott 2026": in words, so that a day and a month that were swapped are noticed. */
+export function spelledOut(isoDay) {
+  return `${formatBriefDay(isoDay)} ${isoDay.slice(0, 4)}`;
+}
+
 export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -30,11 +30,6 @@ export function daysBetween(earlier, later) {
   return (Date.parse(later) - Date.parse(earlier)) / DAY;
 }
 
-/** "dom 18 ott 2026": in words, so that a day and a month that were swapped are noticed. */
-export function spelledOut(day) {
-  return DateTime.fromISO(day, { zone: "utc", locale: "it" }).toFormat("ccc d LLL yyyy");
-}
-
 export function mondayOf(day) {
   const daysSinceMonday = (new Date(day).getUTCDay() + 6) % 7;
   return addDays(day, -daysSinceMonday);

@@ -1,8 +1,13 @@
-import { capitalize, formatLongDay, partsOfDay } from "../../functions/domain/dayLabels.js";
+import {
+  capitalize,
+  formatBriefDay,
+  formatLongDay,
+  partsOfDay,
+} from "../../functions/domain/dayLabels.js";
 import { addDays, dayOf, HOUR, MINUTE, timeOf } from "../../functions/domain/time.js";
 import { countOf } from "./numbers.js";
 
-export { capitalize, formatLongDay, partsOfDay };
+export { capitalize, formatBriefDay, formatLongDay, partsOfDay };
 
 export function today() {
   return dayOf(Date.now());
@@ -14,9 +19,9 @@ export function formatShortDay(isoDay, currentDay) {
   if (isoDay === addDays(currentDay, 1)) return "domani";
   if (isoDay === addDays(currentDay, -1)) return "ieri";
 
-  const { weekday, day, month, year } = partsOfDay(isoDay);
+  const { day, month, year } = partsOfDay(isoDay);
   if (year !== partsOfDay(currentDay).year) return `${day} ${month.slice(0, 3)} ${year}`;
-  return `${weekday.slice(0, 3)} ${day} ${month.slice(0, 3)}`;
+  return formatBriefDay(isoDay);
 }
 
 /** "poco fa", "5 minuti fa", "ieri alle 15:30" */

@@ -1,6 +1,7 @@
 import { isInSeason } from "../competitions/season.js";
+import { spelledOut } from "../dayLabels.js";
 import { invalidInput, notPossibleNow } from "../refusal.js";
-import { dayOf, spelledOut } from "../time.js";
+import { dayOf } from "../time.js";
 import { isLive } from "./status.js";
 
 /** Why no match of a season can be on a day, or null. */

@@ -1,8 +1,8 @@
 import { fixtureKeyOf } from "../competitions/schedule.js";
+import { spelledOut } from "../dayLabels.js";
 import { fullScoreOf } from "../match/deciders.js";
 import { formatFullScore } from "../match/resultLabels.js";
 import { placeOf } from "../teams/ground.js";
-import { spelledOut } from "../time.js";
 
 // A row and a match are compared by their facts, each a text or null. What spreadsheets have `said`
 // of a match is a list of such texts for each fact, ending with the one that an import last stored.

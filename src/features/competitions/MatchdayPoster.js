@@ -15,21 +15,16 @@ import { formatRound, scoreLabelOf } from "../../football/matches/labels.js";
 import { useStatusLabel } from "../../football/matches/useStatusLabel.js";
 import { Crest } from "../../football/teams/Crest.js";
 import { colors, fonts, tint } from "../../theme/tokens.js";
-import { partsOfDay } from "../../utils/dates.js";
+import { formatBriefDay } from "../../utils/dates.js";
 
 const MAX_MATCHES = 11;
 const MAX_ROW_HEIGHT = 56;
-
-function dayLabelOf(match) {
-  const { weekday, day, month } = partsOfDay(match.day);
-  return `${weekday.slice(0, 3)} ${day} ${month.slice(0, 3)}`;
-}
 
 /** What stands under a score or a time. A plain final result needs nothing. */
 function noteOf(match, statusLabel) {
   if (match.awarded?.bothLose) return "Persa da entrambe";
   if (match.status === "finished" && !match.awarded) return formatDeciders(decidersOf(match));
-  return statusLabel ?? dayLabelOf(match);
+  return statusLabel ?? formatBriefDay(match.day);
 }
 
 function Outcome({ match, height }) {

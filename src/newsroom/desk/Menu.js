@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { Children, Fragment } from "react";
+import { Children } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Card } from "../../components/Card.js";
-import { Divider } from "../../components/Layout.js";
+import { ListCard } from "../../components/ListCard.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
@@ -13,19 +12,11 @@ import { colors, space } from "../../theme/tokens.js";
 
 /** A labelled card of rows. With no rows it shows nothing. */
 export function Menu({ label, children }) {
-  const rows = Children.toArray(children);
-  if (rows.length === 0) return null;
+  if (Children.toArray(children).length === 0) return null;
   return (
     <>
       {label ? <SectionLabel>{label}</SectionLabel> : null}
-      <Card list>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
-      </Card>
+      <ListCard>{children}</ListCard>
     </>
   );
 }

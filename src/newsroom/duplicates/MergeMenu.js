@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { dayOf, spelledOut } from "../../../functions/domain/time.js";
+import { spelledOut } from "../../../functions/domain/dayLabels.js";
+import { dayOf } from "../../../functions/domain/time.js";
 import { ListRow } from "../../components/ListRow.js";
 import { ErrorNotice } from "../../components/Notice.js";
 import { useCall, useServerQuery } from "../../hooks/useServer.js";

@@ -4,10 +4,10 @@ import {
   newCompetition,
 } from "../../../domain/competitions/competition.js";
 import { isInSeason } from "../../../domain/competitions/season.js";
+import { spelledOut } from "../../../domain/dayLabels.js";
 import { invalidInput } from "../../../domain/refusal.js";
 import { parseInput } from "../../../domain/schema.js";
 import { plannedDaysOf } from "../../../domain/stages/plan.js";
-import { spelledOut } from "../../../domain/time.js";
 import { fieldsToSave, nextVersion, saveSchema } from "../../../domain/versioning.js";
 import { readAll, readOne } from "../../../lib/documents.js";
 import { entityRef, requirePickable } from "../../../lib/entities.js";

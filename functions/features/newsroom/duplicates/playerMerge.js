@@ -1,8 +1,8 @@
+import { spelledOut } from "../../../domain/dayLabels.js";
 import { fieldsFilledBy, mergedPlayer, unmergedPlayers } from "../../../domain/players/merging.js";
 import { playerIn } from "../../../domain/players/player.js";
 import { playerStatsPath } from "../../../domain/projections/statsPaths.js";
 import { entriesInOrder } from "../../../domain/stats/entries.js";
-import { spelledOut } from "../../../domain/time.js";
 import { readAll } from "../../../lib/documents.js";
 import { entityRef, readEntity } from "../../../lib/entities.js";
 import { replacePlayer, storeEntity } from "../../../storage/changeEntities.js";
