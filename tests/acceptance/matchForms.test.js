@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { addDays } from "../../functions/domain/time.js";
 import { today } from "../../src/utils/dates.js";
-import { aLineup, anEvent, aResult, send } from "../support/league.js";
+import { aLineup, anEvent, aPlayer, aResult, send } from "../support/league.js";
 import { openMatchDesk, typeResult } from "../support/newsroom.js";
 import { aPhone, tap, tapEach, type } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, untilAllIsSent, untilStored } from "../support/pitch.js";
@@ -76,6 +76,21 @@ describe("with no signal, a line-up that starts from the last one", () => {
     await tap("Salva le distinte");
 
     expect(await screen.findByText(/hanno lo stesso numero di maglia/)).toBeOnTheScreen();
+  });
+});
+
+test("a line-up tells namesakes apart by their birth years", async () => {
+  game = await aGameToday();
+  await aPlayer(game.editor, game.homeId, { birthYear: 2001 });
+  const playerId = await aPlayer(game.editor, game.homeId, { birthYear: 2004 });
+  await openForm(/Distinte/);
+
+  await tap("Mario Rossi (2004) titolare", "checkbox");
+  await tap("Salva le distinte");
+
+  await expectRecord({
+    lineups: { home: { players: [{ playerId }] } },
+    people: { [playerId]: { name: "Mario Rossi" } },
   });
 });
 

@@ -7,6 +7,7 @@ import { Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
 import { useToday } from "../../hooks/useNow.js";
+import { useServerQuery } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { formatShortDay } from "../../utils/dates.js";
 import { uniqueById } from "../../utils/uniqueById.js";
@@ -34,6 +35,13 @@ function hasWrongShirt(listed, players) {
     listed.shirtNumber === 0 ||
     players.some((other) => other !== listed && other.shirtNumber === listed.shirtNumber)
   );
+}
+
+/** A roster is public and has no birth years, so a namesake's comes from their paid profile. */
+function NamesakeRow({ playerId, name, ...row }) {
+  const { data: profile } = useServerQuery("stats.getPlayerProfile", { playerId });
+  const birthYear = profile?.player.birthYear;
+  return <LineupRow name={birthYear ? `${name} (${birthYear})` : name} {...row} />;
 }
 
 /** Offers the side's last line-up. It is never filled in unasked: it could be saved unchecked. */
@@ -96,9 +104,12 @@ export function LineupFields({ side }) {
         {rows.length === 0 && <NoPlayers />}
         {rows.map((row) => {
           const listed = players.find(({ playerId }) => playerId === row.id);
+          const hasNamesake = rows.some(({ id, name }) => id !== row.id && name === row.name);
+          const PlayerRow = hasNamesake ? NamesakeRow : LineupRow;
           return (
-            <LineupRow
+            <PlayerRow
               key={row.id}
+              playerId={row.id}
               name={row.name}
               listed={listed}
               ban={banOf({ playerId: row.id, name: row.name })}
