@@ -86,6 +86,10 @@ describe("tables", () => {
       scorers: scorers.map((scorer) => pick(scorer, ["name", "teamId", "goals", "penalties"])),
     });
   });
+
+  test("the old documents, whose names nothing would keep up to date, are gone", async () => {
+    expect((await server.db.collection("standings").get()).size).toBe(0);
+  });
 });
 
 describe("profiles", () => {
