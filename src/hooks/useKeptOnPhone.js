@@ -23,7 +23,7 @@ export async function readAllKept(storage, userId, { name, schema }) {
 
 /**
  * Unsaved work that outlasts the app, for this account alone. `value` is undefined until it has
- * been read, and null when there is none; `keep(null)` forgets it.
+ * been read, and null when there is none; `keep(null)` forgets it. `found` stays what was read.
  */
 export function useKeptOnPhone({ name, schema }, id) {
   const { storage } = useServices();
@@ -32,11 +32,11 @@ export function useKeptOnPhone({ name, schema }, id) {
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    readKept(storage, key, schema).then((value) => setKept({ key, value }));
+    readKept(storage, key, schema).then((value) => setKept({ key, value, found: value }));
   }, [storage, key, schema]);
 
   async function keep(value) {
-    setKept({ key, value });
+    setKept((before) => ({ ...before, key, value }));
     try {
       await storeJson(storage, key, value);
       setHasFailed(false);
@@ -45,5 +45,6 @@ export function useKeptOnPhone({ name, schema }, id) {
     }
   }
 
-  return { value: kept?.key === key ? kept.value : undefined, keep, hasFailed };
+  const { value, found } = kept?.key === key ? kept : {};
+  return { value, found, keep, hasFailed };
 }

@@ -10,9 +10,10 @@ const schema = z.object({ defaultValues: z.looseObject({}), values: z.looseObjec
  * the form started from come back too, so that a save still tells what was changed.
  */
 export function useKeptForm(form, name, id) {
-  const kept = useKeptOnPhone({ name, schema }, id);
-  const [found, setFound] = useState(undefined);
-  if (found === undefined && kept.value !== undefined) setFound(kept.value);
+  // A save can change the id, as when it mends a refused tap, and must forget what it saved.
+  const [firstId] = useState(id);
+  const kept = useKeptOnPhone({ name, schema }, firstId);
+  const { found } = kept;
 
   const keepChanges = useEffectEvent(({ defaultValues, values }) => {
     const isUnchanged = hashKey([values]) === hashKey([defaultValues]);

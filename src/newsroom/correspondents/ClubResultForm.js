@@ -9,20 +9,34 @@ import { Button } from "../../components/Button.js";
 import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard.js";
 import { ListRow } from "../../components/ListRow.js";
-import { ErrorNotice } from "../../components/Notice.js";
+import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { Text } from "../../components/Text.js";
 import { Crest } from "../../football/teams/Crest.js";
+import { useKeptOnPhone } from "../../hooks/useKeptOnPhone.js";
 import { useServices } from "../../hooks/useServices.js";
 import { describeScorer } from "../coveredMatch/describe.js";
 import { newDeskEntry, newPlayersIn } from "../coveredMatch/deskCommands.js";
 import { Menu } from "../desk/Menu.js";
 import { useOutbox, useUnsentEntries } from "../outbox/useOutbox.js";
-import { commandOf, confirmationOf, faultOf, rowFaultOf } from "../results/entries.js";
+import { commandOf, confirmationOf, entrySchema, faultOf, rowFaultOf } from "../results/entries.js";
 import { ColumnHeadings, ResultRow } from "../results/ResultRow.js";
 import { ScorersSheet } from "../results/ScorersSheet.js";
 import { hasScore, matchOfRow } from "../results/tieEntries.js";
 import { useScoreBoxes } from "../results/useScoreBoxes.js";
 import { useLastEntry } from "./useLastEntry.js";
+
+const KEPT = { name: "clubResult", schema: entrySchema };
+
+/** What is typed and not yet sent, or null. It outlasts the app, but not a swap of the teams. */
+function useTypedEntry({ id, homeTeamId, awayTeamId }) {
+  const kept = useKeptOnPhone(KEPT, `${id}:${homeTeamId}:${awayTeamId}`);
+  return {
+    typed: kept.value ?? null,
+    setTyped: kept.keep,
+    isRestored: Boolean(kept.found),
+    forget: () => kept.keep(null),
+  };
+}
 
 function ScorersMenu({ row: { match, entry }, onOpen }) {
   const namesOn = (side) => (entry.scorers?.[side] ?? []).map(describeScorer).join(", ");
@@ -54,11 +68,11 @@ export function ClubResultForm({ match: storedMatch, side, ...page }) {
   const [match] = useState(storedMatch);
   const waiting = useUnsentEntries(match.id);
   const lastEntry = useLastEntry(match);
-  const [typed, setTyped] = useState(null);
+  const { typed, setTyped, isRestored, forget } = useTypedEntry(match);
   const [scorersSide, setScorersSide] = useState(null);
   const row = { match, entry: typed ?? lastEntry, isOpen: true };
   const boxPropsOf = useScoreBoxes([row], (_, entry) => setTyped(entry));
-  const close = useLeaveGuard(typed !== null);
+  const close = useLeaveGuard(typed !== null, { onLeave: forget });
 
   const sending = useMutation({
     mutationFn() {
@@ -69,7 +83,10 @@ export function ClubResultForm({ match: storedMatch, side, ...page }) {
       outbox.drop(waiting.map(({ id }) => id));
       outbox.add([{ ...entry, clubResult }]);
     },
-    onSuccess: close,
+    onSuccess() {
+      forget();
+      close();
+    },
   });
 
   async function send() {
@@ -96,6 +113,7 @@ export function ClubResultForm({ match: storedMatch, side, ...page }) {
 
   return (
     <FieldsPage closeLabel="Annulla" footer={footer} {...page}>
+      {isRestored && <Notice>{"Qui c'è il risultato che non avevi ancora inviato."}</Notice>}
       <Menu>
         <ColumnHeadings />
         <ResultRow

@@ -4,6 +4,7 @@ import { formatFullScore } from "../../../functions/domain/match/resultLabels.js
 import { SIDES } from "../../../functions/domain/match/sides.js";
 import { UNDER_WAY_STATUSES } from "../../../functions/domain/match/status.js";
 import { decideTie } from "../../../functions/domain/match/tie.js";
+import { z } from "../../../functions/domain/schema.js";
 import {
   asksForShootOut,
   matchOfRow,
@@ -14,6 +15,13 @@ import {
 } from "./tieEntries.js";
 
 // An entry is one row of the grid: `{ home, away }` as typed, and `scorers` once they are edited.
+
+const scorersSchema = z.array(z.looseObject({ type: z.string() }));
+export const entrySchema = z.looseObject({
+  home: z.string(),
+  away: z.string(),
+  scorers: z.object({ home: scorersSchema, away: scorersSchema }).nullable(),
+});
 
 const BLANK_ENTRY = { home: "", away: "", scorers: null };
 

@@ -1,16 +1,11 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { z } from "../../../functions/domain/schema.js";
 import { useKeptOnPhone } from "../../hooks/useKeptOnPhone.js";
+import { entrySchema } from "./entries.js";
 
-const scorers = z.array(z.looseObject({ type: z.string() }));
-const entry = z.looseObject({
-  home: z.string(),
-  away: z.string(),
-  scorers: z.object({ home: scorers, away: scorers }).nullable(),
-});
 const KEPT = {
   name: "results",
-  schema: z.record(z.string(), z.object({ entry, seenResult: z.string() })),
+  schema: z.record(z.string(), z.object({ entry: entrySchema, seenResult: z.string() })),
 };
 
 /**

@@ -11,6 +11,7 @@ import { ChoiceField } from "../../components/forms/ChoiceField.js";
 import { DayField, TimeField } from "../../components/forms/DateTimeField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { NumberField, TextField } from "../../components/forms/TextField.js";
+import { useKeptForm } from "../../components/forms/useKeptForm.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { formatMatchday, TIME_UNKNOWN } from "../../football/matches/labels.js";
 import { newId } from "../../lib/newId.js";
@@ -68,7 +69,7 @@ function MatchdayFields() {
 }
 
 /** A stage of groups with its draw. With no `stageId` it is a new one. */
-export function GroupsForm({ title, stageId, saveStages, ...stored }) {
+export function GroupsForm({ title, stageId, saveStages, keptId, ...stored }) {
   const { competition, plan } = stored;
   const [stage] = useState(() => plan.stages.find(({ id }) => id === stageId) ?? newStage(plan));
   const form = useSchemaForm(schema, {
@@ -76,6 +77,7 @@ export function GroupsForm({ title, stageId, saveStages, ...stored }) {
     size: stage.groups[0]?.sides.length ?? USUAL_SIZE,
     dates: datesFor(2 * MAX_GROUP_SIZE, stage.dates),
   });
+  const kept = useKeptForm(form, "groups", keptId);
   const size = useWatch({ control: form.control, name: "size" }) || USUAL_SIZE;
   const shape = {
     size,
@@ -89,6 +91,7 @@ export function GroupsForm({ title, stageId, saveStages, ...stored }) {
       title={title}
       subtitle={competition.name}
       form={form}
+      kept={kept}
       onSave={(changed) => saveStages(withItem(plan.stages, changed))}
     >
       <TextField name="name" label="Nome della fase" placeholder="Fase autunnale" />

@@ -16,10 +16,23 @@ function OpenForm({ Form, competition, plan, ...props }) {
   const isUnchanged = basisOf(plan, props.stageId) === basisOf(openedOn, props.stageId);
   const save = useSavePlan(competition, isUnchanged ? plan : openedOn);
   const saveStages = (stages) => save({ stages });
-  return <Form competition={competition} plan={plan} saveStages={saveStages} {...props} />;
+  // A draw that the phone kept from an older plan must not come back over a newer one.
+  const keptId = [competition.id, openedOn.version, props.stageId, props.roundId].join(":");
+  return (
+    <Form
+      competition={competition}
+      plan={plan}
+      saveStages={saveStages}
+      keptId={keptId}
+      {...props}
+    />
+  );
 }
 
-/** Opens a `Form` on a competition's stages: `competition`, `plan`, `bracket` and `saveStages`. */
+/**
+ * Opens a `Form` on a competition's stages: `competition`, `plan`, `bracket`, `saveStages`, and a
+ * `keptId` for `useKeptForm`.
+ */
 export function PlanLoader({ title, competitionId, ...props }) {
   const competition = useFirestoreQuery(competitionSource(competitionId));
   const plan = usePlan(competitionId);

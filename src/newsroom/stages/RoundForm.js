@@ -11,6 +11,7 @@ import { roundSchema, withItem } from "../../../functions/domain/stages/plan.js"
 import { ChoiceField, optionsOf } from "../../components/forms/ChoiceField.js";
 import { FormPage } from "../../components/forms/FormPage.js";
 import { TextField } from "../../components/forms/TextField.js";
+import { useKeptForm } from "../../components/forms/useKeptForm.js";
 import { useSchemaForm } from "../../components/forms/useSchemaForm.js";
 import { newId } from "../../lib/newId.js";
 import { datesFor } from "./dates.js";
@@ -45,7 +46,7 @@ function openingOf({ stages }, stageId, roundId) {
 }
 
 /** A knock-out round with its draw. With no `roundId` it is the next of its stage. */
-export function RoundForm({ title, stageId, roundId, saveStages, ...stored }) {
+export function RoundForm({ title, stageId, roundId, saveStages, keptId, ...stored }) {
   const { competition, plan, bracket } = stored;
   const [{ stage, round }] = useState(() => openingOf(plan, stageId, roundId));
   const entries = entriesFor(stored, { stageId: stage.id, roundId: round.id });
@@ -74,6 +75,7 @@ export function RoundForm({ title, stageId, roundId, saveStages, ...stored }) {
     ...round,
     dates: datesFor(2, round.dates),
   });
+  const kept = useKeptForm(form, "round", keptId);
   const ties = useWatch({ control: form.control, name: "ties" });
 
   return (
@@ -81,6 +83,7 @@ export function RoundForm({ title, stageId, roundId, saveStages, ...stored }) {
       title={title}
       subtitle={competition.name}
       form={form}
+      kept={kept}
       onSave={(changed) => saveRounds(withItem(stage.rounds, changed))}
     >
       <TextField name="name" label="Nome del turno" placeholder={usualNameOf(ties)} />
