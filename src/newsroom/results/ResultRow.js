@@ -83,8 +83,8 @@ function TieFields({ row, boxPropsOf, onChange }) {
   return (
     <>
       {asksForShootOut(row) && <ShootOutBoxes row={row} boxPropsOf={boxPropsOf} />}
-      <Row>
-        {allowsExtraTime(row.match) && (
+      {allowsExtraTime(row.match) && (
+        <Row>
           <Chip
             role="checkbox"
             label="Supplementari"
@@ -95,11 +95,9 @@ function TieFields({ row, boxPropsOf, onChange }) {
             disabled={!row.isOpen}
             onPress={() => onChange({ ...row.entry, extraTime: !saved.extraTime })}
           />
-        )}
-        <Stack grow>
-          <TieNotes match={saved} />
-        </Stack>
-      </Row>
+        </Row>
+      )}
+      <TieNotes match={saved} />
     </>
   );
 }
