@@ -80,5 +80,6 @@ export async function startEmulators(
     untilItPrints("Stand-ins ready", standIns, path.join(folder, "stand-ins.log")),
     untilItPrints("All emulators ready", emulators, logFile),
   ]);
-  return { logFile, exited: emulators.exited, processId: emulators.child.pid };
+  const stop = () => Promise.all([emulators.stop(), standIns.stop()]);
+  return { logFile, exited: emulators.exited, stop };
 }

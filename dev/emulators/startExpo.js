@@ -14,7 +14,7 @@ async function readPageOnceUp(url) {
 }
 
 /** Starts Expo on the dev entry point, and waits until the browser preview has been bundled. */
-export async function startExpo(suite, { phoneHost } = {}) {
+export async function startExpo(suite, { phoneHost, isQuiet = false } = {}) {
   const parameters = [
     "start",
     "dev",
@@ -27,7 +27,8 @@ export async function startExpo(suite, { phoneHost } = {}) {
     EXPO_PUBLIC_EMULATOR_HOST: phoneHost ?? LOOPBACK,
     BROWSER: "none",
   };
-  const { exited } = startTool("expo", parameters, { env });
+  const stdio = ["ignore", isQuiet ? "ignore" : "inherit", "inherit"];
+  const { exited } = startTool("expo", parameters, { env, stdio });
 
   const previewUrl = `http://localhost:${suite.ports.expo}`;
   const page = await readPageOnceUp(previewUrl);

@@ -44,13 +44,14 @@ function relayCall(client, server) {
  * its latest call, up to the one that `isLast`.
  */
 export async function startGrpcRelay(targetPort, watchCall) {
-  const upstream = connect(`http://${LOOPBACK}:${targetPort}`, SESSION_OPTIONS);
   const relay = createServer(SESSION_OPTIONS).listen(0, LOOPBACK);
   const sessions = [];
   const openCalls = new Set();
+  let upstream;
 
   relay.on("session", (session) => sessions.push(session));
   relay.on("stream", (client, headers) => {
+    upstream ??= connect(`http://${LOOPBACK}:${targetPort}`, SESSION_OPTIONS);
     const server = upstream.request(headers);
     const call = { method: headers[":path"].split("/").at(-1), client, server };
     openCalls.add(call);
@@ -78,7 +79,8 @@ export async function startGrpcRelay(targetPort, watchCall) {
 
   function stop() {
     relay.close();
-    for (const session of [...sessions, upstream]) session.destroy();
+    for (const session of sessions) session.destroy();
+    upstream?.destroy();
   }
 
   return { port: relay.address().port, silence, lose, stop };

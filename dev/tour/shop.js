@@ -4,7 +4,7 @@ import { drawScene } from "../demo/drawScene.js";
 import { startUpload, upload } from "../mediaCalls.js";
 import { aShopper } from "../standIns/store/shopper.js";
 
-function aPhoto(seed) {
+export function aPhoto(seed) {
   return sharp(Buffer.from(drawScene(seed, 1200)))
     .jpeg()
     .toBuffer();

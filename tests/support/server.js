@@ -5,6 +5,11 @@ import { setRole } from "../../functions/features/accounts/roles.js";
 import { dumpDatabase, subscribe } from "./database.js";
 import { randomId } from "./league.js";
 
+function anEmptySuite() {
+  const { ports } = global.firestoreMeter?.suite ?? TEST_SUITE;
+  return { projectId: `demo-${randomId()}`, ports };
+}
+
 /**
  * The server's handlers, run in this process on an empty project of the emulators. Calls can run
  * side by side, as they do in production. No trigger fires: a test calls a trigger's handler itself.
@@ -12,8 +17,7 @@ import { randomId } from "./league.js";
  * `services` replaces parts of the handlers' context. `uncheckedDb` is for storing damaged or older
  * data: no schema is held against what it writes.
  */
-export function aServer(services = {}, { ports } = global.firestoreMeter?.suite ?? TEST_SUITE) {
-  const suite = { projectId: `demo-${randomId()}`, ports };
+export function aServer(services = {}, suite = anEmptySuite()) {
   const uncheckedDb = adminContextOf({ ...suite, ports: TEST_SUITE.ports }).db;
   let timeAhead = 0;
   const context = {
