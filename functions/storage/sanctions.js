@@ -5,7 +5,7 @@ import { likenessKeysOf } from "../domain/players/namesakes.js";
 import { publicNameOf } from "../domain/players/player.js";
 import { playerStatsPath } from "../domain/projections/statsPaths.js";
 import { dayOf } from "../domain/time.js";
-import { dataOf, readOne } from "../lib/documents.js";
+import { readOne, readQuery } from "../lib/documents.js";
 import { readEntity } from "../lib/entities.js";
 import { writeMapEntries } from "../lib/mapEntries.js";
 import { readHiddenCheck } from "./hiddenPlayers.js";
@@ -16,9 +16,11 @@ export function sanctionRef(db, id) {
 }
 
 export async function readSanctionsOfTeam({ db, reader }, { competitionId, teamId }) {
+  // Every change to a competition's sanctions writes this document, so locking it is enough. A query
+  // inside the transaction would make a notice's competitions wait for each other.
+  await reader.getAll(db.doc(disciplinePath(competitionId)), { fieldMask: [] });
   const ofCompetition = db.collection("sanctions").where("competitionId", "==", competitionId);
-  const { docs } = await reader.get(ofCompetition.where("teamId", "==", teamId));
-  return docs.map(dataOf);
+  return readQuery(ofCompetition.where("teamId", "==", teamId));
 }
 
 /** What `suspensionsOf` gives today, in one read. */

@@ -175,6 +175,16 @@ describe("the inbox", () => {
     expect(JSON.stringify(await server.dump())).not.toContain("ingiurie");
   });
 
+  test("stores the decisions of several competitions without one waiting for another", async () => {
+    const others = [await aSendingOff(desk, ["Colle", "Dosso"]), await aSendingOff(desk, ["Este", "Fonte"])];
+    const decisions = [scene, ...others].map(({ ban }) => ({ sanction: ban }));
+    const retriesBefore = global.firestoreMeter.totals.retries;
+
+    await desk.call("inbox.acceptSanctions", { id: randomId(), decisions });
+
+    expect(global.firestoreMeter.totals.retries).toBe(retriesBefore);
+  });
+
   test.each([
     ["a team with no roster", [TWO_MATCHES, "NERI UGO (BORGO)"]],
     ["a coach", ["ALLENATORI", TWO_MATCHES, "NERI UGO (AURORA)"]],

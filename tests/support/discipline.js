@@ -38,6 +38,7 @@ export async function aSendingOff(editor, teamNames = ["Aurora", "Borgo"]) {
     playerId,
     nextId,
     laterId,
+    ban,
     aSanction: (fields) => create(editor, "Sanction", { ...ban, ...fields }),
     aNotice: (...lines) => [...heading, ...lines].join("\n"),
   };
