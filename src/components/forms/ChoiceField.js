@@ -10,8 +10,9 @@ export function optionsOf(labels) {
 
 export function ChoiceField({ name, label, hint, options, wrap = true }) {
   const { field, fieldState } = useController({ name });
+  const { ref } = field;
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <Chips
         wrap={wrap}
         label={label}

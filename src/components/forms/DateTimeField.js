@@ -24,6 +24,7 @@ const TIME_PICKER = {
 function PickedField({ picker, name, label, hint, placeholder, optional }) {
   const { DateTimePicker } = useServices();
   const { field, fieldState } = useController({ name });
+  const { ref } = field;
   const [isOpen, setIsOpen] = useState(false);
 
   function pick(instant) {
@@ -32,7 +33,7 @@ function PickedField({ picker, name, label, hint, placeholder, optional }) {
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <PickerButton
         label={label}
         icon={picker.icon}

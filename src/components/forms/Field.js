@@ -1,3 +1,4 @@
+import { createContext, useContext, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { colors, space } from "../../theme/tokens.js";
 import { IconButton } from "../Button.js";
@@ -7,10 +8,25 @@ import { Row, Stack } from "../Layout.js";
 import { Text } from "../Text.js";
 import { Touchable } from "../Touchable.js";
 
-/** A control with its label above, and its error or hint below. */
-export function Field({ label, hint, error, style, children }) {
+export const ScrollToFieldContext = createContext(() => {});
+export const OnErrorShownContext = createContext(() => {});
+
+/**
+ * A control with its label above, and its error or hint below. A form focuses its first wrong
+ * field: one that has no keyboard gives its controller's `ref`, and is scrolled into view.
+ */
+export function Field({ ref, label, hint, error, style, children }) {
+  const view = useRef(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  useImperativeHandle(ref, () => ({ focus: () => view.current && scrollToField(view.current) }));
+
+  const onErrorShown = useContext(OnErrorShownContext);
+  useLayoutEffect(() => {
+    if (error) onErrorShown(error);
+  }, [error, onErrorShown]);
+
   return (
-    <Stack gap={6} style={[styles.field, style]}>
+    <Stack ref={view} gap={6} style={[styles.field, style]}>
       <Text variant="label" color={colors.cyan}>
         {label}
       </Text>

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 import { Button } from "../Button.js";
 import { ErrorNotice, Notice } from "../Notice.js";
+import { OnErrorShownContext } from "./Field.js";
 import { FieldsPage } from "./FieldsPage.js";
 import { useLeaveGuard } from "./useLeaveGuard.js";
 import { submitForm } from "./useSchemaForm.js";
@@ -26,7 +27,11 @@ export function FormPage({
 }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const saving = useMutation({ mutationFn: () => submitForm(form, onSave) });
+  const [messageUnderField, setMessageUnderField] = useState(null);
+  const saving = useMutation({
+    mutationFn: () => submitForm(form, onSave),
+    onMutate: () => setMessageUnderField(null),
+  });
   useLeaveGuard(guarded && isDirty && !saving.isSuccess, { onLeave: kept?.forget });
 
   // Leaving waits for the render that lifts the guard.
@@ -41,7 +46,7 @@ export function FormPage({
 
   const footer = (
     <>
-      <ErrorNotice error={saving.error} />
+      {saving.error?.message !== messageUnderField && <ErrorNotice error={saving.error} />}
       <Button
         label={saveLabel}
         variant={saveVariant}
@@ -57,7 +62,7 @@ export function FormPage({
         {kept?.isRestored && (
           <Notice>Qui ci sono le modifiche che non avevi ancora salvato.</Notice>
         )}
-        {children}
+        <OnErrorShownContext value={setMessageUnderField}>{children}</OnErrorShownContext>
       </FieldsPage>
     </FormProvider>
   );

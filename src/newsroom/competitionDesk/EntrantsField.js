@@ -14,6 +14,7 @@ const IMPORT_HINT = "Puoi lasciarle vuote: importando il calendario si iscrivono
 export function EntrantsField({ storedTeams }) {
   const form = useFormContext();
   const { field, fieldState } = useController({ name: "teamIds" });
+  const { ref } = field;
   const formula = useWatch({ name: "formula" });
   const [knownTeams, setKnownTeams] = useState(storedTeams);
   const [isPicking, setIsPicking] = useState(false);
@@ -41,6 +42,7 @@ export function EntrantsField({ storedTeams }) {
 
   return (
     <Field
+      ref={ref}
       label={entrants.length > 0 ? `Squadre (${entrants.length})` : "Squadre"}
       hint={entrants.length === 0 && hasLeague({ formula }) ? IMPORT_HINT : null}
       error={fieldState.error?.message}

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { FieldsPage } from "../../components/forms/FieldsPage.js";
 import { Segments } from "../../components/Segments.js";
@@ -21,7 +21,6 @@ export function DraftForm({ id, kind, blank, saved, kept, Fields, Preview, menuR
   const close = useKeptWorkGuard(kept);
   const toast = useToast();
   const { displayName: authorName } = useAccount();
-  const scrollView = useRef(null);
   const [chosenView, setChosenView] = useState("fields");
 
   const hasNewer = draft.isOvertaken && saved.data !== null;
@@ -51,7 +50,7 @@ export function DraftForm({ id, kind, blank, saved, kept, Fields, Preview, menuR
 
   return (
     <FormProvider {...draft.form}>
-      <FieldsPage footer={footer} scrollRef={scrollView} {...page}>
+      <FieldsPage footer={footer} {...page}>
         <Segments
           options={hasNewer ? [...VIEWS, NEWER_VIEW] : VIEWS}
           value={view}
@@ -63,7 +62,7 @@ export function DraftForm({ id, kind, blank, saved, kept, Fields, Preview, menuR
         {view === "newer" && <Preview id={id} article={{ ...saved.data.fields, authorName }} />}
         {view === "fields" && (
           <>
-            <Fields id={id} scrollTo={(y) => scrollView.current.scrollTo({ y })} />
+            <Fields id={id} />
             <DraftMenu id={id} kind={kind} draft={draft} isPublished={isPublished}>
               {saved.data && menuRows?.(forgetAndClose)}
             </DraftMenu>

@@ -8,7 +8,7 @@ import { DraftForm } from "./DraftForm.js";
 
 /**
  * Where a text of one of the `draftKinds` is written, previewed and published. `blank` is the
- * fields of a text that nobody has started. `Fields` gets `{ id, scrollTo }`, `Preview` gets
+ * fields of a text that nobody has started. `Fields` gets `{ id }`, `Preview` gets
  * `{ id, article }`, and `menuRows(close)` adds to the menu of a text that the server has.
  */
 export function DraftPage({ id, kind, title, subtitle, ...form }) {

@@ -15,6 +15,7 @@ export function PickerField({
   ...button
 }) {
   const { field, fieldState } = useController({ name });
+  const { ref } = field;
   const [isPicking, setIsPicking] = useState(false);
 
   function pick(entity) {
@@ -24,7 +25,7 @@ export function PickerField({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <PickerButton
         label={label}
         text={field.value ? textOf(field.value) : null}

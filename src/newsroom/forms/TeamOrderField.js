@@ -12,6 +12,7 @@ import { colors, space } from "../../theme/tokens.js";
 /** Its value is the ids of some of a competition's teams, in the order in which they were picked. */
 export function TeamOrderField({ name, competition }) {
   const { field, fieldState } = useController({ name });
+  const { ref } = field;
   const [isPicking, setIsPicking] = useState(false);
   const teams = field.value.map((id) => ({ ...competition.teams[id], id }));
   const pickLabel = `Scegli la ${formatPosition(teams.length + 1)} squadra`;
@@ -22,7 +23,7 @@ export function TeamOrderField({ name, competition }) {
   }
 
   return (
-    <Field label="Ordine delle squadre" error={fieldState.error?.message}>
+    <Field ref={ref} label="Ordine delle squadre" error={fieldState.error?.message}>
       {teams.map((team, index) => (
         <Row key={team.id}>
           <Text variant="keyCell" color={colors.secondary}>

@@ -8,6 +8,7 @@ import { sizes } from "../../theme/tokens.js";
 /** Its value is a list of texts, typed one a line or, `withCommas`, also in a row. */
 export function TextListField({ name, label, hint, withCommas, ...input }) {
   const { field, fieldState } = useController({ name });
+  const { ref } = field;
   const [typed, setTyped] = useState(field.value.join(withCommas ? ", " : "\n"));
   // A fault is either the whole list's or one of its items'.
   const [error] = [fieldState.error].flat().filter(Boolean);
@@ -21,6 +22,7 @@ export function TextListField({ name, label, hint, withCommas, ...input }) {
   return (
     <Field label={label} hint={hint} error={error?.message}>
       <Input
+        ref={ref}
         label={label}
         multiline
         invalid={fieldState.invalid}

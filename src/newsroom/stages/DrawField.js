@@ -113,6 +113,7 @@ function ContestCard({ contest, title, nameOf, error, canSwap, onAdd, onChange }
  */
 export function DrawField({ name, label, hint, entries, shape }) {
   const { field, fieldState } = useController({ name });
+  const { ref } = field;
   // Null while the sheet is closed. With a `contestId`, it adds one side to that one alone.
   const [drawing, setDrawing] = useState(null);
   const contests = field.value;
@@ -140,7 +141,7 @@ export function DrawField({ name, label, hint, entries, shape }) {
   }
 
   return (
-    <Field label={label} hint={hint} error={error?.message ?? error?.root?.message}>
+    <Field ref={ref} label={label} hint={hint} error={error?.message ?? error?.root?.message}>
       {contests.map((contest, index) => (
         <ContestCard
           key={contest.id}

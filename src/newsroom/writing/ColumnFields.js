@@ -30,7 +30,7 @@ export function blankColumn(kind) {
   };
 }
 
-function Top5plus1Fields({ scrollTo }) {
+function Top5plus1Fields() {
   const warnings = useMisfitWarnings();
   return (
     <>
@@ -46,14 +46,14 @@ function Top5plus1Fields({ scrollTo }) {
       </Row>
       {warnings.matchday && <Notice tone="warning">{warnings.matchday}</Notice>}
       <CompetitionField placeholder="Tutti i gironi" />
-      <PlayersField ranked hint="Sei giocatori diversi: il sesto è il «+1»." scrollTo={scrollTo} />
+      <PlayersField ranked hint="Sei giocatori diversi: il sesto è il «+1»." />
       {warnings.players && <Notice tone="warning">{warnings.players}</Notice>}
       <SuggestedPlayers />
     </>
   );
 }
 
-function GemmeFields({ scrollTo }) {
+function GemmeFields() {
   const { setValue } = useFormContext();
 
   function unfile() {
@@ -63,17 +63,17 @@ function GemmeFields({ scrollTo }) {
 
   return (
     <>
-      <PlayersField hint="Il talento di cui parli, o più di uno." scrollTo={scrollTo} />
+      <PlayersField hint="Il talento di cui parli, o più di uno." />
       <CompetitionField placeholder="Nessuna" onClear={unfile} />
     </>
   );
 }
 
-export function ColumnFields({ scrollTo }) {
+export function ColumnFields() {
   const KindFields = useWatch({ name: "kind" }) === "top5plus1" ? Top5plus1Fields : GemmeFields;
   return (
     <>
-      <KindFields scrollTo={scrollTo} />
+      <KindFields />
       <ArticleFields />
     </>
   );

@@ -1,6 +1,6 @@
-import { useImperativeHandle, useRef, useState } from "react";
+import { useState } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { MAX_COLUMN_PLAYERS } from "../../../functions/domain/writing/column.js";
 import { IconButton } from "../../components/Button.js";
 import { Field } from "../../components/forms/Field.js";
@@ -14,7 +14,6 @@ import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { colors, space } from "../../theme/tokens.js";
 import { Menu } from "../desk/Menu.js";
 
-const HEIGHT_SHOWN_WITH_ERROR = 220;
 const DELETED_PLAYER = { name: "Giocatore eliminato" };
 
 function ChosenPlayer({ playerId, leading, onMoveUp, onRemove }) {
@@ -46,17 +45,10 @@ function withMovedUp(ids, index) {
 }
 
 /** An entry's players, in order. A `ranked` field shows all six places, the free ones too. */
-export function PlayersField({ ranked, hint, scrollTo }) {
+export function PlayersField({ ranked, hint }) {
   const { field, fieldState } = useController({ name: "playerIds" });
   const { value: playerIds, onChange, ref } = field;
   const [isPicking, setIsPicking] = useState(false);
-  const errorOffset = useRef(0);
-  // The form focuses its first wrong field. This one has no keyboard, so it scrolls into view.
-  useImperativeHandle(ref, () => ({ focus: () => scrollTo(errorOffset.current) }));
-
-  function measure({ nativeEvent: { layout } }) {
-    errorOffset.current = layout.y + Math.max(0, layout.height - HEIGHT_SHOWN_WITH_ERROR);
-  }
 
   function add({ id }) {
     if (!playerIds.includes(id)) onChange([...playerIds, id]);
@@ -100,8 +92,8 @@ export function PlayersField({ ranked, hint, scrollTo }) {
     ? MAX_COLUMN_PLAYERS
     : Math.min(playerIds.length + 1, MAX_COLUMN_PLAYERS);
   return (
-    <View onLayout={measure}>
-      <Field label="Giocatori" hint={hint} error={fieldState.error?.message}>
+    <>
+      <Field ref={ref} label="Giocatori" hint={hint} error={fieldState.error?.message}>
         <Menu>{Array.from({ length: placeCount }, renderPlace)}</Menu>
       </Field>
       {isPicking && (
@@ -111,7 +103,7 @@ export function PlayersField({ ranked, hint, scrollTo }) {
           onClose={() => setIsPicking(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
