@@ -6,17 +6,18 @@ import { Touchable } from "./Touchable.js";
 import { useChoiceStrip } from "./useChoiceStrip.js";
 
 /**
- * The tabs within a screen, which scroll if they do not fit. `options` are `{ value, label }`. One
- * with an `icon` has a `spokenLabel` that says what it means.
+ * The tabs within a screen. Two take half the width each, and more scroll if they do not fit.
+ * `options` are `{ value, label }`. One with an `icon` has a `spokenLabel` that says what it means.
  */
 export function Segments({ options, value, onChange }) {
   const { stripProps, measure } = useChoiceStrip(value);
+  const isPair = options.length === 2;
   return (
     <ScrollView
       {...stripProps}
       role="tablist"
       style={styles.track}
-      contentContainerStyle={styles.segments}
+      contentContainerStyle={isPair ? styles.fill : styles.segments}
     >
       {options.map((option) => {
         const isChosen = option.value === value;
@@ -29,9 +30,9 @@ export function Segments({ options, value, onChange }) {
             aria-selected={isChosen}
             onLayout={measure(option.value)}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, isPair && styles.fill, isChosen && styles.chosen]}
           >
-            <Text variant="pill" color={color} numberOfLines={1}>
+            <Text variant="pill" color={color} align="center" style={styles.label}>
               {option.label}
             </Text>
             {option.icon && (
@@ -60,5 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tiny,
     borderRadius: radius.control,
   },
+  fill: { flex: 1 },
+  label: { flexShrink: 1 },
   chosen: { backgroundColor: colors.cyan },
 });

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../theme/tokens.js";
 import { Text } from "./Text.js";
 
-// Any larger, and a word as long as "Differenza" would break in a third of a small phone.
-const MAX_LABEL_SCALE = 1.3;
+// Any larger, and a word as long as "Squalifiche" would not fit in a third of a small phone.
+const MAX_LABEL_SCALE = 1.15;
 
 /** Big figures, three across. Each of `tiles` is `{ label, value }`, with the value as it reads. */
 export function StatTiles({ tiles }) {

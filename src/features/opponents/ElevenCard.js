@@ -7,11 +7,12 @@ import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
-import { useTextScale } from "../../components/useTextScale.js";
 import { colors, radius, space, tint } from "../../theme/tokens.js";
 import { countOf } from "../../utils/numbers.js";
 
 const MAX_ACROSS = 4;
+// Any larger, and a long surname would break in a back four on a small phone.
+const MAX_NAME_SCALE = 1.2;
 
 function Player({ player: { playerId, name, position } }) {
   const navigation = useNavigation();
@@ -22,7 +23,7 @@ function Player({ player: { playerId, name, position } }) {
       style={styles.player}
     >
       <Avatar name={name} size={34} />
-      <Text variant="tab" align="center">
+      <Text variant="tab" align="center" maxFontSizeMultiplier={MAX_NAME_SCALE}>
         {name}
       </Text>
     </Touchable>
@@ -31,10 +32,9 @@ function Player({ player: { playerId, name, position } }) {
 
 /** Too many for one row are shared out evenly: five stand as three and two. */
 function Line({ players }) {
-  const across = Math.floor(MAX_ACROSS / useTextScale());
   if (players.length === 0) return null;
 
-  const rowCount = Math.ceil(players.length / across);
+  const rowCount = Math.ceil(players.length / MAX_ACROSS);
   return chunksOf(players, Math.ceil(players.length / rowCount)).map((row) => (
     <Row key={row[0].playerId} gap={2} style={styles.line}>
       {row.map((player) => (
