@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { EmptyState } from "../components/EmptyState.js";
-import { Page } from "../components/Page.js";
+import { Page, ScrollPage } from "../components/Page.js";
 import { readNextPage } from "../components/QueryList.js";
 import { QueryState } from "../components/QueryState.js";
 import { BoughtPhotoActions } from "../features/media/BoughtPhoto.js";
@@ -28,9 +28,9 @@ export default function PhotoViewerScreen({ route }) {
   const original = useOriginalPhoto(photo);
   if (!photo) {
     return (
-      <Page title="Foto">
+      <ScrollPage title="Foto">
         <QueryState query={gallery}>{() => <EmptyState {...PHOTOS_OFF_SALE} />}</QueryState>
-      </Page>
+      </ScrollPage>
     );
   }
 

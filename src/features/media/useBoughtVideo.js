@@ -1,5 +1,6 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useVideoPlayer } from "expo-video";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useCall } from "../../hooks/useServer.js";
 import { streamVideo } from "./streamVideo.js";
 
@@ -20,6 +21,11 @@ export function useBoughtVideo(mediaId) {
     setError(null);
     stream.current.retry();
   }
+
+  const retryWithSignal = useEffectEvent((isOnline) => {
+    if (error && isOnline && focusManager.isFocused()) retry();
+  });
+  useEffect(() => onlineManager.subscribe((isOnline) => retryWithSignal(isOnline)), []);
 
   return { player, error, retry };
 }

@@ -76,7 +76,7 @@ export function ArticlesToReview({ playerId }) {
             Tabellini e classifiche mostrano già le iniziali. Il testo degli articoli e le foto
             delle partite vanno controllati a mano.
           </Notice>
-          <Lookalikes playerId={playerId} />
+          {articles.data && <Lookalikes playerId={playerId} />}
         </>
       }
       keyExtractor={({ kind, id }) => `${kind} ${id}`}

@@ -6,6 +6,7 @@ import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Pill } from "../../components/Pill.js";
+import { QueryPlaceholder } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { useMatch } from "../../football/matches/useMatch.js";
@@ -43,10 +44,12 @@ export function ProposalCard({ proposal, namesMatch }) {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const nameOf = useStaffNames();
-  const { data: match } = useMatch(proposal.matchId);
+  const query = useMatch(proposal.matchId);
+  const match = query.data;
   const [isReconsidered, setIsReconsidered] = useState(false);
   const age = formatAge(proposal.sentAt, useNow(MINUTE));
-  if (!match) return null;
+  if (match === undefined) return <QueryPlaceholder query={query} />;
+  if (match === null) return null;
 
   const { status, senderId } = proposal;
   const mayDecide = [match.ownerId, match.competitionOwnerId].includes(userId);

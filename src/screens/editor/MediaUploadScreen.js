@@ -43,7 +43,7 @@ export default function MediaUploadScreen({ route }) {
     <>
       <AddMediaCard picking={picking} hasVideo={Boolean(video)} isSendingVideo={isSendingVideo} />
       {uploads.length > 0 && <UploadsCard uploads={uploads} queue={queue} />}
-      <ErrorNotice error={sold.error ?? withdrawn.error} />
+      {photos.data && <ErrorNotice error={sold.error ?? withdrawn.error} />}
       {sold.data?.purchaseCount > 0 && <SalesCard {...sold.data} />}
       {withdrawn.data?.length > 0 && (
         <WithdrawnCard items={withdrawn.data} disabled={isBusy} onRemove={removeForEveryone} />
