@@ -1,6 +1,6 @@
 import { create, randomId } from "../newsroomCalls.js";
 
-export async function tourDiscipline({ desk, reader, match, record }) {
+export async function tourDiscipline({ desk, subscriber, match, record }) {
   const { id: matchId, competitionId, homeTeamId: teamId, awayTeamId, teamIds, day } = match;
   const [{ playerId }] = record.lineups.home.players;
   const ban = { competitionId, teamId, day, kind: "matches", matches: 2 };
@@ -11,8 +11,8 @@ export async function tourDiscipline({ desk, reader, match, record }) {
   await desk.call("newsroom.listSanctions", { competitionId });
   await desk.call("newsroom.getSanction", { id });
 
-  await reader.call("stats.getSuspensions", { competitionId, teamIds, matchId });
-  await reader.call("stats.getOpponents", { matchId });
-  await reader.call("stats.getMeetings", { teamId, opponentId: awayTeamId });
+  await subscriber.call("stats.getSuspensions", { competitionId, teamIds, matchId });
+  await subscriber.call("stats.getOpponents", { matchId });
+  await subscriber.call("stats.getMeetings", { teamId, opponentId: awayTeamId });
   await desk.call("newsroom.deleteSanction", { id });
 }

@@ -11,7 +11,7 @@ import { tourWriting } from "./writing.js";
 /**
  * Makes a valid call to every action of the server, on the first league of a stored `region`. The
  * benchmark times these calls, and the bad-input test spoils them. `users` are `desk`, who owns
- * the region, a `colleague`, a `reader` and a `guest`.
+ * the region, a `colleague`, a `subscriber`, a `reader` and a `guest`.
  */
 export async function tourEveryAction({ region, users, standInsUrl }) {
   const [competition] = region.competitions;

@@ -14,7 +14,7 @@ async function tourProposal(desk, colleague, { id: matchId, homeTeamId: teamId }
   await desk.call("matches.restore", { matchId, revision: changes[0].revision });
 }
 
-export async function tourMatch({ desk, colleague, reader, competition, match, record }) {
+export async function tourMatch({ desk, colleague, subscriber, competition, match, record }) {
   const { id: matchId, homeTeamId: teamId } = match;
   const [{ playerId }] = record.lineups.home.players;
 
@@ -32,14 +32,14 @@ export async function tourMatch({ desk, colleague, reader, competition, match, r
 
   const fields = { minute: 45, addedTime: 1, text: "Un palo per parte." };
   await desk.call("matches.saveUpdate", { matchId, id: randomId(), updateId: randomId(), fields });
-  await reader.call("matches.getUpdates", { matchId });
+  await subscriber.call("matches.getUpdates", { matchId });
 
-  await reader.call("stats.getBoxScore", { matchId });
-  await reader.call("stats.getPlayerProfile", { playerId, season: competition.season });
-  await reader.call("stats.getTeamProfile", { teamId, competitionId: competition.id });
+  await subscriber.call("stats.getBoxScore", { matchId });
+  await subscriber.call("stats.getPlayerProfile", { playerId, season: competition.season });
+  await subscriber.call("stats.getTeamProfile", { teamId, competitionId: competition.id });
   const { season, category } = competition;
-  await reader.call("stats.getCategoryScorers", { season, category });
-  await reader.call("stats.getLeaderboard", {
+  await subscriber.call("stats.getCategoryScorers", { season, category });
+  await subscriber.call("stats.getLeaderboard", {
     season,
     competitionId: competition.id,
     metric: "minutes",

@@ -5,7 +5,7 @@ const TEXT = { title: "Una domenica di gol", body: "La partita si decide nella r
 
 const aForm = (id, fields) => ({ id, version: 0, formId: randomId(), fields });
 
-export async function tourWriting({ desk, reader, competition, match, record }) {
+export async function tourWriting({ desk, subscriber, competition, match, record }) {
   const matchId = match.id;
   const playerIds = appearancesOf({ match, record })
     .map(({ playerId }) => playerId)
@@ -15,13 +15,13 @@ export async function tourWriting({ desk, reader, competition, match, record }) 
     ratings: { [playerIds[0]]: 9.5 },
     comments: { [playerIds[0]]: "Para tutto." },
   });
-  await reader.call("reports.getRatings", { matchId });
+  await subscriber.call("reports.getRatings", { matchId });
 
   const report = aForm(matchId, TEXT);
   await desk.call("reports.saveReport", report);
   await desk.call("reports.getReportDraft", { id: matchId });
   await desk.call("reports.publishReport", report);
-  await reader.call("reports.getReport", { matchId });
+  await subscriber.call("reports.getReport", { matchId });
   await desk.call("reports.withdrawReport", { id: matchId });
 
   const analysis = aForm(match.homeTeamId, { body: TEXT.body });

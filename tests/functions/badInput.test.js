@@ -40,6 +40,7 @@ beforeAll(async () => {
   const users = {
     desk: noting(await server.anEditor()),
     colleague: noting(await server.anEditor()),
+    subscriber: noting(await server.aSubscriber()),
     reader: noting(await server.aReader()),
     guest: noting(await server.aGuest()),
   };
