@@ -35,6 +35,11 @@ function storeCompetitionAlone(store, competition) {
   storeListing(store, null, competition);
 }
 
+// A generated region has no duplicates to look for.
+function asCompared(entity) {
+  return { ...entity, isCompared: true };
+}
+
 function storeMatchDocuments({ db, writer }, state) {
   for (const [path, data] of Object.entries(documentsOf(state))) writer.set(db.doc(path), data);
 }
@@ -51,8 +56,8 @@ export async function storeRegion(db, region) {
     commitInBatches({ db }, region.competitions, storeCompetitionAlone),
     commitInBatches({ db }, region.grounds, storeGround),
     commitInBatches({ db }, region.clubs, storeClub),
-    commitInBatches({ db }, region.teams, storeTeam),
-    commitInBatches({ db }, region.players, storePlayer, 200),
+    commitInBatches({ db }, region.teams.map(asCompared), storeTeam),
+    commitInBatches({ db }, region.players.map(asCompared), storePlayer, 200),
     commitInBatches({ db }, region.matches, storeMatchDocuments, 20),
     commitInBatches({ db }, sharedDocumentsOf(region), storeWithSummaries, 10),
   ]);

@@ -17,6 +17,8 @@ export const SHORTCUT_COUNT = 4;
 
 const FIRST_LIVE_OF_COMPETITIONS = 4;
 const FEED_PAGE_SIZE = 10;
+// With more, their matches fill the screen above the feed, so it is read in shorter pages.
+const MAX_TOPICS_OF_FULL_PAGE = 10;
 // A match that nobody covers stays "scheduled" while it is played and until its result is in.
 const STAYS_NEXT_FOR = 6 * HOUR;
 const AWAITS_RESULT_FOR = 14 * DAY;
@@ -114,10 +116,9 @@ export function unsettledSources(userId, topics) {
   );
 }
 
-/** Paged sources that together hold the feed, newest first. Several of them read shorter pages. */
+/** Paged sources that together hold the feed, newest first. */
 export function feedSources(userId, topics) {
-  const chunks = chunksOf(topics, MAX_QUERY_VALUES);
-  return chunks.map((chunk) => ({
+  return chunksOf(topics, MAX_QUERY_VALUES).map((chunk) => ({
     key: [...newsKey(userId), "feed"],
     target: (db) =>
       query(
@@ -127,7 +128,7 @@ export function feedSources(userId, topics) {
         orderBy(documentId(), "desc"),
       ),
     topics: chunk,
-    pageSize: chunks.length === 1 ? FEED_PAGE_SIZE : FEED_PAGE_SIZE / 2,
+    pageSize: topics.length <= MAX_TOPICS_OF_FULL_PAGE ? FEED_PAGE_SIZE : FEED_PAGE_SIZE / 2,
     cursorOf: (item) => [item.at, item.id],
     keepOffline: true,
   }));
