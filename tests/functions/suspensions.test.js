@@ -175,13 +175,26 @@ describe("the inbox", () => {
     expect(JSON.stringify(await server.dump())).not.toContain("ingiurie");
   });
 
+  test("stores a decision once when two phones accept it at the same time", async () => {
+    const decisions = [{ sanction: scene.ban }];
+    const accept = () => desk.call("inbox.acceptSanctions", { id: randomId(), decisions });
+
+    await Promise.all([accept(), accept()]);
+
+    expect((await server.db.collection("sanctions").get()).size).toBe(1);
+  });
+
   test("stores the decisions of several competitions without one waiting for another", async () => {
-    const others = [await aSendingOff(desk, ["Colle", "Dosso"]), await aSendingOff(desk, ["Este", "Fonte"])];
+    const others = [
+      await aSendingOff(desk, ["Colle", "Dosso"]),
+      await aSendingOff(desk, ["Este", "Fonte"]),
+    ];
     const decisions = [scene, ...others].map(({ ban }) => ({ sanction: ban }));
     const retriesBefore = global.firestoreMeter.totals.retries;
 
-    await desk.call("inbox.acceptSanctions", { id: randomId(), decisions });
+    const { outcomes } = await desk.call("inbox.acceptSanctions", { id: randomId(), decisions });
 
+    expect(outcomes.map(({ status }) => status)).toEqual(["saved", "saved", "saved"]);
     expect(global.firestoreMeter.totals.retries).toBe(retriesBefore);
   });
 
