@@ -5,6 +5,7 @@ import { openDesk, pickInstant, typeResult } from "../support/newsroom.js";
 import { aPhone, openTab, tap, tapEach, type, untilGone } from "../support/phone.js";
 import {
   aFinishedLeague,
+  aGroupStage,
   aKnockOut,
   aPlayOff,
   aRound,
@@ -105,6 +106,23 @@ test("a cup is drawn with one tap a team: a group of three, whose winner meets a
   await tap("Finale", "radio");
   expect(screen.getByLabelText(/^Finale: Dora contro 1ª Girone A/)).toBeOnTheScreen();
   expect(await cup.readFixtures()).toEqual(["Colle–Aurora", "Aurora–Borgo", "Borgo–Colle"]);
+});
+
+test("a bracket is saved beside groups that arrived while it was being drawn", async () => {
+  const editor = await backend.anEditor();
+  const teamNames = ["Aurora", "Borgo", "Colle", "Dora"];
+  const cup = await aStagedCompetition(backend, editor, { formula: "cup", teamNames });
+  const group = ["Aurora", "Borgo", "Colle"].map((name) => team(cup.teams[name]));
+  await aPhone({ user: editor });
+  await openDesk("Competizioni", cup.fields.name);
+  await tapEach("Aggiungi un tabellone", "Inserisci il sorteggio", "Dora");
+
+  await cup.savePlan({ stages: [aGroupStage("groups", { A: group })] });
+  await tapEach("1ª Girone A", "Fatto", "Salva");
+  await untilGone("Salva");
+
+  const { stages } = await backend.read(`stagePlans/${cup.id}`);
+  expect(stages.map(({ kind }) => kind)).toEqual(["groups", "knockOut"]);
 });
 
 test("a goal in a live tie reaches the open bracket", async () => {

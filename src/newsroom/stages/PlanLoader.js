@@ -5,17 +5,23 @@ import { useFirestoreQuery } from "../../hooks/useFirestore.js";
 import { FormLoader } from "../forms/FormLoader.js";
 import { useBracket, usePlan, useSavePlan } from "./useStages.js";
 
-/** What a form relies on: its own stage or, if it adds one, which stages there are. */
-function basisOf({ stages }, stageId) {
-  return hashKey(stageId ? stages.filter(({ id }) => id === stageId) : stages.map(({ id }) => id));
+/** What a form relies on: its own stage, and any with the name of one that it adds. */
+function basisOf({ stages }, { stageId, addedName }) {
+  return hashKey(stages.filter(({ id, name }) => id === stageId || name === addedName));
 }
 
 // A save is refused only if its basis has changed since the form opened.
 function OpenForm({ Form, competition, plan, ...props }) {
   const [openedOn] = useState(plan);
-  const isUnchanged = basisOf(plan, props.stageId) === basisOf(openedOn, props.stageId);
-  const save = useSavePlan(competition, isUnchanged ? plan : openedOn);
-  const saveStages = (stages) => save({ stages });
+  const save = useSavePlan(competition, plan);
+
+  function saveStages(stages) {
+    const added = stages.find(({ id }) => !plan.stages.some((stage) => stage.id === id));
+    const change = { stageId: props.stageId, addedName: added?.name };
+    const isUnchanged = basisOf(plan, change) === basisOf(openedOn, change);
+    return save({ stages }, isUnchanged ? plan.version : openedOn.version);
+  }
+
   // A draw that the phone kept from an older plan must not come back over a newer one.
   const keptId = [competition.id, openedOn.version, props.stageId, props.roundId].join(":");
   return (

@@ -17,10 +17,10 @@ export function useBracket(competitionId) {
   return useLiveQuery(bracketSource(competitionId), { select: unpackBracket });
 }
 
-/** Gives `save(fields)`, which the server refuses if the plan has changed since `plan` was read. */
+/** Gives `save(fields, version)`, which the server refuses if the plan has a newer version. */
 export function useSavePlan(competition, plan) {
   const call = useCall();
   const [formId] = useState(newId);
-  return (fields) =>
-    call("newsroom.saveStages", { id: competition.id, version: plan.version, formId, fields });
+  return (fields, version = plan.version) =>
+    call("newsroom.saveStages", { id: competition.id, version, formId, fields });
 }
