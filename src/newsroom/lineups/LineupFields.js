@@ -6,8 +6,8 @@ import { TextField } from "../../components/forms/TextField.js";
 import { Stack } from "../../components/Layout.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
+import { usePlayerProfile } from "../../features/players/usePlayerProfile.js";
 import { useToday } from "../../hooks/useNow.js";
-import { useServerQuery } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { formatShortDay } from "../../utils/dates.js";
 import { uniqueById } from "../../utils/uniqueById.js";
@@ -39,7 +39,7 @@ function hasWrongShirt(listed, players) {
 
 /** A roster is public and has no birth years, so a namesake's comes from their paid profile. */
 function NamesakeRow({ playerId, name, ...row }) {
-  const { data: profile } = useServerQuery("stats.getPlayerProfile", { playerId });
+  const { data: profile } = usePlayerProfile(playerId, null, { refetchInterval: false });
   const birthYear = profile?.player.birthYear;
   return <LineupRow name={birthYear ? `${name} (${birthYear})` : name} {...row} />;
 }

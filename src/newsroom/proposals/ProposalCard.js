@@ -5,8 +5,8 @@ import { MINUTE } from "../../../functions/domain/time.js";
 import { Button, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { Row, Stack } from "../../components/Layout.js";
+import { ErrorNotice, Notice } from "../../components/Notice.js";
 import { Pill } from "../../components/Pill.js";
-import { QueryPlaceholder } from "../../components/QueryState.js";
 import { Text } from "../../components/Text.js";
 import { matchTitleOf } from "../../football/matches/labels.js";
 import { useMatch } from "../../football/matches/useMatch.js";
@@ -39,6 +39,15 @@ function Answer({ proposal, match }) {
   );
 }
 
+function MatchPlaceholder({ query }) {
+  if (query.error) return <ErrorNotice error={query.error} />;
+  return (
+    <Notice>
+      {query.isPaused ? "Questa proposta si apre appena c'è segnale." : "Caricamento…"}
+    </Notice>
+  );
+}
+
 /** A proposal to decide, or what became of it. Away from its match's screens it `namesMatch`. */
 export function ProposalCard({ proposal, namesMatch }) {
   const navigation = useNavigation();
@@ -48,7 +57,7 @@ export function ProposalCard({ proposal, namesMatch }) {
   const match = query.data;
   const [isReconsidered, setIsReconsidered] = useState(false);
   const age = formatAge(proposal.sentAt, useNow(MINUTE));
-  if (match === undefined) return <QueryPlaceholder query={query} />;
+  if (match === undefined) return <MatchPlaceholder query={query} />;
   if (match === null) return null;
 
   const { status, senderId } = proposal;
