@@ -55,6 +55,21 @@ test("a refusal of a field is said once", async () => {
   expect(screen.getAllByText("Scegli l'altro piede.")).toHaveLength(1);
 });
 
+test("the footer points to a refused field, which may be out of sight", async () => {
+  await saveAndBeRefused(invalidInput("Scegli l'altro piede.", "foot"));
+
+  expect(screen.getByText("Controlla i campi segnati in rosso.")).toBeOnTheScreen();
+});
+
+test("a refusal is still said once after a second try", async () => {
+  await saveAndBeRefused(invalidInput("Scegli l'altro piede.", "foot"));
+
+  fireEvent.press(screen.getByText("Salva"));
+  await letTimePass(1000);
+
+  expect(screen.getAllByText("Scegli l'altro piede.")).toHaveLength(1);
+});
+
 test("a refusal of a value that has no field is still said", async () => {
   await saveAndBeRefused(invalidInput("Questo giocatore esiste già.", "id"));
 

@@ -7,7 +7,7 @@ import { ErrorNotice, Notice } from "../Notice.js";
 import { OnErrorShownContext } from "./Field.js";
 import { FieldsPage } from "./FieldsPage.js";
 import { useLeaveGuard } from "./useLeaveGuard.js";
-import { submitForm } from "./useSchemaForm.js";
+import { CHECK_THE_FIELDS, submitForm } from "./useSchemaForm.js";
 
 /**
  * A modal form around fields. `onSave` gets the parsed values; once it has worked, `onSaved` gets
@@ -28,10 +28,7 @@ export function FormPage({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [messageUnderField, setMessageUnderField] = useState(null);
-  const saving = useMutation({
-    mutationFn: () => submitForm(form, onSave),
-    onMutate: () => setMessageUnderField(null),
-  });
+  const saving = useMutation({ mutationFn: () => submitForm(form, onSave) });
   useLeaveGuard(guarded && isDirty && !saving.isSuccess, { onLeave: kept?.forget });
 
   // Leaving waits for the render that lifts the guard.
@@ -46,7 +43,11 @@ export function FormPage({
 
   const footer = (
     <>
-      {saving.error?.message !== messageUnderField && <ErrorNotice error={saving.error} />}
+      {saving.error?.message === messageUnderField ? (
+        <Notice tone="error">{CHECK_THE_FIELDS}</Notice>
+      ) : (
+        <ErrorNotice error={saving.error} />
+      )}
       <Button
         label={saveLabel}
         variant={saveVariant}

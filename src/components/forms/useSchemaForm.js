@@ -1,6 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { invalidInput } from "../../../functions/domain/refusal.js";
+
+export const CHECK_THE_FIELDS = "Controlla i campi segnati in rosso.";
 
 export function useSchemaForm(schema, defaultValues) {
   return useForm({ resolver: zodResolver(schema), defaultValues });
@@ -18,6 +21,8 @@ function showUnderFields(form, failure) {
  * result. When it throws the form keeps what was typed, and each message is under its field.
  */
 export async function submitForm(form, save) {
+  // A wrong field is brought into view by taking the focus, so it must not have it already.
+  Keyboard.dismiss();
   let isValid = false;
   let result;
   try {
@@ -29,6 +34,6 @@ export async function submitForm(form, save) {
     showUnderFields(form, failure);
     throw failure;
   }
-  if (!isValid) throw invalidInput("Controlla i campi segnati in rosso.");
+  if (!isValid) throw invalidInput(CHECK_THE_FIELDS);
   return result;
 }

@@ -34,6 +34,7 @@ export function EventFields({ eventId, nameOf, onPickPlayer }) {
   const { setValue } = useFormContext();
   const { field: type } = useController({ name: "type" });
   const { field: team, fieldState: teamState } = useController({ name: "teamId" });
+  const { ref: teamRef } = team;
   const event = { ...useWatch(), id: eventId };
   const typedMinute = useTypedMinute(record.events.find(({ id }) => id === eventId));
   const minuteHint = typedMinute.hintFor({ ...event, addedTime: event.addedTime ?? 0 });
@@ -72,7 +73,12 @@ export function EventFields({ eventId, nameOf, onPickPlayer }) {
           onChange={changeType}
         />
       </Field>
-      <Field label="Squadra del giocatore" hint={ownGoalHint} error={teamState.error?.message}>
+      <Field
+        ref={teamRef}
+        label="Squadra del giocatore"
+        hint={ownGoalHint}
+        error={teamState.error?.message}
+      >
         <Chips
           wrap
           label="Squadra del giocatore"

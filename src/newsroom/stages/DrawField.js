@@ -140,8 +140,15 @@ export function DrawField({ name, label, hint, entries, shape }) {
     return `${shape.titleOf(last, contests.length - 1)}: ${names.filter(Boolean).slice(-3).join(" – ")}`;
   }
 
+  // The form scrolls to the foot of the field, which may be far from the contest that is wrong.
+  function describeError() {
+    const index = contests.findIndex((contest, place) => error?.[place]);
+    if (index === -1) return error?.message ?? error?.root?.message;
+    return `Da correggere: ${shape.titleOf(contests[index], index)}.`;
+  }
+
   return (
-    <Field ref={ref} label={label} hint={hint} error={error?.message ?? error?.root?.message}>
+    <Field ref={ref} label={label} hint={hint} error={describeError()}>
       {contests.map((contest, index) => (
         <ContestCard
           key={contest.id}
