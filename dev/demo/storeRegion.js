@@ -49,8 +49,11 @@ function storeWithSummaries(store, [path, data]) {
   storeSummaries(store, summariesOf(path, data));
 }
 
-/** Stores a generated region with all that the server derives from it. */
-export async function storeRegion(db, region) {
+/**
+ * Stores a generated region with all that the server derives from it. A match that fails
+ * `hasDocuments` counts in tables, lists and statistics, but cannot be opened.
+ */
+export async function storeRegion(db, region, hasDocuments = () => true) {
   await markDataCurrent(db);
   await Promise.all([
     commitInBatches({ db }, region.competitions, storeCompetitionAlone),
@@ -58,7 +61,7 @@ export async function storeRegion(db, region) {
     commitInBatches({ db }, region.clubs, storeClub),
     commitInBatches({ db }, region.teams.map(asCompared), storeTeam),
     commitInBatches({ db }, region.players.map(asCompared), storePlayer, 200),
-    commitInBatches({ db }, region.matches, storeMatchDocuments, 20),
+    commitInBatches({ db }, region.matches.filter(hasDocuments), storeMatchDocuments, 20),
     commitInBatches({ db }, sharedDocumentsOf(region), storeWithSummaries, 10),
   ]);
 }
