@@ -33,7 +33,7 @@ service cloud.firestore {
     }
 
     match /competitions/{id} { allow get; allow list: if listsAtMost(300); }
-    match /directories/{id} { allow get; }
+    match /directories/{id} { allow get; allow list: if listsAtMost(20); }
     match /seasons/{id} { allow get; allow list: if listsAtMost(100); }
     match /grounds/{id} { allow get; allow list: if listsAtMost(100); }
     match /clubs/{id} { allow get; allow list: if listsAtMost(100); }

@@ -39,6 +39,7 @@ export const QUERY_TAGS = {
 
   competitions: COMPETITIONS,
   directories: COMPETITIONS,
+  allDirectories: COMPETITIONS,
   teamCompetitions: COMPETITIONS,
   outermostSeason: COMPETITIONS,
   latestSeason: COMPETITIONS,

@@ -9,7 +9,8 @@ import { withRules } from "../support/rules.js";
 
 const DAY = "2026-10-18";
 const TOPICS = ["team:aurora", "competition:eccellenza"];
-const COLLECTIONS = ["competitions", "grounds", "clubs", "teams", "players"];
+const OWNED_COLLECTIONS = ["grounds", "clubs", "teams", "players"];
+const COLLECTIONS = ["competitions", ...OWNED_COLLECTIONS];
 const MATCH_LISTS = ["today", "overdue", "upcoming", "withoutResult", "postponed", "played"];
 
 // The parameters that give each shape of a source's query. The others take plain ids.
@@ -34,7 +35,7 @@ const SHAPES = {
     [null, "aurora"].map((teamId) => ["me", { list, day: DAY, teamId }]),
   ),
   ownedSource: [
-    ...COLLECTIONS.flatMap((name) => ["", "aur"].map((typed) => ["me", name, { typed }])),
+    ...OWNED_COLLECTIONS.flatMap((name) => ["", "aur"].map((typed) => ["me", name, { typed }])),
     ["me", "players", { shelf: "hidden" }],
   ],
   liveOfCompetitionsSources: [["me", TOPICS]],

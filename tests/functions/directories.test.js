@@ -28,6 +28,16 @@ test("a provincial girone is listed under its category, after the regional ones"
   ]);
 });
 
+test("a competition that is handed over is listed as its new owner's", async () => {
+  const colleague = await server.anEditor();
+  const { id } = await aGirone({ season: "2023/24" });
+
+  await editor.call("newsroom.handOver", { kind: "competition", id, toEditorId: colleague.id });
+
+  const listings = listingsIn(await server.read("directories/2023"));
+  expect(listings).toMatchObject([{ ownerId: colleague.id }]);
+});
+
 describe("when a mistyped season is corrected", () => {
   let id;
 

@@ -7,6 +7,7 @@ const LIST_LIMITS = {
   clubs: 100,
   columns: 100,
   competitions: 300,
+  directories: 20,
   feed: 100,
   grounds: 100,
   liveShards: 100,
@@ -18,7 +19,6 @@ const LIST_LIMITS = {
   teams: 300,
 };
 const NEVER_LISTED = [
-  "directories",
   "matchRevisions",
   "matchdayLists",
   "scorerLists",

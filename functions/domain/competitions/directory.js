@@ -17,6 +17,7 @@ const LISTING_FIELDS = [
   "liveCovered",
   "archived",
   "teamCount",
+  "ownerId",
 ];
 
 /** "provinciali, Trieste", or "" for a competition that names neither level nor province. */

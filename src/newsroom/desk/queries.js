@@ -8,6 +8,7 @@ import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 // The agenda opens three lists of matches at once.
 const MATCHES_PER_PAGE = 10;
 const ENTITIES_PER_PAGE = 40;
+const SEASONS_PER_PAGE = 20;
 const MAX_LISTED_TEAMS = 300;
 const MAX_NOTES = 5;
 
@@ -48,15 +49,14 @@ export function editorMatchesSource(userId, { list, day, teamId = null }) {
 /** An editor's documents in a public collection. `shelf` is active, archived or hidden. */
 export function ownedSource(userId, collectionName, { typed = "", shelf = "active" } = {}) {
   const words = searchWordsFor(typed);
-  const listedBy = collectionName === "competitions" ? ["season", "sortName"] : ["sortName"];
-  const sortFields = words.length === 0 ? listedBy : [];
+  const sortFields = words.length === 0 ? ["sortName"] : [];
   const constraints = [
     where("ownerId", "==", userId),
     shelf === "hidden"
       ? where("hidden", "==", true)
       : where("archived", "==", shelf === "archived"),
     ...wordFiltersFor(typed),
-    ...sortFields.map((field) => orderBy(field, field === "season" ? "desc" : "asc")),
+    ...sortFields.map((field) => orderBy(field)),
     orderBy(documentId()),
   ];
   return {
@@ -65,6 +65,17 @@ export function ownedSource(userId, collectionName, { typed = "", shelf = "activ
     pageSize: ENTITIES_PER_PAGE,
     cursorOf: (entity) => [...sortFields, "id"].map((field) => entity[field]),
     keepOffline: words.length === 0,
+  };
+}
+
+/** Every season's competitions, newest season first, each for `listingsIn`. */
+export function allDirectoriesSource() {
+  return {
+    key: keyOf("allDirectories"),
+    target: (db) => query(collection(db, "directories"), orderBy("season", "desc")),
+    pageSize: SEASONS_PER_PAGE,
+    cursorOf: ({ season }) => [season],
+    keepOffline: true,
   };
 }
 

@@ -103,9 +103,9 @@ function DeskForm({ title, match, preset }) {
   const teamField = { competition, omitted: archived, disabled: isPlayed || !competition };
 
   function clearTeams(picked) {
-    for (const name of ["homeTeamId", "awayTeamId"]) {
-      if (!picked.teamIds.includes(form.getValues(name))) form.setValue(name, null);
-    }
+    if (picked.id === competitionId) return;
+    form.setValue("homeTeamId", null);
+    form.setValue("awayTeamId", null);
   }
 
   return (
