@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { SECOND } from "../../functions/domain/time.js";
 import { pageOf, readFromServer } from "../lib/firestore.js";
+import { refetchEvery } from "../lib/queryClient.js";
 import { useListeners } from "./useListeners.js";
 import { useServices } from "./useServices.js";
 
@@ -13,7 +14,7 @@ import { useServices } from "./useServices.js";
  * Options for a net under a listener: it notices a lost connection, and stands in for a listener
  * that has failed. One that has gone silent needs `useConnectionCheck`.
  */
-export const SAFETY_REFETCH = { refetchInterval: 30 * SECOND };
+export const SAFETY_REFETCH = refetchEvery(30 * SECOND);
 
 function optionsOf(source) {
   return { queryKey: source.key, meta: { keepOffline: source.keepOffline } };

@@ -13,9 +13,14 @@ import { isKeptOffline } from "./offlineCache.js";
 
 // NetInfo says nothing when a dead connection comes back to life, so keep trying. Firestore paces
 // its own connections and can be asked again sooner: its first try as the signal returns may fail.
-export function recoveryIntervalOf({ state: { error } }) {
+function recoveryIntervalOf({ state: { error } }) {
   if (!(error instanceof Unreachable)) return false;
   return error.cause?.code === "unavailable" ? 3 * SECOND : 15 * SECOND;
+}
+
+/** The options of a query that is read again every `interval`, and sooner after it got no answer. */
+export function refetchEvery(interval) {
+  return { refetchInterval: (query) => recoveryIntervalOf(query) || interval };
 }
 
 // A query restored from the phone learns its function only from a screen that is drawn to the end.

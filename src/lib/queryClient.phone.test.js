@@ -1,7 +1,7 @@
 import { MutationObserver } from "@tanstack/react-query";
 import { notAllowed } from "../../functions/domain/refusal.js";
 import { Unreachable } from "./errors.js";
-import { createQueryClient } from "./queryClient.js";
+import { createQueryClient, refetchEvery } from "./queryClient.js";
 
 const FAILING = {
   query: (client, fail) => client.query({ queryKey: ["match"], queryFn: fail, gcTime: 0 }),
@@ -26,4 +26,12 @@ describe.each(Object.keys(FAILING))("a %s", (kind) => {
   test.each([new Unreachable(), notAllowed("No.")])("logs no $name", async (error) => {
     expect(await errorsLoggedFor(error)).toEqual([]);
   });
+});
+
+test("a query that is read every minute is tried again sooner after it got no answer", () => {
+  const { refetchInterval } = refetchEvery(60_000);
+  const error = new Unreachable({ code: "unavailable" });
+
+  expect(refetchInterval({ state: { error: null } })).toBe(60_000);
+  expect(refetchInterval({ state: { error } })).toBe(3000);
 });

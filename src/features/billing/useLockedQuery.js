@@ -2,7 +2,7 @@ import { keepPreviousData, skipToken } from "@tanstack/react-query";
 import { MINUTE } from "../../../functions/domain/time.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServerQuery } from "../../hooks/useServer.js";
-import { recoveryIntervalOf } from "../../lib/queryClient.js";
+import { refetchEvery } from "../../lib/queryClient.js";
 import { keyOf, userKeyOf } from "../../lib/queryKeys.js";
 import { useEntitlement } from "./useEntitlement.js";
 
@@ -11,14 +11,12 @@ export function isLockedQuery(query) {
 }
 
 // No listener can hold locked content, so a correction reaches an open screen only by asking again.
-function refetchInterval(query) {
-  return recoveryIntervalOf(query) || MINUTE;
-}
+const EVERY_MINUTE = refetchEvery(MINUTE);
 
 /** `useServerQuery` for what only subscribers get. Without a subscription it holds no data. */
 export function useLockedQuery(name, input, options) {
   const { isSubscribed } = useEntitlement();
-  const asSubscriber = { refetchInterval, ...options, meta: { locked: true } };
+  const asSubscriber = { ...EVERY_MINUTE, ...options, meta: { locked: true } };
   const asReader = { queryKey: keyOf("locked"), queryFn: skipToken, enabled: false };
   return useServerQuery(name, input, isSubscribed ? asSubscriber : asReader);
 }

@@ -14,12 +14,13 @@ import { Text } from "../../components/Text.js";
 import { EventIcon } from "../../football/matches/EventIcon.js";
 import { eventLabelOf } from "../../football/matches/labels.js";
 import { Crest } from "../../football/teams/Crest.js";
+import { refetchEvery } from "../../lib/queryClient.js";
 import { Locked } from "../billing/Locked.js";
 import { useLockedMatchQuery } from "../billing/useLockedQuery.js";
 import { LineupCard } from "./LineupCard.js";
 
 // A substitution changes nothing public, so there is nothing to listen to.
-const WHILE_LIVE = { refetchInterval: 30 * SECOND };
+const WHILE_LIVE = refetchEvery(30 * SECOND);
 
 function isBlank({ home, away, referee, goals, missedPenalties, cards }) {
   const sideLists = [home, away].flatMap((side) => [side.starters, side.bench, side.substitutions]);

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useId } from "react";
 import { isLive } from "../../../functions/domain/match/status.js";
-import { SAFETY_REFETCH } from "../../hooks/useFirestore.js";
+import { SECOND } from "../../../functions/domain/time.js";
 import { useServices } from "../../hooks/useServices.js";
 import { checkConnection } from "../../lib/firestore.js";
 import { keyOf } from "../../lib/queryKeys.js";
@@ -23,7 +23,7 @@ export function useConnectionCheck(matches, { enabled = matches.some(isLive) } =
     staleTime: Infinity,
     gcTime: 0,
     enabled: useIsFocused() && enabled,
-    ...SAFETY_REFETCH,
+    refetchInterval: 30 * SECOND,
   });
   return enabled ? error : null;
 }
