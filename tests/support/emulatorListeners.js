@@ -16,6 +16,14 @@ export function channelIdOf(url) {
   return pathname === CHANNEL_PATH ? searchParams.get("SID") : null;
 }
 
+export function opensChannel(url) {
+  return url.startsWith(CHANNEL_PATH) && channelIdOf(url) === null;
+}
+
+export function channelIdInReply({ body }) {
+  return body.toString().match(/\["c","([^"]+)"/)?.[1];
+}
+
 /** The listeners that a request starts, which Firestore's protocol calls targets. */
 export function targetsAddedBy(url, body) {
   if (!url.startsWith(CHANNEL_PATH)) return [];

@@ -2,12 +2,20 @@ import { once } from "node:events";
 import { createServer, request } from "node:http";
 import { LOOPBACK } from "../../dev/emulators/suites.js";
 import { createDateCorrector } from "./documentDates.js";
-import { channelIdOf, removeTargets, resendTarget, targetsAddedBy } from "./emulatorListeners.js";
+import {
+  channelIdInReply,
+  channelIdOf,
+  opensChannel,
+  removeTargets,
+  resendTarget,
+  targetsAddedBy,
+} from "./emulatorListeners.js";
 
 async function forward({ url, method, headers, socket }, body, port) {
   const outgoing = request({ host: LOOPBACK, port, path: url, method, headers, agent: false });
   outgoing.on("error", () => socket.destroy()).end(body);
-  socket.on("close", () => outgoing.destroy());
+  // Only its reply names a new channel, whose listeners must be removed even if the phone is cut off.
+  if (!opensChannel(url)) socket.on("close", () => outgoing.destroy());
   const [reply] = await once(outgoing, "response");
   const replyBody = Buffer.concat(await reply.toArray());
   return { status: reply.statusCode, headers: reply.headers, body: replyBody };
@@ -22,6 +30,7 @@ export async function aProxy({ projectId, ports: emulatorPorts }) {
   let signal = "good";
   let silentChannelIds = [];
   const channelIds = new Set();
+  const openings = [];
   const targetIds = new Set();
   const sockets = new Set();
   const listeners = new Set();
@@ -42,7 +51,9 @@ export async function aProxy({ projectId, ports: emulatorPorts }) {
     if (channelId) channelIds.add(channelId);
     for (const { targetId } of targets) targetIds.add(targetId);
 
-    const reply = await forward(incoming, body, emulatorPorts[emulator]);
+    const replying = forward(incoming, body, emulatorPorts[emulator]);
+    if (opensChannel(incoming.url)) openings.push(replying);
+    const reply = await replying;
     await Promise.all(targets.map((target) => resendTarget(projectId, target)));
     if (channelId && incoming.method === "GET" && reply.status === 200) {
       reply.body = correctDates(reply.body);
@@ -86,8 +97,9 @@ export async function aProxy({ projectId, ports: emulatorPorts }) {
     const signalBefore = signal;
     setSignal("none");
     await deleteApp();
-    for (const channelId of channelIds) await removeTargets(projectId, channelId, [...targetIds]);
-    channelIds.clear();
+    for (const reply of await Promise.all(openings.splice(0))) {
+      await removeTargets(projectId, channelIdInReply(reply), [...targetIds]);
+    }
     setSignal(signalBefore);
   }
 
