@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { request } from "node:http";
 
-/** Sends and receives bytes. The phone presets of Jest replace fetch with one that cannot. */
+/** Sends and receives bytes on a new connection: a busy test could reuse one that has closed. */
 export async function httpBytes(url, { method = "GET", headers, bytes } = {}) {
   const outgoing = request(url, { method, headers, agent: false }).end(bytes);
   const [response] = await once(outgoing, "response");

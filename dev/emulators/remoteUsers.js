@@ -1,21 +1,19 @@
 import { randomUUID } from "node:crypto";
-import { request } from "node:http";
-import { json } from "node:stream/consumers";
 import { FORMAT } from "../../functions/domain/format.js";
 import { Refusal } from "../../functions/domain/refusal.js";
 import { setRole, syncRoleClaim } from "../../functions/features/accounts/roles.js";
+import { httpBytes } from "../httpBytes.js";
 import { functionUrlOf, LOOPBACK } from "./suites.js";
 
 const PASSWORD = "una-password-lunga";
 
-// The phone presets replace the global fetch, so this uses Node's own client.
-function postJson(url, body, headers = {}) {
-  return new Promise((resolve, reject) => {
-    const options = { method: "POST", headers: { "content-type": "application/json", ...headers } };
-    request(url, options, (response) => resolve(json(response)))
-      .on("error", reject)
-      .end(JSON.stringify(body));
+async function postJson(url, data, headers) {
+  const { body } = await httpBytes(url, {
+    method: "POST",
+    headers: { "content-type": "application/json", ...headers },
+    bytes: JSON.stringify(data),
   });
+  return JSON.parse(body);
 }
 
 /** Calls "feature.action" on the Functions emulator over HTTP, as the app does. */

@@ -8,9 +8,12 @@ import { createStoreRouter } from "./store/router.js";
 // the real store, push service and file server.
 const [host, port] = process.argv.slice(2);
 
-express()
+const server = express()
   .use(cors())
   .use("/files", createFilesRouter())
   .use("/push", createPushRouter())
   .use("/store", createStoreRouter())
   .listen(Number(port), host, () => console.log("Stand-ins ready"));
+
+// A client that was busy would not notice an idle connection close, and would fail on it.
+server.keepAliveTimeout = 0;

@@ -67,7 +67,7 @@ export async function aProxy({ projectId, ports: emulatorPorts }) {
 
   const ports = {};
   for (const emulator of ["auth", "firestore", "functions"]) {
-    const server = createServer((incoming, response) => {
+    const server = createServer({ keepAliveTimeout: 0 }, (incoming, response) => {
       relay(incoming, response, emulator).catch(() => response.destroy());
     });
     await once(server.on("connection", accept).listen(0, LOOPBACK), "listening");
