@@ -220,7 +220,6 @@ describe("everything within reach", () => {
     const asReaders = (text) => text.replaceAll(user.id, "reader");
     const documents = Object.entries(await server.dump());
     const readable = documents.map(async ([path, data]) => {
-      // The emulator's client takes only objects that were made in this test's realm.
       await rules.store(asReaders(path), JSON.parse(asReaders(JSON.stringify(data))));
       const snapshot = await rules.as.reader.doc(asReaders(path)).get().catch(ignoreRefusal);
       return snapshot?.data();

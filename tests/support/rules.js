@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
+import { adminContextOf } from "../../dev/emulators/adminContext.js";
 import { LOOPBACK, TEST_SUITE } from "../../dev/emulators/suites.js";
 import { randomId } from "./league.js";
 
@@ -35,12 +36,8 @@ export function withRules() {
   let environment;
   const as = {};
   const projectId = `demo-${randomId()}`;
-
-  function store(path, data) {
-    return environment.withSecurityRulesDisabled((server) =>
-      server.firestore().doc(path).set(data),
-    );
-  }
+  const { db } = adminContextOf({ ...TEST_SUITE, projectId });
+  const store = (path, data) => db.doc(path).set(data);
 
   /** The names of the actors for whom `attempt(db, name)` is allowed. */
   async function whoMay(attempt) {
