@@ -4,10 +4,9 @@ import { parseArgs } from "node:util";
 import { MINUTE, SECOND } from "../../functions/domain/time.js";
 import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { sampleChatOf, sampleComunicatoOf } from "../demo/inbox.js";
-import { fillWithDemoData } from "../demo/index.js";
 import { playOneMinute } from "../demo/liveMatches.js";
+import { startDemo } from "../demo/startDemo.js";
 import { ROOT, runCommand, SetupProblem } from "../emulators/processes.js";
-import { startEmulators } from "../emulators/startEmulators.js";
 import { startExpo } from "../emulators/startExpo.js";
 import { DEV_SUITE, LOOPBACK } from "../emulators/suites.js";
 import { reloadFunctionsOnChange } from "../emulators/watchFunctions.js";
@@ -37,12 +36,6 @@ function printWelcome({ previewUrl, phoneHost, logFile }) {
   }
 }
 
-async function startFilledEmulators(host) {
-  const emulators = await startEmulators(DEV_SUITE, { host });
-  console.log("Filling the emulators with demo data…");
-  return { emulators, demo: await fillWithDemoData(DEV_SUITE) };
-}
-
 async function writeSamples({ region }) {
   await mkdir(SAMPLES_FOLDER, { recursive: true });
   await writeFile(`${SAMPLES_FOLDER}/chat.txt`, sampleChatOf(region));
@@ -63,7 +56,7 @@ await runCommand(async () => {
 
   console.log("Starting the emulators and Expo…");
   const [{ emulators, demo }, expo] = await Promise.all([
-    startFilledEmulators(phoneHost ? "0.0.0.0" : LOOPBACK),
+    startDemo(DEV_SUITE, phoneHost ? "0.0.0.0" : LOOPBACK),
     startExpo(DEV_SUITE, { phoneHost }),
   ]);
   await writeSamples(demo);

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
-import { fillWithDemoData } from "../demo/index.js";
+import { startDemo } from "../demo/startDemo.js";
 import { requireChromium } from "../emulators/prerequisites.js";
 import { ROOT, runCommand, SetupProblem, startTool } from "../emulators/processes.js";
 import { startEmulators } from "../emulators/startEmulators.js";
@@ -30,14 +30,18 @@ function isPlainUnitTest(file) {
   return !file.startsWith(`${ROOT}tests/`) && !file.endsWith(".phone.test.js");
 }
 
-function runJest() {
-  // Rendering makes short-lived objects, which a larger young generation collects less often.
-  const env = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --max-semi-space-size=64` };
-  return startTool("jest", patterns, { env }).exited;
+async function runJest(files) {
+  if (files.every(isPlainUnitTest)) return startTool("jest", patterns).exited;
+
+  const emulators = await startEmulators(TEST_SUITE, { env: EMULATOR_ENVIRONMENT });
+  const exitCode = await startTool("jest", patterns).exited;
+  await emulators.stop();
+  return exitCode;
 }
 
+// Storing the demo beside all that Jest left would take minutes, so it gets new emulators.
 async function runBrowserTests(files, chromiumPath) {
-  await Promise.all([startExpo(TEST_SUITE), fillWithDemoData(TEST_SUITE)]);
+  await Promise.all([startExpo(TEST_SUITE), startDemo(TEST_SUITE)]);
   return startTool("playwright", ["test", ...files], { env: { CHROMIUM_PATH: chromiumPath } })
     .exited;
 }
@@ -50,11 +54,8 @@ await runCommand(async () => {
   }
   const needsBrowser = forBrowser.length > 0;
   const chromiumPath = needsBrowser && requireChromium();
-  if (needsBrowser || !forJest.every(isPlainUnitTest)) {
-    await startEmulators(TEST_SUITE, { env: EMULATOR_ENVIRONMENT });
-  }
 
-  const jestExitCode = forJest.length > 0 ? await runJest() : 0;
+  const jestExitCode = forJest.length > 0 ? await runJest(forJest) : 0;
   const browserExitCode = needsBrowser ? await runBrowserTests(forBrowser, chromiumPath) : 0;
   return jestExitCode || browserExitCode;
 });

@@ -36,8 +36,11 @@ export function startProgram(command, parameters, { env, ...options } = {}) {
 }
 
 /** Starts a program that a package of this project provides. */
-export function startTool(name, parameters, options) {
-  return startProgram(`${ROOT}node_modules/.bin/${name}`, parameters, options);
+export function startTool(name, parameters, options = {}) {
+  // Compiling and rendering make short-lived objects, which a larger young generation collects less often.
+  const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ""} --max-semi-space-size=64`;
+  const env = { NODE_OPTIONS, ...options.env };
+  return startProgram(`${ROOT}node_modules/.bin/${name}`, parameters, { ...options, env });
 }
 
 /** Runs a command to its end or to Ctrl-C, then stops all that it started. */
