@@ -24,6 +24,7 @@ const STAYS_NEXT_FOR = 6 * HOUR;
 const AWAITS_RESULT_FOR = 14 * DAY;
 const AWAITS_DATE_FOR = 90 * DAY;
 const MAX_UNSETTLED = 30;
+const DATELESS_STATUSES = ["postponed", "suspended"];
 
 /** The start of the keys of what a final whistle or a report puts out of date. */
 export function newsKey(userId) {
@@ -84,29 +85,39 @@ export function nextMatchSources(userId, topics, liveMatches) {
   return [...ofTeams, ...ofCompetitions];
 }
 
-const UNSETTLED_FILTERS = {
-  awaitingResult: (now) => [
-    where("status", "==", "scheduled"),
-    where("kickoff", ">=", now - AWAITS_RESULT_FOR),
-    where("kickoff", "<", now),
-    orderBy("kickoff", "desc"),
-  ],
-  awaitingDate: (now) => [
-    where("status", "in", ["postponed", "suspended"]),
-    where("kickoff", ">=", now - AWAITS_DATE_FOR),
-    orderBy("kickoff", "desc"),
-  ],
-  movedAway: (now) => [
-    where("movedFrom.when.day", ">=", dayOf(now)),
-    where("movedFrom.when.day", "<=", addDays(dayOf(now), 7)),
-    orderBy("movedFrom.when.day"),
-  ],
-};
+const UNSETTLED_LISTS = [
+  {
+    name: "awaitingResult",
+    filtersAt: (now) => [
+      where("status", "==", "scheduled"),
+      where("kickoff", ">=", now - AWAITS_RESULT_FOR),
+      where("kickoff", "<", now),
+      orderBy("kickoff", "desc"),
+    ],
+  },
+  {
+    name: "awaitingDate",
+    idsPerQuery: MAX_QUERY_VALUES / DATELESS_STATUSES.length,
+    filtersAt: (now) => [
+      where("status", "in", DATELESS_STATUSES),
+      where("kickoff", ">=", now - AWAITS_DATE_FOR),
+      orderBy("kickoff", "desc"),
+    ],
+  },
+  {
+    name: "movedAway",
+    filtersAt: (now) => [
+      where("movedFrom.when.day", ">=", dayOf(now)),
+      where("movedFrom.when.day", "<=", addDays(dayOf(now), 7)),
+      orderBy("movedFrom.when.day"),
+    ],
+  },
+];
 
 /** Followed teams' matches that lack a result or a new date, or were to be played within a week. */
 export function unsettledSources(userId, topics) {
-  return chunksOf(teamIdsIn(topics), IDS_PER_LIVE_QUERY).flatMap((ids) =>
-    Object.entries(UNSETTLED_FILTERS).map(([name, filtersAt]) =>
+  return UNSETTLED_LISTS.flatMap(({ name, filtersAt, idsPerQuery = MAX_QUERY_VALUES }) =>
+    chunksOf(teamIdsIn(topics), idsPerQuery).map((ids) =>
       matchesSource([...newsKey(userId), name, ids], (now) => [
         where("teamIds", "array-contains-any", ids),
         ...filtersAt(now),
