@@ -73,6 +73,19 @@ test("a team that the desk has moved is still there after a restart", async () =
   expect(await screen.findByText("Esce dai tuoi gironi")).toBeOnTheScreen();
 });
 
+test("a competition that the desk has left out is still left out after a restart", async () => {
+  const desk = await backend.anEditor();
+  await aLeague(desk, { name: "Girone Alto", teamNames: ["Aurora", "Borgo"] });
+  const phone = await aPhone({ user: desk });
+  await openSeasonEnd("Girone Alto");
+  await tap(/^Girone Alto/, "switch");
+
+  await phone.restartApp();
+  await openSeasonEnd("Girone Alto");
+
+  expect(await screen.findByRole("switch", { name: /^Girone Alto/ })).not.toBeChecked();
+});
+
 test("youth squads move up only once the desk agrees, without those of unknown age", async () => {
   const desk = await backend.anEditor();
   const fields = { name: "Giovanissimi", category: "u15", teamNames: ["Aurora", "Borgo"] };

@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
 import { nextCategoryOf, seasonAfter } from "../../../functions/domain/competitions/season.js";
 import { z } from "../../../functions/domain/schema.js";
 import { placementsOf, teamIdsPlacedIn } from "../../../functions/domain/seasons/placements.js";
@@ -9,7 +8,13 @@ import { useCall, useServerQuery } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { doubtsOf } from "./labels.js";
 
-const KEPT_CHOICES = { name: "seasonEnd", schema: z.record(z.string(), z.string().nullable()) };
+const KEPT_PLAN = {
+  name: "seasonEnd",
+  schema: z.object({
+    choices: z.record(z.string(), z.string().nullable()),
+    skippedIds: z.array(z.string()),
+  }),
+};
 
 const EARLY_QUESTION = {
   title: "Alcuni verdetti sono provvisori",
@@ -36,9 +41,8 @@ export function useSeasonEnd(season) {
   const { dialogs } = useServices();
   const call = useCall();
   const query = useServerQuery("newsroom.getSeasonEnd", { season });
-  const kept = useKeptOnPhone(KEPT_CHOICES, season);
-  const choices = kept.value ?? {};
-  const [skippedIds, setSkippedIds] = useState([]);
+  const kept = useKeptOnPhone(KEPT_PLAN, season);
+  const { choices = {}, skippedIds = [] } = kept.value ?? {};
   useLeaveGuard(Boolean(kept.value), { onLeave: () => kept.keep(null) });
 
   const competitions = query.data ?? [];
@@ -69,7 +73,12 @@ export function useSeasonEnd(season) {
   }
 
   function want({ id }, isWanted) {
-    setSkippedIds(isWanted ? skippedIds.filter((other) => other !== id) : [...skippedIds, id]);
+    const others = skippedIds.filter((other) => other !== id);
+    kept.keep({ choices, skippedIds: isWanted ? others : [...others, id] });
+  }
+
+  function place({ key }, destinationId) {
+    kept.keep({ choices: { ...choices, [key]: destinationId }, skippedIds });
   }
 
   return {
@@ -78,7 +87,7 @@ export function useSeasonEnd(season) {
     placements,
     hasYouth: youth.length > 0,
     want,
-    place: ({ key }, destinationId) => kept.keep({ ...choices, [key]: destinationId }),
+    place,
     start,
     starting,
     moveSquadsUp,
