@@ -18,9 +18,15 @@ function recoveryIntervalOf({ state: { error } }) {
   return error.cause?.code === "unavailable" ? 3 * SECOND : 15 * SECOND;
 }
 
-/** The options of a query that is read again every `interval`, and sooner after it got no answer. */
-export function refetchEvery(interval) {
-  return { refetchInterval: (query) => recoveryIntervalOf(query) || interval };
+/**
+ * The options of a query that is read again every `interval`, or `onlyWhile` its data passes that
+ * test. After it got no answer, it is tried again like any other.
+ */
+export function refetchEvery(interval, { onlyWhile = () => true } = {}) {
+  return {
+    refetchInterval: (query) =>
+      recoveryIntervalOf(query) || (onlyWhile(query.state.data) ? interval : false),
+  };
 }
 
 // A query restored from the phone learns its function only from a screen that is drawn to the end.

@@ -35,3 +35,18 @@ test("a query that is read every minute is tried again sooner after it got no an
   expect(refetchInterval({ state: { error: null } })).toBe(60_000);
   expect(refetchInterval({ state: { error } })).toBe(3000);
 });
+
+describe("a query that is read again only while its reply is partial", () => {
+  const { refetchInterval } = refetchEvery(5000, { onlyWhile: (reply) => reply?.isPartial });
+
+  test("stops once the reply is whole", () => {
+    expect(refetchInterval({ state: { data: { isPartial: true } } })).toBe(5000);
+    expect(refetchInterval({ state: { data: { isPartial: false } } })).toBe(false);
+  });
+
+  test("is tried again when its first read got no answer", () => {
+    const error = new Unreachable({ code: "unavailable" });
+
+    expect(refetchInterval({ state: { error } })).toBe(3000);
+  });
+});

@@ -5,6 +5,7 @@ import { Page } from "../../components/Page.js";
 import { QueryList } from "../../components/QueryList.js";
 import { Segments } from "../../components/Segments.js";
 import { useServerQuery } from "../../hooks/useServer.js";
+import { refetchEvery } from "../../lib/queryClient.js";
 import { CopiesProgress } from "../../newsroom/desk/CopiesProgress.js";
 import { PairCard } from "../../newsroom/duplicates/PairCard.js";
 
@@ -17,9 +18,7 @@ const NO_PAIRS = {
 };
 
 // Each call compares a few more of the editor's new players or teams.
-const UNTIL_COMPARED = {
-  refetchInterval: ({ state }) => Boolean(state.data?.isPartial) && 3 * SECOND,
-};
+const UNTIL_COMPARED = refetchEvery(3 * SECOND, { onlyWhile: (reply) => reply?.isPartial });
 
 export default function DuplicatesScreen({ route, navigation }) {
   const { kind } = route.params;
