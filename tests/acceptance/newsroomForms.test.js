@@ -4,7 +4,7 @@ import { aUniqueWord, backend } from "../support/backend.js";
 import { aGemAbout, edit } from "../support/forms.js";
 import { aLeague, aPlayer, aTeam } from "../support/league.js";
 import { openDesk, openMatchDesk, pickInstant, typeResult } from "../support/newsroom.js";
-import { aPhone, openTab, tap, type, untilGone } from "../support/phone.js";
+import { aPhone, openTab, tap, tapEach, type, untilGone } from "../support/phone.js";
 
 // The phone's date picker is native code.
 jest.mock("@react-native-community/datetimepicker", () => require("react-native").View);
@@ -63,6 +63,21 @@ test("a match made in its form joins the competition's matchday", async () => {
   expect(await storedIn("matches")).toMatchObject([
     { day: "2026-10-25", time: "11:00", matchday: 1 },
   ]);
+});
+
+test("a match moved to another competition keeps only the teams that play there", async () => {
+  const league = await aLeague(desk, { teamNames: ["Aurora", "Borgo"] });
+  const teamIds = [league.teams.Aurora, await aTeam(desk, { name: "Colle" })];
+  await aLeague(desk, { name: "Trofeo di Natale", teamNames: [], teamIds });
+  await aPhone({ user: desk });
+  await openDesk("Competizioni", league.fields.name);
+  await tapEach("Nuova partita", "Squadra di casa", "Aurora", "Squadra ospite", "Borgo");
+
+  await tapEach("Competizione", "Trofeo di Natale");
+
+  await screen.findByText("Trofeo di Natale · 2026/27");
+  expect(await screen.findByText("Scegli la squadra")).toBeOnTheScreen();
+  expect(screen.getByText("Aurora")).toBeOnTheScreen();
 });
 
 test("a save whose reply is lost keeps what was typed, and saving again makes one player", async () => {

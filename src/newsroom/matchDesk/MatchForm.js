@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { fixtureSchema, stageFixtureSchema } from "../../../functions/domain/match/fixture.js";
 import { isUnplayed } from "../../../functions/domain/match/resultEntry.js";
@@ -92,6 +92,20 @@ function FixedTeamsForm({ title, match, isDesk }) {
   );
 }
 
+/** Gives the function to call when a `competition` is picked: the teams that are not in it are cleared. */
+function useClearingOfOutsiders(form, competition) {
+  const [wasPicked, setWasPicked] = useState(false);
+
+  useEffect(() => {
+    if (!wasPicked || !competition) return;
+    for (const name of ["homeTeamId", "awayTeamId"]) {
+      if (!competition.teamIds.includes(form.getValues(name))) form.setValue(name, null);
+    }
+  }, [form, competition, wasPicked]);
+
+  return () => setWasPicked(true);
+}
+
 function DeskForm({ title, match, preset }) {
   const blank = { ...BLANK, ...preset };
   const { id, form, save } = useEntityForm("newsroom.saveMatch", fixtureSchema, blank, match);
@@ -101,12 +115,7 @@ function DeskForm({ title, match, preset }) {
   const { data: archived } = useFirestoreQuery(archivedEntrantsSource(competitionId), onceChosen);
   const isPlayed = match !== null && !isUnplayed(match);
   const teamField = { competition, omitted: archived, disabled: isPlayed || !competition };
-
-  function clearTeams(picked) {
-    if (picked.id === competitionId) return;
-    form.setValue("homeTeamId", null);
-    form.setValue("awayTeamId", null);
-  }
+  const clearOutsiders = useClearingOfOutsiders(form, competition);
 
   return (
     <FormPage title={title} form={form} onSave={save}>
@@ -117,7 +126,7 @@ function DeskForm({ title, match, preset }) {
         hint={isPlayed ? "Una partita giocata non cambia più competizione né squadre." : null}
         Picker={OwnCompetitionPickerSheet}
         textOf={() => (competition ? `${competition.name} · ${competition.season}` : "…")}
-        onPicked={clearTeams}
+        onPicked={clearOutsiders}
         disabled={isPlayed}
       />
       <EntrantField name="homeTeamId" label="Squadra di casa" {...teamField} />
