@@ -84,7 +84,34 @@ function tableAndScorersOf(standings, competitionQueries) {
   ];
 }
 
-/** The queries with the calendar and the tables in their new shapes. Of two with one key, the later is newer. */
+function isOwnCompetitionList({ queryKey: [, , name, collectionName] }) {
+  return name === "owned" && collectionName === "competitions";
+}
+
+function listingOf({ name, category, seriesId, liveCovered, archived, teamIds, ownerId }) {
+  return JSON.stringify([
+    [name, category, null, null, seriesId, liveCovered, archived, teamIds.length, ownerId],
+  ]);
+}
+
+function allDirectoriesOf(ownLists) {
+  if (ownLists.length === 0) return [];
+
+  const directories = {};
+  for (const competition of ownLists.flatMap(({ state }) => state.data.pages.flat())) {
+    const { id, season } = competition;
+    directories[season] ??= { id: season.slice(0, 4), season, competitions: {} };
+    directories[season].competitions[id] = listingOf(competition);
+  }
+  const newestFirst = Object.values(directories).sort((first, second) => second.id - first.id);
+  const data = { pages: [newestFirst], pageParams: [null] };
+  return [{ ...queryFrom(ownLists[0], ["allDirectories"], data), queryType: "infinite" }];
+}
+
+/**
+ * The queries with the calendar, the tables and an editor's competitions in their new shapes. Of two
+ * with one key, the later is newer.
+ */
 export function inVersion4(queries) {
   const oldestFirst = [...queries].sort(
     (first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt,
@@ -92,8 +119,10 @@ export function inVersion4(queries) {
   const days = named("calendarDay", oldestFirst);
   const listedMatches = days.flatMap(({ state }) => state.data.pages.flat());
   const competitions = named("competitions", queries);
+  const isReplaced = (query) => REPLACED.includes(query.queryKey[0]) || isOwnCompetitionList(query);
   return [
-    ...oldestFirst.filter(({ queryKey }) => !REPLACED.includes(queryKey[0])),
+    ...oldestFirst.filter((query) => !isReplaced(query)),
+    ...allDirectoriesOf(oldestFirst.filter(isOwnCompetitionList)),
     ...days.flatMap(competitionDaysOf),
     ...named("calendarWeek", queries).map((week) => weekOf(week, listedMatches)),
     ...named("schedules", queries).map(matchdayListOf),

@@ -1,3 +1,4 @@
+import { listingsIn } from "../../functions/domain/competitions/directory.js";
 import { unpackSchedule } from "../../functions/domain/competitions/matchdayList.js";
 import { competitionsIn } from "../../functions/domain/competitions/week.js";
 import { unpackScorers, unpackTable } from "../../functions/domain/standings/publicTable.js";
@@ -37,6 +38,25 @@ test("a schedule saved by the first release keeps all of its matches", () => {
   const stored = migratedData("matchdayLists", [aQuery(["schedules", ECCELLENZA], schedule)]);
 
   expect(unpackSchedule(stored)).toMatchObject(Object.values(schedule.matches));
+});
+
+test("an editor's competitions saved by the first release are still listed as theirs", () => {
+  const competition = documents[`competitions/${ECCELLENZA}`];
+  const key = ["user", competition.ownerId, "owned", "competitions", "active", null];
+  const list = aQuery(key, { pages: [[competition]], pageParams: [null] });
+
+  const { pages } = migratedData("allDirectories", [list]);
+
+  expect(pages.flat().flatMap(listingsIn)).toMatchObject([
+    {
+      id: ECCELLENZA,
+      name: "Eccellenza Girone A",
+      category: "eccellenza",
+      season: "2025/26",
+      archived: false,
+      ownerId: competition.ownerId,
+    },
+  ]);
 });
 
 test("a day whose matches were never read is not taken for a day of rest", () => {
