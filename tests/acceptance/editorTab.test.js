@@ -86,6 +86,30 @@ test("an editor searches their own players, whatever the accents", async () => {
   expect(await screen.findByText(/D'Angiò/)).toHaveTextContent("Luca D'Angiò");
 });
 
+describe("an editor's competitions", () => {
+  beforeEach(async () => {
+    const [desk, colleague] = await Promise.all([backend.anEditor(), backend.anEditor()]);
+    const teamNames = ["Aurora", "Borgo"];
+    await aCurrentLeague(desk, { name: "Girone Mio", teamNames });
+    await aCurrentLeague(colleague, { name: "Girone Altrui", teamNames });
+    const { id } = await aCurrentLeague(desk, { name: "Girone Chiuso", teamNames });
+    await desk.call("newsroom.setArchived", { kind: "competition", id, archived: true });
+    await aPhone({ user: desk });
+    await openTab("Redazione");
+    await tap("Competizioni", "tab");
+  });
+
+  test("are listed without a colleague's and the archived ones", async () => {
+    expect(await screen.findByText(/^Girone /)).toHaveTextContent("Girone Mio");
+  });
+
+  test("are found in the archive once archived", async () => {
+    await tap("In archivio", "radio");
+
+    expect(await screen.findByText(/^Girone /)).toHaveTextContent("Girone Chiuso");
+  });
+});
+
 test("an archived team leaves the list", async () => {
   const desk = await backend.anEditor();
   await aTeam(desk);

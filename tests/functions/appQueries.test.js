@@ -35,8 +35,10 @@ const SHAPES = {
     [null, "aurora"].map((teamId) => ["me", { list, day: DAY, teamId }]),
   ),
   ownedSource: [
-    ...OWNED_COLLECTIONS.flatMap((name) => ["", "aur"].map((typed) => ["me", name, { typed }])),
-    ["me", "players", { shelf: "hidden" }],
+    ...OWNED_COLLECTIONS.flatMap((name) =>
+      ["", "aur"].map((typed) => ["me", name, { typed, shelf: "active" }]),
+    ),
+    ["me", "players", { typed: "", shelf: "hidden" }],
   ],
   liveOfCompetitionsSources: [["me", TOPICS]],
   liveSources: [["me", TOPICS]],

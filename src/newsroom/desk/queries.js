@@ -47,24 +47,24 @@ export function editorMatchesSource(userId, { list, day, teamId = null }) {
 }
 
 /** An editor's documents in a public collection. `shelf` is active, archived or hidden. */
-export function ownedSource(userId, collectionName, { typed = "", shelf = "active" } = {}) {
+export function ownedSource(userId, collectionName, { typed, shelf }) {
   const words = searchWordsFor(typed);
-  const sortFields = words.length === 0 ? ["sortName"] : [];
+  const isByName = words.length === 0;
   const constraints = [
     where("ownerId", "==", userId),
     shelf === "hidden"
       ? where("hidden", "==", true)
       : where("archived", "==", shelf === "archived"),
     ...wordFiltersFor(typed),
-    ...sortFields.map((field) => orderBy(field)),
+    ...(isByName ? [orderBy("sortName")] : []),
     orderBy(documentId()),
   ];
   return {
     key: userKeyOf(userId, "owned", collectionName, shelf, words.join(" ") || null),
     target: (db) => query(collection(db, collectionName), ...constraints),
     pageSize: ENTITIES_PER_PAGE,
-    cursorOf: (entity) => [...sortFields, "id"].map((field) => entity[field]),
-    keepOffline: words.length === 0,
+    cursorOf: ({ sortName, id }) => (isByName ? [sortName, id] : [id]),
+    keepOffline: isByName,
   };
 }
 
