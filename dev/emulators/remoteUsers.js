@@ -5,7 +5,7 @@ import { setRole, syncRoleClaim } from "../../functions/features/accounts/roles.
 import { httpBytes } from "../httpBytes.js";
 import { functionUrlOf, LOOPBACK } from "./suites.js";
 
-const PASSWORD = "una-password-lunga";
+export const PASSWORD = "una-password-lunga";
 
 async function postJson(url, data, headers) {
   const { body } = await httpBytes(url, {
