@@ -81,8 +81,7 @@ export async function planFormerId(context, { id, formerId, mergeId }) {
 
 async function readCurrentPlayer(source, id) {
   const reference = entityRef(source.db, "player", await readCurrentId(source, id));
-  const player = await readOne(source.reader, reference);
-  return player;
+  return readOne(source.reader, reference);
 }
 
 /** Gives the player `id` back the follows, sanctions, columns and matches that they brought to a merge. */
