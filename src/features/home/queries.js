@@ -13,7 +13,7 @@ import { userKeyOf } from "../../lib/queryKeys.js";
 // Home's sources take `topics`, the `topicsOfFollows` of the reader's follows.
 
 /** How many follows Home names, at one read each. */
-export const SHORTCUT_COUNT = 4;
+export const SHORTCUT_COUNT = 3;
 
 const FIRST_LIVE_OF_COMPETITIONS = 4;
 const FEED_PAGE_SIZE = 10;
