@@ -3,6 +3,7 @@ import { isPlan } from "../../../functions/domain/shop/products.js";
 import { SECOND } from "../../../functions/domain/time.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
+import { refetchEvery } from "../../lib/queryClient.js";
 import { keyOf } from "../../lib/queryKeys.js";
 import { readPendingPayments } from "./pendingPayments.js";
 
@@ -15,7 +16,7 @@ function usePendingPayments() {
     queryKey: PENDING_KEY,
     queryFn: () => readPendingPayments(services),
     networkMode: "always",
-    refetchInterval: ({ state }) => (state.data?.length > 0 ? 30 * SECOND : false),
+    ...refetchEvery(30 * SECOND, { onlyWhile: (payments) => payments?.length > 0 }),
   });
   return data ?? [];
 }

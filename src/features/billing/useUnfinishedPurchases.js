@@ -4,6 +4,7 @@ import { SECOND } from "../../../functions/domain/time.js";
 import { useToast } from "../../components/Toast.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
+import { refetchEvery } from "../../lib/queryClient.js";
 import { keyOf } from "../../lib/queryKeys.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { confirmUnfinished } from "./purchases.js";
@@ -37,7 +38,7 @@ export function useUnfinishedPurchases() {
     queryKey: [...UNFINISHED_KEY, userId],
     queryFn: confirmAndTell,
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.data?.isAnyWaiting ? 15 * SECOND : false),
+    ...refetchEvery(15 * SECOND, { onlyWhile: (result) => result?.isAnyWaiting }),
   });
 
   useEffect(() => {
