@@ -115,7 +115,7 @@ function DeskForm({ title, match, preset }) {
   const { data: archived } = useFirestoreQuery(archivedEntrantsSource(competitionId), onceChosen);
   const isPlayed = match !== null && !isUnplayed(match);
   const teamField = { competition, omitted: archived, disabled: isPlayed || !competition };
-  const clearOutsiders = useClearingOfOutsiders(form, competition);
+  const notePick = useClearingOfOutsiders(form, competition);
 
   return (
     <FormPage title={title} form={form} onSave={save}>
@@ -126,7 +126,7 @@ function DeskForm({ title, match, preset }) {
         hint={isPlayed ? "Una partita giocata non cambia più competizione né squadre." : null}
         Picker={OwnCompetitionPickerSheet}
         textOf={() => (competition ? `${competition.name} · ${competition.season}` : "…")}
-        onPicked={clearOutsiders}
+        onPicked={notePick}
         disabled={isPlayed}
       />
       <EntrantField name="homeTeamId" label="Squadra di casa" {...teamField} />
