@@ -210,6 +210,14 @@ test("a list of results under its own title is no comunicato", () => {
   expect(kindOf("RECUPERO\nColle 2 Union 1")).toBe("chat");
 });
 
+test("a message that came twice still offers every match that it fits", () => {
+  const text = "Aurora Borgo 1-0";
+
+  expect(proposalsFor([from("Ada", text), from("Bice", text)].join("\n"))).toMatchObject([
+    { kind: "doubt", candidates: ["e1", "r1", "p1"], reason: DOUBTS.manyMatches },
+  ]);
+});
+
 describe("among clubs that share words", () => {
   function read(text, ...titles) {
     const matches = titles.map((id) => {

@@ -1,4 +1,4 @@
-import { groupBy, groupsOf } from "../groupBy.js";
+import { groupsOf } from "../groupBy.js";
 import { invalidInput } from "../refusal.js";
 import { isCalendar } from "./calendar.js";
 import { readChat } from "./chat.js";
@@ -44,16 +44,12 @@ function joined(facts) {
   });
 }
 
-/** One reading from all that speak of one match. */
+/** One reading from all that speak of one match, or say the same of several. */
 function merged(readings) {
   if (readings.length === 1) return readings[0];
   const lines = readings.flatMap((reading) => reading.lines);
-  const facts = [
-    ...groupBy(
-      readings.flatMap((reading) => reading.facts),
-      keyOf,
-    ).values(),
-  ].map(joined);
+  const tellings = readings.flatMap((reading) => reading.facts);
+  const facts = groupsOf(tellings, (fact) => `${fact.fixture.id} ${keyOf(fact)}`).map(joined);
   const isTold = (fact) =>
     readings.some(({ doubt, facts: [own] }) => !doubt && keyOf(own) === keyOf(fact));
   const { result, postponed, change } = Object.fromEntries(facts.map((fact) => [fact.kind, fact]));
@@ -65,7 +61,9 @@ function merged(readings) {
       return { ...sure(result), lines };
     }
   }
-  return { ...doubtful(facts.length > 1 ? DOUBTS.contradiction : readings[0].doubt, facts), lines };
+  const [first] = readings;
+  const doubt = facts.length > first.facts.length ? DOUBTS.contradiction : first.doubt;
+  return { ...doubtful(doubt, facts), lines };
 }
 
 function subjectOf({ facts, lines }) {
