@@ -72,6 +72,7 @@ export const storedAcceptance = z.strictObject({
   expiresAt: expiry,
   matchIds: z.array(idSchema).default([]),
   sanctionIds: ids.default([]),
+  answerIds: ids.default([]),
   proposals: z.array(z.strictObject({ id: idSchema, matchId: idSchema })).default([]),
   spellings: z
     .array(z.strictObject({ clubId: idSchema, text: z.string(), matchId: idSchema.optional() }))

@@ -23,9 +23,10 @@ async function aWeekend() {
     return matches.map(({ homeScore, awayScore }) => `${homeScore}-${awayScore}`);
   }
 
+  const nickname = aUniqueWord();
   const messages = [
     `${clubs[0]} - ${clubs[1]} 2-1`,
-    `${clubs[2]} - Gialloneri 1 a 1`,
+    `${clubs[2]} - ${nickname} 1 a 1`,
     `${clubs[4]} - ${clubs[5]} 3-0`,
     "vi richiamo dopo",
   ];
@@ -52,6 +53,21 @@ test("one tap saves only what is sure, the rest is answered one by one, and all 
   await tap("Annulla tutto");
   await screen.findByText("È tornato tutto com'era.");
   expect(await readScores()).toEqual(["null-null", "null-null", "0-0"]);
+});
+
+test("an answered doubt is not asked again when the chat is pasted again", async () => {
+  const { clubs } = await aWeekend();
+  async function read() {
+    await type("Testo da leggere", `${clubs[0]} - ${clubs[1]} vinto 2-1`);
+    await tap("Leggi il testo");
+  }
+  await read();
+  await tap(/2–1/);
+  await tap("Fatto");
+
+  await read();
+
+  expect(await screen.findByText("Niente di nuovo")).toBeOnTheScreen();
 });
 
 test("a picked file's lines that were passed over can be seen", async () => {

@@ -22,10 +22,10 @@ beforeEach(async () => {
 const readMatch = () => server.read(`matches/${matchId}`);
 const read = async (text) => (await desk.call("inbox.read", { source: { text } })).items;
 
-async function accept({ options: [{ match, fact, spelling }] }, fields) {
+async function accept({ options: [{ match, fact, spelling, answerId }] }, fields) {
   const id = randomId();
-  const { homeTeamId, awayTeamId } = match;
-  const decisions = [{ matchId: match.id, homeTeamId, awayTeamId, fact, spelling, ...fields }];
+  const { id: matchId, homeTeamId, awayTeamId } = match;
+  const decisions = [{ matchId, homeTeamId, awayTeamId, fact, spelling, answerId, ...fields }];
   const { outcomes } = await desk.call("inbox.accept", { id, decisions });
   return { id, ...outcomes[0] };
 }
@@ -123,6 +123,63 @@ test("an answer about a spelling places the next message with no question", asyn
   await send(desk, matchId, { type: "takeBack" });
 
   expect(await read("aurora lupi grigi 3-0")).toMatchObject([{ group: "result" }]);
+});
+
+describe("a message that fits the same clubs' matches in two categories", () => {
+  const MESSAGE = "Aurora-Borgo 2-1";
+  let youthMatchId;
+
+  beforeEach(async () => {
+    const youth = await aCurrentLeague(desk, {
+      name: "Under 15 Girone A",
+      category: "u15",
+      teamNames: ["Aurora", "Borgo"],
+      clubIds: league.teams,
+    });
+    youthMatchId = await youth.aMatch("Aurora", "Borgo", { day: TODAY });
+  });
+
+  test("is a doubt even if one of them happens to have that result", async () => {
+    await send(desk, matchId, aResult(2, 1));
+
+    expect(await read(MESSAGE)).toMatchObject([{ group: "doubt" }]);
+  });
+
+  test("is known if both have that result", async () => {
+    await send(desk, matchId, aResult(2, 1));
+    await send(desk, youthMatchId, aResult(2, 1));
+
+    expect(await read(MESSAGE)).toMatchObject([{ group: "known" }]);
+  });
+
+  test("is known once it was answered", async () => {
+    await readAndAccept(MESSAGE);
+
+    expect(await read(MESSAGE)).toMatchObject([{ group: "known" }]);
+  });
+
+  test("is a doubt again when the chat has gained a second one like it", async () => {
+    await readAndAccept(MESSAGE);
+
+    expect(await read(`${MESSAGE}\n${MESSAGE}`)).toMatchObject([{ group: "doubt" }]);
+  });
+
+  test("is a doubt again when its answer is undone", async () => {
+    const [item] = await read(MESSAGE);
+    const { id } = await accept(item);
+
+    await desk.call("inbox.undo", { id, matchId: item.options[0].match.id });
+
+    expect(await read(MESSAGE)).toMatchObject([{ group: "doubt" }]);
+  });
+});
+
+test("a nickname that another club once had does not hide a message behind that club's result", async () => {
+  await readAndAccept("Aurora - Gialloneri 1-1");
+  const other = await aCurrentLeague(desk, { name: "Girone B", teamNames: ["Colle", "Dune"] });
+  await other.aMatch("Colle", "Dune", { day: TODAY });
+
+  expect(await read("Colle - Gialloneri 1-1")).toMatchObject([{ group: "doubt" }]);
 });
 
 describe("a colleague's match", () => {

@@ -28,6 +28,7 @@ const factSchema = z.discriminatedUnion(
 /**
  * A fact that an editor accepts. One that contradicts the match must name what it `replaces`, as
  * `standingOf` gave it. The desk `takesBack` a colleague's match rather than send a proposal.
+ * One that answers a doubt has the `answerId` of the option that was chosen.
  */
 export const decisionSchema = z.object({
   matchId: idSchema,
@@ -36,5 +37,6 @@ export const decisionSchema = z.object({
   fact: factSchema,
   replaces: optionalText("Risultato salvato", 60),
   takesBack: z.boolean().default(false),
+  answerId: idSchema.nullish(),
   spelling: z.object({ teamId: idSchema, text: requiredText("Grafia", 80) }).nullish(),
 });

@@ -98,6 +98,9 @@ export async function accept(context, request) {
     mapConcurrently(decisions, (decision) => carryOut(joined, request, decision).catch(asOutcome)),
   );
   const saved = decisions.filter((decision, index) => outcomes[index].status === "saved");
-  await noteAccepted(accepting, { matchIds: saved.map(({ matchId }) => matchId) });
+  await noteAccepted(accepting, {
+    matchIds: saved.map(({ matchId }) => matchId),
+    answerIds: decisions.map(({ answerId }) => answerId).filter(Boolean),
+  });
   return { outcomes };
 }

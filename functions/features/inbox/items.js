@@ -5,6 +5,7 @@ import { publicNameOf } from "../../domain/players/player.js";
 import { tidyPlaceName } from "../../domain/spreadsheets/nameCells.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readQuery } from "../../lib/documents.js";
+import { isSettled, readAnswerIds, withAnswerIds } from "./answers.js";
 import { readRosters } from "./rosters.js";
 
 /** The same fact gives a proposal the same commands, so that it is never proposed twice. */
@@ -73,11 +74,8 @@ function optionOf(read, { editorId, rosters, proposedIds }) {
   return { fact, ...names, spelling, match, verdict: wasProposed ? "known" : verdict };
 }
 
-function groupOf(doubt, options, editorId) {
-  const knownCount = options.filter(({ verdict }) => verdict === "known").length;
-  const matchCount = new Set(options.map(({ match }) => match.id)).size;
-  // A doubt between matches, one of which has that very result, was answered before.
-  if (knownCount > 0 && matchCount === options.length) return "known";
+function groupOf({ doubt, options }, { editorId, answerIds }) {
+  if (isSettled(options, answerIds)) return "known";
   if (doubt) return "doubt";
 
   const [{ verdict, match, fact }] = options;
@@ -92,15 +90,17 @@ export async function itemsOf(context, readings, editorId) {
     readRosters(context, teamIdsWithScorers(readings), editorId),
     readProposedIds(context, editorId),
   ]);
-  return readings.map(({ lines, doubt, facts }, index) => {
+  const items = readings.map(({ lines, doubt, facts }, index) => {
     const options = facts.map((fact) => optionOf(fact, { editorId, rosters, proposedIds }));
     const texts = [...new Set(lines.map(({ text }) => text))];
     return {
       id: `item-${index}`,
-      group: groupOf(doubt, options, editorId),
       lines: texts,
       doubt,
-      options,
+      options: doubt ? withAnswerIds(options, lines.length) : options,
     };
   });
+
+  const answerIds = await readAnswerIds(context, items);
+  return items.map((item) => ({ ...item, group: groupOf(item, { editorId, answerIds }) }));
 }

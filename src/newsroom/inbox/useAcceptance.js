@@ -14,10 +14,10 @@ export function isStored(outcome) {
 function decisionOf({ option, takesBack = false }) {
   if (option.sanction) return { sanction: option.sanction, replaces: option.replaces };
 
-  const { match, fact, verdict, spelling } = option;
+  const { match, fact, verdict, spelling, answerId } = option;
   const { id: matchId, homeTeamId, awayTeamId } = match;
   const replaces = verdict === "different" ? match.standing : null;
-  return { matchId, homeTeamId, awayTeamId, fact, replaces, takesBack, spelling };
+  return { matchId, homeTeamId, awayTeamId, fact, replaces, takesBack, spelling, answerId };
 }
 
 /**
