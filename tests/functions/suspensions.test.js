@@ -214,6 +214,12 @@ describe("the inbox", () => {
     expect((await read(lines)).map(({ group }) => group)).toEqual(["known", "known", "known"]);
   });
 
+  test("asks about a namesake of a player who already has that ban", async () => {
+    await readAndAccept(ROSSI);
+
+    expect(await read([TWO_MATCHES, "ROSSI LUCA (AURORA)"])).toMatchObject([{ group: "doubt" }]);
+  });
+
   test("asks before it lengthens a ban that the desk has shortened", async () => {
     await change((await readAndAccept(ROSSI)).sanctionId, { matches: 1 });
 

@@ -1,5 +1,6 @@
-import { outcomeOf, proposalsFor } from "../../../tests/support/notices.js";
-import { kindOf } from "./readNotice.js";
+import { competitionsFrom } from "../../../scripts/noticeFormats.js";
+import { outcomeOf, proposalsFor, SMALL_REGION } from "../../../tests/support/notices.js";
+import { kindOf, readNotice } from "./readNotice.js";
 import { DOUBTS } from "./readings.js";
 
 const from = (sender, text, time = "18:00") => `[15/11/26, ${time}:00] ${sender}: ${text}`;
@@ -218,6 +219,13 @@ test("a message that came twice still offers every match that it fits", () => {
   ]);
 });
 
+test("a list of scorers outlasts a longer comment on the same result", () => {
+  const text = "Colle Union 1-0 reti: Rossi\nColle Union 1-0 grande partita dei ragazzi";
+  const region = { ...SMALL_REGION, competitions: competitionsFrom(SMALL_REGION.competitions) };
+
+  expect(readNotice(text, region).readings[0].facts[0].scorersText).toContain("Rossi");
+});
+
 describe("among clubs that share words", () => {
   function read(text, ...titles) {
     const matches = titles.map((id) => {
@@ -236,6 +244,12 @@ describe("among clubs that share words", () => {
     expect(read(text, other, "Lago v Real Torre")).toMatchObject([
       { kind: "doubt", candidates: ["Lago v Real Torre"] },
     ]);
+  });
+
+  test("a score that reads both ways is offered for each of five matches", () => {
+    const titles = ["Alba", "Este", "Fonte", "Lago", "Torre"].map((away) => `Aurora v ${away}`);
+
+    expect(read("Aurora ha vinto 2-1", ...titles)).toMatchObject([{ candidates: titles }]);
   });
 
   test("Torre 1921 is not Torre, where both exist", () => {

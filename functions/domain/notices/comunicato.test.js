@@ -188,3 +188,16 @@ describe("changes", () => {
     ).toBe("e2 2026-12-02 20:30");
   });
 });
+
+describe("two rows that give a match the same new kick-off", () => {
+  const ROW = "Borgo 1920 - Colle - Dune 21/11/2026 20:30";
+  const read = (...rows) => outcomeOf("VARIAZIONI AL PROGRAMMA GARE", "ECCELLENZA", ...rows);
+
+  test("are one change if only one names the ground", () => {
+    expect(read(ROW, `${ROW} Le Querce`)).toBe("e5 2026-11-21 20:30 Le Querce");
+  });
+
+  test("are a doubt if they name different grounds", () => {
+    expect(read(`${ROW} Campo Verdi`, `${ROW} Le Querce`)).toBe("doubt e5");
+  });
+});

@@ -43,7 +43,8 @@ export function messagesOf(lines, today) {
     else if (text === "" && !messages.at(-1).sender) messages.push(unstamped());
 
     const said = text.slice(stamp?.[0].length ?? 0).trim();
-    if (said !== "") messages.at(-1).lines.push({ row, text: said });
+    const message = messages.at(-1);
+    if (said !== "") message.lines.push({ row, text: said, minutes: message.minutes });
   }
   return messages.filter((message) => message.lines.length > 0);
 }

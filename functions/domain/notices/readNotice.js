@@ -1,13 +1,14 @@
 import { groupsOf } from "../groupBy.js";
 import { invalidInput } from "../refusal.js";
+import { nameKey } from "../search.js";
 import { isCalendar } from "./calendar.js";
 import { readChat } from "./chat.js";
 import { isComunicato, readComunicato } from "./comunicato.js";
-import { indexFixtures } from "./fixtures.js";
+import { indexFixtures, preferring } from "./fixtures.js";
 import { MAX_LINE_LENGTH, MAX_LINES, TOO_MANY_LINES } from "./limits.js";
 import { hasStamp, messagesOf } from "./messages.js";
-import { canLeadTo } from "./messageText.js";
-import { doubtful, DOUBTS, sure } from "./readings.js";
+import { canLeadTo, SCORERS_LABEL } from "./messageText.js";
+import { doubtful, DOUBTS, identityOf, sure } from "./readings.js";
 import { linesOf } from "./text.js";
 
 const SAMPLED_LINES = 50;
@@ -28,28 +29,33 @@ export function kindOf(text) {
   return hasCells(text) ? "sheet" : "chat";
 }
 
-function keyOf({ kind, homeScore, awayScore, day, time }) {
-  return kind === "change" ? `${day} ${time}` : `${kind} ${homeScore} ${awayScore}`;
+function keyOf({ kind, homeScore, awayScore, day, time, venue }) {
+  return kind === "change"
+    ? `${day} ${time} ${nameKey(venue ?? "")}`
+    : `${kind} ${homeScore} ${awayScore}`;
 }
 
 /** The fact that has all that several tellings of it have. */
 function joined(facts) {
-  const longestOf = (field) =>
-    facts
-      .map((fact) => fact[field])
-      .sort((one, other) => (other?.length ?? 0) - (one?.length ?? 0))[0];
-  return Object.assign({}, ...facts, {
-    scorersText: longestOf("scorersText"),
-    venue: longestOf("venue"),
-  });
+  const texts = facts.map(({ scorersText }) => scorersText ?? "");
+  const lists = preferring(texts, (text) => SCORERS_LABEL.test(text));
+  const [scorersText] = lists.sort((one, other) => other.length - one.length);
+  return Object.assign({}, ...facts, { scorersText });
+}
+
+/** The different facts of some readings. One that names no ground agrees with one that does. */
+function distinctFactsOf(readings) {
+  const facts = readings.flatMap((reading) => reading.facts);
+  const venue = facts.find((fact) => fact.venue)?.venue;
+  const tellings = facts.map((fact) => ({ ...fact, venue: fact.venue || venue }));
+  return groupsOf(tellings, (fact) => `${fact.fixture.id} ${keyOf(fact)}`).map(joined);
 }
 
 /** One reading from all that speak of one match, or say the same of several. */
 function merged(readings) {
   if (readings.length === 1) return readings[0];
   const lines = readings.flatMap((reading) => reading.lines);
-  const tellings = readings.flatMap((reading) => reading.facts);
-  const facts = groupsOf(tellings, (fact) => `${fact.fixture.id} ${keyOf(fact)}`).map(joined);
+  const facts = distinctFactsOf(readings);
   const isTold = (fact) =>
     readings.some(({ doubt, facts: [own] }) => !doubt && keyOf(own) === keyOf(fact));
   const { result, postponed, change } = Object.fromEntries(facts.map((fact) => [fact.kind, fact]));
@@ -68,7 +74,7 @@ function merged(readings) {
 
 function subjectOf({ facts, lines }) {
   const matchIds = new Set(facts.map(({ fixture }) => fixture.id));
-  const told = [...lines.map(({ text }) => text), ...matchIds].join("\n");
+  const told = [identityOf(lines), ...matchIds].join("\n");
   return matchIds.size === 1 && !facts[0].isGuess ? facts[0].fixture.id : told;
 }
 

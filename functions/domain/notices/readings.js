@@ -1,3 +1,5 @@
+import { groupsOf } from "../groupBy.js";
+
 // A reading is what some lines say: `{ lines, facts, doubt }`. A sure one has no doubt and one
 // fact. A doubtful one has a fact for each thing that it may mean. A fact has its `fixture` and a
 // `kind`: "result", "postponed", "change", or "unknown" when only the match can be told.
@@ -21,14 +23,36 @@ export const DOUBTS = {
   contradiction: "Il testo dice cose diverse sulla stessa partita.",
 };
 
-const MAX_CANDIDATES = 8;
+const ABOUT_WHICH_MATCH = [
+  DOUBTS.manyMatches,
+  DOUBTS.unclearName,
+  DOUBTS.reversed,
+  DOUBTS.otherDay,
+  DOUBTS.otherCompetition,
+  DOUBTS.otherBirthYear,
+];
+
+const MAX_MATCHES = 8;
+// A score can often be read both ways.
+const MAX_FACTS = 2 * MAX_MATCHES;
+
+/** Whether a doubt is only about which match is meant, and not about what happened in it. */
+export function isAboutWhichMatch(doubt) {
+  return ABOUT_WHICH_MATCH.includes(doubt);
+}
+
+/** What tells some lines from any others. The same words sent at another time are other news. */
+export function identityOf(lines) {
+  return [...new Set(lines.map(({ text, minutes }) => `${minutes ?? ""} ${text}`))].join("\n");
+}
 
 export function sure(fact) {
   return { facts: [fact], doubt: null };
 }
 
 export function doubtful(doubt, facts) {
-  return { facts: facts.slice(0, MAX_CANDIDATES), doubt };
+  const byMatch = groupsOf(facts, ({ fixture }) => fixture.id).slice(0, MAX_MATCHES);
+  return { facts: byMatch.flat().slice(0, MAX_FACTS), doubt };
 }
 
 /**

@@ -182,7 +182,8 @@ function merged(readings) {
     matches: matches.matches + yellows.matches,
     startsOn: matches.startsOn,
   };
-  return [{ ...distinct[0], lines, sanction: sum }];
+  const doubt = distinct[0].doubt ?? distinct[1].doubt;
+  return [{ ...distinct[0], lines, sanction: sum, doubt }];
 }
 
 /**

@@ -173,6 +173,13 @@ test("a ban for a red card and one for the yellows add up", () => {
   expect(read(ONE_MATCH, ROSSI, forYellows, ROSSI)).toMatchObject([{ matches: 2 }]);
 });
 
+test("a ban that is only mentioned makes the sum a doubt", () => {
+  const forYellows = "SQUALIFICA PER UNA GARA PER RECIDIVITA' IN AMMONIZIONE (V INFR)";
+  const mention = ["NERI UGO (BORGO)", "Si revoca la squalifica di:", ROSSI];
+
+  expect(read(ONE_MATCH, ROSSI, forYellows, ...mention)[0]).toMatchObject({ kind: "doubt" });
+});
+
 test("a decision that is printed twice counts once", () => {
   expect(read(ONE_MATCH, ROSSI, ...HEADING, ONE_MATCH, ROSSI)).toMatchObject([{ matches: 1 }]);
 });

@@ -100,7 +100,7 @@ export async function accept(context, request) {
   const saved = decisions.filter((decision, index) => outcomes[index].status === "saved");
   await noteAccepted(accepting, {
     matchIds: saved.map(({ matchId }) => matchId),
-    answerIds: decisions.map(({ answerId }) => answerId).filter(Boolean),
+    answerIds: decisions.flatMap(({ answerId }) => answerId ?? []),
   });
   return { outcomes };
 }

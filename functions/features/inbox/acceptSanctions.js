@@ -21,11 +21,17 @@ import { readSanctionsOfTeam, sanctionRef, storeSanction } from "../../storage/s
 import { prepareSanction } from "../newsroom/sanctions/saveSanction.js";
 import { asOutcome } from "./accept.js";
 
+// One that contradicts a stored sanction must name the terms that it `replaces`.
+const decisionSchema = z.object({
+  sanction: sanctionSchema,
+  replaces: termsSchema.nullish(),
+  answerId: idSchema.nullish(),
+});
+
 const inputSchema = z.object({
   id: idSchema,
-  // One that contradicts a stored sanction must name the terms that it `replaces`.
   decisions: z
-    .array(z.object({ sanction: sanctionSchema, replaces: termsSchema.nullish() }))
+    .array(decisionSchema)
     .min(1, "Non c'è niente da salvare.")
     .max(MAX_DECISIONS, `Al massimo ${MAX_DECISIONS} provvedimenti alla volta.`),
 });
@@ -75,6 +81,7 @@ export async function acceptSanctions(context, request) {
   const outcomes = decisions.map((decision) => outcomeOf.get(decision));
   await noteAccepted(accepting, {
     sanctionIds: outcomes.flatMap(({ sanctionId }) => sanctionId ?? []),
+    answerIds: decisions.flatMap(({ answerId }) => answerId ?? []),
   });
   return { outcomes };
 }

@@ -1,11 +1,12 @@
 import { SIDES } from "../../domain/match/sides.js";
+import { isAboutWhichMatch } from "../../domain/notices/readings.js";
 import { namedGoalsIn, placeScorers } from "../../domain/notices/scorers.js";
 import { commandsFor, standingOf, verdictOf } from "../../domain/notices/verdict.js";
 import { publicNameOf } from "../../domain/players/player.js";
 import { tidyPlaceName } from "../../domain/spreadsheets/nameCells.js";
 import { derivedId } from "../../lib/derivedId.js";
 import { readQuery } from "../../lib/documents.js";
-import { isSettled, readAnswerIds, withAnswerIds } from "./answers.js";
+import { answerIdOf, isKnown } from "./answers.js";
 import { readRosters } from "./rosters.js";
 
 /** The same fact gives a proposal the same commands, so that it is never proposed twice. */
@@ -55,7 +56,8 @@ function optionOf(read, { editorId, rosters, proposedIds }) {
   const { id, homeTeamId, awayTeamId, day, time, place, ownerId, competition } = fixture;
   const { fact, ...names } = factFields(read, rosters);
   const isProposed = (command) => proposedIds.has(proposedIdOf(id, command));
-  const wasProposed = fact && ownerId !== editorId && commandsFor(fact, fixture).some(isProposed);
+  const commands = fact && ownerId !== editorId ? commandsFor(fact, fixture) : [];
+  const wasProposed = commands.length > 0 && commands.every(isProposed);
   const verdict = fact ? verdictOf(fact, fixture) : "byHand";
   const match = {
     id,
@@ -74,8 +76,9 @@ function optionOf(read, { editorId, rosters, proposedIds }) {
   return { fact, ...names, spelling, match, verdict: wasProposed ? "known" : verdict };
 }
 
-function groupOf({ doubt, options }, { editorId, answerIds }) {
-  if (isSettled(options, answerIds)) return "known";
+function groupOf(doubt, options, editorId) {
+  const isAllStored = options.length > 0 && options.every(isKnown);
+  if (isAllStored && (!doubt || isAboutWhichMatch(doubt))) return "known";
   if (doubt) return "doubt";
 
   const [{ verdict, match, fact }] = options;
@@ -90,17 +93,19 @@ export async function itemsOf(context, readings, editorId) {
     readRosters(context, teamIdsWithScorers(readings), editorId),
     readProposedIds(context, editorId),
   ]);
-  const items = readings.map(({ lines, doubt, facts }, index) => {
-    const options = facts.map((fact) => optionOf(fact, { editorId, rosters, proposedIds }));
+  return readings.map((reading, index) => {
+    const { lines, doubt, facts } = reading;
+    const options = facts.map((fact) => {
+      const option = optionOf(fact, { editorId, rosters, proposedIds });
+      return { ...option, answerId: answerIdOf(reading, [option.match.id, option.fact]) };
+    });
     const texts = [...new Set(lines.map(({ text }) => text))];
     return {
       id: `item-${index}`,
+      group: groupOf(doubt, options, editorId),
       lines: texts,
       doubt,
-      options: doubt ? withAnswerIds(options, lines.length) : options,
+      options,
     };
   });
-
-  const answerIds = await readAnswerIds(context, items);
-  return items.map((item) => ({ ...item, group: groupOf(item, { editorId, answerIds }) }));
 }

@@ -5,6 +5,7 @@ import { parseInput, z } from "../../domain/schema.js";
 import { dayOf } from "../../domain/time.js";
 import { requireEditor } from "../../lib/guards.js";
 import { isWorkbook, sourceSchema } from "../imports/source.js";
+import { withAnsweredAsKnown } from "./answers.js";
 import { readCompetitions } from "./competitions.js";
 import { textOfFile } from "./fileText.js";
 import { itemsOf } from "./items.js";
@@ -50,7 +51,7 @@ export async function read(context, request) {
   ]);
   return {
     kind,
-    items: items.flat(),
+    items: await withAnsweredAsKnown(context, items.flat()),
     passedOver: passedOver.map(({ row, text: line }) => ({
       row,
       text: line.slice(0, MAX_SHOWN_LENGTH).toWellFormed(),

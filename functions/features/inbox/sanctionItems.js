@@ -4,6 +4,7 @@ import { placeSanction } from "../../domain/notices/sanctionPeople.js";
 import { playerSummaryOf } from "../../domain/players/player.js";
 import { tidyPersonName } from "../../domain/spreadsheets/nameCells.js";
 import { readAll } from "../../lib/documents.js";
+import { answerIdOf } from "./answers.js";
 import { readRosters } from "./rosters.js";
 
 /** A Map by competition id. */
@@ -39,9 +40,9 @@ function optionOf(read, { competition, team, day, player }, storedSanctions) {
 }
 
 function groupOf(doubt, options) {
-  if (options.some(({ verdict }) => verdict === "known")) return "known";
   if (doubt) return "doubt";
-  return options[0].verdict === "new" ? "sanction" : "different";
+  const [{ verdict }] = options;
+  return verdict === "new" ? "sanction" : verdict;
 }
 
 /** The inbox's rows for the judge's decisions. Only a competition's owner can accept its own. */
@@ -60,7 +61,10 @@ export async function sanctionItemsOf(context, readings, editorId) {
   return readings.map((reading, index) => {
     const { choices, doubt } = placeSanction(reading, rosters);
     const optionsOf = (some) =>
-      some.map((choice) => optionOf(reading.sanction, choice, storedSanctions));
+      some.map((choice) => {
+        const option = optionOf(reading.sanction, choice, storedSanctions);
+        return { ...option, answerId: answerIdOf({ ...reading, doubt }, option.sanction) };
+      });
     const item = {
       id: `sanction-${index}`,
       lines: [...new Set(reading.lines.map(({ text }) => text))],

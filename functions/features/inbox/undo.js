@@ -28,6 +28,7 @@ const MAX_LISTED = 10;
 
 const inputSchema = z.object({
   id: idSchema,
+  answerId: idSchema.nullish(),
   matchId: idSchema.nullish(),
   sanctionId: idSchema.nullish(),
 });
@@ -126,18 +127,19 @@ async function readTitles(db, matchIds) {
 }
 
 /**
- * Takes an acceptance back, or only what it did to `matchId` or to `sanctionId`. What has changed
- * since stays as it is, and the reply names it among the `keptTitles`.
+ * Takes an acceptance back, or only what it did to `matchId` or to `sanctionId`, with the `answerId`
+ * that chose it. What has changed since stays as it is, and the reply names it among the `keptTitles`.
  */
 export async function undo(context, request) {
   const { db } = context;
   const editorId = await requireEditor(context, request);
-  const { id, matchId, sanctionId } = parseInput(inputSchema, request.data);
+  const { id, matchId, sanctionId, answerId } = parseInput(inputSchema, request.data);
   const snapshot = await acceptanceRef(db, id).get();
   if (!snapshot.exists) return { keptTitles: [] };
   const acceptance = dataOf(snapshot);
   requireOwner(acceptance.editorId, editorId);
 
+  if (answerId) await snapshot.ref.update({ answerIds: FieldValue.arrayRemove(answerId) });
   if (sanctionId) {
     const keptTitles = await undoSanctions(context, id, [sanctionId]);
     await snapshot.ref.update({ sanctionIds: FieldValue.arrayRemove(sanctionId) });

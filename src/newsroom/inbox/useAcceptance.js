@@ -12,9 +12,9 @@ export function isStored(outcome) {
 }
 
 function decisionOf({ option, takesBack = false }) {
-  if (option.sanction) return { sanction: option.sanction, replaces: option.replaces };
+  const { sanction, match, fact, verdict, spelling, answerId } = option;
+  if (sanction) return { sanction, replaces: option.replaces, answerId };
 
-  const { match, fact, verdict, spelling, answerId } = option;
   const { id: matchId, homeTeamId, awayTeamId } = match;
   const replaces = verdict === "different" ? match.standing : null;
   return { matchId, homeTeamId, awayTeamId, fact, replaces, takesBack, spelling, answerId };
@@ -61,7 +61,7 @@ export function useAcceptance() {
   async function takeBack(outcome) {
     const { option, sanctionId } = outcome;
     const part = sanctionId ? { sanctionId } : { matchId: option.match.id };
-    const { keptTitles } = await call("inbox.undo", { id, ...part });
+    const { keptTitles } = await call("inbox.undo", { id, ...part, answerId: option.answerId });
     if (keptTitles.length > 0)
       toast("Nel frattempo c'è stata una modifica: resta com'è.", "warning");
     else note([outcome], () => ({ status: outcome.isSure ? "leftOut" : null }));
