@@ -2,7 +2,7 @@ import { QueryClientProvider, timeoutManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { SECOND } from "../../functions/domain/time.js";
 import { aUniqueWord } from "../support/backend.js";
-import { anEvent } from "../support/league.js";
+import { aLeague, anEvent, send } from "../support/league.js";
 import { aPhone, openTab, tap } from "../support/phone.js";
 import { aGameToday, openFromEditorTab, tapGoalAt } from "../support/pitch.js";
 
@@ -60,4 +60,21 @@ test("a goal that a silent connection missed shows at Live's 30-second refetch",
   }
 
   await waitFor(() => expect(row).toHaveTextContent(/1–0/));
+});
+
+test("Live keeps its rows while a match of another week kicks off", async () => {
+  const [name, otherName] = [aFirstLeagueName(), aFirstLeagueName()];
+  const game = await aGameToday({ name });
+  const other = await aLeague(game.editor, { name: otherName, season: "2025/26" });
+  const otherId = await other.aMatch();
+  await game.send({ type: "start" });
+  await aPhone();
+  await openLiveOf(name);
+  const row = await screen.findByRole("button", { name: new RegExp(`^${game.home} 0–0`) });
+
+  await send(game.editor, otherId, { type: "start" });
+  await screen.findByRole("button", { name: new RegExp(`^${otherName},`) });
+
+  expect(row).toBeOnTheScreen();
+  await send(game.editor, otherId, { type: "takeBack" });
 });

@@ -28,7 +28,9 @@ function useLiveCompetitions() {
     const competition = listed.find((other) => other.id === id);
     if (competition) competitions.push({ ...competition, matchCount: ofCompetition.length });
   }
-  return joinQueries([shards, ...weeks], () => competitions);
+  const joined = joinQueries([shards, ...weeks], () => competitions);
+  // What is listed stays on screen while the week of a match that has just kicked off is read.
+  return competitions.length > 0 ? { ...joined, data: competitions } : joined;
 }
 
 export function useLiveMatches() {
