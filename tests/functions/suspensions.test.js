@@ -1,3 +1,4 @@
+import { firstYearOf, kickoffOf, seasonOf } from "../../functions/domain/time.js";
 import { aSendingOff } from "../support/discipline.js";
 import { aPlayer, aTeam, randomId, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
@@ -48,6 +49,18 @@ test("a second ban for the same match is refused", async () => {
   await scene.aSanction();
 
   await expect(scene.aSanction({ matches: 3 })).rejects.toThrow("ha già un provvedimento");
+});
+
+test("a player's page still shows his ban in the first days of July", async () => {
+  const year = firstYearOf(seasonOf(Date.parse(scene.ban.day))) + 1;
+  const untilJuly = kickoffOf(`${year}-07-03`, "12:00") - Date.now();
+  const { playerId } = scene;
+
+  server.letTimePass(untilJuly);
+  const { suspensions } = await desk.call("stats.getPlayerProfile", { playerId });
+  server.letTimePass(-untilJuly);
+
+  expect(suspensions).toHaveLength(1);
 });
 
 test("the page of a player who is in no match shows his ban", async () => {

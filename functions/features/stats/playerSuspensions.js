@@ -1,7 +1,10 @@
 import { disciplinePath } from "../../domain/discipline/entries.js";
 import { suspensionsOf } from "../../domain/discipline/suspensions.js";
-import { dayOf, firstYearOf, seasonOf } from "../../domain/time.js";
+import { DAY, dayOf, firstYearOf, seasonOf } from "../../domain/time.js";
 import { readAll } from "../../lib/documents.js";
+
+// A card of late June still matters in the first days of July.
+const SEASON_OVERLAP = 14 * DAY;
 
 /** The competitions in which a player has had a card or a sanction since `firstDay`. */
 function competitionIdsOf({ matches = {}, sanctions = {} }, firstDay) {
@@ -14,7 +17,8 @@ function competitionIdsOf({ matches = {}, sanctions = {} }, firstDay) {
 
 /** A player's bans and warnings of this season, each with its `competition`. */
 export async function readSuspensionsOfPlayer({ db, now }, playerId, playerStats = {}) {
-  const ids = competitionIdsOf(playerStats, `${firstYearOf(seasonOf(now()))}-07-01`);
+  const season = seasonOf(now() - SEASON_OVERLAP);
+  const ids = competitionIdsOf(playerStats, `${firstYearOf(season)}-07-01`);
   const documents = await readAll(
     db,
     ids.map((id) => db.doc(disciplinePath(id))),
