@@ -4,7 +4,7 @@ import { functionUrlOf, TEST_SUITE } from "../../dev/emulators/suites.js";
 import { httpBytes } from "../../dev/httpBytes.js";
 import { upload } from "../../dev/mediaCalls.js";
 import { Picture } from "../../src/components/Picture.js";
-import { backend } from "../support/backend.js";
+import { aUniqueWord, backend } from "../support/backend.js";
 import { aLeague, anEvent, randomId, send } from "../support/league.js";
 import { aJpeg } from "../support/media.js";
 import { aPhone, LINK_URL, tap } from "../support/phone.js";
@@ -21,7 +21,9 @@ beforeAll(async () => {
   editor = await backend.anEditor();
   league = await aLeague(editor);
   const { Aurora } = league.teams;
-  six = await somePlayers(editor, Aurora, ["Rossi", "Bianchi", "Verdi", "Neri", "Gialli", "Viola"]);
+  // Hiding a player also hides the namesakes that other tests make.
+  const toHide = `V${aUniqueWord().toLowerCase()}`;
+  six = await somePlayers(editor, Aurora, ["Rossi", "Bianchi", "Verdi", "Neri", "Gialli", toHide]);
   matchId = await league.aMatch();
   await league.aMatch("Colle", "Aurora", { matchday: 2 });
   const goal = anEvent("goal", Aurora, { minute: 23, playerId: six[0] });

@@ -29,7 +29,8 @@ beforeAll(async () => {
     { type: "reschedule", day: addDays(today(), -4) },
     aResult(2, 2),
   ];
-  await send(editor, await league.aMatch("Colle", "Aurora"), ...recovery);
+  const postponedId = await league.aMatch("Colle", "Aurora", { day: addDays(today(), -14) });
+  await send(editor, postponedId, ...recovery);
   await league.aMatch("Aurora", "Colle", { matchday: 3, day: addDays(today(), 7), time: null });
 });
 
@@ -99,7 +100,7 @@ test("without a subscription the squad still leads to its players", async () => 
 test("without a subscription a team's page leads to its free table", async () => {
   await openTeam();
 
-  await tap(/Classifica e risultati 2026\/27, gratis/);
+  await tap(/Classifica e risultati \d{4}\/\d\d, gratis/);
 
   expect(await screen.findByRole("tab", { name: "Marcatori" })).toBeOnTheScreen();
 });
