@@ -1,4 +1,4 @@
-import { dayOf } from "../../functions/domain/time.js";
+import { addDays, dayOf } from "../../functions/domain/time.js";
 import { acceptItem, inItalian, readItems } from "../support/inbox.js";
 import { aCurrentLeague, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
@@ -58,6 +58,15 @@ describe("a message that fits the same clubs' matches in two categories", () => 
     expect(items).toMatchObject([{ group: "known" }, { group: "doubt" }]);
   });
 
+  test("is a doubt again when it also fits a match that was not offered", async () => {
+    await readAndAccept(MESSAGE);
+    const fields = { name: "Under 17", category: "u17", teamNames: ["Aurora", "Borgo"] };
+    const third = await aCurrentLeague(desk, { ...fields, clubIds: league.teams });
+    await third.aMatch("Aurora", "Borgo", { day: TODAY });
+
+    expect(await read(MESSAGE)).toMatchObject([{ group: "doubt" }]);
+  });
+
   test("is a doubt again when its answer is undone, even one that changed nothing", async () => {
     await send(desk, matchId, aResult(2, 1));
     const [{ options }] = await read(MESSAGE);
@@ -87,4 +96,23 @@ test("a nickname that another club once had does not hide a message behind that 
   await other.aMatch("Colle", "Dune", { day: TODAY });
 
   expect(await read("Colle - Gialloneri 1-1")).toMatchObject([{ group: "doubt" }]);
+});
+
+test("an answer that brought its match forward is not asked for again", async () => {
+  const other = await aCurrentLeague(desk, { name: "Girone B", teamNames: ["Colle", "Dune"] });
+  await other.aMatch("Colle", "Dune", { day: addDays(TODAY, 5) });
+
+  await readAndAccept("Colle - Dune vinto 2-1");
+
+  expect(await read("Colle - Dune vinto 2-1")).toMatchObject([{ group: "known" }]);
+});
+
+test("a row with no ground does not take that of another date", async () => {
+  const rowOf = (days) => `AURORA BORGO ${inItalian(addDays(TODAY, days))} 18:00`;
+
+  const [{ options }] = await read(
+    `VARIAZIONI AL PROGRAMMA GARE\nA 1 A ${rowOf(1)} LE QUERCE\nA 1 A ${rowOf(2)}`,
+  );
+
+  expect(options.map(({ fact }) => fact.venue)).toEqual(["Le Querce", null]);
 });

@@ -219,8 +219,11 @@ test("a message that came twice still offers every match that it fits", () => {
   ]);
 });
 
-test("a list of scorers outlasts a longer comment on the same result", () => {
-  const text = "Colle Union 1-0 reti: Rossi\nColle Union 1-0 grande partita dei ragazzi";
+test.each([
+  ["reti: Rossi", "grande partita dei ragazzi"],
+  ["Rossi, Bianchi", "che gol!"],
+])("the scorers in «%s» outlast «%s» on the same result", (scorers, comment) => {
+  const text = `Colle Union 2-0 ${scorers}\nColle Union 2-0 ${comment}`;
   const region = { ...SMALL_REGION, competitions: competitionsFrom(SMALL_REGION.competitions) };
 
   expect(readNotice(text, region).readings[0].facts[0].scorersText).toContain("Rossi");

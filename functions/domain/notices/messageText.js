@@ -47,7 +47,7 @@ const UNFINISHED =
 const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-|- ?\d+ rig/i;
 const EXTRA_TIME = /\bd\.?t\.?s\b|\bsupplementari\b/i;
 
-const SCORERS_LIST = /\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i;
+export const SCORERS_LIST = /\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i;
 export const SCORERS_LABEL = /\b(ret[ei]|marcator[ei]|gol|goal)\b(:| di\b)?/i;
 export const CORRECTION =
   /\b(scus\w+|correggo|correzione|rettific\w+|errore|anzi|sbagliat\w+|pardon)\b|^\*|\*$/i;

@@ -7,7 +7,7 @@ import { isComunicato, readComunicato } from "./comunicato.js";
 import { indexFixtures, preferring } from "./fixtures.js";
 import { MAX_LINE_LENGTH, MAX_LINES, TOO_MANY_LINES } from "./limits.js";
 import { hasStamp, messagesOf } from "./messages.js";
-import { canLeadTo, SCORERS_LABEL } from "./messageText.js";
+import { canLeadTo, SCORERS_LIST } from "./messageText.js";
 import { doubtful, DOUBTS, identityOf, sure } from "./readings.js";
 import { linesOf } from "./text.js";
 
@@ -38,7 +38,7 @@ function keyOf({ kind, homeScore, awayScore, day, time, venue }) {
 /** The fact that has all that several tellings of it have. */
 function joined(facts) {
   const texts = facts.map(({ scorersText }) => scorersText ?? "");
-  const lists = preferring(texts, (text) => SCORERS_LABEL.test(text));
+  const lists = preferring(texts, (text) => SCORERS_LIST.test(text));
   const [scorersText] = lists.sort((one, other) => other.length - one.length);
   return Object.assign({}, ...facts, { scorersText });
 }
@@ -46,8 +46,11 @@ function joined(facts) {
 /** The different facts of some readings. One that names no ground agrees with one that does. */
 function distinctFactsOf(readings) {
   const facts = readings.flatMap((reading) => reading.facts);
-  const venue = facts.find((fact) => fact.venue)?.venue;
-  const tellings = facts.map((fact) => ({ ...fact, venue: fact.venue || venue }));
+  const kickoffOf = ({ fixture, day, time }) => `${fixture.id} ${day} ${time}`;
+  const tellings = groupsOf(facts, kickoffOf).flatMap((alike) => {
+    const venue = alike.find((fact) => fact.venue)?.venue;
+    return alike.map((fact) => ({ ...fact, venue: fact.venue || venue }));
+  });
   return groupsOf(tellings, (fact) => `${fact.fixture.id} ${keyOf(fact)}`).map(joined);
 }
 

@@ -76,6 +76,12 @@ function optionOf(read, { editorId, rosters, proposedIds }) {
   return { fact, ...names, spelling, match, verdict: wasProposed ? "known" : verdict };
 }
 
+/** An option among the matches that were offered, told alike before and after it is stored. */
+function choiceOf({ match, fact }, facts) {
+  const offeredIds = facts.map(({ fixture }) => fixture.id).sort();
+  return [offeredIds, match.id, { ...fact, day: fact?.day ?? match.day }];
+}
+
 function groupOf(doubt, options, editorId) {
   const isAllStored = options.length > 0 && options.every(isKnown);
   if (isAllStored && (!doubt || isAboutWhichMatch(doubt))) return "known";
@@ -97,7 +103,7 @@ export async function itemsOf(context, readings, editorId) {
     const { lines, doubt, facts } = reading;
     const options = facts.map((fact) => {
       const option = optionOf(fact, { editorId, rosters, proposedIds });
-      return { ...option, answerId: answerIdOf(reading, [option.match.id, option.fact]) };
+      return { ...option, answerId: answerIdOf(reading, choiceOf(option, facts)) };
     });
     const texts = [...new Set(lines.map(({ text }) => text))];
     return {
