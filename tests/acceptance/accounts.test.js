@@ -54,7 +54,7 @@ test("a reader stays signed in after a restart", async () => {
   await openTab("Profilo");
 
   await waitFor(() => expect(phone.services.firebase.auth.currentUser?.uid).toBe(reader.id));
-  expect(screen.getByText("Anna Verdi")).toBeOnTheScreen();
+  expect(await screen.findByText("Anna Verdi")).toBeOnTheScreen();
 });
 
 test("signing out offers to sign in again", async () => {

@@ -73,7 +73,7 @@ test("an alert tapped while the app is closed opens its match", async () => {
   await phone.openApp();
 
   expect(await screen.findByRole("tab", { name: "Tabellino" })).toBeOnTheScreen();
-  expect(screen.getByText("4–2")).toBeOnTheScreen();
+  expect(await screen.findByText("4–2")).toBeOnTheScreen();
 });
 
 test("with the real Push, a report's alert starts the app on that report", async () => {

@@ -52,7 +52,7 @@ describe("one competition's calendar", () => {
     await openCalendar();
 
     expect(await findRow(/^Erta – Aurora/)).toHaveTextContent(/^Recupero.*11:00$/);
-    expect(screen.getByRole("heading", { name: "13ª giornata" })).toBeOnTheScreen();
+    expect(await screen.findByRole("heading", { name: "13ª giornata" })).toBeOnTheScreen();
   });
 
   test("marks a match whose report is published", async () => {

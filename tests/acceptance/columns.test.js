@@ -54,7 +54,7 @@ test("a signed-out reader opens a Gemme entry, and its player from there", async
   await tap("Mario Bianchi");
 
   expect(await screen.findByText("La scheda è per gli abbonati")).toBeOnTheScreen();
-  expect(screen.getByText("Mario Bianchi")).toBeOnTheScreen();
+  expect(await screen.findByText("Mario Bianchi")).toBeOnTheScreen();
 });
 
 test("the sixth player is shown as the +1", async () => {
@@ -71,7 +71,7 @@ test("a player's name in the text opens their profile", async () => {
   await tap("Mario Verdi", "link");
 
   expect(await screen.findByText("La scheda è per gli abbonati")).toBeOnTheScreen();
-  expect(screen.getByText("Mario Verdi")).toBeOnTheScreen();
+  expect(await screen.findByText("Mario Verdi")).toBeOnTheScreen();
 });
 
 test("sharing gives the title, where it is filed, and its link", async () => {
@@ -95,7 +95,7 @@ test("an entry that was listed can be read with no signal", async () => {
   await tap(TOP.title);
 
   expect(await screen.findByRole("heading", { name: TOP.title })).toBeOnTheScreen();
-  expect(screen.getByText("Brilla Mario Verdi.")).toBeOnTheScreen();
+  expect(await screen.findByText("Brilla Mario Verdi.")).toBeOnTheScreen();
 });
 
 test("an editor deletes an entry", async () => {

@@ -111,7 +111,7 @@ test("taps whose replies were lost are sent again after a restart, and stored on
   await tapGoalAt(game.home, 12);
   await tapEach("1 Rossi", `Gol ${game.home}`, "2 Neri", /^Annulla Gol/, "Fine 1° tempo");
   await waitFor(async () => expect((await game.readMatch()).status).toBe("halftime"));
-  expect(screen.getByText("6 da inviare")).toBeOnTheScreen();
+  expect(await screen.findByText("6 da inviare")).toBeOnTheScreen();
 
   await phone.killApp();
   await phone.setSignal("good");
@@ -135,7 +135,7 @@ test("a match that was only listed can be covered with no signal", async () => {
 
   await tapEach("Apri la console", "Calcio d'inizio", `Gol ${game.home}`);
 
-  expect(screen.getByText(/^La rosa arriva appena c'è segnale/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^La rosa arriva appena c'è segnale/)).toBeOnTheScreen();
   await tap("Lo indico dopo");
   await phone.setSignal("good");
   await untilAllIsSent();
@@ -151,7 +151,7 @@ describe("with no signal", () => {
   test("a goal shows in the Console at once", async () => {
     await tapEach(`Gol ${game.home}`, "Lo indico dopo");
 
-    expect(screen.getByText("1–0")).toBeOnTheScreen();
+    expect(await screen.findByText("1–0")).toBeOnTheScreen();
   });
 
   test("a goal outlasts a restart, and is sent when the signal returns", async () => {

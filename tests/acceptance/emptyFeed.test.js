@@ -36,8 +36,8 @@ test("one search finds competitions, teams and players by the start of a word", 
   await search(club.name.slice(0, 6).toUpperCase());
 
   expect(await screen.findByText(`Coppa ${club.name}`)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: `Segui ${club.name}` })).toBeOnTheScreen();
-  expect(screen.getByText(`Mario D'${club.name}`)).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: `Segui ${club.name}` })).toBeOnTheScreen();
+  expect(await screen.findByText(`Mario D'${club.name}`)).toBeOnTheScreen();
 });
 
 test("a hidden player is not found", async () => {

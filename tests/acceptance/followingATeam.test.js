@@ -138,8 +138,8 @@ test("followed items open under the offline banner after a restart with no signa
   await phone.restartApp();
 
   expect(await screen.findByRole("button", resultCard)).toBeOnTheScreen();
-  expect(screen.getByRole("button", club.nextMatchRow)).toBeOnTheScreen();
-  expect(screen.getByText("Sei offline · dati aggiornati poco fa")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", club.nextMatchRow)).toBeOnTheScreen();
+  expect(await screen.findByText("Sei offline · dati aggiornati poco fa")).toBeOnTheScreen();
 });
 
 test("offline, follows are read-only", async () => {

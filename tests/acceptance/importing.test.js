@@ -48,7 +48,7 @@ test("a wrong row is named, and nothing can be imported", async () => {
   await pickCalendar([`1;31/02/2027;${CLUB};Borgo`]);
 
   expect(await screen.findByText(/questa data non esiste/)).toBeOnTheScreen();
-  expect(screen.getByText("Riga 2")).toBeOnTheScreen();
+  expect(await screen.findByText("Riga 2")).toBeOnTheScreen();
   expect(screen.queryByText(/^Importa \d/)).toBeNull();
 });
 

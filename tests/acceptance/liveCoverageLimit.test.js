@@ -11,7 +11,7 @@ test("a match with no live coverage cannot be started, on the phone or on the se
   await openFromEditorTab(game, "Console diretta");
   await tap("Calcio d'inizio");
 
-  expect(screen.getByText(REFUSAL)).toBeOnTheScreen();
+  expect(await screen.findByText(REFUSAL)).toBeOnTheScreen();
   await expect(game.send({ type: "start" })).rejects.toThrow(REFUSAL);
   expect(await game.readMatch()).toMatchObject({ status: "scheduled", homeScore: null });
 });

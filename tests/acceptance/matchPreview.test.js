@@ -64,7 +64,7 @@ test("anyone sees position, form and the meetings of every season, but not «L'a
   await aPhone({ link });
 
   expect(await screen.findByText("1ª · 9 punti")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Ultime partite: vinta, vinta, vinta")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Ultime partite: vinta, vinta, vinta")).toBeOnTheScreen();
   expect(
     await screen.findByLabelText("Borgo – Aurora 4–2, 18 ott 2020 · Promozione"),
   ).toBeOnTheScreen();
@@ -82,9 +82,11 @@ test("a subscriber gets the eleven without the banned, and only figures that res
 
   expect(await screen.findByLabelText("Riserva, Centrocampista")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Espulso, Centrocampista")).toBeNull();
-  expect(screen.getByText("Rigorista: Bomber")).toBeOnTheScreen();
+  expect(await screen.findByText("Rigorista: Bomber")).toBeOnTheScreen();
   expect(screen.getAllByText("Su 3 partite con i minuti dei gol.")).toHaveLength(2);
   expect(
-    screen.getByText(/non mostriamo: risultati in trasferta, partite in cui va sotto, cambi/),
+    await screen.findByText(
+      /non mostriamo: risultati in trasferta, partite in cui va sotto, cambi/,
+    ),
   ).toBeOnTheScreen();
 });

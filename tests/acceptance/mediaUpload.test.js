@@ -40,9 +40,9 @@ test("a file that is not a picture is named, and the others go on sale", async (
   await confirmConsentAndTap("Carica foto");
 
   await screen.findByRole("checkbox", { name: "Foto 2" });
-  expect(screen.getByText("Caricati 2 di 3")).toBeOnTheScreen();
-  expect(screen.getByText("distinta.jpg")).toBeOnTheScreen();
-  expect(screen.getByText("Il file non è una foto JPEG, PNG o WebP.")).toBeOnTheScreen();
+  expect(await screen.findByText("Caricati 2 di 3")).toBeOnTheScreen();
+  expect(await screen.findByText("distinta.jpg")).toBeOnTheScreen();
+  expect(await screen.findByText("Il file non è una foto JPEG, PNG o WebP.")).toBeOnTheScreen();
 });
 
 test("a file that fails after its screen was left is shown in Redazione", async () => {

@@ -77,7 +77,7 @@ test("a match moved to another competition keeps only the teams that play there"
 
   await screen.findByText("Trofeo di Natale · 2026/27");
   expect(await screen.findByText("Scegli la squadra")).toBeOnTheScreen();
-  expect(screen.getByText("Aurora")).toBeOnTheScreen();
+  expect(await screen.findByText("Aurora")).toBeOnTheScreen();
 });
 
 test("a save whose reply is lost keeps what was typed, and saving again makes one player", async () => {

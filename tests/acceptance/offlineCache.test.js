@@ -65,8 +65,8 @@ describe("in airplane mode", () => {
     await phone.setSignal("none");
     await openTab("Calendario");
 
-    expect(screen.getByLabelText(ROW)).toBeOnTheScreen();
-    expect(screen.getByText(/^Sei offline/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Sei offline/)).toBeOnTheScreen();
   });
 
   test("purchase buttons are disabled", async () => {
@@ -85,7 +85,7 @@ describe("in airplane mode", () => {
     await reopenCalendar(phone, { signal: "none", alter: savedTenMinutesAgo });
 
     expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
-    expect(screen.getByText("Sei offline · dati aggiornati 10 minuti fa")).toBeOnTheScreen();
+    expect(await screen.findByText("Sei offline · dati aggiornati 10 minuti fa")).toBeOnTheScreen();
   });
 
   test("after a restart, a match that was only listed opens with its score", async () => {
@@ -94,7 +94,7 @@ describe("in airplane mode", () => {
     await tap(ROW);
 
     expect(await screen.findByRole("tab", { name: "Eventi" })).toBeOnTheScreen();
-    expect(screen.getByText("2–1")).toBeOnTheScreen();
+    expect(await screen.findByText("2–1")).toBeOnTheScreen();
   });
 
   test("a match opened earlier is never behind the list that leads to it", async () => {
@@ -133,7 +133,7 @@ describe("on a connection that is up but dead", () => {
     await send(editor, ownLeague.matchId, aResult(2, 2));
 
     await screen.findByText(/^Sei offline/);
-    expect(screen.getByLabelText(ROW)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(ROW)).toBeOnTheScreen();
 
     await phone.setSignal("good");
     expect(await screen.findByLabelText("Aurora 2–2 Borgo, Finale")).toBeOnTheScreen();

@@ -44,7 +44,9 @@ test("the usual play-off is added in one form, and fills itself up to its final"
     await screen.findByLabelText("Finale: Borgo contro Dora, Data da definire"),
   ).toBeOnTheScreen();
   await tap("Semifinali", "radio");
-  expect(screen.getByText("Passa Borgo senza giocare: 9 punti di distacco")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Passa Borgo senza giocare: 9 punti di distacco"),
+  ).toBeOnTheScreen();
 });
 
 describe("a play-off is added only once", () => {
@@ -104,7 +106,7 @@ test("a cup is drawn with one tap a team: a group of three, whose winner meets a
   await tap("Gestione", "tab");
   await tap("Vedi come i lettori");
   await tap("Finale", "radio");
-  expect(screen.getByLabelText(/^Finale: Dora contro 1ª Girone A/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Finale: Dora contro 1ª Girone A/)).toBeOnTheScreen();
   expect(await cup.readFixtures()).toEqual(["Colle–Aurora", "Aurora–Borgo", "Borgo–Colle"]);
 });
 

@@ -62,16 +62,16 @@ test("a goal, a penalty and 70+90 minutes show as 2 goals, 1 penalty and 160 min
   await openStriker(subscriber);
 
   expect(await screen.findByLabelText("Gol: 2")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Rigori: 1")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Minuti: 160")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Rigori: 1")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Minuti: 160")).toBeOnTheScreen();
 });
 
 test("a reader sees the name and can follow, but gets no figure or strength", async () => {
   await openStriker();
 
   expect(await screen.findByText("La scheda è per gli abbonati")).toBeOnTheScreen();
-  expect(screen.getByText("Mario Rossi")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /^Segui/ })).toBeOnTheScreen();
+  expect(await screen.findByText("Mario Rossi")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /^Segui/ })).toBeOnTheScreen();
   expect(screen.queryByText(/160|2001|Dribbling/)).toBeNull();
 });
 
@@ -82,8 +82,8 @@ test("a season of results alone shows its goals, and minutes as unknown", async 
   await tap("2025/26", "radio");
 
   expect(await screen.findByLabelText("Gol: 3")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Minuti: —")).toBeOnTheScreen();
-  expect(screen.getByText(/1 partita senza formazione/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Minuti: —")).toBeOnTheScreen();
+  expect(await screen.findByText(/1 partita senza formazione/)).toBeOnTheScreen();
 });
 
 test("the career has a row for each season and team, and a total", async () => {
@@ -92,8 +92,8 @@ test("the career has a row for each season and team, and a total", async () => {
   await tap("Carriera", "tab");
 
   expect(await screen.findByLabelText(/^2026\/27, Aurora: Presenze 2, Gol 2,/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^2025\/26, Colle: Presenze —, Gol 3,/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Carriera: Presenze 2, Gol 5,/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^2025\/26, Colle: Presenze —, Gol 3,/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Carriera: Presenze 2, Gol 5,/)).toBeOnTheScreen();
 });
 
 test("a past season's table opens the team's page on that season", async () => {
@@ -106,7 +106,7 @@ test("a past season's table opens the team's page on that season", async () => {
   expect(
     await screen.findByRole("button", { name: "Competizione e stagione: 2025/26" }),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText("Punti: 3")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Punti: 3")).toBeOnTheScreen();
 });
 
 test("a past season's scorer opens on that season", async () => {
@@ -151,7 +151,7 @@ test("a team-mate is compared side by side and on the radar", async () => {
 
   expect(await screen.findByLabelText("Minuti: 160 contro 20")).toBeOnTheScreen();
   expect(
-    screen.getByRole("img", { name: /^Radar\. Mario Rossi: Gol ogni 90' 1,13/ }),
+    await screen.findByRole("img", { name: /^Radar\. Mario Rossi: Gol ogni 90' 1,13/ }),
   ).toBeOnTheScreen();
 });
 

@@ -36,7 +36,7 @@ test("the preview shows what was typed as an article", async () => {
 
   await tap("Anteprima", "tab");
 
-  expect(screen.getByRole("heading", { name: "Basta un gol" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Basta un gol" })).toBeOnTheScreen();
 });
 
 test("a published report is read on its match", async () => {
@@ -48,7 +48,7 @@ test("a published report is read on its match", async () => {
   await tap("Cronaca", "tab");
 
   expect(await screen.findByText("Dal telefono.")).toBeOnTheScreen();
-  expect(screen.getByText("Ha vinto il pressing.")).toBeOnTheScreen();
+  expect(await screen.findByText("Ha vinto il pressing.")).toBeOnTheScreen();
 });
 
 test("typed text comes back after the app is killed", async () => {
@@ -138,7 +138,7 @@ describe("saving over a newer version says so, and the writer", () => {
     await tap("Scarta la mia");
 
     await waitFor(() => expect(screen.getByLabelText("Testo")).toHaveDisplayValue("Dal tablet."));
-    expect(screen.getByText(SAVED_DRAFT)).toBeOnTheScreen();
+    expect(await screen.findByText(SAVED_DRAFT)).toBeOnTheScreen();
   });
 });
 

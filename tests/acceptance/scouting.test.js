@@ -65,7 +65,7 @@ describe("the region's lists", () => {
     await openProvince();
 
     await expectRows(BOMBER, PRODIGY);
-    expect(screen.getByText("Under 15 · Girone C")).toBeOnTheScreen();
+    expect(await screen.findByText("Under 15 · Girone C")).toBeOnTheScreen();
   });
 
   test("a birth year keeps only those born in it", async () => {
@@ -83,7 +83,7 @@ describe("the region's lists", () => {
     await tap("Sotto età", "checkbox");
 
     await expectRows(PRODIGY);
-    expect(screen.getByText("Sotto età · 90 min")).toBeOnTheScreen();
+    expect(await screen.findByText("Sotto età · 90 min")).toBeOnTheScreen();
   });
 
   test("two ticked rows are compared", async () => {
@@ -94,7 +94,7 @@ describe("the region's lists", () => {
     await tap("Confronta");
 
     expect(await screen.findByLabelText(`Cambia ${BOMBER}`)).toBeOnTheScreen();
-    expect(screen.getByLabelText(`Cambia ${PRODIGY}`)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(`Cambia ${PRODIGY}`)).toBeOnTheScreen();
   });
 
   test("from Competizioni a free reader finds the leaderboards locked and the scorers open", async () => {

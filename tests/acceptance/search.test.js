@@ -27,7 +27,7 @@ test("a parent finds a side by its club and its birth year", async () => {
   await searchFromHome(`ASD ${name} ${firstYearOf(seasonOf(Date.now())) - 14}`);
 
   await screen.findByRole("button", { name: `Segui ${name}` });
-  expect(screen.getByText("Under 15")).toBeOnTheScreen();
+  expect(await screen.findByText("Under 15")).toBeOnTheScreen();
 });
 
 describe("a club that a signed-out reader finds", () => {

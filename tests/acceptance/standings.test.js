@@ -131,13 +131,17 @@ describe("after Aurora 4–0 Borgo, a decision of the sporting judge", () => {
     }));
 
     await expectRanking("1° Aurora, 2 punti", "2° Colle, 0 punti", "3° Borgo, 0 punti");
-    expect(screen.getByText("* Aurora: 1 punto di penalizzazione (Ritardo).")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("* Aurora: 1 punto di penalizzazione (Ritardo)."),
+    ).toBeOnTheScreen();
   });
 
   test("to withdraw the loser takes the win away, and is noted under the table", async () => {
     await openTableWith(({ Borgo }) => ({ exclusions: [{ teamId: Borgo, reason: "withdrawn" }] }));
 
     await expectRanking("1° Aurora, 0 punti", "2° Colle, 0 punti");
-    expect(screen.getByText("Borgo: ritirata, le sue partite non contano.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Borgo: ritirata, le sue partite non contano."),
+    ).toBeOnTheScreen();
   });
 });

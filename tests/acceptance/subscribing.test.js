@@ -40,7 +40,7 @@ test("the Profile shows the plan that was chosen, and where to manage it", async
   await tap(SUBSCRIBE);
 
   expect(await screen.findByText("Abbonamento annuale")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Gestisci nello store" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Gestisci nello store" })).toBeOnTheScreen();
 });
 
 test("a failed payment says so, and can be tried again", async () => {

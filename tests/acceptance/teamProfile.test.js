@@ -43,7 +43,7 @@ test("a team's page opens on its points and its position by matchday", async () 
 
   expect(await screen.findByLabelText("Punti: 4")).toBeOnTheScreen();
   expect(
-    screen.getByRole("img", { name: "Posizione in classifica. 2 dati, tutti uguali a 1ª." }),
+    await screen.findByRole("img", { name: "Posizione in classifica. 2 dati, tutti uguali a 1ª." }),
   ).toBeOnTheScreen();
 });
 
@@ -54,7 +54,9 @@ test("the goal bands say how many goals have no minute", async () => {
 
   expect(await screen.findByRole("img", { name: /^Fatti: .* 1 \(31–45\+\)/ })).toBeOnTheScreen();
   expect(
-    screen.getByText("Fuori dal grafico: 2 gol fatti senza minuto, 2 gol subiti senza minuto."),
+    await screen.findByText(
+      "Fuori dal grafico: 2 gol fatti senza minuto, 2 gol subiti senza minuto.",
+    ),
   ).toBeOnTheScreen();
 });
 
@@ -64,7 +66,7 @@ test("the matches tell a recovery, and a kick-off with no time yet", async () =>
   await tap("Partite", "tab");
 
   expect(await screen.findByText(/Recupero 1ª giornata/)).toBeOnTheScreen();
-  expect(screen.getByText("Orario da definire")).toBeOnTheScreen();
+  expect(await screen.findByText("Orario da definire")).toBeOnTheScreen();
 });
 
 test("a result leads to its box score, with changes, minutes and referee", async () => {
@@ -77,9 +79,9 @@ test("a result leads to its box score, with changes, minutes and referee", async
     await screen.findByLabelText("Mario Rossi, numero 1, 45+2' Gol, 60' esce, 60 minuti"),
   ).toBeOnTheScreen();
   expect(
-    screen.getByLabelText("Luca Verdi, numero 2, 60' per Mario Rossi, 30 minuti"),
+    await screen.findByLabelText("Luca Verdi, numero 2, 60' per Mario Rossi, 30 minuti"),
   ).toBeOnTheScreen();
-  expect(screen.getByText("Neri di Lodi")).toBeOnTheScreen();
+  expect(await screen.findByText("Neri di Lodi")).toBeOnTheScreen();
 });
 
 test("without a subscription the figures are locked", async () => {
