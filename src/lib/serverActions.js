@@ -128,12 +128,23 @@ export function timeoutOf(action) {
   return isDeskChange ? 2 * MINUTE : LONG_TIMEOUTS[action];
 }
 
+// A read that is under way may have missed a change, and its reply would count as fresh. One that
+// fails or is started anew gives no such reply.
+function refreshAfterReply(queryClient, { promise, queryKey }) {
+  promise.then(
+    () => queryClient.invalidateQueries({ queryKey, exact: true }),
+    () => {},
+  );
+}
+
 /**
  * Marks some kinds of data as out of date: the screen in front reads them again now, and the others
  * when they come back. `filters` are those of React Query's `invalidateQueries`.
  */
 export function refreshTagged(queryClient, tags, filters) {
   const predicate = ({ queryKey }) => tagsOf(queryKey).some((tag) => tags.includes(tag));
+  const underWay = queryClient.getQueryCache().findAll({ predicate, fetchStatus: "fetching" });
+  for (const query of underWay) refreshAfterReply(queryClient, query);
   queryClient.invalidateQueries({ ...filters, predicate });
 }
 

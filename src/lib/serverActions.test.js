@@ -54,6 +54,17 @@ test("a read refreshes nothing, not even itself", () => {
   expect(isRefreshedAfter("stats.getBoxScore", key)).toBe(false);
 });
 
+test("a reply that was on its way during a change does not count as fresh", async () => {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const queryKey = userKeyOf("anna", "matches.getWeekend");
+  const reading = queryClient.query({ queryKey, queryFn: async () => [] });
+
+  refreshAfter(queryClient, "matches.applyCommands", { refetchType: "none" });
+  await reading;
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+});
+
 test("a saved query that the app no longer has is passed over", () => {
   expect(isRefreshedAfter("newsroom.saveTeam", ["referees"])).toBe(false);
 });
