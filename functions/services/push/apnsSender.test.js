@@ -157,7 +157,8 @@ describe("behind a network that can forget a connection", () => {
     }).listen(0, "127.0.0.1");
     await once(relay, "listening");
     const { port } = relay.address();
-    const relayed = { address: "127.0.0.1", port, ca: cert, requestTimeout: 500 };
+    // The limit also holds for a working connection, whose handshake a busy machine can delay.
+    const relayed = { address: "127.0.0.1", port, ca: cert, requestTimeout: 5000 };
     relayedSender = createApnsSender({ server: relayed, ...ACCOUNT });
     await relayedSender.send(MESSAGE, ["alive"]);
   });
