@@ -6,6 +6,7 @@ import { addDays, dayOf, kickoffOf, seasonOf } from "../../functions/domain/time
 import { readQuery } from "../../functions/lib/documents.js";
 import { refreshLeaderboards } from "../../functions/storage/leaderboards/refresh.js";
 import { aClubResult, asCorrespondent } from "../support/correspondents.js";
+import { inItalian } from "../support/dates.js";
 import { anEmptyBackend } from "../support/emptyBackend.js";
 import { edit } from "../support/forms.js";
 import { anImporter } from "../support/importing.js";
@@ -25,7 +26,6 @@ const NICKNAME = "Bomber";
 const TODAY = dayOf(Date.now());
 
 const dayOfMatchday = (matchday) => addDays(TODAY, 7 * (matchday - 6) - 1);
-const inItalian = (day) => day.split("-").reverse().join("/");
 
 let backend, desk, subscriber, league, cupId;
 

@@ -1,7 +1,8 @@
 import { readStandings } from "../../dev/readStandings.js";
 import { addDays, dayOf } from "../../functions/domain/time.js";
+import { inItalian } from "../support/dates.js";
 import { edit } from "../support/forms.js";
-import { acceptItem, inItalian, readItems } from "../support/inbox.js";
+import { acceptItem, readItems } from "../support/inbox.js";
 import { aCurrentLeague, aPlayer, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
 

@@ -1,5 +1,6 @@
 import { addDays, dayOf } from "../../functions/domain/time.js";
-import { acceptItem, inItalian, readItems } from "../support/inbox.js";
+import { inItalian } from "../support/dates.js";
+import { acceptItem, readItems } from "../support/inbox.js";
 import { aCurrentLeague, aResult, send } from "../support/league.js";
 import { aServer } from "../support/server.js";
 

@@ -1,13 +1,13 @@
 import { DAY, MINUTE } from "../../functions/domain/time.js";
 import { announceLeftMoves } from "../../functions/storage/moveNotes.js";
 import { aMatchDay } from "../support/alerts.js";
+import { inItalian } from "../support/dates.js";
 import { kickoffIn } from "../support/follows.js";
 import { edit } from "../support/forms.js";
 import { anImporter } from "../support/importing.js";
 import { create, randomId, send } from "../support/league.js";
 
 const dayIn = (days) => kickoffIn(days * DAY).day;
-const inItalian = (day) => day.split("-").reverse().join("/");
 
 /** Aurora hosts Colle in three days at 10:30, and Borgo in ten. */
 async function twoFixtures() {

@@ -1,4 +1,5 @@
 import { addDays, dayOf } from "../../functions/domain/time.js";
+import { inItalian } from "./dates.js";
 import { aCurrentLeague, anEvent, aPlayer, create } from "./league.js";
 import { playThrough } from "./playedMatches.js";
 
@@ -26,11 +27,7 @@ export async function aSendingOff(editor, teamNames = ["Aurora", "Borgo"]) {
     kind: "matches",
     matches: 2,
   };
-  const heading = [
-    "GIUDICE SPORTIVO",
-    "ECCELLENZA",
-    `GARE DEL ${days[0].split("-").reverse().join("/")}`,
-  ];
+  const heading = ["GIUDICE SPORTIVO", "ECCELLENZA", `GARE DEL ${inItalian(days[0])}`];
   return {
     competitionId: league.id,
     teams: league.teams,

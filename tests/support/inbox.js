@@ -1,7 +1,5 @@
 import { randomId } from "./league.js";
 
-export const inItalian = (day) => day.split("-").reverse().join("/");
-
 export async function readItems(editor, text) {
   return (await editor.call("inbox.read", { source: { text } })).items;
 }

@@ -46,8 +46,8 @@ function joined(facts) {
 /** The different facts of some readings. One that names no ground agrees with one that does. */
 function distinctFactsOf(readings) {
   const facts = readings.flatMap((reading) => reading.facts);
-  const kickoffOf = ({ fixture, day, time }) => `${fixture.id} ${day} ${time}`;
-  const tellings = groupsOf(facts, kickoffOf).flatMap((alike) => {
+  const kickoffKeyOf = ({ fixture, day, time }) => `${fixture.id} ${day} ${time}`;
+  const tellings = groupsOf(facts, kickoffKeyOf).flatMap((alike) => {
     const venue = alike.find((fact) => fact.venue)?.venue;
     return alike.map((fact) => ({ ...fact, venue: fact.venue || venue }));
   });

@@ -1,5 +1,6 @@
 import { createRandom } from "../../../dev/demo/random.js";
 import { doubleRoundRobin } from "../../../dev/demo/roundRobin.js";
+import { inItalian } from "../../../tests/support/dates.js";
 import { proposalsFor } from "../../../tests/support/notices.js";
 import { addDays } from "../time.js";
 
@@ -26,7 +27,6 @@ const LEAGUES = [
 const TEAMS_IN_GIRONE = 16;
 const MATCHDAY = 17;
 const dayOfMatchday = (matchday) => addDays("2026-09-06", 7 * matchday);
-const inItalian = (day) => day.split("-").reverse().join("/");
 
 /** Sixteen gironi whose clubs share words, end in numbers, hold a dash and field second teams. */
 function aRegion(random) {
