@@ -195,6 +195,19 @@ export default defineConfig([
     },
   },
   {
+    files: ["src/**"],
+    ignores: ["src/lib/refreshQueries.js"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          property: "invalidateQueries",
+          message: "Use refreshQueries, which does not trust a read that was already under way.",
+        },
+      ],
+    },
+  },
+  {
     // These hold no React, whose rules take most of the time.
     files: ["{bench,functions,scripts}/**", "tests/{functions,rules}/**"],
     rules: Object.fromEntries(REACT_RULES.map((name) => [name, "off"])),

@@ -3,6 +3,7 @@ import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/r
 import { SECOND } from "../../functions/domain/time.js";
 import { pageOf, readFromServer } from "../lib/firestore.js";
 import { refetchEvery } from "../lib/queryClient.js";
+import { refreshQueries } from "../lib/refreshQueries.js";
 import { useListeners } from "./useListeners.js";
 import { useServices } from "./useServices.js";
 
@@ -30,7 +31,7 @@ export function watchOf(queryClient, source) {
     key: source.key,
     target: source.target,
     onData: (data) => queryClient.setQueryData(source.key, data),
-    onError: () => queryClient.invalidateQueries({ queryKey: source.key }),
+    onError: () => refreshQueries(queryClient, { queryKey: source.key }),
   };
 }
 
@@ -74,7 +75,7 @@ export function usePagedQuery(source, { enabled = true, ...options } = {}) {
 }
 
 function pageWatchOf(queryClient, source, cursor) {
-  const readAgain = () => queryClient.invalidateQueries({ queryKey: source.key });
+  const readAgain = () => refreshQueries(queryClient, { queryKey: source.key });
 
   function onData(page) {
     const stored = queryClient.getQueryData(source.key);

@@ -2,6 +2,7 @@ import { INBOX_SECONDS } from "../../functions/domain/notices/limits.js";
 import { IMPORT_SECONDS } from "../../functions/domain/spreadsheets/limits.js";
 import { MINUTE, SECOND } from "../../functions/domain/time.js";
 import { tagsOf } from "./queryKeys.js";
+import { refreshQueries } from "./refreshQueries.js";
 
 /** The kinds of data that each action changes. An action that is read as a query is in queryKeys.js. */
 export const ACTION_TAGS = {
@@ -128,24 +129,10 @@ export function timeoutOf(action) {
   return isDeskChange ? 2 * MINUTE : LONG_TIMEOUTS[action];
 }
 
-// A read that is under way may have missed a change, and its reply would count as fresh. One that
-// fails or is started anew gives no such reply.
-function refreshAfterReply(queryClient, { promise, queryKey }) {
-  promise.then(
-    () => queryClient.invalidateQueries({ queryKey, exact: true }),
-    () => {},
-  );
-}
-
-/**
- * Marks some kinds of data as out of date: the screen in front reads them again now, and the others
- * when they come back. `filters` are those of React Query's `invalidateQueries`.
- */
+/** Refreshes the queries that show some kinds of data. `filters` are those of `refreshQueries`. */
 export function refreshTagged(queryClient, tags, filters) {
   const predicate = ({ queryKey }) => tagsOf(queryKey).some((tag) => tags.includes(tag));
-  const underWay = queryClient.getQueryCache().findAll({ predicate, fetchStatus: "fetching" });
-  for (const query of underWay) refreshAfterReply(queryClient, query);
-  queryClient.invalidateQueries({ ...filters, predicate });
+  refreshQueries(queryClient, { ...filters, predicate });
 }
 
 export function refreshAfter(queryClient, action, filters) {

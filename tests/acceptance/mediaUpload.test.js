@@ -39,8 +39,8 @@ test("a file that is not a picture is named, and the others go on sale", async (
 
   await confirmConsentAndTap("Carica foto");
 
-  await screen.findByRole("checkbox", { name: "Foto 2" });
   expect(await screen.findByText("Caricati 2 di 3")).toBeOnTheScreen();
+  expect(await screen.findByRole("checkbox", { name: "Foto 2" })).toBeOnTheScreen();
   expect(await screen.findByText("distinta.jpg")).toBeOnTheScreen();
   expect(await screen.findByText("Il file non è una foto JPEG, PNG o WebP.")).toBeOnTheScreen();
 });

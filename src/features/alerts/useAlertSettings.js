@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useServices } from "../../hooks/useServices.js";
 import { keyOf } from "../../lib/queryKeys.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { readStoredJson, storeJson } from "../../lib/storedJson.js";
 
 const MUTED_KEY = "alertsMuted";
@@ -24,7 +25,7 @@ export function useAlertSettings() {
 
 function useSettingsChange(mutationFn) {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSettled: () => queryClient.invalidateQueries({ queryKey }) });
+  return useMutation({ mutationFn, onSettled: () => refreshQueries(queryClient, { queryKey }) });
 }
 
 export function useAskPermission() {

@@ -2,6 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useServices } from "../../hooks/useServices.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { buyProduct, restorePurchases } from "./purchases.js";
 import { PENDING_KEY } from "./usePendingPayments.js";
@@ -11,9 +12,9 @@ function useReadAgain() {
   const queryClient = useQueryClient();
   return function readAgain() {
     refreshAfter(queryClient, "billing.confirmPurchase");
-    queryClient.invalidateQueries({ queryKey: UNFINISHED_KEY });
+    refreshQueries(queryClient, { queryKey: UNFINISHED_KEY });
     // Waited for, so that no screen offers again what has just been left pending.
-    return queryClient.invalidateQueries({ queryKey: PENDING_KEY });
+    return refreshQueries(queryClient, { queryKey: PENDING_KEY });
   };
 }
 

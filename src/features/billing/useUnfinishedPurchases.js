@@ -6,6 +6,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
 import { refetchEvery } from "../../lib/queryClient.js";
 import { keyOf } from "../../lib/queryKeys.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { confirmUnfinished } from "./purchases.js";
 import { PENDING_KEY } from "./usePendingPayments.js";
@@ -30,7 +31,7 @@ export function useUnfinishedPurchases() {
       toast(result.isAnyCredited ? CREDITED : "Pagamento confermato.");
       refreshAfter(queryClient, "billing.confirmPurchase");
     }
-    queryClient.invalidateQueries({ queryKey: PENDING_KEY });
+    refreshQueries(queryClient, { queryKey: PENDING_KEY });
     return result;
   }
 
@@ -42,7 +43,7 @@ export function useUnfinishedPurchases() {
   });
 
   useEffect(() => {
-    const checkAgain = () => queryClient.invalidateQueries({ queryKey: UNFINISHED_KEY });
+    const checkAgain = () => refreshQueries(queryClient, { queryKey: UNFINISHED_KEY });
     return services.billing.onTransaction(checkAgain);
   }, [services, queryClient]);
 }

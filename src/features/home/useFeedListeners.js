@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useListeners } from "../../hooks/useListeners.js";
 import { pageOf } from "../../lib/firestore.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { changesFirstPage } from "./merging.js";
 import { feedSources } from "./queries.js";
 
@@ -13,7 +14,7 @@ export function useFeedListeners(userId, topics) {
   const queryClient = useQueryClient();
 
   function watchOf(source) {
-    const readAgain = () => queryClient.invalidateQueries({ queryKey: source.key });
+    const readAgain = () => refreshQueries(queryClient, { queryKey: source.key });
 
     function onData(items) {
       const firstPage = queryClient.getQueryData(source.key)?.pages[0].items;

@@ -7,6 +7,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
 import { useToday } from "../../hooks/useNow.js";
 import { joinQueries } from "../../lib/joinQueries.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { mergeMatches, withTeamsFirst } from "./merging.js";
 import {
   liveOfCompetitionsSources,
@@ -27,7 +28,7 @@ function useNewsOfEndedMatches(userId, liveMatches) {
     const isStillLive = ({ id }) => liveMatches.some((match) => match.id === id);
     const hasOneEnded = !wereLive.current.every(isStillLive);
     wereLive.current = liveMatches;
-    if (hasOneEnded) queryClient.invalidateQueries({ queryKey: newsKey(userId) });
+    if (hasOneEnded) refreshQueries(queryClient, { queryKey: newsKey(userId) });
   }, [queryClient, userId, liveMatches]);
 }
 

@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useServices } from "../../hooks/useServices.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { newsKey } from "./queries.js";
 
 export function useRefreshNewsOnAlert() {
@@ -12,7 +13,7 @@ export function useRefreshNewsOnAlert() {
   useEffect(() => {
     return push.onMessage(({ kind }) => {
       const isInFeed = kind === "final" || kind === "report";
-      if (isInFeed) queryClient.invalidateQueries({ queryKey: newsKey(userId) });
+      if (isInFeed) refreshQueries(queryClient, { queryKey: newsKey(userId) });
     });
   }, [push, queryClient, userId]);
 }

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useCall } from "../../hooks/useServer.js";
 import { useServices } from "../../hooks/useServices.js";
 import { keyOf } from "../../lib/queryKeys.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { ensureUserId } from "../account/ensureUser.js";
 import { usePurchase } from "../billing/usePurchase.js";
 
@@ -31,7 +32,7 @@ export function useBuyMedia(matchId) {
     mutationFn: (choice) => (choice.creditId ? spendCredit(choice) : pay(choice)),
     onSettled(outcome, error) {
       const mayBeOffSale = error || outcome === "credited";
-      if (mayBeOffSale) queryClient.invalidateQueries({ queryKey: keyOf("media", matchId) });
+      if (mayBeOffSale) refreshQueries(queryClient, { queryKey: keyOf("media", matchId) });
     },
   });
 }

@@ -7,6 +7,7 @@ import { useServices } from "../../hooks/useServices.js";
 import { UnsentContext } from "../../hooks/useUnsent.js";
 import { callServer } from "../../lib/callServer.js";
 import { userKeyOf } from "../../lib/queryKeys.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { createOutbox } from "./outbox.js";
 import { storeMatchStates } from "./outboxStorage.js";
@@ -24,12 +25,12 @@ function useOutboxOf(userId) {
     function onSent([{ newPlayer }]) {
       if (newPlayer) refreshAfter(queryClient, "newsroom.addPlayerAtPitch");
       else refreshAfter(queryClient, "matches.applyCommands", { refetchType: "none" });
-      queryClient.invalidateQueries({ queryKey: userKeyOf(userId, "editorMatches") });
+      refreshQueries(queryClient, { queryKey: userKeyOf(userId, "editorMatches") });
     }
 
     // The phone had accepted the entry, so its copy of the match is out of date.
     function readAgain(matchId) {
-      queryClient.invalidateQueries({
+      refreshQueries(queryClient, {
         queryKey: userKeyOf(userId, "matches.getRecord", { matchId }),
       });
     }

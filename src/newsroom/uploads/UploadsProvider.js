@@ -7,6 +7,7 @@ import { useIsAppInFront, useIsOffline } from "../../hooks/useConnection.js";
 import { useServices } from "../../hooks/useServices.js";
 import { callServer } from "../../lib/callServer.js";
 import { keyOf } from "../../lib/queryKeys.js";
+import { refreshQueries } from "../../lib/refreshQueries.js";
 import { sendFile } from "./sendFile.js";
 import { createUploadQueue } from "./uploadQueue.js";
 import { failuresLabelOf, hasFailed, isUnderWay } from "./uploadStatus.js";
@@ -28,7 +29,7 @@ function useQueueOf(userId) {
       // If this is lost, the server's nightly sweep does the same.
       abandon: ({ id }) => call("media.cancelUpload", { id }).catch(() => {}),
       onIdle(uploads) {
-        queryClient.invalidateQueries({ queryKey: keyOf("media") });
+        refreshQueries(queryClient, { queryKey: keyOf("media") });
         const failure = uploads.find(hasFailed);
         if (failure) toast(`${failure.matchTitle}: ${failuresLabelOf(uploads)}.`, "error");
       },
