@@ -1,5 +1,6 @@
 import { QueryClientProvider, timeoutManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { SECOND } from "../../functions/domain/time.js";
 import { aUniqueWord } from "../support/backend.js";
 import { aLeague, anEvent, send } from "../support/league.js";
@@ -66,7 +67,9 @@ test("Live keeps its rows while a match of another week kicks off", async () => 
   const [name, otherName] = [aFirstLeagueName(), aFirstLeagueName()];
   const game = await aGameToday({ name });
   const other = await aLeague(game.editor, { name: otherName, season: "2025/26" });
-  const otherId = await other.aMatch();
+  // This file runs on both presets at once, and the week must be new to each phone.
+  const day = Platform.select({ ios: "2025-10-18", android: "2025-10-25" });
+  const otherId = await other.aMatch("Aurora", "Borgo", { day });
   await game.send({ type: "start" });
   await aPhone();
   await openLiveOf(name);

@@ -6,13 +6,14 @@ import { aCurrentLeague, aLineup, anEvent, aPlayer, aResult, send } from "../sup
 import { aPhone, tap } from "../support/phone.js";
 import { playThrough } from "../support/playedMatches.js";
 
-let subscriber, teamId;
+let subscriber, teamId, season;
 
 beforeAll(async () => {
   const editor = await backend.anEditor();
   subscriber = await backend.aSubscriber();
   const league = await aCurrentLeague(editor);
   teamId = league.teams.Aurora;
+  season = league.fields.season;
   const rossi = await aPlayer(editor, teamId);
   const verdi = await aPlayer(editor, teamId, { firstName: "Luca", lastName: "Verdi" });
 
@@ -102,7 +103,7 @@ test("without a subscription the squad still leads to its players", async () => 
 test("without a subscription a team's page leads to its free table", async () => {
   await openTeam();
 
-  await tap(/Classifica e risultati \d{4}\/\d\d, gratis/);
+  await tap(new RegExp(`Classifica e risultati ${season}, gratis`));
 
   expect(await screen.findByRole("tab", { name: "Marcatori" })).toBeOnTheScreen();
 });

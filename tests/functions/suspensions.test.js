@@ -233,6 +233,13 @@ describe("the inbox", () => {
     expect(await read([TWO_MATCHES, "ROSSI LUCA (AURORA)"])).toMatchObject([{ group: "doubt" }]);
   });
 
+  test("does not ask again about a name that the desk has placed", async () => {
+    const misnamed = [TWO_MATCHES, "ROSSI LUCA (AURORA)"];
+    await readAndAccept(misnamed);
+
+    expect(await read(misnamed)).toMatchObject([{ group: "known" }]);
+  });
+
   test("asks before it lengthens a ban that the desk has shortened", async () => {
     await change((await readAndAccept(ROSSI)).sanctionId, { matches: 1 });
 
