@@ -150,6 +150,18 @@ describe("on a busy Sunday", () => {
     expect(screen.getAllByText("0–0")).toHaveLength(9);
   });
 
+  test("the card that is being read stays open when the other matches kick off", async () => {
+    await showLive(aBusySunday().slice(0, 9));
+
+    for (const [target, onData] of listenToServer.mock.calls) {
+      onData(answerTo(target, aBusySunday()));
+    }
+    await letTimePass(1);
+
+    expect(screen.getByRole("button", { name: /^Girone B/, expanded: false })).toBeOnTheScreen();
+    expect(screen.getAllByText("0–0")).toHaveLength(9);
+  });
+
   test("a followed team's match shows with nothing unfolded", async () => {
     const own = inCompetition("Girone E", "u17", aMatch(9, anEvent("goal", "aurora")));
     const matches = [...aBusySunday(), { ...own, teamIds: ["mine"] }];

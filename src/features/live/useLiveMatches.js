@@ -38,5 +38,6 @@ export function useLiveMatches() {
     sourceOf: liveOfCompetitionSource,
     teamSourcesOf: liveOfTeamsSources,
     isLive: true,
+    canGrow: true,
   });
 }

@@ -30,9 +30,9 @@ function followedThenListOrder(first, second) {
 
 /**
  * The competitions of a `category`, or all for null, with the followed ones first. `choices` says
- * by id which the reader opened or folded.
+ * by id which the reader opened or folded. Those in `keptOpenIds` do not fold by themselves.
  */
-export function sectionsOf(competitions, { category, followedSeriesIds, choices }) {
+export function sectionsOf(competitions, { category, followedSeriesIds, choices, keptOpenIds }) {
   const shown = competitions
     .filter((competition) => category === null || competition.category === category)
     .map((competition) => {
@@ -43,6 +43,7 @@ export function sectionsOf(competitions, { category, followedSeriesIds, choices 
 
   return shown.map((section, index) => {
     const startsOpen = areAllOpen || (section.isFollowed && index < MAX_FOLLOWED_UNFOLDED);
-    return { ...section, isOpen: choices[section.id] ?? startsOpen };
+    const staysOpen = keptOpenIds.includes(section.id);
+    return { ...section, isOpen: choices[section.id] ?? (startsOpen || staysOpen) };
   });
 }

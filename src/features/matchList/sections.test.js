@@ -10,7 +10,8 @@ const SMALL_DAY = [aGirone("B", "u14"), aGirone("A", "u14"), aGirone("Z", "eccel
 const LARGE_DAY = [...SMALL_DAY, ...[..."CDE"].map((name) => aGirone(name, "u14"))];
 
 function sectionsFor(day, options) {
-  return sectionsOf(day, { category: null, followedSeriesIds: [], choices: {}, ...options });
+  const defaults = { category: null, followedSeriesIds: [], choices: {}, keptOpenIds: [] };
+  return sectionsOf(day, { ...defaults, ...options });
 }
 
 const namesOf = (sections) => sections.map(({ name }) => name).join("");
@@ -40,6 +41,12 @@ test("what the reader opened or folded stays so", () => {
   const options = { followedSeriesIds: ["D"], choices: { D: false, A: true } };
 
   expect(openNamesOf(sectionsFor(LARGE_DAY, options))).toBe("A");
+});
+
+test("the reader can fold a card that was kept open", () => {
+  const options = { keptOpenIds: ["A", "B"], choices: { A: false } };
+
+  expect(openNamesOf(sectionsFor(LARGE_DAY, options))).toBe("B");
 });
 
 test("a category's only competition is open", () => {

@@ -22,19 +22,27 @@ function distinctMatchesOf(queries) {
  * What a MatchList shows. `playing` is a query of the competitions to list, each with its
  * `matchCount`. Matches are read only for those that are open, from `sourceOf(competitionId)`, and
  * for the reader's teams, from `teamSourcesOf(userId, teamIds)`. `isLive` says that scores are moving.
+ * `canGrow` says that matches join the list while it is read, which must not fold an open card.
  */
-export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive }) {
+export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive, canGrow }) {
   const { userId } = useAccount();
   const topics = topicsOfFollows(useFollows().data ?? []);
   const [chosenCategory, chooseCategory] = useState(null);
   const [choices, setChoices] = useState({});
+  const [keptOpenIds, setKeptOpenIds] = useState([]);
   const options = isLive ? SAFETY_REFETCH : {};
 
   const competitions = playing.data ?? [];
   const filter = categoryFilterOf(competitions, chosenCategory);
   const followedSeriesIds = seriesIdsIn(topics);
-  const sections = sectionsOf(competitions, { category: filter.value, followedSeriesIds, choices });
+  const sections = sectionsOf(competitions, {
+    category: filter.value,
+    followedSeriesIds,
+    choices,
+    keptOpenIds,
+  });
   const openIds = sections.filter(({ isOpen }) => isOpen).map(({ id }) => id);
+  if (canGrow && openIds.join() !== keptOpenIds.join()) setKeptOpenIds(openIds);
   const queries = useLiveQueries(openIds.map(sourceOf), options);
 
   // Above a lone competition, the reader's matches would only be said twice.
