@@ -221,6 +221,9 @@ test("a message that came twice still offers every match that it fits", () => {
 
 test.each([
   ["reti: Rossi", "grande partita dei ragazzi"],
+  ["gol di Rossi", "grande partita dei ragazzi"],
+  ["rete Rossi", "grande partita dei ragazzi"],
+  ["nel finale gol di Rossi", "grande partita di tutti i nostri ragazzi"],
   ["Rossi, Bianchi", "che gol!"],
 ])("the scorers in «%s» outlast «%s» on the same result", (scorers, comment) => {
   const text = `Colle Union 2-0 ${scorers}\nColle Union 2-0 ${comment}`;
