@@ -13,7 +13,12 @@ import { PENDING_KEY } from "./usePendingPayments.js";
 
 const CREDITED = "Un pagamento è diventato un credito: è in «I miei acquisti».";
 
-export const UNFINISHED_KEY = keyOf("unfinishedPurchases");
+const UNFINISHED_KEY = keyOf("unfinishedPurchases");
+
+/** A check that is under way ends first, since two at once would both confirm the same payment. */
+export function checkUnfinishedAgain(queryClient) {
+  refreshQueries(queryClient, { queryKey: UNFINISHED_KEY }, { cancelRefetch: false });
+}
 
 /**
  * Confirms payments that were cut off or approved later. As a query, it runs at launch, when the
@@ -43,7 +48,6 @@ export function useUnfinishedPurchases() {
   });
 
   useEffect(() => {
-    const checkAgain = () => refreshQueries(queryClient, { queryKey: UNFINISHED_KEY });
-    return services.billing.onTransaction(checkAgain);
+    return services.billing.onTransaction(() => checkUnfinishedAgain(queryClient));
   }, [services, queryClient]);
 }
