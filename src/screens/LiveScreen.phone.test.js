@@ -78,6 +78,11 @@ async function showLive(matches, follows = []) {
   await letTimePass(1);
 }
 
+async function tellListenersOf(matches) {
+  for (const [target, onData] of listenToServer.mock.calls) onData(answerTo(target, matches));
+  await letTimePass(1);
+}
+
 test("with no match in play, Live says so", async () => {
   await showLive([]);
 
@@ -153,13 +158,18 @@ describe("on a busy Sunday", () => {
   test("the card that is being read stays open when the other matches kick off", async () => {
     await showLive(aBusySunday().slice(0, 9));
 
-    for (const [target, onData] of listenToServer.mock.calls) {
-      onData(answerTo(target, aBusySunday()));
-    }
-    await letTimePass(1);
+    await tellListenersOf(aBusySunday());
 
     expect(screen.getByRole("button", { name: /^Girone B/, expanded: false })).toBeOnTheScreen();
     expect(screen.getAllByText("0–0")).toHaveLength(9);
+  });
+
+  test("no more than four cards stay open when the other matches kick off", async () => {
+    await showLive(aBusySunday().filter(({ id }) => id.endsWith("match-0")));
+
+    await tellListenersOf(aBusySunday());
+
+    expect(screen.getAllByRole("button", { name: /^Girone/, expanded: true })).toHaveLength(4);
   });
 
   test("a followed team's match shows with nothing unfolded", async () => {

@@ -10,12 +10,13 @@ import { aGameToday, openFromEditorTab, tapGoalAt } from "../support/pitch.js";
 // Under Jest a list draws only its first rows, so this league sorts before those of other tests.
 const aFirstLeagueName = () => `Amichevoli ${aUniqueWord()}`;
 
-// It starts folded if other tests have left enough matches live.
+// Other tests' live matches can fold a card at any time, unless the reader opened it.
 async function openLiveOf(leagueName) {
   await openTab("Diretta");
   const name = new RegExp(`^${leagueName},`);
   await screen.findByRole("button", { name });
-  if (screen.queryByRole("button", { name, expanded: false })) await tap(name);
+  if (screen.queryByRole("button", { name, expanded: true })) await tap(name);
+  await tap(name);
 }
 
 async function untilNothingLoads() {

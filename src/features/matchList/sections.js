@@ -2,7 +2,7 @@ import { CATEGORIES, CATEGORY_LABELS } from "../../../functions/domain/teams/cat
 
 // An open competition is downloaded, at about 3 kB a match.
 const MAX_MATCHES_UNFOLDED = 40;
-const MAX_FOLLOWED_UNFOLDED = 4;
+const MAX_CARDS_UNFOLDED = 4;
 
 export function matchCountOf(competitions) {
   return competitions.reduce((total, { matchCount }) => total + matchCount, 0);
@@ -42,8 +42,13 @@ export function sectionsOf(competitions, { category, followedSeriesIds, choices,
   const areAllOpen = shown.length === 1 || !hasManyMatches(competitions);
 
   return shown.map((section, index) => {
-    const startsOpen = areAllOpen || (section.isFollowed && index < MAX_FOLLOWED_UNFOLDED);
+    const startsOpen = areAllOpen || (section.isFollowed && index < MAX_CARDS_UNFOLDED);
     const staysOpen = keptOpenIds.includes(section.id);
     return { ...section, isOpen: choices[section.id] ?? (startsOpen || staysOpen) };
   });
+}
+
+/** The open cards that stay so when their list grows: the first few, since each may grow too. */
+export function idsToKeepOf(openIds) {
+  return openIds.slice(0, MAX_CARDS_UNFOLDED);
 }

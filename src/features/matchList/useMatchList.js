@@ -12,7 +12,7 @@ import { useLiveQueries } from "../../hooks/useFirestoreQueries.js";
 import { joinQueries } from "../../lib/joinQueries.js";
 import { uniqueById } from "../../utils/uniqueById.js";
 import { useFollows } from "../follows/useFollows.js";
-import { categoryFilterOf, sectionsOf } from "./sections.js";
+import { categoryFilterOf, idsToKeepOf, sectionsOf } from "./sections.js";
 
 function distinctMatchesOf(queries) {
   return uniqueById(queries.flatMap(({ data }) => data ?? []));
@@ -22,7 +22,7 @@ function distinctMatchesOf(queries) {
  * What a MatchList shows. `playing` is a query of the competitions to list, each with its
  * `matchCount`. Matches are read only for those that are open, from `sourceOf(competitionId)`, and
  * for the reader's teams, from `teamSourcesOf(userId, teamIds)`. `isLive` says that scores are moving.
- * `canGrow` says that matches join the list while it is read, which must not fold an open card.
+ * `canGrow` says that matches join the list while it is read, which must not fold its first cards.
  */
 export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive, canGrow }) {
   const { userId } = useAccount();
@@ -42,7 +42,8 @@ export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive, canGrow
     keptOpenIds,
   });
   const openIds = sections.filter(({ isOpen }) => isOpen).map(({ id }) => id);
-  if (canGrow && openIds.join() !== keptOpenIds.join()) setKeptOpenIds(openIds);
+  const idsToKeep = canGrow ? idsToKeepOf(openIds) : [];
+  if (idsToKeep.join() !== keptOpenIds.join()) setKeptOpenIds(idsToKeep);
   const queries = useLiveQueries(openIds.map(sourceOf), options);
 
   // Above a lone competition, the reader's matches would only be said twice.
