@@ -222,6 +222,8 @@ test("a message that came twice still offers every match that it fits", () => {
 test.each([
   ["reti: Rossi", "grande partita dei ragazzi"],
   ["gol di Rossi", "grande partita dei ragazzi"],
+  ["reti: Rossi", "che bel gol di testa!"],
+  ["(gol Rossi)", "grande partita dei ragazzi"],
   ["rete Rossi", "grande partita dei ragazzi"],
   ["nel finale gol di Rossi", "grande partita di tutti i nostri ragazzi"],
   ["Rossi, Bianchi", "che gol!"],

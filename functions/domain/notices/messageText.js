@@ -47,7 +47,7 @@ const UNFINISHED =
 const SHOOT_OUT = /\bd\.?c\.?r\b|\b(ai|dopo i|calci di) rigor[ei]\b|\brigori:? \d+ ?-|- ?\d+ rig/i;
 const EXTRA_TIME = /\bd\.?t\.?s\b|\bsupplementari\b/i;
 
-const SCORERS_LIST = /\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i;
+export const SCORERS_LIST = /\b(?:reti|marcatori)\b|\b(?:rete|marcatore|gol):/i;
 export const SCORERS_LABEL = /\b(ret[ei]|marcator[ei]|gol|goal)\b(?<link>:| di\b)?/i;
 export const CORRECTION =
   /\b(scus\w+|correggo|correzione|rettific\w+|errore|anzi|sbagliat\w+|pardon)\b|^\*|\*$/i;
@@ -182,7 +182,6 @@ export function qualifiesResults(text) {
 
 /** Whether a text introduces scorers, as "rete Rossi" and "poi gol di Rossi" do, and "che gol!" does not. */
 export function introducesScorers(text) {
-  const label = SCORERS_LABEL.exec(text.trim());
-  if (!label) return false;
-  return label.index === 0 || label.groups.link !== undefined || SCORERS_LIST.test(text);
+  const label = SCORERS_LABEL.exec(text.replace(/^\P{L}+/u, ""));
+  return label !== null && (label.index === 0 || label.groups.link !== undefined);
 }

@@ -7,7 +7,7 @@ import { isComunicato, readComunicato } from "./comunicato.js";
 import { indexFixtures, preferring } from "./fixtures.js";
 import { MAX_LINE_LENGTH, MAX_LINES, TOO_MANY_LINES } from "./limits.js";
 import { hasStamp, messagesOf } from "./messages.js";
-import { canLeadTo, introducesScorers } from "./messageText.js";
+import { canLeadTo, introducesScorers, SCORERS_LIST } from "./messageText.js";
 import { doubtful, DOUBTS, identityOf, sure } from "./readings.js";
 import { linesOf } from "./text.js";
 
@@ -38,8 +38,9 @@ function keyOf({ kind, homeScore, awayScore, day, time, venue }) {
 /** The fact that has all that several tellings of it have. */
 function joined(facts) {
   const texts = facts.map(({ scorersText }) => scorersText ?? "");
-  const lists = preferring(texts, introducesScorers);
-  const [scorersText] = lists.sort((one, other) => other.length - one.length);
+  const lists = preferring(texts, (text) => SCORERS_LIST.test(text));
+  const likeliest = preferring(lists, introducesScorers);
+  const [scorersText] = likeliest.sort((one, other) => other.length - one.length);
   return Object.assign({}, ...facts, { scorersText });
 }
 
