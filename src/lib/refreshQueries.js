@@ -10,11 +10,11 @@ function refreshAfterReply(queryClient, { promise, queryKey }) {
 
 /**
  * Marks queries as out of date: the screen in front reads them again now, and the others when they
- * come back. `filters` and `options` are those of React Query's `invalidateQueries`.
+ * come back. `filters` are those of React Query's `invalidateQueries`.
  */
-export function refreshQueries(queryClient, filters, options) {
+export function refreshQueries(queryClient, filters) {
   const underWay = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: "fetching" });
-  const refreshing = queryClient.invalidateQueries(filters, options);
+  const refreshing = queryClient.invalidateQueries(filters);
   for (const query of underWay) refreshAfterReply(queryClient, query);
   return refreshing;
 }

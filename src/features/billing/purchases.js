@@ -16,6 +16,7 @@ const NOT_YOURS = "Questo abbonamento è di un altro account Tribunetta. Accedi 
 const NOTHING_TO_RESTORE = "Nessun abbonamento attivo su questo account dello store.";
 
 const storesAtCheckout = new WeakSet();
+const lastCheckOfStore = new WeakMap();
 
 function mayPassLater(error) {
   return !isFinalAnswer(error) || error.code === "unavailable";
@@ -72,8 +73,7 @@ export async function buyProduct(services, { productId, orderId = null, ...items
   return outcome;
 }
 
-/** Reports each payment that is still unfinished. One that fails does not hold up the others. */
-export async function confirmUnfinished(services, { isSignedOut = false } = {}) {
+async function reportUnfinished(services, { isSignedOut = false } = {}) {
   const result = { isAnyGranted: false, isAnyCredited: false, isAnyWaiting: false };
   // Leaving the store's sheet brings the app to the front, and that payment reports itself.
   if (storesAtCheckout.has(services.billing)) return result;
@@ -92,6 +92,17 @@ export async function confirmUnfinished(services, { isSignedOut = false } = {}) 
     }
   }
   return result;
+}
+
+/**
+ * Reports each payment that is still unfinished. One that fails does not hold up the others. Checks
+ * take turns, since two at once would both report the same payment.
+ */
+export function confirmUnfinished(services, options) {
+  const previous = Promise.allSettled([lastCheckOfStore.get(services.billing)]);
+  const check = previous.then(() => reportUnfinished(services, options));
+  lastCheckOfStore.set(services.billing, check);
+  return check;
 }
 
 /** Brings the store account's subscription to this account, or throws the reason why not. */

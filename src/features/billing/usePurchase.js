@@ -6,13 +6,13 @@ import { refreshQueries } from "../../lib/refreshQueries.js";
 import { refreshAfter } from "../../lib/serverActions.js";
 import { buyProduct, restorePurchases } from "./purchases.js";
 import { PENDING_KEY } from "./usePendingPayments.js";
-import { checkUnfinishedAgain } from "./useUnfinishedPurchases.js";
+import { UNFINISHED_KEY } from "./useUnfinishedPurchases.js";
 
 function useReadAgain() {
   const queryClient = useQueryClient();
   return function readAgain() {
     refreshAfter(queryClient, "billing.confirmPurchase");
-    checkUnfinishedAgain(queryClient);
+    refreshQueries(queryClient, { queryKey: UNFINISHED_KEY });
     // Waited for, so that no screen offers again what has just been left pending.
     return refreshQueries(queryClient, { queryKey: PENDING_KEY });
   };

@@ -13,12 +13,7 @@ import { PENDING_KEY } from "./usePendingPayments.js";
 
 const CREDITED = "Un pagamento è diventato un credito: è in «I miei acquisti».";
 
-const UNFINISHED_KEY = keyOf("unfinishedPurchases");
-
-/** A check that is under way ends first, since two at once would both confirm the same payment. */
-export function checkUnfinishedAgain(queryClient) {
-  refreshQueries(queryClient, { queryKey: UNFINISHED_KEY }, { cancelRefetch: false });
-}
+export const UNFINISHED_KEY = keyOf("unfinishedPurchases");
 
 /**
  * Confirms payments that were cut off or approved later. As a query, it runs at launch, when the
@@ -48,6 +43,7 @@ export function useUnfinishedPurchases() {
   });
 
   useEffect(() => {
-    return services.billing.onTransaction(() => checkUnfinishedAgain(queryClient));
+    const checkAgain = () => refreshQueries(queryClient, { queryKey: UNFINISHED_KEY });
+    return services.billing.onTransaction(checkAgain);
   }, [services, queryClient]);
 }
