@@ -48,7 +48,7 @@ export function sectionsOf(competitions, { category, followedSeriesIds, choices,
   });
 }
 
-/** The open cards that stay so when their list grows: the first few, since each may grow too. */
-export function idsToKeepOf(openIds) {
-  return openIds.slice(0, MAX_CARDS_UNFOLDED);
+/** Of the cards that opened by themselves, the few that stay open as their list grows. */
+export function idsToKeepOf(openIds, choices) {
+  return openIds.filter((id) => !choices[id]).slice(0, MAX_CARDS_UNFOLDED);
 }

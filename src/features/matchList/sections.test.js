@@ -1,5 +1,5 @@
 import { listOrderOf } from "../../../functions/domain/competitions/directory.js";
-import { categoryFilterOf, sectionsOf } from "./sections.js";
+import { categoryFilterOf, idsToKeepOf, sectionsOf } from "./sections.js";
 
 function aGirone(name, category) {
   const listOrder = listOrderOf({ name, category });
@@ -47,6 +47,10 @@ test("the reader can fold a card that was kept open", () => {
   const options = { keptOpenIds: ["A", "B"], choices: { A: false } };
 
   expect(openNamesOf(sectionsFor(LARGE_DAY, options))).toBe("B");
+});
+
+test("a card that the reader opens does not take the place of one that was kept open", () => {
+  expect(idsToKeepOf([..."ABCDE"], { A: true })).toEqual([..."BCDE"]);
 });
 
 test("a category's only competition is open", () => {

@@ -42,7 +42,7 @@ export function useMatchList(playing, { sourceOf, teamSourcesOf, isLive, canGrow
     keptOpenIds,
   });
   const openIds = sections.filter(({ isOpen }) => isOpen).map(({ id }) => id);
-  const idsToKeep = canGrow ? idsToKeepOf(openIds) : [];
+  const idsToKeep = canGrow ? idsToKeepOf(openIds, choices) : [];
   if (idsToKeep.join() !== keptOpenIds.join()) setKeptOpenIds(idsToKeep);
   const queries = useLiveQueries(openIds.map(sourceOf), options);
 
